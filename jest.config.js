@@ -1,0 +1,36 @@
+// ─── Config: Jest projects ───────────────────────────────────────────────────
+
+const expoPreset = require('jest-expo/jest-preset');
+
+const UNTRANSPILED_PACKAGES =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|firebase|@firebase';
+
+const common = {
+  modulePathIgnorePatterns: ['<rootDir>/functions/dist', '<rootDir>/test/.output'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/seedProperties.ts'],
+};
+const onNode = { ...common, testEnvironment: 'node', transform: { '\\.tsx?$': '@swc/jest' } };
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...onNode,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{domain,functions,dev,plugins,scripts}/**/__tests__/*.test.ts'],
+    },
+    {
+      ...common,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/{src,release}/**/__tests__/*.test.{ts,tsx}'],
+      transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
+    },
+    { ...onNode, displayName: 'server', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+  ],
+};
