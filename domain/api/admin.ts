@@ -1,0 +1,5 @@
+// ─── API: company administration ─────────────────────────────────────────────
+
+import type { Operations } from './operation';
+
+export const adminOperations = {} satisfies Operations;

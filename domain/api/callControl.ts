@@ -1,0 +1,5 @@
+// ─── API: carrier calls and mid-call commands ────────────────────────────────
+
+import type { Operations } from './operation';
+
+export const callControlOperations = {} satisfies Operations;

@@ -1,0 +1,38 @@
+// ─── API: every operation ────────────────────────────────────────────────────
+
+import type { z } from 'zod';
+
+import { accountOperations } from './account';
+import { adminOperations } from './admin';
+import { callControlOperations } from './callControl';
+import { callsOperations } from './calls';
+import { chatOperations } from './chat';
+import { faxOperations } from './fax';
+import { mediaOperations } from './media';
+import { meetingsOperations } from './meetings';
+import { myPhoneOperations } from './myPhone';
+import { ssoOperations } from './sso';
+import { supportOperations } from './support';
+import { voicemailOperations } from './voicemail';
+import type { OutputOf } from './operation';
+
+export const operations = {
+  ...accountOperations,
+  ...adminOperations,
+  ...callControlOperations,
+  ...callsOperations,
+  ...chatOperations,
+  ...faxOperations,
+  ...mediaOperations,
+  ...meetingsOperations,
+  ...myPhoneOperations,
+  ...ssoOperations,
+  ...supportOperations,
+  ...voicemailOperations,
+};
+
+type Catalogue = typeof operations;
+
+export type OperationName = keyof Catalogue;
+export type InputOf<Name extends OperationName> = z.input<Catalogue[Name]['input']>;
+export type ResultOf<Name extends OperationName> = OutputOf<Catalogue[Name]>;

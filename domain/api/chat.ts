@@ -1,0 +1,5 @@
+// ─── API: conversations and tasks ────────────────────────────────────────────
+
+import type { Operations } from './operation';
+
+export const chatOperations = {} satisfies Operations;

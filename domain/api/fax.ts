@@ -1,0 +1,5 @@
+// ─── API: faxes ──────────────────────────────────────────────────────────────
+
+import type { Operations } from './operation';
+
+export const faxOperations = {} satisfies Operations;

@@ -1,0 +1,5 @@
+// ─── API: signed media URLs ──────────────────────────────────────────────────
+
+import type { Operations } from './operation';
+
+export const mediaOperations = {} satisfies Operations;

@@ -1,0 +1,5 @@
+// ─── API: meetings and conferences ───────────────────────────────────────────
+
+import type { Operations } from './operation';
+
+export const meetingsOperations = {} satisfies Operations;

@@ -1,0 +1,5 @@
+// ─── API: company single sign-on ─────────────────────────────────────────────
+
+import type { Operations } from './operation';
+
+export const ssoOperations = {} satisfies Operations;

@@ -1,0 +1,5 @@
+// ─── API: voicemail ──────────────────────────────────────────────────────────
+
+import type { Operations } from './operation';
+
+export const voicemailOperations = {} satisfies Operations;

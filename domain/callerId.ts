@@ -1,0 +1,25 @@
+// ─── Domain: which business numbers a user may show ──────────────────────────
+
+import type { NumberRoute, PhoneNumber } from './model/phoneNumber';
+
+/** Numbers that belong to the whole company and reach a person when called back. */
+export const SHARED_ROUTES: NumberRoute[] = ['receptionist', 'queue'];
+
+interface Line {
+  companyId: string;
+  extensionId: string | null;
+}
+
+export function mayShowAsCallerId(number: PhoneNumber, line: Line): boolean {
+  if (number.companyId !== line.companyId) return false;
+  const isOwn = number.route === 'extension' && number.assignedTo === line.extensionId;
+  return isOwn || SHARED_ROUTES.includes(number.route);
+}
+
+/** `allowed` lists the user's own numbers before the company's. */
+export function defaultCallerId(
+  allowed: PhoneNumber[],
+  preferred: string | null,
+): PhoneNumber | undefined {
+  return allowed.find((number) => number.e164 === preferred) ?? allowed[0];
+}

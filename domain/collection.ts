@@ -1,0 +1,35 @@
+// ─── Domain: collections and queries as plain data ───────────────────────────
+
+/** A Firestore collection's path, tagged with the type of its documents. */
+export interface Collection<Row> {
+  path: string;
+  /** Never set: it only carries the type. */
+  row?: Row;
+}
+
+export interface Identified {
+  id: string;
+}
+
+export type FilterOperator = '==' | 'in' | 'array-contains' | '<' | '<=' | '>' | '>=';
+
+export type Filter<Row> = [field: keyof Row & string, operator: FilterOperator, value: unknown];
+
+export type Ordering<Row> = [field: keyof Row & string, direction: 'asc' | 'desc'];
+
+/** Being plain data, a query is also its own cache key and the source of its index. */
+export interface Query<Row> {
+  from: Collection<Row>;
+  /** Server only: search every collection of this name, in all companies. */
+  everywhere?: true;
+  where?: Filter<Row>[];
+  orderBy?: Ordering<Row>[];
+}
+
+export function companyCollection<Row>(name: string): (companyId: string) => Collection<Row> {
+  return (companyId) => ({ path: `companies/${companyId}/${name}` });
+}
+
+export function collectionName({ path }: Collection<unknown>): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}

@@ -1,0 +1,88 @@
+// ─── Domain: the one reader of numbers as people type, paste and store them ───
+
+import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
+
+import { emergencyNumbersOf } from './emergencyNumbers';
+
+/** `postDial` holds keys to send after answer; a comma in it is a pause. */
+export type DialString =
+  | { kind: 'external'; e164: string; postDial?: string }
+  | { kind: 'extension'; number: string }
+  | { kind: 'emergency'; number: string }
+  | { kind: 'invalid'; reason: string };
+
+const MAX_LENGTH = 200;
+/** A number this short that no plan knows is a local one without its area code. */
+const LONGEST_LOCAL_NUMBER = 8;
+
+const LABEL = /^(?:tel(?:ephone)?|callto|phone|mob(?:ile)?|fax|[tmf](?=[.:]))[.:]*(?:\/\/)?/;
+const EXTENSION_MARK = /^[,;(]?(?:ext(?:ension|n)?|x|#(?=\d))[.:=]?/;
+const POST_DIAL_START = /\(?(?:ext|x)|[,;pw#]/;
+const PUNCTUATION = /[()[\]./·−\p{Pd}]/gu;
+
+function invalid(reason: string): DialString {
+  return { kind: 'invalid', reason };
+}
+
+/** Plain lower-case ASCII without spaces, invisible marks, quotes, escapes or a leading label. */
+function tidy(text: string): string {
+  // The form decoder leaves a stray % alone, where decodeURIComponent would throw.
+  const escaped = text.replace(/[+&]/g, encodeURIComponent);
+  return (new URLSearchParams(`text=${escaped}`).get('text') ?? '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\p{Cf}"'‘’“”<>]/gu, '')
+    .replace(/\p{Nd}/gu, (digit) => parseDigits(digit) || digit)
+    .replace(LABEL, '');
+}
+
+/** A tel: link may give its number's prefix as a parameter, among others that we do not need. */
+function withoutLinkParameters(text: string): string {
+  const prefix = text.startsWith('+') ? '' : (/;phone-context=(\+[^;]+)/.exec(text)?.[1] ?? '');
+  return prefix + text.replace(';postd=', ',').replace(/;(?!ext=)[a-z-]+=[^;]*/g, '');
+}
+
+function readPostDial(text: string): string {
+  return text
+    .replace(EXTENSION_MARK, '')
+    .replace(PUNCTUATION, '')
+    .replace(/[;pw]/g, ',')
+    .replace(/,+$/, '');
+}
+
+function toE164(number: string, country: string): string | undefined {
+  const home = isSupportedCountry(country) ? country : undefined;
+  // 00 is widely typed for +, also where the country's own exit code is another.
+  const parsed = [number, number.replace(/^\+?00/, '+')]
+    .map((spelling) => parsePhoneNumberFromString(spelling, home))
+    .find((candidate) => candidate?.isPossible());
+
+  const lacksAreaCode = number.length <= LONGEST_LOCAL_NUMBER && !parsed?.isValid();
+  return lacksAreaCode ? undefined : parsed?.number;
+}
+
+export function readDialString(text: string, country: string): DialString {
+  if (text.length > MAX_LENGTH) return invalid('That is too long to be a phone number.');
+
+  const tidied = withoutLinkParameters(tidy(text));
+  if (!tidied) return invalid('Enter a number.');
+
+  const splitAt = POST_DIAL_START.exec(tidied)?.index ?? tidied.length;
+  const number = tidied.slice(0, splitAt).replace(PUNCTUATION, '');
+  const postDial = readPostDial(tidied.slice(splitAt));
+
+  if (emergencyNumbersOf(country).includes(number)) return { kind: 'emergency', number };
+  if (/\p{L}/u.test(number + postDial)) return invalid('A phone number cannot contain letters.');
+  if (!/^\+?\d+$/.test(number) || !/^[\d*#,]*$/.test(postDial)) {
+    return invalid('Use digits only, with + before a country code.');
+  }
+
+  if (/^\d{3,5}$/.test(number)) {
+    if (postDial) return invalid('Dial the extension alone, then use the keypad.');
+    return { kind: 'extension', number };
+  }
+
+  const e164 = toE164(number, country);
+  if (!e164) return invalid('That number has too few or too many digits. Include the area code.');
+  return postDial ? { kind: 'external', e164, postDial } : { kind: 'external', e164 };
+}

@@ -1,0 +1,37 @@
+// ─── Model: PhoneNumber ──────────────────────────────────────────────────────
+
+import { z } from 'zod';
+
+import type { Collection } from '../collection';
+import { countryField, e164Field, idField, MAX_NAME_LENGTH } from './fields';
+
+export const numberTypeSchema = z.enum(['local', 'freephone', 'nongeographic']);
+export type NumberType = z.infer<typeof numberTypeSchema>;
+
+export const numberRouteSchema = z.enum([
+  'none',
+  'extension',
+  'receptionist',
+  'queue',
+  'fax',
+  'conference',
+  'carrierAccess',
+]);
+export type NumberRoute = z.infer<typeof numberRouteSchema>;
+
+export const phoneNumberSchema = z.object({
+  /** The number itself, so that two companies cannot hold it and a call finds it in one read. */
+  id: e164Field,
+  /** Null while the number is in the operator's stock. */
+  companyId: idField.nullable(),
+  e164: e164Field,
+  country: countryField,
+  type: numberTypeSchema,
+  label: z.string().max(MAX_NAME_LENGTH),
+  route: numberRouteSchema,
+  /** The extension, receptionist or queue that `route` names. For fax, the receiving extension. */
+  assignedTo: idField.nullable(),
+});
+export type PhoneNumber = z.infer<typeof phoneNumberSchema>;
+
+export const PHONE_NUMBERS: Collection<PhoneNumber> = { path: 'phoneNumbers' };

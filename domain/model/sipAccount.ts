@@ -1,0 +1,22 @@
+// ─── Model: the SIP account of one device ────────────────────────────────────
+
+import type { Collection } from '../collection';
+
+/** With the cap on queue members, this keeps every ring step inside the switch's 4 KB reply. */
+export const MAX_APP_DEVICES = 3;
+
+export type DeviceKind = 'app' | 'desk';
+
+/** Server only. The id is "a" (app) or "d" (desk) and nine random lower-case letters or digits. */
+export interface SipAccount {
+  id: string;
+  kind: DeviceKind;
+  companyId: string;
+  userId: string;
+  /** The app installation that holds it; its push registration has the same id. */
+  deviceId: string | null;
+  password: string;
+  lastUsedAt: number;
+}
+
+export const SIP_ACCOUNTS: Collection<SipAccount> = { path: 'sipAccounts' };

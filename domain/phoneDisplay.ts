@@ -1,0 +1,20 @@
+// ─── Domain: showing a number ────────────────────────────────────────────────
+
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
+
+/** Takes a stored party: an E.164 number, an extension number, or nothing when withheld. */
+export function displayNumber(stored: string, country: string): string {
+  if (!stored) return 'Withheld';
+  if (/^\d{3,5}$/.test(stored)) return `Ext. ${stored}`;
+
+  const number = parsePhoneNumberFromString(stored);
+  if (!number) return stored;
+  const homeCode = isSupportedCountry(country) ? getCountryCallingCode(country) : undefined;
+  return number.countryCallingCode === homeCode
+    ? number.formatNational()
+    : number.formatInternational();
+}

@@ -1,0 +1,37 @@
+// ─── Domain: what a push carries ─────────────────────────────────────────────
+
+import { z } from 'zod';
+
+import { idField } from './model/fields';
+
+/** What opens when the push is tapped. */
+export const pushTargetSchema = z.discriminatedUnion('opens', [
+  z.object({ opens: z.literal('call'), callLogId: idField }),
+  z.object({ opens: z.literal('voicemail'), voicemailId: idField }),
+  z.object({ opens: z.literal('fax'), faxId: idField }),
+  z.object({ opens: z.literal('conversation'), conversationId: idField }),
+  z.object({ opens: z.literal('directChat'), userId: idField }),
+  z.object({ opens: z.literal('meeting'), meetingId: idField }),
+]);
+export type PushTarget = z.infer<typeof pushTargetSchema>;
+
+export interface Alert {
+  title: string;
+  body: string;
+  target: PushTarget;
+}
+
+/** Wakes a sleeping app, which then registers and is rung. */
+export const wakeUpSchema = z.object({
+  callId: idField,
+  callerNumber: z.string(),
+  callerName: z.string(),
+});
+export type WakeUp = z.infer<typeof wakeUpSchema>;
+
+export interface PushTokens {
+  platform: 'ios' | 'android';
+  token: string;
+  /** iOS only: the PushKit token, for calls. */
+  voipToken: string | null;
+}

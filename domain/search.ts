@@ -1,0 +1,82 @@
+// ─── Domain: finding people by any part of a name, or by keypad letters ──────
+
+const MAX_KEY_LENGTH = 8;
+
+/** Letters that have no accent to strip, spelled as people type them on a plain keyboard. */
+const PLAIN_SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+
+export const KEYPAD_LETTERS: Record<string, string> = {
+  2: 'abc',
+  3: 'def',
+  4: 'ghi',
+  5: 'jkl',
+  6: 'mno',
+  7: 'pqrs',
+  8: 'tuv',
+  9: 'wxyz',
+};
+
+const DIGIT_OF_LETTER = new Map<string, string>(
+  Object.entries(KEYPAD_LETTERS).flatMap(([digit, letters]) =>
+    [...letters].map((letter): [string, string] => [letter, digit]),
+  ),
+);
+
+/** Lower case, without accents or apostrophes. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}\p{Cf}'’]/gu, '')
+    .replace(/[ßæœøłđðþı]/g, (letter) => PLAIN_SPELLINGS[letter] ?? letter);
+}
+
+export function foldedWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+export function matchesSearch(text: string, search: string): boolean {
+  const folded = foldText(text);
+  return foldedWords(search).every((word) => folded.includes(word));
+}
+
+function prefixesOf(letters: string[]): string[] {
+  return letters.slice(0, MAX_KEY_LENGTH).map((_, last) => letters.slice(0, last + 1).join(''));
+}
+
+/** Every short run of letters in the text, since Firestore matches only whole array items. */
+export function searchKeysFor(text: string): string[] {
+  const keys = foldedWords(text).flatMap((word) =>
+    [...word].flatMap((_, start, letters) => prefixesOf(letters.slice(start))),
+  );
+  return [...new Set(keys)];
+}
+
+/** The most selective key to look up. `matchesSearch` then checks the rest of the search. */
+export function searchKeyOf(search: string): string | undefined {
+  const [longest = ''] = foldedWords(search).sort((a, b) => b.length - a.length);
+  return prefixesOf([...longest]).at(-1);
+}
+
+/** The keypad digits that spell a name from the start of any of its words. */
+export function keypadKeysFor(name: string): string[] {
+  const keys = foldedWords(name).flatMap((_, start, words) => {
+    const letters = [...words.slice(start).join('')];
+    return prefixesOf(letters.flatMap((letter) => DIGIT_OF_LETTER.get(letter) ?? []));
+  });
+  return [...new Set(keys)];
+}
+
+export function keypadKeyOf(digits: string): string {
+  return digits.slice(0, MAX_KEY_LENGTH);
+}

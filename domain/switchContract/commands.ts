@@ -1,0 +1,37 @@
+// ─── Switch contract: what the server asks of the switch ─────────────────────
+
+import type { SipAccount } from '../model/sipAccount';
+import type { SwitchEvent } from './events';
+
+/** The leg drops what it is doing and sends `commanded` with this id (letters and digits). */
+export interface Redirect {
+  legId: string;
+  commandId: string;
+}
+
+/** Rings a number through the trunk. Repeating one while its leg lives changes nothing. */
+export interface Origination extends Redirect {
+  callId: string;
+  number: string;
+  callerNumber: string;
+  seconds: number;
+}
+
+export interface SwitchControl {
+  putAccount(account: Pick<SipAccount, 'id' | 'kind' | 'password'>): Promise<void>;
+  removeAccount(accountId: string): Promise<void>;
+  isRegistered(accountId: string): Promise<boolean>;
+  originate(origination: Origination): Promise<void>;
+  /** Two bridged legs must move together. False when a leg is gone. */
+  redirect(first: Redirect, second?: Redirect): Promise<boolean>;
+  hangUp(legId: string): Promise<void>;
+  liveLegIds(): Promise<string[]>;
+  conferenceSize(room: string): Promise<number>;
+  muteInConference(room: string, legId: string, muted: boolean): Promise<void>;
+  /** A recording's WAV or a received fax's TIFF; undefined when there is none. */
+  readRecording(name: string): Promise<Uint8Array | undefined>;
+  removeRecording(name: string): Promise<void>;
+  /** Events that the switch kept on disk because the server never acknowledged them. */
+  keptEvents(): Promise<{ name: string; event: SwitchEvent }[]>;
+  removeKeptEvent(name: string): Promise<void>;
+}

@@ -1,0 +1,74 @@
+// ─── Switch contract: what the switch tells the server ───────────────────────
+
+import { z } from 'zod';
+
+export const SECRET_HEADER = 'X-Switch-Secret';
+
+/** The `account` of a leg that came from, or went to, the carrier. */
+export const TRUNK = 'trunk';
+
+// Events arrive form-encoded, so every value is text, and an empty one is left out.
+const channelId = z.string().regex(/^[\w.-]{1,128}$/);
+const text = z.string().max(512).default('');
+const count = z.coerce.number().int().nonnegative();
+
+const leg = z.object({
+  /** The first leg's id. Legs that a call rings inherit it, and a step can change it. */
+  callId: channelId,
+  legId: channelId,
+  /** The switch's clock, in milliseconds. */
+  at: count,
+});
+
+/** The leg waits for a step. A retry repeats `legId` and `seq`, and must get the same step. */
+const question = leg.extend({ seq: count });
+
+export const switchEventSchema = z.discriminatedUnion('type', [
+  question.extend({
+    type: z.literal('start'),
+    account: text,
+    to: text,
+    /** Meaningful only from the trunk: a device is known by its account. */
+    from: text,
+    fromName: text,
+    /** The app's INTENT_HEADER. */
+    intent: text,
+    /** The account that sent this leg here with a SIP transfer. */
+    referredBy: text,
+  }),
+  question.extend({
+    type: z.literal('finished'),
+    /** `done` after a ring or a bridge means that the two talked and the other leg left. */
+    outcome: z.enum(['done', 'timeout', 'busy', 'unavailable', 'full', 'removed', 'failed']),
+    digits: text,
+    recording: text,
+  }),
+  question.extend({
+    /** The leg was redirected, or was originated and has answered. */
+    type: z.literal('commanded'),
+    commandId: channelId,
+  }),
+  leg.extend({
+    /** A leg that `parentLegId` rang was picked up, and confirmed if that was asked. */
+    type: z.literal('answered'),
+    parentLegId: channelId,
+    account: text,
+  }),
+  leg.extend({
+    /** Sent for every leg that asked for a step, answered or was originated; kept until taken. */
+    type: z.literal('ended'),
+    parentLegId: text,
+    account: text,
+    /** The Q.850 cause: 16 normal, 17 busy, 19 no answer, 21 declined. */
+    cause: count.default(0),
+    answeredAt: count.optional(),
+    /** A recording or received fax that the hang-up finished. */
+    recording: text,
+    faxStatus: z.enum(['success', 'failed']).optional(),
+    faxPages: count.default(0),
+    faxError: text,
+  }),
+]);
+
+export type SwitchEvent = z.infer<typeof switchEventSchema>;
+export type EventOf<Type extends SwitchEvent['type']> = Extract<SwitchEvent, { type: Type }>;
