@@ -1,0 +1,3 @@
+// ─── Functions: admin triggers and schedules ─────────────────────────────────
+
+export {};

@@ -1,0 +1,47 @@
+// ─── API: checks a request and hands it to its handler ───────────────────────
+
+import { HttpsError, type CallableRequest } from 'firebase-functions/https';
+
+import { operations } from '../../../domain/api/catalogue';
+import type { Operations } from '../../../domain/api/operation';
+import type { User } from '../../../domain/model/user';
+import { Refusal } from '../../../domain/refusal';
+import { identifyCaller } from '../core/caller';
+import { handlers } from './handlers';
+
+type AnyHandler = (input: unknown, caller: User | undefined) => Promise<unknown>;
+
+const declared = new Map(Object.entries(operations as Operations));
+const handlerOf = new Map(Object.entries(handlers) as [string, AnyHandler][]);
+
+async function run(name: string, input: unknown, request: CallableRequest): Promise<unknown> {
+  const operation = declared.get(name);
+  const handler = handlerOf.get(name);
+  if (!operation || !handler) throw new Refusal('not-found', 'Update Dialfinch to do that.');
+
+  const { access } = operation;
+  const caller = access === 'public' ? undefined : await identifyCaller(request.auth, access);
+
+  const parsed = operation.input.safeParse(input);
+  if (!parsed.success) {
+    const [issue] = parsed.error.issues;
+    throw new Refusal('invalid-argument', issue?.message ?? 'Check what you entered.', {
+      field: issue?.path.join('.'),
+    });
+  }
+  return handler(parsed.data, caller);
+}
+
+export async function dispatch(
+  name: string,
+  input: unknown,
+  request: CallableRequest,
+): Promise<unknown> {
+  try {
+    return await run(name, input, request);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    // The client SDK appends a status to `message`, so the exact words travel in the details.
+    throw new HttpsError(error.code, error.message, { ...error.details, message: error.message });
+  }
+}

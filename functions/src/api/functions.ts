@@ -1,0 +1,23 @@
+// ─── API: the callable functions ─────────────────────────────────────────────
+
+import { onCall, type CallableFunction } from 'firebase-functions/https';
+
+import type { DedicatedCallable } from '../../../domain/api/callables';
+import { dispatch } from './dispatch';
+
+type Callable = CallableFunction<unknown, Promise<unknown>>;
+
+function dedicated(name: DedicatedCallable): Callable {
+  return onCall((request) => dispatch(name, request.data, request));
+}
+
+export const startCarrierCall = dedicated('startCarrierCall');
+export const switchToMobile = dedicated('switchToMobile');
+export const sendFax = dedicated('sendFax');
+export const joinConference = dedicated('joinConference');
+export const setMeetingE2ee = dedicated('setMeetingE2ee');
+
+export const perform = onCall<{ name?: unknown; input?: unknown } | null>(
+  { minInstances: 1, memory: '1GiB', timeoutSeconds: 120 },
+  (request) => dispatch(String(request.data?.name), request.data?.input, request),
+);

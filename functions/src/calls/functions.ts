@@ -1,0 +1,3 @@
+// ─── Functions: calls triggers and schedules ─────────────────────────────────
+
+export {};

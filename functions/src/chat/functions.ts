@@ -1,0 +1,3 @@
+// ─── Functions: chat triggers and schedules ──────────────────────────────────
+
+export {};

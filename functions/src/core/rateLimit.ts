@@ -1,0 +1,38 @@
+// ─── Core: counting attempts within a window ─────────────────────────────────
+
+import { createHash } from 'node:crypto';
+
+import type { Collection } from '../../../domain/collection';
+import { database, findRow, refTo } from './database';
+
+export interface RateLimit {
+  /** What is limited, and for whom. Only its hash is stored. */
+  key: string;
+  attempts: number;
+  windowMs: number;
+}
+
+const WINDOWS: Collection<{ used: number; endsAt: number }> = { path: 'rateWindows' };
+
+function windowId(key: string): string {
+  return createHash('sha256').update(key).digest('hex');
+}
+
+/** Uses up one attempt. False when none is left. */
+export function takeAttempt({ key, attempts, windowMs }: RateLimit): Promise<boolean> {
+  const id = windowId(key);
+  return database.runTransaction(async (transaction) => {
+    const now = Date.now();
+    const stored = await findRow(WINDOWS, id, transaction);
+    const { used, endsAt } =
+      stored && stored.endsAt > now ? stored : { used: 0, endsAt: now + windowMs };
+    if (used >= attempts) return false;
+
+    transaction.set(refTo(WINDOWS, id), { used: used + 1, endsAt });
+    return true;
+  });
+}
+
+export async function forgetAttempts(key: string): Promise<void> {
+  await refTo(WINDOWS, windowId(key)).delete();
+}

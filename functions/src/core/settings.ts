@@ -1,0 +1,54 @@
+// ─── Core: the server's settings ─────────────────────────────────────────────
+
+import { z } from 'zod';
+
+import { readSettings, secureAddress } from '../../../domain/settings';
+
+const required = z.string().min(1);
+const addressList = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const plainSettings = z.object({
+  APP_URL: secureAddress('http'),
+  MAIL_FROM: required,
+  OPERATOR_EMAIL: z.email(),
+  SWITCH_CONTROL_URL: secureAddress('http'),
+  SWITCH_SOCKET_URL: secureAddress('ws'),
+  SWITCH_SIP_HOST: required,
+  STUN_URLS: addressList,
+  TURN_URLS: addressList,
+  MEDIA_BUCKET_URL: secureAddress('http'),
+  MEDIA_REGION: required.default('us-east-1'),
+  MEDIA_ACCESS_KEY: required,
+  PUSH_GATEWAY_URL: secureAddress('http'),
+  IOS_BUNDLE_ID: required.default('com.dialfinch.app'),
+  SMS_GATEWAY_URL: secureAddress('http'),
+  SMS_USERNAME: required,
+  CHROMIUM_PATH: z.string().optional(),
+});
+
+const secretSettings = z.object({
+  SMTP_URL: secureAddress('smtp'),
+  SWITCH_SECRET: z.string().min(24),
+  TURN_SECRET: required,
+  MEDIA_SECRET_KEY: required,
+  PUSH_GATEWAY_TOKEN: required,
+  SMS_PASSWORD: required,
+});
+
+const settingsSchema = plainSettings.extend(secretSettings.shape);
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type SettingValues = z.input<typeof settingsSchema>;
+
+export const SECRET_NAMES: string[] = Object.keys(secretSettings.shape);
+
+let loaded: Settings | undefined;
+
+/** Read on first use, since secrets are absent while Firebase discovers the functions. */
+export function settings(): Settings {
+  loaded ??= readSettings(settingsSchema, process.env);
+  return loaded;
+}

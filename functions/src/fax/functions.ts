@@ -1,0 +1,3 @@
+// ─── Functions: fax triggers and schedules ───────────────────────────────────
+
+export {};

@@ -1,0 +1,11 @@
+// ─── Functions: everything that is deployed ──────────────────────────────────
+
+import './core/options';
+
+export * from './api/functions';
+export * from './admin/functions';
+export * from './calls/functions';
+export * from './chat/functions';
+export * from './fax/functions';
+export * from './meetings/functions';
+export * from './voicemail/functions';

@@ -1,0 +1,3 @@
+// ─── Functions: meetings triggers and schedules ──────────────────────────────
+
+export {};

@@ -1,0 +1,3 @@
+// ─── Functions: voicemail triggers and schedules ─────────────────────────────
+
+export {};

@@ -1,0 +1,43 @@
+// ─── Rules: who the caller is ────────────────────────────────────────────────
+
+// The User document decides, not a claim, so a removal or a change of role holds at once.
+function me() {
+  return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+}
+
+function signedInFor(companyId) {
+  return request.auth != null
+    && request.auth.token.firebase.sign_in_provider in ['password', 'oidc.company-' + companyId];
+}
+
+function isMember(companyId) {
+  return signedInFor(companyId) && me().companyId == companyId;
+}
+
+function isAdmin(companyId) {
+  return isMember(companyId) && me().role == 'admin';
+}
+
+function isSelf(userId) {
+  return request.auth != null && request.auth.uid == userId && signedInFor(me().companyId);
+}
+
+function holdsExtension(companyId, extensionId) {
+  return isMember(companyId) && extensionId != null && me().extensionId == extensionId;
+}
+
+function changesOnly(fields) {
+  return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+}
+
+function hasExactly(map, fields) {
+  return map.keys().hasAll(fields) && map.keys().hasOnly(fields);
+}
+
+function isText(value, shortest, longest) {
+  return value is string && value.size() >= shortest && value.size() <= longest;
+}
+
+function isE164(value) {
+  return value is string && value.matches('[+][1-9][0-9]{5,14}');
+}

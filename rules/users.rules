@@ -1,0 +1,22 @@
+// ─── Rules: User ─────────────────────────────────────────────────────────────
+
+function isPreferences(preferences) {
+  return hasExactly(preferences,
+      ['callerId', 'callMode', 'confirmCallBack', 'blockedNumbers', 'mutedNotifications'])
+    && (preferences.callerId == null || isE164(preferences.callerId))
+    && preferences.callMode in ['voip', 'carrier']
+    && preferences.confirmCallBack is bool
+    && preferences.blockedNumbers is list
+    && preferences.blockedNumbers.size() <= 500
+    && preferences.mutedNotifications.hasOnly(['missedCall', 'voicemail', 'fax', 'chat', 'mention']);
+}
+
+match /users/{userId} {
+  // Someone who was never invited, or was removed, may learn just that.
+  allow get: if request.auth != null && request.auth.uid == userId && resource == null;
+  allow read: if isSelf(userId) || isAdmin(resource.data.companyId);
+  allow update: if isSelf(userId)
+    && changesOnly(['displayName', 'preferences'])
+    && isText(request.resource.data.displayName, 1, 80)
+    && isPreferences(request.resource.data.preferences);
+}

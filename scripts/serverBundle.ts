@@ -1,0 +1,36 @@
+// ─── Scripts: everything that `firebase deploy` uploads ──────────────────────
+
+import { writeFile } from 'node:fs/promises';
+
+import { build } from 'esbuild';
+
+import { dependencies } from '../package.json';
+import { assembleIndexes } from './firestoreIndexes';
+import { assembleRules } from './firestoreRules';
+import { fromRoot } from './paths';
+import { INSTALLED_PACKAGES } from './serverPackages';
+
+export const FUNCTIONS_FOLDER = fromRoot('functions/dist');
+
+export async function bundleServer(): Promise<void> {
+  await build({
+    entryPoints: [fromRoot('functions/src/index.ts')],
+    outdir: FUNCTIONS_FOLDER,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    sourcemap: true,
+    external: INSTALLED_PACKAGES,
+  });
+
+  const manifest = {
+    name: 'dialfinch-functions',
+    private: true,
+    main: 'index.js',
+    engines: { node: '22' },
+    dependencies: Object.fromEntries(INSTALLED_PACKAGES.map((name) => [name, dependencies[name]])),
+  };
+  await writeFile(`${FUNCTIONS_FOLDER}/package.json`, JSON.stringify(manifest, null, 2));
+  await writeFile(fromRoot('firestore.rules'), assembleRules());
+  await writeFile(fromRoot('firestore.indexes.json'), await assembleIndexes());
+}
