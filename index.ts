@@ -1,0 +1,13 @@
+// ─── Entry: production ───────────────────────────────────────────────────────
+
+import { launch } from './launch';
+import { devicePushService } from './release/devicePushService';
+import { readFirebaseOptions } from './release/firebaseOptions';
+import { signedUrlMediaStore } from './release/signedUrlMediaStore';
+import { openBackend } from './src/config/backend';
+
+launch({
+  backend: openBackend(readFirebaseOptions()),
+  pushService: devicePushService,
+  mediaStore: signedUrlMediaStore,
+});

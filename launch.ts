@@ -1,0 +1,18 @@
+// ─── Root: starts the app with an entry point's services ─────────────────────
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { provideServices, type AppServices } from './src/config/appServices';
+import { startCalling } from './src/services/calling/startCalling';
+import { watchConnectivity } from './src/services/connectivity';
+import { watchSession } from './src/services/session/session';
+
+/** The watchers start outside React, because a call can wake the app with no screen at all. */
+export function launch(services: AppServices): void {
+  provideServices(services);
+  watchConnectivity();
+  watchSession();
+  startCalling();
+  registerRootComponent(App);
+}

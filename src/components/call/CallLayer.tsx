@@ -1,0 +1,7 @@
+// ─── Slot: CallLayer ─────────────────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+export function CallLayer(): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+// ─── Slot: ConversationList ──────────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+export function ConversationList(): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+// ─── Slot: FaxList ───────────────────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+export function FaxList(): ReactNode {
+  return null;
+}

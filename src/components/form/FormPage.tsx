@@ -1,0 +1,28 @@
+// ─── Form: an editor screen that keeps its button in view ────────────────────
+
+import type { ReactNode } from 'react';
+
+import { useLeaveGuard } from '../../hooks/form/useLeaveGuard';
+import type { SubmissionStatus } from '../../hooks/form/useSubmission';
+import { Page, type PageProps } from '../page/Page';
+import { Scroller } from '../page/Scroller';
+import { SubmitButton } from './SubmitButton';
+
+interface FormPageProps extends Omit<PageProps, 'footer'> {
+  submission: SubmissionStatus;
+  submitLabel?: string;
+}
+
+export function FormPage({
+  submission,
+  submitLabel = 'Save',
+  children,
+  ...page
+}: FormPageProps): ReactNode {
+  useLeaveGuard(submission.unsaved);
+  return (
+    <Page {...page} footer={<SubmitButton label={submitLabel} submission={submission} />}>
+      <Scroller>{children}</Scroller>
+    </Page>
+  );
+}

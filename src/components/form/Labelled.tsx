@@ -1,0 +1,37 @@
+// ─── Form: a field's label above it, and its hint or error below ─────────────
+
+import type { ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+
+/** What binds any field to its form. */
+export interface Binding<Values extends FieldValues, Valid> {
+  control: Control<Values, unknown, Valid>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+
+interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+export function Labelled({ label, hint, error, children }: LabelledProps): ReactNode {
+  const note = error ?? hint;
+  return (
+    <Stack gap="xs">
+      <Words kind="label">{label}</Words>
+      {children}
+      {note !== undefined && (
+        <Words kind="hint" tone={error ? 'danger' : 'quiet'} role={error ? 'alert' : undefined}>
+          {note}
+        </Words>
+      )}
+    </Stack>
+  );
+}

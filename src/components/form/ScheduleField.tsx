@@ -1,0 +1,72 @@
+// ─── Form: days of the week, with a start and an end ─────────────────────────
+
+import type { ReactNode } from 'react';
+import { useController, useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import type { Schedule } from '../../../domain/model/fields';
+import { DAY_NAMES, scheduleText } from '../../utils/scheduleText';
+import { Pill } from '../ui/Pill';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+import { Labelled, type Binding } from './Labelled';
+import { MomentField } from './MomentField';
+
+export function ScheduleField<Values extends FieldValues, Valid>({
+  control,
+  name,
+  label,
+}: Binding<Values, Valid>): ReactNode {
+  const part = (key: keyof Schedule): FieldPath<Values> => `${name}.${key}` as FieldPath<Values>;
+  const { field, fieldState } = useController({ control, name: part('days') });
+  const schedule: Schedule | undefined = useWatch({ control, name });
+  const days: number[] = field.value;
+
+  function toggle(day: number): void {
+    const next = days.includes(day) ? days.filter((other) => other !== day) : [...days, day];
+    field.onChange(next.sort());
+  }
+
+  return (
+    <Stack>
+      <Labelled label={label} error={fieldState.error?.message}>
+        <Stack across gap="xs" style={styles.days}>
+          {DAY_NAMES.map((dayName, index) => {
+            const chosen = days.includes(index + 1);
+            return (
+              <Pill
+                key={dayName}
+                role="checkbox"
+                aria-label={dayName}
+                aria-checked={chosen}
+                label={dayName.slice(0, 3)}
+                chosen={chosen}
+                onPress={() => toggle(index + 1)}
+                style={styles.day}
+              />
+            );
+          })}
+        </Stack>
+      </Labelled>
+      <Stack across style={styles.times}>
+        <Stack grow>
+          <MomentField control={control} name={part('start')} mode="time" label="From" />
+        </Stack>
+        <Stack grow>
+          <MomentField control={control} name={part('end')} mode="time" label="Until" />
+        </Stack>
+      </Stack>
+      {schedule && days.length > 0 && (
+        <Words kind="hint" tone="quiet">
+          {scheduleText(schedule)}
+        </Words>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexWrap: 'wrap' },
+  day: { paddingHorizontal: 0 },
+  times: { alignItems: 'flex-start' },
+});

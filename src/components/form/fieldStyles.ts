@@ -1,0 +1,36 @@
+// ─── Form: the look that all fields share ────────────────────────────────────
+
+import { CORNER, SPACE } from '../../theme/metrics';
+import { FACE } from '../../theme/typography';
+import { themedStyles } from '../../theme/usePalette';
+
+export const useFieldStyles = themedStyles((palette) => ({
+  box: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+    borderRadius: CORNER.control,
+    borderWidth: 1,
+    borderColor: palette.fieldRim,
+    backgroundColor: palette.fieldFill,
+  },
+  focused: { borderColor: palette.accent, boxShadow: `0px 0px 0px 1px ${palette.accent}` },
+  invalid: { borderColor: palette.danger },
+  opener: { paddingRight: SPACE.md, paddingVertical: SPACE.sm },
+  shown: { flex: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: SPACE.md,
+    paddingRight: SPACE.md,
+    color: palette.ink,
+    fontFamily: FACE.regular,
+    // Any smaller, and a phone's browser zooms in on focus.
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+}));

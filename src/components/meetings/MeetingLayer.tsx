@@ -1,0 +1,7 @@
+// ─── Slot: MeetingLayer ──────────────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+export function MeetingLayer(): ReactNode {
+  return null;
+}

@@ -1,0 +1,96 @@
+// ─── Overlay: a toast that springs from the top ──────────────────────────────
+
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { dismissToast, useToastStore, type Toast } from '../../stores/toastStore';
+import { COLUMN, CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/usePalette';
+import { Button } from '../ui/Button';
+import { FillLayer } from '../ui/FillLayer';
+import { Glyph } from '../ui/Glyph';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+
+const BRIEF_MS = 4000;
+const READING_MS = 7000;
+
+const swipeAway = Gesture.Fling().direction(Directions.UP).runOnJS(true).onEnd(dismissToast);
+
+function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
+  const styles = useStyles();
+  const offset = useSharedValue(-160);
+  const entrance = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withSpring(0));
+    AccessibilityInfo.announceForAccessibility([title, detail].join(' '));
+    const timer = setTimeout(dismissToast, (action ?? detail) ? READING_MS : BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, [offset, title, detail, action]);
+
+  function act(): void {
+    dismissToast();
+    action?.run();
+  }
+
+  return (
+    <GestureDetector gesture={swipeAway}>
+      <Animated.View
+        role="status"
+        style={[styles.card, !action && !detail && styles.seeThrough, entrance]}
+      >
+        <Stack centred style={styles.disc}>
+          <FillLayer corner={CORNER.round} />
+          <Glyph name={icon} tone="onFill" />
+        </Stack>
+        <Stack grow gap="hair">
+          <Words kind="strong" numberOfLines={2}>
+            {title}
+          </Words>
+          {detail !== undefined && (
+            <Words kind="hint" tone="quiet" numberOfLines={4}>
+              {detail}
+            </Words>
+          )}
+        </Stack>
+        {action && <Button look="link" label={action.label} onPress={act} />}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+export default function ToastLayer(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { toast, serial } = useToastStore();
+  return (
+    <View style={[styles.layer, { top }]}>{toast && <ToastCard key={serial} {...toast} />}</View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  layer: {
+    position: 'absolute',
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    ...COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginTop: SPACE.sm,
+    padding: SPACE.row,
+    borderRadius: CORNER.sheet,
+    backgroundColor: palette.raised,
+    boxShadow: LIFT.glow,
+  },
+  // A bare confirmation lies over the header, whose buttons must still answer.
+  seeThrough: { pointerEvents: 'none' },
+  disc: { width: 40, height: 40 },
+}));

@@ -1,0 +1,88 @@
+// ─── Page: a pushed screen's frame, with its way back ────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { themedStyles } from '../../theme/usePalette';
+import { Glyph } from '../ui/Glyph';
+import { Stack } from '../ui/Stack';
+import { Tap } from '../ui/Tap';
+import { Words } from '../ui/Words';
+import { OfflineBar } from './OfflineBar';
+import { Sky } from './Sky';
+
+export interface PageProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Segments or a search box, which stay put while the content scrolls. */
+  controls?: ReactNode;
+  /** Stays in view at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({
+  title,
+  subtitle,
+  actions,
+  controls,
+  footer,
+  children,
+}: PageProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Sky>
+      <Stack across gap="xs" style={styles.bar}>
+        <Tap aria-label="Back" onPress={navigation.goBack} style={styles.back}>
+          <Glyph name="chevron-back" size={26} />
+        </Tap>
+        <Stack grow gap="hair">
+          <Words kind="bar" role="heading" centred numberOfLines={1}>
+            {title}
+          </Words>
+          {subtitle !== undefined && (
+            <Words kind="caption" tone="quiet" centred numberOfLines={1}>
+              {subtitle}
+            </Words>
+          )}
+        </Stack>
+        <Stack across gap="sm" style={styles.actions}>
+          {actions}
+        </Stack>
+      </Stack>
+      <OfflineBar />
+      {controls && (
+        <Stack gap="row" style={styles.controls}>
+          {controls}
+        </Stack>
+      )}
+      {children}
+      {footer && (
+        <Stack gap="row" style={styles.footer}>
+          {footer}
+        </Stack>
+      )}
+    </Sky>
+  );
+}
+
+const useStyles = themedStyles(({ hairline }) => ({
+  bar: {
+    paddingHorizontal: SPACE.row,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: hairline,
+  },
+  back: { justifyContent: 'center' },
+  actions: { minWidth: TOUCH_TARGET },
+  controls: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+  footer: {
+    padding: SPACE.gutter,
+    paddingTop: SPACE.row,
+    borderTopWidth: 1,
+    borderTopColor: hairline,
+  },
+}));

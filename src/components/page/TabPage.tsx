@@ -1,0 +1,51 @@
+// ─── Page: a tab's frame, with its large title ───────────────────────────────
+
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../../theme/metrics';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+import { OfflineBar } from './OfflineBar';
+import { Sky } from './Sky';
+
+interface TabPageProps {
+  title: string;
+  actions?: ReactNode;
+  /** Segments or a search box, which stay put while the content scrolls. */
+  controls?: ReactNode;
+  children: ReactNode;
+}
+
+export function TabPage({ title, actions, controls, children }: TabPageProps): ReactNode {
+  return (
+    <Sky footroom={useBottomTabBarHeight()}>
+      <Stack across gap="sm" style={styles.bar}>
+        <Words
+          kind="title"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {title}
+        </Words>
+        {actions}
+      </Stack>
+      <OfflineBar />
+      {controls && (
+        <Stack gap="row" style={styles.controls}>
+          {controls}
+        </Stack>
+      )}
+      {children}
+    </Sky>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 64, paddingTop: SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.gutter },
+  title: { flexGrow: 1 },
+  controls: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+});

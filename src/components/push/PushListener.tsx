@@ -1,0 +1,7 @@
+// ─── Slot: PushListener ──────────────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+export function PushListener(): ReactNode {
+  return null;
+}

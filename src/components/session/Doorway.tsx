@@ -1,0 +1,48 @@
+// ─── Session: the logo over one card, for screens outside the tabs ───────────
+
+import type { ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import { CORNER, SPACE } from '../../theme/metrics';
+import { OfflineBar } from '../page/OfflineBar';
+import { Scroller } from '../page/Scroller';
+import { Sky } from '../page/Sky';
+import { Pane } from '../ui/Pane';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+import { EmergencyButton } from './EmergencyButton';
+
+interface DoorwayProps {
+  title: string;
+  hint: string;
+  children: ReactNode;
+}
+
+export function Doorway({ title, hint, children }: DoorwayProps): ReactNode {
+  return (
+    <Sky>
+      <OfflineBar />
+      <Scroller centred>
+        <Stack centred gap="sm">
+          <Image source={require('../../../assets/logo.png')} alt="" style={styles.logo} />
+          <Words kind="title">Dialfinch</Words>
+        </Stack>
+        <Pane style={styles.card}>
+          <Stack gap="xs">
+            <Words kind="heading" role="heading">
+              {title}
+            </Words>
+            <Words tone="quiet">{hint}</Words>
+          </Stack>
+          {children}
+        </Pane>
+        <EmergencyButton />
+      </Scroller>
+    </Sky>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { width: 96, height: 96 },
+  card: { gap: SPACE.gutter, padding: SPACE.lg, borderRadius: CORNER.sheet },
+});

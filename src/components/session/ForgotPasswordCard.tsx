@@ -1,0 +1,48 @@
+// ─── Session: asking for a password-reset e-mail ─────────────────────────────
+
+import { useState, type ReactNode } from 'react';
+
+import { accountOperations } from '../../../domain/api/account';
+import { useSubmission } from '../../hooks/form/useSubmission';
+import { perform } from '../../services/server';
+import { SubmitButton } from '../form/SubmitButton';
+import { EmailField } from '../form/TextField';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Doorway } from './Doorway';
+
+interface ForgotPasswordCardProps {
+  email: string;
+  onBack(email: string): void;
+}
+
+export function ForgotPasswordCard({ email, onBack }: ForgotPasswordCardProps): ReactNode {
+  const [sentTo, setSentTo] = useState<string>();
+  const submission = useSubmission({
+    schema: accountOperations.requestPasswordReset.input,
+    initial: { email },
+    async save(request) {
+      await perform('requestPasswordReset', request);
+      setSentTo(request.email);
+    },
+  });
+  const { control, getValues } = submission.form;
+
+  return (
+    <Doorway title="Reset your password" hint="We’ll e-mail you a link to choose a new one.">
+      <EmailField
+        control={control}
+        name="email"
+        label="Work e-mail"
+        autoComplete="username"
+        enterKeyHint="send"
+        onSubmitEditing={submission.submit}
+      />
+      {sentTo !== undefined && (
+        <Notice tone="success" text={`If ${sentTo} has an account, the link is on its way.`} />
+      )}
+      <SubmitButton label="Send link" submission={submission} />
+      <Button look="link" label="Back to sign in" onPress={() => onBack(getValues('email'))} />
+    </Doorway>
+  );
+}

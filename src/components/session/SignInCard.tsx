@@ -1,0 +1,55 @@
+// ─── Session: e-mail and password ────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { emailField } from '../../../domain/model/fields';
+import { useSubmission } from '../../hooks/form/useSubmission';
+import { signInWithPassword } from '../../services/session/credentials';
+import { SubmitButton } from '../form/SubmitButton';
+import { EmailField, PasswordField } from '../form/TextField';
+import { Button } from '../ui/Button';
+import { Doorway } from './Doorway';
+
+interface SignInCardProps {
+  email: string;
+  onForgot(email: string): void;
+}
+
+const schema = z.object({ email: emailField, password: z.string().min(1, 'Enter your password.') });
+
+export function SignInCard({ email, onForgot }: SignInCardProps): ReactNode {
+  const submission = useSubmission({
+    schema,
+    initial: { email, password: '' },
+    save: (login) => signInWithPassword(login.email, login.password),
+  });
+  const { control, getValues, setFocus } = submission.form;
+
+  return (
+    <Doorway title="Sign in" hint="Your business line, on your own phone.">
+      <EmailField
+        control={control}
+        name="email"
+        label="Work e-mail"
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label="Sign in" submission={submission} />
+      <Button
+        look="link"
+        label="Forgot your password?"
+        onPress={() => onForgot(getValues('email'))}
+      />
+    </Doorway>
+  );
+}

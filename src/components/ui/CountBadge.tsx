@@ -1,0 +1,42 @@
+// ─── UI: an unread count ─────────────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { CORNER } from '../../theme/metrics';
+import { FILLS, type Fill } from '../../theme/palettes';
+import { Words } from './Words';
+
+interface CountBadgeProps {
+  count: number;
+  fill?: Fill;
+  style?: StyleProp<ViewStyle>;
+}
+
+const MOST_SHOWN = 99;
+
+export function labelWithCount(label: string, count: number = 0): string {
+  return count > 0 ? `${label}, ${count} unread` : label;
+}
+
+export function CountBadge({ count, fill = 'danger', style }: CountBadgeProps): ReactNode {
+  if (count <= 0) return null;
+  return (
+    <View style={[styles.badge, { backgroundColor: FILLS[fill][0] }, style]}>
+      <Words kind="tag" tone="onFill" maxFontSizeMultiplier={1.3}>
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.round,
+  },
+});

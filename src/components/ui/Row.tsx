@@ -1,0 +1,91 @@
+// ─── UI: the glass row of every list and settings page ───────────────────────
+
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '../../theme/iconName';
+import { CORNER, SPACE } from '../../theme/metrics';
+import type { Tone } from '../../theme/palettes';
+import { bevelOf, themedStyles } from '../../theme/usePalette';
+import { GlyphTile } from './GlyphTile';
+import { Stack } from './Stack';
+import { Tap, type TapProps } from './Tap';
+import { Words } from './Words';
+
+export interface RowProps extends Omit<TapProps, 'children' | 'style'> {
+  title: string;
+  detail?: ReactNode;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** At the end of the row, and part of its tap. */
+  trailing?: ReactNode;
+  /** Buttons of their own, beside the row's tap. */
+  actions?: ReactNode;
+  tone?: Tone;
+  highlighted?: boolean;
+}
+
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  actions,
+  tone,
+  highlighted,
+  ...tap
+}: RowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? <GlyphTile name={icon} tone={tone} /> : leading}
+      <Stack grow gap="hair">
+        <Words kind="strong" tone={tone} numberOfLines={2}>
+          {title}
+        </Words>
+        {typeof detail === 'string' ? (
+          <Words kind="hint" tone="quiet">
+            {detail}
+          </Words>
+        ) : (
+          detail
+        )}
+      </Stack>
+      {trailing}
+    </>
+  );
+
+  return (
+    <View style={[styles.card, highlighted && styles.highlighted]}>
+      {tap.onPress ? (
+        <Tap {...tap} style={styles.main}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {actions && (
+        <Stack across gap="sm" style={styles.actions}>
+          {actions}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { ...bevelOf(palette), flexDirection: 'row', borderRadius: CORNER.card },
+  highlighted: { backgroundColor: palette.selected },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.row,
+    borderRadius: CORNER.card,
+  },
+  actions: { paddingRight: SPACE.row },
+}));

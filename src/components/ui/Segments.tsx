@@ -1,0 +1,57 @@
+// ─── UI: a row of pills, one of them chosen ──────────────────────────────────
+
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Pill } from './Pill';
+import { Stack } from './Stack';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
+interface SegmentsProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Tabs switch what a screen shows; radios set a value. */
+  as?: 'tab' | 'radio';
+}
+
+export function Segments<Value extends string | number>({
+  label,
+  segments,
+  value,
+  onChange,
+  as = 'tab',
+}: SegmentsProps<Value>): ReactNode {
+  return (
+    <Stack
+      across
+      gap="sm"
+      role={as === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={styles.wrap}
+    >
+      {segments.map((segment) => {
+        const chosen = segment.value === value;
+        return (
+          <Pill
+            key={segment.value}
+            role={as}
+            {...(as === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
+            label={segment.label}
+            count={segment.count}
+            chosen={chosen}
+            onPress={() => onChange(segment.value)}
+          />
+        );
+      })}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ wrap: { flexWrap: 'wrap' } });

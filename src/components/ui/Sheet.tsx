@@ -1,0 +1,99 @@
+// ─── UI: a bottom sheet ──────────────────────────────────────────────────────
+
+import { LinearGradient } from 'expo-linear-gradient';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsCovered } from '../../stores/coverStore';
+import { useQuestionStore } from '../../stores/questionStore';
+import { COLUMN, CORNER, SPACE } from '../../theme/metrics';
+import { PaletteOverride, themedStyles, usePalette } from '../../theme/usePalette';
+import { RoundButton } from './RoundButton';
+import { Stack } from './Stack';
+import { Words } from './Words';
+
+export interface SheetProps {
+  open: boolean;
+  title: string;
+  onClose(): void;
+  /** iOS only: the sheet has gone, so that a system picker can now be shown. */
+  onGone?: () => void;
+  /** For a child that scrolls itself, such as a list: the sheet takes most of the screen. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+/** A modal is drawn above everything, so it steps aside for a question or an incoming call. */
+function useMustStepAside(): boolean {
+  const asking = useQuestionStore((state) => state.open !== null);
+  const covered = useIsCovered();
+  const belongsToCall = use(PaletteOverride) !== null;
+  return asking || (covered && !belongsToCall);
+}
+
+export function Sheet({ open, title, onClose, onGone, tall, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { sky } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const mustStepAside = useMustStepAside();
+
+  return (
+    <Modal
+      visible={open && !mustStepAside}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+      onDismiss={onGone}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <LinearGradient
+          colors={sky}
+          style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}
+        >
+          <View style={styles.handle} />
+          <Stack across style={styles.bar}>
+            <Words kind="bar" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
+              {title}
+            </Words>
+            <RoundButton icon="close" label="Close" onPress={onClose} />
+          </Stack>
+          {tall ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </LinearGradient>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  sheet: {
+    ...COLUMN,
+    maxHeight: '88%',
+    borderTopLeftRadius: CORNER.sheet,
+    borderTopRightRadius: CORNER.sheet,
+    overflow: 'hidden',
+  },
+  tall: { height: '88%' },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: CORNER.round,
+    backgroundColor: palette.fieldRim,
+  },
+  bar: { paddingLeft: SPACE.lg, paddingRight: SPACE.gutter, paddingBottom: SPACE.sm },
+  title: { flex: 1 },
+  content: { gap: SPACE.row, padding: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+}));

@@ -1,0 +1,6 @@
+// ─── Config: where a phone keeps its sign-in ─────────────────────────────────
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+
+export const authPersistence: Persistence = getReactNativePersistence(AsyncStorage);

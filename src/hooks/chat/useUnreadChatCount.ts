@@ -1,0 +1,5 @@
+// ─── Slot: useUnreadChatCount ────────────────────────────────────────────────
+
+export function useUnreadChatCount(): number {
+  return 0;
+}

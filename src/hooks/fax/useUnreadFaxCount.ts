@@ -1,0 +1,5 @@
+// ─── Slot: useUnreadFaxCount ─────────────────────────────────────────────────
+
+export function useUnreadFaxCount(): number {
+  return 0;
+}

@@ -1,0 +1,32 @@
+// ─── Hook: the signed-in user with their company and extension ───────────────
+
+import { useMemo } from 'react';
+
+import { COMPANIES } from '../../../domain/model/company';
+import { extensionsOf } from '../../../domain/model/extension';
+import { USERS } from '../../../domain/model/user';
+import { withQueuedPreferences } from '../../services/session/preferences';
+import type { Account } from '../../stores/sessionStore';
+import { useLiveDocument } from '../data/useLiveDocument';
+import type { LiveStatus } from '../data/useLiveSource';
+import { useQueued } from '../data/useQueued';
+
+interface LiveAccount extends LiveStatus {
+  account: Account | null;
+}
+
+export function useLiveAccount(userId: string): LiveAccount {
+  const liveUser = useLiveDocument(USERS, userId);
+  const user = liveUser.row;
+  const liveCompany = useLiveDocument(COMPANIES, user?.companyId);
+  const company = liveCompany.row;
+  const extension = useLiveDocument(user && extensionsOf(user.companyId), user?.extensionId).row;
+  const queued = useQueued('preferences');
+
+  const account = useMemo(
+    () => user && company && { user: withQueuedPreferences(user, queued), company, extension },
+    [user, company, extension, queued],
+  );
+  const { loading, failure, retry } = user ? liveCompany : liveUser;
+  return { account, loading, failure, retry };
+}

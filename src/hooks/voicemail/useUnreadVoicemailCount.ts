@@ -1,0 +1,5 @@
+// ─── Slot: useUnreadVoicemailCount ───────────────────────────────────────────
+
+export function useUnreadVoicemailCount(): number {
+  return 0;
+}

@@ -1,0 +1,34 @@
+// ─── Navigation: loads the account, then shows the app ───────────────────────
+
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+
+import { AccountContext } from '../context/AccountContext';
+import { useLiveAccount } from '../hooks/session/useLiveAccount';
+import NoAccountScreen from '../screens/session/NoAccountScreen';
+import { enqueue } from '../services/sendQueue/sendQueue';
+import { useSessionStore } from '../stores/sessionStore';
+import { showFailure } from '../stores/toastStore';
+import { SignedInNavigator } from './SignedInNavigator';
+
+export function AccountGate({ userId }: { userId: string }): ReactNode {
+  const { account, ...status } = useLiveAccount(userId);
+  const invited = Boolean(account?.user.invitedAt);
+
+  useLayoutEffect(() => {
+    useSessionStore.setState({ account });
+  }, [account]);
+
+  useEffect(() => {
+    if (!invited) return;
+    enqueue('operation', { name: 'acceptInvitation', input: {} }, { lane: 'account' }).catch(
+      showFailure,
+    );
+  }, [invited]);
+
+  if (!account) return <NoAccountScreen status={status} />;
+  return (
+    <AccountContext value={account}>
+      <SignedInNavigator isAdmin={account.user.role === 'admin'} />
+    </AccountContext>
+  );
+}

@@ -1,0 +1,38 @@
+// ─── Navigation: signed out, choosing a password, or signed in ───────────────
+
+import { parse, useLinkingURL } from 'expo-linking';
+import { useState, type ReactNode } from 'react';
+
+import { Guarded } from '../components/page/Guarded';
+import { useSessionStore } from '../stores/sessionStore';
+import { onDemand } from '../utils/onDemand';
+import { AccountGate } from './AccountGate';
+import { WaitingPage } from './screenFrame';
+
+const WelcomeScreen = onDemand(() => import('../screens/session/WelcomeScreen'));
+const ChoosePasswordScreen = onDemand(() => import('../screens/session/ChoosePasswordScreen'));
+
+function passwordCodeIn(url: string | null): string | undefined {
+  if (!url?.includes('/password?')) return undefined;
+  return parse(url).queryParams?.code?.toString();
+}
+
+function CurrentFlow(): ReactNode {
+  const { phase, userId } = useSessionStore();
+  const code = passwordCodeIn(useLinkingURL());
+  const [spentCode, setSpentCode] = useState<string>();
+
+  if (code && code !== spentCode) {
+    return <ChoosePasswordScreen code={code} onLeave={() => setSpentCode(code)} />;
+  }
+  if (userId) return <AccountGate key={userId} userId={userId} />;
+  return phase === 'signedOut' ? <WelcomeScreen /> : <WaitingPage />;
+}
+
+export function RootNavigator(): ReactNode {
+  return (
+    <Guarded fallback={<WaitingPage />}>
+      <CurrentFlow />
+    </Guarded>
+  );
+}

@@ -1,0 +1,7 @@
+// ─── Navigation: the navigator, for what is drawn above it ───────────────────
+
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+import type { StackParams } from './routeTable';
+
+export const navigationRef = createNavigationContainerRef<StackParams>();

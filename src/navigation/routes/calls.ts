@@ -1,0 +1,7 @@
+// ─── Routes: calls ───────────────────────────────────────────────────────────
+
+import type { Routes } from '../route';
+
+export type CallsParams = Record<never, undefined>;
+
+export const callsRoutes: Routes<CallsParams> = {};

@@ -1,0 +1,54 @@
+// ─── Navigation: the tabs ────────────────────────────────────────────────────
+
+import type { ComponentType } from 'react';
+
+import CallsTab from '../screens/calls/CallsTab';
+import type { IconName } from '../theme/iconName';
+import { onDemand } from '../utils/onDemand';
+
+export type MessageSegment = 'voicemail' | 'fax' | 'chat';
+
+export type TabParams = {
+  Calls: { segment?: 'keypad' | 'recent'; number?: string } | undefined;
+  Messages: { segment?: MessageSegment } | undefined;
+  Contacts: undefined;
+  Meetings: undefined;
+  Settings: undefined;
+};
+
+export type TabName = keyof TabParams;
+
+interface Tab {
+  path: string;
+  screen: ComponentType;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+export const TABS: Record<TabName, Tab> = {
+  Calls: { path: '', screen: CallsTab, icon: 'call-outline', activeIcon: 'call' },
+  Messages: {
+    path: 'messages',
+    screen: onDemand(() => import('../screens/messages/MessagesTab')),
+    icon: 'chatbubbles-outline',
+    activeIcon: 'chatbubbles',
+  },
+  Contacts: {
+    path: 'contacts',
+    screen: onDemand(() => import('../screens/contacts/ContactsTab')),
+    icon: 'people-outline',
+    activeIcon: 'people',
+  },
+  Meetings: {
+    path: 'meetings',
+    screen: onDemand(() => import('../screens/meetings/MeetingsTab')),
+    icon: 'videocam-outline',
+    activeIcon: 'videocam',
+  },
+  Settings: {
+    path: 'settings',
+    screen: onDemand(() => import('../screens/settings/SettingsTab')),
+    icon: 'settings-outline',
+    activeIcon: 'settings',
+  },
+};

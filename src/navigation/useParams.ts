@@ -1,0 +1,9 @@
+// ─── Navigation: a screen's own parameters ───────────────────────────────────
+
+import { useRoute } from '@react-navigation/native';
+
+import type { StackParams } from './routeTable';
+
+export function useParams<Name extends keyof StackParams>(): NonNullable<StackParams[Name]> {
+  return (useRoute().params ?? {}) as NonNullable<StackParams[Name]>;
+}

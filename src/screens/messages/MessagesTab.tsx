@@ -1,0 +1,68 @@
+// ─── Screen: the Messages tab ────────────────────────────────────────────────
+
+import { useLinkTo, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ConversationList } from '../../components/chat/ConversationList';
+import { FaxList } from '../../components/fax/FaxList';
+import { TabPage } from '../../components/page/TabPage';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { Segments } from '../../components/ui/Segments';
+import { VoicemailList } from '../../components/voicemail/VoicemailList';
+import { useUnreadCounts } from '../../hooks/messages/useUnreadCounts';
+import type { MessageSegment, TabParams } from '../../navigation/tabs';
+
+const SEGMENTS = {
+  voicemail: {
+    label: 'Voicemail',
+    List: VoicemailList,
+    action: { label: 'Greetings', icon: 'mic', link: '/my-phone/greetings' },
+  },
+  fax: { label: 'Fax', List: FaxList, action: { label: 'New fax', icon: 'add', link: '/new-fax' } },
+  chat: {
+    label: 'Chat',
+    List: ConversationList,
+    action: { label: 'New chat', icon: 'add', link: '/new-chat' },
+  },
+} as const;
+
+export default function MessagesTab(): ReactNode {
+  const navigation = useNavigation();
+  const openLink = useLinkTo();
+  const unread = useUnreadCounts();
+  const { params } = useRoute<RouteProp<TabParams, 'Messages'>>();
+
+  const names = Object.keys(SEGMENTS) as MessageSegment[];
+  const current = names.find((name) => name === params?.segment) ?? 'voicemail';
+  const { List, action } = SEGMENTS[current];
+
+  return (
+    <TabPage
+      title="Messages"
+      actions={
+        <RoundButton
+          fill="brand"
+          icon={action.icon}
+          label={action.label}
+          onPress={() => openLink(action.link)}
+        />
+      }
+      controls={
+        <Segments
+          label="Kind of message"
+          segments={names.map((value) => ({
+            value,
+            label: SEGMENTS[value].label,
+            count: unread[value],
+          }))}
+          value={current}
+          onChange={(segment) =>
+            navigation.navigate('Tabs', { screen: 'Messages', params: { segment } })
+          }
+        />
+      }
+    >
+      <List />
+    </TabPage>
+  );
+}

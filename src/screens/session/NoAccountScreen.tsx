@@ -1,0 +1,34 @@
+// ─── Screen: signed in, while the account is loading or missing ──────────────
+
+import type { ReactNode } from 'react';
+
+import { Pending } from '../../components/list/Pending';
+import { Scroller } from '../../components/page/Scroller';
+import { Sky } from '../../components/page/Sky';
+import { EmergencyButton } from '../../components/session/EmergencyButton';
+import { Button } from '../../components/ui/Button';
+import type { LiveStatus } from '../../hooks/data/useLiveSource';
+import { useSignOut } from '../../hooks/session/useSignOut';
+
+export default function NoAccountScreen({ status }: { status: LiveStatus }): ReactNode {
+  const signOut = useSignOut();
+  const shutOut = status.failure?.code === 'permission-denied';
+  return (
+    <Sky>
+      <Scroller centred>
+        <Pending
+          status={shutOut ? { ...status, failure: undefined } : status}
+          empty={{
+            icon: 'mail-unread-outline',
+            title: 'This account isn’t part of a company',
+            hint: 'Ask your admin to invite you, then sign in again.',
+          }}
+        />
+        {!status.loading && (
+          <Button look="glass" label="Sign out" busy={signOut.busy} onPress={signOut.run} />
+        )}
+        <EmergencyButton />
+      </Scroller>
+    </Sky>
+  );
+}

@@ -1,0 +1,3 @@
+// ─── Slot: startCalling ──────────────────────────────────────────────────────
+
+export function startCalling(): void {}

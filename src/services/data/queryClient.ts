@@ -1,0 +1,12 @@
+// ─── Service: the app's one query cache ──────────────────────────────────────
+
+import { QueryClient } from '@tanstack/react-query';
+import { millisecondsInWeek } from 'date-fns/constants';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { gcTime: millisecondsInWeek, retry: false, refetchOnWindowFocus: false },
+    // Offline, an action fails at once with its reason. What should wait uses the send queue.
+    mutations: { networkMode: 'always' },
+  },
+});

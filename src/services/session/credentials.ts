@@ -1,0 +1,53 @@
+// ─── Service: signing in and choosing a password ─────────────────────────────
+
+import type { FirebaseError } from 'firebase/app';
+import {
+  confirmPasswordReset,
+  signInWithEmailAndPassword,
+  verifyPasswordResetCode,
+} from 'firebase/auth';
+
+import { Refusal } from '../../../domain/refusal';
+import { appServices } from '../../config/appServices';
+import { withDeadline } from '../../utils/deadline';
+import { unreachable } from '../../utils/failure';
+
+const SIGN_IN_DEADLINE_MS = 15_000;
+
+const WRONG_LOGIN = 'That e-mail and password don’t match. Check them and try again.';
+const STALE_LINK = 'This link has expired or was already used. Ask for a new one.';
+
+const MESSAGES: Record<string, string> = {
+  'auth/invalid-credential': WRONG_LOGIN,
+  'auth/invalid-email': WRONG_LOGIN,
+  'auth/user-not-found': WRONG_LOGIN,
+  'auth/wrong-password': WRONG_LOGIN,
+  'auth/user-disabled': 'This account is switched off. Ask your admin.',
+  'auth/too-many-requests': 'Too many tries. Wait a few minutes, or reset your password.',
+  'auth/expired-action-code': STALE_LINK,
+  'auth/invalid-action-code': STALE_LINK,
+  'auth/password-does-not-meet-requirements': 'Choose a longer, more varied password.',
+};
+
+function toRefusal(error: FirebaseError): never {
+  const message = MESSAGES[error.code];
+  throw message ? new Refusal('unauthenticated', message) : unreachable();
+}
+
+/** Gives a request to Firebase Authentication its time limit and its plain-words failure. */
+export function authRequest<Value>(request: Promise<Value>): Promise<Value> {
+  const late = new Refusal('unavailable', 'Signing in is taking too long. Check your connection.');
+  return withDeadline(request.catch(toRefusal), SIGN_IN_DEADLINE_MS, late);
+}
+
+export async function signInWithPassword(email: string, password: string): Promise<void> {
+  await authRequest(signInWithEmailAndPassword(appServices().backend.auth, email, password));
+}
+
+/** `code` comes from an invitation or a reset e-mail. */
+export async function choosePassword(code: string, password: string): Promise<void> {
+  const { auth } = appServices().backend;
+  const email = await authRequest(verifyPasswordResetCode(auth, code));
+  await authRequest(confirmPasswordReset(auth, code, password));
+  await signInWithPassword(email, password);
+}

@@ -1,0 +1,60 @@
+// ─── Service: what is opened and closed as users come and go ─────────────────
+
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+
+import { appServices } from '../../config/appServices';
+import { useSessionStore } from '../../stores/sessionStore';
+import { withDeadline } from '../../utils/deadline';
+import { unreachable } from '../../utils/failure';
+import { openStoredCache } from '../data/storedCache';
+import { openSendQueue } from '../sendQueue/sendQueue';
+import { wipeUserStorage } from '../userStorage';
+
+type Task = () => Promise<unknown>;
+
+const FAREWELL_DEADLINE_MS = 5000;
+
+const farewells = new Set<Task>();
+let closers: (() => void)[] = [];
+
+/** Runs while the user is still signed in, to revoke or remove what this device holds. */
+export function beforeSignOut(task: Task): () => void {
+  farewells.add(task);
+  return () => farewells.delete(task);
+}
+
+function closeStores(): void {
+  closers.forEach((close) => close());
+  closers = [];
+}
+
+async function changeUser(userId: string | undefined): Promise<void> {
+  closeStores();
+  useSessionStore.setState({
+    phase: userId ? 'starting' : 'signedOut',
+    userId: null,
+    account: null,
+  });
+  if (!userId) return;
+
+  // A session that merely expired keeps its unsent items, for the same user only.
+  await wipeUserStorage({ except: userId });
+  closers = await Promise.all([openStoredCache(userId), openSendQueue(userId)]);
+  useSessionStore.setState({ phase: 'signedIn', userId });
+}
+
+export function watchSession(): void {
+  let changing = Promise.resolve();
+  onAuthStateChanged(appServices().backend.auth, (user) => {
+    changing = changing.then(() => changeUser(user?.uid));
+  });
+}
+
+export async function endSession(): Promise<void> {
+  await Promise.allSettled(
+    [...farewells].map((task) => withDeadline(task(), FAREWELL_DEADLINE_MS, unreachable())),
+  );
+  await signOut(appServices().backend.auth);
+  closeStores();
+  await wipeUserStorage();
+}

@@ -1,0 +1,5 @@
+// ─── Theme: the names of our icons ───────────────────────────────────────────
+
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
+export type IconName = keyof typeof Ionicons.glyphMap;

@@ -1,0 +1,36 @@
+// ─── Theme: the bundled font and the text styles ─────────────────────────────
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import type { TextStyle } from 'react-native';
+
+export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+
+export const FACE = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const satisfies Record<string, keyof typeof FONT_FILES>;
+
+export const TEXT_STYLES = {
+  display: { fontFamily: FACE.regular, fontSize: 30, lineHeight: 38 },
+  title: { fontFamily: FACE.bold, fontSize: 27, lineHeight: 34, letterSpacing: -0.5 },
+  heading: { fontFamily: FACE.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  bar: { fontFamily: FACE.bold, fontSize: 17, lineHeight: 22 },
+  strong: { fontFamily: FACE.medium, fontSize: 15, lineHeight: 20 },
+  body: { fontFamily: FACE.regular, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: FACE.medium, fontSize: 13, lineHeight: 18 },
+  hint: { fontFamily: FACE.regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: FACE.regular, fontSize: 12, lineHeight: 16 },
+  tag: { fontFamily: FACE.medium, fontSize: 11, lineHeight: 14 },
+  section: {
+    fontFamily: FACE.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 1.1,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextKind = keyof typeof TEXT_STYLES;

@@ -1,0 +1,44 @@
+// ─── Theme: the palette in force, and styles made from it ────────────────────
+
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
+
+import { useAppearanceStore } from '../stores/appearanceStore';
+import { DAY, MIDNIGHT, type Palette } from './palettes';
+
+/** Call and meeting screens set NAVY here, and every shared part inside them follows. */
+export const PaletteOverride = createContext<Palette | null>(null);
+
+export function usePalette(): Palette {
+  const system = useColorScheme();
+  const chosen = useAppearanceStore((state) => state.appearance);
+  const scheme = chosen === 'system' ? system : chosen;
+  return use(PaletteOverride) ?? (scheme === 'dark' ? MIDNIGHT : DAY);
+}
+
+/** Makes a hook whose styles are built once for each palette. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const built = new Map<Palette, Styles>();
+  function stylesFor(palette: Palette): Styles {
+    const styles = built.get(palette) ?? StyleSheet.create<Styles>(build(palette));
+    built.set(palette, styles);
+    return styles;
+  }
+  return function useStyles() {
+    return stylesFor(usePalette());
+  };
+}
+
+/** A rim lit from the top left. */
+export function bevelOf({ bevel, glass }: Palette): ViewStyle {
+  return {
+    backgroundColor: glass,
+    borderWidth: 1.5,
+    borderTopColor: bevel.top,
+    borderLeftColor: bevel.left,
+    borderBottomColor: bevel.bottom,
+    borderRightColor: bevel.right,
+  };
+}

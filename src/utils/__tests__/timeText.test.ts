@@ -1,0 +1,20 @@
+// ─── Test: dates and durations ───────────────────────────────────────────────
+
+import { dayText, durationText } from '../timeText';
+
+const now = new Date(2027, 0, 7, 0, 5).getTime();
+
+test.each([
+  [new Date(2027, 0, 7, 0, 1), 'Today'],
+  [new Date(2027, 0, 6, 23, 59), 'Yesterday'],
+  [new Date(2027, 0, 8, 9), 'Tomorrow'],
+  [new Date(2027, 0, 2), 'Sat 2 Jan'],
+  [new Date(2026, 11, 24), '24 Dec 2026'],
+])('%s is %j', (at, text) => expect(dayText(at.getTime(), now)).toBe(text));
+
+test.each([
+  [7.9, '0:07'],
+  [750, '12:30'],
+  [3765, '1:02:45'],
+  [-2, '0:00'],
+])('%d seconds is %j', (seconds, text) => expect(durationText(seconds)).toBe(text));

@@ -1,0 +1,32 @@
+// ─── Utility: a weekly schedule in words ─────────────────────────────────────
+
+import type { Schedule } from '../../domain/model/fields';
+
+export const DAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+] as const;
+
+const NAMED_SETS: Record<string, string> = {
+  1234567: 'Every day',
+  12345: 'Weekdays',
+  67: 'Weekends',
+};
+
+function daysText(days: number[]): string {
+  const sorted = [...days].sort();
+  return (
+    NAMED_SETS[sorted.join('')] ?? sorted.map((day) => DAY_NAMES[day - 1]?.slice(0, 3)).join(', ')
+  );
+}
+
+export function scheduleText({ days, start, end }: Schedule): string {
+  if (start === '00:00' && end === '00:00') return `${daysText(days)}, all day`;
+  const overnight = end <= start && end !== '00:00';
+  return `${daysText(days)}, ${start}–${end}${overnight ? ' the next day' : ''}`;
+}
