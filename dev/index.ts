@@ -1,0 +1,12 @@
+// ─── Entry: development, which hands in the stand-ins ────────────────────────
+
+import { launch } from '../launch';
+import { openEmulatedBackend } from './client/emulatedBackend';
+import { localMediaStore } from './client/localMediaStore';
+import { localPushService } from './client/localPushService';
+
+launch({
+  backend: openEmulatedBackend(),
+  pushService: localPushService,
+  mediaStore: localMediaStore,
+});

@@ -1,0 +1,10 @@
+// ─── Dev: lets Metro see the app, which is outside this folder ───────────────
+
+const { dirname } = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(module.path);
+config.watchFolders = [dirname(module.path)];
+
+module.exports = config;

@@ -1,0 +1,48 @@
+// ─── Dev stack: the Firebase emulators ───────────────────────────────────────
+
+import { existsSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { fromRoot } from '../../scripts/paths';
+import { PROJECT_ID } from '../addresses';
+import type { StartPart } from './context';
+import { requireProgram } from './prerequisites';
+import { startProgram } from './program';
+
+/** A CLI configuration of our own: no account, no usage reports, and today's notice "seen". */
+async function quietCliHome(dataFolder: string): Promise<string> {
+  const home = join(dataFolder, 'cli');
+  await mkdir(join(home, 'configstore'), { recursive: true });
+  await writeFile(
+    join(home, 'configstore/firebase-tools.json'),
+    JSON.stringify({ usage: false, motd: { fetched: Date.now() } }),
+  );
+  return home;
+}
+
+export const startEmulators: StartPart = async ({ dataFolder }) => {
+  const saved = join(dataFolder, 'firebase');
+  return startProgram({
+    name: 'The Firebase emulators',
+    command: requireProgram('firebase'),
+    args: [
+      'emulators:start',
+      '--only=auth,firestore,functions',
+      `--project=${PROJECT_ID}`,
+      `--config=${fromRoot('firebase.json')}`,
+      `--export-on-exit=${saved}`,
+      ...(existsSync(saved) ? [`--import=${saved}`] : []),
+    ],
+    cwd: dataFolder,
+    env: {
+      XDG_CONFIG_HOME: await quietCliHome(dataFolder),
+      METADATA_SERVER_DETECTION: 'none',
+      NO_UPDATE_NOTIFIER: '1',
+      npm_config_offline: 'true',
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    },
+    logFile: join(dataFolder, 'emulators.log'),
+    readyWhen: /All emulators ready/,
+  });
+};

@@ -1,0 +1,36 @@
+// ─── Dev stack: Expo's development server ────────────────────────────────────
+
+import { join } from 'node:path';
+
+import { EXPO_CLI, OFFLINE_EXPO } from '../../scripts/expoCli';
+import { fromRoot } from '../../scripts/paths';
+import { localUrl, PORTS } from '../addresses';
+import type { StartPart } from './context';
+import { startProgram } from './program';
+
+export const startExpo: StartPart = ({ dataFolder, lanAddress, report }) =>
+  startProgram({
+    name: 'Expo',
+    command: process.execPath,
+    // Without the order, "localhost" can mean IPv6 only, which the printed address would miss.
+    args: [
+      '--dns-result-order=ipv4first',
+      EXPO_CLI,
+      'start',
+      '--web',
+      '--localhost',
+      '--dev-client',
+      '--port',
+      String(PORTS.app),
+    ],
+    cwd: fromRoot('dev'),
+    env: {
+      ...OFFLINE_EXPO,
+      BROWSER: 'none',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...(lanAddress && { EXPO_PACKAGER_PROXY_URL: localUrl('app', lanAddress) }),
+    },
+    logFile: join(dataFolder, 'expo.log'),
+    readyWhen: /Waiting on|Logs for your project/,
+    onLine: (line) => /error|failed/i.test(line) && report(line),
+  });

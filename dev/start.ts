@@ -1,0 +1,34 @@
+// ─── Command: npm run dev ────────────────────────────────────────────────────
+
+import { parseArgs } from 'node:util';
+
+import { fromRoot } from '../scripts/paths';
+import { startEmulators } from './stack/emulators';
+import { startExpo } from './stack/expoServer';
+import { findLanAddress, openToLan } from './stack/lan';
+import { EMULATOR_ENVIRONMENT } from './stack/localSettings';
+import { FOR_EVER, runWithStack } from './stack/stack';
+import { standIns } from './stack/standIns';
+import { warmUpFunctions } from './stack/warmUp';
+
+const { values: flags } = parseArgs({ options: { lan: { type: 'boolean' } } });
+
+const options = {
+  dataFolder: fromRoot('dev/.data'),
+  lanAddress: flags.lan ? findLanAddress() : undefined,
+  report: console.log,
+};
+
+void runWithStack(options, async ({ context, start }) => {
+  console.log('Starting the emulators, the stand-ins and Expo…');
+  await start(startEmulators, startExpo, ...standIns());
+  await start(openToLan);
+
+  // The Admin SDK reads its environment as it loads, so the seed is imported after this.
+  Object.assign(process.env, context.settings, EMULATOR_ENVIRONMENT);
+  const { seedOnce, welcomeText } = await import('./seed/seed');
+  await Promise.all([seedOnce(), warmUpFunctions()]);
+
+  console.log(welcomeText(context));
+  return FOR_EVER;
+});

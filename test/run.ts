@@ -1,0 +1,52 @@
+// ─── Command: npm test, test:e2e, test:asterisk and test:stack ───────────────
+
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
+import { PORTS } from '../dev/addresses';
+import type { StartPart } from '../dev/stack/context';
+import { startEmulators } from '../dev/stack/emulators';
+import { serve } from '../dev/stack/httpServer';
+import { FOR_EVER, runWithStack } from '../dev/stack/stack';
+import { standIns } from '../dev/stack/standIns';
+import { warmUpFunctions } from '../dev/stack/warmUp';
+import { exportApp } from '../scripts/expoCli';
+import { fromRoot } from '../scripts/paths';
+import { STACK_FOLDER } from './support/folders';
+
+const [mode, ...args] = process.argv.slice(2);
+const onAsterisk = mode === 'asterisk' || (mode === 'stack' && args.includes('--asterisk'));
+
+const serveApp: StartPart = () =>
+  serve(createServer(sirv(fromRoot('dev/dist'), { single: true, dev: true })), PORTS.app);
+
+const startAsterisk: StartPart = async (context) =>
+  (await import('./support/asterisk/start')).start(context);
+
+async function run(tool: string, toolArgs: string[]) {
+  const [code] = await once(spawn(tool, toolArgs, { stdio: 'inherit' }), 'exit');
+  return code ?? 1;
+}
+
+rmSync(STACK_FOLDER, { recursive: true, force: true });
+
+void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async ({ start }) => {
+  const servers = onAsterisk ? [...standIns({ except: 'switch' }), startAsterisk] : standIns();
+  await Promise.all([
+    start(startEmulators, serveApp, ...servers).then(warmUpFunctions),
+    mode !== 'stack' && exportApp(fromRoot('dev'), ['--platform', 'web']),
+  ]);
+
+  if (mode === 'stack') {
+    console.log('The test stack is up. Run Jest or Playwright beside it; Ctrl-C stops it.');
+    return FOR_EVER;
+  }
+  const jestCode = mode === 'all' ? await run('jest', ['--maxWorkers=2']) : 0;
+  const projects = onAsterisk ? ['calls', 'asterisk'] : ['app', 'calls'];
+  const selection = projects.map((name) => `--project=${name}`);
+  return (await run('playwright', ['test', ...selection, ...args])) || jestCode;
+});

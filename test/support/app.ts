@@ -1,0 +1,94 @@
+// ─── Test support: the app in a browser ──────────────────────────────────────
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import { LOOPBACK } from '../../dev/addresses';
+import type { Person } from './company';
+import { SCREENSHOT_FOLDER } from './folders';
+
+export { expect };
+
+/** What Chromium and Firestore print when a test cuts the network or a request is refused. */
+const EXPECTED_NOISE = /Failed to load resource|@firebase\/firestore|WebSocket connection/;
+
+type Prepare = (context: BrowserContext) => Promise<unknown>;
+
+interface Fixtures {
+  /** A new device, with nobody signed in. Anything on its console fails the test. */
+  newDevice: (prepare?: Prepare) => Promise<Page>;
+  /** A new device, signed in as this person, at this path. */
+  openApp: (person: Person, path?: string, prepare?: Prepare) => Promise<Page>;
+}
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+export const field = (page: Page, name: string) =>
+  page.getByLabel(name, { exact: true }).filter({ visible: true });
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).filter({ visible: true }).first();
+
+export async function signIn(page: Page, { email, password }: Pick<Person, 'email' | 'password'>) {
+  await field(page, 'Work e-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+export const test = base.extend<Fixtures>({
+  async newDevice({ browser }, provide) {
+    const contexts: BrowserContext[] = [];
+    const problems: string[] = [];
+
+    await provide(async (prepare) => {
+      const context = await browser.newContext({ permissions: ['microphone', 'camera'] });
+      contexts.push(context);
+      await context.route(new RegExp(`^https?://(?!${LOOPBACK}:)`), (route) => route.abort());
+      context.on('weberror', (error) => problems.push(String(error.error().stack)));
+      context.on('console', (message) => {
+        if (message.type() === 'error' && !EXPECTED_NOISE.test(message.text()))
+          problems.push(message.text());
+      });
+      await prepare?.(context);
+      return context.newPage();
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(problems).toEqual([]);
+  },
+
+  async openApp({ newDevice }, provide) {
+    await provide(async (person, path = '/', prepare) => {
+      const page = await newDevice(prepare);
+      await page.goto(path);
+      await signIn(page, person);
+      await expect(field(page, 'Work e-mail')).toBeHidden();
+      return page;
+    });
+  },
+});
+
+/** Checks the screen with axe. With SCREENSHOTS set, also saves it light, and dark at 320 points. */
+export async function inspect(page: Page, name: string) {
+  if (process.env.SCREENSHOTS) {
+    const viewport = page.viewportSize()!;
+    const save = (look: string) =>
+      page.screenshot({ path: `${SCREENSHOT_FOLDER}/${name}-${look}.png`, animations: 'disabled' });
+    await save('light');
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.evaluate(() => new Promise((done) => requestIdleCallback(done, { timeout: 1000 })));
+    await save('dark');
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.setViewportSize(viewport);
+  }
+
+  // axe cannot see through gradients; the palettes have a contrast test of their own.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude('[aria-hidden="true"]')
+    .disableRules('color-contrast')
+    .analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html}`)).toEqual([]);
+}
