@@ -1,0 +1,95 @@
+// ─── Telephony: a scripted SIP phone, or the carrier's end of the trunk ──────
+
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { LOOPBACK, PORTS } from '../../../dev/addresses';
+import type { SipLogin } from './digest';
+import { IncomingCall } from './incomingCall';
+import { waitUntil } from './listener';
+import { OutgoingCall } from './outgoingCall';
+import { sipUri, type PhoneCall } from './phoneCall';
+import type { SipHeaders, SipMessage } from './sipMessage';
+import { newDialog, openSipSocket } from './sipSocket';
+
+export const OUTSIDE_CALLER = '+447700900123';
+
+const WITHHELD = '"Anonymous" <sip:anonymous@anonymous.invalid>';
+const REGISTRATION_SECONDS = 600;
+const FAREWELL_MS = 3000;
+
+export interface CallOptions {
+  /** The caller ID; null withholds it. */
+  from?: string | null;
+  name?: string;
+  /** Sent from the answer on. Zero is silence, and null sends no audio packets at all. */
+  tone?: number | null;
+  headers?: SipHeaders;
+}
+
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
+
+export const openTrunk = () => openPhone(PORTS.trunkSip);
+
+export const openDeskPhone = (login: SipLogin) => openPhone(0, login);
+
+async function openPhone(port: number, login?: SipLogin) {
+  const calls = new Map<string, PhoneCall>();
+  /** Every call that has rung here, oldest first. */
+  const incoming: IncomingCall[] = [];
+  const handedOut = new Set<IncomingCall>();
+  const socket = await openSipSocket(port, login, receive);
+
+  async function receive(request: SipMessage) {
+    const known = calls.get(request.header('Call-ID'));
+    if (known) return known.receive(request);
+    if (request.method === 'ACK') return;
+    if (request.header('To').includes(';tag=')) return socket.respond(request, 481);
+    if (request.method !== 'INVITE') return socket.respond(request, 200);
+
+    const ringing = new IncomingCall(socket, request);
+    calls.set(ringing.dialog.callId, ringing);
+    await ringing.ring();
+    incoming.push(ringing);
+  }
+
+  /** Returns as soon as the INVITE has left. */
+  async function call(to: string, options: CallOptions = {}) {
+    const { from = login?.username ?? OUTSIDE_CALLER, name, tone = 0, headers } = options;
+    const displayName = name ? `"${name.replace(/["\\]/g, '\\$&')}" ` : '';
+    const caller = from === null ? WITHHELD : `${displayName}<${sipUri(from)}>`;
+
+    const placed = new OutgoingCall(socket, newDialog(caller, sipUri(to)));
+    calls.set(placed.dialog.callId, placed);
+    await placed.dial(tone, headers);
+    return placed;
+  }
+
+  /** Waits for a call (to this number, if given) that has not been handed out yet. */
+  async function nextCall(to?: string, timeoutMs?: number) {
+    const next = await waitUntil(
+      `${to ?? 'the phone'} rings`,
+      () => incoming.find((rung) => !handedOut.has(rung) && (!to || rung.to === to)),
+      timeoutMs,
+    );
+    handedOut.add(next);
+    return next;
+  }
+
+  /** Gives the SIP status. Zero seconds ends the registration. */
+  async function register(seconds = REGISTRATION_SECONDS) {
+    const self = `<${sipUri(login!.username)}>`;
+    const dialog = newDialog(self, `sip:${LOOPBACK}`, self);
+    const headers = { Expires: String(seconds) };
+    return (await socket.request(dialog, 'REGISTER', { headers })).status;
+  }
+
+  async function close() {
+    const farewells: Promise<unknown>[] = [...calls.values()].map((open) => open.hangUp());
+    if (login) farewells.push(register(0));
+    await Promise.race([Promise.allSettled(farewells), delay(FAREWELL_MS, null, { ref: false })]);
+    await socket.close();
+    calls.forEach((open) => open.end());
+  }
+
+  return { call, nextCall, incoming, register, close };
+}
