@@ -1,0 +1,28 @@
+// ─── Queries: who is behind a number or a user id ────────────────────────────
+
+import type { Query } from '../collection';
+import { extensionsOf, type Extension } from '../model/extension';
+import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
+
+export function extensionNumbered(companyId: string, number: string): Query<Extension> {
+  return { from: extensionsOf(companyId), where: [['number', '==', number]] };
+}
+
+export function extensionHeldBy(companyId: string, userId: string): Query<Extension> {
+  return { from: extensionsOf(companyId), where: [['userId', '==', userId]] };
+}
+
+export function directLines(companyId: string): Query<PhoneNumber> {
+  return {
+    from: PHONE_NUMBERS,
+    where: [
+      ['companyId', '==', companyId],
+      ['route', '==', 'extension'],
+    ],
+  };
+}
+
+export function directLineNumbered(companyId: string, e164: string): Query<PhoneNumber> {
+  const { from, where = [] } = directLines(companyId);
+  return { from, where: [...where, ['e164', '==', e164]] };
+}

@@ -1,0 +1,79 @@
+// ─── Hook: contacts that match the keys pressed so far ───────────────────────
+
+import { useMemo } from 'react';
+
+import { numbersForKeys, type DeviceContact } from '../../../domain/contacts/deviceContacts';
+import type { Extension } from '../../../domain/model/extension';
+import { displayNumber } from '../../../domain/phoneDisplay';
+import {
+  extensionsByName,
+  extensionsWithKeypadKey,
+  extensionsWithSearchKey,
+} from '../../../domain/queries/directory';
+import { keypadKeyOf } from '../../../domain/search';
+import { useAccount } from '../../context/AccountContext';
+import { useLiveList } from '../data/useLiveList';
+import { useSettled } from '../data/useSettled';
+import { useDeviceContacts } from './useDeviceContacts';
+
+export interface DialSuggestion {
+  id: string;
+  name: string;
+  /** What to dial. */
+  number: string;
+  /** The number as it is shown. */
+  detail: string;
+}
+
+const FEWEST_KEYS = 2;
+const MOST_SUGGESTIONS = 8;
+
+/** The directory's first page answers at once, and offline. The server searches the rest. */
+function useMatchingExtensions(keys: string | null): Extension[] {
+  const { company, user } = useAccount();
+  const firstPage = useLiveList(keys ? extensionsByName(company.id) : null);
+  const key = useSettled(keys && firstPage.hasMore ? keypadKeyOf(keys) : null);
+  const spelled = useLiveList(key ? extensionsWithKeypadKey(company.id, key) : null);
+  const numbered = useLiveList(key ? extensionsWithSearchKey(company.id, key) : null);
+
+  return useMemo(() => {
+    if (!keys) return [];
+    const found = [...numbered.rows, ...spelled.rows, ...firstPage.rows];
+    const others = found.filter(({ id }) => id !== user.extensionId);
+    const ranked = [
+      ...others.filter(({ number }) => number === keys),
+      ...others.filter(({ number }) => number.startsWith(keys)),
+      ...others.filter(({ keypadKeys }) => keypadKeys.includes(keypadKeyOf(keys))),
+    ];
+    return [...new Map(ranked.map((extension) => [extension.id, extension])).values()];
+  }, [keys, firstPage.rows, spelled.rows, numbered.rows, user.extensionId]);
+}
+
+function suggestionsOf(contact: DeviceContact, keys: string): DialSuggestion[] {
+  return numbersForKeys(contact, keys).map(({ written }, place) => ({
+    id: `${contact.id}:${place}`,
+    name: contact.name,
+    number: written,
+    detail: written,
+  }));
+}
+
+/** By keypad letters or by digits: colleagues first, then the phone's own contacts. */
+export function useDialSuggestions(digits: string): DialSuggestion[] {
+  const { country } = useAccount().company;
+  const keys = digits.length >= FEWEST_KEYS ? digits : null;
+  const extensions = useMatchingExtensions(keys);
+  const { contacts } = useDeviceContacts();
+
+  return useMemo(() => {
+    if (!keys) return [];
+    const colleagues = extensions.map(({ id, name, number }) => ({
+      id,
+      name,
+      number,
+      detail: displayNumber(number, country),
+    }));
+    const own = contacts.flatMap((contact) => suggestionsOf(contact, keys));
+    return [...colleagues, ...own].slice(0, MOST_SUGGESTIONS);
+  }, [keys, extensions, contacts, country]);
+}
