@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import type { Collection } from './collection';
 import { idField } from './model/fields';
 
 /** What opens when the push is tapped. */
@@ -35,3 +36,30 @@ export interface PushTokens {
   /** iOS only: the PushKit token, for calls. */
   voipToken: string | null;
 }
+
+export const pushTokenField = z.string().min(1).max(1024);
+
+/** The Android notification channel that alerts arrive on. */
+export const ALERT_CHANNEL = 'alerts';
+
+/** Written by its user. Its id is the device's. */
+export interface PushRegistration extends PushTokens {
+  id: string;
+  userId: string;
+  refreshedAt: number;
+}
+
+export function pushRegistrationsOf(userId: string): Collection<PushRegistration> {
+  return { path: `users/${userId}/pushRegistrations` };
+}
+
+/** Server only: proof that a user has had an alert. It holds the words only until they are sent. */
+export interface PushDelivery {
+  id: string;
+  userId: string;
+  alert: Alert | null;
+  createdAt: number;
+  retryAt: number | null;
+}
+
+export const PUSH_DELIVERIES: Collection<PushDelivery> = { path: 'pushDeliveries' };

@@ -1,5 +1,27 @@
-// ─── API: signed media URLs ──────────────────────────────────────────────────
+// ─── API: signed media URLs, audio conversion and push tokens ────────────────
 
-import type { Operations } from './operation';
+import { z } from 'zod';
 
-export const mediaOperations = {} satisfies Operations;
+import { mediaKeyField } from '../model/fields';
+import { pushTokenField } from '../push';
+import { returns, type Operations } from './operation';
+
+/** The store accepts only a PUT with these headers and a body of the declared size. */
+export interface UploadTicket {
+  url: string;
+  headers: Record<string, string>;
+}
+
+const oneFile = z.object({ key: mediaKeyField });
+
+export const mediaOperations = {
+  signUpload: {
+    access: 'member',
+    input: oneFile.extend({ mime: z.string().max(255), sizeBytes: z.number().int().nonnegative() }),
+    output: returns<UploadTicket>(),
+  },
+  signDownload: { access: 'member', input: oneFile, output: returns<{ url: string }>() },
+  removeUpload: { access: 'member', input: oneFile },
+  /** Public, for a device that signed out while offline. Knowing the token is its proof. */
+  forgetPushToken: { access: 'public', input: z.object({ token: pushTokenField }) },
+} satisfies Operations;

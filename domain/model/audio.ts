@@ -5,6 +5,9 @@ import { z } from 'zod';
 import { companyCollection } from '../collection';
 import { idField, mediaKeyField, nameField } from './fields';
 
+export const CLIP_SAMPLE_RATE = 8000;
+export const CLIP_MIME = 'audio/wav';
+
 /** Audio as callers hear it: an 8 kHz mono 16-bit WAV, with its loudness (0 to 1) for drawing. */
 export const clipSchema = z.object({
   mediaKey: mediaKeyField,

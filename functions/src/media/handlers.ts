@@ -1,6 +1,20 @@
-// ─── Handlers: signed media URLs ─────────────────────────────────────────────
+// ─── Handlers: signed media URLs, audio conversion and push tokens ───────────
 
 import type { mediaOperations } from '../../../domain/api/media';
 import type { Handlers } from '../core/handlers';
+import { forgetToken } from '../push/registrations';
+import { requireWritable } from './access';
+import { removeObject } from './objectStore';
+import { signDownload, signUpload } from './userUrls';
 
-export const mediaHandlers: Handlers<typeof mediaOperations> = {};
+export const mediaHandlers: Handlers<typeof mediaOperations> = {
+  signUpload,
+  signDownload: async ({ key }, caller) => ({ url: await signDownload(key, caller) }),
+
+  async removeUpload({ key }, caller) {
+    await requireWritable(caller, key);
+    await removeObject(key);
+  },
+
+  forgetPushToken: ({ token }) => forgetToken(token),
+};

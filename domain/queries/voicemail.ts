@@ -1,0 +1,52 @@
+// ─── Queries: voicemail and greetings ────────────────────────────────────────
+
+import type { Query } from '../collection';
+import { greetingsOf, type Greeting } from '../model/audio';
+import {
+  voicemailBoxesOf,
+  voicemailsOf,
+  type Voicemail,
+  type VoicemailBox,
+} from '../model/voicemail';
+
+const EVERY_VOICEMAIL = { from: voicemailsOf('any'), everywhere: true } as const;
+
+export function boxesOfExtension(companyId: string, extensionId: string): Query<VoicemailBox> {
+  return {
+    from: voicemailBoxesOf(companyId),
+    where: [['memberExtensionIds', 'array-contains', extensionId]],
+  };
+}
+
+export function voicemailsInBox(companyId: string, boxId: string): Query<Voicemail> {
+  return {
+    from: voicemailsOf(companyId),
+    where: [
+      ['boxId', '==', boxId],
+      ['deleted', '==', false],
+    ],
+    orderBy: [['receivedAt', 'desc']],
+  };
+}
+
+export function unreadInBox(companyId: string, boxId: string): Query<Voicemail> {
+  const { where = [], ...rest } = voicemailsInBox(companyId, boxId);
+  return { ...rest, where: [...where, ['read', '==', false]] };
+}
+
+export function voicemailsToEmail(now: number): Query<Voicemail> {
+  return { ...EVERY_VOICEMAIL, where: [['emailDueAt', '<=', now]] };
+}
+
+export function voicemailsDeletedBefore(instant: number): Query<Voicemail> {
+  return { ...EVERY_VOICEMAIL, where: [['deletedAt', '<', instant]] };
+}
+
+/** The owner is a user, or the company itself. */
+export function greetingsOwnedBy(companyId: string, ownerId: string): Query<Greeting> {
+  return {
+    from: greetingsOf(companyId),
+    where: [['ownerId', '==', ownerId]],
+    orderBy: [['name', 'asc']],
+  };
+}

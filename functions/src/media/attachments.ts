@@ -1,0 +1,27 @@
+// ─── Media: the Attachment document of each upload ───────────────────────────
+
+import { createHash } from 'node:crypto';
+
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import { attachmentsOf, type Attachment } from '../../../domain/model/attachment';
+import { refTo } from '../core/database';
+import { partsOf } from './access';
+
+function documentFor(key: string): DocumentReference<Attachment> {
+  const id = createHash('sha256').update(key).digest('hex');
+  return refTo(attachmentsOf(partsOf(key).scope.companyId), id);
+}
+
+export async function recordAttachment(details: Omit<Attachment, 'id'>): Promise<void> {
+  const document = documentFor(details.key);
+  await document.set({ ...details, id: document.id });
+}
+
+export async function findAttachment(key: string): Promise<Attachment | undefined> {
+  return (await documentFor(key).get()).data();
+}
+
+export async function forgetAttachment(key: string): Promise<void> {
+  await documentFor(key).delete();
+}

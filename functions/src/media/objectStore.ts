@@ -1,0 +1,60 @@
+// ─── Media: the server's own access to the store ─────────────────────────────
+
+import { secondsInDay, secondsInMinute } from 'date-fns/constants';
+
+import { parseMediaKey } from '../../../domain/mediaKeys';
+import { Refusal } from '../../../domain/refusal';
+import { logFailure } from '../core/log';
+import { forgetAttachment } from './attachments';
+import { signedUrl } from './signing';
+
+type StoreRequest = RequestInit & { method: 'GET' | 'PUT' | 'DELETE' };
+
+const REQUEST_LIFE_SEC = 5 * secondsInMinute;
+const REQUEST_TIMEOUT_MS = 30_000;
+const NOT_FOUND = 404;
+
+/** The reply's body; undefined when there is no such object. */
+async function askStore(key: string, request: StoreRequest): Promise<Buffer | undefined> {
+  const url = await signedUrl(key, { method: request.method, lifeSec: REQUEST_LIFE_SEC });
+  try {
+    const reply = await fetch(url, { ...request, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+    const body = Buffer.from(await reply.arrayBuffer());
+    if (reply.ok) return body;
+    if (reply.status === NOT_FOUND && request.method !== 'PUT') return undefined;
+    throw Object.assign(new Error('The store refused'), { code: reply.status });
+  } catch (error) {
+    logFailure('The media store failed', error, { key });
+    throw new Refusal('unavailable', 'Files cannot be reached just now. Try again in a minute.');
+  }
+}
+
+export async function putObject(key: string, bytes: Uint8Array, mime: string): Promise<void> {
+  // Without a max-age the switch downloads a greeting again for every caller.
+  const headers = { 'content-type': mime, 'cache-control': `private, max-age=${secondsInDay}` };
+  await askStore(key, { method: 'PUT', headers, body: new Uint8Array(bytes) });
+}
+
+export async function getObject(key: string): Promise<Buffer> {
+  const bytes = await askStore(key, { method: 'GET' });
+  if (!bytes) throw new Refusal('not-found', 'That file no longer exists.');
+  return bytes;
+}
+
+export async function copyObject(fromKey: string, toKey: string, mime: string): Promise<void> {
+  await putObject(toKey, await getObject(fromKey), mime);
+}
+
+/** Also removes its Attachment document. Removing what is gone is no error. */
+export async function removeObject(key: string): Promise<void> {
+  await askStore(key, { method: 'DELETE' });
+  await forgetAttachment(key);
+}
+
+/** The same URL all day, good for a day more. It is never another company's file. */
+export async function urlForSwitch(key: string, companyId: string): Promise<string> {
+  if (parseMediaKey(key)?.scope.companyId !== companyId) {
+    throw new Refusal('permission-denied', 'That file does not belong to this company.');
+  }
+  return signedUrl(key, { method: 'GET', lifeSec: secondsInDay, stableSec: secondsInDay });
+}

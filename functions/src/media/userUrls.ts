@@ -1,0 +1,50 @@
+// ─── Media: the URLs by which a user moves a file ────────────────────────────
+
+import { secondsInMinute } from 'date-fns/constants';
+
+import type { UploadTicket } from '../../../domain/api/media';
+import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../../domain/mediaKeys';
+import type { Attachment } from '../../../domain/model/attachment';
+import type { User } from '../../../domain/model/user';
+import { Refusal } from '../../../domain/refusal';
+import { requireReadable, requireWritable } from './access';
+import { recordAttachment } from './attachments';
+import { signedUrl } from './signing';
+
+const UPLOAD_LIFE_SEC = 10 * secondsInMinute;
+const DOWNLOAD_LIFE_SEC = 50 * secondsInMinute;
+const DOWNLOAD_STABLE_SEC = 10 * secondsInMinute;
+
+/** Types that no browser runs as a page. It leaves out SVG and every other "+xml". */
+const HARMLESS_TYPE = /^((image|audio|video)\/[a-z0-9.-]+|application\/pdf)$/;
+
+export async function signUpload(
+  file: Pick<Attachment, 'key' | 'mime' | 'sizeBytes'>,
+  user: User,
+): Promise<UploadTicket> {
+  const { scope } = await requireWritable(user, file.key);
+  const limit = MAX_UPLOAD_BYTES[scope.kind];
+  if (file.sizeBytes > limit) {
+    throw new Refusal('invalid-argument', `A file can be at most ${limit / MEGABYTE} MB.`);
+  }
+
+  await recordAttachment({ ...file, ownerId: user.id });
+  const servedAs = HARMLESS_TYPE.test(file.mime) ? file.mime : 'application/octet-stream';
+  const headers = { 'content-type': servedAs };
+  const url = await signedUrl(file.key, {
+    method: 'PUT',
+    lifeSec: UPLOAD_LIFE_SEC,
+    headers: { ...headers, 'content-length': String(file.sizeBytes) },
+  });
+  return { url, headers };
+}
+
+export async function signDownload(key: string, user: User): Promise<string> {
+  await requireReadable(user, key);
+  return signedUrl(key, {
+    method: 'GET',
+    lifeSec: DOWNLOAD_LIFE_SEC,
+    stableSec: DOWNLOAD_STABLE_SEC,
+    parameters: { 'response-content-disposition': 'attachment' },
+  });
+}

@@ -1,0 +1,69 @@
+// ─── Push: one alert to one user, sent once and tried until taken ────────────
+
+import { createHash } from 'node:crypto';
+
+import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
+
+import {
+  PUSH_DELIVERIES,
+  type Alert,
+  type PushDelivery,
+  type PushRegistration,
+} from '../../../domain/push';
+import { deliveriesDue, deliveriesMadeBefore } from '../../../domain/queries/push';
+import { database, findRow, findRows, refTo } from '../core/database';
+import { eraseAll } from '../media/purge';
+import { handToGateway } from './gateway';
+import { alertNotification } from './notifications';
+import { devicesOf } from './registrations';
+
+/** Keeps the retry job away from a first try that is still under way. */
+const FIRST_TRY_MS = 20_000;
+const GIVE_UP_AFTER_MS = millisecondsInHour;
+const MOST_RETRIES_A_RUN = 300;
+
+async function settle(id: string): Promise<void> {
+  await refTo(PUSH_DELIVERIES, id).update({ alert: null, retryAt: null });
+}
+
+async function attempt(id: string, alert: Alert, devices: PushRegistration[]): Promise<void> {
+  const taken = await handToGateway(
+    devices.map((device) => ({ device, notification: alertNotification(device, alert, id) })),
+  );
+  await (taken ? settle(id) : refTo(PUSH_DELIVERIES, id).update({ retryAt: Date.now() }));
+}
+
+/** False when this delivery has been made before. */
+function claim(delivery: PushDelivery): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    if (await findRow(PUSH_DELIVERIES, delivery.id, transaction)) return false;
+    transaction.create(refTo(PUSH_DELIVERIES, delivery.id), delivery);
+    return true;
+  });
+}
+
+export async function deliverOnce(userId: string, alert: Alert, onceKey: string): Promise<void> {
+  const devices = await devicesOf(userId);
+  if (devices.length === 0) return;
+
+  const id = createHash('sha256').update(`${userId}/${onceKey}`).digest('hex');
+  const createdAt = Date.now();
+  if (await claim({ id, userId, alert, createdAt, retryAt: createdAt + FIRST_TRY_MS })) {
+    await attempt(id, alert, devices);
+  }
+}
+
+export async function retryDeliveries(): Promise<void> {
+  const now = Date.now();
+  const due = await findRows(deliveriesDue(now), MOST_RETRIES_A_RUN);
+  await Promise.all(
+    due.map(async ({ id, userId, alert, createdAt }) => {
+      if (!alert || now - createdAt > GIVE_UP_AFTER_MS) return settle(id);
+      return attempt(id, alert, await devicesOf(userId));
+    }),
+  );
+}
+
+export function forgetOldDeliveries(): Promise<void> {
+  return eraseAll(deliveriesMadeBefore(Date.now() - millisecondsInWeek));
+}

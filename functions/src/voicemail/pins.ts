@@ -1,0 +1,61 @@
+// ─── Voicemail: the PIN that opens a box from any phone ──────────────────────
+
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { companyCollection } from '../../../domain/collection';
+import { boxSettingsOf, PIN_LOCK_OUT } from '../../../domain/model/voicemail';
+import { database, findRow, refTo } from '../core/database';
+import { forgetAttempts, takeAttempt } from '../core/rateLimit';
+
+export type PinVerdict = 'correct' | 'wrong' | 'locked' | 'unset';
+
+const pinsOf = companyCollection<{ salt: string; pinHash: string }>('voicemailPins');
+
+const SALT_BYTES = 16;
+const HASH_BYTES = 32;
+
+const deriveHash = promisify<string, string, number, Buffer>(scrypt);
+
+function attemptsKey(boxId: string): string {
+  return `voicemailPin:${boxId}`;
+}
+
+/** Also lifts a lock-out. Returns the time that the box's settings now show for the PIN. */
+export async function setPin(companyId: string, boxId: string, pin: string): Promise<number> {
+  const salt = randomBytes(SALT_BYTES).toString('hex');
+  const pinHash = (await deriveHash(pin, salt, HASH_BYTES)).toString('hex');
+  const pinSetAt = Date.now();
+  await database
+    .batch()
+    .set(refTo(pinsOf(companyId), boxId), { salt, pinHash })
+    .set(refTo(boxSettingsOf(companyId), boxId), { pinSetAt }, { merge: true })
+    .commit();
+  await forgetAttempts(attemptsKey(boxId));
+  return pinSetAt;
+}
+
+export async function removePin(companyId: string, boxId: string): Promise<void> {
+  await database
+    .batch()
+    .delete(refTo(pinsOf(companyId), boxId))
+    .set(refTo(boxSettingsOf(companyId), boxId), { pinSetAt: null }, { merge: true })
+    .commit();
+}
+
+export async function checkPin(companyId: string, boxId: string, pin: string): Promise<PinVerdict> {
+  const stored = await findRow(pinsOf(companyId), boxId);
+  if (!stored) return 'unset';
+
+  // The attempt is counted first, so that guesses made side by side cannot outrun the lock-out.
+  const key = attemptsKey(boxId);
+  const windowMs = PIN_LOCK_OUT.minutes * millisecondsInMinute;
+  if (!(await takeAttempt({ key, attempts: PIN_LOCK_OUT.misses, windowMs }))) return 'locked';
+
+  const hash = await deriveHash(pin, stored.salt, HASH_BYTES);
+  if (!timingSafeEqual(hash, Buffer.from(stored.pinHash, 'hex'))) return 'wrong';
+  await forgetAttempts(key);
+  return 'correct';
+}

@@ -1,0 +1,77 @@
+// ─── Voicemail: putting a recording into a box ───────────────────────────────
+
+import { boxScope, mediaKey, SERVER } from '../../../domain/mediaKeys';
+import { CLIP_SAMPLE_RATE } from '../../../domain/model/audio';
+import {
+  boxSettingsOf,
+  voicemailBoxesOf,
+  voicemailsOf,
+  type Voicemail,
+} from '../../../domain/model/voicemail';
+import { samplesOf, storeClip } from '../audio/clips';
+import { database, findRow, refTo } from '../core/database';
+import { sendAlert } from '../push/send';
+import { memberUserIds } from './boxes';
+import { describeVoicemail } from './wording';
+
+type Known = 'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedAt';
+
+/** The `id` must be the same on every try. */
+export interface Recording extends Pick<Voicemail, Known> {
+  /** 8 kHz, mono, 16-bit. */
+  wav: Uint8Array;
+  forwardedBy?: string;
+}
+
+/** Anything shorter is the click of someone hanging up at the beep. */
+const SHORTEST_MESSAGE_SAMPLES = CLIP_SAMPLE_RATE / 2;
+
+async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemail | undefined> {
+  const samples = samplesOf(wav);
+  if (samples.length < SHORTEST_MESSAGE_SAMPLES) return undefined;
+
+  const { id, companyId, boxId } = details;
+  const [clip, boxSettings] = await Promise.all([
+    storeClip(mediaKey(boxScope(companyId, boxId), SERVER, `${id}.wav`), samples),
+    findRow(boxSettingsOf(companyId), boxId),
+  ]);
+  const emailOwedTo = boxSettings?.emailUserIds ?? [];
+  const voicemail: Voicemail = {
+    ...details,
+    ...clip,
+    fromName: details.fromName || null,
+    forwardedBy: details.forwardedBy ?? null,
+    read: false,
+    deleted: false,
+    deletedAt: null,
+    emailOwedTo,
+    emailDueAt: emailOwedTo.length > 0 ? Date.now() : null,
+  };
+
+  return database.runTransaction(async (transaction) => {
+    const rival = await findRow(voicemailsOf(companyId), id, transaction);
+    if (!rival) transaction.create(refTo(voicemailsOf(companyId), id), voicemail);
+    return rival ?? voicemail;
+  });
+}
+
+/**
+ * Safe to repeat. It rejects while the media store is down, so keep the recording until it resolves.
+ * Undefined means that there is nothing to keep: no message was left, or the box has gone.
+ */
+export async function storeVoicemail(recording: Recording): Promise<Voicemail | undefined> {
+  const { id, companyId, boxId } = recording;
+  const [box, stored] = await Promise.all([
+    findRow(voicemailBoxesOf(companyId), boxId),
+    findRow(voicemailsOf(companyId), id),
+  ]);
+  const voicemail = box && (stored ?? (await createVoicemail(recording)));
+  if (!voicemail) return undefined;
+
+  const [userIds, alert] = await Promise.all([
+    memberUserIds(box),
+    describeVoicemail(voicemail, box),
+  ]);
+  await sendAlert(userIds, 'voicemail', alert, `voicemail/${id}`);
+  return voicemail;
+}
