@@ -7,7 +7,7 @@ export const SECRET_HEADER = 'X-Switch-Secret';
 /** The `account` of a leg that came from, or went to, the carrier. */
 export const TRUNK = 'trunk';
 
-// Events arrive form-encoded, so every value is text, and an empty one is left out.
+// Events arrive form-encoded, so every value is text, and an empty one may be left out.
 const channelId = z.string().regex(/^[\w.-]{1,128}$/);
 const text = z.string().max(512).default('');
 const count = z.coerce.number().int().nonnegative();
@@ -28,7 +28,7 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     type: z.literal('start'),
     account: text,
     to: text,
-    /** Meaningful only from the trunk: a device is known by its account. */
+    /** Empty when withheld. Meaningful only from the trunk: a device is known by its account. */
     from: text,
     fromName: text,
     /** The app's INTENT_HEADER. */
@@ -67,6 +67,14 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     faxStatus: z.enum(['success', 'failed']).optional(),
     faxPages: count.default(0),
     faxError: text,
+    /**
+     * Set when the server could not be reached, so that the switch itself offered an outside
+     * caller a message (`recording`). The server may never have seen this leg's `start`.
+     */
+    strandedSince: count.optional(),
+    to: text,
+    from: text,
+    fromName: text,
   }),
 ]);
 

@@ -14,12 +14,15 @@ export interface RingStep {
   accounts: string[];
   /** An E.164 number to ring through the trunk. */
   number?: string;
+  /** Empty for a withheld number, which phones are shown as "anonymous". */
   callerNumber: string;
   callerName: string;
   seconds: number;
   /** What the caller hears in place of ringback. */
   music?: MusicClass;
-  /** Played to whoever picks up, who must then press 1 to take the call. */
+  /** What either side hears when the other presses a desk phone's own hold key. */
+  holdMusic?: MusicClass;
+  /** Played to whoever picks up: 1 takes the call, and any other key ends the ring as `busy`. */
   confirm?: Sound[];
 }
 

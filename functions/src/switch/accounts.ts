@@ -1,0 +1,67 @@
+// ─── Switch: the SIP accounts of devices ─────────────────────────────────────
+
+import type { DeviceKind } from '../../../domain/model/sipAccount';
+import type { SwitchControl } from '../../../domain/switchContract/commands';
+import { ari, NOT_FOUND, readAri } from './ari';
+
+type Options = Record<string, string>;
+
+const PJSIP_OBJECTS = ['asterisk', 'config', 'dynamic', 'res_pjsip'];
+
+const EVERY_ENDPOINT: Options = {
+  context: 'new-call',
+  direct_media: 'no',
+  rewrite_contact: 'yes',
+  rtp_symmetric: 'yes',
+  rtp_timeout_hold: '3600',
+  allow_subscribe: 'no',
+};
+
+const OPTIONS_BY_KIND: Record<DeviceKind, { aor: Options; endpoint: Options }> = {
+  app: {
+    aor: {},
+    endpoint: {
+      webrtc: 'yes',
+      dtls_auto_generate_cert: 'yes',
+      allow: '!all,opus,ulaw,vp8',
+      max_video_streams: '16',
+      rtp_timeout: '15',
+    },
+  },
+  desk: {
+    // The probes keep a path open through the office's NAT, and notice an unplugged phone.
+    aor: { qualify_frequency: '25', qualify_timeout: '10' },
+    endpoint: {
+      allow: '!all,alaw,ulaw',
+      media_encryption: 'sdes',
+      media_encryption_optimistic: 'yes',
+      // Some desk phones send nothing while muted.
+      rtp_timeout: '1800',
+    },
+  },
+};
+
+async function putObject(type: string, id: string, options: Options): Promise<void> {
+  const fields = Object.entries(options).map(([attribute, value]) => ({ attribute, value }));
+  await ari('PUT', [...PJSIP_OBJECTS, type, id], { json: { fields } });
+}
+
+export const putAccount: SwitchControl['putAccount'] = async ({ id, kind, password }) => {
+  const { aor, endpoint } = OPTIONS_BY_KIND[kind];
+  await Promise.all([
+    putObject('auth', id, { username: id, password }),
+    putObject('aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor }),
+  ]);
+  await putObject('endpoint', id, { ...EVERY_ENDPOINT, ...endpoint, auth: id, aors: id });
+};
+
+export async function removeAccount(accountId: string): Promise<void> {
+  for (const type of ['endpoint', 'aor', 'auth']) {
+    await ari('DELETE', [...PJSIP_OBJECTS, type, accountId], { tolerate: NOT_FOUND });
+  }
+}
+
+export async function isRegistered(accountId: string): Promise<boolean> {
+  const endpoint = await readAri<{ state: string }>(['endpoints', 'PJSIP', accountId]);
+  return endpoint?.state === 'online';
+}

@@ -1,0 +1,57 @@
+// ─── Switch: starting, moving and ending legs ────────────────────────────────
+
+import type { Origination, Redirect } from '../../../domain/switchContract/commands';
+import { TRUNK } from '../../../domain/switchContract/events';
+import { ami } from './ami';
+import { ari, CONFLICT, NOT_FOUND, readAri } from './ari';
+
+const COMMAND_CONTEXT = 'command';
+
+interface Channel {
+  id: string;
+  name: string;
+}
+
+/** The dialplan's own helper channels are not legs. */
+export async function liveLegs(): Promise<Channel[]> {
+  const channels = await readAri<Channel[]>(['channels']);
+  if (!channels) throw new Error('The switch does not list its channels.');
+  return channels.filter(({ name }) => !name.startsWith('Local/'));
+}
+
+export async function liveLegIds(): Promise<string[]> {
+  return (await liveLegs()).map(({ id }) => id);
+}
+
+export async function originate(origination: Origination): Promise<void> {
+  const json = {
+    channelId: origination.legId,
+    endpoint: `PJSIP/${origination.number}@${TRUNK}`,
+    callerId: `<${origination.callerNumber}>`,
+    timeout: origination.seconds,
+    context: COMMAND_CONTEXT,
+    extension: origination.commandId,
+    priority: 1,
+    // A leg that nobody answers never reaches the dialplan, so it gets its handler here.
+    variables: { CALL_ID: origination.callId, 'CHANNEL(hangup_handler_push)': 'report,ended,1' },
+  };
+  await ari('POST', ['channels'], { json, tolerate: CONFLICT });
+}
+
+function redirectFields({ legId, commandId }: Redirect, prefix: string): Record<string, string> {
+  return {
+    [`${prefix}Channel`]: legId,
+    [`${prefix}Context`]: COMMAND_CONTEXT,
+    [`${prefix}Exten`]: commandId,
+    [`${prefix}Priority`]: '1',
+  };
+}
+
+export async function redirect(first: Redirect, second?: Redirect): Promise<boolean> {
+  const fields = { ...redirectFields(first, ''), ...(second && redirectFields(second, 'Extra')) };
+  return (await ami('Redirect', fields)).succeeded;
+}
+
+export async function hangUp(legId: string): Promise<void> {
+  await ari('DELETE', ['channels', legId], { tolerate: NOT_FOUND });
+}
