@@ -2,7 +2,8 @@
 
 import type { Alert, PushTokens, WakeUp } from '../../../domain/push';
 
-export type PushPermission = 'granted' | 'denied' | 'undetermined';
+/** `unavailable` is a device that no push can reach. */
+export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 
 export type ReceivedPush =
   { kind: 'alert'; alert: Alert; tapped: boolean } | { kind: 'wakeUp'; wakeUp: WakeUp };
