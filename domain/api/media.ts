@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import type { Clip } from '../model/audio';
 import { mediaKeyField } from '../model/fields';
 import { pushTokenField } from '../push';
 import { returns, type Operations } from './operation';
@@ -22,6 +23,13 @@ export const mediaOperations = {
   },
   signDownload: { access: 'member', input: oneFile, output: returns<{ url: string }>() },
   removeUpload: { access: 'member', input: oneFile },
+  /** Uses up the upload. `fileName` is only for a refusal to quote. */
+  convertAudio: {
+    access: 'member',
+    input: oneFile.extend({ fileName: z.string().max(255) }),
+    output: returns<Clip>(),
+  },
+  discardClip: { access: 'member', input: oneFile },
   /** Public, for a device that signed out while offline. Knowing the token is its proof. */
   forgetPushToken: { access: 'public', input: z.object({ token: pushTokenField }) },
 } satisfies Operations;

@@ -7,6 +7,8 @@ import { idField, mediaKeyField, nameField } from './fields';
 
 export const CLIP_SAMPLE_RATE = 8000;
 export const CLIP_MIME = 'audio/wav';
+export const MAX_CLIP_MINUTES = 5;
+export const AUDIO_FORMATS_TEXT = 'M4A, MP3, WAV or WebM';
 
 /** Audio as callers hear it: an 8 kHz mono 16-bit WAV, with its loudness (0 to 1) for drawing. */
 export const clipSchema = z.object({

@@ -1,7 +1,7 @@
 // ─── Queries: voicemail and greetings ────────────────────────────────────────
 
 import type { Query } from '../collection';
-import { greetingsOf, type Greeting } from '../model/audio';
+import { greetingsOf, musicOnHoldOf, type Greeting, type MusicOnHold } from '../model/audio';
 import {
   voicemailBoxesOf,
   voicemailsOf,
@@ -49,4 +49,12 @@ export function greetingsOwnedBy(companyId: string, ownerId: string): Query<Gree
     where: [['ownerId', '==', ownerId]],
     orderBy: [['name', 'asc']],
   };
+}
+
+export function greetingsPlaying(companyId: string, mediaKey: string): Query<Greeting> {
+  return { from: greetingsOf(companyId), where: [['mediaKey', '==', mediaKey]] };
+}
+
+export function musicPlaying(companyId: string, mediaKey: string): Query<MusicOnHold> {
+  return { from: musicOnHoldOf(companyId), where: [['mediaKey', '==', mediaKey]] };
 }

@@ -1,6 +1,7 @@
 // ─── Handlers: signed media URLs, audio conversion and push tokens ───────────
 
 import type { mediaOperations } from '../../../domain/api/media';
+import { convertUpload, discardClip } from '../audio/conversions';
 import type { Handlers } from '../core/handlers';
 import { forgetToken } from '../push/registrations';
 import { requireWritable } from './access';
@@ -16,5 +17,7 @@ export const mediaHandlers: Handlers<typeof mediaOperations> = {
     await removeObject(key);
   },
 
+  convertAudio: ({ key, fileName }, caller) => convertUpload(key, fileName, caller),
+  discardClip: ({ key }, caller) => discardClip(key, caller),
   forgetPushToken: ({ token }) => forgetToken(token),
 };

@@ -1,0 +1,45 @@
+// ─── Audio: turning an upload into a Clip, and dropping an unused one ────────
+
+import { randomUUID } from 'node:crypto';
+
+import { mediaKey, SERVER } from '../../../domain/mediaKeys';
+import type { Clip } from '../../../domain/model/audio';
+import type { User } from '../../../domain/model/user';
+import { greetingsPlaying, musicPlaying } from '../../../domain/queries/voicemail';
+import { Refusal } from '../../../domain/refusal';
+import { findRows } from '../core/database';
+import { requireContributor, requireWritable } from '../media/access';
+import { getObject, removeObject } from '../media/objectStore';
+import { storeClip } from './clips';
+import { decodeUpload } from './decode';
+import { toTelephoneAudio } from './telephoneAudio';
+
+/** Tells converted audio from the server's other files in a scope. The rules know it too. */
+const CLIP_PREFIX = 'clip-';
+
+export async function convertUpload(key: string, fileName: string, user: User): Promise<Clip> {
+  const { scope } = await requireWritable(user, key);
+  if (scope.kind === 'conversation') {
+    throw new Refusal('invalid-argument', 'A file in a chat cannot be converted.');
+  }
+
+  const bytes = await getObject(key);
+  await removeObject(key);
+  const samples = toTelephoneAudio(await decodeUpload(bytes, fileName));
+  if (!samples) throw new Refusal('invalid-argument', `“${fileName}” is silent.`);
+  return storeClip(mediaKey(scope, SERVER, `${CLIP_PREFIX}${randomUUID()}.wav`), samples);
+}
+
+/** Leaves a clip that a greeting or hold music still plays. */
+export async function discardClip(key: string, user: User): Promise<void> {
+  const { author, name } = await requireContributor(user, key);
+  if (author !== SERVER || !name.startsWith(CLIP_PREFIX)) {
+    throw new Refusal('permission-denied', 'That file is not a greeting or hold music.');
+  }
+
+  const uses = await Promise.all([
+    findRows(greetingsPlaying(user.companyId, key), 1),
+    findRows(musicPlaying(user.companyId, key), 1),
+  ]);
+  if (uses.flat().length === 0) await removeObject(key);
+}

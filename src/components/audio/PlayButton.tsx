@@ -1,0 +1,28 @@
+// ─── Component: plays or pauses a clip ───────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+import type { Clip } from '../../../domain/model/audio';
+import { usePlayhead } from '../../hooks/audio/usePlayhead';
+import { pauseClip, playClip } from '../../services/audio/playback';
+import { RoundButton } from '../ui/RoundButton';
+
+export interface PlayButtonProps {
+  clip: Clip;
+  /** Tells it from other clips on the screen: "Play Out of hours". */
+  name?: string;
+}
+
+export function PlayButton({ clip, name }: PlayButtonProps): ReactNode {
+  const { phase } = usePlayhead(clip.mediaKey);
+  const playing = phase === 'playing';
+  return (
+    <RoundButton
+      fill="brand"
+      icon={playing ? 'pause' : 'play'}
+      label={[playing ? 'Pause' : 'Play', name].filter(Boolean).join(' ')}
+      busy={phase === 'loading'}
+      onPress={playing ? pauseClip : () => playClip(clip.mediaKey)}
+    />
+  );
+}

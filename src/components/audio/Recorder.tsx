@@ -1,0 +1,46 @@
+// ─── Component: a recording in progress ──────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+import {
+  MAX_RECORDING_SEC,
+  useRecording,
+  type RecordingOutcome,
+} from '../../hooks/audio/useRecording';
+import { durationText } from '../../utils/timeText';
+import { Pane } from '../ui/Pane';
+import { RoundButton } from '../ui/RoundButton';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+import { Waveform } from './Waveform';
+
+const WARNING_SEC = 10;
+
+export function Recorder(outcome: RecordingOutcome): ReactNode {
+  const { elapsedSec, levels, finish } = useRecording(outcome);
+  const leftSec = Math.ceil(MAX_RECORDING_SEC - elapsedSec);
+  const nearlyOver = leftSec <= WARNING_SEC;
+
+  return (
+    <Pane>
+      <Stack centred gap="hair">
+        <Words kind="display" role="timer">
+          {durationText(elapsedSec)}
+        </Words>
+        <Words kind="hint" tone={nearlyOver ? 'danger' : 'quiet'}>
+          {nearlyOver ? `Stopping in ${leftSec} s` : `of up to ${durationText(MAX_RECORDING_SEC)}`}
+        </Words>
+      </Stack>
+      <Waveform levels={levels} filled={1} height={48} />
+      <RoundButton
+        captioned
+        size={72}
+        fill="danger"
+        icon="stop"
+        label="Stop"
+        busy={elapsedSec === 0}
+        onPress={finish}
+      />
+    </Pane>
+  );
+}

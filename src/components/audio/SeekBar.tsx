@@ -1,0 +1,75 @@
+// ─── Component: a waveform that is tapped or dragged to move through a clip ───
+
+import { useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+
+import type { Clip } from '../../../domain/model/audio';
+import { CORNER, TOUCH_TARGET } from '../../theme/metrics';
+import { themedStyles } from '../../theme/usePalette';
+import { durationText } from '../../utils/timeText';
+import { Waveform } from './Waveform';
+
+interface SeekBarProps {
+  clip: Clip;
+  positionSec: number;
+  onSeek(positionSec: number): void;
+}
+
+const SCREEN_READER_STEP_SEC = 5;
+const PLAYHEAD = 12;
+
+export function SeekBar({ clip, positionSec, onSeek }: SeekBarProps): ReactNode {
+  const styles = useStyles();
+  const { durationSec, waveform } = clip;
+  const [width, setWidth] = useState(1);
+  const [draggedToSec, setDraggedToSec] = useState<number>();
+
+  const within = (seconds: number): number => Math.min(durationSec, Math.max(0, seconds));
+  const touched = ({ nativeEvent }: GestureResponderEvent): number =>
+    within((nativeEvent.locationX / width) * durationSec);
+  const fraction = within(draggedToSec ?? positionSec) / Math.max(1, durationSec);
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label="Position"
+      aria-valuemin={0}
+      aria-valuemax={durationSec}
+      aria-valuenow={Math.floor(positionSec)}
+      aria-valuetext={`${durationText(positionSec)} of ${durationText(durationSec)}`}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+        onSeek(within(positionSec + direction * SCREEN_READER_STEP_SEC));
+      }}
+      onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderMove={(event) => setDraggedToSec(touched(event))}
+      onResponderTerminate={() => setDraggedToSec(undefined)}
+      onResponderRelease={(event) => {
+        setDraggedToSec(undefined);
+        onSeek(touched(event));
+      }}
+      style={styles.track}
+    >
+      <Waveform levels={waveform} filled={fraction} height={36} />
+      {fraction > 0 && (
+        <View style={[styles.playhead, { left: fraction * width - PLAYHEAD / 2 }]} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ accent }) => ({
+  track: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center', cursor: 'pointer' },
+  playhead: {
+    position: 'absolute',
+    width: PLAYHEAD,
+    height: PLAYHEAD,
+    borderRadius: CORNER.round,
+    backgroundColor: accent,
+    pointerEvents: 'none',
+  },
+}));

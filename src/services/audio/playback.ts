@@ -1,0 +1,110 @@
+// ─── Service: plays one clip at a time ───────────────────────────────────────
+
+import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
+
+import { Refusal } from '../../../domain/refusal';
+import { appServices } from '../../config/appServices';
+import { AT_REST, usePlaybackStore } from '../../stores/playbackStore';
+import { showFailure } from '../../stores/toastStore';
+import { borrowAudio, returnAudio, whenACallStarts } from './audioSession';
+
+const { getState, setState } = usePlaybackStore;
+
+/** A session that expo-audio closed a moment after a pause could take a new call's sound with it. */
+const PLAYER_OPTIONS = { updateInterval: 100, keepAudioSessionActive: true };
+
+let loaded: { player: AudioPlayer; close(): void } | undefined;
+
+function unload(): void {
+  loaded?.close();
+  loaded = undefined;
+}
+
+function select(mediaKey: string): void {
+  if (getState().mediaKey === mediaKey) return;
+  unload();
+  setState({ ...AT_REST, mediaKey });
+}
+
+function stop(): void {
+  unload();
+  setState({ ...AT_REST, mediaKey: null });
+  if (!getState().speaker) void returnAudio();
+}
+
+function fail(error: unknown): void {
+  stop();
+  showFailure(error);
+}
+
+function follow({ error, didJustFinish, playing, isBuffering, currentTime }: AudioStatus): void {
+  if (error) return fail(new Refusal('unavailable', 'The audio couldn’t be loaded. Try again.'));
+  if (didJustFinish) return stop();
+  if (playing) return setState({ phase: 'playing', positionSec: currentTime });
+
+  // The system also pauses by itself, as when headphones are pulled out.
+  const wasCutOff = getState().phase === 'playing' && !isBuffering && loaded?.player.paused;
+  if (wasCutOff) setState({ phase: 'paused' });
+}
+
+function load(uri: string): AudioPlayer {
+  const player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
+  const updates = player.addListener('playbackStatusUpdate', follow);
+  const stopWatching = whenACallStarts(pauseClip);
+
+  function close(): void {
+    stopWatching();
+    updates.remove();
+    player.pause();
+    player.remove();
+    player.release();
+  }
+  loaded = { player, close };
+  return player;
+}
+
+export async function playClip(mediaKey: string): Promise<void> {
+  const isStillWanted = (): boolean =>
+    getState().mediaKey === mediaKey && getState().phase === 'loading';
+
+  select(mediaKey);
+  setState({ phase: 'loading' });
+  try {
+    const uri = loaded ? '' : await appServices().mediaStore.getUrl(mediaKey);
+    await borrowAudio(getState().speaker ? 'speaker' : 'earpiece');
+    if (!isStillWanted()) return;
+
+    const { positionSec, speed } = getState();
+    const player = loaded?.player ?? load(uri);
+    if (positionSec > 0) void player.seekTo(positionSec);
+    player.setPlaybackRate(speed, 'high');
+    player.play();
+  } catch (error) {
+    if (isStillWanted()) fail(error);
+  }
+}
+
+export function pauseClip(): void {
+  loaded?.player.pause();
+  setState({ phase: 'paused' });
+}
+
+export function seekClip(mediaKey: string, positionSec: number): void {
+  select(mediaKey);
+  setState({ positionSec });
+  void loaded?.player.seekTo(positionSec);
+}
+
+export function stopClip(mediaKey: string): void {
+  if (getState().mediaKey === mediaKey) stop();
+}
+
+export function setSpeed(speed: number): void {
+  setState({ speed });
+  if (getState().phase === 'playing') loaded?.player.setPlaybackRate(speed, 'high');
+}
+
+export function setSpeaker(speaker: boolean): void {
+  setState({ speaker });
+  if (loaded) borrowAudio(speaker ? 'speaker' : 'earpiece').catch(showFailure);
+}

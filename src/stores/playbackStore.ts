@@ -1,0 +1,24 @@
+// ─── Store: the one clip that is playing ─────────────────────────────────────
+
+import { create } from 'zustand';
+
+export interface Playhead {
+  phase: 'loading' | 'playing' | 'paused';
+  positionSec: number;
+}
+
+interface PlaybackState extends Playhead {
+  mediaKey: string | null;
+  speed: number;
+  /** Off means the earpiece. */
+  speaker: boolean;
+}
+
+export const AT_REST: Playhead = { phase: 'paused', positionSec: 0 };
+
+export const usePlaybackStore = create<PlaybackState>(() => ({
+  ...AT_REST,
+  mediaKey: null,
+  speed: 1,
+  speaker: true,
+}));
