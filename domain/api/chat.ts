@@ -1,5 +1,39 @@
-// ─── API: conversations and tasks ────────────────────────────────────────────
+// ─── API: conversations, teams and tasks ─────────────────────────────────────
 
-import type { Operations } from './operation';
+import { z } from 'zod';
 
-export const chatOperations = {} satisfies Operations;
+import { handleOf } from '../chat/handles';
+import { MAX_TEAM_MEMBERS } from '../model/chat';
+import { idField, nameField } from '../model/fields';
+import { returns, type Operations } from './operation';
+
+export const TEAM_IS_FULL = `A team can have at most ${MAX_TEAM_MEMBERS} people.`;
+
+const teamNameField = nameField.refine(
+  (name) => handleOf(name) !== '',
+  'Include a letter or a digit, so that the team can be mentioned.',
+);
+const peopleField = z.array(idField).max(MAX_TEAM_MEMBERS, TEAM_IS_FULL);
+const inConversation = z.object({ conversationId: idField });
+
+export const chatOperations = {
+  openDirectChat: {
+    access: 'member',
+    input: z.object({ userId: idField }),
+    output: returns<{ conversationId: string }>(),
+  },
+  createTeam: {
+    access: 'member',
+    input: z.object({ name: teamNameField, userIds: peopleField }),
+    output: returns<{ conversationId: string }>(),
+  },
+  renameTeam: { access: 'member', input: inConversation.extend({ name: teamNameField }) },
+  addTeamMembers: { access: 'member', input: inConversation.extend({ userIds: peopleField }) },
+  /** Removing oneself is leaving. */
+  removeTeamMember: { access: 'member', input: inConversation.extend({ userId: idField }) },
+  muteConversation: { access: 'member', input: inConversation.extend({ muted: z.boolean() }) },
+  setTaskDone: {
+    access: 'member',
+    input: inConversation.extend({ taskId: idField, done: z.boolean() }),
+  },
+} satisfies Operations;

@@ -1,0 +1,94 @@
+// ─── Test: mentions, links and numbers in a message ──────────────────────────
+
+import fc from 'fast-check';
+
+import type { Conversation, Mention } from '../../model/chat';
+import { firstWordOf, handleOf } from '../handles';
+import { memberMentions, mentionedFirstWords, mentionsIn } from '../mentions';
+import { completeMention, mentionBeingTyped, optionsFor } from '../mentionTyping';
+import { textParts } from '../textParts';
+
+const team = (name: string): Mention => ({ type: 'team', id: name, handle: handleOf(name) });
+
+const memberNames = { zoe: 'Zoë Lindqvist', tom: 'Tom O’Rourke', lee: 'Sam Lee', ray: 'Sam Ray' };
+const members = memberMentions({
+  memberIds: Object.keys(memberNames),
+  memberNames,
+} as Conversation);
+const KNOWN = [...members, team('Sales'), team('Sales North'), team('R&D')];
+
+const tappable = (text: string) =>
+  textParts(text, mentionsIn(text, KNOWN), 'GB').flatMap((part) =>
+    part.target ? `${part.target.kind} ${part.text}` : [],
+  );
+
+test.each([
+  ['#sales', ['Sales']],
+  ['Over to you, #SALES!', ['Sales']],
+  ['(#Sales), and "@sales".', ['Sales']],
+  ['#sales’s numbers', ['Sales']],
+  ['🎉#sales…', ['Sales']],
+  ['#sales, north of here', ['Sales']],
+  ['#sales-north and #Sales North', ['Sales North']],
+  ['#r&d', ['R&D']],
+  ["@zoe and @Tom O'Rourke", ['tom', 'zoe']],
+  ['@Sam Ray', ['ray']],
+  ['@Sam', []],
+  ['#zoe', []],
+  ['#salesforce #sales-east # sales', []],
+  ['write to team@sales.example or tom@sales', []],
+  ['https://wiki.example/page#sales and wiki.example.com/?tab=#sales', []],
+  ['https://social.example/@sales https://wiki.example/a-#sales', []],
+])('%s mentions %j', (text, ids) => {
+  expect(mentionsIn(text, KNOWN).map(({ id }) => id)).toEqual(ids);
+});
+
+test.each([
+  ['Ring 020 7946 0555, then #sales.', ['phone 020 7946 0555', 'mention #sales']],
+  ['Mobile: 07700 900123 or +44 7700 900124', ['phone 07700 900123', 'phone +44 7700 900124']],
+  ['See example.com/02079460555.', ['link example.com/02079460555']],
+  ['Ask jo@example.com', ['link jo@example.com']],
+  ['Order 4412345678 for £1,250.00 on 12/01/2027 at 10:30, or dial 999', []],
+  ['javascript:alert(1) file:///etc/hosts', []],
+])('%s can be tapped at %j', (text, parts) => expect(tappable(text)).toEqual(parts));
+
+test('the parts always add up to the text', () => {
+  const piece = fc.constantFrom('#sales', '@Tom', ' ', 'a.com/', '020 7946 0555', '😀', '\n', '#');
+  fc.assert(
+    fc.property(fc.array(fc.oneof(piece, fc.string())), (pieces) => {
+      const text = pieces.join('');
+      const parts = textParts(text, KNOWN, 'GB');
+      expect(parts.map((part) => part.text).join('')).toBe(text);
+    }),
+  );
+});
+
+test('@ offers people and teams, and # only teams', () => {
+  const options = [
+    { name: 'Sam Lee', mention: members[2] },
+    { name: 'Sales', mention: team('Sales') },
+  ];
+  const offered = (text: string) => {
+    const typed = mentionBeingTyped(text, text.length);
+    return typed ? optionsFor(typed, options).map(({ name }) => name) : [];
+  };
+  expect(offered('Hi @sa')).toEqual(['Sam Lee', 'Sales']);
+  expect(offered('Hi #')).toEqual(['Sales']);
+  expect(offered('Hi jo@sa')).toEqual([]);
+  expect(offered('Hi #sales ')).toEqual([]);
+});
+
+test.each(['Dr. Ana-María O’Neil (Leeds)', 'Sales & Marketing', '営業部', '2027 / Q1', 'बिक्री'])(
+  'picking %s writes a mention that is found again',
+  (name) => {
+    for (const type of ['user', 'team'] as const) {
+      const mention = { type, id: 'picked', handle: handleOf(name) };
+      const text = completeMention('Hi @x there', mentionBeingTyped('Hi @x there', 5)!, {
+        name,
+        mention,
+      });
+      expect(mentionsIn(text, [mention])).toEqual([mention]);
+      expect(mentionedFirstWords(text)).toContain(firstWordOf(mention.handle));
+    }
+  },
+);

@@ -1,0 +1,126 @@
+// ─── Rules: conversations, messages, tasks and marks ─────────────────────────
+
+function isOwnOrGone(field) {
+  // Deleting twice, as after a lost acknowledgement, is no error.
+  return resource == null || resource.data[field] == request.auth.uid;
+}
+
+function hasFewFiles(data) {
+  return data.attachmentKeys is list
+    && data.files is list
+    && data.files.size() == data.attachmentKeys.size()
+    && data.files.size() <= 10;
+}
+
+function isMessageContent(message) {
+  return isText(message.text, message.files.size() > 0 ? 0 : 1, 4000)
+    && message.mentions is list
+    && message.mentions.size() <= 50
+    && hasFewFiles(message);
+}
+
+function isNewMessage(message) {
+  return hasExactly(message, ['id', 'conversationId', 'senderId', 'text', 'mentions',
+      'attachmentKeys', 'files', 'sentAt', 'editedAt'])
+    && message.senderId == request.auth.uid
+    && message.sentAt == request.time
+    && message.editedAt == null
+    && isMessageContent(message);
+}
+
+function isTaskContent(task) {
+  return isText(task.title, 1, 200)
+    && (task.due == null || task.due.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+    && hasFewFiles(task);
+}
+
+function isNewTask(task) {
+  return hasExactly(task, ['id', 'conversationId', 'authorId', 'title', 'assigneeId', 'due', 'done',
+      'attachmentKeys', 'files', 'createdAt'])
+    && task.authorId == request.auth.uid
+    && task.createdAt == request.time
+    && task.done == false
+    && isTaskContent(task);
+}
+
+match /companies/{companyId}/teamNames/{id} {
+  allow read: if isMember(companyId);
+}
+
+match /companies/{companyId}/inbox/{id} {
+  allow read: if isMember(companyId) && resource.data.userId == request.auth.uid;
+}
+
+match /companies/{companyId}/conversations/{conversationId} {
+  function conversation() {
+    return get(/databases/$(database)/documents/companies/$(companyId)/conversations/$(conversationId)).data;
+  }
+
+  function takesPart() {
+    return isMember(companyId) && request.auth.uid in conversation().memberIds;
+  }
+
+  // A direct chat's id names its pair, who may listen before its first message creates it.
+  function mayRead() {
+    let pair = conversationId.split('_');
+    return pair.size() == 2 ? isMember(companyId) && request.auth.uid in pair : takesPart();
+  }
+
+  function belongsHere(id) {
+    return request.resource.data.id == id && request.resource.data.conversationId == conversationId;
+  }
+
+  // Someone who has since left still counts, so that a task written offline is not refused.
+  function hasKnownAssignee(task) {
+    return task.assigneeId == null || task.assigneeId in conversation().memberNames;
+  }
+
+  function writesOwnMark(userId, field) {
+    return takesPart()
+      && userId == request.auth.uid
+      && hasExactly(request.resource.data, ['id', field])
+      && request.resource.data.id == userId;
+  }
+
+  allow get: if mayRead();
+
+  match /messages/{id} {
+    allow read: if mayRead();
+    allow create: if takesPart() && belongsHere(id) && isNewMessage(request.resource.data);
+    allow update: if takesPart()
+      && resource.data.senderId == request.auth.uid
+      && changesOnly(['text', 'mentions', 'editedAt'])
+      && request.resource.data.editedAt == request.time
+      && isMessageContent(request.resource.data);
+    allow delete: if takesPart() && isOwnOrGone('senderId');
+  }
+
+  match /tasks/{id} {
+    allow read: if mayRead();
+    allow create: if takesPart()
+      && belongsHere(id)
+      && isNewTask(request.resource.data)
+      && hasKnownAssignee(request.resource.data);
+    allow update: if takesPart()
+      && resource.data.authorId == request.auth.uid
+      && changesOnly(['title', 'assigneeId', 'due', 'attachmentKeys', 'files'])
+      && isTaskContent(request.resource.data)
+      && hasKnownAssignee(request.resource.data);
+    allow delete: if takesPart() && isOwnOrGone('authorId');
+  }
+
+  match /readMarks/{userId} {
+    allow read: if mayRead();
+    allow create, update: if writesOwnMark(userId, 'readAt')
+      && request.resource.data.readAt is int
+      && request.resource.data.readAt <= request.time.toMillis()
+      && (resource == null || request.resource.data.readAt >= resource.data.readAt);
+  }
+
+  match /typingMarks/{userId} {
+    allow read: if mayRead();
+    allow create, update: if writesOwnMark(userId, 'typedAt')
+      && request.resource.data.typedAt == request.time;
+    allow delete: if takesPart() && userId == request.auth.uid;
+  }
+}

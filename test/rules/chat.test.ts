@@ -1,0 +1,189 @@
+// ─── Rules test: conversations, messages, tasks and marks ────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
+
+import { directChatId } from '../../domain/chat/conversations';
+import { inboxEntryId, type Conversation } from '../../domain/model/chat';
+import { performAs } from '../support/api';
+import { addTeam, putMessage, putTask } from '../support/chat';
+import { assembleCast, isAllowed, type Cast } from '../support/rules';
+
+const MEMBERS = ['owner', 'colleague'];
+const PARTS = ['messages', 'tasks', 'readMarks', 'typingMarks'];
+
+let cast: Cast;
+let team: Conversation;
+beforeAll(async () => {
+  cast = await assembleCast();
+  team = await addTeam('Sales', [cast.owner, cast.colleague]);
+});
+afterAll(() => cast.close());
+
+const inCompany = (path: string) => `companies/${cast.company.id}/${path}`;
+const inTeam = (path: string) => inCompany(`conversations/${team.id}/${path}`);
+const whoCanGet = (path: string) => cast.whoCan((client) => getDoc(doc(client, path)));
+const whoCanList = (path: string) => cast.whoCan((client) => getDocs(collection(client, path)));
+const whoCanSet = (path: string, fields: object) =>
+  cast.whoCan((client) => setDoc(doc(client, path), fields));
+const whoCanUpdate = (path: string, fields: object) =>
+  cast.whoCan((client) => updateDoc(doc(client, path), fields));
+
+const VALID = {
+  messages: () => ({
+    senderId: cast.owner.id,
+    text: 'Hello',
+    mentions: [],
+    sentAt: serverTimestamp(),
+    editedAt: null,
+  }),
+  tasks: () => ({
+    authorId: cast.owner.id,
+    title: 'Send the quote',
+    assigneeId: cast.colleague.id,
+    due: '2027-02-01',
+    done: false,
+    createdAt: serverTimestamp(),
+  }),
+};
+
+function create(
+  client: Firestore,
+  kind: keyof typeof VALID,
+  changes: object = {},
+  id = randomUUID(),
+) {
+  const common = { id, conversationId: team.id, attachmentKeys: [], files: [] };
+  return setDoc(doc(client, inTeam(`${kind}/${id}`)), { ...common, ...VALID[kind](), ...changes });
+}
+
+describe('reading', () => {
+  test.each(PARTS)('only members list its %s', async (part) => {
+    expect(await whoCanList(inTeam(part))).toEqual(MEMBERS);
+  });
+
+  test('the rest of the company learns only a team’s name', async () => {
+    expect(await whoCanGet(inCompany(`conversations/${team.id}`))).toEqual(MEMBERS);
+    expect(await whoCanList(inCompany('conversations'))).toEqual([]);
+    expect(await whoCanList(inCompany('teamNames'))).toEqual([...MEMBERS, 'admin']);
+  });
+
+  test('an inbox is its owner’s alone', async () => {
+    const owners = where('userId', '==', cast.owner.id);
+    const list = (client: Firestore) =>
+      getDocs(query(collection(client, inCompany('inbox')), owners));
+    expect(await cast.whoCan(list)).toEqual(['owner']);
+  });
+
+  test('only its pair listen to a direct chat, even before it exists', async () => {
+    const chat = inCompany(`conversations/${directChatId(cast.owner.id, cast.colleague.id)}`);
+    expect(await whoCanGet(chat)).toEqual(MEMBERS);
+    expect(await whoCanList(`${chat}/messages`)).toEqual(MEMBERS);
+    const across = inCompany(`conversations/${directChatId(cast.owner.id, cast.outsider.id)}`);
+    expect(await whoCanList(`${across}/messages`)).toEqual(['owner']);
+  });
+
+  test('someone removed from a team reads none of it', async () => {
+    const { id } = await addTeam('Fitting', [cast.owner, cast.colleague]);
+    await performAs(cast.owner, 'removeTeamMember', {
+      conversationId: id,
+      userId: cast.colleague.id,
+    });
+    for (const part of PARTS) {
+      expect(await whoCanList(inCompany(`conversations/${id}/${part}`))).toEqual(['owner']);
+    }
+  });
+});
+
+test('no client writes a conversation, a team’s name or an inbox entry', async () => {
+  const entry = `inbox/${inboxEntryId(team.id, cast.owner.id)}`;
+  for (const path of [`conversations/${team.id}`, `teamNames/${team.id}`, entry].map(inCompany)) {
+    expect(await whoCanUpdate(path, { memberIds: [cast.admin.id] })).toEqual([]);
+    expect(await whoCanSet(`${path}-new`, { userId: cast.owner.id })).toEqual([]);
+    expect(await cast.whoCan((client) => deleteDoc(doc(client, path)))).toEqual([]);
+  }
+});
+
+describe('messages and tasks', () => {
+  test.each([
+    ['messages', 'plain text', {}],
+    ['messages', '4,000 characters', { text: 'é'.repeat(3000) + '😀'.repeat(500) }],
+    ['messages', 'a file alone', { text: '', attachmentKeys: ['key'], files: [{}] }],
+    ['tasks', 'an assignee and a date', {}],
+    ['tasks', 'a title alone', { assigneeId: null, due: null }],
+  ] as const)('only the author creates %s with %s', async (kind, _what, changes) => {
+    expect(await cast.whoCan((client) => create(client, kind, changes))).toEqual(['owner']);
+  });
+
+  test.each([
+    ['messages', 'no content', { text: '' }],
+    ['messages', '4,001 characters', { text: 'a'.repeat(4001) }],
+    ['messages', 'a time of their own', { sentAt: new Date(0) }],
+    ['messages', 'another conversation’s id', { conversationId: 'other' }],
+    ['messages', 'an unknown field', { pinned: true }],
+    ['messages', '11 files', { attachmentKeys: Array(11).fill('key'), files: Array(11).fill({}) }],
+    ['tasks', 'no title', { title: '' }],
+    ['tasks', '201 characters', { title: 'a'.repeat(201) }],
+    ['tasks', 'a date that is none', { due: 'soon' }],
+    ['tasks', 'a stranger as assignee', { assigneeId: 'stranger' }],
+  ] as const)('nobody creates %s with %s', async (kind, _what, changes) => {
+    expect(await cast.whoCan((client) => create(client, kind, changes))).toEqual([]);
+  });
+
+  test('a non-member cannot post under their own name', async () => {
+    const { id } = cast.admin;
+    expect(await isAllowed(create(cast.clients.admin, 'messages', { senderId: id }))).toBe(false);
+    expect(await isAllowed(create(cast.clients.admin, 'tasks', { authorId: id }))).toBe(false);
+  });
+
+  test('sending a message again cannot move it', async () => {
+    const id = randomUUID();
+    await create(cast.clients.owner, 'messages', {}, id);
+    expect(await isAllowed(create(cast.clients.owner, 'messages', {}, id))).toBe(false);
+  });
+
+  test('only the author edits, and an edit always shows', async () => {
+    const message = await putMessage(team, { senderId: cast.owner.id, text: 'Helo' });
+    const task = await putTask(team, { authorId: cast.owner.id, title: 'Quote' });
+    const edit = { text: 'Hello', editedAt: serverTimestamp() };
+
+    expect(await whoCanUpdate(inTeam(`messages/${message.id}`), edit)).toEqual(['owner']);
+    expect(await whoCanUpdate(inTeam(`messages/${message.id}`), { text: 'Quietly' })).toEqual([]);
+    expect(await whoCanUpdate(inTeam(`tasks/${task.id}`), { title: 'Invoice' })).toEqual(['owner']);
+    expect(await whoCanUpdate(inTeam(`tasks/${task.id}`), { done: true })).toEqual([]);
+  });
+
+  test.each(['messages', 'tasks'] as const)('only the author deletes %s', async (kind) => {
+    let id = randomUUID();
+    const deleters = await cast.whoCan(
+      (client) => deleteDoc(doc(client, inTeam(`${kind}/${id}`))),
+      () => create(cast.clients.owner, kind, {}, (id = randomUUID())),
+    );
+    expect(deleters).toEqual(['owner']);
+  });
+});
+
+test('marks are their owner’s, and a read mark moves neither back nor into the future', async () => {
+  const { id } = cast.owner;
+  const readUpTo = (readAt: number) => whoCanSet(inTeam(`readMarks/${id}`), { id, readAt });
+
+  expect(await readUpTo(2000)).toEqual(['owner']);
+  expect(await readUpTo(1000)).toEqual([]);
+  expect(await readUpTo(Date.now() + 600_000)).toEqual([]);
+  expect(await whoCanSet(inTeam(`typingMarks/${id}`), { id, typedAt: serverTimestamp() })).toEqual([
+    'owner',
+  ]);
+});

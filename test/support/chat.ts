@@ -1,0 +1,93 @@
+// ─── Test support: a company that chats ──────────────────────────────────────
+
+import './environment';
+
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
+import { handleOf } from '../../domain/chat/handles';
+import { conversationScope } from '../../domain/mediaKeys';
+import {
+  inboxEntryId,
+  inboxOf,
+  placeOf,
+  type Conversation,
+  type InboxEntry,
+  type Mention,
+  type SharedFile,
+} from '../../domain/model/chat';
+import { newestMessages } from '../../domain/queries/chat';
+import { messageWritten } from '../../functions/src/chat/functions';
+import { createTeam } from '../../functions/src/chat/teams';
+import { addCompany, addEmployee, type Person } from './company';
+import { eventually } from './eventually';
+import { uploadAs } from './media';
+import { findRow, findRows } from './server';
+
+export * from '../../dev/seed/chatBuilders';
+export { openDirectChat } from '../../functions/src/chat/directChats';
+export * from '../../functions/src/chat/people';
+
+export async function addColleagues() {
+  const company = await addCompany();
+  const [ada, ben, cleo, dev] = await Promise.all([
+    addEmployee(company, '101', { displayName: 'Ada Okafor' }),
+    addEmployee(company, '102', { displayName: 'Ben Whitfield' }),
+    addEmployee(company, '103', { displayName: 'Cléo Montgomery-Featherstonehaugh' }),
+    addEmployee(company, '104', { displayName: 'Dev Patel' }),
+  ]);
+  return { company, ada, ben, cleo, dev };
+}
+
+export const addTeam = (name: string, [founder, ...others]: Person[], foundedAt?: number) =>
+  createTeam(founder, { name, userIds: others.map(({ id }) => id) }, foundedAt);
+
+export const mentionOf = ({ id, name }: Conversation): Mention => ({
+  type: 'team',
+  id,
+  handle: handleOf(name!),
+});
+
+export const inboxEntry = (person: Person, conversation: { id: string }) =>
+  findRow(inboxOf(person.companyId), inboxEntryId(conversation.id, person.id));
+
+/** Waits until the person's row for the conversation shows all of this. */
+export const inboxShows = (
+  person: Person,
+  conversation: { id: string },
+  shown: Partial<InboxEntry>,
+) =>
+  eventually(async () => {
+    const entry = await inboxEntry(person, conversation);
+    const fields = Object.keys(shown) as (keyof InboxEntry)[];
+    return fields.every((field) => entry?.[field] === shown[field]) && entry;
+  });
+
+/** Oldest first. */
+export const storedMessages = async (conversation: Pick<Conversation, 'id' | 'companyId'>) =>
+  (await findRows(newestMessages(placeOf(conversation)), 100)).reverse();
+
+export async function shareFile(
+  person: Person,
+  { companyId, id }: Conversation,
+): Promise<SharedFile> {
+  const bytes = Buffer.from('Oak, 14 square metres');
+  const key = await uploadAs(person, conversationScope(companyId, id), bytes);
+  return {
+    key,
+    name: 'quote.txt',
+    mime: 'text/plain',
+    sizeBytes: bytes.length,
+    width: null,
+    height: null,
+  };
+}
+
+/** Delivers a change to the trigger once more, as Cloud Functions may at any time. */
+export function rerunMessageTrigger(
+  conversation: Conversation,
+  change: { before?: DocumentSnapshot; after?: DocumentSnapshot },
+) {
+  const absent = { exists: false };
+  const data = { before: absent, after: absent, ...change };
+  return messageWritten.run({ params: placeOf(conversation), data } as never);
+}
