@@ -1,0 +1,51 @@
+// ─── Stand-in switch: prompts, greetings and music by the names that steps use ───
+
+import type { MusicClass, Sound } from '../../../../domain/switchContract/steps';
+import { logFault } from '../faults';
+import { download } from '../http';
+import type { ServerLink } from '../serverLink';
+import { joined, SILENCE, type Samples } from './frames';
+import { DEFAULT_MUSIC } from './holdMusic';
+import { CHIME } from './tones';
+import { readWav } from './wav';
+
+const DEFAULT_CLASS = 'default';
+
+async function loadOne(sound: Sound): Promise<Samples> {
+  return URL.canParse(sound) ? readWav(await download(sound)) : CHIME;
+}
+
+/** A call goes on without a sound that cannot be had, as it does on Asterisk. */
+function orElse(fallback: Samples): (error: unknown) => Samples {
+  return (error) => {
+    logFault(error);
+    return fallback;
+  };
+}
+
+export class SoundLibrary {
+  constructor(private readonly server: ServerLink) {}
+
+  async load(sounds: Sound[]): Promise<Samples> {
+    return joined(await Promise.all(sounds.map((sound) => loadOne(sound).catch(orElse(SILENCE)))));
+  }
+
+  async music(name: MusicClass = DEFAULT_CLASS): Promise<Samples> {
+    if (name === DEFAULT_CLASS) return DEFAULT_MUSIC;
+    return this.companyMusic(name).catch(orElse(DEFAULT_MUSIC));
+  }
+
+  /** The two lookups of Asterisk's realtime music: the class, then its playlist. */
+  private async companyMusic(name: MusicClass): Promise<Samples> {
+    const [found] = await this.lookUp('/music/class/single', { name });
+    if (!found) return DEFAULT_MUSIC;
+
+    const playlist = await this.lookUp('/music/entry/multi', { 'position >=': '0', name });
+    return this.load(playlist.flatMap((row) => row.getAll('entry')));
+  }
+
+  private async lookUp(path: string, fields: Record<string, string>): Promise<URLSearchParams[]> {
+    const reply = await this.server.post(new URLSearchParams(fields).toString(), path);
+    return (reply.match(/.+/g) ?? []).map((row) => new URLSearchParams(row));
+  }
+}

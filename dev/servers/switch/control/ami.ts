@@ -1,0 +1,74 @@
+// ─── Stand-in switch: the part of Asterisk's manager interface that the server uses ───
+
+import { randomUUID } from 'node:crypto';
+
+import type { Exchange } from '../exchange';
+import type { HttpReply, HttpRequest } from '../http';
+import { askForSteps } from '../steps/stepLoop';
+
+type Fields = Record<string, string | undefined>;
+
+/** Whether the action succeeded, or the rows that it lists. */
+type Result = boolean | Fields[];
+
+function redirect(exchange: Exchange, fields: Fields): Result {
+  const { Channel = '', Exten, ExtraChannel = '', ExtraExten } = fields;
+  const first = exchange.legs.get(Channel);
+  const second = exchange.legs.get(ExtraChannel);
+  if (!first || (ExtraChannel && !second)) return false;
+
+  askForSteps(exchange, first, { type: 'commanded', commandId: Exten });
+  if (second) askForSteps(exchange, second, { type: 'commanded', commandId: ExtraExten });
+  return true;
+}
+
+function mute({ legs, rooms }: Exchange, fields: Fields, isMuted: boolean): Result {
+  const room = rooms.get(fields.Conference ?? '');
+  const leg = legs.get(fields.Channel ?? '');
+  if (!leg || !room?.members.has(leg)) return false;
+
+  room.setMuted(leg, isMuted);
+  return true;
+}
+
+const ACTIONS: Record<string, (exchange: Exchange, fields: Fields) => Result> = {
+  Logoff: () => true,
+  Redirect: redirect,
+  ConfbridgeMute: (exchange, fields) => mute(exchange, fields, true),
+  ConfbridgeUnmute: (exchange, fields) => mute(exchange, fields, false),
+  ConfbridgeListRooms: ({ rooms }) =>
+    [...rooms].map(([name, { members }]) => ({ Conference: name, Parties: String(members.size) })),
+  DBGetTree: ({ server: { keptEvents } }) =>
+    keptEvents
+      .names()
+      .map((name) => ({ Key: `/kept/${name}`, Val: String(keptEvents.read(name)) })),
+  DBDel({ server }, { Key = '' }) {
+    server.keptEvents.remove(Key);
+    return true;
+  },
+};
+
+function replyWith(result: Result, headers?: HttpReply['headers']): HttpReply {
+  const rows = Array.isArray(result) ? result : [];
+  const blocks = [{ Response: result ? 'Success' : 'Error' }, ...rows].map((fields) =>
+    Object.entries(fields)
+      .map(([name, value]) => `${name}: ${value}\r\n`)
+      .join(''),
+  );
+  return { status: 200, headers, body: blocks.join('\r\n') };
+}
+
+export function managerInterface(
+  exchange: Exchange,
+  login: string,
+): (request: HttpRequest) => HttpReply {
+  const cookie = `mansession_id=${randomUUID()}`;
+
+  return ({ headers, body }) => {
+    const { Action = '', ...fields } = Object.fromEntries(new URLSearchParams(body.toString()));
+    if (Action === 'Login' && `${fields.Username}:${fields.Secret}` === login) {
+      return replyWith(true, { 'Set-Cookie': cookie });
+    }
+    return replyWith(headers.cookie === cookie && (ACTIONS[Action]?.(exchange, fields) ?? false));
+  };
+}

@@ -1,0 +1,42 @@
+// ─── Stand-in switch: a call that the server places ──────────────────────────
+
+import { admit } from '../admission';
+import { dialOut } from '../carrier/dialOut';
+import type { Exchange } from '../exchange';
+import { json, type HttpReply } from '../http';
+import { CAUSE } from '../legs/causes';
+import { askForSteps } from '../steps/stepLoop';
+
+interface ChannelRequest {
+  channelId: string;
+  /** PJSIP/number@trunk */
+  endpoint: string;
+  /** A number in angle brackets. */
+  callerId: string;
+  timeout: number;
+  extension: string;
+  variables: { CALL_ID: string };
+}
+
+function numberIn(text: string): string {
+  return /\+?\d+/.exec(text)?.[0] ?? '';
+}
+
+export function originate(exchange: Exchange, request: ChannelRequest): HttpReply {
+  if (exchange.legs.has(request.channelId)) return { status: 409 };
+
+  const callerNumber = numberIn(request.callerId);
+  const leg = dialOut(exchange, numberIn(request.endpoint), { callerNumber });
+  leg.id = request.channelId;
+  leg.callId = request.variables.CALL_ID;
+  leg.isKnownToServer = true;
+  admit(exchange, leg);
+
+  const timer = setTimeout(() => leg.hangUp(CAUSE.noAnswer), request.timeout * 1000);
+  leg.once('ended', () => clearTimeout(timer));
+  leg.once('answered', () => {
+    clearTimeout(timer);
+    askForSteps(exchange, leg, { type: 'commanded', commandId: request.extension });
+  });
+  return json({ id: leg.id });
+}

@@ -1,0 +1,131 @@
+// ─── Stand-in switch: one party's connection to the switch ───────────────────
+
+import { EventEmitter, setMaxListeners } from 'node:events';
+
+import type { EventOf } from '../../../../domain/switchContract/events';
+import type { MusicClass } from '../../../../domain/switchContract/steps';
+import { SILENCE, type AudioSource, type Samples } from '../audio/frames';
+import { logFault } from '../faults';
+import type { VideoLines } from '../media/videoLines';
+import { CAUSE } from './causes';
+
+/** A number, or the phone's other call. */
+export type TransferTarget = { number: string } | { sipCallId: string };
+
+interface LegEvents {
+  ringing: [];
+  answered: [];
+  key: [];
+  /** The party has asked, by SIP, for its partner to be sent elsewhere. */
+  transferred: [partner: Leg, target: TransferTarget];
+  ended: [cause: number];
+}
+
+type Leavings = Partial<
+  Pick<EventOf<'ended'>, 'recording' | 'faxStatus' | 'faxPages' | 'faxError'>
+>;
+
+let legsMade = 0;
+
+export abstract class Leg extends EventEmitter<LegEvents> {
+  id = `${Math.floor(Date.now() / 1000)}.${legsMade++}`;
+  callId = this.id;
+  parentLegId = '';
+  sipCallId?: string;
+  /** Set on a leg that called the switch. */
+  caller?: { from: string; fromName: string };
+  /** The same on the two legs of a call that leaves by the trunk and comes back in. */
+  route = this.id;
+  questionsAsked = 0;
+  answeredAt?: number;
+  hasEnded = false;
+  /** The server is told of the end only of a leg that it has heard of. */
+  isKnownToServer = false;
+  /** What the step in hand adds to the `ended` event. */
+  leavings: Leavings = {};
+  steps?: Promise<void>;
+  unreadKeys: string[] = [];
+
+  /** What the party says in the current frame. */
+  voice?: Samples;
+  hears?: AudioSource;
+  /** Whether the party has put the call on hold from its own phone. */
+  isHolding = false;
+  holdMusic?: MusicClass;
+  partner?: Leg;
+  video?: VideoLines;
+
+  private activity = new AbortController();
+
+  constructor(readonly account: string) {
+    super();
+  }
+
+  /** These two matter only to a leg that called the switch. */
+  async answer(): Promise<void> {}
+  indicateRinging(): void {}
+
+  protected abstract nextVoice(): Samples | undefined;
+  protected abstract deliver(frame: Samples): void;
+  protected abstract disconnect(cause: number): void;
+
+  listen(): void {
+    this.voice = this.nextVoice();
+  }
+
+  play(): void {
+    if (this.answeredAt) this.deliver(this.hears?.() ?? SILENCE);
+  }
+
+  rest(): void {
+    this.hears = undefined;
+    this.partner = undefined;
+  }
+
+  newRecordingName(): string {
+    return `${this.id}-${this.questionsAsked}`;
+  }
+
+  /** Stops what the leg is doing. The signal aborts when it ends or is taken over again. */
+  takeOver(): AbortSignal {
+    this.activity.abort();
+    this.rest();
+    if (!this.hasEnded) this.activity = new AbortController();
+    setMaxListeners(0, this.activity.signal);
+    return this.activity.signal;
+  }
+
+  hangUp(cause: number = CAUSE.normal): void {
+    if (this.hasEnded) return;
+    this.markEnded(cause);
+    try {
+      this.disconnect(cause);
+    } catch (error) {
+      logFault(error);
+    }
+  }
+
+  /** Ends this leg alone, whatever went wrong with it. */
+  readonly fail = (error: unknown): void => {
+    if (!this.hasEnded) logFault(error);
+    this.hangUp(CAUSE.temporaryFailure);
+  };
+
+  protected takeKey(key: string): void {
+    this.unreadKeys.push(key);
+    this.emit('key');
+  }
+
+  protected markAnswered(): void {
+    if (this.hasEnded || this.answeredAt) return;
+    this.answeredAt = Date.now();
+    this.emit('answered');
+  }
+
+  protected markEnded(cause: number): void {
+    if (this.hasEnded) return;
+    this.hasEnded = true;
+    this.takeOver();
+    this.emit('ended', cause);
+  }
+}

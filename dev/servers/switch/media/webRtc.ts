@@ -1,0 +1,67 @@
+// ─── Stand-in switch: WebRTC, for apps and browsers ──────────────────────────
+
+import { mulaw } from 'alawmulaw';
+import { RTCPeerConnection, usePCMU as pcmuCodec, useVP8 as vp8Codec } from 'werift';
+
+import { logFault } from '../faults';
+import { newPacketiser, type Media, type MediaListener } from './media';
+import { withoutCandidates } from './sdp';
+import { VideoLines } from './videoLines';
+
+function newConnection(address: string): RTCPeerConnection {
+  return new RTCPeerConnection({
+    // This, and not the empty list, is what keeps werift from asking a public STUN server.
+    iceLite: true,
+    iceServers: [],
+    iceUseIpv4: false,
+    iceUseIpv6: false,
+    iceAdditionalHostAddresses: [address],
+    iceInterfaceAddresses: { udp4: address },
+    bundlePolicy: 'max-bundle',
+    codecs: { audio: [pcmuCodec()], video: [vp8Codec()] },
+  });
+}
+
+export function openWebRtc(address: string, listener: MediaListener): Media {
+  const connection = newConnection(address);
+  const audio = connection.addTransceiver('audio', { direction: 'sendrecv' });
+  const video = new VideoLines(connection);
+  const packetise = newPacketiser();
+  let iceRestarts = 0;
+
+  audio.onTrack.once((track) => {
+    track.onReceiveRtp.subscribe(({ payload }) => listener.onAudio(mulaw.decode(payload)));
+  });
+
+  // werift never starts ICE again once DTLS is up, which would leave the leg deaf after a restart.
+  function resumeIce(): void {
+    const ice = audio.dtlsTransport.iceTransport;
+    if (ice.iceRestarts > iceRestarts) ice.start().catch(logFault);
+    iceRestarts = ice.iceRestarts;
+  }
+
+  async function describe(type: 'offer' | 'answer'): Promise<string> {
+    const draft = await (type === 'offer' ? connection.createOffer() : connection.createAnswer());
+    await connection.setLocalDescription(draft);
+    resumeIce();
+    return video.labelled((connection.localDescription ?? draft).sdp);
+  }
+
+  return {
+    video,
+    offer: () => describe('offer'),
+    async answer(offer) {
+      await connection.setRemoteDescription({ type: 'offer', sdp: withoutCandidates(offer) });
+      return describe('answer');
+    },
+    async acceptAnswer(answer) {
+      await connection.setRemoteDescription({ type: 'answer', sdp: withoutCandidates(answer) });
+      video.requestKeyFrames();
+    },
+    send: (frame) => void audio.sender.sendRtp(packetise(frame)).catch(listener.onFailure),
+    close() {
+      video.show(new Map());
+      connection.close().catch(logFault);
+    },
+  };
+}

@@ -1,0 +1,34 @@
+// ─── Stand-in switch: the ring step ──────────────────────────────────────────
+
+import type { RingStep } from '../../../../domain/switchContract/steps';
+import { looped } from '../audio/frames';
+import { RINGBACK } from '../audio/tones';
+import { logFault } from '../faults';
+import { talk } from './bridge';
+import { startMusic } from './listening';
+import { Ringing, type RingResult } from './ringing';
+import type { StepResult, Turn } from './turn';
+import { waitFor } from './waiting';
+
+async function keepCallerCompany(turn: Turn, { music }: RingStep): Promise<void> {
+  if (music) return startMusic(turn, music);
+  turn.leg.indicateRinging();
+  turn.leg.hears = looped(RINGBACK);
+}
+
+export async function ring(turn: Turn, step: RingStep): Promise<StepResult> {
+  const { exchange, leg, signal } = turn;
+  leg.holdMusic = step.holdMusic;
+  await keepCallerCompany(turn, step);
+
+  const result = await waitFor<RingResult>(signal, (finish) =>
+    new Ringing(turn, step, finish).begin(),
+  );
+  if (typeof result === 'string') return { outcome: result };
+
+  result.isKnownToServer = true;
+  exchange.server
+    .tell(result, { type: 'answered', parentLegId: leg.id, account: result.account })
+    .catch(logFault);
+  return talk(turn, result);
+}

@@ -1,0 +1,106 @@
+// ─── Stand-in switch: several phones ringing until one takes the call ────────
+
+import { CALL_HEADER } from '../../../../domain/switchContract/sipHeaders';
+import type { RingStep, Sound } from '../../../../domain/switchContract/steps';
+import { admit } from '../admission';
+import { dialOut } from '../carrier/dialOut';
+import { CAUSE } from '../legs/causes';
+import type { Leg } from '../legs/leg';
+import { OutgoingLeg } from '../legs/outgoingLeg';
+import type { Contact } from '../sip/registrar';
+import { gather } from './listening';
+import type { Outcome, Turn } from './turn';
+
+const ACCEPT_KEY = '1';
+const CONFIRM_SECONDS = 5;
+const REFUSALS: number[] = [CAUSE.busy, CAUSE.declined];
+
+/** The leg that took the call, or why none did. */
+export type RingResult = Leg | Outcome;
+
+function isApp(account: string): boolean {
+  return account.startsWith('a');
+}
+
+export class Ringing {
+  private readonly rung: Leg[] = [];
+  /** The accounts that may yet take the call. An app may, even before it has registered. */
+  private readonly hopes = new Set<string>();
+  private wasRefused = false;
+  private isOver = false;
+  private timer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly turn: Turn,
+    private readonly step: RingStep,
+    private readonly onResult: (result: RingResult) => void,
+  ) {}
+
+  begin(): void {
+    const { exchange, signal } = this.turn;
+    const { accounts, number, seconds } = this.step;
+    this.timer = setTimeout(() => this.finish('timeout'), seconds * 1000);
+    signal.addEventListener('abort', () => this.finish('failed'));
+    exchange.devices.on('arrived', this.ringWokenApp);
+
+    for (const account of accounts) {
+      const contact = exchange.devices.find(account);
+      if (contact) this.ringDevice(account, contact);
+      if (isApp(account)) this.hopes.add(account);
+    }
+    if (number) this.watch(dialOut(exchange, number, this.step));
+    this.finishIfHopeless();
+  }
+
+  private readonly ringWokenApp = (account: string, contact: Contact): void => {
+    if (isApp(account) && this.hopes.has(account)) this.ringDevice(account, contact);
+  };
+
+  private ringDevice(account: string, contact: Contact): void {
+    const headers = [`${CALL_HEADER}: ${this.turn.leg.callId}`];
+    this.watch(new OutgoingLeg(account, contact, { ...this.step, headers }));
+  }
+
+  private watch(leg: Leg): void {
+    const { confirm } = this.step;
+    leg.callId = this.turn.leg.callId;
+    leg.parentLegId = this.turn.leg.id;
+    leg.holdMusic = this.step.holdMusic;
+    this.rung.push(admit(this.turn.exchange, leg));
+    this.hopes.add(leg.account);
+
+    leg.once('answered', () => {
+      if (confirm?.length) this.askToConfirm(leg, confirm).catch(leg.fail);
+      else this.finish(leg);
+    });
+    leg.once('ended', (cause) => {
+      // A suspended app leaves a contact that never responds, and may still wake.
+      if (isApp(leg.account) && cause === CAUSE.noResponse) return;
+      this.wasRefused ||= REFUSALS.includes(cause);
+      this.hopes.delete(leg.account);
+      this.finishIfHopeless();
+    });
+  }
+
+  private async askToConfirm(leg: Leg, sounds: Sound[]): Promise<void> {
+    const turn = { exchange: this.turn.exchange, leg, signal: leg.takeOver() };
+    const { digits } = await gather(turn, { sounds, maxDigits: 1, seconds: CONFIRM_SECONDS });
+    if (digits) this.finish(digits === ACCEPT_KEY ? leg : 'busy');
+    else leg.hangUp();
+  }
+
+  private finishIfHopeless(): void {
+    if (this.hopes.size === 0) this.finish(this.wasRefused ? 'busy' : 'unavailable');
+  }
+
+  private finish(result: RingResult): void {
+    if (this.isOver) return;
+    this.isOver = true;
+    clearTimeout(this.timer);
+    this.turn.exchange.devices.off('arrived', this.ringWokenApp);
+
+    const cause = typeof result === 'string' ? CAUSE.normal : CAUSE.answeredElsewhere;
+    this.rung.filter((leg) => leg !== result).forEach((leg) => leg.hangUp(cause));
+    this.onResult(result);
+  }
+}

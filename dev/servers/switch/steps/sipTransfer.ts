@@ -1,0 +1,31 @@
+// ─── Stand-in switch: a transfer made with a phone's own key ─────────────────
+
+import type { Exchange } from '../exchange';
+import type { Leg, TransferTarget } from '../legs/leg';
+import { talk } from './bridge';
+import { startCall } from './stepLoop';
+
+/** A blind transfer is a new call for the server to judge. An attended one just joins two calls. */
+export function sipTransfer(
+  exchange: Exchange,
+  referrer: Leg,
+  partner: Leg,
+  target: TransferTarget,
+): void {
+  if ('number' in target) {
+    startCall(exchange, partner, { to: target.number, referredBy: referrer.account });
+    return referrer.hangUp();
+  }
+
+  const consultation = [...exchange.legs.values()].find(
+    ({ sipCallId, account }) => sipCallId === target.sipCallId && account === referrer.account,
+  );
+  if (!consultation?.partner) return;
+
+  const turn = { exchange, leg: partner, signal: partner.takeOver() };
+  talk(turn, consultation.partner).then(() => {
+    if (!turn.signal.aborted) partner.hangUp();
+  }, partner.fail);
+  referrer.hangUp();
+  consultation.hangUp();
+}

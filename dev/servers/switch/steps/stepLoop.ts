@@ -1,0 +1,82 @@
+// ─── Stand-in switch: a leg asks the server what to do, does it, and asks again ───
+
+import type { Action } from '../../../../domain/switchContract/steps';
+import type { Exchange } from '../exchange';
+import type { Leg } from '../legs/leg';
+import type { Question } from '../serverLink';
+import { bridge } from './bridge';
+import { conference } from './conference';
+import { receiveFax, sendFax } from './fax';
+import { gather, play, playMusic } from './listening';
+import { record } from './record';
+import { ring } from './ring';
+import { DONE, type StepResult, type Turn } from './turn';
+import { wait } from './waiting';
+
+const APOLOGY = ['im-sorry', 'please-try-call-later'];
+
+async function perform(turn: Turn, step: Action): Promise<StepResult> {
+  switch (step.do) {
+    case 'play':
+      return play(turn, step);
+    case 'gather':
+      return gather(turn, step);
+    case 'record':
+      return record(turn, step);
+    case 'music':
+      return playMusic(turn, step);
+    case 'ring':
+      return ring(turn, step);
+    case 'bridge':
+      return bridge(turn, step);
+    case 'conference':
+      return conference(turn, step);
+    case 'sendFax':
+      return sendFax(turn, step);
+    case 'receiveFax':
+      return receiveFax(turn);
+    case 'wait':
+      await wait(step.seconds, turn.signal);
+      return DONE;
+    case 'hangUp':
+      turn.leg.hangUp(step.cause);
+      return DONE;
+  }
+}
+
+async function followSteps(turn: Turn, firstQuestion: Question): Promise<void> {
+  const { exchange, leg, signal } = turn;
+  let question = firstQuestion;
+
+  while (!signal.aborted) {
+    const step = await exchange.server.ask(leg, question).catch(async (error: unknown) => {
+      await play(turn, { sounds: APOLOGY });
+      throw error;
+    });
+    signal.throwIfAborted();
+    leg.callId = step.callId ?? leg.callId;
+
+    question = { type: 'finished', ...(await perform(turn, step)) };
+    signal.throwIfAborted();
+    leg.rest();
+    // As on Asterisk, keys are kept between steps, and lost during a step that reads none.
+    if (step.do !== 'gather') leg.unreadKeys = [];
+  }
+}
+
+/** Takes the leg away from whatever it is doing. */
+export function askForSteps(exchange: Exchange, leg: Leg, question: Question): void {
+  const signal = leg.takeOver();
+  leg.isKnownToServer = true;
+  leg.steps = followSteps({ exchange, leg, signal }, question).catch((error: unknown) => {
+    if (!signal.aborted) leg.fail(error);
+  });
+}
+
+export function startCall(
+  exchange: Exchange,
+  leg: Leg,
+  dialled: { to: string; intent?: string; referredBy?: string },
+): void {
+  askForSteps(exchange, leg, { type: 'start', account: leg.account, ...leg.caller, ...dialled });
+}
