@@ -1,5 +1,58 @@
 // ─── API: SIP accounts and call routing ──────────────────────────────────────
 
-import type { Operations } from './operation';
+import { z } from 'zod';
 
-export const callsOperations = {} satisfies Operations;
+import { extensionNumberField } from '../model/extension';
+import { e164Field, idField, instantField } from '../model/fields';
+import { returns, type Operations } from './operation';
+
+export interface IceServer {
+  urls: string[];
+  username?: string;
+  credential?: string;
+}
+
+export interface SipLogin {
+  account: string;
+  password: string;
+  /** The registrar, as "host" or "host:port". */
+  sipHost: string;
+}
+
+export interface AppLine extends SipLogin {
+  socketUrl: string;
+  iceServers: IceServer[];
+  /** When the TURN credentials lapse. Opening the line again renews them and keeps the account. */
+  expiresAt: number;
+}
+
+export type DeskPhoneStatus = 'unlinked' | 'offline' | 'online';
+
+const deviceSchema = z.object({ deviceId: idField });
+
+export const trialCallSchema = z.object({
+  /** One of the company's numbers or extensions. */
+  to: z.union([e164Field, extensionNumberField], 'Choose a number or an extension.'),
+  /** Null for a withheld number. */
+  from: e164Field.nullable(),
+  at: instantField,
+  /** What the caller keys at each menu in turn: "2", "101", "*". */
+  keys: z
+    .array(z.string().regex(/^[\d*]{1,8}$/, 'Use digits and the star key.'))
+    .max(10)
+    .default([]),
+});
+export type TrialCall = z.infer<typeof trialCallSchema>;
+
+export const callsOperations = {
+  openLine: { access: 'member', input: deviceSchema, output: returns<AppLine>() },
+  closeLine: { access: 'member', input: deviceSchema },
+  /** The password is given only this once. Linking again replaces the earlier phone. */
+  linkDeskPhone: { access: 'member', input: z.object({}), output: returns<SipLogin>() },
+  unlinkDeskPhone: { access: 'member', input: z.object({}) },
+  deskPhoneStatus: {
+    access: 'member',
+    input: z.object({}),
+    output: returns<{ status: DeskPhoneStatus }>(),
+  },
+} satisfies Operations;

@@ -1,0 +1,37 @@
+// ─── Domain: an instant on a company's own clock and calendar ────────────────
+
+import { TZDate } from '@date-fns/tz';
+import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import type { Schedule } from './model/fields';
+
+export interface LocalTime {
+  /** "yyyy-MM-dd" */
+  date: string;
+  /** Monday is 1. */
+  day: number;
+  /** "HH:mm" */
+  time: string;
+}
+
+export function localTimeOf(at: Date | number, timeZone: string): LocalTime {
+  const local = new TZDate(Number(at), timeZone);
+  return {
+    date: lightFormat(local, 'yyyy-MM-dd'),
+    day: getISODay(local),
+    time: lightFormat(local, 'HH:mm'),
+  };
+}
+
+/** Goes by the wall clock, so an hour that a clock change repeats is covered both times. */
+export function scheduleCovers(
+  { days, start, end }: Schedule,
+  { day, time }: Pick<LocalTime, 'day' | 'time'>,
+): boolean {
+  const startedToday = days.includes(day) && time >= start;
+  if (start < end) return startedToday && time < end;
+
+  const yesterday = day === 1 ? 7 : day - 1;
+  return startedToday || (days.includes(yesterday) && time < end);
+}

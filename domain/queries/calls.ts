@@ -1,0 +1,57 @@
+// ─── Queries: calls, answering rules and SIP accounts ────────────────────────
+
+import type { Query } from '../collection';
+import { answeringRulesOf, type AnsweringRule } from '../model/answeringRule';
+import { activeCallsOf, callLogsOf, type ActiveCall, type CallLog } from '../model/call';
+import { SIP_ACCOUNTS, type SipAccount } from '../model/sipAccount';
+
+export function recentCalls(companyId: string, extensionId: string): Query<CallLog> {
+  return {
+    from: callLogsOf(companyId),
+    where: [['extensionId', '==', extensionId]],
+    orderBy: [['startedAt', 'desc']],
+  };
+}
+
+export function missedCalls(companyId: string, extensionId: string): Query<CallLog> {
+  return {
+    ...recentCalls(companyId, extensionId),
+    where: [
+      ['extensionId', '==', extensionId],
+      ['direction', '==', 'missed'],
+    ],
+  };
+}
+
+/** Calls that the extension made to a number or took from it. */
+export function callsWith(companyId: string, extensionId: string, e164: string): Query<CallLog> {
+  return {
+    from: callLogsOf(companyId),
+    where: [
+      ['extensionId', '==', extensionId],
+      ['remoteE164', '==', e164],
+      ['direction', 'in', ['in', 'out']],
+    ],
+  };
+}
+
+/** An ended call stays for a minute or two, so that its `notice` can say why it failed. */
+export function liveCalls(companyId: string, extensionId: string): Query<ActiveCall> {
+  return {
+    from: activeCallsOf(companyId),
+    where: [['extensionId', '==', extensionId]],
+    orderBy: [['startedAt', 'desc']],
+  };
+}
+
+export function rulesOfExtension(companyId: string, extensionId: string): Query<AnsweringRule> {
+  return {
+    from: answeringRulesOf(companyId),
+    where: [['extensionId', '==', extensionId]],
+    orderBy: [['priority', 'asc']],
+  };
+}
+
+export function accountsOfUser(userId: string): Query<SipAccount> {
+  return { from: SIP_ACCOUNTS, where: [['userId', '==', userId]] };
+}

@@ -1,0 +1,33 @@
+// ─── Calls: applying the destination policy outside a call ───────────────────
+
+import type { Collection } from '../../../domain/collection';
+import { destinationRefusal, spend, type Usage } from '../../../domain/destinationPolicy';
+import { COMPANIES, type Company } from '../../../domain/model/company';
+import type { User } from '../../../domain/model/user';
+import { Refusal } from '../../../domain/refusal';
+import { database, findRow, refTo, requireRow } from '../core/database';
+
+/** Keyed by the payer's id. */
+export const USAGE: Collection<Usage> = { path: 'destinationUsage' };
+
+/** For a number that is being saved, not used: refuses a barred one, and counts nothing. */
+export function checkDestination(company: Company, e164: string, field?: string): void {
+  const refusal = destinationRefusal(company, e164);
+  if (refusal) throw new Refusal(refusal.code, refusal.message, field ? { field } : {});
+}
+
+/** Refuses a barred number or a spent allowance; otherwise counts one fax or text message. */
+export async function authoriseDestination(
+  user: User,
+  e164: string,
+  field?: string,
+): Promise<void> {
+  const company = await requireRow('company', COMPANIES, user.companyId);
+  checkDestination(company, e164, field);
+
+  await database.runTransaction(async (transaction) => {
+    const usage = spend(company, await findRow(USAGE, user.id, transaction), Date.now());
+    if (usage instanceof Refusal) throw usage;
+    transaction.set(refTo(USAGE, user.id), usage);
+  });
+}

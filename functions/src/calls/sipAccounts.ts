@@ -1,0 +1,65 @@
+// ─── Calls: making and revoking SIP accounts ─────────────────────────────────
+
+import { randomBytes, randomInt } from 'node:crypto';
+
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { SipLogin } from '../../../domain/api/calls';
+import {
+  MAX_APP_DEVICES,
+  SIP_ACCOUNTS,
+  type DeviceKind,
+  type SipAccount,
+} from '../../../domain/model/sipAccount';
+import type { User } from '../../../domain/model/user';
+import { accountsOfUser } from '../../../domain/queries/calls';
+import { database, findRows, refTo } from '../core/database';
+import { logFailure } from '../core/log';
+import { settings } from '../core/settings';
+import { switchControl } from '../switch/switchControl';
+
+/** Every app, and one desk phone. */
+export const MAX_ACCOUNTS = MAX_APP_DEVICES + 1;
+
+const RANDOM_ID_LENGTH = 9;
+/** As hex this is 24 characters, which every desk phone's form accepts. */
+const PASSWORD_BYTES = 12;
+
+export function newAccount(user: User, kind: DeviceKind, deviceId: string | null): SipAccount {
+  const letters = Array.from({ length: RANDOM_ID_LENGTH }, () => randomInt(36).toString(36));
+  return {
+    id: kind.charAt(0) + letters.join(''),
+    kind,
+    companyId: user.companyId,
+    userId: user.id,
+    deviceId,
+    password: randomBytes(PASSWORD_BYTES).toString('hex'),
+    lastUsedAt: Date.now(),
+  };
+}
+
+export function loginOf({ id, password }: SipAccount): SipLogin {
+  return { account: id, password, sipHost: settings().SWITCH_SIP_HOST };
+}
+
+export function findAccounts(userId: string, transaction?: Transaction): Promise<SipAccount[]> {
+  return findRows(accountsOfUser(userId), MAX_ACCOUNTS, transaction);
+}
+
+/** An account that the server has forgotten can neither call nor be rung, so this only tidies. */
+export async function removeFromSwitch(accounts: SipAccount[]): Promise<void> {
+  await Promise.all(
+    accounts.map(({ id }) =>
+      switchControl.removeAccount(id).catch((error: unknown) => {
+        logFailure('Removing a SIP account failed', error, { accountId: id });
+      }),
+    ),
+  );
+}
+
+export async function revokeAccounts(accounts: SipAccount[]): Promise<void> {
+  const batch = database.batch();
+  for (const { id } of accounts) batch.delete(refTo(SIP_ACCOUNTS, id));
+  await batch.commit();
+  await removeFromSwitch(accounts);
+}
