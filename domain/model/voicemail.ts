@@ -61,8 +61,8 @@ export const voicemailSchema = clipSchema.extend({
   read: z.boolean(),
   deleted: z.boolean(),
   deletedAt: instantField.nullable(),
-  /** The name of the colleague who forwarded this copy. */
-  forwardedBy: z.string().nullable(),
+  /** On a copy: the colleague's name, and when the caller left the original. */
+  forwarded: z.object({ by: z.string(), leftAt: instantField }).nullable(),
   /** The users who have yet to get it by e-mail, and when to try next. */
   emailOwedTo: z.array(idField),
   emailDueAt: instantField.nullable(),

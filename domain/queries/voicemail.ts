@@ -18,20 +18,28 @@ export function boxesOfExtension(companyId: string, extensionId: string): Query<
   };
 }
 
-export function voicemailsInBox(companyId: string, boxId: string): Query<Voicemail> {
+export function voicemailsInBoxes(companyId: string, boxIds: string[]): Query<Voicemail> {
   return {
     from: voicemailsOf(companyId),
     where: [
-      ['boxId', '==', boxId],
+      ['boxId', 'in', boxIds],
       ['deleted', '==', false],
     ],
     orderBy: [['receivedAt', 'desc']],
   };
 }
 
-export function unreadInBox(companyId: string, boxId: string): Query<Voicemail> {
-  const { where = [], ...rest } = voicemailsInBox(companyId, boxId);
+export function unreadInBoxes(companyId: string, boxIds: string[]): Query<Voicemail> {
+  const { where = [], ...rest } = voicemailsInBoxes(companyId, boxIds);
   return { ...rest, where: [...where, ['read', '==', false]] };
+}
+
+export function voicemailsInBox(companyId: string, boxId: string): Query<Voicemail> {
+  return voicemailsInBoxes(companyId, [boxId]);
+}
+
+export function unreadInBox(companyId: string, boxId: string): Query<Voicemail> {
+  return unreadInBoxes(companyId, [boxId]);
 }
 
 export function voicemailsToEmail(now: number): Query<Voicemail> {

@@ -20,7 +20,7 @@ type Known = 'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedA
 export interface Recording extends Pick<Voicemail, Known> {
   /** 8 kHz, mono, 16-bit. */
   wav: Uint8Array;
-  forwardedBy?: string;
+  forwarded?: Voicemail['forwarded'];
 }
 
 /** Anything shorter is the click of someone hanging up at the beep. */
@@ -40,7 +40,7 @@ async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemai
     ...details,
     ...clip,
     fromName: details.fromName || null,
-    forwardedBy: details.forwardedBy ?? null,
+    forwarded: details.forwarded ?? null,
     read: false,
     deleted: false,
     deletedAt: null,

@@ -7,14 +7,14 @@ import type { Alert } from '../../../domain/push';
 import { requireRow } from '../core/database';
 
 export async function describeVoicemail(voicemail: Voicemail, box: VoicemailBox): Promise<Alert> {
-  const { id, companyId, fromE164, fromName, durationSec, forwardedBy } = voicemail;
+  const { id, companyId, fromE164, fromName, durationSec, forwarded } = voicemail;
   const { country } = await requireRow('company', COMPANIES, companyId);
   const number = displayNumber(fromE164, country);
   const facts = [
     fromName && number,
     `${durationSec} s`,
     box.kind === 'shared' && `in ${box.name}`,
-    forwardedBy && `forwarded by ${forwardedBy}`,
+    forwarded && `forwarded by ${forwarded.by}`,
   ];
   return {
     title: `Voicemail from ${fromName ?? (fromE164 ? number : 'a withheld number')}`,

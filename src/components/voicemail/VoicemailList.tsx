@@ -1,7 +1,47 @@
-// ─── Slot: VoicemailList ─────────────────────────────────────────────────────
+// ─── Component: the Voicemail segment of Messages ────────────────────────────
 
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { useMyBoxes } from '../../hooks/voicemail/useMyBoxes';
+import { useVoicemails } from '../../hooks/voicemail/useVoicemails';
+import { LiveList } from '../list/LiveList';
+import { BoxFilter } from './BoxFilter';
+import { VoicemailRow } from './VoicemailRow';
 
 export function VoicemailList(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const boxes = useMyBoxes().rows;
+  const sharedBoxes = boxes.filter(({ kind }) => kind === 'shared');
+  const [wantedBoxId, setWantedBoxId] = useState<string>();
+  // An admin may take the user out of the box that they are looking at.
+  const boxId = boxes.find(({ id }) => id === wantedBoxId)?.id;
+  const voicemails = useVoicemails(boxId);
+
+  return (
+    <>
+      {sharedBoxes.length > 0 && (
+        <BoxFilter boxes={boxes} boxId={boxId} onChange={setWantedBoxId} />
+      )}
+      <LiveList
+        list={voicemails}
+        renderRow={(voicemail) => (
+          <VoicemailRow
+            voicemail={voicemail}
+            boxName={sharedBoxes.find(({ id }) => id === voicemail.boxId)?.name}
+            onOpen={() => navigation.navigate('Voicemail', { voicemailId: voicemail.id })}
+          />
+        )}
+        empty={{
+          icon: 'recording-outline',
+          title: 'No voicemail',
+          hint: 'When a caller leaves a message, it will be here.',
+          action: {
+            label: 'Set up voicemail',
+            run: () => navigation.navigate('VoicemailSettings'),
+          },
+        }}
+      />
+    </>
+  );
 }

@@ -1,0 +1,81 @@
+// ─── Component: who left a message, its player and its facts ─────────────────
+
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+
+import { KEPT_AFTER_DELETION_DAYS, type Voicemail } from '../../../domain/model/voicemail';
+import { displayNumber } from '../../../domain/phoneDisplay';
+import { useAccount } from '../../context/AccountContext';
+import { useKnownName } from '../../hooks/contacts/usePartyName';
+import { boxLabel, useMyBoxes } from '../../hooks/voicemail/useMyBoxes';
+import { markVoicemail } from '../../services/voicemail/actions';
+import { usePlaybackStore } from '../../stores/playbackStore';
+import { showFailure } from '../../stores/toastStore';
+import { durationText, momentText } from '../../utils/timeText';
+import { ClipPlayer } from '../audio/ClipPlayer';
+import { PlaybackOptions } from '../audio/PlaybackOptions';
+import { Scroller } from '../page/Scroller';
+import { Fact } from '../ui/Fact';
+import { Notice } from '../ui/Notice';
+import { Pane } from '../ui/Pane';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+import { CallerMark } from './CallerMark';
+import { VoicemailActions } from './VoicemailActions';
+
+/** A message counts as read once it is heard, not when it is merely opened. */
+function useReadOnceHeard({ id, mediaKey, read }: Voicemail): void {
+  const playing = usePlaybackStore(
+    (state) => state.mediaKey === mediaKey && state.phase === 'playing',
+  );
+  const markRead = useEffectEvent(() => {
+    if (!read) markVoicemail(id, { read: true }).catch(showFailure);
+  });
+  useEffect(() => {
+    if (playing) markRead();
+  }, [playing]);
+}
+
+export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactNode {
+  const { id, boxId, fromE164, fromName, receivedAt, durationSec, forwarded } = voicemail;
+  const number = displayNumber(fromE164, useAccount().company.country);
+  const name = useKnownName(fromE164, fromName);
+  const box = useMyBoxes().rows.find((mine) => mine.id === boxId);
+  useReadOnceHeard(voicemail);
+
+  return (
+    <Scroller>
+      {voicemail.deleted && (
+        <Notice
+          tone="warning"
+          text={`Deleted. It can be restored for ${KEPT_AFTER_DELETION_DAYS} days.`}
+          action={{
+            label: 'Restore',
+            run: () => markVoicemail(id, { deleted: false }).catch(showFailure),
+          }}
+        />
+      )}
+      <Stack centred gap="xs">
+        <CallerMark name={name} number={fromE164} size={84} />
+        <Words kind="heading" centred selectable>
+          {name ?? number}
+        </Words>
+        {name !== null && (
+          <Words tone="quiet" selectable>
+            {number}
+          </Words>
+        )}
+      </Stack>
+      <Pane>
+        <ClipPlayer clip={voicemail} />
+        <PlaybackOptions />
+      </Pane>
+      <VoicemailActions voicemail={voicemail} />
+      <Pane>
+        <Fact name="Left" value={momentText(forwarded?.leftAt ?? receivedAt)} />
+        {forwarded && <Fact name="Forwarded by" value={forwarded.by} />}
+        {box && <Fact name="Box" value={boxLabel(box)} />}
+        <Fact name="Length" value={durationText(durationSec)} />
+      </Pane>
+    </Scroller>
+  );
+}

@@ -1,0 +1,81 @@
+// ─── Component: one voicemail in the list ────────────────────────────────────
+
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Voicemail } from '../../../domain/model/voicemail';
+import { displayNumber } from '../../../domain/phoneDisplay';
+import { useAccount } from '../../context/AccountContext';
+import { useKnownName } from '../../hooks/contacts/usePartyName';
+import { placeCall } from '../../services/calling/placeCall';
+import { CORNER, SPACE } from '../../theme/metrics';
+import { durationText, momentText } from '../../utils/timeText';
+import { FillLayer } from '../ui/FillLayer';
+import { RoundButton } from '../ui/RoundButton';
+import { Row } from '../ui/Row';
+import { Words } from '../ui/Words';
+import { CallerMark } from './CallerMark';
+
+interface VoicemailRowProps {
+  voicemail: Voicemail;
+  /** Given for a message in a shared box. */
+  boxName?: string;
+  onOpen(): void;
+}
+
+function NewTag(): ReactNode {
+  return (
+    <View style={styles.tag}>
+      <FillLayer corner={CORNER.round} />
+      <Words kind="tag" tone="onFill" maxFontSizeMultiplier={1.2}>
+        New
+      </Words>
+    </View>
+  );
+}
+
+export function VoicemailRow({ voicemail, boxName, onOpen }: VoicemailRowProps): ReactNode {
+  const { fromE164, fromName, receivedAt, durationSec, read, forwarded } = voicemail;
+  const { company } = useAccount();
+  const name = useKnownName(fromE164, fromName);
+  const caller = name ?? displayNumber(fromE164, company.country);
+  const lines = [
+    `${momentText(receivedAt)} · ${durationText(durationSec)}`,
+    forwarded ? `Forwarded by ${forwarded.by}` : boxName,
+  ].filter(Boolean);
+
+  return (
+    <Row
+      aria-label={[caller, read ? 'read' : 'unread', ...lines].join(', ')}
+      title={caller}
+      detail={lines.join('\n')}
+      highlighted={!read}
+      leading={
+        <View>
+          <CallerMark name={name} number={fromE164} />
+          {!read && <NewTag />}
+        </View>
+      }
+      onPress={onOpen}
+      actions={
+        fromE164 !== '' && (
+          <RoundButton
+            icon="call"
+            label={`Call back ${caller}`}
+            onPress={() => placeCall(fromE164)}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    alignSelf: 'center',
+    marginTop: -SPACE.row,
+    marginBottom: -SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 1,
+  },
+});

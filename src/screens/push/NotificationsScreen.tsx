@@ -1,0 +1,57 @@
+// ─── Screen: a switch for each kind of notification ──────────────────────────
+
+import type { ReactNode } from 'react';
+
+import { notificationKindSchema, type NotificationKind } from '../../../domain/model/user';
+import { Page } from '../../components/page/Page';
+import { Scroller } from '../../components/page/Scroller';
+import { PushPermissionBanner } from '../../components/push/PushPermissionBanner';
+import { Notice } from '../../components/ui/Notice';
+import type { RowProps } from '../../components/ui/Row';
+import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useAccount } from '../../context/AccountContext';
+import { usePushPermission } from '../../hooks/push/usePushPermission';
+import { changePreferences } from '../../services/session/preferences';
+import { showFailure } from '../../stores/toastStore';
+
+const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'>> = {
+  missedCall: { icon: 'call-outline', title: 'Missed calls' },
+  voicemail: { icon: 'recording-outline', title: 'Voicemail', detail: 'In shared boxes too' },
+  fax: { icon: 'print-outline', title: 'Faxes' },
+  chat: { icon: 'chatbubble-outline', title: 'Chat messages' },
+  mention: { icon: 'at-outline', title: 'Mentions', detail: 'Of you or one of your teams' },
+};
+
+export default function NotificationsScreen(): ReactNode {
+  const muted = useAccount().user.preferences.mutedNotifications;
+  const unavailable = usePushPermission() === 'unavailable';
+
+  function change(kind: NotificationKind, on: boolean): void {
+    const others = muted.filter((other) => other !== kind);
+    changePreferences({ mutedNotifications: on ? others : [...others, kind] }).catch(showFailure);
+  }
+
+  return (
+    <Page title="Notifications">
+      <Scroller>
+        <PushPermissionBanner />
+        {unavailable && <Notice text="Notifications go to your phone, not to this browser." />}
+        <Section title="Tell me about" hint="These apply on all your phones.">
+          {notificationKindSchema.options.map((kind) => (
+            <SwitchRow
+              key={kind}
+              {...KINDS[kind]}
+              on={!muted.includes(kind)}
+              onChange={(on) => change(kind, on)}
+            />
+          ))}
+        </Section>
+        <Notice
+          icon="moon"
+          text="Calls ring whatever you choose here. To stop them, turn on Do Not Disturb in My phone."
+        />
+      </Scroller>
+    </Page>
+  );
+}
