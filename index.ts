@@ -10,4 +10,5 @@ launch({
   backend: openBackend(readFirebaseOptions()),
   pushService: devicePushService,
   mediaStore: signedUrlMediaStore,
+  reach: (url) => url,
 });

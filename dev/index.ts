@@ -1,6 +1,8 @@
 // ─── Entry: development, which hands in the stand-ins ────────────────────────
 
 import { launch } from '../launch';
+import { LOOPBACK } from './addresses';
+import { DEV_HOST } from './client/devHost';
 import { openEmulatedBackend } from './client/emulatedBackend';
 import { localMediaStore } from './client/localMediaStore';
 import { localPushService } from './client/localPushService';
@@ -9,4 +11,5 @@ launch({
   backend: openEmulatedBackend(),
   pushService: localPushService,
   mediaStore: localMediaStore,
+  reach: (url) => url.replace(LOOPBACK, DEV_HOST),
 });

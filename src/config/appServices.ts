@@ -8,6 +8,8 @@ export interface AppServices {
   backend: Backend;
   pushService: PushService;
   mediaStore: MediaStore;
+  /** An address from the server as this device must spell it; in production, the same one. */
+  reach(url: string): string;
 }
 
 let provided: AppServices | undefined;
