@@ -28,3 +28,6 @@ export class Refusal extends Error {
     this.details = details;
   }
 }
+
+/** Plain ASCII, because the app finds it again inside Firebase's own error text. */
+export const NOT_INVITED = 'This account is not part of the company. Ask your admin to invite you.';

@@ -6,6 +6,8 @@ export const SAMPLE_COMPANY_ID = '5f0d6c1e-8a43-4c55-9b7e-2f1a0c9d4e10';
 export const SAMPLE_DOMAIN = 'harbourlane.example';
 export const TEST_PASSWORD = 'harbour-lane-dev';
 
+export const SSO_CLIENT_ID = 'dialfinch';
+
 export const CAST = {
   amara: { displayName: 'Amara Whitlock', extension: '101', role: 'admin' },
   tom: { displayName: 'Tom Ferreira', extension: '102', role: 'employee' },

@@ -1,5 +1,20 @@
 // ─── API: company single sign-on ─────────────────────────────────────────────
 
-import type { Operations } from './operation';
+import { z } from 'zod';
 
-export const ssoOperations = {} satisfies Operations;
+import { emailField } from '../model/fields';
+import { returns, type Operations } from './operation';
+
+export interface SsoProvider {
+  providerId: string;
+  issuer: string;
+  clientId: string;
+}
+
+export const ssoOperations = {
+  findSsoProvider: {
+    access: 'public',
+    input: z.object({ email: emailField }),
+    output: returns<SsoProvider>(),
+  },
+} satisfies Operations;

@@ -26,6 +26,7 @@ test.each([
   ['companies/ID/extensionClaims/one', []],
   ['companies/ID/unknown/one', []],
   ['sipAccounts/ID', []],
+  ['ssoConnections/ID', []],
   ['calls/ID', []],
   ['rateWindows/ID', []],
 ])('%s is read by %j and written by no client', async (pattern, readers) => {

@@ -10,13 +10,9 @@ import { EmailField } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Doorway } from './Doorway';
+import type { WelcomeCardProps } from './welcomeCard';
 
-interface ForgotPasswordCardProps {
-  email: string;
-  onBack(email: string): void;
-}
-
-export function ForgotPasswordCard({ email, onBack }: ForgotPasswordCardProps): ReactNode {
+export function ForgotPasswordCard({ email, turnTo }: WelcomeCardProps): ReactNode {
   const [sentTo, setSentTo] = useState<string>();
   const submission = useSubmission({
     schema: accountOperations.requestPasswordReset.input,
@@ -42,7 +38,11 @@ export function ForgotPasswordCard({ email, onBack }: ForgotPasswordCardProps): 
         <Notice tone="success" text={`If ${sentTo} has an account, the link is on its way.`} />
       )}
       <SubmitButton label="Send link" submission={submission} />
-      <Button look="link" label="Back to sign in" onPress={() => onBack(getValues('email'))} />
+      <Button
+        look="link"
+        label="Back to sign in"
+        onPress={() => turnTo('password', getValues('email'))}
+      />
     </Doorway>
   );
 }

@@ -10,15 +10,11 @@ import { SubmitButton } from '../form/SubmitButton';
 import { EmailField, PasswordField } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { Doorway } from './Doorway';
-
-interface SignInCardProps {
-  email: string;
-  onForgot(email: string): void;
-}
+import type { WelcomeCardProps } from './welcomeCard';
 
 const schema = z.object({ email: emailField, password: z.string().min(1, 'Enter your password.') });
 
-export function SignInCard({ email, onForgot }: SignInCardProps): ReactNode {
+export function SignInCard({ email, turnTo }: WelcomeCardProps): ReactNode {
   const submission = useSubmission({
     schema,
     initial: { email, password: '' },
@@ -46,9 +42,15 @@ export function SignInCard({ email, onForgot }: SignInCardProps): ReactNode {
       />
       <SubmitButton label="Sign in" submission={submission} />
       <Button
+        look="glass"
+        icon="business-outline"
+        label="Use company sign-in"
+        onPress={() => turnTo('company', getValues('email'))}
+      />
+      <Button
         look="link"
         label="Forgot your password?"
-        onPress={() => onForgot(getValues('email'))}
+        onPress={() => turnTo('forgot', getValues('email'))}
       />
     </Doorway>
   );

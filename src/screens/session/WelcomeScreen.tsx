@@ -1,22 +1,16 @@
-// ─── Screen: signing in, or asking for a new password ────────────────────────
+// ─── Screen: the ways of signing in ──────────────────────────────────────────
 
 import { useState, type ReactNode } from 'react';
 
+import { CompanySignInCard } from '../../components/session/CompanySignInCard';
 import { ForgotPasswordCard } from '../../components/session/ForgotPasswordCard';
 import { SignInCard } from '../../components/session/SignInCard';
+import type { WelcomeCard } from '../../components/session/welcomeCard';
+
+const CARDS = { password: SignInCard, company: CompanySignInCard, forgot: ForgotPasswordCard };
 
 export default function WelcomeScreen(): ReactNode {
-  const [email, setEmail] = useState('');
-  const [forgot, setForgot] = useState(false);
-
-  function turnCard(typedEmail: string): void {
-    setEmail(typedEmail);
-    setForgot(!forgot);
-  }
-
-  return forgot ? (
-    <ForgotPasswordCard email={email} onBack={turnCard} />
-  ) : (
-    <SignInCard email={email} onForgot={turnCard} />
-  );
+  const [shown, setShown] = useState({ card: 'password' as WelcomeCard, email: '' });
+  const Card = CARDS[shown.card];
+  return <Card email={shown.email} turnTo={(card, email) => setShown({ card, email })} />;
 }

@@ -7,12 +7,12 @@ import {
   verifyPasswordResetCode,
 } from 'firebase/auth';
 
-import { Refusal } from '../../../domain/refusal';
+import { NOT_INVITED, Refusal } from '../../../domain/refusal';
 import { appServices } from '../../config/appServices';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
 
-const SIGN_IN_DEADLINE_MS = 15_000;
+export const SIGN_IN_DEADLINE_MS = 15_000;
 
 const WRONG_LOGIN = 'That e-mail and password don’t match. Check them and try again.';
 const STALE_LINK = 'This link has expired or was already used. Ask for a new one.';
@@ -24,13 +24,15 @@ const MESSAGES: Record<string, string> = {
   'auth/wrong-password': WRONG_LOGIN,
   'auth/user-disabled': 'This account is switched off. Ask your admin.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes, or reset your password.',
+  'auth/account-exists-with-different-credential':
+    'Your company’s provider hasn’t verified this address. Use your password instead.',
   'auth/expired-action-code': STALE_LINK,
   'auth/invalid-action-code': STALE_LINK,
   'auth/password-does-not-meet-requirements': 'Choose a longer, more varied password.',
 };
 
 function toRefusal(error: FirebaseError): never {
-  const message = MESSAGES[error.code];
+  const message = error.message.includes(NOT_INVITED) ? NOT_INVITED : MESSAGES[error.code];
   throw message ? new Refusal('unauthenticated', message) : unreachable();
 }
 
