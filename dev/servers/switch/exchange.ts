@@ -32,12 +32,13 @@ export interface Exchange {
 export function newExchange(context: StackContext, udpLink: Exchange['udpLink']): Exchange {
   const shelf = (name: string): Shelf => new Shelf(context.dataFolder, name);
   const server = new ServerLink(context.settings.SWITCH_SECRET, shelf('events'));
+  const recordings = shelf('recordings');
   return {
     context,
     server,
-    sounds: new SoundLibrary(server),
+    sounds: new SoundLibrary(server, recordings),
     accounts: shelf('accounts'),
-    recordings: shelf('recordings'),
+    recordings,
     devices: new Registrar(),
     outsidePhones: new Registrar(),
     legs: new Map(),

@@ -1,19 +1,19 @@
 // ─── Stand-in switch: prompts, greetings and music by the names that steps use ───
 
+import { readFile } from 'node:fs/promises';
+
 import type { MusicClass, Sound } from '../../../../domain/switchContract/steps';
 import { logFault } from '../faults';
 import { download } from '../http';
 import type { ServerLink } from '../serverLink';
+import type { Shelf } from '../shelf';
 import { joined, SILENCE, type Samples } from './frames';
 import { DEFAULT_MUSIC } from './holdMusic';
 import { CHIME } from './tones';
 import { readWav } from './wav';
 
 const DEFAULT_CLASS = 'default';
-
-async function loadOne(sound: Sound): Promise<Samples> {
-  return URL.canParse(sound) ? readWav(await download(sound)) : CHIME;
-}
+const RECORDING = 'recording:';
 
 /** A call goes on without a sound that cannot be had, as it does on Asterisk. */
 function orElse(fallback: Samples): (error: unknown) => Samples {
@@ -24,15 +24,26 @@ function orElse(fallback: Samples): (error: unknown) => Samples {
 }
 
 export class SoundLibrary {
-  constructor(private readonly server: ServerLink) {}
+  constructor(
+    private readonly server: ServerLink,
+    private readonly recordings: Shelf,
+  ) {}
 
   async load(sounds: Sound[]): Promise<Samples> {
-    return joined(await Promise.all(sounds.map((sound) => loadOne(sound).catch(orElse(SILENCE)))));
+    const loading = sounds.map((sound) => this.loadOne(sound).catch(orElse(SILENCE)));
+    return joined(await Promise.all(loading));
   }
 
   async music(name: MusicClass = DEFAULT_CLASS): Promise<Samples> {
     if (name === DEFAULT_CLASS) return DEFAULT_MUSIC;
     return this.companyMusic(name).catch(orElse(DEFAULT_MUSIC));
+  }
+
+  private async loadOne(sound: Sound): Promise<Samples> {
+    if (sound.startsWith(RECORDING)) {
+      return readWav(await readFile(this.recordings.pathOf(sound.slice(RECORDING.length))));
+    }
+    return URL.canParse(sound) ? readWav(await download(sound)) : CHIME;
   }
 
   /** The two lookups of Asterisk's realtime music: the class, then its playlist. */

@@ -9,7 +9,7 @@ import { firstPages } from '../fax/tiff';
 import { receivePages } from '../fax/transmission';
 import { CAUSE } from '../legs/causes';
 import { Shelf } from '../shelf';
-import { wait } from '../steps/waiting';
+import { abortOf, wait } from '../steps/waiting';
 import type { RobotLeg, Script } from './robotLeg';
 
 const RING_SECONDS = 0.5;
@@ -25,7 +25,6 @@ export interface ReceivedFax {
 type Parties = Pick<ReceivedFax, 'from' | 'to'>;
 
 async function pickUp(robot: RobotLeg, signal: AbortSignal, says: RobotLeg['says']): Promise<void> {
-  robot.emit('ringing');
   await wait(RING_SECONDS, signal);
   robot.says = says;
   await robot.answer();
@@ -65,7 +64,7 @@ export function scriptFor(exchange: Exchange, parties: Parties): Script | undefi
     case TEST_NUMBERS.busy.e164:
       return (robot) => robot.hangUp(CAUSE.busy);
     case TEST_NUMBERS.noAnswer.e164:
-      return (robot) => void robot.emit('ringing');
+      return (_robot, signal) => abortOf(signal);
     case TEST_NUMBERS.fax.e164:
       return faxMachine(exchange, parties);
     case TEST_NUMBERS.brokenFax.e164:

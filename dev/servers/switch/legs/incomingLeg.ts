@@ -6,6 +6,8 @@ import type { SipEndpoint } from '../sip/endpoint';
 import { CAUSE, reasonHeader, statusOfCause } from './causes';
 import { SipLeg } from './sipLeg';
 
+const WITHHELD = /^anonymous$/i;
+
 export class IncomingLeg extends SipLeg {
   private answering?: Promise<void>;
 
@@ -16,7 +18,7 @@ export class IncomingLeg extends SipLeg {
   ) {
     super(account, endpoint);
     const { from, to } = request.message;
-    const number = /^\+?\d+$/.exec(from.uri.user ?? '')?.[0] ?? '';
+    const number = (from.uri.user ?? '').replace(WITHHELD, '');
     this.caller = { from: number, fromName: number ? from.displayName : '' };
     this.route = `${number} to ${to.uri.user}`;
     request.delegate = {

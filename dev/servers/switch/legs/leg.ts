@@ -13,7 +13,6 @@ import { CAUSE } from './causes';
 export type TransferTarget = { number: string } | { sipCallId: string };
 
 interface LegEvents {
-  ringing: [];
   answered: [];
   key: [];
   /** The party has asked, by SIP, for its partner to be sent elsewhere. */
@@ -65,6 +64,8 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   async answer(): Promise<void> {}
   indicateRinging(): void {}
 
+  protected sendKey(_key: string): void {}
+
   protected abstract nextVoice(): Samples | undefined;
   protected abstract deliver(frame: Samples): void;
   protected abstract disconnect(cause: number): void;
@@ -90,6 +91,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   takeOver(): AbortSignal {
     this.activity.abort();
     this.rest();
+    this.unreadKeys = [];
     if (!this.hasEnded) this.activity = new AbortController();
     setMaxListeners(0, this.activity.signal);
     return this.activity.signal;
@@ -112,6 +114,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   };
 
   protected takeKey(key: string): void {
+    if (this.partner) return this.partner.sendKey(key);
     this.unreadKeys.push(key);
     this.emit('key');
   }

@@ -3,9 +3,10 @@
 import { URI, type Core } from 'sip.js';
 
 import { LOOPBACK } from '../../../addresses';
+import { sdpBody } from '../sip/bodies';
 import type { Contact } from '../sip/registrar';
 import { CAUSE, causeOfStatus, reasonHeader } from './causes';
-import { sdpBody, SipLeg } from './sipLeg';
+import { SipLeg } from './sipLeg';
 
 export interface Presentation {
   callerNumber: string;
@@ -54,7 +55,6 @@ export class OutgoingLeg extends SipLeg {
     );
     this.endpoint.route(message.callId, peer);
     this.request = core.invite(message, {
-      onProgress: () => this.emit('ringing'),
       onAccept: (response) => void this.connect(response).catch(this.fail),
       onRedirect: () => {
         if (wayBack) this.invite(wayBack, presentation).catch(this.fail);

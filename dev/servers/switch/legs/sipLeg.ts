@@ -4,10 +4,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Core } from 'sip.js';
 
+import { TRUNK } from '../../../../domain/switchContract/events';
 import type { Samples } from '../audio/frames';
 import { JitterBuffer } from '../audio/jitterBuffer';
 import type { Media } from '../media/media';
 import { audioDirection } from '../media/sdp';
+import { keyBody, keyIn, sdpBody } from '../sip/bodies';
 import type { SipEndpoint } from '../sip/endpoint';
 import { acceptRefer } from '../sip/refer';
 import { CAUSE, reasonHeader } from './causes';
@@ -16,10 +18,6 @@ import { Leg } from './leg';
 const HOLD_TIMEOUT_SECONDS = 3600;
 const OFFER_EVERY_MS = 100;
 const REFUSED_OFFER_PAUSE_MS = 1000;
-
-export function sdpBody(content: string): Core.Body {
-  return { contentDisposition: 'session', contentType: 'application/sdp', content };
-}
 
 export abstract class SipLeg extends Leg {
   protected readonly media: Media;
@@ -68,6 +66,11 @@ export abstract class SipLeg extends Leg {
     if (!this.isHolding) this.media.send(frame);
   }
 
+  protected override sendKey(key: string): void {
+    if (this.media.sendKey) this.media.sendKey(key);
+    else this.session?.info(undefined, { body: keyBody(key) });
+  }
+
   protected disconnect(cause: number): void {
     const { session } = this;
     if (!session) return this.abandon(cause);
@@ -102,7 +105,7 @@ export abstract class SipLeg extends Leg {
       },
       onInfo: (request) => {
         request.accept();
-        const key = /Signal=\s*([\d*#])/i.exec(request.message.body)?.[1];
+        const key = keyIn(request.message.body);
         if (key) this.takeKey(key);
       },
       onInvite: (request) => void this.answerNewOffer(request).catch(this.fail),
@@ -154,6 +157,7 @@ export abstract class SipLeg extends Leg {
   }
 
   private transferPartner(request: Core.IncomingReferRequest, session: Core.Session): void {
+    if (this.account === TRUNK) return void request.reject({ statusCode: 603 });
     if (!this.partner) return void request.reject({ statusCode: 400 });
     this.emit('transferred', this.partner, acceptRefer(request, session, this.endpoint));
   }

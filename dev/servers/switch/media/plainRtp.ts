@@ -1,6 +1,5 @@
 // ─── Stand-in switch: plain RTP, for desk phones and the trunk ───────────────
 
-import { randomInt } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 
 import { mulaw } from 'alawmulaw';
@@ -8,11 +7,10 @@ import { isRtcp, RtpPacket } from 'werift';
 
 import { LOOPBACK } from '../../../addresses';
 import { guarded } from '../faults';
-import { newPacketiser, PCMU, type Media, type MediaListener } from './media';
-import { audioDirection, audioPort, keyPayloadType, plainDescription, REPLY_TO } from './sdp';
+import type { Media, MediaListener } from './media';
+import { KEYS, Packetiser } from './packetiser';
+import { audioDirection, audioPort, keyPayloadType, PCMU, plainDescription, REPLY_TO } from './sdp';
 
-/** In the order of RFC 4733's event numbers. */
-const KEYS = '0123456789*#';
 const USUAL_KEY_TYPE = 101;
 
 export function openPlainRtp(listener: MediaListener): Media {
@@ -20,7 +18,7 @@ export function openPlainRtp(listener: MediaListener): Media {
   const ownPort = new Promise<number>((resolve) => {
     socket.bind(0, LOOPBACK, () => resolve(socket.address().port));
   });
-  const packetise = newPacketiser(randomInt(2 ** 32));
+  const packets = new Packetiser();
   let farPort = 0;
   let keyType = USUAL_KEY_TYPE;
   let lastKeyTimestamp: number | undefined;
@@ -50,6 +48,10 @@ export function openPlainRtp(listener: MediaListener): Media {
     keyType = keyPayloadType(description) ?? keyType;
   }
 
+  function send(packet: RtpPacket): void {
+    if (farPort) socket.send(packet.serialize(), farPort, LOOPBACK);
+  }
+
   return {
     offer: async () => plainDescription(await ownPort, keyType, 'sendrecv'),
     async answer(offer) {
@@ -61,8 +63,9 @@ export function openPlainRtp(listener: MediaListener): Media {
       wantsAudio = true;
     },
     send(frame) {
-      if (wantsAudio && farPort) socket.send(packetise(frame).serialize(), farPort, LOOPBACK);
+      if (wantsAudio) send(packets.ofAudio(frame));
     },
+    sendKey: (key) => packets.ofKey(key, keyType).forEach(send),
     close: () => void socket.close(),
   };
 }

@@ -2,7 +2,8 @@
 
 import { LOOPBACK } from '../../../addresses';
 import { FRAME_MS, SAMPLE_RATE } from '../audio/frames';
-import { PCMU } from './media';
+
+export const PCMU = 0;
 
 export type Direction = 'sendrecv' | 'sendonly' | 'recvonly' | 'inactive';
 
@@ -32,6 +33,13 @@ export function keyPayloadType(description: string): number | undefined {
 /** With no candidates the switch only replies to checks, so it looks up no name by multicast. */
 export function withoutCandidates(description: string): string {
   return description.replace(/^a=(candidate:|end-of-candidates).*\r\n/gm, '');
+}
+
+/** werift keeps closed sections in the bundle, which Chromium refuses in an answer. */
+export function bundlingOnlyOpenSections(description: string): string {
+  const open = description.split(/^m=/m).filter((section) => !/^\w+ 0 /.test(section));
+  const mids = open.flatMap((section) => /^a=mid:(\S+)/m.exec(section)?.[1] ?? []);
+  return description.replace(/^a=group:BUNDLE.*/m, `a=group:BUNDLE ${mids.join(' ')}`);
 }
 
 export function plainDescription(port: number, keyType: number, direction: Direction): string {

@@ -58,10 +58,11 @@ export class VideoLines extends EventEmitter<{ camera: []; changed: [] }> {
     this.shown.forEach(({ camera }) => camera.requestKeyFrame());
   }
 
-  /** Names each line after the leg that it shows, as Asterisk does. */
+  /** Names each line and its stream after the leg that it shows, as Asterisk does. */
   labelled(description: string): string {
     return [...this.shown].reduce(
-      (text, [legId, { line }]) => text.replace(`a=mid:${line.mid}\r\n`, `$&a=label:${legId}\r\n`),
+      (text, [legId, { line }]) =>
+        text.replace(`a=mid:${line.mid}\r\n`, `$&a=label:${legId}\r\na=msid:${legId} ${legId}\r\n`),
       description,
     );
   }

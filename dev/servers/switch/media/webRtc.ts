@@ -4,8 +4,9 @@ import { mulaw } from 'alawmulaw';
 import { RTCPeerConnection, usePCMU as pcmuCodec, useVP8 as vp8Codec } from 'werift';
 
 import { logFault } from '../faults';
-import { newPacketiser, type Media, type MediaListener } from './media';
-import { withoutCandidates } from './sdp';
+import type { Media, MediaListener } from './media';
+import { Packetiser } from './packetiser';
+import { bundlingOnlyOpenSections, withoutCandidates } from './sdp';
 import { VideoLines } from './videoLines';
 
 function newConnection(address: string): RTCPeerConnection {
@@ -26,7 +27,7 @@ export function openWebRtc(address: string, listener: MediaListener): Media {
   const connection = newConnection(address);
   const audio = connection.addTransceiver('audio', { direction: 'sendrecv' });
   const video = new VideoLines(connection);
-  const packetise = newPacketiser();
+  const packets = new Packetiser();
   let iceRestarts = 0;
 
   audio.onTrack.once((track) => {
@@ -44,7 +45,8 @@ export function openWebRtc(address: string, listener: MediaListener): Media {
     const draft = await (type === 'offer' ? connection.createOffer() : connection.createAnswer());
     await connection.setLocalDescription(draft);
     resumeIce();
-    return video.labelled((connection.localDescription ?? draft).sdp);
+    const { sdp } = connection.localDescription ?? draft;
+    return video.labelled(bundlingOnlyOpenSections(sdp));
   }
 
   return {
@@ -58,7 +60,7 @@ export function openWebRtc(address: string, listener: MediaListener): Media {
       await connection.setRemoteDescription({ type: 'answer', sdp: withoutCandidates(answer) });
       video.requestKeyFrames();
     },
-    send: (frame) => void audio.sender.sendRtp(packetise(frame)).catch(listener.onFailure),
+    send: (frame) => void audio.sender.sendRtp(packets.ofAudio(frame)).catch(listener.onFailure),
     close() {
       video.show(new Map());
       connection.close().catch(logFault);

@@ -2,7 +2,7 @@
 
 import { createHash, randomUUID } from 'node:crypto';
 
-const REALM = 'asterisk';
+const REALM = 'dialfinch';
 const NONCE = randomUUID();
 
 export const CHALLENGE_HEADER = `WWW-Authenticate: Digest realm="${REALM}",nonce="${NONCE}",algorithm=MD5,qop="auth"`;

@@ -15,7 +15,7 @@ function listenTo({ sounds }: Exchange, leg: Leg, partner: Leg): void {
   leg.partner = partner;
   leg.hears = () => {
     if (!partner.isHolding) return partner.voice;
-    loading ??= sounds.music(leg.holdMusic ?? partner.holdMusic).then((samples) => {
+    loading ??= sounds.music(leg.holdMusic).then((samples) => {
       music = looped(samples);
     });
     return music?.();

@@ -8,7 +8,7 @@ import { download } from '../http';
 import type { Leg } from '../legs/leg';
 import { DONE, type StepOf, type StepResult, type Turn } from './turn';
 
-const UNREADABLE: FaxResult = { pages: 0, error: 'error reading file' };
+const UNREADABLE: FaxResult = { pages: 0, error: 'The pages could not be fetched' };
 
 function conclude(leg: Leg, { pages, error }: FaxResult, recording?: string): StepResult {
   leg.leavings = {

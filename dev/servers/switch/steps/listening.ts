@@ -59,6 +59,7 @@ export async function gather(turn: Turn, step: Omit<StepOf<'gather'>, 'do'>): Pr
 export async function startMusic({ exchange, leg, signal }: Turn, name: MusicClass): Promise<void> {
   const [music] = await Promise.all([exchange.sounds.music(name), leg.answer()]);
   signal.throwIfAborted();
+  leg.holdMusic = name;
   leg.hears = looped(music);
 }
 

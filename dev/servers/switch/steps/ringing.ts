@@ -1,5 +1,6 @@
 // ─── Stand-in switch: several phones ringing until one takes the call ────────
 
+import { TRUNK } from '../../../../domain/switchContract/events';
 import { CALL_HEADER } from '../../../../domain/switchContract/sipHeaders';
 import type { RingStep, Sound } from '../../../../domain/switchContract/steps';
 import { admit } from '../admission';
@@ -12,8 +13,7 @@ import { gather } from './listening';
 import type { Outcome, Turn } from './turn';
 
 const ACCEPT_KEY = '1';
-const CONFIRM_SECONDS = 5;
-const REFUSALS: number[] = [CAUSE.busy, CAUSE.declined];
+const CONFIRM_SECONDS = 6;
 
 /** The leg that took the call, or why none did. */
 export type RingResult = Leg | Outcome;
@@ -22,11 +22,19 @@ function isApp(account: string): boolean {
   return account.startsWith('a');
 }
 
+function failureOf({ account, answeredAt }: Leg, cause: number): Outcome {
+  const pickedUpWithoutConfirming = Boolean(answeredAt);
+  if (pickedUpWithoutConfirming || cause === CAUSE.busy || cause === CAUSE.declined) return 'busy';
+  // Some phones decline with the status that a carrier uses for no answer.
+  if (account !== TRUNK) return cause === CAUSE.noAnswer ? 'busy' : 'unavailable';
+  return cause === CAUSE.noAnswer || cause === CAUSE.noResponse ? 'timeout' : 'unavailable';
+}
+
 export class Ringing {
   private readonly rung: Leg[] = [];
   /** The accounts that may yet take the call. An app may, even before it has registered. */
   private readonly hopes = new Set<string>();
-  private wasRefused = false;
+  private failure: Outcome = 'unavailable';
   private isOver = false;
   private timer?: ReturnType<typeof setTimeout>;
 
@@ -74,9 +82,10 @@ export class Ringing {
       else this.finish(leg);
     });
     leg.once('ended', (cause) => {
-      // A suspended app leaves a contact that never responds, and may still wake.
-      if (isApp(leg.account) && cause === CAUSE.noResponse) return;
-      this.wasRefused ||= REFUSALS.includes(cause);
+      const failure = failureOf(leg, cause);
+      // A suspended app leaves a contact that cannot be reached, and may still wake.
+      if (failure === 'unavailable' && isApp(leg.account)) return;
+      if (this.failure !== 'busy') this.failure = failure;
       this.hopes.delete(leg.account);
       this.finishIfHopeless();
     });
@@ -90,7 +99,7 @@ export class Ringing {
   }
 
   private finishIfHopeless(): void {
-    if (this.hopes.size === 0) this.finish(this.wasRefused ? 'busy' : 'unavailable');
+    if (this.hopes.size === 0) this.finish(this.failure);
   }
 
   private finish(result: RingResult): void {

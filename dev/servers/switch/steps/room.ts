@@ -4,8 +4,8 @@ import { mixOf, type Mix } from '../audio/mix';
 import type { Leg } from '../legs/leg';
 import type { Camera } from '../media/videoLines';
 
-/** The same as max_members in switch/'s confbridge.conf. */
-export const ROOM_CAPACITY = 1000;
+/** The same as CONFERENCE_SEATS in switch/extensions.conf. */
+const ROOM_CAPACITY = 1000;
 
 export class Room {
   readonly members = new Set<Leg>();

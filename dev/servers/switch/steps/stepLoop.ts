@@ -55,6 +55,7 @@ async function followSteps(turn: Turn, firstQuestion: Question): Promise<void> {
     });
     signal.throwIfAborted();
     leg.callId = step.callId ?? leg.callId;
+    leg.leavings = {};
 
     question = { type: 'finished', ...(await perform(turn, step)) };
     signal.throwIfAborted();
