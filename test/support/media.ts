@@ -49,3 +49,18 @@ export function toneWav(hertz: number, seconds = 2) {
 /** A stored Clip of a tone, for a greeting or for hold music. */
 export const addToneClip = (scope: MediaScope, hertz: number, seconds?: number) =>
   storeClip(mediaKey(scope, SERVER, `${randomUUID()}.wav`), samplesOf(toneWav(hertz, seconds)));
+
+/** The pitch that most of a telephone WAV holds, to the nearest 50 Hz. Silence does not count. */
+export function pitchOf(wav: Uint8Array) {
+  const samples = samplesOf(wav);
+  const framesPerSecond = 10;
+  const frameLength = CLIP_SAMPLE_RATE / framesPerSecond;
+  const pitches = [];
+  for (let start = 0; start + frameLength <= samples.length; start += frameLength) {
+    const frame = samples.subarray(start, start + frameLength);
+    const rises = frame.filter((sample, index) => sample >= 0 && frame[index - 1] < 0).length;
+    if (Math.max(...frame) > 1000) pitches.push(rises * framesPerSecond);
+  }
+  const median = pitches.sort((a, b) => a - b)[Math.floor(pitches.length / 2)];
+  return Math.round(median / 50) * 50;
+}

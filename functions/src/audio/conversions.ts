@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { mediaKey, SERVER } from '../../../domain/mediaKeys';
+import { mediaKey, SERVER, type MediaScope } from '../../../domain/mediaKeys';
 import type { Clip } from '../../../domain/model/audio';
 import type { User } from '../../../domain/model/user';
 import { greetingsPlaying, musicPlaying } from '../../../domain/queries/voicemail';
@@ -17,6 +17,16 @@ import { toTelephoneAudio } from './telephoneAudio';
 /** Tells converted audio from the server's other files in a scope. The rules know it too. */
 const CLIP_PREFIX = 'clip-';
 
+export async function storeConverted(
+  bytes: Buffer,
+  fileName: string,
+  scope: MediaScope,
+): Promise<Clip> {
+  const samples = toTelephoneAudio(await decodeUpload(bytes, fileName));
+  if (!samples) throw new Refusal('invalid-argument', `“${fileName}” is silent.`);
+  return storeClip(mediaKey(scope, SERVER, `${CLIP_PREFIX}${randomUUID()}.wav`), samples);
+}
+
 export async function convertUpload(key: string, fileName: string, user: User): Promise<Clip> {
   const { scope } = await requireWritable(user, key);
   if (scope.kind === 'conversation') {
@@ -25,9 +35,7 @@ export async function convertUpload(key: string, fileName: string, user: User): 
 
   const bytes = await getObject(key);
   await removeObject(key);
-  const samples = toTelephoneAudio(await decodeUpload(bytes, fileName));
-  if (!samples) throw new Refusal('invalid-argument', `“${fileName}” is silent.`);
-  return storeClip(mediaKey(scope, SERVER, `${CLIP_PREFIX}${randomUUID()}.wav`), samples);
+  return storeConverted(bytes, fileName, scope);
 }
 
 /** Leaves a clip that a greeting or hold music still plays. */

@@ -17,8 +17,8 @@ import { handToGateway } from './gateway';
 import { alertNotification } from './notifications';
 import { devicesOf } from './registrations';
 
-/** Keeps the retry job away from a first try that is still under way. */
-const FIRST_TRY_MS = 20_000;
+/** Keeps the retry job away from a try that is still under way. */
+const LEASE_MS = 20_000;
 const GIVE_UP_AFTER_MS = millisecondsInHour;
 const MOST_RETRIES_A_RUN = 300;
 
@@ -48,20 +48,29 @@ export async function deliverOnce(userId: string, alert: Alert, onceKey: string)
 
   const id = createHash('sha256').update(`${userId}/${onceKey}`).digest('hex');
   const createdAt = Date.now();
-  if (await claim({ id, userId, alert, createdAt, retryAt: createdAt + FIRST_TRY_MS })) {
+  if (await claim({ id, userId, alert, createdAt, retryAt: createdAt + LEASE_MS })) {
     await attempt(id, alert, devices);
   }
 }
 
+/** False when another run has taken it since it was read. */
+function claimRetry({ id, retryAt }: PushDelivery): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    if ((await findRow(PUSH_DELIVERIES, id, transaction))?.retryAt !== retryAt) return false;
+    transaction.update(refTo(PUSH_DELIVERIES, id), { retryAt: Date.now() + LEASE_MS });
+    return true;
+  });
+}
+
+async function retry(delivery: PushDelivery): Promise<void> {
+  const { id, userId, alert, createdAt } = delivery;
+  if (!alert || Date.now() - createdAt > GIVE_UP_AFTER_MS) return settle(id);
+  if (await claimRetry(delivery)) await attempt(id, alert, await devicesOf(userId));
+}
+
 export async function retryDeliveries(): Promise<void> {
-  const now = Date.now();
-  const due = await findRows(deliveriesDue(now), MOST_RETRIES_A_RUN);
-  await Promise.all(
-    due.map(async ({ id, userId, alert, createdAt }) => {
-      if (!alert || now - createdAt > GIVE_UP_AFTER_MS) return settle(id);
-      return attempt(id, alert, await devicesOf(userId));
-    }),
-  );
+  const due = await findRows(deliveriesDue(Date.now()), MOST_RETRIES_A_RUN);
+  await Promise.all(due.map(retry));
 }
 
 export function forgetOldDeliveries(): Promise<void> {

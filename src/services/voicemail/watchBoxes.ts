@@ -14,7 +14,7 @@ export interface BoxesRequest {
 }
 
 /** The rules may read ten documents for a query: the user's, and one for each box. */
-export const MOST_BOXES_A_QUERY = 9;
+const MOST_BOXES_A_QUERY = 9;
 
 function inGroups(boxIds: string[]): string[][] {
   return Array.from({ length: Math.ceil(boxIds.length / MOST_BOXES_A_QUERY) }, (_, group) =>

@@ -1,0 +1,79 @@
+// ─── Seed: voicemail and personal greetings ──────────────────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { boxScope, extensionScope } from '../../../domain/mediaKeys';
+import { greetingsOf } from '../../../domain/model/audio';
+import { voicemailBoxesOf, voicemailsOf } from '../../../domain/model/voicemail';
+import { findRows, refTo } from '../../../functions/src/core/database';
+import { TEST_NUMBERS } from '../../testNumbers';
+import type { Sample } from '../company';
+import { storeSpoken } from '../speech';
+
+const CALLERS = {
+  // Calling her back reaches the echo, so that there is something to hear.
+  fabric: { fromE164: TEST_NUMBERS.echo.e164, fromName: 'Eleanor Hartley' },
+  delivery: { fromE164: '+441134960482', fromName: null },
+  colleague: { fromE164: '105', fromName: 'Callum O’Rourke' },
+  enquiry: { fromE164: '', fromName: null },
+};
+
+type Message = [speech: keyof typeof CALLERS, minutesAgo: number, state: 'read' | 'unread'];
+
+const MOST_BOXES = 50;
+
+async function fillBox(companyId: string, boxId: string, messages: Message[]): Promise<void> {
+  for (const [speech, minutesAgo, state] of messages) {
+    const id = randomUUID();
+    await refTo(voicemailsOf(companyId), id).set({
+      ...CALLERS[speech],
+      ...(await storeSpoken(boxScope(companyId, boxId), speech)),
+      id,
+      companyId,
+      boxId,
+      receivedAt: subMinutes(Date.now(), minutesAgo).getTime(),
+      read: state === 'read',
+      deleted: false,
+      deletedAt: null,
+      forwarded: null,
+      emailOwedTo: [],
+      emailDueAt: null,
+    });
+  }
+}
+
+async function addGreeting(
+  { user, extension }: Sample['people']['amara'],
+  speech: string,
+  name: string,
+): Promise<string> {
+  const id = randomUUID();
+  const clip = await storeSpoken(extensionScope(user.companyId, extension.id), speech);
+  const greeting = { ...clip, id, name, ownerId: user.id, kind: 'voicemail' as const };
+  await refTo(greetingsOf(user.companyId), id).set(greeting);
+  return id;
+}
+
+export async function seed({ company, people: { amara, tom } }: Sample): Promise<void> {
+  const boxes = voicemailBoxesOf(company.id);
+
+  await fillBox(company.id, amara.extension.voicemailBoxId, [
+    ['fabric', 25, 'unread'],
+    ['colleague', 190, 'unread'],
+    ['delivery', 1530, 'read'],
+    ['enquiry', 4410, 'read'],
+  ]);
+  await fillBox(company.id, tom.extension.voicemailBoxId, [
+    ['delivery', 70, 'unread'],
+    ['colleague', 2950, 'read'],
+  ]);
+  for (const { id, kind } of await findRows({ from: boxes }, MOST_BOXES)) {
+    if (kind === 'shared') await fillBox(company.id, id, [['enquiry', 320, 'unread']]);
+  }
+
+  const greetingId = await addGreeting(amara, 'greeting', 'Everyday');
+  await addGreeting(amara, 'holiday', 'On holiday');
+  await refTo(boxes, amara.extension.voicemailBoxId).update({ greetingId });
+}

@@ -1,0 +1,106 @@
+// ─── Functions test: pushes and text messages ────────────────────────────────
+
+import '../support/environment';
+
+import { randomUUID } from 'node:crypto';
+
+import { DEAD_TOKEN_PREFIX } from '../../dev/servers/push/start';
+import { DEFAULT_PREFERENCES } from '../../domain/model/user';
+import type { Alert } from '../../domain/push';
+import { devicesOf } from '../../functions/src/push/registrations';
+import { sendAlert, sendWakeUp } from '../../functions/src/push/send';
+import { sendSms } from '../../functions/src/sms/sendSms';
+import { performAs } from '../support/api';
+import { addCompany, addPerson, someMobile, type Person } from '../support/company';
+import { duringOutage } from '../support/outage';
+import { addPushDevice } from '../support/push';
+import { runScheduled } from '../support/server';
+import { textsTo } from '../support/sms';
+
+jest.mock('../../functions/src/core/log');
+
+const ALERT: Alert = { title: 'New fax', body: '2 pages', target: { opens: 'fax', faxId: 'one' } };
+const WAKE_UP = { callId: '1700000000.1', callerNumber: '+441134960482', callerName: 'Pennine' };
+
+let person: Person;
+beforeEach(async () => {
+  const preferences = { ...DEFAULT_PREFERENCES, mutedNotifications: ['chat' as const] };
+  person = await addPerson(await addCompany(), { preferences });
+});
+
+const send = (onceKey = 'one', alert = ALERT) => sendAlert([person.id], 'fax', alert, onceKey);
+
+test('an alert reaches each device once, however often it is sent', async () => {
+  const devices = [await addPushDevice(person), await addPushDevice(person, { platform: 'ios' })];
+  await Promise.all([send(), send()]);
+  await send();
+  await runScheduled('retryNotices');
+  expect(devices.map((device) => device.alerts())).toEqual([[ALERT], [ALERT]]);
+});
+
+test('a muted kind is not sent, and long text is cut between characters', async () => {
+  const device = await addPushDevice(person);
+  await sendAlert([person.id], 'chat', ALERT, 'muted');
+  await send('long', { ...ALERT, body: '🐦'.repeat(4000) });
+  expect(device.alerts()).toEqual([{ ...ALERT, body: `${'🐦'.repeat(180)}…` }]);
+});
+
+test('an alert waits out a gateway that is down; a wake-up does not', async () => {
+  const device = await addPushDevice(person);
+  await duringOutage('PUSH_GATEWAY_URL', () =>
+    Promise.all([send(), sendWakeUp([person.id], WAKE_UP)]),
+  );
+  await Promise.all([runScheduled('retryNotices'), runScheduled('retryNotices')]);
+
+  await device.latestAlert();
+  expect(device.alerts()).toEqual([ALERT]);
+  expect(device.wakeUps()).toEqual([]);
+});
+
+test('a wake-up is a VoIP push on iOS, and only data on Android', async () => {
+  const voipToken = randomUUID();
+  const iphone = await addPushDevice(person, { platform: 'ios', voipToken });
+  const android = await addPushDevice(person);
+  await sendWakeUp([person.id], WAKE_UP);
+
+  expect(iphone.received()[0].notification).toMatchObject({
+    tokens: [voipToken],
+    topic: 'com.dialfinch.app.voip',
+    push_type: 'voip',
+    data: WAKE_UP,
+  });
+  expect(android.received()[0].notification).toEqual({
+    notif_id: android.registration.id,
+    tokens: [android.registration.token],
+    platform: 2,
+    priority: 'high',
+    android: { priority: 'high', ttl: '10s' },
+    data: WAKE_UP,
+  });
+});
+
+test('a dead token is dropped, and its neighbours stay', async () => {
+  await addPushDevice(person, { token: DEAD_TOKEN_PREFIX + randomUUID() });
+  const iphone = await addPushDevice(person, { platform: 'ios', voipToken: DEAD_TOKEN_PREFIX });
+  await send();
+  await sendWakeUp([person.id], WAKE_UP);
+  expect(await devicesOf(person.id)).toEqual([{ ...iphone.registration, voipToken: null }]);
+});
+
+test('a signed-out device has its own token forgotten, and no other', async () => {
+  const [gone, kept] = [await addPushDevice(person), await addPushDevice(person)];
+  await performAs(null, 'forgetPushToken', { token: gone.registration.token });
+  expect(await devicesOf(person.id)).toEqual([kept.registration]);
+});
+
+test('a text goes intact to one number, and a failure is told', async () => {
+  const mobile = someMobile();
+  const text = `Café & co +1 ${randomUUID()}`;
+  await sendSms(mobile, text);
+  expect(textsTo(mobile)).toContain(text);
+
+  await expect(sendSms(`${mobile} ${mobile}`, text)).rejects.toThrow('full phone number');
+  await expect(duringOutage('SMS_GATEWAY_URL', () => sendSms(mobile, text))).rejects.toMatchObject({
+    code: 'unavailable',
+  });
+});

@@ -1,0 +1,102 @@
+// ─── Rules test: Greeting ────────────────────────────────────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+import { extensionScope, mediaKey, SERVER } from '../../domain/mediaKeys';
+import { voicemailBoxesOf } from '../../domain/model/voicemail';
+import type { Employee } from '../support/company';
+import { assembleCast, type Cast } from '../support/rules';
+import { database, refTo } from '../support/server';
+
+let cast: Cast;
+let greetings: string;
+let path: string;
+beforeAll(async () => {
+  cast = await assembleCast();
+  greetings = `companies/${cast.company.id}/greetings`;
+  path = `${greetings}/one`;
+});
+afterAll(() => cast.close());
+
+const keyOf = (holder: Employee, author = SERVER, name = `clip-${randomUUID()}.wav`) =>
+  mediaKey(extensionScope(holder.companyId, holder.extensionId), author, name);
+
+const greeting = (changes = {}) => ({
+  id: 'one',
+  ownerId: cast.owner.id,
+  kind: 'voicemail',
+  name: 'Everyday',
+  mediaKey: keyOf(cast.owner),
+  durationSec: 4,
+  waveform: [0, 0.5, 1],
+  ...changes,
+});
+
+const store = (changes = {}) => database.doc(path).set(greeting(changes));
+
+const whoCanCreate = (changes = {}) =>
+  cast.whoCan(
+    (client) => setDoc(doc(client, path), greeting(changes)),
+    () => database.doc(path).delete(),
+  );
+const whoCanList = (ownerId: string) =>
+  cast.whoCan((client) =>
+    getDocs(query(collection(client, greetings), where('ownerId', '==', ownerId))),
+  );
+const whoCanChange = (changes: object) =>
+  cast.whoCan((client) => updateDoc(doc(client, path), changes));
+const whoCanDelete = (changes = {}) =>
+  cast.whoCan(
+    (client) => deleteDoc(doc(client, path)),
+    () => store(changes),
+  );
+
+test('a personal greeting belongs to its owner alone', async () => {
+  expect(await whoCanCreate()).toEqual(['owner']);
+  await store();
+  expect(await whoCanList(cast.owner.id)).toEqual(['owner']);
+  expect(await whoCanChange({ name: 'Holiday' })).toEqual(['owner']);
+  expect(await whoCanChange({ ownerId: cast.company.id })).toEqual([]);
+  expect(await whoCanChange({ mediaKey: keyOf(cast.colleague) })).toEqual([]);
+  expect(await whoCanDelete()).toEqual(['owner']);
+});
+
+test('it names only converted audio of the owner’s own extension', async () => {
+  const { owner, colleague, outsider } = cast;
+  const keys = [
+    keyOf(colleague),
+    keyOf(outsider),
+    keyOf(owner, owner.id),
+    keyOf(owner, SERVER, 'fax.pdf'),
+    `${keyOf(owner)}/../other.wav`,
+  ];
+  for (const key of keys) expect(await whoCanCreate({ mediaKey: key })).toEqual([]);
+  expect(await whoCanCreate({ kind: 'receptionist' })).toEqual([]);
+});
+
+test('the company’s greetings are read by admins and written by no client', async () => {
+  const ownerId = cast.company.id;
+  expect(await whoCanCreate({ ownerId })).toEqual([]);
+  await store({ ownerId });
+  expect(await whoCanList(ownerId)).toEqual(['admin']);
+  expect(await whoCanChange({ name: 'Holiday' })).toEqual([]);
+  expect(await whoCanDelete({ ownerId })).toEqual([]);
+});
+
+test('the greeting that callers hear cannot be deleted', async () => {
+  const box = refTo(voicemailBoxesOf(cast.company.id), cast.owner.extension.voicemailBoxId);
+  await box.update({ greetingId: 'one' });
+  expect(await whoCanDelete()).toEqual([]);
+  await box.update({ greetingId: null });
+});
