@@ -6,6 +6,7 @@ import { App } from './App';
 import { provideServices, type AppServices } from './src/config/appServices';
 import { startCalling } from './src/services/calling/startCalling';
 import { watchConnectivity } from './src/services/connectivity';
+import { startPush } from './src/services/push/startPush';
 import { watchSession } from './src/services/session/session';
 
 /** The watchers start outside React, because a call can wake the app with no screen at all. */
@@ -13,6 +14,7 @@ export function launch(services: AppServices): void {
   provideServices(services);
   watchConnectivity();
   watchSession();
+  startPush();
   startCalling();
   registerRootComponent(App);
 }

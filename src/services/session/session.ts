@@ -7,8 +7,10 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
 import { openStoredCache } from '../data/storedCache';
+import { fileShelf } from '../media/fileShelf';
 import { openSendQueue } from '../sendQueue/sendQueue';
 import { wipeUserStorage } from '../userStorage';
+import { wipeKeptPins } from '../voicemail/keptPins';
 
 type Task = () => Promise<unknown>;
 
@@ -28,6 +30,14 @@ function closeStores(): void {
   closers = [];
 }
 
+async function wipeDevice({ except }: { except?: string } = {}): Promise<void> {
+  await Promise.allSettled([
+    wipeUserStorage({ except }),
+    fileShelf.wipe(except),
+    wipeKeptPins(except),
+  ]);
+}
+
 async function changeUser(userId: string | undefined): Promise<void> {
   closeStores();
   useSessionStore.setState({
@@ -38,7 +48,7 @@ async function changeUser(userId: string | undefined): Promise<void> {
   if (!userId) return;
 
   // A session that merely expired keeps its unsent items, for the same user only.
-  await wipeUserStorage({ except: userId });
+  await wipeDevice({ except: userId });
   closers = await Promise.all([openStoredCache(userId), openSendQueue(userId)]);
   useSessionStore.setState({ phase: 'signedIn', userId });
 }
@@ -56,5 +66,5 @@ export async function endSession(): Promise<void> {
   );
   await signOut(appServices().backend.auth);
   closeStores();
-  await wipeUserStorage();
+  await wipeDevice();
 }
