@@ -2,7 +2,10 @@
 
 export const MAX_REPLY_BYTES = 3900;
 
-/** The name of a stock Asterisk prompt ("vm-intro", "digits/1") or a signed URL of a WAV file. */
+/**
+ * A stock Asterisk prompt ("vm-intro", "digits/1"), a signed URL of a WAV file, or
+ * "recording:" and the name of a recording that is still on the switch.
+ */
 export type Sound = string;
 
 /** "default", or a class that the switch looks up from the server: one company's own music. */

@@ -75,6 +75,16 @@ async function openPhone(port: number, login?: SipLogin) {
     return next;
   }
 
+  /** Delivers the switch's next call to this number back to the switch, as a carrier would. */
+  async function loopBack(to: string, timeoutMs?: number) {
+    const outbound = await nextCall(to, timeoutMs);
+    const inbound = await call(to, { from: outbound.callerNumber, tone: null });
+    await inbound.answered();
+    outbound.answer().relayTo(inbound);
+    inbound.relayTo(outbound);
+    return { outbound, inbound };
+  }
+
   /** Gives the SIP status. Zero seconds ends the registration. */
   async function register(seconds = REGISTRATION_SECONDS) {
     const self = `<${sipUri(login!.username)}>`;
@@ -91,5 +101,5 @@ async function openPhone(port: number, login?: SipLogin) {
     calls.forEach((open) => open.end());
   }
 
-  return { call, nextCall, incoming, register, close };
+  return { call, nextCall, loopBack, incoming, register, close };
 }

@@ -18,6 +18,7 @@ export abstract class PhoneCall extends Listener {
   endReason = '';
   protected media!: RtpStream;
   private direction: Direction = 'sendrecv';
+  private relayedTo?: PhoneCall;
 
   constructor(
     protected socket: SipSocket,
@@ -45,6 +46,13 @@ export abstract class PhoneCall extends Listener {
 
   async press(keys: string) {
     for (const key of keys) await this.media.press(key);
+  }
+
+  /** Passes on all that this call hears, and its end. */
+  relayTo(other: PhoneCall) {
+    other.stopMedia();
+    this.media.onPacket(other.media.transmit);
+    this.relayedTo = other;
   }
 
   hold() {
@@ -88,6 +96,7 @@ export abstract class PhoneCall extends Listener {
     this.state = 'ended';
     this.endReason ||= reason;
     this.media.close();
+    this.relayedTo?.hangUp().catch(() => undefined);
   }
 
   private answerOffer(offer: SipMessage) {

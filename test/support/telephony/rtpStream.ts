@@ -49,7 +49,15 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void) {
     header.writeUInt16BE(++sequence % 2 ** 16, 2);
     header.writeUInt32BE(timestamp, 4);
     header.writeUInt32BE(source, 8);
-    if (isOpen && farPort) socket.send([header, payload], farPort, LOOPBACK);
+    transmit(Buffer.concat([header, payload]));
+  }
+
+  function transmit(packet: Buffer) {
+    if (isOpen && farPort) socket.send(packet, farPort, LOOPBACK);
+  }
+
+  function onPacket(take: (packet: Buffer) => void) {
+    socket.on('message', take);
   }
 
   const stop = () => clearInterval(clock);
@@ -104,5 +112,5 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void) {
     isOpen = false;
   }
 
-  return { describe, aimAt, play, press, stop, close };
+  return { describe, aimAt, play, press, transmit, onPacket, stop, close };
 }

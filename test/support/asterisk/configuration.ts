@@ -1,0 +1,76 @@
+// ─── Asterisk for tests: switch/ as it ships, with site files for loopback ───
+
+import {
+  appendFileSync,
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
+import { machine } from 'node:os';
+import { join } from 'node:path';
+
+import { LOOPBACK, PORTS } from '../../../dev/addresses';
+import { fromRoot } from '../../../scripts/paths';
+
+const ROOT = process.env.ASTERISK_ROOT ?? '/';
+const MODULE_FOLDERS = [`lib/${machine()}-linux-gnu`, 'lib64', 'lib'].map((libraries) =>
+  join(ROOT, 'usr', libraries, 'asterisk/modules'),
+);
+const DATA_FOLDERS = [join(ROOT, 'usr/share/asterisk'), join(ROOT, 'var/lib/asterisk')];
+
+/** The emulator starts a process for each overlapping request, which takes a slow machine long. */
+const SERVER_SECONDS = 20;
+
+const directories = (folder: string) => `[directories]
+astmoddir => ${MODULE_FOLDERS.find((modules) => existsSync(modules))}
+astdatadir => ${DATA_FOLDERS.find((data) => existsSync(join(data, 'sounds')))}
+astetcdir => ${folder}/etc
+astcachedir => ${folder}/cache
+astspooldir => ${folder}/spool
+astvarlibdir => ${folder}
+astdbdir => ${folder}
+astkeydir => ${folder}
+astrundir => ${folder}
+astlogdir => ${folder}
+`;
+
+const NETWORK = `[web-port](!)
+bindaddr = ${LOOPBACK}
+bindport = ${PORTS.switchHttp}
+
+[public-addresses](!)
+`;
+
+const transport = (protocol: string) => `[${protocol}]
+type = transport
+protocol = ${protocol}
+bind = ${LOOPBACK}:${PORTS.switchSip}
+`;
+
+/** Gives the path of asterisk.conf. */
+export function writeConfiguration(folder: string, eventsUrl: string, secret: string) {
+  for (const name of ['cache', 'keys', 'spool/recording']) {
+    mkdirSync(join(folder, name), { recursive: true });
+  }
+  cpSync(fromRoot('switch'), join(folder, 'etc'), { recursive: true });
+  cpSync(fromRoot('switch/local.example'), join(folder, 'etc/local'), { recursive: true });
+
+  const siteFile = (name: string) => join(folder, 'etc/local', `${name}.conf`);
+  const example = (name: string) => readFileSync(siteFile(name), 'utf8');
+  const site = {
+    network: NETWORK,
+    transports: transport('udp') + transport('ws'),
+    trunk: example('trunk').replaceAll('198.51.100.10:5060', `${LOOPBACK}:${PORTS.trunkSip}`),
+    server: example('server')
+      .replaceAll('https://functions.example/switchEvents', eventsUrl)
+      .replaceAll('replace-with-switch-secret', secret)
+      .replace(/(?<=SERVER_SECONDS = )\d+/, String(SERVER_SECONDS)),
+  };
+  for (const [name, text] of Object.entries(site)) writeFileSync(siteFile(name), text);
+
+  const mainFile = join(folder, 'etc/asterisk.conf');
+  appendFileSync(mainFile, directories(folder));
+  return mainFile;
+}
