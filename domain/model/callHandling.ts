@@ -6,6 +6,11 @@ import { companyCollection } from '../collection';
 import { e164Field, idField, nameField, scheduleField } from './fields';
 
 export const MAX_QUEUE_MEMBERS = 50;
+export const MAX_OPENING_PERIODS = 14;
+export const MAX_HOLIDAYS = 100;
+
+/** Of receptionists, and of queues, in one company: a deletion reads them all for references. */
+export const MAX_CALL_HANDLERS = 200;
 
 /** A place inside the company. It is never an outside number, so no caller can dial out. */
 export const destinationSchema = z.object({
@@ -25,8 +30,8 @@ export const receptionistSchema = z.object({
   /** Offered on the star key. */
   dialByName: z.boolean(),
   /** Empty means always open. */
-  openingHours: z.array(scheduleField).max(14),
-  holidays: z.array(z.iso.date()).max(100),
+  openingHours: z.array(scheduleField).max(MAX_OPENING_PERIODS),
+  holidays: z.array(z.iso.date()).max(MAX_HOLIDAYS),
   closedGreetingId: idField.nullable(),
   whenClosed: destinationSchema.nullable(),
   /** Where silence or repeated wrong keys end up. */

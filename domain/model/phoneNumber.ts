@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import type { Collection } from '../collection';
+import type { Destination } from './callHandling';
 import { countryField, e164Field, idField, MAX_NAME_LENGTH } from './fields';
 
 export const numberTypeSchema = z.enum(['local', 'freephone', 'nongeographic']);
@@ -18,6 +19,14 @@ export const numberRouteSchema = z.enum([
   'carrierAccess',
 ]);
 export type NumberRoute = z.infer<typeof numberRouteSchema>;
+
+/** What `assignedTo` names, for the routes that need it. */
+export const TARGET_OF_ROUTE: Partial<Record<NumberRoute, Destination['kind']>> = {
+  extension: 'extension',
+  receptionist: 'receptionist',
+  queue: 'queue',
+  fax: 'extension',
+};
 
 export const phoneNumberSchema = z.object({
   /** The number itself, so that two companies cannot hold it and a call finds it in one read. */

@@ -1,0 +1,37 @@
+// ─── API: the company's phone numbers ────────────────────────────────────────
+
+import { z } from 'zod';
+
+import { e164Field, idField, nameField } from '../../model/fields';
+import { numberRouteSchema, numberTypeSchema, TARGET_OF_ROUTE } from '../../model/phoneNumber';
+import { returns, type Operations } from '../operation';
+
+export const numberInput = z
+  .object({
+    e164: e164Field,
+    label: z.string().trim().pipe(z.literal('').or(nameField)),
+    route: numberRouteSchema,
+    assignedTo: idField.nullable(),
+  })
+  .refine(({ route, assignedTo }) => !TARGET_OF_ROUTE[route] || assignedTo !== null, {
+    path: ['assignedTo'],
+    error: 'Choose where it goes.',
+  });
+export type NumberInput = z.infer<typeof numberInput>;
+
+export const numberRequestInput = z.object({
+  type: numberTypeSchema,
+  note: z.string().trim().max(500, 'Use at most 500 characters.'),
+});
+export type NumberRequestInput = z.infer<typeof numberRequestInput>;
+
+export const numberOperations = {
+  listFreeNumbers: {
+    access: 'admin',
+    input: z.object({ type: numberTypeSchema }),
+    output: returns<string[]>(),
+  },
+  /** Takes the number from the operator's stock, unless the company has it already. */
+  saveNumber: { access: 'admin', input: numberInput },
+  requestNumber: { access: 'admin', input: numberRequestInput },
+} satisfies Operations;

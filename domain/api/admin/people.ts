@@ -1,0 +1,83 @@
+// ─── API: people and their extensions ────────────────────────────────────────
+
+import { z } from 'zod';
+
+import {
+  IMPORT_BATCH_SIZE,
+  importRowSchema,
+  MAX_IMPORT_ROWS,
+  type BadRow,
+  type ImportPlan,
+} from '../../admin/importPlan';
+import { extensionNumberField } from '../../model/extension';
+import { emailField, idField, nameField } from '../../model/fields';
+import { roleSchema } from '../../model/user';
+import { MAX_BOX_MEMBERS } from '../../model/voicemail';
+import { returns, type Operations } from '../operation';
+
+const personFields = z.object({
+  displayName: nameField,
+  role: roleSchema,
+  /** Null leaves the person with whatever they have. */
+  extensionNumber: extensionNumberField.nullable(),
+  /** Agrees to hand over a spare extension of that number, with its messages and call history. */
+  takeOverSpare: z.boolean().default(false),
+});
+
+export const invitationInput = personFields.extend({ email: emailField });
+export type InvitationInput = z.infer<typeof invitationInput>;
+
+export const personInput = personFields.extend({ userId: idField });
+export type PersonInput = z.infer<typeof personInput>;
+
+export const extensionInput = z.object({
+  id: idField,
+  number: extensionNumberField,
+  userId: idField.nullable(),
+  /** These two count only while nobody holds the extension. */
+  name: nameField,
+  listenerExtensionIds: z.array(idField).max(MAX_BOX_MEMBERS - 1, 'Choose fewer people.'),
+});
+export type ExtensionInput = z.infer<typeof extensionInput>;
+
+export interface ImportPreview extends ImportPlan {
+  /** Rows of `alreadyHere` whose invitation never left. Importing them again sends it. */
+  unsentLines: number[];
+}
+
+export interface ImportOutcome {
+  added: number;
+  /** Invitations that could not be e-mailed. */
+  unsent: number;
+  bad: BadRow[];
+}
+
+const somebody = z.object({ userId: idField });
+
+export const peopleOperations = {
+  invitePerson: { access: 'admin', input: invitationInput, output: returns<{ mailed: boolean }>() },
+  savePerson: { access: 'admin', input: personInput },
+  resendInvitation: { access: 'admin', input: somebody },
+  /** Also withdraws an invitation. */
+  removePerson: { access: 'admin', input: somebody },
+  saveExtension: { access: 'admin', input: extensionInput },
+  suggestExtensionNumber: {
+    access: 'admin',
+    input: z.object({}),
+    output: returns<string | null>(),
+  },
+  previewImport: {
+    access: 'admin',
+    input: z.object({ rows: z.array(importRowSchema).max(MAX_IMPORT_ROWS) }),
+    output: returns<ImportPreview>(),
+  },
+  importPeople: {
+    access: 'admin',
+    input: z.object({
+      rows: z
+        .array(importRowSchema.extend({ extensionNumber: extensionNumberField }))
+        .max(IMPORT_BATCH_SIZE),
+    }),
+    output: returns<ImportOutcome>(),
+  },
+} satisfies Operations;
