@@ -42,7 +42,7 @@ export type ExtensionInput = z.infer<typeof extensionInput>;
 
 export interface ImportPreview extends ImportPlan {
   /** Rows of `alreadyHere` whose invitation never left. Importing them again sends it. */
-  unsentLines: number[];
+  unsent: ImportRow[];
 }
 
 export interface ImportOutcome {
@@ -73,11 +73,7 @@ export const peopleOperations = {
   },
   importPeople: {
     access: 'admin',
-    input: z.object({
-      rows: z
-        .array(importRowSchema.extend({ extensionNumber: extensionNumberField }))
-        .max(IMPORT_BATCH_SIZE),
-    }),
+    input: z.object({ rows: z.array(importRowSchema).max(IMPORT_BATCH_SIZE) }),
     output: returns<ImportOutcome>(),
   },
 } satisfies Operations;

@@ -2,5 +2,39 @@
 
 import type { adminOperations } from '../../../domain/api/admin';
 import type { Handlers } from '../core/handlers';
+import { saveCompanyDetails, saveDestinationPolicy, saveSupportDesk } from './company';
+import { deleteSetUpItem } from './deletion';
+import { saveExtension, suggestExtensionNumber } from './extensions';
+import { invitePerson, resendInvitation } from './invitations';
+import { requestNumber } from './numberRequests';
+import { listFreeNumbers, saveNumber } from './numbers';
+import { savePerson } from './people';
+import { importPeople, previewImport } from './peopleImport';
+import { saveQueue } from './queues';
+import { saveReceptionist } from './receptionists';
+import { removePerson } from './removal';
+import { saveSharedBox } from './sharedBoxes';
 
-export const adminHandlers: Handlers<typeof adminOperations> = {};
+export const adminHandlers: Handlers<typeof adminOperations> = {
+  invitePerson,
+  savePerson,
+  resendInvitation: ({ userId }, admin) => resendInvitation(userId, admin),
+  removePerson: ({ userId }, admin) => removePerson(userId, admin),
+  saveExtension,
+  suggestExtensionNumber: (_input, admin) => suggestExtensionNumber(admin),
+  previewImport: ({ rows }, admin) => previewImport(rows, admin),
+  importPeople: ({ rows }, admin) => importPeople(rows, admin),
+
+  listFreeNumbers: ({ type }, admin) => listFreeNumbers(type, admin),
+  saveNumber,
+  requestNumber,
+
+  saveReceptionist,
+  saveQueue,
+  saveSharedBox,
+  deleteSetUpItem,
+
+  saveCompanyDetails,
+  saveDestinationPolicy,
+  saveSupportDesk,
+};

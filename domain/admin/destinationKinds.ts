@@ -1,0 +1,23 @@
+// ─── Admin: the kinds of place that a call can be sent to ────────────────────
+
+import type { Collection } from '../collection';
+import { queuesOf, receptionistsOf, type Destination } from '../model/callHandling';
+import { extensionsOf } from '../model/extension';
+import { voicemailBoxesOf } from '../model/voicemail';
+
+export interface Named {
+  id: string;
+  name: string;
+}
+
+interface DestinationKind {
+  noun: string;
+  collectionOf(companyId: string): Collection<Named>;
+}
+
+export const DESTINATION_KINDS: Record<Destination['kind'], DestinationKind> = {
+  extension: { noun: 'extension', collectionOf: extensionsOf },
+  queue: { noun: 'queue', collectionOf: queuesOf },
+  voicemailBox: { noun: 'voicemail box', collectionOf: voicemailBoxesOf },
+  receptionist: { noun: 'receptionist', collectionOf: receptionistsOf },
+};

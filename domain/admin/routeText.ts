@@ -1,0 +1,22 @@
+// ─── Admin: a number's type and route in words ───────────────────────────────
+
+import type { NumberRoute, NumberType } from '../model/phoneNumber';
+
+export const NUMBER_TYPE_NAMES: Record<NumberType, string> = {
+  local: 'Local',
+  freephone: 'Freephone',
+  nongeographic: 'Non-geographic',
+};
+
+export function routeText(route: NumberRoute, targetName: string = '…'): string {
+  const texts: Record<NumberRoute, string> = {
+    none: 'not in use yet',
+    extension: `rings ${targetName}`,
+    receptionist: `answered by ${targetName}`,
+    queue: `joins the queue for ${targetName}`,
+    fax: `receives faxes for ${targetName}`,
+    conference: 'for joining meetings by phone',
+    carrierAccess: 'for staff calling without internet',
+  };
+  return texts[route];
+}

@@ -1,0 +1,72 @@
+// ─── Operator: the stock of numbers, and requests for more ───────────────────
+
+import { Argument, type Command } from 'commander';
+import { format } from 'date-fns/format';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
+import { readDialString } from '../../domain/dialling';
+import {
+  numberTypeSchema,
+  PHONE_NUMBERS,
+  type NumberType,
+  type PhoneNumber,
+} from '../../domain/model/phoneNumber';
+import { openNumberRequests } from '../../domain/queries/admin';
+import { database, findRow, findRows, refTo } from '../src/core/database';
+import { printTable } from './table';
+
+const MOST_LISTED = 1000;
+/** With no home country, only a number that starts with its country code is understood. */
+const NO_COUNTRY = '';
+
+function stockEntry(text: string, type: NumberType): PhoneNumber {
+  const read = readDialString(text, NO_COUNTRY);
+  const e164 = read.kind === 'external' && !read.postDial ? read.e164 : '';
+  const country = parsePhoneNumberFromString(e164)?.country;
+  if (!country) {
+    throw new Error(`'${text}' is not a full number like +442079460000. Nothing was added.`);
+  }
+  return { id: e164, e164, country, type, companyId: null, label: '', route: 'none', assignedTo: null };
+}
+
+/** A number that is already known is left alone, so that no company loses one. */
+function addToStock(number: PhoneNumber): Promise<string> {
+  return database.runTransaction(async (transaction) => {
+    const known = await findRow(PHONE_NUMBERS, number.id, transaction);
+    if (known) return known.companyId ? `belongs to ${known.companyId}` : 'was in stock already';
+
+    transaction.create(refTo(PHONE_NUMBERS, number.id), number);
+    return `added to the ${number.country} stock`;
+  });
+}
+
+async function addNumbers(type: NumberType, typed: string[]): Promise<void> {
+  const numbers = typed.map((text) => stockEntry(text, type));
+  for (const number of numbers) console.log(`${number.e164} ${await addToStock(number)}`);
+}
+
+async function listRequests(): Promise<void> {
+  const requests = await findRows(openNumberRequests(), MOST_LISTED);
+  const rows = requests.map((request) => [
+    format(request.requestedAt, 'yyyy-MM-dd'),
+    request.companyName,
+    `${request.country} ${request.type}`,
+    request.requesterEmail,
+    request.note,
+  ]);
+  printTable(['ASKED', 'COMPANY', 'WANTS', 'REPLY TO', 'NOTE'], rows, 'No open number requests.');
+}
+
+export function addNumberCommands(program: Command): void {
+  program
+    .command('add-numbers')
+    .description('add numbers that the carrier delivers to the stock that admins choose from')
+    .addArgument(new Argument('<type>').choices(numberTypeSchema.options))
+    .argument('<numbers...>', 'each with its country code, like +442079460000')
+    .action(addNumbers);
+
+  program
+    .command('number-requests')
+    .description('list the numbers that companies have asked for')
+    .action(listRequests);
+}

@@ -1,0 +1,17 @@
+// ─── Admin: deleting any part of the set-up, behind the one guard ────────────
+
+import type { SetUpItem } from '../../../domain/api/admin/deletion';
+import type { User } from '../../../domain/model/user';
+import { makeChange } from './changeLog';
+import { DELETIONS } from './deletions';
+import { requireUnused } from './references';
+
+export async function deleteSetUpItem({ kind, id }: SetUpItem, admin: User): Promise<void> {
+  const { tidyUp } = await makeChange(admin, kind, async (scope) => {
+    const deletion = await DELETIONS[kind](scope, id);
+    await requireUnused(scope, deletion.what, [id, ...(deletion.alongWith ?? [])]);
+    await deletion.erase();
+    return { tidyUp: deletion.tidyUp, summary: `Deleted ${deletion.what}` };
+  });
+  await tidyUp?.();
+}

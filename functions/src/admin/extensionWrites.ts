@@ -1,0 +1,99 @@
+// ─── Admin: keeps an extension, its claim and its box in step ────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import { emergencyClash } from '../../../domain/admin/extensionNumbers';
+import { answeringRulesOf } from '../../../domain/model/answeringRule';
+import { extensionClaimsOf, extensionsOf, type Extension } from '../../../domain/model/extension';
+import { voicemailBoxesOf } from '../../../domain/model/voicemail';
+import { directoryKeys, newExtension, personalBoxFor } from '../../../domain/people';
+import { rulesOfExtension } from '../../../domain/queries/calls';
+import { Refusal } from '../../../domain/refusal';
+import { findRow, findRows, refTo } from '../core/database';
+import type { Scope } from './changeLog';
+import { companyOf } from './lookups';
+
+type Identity = Pick<Extension, 'number' | 'name' | 'userId'>;
+
+/** Far above what the editor allows, so that none is ever left behind. */
+const MOST_RULES_READ = 400;
+
+/** Whoever has this number now. `field` is where a refusal is shown. */
+export async function extensionNumbered(
+  scope: Scope,
+  number: string,
+  field: string,
+): Promise<Extension | undefined> {
+  const { companyId, transaction } = scope;
+  const clash = emergencyClash(number, (await companyOf(scope)).country);
+  if (clash) throw new Refusal('invalid-argument', clash, { field });
+
+  const claim = await findRow(extensionClaimsOf(companyId), number, transaction);
+  return claim && findRow(extensionsOf(companyId), claim.extensionId, transaction);
+}
+
+/** `spareName` lets the app offer to hand over an extension that nobody holds. */
+export function numberTaken({ number, name, userId }: Extension, field: string): Refusal {
+  return new Refusal('already-exists', `${name} has extension ${number}. Choose another.`, {
+    field,
+    spareName: userId ? null : name,
+  });
+}
+
+function claimNumber({ companyId, transaction }: Scope, { id, number }: Extension): void {
+  transaction.create(refTo(extensionClaimsOf(companyId), number), { id: number, extensionId: id });
+}
+
+export function addExtension(scope: Scope, identity: Identity, id: string = randomUUID()): Extension {
+  const { companyId, transaction } = scope;
+  const extension = newExtension({ ...identity, id, companyId, voicemailBoxId: randomUUID() });
+  const box = personalBoxFor(extension);
+
+  claimNumber(scope, extension);
+  transaction.create(refTo(extensionsOf(companyId), id), extension);
+  transaction.create(refTo(voicemailBoxesOf(companyId), box.id), box);
+  return extension;
+}
+
+export function reviseExtension(
+  scope: Scope,
+  before: Extension,
+  changes: Partial<Identity>,
+): Extension {
+  const { companyId, transaction } = scope;
+  const after = { ...before, ...changes };
+  if (after.number !== before.number) {
+    transaction.delete(refTo(extensionClaimsOf(companyId), before.number));
+    claimNumber(scope, after);
+  }
+
+  transaction.update(refTo(extensionsOf(companyId), after.id), {
+    ...changes,
+    ...directoryKeys(after),
+  });
+  transaction.update(refTo(voicemailBoxesOf(companyId), after.voicemailBoxId), {
+    name: after.name,
+    // Colleagues may listen to a spare extension's messages, but never to a person's.
+    ...(after.userId ? { memberExtensionIds: [after.id] } : {}),
+  });
+  return after;
+}
+
+/** Drops what the last holder chose, so that no call or message follows them out of the company. */
+export async function vacateExtension(scope: Scope, extension: Extension): Promise<void> {
+  const { companyId, transaction } = scope;
+  const ownRules = rulesOfExtension(companyId, extension.id);
+  for (const rule of await findRows(ownRules, MOST_RULES_READ, transaction)) {
+    transaction.delete(refTo(answeringRulesOf(companyId), rule.id));
+  }
+  transaction.update(refTo(extensionsOf(companyId), extension.id), {
+    userId: null,
+    deskDeviceId: null,
+    screeningOn: false,
+    doNotDisturb: false,
+    takesQueueCalls: true,
+  });
+  transaction.update(refTo(voicemailBoxesOf(companyId), extension.voicemailBoxId), {
+    greetingId: null,
+  });
+}

@@ -1,0 +1,26 @@
+// ─── Admin: carries a person's new name to wherever it is copied ─────────────
+
+import { nameField } from '../../../domain/model/fields';
+import { USERS } from '../../../domain/model/user';
+import { userSearchKeys } from '../../../domain/people';
+import { renameInConversations } from '../chat/people';
+import { database, findRow, refTo } from '../core/database';
+import { reviseExtension } from './extensionWrites';
+import { extensionHeldBy } from './people';
+
+/** Reads the name afresh, since triggers repeat and arrive out of order. */
+export async function spreadName(userId: string): Promise<void> {
+  const renamed = await database.runTransaction(async (transaction) => {
+    const stored = await findRow(USERS, userId, transaction);
+    const name = nameField.safeParse(stored?.displayName).data;
+    if (!stored || !name) return undefined;
+
+    const user = { ...stored, displayName: name };
+    const scope = { companyId: user.companyId, transaction };
+    const extension = await extensionHeldBy(scope, user);
+    if (extension) reviseExtension(scope, extension, { name });
+    transaction.update(refTo(USERS, userId), { searchKeys: userSearchKeys(user) });
+    return user;
+  });
+  if (renamed) await renameInConversations(renamed);
+}

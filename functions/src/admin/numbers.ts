@@ -1,0 +1,77 @@
+// ─── Admin: taking a number from stock, and choosing where it goes ───────────
+
+import { editText } from '../../../domain/admin/changeText';
+import { routeText } from '../../../domain/admin/routeText';
+import type { NumberInput } from '../../../domain/api/admin/numbers';
+import { receptionistsOf } from '../../../domain/model/callHandling';
+import type { Company } from '../../../domain/model/company';
+import { NUMBER_REQUESTS, numberRequestId } from '../../../domain/model/numberRequest';
+import {
+  PHONE_NUMBERS,
+  TARGET_OF_ROUTE,
+  type NumberType,
+  type PhoneNumber,
+} from '../../../domain/model/phoneNumber';
+import type { User } from '../../../domain/model/user';
+import { displayNumber } from '../../../domain/phoneDisplay';
+import { numbersInStock } from '../../../domain/queries/admin';
+import { Refusal } from '../../../domain/refusal';
+import { findRow, findRows, refTo } from '../core/database';
+import { makeChange, type Scope } from './changeLog';
+import { companyOf, requireDestination } from './lookups';
+import { detachFromReceptionist } from './numberRouting';
+
+const NUMBERS_OFFERED = 12;
+
+export async function listFreeNumbers(type: NumberType, admin: User): Promise<string[]> {
+  const { country } = await companyOf(admin);
+  const numbers = await findRows(numbersInStock(country, type), NUMBERS_OFFERED);
+  return numbers.map(({ e164 }) => e164);
+}
+
+/** Another company's number and one that does not exist get the same answer. */
+async function ownOrFreeNumber(
+  { transaction }: Scope,
+  company: Company,
+  e164: string,
+): Promise<PhoneNumber> {
+  const number = await findRow(PHONE_NUMBERS, e164, transaction);
+  const isFree = number?.companyId === null && number.country === company.country;
+  if (number && (isFree || number.companyId === company.id)) return number;
+  throw new Refusal('not-found', 'That number isn’t available. Go back and choose another.');
+}
+
+export async function saveNumber(input: NumberInput, admin: User): Promise<void> {
+  const { e164, label, route } = input;
+  const company = await companyOf(admin);
+  const companyId = company.id;
+  const kind = TARGET_OF_ROUTE[route];
+  const assignedTo = kind ? input.assignedTo : null;
+
+  await makeChange(admin, 'number', async (scope) => {
+    const { transaction } = scope;
+    const before = await ownOrFreeNumber(scope, company, e164);
+    if (route === 'conference' && before.route !== route && !company.conferencing) {
+      const message = 'Your plan doesn’t include conferences. Ask your phone service.';
+      throw new Refusal('failed-precondition', message, { field: 'route' });
+    }
+    const target = kind && assignedTo ? { kind, target: assignedTo } : null;
+    const destination = target && (await requireDestination(scope, target));
+    const receptionist =
+      target?.kind === 'receptionist' &&
+      (await findRow(receptionistsOf(companyId), target.target, transaction));
+
+    if (before.assignedTo !== assignedTo) await detachFromReceptionist(scope, before);
+    if (receptionist && receptionist.numberId === null) {
+      transaction.update(refTo(receptionistsOf(companyId), receptionist.id), { numberId: e164 });
+    }
+    const isNew = before.companyId === null;
+    if (isNew) transaction.delete(refTo(NUMBER_REQUESTS, numberRequestId(companyId, before.type)));
+    const after = { ...before, companyId, label, route, assignedTo };
+    transaction.set(refTo(PHONE_NUMBERS, e164), after);
+
+    const what = `${displayNumber(e164, company.country)} (${routeText(route, destination?.name)})`;
+    const names = { label: 'name', route: 'where it goes', assignedTo: 'where it goes' };
+    return { summary: editText(what, isNew ? undefined : before, after, names) };
+  });
+}

@@ -1,0 +1,125 @@
+// ─── Admin: importing a list of people ───────────────────────────────────────
+
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { inGroupsOf } from '../../../domain/admin/groups';
+import { planImport, type ImportRow, type ReadyRow } from '../../../domain/admin/importPlan';
+import type { ImportOutcome, ImportPreview } from '../../../domain/api/admin/people';
+import type { Collection } from '../../../domain/collection';
+import { extensionClaimsOf } from '../../../domain/model/extension';
+import { unsentInvitationsOf } from '../../../domain/model/invitation';
+import { USERS, type User } from '../../../domain/model/user';
+import { usersWithEmails } from '../../../domain/queries/admin';
+import { database, findRows, refTo } from '../core/database';
+import { makeChange, type Scope } from './changeLog';
+import { takenExtensionNumbers } from './extensions';
+import { addExtension } from './extensionWrites';
+import { trySendingInvitation, type Invitation } from './invitationMail';
+import { invitedUser, storeInvitedUser } from './invitations';
+import { companyOf } from './lookups';
+
+const MOST_VALUES_IN_A_FILTER = 30;
+/** Mail servers turn away a sender that opens many connections. */
+const MAILS_AT_ONCE = 10;
+const NAMES_IN_LOG = 3;
+
+async function usersNamedIn(
+  rows: ImportRow[],
+  transaction?: Transaction,
+): Promise<Map<string, User>> {
+  const emails = rows.map(({ email }) => email);
+  const found = await Promise.all(
+    inGroupsOf(MOST_VALUES_IN_A_FILTER, emails).map((group) =>
+      findRows(usersWithEmails(group), group.length, transaction),
+    ),
+  );
+  return new Map(found.flat().map((user) => [user.email, user]));
+}
+
+async function idsThatExist(
+  collection: Collection<unknown>,
+  ids: string[],
+  reader: Pick<Firestore, 'getAll'> = database,
+): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
+  const snapshots = await reader.getAll(...ids.map((id) => database.collection(collection.path).doc(id)));
+  return new Set(snapshots.filter(({ exists }) => exists).map(({ id }) => id));
+}
+
+async function neverMailed(companyId: string, users: User[]): Promise<User[]> {
+  const pendingIds = users.filter(({ invitedAt }) => invitedAt).map(({ id }) => id);
+  const unsent = await idsThatExist(unsentInvitationsOf(companyId), pendingIds);
+  return users.filter(({ id }) => unsent.has(id));
+}
+
+export async function previewImport(rows: ImportRow[], admin: User): Promise<ImportPreview> {
+  const [company, usersByEmail, takenNumbers] = await Promise.all([
+    companyOf(admin),
+    usersNamedIn(rows),
+    takenExtensionNumbers(admin.companyId),
+  ]);
+  const plan = planImport(rows, { company, usersByEmail, takenNumbers });
+
+  const waiting = await neverMailed(company.id, [...usersByEmail.values()]);
+  const waitingEmails = new Set(waiting.map(({ email }) => email));
+  return { ...plan, unsent: plan.alreadyHere.filter(({ email }) => waitingEmails.has(email)) };
+}
+
+/** After a preview every row has its number, and only those need reading. */
+function numbersInTheWay({ companyId, transaction }: Scope, rows: ImportRow[]): Promise<Set<string>> {
+  const askedFor = rows.flatMap(({ extensionNumber }) => extensionNumber ?? []);
+  return askedFor.length === rows.length
+    ? idsThatExist(extensionClaimsOf(companyId), askedFor, transaction)
+    : takenExtensionNumbers(companyId, transaction);
+}
+
+function addRow(scope: Scope, row: ReadyRow, colleague: User | undefined): User {
+  const user = colleague ?? invitedUser(scope.companyId, row);
+  const identity = { number: row.extensionNumber, name: user.displayName, userId: user.id };
+  const extensionId = addExtension(scope, identity).id;
+
+  if (colleague) scope.transaction.update(refTo(USERS, user.id), { extensionId });
+  else storeInvitedUser(scope, { ...user, extensionId });
+  return user;
+}
+
+function importText(rows: ReadyRow[]): string | null {
+  if (rows.length === 0) return null;
+  const namesOf = (some: ReadyRow[]): string => some.map((row) => row.displayName).join(', ');
+  const admins = rows.filter(({ role }) => role === 'admin');
+  return [
+    `Imported ${namesOf(rows.slice(0, NAMES_IN_LOG))}`,
+    rows.length > NAMES_IN_LOG ? ` and ${rows.length - NAMES_IN_LOG} more` : '',
+    admins.length > 0 ? ` (admins: ${namesOf(admins)})` : '',
+  ].join('');
+}
+
+/** Returns how many could not be sent. */
+async function sendAll(invitations: Invitation[]): Promise<number> {
+  const results: boolean[] = [];
+  for (const group of inGroupsOf(MAILS_AT_ONCE, invitations)) {
+    results.push(...(await Promise.all(group.map(trySendingInvitation))));
+  }
+  return results.filter((mailed) => !mailed).length;
+}
+
+/** Judges the rows again, since the company may have changed since the preview. */
+export async function importPeople(rows: ImportRow[], admin: User): Promise<ImportOutcome> {
+  const company = await companyOf(admin);
+  const { plan, users } = await makeChange(admin, 'person', async (scope) => {
+    const [usersByEmail, takenNumbers] = await Promise.all([
+      usersNamedIn(rows, scope.transaction),
+      numbersInTheWay(scope, rows),
+    ]);
+    const plan = planImport(rows, { company, usersByEmail, takenNumbers });
+    const users = [
+      ...plan.ready.map((row) => addRow(scope, row, usersByEmail.get(row.email))),
+      ...plan.alreadyHere.flatMap(({ email }) => usersByEmail.get(email) ?? []),
+    ];
+    return { plan, users, summary: importText(plan.ready) };
+  });
+
+  const toInvite = await neverMailed(company.id, users);
+  const unsent = await sendAll(toInvite.map((user) => ({ user, company, inviter: admin })));
+  return { added: plan.ready.length, unsent, bad: plan.bad };
+}

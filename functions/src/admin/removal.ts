@@ -1,0 +1,43 @@
+// ─── Admin: removing a person, or withdrawing their invitation ───────────────
+
+import { unsentInvitationsOf } from '../../../domain/model/invitation';
+import { USERS, type User } from '../../../domain/model/user';
+import { disconnectUser } from '../calls/disconnectUser';
+import { removeFromConversations } from '../chat/people';
+import { refTo } from '../core/database';
+import { logFailure } from '../core/log';
+import { makeChange } from './changeLog';
+import { vacateExtension } from './extensionWrites';
+import { requireColleague } from './lookups';
+import { extensionHeldBy, requireAnotherAdmin } from './people';
+import { closeSignInAccount } from './signInAccounts';
+
+/** Safe to repeat. One service being down does not hold up the others. */
+export async function cutOff(user: User): Promise<void> {
+  const results = await Promise.allSettled([
+    closeSignInAccount(user.id),
+    disconnectUser(user),
+    removeFromConversations(user),
+  ]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+/** Their extension stays behind as a spare, with its voicemail and call history. */
+export async function removePerson(userId: string, admin: User): Promise<void> {
+  const { removed } = await makeChange(admin, 'person', async (scope) => {
+    const user = await requireColleague(scope, userId);
+    await requireAnotherAdmin(scope, user);
+    const extension = await extensionHeldBy(scope, user);
+
+    if (extension) await vacateExtension(scope, extension);
+    scope.transaction.delete(refTo(USERS, userId));
+    scope.transaction.delete(refTo(unsentInvitationsOf(scope.companyId), userId));
+
+    const deed = user.invitedAt ? 'Withdrew the invitation to' : 'Removed';
+    return { removed: user, summary: `${deed} ${user.displayName} (${user.email})` };
+  });
+
+  // The `finishRemoval` trigger tries again until whatever fails here has been done.
+  await cutOff(removed).catch((error) => logFailure('A removal is unfinished', error, { userId }));
+}

@@ -1,0 +1,32 @@
+// ─── Admin: the Firebase Authentication account behind a User ────────────────
+
+import type { FirebaseError } from 'firebase-admin/app';
+
+import { ADDRESS_USED_ELSEWHERE } from '../../../domain/admin/importPlan';
+import { USERS, type User } from '../../../domain/model/user';
+import { Refusal } from '../../../domain/refusal';
+import { auth, findRow } from '../core/database';
+
+function allowMissing(error: FirebaseError): undefined {
+  if (error.code !== 'auth/user-not-found') throw error;
+  return undefined;
+}
+
+export async function closeSignInAccount(userId: string): Promise<void> {
+  await auth.deleteUser(userId).catch(allowMissing);
+}
+
+/** The account has no password until its owner follows an e-mailed link. */
+export async function openSignInAccount({ id, email }: User): Promise<void> {
+  const existing = await auth.getUserByEmail(email).catch(allowMissing);
+  if (existing?.uid === id) return;
+
+  if (existing) {
+    if (await findRow(USERS, existing.uid)) {
+      throw new Refusal('already-exists', ADDRESS_USED_ELSEWHERE);
+    }
+    // Anyone can sign up to Firebase with any address, so an account nobody invited is never adopted.
+    await closeSignInAccount(existing.uid);
+  }
+  await auth.createUser({ uid: id, email });
+}
