@@ -5,6 +5,7 @@ import { companyOperations } from './admin/company';
 import { deletionOperations } from './admin/deletion';
 import { numberOperations } from './admin/numbers';
 import { peopleOperations } from './admin/people';
+import { soundOperations } from './admin/sounds';
 import type { Operations } from './operation';
 
 export const adminOperations = {
@@ -13,4 +14,5 @@ export const adminOperations = {
   ...deletionOperations,
   ...numberOperations,
   ...peopleOperations,
+  ...soundOperations,
 } satisfies Operations;

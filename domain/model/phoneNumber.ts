@@ -43,4 +43,7 @@ export const phoneNumberSchema = z.object({
 });
 export type PhoneNumber = z.infer<typeof phoneNumberSchema>;
 
+/** How a number looks in the operator's stock. */
+export const UNCLAIMED = { companyId: null, label: '', route: 'none', assignedTo: null } as const;
+
 export const PHONE_NUMBERS: Collection<PhoneNumber> = { path: 'phoneNumbers' };

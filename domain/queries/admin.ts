@@ -2,7 +2,7 @@
 
 import type { Query } from '../collection';
 import { answeringRulesOf, type AnsweringRule } from '../model/answeringRule';
-import { greetingsOf, musicOnHoldOf, type Greeting, type MusicOnHold } from '../model/audio';
+import { musicOnHoldOf, type MusicOnHold } from '../model/audio';
 import {
   queuesOf,
   receptionistsOf,
@@ -104,14 +104,6 @@ export function sharedBoxesByName(companyId: string): Query<VoicemailBox> {
   return {
     from: voicemailBoxesOf(companyId),
     where: [['kind', '==', 'shared']],
-    orderBy: [['name', 'asc']],
-  };
-}
-
-export function companyGreetings(companyId: string): Query<Greeting> {
-  return {
-    from: greetingsOf(companyId),
-    where: [['ownerId', '==', companyId]],
     orderBy: [['name', 'asc']],
   };
 }

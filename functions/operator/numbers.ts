@@ -8,6 +8,7 @@ import { readDialString } from '../../domain/dialling';
 import {
   numberTypeSchema,
   PHONE_NUMBERS,
+  UNCLAIMED,
   type NumberType,
   type PhoneNumber,
 } from '../../domain/model/phoneNumber';
@@ -26,7 +27,7 @@ function stockEntry(text: string, type: NumberType): PhoneNumber {
   if (!country) {
     throw new Error(`'${text}' is not a full number like +442079460000. Nothing was added.`);
   }
-  return { id: e164, e164, country, type, companyId: null, label: '', route: 'none', assignedTo: null };
+  return { id: e164, e164, country, type, ...UNCLAIMED };
 }
 
 /** A number that is already known is left alone, so that no company loses one. */

@@ -3,12 +3,12 @@
 import type { SetUpItem } from '../../../domain/api/admin/deletion';
 import type { User } from '../../../domain/model/user';
 import { makeChange } from './changeLog';
-import { DELETIONS } from './deletions';
+import { DELETION_PLANNERS } from './deletionPlans';
 import { requireUnused } from './references';
 
 export async function deleteSetUpItem({ kind, id }: SetUpItem, admin: User): Promise<void> {
   const { tidyUp } = await makeChange(admin, kind, async (scope) => {
-    const deletion = await DELETIONS[kind](scope, id);
+    const deletion = await DELETION_PLANNERS[kind](scope, id);
     await requireUnused(scope, deletion.what, [id, ...(deletion.alongWith ?? [])]);
     await deletion.erase();
     return { tidyUp: deletion.tidyUp, summary: `Deleted ${deletion.what}` };

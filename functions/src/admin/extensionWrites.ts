@@ -79,13 +79,15 @@ export function reviseExtension(
   return after;
 }
 
+export async function dropRulesOf({ companyId, transaction }: Scope, id: string): Promise<void> {
+  const rules = await findRows(rulesOfExtension(companyId, id), MOST_RULES_READ, transaction);
+  for (const rule of rules) transaction.delete(refTo(answeringRulesOf(companyId), rule.id));
+}
+
 /** Drops what the last holder chose, so that no call or message follows them out of the company. */
 export async function vacateExtension(scope: Scope, extension: Extension): Promise<void> {
   const { companyId, transaction } = scope;
-  const ownRules = rulesOfExtension(companyId, extension.id);
-  for (const rule of await findRows(ownRules, MOST_RULES_READ, transaction)) {
-    transaction.delete(refTo(answeringRulesOf(companyId), rule.id));
-  }
+  await dropRulesOf(scope, extension.id);
   transaction.update(refTo(extensionsOf(companyId), extension.id), {
     userId: null,
     deskDeviceId: null,

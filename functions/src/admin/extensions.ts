@@ -20,6 +20,7 @@ import {
   reviseExtension,
   vacateExtension,
 } from './extensionWrites';
+import { cancelPinsKnownTo } from './knownPins';
 import { companyOf, requireColleague, requireExtensions } from './lookups';
 
 /** Every number of three to five digits. */
@@ -99,5 +100,7 @@ async function writeExtension(
 
 export async function saveExtension(input: ExtensionInput, admin: User): Promise<void> {
   const { leaver } = await makeChange(admin, 'extension', (scope) => writeExtension(scope, input));
-  if (leaver) await disconnectUser(leaver);
+  if (!leaver) return;
+  await cancelPinsKnownTo(leaver);
+  await disconnectUser(leaver);
 }

@@ -14,6 +14,7 @@ import { saveQueue } from './queues';
 import { saveReceptionist } from './receptionists';
 import { removePerson } from './removal';
 import { saveSharedBox } from './sharedBoxes';
+import { saveCompanyGreeting, saveHoldMusic } from './sounds';
 
 export const adminHandlers: Handlers<typeof adminOperations> = {
   invitePerson,
@@ -32,6 +33,8 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
   saveReceptionist,
   saveQueue,
   saveSharedBox,
+  saveCompanyGreeting,
+  saveHoldMusic,
   deleteSetUpItem,
 
   saveCompanyDetails,

@@ -2,12 +2,16 @@
 
 import { unsentInvitationsOf } from '../../../domain/model/invitation';
 import { USERS, type User } from '../../../domain/model/user';
+import { greetingsOwnedBy } from '../../../domain/queries/voicemail';
 import { disconnectUser } from '../calls/disconnectUser';
 import { removeFromConversations } from '../chat/people';
 import { refTo } from '../core/database';
 import { logFailure } from '../core/log';
+import { eraseAll } from '../media/purge';
+import { forgetDevicesOf } from '../push/registrations';
 import { makeChange } from './changeLog';
 import { vacateExtension } from './extensionWrites';
+import { cancelPinsKnownTo } from './knownPins';
 import { requireColleague } from './lookups';
 import { extensionHeldBy, requireAnotherAdmin } from './people';
 import { closeSignInAccount } from './signInAccounts';
@@ -17,7 +21,9 @@ export async function cutOff(user: User): Promise<void> {
   const results = await Promise.allSettled([
     closeSignInAccount(user.id),
     disconnectUser(user),
+    forgetDevicesOf(user.id),
     removeFromConversations(user),
+    eraseAll(greetingsOwnedBy(user.companyId, user.id), ({ mediaKey }) => [mediaKey]),
   ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
@@ -38,6 +44,7 @@ export async function removePerson(userId: string, admin: User): Promise<void> {
     return { removed: user, summary: `${deed} ${user.displayName} (${user.email})` };
   });
 
+  await cancelPinsKnownTo(removed);
   // The `finishRemoval` trigger tries again until whatever fails here has been done.
   await cutOff(removed).catch((error) => logFailure('A removal is unfinished', error, { userId }));
 }

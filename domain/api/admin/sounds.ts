@@ -1,0 +1,25 @@
+// ─── API: company greetings and hold music ───────────────────────────────────
+
+import { z } from 'zod';
+
+import { clipSchema, greetingSchema } from '../../model/audio';
+import { idField, nameField } from '../../model/fields';
+import type { Operations } from '../operation';
+
+const soundFields = z.object({
+  id: idField,
+  name: nameField,
+  /** Null keeps the present recording. */
+  clip: clipSchema.nullable(),
+});
+
+export const companyGreetingInput = soundFields.extend({ kind: greetingSchema.shape.kind });
+export type CompanyGreetingInput = z.infer<typeof companyGreetingInput>;
+
+export const holdMusicInput = soundFields.extend({ playing: z.boolean() });
+export type HoldMusicInput = z.infer<typeof holdMusicInput>;
+
+export const soundOperations = {
+  saveCompanyGreeting: { access: 'admin', input: companyGreetingInput },
+  saveHoldMusic: { access: 'admin', input: holdMusicInput },
+} satisfies Operations;

@@ -1,0 +1,124 @@
+// ─── Admin: what deleting each kind of thing involves ────────────────────────
+
+import type { SetUpItem } from '../../../domain/api/admin/deletion';
+import type { Collection } from '../../../domain/collection';
+import { greetingsOf, musicOnHoldOf } from '../../../domain/model/audio';
+import { queuesOf, receptionistsOf } from '../../../domain/model/callHandling';
+import { COMPANIES } from '../../../domain/model/company';
+import { extensionClaimsOf, extensionsOf, type Extension } from '../../../domain/model/extension';
+import { PHONE_NUMBERS, UNCLAIMED } from '../../../domain/model/phoneNumber';
+import { USERS } from '../../../domain/model/user';
+import { voicemailBoxesOf } from '../../../domain/model/voicemail';
+import { displayNumber } from '../../../domain/phoneDisplay';
+import { keptFaxesOf } from '../../../domain/queries/admin';
+import { disconnectUser } from '../calls/disconnectUser';
+import { database, refTo, requireRow, toFirestoreQuery } from '../core/database';
+import { clearBox } from '../voicemail/clearBox';
+import type { Scope } from './changeLog';
+import { dropRulesOf } from './extensionWrites';
+import { requireColleague, requireCompanyGreeting } from './lookups';
+import { requireOwnNumber } from './numberRouting';
+import { refusePersonalBox } from './sharedBoxes';
+import { discardRecording } from './sounds';
+
+interface DeletionPlan {
+  /** Fits after "Deleted". */
+  what: string;
+  /** The ids of things that go with it, which nothing may refer to either. */
+  alongWith?: string[];
+  /** Runs in the transaction. */
+  erase(): unknown;
+  /** Runs once the transaction has been committed. */
+  tidyUp?: () => Promise<unknown>;
+}
+
+type Planner = (scope: Scope, id: string) => Promise<DeletionPlan>;
+
+const FAXES_AT_ONCE = 400;
+
+/** The plan for something that is one named document. */
+async function documentPlan<Row extends { name: string }>(
+  { companyId, transaction }: Scope,
+  noun: string,
+  collectionOf: (companyId: string) => Collection<Row>,
+  id: string,
+): Promise<DeletionPlan & { row: Row }> {
+  const row = await requireRow(noun, collectionOf(companyId), id, transaction);
+  return {
+    row,
+    what: `the ${noun} “${row.name}”`,
+    erase: () => transaction.delete(refTo(collectionOf(companyId), id)),
+  };
+}
+
+/** Nobody can open them any more, so they are left to the purge. */
+async function binFaxesOf(extension: Extension): Promise<void> {
+  const kept = toFirestoreQuery(keptFaxesOf(extension.companyId, extension.id));
+  const { docs } = await kept.limit(FAXES_AT_ONCE).get();
+  const batch = database.batch();
+  docs.forEach(({ ref }) => batch.update(ref, { deleted: true, deletedAt: Date.now() }));
+  await batch.commit();
+  if (docs.length === FAXES_AT_ONCE) await binFaxesOf(extension);
+}
+
+export const DELETION_PLANNERS: Record<SetUpItem['kind'], Planner> = {
+  queue: (scope, id) => documentPlan(scope, 'queue', queuesOf, id),
+  receptionist: (scope, id) => documentPlan(scope, 'receptionist', receptionistsOf, id),
+
+  async extension(scope, id) {
+    const { companyId, transaction } = scope;
+    const extension = await requireRow('extension', extensionsOf(companyId), id, transaction);
+    const { number, name, userId, voicemailBoxId } = extension;
+    const holder = userId ? await requireColleague(scope, userId) : null;
+    return {
+      what: `extension ${number} (${name})`,
+      alongWith: [voicemailBoxId],
+      async erase() {
+        await dropRulesOf(scope, id);
+        transaction.delete(refTo(extensionsOf(companyId), id));
+        transaction.delete(refTo(extensionClaimsOf(companyId), number));
+        transaction.delete(refTo(voicemailBoxesOf(companyId), voicemailBoxId));
+        if (holder) transaction.update(refTo(USERS, holder.id), { extensionId: null });
+      },
+      async tidyUp() {
+        await Promise.all([clearBox(companyId, voicemailBoxId), binFaxesOf(extension)]);
+        if (holder) await disconnectUser(holder);
+      },
+    };
+  },
+
+  async voicemailBox(scope, id) {
+    const plan = await documentPlan(scope, 'voicemail box', voicemailBoxesOf, id);
+    refusePersonalBox(plan.row);
+    return { ...plan, tidyUp: () => clearBox(scope.companyId, id) };
+  },
+
+  async number(scope, id) {
+    const { country } = await requireOwnNumber(scope, id);
+    return {
+      what: `the number ${displayNumber(id, country)}`,
+      erase: () => scope.transaction.update(refTo(PHONE_NUMBERS, id), UNCLAIMED),
+    };
+  },
+
+  async greeting(scope, id) {
+    await requireCompanyGreeting(scope, id);
+    const plan = await documentPlan(scope, 'greeting', greetingsOf, id);
+    return { ...plan, tidyUp: () => discardRecording(plan.row) };
+  },
+
+  async music(scope, id) {
+    const { companyId, transaction } = scope;
+    const plan = await documentPlan(scope, 'hold music', musicOnHoldOf, id);
+    const company = await requireRow('company', COMPANIES, companyId, transaction);
+    return {
+      what: plan.what,
+      erase() {
+        plan.erase();
+        if (company.defaultMusicOnHoldId !== id) return;
+        transaction.update(refTo(COMPANIES, companyId), { defaultMusicOnHoldId: null });
+      },
+      tidyUp: () => discardRecording(plan.row),
+    };
+  },
+};

@@ -1,0 +1,76 @@
+// ─── Admin: saving company greetings and hold music ──────────────────────────
+
+import { editText } from '../../../domain/admin/changeText';
+import type { CompanyGreetingInput, HoldMusicInput } from '../../../domain/api/admin/sounds';
+import { companyScope, isInScope } from '../../../domain/mediaKeys';
+import { clipSchema, greetingsOf, musicOnHoldOf, type Clip } from '../../../domain/model/audio';
+import { COMPANIES } from '../../../domain/model/company';
+import type { User } from '../../../domain/model/user';
+import { Refusal } from '../../../domain/refusal';
+import { findRow, refTo, requireRow } from '../core/database';
+import { logFailure } from '../core/log';
+import { removeObject } from '../media/objectStore';
+import { makeChange } from './changeLog';
+
+function clipToKeep(companyId: string, offered: Clip | null, present: Clip | undefined): Clip {
+  const clip = offered ?? present;
+  if (!clip) {
+    throw new Refusal('invalid-argument', 'Record or upload the sound first.', { field: 'clip' });
+  }
+  if (!isInScope(clip.mediaKey, companyScope(companyId))) {
+    throw new Refusal('permission-denied', 'You do not have access to that file.');
+  }
+  return clipSchema.parse(clip);
+}
+
+/** The change itself has been made, so a file that stays behind is only logged. */
+export async function discardRecording({ mediaKey }: Clip): Promise<void> {
+  await removeObject(mediaKey).catch((error) => {
+    logFailure('An unused recording was left in the store', error, { mediaKey });
+  });
+}
+
+async function discardIfReplaced(saved: { before?: Clip; after: Clip }): Promise<void> {
+  const { before, after } = saved;
+  if (before && before.mediaKey !== after.mediaKey) await discardRecording(before);
+}
+
+export async function saveCompanyGreeting(input: CompanyGreetingInput, admin: User): Promise<void> {
+  const { clip, ...fields } = input;
+  const saved = await makeChange(admin, 'greeting', async ({ companyId, transaction }) => {
+    const before = await findRow(greetingsOf(companyId), fields.id, transaction);
+    if (before && before.ownerId !== companyId) {
+      throw new Refusal('permission-denied', 'Only its owner can change a personal greeting.');
+    }
+
+    const after = { ...fields, ...clipToKeep(companyId, clip, before), ownerId: companyId };
+    transaction.set(refTo(greetingsOf(companyId), after.id), after);
+    const names = { name: 'name', kind: 'what it is for', mediaKey: 'recording' };
+    return { before, after, summary: editText(`the greeting “${after.name}”`, before, after, names) };
+  });
+  await discardIfReplaced(saved);
+}
+
+export async function saveHoldMusic(input: HoldMusicInput, admin: User): Promise<void> {
+  const { id, name, clip, playing } = input;
+  const saved = await makeChange(admin, 'music', async ({ companyId, transaction }) => {
+    const before = await findRow(musicOnHoldOf(companyId), id, transaction);
+    const company = await requireRow('company', COMPANIES, companyId, transaction);
+    const wasPlaying = company.defaultMusicOnHoldId === id;
+
+    const after = { id, companyId, name, ...clipToKeep(companyId, clip, before) };
+    transaction.set(refTo(musicOnHoldOf(companyId), id), after);
+    if (playing !== wasPlaying) {
+      transaction.update(refTo(COMPANIES, companyId), { defaultMusicOnHoldId: playing ? id : null });
+    }
+
+    const summary = editText(
+      `the hold music “${name}”`,
+      before && { ...before, playing: wasPlaying },
+      { ...after, playing },
+      { name: 'name', mediaKey: 'recording', playing: playing ? 'now playing' : 'switched off' },
+    );
+    return { before, after, summary };
+  });
+  await discardIfReplaced(saved);
+}
