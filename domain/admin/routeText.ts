@@ -8,16 +8,6 @@ export const NUMBER_TYPE_NAMES: Record<NumberType, string> = {
   nongeographic: 'Non-geographic',
 };
 
-export const ROUTE_NAMES: Record<NumberRoute, string> = {
-  receptionist: 'A receptionist',
-  queue: 'A team’s queue',
-  extension: 'One person',
-  fax: 'Fax',
-  conference: 'Conference dial-in',
-  carrierAccess: 'Carrier access',
-  none: 'Nowhere yet',
-};
-
 export function routeText(route: NumberRoute, targetName: string = '…'): string {
   const texts: Record<NumberRoute, string> = {
     none: 'not in use yet',

@@ -14,3 +14,8 @@ function isNamedZone(timeZone: string): boolean {
 }
 
 export const timeZoneField = z.string().refine(isNamedZone, 'Use a time zone like Europe/London.');
+
+/** "America/New_York" gives "New York". */
+export function zoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

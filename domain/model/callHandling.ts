@@ -39,6 +39,15 @@ export const receptionistSchema = z.object({
 });
 export type AutoReceptionist = z.infer<typeof receptionistSchema>;
 
+export type MenuChoice = AutoReceptionist['menu'][number];
+
+export function isEverClosed({
+  openingHours,
+  holidays,
+}: Pick<AutoReceptionist, 'openingHours' | 'holidays'>): boolean {
+  return openingHours.length > 0 || holidays.length > 0;
+}
+
 export const receptionistsOf = companyCollection<AutoReceptionist>('receptionists');
 
 export const queueSchema = z.object({

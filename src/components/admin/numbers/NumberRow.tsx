@@ -1,0 +1,24 @@
+// ─── Admin: a phone number in the list ───────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+import { NUMBER_TYPE_NAMES, routeText } from '../../../../domain/admin/routeText';
+import { TARGET_OF_ROUTE, type PhoneNumber } from '../../../../domain/model/phoneNumber';
+import { displayNumber } from '../../../../domain/phoneDisplay';
+import { useDestinationName } from '../../../hooks/admin/usePlaces';
+import { DoorRow } from '../DoorRow';
+import { ROUTE_CHOICES } from './routeChoices';
+
+export function NumberRow({ number, onPress }: { number: PhoneNumber; onPress(): void }): ReactNode {
+  const { e164, country, label, type, route, assignedTo } = number;
+  const kind = TARGET_OF_ROUTE[route];
+  const targetName = useDestinationName(kind && assignedTo ? { kind, target: assignedTo } : null);
+  return (
+    <DoorRow
+      icon={ROUTE_CHOICES[route].icon}
+      title={displayNumber(e164, country)}
+      detail={`${label || NUMBER_TYPE_NAMES[type]} · ${routeText(route, targetName)}`}
+      onPress={onPress}
+    />
+  );
+}

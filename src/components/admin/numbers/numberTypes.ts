@@ -1,0 +1,16 @@
+// ─── Admin: the types of number, explained ───────────────────────────────────
+
+import { NUMBER_TYPE_NAMES } from '../../../../domain/admin/routeText';
+import { numberTypeSchema, type NumberType } from '../../../../domain/model/phoneNumber';
+import type { Segment } from '../../ui/Segments';
+
+export const NUMBER_TYPES: Segment<NumberType>[] = numberTypeSchema.options.map((value) => ({
+  value,
+  label: NUMBER_TYPE_NAMES[value],
+}));
+
+export const NUMBER_TYPE_HINTS: Record<NumberType, string> = {
+  local: 'Has a town’s area code, so you look close by. Most companies start with one.',
+  freephone: 'Free for your customers to call. Your company pays for the calls instead.',
+  nongeographic: 'Tied to no town, so you look nationwide.',
+};

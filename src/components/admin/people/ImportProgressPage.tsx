@@ -1,0 +1,91 @@
+// ─── Admin: an import under way, and how it ended ────────────────────────────
+
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { PeopleImport } from '../../../hooks/admin/usePeopleImport';
+import type { ImportProgress } from '../../../services/admin/peopleImport';
+import { askUser } from '../../../stores/questionStore';
+import { countText } from '../../../utils/countText';
+import { failureMessage } from '../../../utils/failure';
+import { Page } from '../../page/Page';
+import type { BlankProps } from '../../ui/Blank';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Pane } from '../../ui/Pane';
+import { Words } from '../../ui/Words';
+import { ProgressBar } from '../ProgressBar';
+import { ImportRows, listedAsBad } from './ImportRows';
+
+type ImportProgressProps = Pick<PeopleImport, 'importing' | 'failure' | 'confirm'> & {
+  progress: ImportProgress;
+};
+
+const WHAT_NEXT: BlankProps = {
+  icon: 'mail-outline',
+  title: 'Each person gets an e-mail',
+  hint: 'They choose a password, and their phone is ready. Until then they show as pending.',
+};
+
+function useStopQuestion(importing: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(importing, async ({ data }) => {
+    const stop = await askUser({
+      title: 'Stop importing?',
+      detail: 'Those added so far stay. Import the same list later to add the rest.',
+      confirmLabel: 'Stop',
+      cancelLabel: 'Keep going',
+      destructive: true,
+    });
+    if (stop) navigation.dispatch(data.action);
+  });
+}
+
+export function ImportProgressPage({ progress, importing, failure, confirm }: ImportProgressProps): ReactNode {
+  const { goBack } = useNavigation();
+  const { rowsDone, rowsInAll, added, unsent, bad } = progress;
+  const finished = rowsDone === rowsInAll && !importing;
+  useStopQuestion(importing);
+
+  const summary = (
+    <Pane>
+      <Words kind="heading" aria-live="polite">
+        {finished
+          ? `${countText(added, 'person', 'people')} added`
+          : `${rowsDone.toLocaleString()} of ${rowsInAll.toLocaleString()} done`}
+      </Words>
+      <ProgressBar label="Import" done={rowsDone} total={rowsInAll} />
+      {importing && <Words kind="hint" tone="quiet">Keep this screen open until it finishes.</Words>}
+      {finished && bad.length > 0 && (
+        <Words kind="hint" tone="quiet">
+          These rows were left out. Mend them and import the list again: nobody is added twice.
+        </Words>
+      )}
+    </Pane>
+  );
+
+  return (
+    <Page
+      title="Import people"
+      controls={summary}
+      footer={
+        <>
+          {unsent > 0 && (
+            <Notice
+              tone="warning"
+              text={`${countText(unsent, 'invitation')} couldn’t be e-mailed. Import the same list later to send just those.`}
+            />
+          )}
+          {failure !== null && <Notice tone="danger" text={failureMessage(failure)} />}
+          {finished ? (
+            <Button label="Done" onPress={goBack} />
+          ) : (
+            <Button label={importing ? 'Importing' : 'Carry on'} busy={importing} onPress={confirm} />
+          )}
+        </>
+      }
+    >
+      <ImportRows rows={finished ? bad.map(listedAsBad) : []} empty={WHAT_NEXT} />
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+// ─── Admin: a person in the list ─────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+
+import type { User } from '../../../../domain/model/user';
+import { useExtension } from '../../../hooks/directory/useExtension';
+import { Monogram } from '../../ui/Monogram';
+import { Words } from '../../ui/Words';
+import { DoorRow } from '../DoorRow';
+
+export function PersonRow({ user, onPress }: { user: User; onPress(): void }): ReactNode {
+  const extension = useExtension(user.extensionId).row;
+  const facts = [
+    user.extensionId ? `Ext. ${extension?.number ?? '…'}` : 'No extension',
+    user.role === 'admin' && 'Admin',
+    user.invitedAt !== null && 'Invitation pending',
+  ];
+  const needsAttention = !user.extensionId || user.invitedAt !== null;
+
+  return (
+    <DoorRow
+      title={user.displayName}
+      leading={<Monogram name={user.displayName} />}
+      detail={
+        <>
+          <Words kind="hint" tone="quiet" numberOfLines={1}>
+            {user.email}
+          </Words>
+          <Words kind="label" tone={needsAttention ? 'warning' : 'accent'}>
+            {facts.filter(Boolean).join(' · ')}
+          </Words>
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

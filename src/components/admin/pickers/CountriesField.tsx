@@ -1,0 +1,36 @@
+// ─── Admin: choosing several countries ───────────────────────────────────────
+
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { fixedList } from '../../../hooks/admin/fixedList';
+import type { Binding } from '../../form/Labelled';
+import { Button } from '../../ui/Button';
+import { COUNTRIES } from './geography';
+import { Gutters, OptionList } from './OptionList';
+import { PickerField } from './PickerField';
+
+export function CountriesField<Values extends FieldValues, Valid>(
+  binding: Binding<Values, Valid>,
+): ReactNode {
+  const { field } = useController({ control: binding.control, name: binding.name });
+  const codes: string[] = field.value;
+  const names = codes.map((code) => COUNTRIES.find(({ id }) => id === code)?.name ?? code);
+
+  function toggle(code: string): void {
+    field.onChange(codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code]);
+  }
+
+  return (
+    <PickerField {...binding} shown={names.join(', ') || 'None: only colleagues can be called'}>
+      {({ close }) => (
+        <>
+          <OptionList options={fixedList(COUNTRIES)} chosen={codes} onPick={toggle} />
+          <Gutters>
+            <Button label="Done" onPress={close} />
+          </Gutters>
+        </>
+      )}
+    </PickerField>
+  );
+}

@@ -1,0 +1,77 @@
+// ─── Admin: choosing where in the company a call goes ────────────────────────
+
+import { useState, type ReactNode } from 'react';
+import { useWatch, type FieldValues } from 'react-hook-form';
+
+import type { Destination } from '../../../../domain/model/callHandling';
+import { useDestinationName } from '../../../hooks/admin/usePlaces';
+import { DirectoryPicker } from '../../directory/DirectorySheet';
+import type { Binding } from '../../form/Labelled';
+import { Segments, type Segment } from '../../ui/Segments';
+import { Gutters } from './OptionList';
+import { PickerField, type Optional } from './PickerField';
+import { PlaceList } from './PlaceField';
+
+type Shelf = Destination['kind'] | 'personalBox';
+
+interface DestinationPickerProps {
+  chosen: Destination | null;
+  onPick(destination: Destination): void;
+  onLeave(): void;
+}
+
+const SHELVES: Segment<Shelf>[] = [
+  { value: 'extension', label: 'Person' },
+  { value: 'queue', label: 'Team queue' },
+  { value: 'receptionist', label: 'Menu' },
+  { value: 'voicemailBox', label: 'Shared voicemail' },
+  { value: 'personalBox', label: 'Person’s voicemail' },
+];
+
+export const WHAT_HAPPENS: Record<Destination['kind'], string> = {
+  extension: 'rings their phone',
+  queue: 'rings the team',
+  voicemailBox: 'takes a message',
+  receptionist: 'plays that menu',
+};
+
+export function DestinationPicker({ chosen, onPick, onLeave }: DestinationPickerProps): ReactNode {
+  const [shelf, setShelf] = useState<Shelf>(chosen?.kind ?? 'extension');
+  return (
+    <>
+      <Gutters>
+        <Segments label="Send callers to" segments={SHELVES} value={shelf} onChange={setShelf} />
+      </Gutters>
+      {shelf === 'extension' && (
+        <DirectoryPicker onPick={({ id }) => onPick({ kind: 'extension', target: id })} />
+      )}
+      {shelf === 'personalBox' && (
+        <DirectoryPicker
+          onPick={({ voicemailBoxId }) => onPick({ kind: 'voicemailBox', target: voicemailBoxId })}
+        />
+      )}
+      {shelf !== 'extension' && shelf !== 'personalBox' && (
+        <PlaceList
+          key={shelf}
+          kind={shelf}
+          chosen={chosen?.target ?? null}
+          onPick={(target) => onPick({ kind: shelf, target })}
+          onLeave={onLeave}
+        />
+      )}
+    </>
+  );
+}
+
+export function DestinationField<Values extends FieldValues, Valid>(
+  binding: Binding<Values, Valid> & Optional,
+): ReactNode {
+  const chosen: Destination | null = useWatch({ control: binding.control, name: binding.name });
+  const name = useDestinationName(chosen);
+  const shown = chosen && name ? `${name} (${WHAT_HAPPENS[chosen.kind]})` : undefined;
+  return (
+    <PickerField {...binding} shown={shown}>
+      {({ pick, close }) => <DestinationPicker chosen={chosen} onPick={pick} onLeave={close} />}
+    </PickerField>
+  );
+}

@@ -1,0 +1,62 @@
+// ─── Admin: a searchable list of options, for a tall sheet ───────────────────
+
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Identified } from '../../../../domain/collection';
+import { matchesSearch } from '../../../../domain/search';
+import type { LiveRows } from '../../../hooks/data/useLiveList';
+import { SPACE } from '../../../theme/metrics';
+import { LiveList } from '../../list/LiveList';
+import { SearchBox } from '../../list/SearchBox';
+import type { BlankProps } from '../../ui/Blank';
+import { OptionRow } from '../../ui/OptionRow';
+import { NO_MATCHES } from '../ListPage';
+
+export interface Option extends Identified {
+  name: string;
+  detail?: string;
+}
+
+interface OptionListProps {
+  options: LiveRows<Option>;
+  /** An array makes the rows tick boxes. */
+  chosen: string | null | string[];
+  onPick(id: string): void;
+  empty?: BlankProps;
+}
+
+export function Gutters({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.gutters}>{children}</View>;
+}
+
+export function OptionList({ options, chosen, onPick, empty = NO_MATCHES }: OptionListProps): ReactNode {
+  const [search, setSearch] = useState('');
+  const rows = options.rows.filter(({ name, detail = '' }) =>
+    matchesSearch(`${name} ${detail}`, search),
+  );
+  return (
+    <>
+      <Gutters>
+        <SearchBox label="Search" value={search} onChange={setSearch} />
+      </Gutters>
+      <LiveList
+        list={{ ...options, rows }}
+        empty={search ? NO_MATCHES : empty}
+        renderRow={({ id, name, detail }) => (
+          <OptionRow
+            title={name}
+            detail={detail}
+            role={Array.isArray(chosen) ? 'checkbox' : 'radio'}
+            chosen={[chosen].flat().includes(id)}
+            onPress={() => onPick(id)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutters: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.row, gap: SPACE.row },
+});

@@ -1,0 +1,42 @@
+// ─── Admin: when the company is open ─────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+
+import { MAX_OPENING_PERIODS } from '../../../../domain/model/callHandling';
+import type { Schedule } from '../../../../domain/model/fields';
+import { ScheduleField } from '../../form/ScheduleField';
+import { Button } from '../../ui/Button';
+import { Pane } from '../../ui/Pane';
+import { SwitchRow } from '../../ui/SwitchRow';
+import type { ReceptionistControl } from './receptionistForm';
+
+const OFFICE_HOURS: Schedule = { days: [1, 2, 3, 4, 5], start: '09:00', end: '17:00' };
+const SATURDAY_MORNING: Schedule = { days: [6], start: '09:00', end: '13:00' };
+
+export function HoursField({ control }: { control: ReceptionistControl }): ReactNode {
+  const { fields: periods, append, remove, replace } = useFieldArray({ control, name: 'openingHours' });
+  const alwaysOpen = periods.length === 0;
+
+  return (
+    <>
+      <SwitchRow
+        title="Open at all hours"
+        detail="Turn this off to set your opening hours."
+        on={alwaysOpen}
+        onChange={(on) => replace(on ? [] : [OFFICE_HOURS])}
+      />
+      {periods.map(({ id }, index) => (
+        <Pane key={id}>
+          <ScheduleField control={control} name={`openingHours.${index}`} label="Open on" />
+          {periods.length > 1 && (
+            <Button look="link" label="Remove these hours" onPress={() => remove(index)} />
+          )}
+        </Pane>
+      ))}
+      {!alwaysOpen && periods.length < MAX_OPENING_PERIODS && (
+        <Button look="glass" icon="add" label="Add other hours" onPress={() => append(SATURDAY_MORNING)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+// ─── Screen: the company's shared voicemail boxes ────────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { DoorRow } from '../../../components/admin/DoorRow';
+import { EXPLANATIONS } from '../../../components/admin/explanations';
+import { ListPage } from '../../../components/admin/ListPage';
+import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
+import { useSharedBoxes } from '../../../hooks/admin/useSetUpLists';
+import { countText } from '../../../utils/countText';
+
+export default function BoxesScreen(): ReactNode {
+  const { navigate } = useNavigation();
+  const [search, setSearch] = useState('');
+  const boxes = useSharedBoxes(search);
+
+  return (
+    <ListPage
+      title="Voicemail boxes"
+      list={boxes}
+      search={search}
+      onSearch={setSearch}
+      empty={EXPLANATIONS.voicemailBox}
+      add={{ label: 'Add a shared box', run: () => navigate('AdminBox') }}
+      renderRow={({ id, name, memberExtensionIds }) => (
+        <DoorRow
+          icon={SUBJECT_ICONS.voicemailBox}
+          title={name}
+          detail={`Heard by ${countText(memberExtensionIds.length, 'person', 'people')}`}
+          onPress={() => navigate('AdminBox', { id })}
+        />
+      )}
+    />
+  );
+}

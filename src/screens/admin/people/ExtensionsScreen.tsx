@@ -1,0 +1,35 @@
+// ─── Screen: every extension ─────────────────────────────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { DoorRow } from '../../../components/admin/DoorRow';
+import { EXPLANATIONS } from '../../../components/admin/explanations';
+import { ListPage } from '../../../components/admin/ListPage';
+import { Monogram } from '../../../components/ui/Monogram';
+import { useDirectory } from '../../../hooks/directory/useDirectory';
+
+export default function ExtensionsScreen(): ReactNode {
+  const { navigate } = useNavigation();
+  const [search, setSearch] = useState('');
+  const extensions = useDirectory(search);
+
+  return (
+    <ListPage
+      title="Extensions"
+      list={extensions}
+      search={search}
+      onSearch={setSearch}
+      empty={EXPLANATIONS.extension}
+      add={{ label: 'Add an extension', run: () => navigate('AdminExtension') }}
+      renderRow={({ id, name, number, userId }) => (
+        <DoorRow
+          title={name}
+          detail={userId ? `Ext. ${number}` : `Ext. ${number} · Spare, nobody uses it`}
+          leading={<Monogram name={name} icon={userId ? undefined : 'keypad'} />}
+          onPress={() => navigate('AdminExtension', { id })}
+        />
+      )}
+    />
+  );
+}
