@@ -22,7 +22,8 @@ function unwrapped(cell: string): string {
 function nameIn(cellOf: CellOf): string {
   const [full, first, last] = [cellOf('fullName'), cellOf('firstName'), cellOf('lastName')];
   // Beside a "Surname" column, one headed "Name" holds just the first name.
-  const parts = full.includes(first) && full.includes(last) ? [full] : [first || full, last || full];
+  const parts =
+    full.includes(first) && full.includes(last) ? [full] : [first || full, last || full];
   return parts.join(' ').trim();
 }
 

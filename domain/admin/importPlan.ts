@@ -55,7 +55,8 @@ function numberProblem(
   firstLines: FirstLines,
 ): string | undefined {
   if (takenNumbers.has(number)) return `Extension ${number} is already taken.`;
-  if (firstLines.has(number)) return `Extension ${number} is also in row ${firstLines.get(number)}.`;
+  if (firstLines.has(number))
+    return `Extension ${number} is also in row ${firstLines.get(number)}.`;
   return emergencyClash(number, company.country);
 }
 

@@ -64,7 +64,9 @@ export function readPeopleCsv(bytes: Uint8Array): PeopleList {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
   const [brokenQuote] = errors;
   if (brokenQuote) {
-    refuse(`Row ${(brokenQuote.row ?? 0) + 1} has a stray quotation mark. Remove it and try again.`);
+    refuse(
+      `Row ${(brokenQuote.row ?? 0) + 1} has a stray quotation mark. Remove it and try again.`,
+    );
   }
 
   const layout = { columns: header.columns, width: header.cells.length };

@@ -21,7 +21,11 @@ import { voicemailBoxesOf, type VoicemailBox } from '../model/voicemail';
 // ── People ──
 
 export function peopleByName(companyId: string): Query<User> {
-  return { from: USERS, where: [['companyId', '==', companyId]], orderBy: [['displayName', 'asc']] };
+  return {
+    from: USERS,
+    where: [['companyId', '==', companyId]],
+    orderBy: [['displayName', 'asc']],
+  };
 }
 
 export function peopleWithSearchKey(companyId: string, key: string): Query<User> {

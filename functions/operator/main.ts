@@ -1,19 +1,23 @@
 // ─── Operator: the phone service's own command line ──────────────────────────
 
 import { Command } from 'commander';
+import { ZodError } from 'zod';
 
 import { addCompanyCommands } from './companies';
 import { addNumberCommands } from './numbers';
+import { ssoCommand } from './sso';
 
-const program = new Command('npm run operator --').description(
-  'Runs the Dialfinch phone service. Credentials and settings come from the environment.',
-);
-program.showSuggestionAfterError(false);
+function inOneLine(error: Error): string {
+  if (!(error instanceof ZodError)) return error.message.replace(/\s*\n\s*/g, ' ');
+  return error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; ');
+}
+
+const program = new Command('npm run operator --')
+  .description('Runs the phone service. Credentials and settings come from the environment.')
+  .showSuggestionAfterError(false);
 
 addCompanyCommands(program);
 addNumberCommands(program);
+program.addCommand(ssoCommand.copyInheritedSettings(program));
 
-program.parseAsync().catch((error: Error) => {
-  const [firstLine] = error.message.split('\n');
-  program.error(`error: ${firstLine}`);
-});
+program.parseAsync().catch((error: Error) => program.error(`error: ${inOneLine(error)}`));

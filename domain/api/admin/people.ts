@@ -8,6 +8,7 @@ import {
   MAX_IMPORT_ROWS,
   type BadRow,
   type ImportPlan,
+  type ImportRow,
 } from '../../admin/importPlan';
 import { extensionNumberField } from '../../model/extension';
 import { emailField, idField, nameField } from '../../model/fields';

@@ -44,7 +44,11 @@ function claimNumber({ companyId, transaction }: Scope, { id, number }: Extensio
   transaction.create(refTo(extensionClaimsOf(companyId), number), { id: number, extensionId: id });
 }
 
-export function addExtension(scope: Scope, identity: Identity, id: string = randomUUID()): Extension {
+export function addExtension(
+  scope: Scope,
+  identity: Identity,
+  id: string = randomUUID(),
+): Extension {
   const { companyId, transaction } = scope;
   const extension = newExtension({ ...identity, id, companyId, voicemailBoxId: randomUUID() });
   const box = personalBoxFor(extension);

@@ -33,7 +33,10 @@ const FIELD_NAMES = {
   listeners: 'who hears its voicemail',
 };
 
-export async function takenExtensionNumbers(companyId: string, transaction?: Transaction): Promise<Set<string>> {
+export async function takenExtensionNumbers(
+  companyId: string,
+  transaction?: Transaction,
+): Promise<Set<string>> {
   const claims = await findRows(allExtensionClaims(companyId), MOST_EXTENSIONS, transaction);
   return new Set(claims.map(({ id }) => id));
 }
@@ -88,7 +91,9 @@ async function writeExtension(
   if (holder) transaction.update(refTo(USERS, holder.id), { extensionId: id });
 
   const identity = { number, userId, name: holder?.displayName ?? input.name };
-  const after = before ? reviseExtension(scope, before, identity) : addExtension(scope, identity, id);
+  const after = before
+    ? reviseExtension(scope, before, identity)
+    : addExtension(scope, identity, id);
   const listeners = [...new Set([id, ...otherListeners])];
   transaction.update(refTo(voicemailBoxesOf(companyId), after.voicemailBoxId), {
     memberExtensionIds: listeners,

@@ -14,7 +14,10 @@ import { settings } from '../core/settings';
 import { makeChange } from './changeLog';
 import { companyOf } from './lookups';
 
-export async function requestNumber({ type, note }: NumberRequestInput, admin: User): Promise<void> {
+export async function requestNumber(
+  { type, note }: NumberRequestInput,
+  admin: User,
+): Promise<void> {
   const company = await companyOf(admin);
   const wanted = `a ${NUMBER_TYPE_NAMES[type].toLowerCase()} number`;
   const request: NumberRequest = {

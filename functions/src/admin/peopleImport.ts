@@ -42,7 +42,9 @@ async function idsThatExist(
   reader: Pick<Firestore, 'getAll'> = database,
 ): Promise<Set<string>> {
   if (ids.length === 0) return new Set();
-  const snapshots = await reader.getAll(...ids.map((id) => database.collection(collection.path).doc(id)));
+  const snapshots = await reader.getAll(
+    ...ids.map((id) => database.collection(collection.path).doc(id)),
+  );
   return new Set(snapshots.filter(({ exists }) => exists).map(({ id }) => id));
 }
 
@@ -66,7 +68,10 @@ export async function previewImport(rows: ImportRow[], admin: User): Promise<Imp
 }
 
 /** After a preview every row has its number, and only those need reading. */
-function numbersInTheWay({ companyId, transaction }: Scope, rows: ImportRow[]): Promise<Set<string>> {
+function numbersInTheWay(
+  { companyId, transaction }: Scope,
+  rows: ImportRow[],
+): Promise<Set<string>> {
   const askedFor = rows.flatMap(({ extensionNumber }) => extensionNumber ?? []);
   return askedFor.length === rows.length
     ? idsThatExist(extensionClaimsOf(companyId), askedFor, transaction)

@@ -7,9 +7,11 @@ import type { QueueInput } from '../../../domain/api/admin/callHandling';
 import { queuesOf, type Queue } from '../../../domain/model/callHandling';
 import type { User } from '../../../domain/model/user';
 import { queuesByName } from '../../../domain/queries/admin';
+import { checkDestination } from '../calls/destinations';
 import { findRow, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
 import {
+  companyOf,
   requireCompanyGreeting,
   requireDestination,
   requireExtensions,
@@ -35,6 +37,7 @@ function addBoxFor(scope: Scope, { name, memberExtensionIds }: QueueInput): stri
 export async function saveQueue(input: QueueInput, admin: User): Promise<void> {
   const { companyId } = admin;
   const overflowE164 = input.overflowAction === 'forward' ? input.overflowE164 : null;
+  if (overflowE164) checkDestination(await companyOf(admin), overflowE164, 'overflowE164');
 
   await makeChange(admin, 'queue', async (scope) => {
     const before = await findRow(queuesOf(companyId), input.id, scope.transaction);

@@ -40,7 +40,9 @@ async function findReferrers(scope: Scope, ids: string[]): Promise<Referrers> {
 
   const [company, rules, numbers, boxes, receptionists, queues] = await Promise.all([
     companyOf(scope),
-    findBy(rulesTargeting, rulesForwardingTo).then((found) => Promise.all(found.map(withOwnerName))),
+    findBy(rulesTargeting, rulesForwardingTo).then((found) =>
+      Promise.all(found.map(withOwnerName)),
+    ),
     findBy(numbersAssignedTo),
     findBy(boxesOfExtension, boxesGreetingWith),
     findRows(receptionistsByName(companyId), MAX_CALL_HANDLERS, transaction),

@@ -46,7 +46,11 @@ export async function saveCompanyGreeting(input: CompanyGreetingInput, admin: Us
     const after = { ...fields, ...clipToKeep(companyId, clip, before), ownerId: companyId };
     transaction.set(refTo(greetingsOf(companyId), after.id), after);
     const names = { name: 'name', kind: 'what it is for', mediaKey: 'recording' };
-    return { before, after, summary: editText(`the greeting “${after.name}”`, before, after, names) };
+    return {
+      before,
+      after,
+      summary: editText(`the greeting “${after.name}”`, before, after, names),
+    };
   });
   await discardIfReplaced(saved);
 }
@@ -61,7 +65,9 @@ export async function saveHoldMusic(input: HoldMusicInput, admin: User): Promise
     const after = { id, companyId, name, ...clipToKeep(companyId, clip, before) };
     transaction.set(refTo(musicOnHoldOf(companyId), id), after);
     if (playing !== wasPlaying) {
-      transaction.update(refTo(COMPANIES, companyId), { defaultMusicOnHoldId: playing ? id : null });
+      transaction.update(refTo(COMPANIES, companyId), {
+        defaultMusicOnHoldId: playing ? id : null,
+      });
     }
 
     const summary = editText(

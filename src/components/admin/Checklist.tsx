@@ -35,7 +35,11 @@ export function Checklist(): ReactNode {
           detail={step.done ? 'Done' : step.detail}
           highlighted={step === next}
           leading={
-            step.done ? <GlyphTile name="checkmark" tone="success" /> : <DigitTile digit={String(index + 1)} />
+            step.done ? (
+              <GlyphTile name="checkmark" tone="success" />
+            ) : (
+              <DigitTile digit={String(index + 1)} />
+            )
           }
           onPress={step.open}
         />

@@ -18,7 +18,12 @@ interface EditorPageProps {
   children: ReactNode;
 }
 
-export function EditorPage({ submission, deletable, children, ...page }: EditorPageProps): ReactNode {
+export function EditorPage({
+  submission,
+  deletable,
+  children,
+  ...page
+}: EditorPageProps): ReactNode {
   const deletion = useDeletion();
   const unsaved = submission.unsaved && !deletion.busy;
   return (

@@ -22,7 +22,11 @@ export function Stored<Row>({ title, collection, id, children }: StoredProps<Row
     <Page title={title}>
       <Pending
         status={status}
-        empty={{ icon: 'trash-outline', title: 'This has been deleted', hint: 'Go back to the list.' }}
+        empty={{
+          icon: 'trash-outline',
+          title: 'This has been deleted',
+          hint: 'Go back to the list.',
+        }}
       />
     </Page>
   );

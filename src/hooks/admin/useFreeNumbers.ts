@@ -10,7 +10,12 @@ import type { LiveRows } from '../data/useLiveList';
 import { fixedList } from './fixedList';
 
 export function useFreeNumbers(type: NumberType): LiveRows<Identified> {
-  const { data = [], error, isPending, refetch } = useQuery<string[], Refusal>({
+  const {
+    data = [],
+    error,
+    isPending,
+    refetch,
+  } = useQuery<string[], Refusal>({
     queryKey: ['freeNumbers', type],
     queryFn: () => perform('listFreeNumbers', { type }),
     gcTime: 0,

@@ -1,24 +1,22 @@
 // ─── Hooks: the queues, boxes and receptionists that a call can be sent to ───
 
 import { DESTINATION_KINDS, type Named } from '../../../domain/admin/destinationKinds';
-import type { Query } from '../../../domain/collection';
 import type { Destination } from '../../../domain/model/callHandling';
-import { queuesByName, receptionistsByName, sharedBoxesByName } from '../../../domain/queries/admin';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument } from '../data/useLiveDocument';
-import { useLiveList, type LiveRows } from '../data/useLiveList';
+import type { LiveRows } from '../data/useLiveList';
+import { useQueues, useReceptionists, useSharedBoxes } from './useSetUpLists';
 
 /** Extensions are too many to list like this, and have the directory. */
 export type PlaceKind = Exclude<Destination['kind'], 'extension'>;
 
-const QUERIES = {
-  queue: queuesByName,
-  voicemailBox: sharedBoxesByName,
-  receptionist: receptionistsByName,
-};
-
 export function usePlaces(kind: PlaceKind): LiveRows<Named> {
-  return useLiveList(QUERIES[kind](useAccount().company.id) as Query<Named>);
+  const lists = {
+    queue: useQueues(),
+    voicemailBox: useSharedBoxes(),
+    receptionist: useReceptionists(),
+  };
+  return lists[kind];
 }
 
 export function useDestinationName(destination: Destination | null): string | undefined {

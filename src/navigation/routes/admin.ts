@@ -29,7 +29,6 @@ export type AdminParams = {
   AdminGreeting: { id: string };
   AdminHoldMusic: undefined;
   AdminTrack: { id: string };
-  AdminTryCall: undefined;
   AdminCompany: undefined;
   AdminDestinations: undefined;
   AdminSupportDesk: undefined;
@@ -43,30 +42,104 @@ export type AdminDoor = {
 
 export const adminRoutes: Routes<AdminParams> = {
   Admin: { path: 'admin', screen: onDemand(() => import('../../screens/admin/AdminScreen')) },
-  AdminPeople: { path: 'admin/people', screen: onDemand(() => import('../../screens/admin/people/PeopleScreen')) },
-  AdminInvite: { path: 'admin/invite', screen: onDemand(() => import('../../screens/admin/people/InviteScreen')) },
-  AdminPerson: { path: 'admin/people/:id', screen: onDemand(() => import('../../screens/admin/people/PersonScreen')) },
-  AdminImport: { path: 'admin/import', screen: onDemand(() => import('../../screens/admin/people/ImportScreen')) },
-  AdminExtensions: { path: 'admin/extensions', screen: onDemand(() => import('../../screens/admin/people/ExtensionsScreen')) },
-  AdminExtension: { path: 'admin/extension', screen: onDemand(() => import('../../screens/admin/people/ExtensionScreen')) },
-  AdminNumbers: { path: 'admin/numbers', screen: onDemand(() => import('../../screens/admin/numbers/NumbersScreen')) },
-  AdminFreeNumbers: { path: 'admin/free-numbers', screen: onDemand(() => import('../../screens/admin/numbers/FreeNumbersScreen')) },
-  AdminNumberRequest: { path: 'admin/number-request', screen: onDemand(() => import('../../screens/admin/numbers/NumberRequestScreen')) },
-  AdminNewNumber: { path: 'admin/free-numbers/:id', screen: onDemand(() => import('../../screens/admin/numbers/NewNumberScreen')) },
-  AdminNumber: { path: 'admin/numbers/:id', screen: onDemand(() => import('../../screens/admin/numbers/NumberScreen')) },
-  AdminReceptionists: { path: 'admin/receptionists', screen: onDemand(() => import('../../screens/admin/callHandling/ReceptionistsScreen')) },
-  AdminReceptionist: { path: 'admin/receptionist', screen: onDemand(() => import('../../screens/admin/callHandling/ReceptionistScreen')) },
-  AdminQueues: { path: 'admin/queues', screen: onDemand(() => import('../../screens/admin/callHandling/QueuesScreen')) },
-  AdminQueue: { path: 'admin/queue', screen: onDemand(() => import('../../screens/admin/callHandling/QueueScreen')) },
-  AdminBoxes: { path: 'admin/voicemail-boxes', screen: onDemand(() => import('../../screens/admin/callHandling/BoxesScreen')) },
-  AdminBox: { path: 'admin/voicemail-box', screen: onDemand(() => import('../../screens/admin/callHandling/BoxScreen')) },
-  AdminGreetings: { path: 'admin/greetings', screen: onDemand(() => import('../../screens/admin/sounds/CompanyGreetingsScreen')) },
-  AdminGreeting: { path: 'admin/greeting', screen: onDemand(() => import('../../screens/admin/sounds/CompanyGreetingScreen')) },
-  AdminHoldMusic: { path: 'admin/hold-music', screen: onDemand(() => import('../../screens/admin/sounds/HoldMusicScreen')) },
-  AdminTrack: { path: 'admin/track', screen: onDemand(() => import('../../screens/admin/sounds/TrackScreen')) },
-  AdminTryCall: { path: 'admin/try-a-call', screen: onDemand(() => import('../../screens/admin/callHandling/TryCallScreen')) },
-  AdminCompany: { path: 'admin/company', screen: onDemand(() => import('../../screens/admin/company/CompanyScreen')) },
-  AdminDestinations: { path: 'admin/destinations', screen: onDemand(() => import('../../screens/admin/company/DestinationsScreen')) },
-  AdminSupportDesk: { path: 'admin/support-desk', screen: onDemand(() => import('../../screens/admin/company/SupportDeskScreen')) },
-  AdminChanges: { path: 'admin/changes', screen: onDemand(() => import('../../screens/admin/company/ChangesScreen')) },
+  AdminPeople: {
+    path: 'admin/people',
+    screen: onDemand(() => import('../../screens/admin/people/PeopleScreen')),
+  },
+  AdminInvite: {
+    path: 'admin/invite',
+    screen: onDemand(() => import('../../screens/admin/people/InviteScreen')),
+  },
+  AdminPerson: {
+    path: 'admin/people/:id',
+    screen: onDemand(() => import('../../screens/admin/people/PersonScreen')),
+  },
+  AdminImport: {
+    path: 'admin/import',
+    screen: onDemand(() => import('../../screens/admin/people/ImportScreen')),
+  },
+  AdminExtensions: {
+    path: 'admin/extensions',
+    screen: onDemand(() => import('../../screens/admin/people/ExtensionsScreen')),
+  },
+  AdminExtension: {
+    path: 'admin/extension',
+    screen: onDemand(() => import('../../screens/admin/people/ExtensionScreen')),
+  },
+  AdminNumbers: {
+    path: 'admin/numbers',
+    screen: onDemand(() => import('../../screens/admin/numbers/NumbersScreen')),
+  },
+  AdminFreeNumbers: {
+    path: 'admin/free-numbers',
+    screen: onDemand(() => import('../../screens/admin/numbers/FreeNumbersScreen')),
+  },
+  AdminNumberRequest: {
+    path: 'admin/number-request',
+    screen: onDemand(() => import('../../screens/admin/numbers/NumberRequestScreen')),
+  },
+  AdminNewNumber: {
+    path: 'admin/free-numbers/:id',
+    screen: onDemand(() => import('../../screens/admin/numbers/NewNumberScreen')),
+  },
+  AdminNumber: {
+    path: 'admin/numbers/:id',
+    screen: onDemand(() => import('../../screens/admin/numbers/NumberScreen')),
+  },
+  AdminReceptionists: {
+    path: 'admin/receptionists',
+    screen: onDemand(() => import('../../screens/admin/callHandling/ReceptionistsScreen')),
+  },
+  AdminReceptionist: {
+    path: 'admin/receptionist',
+    screen: onDemand(() => import('../../screens/admin/callHandling/ReceptionistScreen')),
+  },
+  AdminQueues: {
+    path: 'admin/queues',
+    screen: onDemand(() => import('../../screens/admin/callHandling/QueuesScreen')),
+  },
+  AdminQueue: {
+    path: 'admin/queue',
+    screen: onDemand(() => import('../../screens/admin/callHandling/QueueScreen')),
+  },
+  AdminBoxes: {
+    path: 'admin/voicemail-boxes',
+    screen: onDemand(() => import('../../screens/admin/callHandling/BoxesScreen')),
+  },
+  AdminBox: {
+    path: 'admin/voicemail-box',
+    screen: onDemand(() => import('../../screens/admin/callHandling/BoxScreen')),
+  },
+  AdminGreetings: {
+    path: 'admin/greetings',
+    screen: onDemand(() => import('../../screens/admin/sounds/CompanyGreetingsScreen')),
+  },
+  AdminGreeting: {
+    path: 'admin/greeting',
+    screen: onDemand(() => import('../../screens/admin/sounds/CompanyGreetingScreen')),
+  },
+  AdminHoldMusic: {
+    path: 'admin/hold-music',
+    screen: onDemand(() => import('../../screens/admin/sounds/HoldMusicScreen')),
+  },
+  AdminTrack: {
+    path: 'admin/track',
+    screen: onDemand(() => import('../../screens/admin/sounds/TrackScreen')),
+  },
+  AdminCompany: {
+    path: 'admin/company',
+    screen: onDemand(() => import('../../screens/admin/company/CompanyScreen')),
+  },
+  AdminDestinations: {
+    path: 'admin/destinations',
+    screen: onDemand(() => import('../../screens/admin/company/DestinationsScreen')),
+  },
+  AdminSupportDesk: {
+    path: 'admin/support-desk',
+    screen: onDemand(() => import('../../screens/admin/company/SupportDeskScreen')),
+  },
+  AdminChanges: {
+    path: 'admin/changes',
+    screen: onDemand(() => import('../../screens/admin/company/ChangesScreen')),
+  },
 };

@@ -22,25 +22,84 @@ interface Door {
 
 const SECTIONS: Record<string, Door[]> = {
   'Your team': [
-    { to: 'AdminPeople', icon: SUBJECT_ICONS.person, title: 'People', detail: 'Invite, import or remove colleagues' },
-    { to: 'AdminExtensions', icon: SUBJECT_ICONS.extension, title: 'Extensions', detail: 'The short numbers that ring each person' },
+    {
+      to: 'AdminPeople',
+      icon: SUBJECT_ICONS.person,
+      title: 'People',
+      detail: 'Invite, import or remove colleagues',
+    },
+    {
+      to: 'AdminExtensions',
+      icon: SUBJECT_ICONS.extension,
+      title: 'Extensions',
+      detail: 'The short numbers that ring each person',
+    },
   ],
   'Incoming calls': [
-    { to: 'AdminNumbers', icon: SUBJECT_ICONS.number, title: 'Phone numbers', detail: 'What customers dial, and where it goes' },
-    { to: 'AdminReceptionists', icon: SUBJECT_ICONS.receptionist, title: 'Receptionists', detail: '“Press 1” menus and opening hours' },
-    { to: 'AdminQueues', icon: SUBJECT_ICONS.queue, title: 'Queues', detail: 'Ring a whole team while callers hold' },
-    { to: 'AdminBoxes', icon: SUBJECT_ICONS.voicemailBox, title: 'Voicemail boxes', detail: 'Messages that a team shares' },
-    { to: 'AdminTryCall', icon: 'flask-outline', title: 'Try a call', detail: 'See where it would go, ringing nobody' },
+    {
+      to: 'AdminNumbers',
+      icon: SUBJECT_ICONS.number,
+      title: 'Phone numbers',
+      detail: 'What customers dial, and where it goes',
+    },
+    {
+      to: 'AdminReceptionists',
+      icon: SUBJECT_ICONS.receptionist,
+      title: 'Receptionists',
+      detail: '“Press 1” menus and opening hours',
+    },
+    {
+      to: 'AdminQueues',
+      icon: SUBJECT_ICONS.queue,
+      title: 'Queues',
+      detail: 'Ring a whole team while callers hold',
+    },
+    {
+      to: 'AdminBoxes',
+      icon: SUBJECT_ICONS.voicemailBox,
+      title: 'Voicemail boxes',
+      detail: 'Messages that a team shares',
+    },
   ],
   'What callers hear': [
-    { to: 'AdminGreetings', icon: SUBJECT_ICONS.greeting, title: 'Greetings', detail: 'Welcomes in your own voice' },
-    { to: 'AdminHoldMusic', icon: SUBJECT_ICONS.music, title: 'Hold music', detail: 'What plays while they wait' },
+    {
+      to: 'AdminGreetings',
+      icon: SUBJECT_ICONS.greeting,
+      title: 'Greetings',
+      detail: 'Welcomes in your own voice',
+    },
+    {
+      to: 'AdminHoldMusic',
+      icon: SUBJECT_ICONS.music,
+      title: 'Hold music',
+      detail: 'What plays while they wait',
+    },
   ],
   Company: [
-    { to: 'AdminCompany', icon: SUBJECT_ICONS.company, title: 'Company details', detail: 'Name and time zone' },
-    { to: 'AdminDestinations', icon: 'globe-outline', title: 'Allowed destinations', detail: 'Where your team may call, and how often' },
-    { to: 'AdminSupportDesk', icon: SUBJECT_ICONS.supportDesk, title: 'Support desk', detail: 'Who your team asks for help' },
-    { to: 'AdminChanges', icon: 'time-outline', title: 'Change log', detail: 'Who changed what, and when' },
+    {
+      to: 'AdminCompany',
+      icon: SUBJECT_ICONS.company,
+      title: 'Company details',
+      detail: 'Name and time zone',
+    },
+    {
+      to: 'AdminDestinations',
+      icon: 'globe-outline',
+      title: 'Allowed destinations',
+      detail: 'Where your team may call, and how often',
+    },
+    {
+      to: 'AdminSupportDesk',
+      icon: SUBJECT_ICONS.supportDesk,
+      title: 'Support desk',
+      detail: 'Who your team asks for help',
+    },
+    {
+      to: 'AdminChanges',
+      icon: 'time-outline',
+      title: 'Change log',
+      detail: 'Who changed what, and when',
+    },
   ],
 };
 

@@ -14,7 +14,11 @@ import { Words } from '../../ui/Words';
 import { PlaceField } from '../pickers/PlaceField';
 import { ROUTE_CHOICES } from './routeChoices';
 
-export function NumberFields({ form }: { form: UseFormReturn<NumberInput, unknown, NumberInput> }): ReactNode {
+export function NumberFields({
+  form,
+}: {
+  form: UseFormReturn<NumberInput, unknown, NumberInput>;
+}): ReactNode {
   const { company } = useAccount();
   const { control, subscribe, setValue } = form;
   const [e164, route] = useWatch({ control, name: ['e164', 'route'] });
@@ -54,7 +58,9 @@ export function NumberFields({ form }: { form: UseFormReturn<NumberInput, unknow
         hint={ROUTE_CHOICES[route].detail}
         choices={choices}
       />
-      {route === 'receptionist' && <PlaceField {...target} kind={route} label="Which receptionist" />}
+      {route === 'receptionist' && (
+        <PlaceField {...target} kind={route} label="Which receptionist" />
+      )}
       {route === 'queue' && <PlaceField {...target} kind={route} label="Which queue" />}
       {route === 'extension' && <ExtensionField {...target} label="Who it rings" />}
       {route === 'fax' && <ExtensionField {...target} label="Who gets the faxes" />}

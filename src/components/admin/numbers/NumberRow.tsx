@@ -9,7 +9,13 @@ import { useDestinationName } from '../../../hooks/admin/usePlaces';
 import { DoorRow } from '../DoorRow';
 import { ROUTE_CHOICES } from './routeChoices';
 
-export function NumberRow({ number, onPress }: { number: PhoneNumber; onPress(): void }): ReactNode {
+export function NumberRow({
+  number,
+  onPress,
+}: {
+  number: PhoneNumber;
+  onPress(): void;
+}): ReactNode {
   const { e164, country, label, type, route, assignedTo } = number;
   const kind = TARGET_OF_ROUTE[route];
   const targetName = useDestinationName(kind && assignedTo ? { kind, target: assignedTo } : null);

@@ -37,7 +37,12 @@ function warningsAbout({ ready, bad }: PreviewedList): string {
   return warnings.filter(Boolean).join(' ');
 }
 
-export function ImportPreviewPage({ list, reading, chooseFile, confirm }: ImportPreviewProps): ReactNode {
+export function ImportPreviewPage({
+  list,
+  reading,
+  chooseFile,
+  confirm,
+}: ImportPreviewProps): ReactNode {
   const segments = FATES.filter(({ value }) => list[value].length > 0).map(({ value, label }) => ({
     value,
     label: `${label} (${list[value].length.toLocaleString()})`,
@@ -56,7 +61,9 @@ export function ImportPreviewPage({ list, reading, chooseFile, confirm }: Import
     <Page
       title="Check the list"
       subtitle={list.fileName}
-      controls={<Segments label="Rows" segments={segments} value={fate} onChange={setPicked} />}
+      controls={
+        <Segments<Fate> label="Rows" segments={segments} value={fate} onChange={setPicked} />
+      }
       footer={
         <>
           {label === undefined ? (
@@ -74,7 +81,11 @@ export function ImportPreviewPage({ list, reading, chooseFile, confirm }: Import
       <ImportRows
         key={fate}
         rows={rowsOf[fate]()}
-        empty={{ icon: 'document-outline', title: 'The list is empty', hint: 'Choose another file.' }}
+        empty={{
+          icon: 'document-outline',
+          title: 'The list is empty',
+          hint: 'Choose another file.',
+        }}
       />
     </Page>
   );

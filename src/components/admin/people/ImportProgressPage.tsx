@@ -41,7 +41,12 @@ function useStopQuestion(importing: boolean): void {
   });
 }
 
-export function ImportProgressPage({ progress, importing, failure, confirm }: ImportProgressProps): ReactNode {
+export function ImportProgressPage({
+  progress,
+  importing,
+  failure,
+  confirm,
+}: ImportProgressProps): ReactNode {
   const { goBack } = useNavigation();
   const { rowsDone, rowsInAll, added, unsent, bad } = progress;
   const finished = rowsDone === rowsInAll && !importing;
@@ -55,7 +60,11 @@ export function ImportProgressPage({ progress, importing, failure, confirm }: Im
           : `${rowsDone.toLocaleString()} of ${rowsInAll.toLocaleString()} done`}
       </Words>
       <ProgressBar label="Import" done={rowsDone} total={rowsInAll} />
-      {importing && <Words kind="hint" tone="quiet">Keep this screen open until it finishes.</Words>}
+      {importing && (
+        <Words kind="hint" tone="quiet">
+          Keep this screen open until it finishes.
+        </Words>
+      )}
       {finished && bad.length > 0 && (
         <Words kind="hint" tone="quiet">
           These rows were left out. Mend them and import the list again: nobody is added twice.
@@ -80,7 +89,11 @@ export function ImportProgressPage({ progress, importing, failure, confirm }: Im
           {finished ? (
             <Button label="Done" onPress={goBack} />
           ) : (
-            <Button label={importing ? 'Importing' : 'Carry on'} busy={importing} onPress={confirm} />
+            <Button
+              label={importing ? 'Importing' : 'Carry on'}
+              busy={importing}
+              onPress={confirm}
+            />
           )}
         </>
       }

@@ -41,7 +41,9 @@ export function ImportRows({ rows, empty }: { rows: ListedRow[]; empty: BlankPro
         <Row
           title={title}
           detail={detail}
-          leading={isBad ? <GlyphTile name="alert" tone="danger" /> : <Monogram name={title} size={40} />}
+          leading={
+            isBad ? <GlyphTile name="alert" tone="danger" /> : <Monogram name={title} size={40} />
+          }
         />
       )}
     />

@@ -38,7 +38,13 @@ export function PersonCard({ user }: { user: User }): ReactNode {
             icon="time-outline"
             text={`Invitation pending. Last invited: ${momentText(user.invitedAt)}.`}
           />
-          <Button look="glass" icon="mail-outline" label="Send it again" busy={resend.busy} onPress={resend.run} />
+          <Button
+            look="glass"
+            icon="mail-outline"
+            label="Send it again"
+            busy={resend.busy}
+            onPress={resend.run}
+          />
         </>
       )}
     </Pane>

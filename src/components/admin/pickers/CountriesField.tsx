@@ -18,7 +18,9 @@ export function CountriesField<Values extends FieldValues, Valid>(
   const names = codes.map((code) => COUNTRIES.find(({ id }) => id === code)?.name ?? code);
 
   function toggle(code: string): void {
-    field.onChange(codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code]);
+    field.onChange(
+      codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code],
+    );
   }
 
   return (

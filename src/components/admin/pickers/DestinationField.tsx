@@ -40,7 +40,12 @@ export function DestinationPicker({ chosen, onPick, onLeave }: DestinationPicker
   return (
     <>
       <Gutters>
-        <Segments label="Send callers to" segments={SHELVES} value={shelf} onChange={setShelf} />
+        <Segments<Shelf>
+          label="Send callers to"
+          segments={SHELVES}
+          value={shelf}
+          onChange={setShelf}
+        />
       </Gutters>
       {shelf === 'extension' && (
         <DirectoryPicker onPick={({ id }) => onPick({ kind: 'extension', target: id })} />

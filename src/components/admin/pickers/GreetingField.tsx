@@ -30,7 +30,10 @@ export function GreetingField<Values extends FieldValues, Valid>({
   const [recording, setRecording] = useState(false);
   const chosen = useLiveDocument(greetingsOf(company.id), field.value).row;
   const greetings = useCompanyGreetings();
-  const rows = greetings.rows.map((greeting) => ({ ...greeting, detail: greetingSummary(greeting) }));
+  const rows = greetings.rows.map((greeting) => ({
+    ...greeting,
+    detail: greetingSummary(greeting),
+  }));
 
   return (
     <>
@@ -50,7 +53,12 @@ export function GreetingField<Values extends FieldValues, Valid>({
         }
       >
         {({ pick }) => (
-          <OptionList options={{ ...greetings, rows }} chosen={field.value} onPick={pick} empty={NO_GREETINGS} />
+          <OptionList
+            options={{ ...greetings, rows }}
+            chosen={field.value}
+            onPick={pick}
+            empty={NO_GREETINGS}
+          />
         )}
       </PickerField>
       <NewGreetingSheet

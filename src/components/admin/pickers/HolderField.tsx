@@ -23,12 +23,21 @@ export function HolderField<Values extends FieldValues, Valid>(
   const chosen: string | null = useWatch({ control: binding.control, name: binding.name });
   const holder = useLiveDocument(USERS, chosen).row;
   const waiting = usePeople('noExtension');
-  const rows = waiting.rows.map(({ id, displayName, email }) => ({ id, name: displayName, detail: email }));
+  const rows = waiting.rows.map(({ id, displayName, email }) => ({
+    id,
+    name: displayName,
+    detail: email,
+  }));
 
   return (
     <PickerField {...binding} shown={holder?.displayName} none="Nobody: keep it spare">
       {({ pick }) => (
-        <OptionList options={{ ...waiting, rows }} chosen={chosen} onPick={pick} empty={NOBODY_WAITING} />
+        <OptionList
+          options={{ ...waiting, rows }}
+          chosen={chosen}
+          onPick={pick}
+          empty={NOBODY_WAITING}
+        />
       )}
     </PickerField>
   );

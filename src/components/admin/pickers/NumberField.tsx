@@ -23,13 +23,20 @@ export function NumberField<Values extends FieldValues, Valid>(
   const rows = numbers.rows.map(({ id, label, route }) => ({
     id,
     name: displayNumber(id, country),
-    detail: [label, `Now goes to: ${ROUTE_CHOICES[route].label.toLowerCase()}`].filter(Boolean).join(' · '),
+    detail: [label, `Now goes to: ${ROUTE_CHOICES[route].label.toLowerCase()}`]
+      .filter(Boolean)
+      .join(' · '),
   }));
 
   return (
     <PickerField {...binding} shown={chosen ? displayNumber(chosen, country) : undefined}>
       {({ pick }) => (
-        <OptionList options={{ ...numbers, rows }} chosen={chosen} onPick={pick} empty={NO_NUMBERS} />
+        <OptionList
+          options={{ ...numbers, rows }}
+          chosen={chosen}
+          onPick={pick}
+          empty={NO_NUMBERS}
+        />
       )}
     </PickerField>
   );

@@ -30,7 +30,12 @@ export function Gutters({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.gutters}>{children}</View>;
 }
 
-export function OptionList({ options, chosen, onPick, empty = NO_MATCHES }: OptionListProps): ReactNode {
+export function OptionList({
+  options,
+  chosen,
+  onPick,
+  empty = NO_MATCHES,
+}: OptionListProps): ReactNode {
   const [search, setSearch] = useState('');
   const rows = options.rows.filter(({ name, detail = '' }) =>
     matchesSearch(`${name} ${detail}`, search),

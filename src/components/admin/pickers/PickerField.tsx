@@ -51,14 +51,17 @@ export function PickerField<Values extends FieldValues, Valid>({
 
   return (
     <Labelled label={label} hint={hint} error={fieldState.error?.message}>
-<Stack across gap="sm"><Stack grow>
-      <Opener
-        label={label}
-        shown={field.value === null ? none : (shown ?? '…')}
-        invalid={fieldState.invalid}
-        onPress={() => setOpen(true)}
-      />
-</Stack>{beside}</Stack>
+      <Stack across gap="sm">
+        <Stack grow>
+          <Opener
+            label={label}
+            shown={field.value === null ? none : (shown ?? '…')}
+            invalid={fieldState.invalid}
+            onPress={() => setOpen(true)}
+          />
+        </Stack>
+        {beside}
+      </Stack>
       <Sheet tall open={open} title={label} onClose={close}>
         {none !== undefined && (
           <Gutters>

@@ -40,7 +40,12 @@ export function PlaceList({ kind, chosen, onPick, onLeave }: PlaceListProps): Re
     <>
       <OptionList options={places} chosen={chosen} onPick={onPick} empty={EXPLANATIONS[kind]} />
       <Gutters>
-        <Button look="glass" icon="add" label={`Add a ${DESTINATION_KINDS[kind].noun}`} onPress={addOne} />
+        <Button
+          look="glass"
+          icon="add"
+          label={`Add a ${DESTINATION_KINDS[kind].noun}`}
+          onPress={addOne}
+        />
       </Gutters>
     </>
   );

@@ -19,5 +19,9 @@ export function timeZonesSeenFrom(homeCountry: string): Option[] {
   for (const { name, timezones } of new Set([...home, ...WORLD])) {
     for (const zone of timezones) countriesIn.set(zone, [...(countriesIn.get(zone) ?? []), name]);
   }
-  return [...countriesIn].map(([id, names]) => ({ id, name: zoneCity(id), detail: names.join(', ') }));
+  return [...countriesIn].map(([id, names]) => ({
+    id,
+    name: zoneCity(id),
+    detail: names.join(', '),
+  }));
 }

@@ -53,7 +53,12 @@ export function QueueFields({ control, isNew }: QueueFieldsProps): ReactNode {
 
   return (
     <>
-      <TextField control={control} name="name" label="Name" hint="The team it rings, like “Sales”." />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        hint="The team it rings, like “Sales”."
+      />
       <ExtensionsField control={control} name="memberExtensionIds" label="Who answers" />
       <PillsField
         control={control}
@@ -71,7 +76,12 @@ export function QueueFields({ control, isNew }: QueueFieldsProps): ReactNode {
       />
 
       <Section title="If nobody answers">
-        <ChoiceField control={control} name="maxWaitSec" label="Longest wait" choices={waitChoices(maxWaitSec)} />
+        <ChoiceField
+          control={control}
+          name="maxWaitSec"
+          label="Longest wait"
+          choices={waitChoices(maxWaitSec)}
+        />
       </Section>
       <PillsField control={control} name="overflowAction" label="Then" choices={OVERFLOW_ACTIONS} />
       {forwards && (

@@ -25,7 +25,11 @@ export function queueForm(country: string): z.ZodType<QueueInput, TypedQueue> {
 
     const { data, error } = typedNumber(country).safeParse(queue.overflowE164);
     if (data) return { ...queue, overflowE164: data };
-    context.addIssue({ code: 'custom', path: ['overflowE164'], message: error?.issues[0]?.message });
+    context.addIssue({
+      code: 'custom',
+      path: ['overflowE164'],
+      message: error?.issues[0]?.message,
+    });
     return z.NEVER;
   });
 }

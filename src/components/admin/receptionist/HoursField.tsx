@@ -15,7 +15,12 @@ const OFFICE_HOURS: Schedule = { days: [1, 2, 3, 4, 5], start: '09:00', end: '17
 const SATURDAY_MORNING: Schedule = { days: [6], start: '09:00', end: '13:00' };
 
 export function HoursField({ control }: { control: ReceptionistControl }): ReactNode {
-  const { fields: periods, append, remove, replace } = useFieldArray({ control, name: 'openingHours' });
+  const {
+    fields: periods,
+    append,
+    remove,
+    replace,
+  } = useFieldArray({ control, name: 'openingHours' });
   const alwaysOpen = periods.length === 0;
 
   return (
@@ -35,7 +40,12 @@ export function HoursField({ control }: { control: ReceptionistControl }): React
         </Pane>
       ))}
       {!alwaysOpen && periods.length < MAX_OPENING_PERIODS && (
-        <Button look="glass" icon="add" label="Add other hours" onPress={() => append(SATURDAY_MORNING)} />
+        <Button
+          look="glass"
+          icon="add"
+          label="Add other hours"
+          onPress={() => append(SATURDAY_MORNING)}
+        />
       )}
     </>
   );

@@ -60,10 +60,19 @@ export function MenuField({ control }: { control: ReceptionistControl }): ReactN
   return (
     <>
       {menu.map((choice) => (
-        <ChoiceRow key={choice.digit} choice={choice} onPress={() => open('actions', choice.digit)} />
+        <ChoiceRow
+          key={choice.digit}
+          choice={choice}
+          onPress={() => open('actions', choice.digit)}
+        />
       ))}
       {freeKey !== undefined && (
-        <Button look="glass" icon="add" label="Add a choice" onPress={() => open('destination', freeKey)} />
+        <Button
+          look="glass"
+          icon="add"
+          label="Add a choice"
+          onPress={() => open('destination', freeKey)}
+        />
       )}
 
       <MenuSheet
@@ -71,12 +80,26 @@ export function MenuField({ control }: { control: ReceptionistControl }): ReactN
         title={`Key ${digit}`}
         onClose={close}
         items={[
-          { icon: 'arrow-redo-outline', title: 'Change where it goes', run: () => setSheet('destination') },
+          {
+            icon: 'arrow-redo-outline',
+            title: 'Change where it goes',
+            run: () => setSheet('destination'),
+          },
           { icon: 'keypad-outline', title: 'Move to another key', run: () => setSheet('key') },
-          { icon: 'trash-outline', title: 'Remove from the menu', tone: 'danger', run: () => change(others) },
+          {
+            icon: 'trash-outline',
+            title: 'Remove from the menu',
+            tone: 'danger',
+            run: () => change(others),
+          },
         ]}
       />
-      <Sheet tall open={sheet === 'destination'} title={`Pressing ${digit} goes to`} onClose={close}>
+      <Sheet
+        tall
+        open={sheet === 'destination'}
+        title={`Pressing ${digit} goes to`}
+        onClose={close}
+      >
         <DestinationPicker
           chosen={menu.find((choice) => choice.digit === digit) ?? null}
           onPick={(destination) => change([...others, { ...destination, digit }])}

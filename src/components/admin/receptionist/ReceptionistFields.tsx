@@ -23,8 +23,18 @@ export function ReceptionistFields({ control }: { control: ReceptionistControl }
 
   return (
     <>
-      <TextField control={control} name="name" label="Name" hint="For your own lists. Callers don’t hear it." />
-      <NumberField control={control} name="numberId" label="Answers calls to" none="No number yet" />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        hint="For your own lists. Callers don’t hear it."
+      />
+      <NumberField
+        control={control}
+        name="numberId"
+        label="Answers calls to"
+        none="No number yet"
+      />
 
       <Section title="Menu" hint="What callers can press. They can also key in anyone’s extension.">
         <MenuField control={control} />
@@ -42,7 +52,12 @@ export function ReceptionistFields({ control }: { control: ReceptionistControl }
         hint="Record one that reads out your menu, so that callers know what each key is for."
         purpose="welcome"
       />
-      <DestinationField control={control} name="whenNoChoice" label="If they press nothing" none="Say goodbye" />
+      <DestinationField
+        control={control}
+        name="whenNoChoice"
+        label="If they press nothing"
+        none="Say goodbye"
+      />
 
       <Section title="Opening hours" hint={`In ${zoneCity(timeZone)} time.`}>
         <HoursField control={control} />
@@ -50,8 +65,18 @@ export function ReceptionistFields({ control }: { control: ReceptionistControl }
       </Section>
       {isEverClosed({ openingHours, holidays }) && (
         <>
-          <GreetingField control={control} name="closedGreetingId" label="Greeting when closed" purpose="closed" />
-          <DestinationField control={control} name="whenClosed" label="After that greeting" none="Say goodbye" />
+          <GreetingField
+            control={control}
+            name="closedGreetingId"
+            label="Greeting when closed"
+            purpose="closed"
+          />
+          <DestinationField
+            control={control}
+            name="whenClosed"
+            label="After that greeting"
+            none="Say goodbye"
+          />
         </>
       )}
     </>

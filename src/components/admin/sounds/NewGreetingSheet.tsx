@@ -19,7 +19,8 @@ export const GREETING_PURPOSES = {
   welcome: {
     kind: 'receptionist',
     name: 'Welcome',
-    script: (company) => `Thank you for calling ${company}. For sales, press 1. For accounts, press 2.`,
+    script: (company) =>
+      `Thank you for calling ${company}. For sales, press 1. For accounts, press 2.`,
   },
   closed: {
     kind: 'receptionist',

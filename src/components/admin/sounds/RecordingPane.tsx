@@ -21,7 +21,12 @@ export function RecordingPane({ sound, onReplace }: RecordingPaneProps): ReactNo
   return (
     <Pane>
       <ClipPlayer clip={sound} name={sound.name} />
-      <Button look="glass" icon="mic-outline" label="Replace the recording" onPress={() => setReplacing(true)} />
+      <Button
+        look="glass"
+        icon="mic-outline"
+        label="Replace the recording"
+        onPress={() => setReplacing(true)}
+      />
       <ClipSheet
         open={replacing}
         title="Replace the recording"

@@ -30,9 +30,16 @@ function BoxEditor({ box }: { box: VoicemailBox | null }): ReactNode {
     <EditorPage
       title={box ? 'Voicemail box' : 'New voicemail box'}
       submission={editor}
-      deletable={box && deletable({ kind: 'voicemailBox', id }, 'Delete voicemail box', DELETION_WARNING)}
+      deletable={
+        box && deletable({ kind: 'voicemailBox', id }, 'Delete voicemail box', DELETION_WARNING)
+      }
     >
-      <TextField control={control} name="name" label="Name" hint="Like “Enquiries” or “Out of hours”." />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        hint="Like “Enquiries” or “Out of hours”."
+      />
       <ExtensionsField
         control={control}
         name="memberExtensionIds"

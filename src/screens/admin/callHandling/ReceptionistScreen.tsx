@@ -2,8 +2,15 @@
 
 import type { ReactNode } from 'react';
 
-import { receptionistInput, type ReceptionistInput } from '../../../../domain/api/admin/callHandling';
-import { isEverClosed, receptionistsOf, type AutoReceptionist } from '../../../../domain/model/callHandling';
+import {
+  receptionistInput,
+  type ReceptionistInput,
+} from '../../../../domain/api/admin/callHandling';
+import {
+  isEverClosed,
+  receptionistsOf,
+  type AutoReceptionist,
+} from '../../../../domain/model/callHandling';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { ReceptionistFields } from '../../../components/admin/receptionist/ReceptionistFields';
 import { BLANK_RECEPTIONIST } from '../../../components/admin/receptionist/receptionistForm';
@@ -37,7 +44,11 @@ function withoutHiddenSettings(values: ReceptionistInput): ReceptionistInput {
   return isEverClosed(values) ? values : { ...values, closedGreetingId: null, whenClosed: null };
 }
 
-function ReceptionistEditor({ receptionist }: { receptionist: AutoReceptionist | null }): ReactNode {
+function ReceptionistEditor({
+  receptionist,
+}: {
+  receptionist: AutoReceptionist | null;
+}): ReactNode {
   const id = useItemId(receptionist);
   const startingPoint = useStartingPoint();
   const editor = useEditor({
@@ -50,7 +61,10 @@ function ReceptionistEditor({ receptionist }: { receptionist: AutoReceptionist |
     <EditorPage
       title={receptionist ? 'Receptionist' : 'New receptionist'}
       submission={editor}
-      deletable={receptionist && deletable({ kind: 'receptionist', id }, 'Delete receptionist', DELETION_WARNING)}
+      deletable={
+        receptionist &&
+        deletable({ kind: 'receptionist', id }, 'Delete receptionist', DELETION_WARNING)
+      }
     >
       <ReceptionistFields control={editor.form.control} />
     </EditorPage>

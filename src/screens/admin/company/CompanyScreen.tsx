@@ -43,7 +43,10 @@ export default function CompanyScreen(): ReactNode {
       </PickerField>
       <Section title="Your plan" hint="Only your phone service can change these.">
         <Pane>
-          <Fact name="Country" value={COUNTRIES.find(({ id }) => id === country)?.name ?? country} />
+          <Fact
+            name="Country"
+            value={COUNTRIES.find(({ id }) => id === country)?.name ?? country}
+          />
           <Fact name="Meetings" value={conferencing ? 'Included' : 'Not included'} />
         </Pane>
       </Section>

@@ -34,7 +34,12 @@ export default function FreeNumbersScreen(): ReactNode {
       title="Choose a number"
       controls={
         <>
-          <Segments label="Type of number" segments={NUMBER_TYPES} value={type} onChange={setType} />
+          <Segments<NumberType>
+            label="Type of number"
+            segments={NUMBER_TYPES}
+            value={type}
+            onChange={setType}
+          />
           <Words kind="hint" tone="quiet">
             {NUMBER_TYPE_HINTS[type]}
           </Words>

@@ -51,7 +51,9 @@ function ExtensionEditor({ extension, box }: ExtensionEditorProps): ReactNode {
     <EditorPage
       title={extension ? `Extension ${extension.number}` : 'New extension'}
       submission={editor}
-      deletable={extension && deletable({ kind: 'extension', id }, 'Delete extension', DELETION_WARNING)}
+      deletable={
+        extension && deletable({ kind: 'extension', id }, 'Delete extension', DELETION_WARNING)
+      }
     >
       <TextField
         control={control}
@@ -85,7 +87,11 @@ export default function ExtensionScreen(): ReactNode {
   return (
     <Stored title="Extension" collection={extensionsOf(company.id)} id={id}>
       {(extension) => (
-        <Stored title="Extension" collection={voicemailBoxesOf(company.id)} id={extension?.voicemailBoxId}>
+        <Stored
+          title="Extension"
+          collection={voicemailBoxesOf(company.id)}
+          id={extension?.voicemailBoxId}
+        >
           {(box) => <ExtensionEditor extension={extension} box={box} />}
         </Stored>
       )}

@@ -21,7 +21,12 @@ export default function ImportScreen(): ReactNode {
       footer={
         <>
           {stage.failure !== null && <Notice tone="danger" text={failureMessage(stage.failure)} />}
-          <Button icon="document-outline" label="Choose a file" busy={stage.reading} onPress={stage.chooseFile} />
+          <Button
+            icon="document-outline"
+            label="Choose a file"
+            busy={stage.reading}
+            onPress={stage.chooseFile}
+          />
         </>
       }
     >

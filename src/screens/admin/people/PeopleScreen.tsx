@@ -17,7 +17,11 @@ const GROUPS: Segment<PeopleGroup>[] = [
 ];
 
 const EMPTY: Record<PeopleGroup, BlankProps> = {
-  everyone: { icon: 'people-outline', title: 'Nobody here yet', hint: 'Invite your first colleague.' },
+  everyone: {
+    icon: 'people-outline',
+    title: 'Nobody here yet',
+    hint: 'Invite your first colleague.',
+  },
   invited: {
     icon: 'mail-open-outline',
     title: 'No invitations pending',
@@ -42,11 +46,18 @@ export default function PeopleScreen(): ReactNode {
       list={people}
       search={search}
       onSearch={setSearch}
-      filters={<Segments label="Show" segments={GROUPS} value={group} onChange={setGroup} />}
+      filters={
+        <Segments<PeopleGroup> label="Show" segments={GROUPS} value={group} onChange={setGroup} />
+      }
       empty={EMPTY[group]}
       add={{ label: 'Invite someone', run: () => navigate('AdminInvite') }}
       otherWayToAdd={
-        <Button look="glass" icon="grid-outline" label="Import a spreadsheet" onPress={() => navigate('AdminImport')} />
+        <Button
+          look="glass"
+          icon="grid-outline"
+          label="Import a spreadsheet"
+          onPress={() => navigate('AdminImport')}
+        />
       }
       renderRow={(user) => (
         <PersonRow user={user} onPress={() => navigate('AdminPerson', { id: user.id })} />

@@ -6,7 +6,10 @@ import { useState, type ReactNode } from 'react';
 import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { greetingSummary } from '../../../components/admin/sounds/greetingSummary';
-import { NewGreetingSheet, type GreetingPurpose } from '../../../components/admin/sounds/NewGreetingSheet';
+import {
+  NewGreetingSheet,
+  type GreetingPurpose,
+} from '../../../components/admin/sounds/NewGreetingSheet';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
 import { PlayButton } from '../../../components/audio/PlayButton';
 import { MenuSheet } from '../../../components/ui/MenuSheet';
@@ -51,7 +54,10 @@ export default function CompanyGreetingsScreen(): ReactNode {
         open={asking}
         title="What is it for?"
         onClose={() => setAsking(false)}
-        items={PURPOSES.map(({ purpose, ...item }) => ({ ...item, run: () => setRecording(purpose) }))}
+        items={PURPOSES.map(({ purpose, ...item }) => ({
+          ...item,
+          run: () => setRecording(purpose),
+        }))}
       />
       <NewGreetingSheet
         open={recording !== null}
