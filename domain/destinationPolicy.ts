@@ -3,6 +3,7 @@
 // Number types need the full metadata, which is large: only the server imports this file.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
+import type { Collection } from './collection';
 import { localTimeOf } from './localTime';
 import type { Company } from './model/company';
 import { Refusal } from './refusal';
@@ -14,6 +15,9 @@ export interface Usage {
   uses: number;
   openCallIds: string[];
 }
+
+/** Server only, keyed by the payer's id. */
+export const USAGE: Collection<Usage> = { path: 'destinationUsage' };
 
 function barred(what: string, setting: string): Refusal {
   const message = `Your company does not allow ${what}. An admin can change “${setting}”.`;

@@ -1,8 +1,9 @@
 // ─── Domain: an instant on a company's own clock and calendar ────────────────
 
-import { TZDate } from '@date-fns/tz';
+import { tz, TZDate } from '@date-fns/tz';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Schedule } from './model/fields';
 
@@ -22,6 +23,10 @@ export function localTimeOf(at: Date | number, timeZone: string): LocalTime {
     day: getISODay(local),
     time: lightFormat(local, 'HH:mm'),
   };
+}
+
+export function instantOf({ date, time }: Omit<LocalTime, 'day'>, timeZone: string): number {
+  return parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime();
 }
 
 /** Goes by the wall clock, so an hour that a clock change repeats is covered both times. */

@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 import { extensionNumberField } from '../model/extension';
-import { e164Field, idField, instantField } from '../model/fields';
+import { clockTimeField, e164Field, idField } from '../model/fields';
 import { returns, type Operations } from './operation';
 
 export interface IceServer {
@@ -35,7 +35,9 @@ export const trialCallSchema = z.object({
   to: z.union([e164Field, extensionNumberField], 'Choose a number or an extension.'),
   /** Null for a withheld number. */
   from: e164Field.nullable(),
-  at: instantField,
+  /** In the company's time zone. */
+  date: z.iso.date('Choose a date.'),
+  time: clockTimeField,
   /** What the caller keys at each menu in turn: "2", "101", "*". */
   keys: z
     .array(z.string().regex(/^[\d*]{1,8}$/, 'Use digits and the star key.'))
@@ -55,4 +57,6 @@ export const callsOperations = {
     input: z.object({}),
     output: returns<{ status: DeskPhoneStatus }>(),
   },
+  /** The path that a call would take if nobody picked up. It rings nobody and stores nothing. */
+  tryCall: { access: 'member', input: trialCallSchema, output: returns<{ path: string[] }>() },
 } satisfies Operations;

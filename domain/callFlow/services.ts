@@ -1,12 +1,17 @@
 // ─── Call flow: fax and meeting calls, which keep their own state ────────────
 
-import type { PhoneNumber } from '../model/phoneNumber';
+import type { NumberRoute, PhoneNumber } from '../model/phoneNumber';
 import type { User } from '../model/user';
 import type { EventOf } from '../switchContract/events';
 import type { Step } from '../switchContract/steps';
 
 const SERVICE_NAMES = ['fax', 'meeting'] as const;
 export type ServiceName = (typeof SERVICE_NAMES)[number];
+
+export const SERVICE_OF_ROUTE: Partial<Record<NumberRoute, ServiceName>> = {
+  fax: 'fax',
+  conference: 'meeting',
+};
 
 /** What the call flow had found out when it saw that a call was a service's. */
 export interface Arrival {
@@ -17,6 +22,13 @@ export interface Arrival {
   user: User | null;
   /** An E.164 number, an extension number, or empty when withheld. */
   from: string;
+}
+
+/** The call flow's reply to the start of such a call, of which it keeps nothing. */
+export interface HandOver {
+  service: ServiceName;
+  event: EventOf<'start'>;
+  arrival: Arrival;
 }
 
 /** Any event may be repeated, and `ended` may come late or out of turn. */

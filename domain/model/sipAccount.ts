@@ -5,6 +5,11 @@ import type { Collection } from '../collection';
 /** With the cap on queue members, this keeps every ring step inside the switch's 4 KB reply. */
 export const MAX_APP_DEVICES = 3;
 
+/** Every app, and one desk phone. */
+export const MAX_ACCOUNTS = MAX_APP_DEVICES + 1;
+
+export const SIP_ACCOUNT_ID = /^[ad][a-z\d]{9}$/;
+
 export type DeviceKind = 'app' | 'desk';
 
 /** Server only. The id is "a" (app) or "d" (desk) and nine random lower-case letters or digits. */

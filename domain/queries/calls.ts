@@ -3,7 +3,16 @@
 import type { Query } from '../collection';
 import { answeringRulesOf, type AnsweringRule } from '../model/answeringRule';
 import { activeCallsOf, callLogsOf, type ActiveCall, type CallLog } from '../model/call';
+import {
+  CALLS,
+  OWED_EFFECTS,
+  queueTicketsOf,
+  type OwedEffect,
+  type QueueTicket,
+  type StoredCall,
+} from '../model/callState';
 import { SIP_ACCOUNTS, type SipAccount } from '../model/sipAccount';
+import { USERS, type User } from '../model/user';
 
 export function recentCalls(companyId: string, extensionId: string): Query<CallLog> {
   return {
@@ -35,7 +44,7 @@ export function callsWith(companyId: string, extensionId: string, e164: string):
   };
 }
 
-/** An ended call stays for a minute or two, so that its `notice` can say why it failed. */
+/** An ended call stays for a few minutes, so that its `notice` can say why it failed. */
 export function liveCalls(companyId: string, extensionId: string): Query<ActiveCall> {
   return {
     from: activeCallsOf(companyId),
@@ -54,4 +63,34 @@ export function rulesOfExtension(companyId: string, extensionId: string): Query<
 
 export function accountsOfUser(userId: string): Query<SipAccount> {
   return { from: SIP_ACCOUNTS, where: [['userId', '==', userId]] };
+}
+
+export function adminsOfCompany(companyId: string): Query<User> {
+  return {
+    from: USERS,
+    where: [
+      ['companyId', '==', companyId],
+      ['role', '==', 'admin'],
+    ],
+  };
+}
+
+export function ticketsInQueue(companyId: string, queueId: string): Query<QueueTicket> {
+  return {
+    from: queueTicketsOf(companyId),
+    where: [['queueId', '==', queueId]],
+    orderBy: [['joinedAt', 'asc']],
+  };
+}
+
+export function openCalls(): Query<StoredCall> {
+  return { from: CALLS, where: [['endedAt', '==', null]] };
+}
+
+export function callsEndedBefore(instant: number): Query<StoredCall> {
+  return { from: CALLS, where: [['endedAt', '<', instant]] };
+}
+
+export function effectsByLastTry(): Query<OwedEffect> {
+  return { from: OWED_EFFECTS, orderBy: [['triedAt', 'asc']] };
 }

@@ -1,14 +1,10 @@
 // ─── Calls: applying the destination policy outside a call ───────────────────
 
-import type { Collection } from '../../../domain/collection';
-import { destinationRefusal, spend, type Usage } from '../../../domain/destinationPolicy';
+import { destinationRefusal, spend, USAGE } from '../../../domain/destinationPolicy';
 import { COMPANIES, type Company } from '../../../domain/model/company';
 import type { User } from '../../../domain/model/user';
 import { Refusal } from '../../../domain/refusal';
 import { database, findRow, refTo, requireRow } from '../core/database';
-
-/** Keyed by the payer's id. */
-export const USAGE: Collection<Usage> = { path: 'destinationUsage' };
 
 /** For a number that is being saved, not used: refuses a barred one, and counts nothing. */
 export function checkDestination(company: Company, e164: string, field?: string): void {

@@ -1,11 +1,28 @@
 // ─── Calls: cutting off someone who leaves or loses their extension ──────────
 
+import { dropLeg } from '../../../domain/callFlow/commands';
+import { legsOf } from '../../../domain/callFlow/legs';
 import type { User } from '../../../domain/model/user';
+import { liveCalls } from '../../../domain/queries/calls';
+import { findRows } from '../core/database';
+import { changeCall } from './changeCall';
 import { unlinkDeskPhone } from './deskPhones';
 import { findAccounts, revokeAccounts } from './sipAccounts';
+
+const MOST_CALLS = 200;
+
+async function endCallsOf(companyId: string, extensionId: string): Promise<void> {
+  const calls = await findRows(liveCalls(companyId, extensionId), MOST_CALLS);
+  for (const { providerCallId } of calls.filter(({ state }) => state !== 'ended')) {
+    await changeCall(providerCallId, (flow) => {
+      for (const leg of legsOf(flow.call, extensionId)) dropLeg(flow, leg);
+    });
+  }
+}
 
 /** Takes the user as they were before the change. Repeating it does no harm. */
 export async function disconnectUser(user: User): Promise<void> {
   await unlinkDeskPhone(user);
   await revokeAccounts(await findAccounts(user.id));
+  if (user.extensionId) await endCallsOf(user.companyId, user.extensionId);
 }

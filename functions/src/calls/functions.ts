@@ -1,3 +1,20 @@
-// ─── Functions: calls triggers and schedules ─────────────────────────────────
+// ─── Functions: the switch's events, and the reconciler ──────────────────────
 
-export {};
+import { onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { reconcile } from './reconcile';
+import { answerSwitch } from './switchRequests';
+
+export const switchEvents = onRequest({ minInstances: 1 }, async (request, response) => {
+  const { status, body } = await answerSwitch(request);
+  response
+    .status(status)
+    .type(typeof body === 'string' ? 'text' : 'json')
+    .send(body);
+});
+
+export const reconcileCalls = onSchedule(
+  { schedule: 'every 1 minutes', timeoutSeconds: 300, maxInstances: 1 },
+  reconcile,
+);

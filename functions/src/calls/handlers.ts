@@ -4,6 +4,7 @@ import type { callsOperations } from '../../../domain/api/calls';
 import type { Handlers } from '../core/handlers';
 import { closeLine, openLine } from './appLines';
 import { deskPhoneStatus, linkDeskPhone, unlinkDeskPhone } from './deskPhones';
+import { tryCall } from './tryCall';
 
 export const callsHandlers: Handlers<typeof callsOperations> = {
   openLine: ({ deviceId }, caller) => openLine(caller, deviceId),
@@ -11,4 +12,5 @@ export const callsHandlers: Handlers<typeof callsOperations> = {
   linkDeskPhone: (_input, caller) => linkDeskPhone(caller),
   unlinkDeskPhone: (_input, caller) => unlinkDeskPhone(caller),
   deskPhoneStatus: async (_input, caller) => ({ status: await deskPhoneStatus(caller) }),
+  tryCall: async (trial, caller) => ({ path: await tryCall(caller, trial) }),
 };

@@ -6,7 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { SipLogin } from '../../../domain/api/calls';
 import {
-  MAX_APP_DEVICES,
+  MAX_ACCOUNTS,
   SIP_ACCOUNTS,
   type DeviceKind,
   type SipAccount,
@@ -17,9 +17,6 @@ import { database, findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 import { switchControl } from '../switch/switchControl';
-
-/** Every app, and one desk phone. */
-export const MAX_ACCOUNTS = MAX_APP_DEVICES + 1;
 
 const RANDOM_ID_LENGTH = 9;
 /** As hex this is 24 characters, which every desk phone's form accepts. */

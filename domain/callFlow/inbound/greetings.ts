@@ -1,0 +1,24 @@
+// ─── Call flow: a recorded greeting as a sound ───────────────────────────────
+
+import { companyScope, isInScope, type MediaScope } from '../../mediaKeys';
+import { greetingsOf } from '../../model/audio';
+import type { Sound } from '../../switchContract/steps';
+import { findOwn, type Flow } from '../flow';
+
+/**
+ * Undefined when there is none to play. A user writes their own greeting documents, so the file
+ * must lie in the company's audio or in `scopes`: naming somebody's voicemail does not play it.
+ */
+export async function greetingSounds(
+  flow: Flow,
+  greetingId: string | null,
+  scopes: MediaScope[] = [],
+): Promise<Sound[] | undefined> {
+  const { companyId } = flow.call;
+  const greeting = await findOwn(flow, greetingsOf, greetingId);
+  if (!greeting) return undefined;
+
+  const allowed = [companyScope(companyId), ...scopes];
+  if (!allowed.some((scope) => isInScope(greeting.mediaKey, scope))) return undefined;
+  return [await flow.setup.soundOf(greeting.mediaKey, companyId)];
+}

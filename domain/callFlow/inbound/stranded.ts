@@ -1,0 +1,73 @@
+// ─── Call flow: a caller whom the switch answered while the server was down ───
+
+import { queuesOf, receptionistsOf, type Destination } from '../../model/callHandling';
+import { extensionsOf } from '../../model/extension';
+import { adminsOfCompany } from '../../queries/calls';
+import type { EventOf } from '../../switchContract/events';
+import { findOwn, note, type Flow } from '../flow';
+import { findLeg } from '../legs';
+import { missSought, seek } from '../lines';
+import type { Leg } from '../state';
+import { defaultChoiceOf } from './menuChoices';
+import {
+  admitCaller,
+  destinationOfNumber,
+  findCalledNumber,
+  noteNumber,
+  readCaller,
+} from './numbers';
+
+const STRANDED = 'the phone service was unreachable';
+const DEEPEST_MENU = 5;
+const ADMINS_CONSIDERED = 10;
+
+async function boxBehind(
+  flow: Flow,
+  leg: Leg,
+  destination: Destination | undefined,
+  depth = 0,
+): Promise<string | undefined> {
+  switch (destination?.kind) {
+    case undefined:
+      return undefined;
+    case 'voicemailBox':
+      return destination.target;
+    case 'queue':
+      return (await findOwn(flow, queuesOf, destination.target))?.overflowBoxId;
+    case 'extension': {
+      const extension = await findOwn(flow, extensionsOf, destination.target);
+      if (extension) seek(flow, leg, extension);
+      return extension?.voicemailBoxId;
+    }
+    case 'receptionist': {
+      const receptionist = await findOwn(flow, receptionistsOf, destination.target);
+      if (!receptionist || depth >= DEEPEST_MENU) return undefined;
+      return boxBehind(flow, leg, defaultChoiceOf(receptionist), depth + 1);
+    }
+  }
+}
+
+async function firstAdmin({ setup, call }: Flow): Promise<Destination | undefined> {
+  const admins = await setup.list(adminsOfCompany(call.companyId), ADMINS_CONSIDERED);
+  const target = admins.find(({ extensionId }) => extensionId)?.extensionId;
+  return target ? { kind: 'extension', target } : undefined;
+}
+
+/** Makes sure that the call has the caller's leg, and that the leg has a box for its message. */
+export async function admitStranded(flow: Flow, event: EventOf<'ended'>): Promise<void> {
+  const number = await findCalledNumber(flow, event.to);
+  if (!number || flow.call.path.some(({ text }) => text === STRANDED)) return;
+
+  const known = findLeg(flow.call, event.legId);
+  const leg = known ?? admitCaller(flow, event.legId, readCaller(event, number.country), number);
+  if (!known) noteNumber(flow, number);
+  note(flow, STRANDED);
+  note(flow, 'voicemail');
+
+  leg.activity = { kind: 'leavingMessage' };
+  leg.boxId ??=
+    (await boxBehind(flow, leg, destinationOfNumber(number))) ??
+    (await boxBehind(flow, leg, event.recording ? await firstAdmin(flow) : undefined)) ??
+    null;
+  missSought(flow, leg);
+}

@@ -1,0 +1,65 @@
+// ─── Call flow: a box's greeting, and leaving a message ──────────────────────
+
+import { extensionScope } from '../../mediaKeys';
+import type { Destination } from '../../model/callHandling';
+import { extensionsOf, type Extension } from '../../model/extension';
+import { voicemailBoxesOf, type VoicemailBox } from '../../model/voicemail';
+import type { Sound } from '../../switchContract/steps';
+import type { Next } from '../activity';
+import { findOwn, note, type Behaviour, type Flow } from '../flow';
+import { sayGoodbye } from '../legs';
+import { missSought } from '../lines';
+import { say, spell } from '../prompts';
+import type { Leg } from '../state';
+import { greetingSounds } from './greetings';
+import { askForPin } from './mailbox';
+
+const LONGEST_MESSAGE_SECONDS = 300;
+
+export function voicemailOf(extension: Extension): Destination {
+  return { kind: 'voicemailBox', target: extension.voicemailBoxId };
+}
+
+/** There is nowhere left to try: takes a message for whoever was wanted first, or apologises. */
+export function giveUp(leg: Leg): Next {
+  if (leg.boxId) return { kind: 'voicemailBox', target: leg.boxId };
+  return sayGoodbye(leg, 'vm-nobodyavail', 'please-try-call-later');
+}
+
+async function stockGreeting(flow: Flow, box: VoicemailBox): Promise<Sound[]> {
+  const ownerId = box.kind === 'personal' ? box.memberExtensionIds[0] : undefined;
+  const owner = await findOwn(flow, extensionsOf, ownerId);
+  if (!owner) return say('vm-nobodyavail', 'vm-intro');
+  return [...say('vm-theperson'), ...spell(owner.number), ...say('vm-isunavail', 'vm-intro')];
+}
+
+export async function reachVoicemail(flow: Flow, leg: Leg, boxId: string): Promise<Next> {
+  const box = await findOwn(flow, voicemailBoxesOf, boxId);
+  if (!box) {
+    if (leg.boxId === boxId) leg.boxId = null;
+    return giveUp(leg);
+  }
+
+  note(flow, 'voicemail');
+  missSought(flow, leg);
+  leg.boxId = boxId;
+  leg.activity = { kind: 'hearingGreeting', boxId };
+
+  const scopes = box.memberExtensionIds.map((id) => extensionScope(box.companyId, id));
+  const custom = await greetingSounds(flow, box.greetingId, scopes);
+  const sounds = custom ?? (await stockGreeting(flow, box));
+  return { do: 'gather', sounds, maxDigits: 1, seconds: 1 };
+}
+
+/** Star opens the box; any other key skips to the tone. */
+export const hearingGreeting: Behaviour<'hearingGreeting'> = {
+  finished(_flow, leg, { boxId }, { digits }) {
+    if (digits === '*') return askForPin(leg, boxId, 0);
+    leg.activity = { kind: 'leavingMessage' };
+    return { do: 'record', sounds: [], seconds: LONGEST_MESSAGE_SECONDS };
+  },
+};
+
+export const leavingMessage: Behaviour<'leavingMessage'> = {
+  finished: (_flow, leg) => sayGoodbye(leg, 'vm-msgsaved'),
+};

@@ -1,0 +1,44 @@
+// ─── Call records: every document that follows from a call's state ───────────
+
+import type { ActiveCall, CallLog } from '../../model/call';
+import type { QueueTicket, QueueTurn } from '../../model/callState';
+import { isLive } from '../legs';
+import { currentRing } from '../rings';
+import type { Call, Leg } from '../state';
+import { activeCallOf } from './activeCall';
+import { callLogOf } from './callLog';
+
+export interface CallRecords {
+  activeCalls: ActiveCall[];
+  callLogs: CallLog[];
+  tickets: QueueTicket[];
+  turns: QueueTurn[];
+  /** Extensions that show as on this call. */
+  busyExtensionIds: string[];
+  /** Payers whose cap on simultaneous calls it still counts against. */
+  payerIds: string[];
+}
+
+function ticketsOf(leg: Leg): QueueTicket[] {
+  const { id, activity } = leg;
+  if (activity.kind !== 'queued' || !isLive(leg) || currentRing(leg)?.answered) return [];
+  const { queueId, joinedAt, expiresAt } = activity;
+  return joinedAt === null ? [] : [{ id, queueId, joinedAt, expiresAt }];
+}
+
+function turnsOf({ activity }: Leg): QueueTurn[] {
+  if (activity.kind !== 'queued' || !activity.offeredTo) return [];
+  return [{ id: activity.queueId, extensionId: activity.offeredTo }];
+}
+
+export function recordsOf(call: Call): CallRecords {
+  const busy = call.legs.filter(isLive).flatMap(({ extensionId }) => extensionId ?? []);
+  return {
+    activeCalls: call.lines.flatMap((line) => activeCallOf(call, line) ?? []),
+    callLogs: call.lines.flatMap((line) => callLogOf(call, line) ?? []),
+    tickets: call.legs.flatMap(ticketsOf),
+    turns: call.legs.flatMap(turnsOf),
+    busyExtensionIds: [...new Set(busy)],
+    payerIds: call.legs.some(isLive) ? call.payerIds : [],
+  };
+}

@@ -1,0 +1,105 @@
+// ─── Call flow: `answered` and `ended`, which come in any order ──────────────
+
+import type { EventOf } from '../switchContract/events';
+import { behaviourOf } from './behaviours';
+import { note, type Flow } from './flow';
+import { keepRecording } from './inbound/recordings';
+import { admitStranded } from './inbound/stranded';
+import { addLeg, endLeg, findLeg, isLive } from './legs';
+import { markAnswered } from './rings';
+import type { Device, Leg, Ring, RingTarget } from './state';
+
+type Report = EventOf<'answered' | 'ended'>;
+type PickUp = Omit<EventOf<'answered'>, 'type'>;
+
+const MAX_EARLY_REPORTS = 20;
+
+const WHERE: Record<Device, string> = {
+  app: ' in the app',
+  desk: ' on the desk phone',
+  mobile: '',
+};
+
+function describeAnswer(parent: Leg, { party, device }: RingTarget): string {
+  if (!device) return 'answered';
+  return parent.activity.kind === 'queued'
+    ? `answered by ${party.name}`
+    : `answered${WHERE[device]}`;
+}
+
+function ringPickedUp(parent: Leg, { account, at }: PickUp): Ring | undefined {
+  const candidates = parent.rings.filter(
+    (ring) => !ring.answererId && ring.targets.some((target) => target.account === account),
+  );
+  // A ring that a command started is dated by the server's clock, which may run ahead.
+  return candidates.findLast((ring) => ring.startedAt <= at) ?? candidates[0];
+}
+
+function addAnswerer(flow: Flow, pickUp: PickUp): Leg | undefined {
+  const parent = findLeg(flow.call, pickUp.parentLegId);
+  const ring = parent && ringPickedUp(parent, pickUp);
+  const target = ring?.targets.find(({ account }) => account === pickUp.account);
+  if (!parent || !ring || !target) return undefined;
+
+  const { endedAt } = flow.call;
+  const answerer = addLeg(flow, {
+    id: pickUp.legId,
+    role: 'callee',
+    party: target.party,
+    extensionId: target.extensionId,
+    device: target.device,
+    parentId: parent.id,
+    partnerId: parent.id,
+    startedAt: pickUp.at,
+    connectedAt: pickUp.at,
+    // Late news corrects the log of a call that has ended, but does not reopen it.
+    endedAt: endedAt === null ? null : Math.max(endedAt, pickUp.at),
+  });
+  ring.answererId = answerer.id;
+  markAnswered(flow, parent, ring);
+  parent.connectedAt ??= pickUp.at;
+  note(flow, describeAnswer(parent, target));
+
+  if (ring === parent.rings.at(-1)) {
+    parent.partnerId = answerer.id;
+    behaviourOf(parent.activity.kind).answered?.(flow, parent, parent.activity, answerer);
+  }
+  return answerer;
+}
+
+async function takeEnding(flow: Flow, event: EventOf<'ended'>): Promise<boolean> {
+  const { answeredAt, strandedSince } = event;
+  if (strandedSince) await admitStranded({ ...flow, at: strandedSince }, event);
+
+  const leg =
+    findLeg(flow.call, event.legId) ??
+    (answeredAt ? addAnswerer(flow, { ...event, at: answeredAt }) : undefined);
+  if (!leg) return false;
+
+  keepRecording(flow, leg, event.recording);
+  if (isLive(leg)) {
+    endLeg(flow, leg, event.at);
+    behaviourOf(leg.activity.kind).ended?.(flow, leg, leg.activity, event);
+  }
+  return true;
+}
+
+/** False when the report speaks of a leg that the call does not have yet. */
+async function place(flow: Flow, report: Report): Promise<boolean> {
+  if (report.type === 'ended') return takeEnding(flow, report);
+  return Boolean(findLeg(flow.call, report.legId) ?? addAnswerer(flow, report));
+}
+
+export async function takeReport(flow: Flow, report: Report): Promise<void> {
+  const { earlyReports } = flow.call;
+  if (await place(flow, report)) return;
+
+  const isKept = earlyReports.some(
+    ({ type, legId }) => type === report.type && legId === report.legId,
+  );
+  if (!isKept && earlyReports.length < MAX_EARLY_REPORTS) earlyReports.push(report);
+}
+
+export async function retakeEarlyReports(flow: Flow): Promise<void> {
+  for (const report of flow.call.earlyReports.splice(0)) await takeReport(flow, report);
+}

@@ -1,0 +1,39 @@
+// ─── Call effects: doing each kind ───────────────────────────────────────────
+
+import type { Effect } from '../../../../domain/callFlow/effects';
+import { sendAlert, sendWakeUp } from '../../push/send';
+import { switchControl } from '../../switch/switchControl';
+import { markVoicemail } from '../../voicemail/marks';
+import { storeVoicemail } from '../../voicemail/storeVoicemail';
+
+/** The switch keeps its copy until the box has one. With no copy left, the work was done before. */
+async function fileMessage({
+  recording,
+  details,
+}: Extract<Effect, { kind: 'storeVoicemail' }>): Promise<void> {
+  const wav = await switchControl.readRecording(recording);
+  if (!wav) return;
+  await storeVoicemail({ ...details, wav });
+  await switchControl.removeRecording(recording);
+}
+
+export function carryOut(effect: Effect): Promise<unknown> {
+  switch (effect.kind) {
+    case 'wakeUp':
+      return sendWakeUp(effect.userIds, effect.wakeUp);
+    case 'alertMissedCall':
+      return sendAlert([effect.userId], 'missedCall', effect.alert, `call/${effect.callLogId}`);
+    case 'storeVoicemail':
+      return fileMessage(effect);
+    case 'markVoicemail':
+      return markVoicemail(effect.companyId, effect.voicemailId, effect.marks);
+    case 'removeRecording':
+      return switchControl.removeRecording(effect.recording);
+    case 'redirect':
+      return switchControl.redirect(effect.first, effect.second ?? undefined);
+    case 'originate':
+      return switchControl.originate(effect.origination);
+    case 'hangUp':
+      return switchControl.hangUp(effect.legId);
+  }
+}

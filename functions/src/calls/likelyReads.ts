@@ -1,0 +1,27 @@
+// ─── Calls: guessing what a new call will read, to fetch it all at once ──────
+
+import { e164Field } from '../../../domain/model/fields';
+import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
+import { TRUNK, type EventOf } from '../../../domain/switchContract/events';
+import { pathTo } from './store/documentReader';
+
+const MAX_SOURCES = 10_000;
+
+/** Only paths are remembered, never contents, so a wrong guess costs a read and nothing else. */
+const lastReads = new Map<string, string[]>();
+
+function sourceOf({ account, to }: EventOf<'start'>): string {
+  return account === TRUNK ? to : account;
+}
+
+/** What the last call from this phone, or to this number, read; and the number dialled now. */
+export function likelyReads(event: EventOf<'start'>): string[] {
+  const remembered = lastReads.get(sourceOf(event)) ?? [];
+  const dialled = e164Field.safeParse(event.to).data;
+  return dialled ? [...remembered, pathTo(PHONE_NUMBERS, dialled)] : remembered;
+}
+
+export function rememberReads(event: EventOf<'start'>, paths: Iterable<string>): void {
+  if (lastReads.size >= MAX_SOURCES) lastReads.clear();
+  lastReads.set(sourceOf(event), [...paths]);
+}

@@ -1,0 +1,116 @@
+// ─── Call store: the one atomic write that a change makes ────────────────────
+
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
+
+import type { Advance } from '../../../../domain/callFlow/advance';
+import { recordsOf, type CallRecords } from '../../../../domain/callFlow/records/records';
+import type { Call } from '../../../../domain/callFlow/state';
+import type { Collection, Identified } from '../../../../domain/collection';
+import { USAGE } from '../../../../domain/destinationPolicy';
+import { activeCallsOf, callLogsOf } from '../../../../domain/model/call';
+import {
+  CALLS,
+  OWED_EFFECTS,
+  queueTicketsOf,
+  queueTurnsOf,
+  type OwedEffect,
+} from '../../../../domain/model/callState';
+import { extensionsOf } from '../../../../domain/model/extension';
+import { database, refTo } from '../../core/database';
+import { pathTo, type DocumentReader } from './documentReader';
+
+interface Writing {
+  batch: WriteBatch;
+  reader: DocumentReader;
+  call: Call;
+  was: CallRecords;
+  now: CallRecords;
+}
+
+function without<Item>(items: Item[], others: Item[]): Item[] {
+  return items.filter((item) => !others.some((other) => isDeepStrictEqual(item, other)));
+}
+
+/** The whole batch fails if the document has changed since it was read. */
+async function replaceUnchanged(
+  { batch, reader }: Writing,
+  path: string,
+  fields: Record<string, unknown>,
+): Promise<void> {
+  const { ref, updateTime } = await reader.snapshotAt(path);
+  if (updateTime) batch.update(ref, fields, { lastUpdateTime: updateTime });
+  else batch.create(ref, fields);
+}
+
+function mirror<Row extends Identified>(
+  batch: WriteBatch,
+  collection: Collection<Row>,
+  was: Row[],
+  now: Row[],
+): void {
+  for (const row of without(now, was)) batch.set(refTo(collection, row.id), row);
+  for (const { id } of was) {
+    if (!now.some((row) => row.id === id)) batch.delete(refTo(collection, id));
+  }
+}
+
+function writeRecords({ batch, call: { companyId }, was, now }: Writing): void {
+  mirror(batch, activeCallsOf(companyId), was.activeCalls, now.activeCalls);
+  mirror(batch, callLogsOf(companyId), was.callLogs, now.callLogs);
+  mirror(batch, queueTicketsOf(companyId), was.tickets, now.tickets);
+  // A queue's turn outlives the call that moved it on.
+  mirror(batch, queueTurnsOf(companyId), [], without(now.turns, was.turns));
+}
+
+async function writePresence({ batch, reader, call, was, now }: Writing): Promise<void> {
+  const extensions = extensionsOf(call.companyId);
+  const update = async (id: string, liveCallIds: FieldValue): Promise<void> => {
+    // An extension can be deleted in the middle of a call.
+    if (await reader.find(extensions, id)) batch.update(refTo(extensions, id), { liveCallIds });
+  };
+  const joined = without(now.busyExtensionIds, was.busyExtensionIds);
+  const left = without(was.busyExtensionIds, now.busyExtensionIds);
+  await Promise.all([
+    ...joined.map((id) => update(id, FieldValue.arrayUnion(call.id))),
+    ...left.map((id) => update(id, FieldValue.arrayRemove(call.id))),
+  ]);
+}
+
+async function writeUsage(writing: Writing, spent: Advance<unknown>['usage']): Promise<void> {
+  const { batch, call, was, now } = writing;
+  for (const [payerId, usage] of spent) {
+    await replaceUnchanged(writing, pathTo(USAGE, payerId), { ...usage });
+  }
+  for (const payerId of new Set(without([...was.payerIds, ...spent.keys()], now.payerIds))) {
+    const openCallIds = FieldValue.arrayRemove(call.id);
+    batch.set(refTo(USAGE, payerId), { openCallIds }, { merge: true });
+  }
+}
+
+/** Stores the call, all that is derived from it, and the effects that are now owed. */
+export async function commitAdvance(
+  reader: DocumentReader,
+  before: Call,
+  { call, effects, usage }: Advance<unknown>,
+): Promise<OwedEffect[]> {
+  const batch = database.batch();
+  const writing = { batch, reader, call, was: recordsOf(before), now: recordsOf(call) };
+
+  const stored = { id: call.id, state: JSON.stringify(call), endedAt: call.endedAt };
+  await replaceUnchanged(writing, pathTo(CALLS, call.id), stored);
+  writeRecords(writing);
+  await writePresence(writing);
+  await writeUsage(writing, usage);
+
+  const createdAt = Date.now();
+  const owed = effects
+    .filter(({ kind }) => kind !== 'wakeUp')
+    .map((effect) => ({ id: randomUUID(), effect, createdAt, triedAt: createdAt }));
+  for (const entry of owed) batch.create(refTo(OWED_EFFECTS, entry.id), entry);
+
+  await batch.commit();
+  return owed;
+}

@@ -1,0 +1,69 @@
+// ─── Call store: reads for one attempt at a change, batched and remembered ───
+
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
+import type { Setup } from '../../../../domain/callFlow/flow';
+import type { Collection, Query } from '../../../../domain/collection';
+import { database, findRows, rowOf } from '../../core/database';
+import { urlForSwitch } from '../../media/objectStore';
+import { checkPin } from '../../voicemail/pins';
+
+interface Batch {
+  paths: string[];
+  snapshots: Promise<DocumentSnapshot[]>;
+}
+
+export function pathTo(collection: Collection<unknown>, id: string): string {
+  return `${collection.path}/${id}`;
+}
+
+/** Documents that are asked for in the same turn of the event loop share one round trip. */
+export class DocumentReader implements Setup {
+  private readonly documents = new Map<string, Promise<DocumentSnapshot>>();
+  private readonly lists = new Map<string, Promise<unknown[]>>();
+  private batch: Batch | undefined;
+
+  /** What the call flow itself asked for, as opposed to what was fetched ahead. */
+  readonly usedPaths = new Set<string>();
+
+  readonly soundOf = urlForSwitch;
+
+  snapshotAt(path: string): Promise<DocumentSnapshot> {
+    const snapshot = this.documents.get(path) ?? this.joinBatch(path);
+    this.documents.set(path, snapshot);
+    return snapshot;
+  }
+
+  async find<Row>(collection: Collection<Row>, id: string): Promise<Row | undefined> {
+    const path = pathTo(collection, id);
+    this.usedPaths.add(path);
+    const snapshot = await this.snapshotAt(path);
+    return snapshot.exists ? rowOf<Row>(snapshot) : undefined;
+  }
+
+  list<Row>(query: Query<Row>, limit: number): Promise<Row[]> {
+    const key = JSON.stringify([query, limit]);
+    const rows = this.lists.get(key) ?? findRows(query, limit);
+    this.lists.set(key, rows);
+    return rows as Promise<Row[]>;
+  }
+
+  async opensBox(companyId: string, boxId: string, pin: string): Promise<boolean> {
+    return (await checkPin(companyId, boxId, pin)) === 'correct';
+  }
+
+  private async joinBatch(path: string): Promise<DocumentSnapshot> {
+    const { paths, snapshots } = (this.batch ??= this.openBatch());
+    const position = paths.push(path) - 1;
+    return (await snapshots)[position] as DocumentSnapshot;
+  }
+
+  private openBatch(): Batch {
+    const paths: string[] = [];
+    const snapshots = new Promise((resolve) => setImmediate(resolve)).then(() => {
+      this.batch = undefined;
+      return database.getAll(...paths.map((path) => database.doc(path)));
+    });
+    return { paths, snapshots };
+  }
+}

@@ -1,0 +1,74 @@
+// ─── Call store: changing a call in an optimistic transaction ────────────────
+
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+import type { Advance } from '../../../../domain/callFlow/advance';
+import { newCall, type Call } from '../../../../domain/callFlow/state';
+import { CALLS, type OwedEffect } from '../../../../domain/model/callState';
+import { rowOf } from '../../core/database';
+import { commitAdvance } from './callWrites';
+import { DocumentReader, pathTo } from './documentReader';
+import { callIn } from './storedCalls';
+
+const MAX_ATTEMPTS = 20;
+const BACK_OFF_MS = 10;
+
+/** What a commit fails with when another change got in first. */
+const CONFLICTS: unknown[] = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+];
+
+export type Work<Result> = (reader: DocumentReader, call: Call) => Promise<Advance<Result>>;
+
+export interface Committed<Result> extends Advance<Result> {
+  owed: OwedEffect[];
+}
+
+/** A call with no leg and no report was refused at the door, or belongs to a service. */
+function isWorthStoring(before: Call, { call, effects }: Advance<unknown>): boolean {
+  const exists = call.legs.length > 0 || call.earlyReports.length > 0;
+  return exists && (effects.length > 0 || JSON.stringify(call) !== JSON.stringify(before));
+}
+
+async function attempt<Result>(
+  callId: string,
+  work: Work<Result>,
+  likelyPaths: string[],
+): Promise<Committed<Result>> {
+  const reader = new DocumentReader();
+  const [stored] = await Promise.all([
+    reader.snapshotAt(pathTo(CALLS, callId)),
+    ...likelyPaths.map((path) => reader.snapshotAt(path)),
+  ]);
+  const before = stored.exists ? callIn(rowOf(stored)) : newCall(callId);
+
+  const advance = await work(reader, before);
+  const owed = isWorthStoring(before, advance) ? await commitAdvance(reader, before, advance) : [];
+  return { ...advance, owed };
+}
+
+/**
+ * Both legs of a call report at the same instant. Locking transactions would make one of them wait
+ * out a back-off of a second or more; here the loser just reads again and redoes its work.
+ * `likelyPaths` are documents to fetch in the same round trip as the call.
+ */
+export async function transact<Result>(
+  callId: string,
+  work: Work<Result>,
+  likelyPaths: string[] = [],
+): Promise<Committed<Result>> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await attempt(callId, work, likelyPaths);
+    } catch (error) {
+      const { code } = Object(error) as { code?: unknown };
+      if (!CONFLICTS.includes(code) || tries === MAX_ATTEMPTS) throw error;
+      await delay(Math.random() * BACK_OFF_MS * tries);
+    }
+  }
+}

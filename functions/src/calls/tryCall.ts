@@ -1,0 +1,32 @@
+// ─── Calls: "Try a call" ─────────────────────────────────────────────────────
+
+import type { TrialCall } from '../../../domain/api/calls';
+import { pathSeenBy } from '../../../domain/callFlow/records/callLog';
+import { runTrial } from '../../../domain/callFlow/trial';
+import type { Collection } from '../../../domain/collection';
+import { COMPANIES } from '../../../domain/model/company';
+import { USERS, type User } from '../../../domain/model/user';
+import { requireRow } from '../core/database';
+import { DocumentReader } from './store/documentReader';
+
+/** Whom a colleague has blocked is private, and a trial call would give it away. */
+class ReaderWithoutColleaguesBlocks extends DocumentReader {
+  constructor(private readonly ownId: string) {
+    super();
+  }
+
+  override async find<Row>(collection: Collection<Row>, id: string): Promise<Row | undefined> {
+    if (collection.path !== USERS.path || id === this.ownId) return super.find(collection, id);
+    const user = await super.find(USERS, id);
+    return user && ({ ...user, preferences: { ...user.preferences, blockedNumbers: [] } } as Row);
+  }
+}
+
+/** An admin sees every step; anyone else sees what their own call log would show. */
+export async function tryCall(user: User, trial: TrialCall): Promise<string[]> {
+  const isAdmin = user.role === 'admin';
+  const reader = isAdmin ? new DocumentReader() : new ReaderWithoutColleaguesBlocks(user.id);
+  const company = await requireRow('company', COMPANIES, user.companyId);
+  const call = await runTrial(reader, company, trial);
+  return isAdmin ? call.path.map(({ text }) => text) : pathSeenBy(call, user.extensionId);
+}
