@@ -1,6 +1,6 @@
 // ─── Outside phone: the call in hand ─────────────────────────────────────────
 
-import type { AnswerOptions, EndEvent, RTCSession } from 'jssip/lib/RTCSession';
+import type { AnswerOptions, EndEvent, IncomingDTMFEvent, RTCSession } from 'jssip/lib/RTCSession';
 
 import { element, field, newButton, showText } from './dom';
 import { shown } from './numbers';
@@ -35,11 +35,13 @@ function showStage(stage: keyof typeof STAGES): void {
 
 function playFarEnd(connection: RTCPeerConnection): void {
   connection.addEventListener('track', ({ track }) => {
-    element<HTMLAudioElement>('far-end').srcObject = new MediaStream([track]);
+    const player = element<HTMLAudioElement>('far-end');
+    player.srcObject = new MediaStream([track]);
+    player.play().catch(console.warn);
   });
 }
 
-function wireControls(session: RTCSession): void {
+function wireKeypad(session: RTCSession): void {
   function press(key: string): void {
     session.sendDTMF(key, { interToneGap: 50 });
     element('keys-sent').append(key);
@@ -47,6 +49,16 @@ function wireControls(session: RTCSession): void {
   showText('keys-sent', '');
   element('keypad').replaceChildren(...KEYS.map((key) => newButton(key, () => press(key))));
 
+  let received = '';
+  showText('keys-received', '');
+  session.on('newDTMF', ({ originator, dtmf }: IncomingDTMFEvent) => {
+    if (originator !== 'remote') return;
+    received += dtmf.tone;
+    showText('keys-received', `They pressed ${received}`);
+  });
+}
+
+function wireControls(session: RTCSession): void {
   const mute = field('mute');
   mute.checked = false;
   mute.onchange = () => (mute.checked ? session.mute() : session.unmute());
@@ -78,6 +90,7 @@ export function presentCall(session: RTCSession): void {
   session.on('peerconnection', ({ peerconnection }) => playFarEnd(peerconnection));
   if (session.connection) playFarEnd(session.connection);
 
+  wireKeypad(session);
   wireControls(session);
   showText('call-number', shown(session.remote_identity.uri.user));
   showText('call-name', session.remote_identity.display_name ?? '');

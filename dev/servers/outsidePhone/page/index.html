@@ -65,6 +65,7 @@
       <p id="call-stage" role="status"></p>
       <h2 id="call-number"></h2>
       <p id="call-name"></p>
+      <p id="keys-received" data-during="connected"></p>
       <output id="keys-sent" aria-label="Keys sent" data-during="connected"></output>
       <div id="keypad" role="group" aria-label="Keypad" data-during="connected"></div>
       <label class="tick" data-during="connected"><input id="mute" type="checkbox" />Mute</label>
@@ -72,7 +73,7 @@
         <button id="answer" class="go" data-during="incoming">Answer</button>
         <button id="hang-up" class="stop">Hang up</button>
       </div>
-      <audio id="far-end" autoplay></audio>
+      <audio id="far-end"></audio>
     </dialog>
   </body>
 </html>

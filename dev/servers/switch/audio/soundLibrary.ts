@@ -5,11 +5,11 @@ import { readFile } from 'node:fs/promises';
 import type { MusicClass, Sound } from '../../../../domain/switchContract/steps';
 import { logFault } from '../faults';
 import { download } from '../http';
+import { soundOfPrompt } from '../prompts/voice';
 import type { ServerLink } from '../serverLink';
 import type { Shelf } from '../shelf';
 import { joined, SILENCE, type Samples } from './frames';
 import { DEFAULT_MUSIC } from './holdMusic';
-import { CHIME } from './tones';
 import { readWav } from './wav';
 
 const DEFAULT_CLASS = 'default';
@@ -43,7 +43,7 @@ export class SoundLibrary {
     if (sound.startsWith(RECORDING)) {
       return readWav(await readFile(this.recordings.pathOf(sound.slice(RECORDING.length))));
     }
-    return URL.canParse(sound) ? readWav(await download(sound)) : CHIME;
+    return URL.canParse(sound) ? readWav(await download(sound)) : soundOfPrompt(sound);
   }
 
   /** The two lookups of Asterisk's realtime music: the class, then its playlist. */

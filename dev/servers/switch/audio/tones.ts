@@ -22,7 +22,7 @@ export function tone(seconds: number, ...pitches: number[]): Samples {
   );
 }
 
-function pause(seconds: number): Samples {
+export function pause(seconds: number): Samples {
   return synthesise(seconds, () => 0);
 }
 

@@ -8,8 +8,8 @@ import { askForSteps } from '../steps/stepLoop';
 
 type Fields = Record<string, string | undefined>;
 
-/** Whether the action succeeded, or the rows that it lists. */
-type Result = boolean | Fields[];
+/** Whether the action succeeded, or what it found: one value, or rows. */
+type Result = boolean | string | Fields[];
 
 function redirect(exchange: Exchange, fields: Fields): Result {
   const { Channel = '', Exten, ExtraChannel = '', ExtraExten } = fields;
@@ -34,6 +34,10 @@ function mute({ legs, rooms }: Exchange, fields: Fields, isMuted: boolean): Resu
 const ACTIONS: Record<string, (exchange: Exchange, fields: Fields) => Result> = {
   Logoff: () => true,
   Redirect: redirect,
+  Getvar({ devices }, { Variable = '' }) {
+    const account = /^PJSIP_DIAL_CONTACTS\((.+)\)$/.exec(Variable)?.[1] ?? '';
+    return devices.find(account)?.uri.toString() ?? '';
+  },
   ConfbridgeMute: (exchange, fields) => mute(exchange, fields, true),
   ConfbridgeUnmute: (exchange, fields) => mute(exchange, fields, false),
   ConfbridgeListRooms: ({ rooms }) =>
@@ -50,7 +54,9 @@ const ACTIONS: Record<string, (exchange: Exchange, fields: Fields) => Result> = 
 
 function replyWith(result: Result, headers?: HttpReply['headers']): HttpReply {
   const rows = Array.isArray(result) ? result : [];
-  const blocks = [{ Response: result ? 'Success' : 'Error' }, ...rows].map((fields) =>
+  const found = typeof result === 'string' && { Value: result };
+  const verdict = { Response: result === false ? 'Error' : 'Success', ...found };
+  const blocks = [verdict, ...rows].map((fields) =>
     Object.entries(fields)
       .map(([name, value]) => `${name}: ${value}\r\n`)
       .join(''),

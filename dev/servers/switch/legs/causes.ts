@@ -13,6 +13,7 @@ export const CAUSE = {
   failure: 38,
   temporaryFailure: 41,
   mediaLost: 44,
+  cancelled: 127,
 } as const;
 
 // Asterisk's two mappings, which are not each other's inverse.

@@ -24,7 +24,7 @@ export class IncomingLeg extends SipLeg {
     request.delegate = {
       onCancel: () => {
         request.reject({ statusCode: 487 });
-        this.markEnded(CAUSE.normal);
+        this.markEnded(CAUSE.cancelled);
       },
     };
     request.trying();

@@ -52,6 +52,8 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   isHolding = false;
   holdMusic?: MusicClass;
   partner?: Leg;
+  /** Set on a leg whose own step made the pair. Any other is hung up when its partner leaves. */
+  whenLeftAlone?: () => void;
   video?: VideoLines;
 
   private activity = new AbortController();
@@ -80,7 +82,23 @@ export abstract class Leg extends EventEmitter<LegEvents> {
 
   rest(): void {
     this.hears = undefined;
+    this.whenLeftAlone = undefined;
+    this.leavePartner();
+  }
+
+  leavePartner(): void {
+    const { partner } = this;
+    if (!partner) return;
     this.partner = undefined;
+    partner.partner = undefined;
+
+    // Not at once, because the same command may be about to take the partner over too.
+    const { signal } = partner.activity;
+    queueMicrotask(() => {
+      if (signal.aborted) return;
+      if (partner.whenLeftAlone) partner.whenLeftAlone();
+      else partner.hangUp();
+    });
   }
 
   newRecordingName(): string {

@@ -4,7 +4,7 @@ import { looped, type AudioSource } from '../audio/frames';
 import type { Exchange } from '../exchange';
 import type { Leg } from '../legs/leg';
 import { DONE, type StepOf, type StepResult, type Turn } from './turn';
-import { abortOf, lookFor } from './waiting';
+import { lookFor, waitFor } from './waiting';
 
 const FIRST_AUDIO_SECONDS = 5;
 
@@ -12,6 +12,7 @@ function listenTo({ sounds }: Exchange, leg: Leg, partner: Leg): void {
   let music: AudioSource | undefined;
   let loading: Promise<unknown> | undefined;
 
+  leg.answer().catch(leg.fail);
   leg.partner = partner;
   leg.hears = () => {
     if (!partner.isHolding) return partner.voice;
@@ -22,16 +23,20 @@ function listenTo({ sounds }: Exchange, leg: Leg, partner: Leg): void {
   };
 }
 
-/** Lasts until either leg leaves. The other has no steps of its own, so left alone it is hung up. */
-export async function talk({ exchange, leg, signal }: Turn, other: Leg): Promise<StepResult> {
-  const otherSignal = other.takeOver();
-  listenTo(exchange, leg, other);
-  listenTo(exchange, other, leg);
-  leg.answer().catch(leg.fail);
-  other.answer().catch(other.fail);
+export function pair(exchange: Exchange, first: Leg, second: Leg): void {
+  first.leavePartner();
+  second.leavePartner();
+  listenTo(exchange, first, second);
+  listenTo(exchange, second, first);
+}
 
-  await Promise.race([abortOf(signal), abortOf(otherSignal)]);
-  if (!otherSignal.aborted) other.hangUp();
+export async function talk({ exchange, leg, signal }: Turn, other: Leg): Promise<StepResult> {
+  // As on Asterisk, a leg that is talking already stays in its own step, with a new partner.
+  if (!other.partner) other.takeOver();
+  await waitFor(signal, (finish) => {
+    pair(exchange, leg, other);
+    leg.whenLeftAlone = finish;
+  });
   return DONE;
 }
 

@@ -2,7 +2,7 @@
 
 import type { Exchange } from '../exchange';
 import type { Leg, TransferTarget } from '../legs/leg';
-import { talk } from './bridge';
+import { pair } from './bridge';
 import { startCall } from './stepLoop';
 
 /** A blind transfer is a new call for the server to judge. An attended one just joins two calls. */
@@ -22,10 +22,7 @@ export function sipTransfer(
   );
   if (!consultation?.partner) return;
 
-  const turn = { exchange, leg: partner, signal: partner.takeOver() };
-  talk(turn, consultation.partner).then(() => {
-    if (!turn.signal.aborted) partner.hangUp();
-  }, partner.fail);
+  pair(exchange, partner, consultation.partner);
   referrer.hangUp();
   consultation.hangUp();
 }
