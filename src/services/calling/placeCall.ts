@@ -1,22 +1,94 @@
 // ─── Calling: the one way to start a call ────────────────────────────────────
 
+import { randomUUID } from 'expo-crypto';
+
 import { readDialString } from '../../../domain/dialling';
+import type { ActiveCall } from '../../../domain/model/call';
+import type { CallMode } from '../../../domain/model/user';
 import { Refusal } from '../../../domain/refusal';
+import { useCallStore } from '../../stores/callStore';
+import { useNetworkStore } from '../../stores/networkStore';
+import { askUser } from '../../stores/questionStore';
 import { currentAccount } from '../../stores/sessionStore';
 import { showFailure } from '../../stores/toastStore';
-import { unreachable } from '../../utils/failure';
 import { callEmergency } from '../ownDialler';
+import { perform } from '../server';
+import { dialThroughAccessNumber } from './carrierAccess';
+import { canDial } from './machine/call';
+import type { Dialled } from './machine/events';
+import { dispatch, nextPublication, phoneState } from './phone';
+import { callModeOf, requireVerifiedMobile } from './verifiedMobile';
+
+function requireRoom(mode: CallMode): void {
+  if (canDial(phoneState(), mode)) return;
+  throw new Refusal('failed-precondition', 'Finish your current call first.');
+}
+
+function dial(details: Omit<Dialled, 'id'>): Promise<void> {
+  requireRoom(details.mode);
+  const shown = nextPublication();
+  dispatch({ type: 'dial', dialled: { ...details, id: randomUUID() } });
+  return shown;
+}
+
+function offerCarrier(): Promise<boolean> {
+  return askUser({
+    title: 'You’re offline',
+    detail:
+      'VoIP needs the internet. Carrier mode uses your mobile network, and still shows your business number.',
+    confirmLabel: 'Call by Carrier',
+  });
+}
+
+async function callNumber(
+  number: string,
+  postDial: string | null,
+  mode: CallMode,
+): Promise<boolean> {
+  const { online } = useNetworkStore.getState();
+  if (!online && mode === 'voip' && !(await offerCarrier())) return false;
+  if ((!online || mode === 'carrier') && !(await requireVerifiedMobile())) return false;
+
+  if (online) await dial({ number, postDial, mode, callerId: useCallStore.getState().callerId });
+  else await dialThroughAccessNumber(currentAccount().user, number);
+  return true;
+}
 
 /** Takes a number as typed or stored, and shows its own errors. True once a call is under way. */
-export async function placeCall(typedNumber: string): Promise<boolean> {
+export async function placeCall(typedNumber: string, mode?: CallMode): Promise<boolean> {
   try {
-    const dialled = readDialString(typedNumber, currentAccount().company.country);
-    if (dialled.kind === 'invalid') throw new Refusal('invalid-argument', dialled.reason);
-    if (dialled.kind !== 'emergency') throw unreachable();
-    await callEmergency(dialled.number);
-    return true;
+    const { user, company } = currentAccount();
+    const chosenMode = mode ?? callModeOf(user);
+    const read = readDialString(typedNumber, company.country);
+
+    switch (read.kind) {
+      case 'invalid':
+        throw new Refusal('invalid-argument', read.reason);
+      case 'emergency':
+        await callEmergency(read.number);
+        return true;
+      case 'extension':
+        return await callNumber(read.number, null, chosenMode);
+      case 'external':
+        return await callNumber(read.e164, read.postDial ?? null, chosenMode);
+    }
   } catch (error) {
     showFailure(error);
     return false;
   }
+}
+
+/** The desk leg ends only once the app's leg is up, so any failure here leaves the call as it was. */
+export async function switchToMobile(deskCall: ActiveCall): Promise<void> {
+  const { providerCallId, remoteE164, remoteName } = deskCall;
+  requireRoom('voip');
+  await perform('switchToMobile', { callId: providerCallId });
+  await dial({
+    mode: 'voip',
+    pulled: true,
+    number: remoteE164,
+    name: remoteName,
+    switchCallId: providerCallId,
+    server: deskCall,
+  });
 }

@@ -1,3 +1,106 @@
-// ─── Slot: startCalling ──────────────────────────────────────────────────────
+// ─── Calling: joins the call machine to the session, pushes and the network ───
 
-export function startCalling(): void {}
+import { AppState } from 'react-native';
+
+import { callUuid } from '../../../domain/callUuid';
+import type { WakeUp } from '../../../domain/push';
+import { appServices } from '../../config/appServices';
+import { useNetworkStore } from '../../stores/networkStore';
+import { useSessionStore } from '../../stores/sessionStore';
+import { deviceId } from '../deviceId';
+import { perform } from '../server';
+import { beforeSignOut } from '../session/session';
+import { restockCarrierAccess } from './carrierAccess';
+import { systemCalls } from './device/systemCalls';
+import { loadSip } from './loadSip';
+import { mirrorCallsOnDevice } from './mirrorOnDevice';
+import { addPerformer, dispatch, phoneState } from './phone';
+import { performOnServer, watchServerCalls } from './serverCalls';
+import type { Line } from './sip/line';
+
+let line: Line | undefined;
+let stopWatchingServer: (() => void) | undefined;
+
+function closeLine(): void {
+  dispatch({ type: 'lineChanged', line: 'closed' });
+  line?.close();
+  line = undefined;
+}
+
+/** A woken app has no screens and so no account yet, but its stored SIP login is enough. */
+async function alignLine(): Promise<void> {
+  const sip = useSessionStore.getState().userId ? await loadSip() : undefined;
+  const { phase, userId, account } = useSessionStore.getState();
+
+  if (phase === 'starting' && !line) return;
+  if (!sip || !userId || account?.user.extensionId === null) return closeLine();
+  line ??= sip.openLine(userId);
+  if (account) line.renewLogin();
+}
+
+function checkLine(): void {
+  if (line) line.check();
+  else alignLine().catch(() => dispatch({ type: 'lineChanged', line: 'down' }));
+}
+
+function restock(): void {
+  const user = useSessionStore.getState().account?.user;
+  // It is tried again whenever the app comes to the front or back online.
+  if (user?.extensionId) restockCarrierAccess(user).catch(() => undefined);
+}
+
+function followSession(): void {
+  useSessionStore.subscribe(({ phase, account }, before) => {
+    const user = account?.user;
+    const hasNewExtension = user?.extensionId !== before.account?.user.extensionId;
+
+    if (hasNewExtension) {
+      stopWatchingServer?.();
+      stopWatchingServer = user?.extensionId
+        ? watchServerCalls(user.companyId, user.extensionId)
+        : undefined;
+    }
+    if (hasNewExtension || phase !== before.phase) {
+      alignLine().catch(() => dispatch({ type: 'lineChanged', line: 'down' }));
+    }
+    if (hasNewExtension || user?.mobileNumber !== before.account?.user.mobileNumber) restock();
+  });
+
+  beforeSignOut(async () => {
+    closeLine();
+    await perform('closeLine', { deviceId: await deviceId() });
+  });
+}
+
+function followNetwork(): void {
+  useNetworkStore.subscribe(({ online, transport }, before) => {
+    const moved = before.transport !== null && transport !== before.transport;
+    if (!online || (before.online && !moved)) return;
+    if (line) line.reconnect();
+    else checkLine();
+    restock();
+  });
+
+  AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') return;
+    checkLine();
+    restock();
+  });
+}
+
+function wake({ callId, callerNumber, callerName }: WakeUp): void {
+  const id = callUuid(callId);
+  const arrival = { id, switchCallId: callId, number: callerNumber, name: callerName || null };
+  dispatch({ type: 'woken', arrival });
+  // An iPhone rings for every wake-up, also one that the machine has no use for.
+  if (!phoneState().calls.some((call) => call.id === id)) systemCalls.end(id);
+}
+
+export function startCalling(): void {
+  addPerformer(performOnServer);
+  addPerformer((effect) => effect.do === 'checkLine' && checkLine());
+  mirrorCallsOnDevice();
+  followSession();
+  followNetwork();
+  appServices().pushService.onReceive((push) => push.kind === 'wakeUp' && wake(push.wakeUp));
+}

@@ -1,0 +1,58 @@
+// ─── Device: Android's call notification and microphone service ──────────────
+
+import { requireOptionalNativeModule, type NativeModule } from 'expo';
+import { AppRegistry } from 'react-native';
+
+import type { SystemAction, SystemCall } from './systemCall';
+
+/** Written in modules/call-service. */
+declare class CallServiceModule extends NativeModule<{ action(action: SystemAction): void }> {
+  present(id: string, name: string, ringing: boolean): void;
+  silence(): void;
+  dismiss(): void;
+  coverLockScreen(covers: boolean): void;
+}
+
+/** Android stops JavaScript's timers in the background unless a headless task is running. */
+const KEEP_AWAKE_TASK = 'DialfinchCall';
+/** callkeep starts this one for a call that is placed while the app has no window. */
+const CALLKEEP_TASK = 'RNCallKeepBackgroundMessage';
+
+/** Null on iOS, where CallKit does all of this. */
+const native = requireOptionalNativeModule<CallServiceModule>('CallService');
+
+let presented: string | undefined;
+let finishTasks: (() => void)[] = [];
+
+function untilDismissed(): Promise<void> {
+  return new Promise((finish) => (presented ? finishTasks.push(finish) : finish()));
+}
+
+function start(onAction: (action: SystemAction) => void): void {
+  if (!native) return;
+  AppRegistry.registerHeadlessTask(KEEP_AWAKE_TASK, () => untilDismissed);
+  AppRegistry.registerHeadlessTask(CALLKEEP_TASK, () => untilDismissed);
+  native.addListener('action', onAction);
+}
+
+/** One notification stands for all calls: the one that rings, or else the one being spoken on. */
+function present(calls: SystemCall[]): void {
+  const ringing = calls.find(({ stage }) => stage === 'ringing');
+  const call = ringing ?? calls.find(({ held }) => !held) ?? calls[0];
+  const description = call && [call.id, call.name, call === ringing].join();
+  if (description === presented) return;
+  presented = description;
+
+  if (call) return native?.present(call.id, call.name, call === ringing);
+  native?.dismiss();
+  finishTasks.forEach((finish) => finish());
+  finishTasks = [];
+}
+
+export const callService = {
+  isPresent: native !== null,
+  start,
+  present,
+  silence: (): void => native?.silence(),
+  coverLockScreen: (covers: boolean): void => native?.coverLockScreen(covers),
+};

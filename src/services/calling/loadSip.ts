@@ -1,0 +1,5 @@
+// ─── Calling: the SIP client, fetched once somebody has signed in ────────────
+
+import { deferred } from '../../utils/onDemand';
+
+export const loadSip = deferred(() => import('./sip/sipClient'));

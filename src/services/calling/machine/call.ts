@@ -1,0 +1,126 @@
+// ─── Call machine: its state ─────────────────────────────────────────────────
+
+import type { ActiveCall } from '../../../../domain/model/call';
+import type { CallMode } from '../../../../domain/model/user';
+
+export const MAX_LIVE_CALLS = 2;
+
+/** `starting` lasts until it is known who is signed in. */
+export type LineStatus = 'starting' | 'closed' | 'connecting' | 'ready' | 'down';
+
+export type LinkQuality = 'good' | 'fair' | 'poor' | 'reconnecting';
+
+/**
+ * out:  dialling → ringback ─┐
+ *                            ├→ connected → ended
+ * in:   ringing → answering ─┘
+ */
+export type Phase = 'dialling' | 'ringback' | 'ringing' | 'answering' | 'connected' | 'ended';
+
+export type Ending =
+  | 'finished'
+  | 'transferred'
+  | 'busy'
+  | 'noAnswer'
+  | 'failed'
+  | 'microphoneDenied'
+  | 'microphoneMissing'
+  | 'noLine'
+  | 'lost';
+
+export interface Party {
+  /** An E.164 number, an extension number, or empty when withheld. */
+  number: string;
+  name: string | null;
+}
+
+export interface Call extends Party {
+  /** A UUID. For a call dialled here it is the `dialId`. */
+  id: string;
+  switchCallId: string | null;
+  direction: 'in' | 'out';
+  mode: CallMode;
+  phase: Phase;
+  callerId: string | null;
+  postDial: string | null;
+  /** It is being taken over from the desk phone. */
+  pulled: boolean;
+  /** A SIP session exists, or is being made. */
+  hasLeg: boolean;
+  connectedAt: number | null;
+  muted: boolean;
+  /** What the user last asked for, until the server shows it. */
+  holdRequest: { held: boolean; sending: boolean } | null;
+  transferring: boolean;
+  link: LinkQuality | null;
+  server: ActiveCall | null;
+  ending: Ending | null;
+}
+
+export interface PhoneState {
+  line: LineStatus;
+  /** The one in front comes first. */
+  calls: Call[];
+  /** Calls that have just gone, whose push or INVITE may still be on its way. */
+  departed: { id: string; declined: boolean }[];
+}
+
+export const STARTING_STATE: PhoneState = { line: 'starting', calls: [], departed: [] };
+
+export function newCall(details: Pick<Call, 'id' | 'direction' | 'phase'> & Partial<Call>): Call {
+  return {
+    switchCallId: null,
+    number: '',
+    name: null,
+    mode: 'voip',
+    callerId: null,
+    postDial: null,
+    pulled: false,
+    hasLeg: false,
+    connectedAt: null,
+    muted: false,
+    holdRequest: null,
+    transferring: false,
+    link: null,
+    server: null,
+    ending: null,
+    ...details,
+  };
+}
+
+export function isLive(call: Call): boolean {
+  return call.phase !== 'ended';
+}
+
+export function ringingCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefined {
+  return calls.find((call) => call.phase === 'ringing');
+}
+
+export function frontCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefined {
+  return calls.find((call) => call.phase !== 'ringing');
+}
+
+export function consultedParty({ server }: Call): ActiveCall['others'][number] | undefined {
+  return server?.others.find((other) => other.role === 'consulted');
+}
+
+/** While asking about a transfer the remote party is held, but the user is talking. */
+export function isHeldOnServer(call: Call): boolean {
+  return call.server?.state === 'held' && !consultedParty(call);
+}
+
+export function isHeld(call: Call): boolean {
+  return call.holdRequest?.held ?? isHeldOnServer(call);
+}
+
+/** Decided on the phone, so that a slow or failed hold never lets one caller hear the other's talk. */
+export function isAudible(state: PhoneState, call: Call): boolean {
+  return call === frontCall(state) && call.mode === 'voip' && !isHeld(call);
+}
+
+export function canDial({ calls }: Pick<PhoneState, 'calls'>, mode: CallMode): boolean {
+  const live = calls.filter(isLive);
+  if (mode === 'carrier') return live.length === 0;
+  const canWait = (call: Call): boolean => call.phase === 'connected' && call.mode === 'voip';
+  return live.length < MAX_LIVE_CALLS && live.every(canWait);
+}

@@ -1,0 +1,63 @@
+// ─── Call machine: following the server's ActiveCall rows ────────────────────
+
+import type { ActiveCall } from '../../../../domain/model/call';
+import { isLive, newCall, type Call } from './call';
+import { end } from './ending';
+import { dropMetHoldRequest, sendWaitingHoldRequest } from './holding';
+import type { Turn } from './turn';
+
+function describes(row: ActiveCall, call: Call): boolean {
+  return row.dialId === call.id || row.providerCallId === call.switchCallId;
+}
+
+function isOnMobile({ device, state }: ActiveCall): boolean {
+  return device === 'mobile' && (state === 'active' || state === 'held');
+}
+
+function follow(turn: Turn, call: Call, row: ActiveCall): void {
+  const wasUnnamed = call.switchCallId === null;
+  call.server = row;
+  call.switchCallId = row.providerCallId;
+  // A transfer by the other side changes who is on the line.
+  call.number = row.remoteE164;
+  call.name = row.remoteName;
+  if (wasUnnamed) sendWaitingHoldRequest(turn, call);
+  dropMetHoldRequest(call);
+
+  if (isOnMobile(row) && (call.mode === 'carrier' || call.connectedAt !== null)) {
+    // After a move to the carrier, the app's own leg may have ended before this news came.
+    Object.assign(call, { mode: 'carrier', phase: 'connected', ending: null, link: null });
+    call.connectedAt ??= row.answeredAt;
+  }
+}
+
+/** A carrier call outlives the app, and one made through the access number never began in it. */
+function adopt(turn: Turn, row: ActiveCall): Call | undefined {
+  const id = row.dialId ?? row.providerCallId;
+  const wasHungUp = turn.departed.some((call) => call.id === id);
+  if (!isOnMobile(row) || wasHungUp) return undefined;
+
+  const call = newCall({ id, direction: row.direction, mode: 'carrier', phase: 'connected' });
+  turn.calls.push(call);
+  return call;
+}
+
+function followEnd(turn: Turn, call: Call, row: ActiveCall): void {
+  // A call that rings a second time can still have the ended row of its first ring.
+  const hasJustEnded = call.server !== null && call.server.state !== 'ended';
+  call.server = row;
+
+  // For a VoIP call this matters when its BYE was lost with a socket.
+  if (call.phase === 'connected' && hasJustEnded) end(turn, call, 'finished');
+  else if (call.mode === 'carrier' && isLive(call)) {
+    end(turn, call, row.notice ? 'failed' : 'finished');
+  }
+}
+
+export function followServerCalls(turn: Turn, rows: ActiveCall[]): void {
+  for (const row of rows) {
+    const call = turn.calls.find((known) => describes(row, known)) ?? adopt(turn, row);
+    if (call && row.state === 'ended') followEnd(turn, call, row);
+    else if (call) follow(turn, call, row);
+  }
+}

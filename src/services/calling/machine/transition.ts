@@ -1,0 +1,106 @@
+// ─── Call machine: the one transition function ───────────────────────────────
+
+import { answer, takeInvite, wake } from './arriving';
+import { isLive, type Call, type LineStatus, type PhoneState } from './call';
+import { dial, noteCallBack, sendDueInvites } from './dialling';
+import { end, endLeg, forget, hangUp, remove } from './ending';
+import type { CallEvent, Effect, PhoneEvent } from './events';
+import { hold, settleHold } from './holding';
+import { followServerCalls } from './serverView';
+import { beginTurn, findCall, type Turn } from './turn';
+
+function changeLine(turn: Turn, line: LineStatus): void {
+  turn.line = line;
+  if (line !== 'closed') return sendDueInvites(turn);
+
+  for (const { id, hasLeg } of turn.calls) {
+    if (hasLeg) turn.effects.push({ do: 'closeLeg', id, as: 'hangUp' });
+    remove(turn, id);
+  }
+}
+
+function connect(turn: Turn, call: Call, at: number): void {
+  if (call.phase === 'connected') return;
+  call.phase = 'connected';
+  call.connectedAt = (call.pulled ? call.server?.answeredAt : null) ?? at;
+  // The pause gives the far end time to start listening.
+  if (call.postDial) press(turn, call, call.postDial.replace(/^,?/, ','));
+}
+
+function press(turn: Turn, { id, phase, hasLeg }: Call, keys: string): void {
+  // JsSIP would end the call over a key that it could not send.
+  const canSend = phase === 'connected' && hasLeg && turn.line === 'ready';
+  if (canSend) turn.effects.push({ do: 'sendKeys', id, keys });
+}
+
+function applyToCall(turn: Turn, call: Call, event: CallEvent): void {
+  switch (event.type) {
+    case 'progress':
+      if (call.phase !== 'connected') call.phase = event.earlyMedia ? 'dialling' : 'ringback';
+      return;
+    case 'connected':
+      return connect(turn, call, event.at);
+    case 'linkChanged':
+      if (call.mode === 'voip') call.link = event.link;
+      return;
+    case 'legEnded':
+      return endLeg(turn, call, event.ending);
+    case 'legOverdue':
+      if (call.hasLeg || call.phase === 'connected') return;
+      return end(turn, call, turn.line === 'ready' ? 'finished' : 'noLine');
+    case 'mute':
+      call.muted = event.muted;
+      return;
+    case 'press':
+      return press(turn, call, event.keys);
+    case 'hold':
+      return hold(turn, call, event.held);
+    case 'holdSettled':
+      return settleHold(turn, call, event.held, event.done);
+    case 'transferring':
+      call.transferring = event.transferring;
+  }
+}
+
+function apply(turn: Turn, event: PhoneEvent): void {
+  switch (event.type) {
+    case 'lineChanged':
+      return changeLine(turn, event.line);
+    case 'woken':
+      return wake(turn, event.arrival);
+    case 'invited':
+      return takeInvite(turn, event.arrival);
+    case 'answer':
+      return answer(turn, event.id);
+    case 'dial':
+      return dial(turn, event.dialled);
+    case 'callBackStarted':
+      return noteCallBack(turn, event.id, event.switchCallId);
+    case 'serverCallsChanged':
+      return followServerCalls(turn, event.rows);
+    case 'hangUp':
+      return hangUp(turn, event.id);
+    case 'dismiss':
+      return remove(turn, event.id);
+    case 'lingered':
+      if (findCall(turn, event.id)?.phase === 'ended') remove(turn, event.id);
+      return;
+    case 'forget':
+      return forget(turn, event.id);
+    default: {
+      const call = findCall(turn, event.id);
+      if (call && isLive(call)) applyToCall(turn, call, event);
+    }
+  }
+}
+
+/** Pure: it changes a copy, and lists what must be done about it. */
+export function transition(
+  state: PhoneState,
+  event: PhoneEvent,
+): { state: PhoneState; effects: Effect[] } {
+  const turn = beginTurn(state);
+  apply(turn, event);
+  const { effects, ...next } = turn;
+  return { state: next, effects };
+}

@@ -1,0 +1,47 @@
+// ─── Calling: keeps the system's call screen and the ringback in step ────────
+
+import { useCallStore } from '../../stores/callStore';
+import { useDeviceContactsStore } from '../../stores/deviceContactsStore';
+import { partyName } from '../contacts/partyName';
+import { setRingback } from './device/ringback';
+import type { SystemCall } from './device/systemCall';
+import { systemCalls } from './device/systemCalls';
+import { isHeld, isLive, type Call } from './machine/call';
+import { dispatch } from './phone';
+
+let shownIds: string[] = [];
+let ringbackOn = false;
+
+function stageOf({ phase }: Call): SystemCall['stage'] {
+  return phase === 'ringing' || phase === 'connected' ? phase : 'connecting';
+}
+
+function toSystemCall(call: Call): SystemCall {
+  const { id, number, direction, muted } = call;
+  const name = partyName(number, call.name);
+  return { id, number, name, direction, muted, held: isHeld(call), stage: stageOf(call) };
+}
+
+function mirror(): void {
+  const { calls, minimised } = useCallStore.getState();
+  // The phone shows a carrier call by itself.
+  const live = calls.filter((call) => isLive(call) && call.mode === 'voip');
+  const liveIds = live.map((call) => call.id);
+
+  shownIds.filter((id) => !liveIds.includes(id)).forEach((id) => systemCalls.end(id));
+  shownIds = liveIds;
+  // Back to front, so that one call is held before the other takes over.
+  [...live].reverse().forEach((call) => systemCalls.show(toSystemCall(call)));
+  systemCalls.coverLockScreen(live.some((call) => !minimised || call.phase === 'ringing'));
+
+  const wantsRingback = live.some((call) => call.phase === 'ringback' && !call.pulled);
+  if (wantsRingback !== ringbackOn) setRingback(wantsRingback);
+  ringbackOn = wantsRingback;
+}
+
+export function mirrorCallsOnDevice(): void {
+  useCallStore.subscribe(mirror);
+  useDeviceContactsStore.subscribe(mirror);
+  systemCalls.onAction(dispatch);
+  systemCalls.start();
+}

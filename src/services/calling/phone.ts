@@ -1,0 +1,68 @@
+// ─── Calling: runs the call machine and publishes its state ──────────────────
+
+import { useCallStore } from '../../stores/callStore';
+import { frontCall, STARTING_STATE, type PhoneState } from './machine/call';
+import { isFailure } from './machine/ending';
+import type { Effect, PhoneEvent } from './machine/events';
+import { transition } from './machine/transition';
+
+type Performer = (effect: Effect) => void;
+
+/** Drawing the call screen would hold up the signalling, so it waits for that, at most this long. */
+const SIGNALLING_HEAD_START_MS = 100;
+
+const performers = new Set<Performer>();
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
+let state = STARTING_STATE;
+
+/** Up to date even while the store is waiting. */
+export function phoneState(): PhoneState {
+  return state;
+}
+
+export function addPerformer(performer: Performer): void {
+  performers.add(performer);
+}
+
+function publish(): void {
+  useCallStore.setState((shown) => {
+    const front = frontCall(state);
+    const needsAttention = front?.id !== frontCall(shown)?.id || isFailure(front?.ending ?? null);
+    return { ...state, minimised: shown.minimised && !needsAttention };
+  });
+}
+
+/** A call that rings again gets a fresh deadline in place of its old one. */
+function wait(ms: number, next: PhoneEvent & { id: string }): void {
+  const key = `${next.type} ${next.id}`;
+  function fire(): void {
+    timers.delete(key);
+    dispatch(next);
+  }
+  clearTimeout(timers.get(key));
+  timers.set(key, setTimeout(fire, ms));
+}
+
+export function dispatch(event: PhoneEvent): void {
+  const { state: next, effects } = transition(state, event);
+  state = next;
+
+  for (const effect of effects) {
+    if (effect.do === 'wait') wait(effect.ms, effect.next);
+    else performers.forEach((perform) => perform(effect));
+  }
+
+  const isSignalling = effects.some((effect) => effect.do === 'invite' || effect.do === 'accept');
+  if (isSignalling) setTimeout(publish, SIGNALLING_HEAD_START_MS);
+  else publish();
+}
+
+/** Resolves when the screens next hear from the machine. */
+export function nextPublication(): Promise<void> {
+  return new Promise((resolve) => {
+    const stop = useCallStore.subscribe(() => {
+      stop();
+      resolve();
+    });
+  });
+}

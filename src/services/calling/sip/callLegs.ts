@@ -1,0 +1,139 @@
+// ─── SIP: the session and microphone of each call ────────────────────────────
+
+import type { OutgoingEvent, RTCSession } from 'jssip/lib/RTCSession';
+import type { IncomingRTCSessionEvent } from 'jssip/lib/UA';
+
+import { callUuid } from '../../../../domain/callUuid';
+import {
+  CALL_HEADER,
+  SERVICE_CODES,
+  type DialIntent,
+} from '../../../../domain/switchContract/sipHeaders';
+import { capture, isCaptureDenied, release } from '../device/capture';
+import { consultedParty, isAudible, isHeld, type Call, type Ending } from '../machine/call';
+import type { Effect, LegClosure } from '../machine/events';
+import { dispatch, phoneState } from '../phone';
+import type { Line } from './line';
+import { supervise } from './supervise';
+
+interface Leg {
+  session?: RTCSession;
+  microphone?: MediaStream;
+}
+
+const CLOSING_STATUS: Record<LegClosure, number | undefined> = {
+  hangUp: undefined,
+  busy: 486,
+  decline: 603,
+};
+const KEY_TIMING = { duration: 120, interToneGap: 100 };
+
+const legs = new Map<string, Leg>();
+
+function closeLeg(id: string, as: LegClosure): void {
+  const { session, microphone } = legs.get(id) ?? {};
+  legs.delete(id);
+  if (microphone) release(microphone);
+  if (session && !session.isEnded()) session.terminate({ status_code: CLOSING_STATUS[as] });
+}
+
+function reportEnd(id: string, leg: Leg, ending: Ending): void {
+  // The machine closed this leg itself, and the same call may be ringing again.
+  if (legs.get(id) !== leg) return;
+  closeLeg(id, 'hangUp');
+  dispatch({ type: 'legEnded', id, ending });
+}
+
+function expectsSound(id: string): boolean {
+  return phoneState().calls.some(
+    (call) => call.id === id && !isHeld(call) && !consultedParty(call),
+  );
+}
+
+function attach(line: Line, id: string, leg: Leg, session: RTCSession): void {
+  leg.session = session;
+  supervise(line, session, {
+    expectsSound: () => expectsSound(id),
+    connected: () => dispatch({ type: 'connected', id, at: Date.now() }),
+    linkChanged: (link) => dispatch({ type: 'linkChanged', id, link }),
+    ended: (ending) => reportEnd(id, leg, ending),
+  });
+}
+
+/** The call can end while the user is still being asked for permission. */
+async function withMicrophone(
+  id: string,
+  leg: Leg,
+  signal: (microphone: MediaStream) => void,
+): Promise<void> {
+  try {
+    leg.microphone = await capture({ audio: true });
+    if (legs.get(id) === leg) signal(leg.microphone);
+    else release(leg.microphone);
+  } catch (error) {
+    const captureEnding = isCaptureDenied(error) ? 'microphoneDenied' : 'microphoneMissing';
+    reportEnd(id, leg, leg.microphone ? 'noLine' : captureEnding);
+  }
+}
+
+function intentOf({ id, callerId, pulled, switchCallId }: Call): DialIntent {
+  if (pulled && switchCallId) return { dialId: id, pullCallId: switchCallId };
+  return callerId ? { dialId: id, callerId } : { dialId: id };
+}
+
+function invite(line: Line, call: Call): void {
+  const { id, number, pulled } = call;
+  const leg: Leg = {};
+  legs.set(id, leg);
+  void withMicrophone(id, leg, (microphone) => {
+    const session = line.dial(pulled ? SERVICE_CODES.pullCall : number, intentOf(call), microphone);
+    attach(line, id, leg, session);
+    session.on('progress', ({ response }: OutgoingEvent) =>
+      dispatch({ type: 'progress', id, earlyMedia: Boolean(response.body) }),
+    );
+  });
+}
+
+function accept(line: Line, id: string): void {
+  const leg = legs.get(id);
+  const session = leg?.session;
+  if (session) void withMicrophone(id, leg, (microphone) => line.accept(session, microphone));
+}
+
+export function takeInvitation(line: Line, { session, request }: IncomingRTCSessionEvent): void {
+  const switchCallId = request.getHeader(CALL_HEADER) ?? session.id;
+  const id = callUuid(switchCallId);
+  const { uri, display_name: name } = session.remote_identity;
+  const number = /^\+?\d+$/.test(uri.user) ? uri.user : '';
+
+  if (legs.get(id)?.session?.isEstablished()) {
+    return session.terminate({ status_code: CLOSING_STATUS.busy });
+  }
+  // An app that registers afresh while ringing is rung again, and only the new leg can be answered.
+  closeLeg(id, 'hangUp');
+
+  const leg: Leg = {};
+  legs.set(id, leg);
+  attach(line, id, leg, session);
+  dispatch({ type: 'invited', arrival: { id, switchCallId, number, name: name || null } });
+}
+
+export function performOnLeg(line: Line, effect: Effect): void {
+  if (effect.do === 'invite') invite(line, effect.call);
+  if (effect.do === 'accept') accept(line, effect.id);
+  if (effect.do === 'closeLeg') closeLeg(effect.id, effect.as);
+  if (effect.do === 'sendKeys') legs.get(effect.id)?.session?.sendDTMF(effect.keys, KEY_TIMING);
+}
+
+/** A disabled track still sends silence, so neither mute nor hold looks like a dead line. */
+export function gateAudio(): void {
+  const state = phoneState();
+  for (const call of state.calls) {
+    const { session, microphone } = legs.get(call.id) ?? {};
+    const audible = isAudible(state, call);
+    for (const track of microphone?.getTracks() ?? []) track.enabled = audible && !call.muted;
+    for (const { track } of session?.connection?.getReceivers() ?? []) {
+      if (track) track.enabled = audible;
+    }
+  }
+}

@@ -1,0 +1,147 @@
+// ─── SIP: this device's line, kept registered while a user is signed in ──────
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { RTCSession } from 'jssip/lib/RTCSession';
+
+import type { AppLine } from '../../../../domain/api/calls';
+import { INTENT_HEADER, type DialIntent } from '../../../../domain/switchContract/sipHeaders';
+import { unreachable } from '../../../utils/failure';
+import { deviceId } from '../../deviceId';
+import { perform } from '../../server';
+import { userStorageKey } from '../../userStorage';
+import type { LineStatus } from '../machine/call';
+import { register, type Registration, type RegistrationWatcher } from './registration';
+
+/** A short break mends itself, and is not worth alarming anyone. */
+const GRACE_MS = 6000;
+const RETRY_MS = { first: 1000, longest: 30_000 };
+
+function isSameAccount(a: AppLine | undefined, b: AppLine): boolean {
+  return a?.account === b.account && a.password === b.password && a.socketUrl === b.socketUrl;
+}
+
+export class Line {
+  private readonly storageKey: string;
+  private readonly onInvite: RegistrationWatcher['invited'];
+  private readonly listeners = new Set<(status: LineStatus) => void>();
+  private status: LineStatus = 'starting';
+  private login?: AppLine;
+  private registration?: Registration;
+  private graceTimer?: ReturnType<typeof setTimeout>;
+  private renewTimer?: ReturnType<typeof setTimeout>;
+  private renewAt = Infinity;
+  private retryMs = RETRY_MS.first;
+
+  constructor(userId: string, onInvite: RegistrationWatcher['invited']) {
+    this.storageKey = userStorageKey(userId, 'line');
+    this.onInvite = onInvite;
+  }
+
+  get isReady(): boolean {
+    return this.status === 'ready';
+  }
+
+  /** Returns the function that stops listening. */
+  onStatus(listener: (status: LineStatus) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Registers with the stored login, without waiting for the server. */
+  async open(): Promise<void> {
+    this.noteBreak();
+    const json = await AsyncStorage.getItem(this.storageKey);
+    if (!json || this.login) return;
+    const stored = JSON.parse(json) as AppLine;
+    this.use(stored);
+    if (stored.expiresAt <= Date.now()) this.renewLogin();
+  }
+
+  /** Also renews the TURN credentials, and restores an account that the switch has lost. */
+  renewLogin(afterMs: number = 0): void {
+    if (this.status === 'closed') return;
+    clearTimeout(this.renewTimer);
+    this.renewAt = Date.now() + afterMs;
+    this.renewTimer = setTimeout(() => this.fetchLogin().catch(() => this.retry()), afterMs);
+  }
+
+  check(onAnswer?: () => void): void {
+    this.registration?.check(onAnswer);
+    // Timers stand still while the app is suspended.
+    if (this.renewAt <= Date.now() || this.status === 'down') this.renewLogin();
+  }
+
+  reconnect(): void {
+    if (this.registration) this.registration.reconnect();
+    else this.renewLogin();
+  }
+
+  dial(target: string, intent: DialIntent, mediaStream: MediaStream): RTCSession {
+    if (!this.registration || !this.isReady) throw unreachable();
+    const extraHeaders = [`${INTENT_HEADER}: ${new URLSearchParams(intent)}`];
+    const pcConfig = this.connectionSettings();
+    return this.registration.agent.call(target, { mediaStream, pcConfig, extraHeaders });
+  }
+
+  accept(session: RTCSession, mediaStream: MediaStream): void {
+    session.answer({ mediaStream, pcConfig: this.connectionSettings() });
+  }
+
+  close(): void {
+    this.listeners.clear();
+    this.setStatus('closed');
+    clearTimeout(this.renewTimer);
+    this.registration?.stop();
+  }
+
+  private connectionSettings(): RTCConfiguration {
+    return { iceServers: this.login?.iceServers ?? [] };
+  }
+
+  private async fetchLogin(): Promise<void> {
+    const login = await perform('openLine', { deviceId: await deviceId() });
+    if (this.status === 'closed') return;
+    this.use(login);
+    this.renewLogin(Math.max((login.expiresAt - Date.now()) / 2, RETRY_MS.longest));
+    await AsyncStorage.setItem(this.storageKey, JSON.stringify(login));
+  }
+
+  private retry(): void {
+    this.renewLogin(this.retryMs);
+    this.retryMs = Math.min(this.retryMs * 2, RETRY_MS.longest);
+  }
+
+  private use(login: AppLine): void {
+    if (this.status === 'closed') return;
+    const unchanged = isSameAccount(this.login, login);
+    this.login = login;
+    if (unchanged) return this.isReady ? undefined : this.registration?.check();
+
+    this.registration?.stop();
+    this.noteBreak();
+    this.registration = register(login, {
+      invited: this.onInvite,
+      disconnected: () => this.noteBreak(),
+      registered: () => {
+        this.retryMs = RETRY_MS.first;
+        this.setStatus('ready');
+      },
+      refused: () => {
+        this.noteBreak();
+        this.retry();
+      },
+    });
+  }
+
+  private noteBreak(): void {
+    if (this.status !== 'ready' && this.status !== 'starting') return;
+    this.setStatus('connecting');
+    this.graceTimer = setTimeout(() => this.setStatus('down'), GRACE_MS);
+  }
+
+  private setStatus(status: LineStatus): void {
+    clearTimeout(this.graceTimer);
+    this.status = status;
+    [...this.listeners].forEach((listener) => listener(status));
+  }
+}
