@@ -9,7 +9,7 @@ import { onDemand } from '../utils/onDemand';
 export type MessageSegment = 'voicemail' | 'fax' | 'chat';
 
 export type TabParams = {
-  Calls: { segment?: 'keypad' | 'recent'; number?: string } | undefined;
+  Calls: { segment?: 'keypad' | 'recent' | 'missed'; number?: string } | undefined;
   Messages: { segment?: MessageSegment } | undefined;
   Contacts: undefined;
   Meetings: undefined;

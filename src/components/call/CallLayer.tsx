@@ -1,7 +1,21 @@
-// ─── Slot: CallLayer ─────────────────────────────────────────────────────────
+// ─── Overlay: calls, which live above the navigator ──────────────────────────
 
-import type { ReactNode } from 'react';
+import { Suspense, useEffect, type ReactNode } from 'react';
+
+import { useCallerIds } from '../../hooks/calls/useCallerIds';
+import { useCallStore } from '../../stores/callStore';
+import { onDemand } from '../../utils/onDemand';
+
+const CallScreens = onDemand(() => import('./CallScreens'));
 
 export function CallLayer(): ReactNode {
-  return null;
+  // A ready line can ring at any moment, so the screens are fetched then and not at the first call.
+  const isNeeded = useCallStore(({ line, calls }) => line === 'ready' || calls.length > 0);
+  const callerId = useCallerIds().current?.e164 ?? null;
+
+  useEffect(() => {
+    useCallStore.setState({ callerId });
+  }, [callerId]);
+
+  return <Suspense>{isNeeded && <CallScreens />}</Suspense>;
 }

@@ -1,9 +1,61 @@
 // ─── Screen: the Calls tab ───────────────────────────────────────────────────
 
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
+import { DeskCallCard } from '../../components/calls/DeskCallCard';
+import { Dialpad } from '../../components/calls/Dialpad';
+import { LineBadge } from '../../components/calls/LineBadge';
+import { Guarded } from '../../components/page/Guarded';
 import { TabPage } from '../../components/page/TabPage';
+import { Waiting } from '../../components/ui/Blank';
+import { Segments } from '../../components/ui/Segments';
+import type { TabParams } from '../../navigation/tabs';
+import { useCallStore } from '../../stores/callStore';
+import { onDemand } from '../../utils/onDemand';
+
+const RecentCalls = onDemand(() => import('../../components/calls/RecentCalls'));
+
+const SEGMENTS = [
+  { value: 'keypad', label: 'Dialpad' },
+  { value: 'recent', label: 'Recent' },
+  { value: 'missed', label: 'Missed' },
+] as const;
 
 export default function CallsTab(): ReactNode {
-  return <TabPage title="Calls">{null}</TabPage>;
+  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<TabParams, 'Calls'>>();
+  const deskCalls = useCallStore(useShallow((state) => state.deskCalls));
+  const current = SEGMENTS.find(({ value }) => value === params?.segment)?.value ?? 'keypad';
+
+  return (
+    <TabPage
+      title="Calls"
+      actions={<LineBadge />}
+      controls={
+        <>
+          <Segments
+            label="Calls"
+            segments={SEGMENTS}
+            value={current}
+            onChange={(segment) =>
+              navigation.navigate('Tabs', { screen: 'Calls', params: { segment } })
+            }
+          />
+          {deskCalls.map((call) => (
+            <DeskCallCard key={call.id} call={call} />
+          ))}
+        </>
+      }
+    >
+      {current === 'keypad' ? (
+        <Dialpad key={params?.number} initialNumber={params?.number} />
+      ) : (
+        <Guarded fallback={<Waiting />}>
+          <RecentCalls key={current} missedOnly={current === 'missed'} />
+        </Guarded>
+      )}
+    </TabPage>
+  );
 }

@@ -1,0 +1,96 @@
+// ─── Call: the Active Call screen ────────────────────────────────────────────
+
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
+import { useAction } from '../../hooks/data/useAction';
+import { useBackButton } from '../../hooks/overlays/useBackButton';
+import { moveToCarrier } from '../../services/calling/callCommands';
+import { isLive, type Call } from '../../services/calling/machine/call';
+import { isFailure } from '../../services/calling/machine/ending';
+import { setMinimised } from '../../stores/callStore';
+import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { NavyStage } from '../overlays/NavyStage';
+import { Scroller } from '../page/Scroller';
+import { RoundButton } from '../ui/RoundButton';
+import { Stack } from '../ui/Stack';
+import { CallControls } from './CallControls';
+import { CallFailure } from './CallFailure';
+import { CallNotice, hasNotice } from './CallNotice';
+import { CallerIdLine, CallStatus } from './CallStatus';
+import { OtherParties, WaitingCall } from './OtherParties';
+import { PartyHeading } from './PartyHeading';
+import { QualityPill } from './QualityPill';
+
+function minimise(): void {
+  setMinimised(true);
+}
+
+function TopBar({ call }: { call: Call }): ReactNode {
+  const move = useAction(() => moveToCarrier(call));
+  const link = call.mode === 'carrier' ? call.mode : call.link;
+  useBackButton(minimise);
+
+  return (
+    <Stack across style={styles.bar}>
+      <RoundButton icon="chevron-down" tone="ink" label="Minimise" onPress={minimise} />
+      {link && isLive(call) && <QualityPill link={link} />}
+      <View style={styles.corner}>
+        {call.mode === 'voip' && call.phase === 'connected' && (
+          <RoundButton
+            icon="cellular"
+            tone="ink"
+            label="Move to carrier"
+            busy={move.busy}
+            onPress={move.run}
+          />
+        )}
+      </View>
+    </Stack>
+  );
+}
+
+function pictureSize(short: boolean, crowded: boolean): number | null {
+  if (short) return crowded ? null : 76;
+  return crowded ? 76 : 120;
+}
+
+export function ActiveCallScreen({ call, waiting }: { call: Call; waiting?: Call }): ReactNode {
+  const short = useIsShortScreen();
+  const failed = isFailure(call.ending);
+  const crowded = Boolean(waiting ?? call.server?.others.length) || hasNotice(call);
+
+  return (
+    <NavyStage label="Call">
+      {!failed && <TopBar call={call} />}
+      <Scroller centred>
+        <PartyHeading number={call.number} name={call.name} size={pictureSize(short, crowded)} />
+        {!failed && (
+          <Stack gap="xs">
+            <CallStatus call={call} kind="bar" />
+            {!crowded && <CallerIdLine call={call} />}
+          </Stack>
+        )}
+        <CallNotice call={call} />
+        {isLive(call) && <OtherParties call={call} />}
+        {waiting && <WaitingCall call={waiting} />}
+      </Scroller>
+      <View style={styles.dock}>
+        {failed ? <CallFailure call={call} /> : <CallControls key={call.id} call={call} />}
+      </View>
+    </NavyStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'space-between', paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+  corner: { width: TOUCH_TARGET },
+  dock: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    padding: SPACE.gutter,
+    paddingTop: 0,
+  },
+});

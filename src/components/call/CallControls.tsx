@@ -1,0 +1,90 @@
+// ─── Call: mute, keypad, speaker, hold, transfer, add and hang up ────────────
+
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
+import { consultedParty, isHeld, isLive, type Call } from '../../services/calling/machine/call';
+import { dispatch } from '../../services/calling/phone';
+import { SPACE } from '../../theme/metrics';
+import { onDemand } from '../../utils/onDemand';
+import { Guarded } from '../page/Guarded';
+import { Stack } from '../ui/Stack';
+import { AudioRouteControl } from './AudioRouteControl';
+import { KeypadSheet } from './KeypadSheet';
+import { HangUpButton, RoundControl } from './RoundControl';
+
+const DestinationSheet = onDemand(() => import('./DestinationSheet'));
+
+export function CallControls({ call }: { call: Call }): ReactNode {
+  const { id, muted } = call;
+  const short = useIsShortScreen();
+  const [sheet, setSheet] = useState<'keypad' | 'transfer' | 'add' | null>(null);
+  const close = (): void => setSheet(null);
+
+  const held = isHeld(call);
+  const connected = call.phase === 'connected';
+  const canCommand = connected && call.switchCallId !== null && !consultedParty(call);
+  const isOneToOne = !call.server?.others.length;
+
+  return (
+    <Stack gap={short ? 'row' : 'lg'} style={!short && styles.roomy}>
+      {call.mode === 'voip' && (
+        <Stack across>
+          <RoundControl
+            icon={muted ? 'mic-off' : 'mic'}
+            label="Mute"
+            on={muted}
+            disabled={!isLive(call)}
+            onPress={() => dispatch({ type: 'mute', id, muted: !muted })}
+          />
+          <RoundControl
+            icon="keypad"
+            label="Keypad"
+            disabled={!connected}
+            onPress={() => setSheet('keypad')}
+          />
+          <AudioRouteControl disabled={!isLive(call)} />
+        </Stack>
+      )}
+      <Stack across>
+        <RoundControl
+          icon={held ? 'play' : 'pause'}
+          label={held ? 'Resume' : 'Hold'}
+          fill={held ? 'brand' : undefined}
+          disabled={!canCommand}
+          onPress={() => dispatch({ type: 'hold', id, held: !held })}
+        />
+        <RoundControl
+          icon="arrow-redo"
+          label="Transfer"
+          disabled={!canCommand || !isOneToOne}
+          onPress={() => setSheet('transfer')}
+        />
+        <RoundControl
+          icon="person-add"
+          label="Add person"
+          disabled={!canCommand}
+          onPress={() => setSheet('add')}
+        />
+      </Stack>
+      <HangUpButton
+        size={short ? 58 : 72}
+        onPress={() => dispatch({ type: 'hangUp', id })}
+        style={styles.hangUp}
+      />
+
+      {connected && sheet === 'keypad' && <KeypadSheet callId={id} onClose={close} />}
+      {connected && (sheet === 'transfer' || sheet === 'add') && (
+        <Guarded>
+          <DestinationSheet call={call} purpose={sheet} onClose={close} />
+        </Guarded>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  roomy: { paddingHorizontal: SPACE.row, paddingBottom: SPACE.lg },
+  hangUp: { alignSelf: 'center' },
+});

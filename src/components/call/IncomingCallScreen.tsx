@@ -1,0 +1,88 @@
+// ─── Call: somebody is ringing ───────────────────────────────────────────────
+
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { displayNumber } from '../../../domain/phoneDisplay';
+import { useAccount } from '../../context/AccountContext';
+import { usePartyName } from '../../hooks/contacts/usePartyName';
+import type { Call } from '../../services/calling/machine/call';
+import { dispatch } from '../../services/calling/phone';
+import { CORNER, SPACE } from '../../theme/metrics';
+import { NAVY } from '../../theme/palettes';
+import { NavyStage } from '../overlays/NavyStage';
+import { Scroller } from '../page/Scroller';
+import { Notice } from '../ui/Notice';
+import { RoundButton } from '../ui/RoundButton';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+import { PartyHeading } from './PartyHeading';
+import { HangUpButton } from './RoundControl';
+
+const PULSE_MS = 2000;
+const BUTTON_SIZE = 72;
+
+function Pulse(): ReactNode {
+  const progress = useSharedValue(0);
+  const spread = useAnimatedStyle(() => ({
+    opacity: 0.45 * (1 - progress.get()),
+    transform: [{ scale: 1 + 0.3 * progress.get() }],
+  }));
+
+  useEffect(() => {
+    progress.set(withRepeat(withTiming(1, { duration: PULSE_MS }), -1));
+    return () => progress.set(0);
+  }, [progress]);
+
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.pulse, spread]} />;
+}
+
+function HoldWarning({ call }: { call: Call }): ReactNode {
+  const name = usePartyName(call.number, call.name);
+  return <Notice icon="pause-circle" text={`Answering puts ${name} on hold.`} />;
+}
+
+export function IncomingCallScreen({ call, current }: { call: Call; current?: Call }): ReactNode {
+  const { country } = useAccount().company;
+  const { id, number, name } = call;
+  const dialled = call.server?.callerIdUsed;
+
+  return (
+    <NavyStage label="Incoming call">
+      <Scroller centred>
+        <PartyHeading number={number} name={name} size={120} halo={<Pulse />} />
+        <Words kind="strong" tone="accent" centred>
+          {dialled ? `Calling ${displayNumber(dialled, country)}` : 'Incoming business call'}
+        </Words>
+        {current && <HoldWarning call={current} />}
+      </Scroller>
+      <Stack across style={styles.choices}>
+        <HangUpButton
+          captioned
+          label="Decline"
+          size={BUTTON_SIZE}
+          onPress={() => dispatch({ type: 'hangUp', id })}
+        />
+        <RoundButton
+          captioned
+          fill="success"
+          icon="call"
+          label="Answer"
+          size={BUTTON_SIZE}
+          onPress={() => dispatch({ type: 'answer', id })}
+        />
+      </Stack>
+    </NavyStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  pulse: { borderRadius: CORNER.round, backgroundColor: NAVY.accent },
+  choices: { justifyContent: 'space-around', padding: SPACE.lg, paddingBottom: 48 },
+});

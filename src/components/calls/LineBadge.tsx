@@ -1,0 +1,59 @@
+// ─── Calls: the user's extension, and whether it can take calls ──────────────
+
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '../../context/AccountContext';
+import { useCallStore } from '../../stores/callStore';
+import { useIsOnline } from '../../stores/networkStore';
+import { CORNER, SPACE } from '../../theme/metrics';
+import { bevelOf, themedStyles } from '../../theme/usePalette';
+import { Glyph } from '../ui/Glyph';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+
+const CONNECTING = {
+  text: 'Connecting…',
+  tone: 'warning',
+  icon: 'ellipsis-horizontal-circle',
+} as const;
+const DOWN = { text: 'Can’t take calls', tone: 'danger', icon: 'alert-circle' } as const;
+
+const LOOKS = {
+  starting: CONNECTING,
+  connecting: CONNECTING,
+  closed: CONNECTING,
+  down: DOWN,
+  ready: { text: 'Ready for calls', tone: 'success', icon: 'checkmark-circle' },
+} as const;
+
+export function LineBadge(): ReactNode {
+  const styles = useStyles();
+  const { extension } = useAccount();
+  const line = useCallStore((state) => state.line);
+  const { text, tone, icon } = useIsOnline() ? LOOKS[line] : DOWN;
+
+  return (
+    <Stack across gap="sm" accessible role="status" aria-live="polite" style={styles.badge}>
+      <Glyph name={icon} tone={tone} size={22} />
+      <View>
+        <Words kind="label" maxFontSizeMultiplier={1.3}>
+          Ext. {extension?.number}
+        </Words>
+        <Words kind="tag" tone={tone} maxFontSizeMultiplier={1.3}>
+          {text}
+        </Words>
+      </View>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  badge: {
+    ...bevelOf(palette),
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.row,
+    paddingRight: SPACE.gutter,
+    borderRadius: CORNER.round,
+  },
+}));

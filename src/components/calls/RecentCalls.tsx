@@ -1,0 +1,77 @@
+// ─── Calls: the call log ─────────────────────────────────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CallLog } from '../../../domain/model/call';
+import { useRecentCalls } from '../../hooks/calls/useRecentCalls';
+import { usePartyName } from '../../hooks/contacts/usePartyName';
+import { placeCall } from '../../services/calling/placeCall';
+import { momentText } from '../../utils/timeText';
+import { LiveList } from '../list/LiveList';
+import type { BlankProps } from '../ui/Blank';
+import { Glyph } from '../ui/Glyph';
+import { Monogram } from '../ui/Monogram';
+import { RoundButton } from '../ui/RoundButton';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+import { DIRECTIONS, lengthText } from './callLogLooks';
+
+const NO_CALLS: BlankProps = {
+  icon: 'time-outline',
+  title: 'No calls yet',
+  hint: 'Dial a number, and it will be here to call again with one tap.',
+};
+const NONE_MISSED: BlankProps = {
+  icon: 'checkmark-done-outline',
+  title: 'No missed calls',
+  hint: 'Any that you miss will wait here, even while your phone is off.',
+};
+
+function CallLogRow({ call }: { call: CallLog }): ReactNode {
+  const navigation = useNavigation();
+  const name = usePartyName(call.remoteE164, call.remoteName);
+  const { label, icon, tone } = DIRECTIONS[call.direction];
+  const summary = `${momentText(call.startedAt)} · ${lengthText(call)}`;
+  const isWithheld = call.remoteE164 === '';
+  const openDetail = (): void => navigation.navigate('CallDetail', { callLogId: call.id });
+
+  return (
+    <Row
+      aria-label={`${isWithheld ? name : `Call ${name}`}. ${label}, ${summary}`}
+      title={name}
+      tone={call.direction === 'missed' ? 'danger' : undefined}
+      leading={<Monogram name={name} size={42} icon={isWithheld ? 'eye-off' : undefined} />}
+      detail={
+        <Stack across gap="xs">
+          <Glyph name={icon} tone={tone} size={14} />
+          <Words kind="hint" tone="quiet" style={styles.summary}>
+            {summary}
+          </Words>
+        </Stack>
+      }
+      onPress={isWithheld ? openDetail : () => placeCall(call.remoteE164)}
+      actions={
+        <RoundButton
+          icon="information-circle-outline"
+          label={`Details of the call with ${name}`}
+          onPress={openDetail}
+        />
+      }
+    />
+  );
+}
+
+export default function RecentCalls({ missedOnly }: { missedOnly: boolean }): ReactNode {
+  return (
+    <LiveList
+      list={useRecentCalls(missedOnly)}
+      renderRow={(call) => <CallLogRow call={call} />}
+      empty={missedOnly ? NONE_MISSED : NO_CALLS}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flexShrink: 1 } });

@@ -1,0 +1,120 @@
+// ─── Screen: one call, and how it was handled ────────────────────────────────
+
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+
+import type { CallLog } from '../../../domain/model/call';
+import { MAX_BLOCKED_NUMBERS } from '../../../domain/model/user';
+import { displayNumber } from '../../../domain/phoneDisplay';
+import { Refusal } from '../../../domain/refusal';
+import { PartyHeading } from '../../components/call/PartyHeading';
+import { CallPath } from '../../components/calls/CallPath';
+import { DIRECTIONS, lengthText } from '../../components/calls/callLogLooks';
+import { Pending } from '../../components/list/Pending';
+import { Page } from '../../components/page/Page';
+import { Scroller } from '../../components/page/Scroller';
+import { Fact } from '../../components/ui/Fact';
+import { Pane } from '../../components/ui/Pane';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { Section } from '../../components/ui/Section';
+import { Stack } from '../../components/ui/Stack';
+import { useAccount } from '../../context/AccountContext';
+import { useCallLog } from '../../hooks/calls/useCallLog';
+import { useAction } from '../../hooks/data/useAction';
+import { useParams } from '../../navigation/useParams';
+import { placeCall } from '../../services/calling/placeCall';
+import { changePreferences } from '../../services/session/preferences';
+import { showDone } from '../../stores/toastStore';
+import { momentText } from '../../utils/timeText';
+
+const ACTION = { captioned: true, size: 56 };
+
+function BlockButton({ number }: { number: string }): ReactNode {
+  const { blockedNumbers } = useAccount().user.preferences;
+  const isBlocked = blockedNumbers.includes(number);
+
+  const toggle = useAction(async () => {
+    const others = blockedNumbers.filter((blocked) => blocked !== number);
+    if (others.length >= MAX_BLOCKED_NUMBERS) {
+      throw new Refusal('resource-exhausted', 'Your blocked list is full. Unblock a number first.');
+    }
+    await changePreferences({ blockedNumbers: isBlocked ? others : [...others, number] });
+    showDone(isBlocked ? 'Number unblocked' : 'Number blocked');
+  });
+
+  const label = isBlocked ? 'Unblock' : 'Block';
+  return <RoundButton {...ACTION} icon="ban" tone="danger" label={label} onPress={toggle.run} />;
+}
+
+function Actions({ number }: { number: string }): ReactNode {
+  const copy = useAction(async () => {
+    await setStringAsync(number);
+    showDone('Number copied');
+  });
+
+  return (
+    <Stack across centred gap="xl">
+      <RoundButton
+        {...ACTION}
+        fill="success"
+        icon="call"
+        label="Call back"
+        onPress={() => placeCall(number)}
+      />
+      <RoundButton {...ACTION} icon="copy-outline" label="Copy" onPress={copy.run} />
+      {number.startsWith('+') && <BlockButton number={number} />}
+    </Stack>
+  );
+}
+
+function Detail({ call }: { call: CallLog }): ReactNode {
+  const { country } = useAccount().company;
+  const { direction, remoteE164, callerIdUsed, path } = call;
+
+  return (
+    <Scroller>
+      <PartyHeading number={remoteE164} name={call.remoteName} size={76} />
+      {remoteE164 !== '' && <Actions number={remoteE164} />}
+      <Pane>
+        <Fact name="When" value={momentText(call.startedAt)} />
+        {direction !== 'missed' && (
+          <>
+            <Fact name="Duration" value={lengthText(call)} />
+            <Fact name="Mode" value={call.mode === 'voip' ? 'VoIP' : 'Carrier'} />
+          </>
+        )}
+        {callerIdUsed && (
+          <Fact
+            name={direction === 'out' ? 'Caller ID' : 'They dialled'}
+            value={displayNumber(callerIdUsed, country)}
+          />
+        )}
+      </Pane>
+      {path.length > 0 && (
+        <Section title="How it was handled">
+          <CallPath path={path} />
+        </Section>
+      )}
+    </Scroller>
+  );
+}
+
+export default function CallDetailScreen(): ReactNode {
+  const { row: call, ...status } = useCallLog(useParams<'CallDetail'>().callLogId);
+  return (
+    <Page title={call ? `${DIRECTIONS[call.direction].label} call` : 'Call'}>
+      {call ? (
+        <Detail call={call} />
+      ) : (
+        <Pending
+          status={status}
+          empty={{
+            icon: 'call-outline',
+            title: 'Call not found',
+            hint: 'Look for it under Recent.',
+          }}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+// ─── Test support: making and taking calls in the app ────────────────────────
+
+import type { BrowserContext, Page } from '@playwright/test';
+
+import type { User } from '../../domain/model/user';
+import { displayNumber } from '../../domain/phoneDisplay';
+import { button, expect, field, text } from './app';
+import { addCompany, addDirectNumber, addEmployee, type Person } from './company';
+import { speaking } from './browserAudio';
+
+export const APP_TONE = 1000;
+
+type Prepare = (context: BrowserContext) => Promise<unknown>;
+type OpenApp = (person: Person, path?: string, prepare?: Prepare) => Promise<Page>;
+
+export const shown = (e164: string) => displayNumber(e164, 'GB');
+export const callScreen = (page: Page) => page.getByRole('dialog', { name: 'Call', exact: true });
+export const incomingScreen = (page: Page) => page.getByRole('dialog', { name: 'Incoming call' });
+export const toggle = (page: Page, name: string) => page.getByRole('switch', { name });
+export const radio = (page: Page, name: string) => page.getByRole('radio', { name });
+
+/** A new company with one employee on extension 101, who has a direct number. */
+export async function addOffice(details: Partial<User> = {}) {
+  const company = await addCompany();
+  const employee = await addEmployee(company, '101', details);
+  const { e164: direct } = await addDirectNumber(employee);
+  return { company, employee, direct };
+}
+
+export const expectReady = (page: Page) => expect(text(page, 'Ready for calls')).toBeVisible();
+
+/** Signed in and registered, with APP_TONE as its microphone. */
+export async function openPhone(openApp: OpenApp, person: Person, prepare?: Prepare) {
+  const page = await openApp(person, '/', async (context) => {
+    await speaking(APP_TONE)(context);
+    await prepare?.(context);
+  });
+  await expectReady(page);
+  return page;
+}
+
+export async function dial(page: Page, number: string) {
+  await field(page, 'Number to call').fill(number);
+  await button(page, 'Dial').click();
+}
