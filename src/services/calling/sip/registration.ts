@@ -30,7 +30,7 @@ interface OptionsOutcome {
 declare module 'jssip/lib/UA' {
   // Public, but missing from the package's types.
   interface UA {
-    removeAllListeners(): void;
+    removeAllListeners(): this;
     sendOptions(
       target: string,
       body: undefined,
