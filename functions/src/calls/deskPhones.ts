@@ -19,7 +19,8 @@ async function replaceDeskPhone(user: User, next: SipAccount | null): Promise<vo
 
     for (const { id } of desks) transaction.delete(refTo(SIP_ACCOUNTS, id));
     if (next) transaction.create(refTo(SIP_ACCOUNTS, next.id), next);
-    if (extension) {
+    // The extension may have passed to someone else by now.
+    if (extension && extension.userId === user.id) {
       transaction.update(refTo(extensions, extension.id), { deskDeviceId: next?.id ?? null });
     }
     return desks;

@@ -1,0 +1,34 @@
+// ─── Test support: what the server has recorded about calls ──────────────────
+
+import type { Activity } from '../../domain/callFlow/activity';
+import type { Call } from '../../domain/callFlow/state';
+import { extensionsOf } from '../../domain/model/extension';
+import { liveCalls, openCalls, recentCalls } from '../../domain/queries/calls';
+import type { Employee } from './company';
+import { eventually } from './eventually';
+import { findRow, findRows } from './server';
+
+const MOST_ROWS = 1000;
+
+/** Newest first. */
+export const callLogOf = ({ companyId, extensionId }: Employee) =>
+  findRows(recentCalls(companyId, extensionId), MOST_ROWS);
+
+/** Newest first, with those that have just ended. */
+export const activeCallsOf = ({ companyId, extensionId }: Employee) =>
+  findRows(liveCalls(companyId, extensionId), MOST_ROWS);
+
+export const presenceOf = async ({ companyId, extensionId }: Employee) =>
+  (await findRow(extensionsOf(companyId), extensionId))?.liveCallIds;
+
+/** Waits until this many callers to a business number have got as far as an activity. */
+export function callersReach(calledNumber: string, kind: Activity['kind'], count = 1) {
+  return eventually(async () => {
+    const stored = await findRows(openCalls(), MOST_ROWS);
+    const calls = stored.map(({ state }): Call => JSON.parse(state));
+    const there = calls.filter(
+      (call) => call.calledNumber === calledNumber && call.legs[0].activity.kind === kind,
+    );
+    return there.length >= count;
+  });
+}
