@@ -5,6 +5,7 @@ import { writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 
 import { dependencies } from '../package.json';
+import { bundleFaxPrograms, INSTALL_BROWSER } from './faxPrograms';
 import { assembleIndexes } from './firestoreIndexes';
 import { assembleRules } from './firestoreRules';
 import { fromRoot } from './paths';
@@ -22,12 +23,14 @@ export async function bundleServer(): Promise<void> {
     sourcemap: true,
     external: INSTALLED_PACKAGES,
   });
+  await bundleFaxPrograms(FUNCTIONS_FOLDER);
 
   const manifest = {
     name: 'dialfinch-functions',
     private: true,
     main: 'index.js',
     engines: { node: '22' },
+    scripts: { 'gcp-build': INSTALL_BROWSER },
     dependencies: Object.fromEntries(INSTALLED_PACKAGES.map((name) => [name, dependencies[name]])),
   };
   await writeFile(`${FUNCTIONS_FOLDER}/package.json`, JSON.stringify(manifest, null, 2));

@@ -1,12 +1,13 @@
 // ─── Scripts: packages that the Functions bundle leaves out ──────────────────
 
+import { OFFICE_FONTS, SCRIPT_FONTS } from '../functions/src/fax/conversion/fonts';
 import type { dependencies } from '../package.json';
 
 /** Large, native or WebAssembly packages. A deployment installs them, and code loads them late. */
 export const INSTALLED_PACKAGES: (keyof typeof dependencies)[] = [
   '@hyzyla/pdfium',
+  '@puppeteer/browsers',
   'audio-decode',
-  'docx-preview',
   'file-type',
   'firebase-admin',
   'firebase-functions',
@@ -17,4 +18,6 @@ export const INSTALLED_PACKAGES: (keyof typeof dependencies)[] = [
   'pdf-lib',
   'puppeteer-core',
   'sharp',
+  'utif2',
+  ...[...OFFICE_FONTS, ...SCRIPT_FONTS].map(({ npm }) => npm),
 ];

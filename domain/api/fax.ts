@@ -1,5 +1,63 @@
 // ─── API: faxes ──────────────────────────────────────────────────────────────
 
+import { z } from 'zod';
+
+import { MAX_COVER_NOTE_LENGTH, problemWithFiles, type FaxFileFacts } from '../fax/limits';
+import { e164Field, idField } from '../model/fields';
 import type { Operations } from './operation';
 
-export const faxOperations = {} satisfies Operations;
+/** `sendFax` answers once the pages are made, so that it can refuse a file by name. */
+export const SEND_FAX_TIMEOUT_SEC = 300;
+export const SEND_FAX_TIMEOUT_MS = SEND_FAX_TIMEOUT_SEC * 1000;
+
+export const coverNoteField = z
+  .string()
+  .trim()
+  .max(MAX_COVER_NOTE_LENGTH, `Use at most ${MAX_COVER_NOTE_LENGTH} characters.`);
+
+/** The rules on a fax's content that the form and the server share. */
+export function checkFaxContent(
+  { coverNote, files }: { coverNote: string; files: FaxFileFacts[] },
+  context: z.RefinementCtx,
+): void {
+  const isEmpty = !coverNote && files.length === 0;
+  const message = isEmpty ? 'Attach a file or write a cover note.' : problemWithFiles(files);
+  if (message) context.addIssue({ code: 'custom', path: ['files'], message });
+}
+
+/** Uploaded beforehand under the `faxUploadKey` of its id. */
+const uploadedFile = z.object({
+  id: z.uuid(),
+  name: z.string().max(512),
+  mime: z.string().max(255),
+  sizeBytes: z.number().int().nonnegative(),
+});
+
+const oneFax = z.object({ faxId: idField });
+
+export const faxOperations = {
+  /** The app chooses the id, so a repeated request sends nothing twice. */
+  sendFax: {
+    access: 'member',
+    input: z
+      .object({
+        faxId: z.uuid(),
+        to: e164Field,
+        coverNote: coverNoteField,
+        files: z.array(uploadedFile),
+      })
+      .superRefine(checkFaxContent),
+  },
+  /** Names the try that failed, so that a repeated request dials only once. */
+  retryFax: { access: 'member', input: oneFax.extend({ failedAttemptId: idField.nullable() }) },
+  markFax: {
+    access: 'member',
+    input: oneFax.extend({
+      marks: z.object({ read: z.boolean(), deleted: z.boolean() }).partial(),
+    }),
+  },
+  forwardFax: {
+    access: 'member',
+    input: oneFax.extend({ copyId: z.uuid(), extensionId: idField }),
+  },
+} satisfies Operations;

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { companyCollection } from '../collection';
+import { companyCollection, type Collection } from '../collection';
 import { idField, instantField, mediaKeyField } from './fields';
 
 export const faxSchema = z.object({
@@ -13,10 +13,14 @@ export const faxSchema = z.object({
   /** Empty when withheld. */
   remoteE164: z.string(),
   pages: z.number().int().nonnegative(),
-  /** The PDF; null until conversion has made it. */
+  /** The PDF; null when there are no pages to show. */
   mediaKey: mediaKeyField.nullable(),
   status: z.enum(['queued', 'sending', 'delivered', 'failed', 'received']),
+  /** Why it failed, or why a received one may lack pages. */
   error: z.string().nullable(),
+  /** The FaxCall of the latest try at sending it, which alone may set its status. */
+  attemptId: idField.nullable(),
+  forwardedBy: z.string().nullable(),
   createdAt: instantField,
   read: z.boolean(),
   deleted: z.boolean(),
@@ -25,3 +29,41 @@ export const faxSchema = z.object({
 export type Fax = z.infer<typeof faxSchema>;
 
 export const faxesOf = companyCollection<Fax>('faxes');
+
+export type FaxMarks = Partial<Pick<Fax, 'read' | 'deleted'>>;
+
+export type FaxIdentity = Pick<Fax, 'id' | 'companyId' | 'extensionId'>;
+
+type Essential = 'direction' | 'remoteE164' | 'status' | 'createdAt';
+
+export function newFax(details: FaxIdentity & Pick<Fax, Essential> & Partial<Fax>): Fax {
+  return {
+    pages: 0,
+    mediaKey: null,
+    error: null,
+    attemptId: null,
+    forwardedBy: null,
+    read: details.direction === 'out',
+    deleted: false,
+    deletedAt: null,
+    ...details,
+  };
+}
+
+/** One phone call that carries a fax. No client can read it. */
+export interface FaxCall {
+  id: string;
+  fax: FaxIdentity;
+  direction: Fax['direction'];
+  legId: string;
+  remoteE164: string;
+  ownE164: string;
+  /** `missing` once the switch was seen without its leg, though its ending may be on the way. */
+  state: 'waiting' | 'live' | 'missing' | 'closed';
+  /** When it was queued, and then when it went live. */
+  since: number;
+  /** How many pages it can be expected to carry. */
+  mostPages: number;
+}
+
+export const FAX_CALLS: Collection<FaxCall> = { path: 'faxCalls' };

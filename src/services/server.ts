@@ -1,6 +1,6 @@
 // ─── Service: asking the server to perform an operation ──────────────────────
 
-import { httpsCallable, type FunctionsError } from 'firebase/functions';
+import { httpsCallable, type FunctionsError, type HttpsCallableOptions } from 'firebase/functions';
 
 import { DEDICATED_CALLABLES, SHARED_CALLABLE } from '../../domain/api/callables';
 import type { InputOf, OperationName, ResultOf } from '../../domain/api/catalogue';
@@ -18,9 +18,14 @@ function toRefusal({ code, details }: FunctionsError): Refusal {
 export async function perform<Name extends OperationName>(
   name: Name,
   input: InputOf<Name>,
+  options?: HttpsCallableOptions,
 ): Promise<ResultOf<Name>> {
   const dedicated = DEDICATED_CALLABLES.some((callable: string) => callable === name);
-  const call = httpsCallable(appServices().backend.functions, dedicated ? name : SHARED_CALLABLE);
+  const call = httpsCallable(
+    appServices().backend.functions,
+    dedicated ? name : SHARED_CALLABLE,
+    options,
+  );
   try {
     const { data } = await call(dedicated ? input : { name, input });
     return data as ResultOf<Name>;

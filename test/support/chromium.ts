@@ -1,13 +1,9 @@
 // ─── Test support: the system's Chromium, kept off the network ───────────────
 
-import which from 'which';
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+import { chromiumOnPath } from '../../functions/src/fax/conversion/chromium';
 
 export function chromiumOptions() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  const executablePath = process.env.CHROMIUM_PATH ?? chromiumOnPath();
   if (!executablePath) throw new Error('Chromium is missing: install it, or set CHROMIUM_PATH.');
 
   return {

@@ -1,19 +1,24 @@
 // ─── API: the callable functions ─────────────────────────────────────────────
 
-import { onCall, type CallableFunction } from 'firebase-functions/https';
+import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
 
 import type { DedicatedCallable } from '../../../domain/api/callables';
+import { SEND_FAX_TIMEOUT_SEC } from '../../../domain/api/fax';
 import { dispatch } from './dispatch';
 
 type Callable = CallableFunction<unknown, Promise<unknown>>;
 
-function dedicated(name: DedicatedCallable): Callable {
-  return onCall((request) => dispatch(name, request.data, request));
+function dedicated(name: DedicatedCallable, options: CallableOptions = {}): Callable {
+  return onCall(options, (request) => dispatch(name, request.data, request));
 }
 
 export const startCarrierCall = dedicated('startCarrierCall');
 export const switchToMobile = dedicated('switchToMobile');
-export const sendFax = dedicated('sendFax');
+export const sendFax = dedicated('sendFax', {
+  memory: '1GiB',
+  concurrency: 1,
+  timeoutSeconds: SEND_FAX_TIMEOUT_SEC,
+});
 export const joinConference = dedicated('joinConference');
 export const setMeetingE2ee = dedicated('setMeetingE2ee');
 

@@ -2,5 +2,12 @@
 
 import type { faxOperations } from '../../../domain/api/fax';
 import type { Handlers } from '../core/handlers';
+import { acceptFax } from './acceptFax';
+import { forwardFax, markFax, retryFax } from './ownFaxes';
 
-export const faxHandlers: Handlers<typeof faxOperations> = {};
+export const faxHandlers: Handlers<typeof faxOperations> = {
+  sendFax: acceptFax,
+  retryFax,
+  markFax,
+  forwardFax,
+};

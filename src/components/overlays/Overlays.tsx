@@ -9,6 +9,7 @@ import { useToastStore } from '../../stores/toastStore';
 import { usePalette } from '../../theme/usePalette';
 import { onDemand } from '../../utils/onDemand';
 import { CallLayer } from '../call/CallLayer';
+import { FaxShareListener } from '../fax/FaxShareListener';
 import { MeetingLayer } from '../meetings/MeetingLayer';
 import { PushListener } from '../push/PushListener';
 import { QuestionLayer } from './QuestionLayer';
@@ -24,6 +25,7 @@ export function Overlays(): ReactNode {
       {account?.extension && (
         <AccountContext value={account}>
           <PushListener />
+          <FaxShareListener />
           <MeetingLayer />
           <CallLayer />
         </AccountContext>

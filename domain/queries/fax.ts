@@ -1,0 +1,54 @@
+// ─── Queries: faxes and their calls ──────────────────────────────────────────
+
+import type { Query } from '../collection';
+import { FAX_CALLS, faxesOf, type Fax, type FaxCall } from '../model/fax';
+import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
+
+export function faxesOfExtension(companyId: string, extensionId: string): Query<Fax> {
+  return {
+    from: faxesOf(companyId),
+    where: [
+      ['extensionId', '==', extensionId],
+      ['deleted', '==', false],
+    ],
+    orderBy: [['createdAt', 'desc']],
+  };
+}
+
+export function unreadFaxes(companyId: string, extensionId: string): Query<Fax> {
+  const { where = [], ...rest } = faxesOfExtension(companyId, extensionId);
+  return { ...rest, where: [...where, ['read', '==', false]] };
+}
+
+export function faxesOnTheLine(companyId: string, extensionId: string): Query<Fax> {
+  return {
+    from: faxesOf(companyId),
+    where: [
+      ['extensionId', '==', extensionId],
+      ['status', '==', 'sending'],
+    ],
+  };
+}
+
+export function faxesDeletedBefore(instant: number): Query<Fax> {
+  return { from: faxesOf('any'), everywhere: true, where: [['deletedAt', '<', instant]] };
+}
+
+export function faxNumbersOf(companyId: string, extensionId: string): Query<PhoneNumber> {
+  return {
+    from: PHONE_NUMBERS,
+    where: [
+      ['companyId', '==', companyId],
+      ['route', '==', 'fax'],
+      ['assignedTo', '==', extensionId],
+    ],
+  };
+}
+
+export function faxCallsIn(state: FaxCall['state']): Query<FaxCall> {
+  return { from: FAX_CALLS, where: [['state', '==', state]], orderBy: [['since', 'asc']] };
+}
+
+export function faxCallsBefore(instant: number): Query<FaxCall> {
+  return { from: FAX_CALLS, where: [['since', '<', instant]] };
+}

@@ -1,0 +1,99 @@
+// ─── Fax: turns a request into pages that wait for the line ──────────────────
+
+import type { InputOf } from '../../../domain/api/catalogue';
+import { SEND_FAX_TIMEOUT_MS } from '../../../domain/api/fax';
+import { faxPagesKey } from '../../../domain/fax/keys';
+import { FAX_FILE_TYPES } from '../../../domain/fax/limits';
+import { COMPANIES } from '../../../domain/model/company';
+import { faxesOf, newFax } from '../../../domain/model/fax';
+import type { User } from '../../../domain/model/user';
+import { Refusal } from '../../../domain/refusal';
+import { authoriseDestination, checkDestination } from '../calls/destinations';
+import { extensionIdOf } from '../core/caller';
+import { database, findRow, requireRow } from '../core/database';
+import { forgetAttempts, takeAttempt } from '../core/rateLimit';
+import { settings } from '../core/settings';
+import { putObject } from '../media/objectStore';
+import { paperFor } from './conversion/paper';
+import { programPath } from './conversion/programs';
+import { runConverter } from './conversion/runConverter';
+import { coverFor } from './coverDetails';
+import { queueAttempt } from './dialling';
+import { senderNumbersOf } from './senderNumbers';
+import { readUploads, removeUploads } from './uploads';
+
+type FaxRequest = InputOf<'sendFax'>;
+
+/** Leaves time to fetch the files and to store the pages. */
+const CONVERSION_LIMIT_MS = 0.8 * SEND_FAX_TIMEOUT_MS;
+
+async function prepareAndQueue(
+  { faxId, to, coverNote, files }: FaxRequest,
+  user: User,
+): Promise<void> {
+  const company = await requireRow('company', COMPANIES, user.companyId);
+  checkDestination(company, to, 'to');
+  const numbers = await senderNumbersOf(user);
+
+  const { tiff, pdf, pages } = await runConverter(
+    {
+      files: await readUploads(files, user),
+      cover: coverFor({ company, senderName: user.displayName, numbers, to, note: coverNote }),
+      paper: paperFor(to),
+    },
+    {
+      program: programPath('faxConverter'),
+      timeLimitMs: CONVERSION_LIMIT_MS,
+      chromiumPath: settings().CHROMIUM_PATH,
+    },
+  );
+  await authoriseDestination(user, to, 'to');
+
+  const identity = { id: faxId, companyId: company.id, extensionId: extensionIdOf(user) };
+  const mediaKey = faxPagesKey(identity, 'pdf');
+  await putObject(mediaKey, pdf, FAX_FILE_TYPES.pdf);
+  await putObject(faxPagesKey(identity, 'tiff'), tiff, 'image/tiff');
+
+  const fax = newFax({
+    ...identity,
+    direction: 'out',
+    remoteE164: to,
+    status: 'queued',
+    createdAt: Date.now(),
+    pages,
+    mediaKey,
+  });
+  await database.runTransaction(async (transaction) => {
+    const rival = await findRow(faxesOf(company.id), faxId, transaction);
+    if (!rival) queueAttempt(transaction, fax, numbers.shown);
+  });
+}
+
+/** An app that loses its connection asks again, perhaps while the first request is still at work. */
+async function prepareOnce(request: FaxRequest, user: User): Promise<void> {
+  const key = `prepareFax/${user.companyId}/${request.faxId}`;
+  if (!(await takeAttempt({ key, attempts: 1, windowMs: SEND_FAX_TIMEOUT_MS }))) {
+    throw new Refusal('unavailable', 'That fax is still being prepared.');
+  }
+  try {
+    const earlier = await findRow(faxesOf(user.companyId), request.faxId);
+    if (!earlier) return await prepareAndQueue(request, user);
+    if (earlier.extensionId !== user.extensionId) {
+      throw new Refusal('already-exists', 'That fax belongs to someone else.');
+    }
+  } finally {
+    await forgetAttempts(key);
+  }
+}
+
+/** Once the fax is taken or refused its uploads go: the draft's files are still on the device. */
+export async function acceptFax(request: FaxRequest, user: User): Promise<void> {
+  try {
+    await prepareOnce(request, user);
+  } catch (error) {
+    const isFinal = error instanceof Refusal && error.code !== 'unavailable';
+    if (isFinal) await removeUploads(request.files, user);
+    throw error;
+  }
+  await removeUploads(request.files, user);
+}

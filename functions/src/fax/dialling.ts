@@ -1,0 +1,88 @@
+// ─── Fax: from the queue on to the line, once ────────────────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { serviceCallId } from '../../../domain/callFlow/services';
+import { faxPagesKey } from '../../../domain/fax/keys';
+import { failedBecause } from '../../../domain/fax/outcome';
+import { COMPANIES } from '../../../domain/model/company';
+import { FAX_CALLS, faxesOf, type Fax, type FaxCall } from '../../../domain/model/fax';
+import { faxesOnTheLine } from '../../../domain/queries/fax';
+import { database, findRow, findRows, refTo, requireRow } from '../core/database';
+import { logFailure } from '../core/log';
+import { getObject } from '../media/objectStore';
+import { switchControl } from '../switch/switchControl';
+import { settleAttempt } from './settling';
+
+const RING_SECONDS = 50;
+
+export function queueAttempt(transaction: Transaction, fax: Fax, ownE164: string): void {
+  const { id, companyId, extensionId } = fax;
+  const attemptId = randomUUID();
+  transaction.set(refTo(faxesOf(companyId), id), {
+    ...fax,
+    status: 'queued',
+    error: null,
+    attemptId,
+  });
+  transaction.create(refTo(FAX_CALLS, attemptId), {
+    id: attemptId,
+    fax: { id, companyId, extensionId },
+    direction: 'out',
+    legId: serviceCallId('fax', attemptId),
+    remoteE164: fax.remoteE164,
+    ownE164,
+    state: 'waiting',
+    since: Date.now(),
+    mostPages: fax.pages,
+  });
+}
+
+/** The switch fetches the pages only after the answer, too late to spare the recipient the call. */
+async function areServicesUp({ fax }: FaxCall): Promise<boolean> {
+  const checks = [getObject(faxPagesKey(fax, 'tiff')), switchControl.liveLegIds()];
+  return (await Promise.allSettled(checks)).every(({ status }) => status === 'fulfilled');
+}
+
+/** False when another run has it, or when the user has as many faxes on the line as they may. */
+async function claim({ id, fax }: FaxCall): Promise<boolean> {
+  const company = await requireRow('company', COMPANIES, fax.companyId);
+  const most = company.destinationPolicy.maxSimultaneousCalls;
+
+  return database.runTransaction(async (transaction) => {
+    if ((await findRow(FAX_CALLS, id, transaction))?.state !== 'waiting') return false;
+    const onTheLine = await findRows(
+      faxesOnTheLine(company.id, fax.extensionId),
+      most,
+      transaction,
+    );
+    if (onTheLine.length >= most) return false;
+
+    transaction.update(refTo(FAX_CALLS, id), { state: 'live', since: Date.now() });
+    transaction.update(refTo(faxesOf(company.id), fax.id), { status: 'sending' });
+    return true;
+  });
+}
+
+/** Safe to repeat. A fax that cannot go yet stays queued, and the reconciler tries again. */
+export async function dialFax(call: FaxCall): Promise<void> {
+  if (!(await areServicesUp(call)) || !(await claim(call))) return;
+
+  try {
+    await switchControl.originate({
+      callId: call.legId,
+      legId: call.legId,
+      commandId: 'send',
+      number: call.remoteE164,
+      callerNumber: call.ownE164,
+      seconds: RING_SECONDS,
+    });
+  } catch (error) {
+    logFailure('Dialling a fax failed', error, { faxId: call.fax.id });
+    await settleAttempt(call, failedBecause('The phone service could not place the call.'), {
+      isGuess: true,
+    });
+  }
+}

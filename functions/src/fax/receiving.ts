@@ -1,0 +1,89 @@
+// ─── Fax: answering one, and filing its pages ────────────────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import type { Arrival } from '../../../domain/callFlow/services';
+import { faxPagesKey } from '../../../domain/fax/keys';
+import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '../../../domain/fax/limits';
+import { failedBecause } from '../../../domain/fax/outcome';
+import { FAX_CALLS, faxesOf, newFax, type Fax, type FaxCall } from '../../../domain/model/fax';
+import type { EventOf } from '../../../domain/switchContract/events';
+import { database, findRow, refTo } from '../core/database';
+import { logFailure } from '../core/log';
+import { putObject } from '../media/objectStore';
+import { switchControl } from '../switch/switchControl';
+import { announceFax } from './announce';
+
+const CUT_OFF = 'The call was cut off, so pages may be missing.';
+const UNREADABLE = 'The pages could not be read. Ask the sender to fax them again.';
+
+/** Undefined when the number delivers to nobody. */
+export async function openIncomingCall(
+  legId: string,
+  { companyId, number, from }: Arrival,
+): Promise<FaxCall | undefined> {
+  if (!number?.assignedTo) return undefined;
+
+  const call: FaxCall = {
+    id: legId,
+    fax: { id: randomUUID(), companyId, extensionId: number.assignedTo },
+    direction: 'in',
+    legId,
+    remoteE164: from,
+    ownE164: number.e164,
+    state: 'live',
+    since: Date.now(),
+    mostPages: MAX_FAX_PAGES,
+  };
+  return database.runTransaction(async (transaction) => {
+    const earlier = await findRow(FAX_CALLS, call.id, transaction);
+    if (!earlier) transaction.create(refTo(FAX_CALLS, call.id), call);
+    return earlier ?? call;
+  });
+}
+
+/** Puts a fax in its extension's list with a push, unless it is there already. */
+export async function deliverToExtension(fax: Fax): Promise<void> {
+  const faxes = faxesOf(fax.companyId);
+  await database.runTransaction(async (transaction) => {
+    const earlier = await findRow(faxes, fax.id, transaction);
+    if (!earlier) transaction.create(refTo(faxes, fax.id), fax);
+  });
+  await announceFax(fax);
+}
+
+async function storePages({ fax }: FaxCall, tiff: Uint8Array): Promise<Partial<Fax>> {
+  const { tiffToPdf } = await import('./conversion/tiffToPdf');
+  const converted = await tiffToPdf(tiff).catch((error: unknown) =>
+    logFailure('A received fax is unreadable', error, { faxId: fax.id }),
+  );
+  if (!converted?.pages) {
+    // The operator may yet be able to rescue it.
+    await putObject(faxPagesKey(fax, 'tiff'), tiff, 'image/tiff');
+    return failedBecause(UNREADABLE);
+  }
+
+  const mediaKey = faxPagesKey(fax, 'pdf');
+  await putObject(mediaKey, converted.pdf, FAX_FILE_TYPES.pdf);
+  return { mediaKey, pages: converted.pages };
+}
+
+/** Rejects while the media store is down. The switch's copy goes only once the fax is filed. */
+export async function fileIncomingFax(call: FaxCall, ending: EventOf<'ended'>): Promise<void> {
+  const { recording, faxPages, faxStatus, at } = ending;
+  const tiff = recording && faxPages > 0 && (await switchControl.readRecording(recording));
+
+  if (tiff) {
+    const fax = newFax({
+      ...call.fax,
+      direction: 'in',
+      remoteE164: call.remoteE164,
+      status: 'received',
+      error: faxStatus === 'success' ? null : CUT_OFF,
+      createdAt: at,
+    });
+    await deliverToExtension({ ...fax, ...(await storePages(call, tiff)) });
+  }
+  if (recording) await switchControl.removeRecording(recording);
+  await refTo(FAX_CALLS, call.id).update({ state: 'closed' });
+}

@@ -1,0 +1,80 @@
+// ─── Component: share, forward and delete a fax ──────────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FAX_FILE_TYPES } from '../../../domain/fax/limits';
+import { isUnderWay } from '../../../domain/fax/outcome';
+import type { Extension } from '../../../domain/model/extension';
+import type { Fax } from '../../../domain/model/fax';
+import { useAction } from '../../hooks/data/useAction';
+import { forwardFax, markFax } from '../../services/fax/faxActions';
+import { shareMedia } from '../../services/media/shareMedia';
+import { useIsOnline } from '../../stores/networkStore';
+import { showDone, showFailure, showToast } from '../../stores/toastStore';
+import { DirectorySheet } from '../directory/DirectorySheet';
+import { RoundButton } from '../ui/RoundButton';
+import { Stack } from '../ui/Stack';
+
+export function FaxActions({ fax }: { fax: Fax }): ReactNode {
+  const { id, mediaKey } = fax;
+  const navigation = useNavigation();
+  const online = useIsOnline();
+  const [forwarding, setForwarding] = useState(false);
+
+  const share = useAction(async () => {
+    const name = `Fax ${format(fax.createdAt, 'yyyy-MM-dd HH.mm')}.pdf`;
+    if (mediaKey) await shareMedia(mediaKey, { name, mime: FAX_FILE_TYPES.pdf });
+  });
+
+  const forward = useAction(async (colleague: Extension) => {
+    await forwardFax(id, colleague.id);
+    showDone(`${online ? 'Forwarded' : 'Will be forwarded'} to ${colleague.name}`);
+  });
+
+  const remove = useAction(async () => {
+    navigation.goBack();
+    await markFax(id, { deleted: true });
+    const undo = (): void => void markFax(id, { deleted: false }).catch(showFailure);
+    showToast({ icon: 'trash', title: 'Fax deleted', action: { label: 'Undo', run: undo } });
+  });
+
+  return (
+    <Stack across style={styles.actions}>
+      <RoundButton
+        captioned
+        icon="share-outline"
+        label="Share"
+        disabled={!mediaKey}
+        busy={share.busy}
+        onPress={share.run}
+      />
+      <RoundButton
+        captioned
+        icon="arrow-redo-outline"
+        label="Forward"
+        disabled={!mediaKey}
+        onPress={() => setForwarding(true)}
+      />
+      <RoundButton
+        captioned
+        icon="trash-outline"
+        label="Delete"
+        tone="danger"
+        disabled={isUnderWay(fax)}
+        onPress={remove.run}
+      />
+      <DirectorySheet
+        open={forwarding}
+        title="Forward to"
+        isOffered={(extension) => extension.id !== fax.extensionId && extension.userId !== null}
+        onPick={forward.run}
+        onClose={() => setForwarding(false)}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'space-evenly' } });

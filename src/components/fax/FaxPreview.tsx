@@ -1,0 +1,93 @@
+// ─── Component: a fax's pages, with zoom ─────────────────────────────────────
+
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LEAST_ZOOM, MOST_ZOOM } from '../../../pdfViewer/messages';
+import { usePdfViewer } from '../../hooks/fax/usePdfViewer';
+import type { IconName } from '../../theme/iconName';
+import { CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/usePalette';
+import { Pending } from '../list/Pending';
+import { Glyph } from '../ui/Glyph';
+import { Stack } from '../ui/Stack';
+import { Tap, type TapProps } from '../ui/Tap';
+import { Words } from '../ui/Words';
+import { PdfFrame } from './PdfFrame';
+
+interface FaxPreviewProps {
+  mediaKey: string;
+  pages: number;
+  /** The pages have the whole screen. */
+  expanded: boolean;
+  onExpand(expanded: boolean): void;
+}
+
+const ZOOM_STEP = 1.6;
+
+function Tool({ icon, ...tap }: TapProps & { icon: IconName }): ReactNode {
+  return (
+    <Tap {...tap} style={useStyles().tool}>
+      <Glyph name={icon} size={22} />
+    </Tap>
+  );
+}
+
+export function FaxPreview({ mediaKey, pages, expanded, onExpand }: FaxPreviewProps): ReactNode {
+  const styles = useStyles();
+  const viewer = usePdfViewer(mediaKey);
+  const { frame, page, zoom, zoomTo } = viewer;
+
+  return (
+    <Stack grow>
+      {frame && <PdfFrame {...frame} />}
+      {viewer.loading ? (
+        <View style={StyleSheet.absoluteFill}>
+          <Pending
+            status={viewer}
+            empty={{ icon: 'document-outline', title: 'No pages', hint: 'This fax is empty.' }}
+          />
+        </View>
+      ) : (
+        <Stack across gap="hair" style={styles.tools}>
+          <Words kind="label" maxFontSizeMultiplier={1.3} style={styles.place}>
+            {`Page ${page} of ${pages}`}
+          </Words>
+          <Tool
+            icon="remove"
+            aria-label="Zoom out"
+            disabled={zoom <= LEAST_ZOOM}
+            onPress={() => zoomTo(zoom / ZOOM_STEP)}
+          />
+          <Tool
+            icon="add"
+            aria-label="Zoom in"
+            disabled={zoom >= MOST_ZOOM}
+            onPress={() => zoomTo(zoom * ZOOM_STEP)}
+          />
+          <Tool
+            icon={expanded ? 'contract-outline' : 'expand-outline'}
+            aria-label={expanded ? 'Leave full screen' : 'Full screen'}
+            onPress={() => onExpand(!expanded)}
+          />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ raised, hairline }) => ({
+  tools: {
+    position: 'absolute',
+    bottom: SPACE.md,
+    alignSelf: 'center',
+    paddingRight: SPACE.xs,
+    borderRadius: CORNER.round,
+    borderWidth: 1,
+    borderColor: hairline,
+    backgroundColor: raised,
+    boxShadow: LIFT.card,
+  },
+  place: { paddingLeft: SPACE.gutter, paddingRight: SPACE.xs },
+  tool: { alignItems: 'center', justifyContent: 'center' },
+}));

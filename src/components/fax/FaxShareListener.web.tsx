@@ -1,0 +1,7 @@
+// ─── Component: a browser is handed no shared files ──────────────────────────
+
+import type { ReactNode } from 'react';
+
+export function FaxShareListener(): ReactNode {
+  return null;
+}

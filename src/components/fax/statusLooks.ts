@@ -1,0 +1,24 @@
+// ─── Component: how each fax status is shown ─────────────────────────────────
+
+import type { Fax } from '../../../domain/model/fax';
+import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
+import type { IconName } from '../../theme/iconName';
+import type { Tone } from '../../theme/palettes';
+
+interface StatusLook {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+const LOOKS: Record<Fax['status'], StatusLook> = {
+  queued: { label: 'Queued', icon: 'time-outline', tone: 'warning' },
+  sending: { label: 'Sending', icon: 'paper-plane-outline', tone: 'accent' },
+  delivered: { label: 'Delivered', icon: 'checkmark-done', tone: 'success' },
+  failed: { label: 'Failed', icon: 'alert-circle-outline', tone: 'danger' },
+  received: { label: 'Received', icon: 'document-text-outline', tone: 'accent' },
+};
+
+export function statusLookOf({ status, unsent }: ShownFax): StatusLook {
+  return unsent?.failure ? { ...LOOKS.failed, label: 'Not sent' } : LOOKS[status];
+}

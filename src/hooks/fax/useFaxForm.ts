@@ -1,0 +1,47 @@
+// ─── Hook: the New Fax form ──────────────────────────────────────────────────
+
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { displayNumber } from '../../../domain/phoneDisplay';
+import { useAccount } from '../../context/AccountContext';
+import { faxDraftSchema, type FaxDraft } from '../../services/fax/draft';
+import { queueFax } from '../../services/fax/faxActions';
+import { useQueued } from '../data/useQueued';
+import { useSubmission, type Submission } from '../form/useSubmission';
+
+interface FaxForm {
+  submission: Submission<FaxDraft, FaxDraft>;
+  /** Why the draft that is being edited was not sent. */
+  refusal: string | null;
+}
+
+const EMPTY_DRAFT: FaxDraft = { to: '', coverNote: '', files: [] };
+
+/** With the id of a refused fax, it edits that one. */
+export function useFaxForm(draftId: string | undefined): FaxForm {
+  const navigation = useNavigation();
+  const { user, company, extension } = useAccount();
+  const unsent = useQueued('fax');
+  const [refused] = useState(() => unsent.find(({ id, failure }) => id === draftId && failure));
+
+  async function save(draft: FaxDraft): Promise<void> {
+    if (!extension) return;
+    const faxId = refused?.id ?? randomUUID();
+    const author = { userId: user.id, companyId: company.id, extensionId: extension.id };
+    await queueFax(faxId, { ...draft, author });
+
+    const show = refused ? StackActions.popTo : StackActions.replace;
+    navigation.dispatch(show('Fax', { faxId }));
+  }
+
+  const submission = useSubmission({
+    schema: faxDraftSchema(company.country),
+    initial: refused
+      ? { ...refused.payload, to: displayNumber(refused.payload.to, company.country) }
+      : EMPTY_DRAFT,
+    save,
+  });
+  return { submission, refusal: refused?.failure ?? null };
+}

@@ -1,0 +1,72 @@
+// ─── Screen: one fax, with its status and pages ──────────────────────────────
+
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { displayNumber } from '../../../domain/phoneDisplay';
+import { FaxActions } from '../../components/fax/FaxActions';
+import { FaxPreview } from '../../components/fax/FaxPreview';
+import { FaxStatusCard } from '../../components/fax/FaxStatusCard';
+import { UnsentFaxActions } from '../../components/fax/UnsentFaxActions';
+import { UnsentFaxContents } from '../../components/fax/UnsentFaxContents';
+import { Pending } from '../../components/list/Pending';
+import { Page } from '../../components/page/Page';
+import { Stack } from '../../components/ui/Stack';
+import { useAccount } from '../../context/AccountContext';
+import { useKnownName } from '../../hooks/contacts/usePartyName';
+import { useFax } from '../../hooks/fax/useFax';
+import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
+import { useParams } from '../../navigation/useParams';
+import { markFax } from '../../services/fax/faxActions';
+import { showFailure } from '../../stores/toastStore';
+
+function FaxDetail({ fax }: { fax: ShownFax }): ReactNode {
+  const { id, unsent, mediaKey } = fax;
+  const number = displayNumber(fax.remoteE164, useAccount().company.country);
+  const name = useKnownName(fax.remoteE164);
+  const [expanded, setExpanded] = useState(false);
+
+  const [openedUnread] = useState(!fax.read);
+  useEffect(() => {
+    if (openedUnread) markFax(id, { read: true }).catch(showFailure);
+  }, [id, openedUnread]);
+
+  const actions = unsent ? <UnsentFaxActions unsent={unsent} /> : <FaxActions fax={fax} />;
+  return (
+    <Page
+      title={`${fax.direction === 'out' ? 'Fax to' : 'Fax from'} ${name ?? number}`}
+      subtitle={name ? number : undefined}
+      footer={!expanded && actions}
+    >
+      {!expanded && <FaxStatusCard fax={fax} />}
+      <Stack grow>
+        {unsent && <UnsentFaxContents draft={unsent.payload} />}
+        {mediaKey !== null && (
+          <FaxPreview
+            mediaKey={mediaKey}
+            pages={fax.pages}
+            expanded={expanded}
+            onExpand={setExpanded}
+          />
+        )}
+      </Stack>
+    </Page>
+  );
+}
+
+export default function FaxScreen(): ReactNode {
+  const { row: fax, ...status } = useFax(useParams<'Fax'>().faxId);
+  if (fax) return <FaxDetail key={fax.id} fax={fax} />;
+
+  return (
+    <Page title="Fax">
+      <Pending
+        status={status}
+        empty={{
+          icon: 'trash-outline',
+          title: 'This fax was deleted',
+          hint: 'Go back to see your other faxes.',
+        }}
+      />
+    </Page>
+  );
+}
