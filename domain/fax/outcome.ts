@@ -5,10 +5,7 @@ import type { EventOf } from '../switchContract/events';
 
 export type FaxOutcome = Pick<Fax, 'status' | 'error'>;
 
-type Ending = Pick<
-  EventOf<'ended'>,
-  'cause' | 'answeredAt' | 'faxStatus' | 'faxPages' | 'faxError'
->;
+type Ending = Pick<EventOf<'ended'>, 'cause' | 'answeredAt' | 'faxStatus' | 'faxPages'>;
 
 /** By Q.850 cause. */
 const UNANSWERED: [causes: number[], reason: string][] = [

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import type { Arrival } from '../../../domain/callFlow/services';
 import { faxPagesKey } from '../../../domain/fax/keys';
 import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '../../../domain/fax/limits';
-import { failedBecause } from '../../../domain/fax/outcome';
+import { failedBecause, type FaxOutcome } from '../../../domain/fax/outcome';
 import { FAX_CALLS, faxesOf, newFax, type Fax, type FaxCall } from '../../../domain/model/fax';
 import type { EventOf } from '../../../domain/switchContract/events';
 import { database, findRow, refTo } from '../core/database';
@@ -52,38 +52,45 @@ export async function deliverToExtension(fax: Fax): Promise<void> {
   await announceFax(fax);
 }
 
-async function storePages({ fax }: FaxCall, tiff: Uint8Array): Promise<Partial<Fax>> {
+/** Undefined when no page came through, as when a person rings the fax number. */
+async function storePages(
+  { fax }: FaxCall,
+  tiff: Uint8Array,
+  { faxPages, faxStatus }: EventOf<'ended'>,
+): Promise<(FaxOutcome & Partial<Fax>) | undefined> {
   const { tiffToPdf } = await import('./conversion/tiffToPdf');
   const converted = await tiffToPdf(tiff).catch((error: unknown) =>
     logFailure('A received fax is unreadable', error, { faxId: fax.id }),
   );
-  if (!converted?.pages) {
-    // The operator may yet be able to rescue it.
-    await putObject(faxPagesKey(fax, 'tiff'), tiff, 'image/tiff');
-    return failedBecause(UNREADABLE);
-  }
 
-  const mediaKey = faxPagesKey(fax, 'pdf');
-  await putObject(mediaKey, converted.pdf, FAX_FILE_TYPES.pdf);
-  return { mediaKey, pages: converted.pages };
+  if (converted?.pages) {
+    const mediaKey = faxPagesKey(fax, 'pdf');
+    await putObject(mediaKey, converted.pdf, FAX_FILE_TYPES.pdf);
+    const error = faxStatus === 'success' ? null : CUT_OFF;
+    return { status: 'received', error, mediaKey, pages: converted.pages };
+  }
+  if (faxPages === 0) return undefined;
+
+  // The operator may yet be able to rescue it.
+  await putObject(faxPagesKey(fax, 'tiff'), tiff, 'image/tiff');
+  return failedBecause(UNREADABLE);
 }
 
 /** Rejects while the media store is down. The switch's copy goes only once the fax is filed. */
 export async function fileIncomingFax(call: FaxCall, ending: EventOf<'ended'>): Promise<void> {
-  const { recording, faxPages, faxStatus, at } = ending;
-  const tiff = recording && faxPages > 0 && (await switchControl.readRecording(recording));
+  const { recording, at: createdAt } = ending;
+  const tiff = recording ? await switchControl.readRecording(recording) : undefined;
 
   if (tiff) {
-    const fax = newFax({
+    const stored = await storePages(call, tiff, ending);
+    const arrival = {
       ...call.fax,
       direction: 'in',
       remoteE164: call.remoteE164,
-      status: 'received',
-      error: faxStatus === 'success' ? null : CUT_OFF,
-      createdAt: at,
-    });
-    await deliverToExtension({ ...fax, ...(await storePages(call, tiff)) });
+      createdAt,
+    } as const;
+    if (stored) await deliverToExtension(newFax({ ...arrival, ...stored }));
+    await switchControl.removeRecording(recording);
   }
-  if (recording) await switchControl.removeRecording(recording);
   await refTo(FAX_CALLS, call.id).update({ state: 'closed' });
 }

@@ -1,0 +1,93 @@
+// ─── Call test: faxes over the line ──────────────────────────────────────────
+
+import '../support/environment';
+
+import { FAX_CALLS, faxesOf } from '../../domain/model/fax';
+import { dialFax } from '../../functions/src/fax/dialling';
+import { performAs } from '../support/api';
+import { button, tab, text } from '../support/app';
+import { pdfOf } from '../support/fax/documents';
+import { addFaxOffice, faxRequest, newestFax, settledFax, SUPPLIER } from '../support/fax/faxes';
+import { inkIn, inkMapsOf } from '../support/fax/pages';
+import { asPdf, attach, previewPage, recipientField, statusShown } from '../support/fax/screens';
+import { getObject } from '../support/media';
+import { addPushDevice } from '../support/push';
+import { database, findRow } from '../support/server';
+import { expect, test, TONES } from '../support/telephony/fixtures';
+
+test('acceptance 7: a 2-page PDF goes queued, sending, delivered, and arrives as sent', async ({
+  openApp,
+  trunk,
+}) => {
+  test.slow();
+  const { company, robin, sam, directNumber, faxNumber } = await addFaxOffice();
+  const samsPhone = await addPushDevice(sam);
+  const statuses: string[] = [];
+  const stopWatching = database
+    .collection(faxesOf(company.id).path)
+    .where('direction', '==', 'out')
+    .onSnapshot(({ docs }) => statuses.push(...docs.map((fax) => fax.get('status'))));
+
+  const page = await openApp(robin, '/new-fax');
+  await recipientField(page).fill(faxNumber);
+  await attach(page, 'Files or cloud', [asPdf('Supply agreement.pdf', await pdfOf(2))]);
+  await button(page, 'Send').click();
+
+  await expect(statusShown(page, 'Queued')).toBeVisible();
+  await expect(statusShown(page, 'Sending')).toBeVisible({ timeout: 60_000 });
+  await trunk.loopBack(faxNumber);
+  await expect(statusShown(page, 'Delivered')).toBeVisible({ timeout: 120_000 });
+  await expect(previewPage(page, 'Page 1 of 2')).toBeVisible();
+  stopWatching();
+  expect(statuses).toEqual(['queued', 'sending', 'delivered']);
+
+  const [sent, received] = await Promise.all([newestFax(robin), newestFax(sam)]);
+  expect(received).toMatchObject({ remoteE164: directNumber, pages: 2, error: null });
+  const arrived = await inkMapsOf(await getObject(received.mediaKey!));
+  expect(arrived).toEqual(await inkMapsOf(await getObject(sent.mediaKey!)));
+  expect(inkIn(arrived[1], { left: 38, right: 58, top: 15, bottom: 19 })).toBeGreaterThan(0.95);
+  expect(await samsPhone.latestAlert()).toMatchObject({
+    body: '2 pages',
+    target: { faxId: received.id },
+  });
+
+  const samsPage = await openApp(sam);
+  await tab(samsPage, 'Messages').click();
+  await tab(samsPage, 'Fax, 1 unread').click();
+  await expect(text(samsPage, 'Received · 2 pages')).toBeVisible();
+});
+
+test('busy, no answer and a voice each fail plainly, and nothing repeated dials twice', async ({
+  trunk,
+}) => {
+  const { robin, directNumber } = await addFaxOffice();
+  const phone = await addPushDevice(robin);
+  const request = await faxRequest(robin, SUPPLIER, { 'order.pdf': await pdfOf(1) });
+  const { faxId } = request;
+
+  async function retryTwice() {
+    const retry = { faxId, failedAttemptId: (await settledFax(robin, faxId)).attemptId };
+    await Promise.all([performAs(robin, 'retryFax', retry), performAs(robin, 'retryFax', retry)]);
+    return trunk.nextCall(SUPPLIER);
+  }
+
+  await performAs(robin, 'sendFax', request);
+  const first = await trunk.nextCall(SUPPLIER);
+  expect(first.callerNumber).toBe(directNumber);
+  first.reject(486);
+  const busy = await settledFax(robin, faxId);
+  expect(busy).toMatchObject({ status: 'failed', error: 'The line was busy.' });
+  expect(await phone.latestAlert()).toMatchObject({ title: 'Fax to 0161 496 0777 failed' });
+
+  await performAs(robin, 'sendFax', request);
+  await dialFax({ ...(await findRow(FAX_CALLS, busy.attemptId!))!, state: 'waiting' });
+
+  (await retryTwice()).reject(480);
+  expect((await settledFax(robin, faxId)).error).toBe('Nobody answered.');
+
+  const person = (await retryTwice()).answer(TONES.low);
+  await person.hearsSound();
+  await person.hangUp();
+  expect((await settledFax(robin, faxId)).error).toMatch(/no fax machine/);
+  expect(trunk.incoming).toHaveLength(3);
+});

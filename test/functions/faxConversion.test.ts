@@ -1,0 +1,153 @@
+// ─── Functions test: turning files into fax pages ────────────────────────────
+
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
+
+import { PDFDocument } from 'pdf-lib';
+import sharp from 'sharp';
+
+import { LOOPBACK } from '../../dev/addresses';
+import type { Cover } from '../../functions/src/fax/conversion/coverPage';
+import { A4 } from '../../functions/src/fax/conversion/paper';
+import { runConverter } from '../../functions/src/fax/conversion/runConverter';
+import { tiffToPdf } from '../../functions/src/fax/conversion/tiffToPdf';
+import { typeset } from '../../functions/src/fax/conversion/typesetter';
+import { fromRoot } from '../../scripts/paths';
+import { faxTiff, lockedPdf, pdfOf, photo, sidewaysJpeg } from '../support/fax/documents';
+import { inkIn, inkMapsOf } from '../support/fax/pages';
+import { paragraph, PICTURE, table, wordDocument } from '../support/fax/wordDocument';
+
+const CONVERTER = {
+  program: fromRoot('functions/dist/faxConverter.js'),
+  timeLimitMs: 55_000,
+  chromiumPath: process.env.CHROMIUM_PATH,
+};
+
+const coverWith = (note: string): Cover => ({
+  companyName: 'Alder & Finch',
+  facts: [['From', 'Zoë']],
+  note,
+});
+
+function convert(files: Uint8Array[], cover: Cover | null = null, converter = {}) {
+  const named = files.map((bytes, index) => ({ name: `file ${index + 1}`, bytes }));
+  return runConverter({ files: named, cover, paper: A4 }, { ...CONVERTER, ...converter });
+}
+
+const pagesOf = async (files: Uint8Array[], cover?: Cover) =>
+  inkMapsOf((await convert(files, cover)).pdf);
+
+test('a photo comes out upright, on white, with faint lines kept in the shadow', async () => {
+  const heic = readFileSync(fromRoot('test/support/fax/form.heic'));
+  const pages = await pagesOf([await sidewaysJpeg(), await photo().png().toBuffer(), heic]);
+
+  expect(pages).toHaveLength(3);
+  for (const page of pages) {
+    expect(inkIn(page, { left: 16, right: 28, top: 12, bottom: 21 })).toBeGreaterThan(0.95);
+    expect(inkIn(page, { top: 88 })).toBeLessThan(0.001);
+    expect(inkIn(page, { left: 20, right: 80, top: 80, bottom: 86 })).toBeGreaterThan(0.02);
+  }
+});
+
+test('landscape, rotated, tiny and huge pages all fill a sheet', async () => {
+  const pdf = await pdfOf([
+    { size: [842, 595] },
+    { rotation: 90 },
+    { size: [298, 420] },
+    { size: [1191, 1684] },
+  ]);
+  const { tiff, pdf: preview } = await convert([pdf]);
+
+  expect(await sharp(tiff).metadata()).toMatchObject({ ...A4, pages: 4 });
+  const [landscape, rotated, tiny, huge] = await inkMapsOf(preview);
+  expect(inkIn(landscape, { left: 21, right: 27, top: 77, bottom: 91 })).toBeGreaterThan(0.95);
+  expect(inkIn(rotated, { left: 38, right: 58, top: 15, bottom: 19 })).toBeGreaterThan(0.95);
+  expect(inkIn(tiny, { left: 90, right: 98 })).toBeGreaterThan(0.01);
+  expect(inkIn(huge, { top: 90, bottom: 95 })).toBeGreaterThan(0.01);
+});
+
+test('a Word document keeps its picture and table, with a header and footer on every page', async () => {
+  const rows = Array.from({ length: 35 }, (_, index) => [`Item ${index}`, 'Дуб 橡木 بلوط']);
+  const pages = await pagesOf([await wordDocument(PICTURE, table(rows))]);
+
+  expect(pages).toHaveLength(2);
+  expect(inkIn(pages[0], { left: 15, right: 35, top: 10, bottom: 24 })).toBeGreaterThan(0.95);
+  for (const page of pages) {
+    expect(inkIn(page, { bottom: 7 })).toBeGreaterThan(0.001);
+    expect(inkIn(page, { top: 91 })).toBeGreaterThan(0.0005);
+  }
+});
+
+test('a cover is one page at the front, and its note stays text', async () => {
+  const note = `<div style="background: black; height: 20cm">Voilà</div>${'\nà'.repeat(300)}`;
+  const [cover, ...rest] = await pagesOf([await pdfOf(1)], coverWith(note));
+
+  expect(rest).toEqual(await pagesOf([await pdfOf(1)]));
+  expect(inkIn(cover)).toBeGreaterThan(0.003);
+  expect(inkIn(cover)).toBeLessThan(0.05);
+});
+
+test('the typesetter reaches no server', async () => {
+  const connected = jest.fn((socket) => socket.destroy());
+  const server = createServer(connected).listen(0, LOOPBACK);
+  await once(server, 'listening');
+  const url = `http://${LOOPBACK}:${(server.address() as AddressInfo).port}/`;
+
+  await typeset(async (page) => {
+    await expect(page.evaluate(`fetch('${url}')`)).rejects.toThrow('Failed to fetch');
+    await expect(page.addStyleTag({ url })).rejects.toThrow();
+  }).finally(() => server.close());
+  expect(connected).not.toHaveBeenCalled();
+});
+
+const blank = (side: number) =>
+  sharp({ create: { width: side, height: side, channels: 3, background: 'white' } });
+
+test.each([
+  ['a locked PDF', lockedPdf, 'is locked with a password'],
+  ['a PDF that is cut short', async () => (await pdfOf(1)).subarray(0, 200), 'is damaged'],
+  ['a JPEG that is cut short', async () => (await sidewaysJpeg()).subarray(0, 9000), 'is damaged'],
+  ['a Word document of broken XML', () => wordDocument('<w:p>'), 'is damaged'],
+  ['an empty file', async () => Buffer.alloc(0), 'is damaged'],
+  ['a GIF', () => blank(8).gif().toBuffer(), 'can’t be faxed'],
+  ['200 pages after the first', () => pdfOf(200), 'takes this fax over the limit of 200 pages'],
+  ['64 megapixels', () => blank(8000).png().toBuffer(), 'is too large'],
+  [
+    'an archive that unpacks to 70 MB',
+    () => wordDocument(paragraph(' '.repeat(70e6))),
+    'is too large',
+  ],
+])('%s is refused by name', async (_, make, words) => {
+  await expect(convert([await pdfOf(1), await make()])).rejects.toThrow(`“file 2” ${words}`);
+});
+
+test('conversion is stopped at its time limit', async () => {
+  const converting = convert([await pdfOf(200)], null, { timeLimitMs: 2000 });
+  await expect(converting).rejects.toThrow(/too large or complex|could not be prepared/);
+});
+
+test('a missing Chromium is not blamed on the document', async () => {
+  const converting = convert([await wordDocument(paragraph('Hello'))], null, {
+    chromiumPath: '/nowhere',
+  });
+  await expect(converting).rejects.toThrow('The pages could not be prepared');
+});
+
+test.each([
+  [204, 98],
+  [204, 196],
+  [204, 391],
+  [300, 300],
+  [408, 391],
+])('a fax received at %i by %i dots an inch keeps its proportions', async (across, down) => {
+  const { pdf, pages } = await tiffToPdf(await faxTiff(2, across, down));
+  const { width, height } = (await PDFDocument.load(pdf)).getPage(1).getSize();
+
+  expect(pages).toBe(2);
+  expect(width / 72).toBeCloseTo(8.47, 1);
+  expect(height / 72).toBeCloseTo(11.69, 1);
+  const [, second] = await inkMapsOf(pdf);
+  expect(inkIn(second, { left: 25, right: 34, top: 10, bottom: 16 })).toBeGreaterThan(0.95);
+  expect(inkIn(second) * 8.47 * 11.69).toBeCloseTo(1, 1);
+});
