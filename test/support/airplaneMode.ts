@@ -8,6 +8,8 @@ import { localUrl } from '../../dev/addresses';
 export async function setAirplaneMode(context: BrowserContext, on: boolean) {
   const ownFiles = `${localUrl('app')}/**`;
   if (on) {
+    // To Chromium a page served by this route is not local, and needs leave to reach the emulators.
+    await context.grantPermissions(['local-network-access']);
     await context.route(ownFiles, async (route) => {
       const file = await fetch(route.request().url());
       const body = Buffer.from(await file.arrayBuffer());

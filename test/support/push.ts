@@ -5,9 +5,10 @@ import { randomUUID } from 'node:crypto';
 import type { RelayedPush } from '../../dev/servers/push/start';
 import { openJournal } from '../../dev/stack/journal';
 import { pushRegistrationsOf, type PushRegistration, type PushTokens } from '../../domain/push';
+import { registrationsOfUser } from '../../domain/queries/push';
 import { eventually } from './eventually';
 import { STACK_FOLDER } from './folders';
-import { refTo } from './server';
+import { findRows, refTo } from './server';
 
 const journal = openJournal<RelayedPush>(STACK_FOLDER, 'push');
 
@@ -39,3 +40,11 @@ export async function addPushDevice(person: { id: string }, tokens: Partial<Push
     latestWakeUp: () => eventually(() => wakeUps().at(-1)),
   };
 }
+
+export async function registeredTokensOf(person: { id: string }) {
+  return (await findRows(registrationsOfUser(person.id), 10)).map(({ token }) => token);
+}
+
+/** Waits until this person's open app can be pushed to, and gives its token. */
+export const untilRegistered = (person: { id: string }) =>
+  eventually(async () => (await registeredTokensOf(person))[0]);

@@ -1,9 +1,8 @@
 // ─── Audio: bringing any sound to a telephone's rate and loudness ────────────
 
-import { WaveFile } from 'wavefile';
-
 import { CLIP_SAMPLE_RATE } from '../../../domain/model/audio';
 import type { MonoAudio } from './decode';
+import { resample } from './resample';
 
 /** About 3 dB under what 16 bits hold. */
 const TARGET_PEAK = 23_000;
@@ -14,11 +13,7 @@ const QUIETEST_PEAK_RAISED_FULLY = 0.1;
 
 /** Undefined when there is nothing to hear. */
 export function toTelephoneAudio({ samples, sampleRate }: MonoAudio): Int16Array | undefined {
-  const wav = new WaveFile();
-  wav.fromScratch(1, sampleRate, '32f', samples);
-  if (sampleRate !== CLIP_SAMPLE_RATE) wav.toSampleRate(CLIP_SAMPLE_RATE);
-  const resampled = wav.getSamples(true);
-
+  const resampled = resample(samples, sampleRate, CLIP_SAMPLE_RATE);
   const peak = resampled.reduce((highest, sample) => Math.max(highest, Math.abs(sample)), 0);
   if (!(peak > SILENT_PEAK)) return undefined;
   const gain = TARGET_PEAK / Math.max(peak, QUIETEST_PEAK_RAISED_FULLY);

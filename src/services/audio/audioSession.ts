@@ -3,6 +3,7 @@
 import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 
 import { Refusal } from '../../../domain/refusal';
+import { isOnCall, useCallStore } from '../../stores/callStore';
 import { useCoverStore } from '../../stores/coverStore';
 
 const MODES = {
@@ -12,20 +13,22 @@ const MODES = {
   microphone: { allowsRecording: true, shouldRouteThroughEarpiece: false },
 } satisfies Record<string, Partial<AudioMode>>;
 
-function isOnACall(): boolean {
-  return useCoverStore.getState().covers > 0;
+function isAudioTaken(): boolean {
+  return isOnCall() || useCoverStore.getState().covers > 0;
 }
 
-/** Returns the function that stops watching. */
+/** A meeting counts as a call. Returns the function that stops watching. */
 export function whenACallStarts(giveWay: () => void): () => void {
-  return useCoverStore.subscribe(() => {
-    if (isOnACall()) giveWay();
-  });
+  function check(): void {
+    if (isAudioTaken()) giveWay();
+  }
+  const stops = [useCallStore.subscribe(check), useCoverStore.subscribe(check)];
+  return () => stops.forEach((stop) => stop());
 }
 
 /** Changing the mode in mid-call would cut off the call's microphone. */
 export async function borrowAudio(use: keyof typeof MODES): Promise<void> {
-  if (isOnACall()) throw new Refusal('failed-precondition', 'Finish your call first.');
+  if (isAudioTaken()) throw new Refusal('failed-precondition', 'Finish your call first.');
   await setAudioModeAsync({ ...MODES[use], playsInSilentMode: true, interruptionMode: 'doNotMix' });
 }
 
