@@ -1,0 +1,51 @@
+// ─── Test support: a company's set-up held in memory ─────────────────────────
+
+import type { Collection, Filter, Query } from '../../collection';
+import type { Setup } from '../flow';
+
+function passes<Row>(row: Row, [field, operator, value]: Filter<Row>) {
+  if (operator === '==') return row[field] === value;
+  if (operator === 'in') return (value as unknown[]).includes(row[field]);
+  if (operator === 'array-contains') return (row[field] as unknown[]).includes(value);
+  throw new Error(`The call flow is not expected to use ${operator}.`);
+}
+
+export class MemorySetup implements Setup {
+  readonly pins = new Map<string, string>();
+  private readonly collections = new Map<string, Map<string, unknown>>();
+
+  rowsOf<Row>({ path }: Collection<Row>) {
+    if (!this.collections.has(path)) this.collections.set(path, new Map());
+    return this.collections.get(path) as Map<string, Row>;
+  }
+
+  /** The row itself is kept, so a test changes the set-up by changing the row. */
+  put<Row extends { id: string }>(collection: Collection<Row>, row: Row) {
+    this.rowsOf(collection).set(row.id, row);
+    return row;
+  }
+
+  async find<Row>(collection: Collection<Row>, id: string) {
+    if (!/^[^/]+$/.test(id)) throw new Error(`Firestore would reject the id "${id}".`);
+    return this.rowsOf(collection).get(id);
+  }
+
+  async list<Row>({ from, where = [], orderBy = [] }: Query<Row>, limit: number) {
+    const rows = [...this.rowsOf(from).values()].filter((row) =>
+      where.every((filter) => passes(row, filter)),
+    );
+    for (const [field, direction] of orderBy) {
+      rows.sort((a, b) => Number(a[field] > b[field]) - Number(a[field] < b[field]));
+      if (direction === 'desc') rows.reverse();
+    }
+    return rows.slice(0, limit);
+  }
+
+  async soundOf(mediaKey: string) {
+    return `https://media.example/${mediaKey}`;
+  }
+
+  async opensBox(_companyId: string, boxId: string, pin: string) {
+    return this.pins.get(boxId) === pin;
+  }
+}

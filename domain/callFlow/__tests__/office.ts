@@ -1,0 +1,95 @@
+// ─── Test support: a company that the call flow can route calls in ───────────
+
+import { queueRow, receptionistRow, ruleRow } from '../../../test/support/callHandlingRows';
+import { answeringRulesOf, type AnsweringRule } from '../../model/answeringRule';
+import {
+  queuesOf,
+  receptionistsOf,
+  type AutoReceptionist,
+  type Queue,
+} from '../../model/callHandling';
+import { COMPANIES, newCompany } from '../../model/company';
+import { extensionClaimsOf, extensionsOf } from '../../model/extension';
+import { PHONE_NUMBERS, type NumberRoute } from '../../model/phoneNumber';
+import { SIP_ACCOUNTS, type DeviceKind } from '../../model/sipAccount';
+import { USERS } from '../../model/user';
+import { voicemailBoxesOf } from '../../model/voicemail';
+import { newExtension, newUser, personalBoxFor } from '../../people';
+import { MemorySetup } from './memorySetup';
+
+export const COMPANY_ID = 'alder';
+export const SHARED_BOX_ID = 'box-shared';
+
+export type Worker = ReturnType<Office['hire']>;
+
+const companyId = COMPANY_ID;
+
+export class Office extends MemorySetup {
+  readonly company = this.put(
+    COMPANIES,
+    newCompany({ id: companyId, name: 'Alder & Finch', country: 'GB', timeZone: 'Europe/London' }),
+  );
+
+  readonly sharedBox = this.put(voicemailBoxesOf(companyId), {
+    id: SHARED_BOX_ID,
+    companyId,
+    name: 'Enquiries',
+    kind: 'shared',
+    memberExtensionIds: [],
+    greetingId: null,
+  });
+
+  addNumber(route: NumberRoute, assignedTo: string | null, label = '') {
+    const e164 = `+441134960${String(this.rowsOf(PHONE_NUMBERS).size).padStart(3, '0')}`;
+    const number = { id: e164, e164, companyId, country: 'GB', type: 'local' } as const;
+    return this.put(PHONE_NUMBERS, { ...number, route, assignedTo, label }).e164;
+  }
+
+  addAccount(userId: string, kind: DeviceKind) {
+    const id = kind[0] + String(this.rowsOf(SIP_ACCOUNTS).size).padStart(9, '0');
+    const account = { id, kind, companyId, userId, deviceId: null, password: '', lastUsedAt: 0 };
+    return this.put(SIP_ACCOUNTS, account).id;
+  }
+
+  /** Someone with an extension, a box, a direct number, an app and a desk phone. */
+  hire(number: string, name = `Person ${number}`) {
+    const [id, userId, boxId] = [`ext-${number}`, `user-${number}`, `box-${number}`];
+    const person = { companyId, displayName: name, email: '', invitedAt: null };
+    const blank = structuredClone(newUser({ ...person, id: userId, role: 'employee' }));
+    const user = this.put(USERS, { ...blank, extensionId: id });
+    const extension = this.put(
+      extensionsOf(companyId),
+      newExtension({ id, companyId, number, name, userId, voicemailBoxId: boxId }),
+    );
+    this.put(extensionClaimsOf(companyId), { id: number, extensionId: id });
+    return {
+      id,
+      user,
+      extension,
+      box: this.put(voicemailBoxesOf(companyId), personalBoxFor(extension)),
+      e164: this.addNumber('extension', id, 'Direct line'),
+      app: this.addAccount(userId, 'app'),
+      desk: this.addAccount(userId, 'desk'),
+    };
+  }
+
+  addRule({ id }: { id: string }, details: Partial<AnsweringRule>) {
+    return this.put(answeringRulesOf(companyId), ruleRow(id, details));
+  }
+
+  addQueue(members: { id: string }[], details: Partial<Queue> = {}) {
+    const memberExtensionIds = members.map(({ id }) => id);
+    const row = queueRow(companyId, {
+      memberExtensionIds,
+      overflowBoxId: SHARED_BOX_ID,
+      ...details,
+    });
+    this.put(queuesOf(companyId), row);
+    return { id: row.id, e164: this.addNumber('queue', row.id, 'Sales line') };
+  }
+
+  addReceptionist(details: Partial<AutoReceptionist> = {}) {
+    const { id } = this.put(receptionistsOf(companyId), receptionistRow(companyId, details));
+    return { id, e164: this.addNumber('receptionist', id, 'Main number') };
+  }
+}
