@@ -1,6 +1,6 @@
 // ─── Call: the Active Call screen ────────────────────────────────────────────
 
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
@@ -13,6 +13,7 @@ import { setMinimised } from '../../stores/callStore';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
+import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
 import { CallControls } from './CallControls';
@@ -27,8 +28,31 @@ function minimise(): void {
   setMinimised(true);
 }
 
+function MoreButton({ call }: { call: Call }): ReactNode {
+  const [open, setOpen] = useState(false);
+  const { run, busy } = useAction(() => moveToCarrier(call));
+  const move: MenuItem = {
+    icon: 'cellular',
+    title: 'Move to carrier',
+    detail: 'Rings your mobile, and the call carries on there.',
+    run,
+  };
+
+  return (
+    <>
+      <RoundButton
+        icon="ellipsis-horizontal"
+        tone="ink"
+        label="More"
+        busy={busy}
+        onPress={() => setOpen(true)}
+      />
+      <MenuSheet open={open} title="This call" items={[move]} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
 function TopBar({ call }: { call: Call }): ReactNode {
-  const move = useAction(() => moveToCarrier(call));
   const link = call.mode === 'carrier' ? call.mode : call.link;
   useBackButton(minimise);
 
@@ -37,15 +61,7 @@ function TopBar({ call }: { call: Call }): ReactNode {
       <RoundButton icon="chevron-down" tone="ink" label="Minimise" onPress={minimise} />
       {link && isLive(call) && <QualityPill link={link} />}
       <View style={styles.corner}>
-        {call.mode === 'voip' && call.phase === 'connected' && (
-          <RoundButton
-            icon="cellular"
-            tone="ink"
-            label="Move to carrier"
-            busy={move.busy}
-            onPress={move.run}
-          />
-        )}
+        {call.mode === 'voip' && call.phase === 'connected' && <MoreButton call={call} />}
       </View>
     </Stack>
   );

@@ -14,6 +14,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, LIFT, SPACE } from '../../theme/metrics';
 import { NAVY } from '../../theme/palettes';
 import { PaletteOverride } from '../../theme/usePalette';
+import { Tap } from '../ui/Tap';
+import { HangUpButton } from './RoundControl';
+
+interface FloatingCardProps {
+  label: string;
+  open: { label: string; run(): void };
+  end: { label: string; run(): void };
+  children: ReactNode;
+}
 
 const WIDTH = 116;
 const HEIGHT = 164;
@@ -22,13 +31,7 @@ const BAR_HEIGHT = 72;
 const TAB_BAR_HEIGHT = 92;
 const DRAG_AFTER = 8;
 
-export function FloatingCard({
-  label,
-  children,
-}: {
-  label: string;
-  children: ReactNode;
-}): ReactNode {
+export function FloatingCard({ label, open, end, children }: FloatingCardProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const span = width - WIDTH - 2 * SPACE.gutter;
@@ -44,8 +47,17 @@ export function FloatingCard({
     ],
   }));
 
+  // In a browser a drag ends with a click on whatever was grabbed.
+  const dragged = useSharedValue(false);
+  const unlessDragged = (run: () => void) => (): void => {
+    if (!dragged.get()) run();
+    dragged.set(false);
+  };
+
   const drag = Gesture.Pan()
     .minDistance(DRAG_AFTER)
+    .onBegin(() => dragged.set(false))
+    .onStart(() => dragged.set(true))
     .onChange(({ changeX, changeY }) => {
       across.set(across.get() + changeX / span);
       down.set(clamp(down.get() + changeY, top, lowest));
@@ -56,7 +68,10 @@ export function FloatingCard({
     <PaletteOverride value={NAVY}>
       <GestureDetector gesture={drag}>
         <Animated.View role="region" aria-label={label} style={[styles.card, position]}>
-          {children}
+          <Tap aria-label={open.label} onPress={unlessDragged(open.run)} style={styles.face}>
+            {children}
+          </Tap>
+          <HangUpButton label={end.label} onPress={unlessDragged(end.run)} style={styles.end} />
         </Animated.View>
       </GestureDetector>
     </PaletteOverride>
@@ -79,4 +94,6 @@ const styles = StyleSheet.create({
     backgroundColor: NAVY.raised,
     boxShadow: LIFT.glow,
   },
+  face: { alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.xs },
+  end: { alignSelf: 'center' },
 });
