@@ -35,11 +35,14 @@ function start(onAction: (action: SystemAction) => void): void {
   native.addListener('action', onAction);
 }
 
-/** One notification stands for all calls: the one that rings, or else the one being spoken on. */
+/**
+ * One notification stands for all calls: the one that rings, or else the one being spoken on. It is
+ * presented again at each stage, as the microphone may have been allowed in between.
+ */
 function present(calls: SystemCall[]): void {
   const ringing = calls.find(({ stage }) => stage === 'ringing');
   const call = ringing ?? calls.find(({ held }) => !held) ?? calls[0];
-  const description = call && [call.id, call.name, call === ringing].join();
+  const description = call && [call.id, call.name, call.stage].join();
   if (description === presented) return;
   presented = description;
 
@@ -50,7 +53,6 @@ function present(calls: SystemCall[]): void {
 }
 
 export const callService = {
-  isPresent: native !== null,
   start,
   present,
   silence: (): void => native?.silence(),

@@ -1,5 +1,6 @@
 // ─── Device: what CallKit and ConnectionService report ───────────────────────
 
+import { Platform } from 'react-native';
 import CallKeep, { type InitialEvents } from 'react-native-callkeep';
 import { RTCAudioSession } from 'react-native-webrtc';
 
@@ -9,12 +10,15 @@ import type { SystemAction } from './systemCall';
 interface CallKeepWatcher {
   acted(action: SystemAction): void;
   displayed(id: string): void;
+  /** The system has made the call that the app asked for. Until then it ignored any change to it. */
+  created(id: string): void;
   routeChanged(): void;
   /** The system has dropped every call. */
   reset(): void;
 }
 
-export function listenToCallKeep({ acted, displayed, routeChanged, reset }: CallKeepWatcher): void {
+export function listenToCallKeep(watcher: CallKeepWatcher): void {
+  const { acted, created, displayed, routeChanged, reset } = watcher;
   const answer = ({ callUUID }: { callUUID: string }): void =>
     acted({ type: 'answer', id: callUUID });
   const hangUp = ({ callUUID }: { callUUID: string }): void =>
@@ -52,5 +56,11 @@ export function listenToCallKeep({ acted, displayed, routeChanged, reset }: Call
   CallKeep.addEventListener('didDeactivateAudioSession', RTCAudioSession.audioSessionDidDeactivate);
   CallKeep.addEventListener('didChangeAudioRoute', routeChanged);
   CallKeep.addEventListener('didResetProvider', reset);
-  if (callService.isPresent) CallKeep.addEventListener('silenceIncomingCall', callService.silence);
+  CallKeep.addEventListener('didReceiveStartCallAction', ({ callUUID }) => {
+    if (callUUID) created(callUUID);
+  });
+
+  if (Platform.OS !== 'android') return;
+  CallKeep.addEventListener('showIncomingCallUi', ({ callUUID }) => created(callUUID));
+  CallKeep.addEventListener('silenceIncomingCall', callService.silence);
 }

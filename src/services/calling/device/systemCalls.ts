@@ -62,6 +62,7 @@ function markConnected({ id, direction }: SystemCall): void {
   // Each of these does nothing on the other platform.
   CallKeep.setCurrentCallActive(id);
   if (direction === 'out') CallKeep.reportConnectedOutgoingCallWithUUID(id);
+  followRoute();
 }
 
 function update(before: SystemCall, call: SystemCall): void {
@@ -83,6 +84,12 @@ function update(before: SystemCall, call: SystemCall): void {
   }
 }
 
+function catchUp(id: string): void {
+  const call = shown.get(id);
+  if (!call) systemCalls.end(id);
+  else if (call.stage === 'connected') markConnected(call);
+}
+
 function followRoute(): void {
   // On iOS, asking for the routes takes over the audio session, so it waits for a conversation.
   if ([...shown.values()].some((call) => call.stage !== 'ringing')) void refreshAudioRoutes();
@@ -100,6 +107,7 @@ export const systemCalls: SystemCalls = {
     callService.start(emit);
     listenToCallKeep({
       acted: hear,
+      created: catchUp,
       displayed: rename,
       routeChanged: followRoute,
       reset: () => [...shown.keys()].forEach((id) => emit({ type: 'hangUp', id })),

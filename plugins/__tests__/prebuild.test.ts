@@ -1,0 +1,143 @@
+// ─── Tests: the native projects that the app's configuration generates ───────
+
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
+
+import { ALERT_CHANNEL } from '../../domain/push';
+import { EXPO_CLI, OFFLINE_EXPO } from '../../scripts/expoCli';
+import { fromRoot } from '../../scripts/paths';
+
+const SOURCES = ['app.json', 'app.config.ts', 'package.json', 'assets', 'modules', 'plugins'];
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+
+const project = mkdtempSync(join(tmpdir(), 'dialfinch-prebuild-'));
+const read = (path: string) => readFileSync(join(project, path), 'utf8');
+const readManifest = () => AndroidConfig.Manifest.readAndroidManifestAsync(join(project, MANIFEST));
+
+function run(program: string, ...options: string[]) {
+  const env = { ...process.env, ...OFFLINE_EXPO, CI: '1' };
+  return execFileSync(process.execPath, [program, ...options], {
+    cwd: project,
+    env,
+    stdio: 'pipe',
+  });
+}
+
+beforeAll(() => {
+  for (const name of SOURCES) cpSync(fromRoot(name), join(project, name), { recursive: true });
+  symlinkSync(fromRoot('node_modules'), join(project, 'node_modules'));
+  run(
+    EXPO_CLI,
+    'prebuild',
+    '--no-install',
+    '--template',
+    fromRoot('node_modules/expo/template.tgz'),
+  );
+}, 180_000);
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('iOS', () => {
+  test('CallKit and PushKit are ready before React Native starts', () => {
+    const delegate = read('ios/Dialfinch/AppDelegate.swift');
+
+    expect(delegate).toMatch(/didFinishLaunching.*\n {4}listenForCalls\(\).*startReactNative/s);
+    expect(delegate).toMatch(/didReceiveIncomingPushWith.*RNCallKeep\.reportNewIncomingCall/s);
+    expect(read('ios/Dialfinch/Dialfinch-Bridging-Header.h')).toContain(
+      '#import "RNCallKeep.h"\n#import "RNVoipPushNotificationManager.h"',
+    );
+  });
+
+  test('business calls stay out of the phone’s Recents', () => {
+    expect(read('ios/Dialfinch/AppDelegate.swift')).toContain('"includesCallsInRecents": false');
+  });
+
+  test.each(['audio', 'voip', 'remote-notification'])(
+    'it may run in the background for %s',
+    (mode) => {
+      const [modes] = /UIBackgroundModes.*?<\/array>/s.exec(read('ios/Dialfinch/Info.plist'))!;
+      expect(modes).toContain(`<string>${mode}</string>`);
+    },
+  );
+
+  test('it asks for four permissions, each in the app’s own words', () => {
+    const usages = read('ios/Dialfinch/Info.plist').matchAll(
+      /NS(\w+)UsageDescription<\/key>\s*<string>(\w+)/g,
+    );
+    // The development launcher's request is taken out of release builds.
+    const asked = [...usages].filter(([, name]) => name !== 'LocalNetwork');
+
+    expect(asked.map(([, name]) => name).sort()).toEqual([
+      'Camera',
+      'Contacts',
+      'Microphone',
+      'PhotoLibrary',
+    ]);
+    expect(new Set(asked.map(([, , firstWord]) => firstWord))).toEqual(new Set(['Dialfinch']));
+  });
+});
+
+describe('Android', () => {
+  test('it neither reads the phone’s state nor writes contacts', async () => {
+    const kept = (await readManifest()).manifest['uses-permission']!.filter(
+      ({ $ }) => $['tools:node'] !== 'remove',
+    ).map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+
+    expect(kept.sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'BLUETOOTH',
+      'CAMERA',
+      'FOREGROUND_SERVICE',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'READ_CONTACTS',
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test('only the system can reach the calling services, which bear the app’s name', async () => {
+    const { service } = AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest());
+    const exported = service!
+      .map(({ $ }) => $)
+      .filter((each) => each['android:exported'] === 'true');
+
+    expect(exported).toEqual([
+      expect.objectContaining({
+        'android:label': '@string/app_name',
+        'android:permission': 'android.permission.BIND_TELECOM_CONNECTION_SERVICE',
+      }),
+    ]);
+  });
+
+  test('the microphone foreground service is linked in', () => {
+    const linked = run(
+      require.resolve('expo/bin/autolinking'),
+      'resolve',
+      '-p',
+      'android',
+      '--json',
+    );
+    expect(String(linked)).toContain('com.dialfinch.callservice.CallServiceModule');
+  });
+
+  test('it takes shared documents, and alerts on the server’s channel', () => {
+    expect(read(MANIFEST)).toMatch(/SEND_MULTIPLE.*application\/pdf/s);
+    expect(read(MANIFEST)).toContain(
+      `default_notification_channel_id" android:value="${ALERT_CHANNEL}"`,
+    );
+  });
+});
+
+test('both bundles hold the ringback tone under the name that its player looks for', () => {
+  const tone = 'incallmanager_ringback.mp3';
+  expect(existsSync(join(project, 'android/app/src/main/res/raw', tone))).toBe(true);
+  expect(read('ios/Dialfinch.xcodeproj/project.pbxproj')).toContain(`${tone} in Resources`);
+});
