@@ -1,5 +1,26 @@
-// ─── API: personal call handling and greetings ───────────────────────────────
+// ─── API: personal call handling ─────────────────────────────────────────────
 
+import { z } from 'zod';
+
+import { answeringRuleSchema, MAX_RULES_PER_EXTENSION } from '../model/answeringRule';
+import { extensionSchema } from '../model/extension';
+import { idField } from '../model/fields';
 import type { Operations } from './operation';
 
-export const myPhoneOperations = {} satisfies Operations;
+const ruleChangeSchema = z.object({
+  extensionId: idField,
+  put: z.array(answeringRuleSchema).max(MAX_RULES_PER_EXTENSION),
+  remove: z.array(idField).max(MAX_RULES_PER_EXTENSION),
+});
+export type RuleChange = z.infer<typeof ruleChangeSchema>;
+
+export const myPhoneOperations = {
+  setCallHandling: {
+    access: 'member',
+    input: extensionSchema
+      .pick({ doNotDisturb: true, screeningOn: true, takesQueueCalls: true })
+      .partial(),
+  },
+  /** Owners write their own rules directly; this is how an admin edits a colleague's. */
+  changeAnsweringRules: { access: 'admin', input: ruleChangeSchema },
+} satisfies Operations;

@@ -23,6 +23,7 @@ interface Fixtures {
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
+export const row = (page: Page, name: string) => page.getByRole('button', { name });
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 export const field = (page: Page, name: string) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true });

@@ -19,7 +19,7 @@ export function FormPage({
   children,
   ...page
 }: FormPageProps): ReactNode {
-  useLeaveGuard(submission.unsaved);
+  useLeaveGuard(submission.unsaved, submission.isUnderWay);
   return (
     <Page {...page} footer={<SubmitButton label={submitLabel} submission={submission} />}>
       <Scroller>{children}</Scroller>

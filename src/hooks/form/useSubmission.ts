@@ -19,6 +19,8 @@ export interface SubmissionStatus {
   busy: boolean;
   /** Holds changes that leaving would lose. */
   unsaved: boolean;
+  /** True from the tap itself, since a quick save can leave before `busy` has been drawn. */
+  isUnderWay(): boolean;
   /** What went wrong, unless that is shown beside a field. */
   failure: unknown;
 }
@@ -32,12 +34,15 @@ interface SubmissionOptions<Typed extends FieldValues, Valid> {
   initial: NoInfer<Typed>;
   /** May navigate away when it is done. A Refusal that names a field shows beside it. */
   save(values: Valid): Promise<unknown>;
+  /** For a form that stays on screen to add one thing after another. */
+  clearAfterSave?: boolean;
 }
 
 export function useSubmission<Typed extends FieldValues, Valid>({
   schema,
   initial,
   save,
+  clearAfterSave,
 }: SubmissionOptions<Typed, Valid>): Submission<Typed, Valid> {
   const form = useForm<Typed, unknown, Valid>({
     resolver: zodResolver(schema),
@@ -50,7 +55,7 @@ export function useSubmission<Typed extends FieldValues, Valid>({
   async function trySave(values: Valid): Promise<void> {
     try {
       await save(values);
-      form.reset(form.getValues());
+      form.reset(clearAfterSave ? initial : form.getValues());
     } catch (error) {
       const field = error instanceof Refusal ? error.details.field : undefined;
       if (error instanceof Refusal && field && get(form.getValues(), field) !== undefined) {
@@ -72,5 +77,12 @@ export function useSubmission<Typed extends FieldValues, Valid>({
     }
   }
 
-  return { form, submit, failure, busy: isSubmitting, unsaved: isDirty && !isSubmitting };
+  return {
+    form,
+    submit,
+    failure,
+    isUnderWay: () => underWay.current,
+    busy: isSubmitting,
+    unsaved: isDirty && !isSubmitting,
+  };
 }

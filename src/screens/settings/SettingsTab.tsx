@@ -1,9 +1,86 @@
 // ─── Screen: the Settings tab ────────────────────────────────────────────────
 
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { DoNotDisturbRow } from '../../components/myPhone/DoNotDisturbRow';
+import { Scroller } from '../../components/page/Scroller';
 import { TabPage } from '../../components/page/TabPage';
+import { PushPermissionBanner } from '../../components/push/PushPermissionBanner';
+import { AlertsAndHelpRows } from '../../components/settings/AlertsAndHelpRows';
+import { ChoiceRow } from '../../components/ui/ChoiceRow';
+import type { Choice } from '../../components/ui/ChoiceSheet';
+import { LinkRow } from '../../components/ui/LinkRow';
+import { Monogram } from '../../components/ui/Monogram';
+import { Row } from '../../components/ui/Row';
+import { Section } from '../../components/ui/Section';
+import { useAccount } from '../../context/AccountContext';
+import { useSignOut } from '../../hooks/session/useSignOut';
+import { useAppearanceStore, type Appearance } from '../../stores/appearanceStore';
+
+const APPEARANCES: Choice<Appearance>[] = [
+  {
+    value: 'system',
+    label: 'System',
+    detail: 'Follows this device',
+    icon: 'phone-portrait-outline',
+  },
+  { value: 'light', label: 'Light', icon: 'sunny-outline' },
+  { value: 'dark', label: 'Dark', icon: 'moon-outline' },
+];
 
 export default function SettingsTab(): ReactNode {
-  return <TabPage title="Settings">{null}</TabPage>;
+  const { user, company, extension } = useAccount();
+  const { navigate } = useNavigation();
+  const openLink = useLinkTo();
+  const chosen = useAppearanceStore((state) => state.appearance);
+  const signOut = useSignOut();
+
+  return (
+    <TabPage title="Settings">
+      <Scroller>
+        <PushPermissionBanner />
+        <LinkRow
+          leading={<Monogram name={user.displayName} size={54} />}
+          title={user.displayName}
+          detail={`Ext. ${extension?.number} · ${company.name}`}
+          onPress={() => navigate('Profile')}
+        />
+        <Section title="Calls">
+          <LinkRow
+            icon="call-outline"
+            title="My phone"
+            detail="Answering rules, voicemail, desk phone"
+            onPress={() => navigate('MyPhone')}
+          />
+          <DoNotDisturbRow />
+          {user.role === 'admin' && (
+            <LinkRow
+              icon="business-outline"
+              title="Admin"
+              detail="People, numbers, menus and queues"
+              onPress={() => openLink('/admin')}
+            />
+          )}
+        </Section>
+        <Section title="App">
+          <ChoiceRow
+            icon="contrast-outline"
+            title="Appearance"
+            choices={APPEARANCES}
+            value={chosen}
+            onChange={(appearance) => useAppearanceStore.setState({ appearance })}
+          />
+          <AlertsAndHelpRows />
+        </Section>
+        <Row
+          icon="log-out-outline"
+          tone="danger"
+          title="Sign out"
+          disabled={signOut.busy}
+          onPress={signOut.run}
+        />
+      </Scroller>
+    </TabPage>
+  );
 }

@@ -28,10 +28,21 @@ function sendPreferences(payload: {
   return changeDocument(USERS, payload.userId, Object.fromEntries(fields));
 }
 
+function sendDisplayName({
+  userId,
+  displayName,
+}: {
+  userId: string;
+  displayName: string;
+}): Promise<void> {
+  return changeDocument(USERS, userId, { displayName });
+}
+
 /** The names are stored on devices with the items, so they never change. */
 export const senders = {
   operation: sendOperation,
   preferences: sendPreferences,
+  displayName: sendDisplayName,
   ...chatSenders,
   ...faxSenders,
   ...myPhoneSenders,

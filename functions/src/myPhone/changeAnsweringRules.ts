@@ -1,0 +1,42 @@
+// ─── My phone: an admin changes a colleague's answering rules ────────────────
+
+import type { RuleChange } from '../../../domain/api/myPhone';
+import { answeringRulesOf, MAX_RULES_PER_EXTENSION } from '../../../domain/model/answeringRule';
+import { extensionsOf } from '../../../domain/model/extension';
+import type { User } from '../../../domain/model/user';
+import { rulesOfExtension } from '../../../domain/queries/calls';
+import { Refusal } from '../../../domain/refusal';
+import { applyRuleChange } from '../../../domain/ruleEditing';
+import { makeChange } from '../admin/changeLog';
+import { findRows, refTo, requireRow } from '../core/database';
+
+export async function changeAnsweringRules(change: RuleChange, admin: User): Promise<void> {
+  const { extensionId } = change;
+  await makeChange(admin, 'rule', async ({ companyId, transaction }) => {
+    const extension = await requireRow(
+      'extension',
+      extensionsOf(companyId),
+      extensionId,
+      transaction,
+    );
+    const before = await findRows(
+      rulesOfExtension(companyId, extensionId),
+      MAX_RULES_PER_EXTENSION,
+      transaction,
+    );
+    if (applyRuleChange(before, change).length > MAX_RULES_PER_EXTENSION) {
+      throw new Refusal(
+        'resource-exhausted',
+        `An extension has at most ${MAX_RULES_PER_EXTENSION} rules.`,
+      );
+    }
+
+    const rules = answeringRulesOf(companyId);
+    const removed = before.filter(({ id }) => change.remove.includes(id));
+    for (const rule of change.put) transaction.set(refTo(rules, rule.id), { ...rule, extensionId });
+    for (const rule of removed) transaction.delete(refTo(rules, rule.id));
+
+    const names = [...change.put, ...removed].map(({ name }) => `“${name}”`).join(', ');
+    return { summary: names ? `Changed the answering rules of ${extension.name}: ${names}` : null };
+  });
+}

@@ -1,0 +1,98 @@
+// ─── Screen: answering rules, in order, over the week ────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { DEFAULT_RING_SECONDS } from '../../../domain/answeringRules';
+import { MAX_RULES_PER_EXTENSION } from '../../../domain/model/answeringRule';
+import { reprioritised } from '../../../domain/ruleEditing';
+import { Pending } from '../../components/list/Pending';
+import { RuleRow } from '../../components/myPhone/RuleRow';
+import { WeekChart } from '../../components/myPhone/WeekChart';
+import { Page } from '../../components/page/Page';
+import { Scroller } from '../../components/page/Scroller';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { Section } from '../../components/ui/Section';
+import { useAccount } from '../../context/AccountContext';
+import { useAction } from '../../hooks/data/useAction';
+import { useExtension } from '../../hooks/directory/useExtension';
+import { useAnsweringRules } from '../../hooks/myPhone/useAnsweringRules';
+import { useParams } from '../../navigation/useParams';
+import { changeRules } from '../../services/myPhone/changeRules';
+
+const BY_DEFAULT = `calls ring every device for ${DEFAULT_RING_SECONDS} seconds, then go to voicemail.`;
+
+export default function AnsweringRulesScreen(): ReactNode {
+  const { extensionId } = useParams<'AnsweringRules'>();
+  const navigation = useNavigation();
+  const { company } = useAccount();
+  const holder = useExtension(extensionId).row;
+  const list = useAnsweringRules(extensionId);
+  const rules = list.rows;
+
+  const edit = (ruleId?: string): void =>
+    navigation.navigate('RuleEditor', { extensionId, ruleId });
+  const moveUp = useAction((index: number) =>
+    changeRules({ extensionId, put: reprioritised(rules, index, index - 1), remove: [] }),
+  );
+
+  const footer =
+    rules.length < MAX_RULES_PER_EXTENSION ? (
+      <Button icon="add" label="Add a rule" onPress={edit} />
+    ) : (
+      <Notice
+        text={`An extension has at most ${MAX_RULES_PER_EXTENSION} rules. Delete one to add another.`}
+      />
+    );
+
+  return (
+    <Page
+      title="Answering rules"
+      subtitle={holder ? `${holder.name} · Ext. ${holder.number}` : undefined}
+      footer={footer}
+    >
+      <Scroller>
+        {rules.length === 0 ? (
+          <Pending
+            status={list}
+            empty={{
+              icon: 'git-branch-outline',
+              title: 'No rules yet',
+              hint: `For now, ${BY_DEFAULT} Add a rule for evenings, weekends or lunch.`,
+            }}
+          />
+        ) : (
+          <>
+            <WeekChart rules={rules} />
+            <Section
+              title="In order"
+              hint={`The first rule that matches wins. Times are in ${company.timeZone.replaceAll('_', ' ')}.`}
+            >
+              {rules.map((rule, index) => (
+                <RuleRow
+                  key={rule.id}
+                  rule={rule}
+                  index={index}
+                  onPress={() => edit(rule.id)}
+                  actions={
+                    index > 0 && (
+                      <RoundButton
+                        icon="arrow-up"
+                        label={`Move ${rule.name} up`}
+                        disabled={moveUp.busy}
+                        onPress={() => moveUp.run(index)}
+                      />
+                    )
+                  }
+                />
+              ))}
+            </Section>
+            <Notice text={`At any other time, ${BY_DEFAULT}`} />
+          </>
+        )}
+      </Scroller>
+    </Page>
+  );
+}

@@ -1,0 +1,97 @@
+// ─── Screen: Settings > My phone ─────────────────────────────────────────────
+
+import { useLinkTo, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Extension } from '../../../domain/model/extension';
+import { DoNotDisturbRow } from '../../components/myPhone/DoNotDisturbRow';
+import { OutgoingSection } from '../../components/myPhone/OutgoingSection';
+import { Page } from '../../components/page/Page';
+import { Scroller } from '../../components/page/Scroller';
+import { AlertsAndHelpRows } from '../../components/settings/AlertsAndHelpRows';
+import { LinkRow } from '../../components/ui/LinkRow';
+import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useAccount } from '../../context/AccountContext';
+import { useCallHandling } from '../../hooks/myPhone/useCallHandling';
+import { useQueues } from '../../hooks/myPhone/useQueues';
+import { countText } from '../../utils/countText';
+
+function IncomingSection({ extension }: { extension: Extension }): ReactNode {
+  const { navigate } = useNavigation();
+  const blocked = useAccount().user.preferences.blockedNumbers.length;
+  const [handling, change] = useCallHandling();
+  const ownQueues = useQueues().rows.filter((queue) =>
+    queue.memberExtensionIds.includes(extension.id),
+  );
+
+  return (
+    <Section title="Incoming calls">
+      <LinkRow
+        icon="git-branch-outline"
+        title="Answering rules"
+        detail="Where calls go, by day and time"
+        onPress={() => navigate('AnsweringRules', { extensionId: extension.id })}
+      />
+      <DoNotDisturbRow />
+      <SwitchRow
+        icon="shield-checkmark-outline"
+        title="Call screening"
+        detail="Unknown callers say their name first"
+        on={handling.screeningOn}
+        onChange={(screeningOn) => change({ screeningOn })}
+      />
+      {ownQueues.length > 0 && (
+        <SwitchRow
+          icon="people-outline"
+          title="Take queue calls"
+          detail={ownQueues.map(({ name }) => name).join(', ')}
+          on={handling.takesQueueCalls}
+          onChange={(takesQueueCalls) => change({ takesQueueCalls })}
+        />
+      )}
+      <LinkRow
+        icon="ban-outline"
+        title="Blocked numbers"
+        detail={blocked > 0 ? countText(blocked, 'number') : 'None'}
+        onPress={() => navigate('BlockedNumbers')}
+      />
+      <LinkRow
+        icon="call-outline"
+        title="Desk phone"
+        detail={extension.deskDeviceId ? 'Linked' : 'Not linked'}
+        onPress={() => navigate('DeskPhone')}
+      />
+    </Section>
+  );
+}
+
+export default function MyPhoneScreen(): ReactNode {
+  const { extension } = useAccount();
+  const openLink = useLinkTo();
+  return (
+    <Page title="My phone">
+      <Scroller>
+        {extension && <IncomingSection extension={extension} />}
+        <Section title="Voicemail">
+          <LinkRow
+            icon="mic-outline"
+            title="Greetings"
+            detail="Record or upload what callers hear"
+            onPress={() => openLink('/my-phone/greetings')}
+          />
+          <LinkRow
+            icon="keypad-outline"
+            title="PIN and forwarding"
+            detail="Listen from any phone, or by e-mail"
+            onPress={() => openLink('/my-phone/voicemail')}
+          />
+        </Section>
+        <OutgoingSection />
+        <Section title="More">
+          <AlertsAndHelpRows />
+        </Section>
+      </Scroller>
+    </Page>
+  );
+}

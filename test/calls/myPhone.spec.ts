@@ -1,0 +1,84 @@
+// ─── Call test: what is set in My phone decides where calls go ───────────────
+
+import { recentCalls, rulesOfExtension } from '../../domain/queries/calls';
+import { button, inspect, row, text } from '../support/app';
+import { addCompany, addDirectNumber, addEmployee } from '../support/company';
+import { eventually } from '../support/eventually';
+import { addOffice, incomingScreen } from '../support/phoneApp';
+import { addPushDevice } from '../support/push';
+import { addRule } from '../support/ruleEditor';
+import { findRows } from '../support/server';
+import { expect, test } from '../support/telephony/fixtures';
+
+/** The server keeps real time, so the company is put wherever it is that hour now. */
+function timeZoneAt(hour: number) {
+  const ahead = ((hour - new Date().getUTCHours() + 36) % 24) - 12;
+  return `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}`;
+}
+
+test('acceptance 8: with "weekdays 9–17 ring the app, else voicemail", a call at 20:00 goes straight to voicemail', async ({
+  openApp,
+  trunk,
+}) => {
+  const company = await addCompany({ timeZone: timeZoneAt(20) });
+  const employee = await addEmployee(company, '101');
+  const { e164 } = await addDirectNumber(employee);
+  const sleepingPhone = await addPushDevice(employee);
+
+  const page = await openApp(employee, '/my-phone');
+  await row(page, 'Answering rules').click();
+  await addRule(page, {
+    name: 'Office hours',
+    action: 'Ring the app',
+    from: '09:00',
+    until: '17:00',
+  });
+  await addRule(page, {
+    name: 'Otherwise',
+    action: 'Send to voicemail',
+    days: [1, 2, 3, 4, 5, 6, 7],
+    from: '00:00',
+    until: '00:00',
+  });
+  await expect
+    .poll(() => findRows(rulesOfExtension(company.id, employee.extensionId), 5))
+    .toHaveLength(2);
+
+  const call = await trunk.call(e164);
+  await call.answered();
+  await call.hearsSound();
+  await expect(incomingScreen(page)).toBeHidden();
+  await call.hangUp();
+
+  const logged = await eventually(
+    async () => (await findRows(recentCalls(company.id, employee.extensionId), 1))[0],
+  );
+  expect(logged.path.join(' → ')).toMatch(/Otherwise.* → voicemail/);
+  expect(sleepingPhone.wakeUps()).toEqual([]);
+});
+
+test('a desk phone linked in Settings rings, until it is unlinked', async ({
+  openApp,
+  trunk,
+  deskPhone,
+}) => {
+  const { employee, direct } = await addOffice();
+  const page = await openApp(employee, '/my-phone/desk');
+  await button(page, 'Link a desk phone').click();
+  const username = await page.getByTestId('User name').innerText();
+  const password = await page.getByTestId('Password').innerText();
+
+  const desk = await deskPhone({ username, password });
+  await expect(text(page, 'Connected')).toBeVisible();
+  await inspect(page, 'desk-phone');
+  const call = await trunk.call(direct, { from: '+447700900321' });
+  expect((await desk.nextCall()).callerNumber).toBe('+447700900321');
+  await call.hangUp();
+
+  await page.reload();
+  await expect(text(page, 'Connected')).toBeVisible();
+  await expect(text(page, password)).toBeHidden();
+  await button(page, 'Unlink desk phone').click();
+  await button(page, 'Unlink').click();
+  await expect(text(page, 'No desk phone linked')).toBeVisible();
+});

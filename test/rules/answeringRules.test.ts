@@ -1,0 +1,50 @@
+// ─── Rules test: AnsweringRule ───────────────────────────────────────────────
+
+import { deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
+
+import { ruleFor } from '../support/answeringRule';
+import { assembleCast, type Cast } from '../support/rules';
+import { database } from '../support/server';
+
+let cast: Cast;
+let path: string;
+beforeAll(async () => {
+  cast = await assembleCast();
+  path = `companies/${cast.company.id}/answeringRules/one`;
+});
+afterAll(() => cast.close());
+
+const ownRule = (changes = {}) => ruleFor(cast.owner.extensionId, { id: 'one', ...changes });
+const restore = () => database.doc(path).set(ownRule());
+const erase = () => database.doc(path).delete();
+const whoCanWrite = (changes: object, reset: () => Promise<unknown>) =>
+  cast.whoCan((client) => setDoc(doc(client, path), ownRule(changes)), reset);
+
+test('the owner and an admin read it', async () => {
+  expect(await cast.whoCan((client) => getDoc(doc(client, path)), restore)).toEqual([
+    'owner',
+    'admin',
+  ]);
+});
+
+test('only the owner creates, changes and deletes it', async () => {
+  expect(await whoCanWrite({}, erase)).toEqual(['owner']);
+  expect(await whoCanWrite({ action: 'voicemail' }, restore)).toEqual(['owner']);
+  expect(await cast.whoCan((client) => deleteDoc(doc(client, path)), restore)).toEqual(['owner']);
+});
+
+test('nobody moves a rule from one extension to another', async () => {
+  expect(await whoCanWrite({ extensionId: cast.colleague.extensionId }, restore)).toEqual([]);
+});
+
+test.each([
+  { ringSeconds: 4 },
+  { ringSeconds: 61 },
+  { action: 'dance' },
+  { targetE164: '0909 879 0000' },
+  { targetId: '../../users/someone' },
+  { schedule: { days: [], start: '09:00', end: '17:00' } },
+  { schedule: { days: [8], start: '09:00', end: '17:00' } },
+  { schedule: { days: [1], start: '9am', end: '17:00' } },
+  { extra: true },
+])('nobody writes %j', async (changes) => expect(await whoCanWrite(changes, erase)).toEqual([]));
