@@ -2,7 +2,8 @@
 
 import type { DeviceKind } from '../../../domain/model/sipAccount';
 import type { SwitchControl } from '../../../domain/switchContract/commands';
-import { ari, NOT_FOUND, readAri } from './ari';
+import { ami } from './ami';
+import { ari, NOT_FOUND } from './ari';
 
 type Options = Record<string, string>;
 
@@ -29,8 +30,8 @@ const OPTIONS_BY_KIND: Record<DeviceKind, { aor: Options; endpoint: Options }> =
     },
   },
   desk: {
-    // The probes keep a path open through the office's NAT, and notice an unplugged phone.
-    aor: { qualify_frequency: '25', qualify_timeout: '10' },
+    // Registering often keeps a path open through the office's NAT, and shows an unplugged phone.
+    aor: { minimum_expiration: '30', default_expiration: '60', maximum_expiration: '60' },
     endpoint: {
       allow: '!all,alaw,ulaw',
       media_encryption: 'sdes',
@@ -61,7 +62,8 @@ export async function removeAccount(accountId: string): Promise<void> {
   }
 }
 
+/** Not from ARI's endpoint state, which stays "offline" once Asterisk has restarted. */
 export async function isRegistered(accountId: string): Promise<boolean> {
-  const endpoint = await readAri<{ state: string }>(['endpoints', 'PJSIP', accountId]);
-  return endpoint?.state === 'online';
+  const { value } = await ami('Getvar', { Variable: `PJSIP_DIAL_CONTACTS(${accountId})` });
+  return Boolean(value);
 }

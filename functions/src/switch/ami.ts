@@ -7,6 +7,7 @@ type Fields = Record<string, string>;
 
 export interface AmiReply {
   succeeded: boolean;
+  value?: string;
   /** The rows of an action that lists things. */
   rows: Fields[];
 }
@@ -26,7 +27,7 @@ function readFields(block: string): Fields {
 
 function readReply({ body }: SwitchResponse): AmiReply {
   const [verdict, ...rows] = body.toString().trim().split('\r\n\r\n').map(readFields);
-  return { succeeded: verdict?.Response === 'Success', rows };
+  return { succeeded: verdict?.Response === 'Success', value: verdict?.Value, rows };
 }
 
 export async function ami(action: string, fields: Fields = {}): Promise<AmiReply> {

@@ -32,9 +32,3 @@ export async function ari(
   if (status >= 300) throw new Error(`The switch answered ${method} ${path[0]} with ${status}.`);
   return body;
 }
-
-/** Undefined when there is no such thing. */
-export async function readAri<Resource>(path: string[]): Promise<Resource | undefined> {
-  const body = await ari('GET', path, { tolerate: NOT_FOUND });
-  return body && (JSON.parse(body.toString()) as Resource);
-}

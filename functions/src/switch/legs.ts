@@ -3,7 +3,7 @@
 import type { Origination, Redirect } from '../../../domain/switchContract/commands';
 import { TRUNK } from '../../../domain/switchContract/events';
 import { ami } from './ami';
-import { ari, CONFLICT, NOT_FOUND, readAri } from './ari';
+import { ari, CONFLICT, NOT_FOUND } from './ari';
 
 const COMMAND_CONTEXT = 'command';
 
@@ -14,8 +14,7 @@ interface Channel {
 
 /** The dialplan's own helper channels are not legs. */
 export async function liveLegs(): Promise<Channel[]> {
-  const channels = await readAri<Channel[]>(['channels']);
-  if (!channels) throw new Error('The switch does not list its channels.');
+  const channels = JSON.parse(String(await ari('GET', ['channels']))) as Channel[];
   return channels.filter(({ name }) => !name.startsWith('Local/'));
 }
 

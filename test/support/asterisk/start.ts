@@ -1,6 +1,6 @@
 // ─── Asterisk for tests: takes the stand-in switch's place in the stack ──────
 
-import { writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { LOOPBACK } from '../../../dev/addresses';
 import type { StartPart, Stop } from '../../../dev/stack/context';
 import { serve } from '../../../dev/stack/httpServer';
+import { eventually } from '../eventually';
 import { writeConfiguration } from './configuration';
 import { FAULTS_ADDRESS_FILE, type Fault } from './faults';
 import { openFunctionsLink } from './functionsLink';
@@ -40,7 +41,10 @@ export const start: StartPart = async ({ dataFolder, settings }) => {
   }
 
   async function killSwitch() {
-    await stopAsterisk?.();
+    if (!stopAsterisk) return;
+    // Asterisk commits once a second, and a test's accounts may be younger than that.
+    await eventually(() => !existsSync(join(folder, 'astdb.sqlite3-journal')));
+    await stopAsterisk();
     stopAsterisk = undefined;
   }
 
@@ -54,7 +58,7 @@ export const start: StartPart = async ({ dataFolder, settings }) => {
 
   return async () => {
     await stopFaults();
-    await killSwitch();
+    await stopAsterisk?.();
     link.close();
   };
 };

@@ -14,7 +14,7 @@ import { newDialog, openSipSocket } from './sipSocket';
 export const OUTSIDE_CALLER = '+447700900123';
 
 const WITHHELD = '"Anonymous" <sip:anonymous@anonymous.invalid>';
-const REGISTRATION_SECONDS = 600;
+const REGISTRATION_SECONDS = 60;
 const FAREWELL_MS = 3000;
 
 export interface CallOptions {
@@ -37,6 +37,7 @@ async function openPhone(port: number, login?: SipLogin) {
   /** Every call that has rung here, oldest first. */
   const incoming: IncomingCall[] = [];
   const handedOut = new Set<IncomingCall>();
+  let renewal: NodeJS.Timeout | undefined;
   const socket = await openSipSocket(port, login, receive);
 
   async function receive(request: SipMessage) {
@@ -86,7 +87,11 @@ async function openPhone(port: number, login?: SipLogin) {
   }
 
   /** Gives the SIP status. Zero seconds ends the registration. */
-  async function register(seconds = REGISTRATION_SECONDS) {
+  async function register(seconds = REGISTRATION_SECONDS): Promise<number> {
+    clearTimeout(renewal);
+    const renew = () => register(seconds).catch(() => undefined);
+    if (seconds) renewal = setTimeout(renew, (seconds * 1000) / 2);
+
     const self = `<${sipUri(login!.username)}>`;
     const dialog = newDialog(self, `sip:${LOOPBACK}`, self);
     const headers = { Expires: String(seconds) };
