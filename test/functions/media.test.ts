@@ -146,7 +146,7 @@ test('a signed upload is good for only its size, type, key and method', async ()
 test.each(['text/html', 'image/svg+xml'])('%s is never served as a page', async (mime) => {
   const key = await uploadAs(people.owner, scopes.conversation, BYTES, mime);
   const { headers } = await fetch((await performAs(people.owner, 'signDownload', { key })).url);
-  expect(headers.get('content-type')).toBe('application/octet-stream');
+  expect(headers.get('content-type')).toBe('application/x-binary');
   expect(headers.get('content-disposition')).toBe('attachment');
 });
 

@@ -5,6 +5,7 @@ import '../support/environment';
 import { randomUUID } from 'node:crypto';
 
 import { DEAD_TOKEN_PREFIX } from '../../dev/servers/push/start';
+import { callUuid } from '../../domain/callUuid';
 import { DEFAULT_PREFERENCES } from '../../domain/model/user';
 import type { Alert } from '../../domain/push';
 import { devicesOf } from '../../functions/src/push/registrations';
@@ -67,7 +68,7 @@ test('a wake-up is a VoIP push on iOS, and only data on Android', async () => {
     tokens: [voipToken],
     topic: 'com.dialfinch.app.voip',
     push_type: 'voip',
-    data: WAKE_UP,
+    data: { ...WAKE_UP, uuid: callUuid(WAKE_UP.callId) },
   });
   expect(android.received()[0].notification).toEqual({
     notif_id: android.registration.id,

@@ -18,6 +18,9 @@ const DOWNLOAD_STABLE_SEC = 10 * secondsInMinute;
 /** Types that no browser runs as a page. It leaves out SVG and every other "+xml". */
 const HARMLESS_TYPE = /^((image|audio|video)\/[a-z0-9.-]+|application\/pdf)$/;
 
+/** Not octet-stream, which some stores take as leave to guess the type from the bytes. */
+const OPAQUE_TYPE = 'application/x-binary';
+
 export async function signUpload(
   file: Pick<Attachment, 'key' | 'mime' | 'sizeBytes'>,
   user: User,
@@ -29,7 +32,7 @@ export async function signUpload(
   }
 
   await recordAttachment({ ...file, ownerId: user.id });
-  const servedAs = HARMLESS_TYPE.test(file.mime) ? file.mime : 'application/octet-stream';
+  const servedAs = HARMLESS_TYPE.test(file.mime) ? file.mime : OPAQUE_TYPE;
   const headers = { 'content-type': servedAs };
   const url = await signedUrl(file.key, {
     method: 'PUT',

@@ -11,6 +11,7 @@ import {
   type PushRegistration,
 } from '../../../domain/push';
 import { deliveriesDue, deliveriesMadeBefore } from '../../../domain/queries/push';
+import { createOnce } from '../core/createOnce';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { eraseAll } from '../media/purge';
 import { handToGateway } from './gateway';
@@ -33,24 +34,14 @@ async function attempt(id: string, alert: Alert, devices: PushRegistration[]): P
   await (taken ? settle(id) : refTo(PUSH_DELIVERIES, id).update({ retryAt: Date.now() }));
 }
 
-/** False when this delivery has been made before. */
-function claim(delivery: PushDelivery): Promise<boolean> {
-  return database.runTransaction(async (transaction) => {
-    if (await findRow(PUSH_DELIVERIES, delivery.id, transaction)) return false;
-    transaction.create(refTo(PUSH_DELIVERIES, delivery.id), delivery);
-    return true;
-  });
-}
-
 export async function deliverOnce(userId: string, alert: Alert, onceKey: string): Promise<void> {
   const devices = await devicesOf(userId);
   if (devices.length === 0) return;
 
   const id = createHash('sha256').update(`${userId}/${onceKey}`).digest('hex');
   const createdAt = Date.now();
-  if (await claim({ id, userId, alert, createdAt, retryAt: createdAt + LEASE_MS })) {
-    await attempt(id, alert, devices);
-  }
+  const delivery = { id, userId, alert, createdAt, retryAt: createdAt + LEASE_MS };
+  if (await createOnce(PUSH_DELIVERIES, delivery)) await attempt(id, alert, devices);
 }
 
 /** False when another run has taken it since it was read. */

@@ -2,6 +2,7 @@
 
 import { getUnixTime } from 'date-fns/getUnixTime';
 
+import { callUuid } from '../../../domain/callUuid';
 import {
   ALERT_CHANNEL,
   type Alert,
@@ -16,7 +17,7 @@ export interface GorushNotification {
   platform: typeof IOS | typeof ANDROID;
   priority: 'high';
   /** expo-notifications hands an app whatever is under `body`. */
-  data: { body: Pick<Alert, 'target'> } | WakeUp;
+  data: { body: Pick<Alert, 'target'> } | (WakeUp & { uuid?: string });
   notif_id?: string;
   title?: string;
   message?: string;
@@ -79,6 +80,8 @@ export function wakeUpNotification(
   return {
     ...common,
     tokens: [voipToken],
+    // Native code reports the call to CallKit under this id, before JavaScript has started.
+    data: { ...wakeUp, uuid: callUuid(wakeUp.callId) },
     platform: IOS,
     topic: `${settings().IOS_BUNDLE_ID}.voip`,
     push_type: 'voip',

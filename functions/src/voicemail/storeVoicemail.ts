@@ -9,7 +9,8 @@ import {
   type Voicemail,
 } from '../../../domain/model/voicemail';
 import { samplesOf, storeClip } from '../audio/clips';
-import { database, findRow, refTo } from '../core/database';
+import { createOnce } from '../core/createOnce';
+import { findRow } from '../core/database';
 import { sendAlert } from '../push/send';
 import { memberUserIds } from './boxes';
 import { describeVoicemail } from './wording';
@@ -47,12 +48,8 @@ async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemai
     emailOwedTo,
     emailDueAt: emailOwedTo.length > 0 ? Date.now() : null,
   };
-
-  return database.runTransaction(async (transaction) => {
-    const rival = await findRow(voicemailsOf(companyId), id, transaction);
-    if (!rival) transaction.create(refTo(voicemailsOf(companyId), id), voicemail);
-    return rival ?? voicemail;
-  });
+  await createOnce(voicemailsOf(companyId), voicemail);
+  return voicemail;
 }
 
 /**

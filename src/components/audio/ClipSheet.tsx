@@ -82,7 +82,7 @@ export function ClipSheet({
         <ClipSources {...draft} drafting={drafting} scope={scope} hint={hint} />
       )}
       {draft.step === 'recording' && (
-        <Recorder onRecorded={drafting.convert} onFailure={drafting.fail} />
+        <Recorder hint={hint} onRecorded={drafting.convert} onFailure={drafting.fail} />
       )}
       {draft.step === 'converting' && (
         <Pane>

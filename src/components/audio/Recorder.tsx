@@ -16,13 +16,16 @@ import { Waveform } from './Waveform';
 
 const WARNING_SEC = 10;
 
-export function Recorder(outcome: RecordingOutcome): ReactNode {
+export function Recorder({ hint, ...outcome }: RecordingOutcome & { hint: string }): ReactNode {
   const { elapsedSec, levels, finish } = useRecording(outcome);
   const leftSec = Math.ceil(MAX_RECORDING_SEC - elapsedSec);
   const nearlyOver = leftSec <= WARNING_SEC;
 
   return (
     <Pane>
+      <Words tone="quiet" centred>
+        {hint}
+      </Words>
       <Stack centred gap="hair">
         <Words kind="display" role="timer">
           {durationText(elapsedSec)}

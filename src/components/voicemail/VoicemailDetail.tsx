@@ -71,7 +71,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
       </Pane>
       <VoicemailActions voicemail={voicemail} />
       <Pane>
-        <Fact name="Left" value={momentText(forwarded?.leftAt ?? receivedAt)} />
+        <Fact name="Date" value={momentText(forwarded?.leftAt ?? receivedAt)} />
         {forwarded && <Fact name="Forwarded by" value={forwarded.by} />}
         {box && <Fact name="Box" value={boxLabel(box)} />}
         <Fact name="Length" value={durationText(durationSec)} />
