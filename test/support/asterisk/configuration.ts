@@ -5,10 +5,12 @@ import {
   cpSync,
   existsSync,
   mkdirSync,
+  mkdtempSync,
   readFileSync,
+  rmSync,
   writeFileSync,
 } from 'node:fs';
-import { machine } from 'node:os';
+import { machine, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { LOOPBACK, PORTS } from '../../../dev/addresses';
@@ -23,11 +25,18 @@ const DATA_FOLDERS = [join(ROOT, 'usr/share/asterisk'), join(ROOT, 'var/lib/aste
 /** The emulator starts a process for each overlapping request, which takes a slow machine long. */
 const SERVER_SECONDS = 20;
 
+/** Asterisk cannot play what it downloads to a path with a dot in it, such as test/.output. */
+function newCacheFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'dialfinch-sounds-'));
+  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
 const directories = (folder: string) => `[directories]
 astmoddir => ${MODULE_FOLDERS.find((modules) => existsSync(modules))}
 astdatadir => ${DATA_FOLDERS.find((data) => existsSync(join(data, 'sounds')))}
 astetcdir => ${folder}/etc
-astcachedir => ${folder}/cache
+astcachedir => ${newCacheFolder()}
 astspooldir => ${folder}/spool
 astvarlibdir => ${folder}
 astdbdir => ${folder}
@@ -51,7 +60,7 @@ bind = ${LOOPBACK}:${PORTS.switchSip}
 
 /** Gives the path of asterisk.conf. */
 export function writeConfiguration(folder: string, eventsUrl: string, secret: string) {
-  for (const name of ['cache', 'keys', 'spool/recording']) {
+  for (const name of ['keys', 'spool/recording']) {
     mkdirSync(join(folder, name), { recursive: true });
   }
   cpSync(fromRoot('switch'), join(folder, 'etc'), { recursive: true });
