@@ -7,10 +7,11 @@ import { everyFrame } from './audio/clock';
 import { faxIn } from './carrier/faxIn';
 import { controlPort } from './control/controlPort';
 import { moveAudio, newExchange, type Exchange } from './exchange';
-import { guarded } from './faults';
+import { guarded, logFault } from './faults';
 import { httpServer } from './http';
 import { openPlainRtp } from './media/plainRtp';
 import { openWebRtc } from './media/webRtc';
+import { warmUpVoice } from './prompts/voice';
 import { SipEndpoint } from './sip/endpoint';
 import { sipHandlers } from './sip/handlers';
 import { bindUdp, receiveOverUdp, receiveOverWebSocket, udpPeer } from './sip/transports';
@@ -43,6 +44,9 @@ async function openWebPort(
 }
 
 export const start: StartPart = async (context) => {
+  // sip.js and werift can throw from their own timers, and one call must not end the stack.
+  process.on('uncaughtException', logFault);
+
   const socket = await bindUdp(PORTS.switchSip);
   const endpoint = new SipEndpoint({
     protocol: 'UDP',
@@ -57,6 +61,7 @@ export const start: StartPart = async (context) => {
     openWebPort(exchange, PORTS.switchHttp, controlPort(exchange)),
     openWebPort(exchange, PORTS.carrier, (request) => faxIn(exchange, request)),
   ]);
+  await warmUpVoice();
   const stopClock = everyFrame(guarded(() => moveAudio(exchange)));
 
   return async () => {

@@ -160,6 +160,10 @@ button.stop {
   }
 }
 
+#shortcuts button:last-child {
+  grid-column: 1 / -1;
+}
+
 #call[open] {
   display: flex;
   flex-direction: column;

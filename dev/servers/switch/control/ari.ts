@@ -23,9 +23,6 @@ const ROUTES: Record<string, Handler> = {
   // Here an account is only its password.
   [`(?:PUT|DELETE) ${PJSIP}/(?:aor|endpoint)/(.+)`]: () => NO_CONTENT,
 
-  'GET endpoints/PJSIP/(.+)': ({ accounts, devices }, id) =>
-    accounts.has(id) ? json({ state: devices.find(id) ? 'online' : 'offline' }) : NOT_FOUND,
-
   'GET channels': ({ legs }) => json([...legs.keys()].map((id) => ({ id, name: id }))),
   'POST channels': (exchange, _id, body) => originate(exchange, JSON.parse(body)),
   'DELETE channels/(.+)'({ legs }, id) {

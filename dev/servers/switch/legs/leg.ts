@@ -77,7 +77,11 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   }
 
   play(): void {
-    if (this.answeredAt) this.deliver(this.hears?.() ?? SILENCE);
+    try {
+      if (this.answeredAt) this.deliver(this.hears?.() ?? SILENCE);
+    } catch (error) {
+      this.fail(error);
+    }
   }
 
   rest(): void {

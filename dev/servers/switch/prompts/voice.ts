@@ -29,6 +29,11 @@ async function speak(words: string): Promise<Samples> {
   return joined([resampled(joined(pieces), speaker.get_samplerate()), BREATH]);
 }
 
+/** The first words take a second to make, which would hold up every call's audio. */
+export async function warmUpVoice(): Promise<void> {
+  await speak('Hello');
+}
+
 export async function soundOfPrompt(prompt: string): Promise<Samples> {
   const silentSeconds = /^silence\/(\d+)$/.exec(prompt)?.[1];
   if (silentSeconds) return pause(Number(silentSeconds));

@@ -41,6 +41,8 @@ async function perform(turn: Turn, step: Action): Promise<StepResult> {
     case 'hangUp':
       turn.leg.hangUp(step.cause);
       return DONE;
+    default:
+      throw new Error('The server replied with no step.');
   }
 }
 
