@@ -38,10 +38,6 @@ export function voicemailsInBox(companyId: string, boxId: string): Query<Voicema
   return voicemailsInBoxes(companyId, [boxId]);
 }
 
-export function unreadInBox(companyId: string, boxId: string): Query<Voicemail> {
-  return unreadInBoxes(companyId, [boxId]);
-}
-
 export function voicemailsToEmail(now: number): Query<Voicemail> {
   return { ...EVERY_VOICEMAIL, where: [['emailDueAt', '<=', now]] };
 }
