@@ -50,6 +50,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   hears?: AudioSource;
   /** Whether the party has put the call on hold from its own phone. */
   isHolding = false;
+  hasStoppedSending = false;
   holdMusic?: MusicClass;
   partner?: Leg;
   /** Set on a leg whose own step made the pair. Any other is hung up when its partner leaves. */
@@ -77,6 +78,8 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   }
 
   play(): void {
+    // Between two parties Asterisk only relays packets, so one's dead line is dead for the other.
+    if (this.partner?.hasStoppedSending) return;
     try {
       if (this.answeredAt) this.deliver(this.hears?.() ?? SILENCE);
     } catch (error) {

@@ -15,6 +15,7 @@ import { acceptRefer } from '../sip/refer';
 import { CAUSE, reasonHeader } from './causes';
 import { Leg } from './leg';
 
+const LONGEST_GAP_SECONDS = 1;
 const HOLD_TIMEOUT_SECONDS = 3600;
 const OFFER_EVERY_MS = 100;
 const REFUSED_OFFER_PAUSE_MS = 1000;
@@ -59,6 +60,7 @@ export abstract class SipLeg extends Leg {
     const limit = this.isHolding ? HOLD_TIMEOUT_SECONDS : this.endpoint.mediaTimeoutSeconds;
     const silentSeconds = (Date.now() - this.lastHeardAt) / 1000;
     if (this.answeredAt && silentSeconds > limit) this.hangUp(CAUSE.mediaLost);
+    this.hasStoppedSending = !this.isHolding && silentSeconds > LONGEST_GAP_SECONDS;
     return this.received.nextFrame();
   }
 
