@@ -15,6 +15,9 @@ const UNANSWERED: [causes: number[], reason: string][] = [
   [[21], 'The call was refused.'],
 ];
 
+/** Also what our own switch gives when it cannot fetch the pages. */
+const TEMPORARY_FAILURE = 41;
+
 export function failedBecause(reason: string): FaxOutcome {
   return { status: 'failed', error: reason };
 }
@@ -22,6 +25,7 @@ export function failedBecause(reason: string): FaxOutcome {
 function reasonFor({ cause, answeredAt, faxStatus, faxPages }: Ending, pages: number): string {
   if (faxPages >= pages) return 'The call ended before the other machine confirmed the last page.';
   if (faxPages > 0) return `The call was cut off after page ${faxPages} of ${pages}.`;
+  if (cause === TEMPORARY_FAILURE) return 'The phone service had a temporary fault.';
   if (answeredAt || faxStatus) {
     return 'The call was answered, but no fax machine took the first page. Check that this is a fax number.';
   }

@@ -6,7 +6,14 @@ import { button, expect, field, inspect, tab, test, text } from '../support/app'
 import { lockedPdf, pdfOf, photo } from '../support/fax/documents';
 import { addFax, addFaxOffice, faxesListedFor, newestFax } from '../support/fax/faxes';
 import { inkIn, inkMapsOf } from '../support/fax/pages';
-import { asPdf, attach, previewPage, recipientField, statusShown } from '../support/fax/screens';
+import {
+  asPdf,
+  attach,
+  pinchOut,
+  previewPage,
+  recipientField,
+  statusShown,
+} from '../support/fax/screens';
 import { getObject } from '../support/media';
 
 const RECEIVER = '020 7946 0910';
@@ -147,6 +154,10 @@ test('a fax is read, zoomed, shared, forwarded and deleted, and a failed one ret
   await expect(first).toBeVisible();
   await expect(previewPage(page, 'Page 6 of 6')).toHaveCount(0);
   const width = async () => (await first.boundingBox())?.width ?? 0;
+  await pinchOut(page);
+  await expect.poll(width).toBeGreaterThan(700);
+  await button(page, 'Zoom out').click();
+  await expect.poll(width).toBeLessThan(500);
   await button(page, 'Zoom in').click();
   await expect.poll(width).toBeGreaterThan(550);
   await button(page, 'Full screen').click();

@@ -67,6 +67,17 @@ test('landscape, rotated, tiny and huge pages all fill a sheet', async () => {
   expect(inkIn(huge, { top: 90, bottom: 95 })).toBeGreaterThan(0.01);
 });
 
+test('what was typed into a PDF form is faxed, on a clear background', async () => {
+  const form = await PDFDocument.create();
+  const name = form.getForm().createTextField('name');
+  name.setText('Robin Hale');
+  name.addToPage(form.addPage(), { x: 60, y: 700, width: 470, height: 40, borderWidth: 0 });
+  const [page] = await pagesOf([Buffer.concat([Buffer.from('\r\n'), await form.save()])]);
+
+  expect(inkIn(page, { left: 10, right: 30, top: 12, bottom: 17 })).toBeGreaterThan(0.05);
+  expect(inkIn(page, { left: 60 })).toBe(0);
+});
+
 test('a Word document keeps its picture and table, with a header and footer on every page', async () => {
   const rows = Array.from({ length: 35 }, (_, index) => [`Item ${index}`, 'Дуб 橡木 بلوط']);
   const pages = await pagesOf([await wordDocument(PICTURE, table(rows))]);

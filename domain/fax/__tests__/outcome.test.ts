@@ -11,6 +11,7 @@ test.each([
   [{ cause: 19 }, /Nobody answered/],
   [{ cause: 1 }, /not in service/],
   [{ cause: 38 }, /could not be connected/],
+  [{ ...answered, cause: 41 }, /temporary fault/],
   [answered, /no fax machine/],
   [{ ...answered, faxStatus: 'failed', faxPages: 1 }, /after page 1 of 2/],
   [{ ...answered, faxStatus: 'success', faxPages: 1 }, /after page 1 of 2/],

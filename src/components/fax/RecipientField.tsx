@@ -5,7 +5,6 @@ import type { UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { FaxDraft } from '../../services/fax/draft';
-import { SPACE } from '../../theme/metrics';
 import { DeviceContactSheet } from '../contacts/DeviceContactSheet';
 import { PhoneField } from '../form/TextField';
 import { Glyph } from '../ui/Glyph';
@@ -45,5 +44,5 @@ export function RecipientField({ form }: RecipientFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACE.sm },
+  picker: { alignItems: 'center', justifyContent: 'center' },
 });

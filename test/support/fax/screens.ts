@@ -18,6 +18,22 @@ export const asPdf = (name: string, buffer: Buffer) => ({
   buffer,
 });
 
+/** Two fingers land in the middle of the screen and move to twice as far apart. */
+export async function pinchOut(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const fingers = (apart: number) =>
+    [-1, 1].map((side) => ({ x: 195 + (side * apart) / 2, y: 400 }));
+
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(100) });
+  for (const apart of [150, 200]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: fingers(apart),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 export async function attach(page: Page, source: string, files: ReturnType<typeof asPdf>[]) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),

@@ -30,6 +30,8 @@ async function sheetsOf(bytes: Uint8Array, paper: Size, room: number): Promise<S
   const { fileTypeFromBuffer } = await import('file-type');
   switch ((await fileTypeFromBuffer(bytes))?.mime) {
     case FAX_FILE_TYPES.pdf:
+    // A PDF may have stray bytes before its signature.
+    case undefined:
       return pdfSheets(bytes, paper, room);
     case FAX_FILE_TYPES.jpeg:
     case FAX_FILE_TYPES.png:
@@ -43,8 +45,6 @@ async function sheetsOf(bytes: Uint8Array, paper: Size, room: number): Promise<S
       return pdfSheets(await wordToPdf(bytes, room), paper, room);
     case OLD_OFFICE_TYPE:
       throw new UnusableFile('lockedOrOld');
-    case undefined:
-      throw new UnusableFile('damaged');
     default:
       throw new UnusableFile('wrongType');
   }
