@@ -3,6 +3,7 @@
 import type { Collection, Query } from '../collection';
 import type { Usage } from '../destinationPolicy';
 import { COMPANIES, type Company } from '../model/company';
+import { idField } from '../model/fields';
 import { Refusal } from '../refusal';
 import type { EventOf } from '../switchContract/events';
 import type { Sound } from '../switchContract/steps';
@@ -56,7 +57,8 @@ export async function findOwn<Row>(
   collectionOf: (companyId: string) => Collection<Row>,
   id: string | null | undefined,
 ): Promise<Row | undefined> {
-  return id ? setup.find(collectionOf(call.companyId), id) : undefined;
+  const checked = idField.safeParse(id).data;
+  return checked ? setup.find(collectionOf(call.companyId), checked) : undefined;
 }
 
 /** A caller who circles the menus all day must not grow the call without limit. */

@@ -15,6 +15,9 @@ function isBeingOriginated(leg: Leg, at: number): boolean {
 
 export function closeVanishedLegs(flow: Flow, vanishedIds: string[]): void {
   const { call, at } = flow;
+  // The switch has spoken of the call more recently than this check.
+  if (call.lastSeenAt > at) return;
+
   const endedAt = Math.min(at, call.lastSeenAt + CHECK_INTERVAL_MS);
   for (const leg of call.legs) {
     if (!vanishedIds.includes(leg.id) || isBeingOriginated(leg, at)) continue;

@@ -72,10 +72,12 @@ test('a rotating queue rings one member at a time, then forwards', async ({ trun
   const { company, robin, sam, staffing } = await addTeam();
   const robinsDesk = await deskPhone(await linkDesk(robin));
   const samsDesk = await deskPhone(await linkDesk(sam));
+  const withoutPhone = await addEmployee(company, '103');
   const { e164 } = await addQueue(company, {
     ...staffing,
+    memberExtensionIds: [robin, withoutPhone, sam].map(({ extensionId }) => extensionId),
     strategy: 'rotating',
-    maxWaitSec: 11,
+    maxWaitSec: 17,
     overflowAction: 'forward',
     overflowE164: ANSWERING_SERVICE,
   });

@@ -33,7 +33,7 @@ const rule = fc.record({
   action: fc.constantFrom(...ruleActionSchema.options),
   schedule: fc.constantFrom(ALWAYS, OFFICE_HOURS),
   targetE164: outsideNumber,
-  targetId: fc.constantFrom(null, 'gone', ...EXTENSION_IDS, ...QUEUE_IDS),
+  targetId: fc.constantFrom(null, 'gone', 'not/an/id', ...EXTENSION_IDS, ...QUEUE_IDS),
   priority: fc.nat(3),
 });
 
