@@ -1,0 +1,95 @@
+// ─── Test support: an admin at work, and the operator's command ──────────────
+
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+
+import type { QueueInput, ReceptionistInput } from '../../domain/api/admin/callHandling';
+import type { InputOf, OperationName } from '../../domain/api/catalogue';
+import { answeringRulesOf, type AnsweringRule } from '../../domain/model/answeringRule';
+import { usersWithEmail } from '../../domain/queries/account';
+import { latestChanges } from '../../domain/queries/admin';
+import { performAs } from './api';
+import { addCompany, addEmployee, type Employee } from './company';
+import { findRows, refTo } from './server';
+
+export const someEmail = () => `${randomUUID().slice(0, 13)}@alder.example`;
+
+export const userWithEmail = async (email: string) => (await findRows(usersWithEmail(email), 1))[0];
+
+/** A company with an admin on 101 and an employee on 102. `act` performs as the admin. */
+export async function addOffice() {
+  const company = await addCompany();
+  const [admin, tom] = await Promise.all([
+    addEmployee(company, '101', { role: 'admin', displayName: 'Amara Whitlock' }),
+    addEmployee(company, '102', { displayName: 'Tom Ferreira' }),
+  ]);
+  const act = <Name extends OperationName>(name: Name, input: InputOf<Name>) =>
+    performAs(admin, name, input);
+  const changeLog = async () =>
+    (await findRows(latestChanges(company.id), 100)).map(({ summary }) => summary).reverse();
+  return { company, admin, tom, act, changeLog };
+}
+
+export const queueOf = (members: Employee[], details: Partial<QueueInput> = {}): QueueInput => ({
+  id: randomUUID(),
+  name: 'Sales',
+  greetingId: null,
+  memberExtensionIds: members.map(({ extensionId }) => extensionId),
+  strategy: 'simultaneous',
+  maxWaitSec: 60,
+  overflowAction: 'voicemail',
+  overflowBoxId: null,
+  overflowE164: null,
+  ...details,
+});
+
+export const receptionistWith = (details: Partial<ReceptionistInput> = {}): ReceptionistInput => ({
+  id: randomUUID(),
+  name: 'Main menu',
+  numberId: null,
+  greetingId: null,
+  menu: [],
+  dialByName: false,
+  openingHours: [],
+  holidays: [],
+  closedGreetingId: null,
+  whenClosed: null,
+  whenNoChoice: null,
+  ...details,
+});
+
+export async function addForwardingRule(owner: Employee, target: Partial<AnsweringRule>) {
+  const rule: AnsweringRule = {
+    id: randomUUID(),
+    extensionId: owner.extensionId,
+    name: 'Cover',
+    schedule: { days: [1], start: '12:00', end: '13:00' },
+    action: 'forward',
+    targetE164: null,
+    targetId: null,
+    ringSeconds: 20,
+    priority: 1,
+    ...target,
+  };
+  await refTo(answeringRulesOf(owner.companyId), rule.id).set(rule);
+  return rule;
+}
+
+export function runOperator(...words: string[]) {
+  return new Promise<{ failed: boolean; output: string }>((resolve) => {
+    execFile('npm', ['run', '--silent', 'operator', '--', ...words], { env: process.env }, (error, stdout, stderr) =>
+      resolve({ failed: error !== null, output: (stdout + stderr).trim() }),
+    );
+  });
+}
+
+export const createCompanyAs = (adminEmail: string, ...overrides: string[]) =>
+  runOperator(
+    'create-company',
+    '--name=Birch & Wren',
+    '--country=gb',
+    '--time-zone=Europe/London',
+    '--admin-name=Morag Sinclair',
+    `--admin-email=${adminEmail}`,
+    ...overrides,
+  );
