@@ -23,7 +23,14 @@ export function useChecklist(): ChecklistStep[] {
   const numbers = useCompanyNumbers();
   const receptionists = useReceptionists();
   const mainNumbers = useLiveList(sharedNumbers(company.id));
-  if ([people, numbers, mainNumbers].some(({ loading, failure }) => loading || failure)) return [];
+  if (
+    [people, numbers, receptionists, mainNumbers].some(({ loading, failure }) => loading || failure)
+  )
+    return [];
+
+  const receptionist = receptionists.rows.find(({ numberId }) => numberId) ?? receptionists.rows[0];
+  const openReceptionist = (): void => navigate('AdminReceptionist', { id: receptionist?.id });
+  const isAnswered = mainNumbers.rows.length > 0;
 
   return [
     {
@@ -46,9 +53,15 @@ export function useChecklist(): ChecklistStep[] {
     },
     {
       title: 'Decide how it’s answered',
-      detail: 'Greet callers and send them to the right people.',
-      done: mainNumbers.rows.length > 0,
-      open: () => navigate('AdminReceptionist', { id: receptionists.rows[0]?.id }),
+      detail: 'A menu that sends callers to the right people.',
+      done: isAnswered,
+      open: openReceptionist,
+    },
+    {
+      title: 'Record your welcome',
+      detail: 'Tell callers which key to press.',
+      done: isAnswered && receptionist?.greetingId !== null,
+      open: openReceptionist,
     },
   ];
 }

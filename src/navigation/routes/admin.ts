@@ -29,6 +29,7 @@ export type AdminParams = {
   AdminGreeting: { id: string };
   AdminHoldMusic: undefined;
   AdminTrack: { id: string };
+  AdminTryCall: undefined;
   AdminCompany: undefined;
   AdminDestinations: undefined;
   AdminSupportDesk: undefined;
@@ -125,6 +126,10 @@ export const adminRoutes: Routes<AdminParams> = {
   AdminTrack: {
     path: 'admin/track',
     screen: onDemand(() => import('../../screens/admin/sounds/TrackScreen')),
+  },
+  AdminTryCall: {
+    path: 'admin/try-a-call',
+    screen: onDemand(() => import('../../screens/admin/callHandling/TryCallScreen')),
   },
   AdminCompany: {
     path: 'admin/company',

@@ -60,6 +60,12 @@ const SECTIONS: Record<string, Door[]> = {
       title: 'Voicemail boxes',
       detail: 'Messages that a team shares',
     },
+    {
+      to: 'AdminTryCall',
+      icon: 'flask-outline',
+      title: 'Try a call',
+      detail: 'See where it would go, ringing nobody',
+    },
   ],
   'What callers hear': [
     {

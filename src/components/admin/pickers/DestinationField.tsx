@@ -12,12 +12,14 @@ import { Gutters } from './OptionList';
 import { PickerField, type Optional } from './PickerField';
 import { PlaceList } from './PlaceField';
 
-type Shelf = Destination['kind'] | 'personalBox';
+export type Shelf = Destination['kind'] | 'personalBox';
 
 interface DestinationPickerProps {
   chosen: Destination | null;
   onPick(destination: Destination): void;
-  onLeave(): void;
+  /** Kept by the field, since a hidden sheet forgets its content. */
+  shelf: Shelf;
+  onShelf(shelf: Shelf): void;
 }
 
 const SHELVES: Segment<Shelf>[] = [
@@ -35,8 +37,12 @@ export const WHAT_HAPPENS: Record<Destination['kind'], string> = {
   receptionist: 'plays that menu',
 };
 
-export function DestinationPicker({ chosen, onPick, onLeave }: DestinationPickerProps): ReactNode {
-  const [shelf, setShelf] = useState<Shelf>(chosen?.kind ?? 'extension');
+export function DestinationPicker({
+  chosen,
+  onPick,
+  shelf,
+  onShelf,
+}: DestinationPickerProps): ReactNode {
   return (
     <>
       <Gutters>
@@ -44,7 +50,7 @@ export function DestinationPicker({ chosen, onPick, onLeave }: DestinationPicker
           label="Send callers to"
           segments={SHELVES}
           value={shelf}
-          onChange={setShelf}
+          onChange={onShelf}
         />
       </Gutters>
       {shelf === 'extension' && (
@@ -61,7 +67,6 @@ export function DestinationPicker({ chosen, onPick, onLeave }: DestinationPicker
           kind={shelf}
           chosen={chosen?.target ?? null}
           onPick={(target) => onPick({ kind: shelf, target })}
-          onLeave={onLeave}
         />
       )}
     </>
@@ -72,11 +77,14 @@ export function DestinationField<Values extends FieldValues, Valid>(
   binding: Binding<Values, Valid> & Optional,
 ): ReactNode {
   const chosen: Destination | null = useWatch({ control: binding.control, name: binding.name });
+  const [shelf, setShelf] = useState<Shelf>('extension');
   const name = useDestinationName(chosen);
   const shown = chosen && name ? `${name} (${WHAT_HAPPENS[chosen.kind]})` : undefined;
   return (
     <PickerField {...binding} shown={shown}>
-      {({ pick, close }) => <DestinationPicker chosen={chosen} onPick={pick} onLeave={close} />}
+      {({ pick }) => (
+        <DestinationPicker chosen={chosen} onPick={pick} shelf={shelf} onShelf={setShelf} />
+      )}
     </PickerField>
   );
 }

@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 
+import { NUMBER_TYPE_NAMES } from '../../../../domain/admin/routeText';
 import { displayNumber } from '../../../../domain/phoneDisplay';
 import { useAccount } from '../../../context/AccountContext';
 import { useCompanyNumbers } from '../../../hooks/admin/useSetUpLists';
@@ -12,32 +13,31 @@ import { ROUTE_CHOICES } from '../numbers/routeChoices';
 import { OptionList } from './OptionList';
 import { PickerField, type Optional } from './PickerField';
 
+interface NumberListProps {
+  chosen: string | null;
+  onPick(e164: string): void;
+}
+
 const NO_NUMBERS = { ...EXPLANATIONS.number, hint: 'Get one in Admin, under Phone numbers.' };
+
+export function NumberList(picker: NumberListProps): ReactNode {
+  const numbers = useCompanyNumbers();
+  const rows = numbers.rows.map(({ id, country, label, type, route }) => ({
+    id,
+    name: displayNumber(id, country),
+    detail: `${label || NUMBER_TYPE_NAMES[type]} · ${ROUTE_CHOICES[route].label}`,
+  }));
+  return <OptionList {...picker} options={{ ...numbers, rows }} empty={NO_NUMBERS} />;
+}
 
 export function NumberField<Values extends FieldValues, Valid>(
   binding: Binding<Values, Valid> & Optional,
 ): ReactNode {
   const { country } = useAccount().company;
   const chosen: string | null = useWatch({ control: binding.control, name: binding.name });
-  const numbers = useCompanyNumbers();
-  const rows = numbers.rows.map(({ id, label, route }) => ({
-    id,
-    name: displayNumber(id, country),
-    detail: [label, `Now goes to: ${ROUTE_CHOICES[route].label.toLowerCase()}`]
-      .filter(Boolean)
-      .join(' · '),
-  }));
-
   return (
     <PickerField {...binding} shown={chosen ? displayNumber(chosen, country) : undefined}>
-      {({ pick }) => (
-        <OptionList
-          options={{ ...numbers, rows }}
-          chosen={chosen}
-          onPick={pick}
-          empty={NO_NUMBERS}
-        />
-      )}
+      {({ pick }) => <NumberList chosen={chosen} onPick={pick} />}
     </PickerField>
   );
 }

@@ -1,5 +1,6 @@
 // ─── Admin: a field whose value is picked in a tall sheet ────────────────────
 
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
@@ -42,6 +43,8 @@ export function PickerField<Values extends FieldValues, Valid>({
 }: PickerFieldProps<Values, Valid>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
+  // The sheet waits out of sight while something to pick is being added on another screen.
+  const isFocused = useIsFocused();
   const close = (): void => setOpen(false);
 
   function pick(value: unknown): void {
@@ -62,7 +65,7 @@ export function PickerField<Values extends FieldValues, Valid>({
         </Stack>
         {beside}
       </Stack>
-      <Sheet tall open={open} title={label} onClose={close}>
+      <Sheet tall open={open && isFocused} title={label} onClose={close}>
         {none !== undefined && (
           <Gutters>
             <OptionRow title={none} chosen={field.value === null} onPress={() => pick(null)} />

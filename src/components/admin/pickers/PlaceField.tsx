@@ -17,8 +17,6 @@ interface PlaceListProps {
   kind: PlaceKind;
   chosen: string | null;
   onPick(id: string): void;
-  /** Called before another editor opens on top. */
-  onLeave(): void;
 }
 
 const EDITORS: Record<PlaceKind, AdminDoor> = {
@@ -27,12 +25,11 @@ const EDITORS: Record<PlaceKind, AdminDoor> = {
   receptionist: 'AdminReceptionist',
 };
 
-export function PlaceList({ kind, chosen, onPick, onLeave }: PlaceListProps): ReactNode {
+export function PlaceList({ kind, chosen, onPick }: PlaceListProps): ReactNode {
   const navigation = useNavigation();
   const places = usePlaces(kind);
 
   function addOne(): void {
-    onLeave();
     navigation.dispatch(StackActions.push(EDITORS[kind]));
   }
 
@@ -59,7 +56,7 @@ export function PlaceField<Values extends FieldValues, Valid>({
   const shown = useDestinationName(target ? { kind, target } : null);
   return (
     <PickerField {...binding} shown={shown}>
-      {({ pick, close }) => <PlaceList kind={kind} chosen={target} onPick={pick} onLeave={close} />}
+      {({ pick }) => <PlaceList kind={kind} chosen={target} onPick={pick} />}
     </PickerField>
   );
 }

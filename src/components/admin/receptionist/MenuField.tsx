@@ -1,5 +1,6 @@
 // ─── Admin: a receptionist's keys, and where each leads ──────────────────────
 
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -11,7 +12,7 @@ import { MenuSheet } from '../../ui/MenuSheet';
 import { Sheet } from '../../ui/Sheet';
 import { DigitTile } from '../DigitTile';
 import { DoorRow } from '../DoorRow';
-import { DestinationPicker, WHAT_HAPPENS } from '../pickers/DestinationField';
+import { DestinationPicker, WHAT_HAPPENS, type Shelf } from '../pickers/DestinationField';
 import type { ReceptionistControl } from './receptionistForm';
 
 type OpenSheet = 'actions' | 'destination' | 'key' | null;
@@ -42,6 +43,8 @@ export function MenuField({ control }: { control: ReceptionistControl }): ReactN
   const { value: menu, onChange } = useController({ control, name: 'menu' }).field;
   const [digit, setDigit] = useState('1');
   const [sheet, setSheet] = useState<OpenSheet>(null);
+  const [shelf, setShelf] = useState<Shelf>('extension');
+  const isFocused = useIsFocused();
   const isUsed = (key: string): boolean => menu.some((choice) => choice.digit === key);
   const freeKey = KEYS.find((key) => !isUsed(key));
   const others = menu.filter((choice) => choice.digit !== digit);
@@ -96,14 +99,15 @@ export function MenuField({ control }: { control: ReceptionistControl }): ReactN
       />
       <Sheet
         tall
-        open={sheet === 'destination'}
+        open={sheet === 'destination' && isFocused}
         title={`Pressing ${digit} goes to`}
         onClose={close}
       >
         <DestinationPicker
           chosen={menu.find((choice) => choice.digit === digit) ?? null}
           onPick={(destination) => change([...others, { ...destination, digit }])}
-          onLeave={close}
+          shelf={shelf}
+          onShelf={setShelf}
         />
       </Sheet>
       <ChoiceSheet

@@ -49,14 +49,14 @@ export function ReceptionistFields({ control }: { control: ReceptionistControl }
         control={control}
         name="greetingId"
         label="Welcome greeting"
-        hint="Record one that reads out your menu, so that callers know what each key is for."
+        hint="Record one that reads out your menu. The standard voice can only spell each choice."
         purpose="welcome"
       />
       <DestinationField
         control={control}
         name="whenNoChoice"
         label="If they press nothing"
-        none="Say goodbye"
+        none="The menu’s lowest key"
       />
 
       <Section title="Opening hours" hint={`In ${zoneCity(timeZone)} time.`}>
@@ -74,7 +74,7 @@ export function ReceptionistFields({ control }: { control: ReceptionistControl }
           <DestinationField
             control={control}
             name="whenClosed"
-            label="After that greeting"
+            label="Calls while closed"
             none="Say goodbye"
           />
         </>

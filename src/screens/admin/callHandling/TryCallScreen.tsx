@@ -1,0 +1,84 @@
+// ─── Screen: where a call would go, without ringing anyone ───────────────────
+
+import { format } from 'date-fns/format';
+import { useState, type ReactNode } from 'react';
+
+import { zoneCity } from '../../../../domain/admin/timeZone';
+import { DialledField } from '../../../components/admin/pickers/DialledField';
+import { trialForm } from '../../../components/admin/trialForm';
+import { CallPath } from '../../../components/calls/CallPath';
+import { FormPage } from '../../../components/form/FormPage';
+import { MomentField } from '../../../components/form/MomentField';
+import { PhoneField } from '../../../components/form/TextField';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Words } from '../../../components/ui/Words';
+import { useAccount } from '../../../context/AccountContext';
+import { useSubmission } from '../../../hooks/form/useSubmission';
+import { perform } from '../../../services/server';
+
+export default function TryCallScreen(): ReactNode {
+  const { country, timeZone } = useAccount().company;
+  const [now] = useState(() => new Date());
+  const [path, setPath] = useState<string[]>([]);
+  const [showing, setShowing] = useState(false);
+  const trial = useSubmission({
+    schema: trialForm(country),
+    initial: {
+      to: null,
+      from: '',
+      date: format(now, 'yyyy-MM-dd'),
+      time: format(now, 'HH:mm'),
+      keys: '',
+    },
+    async save(values) {
+      setPath((await perform('tryCall', values)).path);
+      setShowing(true);
+    },
+  });
+  const { control } = trial.form;
+  const close = (): void => setShowing(false);
+
+  return (
+    <FormPage
+      title="Try a call"
+      submitLabel="Show where it goes"
+      submission={{ ...trial, unsaved: false }}
+    >
+      <Notice
+        icon="flask"
+        text="Follows a pretend call through your real set-up. No phone rings."
+      />
+      <DialledField control={control} name="to" label="Someone calls" />
+      <MomentField control={control} name="date" mode="date" label="On" />
+      <MomentField
+        control={control}
+        name="time"
+        mode="time"
+        label="At"
+        hint={`${zoneCity(timeZone)} time.`}
+      />
+      <PhoneField
+        control={control}
+        name="keys"
+        label="Keys they press (optional)"
+        hint="A menu key or an extension. For one menu after another: 1, 2."
+      />
+      <PhoneField
+        control={control}
+        name="from"
+        label="Their number (optional)"
+        hint="Leave it empty for a withheld number."
+      />
+
+      <Sheet open={showing} title="Where that call goes" onClose={close}>
+        <Words tone="quiet">
+          Nobody picks up in a pretend call, so you see it to the very end.
+        </Words>
+        <CallPath path={path} />
+        <Button look="glass" label="Try another" onPress={close} />
+      </Sheet>
+    </FormPage>
+  );
+}
