@@ -36,7 +36,7 @@ export function PersonCard({ user }: { user: User }): ReactNode {
           <Notice
             tone="warning"
             icon="time-outline"
-            text={`Invitation pending. Last invited: ${momentText(user.invitedAt)}.`}
+            text={`Invitation pending\nLast sent: ${momentText(user.invitedAt)}`}
           />
           <Button
             look="glass"

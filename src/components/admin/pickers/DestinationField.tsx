@@ -2,13 +2,14 @@
 
 import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Destination } from '../../../../domain/model/callHandling';
 import { useDestinationName } from '../../../hooks/admin/usePlaces';
+import { SPACE } from '../../../theme/metrics';
 import { DirectoryPicker } from '../../directory/DirectorySheet';
 import type { Binding } from '../../form/Labelled';
 import { Segments, type Segment } from '../../ui/Segments';
-import { Gutters } from './OptionList';
 import { PickerField, type Optional } from './PickerField';
 import { PlaceList } from './PlaceField';
 
@@ -25,9 +26,9 @@ interface DestinationPickerProps {
 const SHELVES: Segment<Shelf>[] = [
   { value: 'extension', label: 'Person' },
   { value: 'queue', label: 'Team queue' },
-  { value: 'receptionist', label: 'Menu' },
   { value: 'voicemailBox', label: 'Shared voicemail' },
   { value: 'personalBox', label: 'Person’s voicemail' },
+  { value: 'receptionist', label: 'Another menu' },
 ];
 
 export const WHAT_HAPPENS: Record<Destination['kind'], string> = {
@@ -45,14 +46,14 @@ export function DestinationPicker({
 }: DestinationPickerProps): ReactNode {
   return (
     <>
-      <Gutters>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.strip} contentContainerStyle={styles.shelves}>
         <Segments<Shelf>
           label="Send callers to"
           segments={SHELVES}
           value={shelf}
           onChange={onShelf}
         />
-      </Gutters>
+      </ScrollView>
       {shelf === 'extension' && (
         <DirectoryPicker onPick={({ id }) => onPick({ kind: 'extension', target: id })} />
       )}
@@ -88,3 +89,8 @@ export function DestinationField<Values extends FieldValues, Valid>(
     </PickerField>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  shelves: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+});

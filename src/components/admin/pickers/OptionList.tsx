@@ -42,9 +42,9 @@ export function OptionList({
   );
   return (
     <>
-      <Gutters>
+      {options.rows.length > 0 && (<View style={styles.search}>
         <SearchBox label="Search" value={search} onChange={setSearch} />
-      </Gutters>
+      </View>)}
       <LiveList
         list={{ ...options, rows }}
         empty={search ? NO_MATCHES : empty}
@@ -63,5 +63,6 @@ export function OptionList({
 }
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.gutter },
   gutters: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.row, gap: SPACE.row },
 });

@@ -49,7 +49,8 @@ export function PickerField<Values extends FieldValues, Valid>({
 
   function pick(value: unknown): void {
     close();
-    field.onChange(value);
+    // The form takes any object with a `target` for an event, and a Destination has one.
+    field.onChange({ target: { value } });
   }
 
   return (

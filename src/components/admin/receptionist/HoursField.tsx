@@ -27,7 +27,7 @@ export function HoursField({ control }: { control: ReceptionistControl }): React
     <>
       <SwitchRow
         title="Open at all hours"
-        detail="Turn this off to set your opening hours."
+        detail={alwaysOpen ? 'Turn this off to set your opening hours.' : undefined}
         on={alwaysOpen}
         onChange={(on) => replace(on ? [] : [OFFICE_HOURS])}
       />

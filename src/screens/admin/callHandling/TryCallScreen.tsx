@@ -63,7 +63,7 @@ export default function TryCallScreen(): ReactNode {
         control={control}
         name="keys"
         label="Keys they press (optional)"
-        hint="A menu key or an extension. For one menu after another: 1, 2."
+        hint="A menu key or an extension. If one menu leads to another, put a comma between the keys."
       />
       <PhoneField
         control={control}
