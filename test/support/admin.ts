@@ -5,12 +5,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { QueueInput, ReceptionistInput } from '../../domain/api/admin/callHandling';
 import type { InputOf, OperationName } from '../../domain/api/catalogue';
-import { answeringRulesOf, type AnsweringRule } from '../../domain/model/answeringRule';
+import type { AnsweringRule } from '../../domain/model/answeringRule';
 import { usersWithEmail } from '../../domain/queries/account';
 import { latestChanges } from '../../domain/queries/admin';
 import { performAs } from './api';
+import { addRule } from './callHandling';
+import { queueRow, receptionistRow } from './callHandlingRows';
 import { addCompany, addEmployee, type Employee } from './company';
-import { findRows, refTo } from './server';
+import { findRows } from './server';
 
 export const someEmail = () => `${randomUUID().slice(0, 13)}@alder.example`;
 
@@ -30,55 +32,30 @@ export async function addOffice() {
   return { company, admin, tom, act, changeLog };
 }
 
+/** The server takes the company from the caller, whatever a request says. */
+const ANY_COMPANY = 'any';
+
 export const queueOf = (members: Employee[], details: Partial<QueueInput> = {}): QueueInput => ({
-  id: randomUUID(),
-  name: 'Sales',
-  greetingId: null,
+  ...queueRow(ANY_COMPANY, { overflowBoxId: 'unused' }),
   memberExtensionIds: members.map(({ extensionId }) => extensionId),
-  strategy: 'simultaneous',
-  maxWaitSec: 60,
-  overflowAction: 'voicemail',
   overflowBoxId: null,
-  overflowE164: null,
   ...details,
 });
 
-export const receptionistWith = (details: Partial<ReceptionistInput> = {}): ReceptionistInput => ({
-  id: randomUUID(),
-  name: 'Main menu',
-  numberId: null,
-  greetingId: null,
-  menu: [],
-  dialByName: false,
-  openingHours: [],
-  holidays: [],
-  closedGreetingId: null,
-  whenClosed: null,
-  whenNoChoice: null,
-  ...details,
-});
+export const receptionistWith = (details: Partial<ReceptionistInput>) =>
+  receptionistRow(ANY_COMPANY, details);
 
-export async function addForwardingRule(owner: Employee, target: Partial<AnsweringRule>) {
-  const rule: AnsweringRule = {
-    id: randomUUID(),
-    extensionId: owner.extensionId,
-    name: 'Cover',
-    schedule: { days: [1], start: '12:00', end: '13:00' },
-    action: 'forward',
-    targetE164: null,
-    targetId: null,
-    ringSeconds: 20,
-    priority: 1,
-    ...target,
-  };
-  await refTo(answeringRulesOf(owner.companyId), rule.id).set(rule);
-  return rule;
-}
+export const addForwardingRule = (owner: Employee, target: Partial<AnsweringRule>) =>
+  addRule(owner, { name: 'Cover', action: 'forward', ...target });
 
 export function runOperator(...words: string[]) {
   return new Promise<{ failed: boolean; output: string }>((resolve) => {
-    execFile('npm', ['run', '--silent', 'operator', '--', ...words], { env: process.env }, (error, stdout, stderr) =>
-      resolve({ failed: error !== null, output: (stdout + stderr).trim() }),
+    execFile(
+      'npm',
+      ['run', '--silent', 'operator', '--', ...words],
+      { env: process.env },
+      (error, stdout, stderr) =>
+        resolve({ failed: error !== null, output: (stdout + stderr).trim() }),
     );
   });
 }

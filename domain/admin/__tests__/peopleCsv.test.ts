@@ -12,15 +12,27 @@ const PLAIN = 'Name,Email,Extension\nZoë Lind,zoe@alder.example,1201';
 
 test.each([
   ['commas', PLAIN],
-  ['semicolons, a byte-order mark and CRLF', `\uFEFF${PLAIN.replaceAll(',', ';').replace('\n', '\r\n')}`],
+  [
+    'semicolons, a byte-order mark and CRLF',
+    `\uFEFF${PLAIN.replaceAll(',', ';').replace('\n', '\r\n')}`,
+  ],
   ['tabs and bare carriage returns', PLAIN.replaceAll(',', '\t').replace('\n', '\r')],
   ['Excel’s separator line', `sep=;\n${PLAIN.replaceAll(',', ';')}`],
-  ['a title with commas, and empty rows', `Staff, by team, 2027\n;;\n${PLAIN.replaceAll(',', ';')}\n;;\n\n`],
+  [
+    'a title with commas, and empty rows',
+    `Staff, by team, 2027\n;;\n${PLAIN.replaceAll(',', ';')}\n;;\n\n`,
+  ],
   ['a repeated header', `${PLAIN}\nName,Email,Extension`],
-  ['other headings and order', 'EXT. NO,Team, E-Mail Address ,Full name (legal)\n1201,Sales,ZOE@Alder.example , Zoë  Lind'],
+  [
+    'other headings and order',
+    'EXT. NO,Team, E-Mail Address ,Full name (legal)\n1201,Sales,ZOE@Alder.example , Zoë  Lind',
+  ],
   ['first and last names', 'Surname,Forename,Email,Ext\nLind,Zoë,zoe@alder.example,1201'],
   ['“Name” beside “Surname”', 'Name,Surname,Email,Ext\nZoë,Lind,zoe@alder.example,1201'],
-  ['a work address beside another', 'Name,Email,Work email,Ext\nZoë Lind,z@home.example,zoe@alder.example,1201'],
+  [
+    'a work address beside another',
+    'Name,Email,Work email,Ext\nZoë Lind,z@home.example,zoe@alder.example,1201',
+  ],
   ['decomposed accents', PLAIN.normalize('NFD')],
   ['an address copied from Outlook', PLAIN.replace('zoe@alder.example', 'Zoë <zoe@alder.example>')],
   ['a mailto link', PLAIN.replace('zoe@', 'mailto:zoe@')],
@@ -70,7 +82,11 @@ test.each([
   ['no header', Buffer.from('Zoë Lind,zoe@alder.example'), 'row of headings'],
   ['only a header', Buffer.from('Name,Email\n'), 'nobody under the headings'],
   ['two e-mail columns', Buffer.from('Name,Email,E-mail\nA,a@b.example,c@d.example'), 'same thing'],
-  ['an unclosed quote', Buffer.from(`${PLAIN}\n"Jo,jo@alder.example\nAl,al@alder.example`), 'Row 3'],
+  [
+    'an unclosed quote',
+    Buffer.from(`${PLAIN}\n"Jo,jo@alder.example\nAl,al@alder.example`),
+    'Row 3',
+  ],
   ['5,001 people', Buffer.from(PLAIN + '\nJo,jo@alder.example'.repeat(5000)), '5,000'],
 ])('refuses a whole file with %s', (_, bytes, advice) => {
   expect(() => readPeopleCsv(bytes)).toThrow(advice);

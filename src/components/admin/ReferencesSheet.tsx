@@ -1,6 +1,6 @@
 // ─── Admin: what still uses something, each leading to its editor ────────────
 
-import { StackActions, useLinkTo, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Reference } from '../../../domain/admin/references';
@@ -34,11 +34,10 @@ const EDITORS = {
 
 export function ReferencesSheet({ references, onClose }: ReferencesSheetProps): ReactNode {
   const { navigate, dispatch } = useNavigation();
-  const openLink = useLinkTo();
 
-  function open({ kind, id, extensionId }: Reference): void {
+  function open({ kind, id, extensionId = '' }: Reference): void {
     onClose();
-    if (kind === 'rule') openLink(`/rules/${extensionId}/edit?ruleId=${encodeURIComponent(id)}`);
+    if (kind === 'rule') navigate('RuleEditor', { extensionId, ruleId: id });
     else if (kind === 'supportDesk') navigate('AdminSupportDesk');
     else dispatch(StackActions.push(EDITORS[kind], { id }));
   }

@@ -17,7 +17,9 @@ import { findRow, findRows } from '../../support/server';
 
 async function obstaclesTo(admin: Person, item: SetUpItem) {
   const refusal = await performAs(admin, 'deleteSetUpItem', item).catch((error) => error);
-  return refusal.details.references.map(({ kind, uses }: Reference) => `${kind}: ${uses.join(', ')}`);
+  return refusal.details.references.map(
+    ({ kind, uses }: Reference) => `${kind}: ${uses.join(', ')}`,
+  );
 }
 
 test('an extension is kept, with the list of everything that uses it or its box', async () => {
@@ -59,9 +61,17 @@ test('the same guard holds for numbers, receptionists, queues, boxes and greetin
   const { e164 } = await addNumber({ companyId: company.id });
   const clip = await addToneClip(companyScope(company.id), 440);
   const queue = queueOf([tom], { overflowBoxId: boxId });
-  const menu = receptionistWith({ numberId: e164, menu: [{ digit: '1', kind: 'queue', target: queue.id }] });
+  const menu = receptionistWith({
+    numberId: e164,
+    menu: [{ digit: '1', kind: 'queue', target: queue.id }],
+  });
   await act('saveCompanyGreeting', { id: greetingId, name: 'Hello', kind: 'voicemail', clip });
-  await act('saveSharedBox', { id: boxId, name: 'Desk', memberExtensionIds: [tom.extensionId], greetingId });
+  await act('saveSharedBox', {
+    id: boxId,
+    name: 'Desk',
+    memberExtensionIds: [tom.extensionId],
+    greetingId,
+  });
   await act('saveQueue', queue);
   await act('saveReceptionist', menu);
 

@@ -3,7 +3,13 @@
 import { COMPANIES } from '../../../domain/model/company';
 import { NUMBER_REQUESTS, numberRequestId } from '../../../domain/model/numberRequest';
 import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
-import { addOffice, createCompanyAs, runOperator, someEmail, userWithEmail } from '../../support/admin';
+import {
+  addOffice,
+  createCompanyAs,
+  runOperator,
+  someEmail,
+  userWithEmail,
+} from '../../support/admin';
 import { addDirectNumber, addNumber } from '../../support/company';
 import { latestMailTo, mailsTo } from '../../support/mail';
 import { findRow, refTo, settings } from '../../support/server';
@@ -18,14 +24,22 @@ test('creates a company, invites its admin, and sets its plan', async () => {
   expect(await findRow(COMPANIES, companyId)).toMatchObject({ country: 'GB', conferencing: false });
 
   await runOperator('set-conferencing', companyId, 'on');
-  expect((await runOperator('companies')).output).toMatch(new RegExp(`${companyId} +Birch .* on$`, 'm'));
+  expect((await runOperator('companies')).output).toMatch(
+    new RegExp(`${companyId} +Birch .* on$`, 'm'),
+  );
 });
 
 test('a request for a number reaches the operator, and closes when the company takes one', async () => {
   const { company, act, admin, tom } = await addOffice();
   await act('requestNumber', { type: 'local', note: 'Leeds, please' });
-  expect(mailsTo(settings().OPERATOR_EMAIL).map(({ text }) => text).join()).toContain(company.id);
-  expect((await runOperator('number-requests')).output).toMatch(new RegExp(`${admin.email} +Leeds, please`));
+  expect(
+    mailsTo(settings().OPERATOR_EMAIL)
+      .map(({ text }) => text)
+      .join(),
+  ).toContain(company.id);
+  expect((await runOperator('number-requests')).output).toMatch(
+    new RegExp(`${admin.email} +Leeds, please`),
+  );
 
   const inUse = await addDirectNumber(tom);
   const { e164 } = await addNumber();

@@ -4,22 +4,22 @@ import '../../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { answeringRulesOf } from '../../../domain/model/answeringRule';
 import { extensionsOf } from '../../../domain/model/extension';
 import { USERS } from '../../../domain/model/user';
 import { voicemailBoxesOf, voicemailsOf } from '../../../domain/model/voicemail';
+import { rulesOfExtension } from '../../../domain/queries/calls';
 import { findAccounts } from '../../../functions/src/calls/sipAccounts';
 import { devicesOf } from '../../../functions/src/push/registrations';
 import { checkPin, setPin } from '../../../functions/src/voicemail/pins';
-import { storeVoicemail } from '../../../functions/src/voicemail/storeVoicemail';
 import { addForwardingRule, addOffice, someEmail, userWithEmail } from '../../support/admin';
 import { idTokenOf, performAs } from '../../support/api';
+import { addTeam, inboxEntry } from '../../support/chat';
 import { addPerson, someMobile, type Person } from '../../support/company';
 import { eventually } from '../../support/eventually';
 import { latestMailTo, linkIn, mailsTo } from '../../support/mail';
-import { toneWav } from '../../support/media';
 import { addPushDevice } from '../../support/push';
-import { auth, findRow, refTo } from '../../support/server';
+import { auth, findRow, findRows, refTo } from '../../support/server';
+import { boxOf, leaveMessage } from '../../support/voicemail';
 
 const invitee = (extensionNumber: string | null, email = someEmail()) =>
   ({ displayName: 'Noor Siddiqui', role: 'employee', email, extensionNumber }) as const;
@@ -53,7 +53,9 @@ test('an invitation is pending, can be sent again, and ends when withdrawn', asy
 
 test('an invitation neither takes another company’s user nor adopts an uninvited account', async () => {
   const [{ act }, other] = await Promise.all([addOffice(), addOffice()]);
-  await expect(act('invitePerson', invitee(null, other.tom.email))).rejects.toThrow('another company');
+  await expect(act('invitePerson', invitee(null, other.tom.email))).rejects.toThrow(
+    'another company',
+  );
 
   const uninvited = { email: someEmail(), password: 'chosen beforehand' };
   await auth.createUser(uninvited);
@@ -98,32 +100,26 @@ test('the last admin stays, also when two demote each other at once', async () =
   expect(both.map((user) => user!.role).sort()).toEqual(['admin', 'employee']);
 });
 
-test('removal ends sign-in, phones, pushes, forwarding and the PIN, and keeps voicemail', async () => {
-  const { company, act, tom } = await addOffice();
+test('removal ends sign-in, phones, pushes, teams, forwarding and PIN, and keeps voicemail', async () => {
+  const { company, act, admin, tom } = await addOffice();
   const { voicemailBoxId: boxId } = tom.extension;
-  const rule = await addForwardingRule(tom, { targetE164: someMobile() });
+  await addForwardingRule(tom, { targetE164: someMobile() });
   await performAs(tom, 'openLine', { deviceId: randomUUID() });
   await performAs(tom, 'linkDeskPhone', {});
   await addPushDevice(tom);
+  const team = await addTeam('Sales', [admin, tom]);
   await setPin(company.id, boxId, '482913');
-  const voicemail = await storeVoicemail({
-    id: randomUUID(),
-    companyId: company.id,
-    boxId,
-    fromE164: someMobile(),
-    fromName: null,
-    receivedAt: Date.now(),
-    wav: toneWav(440),
-  });
+  const voicemail = await leaveMessage(boxOf(tom));
 
   await act('removePerson', { userId: tom.id });
 
   await expect(idTokenOf({ ...tom })).rejects.toThrow('NOT_FOUND');
   expect(await findAccounts(tom.id)).toEqual([]);
+  expect(await inboxEntry(tom, team)).toBeUndefined();
   expect(await devicesOf(tom.id)).toEqual([]);
-  expect(await findRow(answeringRulesOf(company.id), rule.id)).toBeUndefined();
+  expect(await findRows(rulesOfExtension(company.id, tom.extensionId), 1)).toEqual([]);
   expect(await checkPin(company.id, boxId, '482913')).toBe('unset');
-  expect(await findRow(voicemailsOf(company.id), voicemail!.id)).toMatchObject({ deleted: false });
+  expect(await findRow(voicemailsOf(company.id), voicemail.id)).toMatchObject({ deleted: false });
 });
 
 test('a leaver’s extension is heard by chosen colleagues until it is knowingly handed over', async () => {
@@ -131,11 +127,17 @@ test('a leaver’s extension is heard by chosen colleagues until it is knowingly
   const members = async () =>
     (await findRow(voicemailBoxesOf(company.id), tom.extension.voicemailBoxId))!.memberExtensionIds;
   await act('removePerson', { userId: tom.id });
-  await act('saveExtension', { ...tom.extension, userId: null, listenerExtensionIds: [admin.extensionId] });
+  await act('saveExtension', {
+    ...tom.extension,
+    userId: null,
+    listenerExtensionIds: [admin.extensionId],
+  });
   expect(await members()).toEqual([tom.extensionId, admin.extensionId]);
 
   const noor = invitee('102');
-  await expect(act('invitePerson', noor)).rejects.toMatchObject({ details: { spareName: 'Tom Ferreira' } });
+  await expect(act('invitePerson', noor)).rejects.toMatchObject({
+    details: { spareName: 'Tom Ferreira' },
+  });
   await act('invitePerson', { ...noor, takeOverSpare: true });
   expect(await userWithEmail(noor.email)).toMatchObject({ extensionId: tom.extensionId });
   expect(await members()).toEqual([tom.extensionId]);
@@ -152,5 +154,7 @@ test('a name that its owner changes reaches the directory, their box and the sea
   expect(extension.searchKeys).toContain('quill');
   expect(extension.keypadKeys).toContain('78455');
   expect((await findRow(USERS, tom.id))!.searchKeys).toContain('quill');
-  expect(await findRow(voicemailBoxesOf(company.id), extension.voicemailBoxId)).toMatchObject({ name: 'Tomás Quill' });
+  expect(await findRow(voicemailBoxesOf(company.id), extension.voicemailBoxId)).toMatchObject({
+    name: 'Tomás Quill',
+  });
 });

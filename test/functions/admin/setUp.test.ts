@@ -17,14 +17,18 @@ const unrouted = (e164: string) => ({ e164, label: '', route: 'none', assignedTo
 test('a number goes to one of two companies that want it, and the other cannot touch it', async () => {
   const offices = await Promise.all([addOffice(), addOffice()]);
   const { e164 } = await addNumber();
-  const results = await Promise.allSettled(offices.map(({ act }) => act('saveNumber', unrouted(e164))));
+  const results = await Promise.allSettled(
+    offices.map(({ act }) => act('saveNumber', unrouted(e164))),
+  );
   const statuses = results.map(({ status }) => status);
   expect([...statuses].sort()).toEqual(['fulfilled', 'rejected']);
 
   const { act } = offices[statuses.indexOf('rejected')];
   const refused = { code: 'not-found' };
   expect(await act('listFreeNumbers', { type: 'local' })).not.toContain(e164);
-  await expect(act('saveReceptionist', receptionistWith({ numberId: e164 }))).rejects.toMatchObject(refused);
+  await expect(act('saveReceptionist', receptionistWith({ numberId: e164 }))).rejects.toMatchObject(
+    refused,
+  );
   await expect(act('deleteSetUpItem', { kind: 'number', id: e164 })).rejects.toMatchObject(refused);
 });
 
@@ -72,7 +76,9 @@ test('no admin can turn on conferencing, or use it without the plan', async () =
   expect(await findRow(COMPANIES, company.id)).toMatchObject({ ...details, conferencing: false });
 
   const { e164 } = await addNumber({ companyId: company.id });
-  await expect(act('saveNumber', { ...unrouted(e164), route: 'conference' })).rejects.toThrow('plan');
+  await expect(act('saveNumber', { ...unrouted(e164), route: 'conference' })).rejects.toThrow(
+    'plan',
+  );
 });
 
 test('hold music is company audio, and leaves no file behind when replaced or deleted', async () => {

@@ -1,19 +1,19 @@
 // ─── Admin: the way to a colleague's answering rules ─────────────────────────
 
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { DoorRow } from '../DoorRow';
 import { SUBJECT_ICONS } from '../subjectIcons';
 
 export function RulesRow({ extensionId }: { extensionId: string }): ReactNode {
-  const openLink = useLinkTo();
+  const { navigate } = useNavigation();
   return (
     <DoorRow
       icon={SUBJECT_ICONS.rule}
       title="Answering rules"
       detail="When calls ring, are forwarded or go to voicemail."
-      onPress={() => openLink(`/rules/${extensionId}`)}
+      onPress={() => navigate('AnsweringRules', { extensionId })}
     />
   );
 }

@@ -46,7 +46,13 @@ export function DestinationPicker({
 }: DestinationPickerProps): ReactNode {
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.strip} contentContainerStyle={styles.shelves}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={styles.shelves}
+      >
         <Segments<Shelf>
           label="Send callers to"
           segments={SHELVES}

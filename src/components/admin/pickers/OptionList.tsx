@@ -42,9 +42,11 @@ export function OptionList({
   );
   return (
     <>
-      {options.rows.length > 0 && (<View style={styles.search}>
-        <SearchBox label="Search" value={search} onChange={setSearch} />
-      </View>)}
+      {options.rows.length > 0 && (
+        <View style={styles.search}>
+          <SearchBox label="Search" value={search} onChange={setSearch} />
+        </View>
+      )}
       <LiveList
         list={{ ...options, rows }}
         empty={search ? NO_MATCHES : empty}
