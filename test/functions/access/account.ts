@@ -1,0 +1,27 @@
+// ─── Access rows: accounts, company sign-in and support ──────────────────────
+
+import { SSO_CONNECTIONS } from '../../../domain/model/ssoConnection';
+import { forAnyone, forOneself, type AccessRows } from '../../support/access';
+import { refTo } from '../../support/server';
+
+export const rows: AccessRows = {
+  requestPasswordReset: { ...forAnyone, input: ({ employee }) => ({ email: employee.email }) },
+  acceptInvitation: { ...forOneself, input: () => ({}) },
+  findSsoProvider: {
+    ...forAnyone,
+    async input({ company }) {
+      const id = `${company.id}.example`;
+      const provider = { issuer: `https://${id}`, clientId: 'dialfinch' };
+      await refTo(SSO_CONNECTIONS, id).set({ id, companyId: company.id, ...provider });
+      return { email: `someone@${id}` };
+    },
+  },
+  sendSupportRequest: {
+    ...forOneself,
+    input: () => ({
+      subject: 'No sound',
+      details: 'Callers cannot hear me.',
+      diagnostics: { appVersion: '1', device: 'Phone', network: 'Online', line: 'Ready' },
+    }),
+  },
+};

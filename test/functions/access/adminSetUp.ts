@@ -1,0 +1,59 @@
+// ─── Access rows: an admin's work on numbers, call handling and settings ─────
+
+import { randomUUID } from 'node:crypto';
+
+import { companyScope } from '../../../domain/mediaKeys';
+import { forAdmins, type AccessRows, type Scene } from '../../support/access';
+import { queueOf, receptionistWith } from '../../support/admin';
+import { addToneClip } from '../../support/media';
+
+const namingOurs = { ...forAdmins, outsider: 'not-found' } as const;
+const onOwnCompany = { ...forAdmins, outsider: 'allowed' } as const;
+
+const ourSound = async ({ company }: Scene) => ({
+  id: randomUUID(),
+  name: 'Tone',
+  clip: await addToneClip(companyScope(company.id), 440),
+});
+
+export const rows: AccessRows = {
+  listFreeNumbers: { ...onOwnCompany, input: () => ({ type: 'local' }) },
+  requestNumber: { ...onOwnCompany, input: () => ({ type: 'local', note: '' }) },
+  saveNumber: { ...namingOurs, input: ({ number }) => ({ ...number, route: 'none' }) },
+  deleteSetUpItem: { ...namingOurs, input: ({ number }) => ({ kind: 'number', id: number.id }) },
+
+  saveReceptionist: {
+    ...namingOurs,
+    input: ({ number }) => receptionistWith({ numberId: number.id }),
+  },
+  saveQueue: { ...namingOurs, input: ({ employee }) => queueOf([employee]) },
+  saveSharedBox: {
+    ...namingOurs,
+    input: ({ employee }) => ({
+      id: randomUUID(),
+      name: 'Enquiries',
+      memberExtensionIds: [employee.extensionId],
+      greetingId: null,
+    }),
+  },
+  saveCompanyGreeting: {
+    ...forAdmins,
+    outsider: 'permission-denied',
+    input: async (scene) => ({ ...(await ourSound(scene)), kind: 'queue' }),
+  },
+  saveHoldMusic: {
+    ...forAdmins,
+    outsider: 'permission-denied',
+    input: async (scene) => ({ ...(await ourSound(scene)), playing: true }),
+  },
+
+  saveCompanyDetails: {
+    ...onOwnCompany,
+    input: ({ company }) => ({ ...company, name: 'Renamed' }),
+  },
+  saveDestinationPolicy: {
+    ...onOwnCompany,
+    input: ({ company }) => ({ ...company.destinationPolicy, allowPremiumRate: true }),
+  },
+  saveSupportDesk: { ...onOwnCompany, input: () => ({ phone: null, email: 'help@alder.example' }) },
+};

@@ -1,0 +1,27 @@
+// ─── Access rows: SIP accounts, trial calls and My phone ─────────────────────
+
+import { forAdmins, forMembers, forOneself, type AccessRows } from '../../support/access';
+import { ruleRow } from '../../support/callHandlingRows';
+
+export const rows: AccessRows = {
+  openLine: { ...forOneself, input: () => ({ deviceId: 'phone' }) },
+  closeLine: { ...forOneself, input: () => ({ deviceId: 'phone' }) },
+  linkDeskPhone: { ...forOneself, input: () => ({}) },
+  deskPhoneStatus: { ...forOneself, input: () => ({}) },
+  unlinkDeskPhone: { ...forOneself, input: () => ({}) },
+  tryCall: {
+    ...forMembers,
+    outsider: 'not-found',
+    input: ({ number }) => ({ to: number.e164, from: null, date: '2027-03-01', time: '10:00' }),
+  },
+  setCallHandling: { ...forOneself, input: () => ({ takesQueueCalls: false }) },
+  changeAnsweringRules: {
+    ...forAdmins,
+    outsider: 'not-found',
+    input: ({ admin: { extensionId } }) => ({
+      extensionId,
+      put: [ruleRow(extensionId, {})],
+      remove: [],
+    }),
+  },
+};

@@ -1,0 +1,47 @@
+// ─── Access rows: conversations and tasks ────────────────────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import { forMembers, type AccessRows, type Scene } from '../../support/access';
+import { addTeam, putTask } from '../../support/chat';
+
+const forTheTeam = { ...forMembers, outsider: 'permission-denied' } as const;
+
+const newTeam = ({ employee, admin }: Scene) => addTeam(randomUUID(), [employee, admin]);
+
+async function inNewTeam<Rest>(scene: Scene, rest: Rest) {
+  return { ...rest, conversationId: (await newTeam(scene)).id };
+}
+
+export const rows: AccessRows = {
+  openDirectChat: {
+    ...forMembers,
+    outsider: 'not-found',
+    input: ({ admin }) => ({ userId: admin.id }),
+  },
+  createTeam: {
+    ...forMembers,
+    outsider: 'not-found',
+    input: ({ admin }) => ({ name: 'Sales', userIds: [admin.id] }),
+  },
+  renameTeam: { ...forTheTeam, input: (scene) => inNewTeam(scene, { name: 'Studio' }) },
+  // Nobody can bring in someone from another company, nor can they add themselves.
+  addTeamMembers: {
+    ...forTheTeam,
+    employee: 'not-found',
+    input: (scene) => inNewTeam(scene, { userIds: [scene.outsider.id] }),
+  },
+  removeTeamMember: {
+    ...forTheTeam,
+    input: (scene) => inNewTeam(scene, { userId: scene.employee.id }),
+  },
+  muteConversation: { ...forTheTeam, input: (scene) => inNewTeam(scene, { muted: true }) },
+  setTaskDone: {
+    ...forTheTeam,
+    async input(scene) {
+      const team = await newTeam(scene);
+      const task = await putTask(team, { authorId: scene.admin.id, title: 'Order samples' });
+      return { conversationId: team.id, taskId: task.id, done: true };
+    },
+  },
+};
