@@ -28,6 +28,10 @@ test.each([
   ['sipAccounts/ID', []],
   ['ssoConnections/ID', []],
   ['calls/ID', []],
+  ['callEffects/ID', []],
+  ['destinationUsage/ID', []],
+  ['companies/ID/queueTickets/one', []],
+  ['companies/ID/queueTurns/one', []],
   ['rateWindows/ID', []],
 ])('%s is read by %j and written by no client', async (pattern, readers) => {
   const { company, owner, whoCan } = cast;

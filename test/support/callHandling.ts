@@ -10,8 +10,9 @@ import { greetingsOf, musicOnHoldOf, type Greeting } from '../../domain/model/au
 import { queuesOf, receptionistsOf } from '../../domain/model/callHandling';
 import { COMPANIES, type Company } from '../../domain/model/company';
 import { extensionsOf, type Extension } from '../../domain/model/extension';
+import { ruleFor } from './answeringRule';
 import { performAs } from './api';
-import { queueRow, receptionistRow, ruleRow } from './callHandlingRows';
+import { queueRow, receptionistRow } from './callHandlingRows';
 import { addNumber, type Employee } from './company';
 import { addToneClip } from './media';
 import { refTo } from './server';
@@ -24,8 +25,8 @@ export async function linkDesk(employee: Employee) {
 export const changeExtension = ({ companyId, extensionId }: Employee, to: Partial<Extension>) =>
   refTo(extensionsOf(companyId), extensionId).update(to);
 
-export async function addRule(employee: Employee, details: Parameters<typeof ruleRow>[1]) {
-  const rule = ruleRow(employee.extensionId, details);
+export async function addRule(employee: Employee, details: Parameters<typeof ruleFor>[1]) {
+  const rule = ruleFor(employee.extensionId, details);
   await refTo(answeringRulesOf(employee.companyId), rule.id).set(rule);
 }
 

@@ -1,6 +1,7 @@
 // ─── Test support: a company that the call flow can route calls in ───────────
 
-import { queueRow, receptionistRow, ruleRow } from '../../../test/support/callHandlingRows';
+import { ruleFor } from '../../../test/support/answeringRule';
+import { queueRow, receptionistRow } from '../../../test/support/callHandlingRows';
 import { answeringRulesOf, type AnsweringRule } from '../../model/answeringRule';
 import {
   queuesOf,
@@ -74,7 +75,7 @@ export class Office extends MemorySetup {
   }
 
   addRule({ id }: { id: string }, details: Partial<AnsweringRule>) {
-    return this.put(answeringRulesOf(companyId), ruleRow(id, details));
+    return this.put(answeringRulesOf(companyId), ruleFor(id, details));
   }
 
   addQueue(members: { id: string }[], details: Partial<Queue> = {}) {

@@ -72,6 +72,21 @@ test('a callee can be transferred before the news of their answer arrives', asyn
   expect(step).toMatchObject({ accounts: [sam.app, sam.desk], callerNumber: CUSTOMER });
 });
 
+test('a user who takes a call to their own mobile is still known by their extension', async () => {
+  const sam = office.hire('102');
+  office.hire('103');
+  robin.user.mobileNumber = '+447700900777';
+  const call = await dialOut(office, sam.desk, '101');
+  await call.answer(robin.desk);
+  await call.ask({ type: 'start', to: robin.user.mobileNumber, referredBy: robin.desk });
+  await call.answer('trunk', 'mobile');
+
+  const step = await call.ask({ type: 'start', to: '103', referredBy: sam.desk }, 'mobile');
+  expect(step).toMatchObject({ callerNumber: '101', callerName: 'Robin Hale' });
+  const samsRow = call.records.callLogs.find(({ extensionId }) => extensionId === sam.id);
+  expect(samsRow?.path.join()).not.toContain('900777');
+});
+
 test('someone who is not on a call cannot transfer it', async () => {
   const call = await talkToCustomer();
   const transfer = { type: 'start', to: CUSTOMER, referredBy: office.hire('102').desk };

@@ -78,13 +78,14 @@ async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string
   const own = await findOwnNumber(flow, e164);
   if (own && destinationOfNumber(own)) return routeNumber(flow, leg, own);
 
+  // A personal mobile must not show to others: not in the path, nor if its leg is sent on.
+  const isOwnMobile = e164 === dialler.user.mobileNumber;
   const plan = await planOutsideRing(flow, dialler.user.id, {
     number: e164,
     callerId: await chooseCallerId(flow, dialler, order.callerId),
     seconds: OUTSIDE_RING_SECONDS,
-    occupant: outsider({ number: e164, name: null }),
+    occupant: outsider(isOwnMobile ? partyOf(dialler.extension) : { number: e164, name: null }),
   });
-  // The number may be the user's own mobile, so only they see it.
   const { country } = await companyOf(flow);
   note(flow, `rang ${displayNumber(e164, country)}`, dialler.extension.id);
   leg.activity = { kind: 'ringing', otherwise };
