@@ -29,10 +29,10 @@ export interface HttpReply {
 export const NO_CONTENT: HttpReply = { status: 204 };
 export const NOT_FOUND: HttpReply = { status: 404 };
 
-export function json(value: unknown): HttpReply {
+export function json(value: unknown, headers?: OutgoingHttpHeaders): HttpReply {
   return {
     status: 200,
-    headers: { 'Content-Type': 'application/json' },
+    headers: { 'Content-Type': 'application/json', ...headers },
     body: JSON.stringify(value),
   };
 }

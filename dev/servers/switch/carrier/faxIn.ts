@@ -2,6 +2,7 @@
 
 import { once } from 'node:events';
 
+import { localUrl } from '../../../addresses';
 import { admit } from '../admission';
 import type { Exchange } from '../exchange';
 import { countPages } from '../fax/tiff';
@@ -9,6 +10,8 @@ import { sendPages, type FaxResult } from '../fax/transmission';
 import { json, NOT_FOUND, type HttpReply, type HttpRequest } from '../http';
 import { startCall } from '../steps/stepLoop';
 import { RobotLeg } from './robotLeg';
+
+const READABLE_BY_THE_PAGE = { 'Access-Control-Allow-Origin': localUrl('outsidePhone') };
 
 export interface FaxReceipt {
   delivered: boolean;
@@ -34,5 +37,8 @@ export async function faxIn(
 
   await once(machine, 'ended');
   const sent = (await sending)?.pages ?? 0;
-  return json({ delivered: sent === pages, pages: sent } satisfies FaxReceipt);
+  return json(
+    { delivered: sent === pages, pages: sent } satisfies FaxReceipt,
+    READABLE_BY_THE_PAGE,
+  );
 }
