@@ -1,10 +1,22 @@
 // ─── Browser tests: the dialpad, and calls that fail ─────────────────────────
 
+import { functionUrl } from '../../dev/addresses';
 import { TEST_NUMBERS } from '../../dev/testNumbers';
-import { button, expect, field, inspect, tab, test, text } from '../support/app';
+import { SHARED_CALLABLE } from '../../domain/api/callables';
+import { accountsOfUser } from '../../domain/queries/calls';
+import { button, expect, field, inspect, signIn, tab, test, text } from '../support/app';
 import { expectToHear, openMicrophones } from '../support/browserAudio';
 import { addEmployee } from '../support/company';
-import { addOffice, APP_TONE, callScreen, dial, openPhone, toggle } from '../support/phoneApp';
+import {
+  addOffice,
+  APP_TONE,
+  callScreen,
+  dial,
+  expectReady,
+  openPhone,
+  toggle,
+} from '../support/phoneApp';
+import { findRows } from '../support/server';
 
 test('the keys dial the echo number, which returns the caller’s own voice', async ({ openApp }) => {
   const { employee } = await addOffice();
@@ -87,4 +99,26 @@ test('a call that fails says why, and what to do', async ({ openApp }) => {
   await dial(page, TEST_NUMBERS.echo.e164);
   await expect(callScreen(page)).toContainText('Microphone blocked');
   await expect(callScreen(page)).toContainText('Allow it in your browser’s site settings');
+});
+
+test('the line registers from its stored login, and signing out revokes it', async ({
+  openApp,
+}) => {
+  const { employee } = await addOffice();
+  const page = await openPhone(openApp, employee);
+  const accounts = () => findRows(accountsOfUser(employee.id), 2);
+
+  await page.route(functionUrl(SHARED_CALLABLE), (route) => route.abort());
+  await page.reload();
+  await expectReady(page);
+  await page.unrouteAll();
+  expect(await accounts()).toHaveLength(1);
+
+  await tab(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect.poll(accounts).toEqual([]);
+
+  await signIn(page, employee);
+  await tab(page, 'Calls').click();
+  await expectReady(page);
 });

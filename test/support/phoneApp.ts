@@ -5,10 +5,13 @@ import type { BrowserContext, Page } from '@playwright/test';
 import type { User } from '../../domain/model/user';
 import { displayNumber } from '../../domain/phoneDisplay';
 import { button, expect, field, text } from './app';
+import { expectToHear, speaking } from './browserAudio';
 import { addCompany, addDirectNumber, addEmployee, type Person } from './company';
-import { speaking } from './browserAudio';
+import type { Phone } from './telephony/phone';
+import { TONES } from './telephony/tones';
 
-export const APP_TONE = 1000;
+export const APP_TONE = TONES.middle;
+export const CUSTOMER_NUMBER = '+441614960321';
 
 type Prepare = (context: BrowserContext) => Promise<unknown>;
 type OpenApp = (person: Person, path?: string, prepare?: Prepare) => Promise<Page>;
@@ -42,4 +45,13 @@ export async function openPhone(openApp: OpenApp, person: Person, prepare?: Prep
 export async function dial(page: Page, number: string) {
   await field(page, 'Number to call').fill(number);
   await button(page, 'Dial').click();
+}
+
+/** Gives the customer's end of a call in which each side already hears the other. */
+export async function callCustomer(page: Page, trunk: Phone, tone: number) {
+  await dial(page, CUSTOMER_NUMBER);
+  const customer = (await trunk.nextCall(CUSTOMER_NUMBER)).answer(tone);
+  await customer.hears(APP_TONE);
+  await expectToHear(page, tone);
+  return customer;
 }

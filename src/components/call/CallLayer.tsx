@@ -1,10 +1,11 @@
 // ─── Overlay: calls, which live above the navigator ──────────────────────────
 
-import { Suspense, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { useCallerIds } from '../../hooks/calls/useCallerIds';
 import { useCallStore } from '../../stores/callStore';
 import { onDemand } from '../../utils/onDemand';
+import { Guarded } from '../page/Guarded';
 
 const CallScreens = onDemand(() => import('./CallScreens'));
 
@@ -17,5 +18,5 @@ export function CallLayer(): ReactNode {
     useCallStore.setState({ callerId });
   }, [callerId]);
 
-  return <Suspense>{isNeeded && <CallScreens />}</Suspense>;
+  return <Guarded>{isNeeded && <CallScreens />}</Guarded>;
 }

@@ -9,8 +9,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { useAccount } from '../../context/AccountContext';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import type { Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
@@ -22,6 +20,7 @@ import { Notice } from '../ui/Notice';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
+import { CallerIdLine } from './CallStatus';
 import { PartyHeading } from './PartyHeading';
 import { HangUpButton } from './RoundControl';
 
@@ -49,17 +48,18 @@ function HoldWarning({ call }: { call: Call }): ReactNode {
 }
 
 export function IncomingCallScreen({ call, current }: { call: Call; current?: Call }): ReactNode {
-  const { country } = useAccount().company;
   const { id, number, name } = call;
-  const dialled = call.server?.callerIdUsed;
 
   return (
     <NavyStage label="Incoming call">
       <Scroller centred>
         <PartyHeading number={number} name={name} size={120} halo={<Pulse />} />
-        <Words kind="strong" tone="accent" centred>
-          {dialled ? `Calling ${displayNumber(dialled, country)}` : 'Incoming business call'}
-        </Words>
+        <Stack gap="xs">
+          <Words kind="strong" tone="accent" centred>
+            Incoming business call
+          </Words>
+          <CallerIdLine call={call} />
+        </Stack>
         {current && <HoldWarning call={current} />}
       </Scroller>
       <Stack across style={styles.choices}>

@@ -8,6 +8,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useCallerIds } from '../../hooks/calls/useCallerIds';
 import { useAction } from '../../hooks/data/useAction';
 import { callModeOf, chooseCallMode } from '../../services/calling/verifiedMobile';
+import { useIsOnline } from '../../stores/networkStore';
 import { CORNER, SPACE } from '../../theme/metrics';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
@@ -26,12 +27,19 @@ function CallerIdPicker(): ReactNode {
   const { country } = useAccount().company;
   const { current, loading } = useCallerIds();
   const [open, setOpen] = useState(false);
+  // Offline, a call shows the choice that the server already has.
+  const online = useIsOnline();
   const whenNone = loading ? '…' : 'None yet';
   const shown = current ? displayNumber(current.e164, country) : whenNone;
 
   return (
     <>
-      <Tap aria-label={`Caller ID: ${shown}`} onPress={() => setOpen(true)} style={styles.picker}>
+      <Tap
+        aria-label={`Caller ID: ${shown}`}
+        disabled={!online}
+        onPress={() => setOpen(true)}
+        style={styles.picker}
+      >
         <View style={styles.pickerWords}>
           <Words kind="tag" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             Caller ID

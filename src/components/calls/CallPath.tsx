@@ -24,7 +24,7 @@ export function CallPath({ path }: { path: string[] }): ReactNode {
               kind={isLast ? 'strong' : 'body'}
               style={[styles.words, !isLast && styles.spaced]}
             >
-              {step}
+              {step.charAt(0).toUpperCase() + step.slice(1)}
             </Words>
           </View>
         );

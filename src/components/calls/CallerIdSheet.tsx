@@ -12,7 +12,7 @@ import { Blank } from '../ui/Blank';
 import { ChoiceSheet, type Choice } from '../ui/ChoiceSheet';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 
-const TITLE = 'Show this number when I call';
+const TITLE = 'The number people see';
 
 function choiceOf({ e164, label, route }: PhoneNumber, country: string): Choice<string> {
   const isOwn = route === 'extension';

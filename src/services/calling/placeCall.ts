@@ -10,7 +10,7 @@ import { useCallStore } from '../../stores/callStore';
 import { useNetworkStore } from '../../stores/networkStore';
 import { askUser } from '../../stores/questionStore';
 import { currentAccount } from '../../stores/sessionStore';
-import { showFailure } from '../../stores/toastStore';
+import { showFailure, showToast } from '../../stores/toastStore';
 import { callEmergency } from '../ownDialler';
 import { perform } from '../server';
 import { dialThroughAccessNumber } from './carrierAccess';
@@ -40,6 +40,12 @@ function offerCarrier(): Promise<boolean> {
   });
 }
 
+async function dialOffline(number: string, postDial: string | null): Promise<void> {
+  await dialThroughAccessNumber(currentAccount().user, number);
+  const keys = postDial?.replaceAll(',', ' ').trim();
+  if (keys) showToast({ icon: 'keypad', title: `When they answer, key in ${keys}` });
+}
+
 async function callNumber(
   number: string,
   postDial: string | null,
@@ -50,7 +56,7 @@ async function callNumber(
   if ((!online || mode === 'carrier') && !(await requireVerifiedMobile())) return false;
 
   if (online) await dial({ number, postDial, mode, callerId: useCallStore.getState().callerId });
-  else await dialThroughAccessNumber(currentAccount().user, number);
+  else await dialOffline(number, postDial);
   return true;
 }
 

@@ -54,10 +54,19 @@ function followEnd(turn: Turn, call: Call, row: ActiveCall): void {
   }
 }
 
+/** Taken elsewhere or given up, which no CANCEL tells a call that has no INVITE or lost its socket. */
+function ringsInVain({ phase, hasLeg, server }: Call, row: ActiveCall): boolean {
+  const isWaiting = phase === 'ringing' || (phase === 'answering' && !hasLeg);
+  if (!isWaiting || row.state === 'ringing') return false;
+  return server?.state === 'ringing' || (!hasLeg && row.state !== 'ended');
+}
+
 export function followServerCalls(turn: Turn, rows: ActiveCall[]): void {
   for (const row of rows) {
     const call = turn.calls.find((known) => describes(row, known)) ?? adopt(turn, row);
-    if (call && row.state === 'ended') followEnd(turn, call, row);
-    else if (call) follow(turn, call, row);
+    if (!call) continue;
+    if (ringsInVain(call, row)) end(turn, call, 'finished');
+    else if (row.state === 'ended') followEnd(turn, call, row);
+    else follow(turn, call, row);
   }
 }

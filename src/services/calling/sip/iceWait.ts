@@ -12,6 +12,7 @@ const RESTART = { enough: / typ relay/, atMostMs: 1000 };
 
 /** Left alone, JsSIP waits for every candidate: 40 s when one server is silent. */
 export function boundIceWait(session: RTCSession): void {
+  let patience = FIRST_TRY;
   let deadline: ReturnType<typeof setTimeout> | undefined;
 
   function stopWaiting(): void {
@@ -20,10 +21,11 @@ export function boundIceWait(session: RTCSession): void {
   }
 
   session.on('icecandidate', ({ candidate, ready }) => {
-    const { enough, atMostMs } = session.isEstablished() ? RESTART : FIRST_TRY;
+    const { enough, atMostMs } = patience;
     deadline ??= setTimeout(ready, atMostMs);
     if (enough.test(candidate.candidate)) ready();
   });
+  session.on('accepted', () => (patience = RESTART));
   session.on('sdp', stopWaiting);
   session.on('ended', stopWaiting);
   session.on('failed', stopWaiting);

@@ -9,6 +9,7 @@ import {
   phoneAfter,
   push,
   readyPhoneAfter,
+  serverSays,
   talkOn,
 } from './testPhone';
 
@@ -57,6 +58,21 @@ test('a push rings at once and has the line checked, and stops if no INVITE foll
   expect(phone.asked('checkLine')).toHaveLength(1);
 
   expect(phone.letTimePass().state.calls).toEqual([]);
+});
+
+test.each(['active', 'ended'] as const)('a push stops ringing once the call is %s', (state) => {
+  const phone = phoneAfter(push('a'), serverSays('a', { state: 'ringing' }));
+  expect(phone.send(serverSays('a', { state, device: 'desk' })).state.calls).toEqual([]);
+});
+
+test('a call whose CANCEL was lost stops ringing on the server’s word', () => {
+  const phone = readyPhoneAfter(invite('a'), serverSays('a', { state: 'ringing' }));
+  expect(phone.send(serverSays('a', { state: 'ended' })).state.calls).toEqual([]);
+});
+
+test('the ended row of an earlier ring does not stop a new one', () => {
+  const phone = readyPhoneAfter(push('a'), serverSays('a', { state: 'ended' }), invite('a'));
+  expect(phone.send(serverSays('a', { state: 'ended' })).call('a')?.phase).toBe('ringing');
 });
 
 test('answering a push on a line that never connects says so', () => {
