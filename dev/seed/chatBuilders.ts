@@ -16,6 +16,7 @@ import {
 } from '../../domain/model/chat';
 import { database, refTo, requireRow } from '../../functions/src/core/database';
 
+type Destination = Pick<Conversation, 'id' | 'companyId'>;
 type MessageDetails = Partial<Message> & Pick<Message, 'senderId' | 'text'>;
 
 function storedTime(instant: number | undefined): Timestamp | FieldValue {
@@ -23,7 +24,7 @@ function storedTime(instant: number | undefined): Timestamp | FieldValue {
 }
 
 function storedMessage(
-  { id: conversationId }: Conversation,
+  { id: conversationId }: Destination,
   { sentAt, files = [], ...details }: MessageDetails,
 ): { id: string } & Record<string, unknown> {
   const defaults = { id: randomUUID(), conversationId, mentions: [], editedAt: null };
@@ -31,7 +32,7 @@ function storedMessage(
 }
 
 export async function putMessages(
-  conversation: Conversation,
+  conversation: Destination,
   messages: MessageDetails[],
 ): Promise<void> {
   const collection = database.collection(messagesOf(placeOf(conversation)).path);
@@ -44,7 +45,7 @@ export async function putMessages(
 }
 
 export async function putMessage(
-  conversation: Conversation,
+  conversation: Destination,
   details: MessageDetails,
 ): Promise<Message> {
   const id = randomUUID();
@@ -53,7 +54,7 @@ export async function putMessage(
 }
 
 export async function putTask(
-  conversation: Conversation,
+  conversation: Destination,
   { createdAt, files = [], ...details }: Partial<Task> & Pick<Task, 'authorId' | 'title'>,
 ): Promise<Task> {
   const tasks = tasksOf(placeOf(conversation));
@@ -72,7 +73,7 @@ export async function putTask(
 }
 
 export async function putReadMark(
-  conversation: Conversation,
+  conversation: Destination,
   userId: string,
   readAt: number,
 ): Promise<void> {

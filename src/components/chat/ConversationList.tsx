@@ -1,7 +1,24 @@
-// ─── Slot: ConversationList ──────────────────────────────────────────────────
+// ─── Component: the user's direct messages and teams ─────────────────────────
 
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useConversationRows } from '../../hooks/chat/useConversationRows';
+import { LiveList } from '../list/LiveList';
+import { ConversationRow } from './ConversationRow';
+
 export function ConversationList(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  return (
+    <LiveList
+      list={useConversationRows()}
+      renderRow={(summary) => <ConversationRow summary={summary} />}
+      empty={{
+        icon: 'chatbubbles-outline',
+        title: 'No conversations yet',
+        hint: 'Message a colleague, or bring a few together in a team.',
+        action: { label: 'Start a chat', run: () => navigation.navigate('NewChat') },
+      }}
+    />
+  );
 }

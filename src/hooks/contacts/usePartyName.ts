@@ -1,33 +1,18 @@
 // ─── Hook: what to call a number ─────────────────────────────────────────────
 
 import { displayNumber } from '../../../domain/phoneDisplay';
-import {
-  directLineNumbered,
-  directLines,
-  extensionNumbered,
-} from '../../../domain/queries/contacts';
+import { extensionNumbered } from '../../../domain/queries/contacts';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
-import { useExtension } from '../directory/useExtension';
 import { useDeviceContacts } from './useDeviceContacts';
-
-/** In most companies every direct line fits one page, so all rows share a single listener. */
-function useDirectLineHolder(e164: string | null): string | undefined {
-  const { company } = useAccount();
-  const firstPage = useLiveList(e164 ? directLines(company.id) : null);
-  const exact = useLiveList(
-    e164 && firstPage.hasMore ? directLineNumbered(company.id, e164) : null,
-  );
-  const line = [...firstPage.rows, ...exact.rows].find((number) => number.e164 === e164);
-  return useExtension(line?.assignedTo).row?.name;
-}
+import { useDirectLineHolder } from './useDirectLineHolder';
 
 function useColleagueName(number: string | null): string | undefined {
   const { company } = useAccount();
   const isOutside = number?.startsWith('+');
   const holder = useDirectLineHolder(isOutside ? number : null);
   const { rows } = useLiveList(number && !isOutside ? extensionNumbered(company.id, number) : null);
-  return holder ?? rows[0]?.name;
+  return (holder ?? rows[0])?.name;
 }
 
 /** The phone's name for it, else the one given, else a colleague's. Null for a stranger. */

@@ -1,0 +1,56 @@
+// ─── Component: a conversation's bar, around its content ─────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { partnerIn } from '../../../domain/chat/conversations';
+import { useChat } from '../../context/ChatContext';
+import { useColleague } from '../../hooks/contacts/useColleague';
+import { placeCall } from '../../services/calling/placeCall';
+import { countText } from '../../utils/countText';
+import { presenceLookOf } from '../contacts/presenceLooks';
+import { Page, type PageProps } from '../page/Page';
+import { RoundButton } from '../ui/RoundButton';
+
+export function ConversationPage(content: Pick<PageProps, 'footer' | 'children'>): ReactNode {
+  const { conversation, userId, title } = useChat();
+  const navigation = useNavigation();
+  const partner = useColleague(partnerIn(conversation.id, userId));
+  const isTeam = conversation.kind === 'team';
+  const params = { conversationId: conversation.id };
+
+  return (
+    <Page
+      {...content}
+      title={title}
+      subtitle={
+        isTeam
+          ? countText(conversation.memberIds.length, 'member')
+          : partner && presenceLookOf(partner)?.text
+      }
+      actions={
+        <>
+          {partner && (
+            <RoundButton
+              icon="call-outline"
+              label="Call"
+              onPress={() => placeCall(partner.number)}
+            />
+          )}
+          {isTeam && (
+            <RoundButton
+              icon="checkbox-outline"
+              label="Tasks"
+              onPress={() => navigation.navigate('Tasks', params)}
+            />
+          )}
+          <RoundButton
+            icon="ellipsis-horizontal"
+            label="Details"
+            onPress={() => navigation.navigate('ConversationDetails', params)}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+// ─── Component: one conversation in the list ─────────────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { gistOf } from '../../../domain/chat/previews';
+import type { ConversationSummary } from '../../hooks/chat/useConversationRows';
+import { useDraft } from '../../hooks/chat/useDraft';
+import { contentOf } from '../../services/chat/unsent';
+import type { Draft } from '../../stores/draftStore';
+import { briefMomentText } from '../../utils/timeText';
+import { CountBadge, labelWithCount } from '../ui/CountBadge';
+import { Glyph } from '../ui/Glyph';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
+import { ConversationAvatar } from './ConversationAvatar';
+
+const FLAG_TONES = { 'Not sent': 'danger', Queued: 'warning', Draft: 'accent' } as const;
+
+function secondLine(
+  { unsent, preview, unreadCount }: ConversationSummary,
+  draft: Draft | null,
+): { flag?: keyof typeof FLAG_TONES; gist: string } {
+  if (unsent)
+    return { flag: unsent.failure ? 'Not sent' : 'Queued', gist: gistOf(contentOf(unsent)) };
+  const drafted = draft && unreadCount === 0 && gistOf(draft);
+  return drafted ? { flag: 'Draft', gist: drafted } : { gist: preview ?? 'No messages yet' };
+}
+
+export function ConversationRow({ summary }: { summary: ConversationSummary }): ReactNode {
+  const { id, kind, title, muted, unreadCount, activeAt } = summary;
+  const navigation = useNavigation();
+  const { flag, gist } = secondLine(summary, useDraft(id));
+  const when = briefMomentText(activeAt);
+  const spoken = [labelWithCount(title, unreadCount), muted && 'muted', flag, gist, when];
+
+  return (
+    <Row
+      title={title}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      highlighted={unreadCount > 0 && !muted}
+      leading={<ConversationAvatar kind={kind} title={title} />}
+      detail={
+        <Words kind="hint" tone={unreadCount > 0 ? 'ink' : 'quiet'} numberOfLines={1}>
+          {flag && <Words kind="label" tone={FLAG_TONES[flag]}>{`${flag}: `}</Words>}
+          {gist}
+        </Words>
+      }
+      trailing={
+        <Stack gap="xs" style={styles.end}>
+          <Words kind="caption" tone="quiet">
+            {when}
+          </Words>
+          <Stack across gap="xs" style={styles.marks}>
+            {muted && <Glyph name="notifications-off" tone="quiet" size={16} />}
+            <CountBadge count={unreadCount} fill={muted ? 'brand' : 'success'} />
+          </Stack>
+        </Stack>
+      }
+      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ end: { alignItems: 'flex-end' }, marks: { minHeight: 20 } });

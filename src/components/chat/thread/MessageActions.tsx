@@ -1,0 +1,142 @@
+// ─── Component: the bar of things to do with one message ─────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { firstNameOf, memberName } from '../../../../domain/chat/conversations';
+import { useChat } from '../../../context/ChatContext';
+import { useReaders } from '../../../hooks/chat/useReaders';
+import { useBackButton } from '../../../hooks/overlays/useBackButton';
+import type { Chat } from '../../../services/chat/chat';
+import { changeDraft, draftIn } from '../../../services/chat/drafts';
+import { deleteMessage, takeBack } from '../../../services/chat/messaging';
+import type { ThreadMessage } from '../../../services/chat/thread';
+import { confirmAndDiscard } from '../../../services/chat/unsent';
+import { discardQueued } from '../../../services/sendQueue/sendQueue';
+import { askUser } from '../../../stores/questionStore';
+import { showDone, showFailure } from '../../../stores/toastStore';
+import { momentText } from '../../../utils/timeText';
+import { RoundButton, type RoundButtonProps } from '../../ui/RoundButton';
+import { Stack } from '../../ui/Stack';
+import { Words } from '../../ui/Words';
+
+type MessageAction = Pick<RoundButtonProps, 'icon' | 'label' | 'tone'> & {
+  offered: boolean;
+  run(): Promise<void>;
+};
+
+const MOST_READERS_NAMED = 3;
+
+async function copy({ text }: ThreadMessage): Promise<void> {
+  await setStringAsync(text);
+  showDone('Copied');
+}
+
+async function startEditing({ conversation }: Chat, message: ThreadMessage): Promise<void> {
+  const { id: messageId, text, files, mentions, unsent } = message;
+  if (unsent?.kind === 'message') return takeBack(unsent);
+
+  const picked = [...mentions, ...draftIn(conversation.id).picked];
+  changeDraft(conversation.id, { picked, edit: { messageId, text, hasFiles: files.length > 0 } });
+  if (unsent?.failure) await discardQueued(unsent.id);
+}
+
+async function confirmAndDelete(chat: Chat, { id, unsent }: ThreadMessage): Promise<void> {
+  if (unsent?.kind === 'message' || unsent?.failure) return confirmAndDiscard(unsent);
+  const agreed = await askUser({
+    title: 'Delete this message?',
+    detail: 'It disappears for everyone in the conversation.',
+    confirmLabel: 'Delete',
+    destructive: true,
+  });
+  if (agreed) await deleteMessage(chat, id);
+}
+
+function useStanding({ senderId, sentAt, unsent }: ThreadMessage): string {
+  const { conversation, userId } = useChat();
+  const readers = useReaders().filter(({ readAt }) => readAt >= sentAt);
+  if (senderId !== userId) return memberName(conversation, senderId);
+  if (unsent) return 'Not sent yet';
+  if (readers.length === 0) return 'Not read yet';
+
+  const names = readers
+    .slice(0, MOST_READERS_NAMED)
+    .map(({ id }) => firstNameOf(memberName(conversation, id)));
+  return `Read by ${names.join(', ')}${readers.length > names.length ? ' and others' : ''}`;
+}
+
+export function MessageActions({
+  message,
+  onClose,
+}: {
+  message: ThreadMessage;
+  onClose(): void;
+}): ReactNode {
+  const chat = useChat();
+  const navigation = useNavigation();
+  const standing = useStanding(message);
+  const own = message.senderId === chat.userId;
+  const origin = { conversationId: chat.conversation.id, messageId: message.id };
+  useBackButton(onClose);
+
+  const actions: MessageAction[] = [
+    { label: 'Copy', icon: 'copy-outline', offered: message.text !== '', run: () => copy(message) },
+    {
+      label: 'Create task',
+      icon: 'checkbox-outline',
+      offered: message.unsent === null,
+      run: async () => navigation.navigate('TaskEditor', origin),
+    },
+    { label: 'Edit', icon: 'create-outline', offered: own, run: () => startEditing(chat, message) },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      tone: 'danger',
+      offered: own,
+      run: () => confirmAndDelete(chat, message),
+    },
+  ];
+
+  function choose(run: MessageAction['run']): void {
+    onClose();
+    run().catch(showFailure);
+  }
+
+  return (
+    <Stack gap="row" role="toolbar" aria-label="Message actions">
+      <Stack across>
+        <Stack grow gap="hair">
+          <Words kind="strong" numberOfLines={1}>
+            {standing}
+          </Words>
+          <Words kind="hint" tone="quiet">
+            {momentText(message.sentAt)}
+          </Words>
+        </Stack>
+        <RoundButton icon="close" label="Close" onPress={onClose} />
+      </Stack>
+      <Stack across gap="xs" style={styles.buttons}>
+        {actions.map(
+          ({ offered, run, ...button }) =>
+            offered && (
+              <RoundButton
+                key={button.label}
+                {...button}
+                captioned
+                size={50}
+                onPress={() => choose(run)}
+                style={styles.button}
+              />
+            ),
+        )}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { alignItems: 'flex-start', justifyContent: 'space-evenly' },
+  button: { flexShrink: 1, minWidth: 60 },
+});

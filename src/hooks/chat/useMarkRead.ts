@@ -1,0 +1,48 @@
+// ─── Hook: marks messages read while the user can see them ───────────────────
+
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { readMarksOf } from '../../../domain/model/chat';
+import { useChat } from '../../context/ChatContext';
+import { markRead } from '../../services/chat/messaging';
+import type { ThreadRow } from '../../services/chat/thread';
+import { useIsCovered } from '../../stores/coverStore';
+import { showFailure } from '../../stores/toastStore';
+import { useLiveDocument } from '../data/useLiveDocument';
+import type { LiveRows } from '../data/useLiveList';
+import { useQueuedIn } from './useQueuedIn';
+
+function watchAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function useIsInSight(): boolean {
+  const appState = useSyncExternalStore(watchAppState, () => AppState.currentState);
+  const covered = useIsCovered();
+  return useIsFocused() && appState === 'active' && !covered;
+}
+
+/** The user's own newest message may carry an estimated time, so it is never the mark. */
+function seenUpTo({ rows, hasMore }: LiveRows<ThreadRow>, userId: string): number {
+  const newestReceived = rows.findLast(({ senderId }) => senderId !== userId);
+  return (newestReceived ?? (hasMore ? rows[0] : undefined))?.sentAt ?? 0;
+}
+
+export function useMarkRead(thread: LiveRows<ThreadRow>, atNewest: boolean): void {
+  const chat = useChat();
+  const looking = useIsInSight() && atNewest;
+  const stored = useLiveDocument(readMarksOf(chat.place), chat.userId).row;
+  const queued = useQueuedIn(chat.conversation.id, 'readMark').at(-1);
+  const marked = Math.max(stored?.readAt ?? 0, queued?.payload.readAt ?? 0);
+  const seen = seenUpTo(thread, chat.userId);
+  const tried = useRef(0);
+
+  useEffect(() => {
+    if (!looking || seen <= Math.max(marked, tried.current)) return;
+    tried.current = seen;
+    markRead(chat, seen).catch(showFailure);
+  }, [chat, looking, seen, marked]);
+}

@@ -1,0 +1,87 @@
+// ─── Screen: a conversation's settings and members ───────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { handleOf } from '../../../domain/chat/handles';
+import { inboxEntryId, inboxOf } from '../../../domain/model/chat';
+import { ChatGate } from '../../components/chat/ChatGate';
+import { ConversationAvatar } from '../../components/chat/ConversationAvatar';
+import { TeamMembers } from '../../components/chat/TeamMembers';
+import { Page } from '../../components/page/Page';
+import { Scroller } from '../../components/page/Scroller';
+import { Row } from '../../components/ui/Row';
+import { Stack } from '../../components/ui/Stack';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { Words } from '../../components/ui/Words';
+import { useChat } from '../../context/ChatContext';
+import { useInbox } from '../../hooks/chat/useInbox';
+import { useListedRow } from '../../hooks/chat/useListedRow';
+import { useWithQueuedMarks } from '../../hooks/chat/useWithQueuedMarks';
+import { setMuted } from '../../services/chat/messaging';
+import { showFailure } from '../../stores/toastStore';
+import { countText } from '../../utils/countText';
+
+function MuteRow(): ReactNode {
+  const { place, userId } = useChat();
+  const entryId = inboxEntryId(place.conversationId, userId);
+  const { row } = useListedRow(useInbox().rows, inboxOf(place.companyId), entryId);
+  const [entry] = useWithQueuedMarks(row ? [row] : []);
+  return (
+    <SwitchRow
+      icon="notifications-off-outline"
+      title="Mute"
+      detail="Notify me only when I’m mentioned"
+      on={entry?.muted ?? false}
+      onChange={(muted) => setMuted(place.conversationId, muted).catch(showFailure)}
+    />
+  );
+}
+
+function Details(): ReactNode {
+  const { conversation, title, startsChatWith } = useChat();
+  const navigation = useNavigation();
+  const isTeam = conversation.kind === 'team';
+  const params = { conversationId: conversation.id };
+  const size = countText(conversation.memberIds.length, 'member');
+
+  return (
+    <Page title="Details">
+      <Scroller>
+        <Stack centred gap="sm">
+          <ConversationAvatar kind={conversation.kind} title={title} size={76} />
+          <Words kind="heading" centred>
+            {title}
+          </Words>
+          <Words kind="hint" tone="quiet" centred>
+            {isTeam ? `#${handleOf(title)} · ${size}` : 'Direct message'}
+          </Words>
+        </Stack>
+        <Stack gap="sm">
+          <Row
+            icon="checkbox-outline"
+            title="Tasks"
+            onPress={() => navigation.navigate('Tasks', params)}
+          />
+          {!startsChatWith && <MuteRow />}
+          {isTeam && (
+            <Row
+              icon="create-outline"
+              title="Rename team"
+              onPress={() => navigation.navigate('RenameTeam', params)}
+            />
+          )}
+        </Stack>
+        {isTeam && <TeamMembers />}
+      </Scroller>
+    </Page>
+  );
+}
+
+export default function ConversationDetailsScreen(): ReactNode {
+  return (
+    <ChatGate>
+      <Details />
+    </ChatGate>
+  );
+}

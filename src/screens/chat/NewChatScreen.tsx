@@ -1,0 +1,43 @@
+// ─── Screen: choose whom to chat with ────────────────────────────────────────
+
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { directChatId } from '../../../domain/chat/conversations';
+import type { Extension } from '../../../domain/model/extension';
+import { DirectoryPicker } from '../../components/directory/DirectorySheet';
+import { Page } from '../../components/page/Page';
+import { Row } from '../../components/ui/Row';
+import { useAccount } from '../../context/AccountContext';
+import { SPACE } from '../../theme/metrics';
+
+export default function NewChatScreen(): ReactNode {
+  const { user } = useAccount();
+  const navigation = useNavigation();
+
+  function chatWith({ userId }: Extension): void {
+    if (!userId) return;
+    const conversationId = directChatId(user.id, userId);
+    navigation.dispatch(StackActions.replace('Conversation', { conversationId }));
+  }
+
+  return (
+    <Page title="New chat">
+      <View style={styles.team}>
+        <Row
+          icon="people-outline"
+          title="New team"
+          detail="A group with its own tasks and #mention"
+          onPress={() => navigation.dispatch(StackActions.replace('NewTeam'))}
+        />
+      </View>
+      <DirectoryPicker
+        onPick={chatWith}
+        isOffered={({ userId }) => userId !== null && userId !== user.id}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ team: { padding: SPACE.gutter } });

@@ -1,0 +1,66 @@
+// ─── Screen: a shared photo or video, at full size ───────────────────────────
+
+import type { ReactNode } from 'react';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+
+import { kindOfFile } from '../../../domain/chat/sharedFiles';
+import { VideoPlayer } from '../../components/chat/files/VideoPlayer';
+import { Pending } from '../../components/list/Pending';
+import { Page } from '../../components/page/Page';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { useAction } from '../../hooks/data/useAction';
+import { useMediaUrl } from '../../hooks/media/useMediaUrl';
+import { useParams } from '../../navigation/useParams';
+import { shareMedia } from '../../services/media/shareMedia';
+import { failureMessage } from '../../utils/failure';
+
+const MOST_ZOOM = 4;
+
+function Media(): ReactNode {
+  const { mediaKey, name, mime } = useParams<'SharedMedia'>();
+  const { url, failure, retry } = useMediaUrl(mediaKey);
+
+  if (!url) {
+    return (
+      <Pending
+        status={{ loading: !failure, failure: undefined, retry }}
+        empty={{
+          icon: 'alert-circle-outline',
+          title: 'Couldn’t open this',
+          hint: failureMessage(failure),
+          action: { label: 'Try again', run: retry },
+        }}
+      />
+    );
+  }
+  if (kindOfFile({ mime }) === 'video') return <VideoPlayer url={url} />;
+  return (
+    <ScrollView maximumZoomScale={MOST_ZOOM} contentContainerStyle={styles.fill}>
+      <Image source={{ uri: url }} aria-label={name} resizeMode="contain" style={styles.fill} />
+    </ScrollView>
+  );
+}
+
+export default function SharedMediaScreen(): ReactNode {
+  const { mediaKey, name, mime } = useParams<'SharedMedia'>();
+  const share = useAction(() => shareMedia(mediaKey, { name, mime }));
+  return (
+    <Page
+      title={name}
+      actions={
+        <RoundButton
+          icon="share-outline"
+          label="Save or share"
+          busy={share.busy}
+          onPress={share.run}
+        />
+      }
+    >
+      <View style={styles.fill}>
+        <Media />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

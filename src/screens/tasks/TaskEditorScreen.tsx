@@ -1,0 +1,54 @@
+// ─── Screen: add or change a task ────────────────────────────────────────────
+
+import { useState, type ReactNode } from 'react';
+
+import { shortened } from '../../../domain/chat/previews';
+import { wellFormedMessage } from '../../../domain/chat/wellFormed';
+import { MAX_TASK_TITLE_LENGTH, messagesOf } from '../../../domain/model/chat';
+import { ChatGate } from '../../components/chat/ChatGate';
+import { MissingTask } from '../../components/tasks/MissingTask';
+import { TaskForm, type TaskValues } from '../../components/tasks/TaskForm';
+import { useChat } from '../../context/ChatContext';
+import { useListedRow } from '../../hooks/chat/useListedRow';
+import { useMessages } from '../../hooks/chat/useMessages';
+import { useTask } from '../../hooks/tasks/useTasks';
+import { useParams } from '../../navigation/useParams';
+
+const BLANK: TaskValues = { title: '', assigneeId: null, due: null, files: [] };
+
+function ExistingTask({ taskId }: { taskId: string }): ReactNode {
+  const { row, ...status } = useTask(taskId);
+  if (!row) return <MissingTask status={status} />;
+  const { title, assigneeId, due, files } = row;
+  return <TaskForm taskId={taskId} initial={{ title, assigneeId, due, files }} />;
+}
+
+/** It starts with the message's words and files, assigned to the member that it mentions. */
+function TaskFromMessage({ messageId }: { messageId: string }): ReactNode {
+  const { conversation, place } = useChat();
+  const { row, ...status } = useListedRow(useMessages().rows, messagesOf(place), messageId);
+  // Held on to, so that the form outlives the message's deletion.
+  const [message, setMessage] = useState(row);
+  if (row && !message) setMessage(row);
+  if (!message)
+    return status.loading ? <MissingTask status={status} /> : <TaskForm initial={BLANK} />;
+
+  const { text, mentions, files } = wellFormedMessage(message);
+  const assigneeId = mentions.find(({ id }) => conversation.memberIds.includes(id))?.id ?? null;
+  const title = shortened(text, MAX_TASK_TITLE_LENGTH);
+  return <TaskForm initial={{ ...BLANK, title, assigneeId, files }} />;
+}
+
+function Editor(): ReactNode {
+  const { taskId, messageId } = useParams<'TaskEditor'>();
+  if (taskId) return <ExistingTask taskId={taskId} />;
+  return messageId ? <TaskFromMessage messageId={messageId} /> : <TaskForm initial={BLANK} />;
+}
+
+export default function TaskEditorScreen(): ReactNode {
+  return (
+    <ChatGate>
+      <Editor />
+    </ChatGate>
+  );
+}

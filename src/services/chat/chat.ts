@@ -1,0 +1,20 @@
+// ─── Service: a conversation as one member has it open ───────────────────────
+
+import type { Conversation, ConversationPlace } from '../../../domain/model/chat';
+
+/** Stored with every queued item, because the queue starts before the account has loaded. */
+export interface Envelope {
+  place: ConversationPlace;
+  userId: string;
+  title: string;
+  /** Set while a direct chat may not exist yet: the first thing sent creates it. */
+  startsChatWith: string | null;
+}
+
+export interface Chat extends Envelope {
+  conversation: Conversation;
+}
+
+export function envelopeOf({ place, userId, title, startsChatWith }: Chat): Envelope {
+  return { place, userId, title, startsChatWith };
+}

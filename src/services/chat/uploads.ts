@@ -1,0 +1,65 @@
+// ─── Service: uploads the files of a message or a task ───────────────────────
+
+import { needsCompression } from '../../../domain/chat/sharedFiles';
+import { conversationScope, mediaKey } from '../../../domain/mediaKeys';
+import type { SharedFile } from '../../../domain/model/chat';
+import { appServices } from '../../config/appServices';
+import { discardFiles, uploadFile, uriOfFile, type LocalFile } from '../media/localFiles';
+import type { Delivery } from '../sendQueue/sender';
+import type { Envelope } from './chat';
+
+/** Reports a step's own 0 to 1 as its part of the whole. */
+function partOf(delivery: Delivery, step: number, steps: number): Delivery {
+  return { ...delivery, onProgress: (fraction) => delivery.onProgress((step + fraction) / steps) };
+}
+
+/** Null for a video that this device cannot compress. Being under the cap, it goes as it is. */
+async function compressedCopy(file: LocalFile, delivery: Delivery): Promise<LocalFile | null> {
+  const uri = await uriOfFile(file);
+  if (!uri) return null;
+  const { compressVideo } = await import('./compressVideo');
+  return compressVideo(file, uri, delivery).catch((error) => {
+    if (delivery.signal.aborted) throw error;
+    return null;
+  });
+}
+
+async function uploadAsIs(key: string, file: LocalFile, delivery: Delivery): Promise<SharedFile> {
+  await uploadFile(key, file, delivery);
+  const { name, mime, sizeBytes, width, height } = file;
+  return { key, name, mime, sizeBytes, width, height };
+}
+
+async function upload(key: string, file: LocalFile, delivery: Delivery): Promise<SharedFile> {
+  if (!needsCompression(file)) return uploadAsIs(key, file, delivery);
+
+  const copy = await compressedCopy(file, partOf(delivery, 0, 2));
+  const smallest = copy && copy.sizeBytes < file.sizeBytes ? copy : file;
+  try {
+    return await uploadAsIs(key, smallest, partOf(delivery, 1, 2));
+  } finally {
+    if (copy) await discardFiles([copy]);
+  }
+}
+
+export async function uploadAll(
+  { place, userId }: Envelope,
+  files: LocalFile[],
+  delivery: Delivery,
+): Promise<SharedFile[]> {
+  const scope = conversationScope(place.companyId, place.conversationId);
+  const uploaded: SharedFile[] = [];
+  try {
+    for (const [index, file] of files.entries()) {
+      // A phone's player tells a video's type by its ending.
+      const ending = needsCompression(file) ? '.mp4' : /\.\w{1,8}$/.exec(file.name)?.[0];
+      const key = mediaKey(scope, userId, `${delivery.id}-${index}${ending ?? ''}`);
+      uploaded.push(await upload(key, file, partOf(delivery, index, files.length)));
+    }
+    return uploaded;
+  } finally {
+    if (delivery.signal.aborted) {
+      await Promise.allSettled(uploaded.map(({ key }) => appServices().mediaStore.remove(key)));
+    }
+  }
+}

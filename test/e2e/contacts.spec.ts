@@ -1,0 +1,107 @@
+// ─── Browser test: the Contacts tab ──────────────────────────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import type { BrowserContext } from '@playwright/test';
+
+import { extensionsOf } from '../../domain/model/extension';
+import { newExtension } from '../../domain/people';
+import { displayNumber } from '../../domain/phoneDisplay';
+import { button, expect, inspect, tab, test, text } from '../support/app';
+import { addColleagues } from '../support/chat';
+import { addDirectNumber } from '../support/company';
+import { countingReads, documentsRead } from '../support/documentReads';
+import { database, refTo } from '../support/server';
+
+/** Desktop Chromium lacks the Contact Picker API that it has on Android. */
+const withContactPicker = (context: BrowserContext) =>
+  context.addInitScript(() => {
+    const picked = [
+      { name: ['Renée Østergaard'], tel: ['07700 900123', '020 7946 0555'] },
+      { name: ['Marlowe House'], tel: ['0161 496 0777'] },
+    ];
+    Object.assign(navigator, { contacts: { select: async () => picked } });
+  });
+
+test('colleagues show their presence, are found by name or number, and lead to a chat', async ({
+  openApp,
+}) => {
+  const { company, ada, ben, cleo } = await addColleagues();
+  const line = displayNumber((await addDirectNumber(cleo)).e164, 'GB');
+  const page = await openApp(ada, '/contacts');
+  const rows = button(page, /Ext\. /);
+  await expect(button(page, /Ben Whitfield.*Available/)).toBeVisible();
+
+  await refTo(extensionsOf(company.id), ben.extensionId).update({ liveCallIds: ['a-call'] });
+  await refTo(extensionsOf(company.id), cleo.extensionId).update({ doNotDisturb: true });
+  await expect(button(page, /Ben Whitfield.*On a call/)).toBeVisible();
+  await expect(button(page, /Cléo.*Do not disturb/)).toBeVisible();
+  await inspect(page, 'contacts');
+
+  for (const search of ['CLEO', 'stonehaugh', '103', line]) {
+    await page.getByRole('searchbox').fill('nobody');
+    await expect(text(page, 'Nobody found')).toBeVisible();
+    await page.getByRole('searchbox').fill(search);
+    await expect(rows).toHaveText([/Cléo/]);
+  }
+  await rows.click();
+  await expect(button(page, `Call ${line}, Direct line`)).toBeVisible();
+  await inspect(page, 'contact-sheet');
+  await button(page, 'Chat').click();
+  await expect(text(page, 'Say hello')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await tab(page, 'Device contacts').click();
+  await expect(text(page, 'This browser has no address book')).toBeVisible();
+});
+
+test('device contacts are searched on the device, and never leave it', async ({ openApp }) => {
+  const { ada } = await addColleagues();
+  const page = await openApp(ada, '/contacts', withContactPicker);
+  const sent: string[] = [];
+  page.on('request', (request) => sent.push(`${request.url()} ${request.postData()}`));
+
+  await tab(page, 'Device contacts').click();
+  await button(page, 'Choose contacts').click();
+  await expect(button(page, /Marlowe House/)).toBeVisible();
+  await inspect(page, 'contacts-device');
+
+  await page.reload();
+  await tab(page, 'Device contacts').click();
+  await page.getByRole('searchbox').fill('ostergaard');
+  await expect(button(page, /Marlowe House/)).toBeHidden();
+  await button(page, /Renée/).click();
+  await expect(button(page, /^Call 0/)).toHaveText([/07700 900123/, /020 7946 0555/]);
+  await inspect(page, 'contact-device-sheet');
+  expect(sent.join()).not.toMatch(/stergaar|marlowe/i);
+});
+
+test('with 5,000 extensions it reads and draws only a few, and still finds anyone', async ({
+  openApp,
+}) => {
+  const { company, ada } = await addColleagues();
+  const batch = database.batch();
+  for (let number = 10_000; number < 15_000; number += 1) {
+    const id = randomUUID();
+    const name = number === 14_999 ? 'Zofia Wróblewska' : `Fitter ${number}`;
+    const details = { id, companyId: company.id, name, userId: null, voicemailBoxId: id };
+    batch.set(
+      refTo(extensionsOf(company.id), id),
+      newExtension({ ...details, number: `${number}` }),
+    );
+  }
+  await batch.commit();
+  const page = await openApp(ada, '/contacts', countingReads);
+  const rows = button(page, /Ext\. /);
+
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(text(page, /Fitter 1005\d/)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  expect(await rows.count()).toBeLessThan(40);
+
+  await page.getByRole('searchbox').fill('wroblew');
+  await expect(rows).toHaveText([/Zofia Wróblewska/]);
+  expect(await documentsRead(page)).toBeLessThan(300);
+});
