@@ -15,7 +15,8 @@ function dedicated(name: DedicatedCallable, options: CallableOptions = {}): Call
 export const startCarrierCall = dedicated('startCarrierCall');
 export const switchToMobile = dedicated('switchToMobile');
 export const sendFax = dedicated('sendFax', {
-  memory: '1GiB',
+  // One 48-megapixel HEIC takes 700 MB to decode, and Chromium may follow it.
+  memory: '2GiB',
   concurrency: 1,
   timeoutSeconds: SEND_FAX_TIMEOUT_SEC,
 });

@@ -67,6 +67,8 @@ export async function tiffToPdf(tiff: Uint8Array): Promise<FaxPdf> {
       Height: height,
       ColorSpace: 'DeviceGray',
       BitsPerComponent: 1,
+      // Without it, viewers drop thin strokes as they shrink the page.
+      Interpolate: true,
       Filter: 'CCITTFaxDecode',
       DecodeParms: { K: -1, Columns: width, Rows: height },
     });
