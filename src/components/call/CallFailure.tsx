@@ -10,6 +10,7 @@ import { useBackButton } from '../../hooks/overlays/useBackButton';
 import type { Call, Ending } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { placeCall } from '../../services/calling/placeCall';
+import { afterPause } from '../../utils/postDial';
 import { Button } from '../ui/Button';
 import { Pane } from '../ui/Pane';
 import { Stack } from '../ui/Stack';
@@ -78,7 +79,7 @@ export function CallFailure({ call }: { call: Call }): ReactNode {
 
   function redial(by: CallMode): void {
     dismiss();
-    void placeCall(postDial ? `${number},${postDial}` : number, by);
+    void placeCall(number + afterPause(postDial), by);
   }
 
   return (

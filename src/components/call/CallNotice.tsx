@@ -6,6 +6,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { moveToCarrier } from '../../services/calling/callCommands';
 import { isLive, type Call } from '../../services/calling/machine/call';
+import { keysText } from '../../utils/postDial';
 import { Notice } from '../ui/Notice';
 
 function isStruggling({ link }: Call): boolean {
@@ -20,8 +21,7 @@ function carrierAdvice({ phase, postDial }: Call, mustConfirm: boolean): string 
   if (phase !== 'connected') {
     return `Answer when your mobile rings${mustConfirm ? ', then press 1' : ''}.`;
   }
-  const keys = postDial?.replaceAll(',', ' ').trim();
-  if (keys) return `When asked, key in ${keys} on your phone’s own call screen.`;
+  if (postDial) return `When asked, key in ${keysText(postDial)} on your phone’s own call screen.`;
   return 'Mute, speaker and keypad are on your phone’s own call screen.';
 }
 

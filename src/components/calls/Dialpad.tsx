@@ -11,6 +11,7 @@ import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { useAction } from '../../hooks/data/useAction';
 import { placeCall } from '../../services/calling/placeCall';
 import { SPACE } from '../../theme/metrics';
+import { afterPause } from '../../utils/postDial';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
 import { CallOptions } from './CallOptions';
@@ -24,7 +25,7 @@ async function numberOnClipboard(country: string): Promise<string> {
     throw new Refusal('invalid-argument', 'There’s no phone number to paste. Copy one first.');
   }
   if (read.kind !== 'external') return read.number;
-  return read.e164 + (read.postDial?.replace(/^,?/, ',') ?? '');
+  return read.e164 + afterPause(read.postDial);
 }
 
 export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): ReactNode {

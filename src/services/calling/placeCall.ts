@@ -11,6 +11,7 @@ import { useNetworkStore } from '../../stores/networkStore';
 import { askUser } from '../../stores/questionStore';
 import { currentAccount } from '../../stores/sessionStore';
 import { showFailure, showToast } from '../../stores/toastStore';
+import { keysText } from '../../utils/postDial';
 import { callEmergency } from '../ownDialler';
 import { perform } from '../server';
 import { dialThroughAccessNumber } from './carrierAccess';
@@ -42,8 +43,8 @@ function offerCarrier(): Promise<boolean> {
 
 async function dialOffline(number: string, postDial: string | null): Promise<void> {
   await dialThroughAccessNumber(currentAccount().user, number);
-  const keys = postDial?.replaceAll(',', ' ').trim();
-  if (keys) showToast({ icon: 'keypad', title: `When they answer, key in ${keys}` });
+  if (postDial)
+    showToast({ icon: 'keypad', title: `When they answer, key in ${keysText(postDial)}` });
 }
 
 async function callNumber(

@@ -38,9 +38,14 @@ async function alignLine(): Promise<void> {
   if (account) line.renewLogin();
 }
 
+/** In a browser, fetching the SIP client can fail. The next check tries again. */
+function tryToAlignLine(): void {
+  alignLine().catch(() => dispatch({ type: 'lineChanged', line: 'down' }));
+}
+
 function checkLine(): void {
   if (line) line.check();
-  else alignLine().catch(() => dispatch({ type: 'lineChanged', line: 'down' }));
+  else tryToAlignLine();
 }
 
 function restock(): void {
@@ -61,7 +66,7 @@ function followSession(): void {
         : undefined;
     }
     if (hasNewExtension || phase !== before.phase) {
-      alignLine().catch(() => dispatch({ type: 'lineChanged', line: 'down' }));
+      tryToAlignLine();
     }
     if (hasNewExtension || user?.mobileNumber !== before.account?.user.mobileNumber) restock();
   });

@@ -1,5 +1,6 @@
 // ─── Call machine: the one transition function ───────────────────────────────
 
+import { afterPause } from '../../../utils/postDial';
 import { answer, takeInvite, wake } from './arriving';
 import { isLive, type Call, type LineStatus, type PhoneState } from './call';
 import { dial, noteCallBack, sendDueInvites } from './dialling';
@@ -23,8 +24,7 @@ function connect(turn: Turn, call: Call, at: number): void {
   if (call.phase === 'connected') return;
   call.phase = 'connected';
   call.connectedAt = (call.pulled ? call.server?.answeredAt : null) ?? at;
-  // The pause gives the far end time to start listening.
-  if (call.postDial) press(turn, call, call.postDial.replace(/^,?/, ','));
+  if (call.postDial) press(turn, call, afterPause(call.postDial));
 }
 
 function press(turn: Turn, { id, phase, hasLeg }: Call, keys: string): void {

@@ -33,8 +33,8 @@ const legs = new Map<string, Leg>();
 function closeLeg(id: string, as: LegClosure): void {
   const { session, microphone } = legs.get(id) ?? {};
   legs.delete(id);
-  if (microphone) release(microphone);
   if (session && !session.isEnded()) session.terminate({ status_code: CLOSING_STATUS[as] });
+  if (microphone) release(microphone);
 }
 
 function reportEnd(id: string, leg: Leg, ending: Ending): void {
