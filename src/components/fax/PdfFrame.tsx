@@ -37,7 +37,7 @@ export function PdfFrame({ ref, onMessage }: ViewerFrameProps): ReactNode {
     <WebView
       ref={webView}
       source={{ html }}
-      originWhitelist={['about:*']}
+      originWhitelist={['*']}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
       onContentProcessDidTerminate={() => onMessage(FAILED)}
       onRenderProcessGone={() => onMessage(FAILED)}
