@@ -4,12 +4,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { BrowserContext } from '@playwright/test';
 
+import { callLogsOf } from '../../domain/model/call';
 import { extensionsOf } from '../../domain/model/extension';
 import { newExtension } from '../../domain/people';
 import { displayNumber } from '../../domain/phoneDisplay';
-import { button, expect, inspect, tab, test, text } from '../support/app';
+import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addColleagues } from '../support/chat';
-import { addDirectNumber } from '../support/company';
+import { addDirectNumber, type Employee } from '../support/company';
 import { countingReads, documentsRead } from '../support/documentReads';
 import { database, refTo } from '../support/server';
 
@@ -22,6 +23,22 @@ const withContactPicker = (context: BrowserContext) =>
     ];
     Object.assign(navigator, { contacts: { select: async () => picked } });
   });
+
+function addPastCall({ companyId, extensionId }: Employee, remoteE164: string) {
+  const id = randomUUID();
+  return refTo(callLogsOf(companyId), id).set({
+    id,
+    extensionId,
+    remoteE164,
+    remoteName: null,
+    direction: 'in',
+    callerIdUsed: null,
+    mode: 'voip',
+    startedAt: Date.now(),
+    durationSec: 40,
+    path: [],
+  });
+}
 
 test('colleagues show their presence, are found by name or number, and lead to a chat', async ({
   openApp,
@@ -55,8 +72,12 @@ test('colleagues show their presence, are found by name or number, and lead to a
   await expect(text(page, 'This browser has no address book')).toBeVisible();
 });
 
-test('device contacts are searched on the device, and never leave it', async ({ openApp }) => {
-  const { ada } = await addColleagues();
+test('device contacts are searched, name their numbers, and never leave the device', async ({
+  openApp,
+}) => {
+  const { ada, ben } = await addColleagues();
+  await addPastCall(ada, '+447700900123');
+  await addPastCall(ada, (await addDirectNumber(ben)).e164);
   const page = await openApp(ada, '/contacts', withContactPicker);
   const sent: string[] = [];
   page.on('request', (request) => sent.push(`${request.url()} ${request.postData()}`));
@@ -73,6 +94,14 @@ test('device contacts are searched on the device, and never leave it', async ({ 
   await button(page, /Renée/).click();
   await expect(button(page, /^Call 0/)).toHaveText([/07700 900123/, /020 7946 0555/]);
   await inspect(page, 'contact-device-sheet');
+  await button(page, 'Close').click();
+
+  await tab(page, 'Calls').click();
+  await field(page, 'Number to call').fill('6275');
+  await expect(button(page, 'Call Marlowe House, 0161 496 0777')).toBeVisible();
+  await page.goto('/?segment=recent');
+  await expect(text(page, 'Renée Østergaard')).toBeVisible();
+  await expect(text(page, ben.displayName)).toBeVisible();
   expect(sent.join()).not.toMatch(/stergaar|marlowe/i);
 });
 

@@ -55,12 +55,13 @@ export const inboxShows = (
   person: Person,
   conversation: { id: string },
   shown: Partial<InboxEntry>,
+  timeoutMs?: number,
 ) =>
   eventually(async () => {
     const entry = await inboxEntry(person, conversation);
     const fields = Object.keys(shown) as (keyof InboxEntry)[];
     return fields.every((field) => entry?.[field] === shown[field]) && entry;
-  });
+  }, timeoutMs);
 
 /** Oldest first. */
 export const storedMessages = async (conversation: Pick<Conversation, 'id' | 'companyId'>) =>
