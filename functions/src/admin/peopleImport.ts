@@ -3,13 +3,18 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { inGroupsOf } from '../../../domain/admin/groups';
-import { planImport, type ImportRow, type ReadyRow } from '../../../domain/admin/importPlan';
+import {
+  MAX_IMPORT_ROWS,
+  planImport,
+  type ImportRow,
+  type ReadyRow,
+} from '../../../domain/admin/importPlan';
 import type { ImportOutcome, ImportPreview } from '../../../domain/api/admin/people';
 import type { Collection } from '../../../domain/collection';
 import { extensionClaimsOf } from '../../../domain/model/extension';
 import { unsentInvitationsOf } from '../../../domain/model/invitation';
 import { USERS, type User } from '../../../domain/model/user';
-import { usersWithEmails } from '../../../domain/queries/admin';
+import { peopleByName, usersWithEmails } from '../../../domain/queries/admin';
 import { database, findRows, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
 import { takenExtensionNumbers } from './extensions';
@@ -23,6 +28,10 @@ const MOST_VALUES_IN_A_FILTER = 30;
 const MAILS_AT_ONCE = 10;
 const NAMES_IN_LOG = 3;
 
+function byEmail(users: User[]): Map<string, User> {
+  return new Map(users.map((user) => [user.email, user]));
+}
+
 async function usersNamedIn(
   rows: ImportRow[],
   transaction?: Transaction,
@@ -33,7 +42,17 @@ async function usersNamedIn(
       findRows(usersWithEmails(group), group.length, transaction),
     ),
   );
-  return new Map(found.flat().map((user) => [user.email, user]));
+  return byEmail(found.flat());
+}
+
+/** A long list is often the company's own people again, and one query finds all of those. */
+async function colleaguesAndOthers(
+  companyId: string,
+  rows: ImportRow[],
+): Promise<Map<string, User>> {
+  const colleagues = byEmail(await findRows(peopleByName(companyId), MAX_IMPORT_ROWS));
+  const others = await usersNamedIn(rows.filter(({ email }) => !colleagues.has(email)));
+  return new Map([...colleagues, ...others]);
 }
 
 async function idsThatExist(
@@ -57,7 +76,7 @@ async function neverMailed(companyId: string, users: User[]): Promise<User[]> {
 export async function previewImport(rows: ImportRow[], admin: User): Promise<ImportPreview> {
   const [company, usersByEmail, takenNumbers] = await Promise.all([
     companyOf(admin),
-    usersNamedIn(rows),
+    colleaguesAndOthers(admin.companyId, rows),
     takenExtensionNumbers(admin.companyId),
   ]);
   const plan = planImport(rows, { company, usersByEmail, takenNumbers });

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useChecklist } from '../../hooks/admin/useChecklist';
 import { GlyphTile } from '../ui/GlyphTile';
 import { Pane } from '../ui/Pane';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { DigitTile } from './DigitTile';
 import { DoorRow } from './DoorRow';
-import { ProgressBar } from './ProgressBar';
 
 export function Checklist(): ReactNode {
   const steps = useChecklist();

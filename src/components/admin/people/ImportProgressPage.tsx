@@ -13,8 +13,8 @@ import type { BlankProps } from '../../ui/Blank';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Pane } from '../../ui/Pane';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Words } from '../../ui/Words';
-import { ProgressBar } from '../ProgressBar';
 import { ImportRows, listedAsBad } from './ImportRows';
 
 type ImportProgressProps = Pick<PeopleImport, 'importing' | 'failure' | 'confirm'> & {

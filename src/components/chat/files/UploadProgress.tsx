@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { QueuedItem } from '../../../services/sendQueue/queuedItem';
 import { useSendQueueStore } from '../../../stores/sendQueueStore';
-import { ProgressBar } from '../../admin/ProgressBar';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { RoundButton } from '../../ui/RoundButton';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';

@@ -1,4 +1,4 @@
-// ─── Admin: how much of something is done ────────────────────────────────────
+// ─── UI: how much of something is done ───────────────────────────────────────
 
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
