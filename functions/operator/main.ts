@@ -20,4 +20,8 @@ addCompanyCommands(program);
 addNumberCommands(program);
 program.addCommand(ssoCommand.copyInheritedSettings(program));
 
-program.parseAsync().catch((error: Error) => program.error(`error: ${inOneLine(error)}`));
+program.parseAsync().catch((error: Error) => {
+  console.error(`error: ${inOneLine(error)}`);
+  // Exiting at once would cut off a transaction's rollback, and leave its locks held for a minute.
+  process.exitCode = 1;
+});

@@ -1,7 +1,7 @@
 // ─── Access rows: SIP accounts, trial calls and My phone ─────────────────────
 
 import { forAdmins, forMembers, forOneself, type AccessRows } from '../../support/access';
-import { ruleRow } from '../../support/callHandlingRows';
+import { ruleFor } from '../../support/answeringRule';
 
 export const rows: AccessRows = {
   openLine: { ...forOneself, input: () => ({ deviceId: 'phone' }) },
@@ -20,7 +20,7 @@ export const rows: AccessRows = {
     outsider: 'not-found',
     input: ({ admin: { extensionId } }) => ({
       extensionId,
-      put: [ruleRow(extensionId, {})],
+      put: [ruleFor(extensionId)],
       remove: [],
     }),
   },

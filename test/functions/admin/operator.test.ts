@@ -3,6 +3,7 @@
 import { COMPANIES } from '../../../domain/model/company';
 import { NUMBER_REQUESTS, numberRequestId } from '../../../domain/model/numberRequest';
 import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
+import { USERS } from '../../../domain/model/user';
 import {
   addOffice,
   createCompanyAs,
@@ -51,10 +52,21 @@ test('a request for a number reaches the operator, and closes when the company t
   expect(await findRow(NUMBER_REQUESTS, numberRequestId(company.id, 'local'))).toBeUndefined();
 });
 
+test('an admin from another company is refused, and no lock is left behind', async () => {
+  const { admin } = await addOffice();
+  expect(await createCompanyAs(admin.email)).toEqual({
+    failed: true,
+    output: 'error: That address already has an account with another company.',
+  });
+
+  const refusedAt = Date.now();
+  await refTo(USERS, admin.id).update({ invitedAt: null });
+  expect(Date.now() - refusedAt).toBeLessThan(20_000);
+});
+
 test.each([
   ['a time zone like', () => createCompanyAs(someEmail(), '--time-zone=London')],
   ['two-letter country', () => createCompanyAs(someEmail(), '--country=UK')],
-  ['another company', async () => createCompanyAs((await addOffice()).admin.email)],
   ['no company has the id', () => runOperator('set-conferencing', 'a/b', 'on')],
   ['not a full number', () => runOperator('add-numbers', 'local', '020 7946 0000')],
 ])('bad input gets one line that says "%s"', async (advice, run) => {
