@@ -7,7 +7,10 @@ const UNTRANSPILED_PACKAGES =
 
 const common = {
   modulePathIgnorePatterns: ['<rootDir>/functions/dist', '<rootDir>/test/.output'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/seedProperties.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/emulatorsOnly.ts',
+    '<rootDir>/test/support/seedProperties.ts',
+  ],
 };
 const onNode = { ...common, testEnvironment: 'node', transform: { '\\.tsx?$': '@swc/jest' } };
 

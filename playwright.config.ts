@@ -1,5 +1,7 @@
 // ─── Config: browser and call tests ──────────────────────────────────────────
 
+import './test/support/emulatorsOnly';
+
 import { defineConfig } from '@playwright/test';
 
 import { localUrl } from './dev/addresses';

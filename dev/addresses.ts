@@ -23,6 +23,14 @@ export const PORTS = {
   sso: 8091,
 } as const;
 
+/** Points the Admin SDK at the emulators, and stops it probing for a cloud metadata server. */
+export const EMULATOR_ENVIRONMENT: Record<string, string> = {
+  GCLOUD_PROJECT: PROJECT_ID,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${PORTS.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${PORTS.auth}`,
+  METADATA_SERVER_DETECTION: 'none',
+};
+
 export function localUrl(service: keyof typeof PORTS, host: string = LOOPBACK): string {
   return `http://${host}:${PORTS[service]}`;
 }

@@ -3,10 +3,10 @@
 import { parseArgs } from 'node:util';
 
 import { fromRoot } from '../scripts/paths';
+import { EMULATOR_ENVIRONMENT } from './addresses';
 import { startEmulators } from './stack/emulators';
 import { startExpo } from './stack/expoServer';
 import { findLanAddress, openToLan } from './stack/lan';
-import { EMULATOR_ENVIRONMENT } from './stack/localSettings';
 import { FOR_EVER, runWithStack } from './stack/stack';
 import { standIns } from './stack/standIns';
 import { warmUpFunctions } from './stack/warmUp';

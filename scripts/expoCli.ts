@@ -7,10 +7,14 @@ export const EXPO_CLI: string = require.resolve('expo/bin/cli');
 
 export const OFFLINE_EXPO: Record<string, string> = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export async function exportApp(project: string, options: string[]): Promise<void> {
+export async function exportApp(
+  project: string,
+  options: string[],
+  settings: Record<string, string> = {},
+): Promise<void> {
   const expo = spawn(process.execPath, [EXPO_CLI, 'export', ...options], {
     cwd: project,
-    env: { ...process.env, ...OFFLINE_EXPO },
+    env: { ...process.env, ...OFFLINE_EXPO, ...settings },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const [code] = await once(expo, 'exit');

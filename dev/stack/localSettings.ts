@@ -5,15 +5,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { SECRET_NAMES, type SettingValues } from '../../functions/src/core/settings';
 import { FUNCTIONS_FOLDER } from '../../scripts/serverBundle';
-import { localUrl, LOOPBACK, PORTS, PROJECT_ID } from '../addresses';
-
-/** Points the Admin SDK at the emulators, and stops it probing for a cloud metadata server. */
-export const EMULATOR_ENVIRONMENT: Record<string, string> = {
-  GCLOUD_PROJECT: PROJECT_ID,
-  FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${PORTS.firestore}`,
-  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${PORTS.auth}`,
-  METADATA_SERVER_DETECTION: 'none',
-};
+import { EMULATOR_ENVIRONMENT, localUrl, LOOPBACK, PORTS } from '../addresses';
 
 function newSecret(): string {
   return randomBytes(24).toString('hex');

@@ -2,7 +2,7 @@
 
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import { initializeFirestore, memoryLocalCache, type Firestore } from 'firebase/firestore';
+import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { authPersistence } from './authPersistence';
@@ -17,8 +17,8 @@ export function openBackend(options: FirebaseOptions): Backend {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    // A phone has only the memory cache, so every platform relies on our own stored cache and queue.
-    firestore: initializeFirestore(app, { localCache: memoryLocalCache() }),
+    // The default cache is in memory, which is all a phone has; our own stores do the keeping.
+    firestore: getFirestore(app),
     functions: getFunctions(app),
   };
 }

@@ -1,0 +1,66 @@
+// ─── Asterisk test: the production build, with no stand-in inside it ─────────
+
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { BrowserContext } from '@playwright/test';
+
+import { localUrl, LOOPBACK, PORTS, PROJECT_ID } from '../../dev/addresses';
+import { exportApp } from '../../scripts/expoCli';
+import { fromRoot } from '../../scripts/paths';
+import { button, row, tab } from '../support/app';
+import { addOffice, APP_TONE, dial, openPhone } from '../support/phoneApp';
+import { expect, test } from '../support/telephony/fixtures';
+import { boxOf, leaveMessage } from '../support/voicemail';
+
+const BUILD_TIMEOUT_MS = 10 * 60_000;
+
+let site: string;
+
+test.beforeAll(async () => {
+  test.setTimeout(BUILD_TIMEOUT_MS);
+  site = await mkdtemp(join(tmpdir(), 'dialfinch-site-'));
+  await exportApp(fromRoot(), ['--platform', 'web', '--output-dir', site], {
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'any',
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,
+  });
+});
+test.afterAll(() => rm(site, { recursive: true }));
+
+/** The browser, not the build, is told that Firebase is on this machine. */
+async function serveProductionBuild(context: BrowserContext) {
+  await context.grantPermissions(['local-network-access']);
+  await context.route(`${localUrl('app')}/**`, (route) => {
+    const { pathname } = new URL(route.request().url());
+    return route.fulfill({ path: join(site, pathname === '/' ? 'index.html' : pathname) });
+  });
+  await context.route('https://identitytoolkit.googleapis.com/**', async (route) => {
+    const url = route.request().url().replace('https:/', localUrl('auth'));
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await context.addInitScript(
+    (emulatorHosts) => Object.assign(globalThis, { __FIREBASE_DEFAULTS__: { emulatorHosts } }),
+    { firestore: `${LOOPBACK}:${PORTS.firestore}`, functions: `${LOOPBACK}:${PORTS.functions}` },
+  );
+}
+
+test('given only its settings, it signs in, places a call and plays a voicemail', async ({
+  openApp,
+  trunk,
+}) => {
+  const { employee, direct } = await addOffice();
+  await leaveMessage(boxOf(employee));
+  const page = await openPhone(openApp, employee, serveProductionBuild);
+
+  await dial(page, '07700 900456');
+  const callee = await trunk.nextCall('+447700900456');
+  expect(callee.callerNumber).toBe(direct);
+  await callee.answer().hears(APP_TONE);
+  await callee.hangUp();
+
+  await tab(page, 'Messages').click();
+  await row(page, 'unread').click();
+  await button(page, 'Play').click();
+  await expect(button(page, 'Mark unread')).toBeVisible();
+});
