@@ -16,3 +16,21 @@ export interface CarrierAccess {
 export function accessDialString(accessNumber: string, code: string, destination: string): string {
   return `${accessNumber},${code}${destination.replace('+', '')}#`;
 }
+
+const LONGEST_EXTENSION = 5;
+
+/** Undefined when the keys are too few to be a code and a destination. */
+export function readAccessKeys(keys: string): { code: string; destination: string } | undefined {
+  const code = keys.slice(0, ACCESS_CODE_LENGTH);
+  const digits = keys.slice(ACCESS_CODE_LENGTH);
+  if (!digits) return undefined;
+  return { code, destination: digits.length > LONGEST_EXTENSION ? `+${digits}` : digits };
+}
+
+export interface AccessAttempt {
+  companyId: string;
+  mobileNumber: string;
+  code: string;
+  /** The switch may repeat a question, and the same leg must then get the same answer. */
+  legId: string;
+}

@@ -1,5 +1,6 @@
 // ─── Call flow: what every part of it works with ─────────────────────────────
 
+import type { AccessAttempt } from '../carrierAccess';
 import type { Collection, Query } from '../collection';
 import type { Usage } from '../destinationPolicy';
 import { COMPANIES, type Company } from '../model/company';
@@ -17,6 +18,8 @@ export interface Setup {
   list<Row>(query: Query<Row>, limit: number): Promise<Row[]>;
   soundOf(mediaKey: string, companyId: string): Promise<Sound>;
   opensBox(companyId: string, boxId: string, pin: string): Promise<boolean>;
+  /** Uses the code up, and gives the id of the user whose it was. */
+  redeemAccessCode(attempt: AccessAttempt): Promise<string | undefined>;
 }
 
 /** One change to one call. `call` is a private copy, which the parts edit in place. */

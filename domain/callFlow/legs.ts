@@ -45,6 +45,7 @@ export function addLeg(
     redirecting: false,
     replies: [],
     rings: [],
+    seat: null,
     visitedIds: [],
     soughtIds: [],
     boxId: null,

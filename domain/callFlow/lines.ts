@@ -31,6 +31,8 @@ export function openLine(
     notice: null,
     rungDevice: null,
     held: false,
+    successor: null,
+    pullableUntil: 0,
     viaQueue: false,
     missed: false,
     alertIfMissed: true,

@@ -3,6 +3,7 @@
 import type { EventOf } from '../switchContract/events';
 import type { Step } from '../switchContract/steps';
 import { behaviourOf } from './behaviours';
+import { placeAsker } from './control/hooks';
 import type { Flow } from './flow';
 import { keepRecording } from './inbound/recordings';
 import { assignStep, findLeg, hangUp, isLive } from './legs';
@@ -46,9 +47,10 @@ export async function answerQuestion(flow: Flow, event: Question): Promise<Step 
   const leg = findLeg(call, event.legId);
   if (!leg || 'service' in decided) return decided;
 
-  const step = event.callId === call.id ? decided : { ...decided, callId: call.id };
-  assignStep(flow, leg, step);
   leg.redirecting = false;
+  const placed = leg.seat ? await placeAsker(flow, leg, decided) : decided;
+  const step = event.callId === call.id ? placed : { ...placed, callId: call.id };
+  assignStep(flow, leg, step);
   leg.replies = [...leg.replies, { seq: event.seq, step }].slice(-REPLIES_KEPT);
   return step;
 }

@@ -6,6 +6,7 @@ import { note, type Flow } from './flow';
 import { keepRecording } from './inbound/recordings';
 import { admitStranded } from './inbound/stranded';
 import { addLeg, endLeg, findLeg, isLive } from './legs';
+import { findLine } from './lines';
 import { markAnswered } from './rings';
 import type { Device, Leg, Ring, RingTarget } from './state';
 
@@ -60,8 +61,11 @@ function addAnswerer(flow: Flow, pickUp: PickUp): Leg | undefined {
   parent.connectedAt ??= pickUp.at;
   note(flow, describeAnswer(parent, target));
 
-  if (ring === parent.rings.at(-1)) {
+  // A ring that was given up just as it was answered must not displace the leg's partner.
+  if (ring === parent.rings.at(-1) && (ring.isCurrent || !parent.partnerId)) {
     parent.partnerId = answerer.id;
+    const line = findLine(flow.call, parent.extensionId);
+    if (line?.successor && !parent.seat) line.successor = answerer.party;
     behaviourOf(parent.activity.kind).answered?.(flow, parent, parent.activity, answerer);
   }
   return answerer;

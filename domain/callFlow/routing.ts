@@ -3,6 +3,7 @@
 import type { Destination } from '../model/callHandling';
 import type { Step } from '../switchContract/steps';
 import type { Next } from './activity';
+import { bringHostBack } from './control/guests';
 import { note, type Flow } from './flow';
 import { reachExtension } from './inbound/extension';
 import { reachQueue } from './inbound/queue';
@@ -32,6 +33,8 @@ async function enter(flow: Flow, leg: Leg, { kind, target }: Destination): Promi
 }
 
 export async function proceed(flow: Flow, leg: Leg, next: Next): Promise<Step> {
+  const wayBack = bringHostBack(flow, leg, next);
+  if (wayBack) return wayBack;
   if ('do' in next) return next;
 
   const step = await proceed(flow, leg, await enter(flow, leg, next));

@@ -3,7 +3,8 @@
 import { TRUNK, type EventOf } from '../switchContract/events';
 import { SERVICE_CODES } from '../switchContract/sipHeaders';
 import type { Step } from '../switchContract/steps';
-import { answerAccessNumber, pullCall } from './control/entrances';
+import { answerAccessNumber } from './control/accessNumber';
+import { pullCall } from './control/pull';
 import type { Flow } from './flow';
 import { admitCaller, findCalledNumber, readCaller, routeNumber } from './inbound/numbers';
 import { hangUp } from './legs';

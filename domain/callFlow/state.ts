@@ -4,6 +4,7 @@ import type { ActiveCall } from '../model/call';
 import type { EventOf } from '../switchContract/events';
 import type { Step } from '../switchContract/steps';
 import type { Activity } from './activity';
+import type { Invitation, Seat } from './control/state';
 
 export type Device = ActiveCall['device'];
 
@@ -57,6 +58,7 @@ export interface Leg extends Occupant {
   redirecting: boolean;
   replies: { seq: number; step: Step }[];
   rings: Ring[];
+  seat: Seat | null;
 
   /** Places that the leg has passed since a person last steered it; one met twice is a loop. */
   visitedIds: string[];
@@ -75,9 +77,13 @@ export interface Line extends Pick<
 > {
   userId: string | null;
   remote: Party;
+  /** Who is on the line now, if `remote` has handed it on or left. The log still names `remote`. */
+  successor: Party | null;
   /** The kind of phone that was last rung for it; null if none was. */
   rungDevice: Device | null;
   held: boolean;
+  /** Until when the user's app may take the call from their desk phone. */
+  pullableUntil: number;
   /** Rung only as a queue's member: a call that another member takes is not logged here. */
   viaQueue: boolean;
   missed: boolean;
@@ -99,6 +105,7 @@ export interface Call {
   calledNumber: string | null;
   legs: Leg[];
   lines: Line[];
+  invitation: Invitation | null;
   path: PathEntry[];
   /** Whose cap on simultaneous calls this one counts against. */
   payerIds: string[];
@@ -119,6 +126,7 @@ export function newCall(id: string): Call {
     calledNumber: null,
     legs: [],
     lines: [],
+    invitation: null,
     path: [],
     payerIds: [],
     recordings: [],

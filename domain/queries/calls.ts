@@ -11,6 +11,7 @@ import {
   type QueueTicket,
   type StoredCall,
 } from '../model/callState';
+import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
 import { SIP_ACCOUNTS, type SipAccount } from '../model/sipAccount';
 import { USERS, type User } from '../model/user';
 
@@ -71,6 +72,26 @@ export function adminsOfCompany(companyId: string): Query<User> {
     where: [
       ['companyId', '==', companyId],
       ['role', '==', 'admin'],
+    ],
+  };
+}
+
+export function usersWithMobile(companyId: string, mobileNumber: string): Query<User> {
+  return {
+    from: USERS,
+    where: [
+      ['companyId', '==', companyId],
+      ['mobileNumber', '==', mobileNumber],
+    ],
+  };
+}
+
+export function accessNumbers(companyId: string): Query<PhoneNumber> {
+  return {
+    from: PHONE_NUMBERS,
+    where: [
+      ['companyId', '==', companyId],
+      ['route', '==', 'carrierAccess'],
     ],
   };
 }

@@ -33,6 +33,8 @@ test.each([
   ['companies/ID/queueTickets/one', []],
   ['companies/ID/queueTurns/one', []],
   ['rateWindows/ID', []],
+  ['mobileChecks/ID', []],
+  ['accessCodes/ID', []],
 ])('%s is read by %j and written by no client', async (pattern, readers) => {
   const { company, owner, whoCan } = cast;
   const path = pattern.replace('ID', company.id);

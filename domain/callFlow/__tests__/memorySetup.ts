@@ -1,5 +1,6 @@
 // ─── Test support: a company's set-up held in memory ─────────────────────────
 
+import type { AccessAttempt } from '../../carrierAccess';
 import type { Collection, Filter, Query } from '../../collection';
 import type { Setup } from '../flow';
 
@@ -12,6 +13,8 @@ function passes<Row>(row: Row, [field, operator, value]: Filter<Row>) {
 
 export class MemorySetup implements Setup {
   readonly pins = new Map<string, string>();
+  /** User ids, by mobile number and code. */
+  readonly accessCodes = new Map<string, string>();
   private readonly collections = new Map<string, Map<string, unknown>>();
 
   rowsOf<Row>({ path }: Collection<Row>) {
@@ -47,5 +50,9 @@ export class MemorySetup implements Setup {
 
   async opensBox(_companyId: string, boxId: string, pin: string) {
     return this.pins.get(boxId) === pin;
+  }
+
+  async redeemAccessCode({ mobileNumber, code }: AccessAttempt) {
+    return this.accessCodes.get(`${mobileNumber} ${code}`);
   }
 }

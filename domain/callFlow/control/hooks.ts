@@ -1,9 +1,44 @@
 // ─── Call control: where it joins the call flow ──────────────────────────────
 
+import type { Step } from '../../switchContract/steps';
 import type { Behaviours, Flow } from '../flow';
+import { assignStep, hangUp, isLive } from '../legs';
+import type { Leg } from '../state';
+import { enteringAccessCode } from './accessNumber';
 import type { ControlActivity } from './activity';
+import { arrange, seated } from './arrangement';
+import { callingBack } from './callBack';
+import { followInvitation } from './guests';
+import { hasOrdersInFlight } from './orders';
+import { completePull, pulling } from './pull';
+import { dropLeftovers, listOthers, seatHolders, unseatPlainPair } from './roster';
 
-export const CONTROL_BEHAVIOURS: Behaviours<ControlActivity['kind']> = {};
+export const CONTROL_BEHAVIOURS: Behaviours<ControlActivity['kind']> = {
+  seated,
+  callingBack,
+  enteringAccessCode,
+  pulling,
+};
 
 /** Runs after every event and command, before the call's records are derived. */
-export async function settleControl(_flow: Flow): Promise<void> {}
+export async function settleControl(flow: Flow, asker?: Leg): Promise<void> {
+  const { call } = flow;
+  completePull(flow);
+  seatHolders(call);
+
+  // Whatever has to wait is taken up when the last redirected leg asks for its step.
+  if (!hasOrdersInFlight(flow)) {
+    followInvitation(flow);
+    dropLeftovers(flow);
+    await arrange(flow, asker);
+    unseatPlainPair(call);
+  }
+  listOthers(call);
+}
+
+/** The step for a seated leg that is asking for one: `step`, unless the call has moved on. */
+export async function placeAsker(flow: Flow, leg: Leg, step: Step): Promise<Step> {
+  assignStep(flow, leg, step);
+  await settleControl(flow, leg);
+  return isLive(leg) && leg.step ? leg.step : hangUp();
+}

@@ -16,19 +16,30 @@ export interface DeviceDialler extends Dialler {
   device: DeviceKind;
 }
 
-/** Undefined for a revoked account, a user with no extension, or a stranger to this call. */
-export async function identifyDialler(
+/** Undefined for a user who is gone, has no extension, or is a stranger to this call. */
+export async function findDialler(
   { setup, call }: Flow,
-  accountId: string,
-): Promise<DeviceDialler | undefined> {
-  if (!SIP_ACCOUNT_ID.test(accountId)) return undefined;
-  const account = await setup.find(SIP_ACCOUNTS, accountId);
-  const user = account && (await setup.find(USERS, account.userId));
-  if (!account || !user?.extensionId) return undefined;
+  userId: string,
+): Promise<Dialler | undefined> {
+  const user = await setup.find(USERS, userId);
+  if (!user?.extensionId) return undefined;
   if (call.companyId && call.companyId !== user.companyId) return undefined;
 
   const extension = await setup.find(extensionsOf(user.companyId), user.extensionId);
-  return extension && { user, extension, device: account.kind };
+  return extension && { user, extension };
+}
+
+/** Undefined for a revoked account too. */
+export async function identifyDialler(
+  flow: Flow,
+  accountId: string,
+): Promise<DeviceDialler | undefined> {
+  if (!SIP_ACCOUNT_ID.test(accountId)) return undefined;
+  const account = await flow.setup.find(SIP_ACCOUNTS, accountId);
+  if (!account) return undefined;
+
+  const dialler = await findDialler(flow, account.userId);
+  return dialler && { ...dialler, device: account.kind };
 }
 
 /** Undefined when the header is malformed. A desk phone sends none, which is an empty intent. */

@@ -63,6 +63,16 @@ export async function partyDialled(flow: Flow, dialled: DialString): Promise<Par
   }
 }
 
+export async function requireDialled(
+  flow: Flow,
+  text: string,
+): Promise<{ dialled: DialString; party: Party }> {
+  const dialled = await readDialled(flow, text);
+  const party = await partyDialled(flow, dialled);
+  if (!party) throw new Refusal('invalid-argument', 'Enter an extension or a full phone number.');
+  return { dialled, party };
+}
+
 async function planEmergencyCall(flow: Flow, dialler: Dialler, number: string): Promise<RingPlan> {
   return planOutsideRing(flow, null, {
     number,

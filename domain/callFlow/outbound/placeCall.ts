@@ -8,9 +8,28 @@ import { note, type Flow } from '../flow';
 import { addLeg, hangUp } from '../legs';
 import { openLine, partyOf } from '../lines';
 import { proceed } from '../routing';
+import type { Leg, Line } from '../state';
 import { readIntent, type DeviceDialler } from './dialler';
-import { dial, partyDialled } from './dialling';
+import { dial, partyDialled, type DialOrder } from './dialling';
 import { asRefusal } from './outside';
+
+/** A refusal ends the leg, and the line's notice says why. */
+export async function dialOnLine(
+  flow: Flow,
+  leg: Leg,
+  line: Line,
+  order: Omit<DialOrder, 'otherwise'>,
+): Promise<Step> {
+  const next = await dial(flow, leg, { ...order, otherwise: null }).catch(asRefusal);
+  if (next instanceof Refusal) {
+    line.notice = next.message;
+    note(flow, `refused: ${next.message}`, line.extensionId);
+    return hangUp(next.code === 'not-found' ? 'unknownNumber' : 'refused');
+  }
+
+  if ('callerNumber' in next) line.callerIdUsed = next.callerNumber || null;
+  return proceed(flow, leg, next);
+}
 
 export async function placeCall(
   flow: Flow,
@@ -38,14 +57,5 @@ export async function placeCall(
   });
   note(flow, device === 'app' ? 'Dialled in the app' : 'Dialled on the desk phone', extension.id);
 
-  const order = { dialler, dialled, callerId: intent.callerId ?? null, otherwise: null };
-  const next = await dial(flow, leg, order).catch(asRefusal);
-  if (next instanceof Refusal) {
-    line.notice = next.message;
-    note(flow, `refused: ${next.message}`, extension.id);
-    return hangUp(next.code === 'not-found' ? 'unknownNumber' : 'refused');
-  }
-
-  if ('callerNumber' in next) line.callerIdUsed = next.callerNumber || null;
-  return proceed(flow, leg, next);
+  return dialOnLine(flow, leg, line, { dialler, dialled, callerId: intent.callerId ?? null });
 }

@@ -4,6 +4,7 @@ import type { Destination } from '../../model/callHandling';
 import { Refusal } from '../../refusal';
 import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
+import { followReferral } from '../control/guests';
 import { note, type Flow } from '../flow';
 import { endLeg, findLeg, hangUp, isLive, legsOf, startAfresh } from '../legs';
 import { findLine } from '../lines';
@@ -43,6 +44,7 @@ export async function followSipTransfer(flow: Flow, event: EventOf<'start'>): Pr
   closeRing(flow, leg, 'done');
   startAfresh(leg);
   leg.partnerId = null;
+  followReferral(flow.call, leg);
   note(flow, `transferred by ${extension.name}`);
 
   const referrer: Destination = { kind: 'extension', target: extension.id };

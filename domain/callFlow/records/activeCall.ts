@@ -12,6 +12,7 @@ export function activeCallOf(call: Call, line: Line): ActiveCall | undefined {
   const device = inUse?.device ?? line.rungDevice;
   if (!device) return undefined;
 
+  const remote = line.successor ?? line.remote;
   return {
     id: recordIdOf(call, line),
     extensionId: line.extensionId,
@@ -20,8 +21,8 @@ export function activeCallOf(call: Call, line: Line): ActiveCall | undefined {
     direction: line.direction,
     device,
     state: stateOf(call, line),
-    remoteE164: line.remote.number,
-    remoteName: line.remote.name,
+    remoteE164: remote.number,
+    remoteName: remote.name,
     callerIdUsed: line.callerIdUsed,
     startedAt: line.startedAt,
     answeredAt: connected[0]?.connectedAt ?? null,

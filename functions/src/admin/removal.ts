@@ -3,6 +3,7 @@
 import { unsentInvitationsOf } from '../../../domain/model/invitation';
 import { USERS, type User } from '../../../domain/model/user';
 import { greetingsOwnedBy } from '../../../domain/queries/voicemail';
+import { forgetMobileCodes } from '../callControl/mobileNumber';
 import { disconnectUser } from '../calls/disconnectUser';
 import { removeFromConversations } from '../chat/people';
 import { refTo } from '../core/database';
@@ -22,6 +23,7 @@ export async function cutOff(user: User): Promise<void> {
     closeSignInAccount(user.id),
     disconnectUser(user),
     forgetDevicesOf(user.id),
+    forgetMobileCodes(user.id),
     removeFromConversations(user),
     eraseAll(greetingsOwnedBy(user.companyId, user.id), ({ mediaKey }) => [mediaKey]),
   ]);

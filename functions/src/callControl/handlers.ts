@@ -1,19 +1,20 @@
 // ─── Handlers: carrier calls and mid-call commands ───────────────────────────
 
 import type { callControlOperations } from '../../../domain/api/callControl';
-import { Refusal } from '../../../domain/refusal';
+import { controlCall } from '../../../domain/callFlow/control/controlCall';
+import { allowPull } from '../../../domain/callFlow/control/pull';
 import type { Handlers } from '../core/handlers';
-
-async function refuse(): Promise<never> {
-  throw new Refusal('failed-precondition', 'This isn’t available yet.');
-}
+import { issueAccessCodes } from './accessCodes';
+import { commandCall, startCarrierCall } from './commands';
+import { confirmMobileCode, removeMobileNumber, sendMobileCode } from './mobileNumber';
 
 export const callControlHandlers: Handlers<typeof callControlOperations> = {
-  sendMobileCode: refuse,
-  confirmMobileCode: refuse,
-  removeMobileNumber: refuse,
-  startCarrierCall: refuse,
-  fetchCarrierAccess: refuse,
-  switchToMobile: refuse,
-  controlCall: refuse,
+  sendMobileCode: ({ mobileNumber }, caller) => sendMobileCode(caller, mobileNumber),
+  confirmMobileCode: ({ code }, caller) => confirmMobileCode(caller, code),
+  removeMobileNumber: (_input, caller) => removeMobileNumber(caller),
+  startCarrierCall: (request, caller) => startCarrierCall(caller, request),
+  fetchCarrierAccess: ({ deviceId }, caller) => issueAccessCodes(caller, deviceId),
+  switchToMobile: ({ callId }, caller) => commandCall(callId, caller, allowPull),
+  controlCall: ({ callId, command }, caller) =>
+    commandCall(callId, caller, (flow, dialler) => controlCall(flow, dialler, command)),
 };

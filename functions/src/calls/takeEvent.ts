@@ -3,7 +3,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { advanceCall } from '../../../domain/callFlow/advance';
-import { callIdOf } from '../../../domain/callFlow/control/entrances';
+import { callIdOf } from '../../../domain/callFlow/control/pull';
 import { readServiceCallId, type HandOver } from '../../../domain/callFlow/services';
 import type { EventOf, SwitchEvent } from '../../../domain/switchContract/events';
 import type { SwitchReply } from '../../../domain/switchContract/steps';

@@ -1,23 +1,16 @@
 // ─── Voicemail: the PIN that opens a box from any phone ──────────────────────
 
-import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
-import { promisify } from 'node:util';
-
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { companyCollection } from '../../../domain/collection';
 import { boxSettingsOf, PIN_LOCK_OUT } from '../../../domain/model/voicemail';
 import { database, findRow, refTo } from '../core/database';
 import { forgetAttempts, takeAttempt } from '../core/rateLimit';
+import { hashCode, isSameHash, newSalt } from '../core/secretCodes';
 
 export type PinVerdict = 'correct' | 'wrong' | 'locked' | 'unset';
 
 const pinsOf = companyCollection<{ salt: string; pinHash: string }>('voicemailPins');
-
-const SALT_BYTES = 16;
-const HASH_BYTES = 32;
-
-const deriveHash = promisify<string, string, number, Buffer>(scrypt);
 
 function attemptsKey(boxId: string): string {
   return `voicemailPin:${boxId}`;
@@ -25,8 +18,8 @@ function attemptsKey(boxId: string): string {
 
 /** Also lifts a lock-out. Returns the time that the box's settings now show for the PIN. */
 export async function setPin(companyId: string, boxId: string, pin: string): Promise<number> {
-  const salt = randomBytes(SALT_BYTES).toString('hex');
-  const pinHash = (await deriveHash(pin, salt, HASH_BYTES)).toString('hex');
+  const salt = newSalt();
+  const pinHash = await hashCode(pin, salt);
   const pinSetAt = Date.now();
   await database
     .batch()
@@ -54,8 +47,7 @@ export async function checkPin(companyId: string, boxId: string, pin: string): P
   const windowMs = PIN_LOCK_OUT.minutes * millisecondsInMinute;
   if (!(await takeAttempt({ key, attempts: PIN_LOCK_OUT.misses, windowMs }))) return 'locked';
 
-  const hash = await deriveHash(pin, stored.salt, HASH_BYTES);
-  if (!timingSafeEqual(hash, Buffer.from(stored.pinHash, 'hex'))) return 'wrong';
+  if (!isSameHash(await hashCode(pin, stored.salt), stored.pinHash)) return 'wrong';
   await forgetAttempts(key);
   return 'correct';
 }

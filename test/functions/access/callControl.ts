@@ -2,24 +2,29 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { forMembers, type AccessRows } from '../../support/access';
+import { forMembers, forOneself, type AccessRows } from '../../support/access';
 import { someMobile } from '../../support/company';
 
-const notReady = {
+const unverified = {
   ...forMembers,
   employee: 'failed-precondition',
   outsider: 'failed-precondition',
 } as const;
 
+const notOnTheCall = { ...forMembers, employee: 'not-found', outsider: 'not-found' } as const;
+
 export const rows: AccessRows = {
-  sendMobileCode: { ...notReady, input: () => ({ mobileNumber: someMobile() }) },
-  confirmMobileCode: { ...notReady, input: () => ({ code: '000000' }) },
-  removeMobileNumber: { ...notReady, input: () => ({}) },
-  fetchCarrierAccess: { ...notReady, input: () => ({ deviceId: 'phone' }) },
+  confirmMobileCode: { ...unverified, input: () => ({ code: '000000' }) },
+  sendMobileCode: { ...forOneself, input: () => ({ mobileNumber: someMobile() }) },
+  removeMobileNumber: { ...forOneself, input: () => ({}) },
+  fetchCarrierAccess: { ...unverified, input: () => ({ deviceId: 'phone' }) },
   startCarrierCall: {
-    ...notReady,
+    ...unverified,
     input: ({ number }) => ({ dialId: randomUUID(), to: someMobile(), callerId: number.e164 }),
   },
-  switchToMobile: { ...notReady, input: () => ({ callId: randomUUID() }) },
-  controlCall: { ...notReady, input: () => ({ callId: randomUUID(), command: { kind: 'hold' } }) },
+  switchToMobile: { ...notOnTheCall, input: () => ({ callId: randomUUID() }) },
+  controlCall: {
+    ...notOnTheCall,
+    input: () => ({ callId: randomUUID(), command: { kind: 'hold' } }),
+  },
 };

@@ -4,6 +4,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Setup } from '../../../../domain/callFlow/flow';
 import type { Collection, Query } from '../../../../domain/collection';
+import { redeemAccessCode } from '../../callControl/accessCodes';
 import { database, findRows, rowOf } from '../../core/database';
 import { urlForSwitch } from '../../media/objectStore';
 import { checkPin } from '../../voicemail/pins';
@@ -27,6 +28,7 @@ export class DocumentReader implements Setup {
   readonly usedPaths = new Set<string>();
 
   readonly soundOf = urlForSwitch;
+  readonly redeemAccessCode = redeemAccessCode;
 
   snapshotAt(path: string): Promise<DocumentSnapshot> {
     const snapshot = this.documents.get(path) ?? this.joinBatch(path);

@@ -1,0 +1,57 @@
+// ─── Call control: what a user must have to give a command ───────────────────
+
+import { Refusal } from '../../refusal';
+import type { Flow } from '../flow';
+import { isLive, legsOf } from '../legs';
+import { findLine } from '../lines';
+import type { Dialler } from '../outbound/dialler';
+import { stateOf } from '../records/lineStatus';
+import type { Call, Leg, Line, Party } from '../state';
+import { hasOrdersInFlight } from './orders';
+import { legInUse, seatWithPartner, type Member } from './seats';
+
+/** A user, and their part in the call. */
+export interface Controller extends Dialler {
+  line: Line;
+}
+
+export function notNow(message: string): Refusal {
+  return new Refusal('failed-precondition', message);
+}
+
+/** Somebody else's call is refused just as one that does not exist. */
+export function requireOwnLine({ call }: Flow, { user, extension }: Dialler): Line {
+  const line = call.companyId === user.companyId ? findLine(call, extension.id) : undefined;
+  if (line?.userId !== user.id) throw new Refusal('not-found', 'That call has ended.');
+  return line;
+}
+
+/** Refuses as `unavailable` for what passes in a moment, so that the command is tried again. */
+export function requireSteadyLeg(flow: Flow, line: Line): Leg {
+  const { call } = flow;
+  if (stateOf(call, line) === 'ended') throw notNow('That call has ended.');
+
+  const leg = legInUse(call, line);
+  const isBeingPulled = call.legs.some((each) => isLive(each) && each.activity.kind === 'pulling');
+  if (leg && !isBeingPulled && !hasOrdersInFlight(flow)) return leg;
+  throw new Refusal('unavailable', 'The call is still connecting. Try again in a moment.');
+}
+
+/** For a command that brings in or sends on a leg, of which a call takes one at a time. */
+export function requireFreeSeat(flow: Flow, line: Line): Member {
+  const { call } = flow;
+  const own = seatWithPartner(call, requireSteadyLeg(flow, line));
+  if (!own) throw notNow('You can do that once you are talking to someone.');
+  if (call.invitation)
+    throw notNow('Someone is being brought into this call. Try again after that.');
+  if (legsOf(call, line.extensionId).filter(isLive).length > 1) {
+    throw notNow('This call is moving to your mobile. Answer it there first.');
+  }
+  return own;
+}
+
+export function refuseIfOnCall(call: Call, { number }: Party): void {
+  if (call.legs.some((leg) => isLive(leg) && leg.extensionId && leg.party.number === number)) {
+    throw notNow(`Extension ${number} is already on this call.`);
+  }
+}

@@ -1,0 +1,65 @@
+// ─── Call control: who is in a call ──────────────────────────────────────────
+
+import { dropLeg } from '../commands';
+import type { Flow } from '../flow';
+import { endLeg, findLeg, isLive } from '../legs';
+import { connectedLegs } from '../records/lineStatus';
+import type { Call, Leg, Line } from '../state';
+import type { Seat } from './state';
+
+export type Member = Leg & { seat: Seat };
+
+export function isMember(leg: Leg | undefined): leg is Member {
+  return leg !== undefined && leg.seat !== null && isLive(leg);
+}
+
+export function membersOf(call: Call): Member[] {
+  return call.legs.filter(isMember);
+}
+
+/** The same for both of a user's legs while a call moves between their phones. */
+export function personOn(leg: Leg): string {
+  return leg.extensionId ?? leg.id;
+}
+
+export function legInUse(call: Call, line: Line): Leg | undefined {
+  return connectedLegs(call, line).findLast(isLive);
+}
+
+export function partnerOf(call: Call, leg: Leg): Leg | undefined {
+  const partner = findLeg(call, leg.partnerId);
+  return partner && isLive(partner) && partner.partnerId === leg.id ? partner : undefined;
+}
+
+export function seat(leg: Leg, details: Pick<Seat, 'facing'> & Partial<Seat>): Member {
+  const taken: Seat = {
+    id: leg.id,
+    placement: 'paired',
+    order: null,
+    invitedBy: null,
+    isHandedOver: false,
+    ...details,
+  };
+  return Object.assign(leg, { seat: taken });
+}
+
+/** Undefined when the leg is talking to nobody: it may be in a menu or a queue. */
+export function seatWithPartner(call: Call, leg: Leg): Member | undefined {
+  if (isMember(leg)) return leg;
+  const partner = partnerOf(call, leg);
+  if (!partner) return undefined;
+
+  seat(partner, { facing: personOn(leg) });
+  return seat(leg, { facing: personOn(partner) });
+}
+
+/** Hanging up half of a pair would end both, so the switch is left to do it as the other moves. */
+export function dismiss(flow: Flow, member: Member): void {
+  if (member.seat.placement === 'paired') endLeg(flow, member);
+  else dropLeg(flow, member);
+}
+
+export function unseat(leg: Leg): void {
+  leg.seat = null;
+  if (leg.activity.kind === 'seated') leg.activity = { kind: 'talking' };
+}
