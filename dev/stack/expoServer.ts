@@ -28,6 +28,8 @@ export const startExpo: StartPart = ({ dataFolder, lanAddress, report }) =>
       ...OFFLINE_EXPO,
       BROWSER: 'none',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Metro cannot serve a separate bundle for a file outside its project, as all of src/ is.
+      EXPO_NO_METRO_LAZY: '1',
       ...(lanAddress && { EXPO_PACKAGER_PROXY_URL: localUrl('app', lanAddress) }),
     },
     logFile: join(dataFolder, 'expo.log'),

@@ -10,12 +10,14 @@ import { SSO_CLIENT_ID } from '../../seed/cast';
 import type { StartPart } from '../../stack/context';
 import { serve } from '../../stack/httpServer';
 import { answerLoginPage } from './loginPage';
+import { memoryStore } from './memoryStore';
 
 const TEN_MINUTES = 600;
 
 function configuration(): Configuration {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return {
+    adapter: memoryStore,
     clients: [
       {
         client_id: SSO_CLIENT_ID,
