@@ -8,7 +8,7 @@ function isPreferences(preferences) {
     && preferences.confirmCallBack is bool
     && preferences.blockedNumbers is list
     && preferences.blockedNumbers.size() <= 500
-    && preferences.mutedNotifications.hasOnly(['missedCall', 'voicemail', 'fax', 'chat', 'mention']);
+    && preferences.mutedNotifications.hasOnly(['missedCall', 'voicemail', 'fax', 'chat', 'mention', 'meeting']);
 }
 
 match /users/{userId} {

@@ -1,5 +1,72 @@
 // ─── API: meetings and conferences ───────────────────────────────────────────
 
-import type { Operations } from './operation';
+import { z } from 'zod';
 
-export const meetingsOperations = {} satisfies Operations;
+import { readMeetingReference } from '../meetings/joining';
+import { MAX_INVITEES } from '../meetings/limits';
+import { idField, instantField, nameField } from '../model/fields';
+import type { IceServer } from './calls';
+import { returns, type Operations } from './operation';
+
+const LATEST_START = Date.UTC(2100, 0);
+const LONGEST_MINUTES = 24 * 60;
+
+export interface Admission {
+  e2eeOn: boolean;
+  /** For the direct connections of an encrypted meeting. */
+  iceServers: IceServer[];
+}
+
+const oneMeeting = z.object({ meetingId: idField });
+const oneVisit = oneMeeting.extend({ visitId: z.uuid() });
+const oneAttendee = oneMeeting.extend({ attendeeId: idField });
+
+export const meetingPlanSchema = z.object({
+  meetingId: z.uuid(),
+  title: nameField,
+  startsAt: instantField.max(LATEST_START, 'Choose an earlier date.').nullable(),
+  minutes: z.number().int().min(5).max(LONGEST_MINUTES),
+  inviteeIds: z.array(idField).max(MAX_INVITEES, `Invite at most ${MAX_INVITEES} people.`),
+});
+export type MeetingPlan = z.infer<typeof meetingPlanSchema>;
+
+export const meetingLookupSchema = z.object({
+  reference: z
+    .string()
+    .max(2000)
+    .refine(readMeetingReference, 'Enter the 8-digit meeting ID, or paste the link.'),
+});
+
+export const meetingsOperations = {
+  /** Makes or edits. The app chooses the id, so a repeated request makes nothing twice. */
+  saveMeeting: {
+    access: 'member',
+    input: meetingPlanSchema,
+    output: returns<{ unsentMails: number }>(),
+  },
+  /** Cancels a meeting that is still to come. */
+  endMeeting: { access: 'member', input: oneMeeting },
+  findMeeting: {
+    access: 'member',
+    input: meetingLookupSchema,
+    output: returns<{ meetingId: string }>(),
+  },
+  /** A full video room refuses with the detail `offersAudio`. */
+  joinConference: {
+    access: 'member',
+    input: oneVisit.extend({
+      way: z.enum(['video', 'audio']),
+      /** The app is reconnecting by itself, so it must not take the seat from another device. */
+      isRejoin: z.boolean().default(false),
+    }),
+    output: returns<Admission>(),
+  },
+  leaveMeeting: { access: 'member', input: oneVisit },
+  countParticipants: { access: 'member', input: oneMeeting, output: returns<{ count: number }>() },
+  setMeetingE2ee: {
+    access: 'member',
+    input: oneMeeting.extend({ on: z.literal(true, 'Encryption can’t be turned off.') }),
+  },
+  muteAttendee: { access: 'member', input: oneAttendee.extend({ muted: z.boolean() }) },
+  removeAttendee: { access: 'member', input: oneAttendee },
+} satisfies Operations;

@@ -5,6 +5,13 @@ import type { Sound } from '../switchContract/steps';
 
 /** Each prompt with its words. Beside these there are digits/0 to 9 and letters/a to z. */
 export const PROMPTS = {
+  'conf-full': 'That conference is full.',
+  'conf-getpin': 'Please enter the conference PIN number.',
+  'conf-invalidpin': 'That PIN is invalid for this conference.',
+  'conf-kicked': 'You have been kicked from this conference.',
+  'conf-locked': 'This conference is locked.',
+  'conf-lockednow': 'The conference is now locked.',
+  'confbridge-conf-end': 'The conference has ended.',
   'digits/star': 'star',
   'dir-firstlast': 'letters of your party’s first or last name.',
   'dir-multi1': 'Press',

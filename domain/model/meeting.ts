@@ -1,20 +1,104 @@
-// ─── Model: Meeting ──────────────────────────────────────────────────────────
+// ─── Model: Meeting, and who is in one ───────────────────────────────────────
 
-import { z } from 'zod';
+import { companyCollection, type Collection } from '../collection';
 
-import { companyCollection } from '../collection';
-import { idField, instantField, nameField } from './fields';
+export interface Meeting {
+  id: string;
+  companyId: string;
+  hostId: string;
+  hostName: string;
+  title: string;
+  /** Null for a meeting that was started on the spot. */
+  startsAt: number | null;
+  /** When it starts, or when it was made. Lists are in this order. */
+  listedAt: number;
+  /** When it is planned to end. It runs on for as long as somebody is in it. */
+  endsAt: number;
+  roomName: string;
+  e2eeOn: boolean;
+  /** Eight digits: the access code on a phone, and the meeting ID in the app. */
+  audioBridgeCode: string;
+  link: string;
+  state: 'scheduled' | 'live' | 'ended';
+  cancelled: boolean;
+  invitees: Invitee[];
+  /** Whose Meetings tab lists it: the host and the invitees. */
+  memberIds: string[];
+  removedIds: string[];
+  /** Counts edits, so that a calendar replaces its older copy. */
+  revision: number;
+}
 
-export const meetingSchema = z.object({
-  id: idField,
-  hostId: idField,
-  title: nameField,
-  startsAt: instantField.nullable(),
-  roomName: idField,
-  e2eeOn: z.boolean(),
-  audioBridgeCode: z.string().regex(/^\d{8}$/),
-  state: z.enum(['scheduled', 'live', 'ended']),
-});
-export type Meeting = z.infer<typeof meetingSchema>;
+export interface Invitee {
+  id: string;
+  name: string;
+}
+
+export interface MeetingPlace {
+  companyId: string;
+  meetingId: string;
+}
+
+/** In the video room, in the audio conference from the app, or dialled in. */
+export type Way = 'video' | 'audio' | 'phone';
+
+/** Written by the server, one each, so that joins never queue for a document. */
+export interface Attendee extends MeetingPlace {
+  /** The user's id, or the leg's for a dial-in caller. */
+  id: string;
+  userId: string | null;
+  name: string;
+  way: Way;
+  /** Chosen by the app when its user joins, so that a second device replaces the first. */
+  visitId: string | null;
+  /** Null until the app has dialled, which it never does once the meeting is encrypted. */
+  legId: string | null;
+  joinedAt: number;
+  mutedByHostAt: number | null;
+}
+
+/** Written by its owner, while in the video room. */
+export interface Presence {
+  id: string;
+  micOn: boolean;
+  /** Null while the camera is off. The lowest turns keep their cameras when only six may. */
+  cameraTurn: number | null;
+  /** The highest is the active speaker. Turns are counted, since phones' clocks disagree. */
+  speakingTurn: number;
+  seenAt: number;
+}
+
+/** One side of a direct connection, written by its sender. */
+export interface Signal {
+  id: string;
+  fromId: string;
+  toId: string;
+  toVisitId: string;
+  /** Names one attempt to connect. An answer repeats its offer's. */
+  attemptId: string;
+  sdp: string;
+  candidates: string[];
+}
+
+/** Server only. Keyed by access code, which keeps codes unique and finds one in a single read. */
+export interface MeetingCode extends MeetingPlace {
+  id: string;
+}
+
+export const MEETING_CODES: Collection<MeetingCode> = { path: 'meetingCodes' };
 
 export const meetingsOf = companyCollection<Meeting>('meetings');
+
+function meetingCollection<Row>(name: string): (place: MeetingPlace) => Collection<Row> {
+  return ({ companyId, meetingId }) => ({
+    path: `${meetingsOf(companyId).path}/${meetingId}/${name}`,
+  });
+}
+
+export const attendeesOf = meetingCollection<Attendee>('attendees');
+export const presencesOf = meetingCollection<Presence>('presences');
+export const signalsOf = meetingCollection<Signal>('signals');
+
+export function placeOfMeeting({ id, companyId }: Meeting): MeetingPlace {
+  return { companyId, meetingId: id };
+}

@@ -13,7 +13,14 @@ export type Role = z.infer<typeof roleSchema>;
 export const callModeSchema = z.enum(['voip', 'carrier']);
 export type CallMode = z.infer<typeof callModeSchema>;
 
-export const notificationKindSchema = z.enum(['missedCall', 'voicemail', 'fax', 'chat', 'mention']);
+export const notificationKindSchema = z.enum([
+  'missedCall',
+  'voicemail',
+  'fax',
+  'chat',
+  'mention',
+  'meeting',
+]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 /** With the display name, the only part of a User that its owner writes. */

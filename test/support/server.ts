@@ -12,3 +12,4 @@ export async function runScheduled(name: string) {
   const response = await fetch(functionUrl(`${name}-0`), { method: 'POST' });
   if (!response.ok) throw new Error(`${name} failed with status ${response.status}`);
 }
+export { reconcileMeetings } from '../../functions/src/meetings/reconciling';

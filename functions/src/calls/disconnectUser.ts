@@ -5,6 +5,7 @@ import { legsOf } from '../../../domain/callFlow/legs';
 import type { User } from '../../../domain/model/user';
 import { liveCalls } from '../../../domain/queries/calls';
 import { findRows } from '../core/database';
+import { dropFromMeetings } from '../meetings/leaving';
 import { changeCall } from './changeCall';
 import { unlinkDeskPhone } from './deskPhones';
 import { findAccounts, revokeAccounts } from './sipAccounts';
@@ -24,5 +25,6 @@ async function endCallsOf(companyId: string, extensionId: string): Promise<void>
 export async function disconnectUser(user: User): Promise<void> {
   await unlinkDeskPhone(user);
   await revokeAccounts(await findAccounts(user.id));
+  await dropFromMeetings(user.id);
   if (user.extensionId) await endCallsOf(user.companyId, user.extensionId);
 }

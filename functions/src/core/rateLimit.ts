@@ -33,6 +33,12 @@ export function takeAttempt({ key, attempts, windowMs }: RateLimit): Promise<boo
   });
 }
 
+/** Looks without using one up, for a limit that counts only failures. */
+export async function hasAttemptLeft({ key, attempts }: RateLimit): Promise<boolean> {
+  const stored = await findRow(WINDOWS, windowId(key));
+  return !stored || stored.endsAt <= Date.now() || stored.used < attempts;
+}
+
 export async function forgetAttempts(key: string): Promise<void> {
   await refTo(WINDOWS, windowId(key)).delete();
 }

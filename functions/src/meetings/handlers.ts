@@ -1,6 +1,37 @@
 // ─── Handlers: meetings and conferences ──────────────────────────────────────
 
 import type { meetingsOperations } from '../../../domain/api/meetings';
+import { placeOfMeeting } from '../../../domain/model/meeting';
 import type { Handlers } from '../core/handlers';
+import { findMeeting, requireHostedMeeting, requireMeeting } from './access';
+import { encryptMeeting, endMeeting, muteAttendee, removeAttendee } from './hosting';
+import { leaveMeeting } from './leaving';
+import { saveMeeting } from './planning';
+import { countParticipants, joinConference } from './seats';
 
-export const meetingsHandlers: Handlers<typeof meetingsOperations> = {};
+export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
+  saveMeeting,
+  joinConference,
+
+  async findMeeting({ reference }, caller) {
+    return { meetingId: (await findMeeting(reference, caller)).id };
+  },
+  async leaveMeeting({ meetingId, visitId }, caller) {
+    await leaveMeeting(placeOfMeeting(await requireMeeting(meetingId, caller)), caller.id, visitId);
+  },
+  async countParticipants({ meetingId }, caller) {
+    return { count: await countParticipants(await requireMeeting(meetingId, caller)) };
+  },
+  async endMeeting({ meetingId }, caller) {
+    await endMeeting(await requireHostedMeeting(meetingId, caller));
+  },
+  async setMeetingE2ee({ meetingId }, caller) {
+    await encryptMeeting(await requireHostedMeeting(meetingId, caller));
+  },
+  async muteAttendee({ meetingId, attendeeId, muted }, caller) {
+    await muteAttendee(await requireHostedMeeting(meetingId, caller), attendeeId, muted);
+  },
+  async removeAttendee({ meetingId, attendeeId }, caller) {
+    await removeAttendee(await requireHostedMeeting(meetingId, caller), attendeeId);
+  },
+};

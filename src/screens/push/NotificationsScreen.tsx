@@ -21,6 +21,7 @@ const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'
   fax: { icon: 'print-outline', title: 'Faxes' },
   chat: { icon: 'chatbubble-outline', title: 'Chat messages' },
   mention: { icon: 'at-outline', title: 'Mentions', detail: 'Of you or one of your teams' },
+  meeting: { icon: 'videocam-outline', title: 'Meeting invitations' },
 };
 
 export default function NotificationsScreen(): ReactNode {

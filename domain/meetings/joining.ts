@@ -1,0 +1,30 @@
+// ─── Meetings: codes, links and the words of an invitation ───────────────────
+
+import type { Meeting } from '../model/meeting';
+
+export const CODE_LENGTH = 8;
+
+const CODE = new RegExp(`^\\d{${CODE_LENGTH}}$`);
+const LINK = /\/meeting\/([\da-f-]{36})(?![\w-])/i;
+
+export type MeetingReference = { code: string } | { meetingId: string };
+
+/** Reads a typed ID, a link, or a whole pasted invitation. */
+export function readMeetingReference(text: string): MeetingReference | undefined {
+  const meetingId = LINK.exec(text)?.[1];
+  if (meetingId) return { meetingId: meetingId.toLowerCase() };
+
+  const code = text.replace(/[\s#-]/g, '');
+  return CODE.test(code) ? { code } : undefined;
+}
+
+export function displayCode(code: string): string {
+  return `${code.slice(0, CODE_LENGTH / 2)} ${code.slice(CODE_LENGTH / 2)}`;
+}
+
+export function joiningInstructions(meeting: Meeting, dialInNumbers: string[]): string {
+  const code = displayCode(meeting.audioBridgeCode);
+  const inApp = `Join in Dialfinch: ${meeting.link}\nMeeting ID: ${code}`;
+  if (meeting.e2eeOn || dialInNumbers.length === 0) return inApp;
+  return `${inApp}\n\nOr call ${dialInNumbers.join(' or ')} from any phone.\nAccess code: ${code}`;
+}

@@ -1,0 +1,64 @@
+// ─── Meetings: giving up a seat, or being sent away ──────────────────────────
+
+import type { Closure } from '../../../domain/meetings/admission';
+import {
+  attendeesOf,
+  meetingsOf,
+  presencesOf,
+  type Attendee,
+  type MeetingPlace,
+} from '../../../domain/model/meeting';
+import { attendancesOf } from '../../../domain/queries/meetings';
+import { database, findRow, findRows, refTo } from '../core/database';
+import { switchControl } from '../switch/switchControl';
+
+const MOST_ATTENDANCES = 100;
+
+/** Leaves the seat alone if its owner has joined again since `attendee` was read. */
+export async function vacate(attendee: Attendee): Promise<void> {
+  const attendees = attendeesOf(attendee);
+  await database.runTransaction(async (transaction) => {
+    const latest = await findRow(attendees, attendee.id, transaction);
+    if (latest?.joinedAt !== attendee.joinedAt) return;
+    transaction.delete(refTo(attendees, attendee.id));
+    transaction.delete(refTo(presencesOf(attendee), attendee.id));
+  });
+}
+
+/** Somebody in the video room keeps their seat when encryption takes them off the switch. */
+export async function releaseLeg(
+  place: MeetingPlace,
+  attendeeId: string,
+  legId: string,
+): Promise<void> {
+  const attendee = await findRow(attendeesOf(place), attendeeId);
+  if (attendee?.legId !== legId) return;
+
+  const meeting =
+    attendee.way === 'video'
+      ? await findRow(meetingsOf(place.companyId), place.meetingId)
+      : undefined;
+  if (!meeting?.e2eeOn) await vacate(attendee);
+}
+
+/** A caller is told why. The seat goes last, so that a failure here is found and tried again. */
+export async function sendAway(attendee: Attendee, why: Closure): Promise<void> {
+  const { legId, way } = attendee;
+  if (legId && way === 'phone') await switchControl.redirect({ legId, commandId: why });
+  else if (legId) await switchControl.hangUp(legId);
+  await vacate(attendee);
+}
+
+export async function leaveMeeting(
+  place: MeetingPlace,
+  userId: string,
+  visitId: string,
+): Promise<void> {
+  const attendee = await findRow(attendeesOf(place), userId);
+  if (attendee?.visitId === visitId) await sendAway(attendee, 'ended');
+}
+
+export async function dropFromMeetings(userId: string): Promise<void> {
+  const attendances = await findRows(attendancesOf(userId), MOST_ATTENDANCES);
+  await Promise.all(attendances.map((attendee) => sendAway(attendee, 'removed')));
+}

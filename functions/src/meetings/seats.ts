@@ -1,0 +1,111 @@
+// ─── Meetings: taking a seat from the app ────────────────────────────────────
+
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Admission } from '../../../domain/api/meetings';
+import { closureFor, CLOSURES } from '../../../domain/meetings/admission';
+import { CONFERENCE_FULL, CONFERENCE_SEATS, ROOM_SEATS } from '../../../domain/meetings/limits';
+import {
+  attendeesOf,
+  meetingsOf,
+  placeOfMeeting,
+  presencesOf,
+  type Attendee,
+  type Meeting,
+  type Way,
+} from '../../../domain/model/meeting';
+import type { User } from '../../../domain/model/user';
+import { videoAttendees } from '../../../domain/queries/meetings';
+import { Refusal } from '../../../domain/refusal';
+import { iceServersFor } from '../calls/iceServers';
+import { extensionIdOf } from '../core/caller';
+import { database, findRow, findRows, refTo, requireRow } from '../core/database';
+import { settings } from '../core/settings';
+import { switchControl } from '../switch/switchControl';
+import { requireMeeting } from './access';
+import { changeState } from './state';
+
+interface JoinRequest {
+  meetingId: string;
+  visitId: string;
+  way: Way;
+  isRejoin: boolean;
+}
+
+export async function isConferenceFull({ roomName }: Meeting): Promise<boolean> {
+  return (await switchControl.conferenceSize(roomName)) >= CONFERENCE_SEATS;
+}
+
+function peopleInRoom({ companyId, id }: Meeting, transaction?: Transaction): Promise<Attendee[]> {
+  return findRows(videoAttendees(companyId, id), ROOM_SEATS, transaction);
+}
+
+export async function hasRoomFor(
+  userId: string,
+  meeting: Meeting,
+  transaction?: Transaction,
+): Promise<boolean> {
+  const people = await peopleInRoom(meeting, transaction);
+  return people.filter(({ id }) => id !== userId).length < ROOM_SEATS;
+}
+
+export async function countParticipants(meeting: Meeting): Promise<number> {
+  if (meeting.state !== 'live') return 0;
+  if (meeting.e2eeOn) return (await peopleInRoom(meeting)).length;
+  return switchControl.conferenceSize(meeting.roomName);
+}
+
+function seat(attendee: Attendee): Promise<Meeting> {
+  const { id, companyId, meetingId, way } = attendee;
+  return database.runTransaction(async (transaction) => {
+    const meeting = await requireRow('meeting', meetingsOf(companyId), meetingId, transaction);
+    const closure = closureFor(meeting, attendee);
+    if (closure) throw new Refusal('failed-precondition', CLOSURES[closure], { closure });
+
+    if (way === 'video' && !(await hasRoomFor(id, meeting, transaction))) {
+      const message = `The video room is full: it holds ${ROOM_SEATS} people.`;
+      throw new Refusal('resource-exhausted', message, { offersAudio: !meeting.e2eeOn });
+    }
+    transaction.set(refTo(attendeesOf(attendee), id), attendee);
+    if (way !== 'video') transaction.delete(refTo(presencesOf(attendee), id));
+    return meeting;
+  });
+}
+
+export async function joinConference(
+  { meetingId, visitId, way, isRejoin }: JoinRequest,
+  caller: User,
+): Promise<Admission> {
+  const found = await requireMeeting(meetingId, caller);
+  const extensionId = extensionIdOf(caller);
+  const place = placeOfMeeting(found);
+
+  const earlier = await findRow(attendeesOf(place), caller.id);
+  if (isRejoin && earlier && earlier.visitId !== visitId) {
+    throw new Refusal('failed-precondition', 'You joined this meeting on another device.');
+  }
+
+  // Somebody who comes back, or changes device, takes over their own place.
+  const earlierLegId = earlier?.legId;
+  if (!earlierLegId && !found.e2eeOn && (await isConferenceFull(found))) {
+    throw new Refusal('resource-exhausted', CONFERENCE_FULL);
+  }
+
+  const meeting = await seat({
+    ...place,
+    id: caller.id,
+    userId: caller.id,
+    name: caller.displayName,
+    way,
+    visitId,
+    // Encrypting hangs that leg up; it stays on record, so that a failure is tried again.
+    legId: found.e2eeOn ? (earlierLegId ?? null) : null,
+    joinedAt: Date.now(),
+    mutedByHostAt: null,
+  });
+  if (earlierLegId && !meeting.e2eeOn) await switchControl.hangUp(earlierLegId);
+  await changeState(meeting, 'scheduled', 'live');
+
+  const { iceServers } = iceServersFor(extensionId, Date.now(), settings());
+  return { e2eeOn: meeting.e2eeOn, iceServers };
+}

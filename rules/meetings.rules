@@ -1,0 +1,56 @@
+// ─── Rules: meetings, who is in them, and their signals ──────────────────────
+
+function mayMeet(companyId) {
+  return isMember(companyId)
+    && get(/databases/$(database)/documents/companies/$(companyId)).data.conferencing;
+}
+
+function isPresence(presence) {
+  return hasExactly(presence, ['id', 'micOn', 'cameraTurn', 'speakingTurn', 'seenAt'])
+    && presence.id == request.auth.uid
+    && presence.micOn is bool
+    && (presence.cameraTurn == null || presence.cameraTurn is int)
+    && presence.speakingTurn is int
+    && presence.seenAt == request.time;
+}
+
+function isSignal(signal) {
+  return hasExactly(signal, ['id', 'fromId', 'toId', 'toVisitId', 'attemptId', 'sdp', 'candidates'])
+    && signal.fromId == request.auth.uid
+    && signal.id == signal.fromId + '_' + signal.toId
+    && isText(signal.toVisitId, 1, 128)
+    && isText(signal.attemptId, 1, 128)
+    && isText(signal.sdp, 1, 40000)
+    && signal.candidates is list
+    && signal.candidates.size() <= 100;
+}
+
+match /companies/{companyId}/meetings/{meetingId} {
+  function isWelcome() {
+    return mayMeet(companyId) && !(request.auth.uid in
+      get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)).data.removedIds);
+  }
+
+  function isInVideoRoom() {
+    return isWelcome()
+      && get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)/attendees/$(request.auth.uid)).data.way == 'video';
+  }
+
+  // Any colleague who has the link may open it. Only those invited can find it without.
+  allow get: if mayMeet(companyId);
+  allow list: if mayMeet(companyId) && request.auth.uid in resource.data.memberIds;
+
+  match /attendees/{id} {
+    allow read: if isWelcome();
+  }
+
+  match /presences/{id} {
+    allow read: if isWelcome();
+    allow create, update: if isInVideoRoom() && id == request.auth.uid && isPresence(request.resource.data);
+  }
+
+  match /signals/{id} {
+    allow read: if isWelcome() && resource.data.toId == request.auth.uid;
+    allow create, update: if isInVideoRoom() && id == request.resource.data.id && isSignal(request.resource.data);
+  }
+}

@@ -1,0 +1,45 @@
+// ─── Access table: meetings ──────────────────────────────────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import { forMembers, forOneself, type AccessRows, type Scene } from '../../support/access';
+import { addMeeting, planOf, takeSeat } from '../../support/meetings';
+
+const inOneCompany = { ...forMembers, outsider: 'not-found' } as const;
+
+const oneMeeting = async ({ employee }: Scene) => ({ meetingId: (await addMeeting(employee)).id });
+
+const oneVisit = async (scene: Scene) => ({ ...(await oneMeeting(scene)), visitId: randomUUID() });
+
+async function oneAttendee({ employee, admin }: Scene) {
+  const meeting = await addMeeting(employee);
+  await takeSeat(admin, meeting);
+  return { meetingId: meeting.id, attendeeId: admin.id };
+}
+
+export const rows: AccessRows = {
+  saveMeeting: {
+    ...forOneself,
+    input: async (scene) => planOf({ ...(await oneMeeting(scene)), title: 'Renamed' }),
+  },
+  endMeeting: { ...inOneCompany, input: oneMeeting },
+  findMeeting: {
+    ...inOneCompany,
+    input: async ({ employee }) => ({ reference: (await addMeeting(employee)).audioBridgeCode }),
+  },
+  joinConference: {
+    ...inOneCompany,
+    input: async (scene) => ({ ...(await oneVisit(scene)), way: 'video' }),
+  },
+  leaveMeeting: { ...inOneCompany, input: oneVisit },
+  countParticipants: { ...inOneCompany, input: oneMeeting },
+  setMeetingE2ee: {
+    ...inOneCompany,
+    input: async (scene) => ({ ...(await oneMeeting(scene)), on: true }),
+  },
+  muteAttendee: {
+    ...inOneCompany,
+    input: async (scene) => ({ ...(await oneAttendee(scene)), muted: true }),
+  },
+  removeAttendee: { ...inOneCompany, input: oneAttendee },
+};

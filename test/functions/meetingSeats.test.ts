@@ -1,0 +1,155 @@
+// ─── Tests: who gets into a meeting, and who stays ───────────────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import { meetingsOperations } from '../../domain/api/meetings';
+import { ROOM_SEATS } from '../../domain/meetings/limits';
+import { COMPANIES } from '../../domain/model/company';
+import { attendeesOf, meetingsOf, placeOfMeeting } from '../../domain/model/meeting';
+import { performAs } from '../support/api';
+import { addEmployee, someMobile } from '../support/company';
+import {
+  addMeeting,
+  addMeetingCompany,
+  attendees,
+  latest,
+  planOf,
+  pretendDialIn,
+  takeSeat,
+} from '../support/meetings';
+import { reconcileMeetings, refTo } from '../support/server';
+
+const saying = (prompt: string) => ({ sounds: expect.arrayContaining([prompt]) });
+
+test('of those who race for the video room’s last seat, one gets it and the rest are offered audio', async () => {
+  const { company, host } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const people = await Promise.all(
+    Array.from({ length: ROOM_SEATS + 2 }, (_, index) => addEmployee(company, `${200 + index}`)),
+  );
+  for (const person of people.slice(0, ROOM_SEATS - 1)) await takeSeat(person, meeting);
+
+  const race = await Promise.allSettled(
+    people.slice(ROOM_SEATS - 1).map((person) => takeSeat(person, meeting)),
+  );
+  const offered = { reason: { details: { offersAudio: true } } };
+  expect(race.filter(({ status }) => status === 'rejected')).toMatchObject([offered, offered]);
+
+  await takeSeat(people[0], meeting);
+  await takeSeat(host, meeting, 'audio');
+  expect(await attendees(meeting)).toHaveLength(ROOM_SEATS + 1);
+  await expect(
+    performAs(host, 'setMeetingE2ee', { meetingId: meeting.id, on: true }),
+  ).rejects.toThrow('shut you out');
+}, 120_000);
+
+test('only the host encrypts, for good, and that closes the audio conference', async () => {
+  const { host, guest, dialIn } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const meetingId = meeting.id;
+  await takeSeat(host, meeting);
+  await takeSeat(guest, meeting, 'audio');
+
+  await expect(performAs(guest, 'setMeetingE2ee', { meetingId, on: true })).rejects.toThrow(
+    'Only the host',
+  );
+  await performAs(host, 'setMeetingE2ee', { meetingId, on: true });
+  await expect(performAs(host, 'setMeetingE2ee', { meetingId, on: false as true })).rejects.toThrow(
+    'can’t be turned off',
+  );
+  expect(await addMeeting(host, { meetingId, title: 'Edited' })).toMatchObject({ e2eeOn: true });
+
+  expect(await attendees(meeting)).toMatchObject([{ id: host.id }]);
+  await expect(takeSeat(guest, meeting, 'audio')).rejects.toThrow('end-to-end encrypted');
+  expect(await takeSeat(guest, meeting)).toMatchObject({ e2eeOn: true });
+  const caller = await pretendDialIn(dialIn, someMobile());
+  expect(await caller.key(meeting.audioBridgeCode)).toMatchObject(saying('conf-locked'));
+});
+
+test('a removed person stays out, and an old visit cannot give up a newer one’s seat', async () => {
+  const { host, guest } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const visitId = randomUUID();
+  await takeSeat(guest, meeting, 'video', visitId);
+  await takeSeat(guest, meeting);
+  const oldVisit = { meetingId: meeting.id, visitId };
+  await expect(
+    performAs(guest, 'joinConference', { ...oldVisit, way: 'video', isRejoin: true }),
+  ).rejects.toThrow('another device');
+  await performAs(guest, 'leaveMeeting', oldVisit);
+  expect(await attendees(meeting)).toHaveLength(1);
+
+  const removal = { meetingId: meeting.id, attendeeId: guest.id };
+  await expect(performAs(guest, 'removeAttendee', removal)).rejects.toThrow('Only the host');
+  await performAs(host, 'removeAttendee', removal);
+  expect(await attendees(meeting)).toEqual([]);
+  await expect(takeSeat(guest, meeting)).rejects.toThrow('The host removed you');
+});
+
+test('a caller gets three tries a call and ten in all, and another company’s code is wrong', async () => {
+  const [ours, theirs] = await Promise.all([addMeetingCompany(), addMeetingCompany()]);
+  const [meeting, foreign] = await Promise.all([addMeeting(ours.host), addMeeting(theirs.host)]);
+  const guess = () => pretendDialIn(ours.dialIn, '+447700900001');
+
+  const first = await guess();
+  expect(await first.key(foreign.audioBridgeCode)).toMatchObject({
+    do: 'gather',
+    ...saying('conf-invalidpin'),
+  });
+  expect(await first.key('12*')).toMatchObject({ do: 'gather' });
+  expect(await first.key('1')).toMatchObject({ do: 'play' });
+  for (let tries = 3; tries < 10; tries += 1) await (await guess()).key('1');
+  expect(await (await guess()).key(meeting.audioBridgeCode)).toMatchObject(
+    saying('please-try-call-later'),
+  );
+
+  const other = await pretendDialIn(ours.dialIn, '+447700900002');
+  expect(await other.key(meeting.audioBridgeCode)).toMatchObject({
+    do: 'conference',
+    room: meeting.roomName,
+  });
+  expect(await attendees(meeting)).toMatchObject([{ name: 'Caller ending 002' }]);
+  await other.end();
+  expect(await attendees(meeting)).toEqual([]);
+});
+
+test('with the plan flag off, every operation and every dial-in is refused', async () => {
+  const { company, host, guest, dialIn } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  await takeSeat(guest, meeting);
+  const early = await pretendDialIn(dialIn, someMobile());
+  await refTo(COMPANIES, company.id).update({ conferencing: false });
+
+  const input = {
+    ...planOf({ meetingId: meeting.id }),
+    reference: meeting.audioBridgeCode,
+    visitId: randomUUID(),
+    attendeeId: guest.id,
+    way: 'video',
+    muted: true,
+    on: true,
+  } as const;
+  for (const name of Object.keys(meetingsOperations) as (keyof typeof meetingsOperations)[]) {
+    await expect(performAs(host, name, input)).rejects.toThrow('plan doesn’t include meetings');
+  }
+  expect((await pretendDialIn(dialIn, someMobile())).step).toMatchObject({ do: 'hangUp' });
+  expect(await early.key(meeting.audioBridgeCode)).toMatchObject(saying('conf-locked'));
+});
+
+test('a seat that nobody used is cleared, and a forgotten meeting ends', async () => {
+  const { host } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const reconcile = () => reconcileMeetings(new Set(), Date.now());
+  await takeSeat(host, meeting);
+  await reconcile();
+  expect(await latest(meeting)).toMatchObject({ state: 'live' });
+
+  await refTo(attendeesOf(placeOfMeeting(meeting)), host.id).update({ joinedAt: 1 });
+  await reconcile();
+  expect(await attendees(meeting)).toEqual([]);
+  expect(await latest(meeting)).toMatchObject({ state: 'scheduled' });
+
+  await refTo(meetingsOf(host.companyId), meeting.id).update({ endsAt: 1 });
+  await reconcile();
+  expect(await latest(meeting)).toMatchObject({ state: 'ended', cancelled: false });
+});

@@ -1,0 +1,70 @@
+// ─── Test support: meetings, and callers that no switch has ──────────────────
+
+import { randomUUID } from 'node:crypto';
+
+import type { MeetingPlan } from '../../domain/api/meetings';
+import { meetingsOf, type Meeting } from '../../domain/model/meeting';
+import { attendeesIn } from '../../domain/queries/meetings';
+import { TRUNK } from '../../domain/switchContract/events';
+import type { Step } from '../../domain/switchContract/steps';
+import { performAs } from './api';
+import { addCompany, addEmployee, addNumber, type Person } from './company';
+import { findRow, findRows } from './server';
+import { startLeg } from './switchEvents';
+
+export const planOf = (changes: Partial<MeetingPlan> = {}): MeetingPlan => ({
+  meetingId: randomUUID(),
+  title: 'Spring range review',
+  startsAt: null,
+  minutes: 30,
+  inviteeIds: [],
+  ...changes,
+});
+
+export const latest = async ({ id, companyId }: Pick<Meeting, 'id' | 'companyId'>) =>
+  (await findRow(meetingsOf(companyId), id))!;
+
+export async function addMeeting(host: Person, changes: Partial<MeetingPlan> = {}) {
+  const plan = planOf(changes);
+  await performAs(host, 'saveMeeting', plan);
+  return latest({ id: plan.meetingId, companyId: host.companyId });
+}
+
+export async function addMeetingCompany() {
+  const company = await addCompany({ conferencing: true });
+  const [host, guest, { e164: dialIn }] = await Promise.all([
+    addEmployee(company, '101', { displayName: 'Amara Whitlock' }),
+    addEmployee(company, '102', { displayName: 'Tom Ferreira' }),
+    addNumber({ companyId: company.id, route: 'conference' }),
+  ]);
+  return { company, host, guest, dialIn };
+}
+
+export const takeSeat = (
+  person: Person,
+  meeting: Meeting,
+  way: 'video' | 'audio' = 'video',
+  visitId = randomUUID(),
+) => performAs(person, 'joinConference', { meetingId: meeting.id, way, visitId });
+
+export const attendees = ({ companyId, id }: Meeting) => findRows(attendeesIn(companyId, id), 2000);
+
+export async function pretendDialIn(to: string, from: string) {
+  const leg = await startLeg({ account: TRUNK, to, from });
+  let { callId } = leg.step as Step;
+  let seq = 1;
+
+  async function key(digits: string) {
+    seq += 1;
+    const step = (await leg.send({
+      type: 'finished',
+      outcome: 'done',
+      callId: callId!,
+      seq,
+      digits,
+    })) as Step;
+    callId = step.callId ?? callId;
+    return step;
+  }
+  return { step: leg.step, key, end: () => leg.send({ type: 'ended', callId: callId! }) };
+}
