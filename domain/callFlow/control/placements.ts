@@ -10,8 +10,13 @@ export interface Place {
   placement: Placement;
 }
 
+/** A host's line shows as held because of the party who is waiting, not because of their guest. */
+function isHolding(call: Call, { id, extensionId }: Member): boolean {
+  return id !== call.invitation?.hostLegId && Boolean(findLine(call, extensionId)?.held);
+}
+
 function placeCircle(call: Call, circle: Member[], together: Placement): Place[] {
-  const present = circle.filter(({ extensionId }) => !findLine(call, extensionId)?.held);
+  const present = circle.filter((member) => !isHolding(call, member));
   const shared = present.length > 1 ? together : 'music';
   return circle.map((member) => ({
     member,
