@@ -134,7 +134,7 @@ test('an office manager sets up 50 people, and an outside call rings one of them
   await field(manager, 'Keys they press (optional)').fill('1');
   await inspect(manager, 'admin-try-call');
   await button(manager, 'Show where it goes').click();
-  await expect(sheet(manager, 'Where that call goes')).toContainText(/menu 1.*Sales.*voicemail/);
+  await expect(sheet(manager, 'Where that call goes')).toContainText(/Menu 1.*Sales.*Voicemail/);
   await inspect(manager, 'admin-trial-path');
 
   const zoe = await newDevice();
