@@ -1,7 +1,8 @@
 // ─── Dev stack: the Firebase emulators ───────────────────────────────────────
 
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { fromRoot } from '../../scripts/paths';
@@ -23,7 +24,9 @@ async function quietCliHome(dataFolder: string): Promise<string> {
 
 export const startEmulators: StartPart = async ({ dataFolder }) => {
   const saved = join(dataFolder, 'firebase');
-  return startProgram({
+  // To save its data the CLI needs a temporary file, which any other run of it would delete.
+  const ownTemp = await mkdtemp(join(tmpdir(), 'finch-'));
+  const stop = await startProgram({
     name: 'The Firebase emulators',
     command: requireProgram('firebase'),
     args: [
@@ -37,6 +40,7 @@ export const startEmulators: StartPart = async ({ dataFolder }) => {
     cwd: dataFolder,
     env: {
       XDG_CONFIG_HOME: await quietCliHome(dataFolder),
+      TMPDIR: ownTemp,
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
@@ -45,4 +49,5 @@ export const startEmulators: StartPart = async ({ dataFolder }) => {
     logFile: join(dataFolder, 'emulators.log'),
     readyWhen: /All emulators ready/,
   });
+  return () => stop().then(() => rm(ownTemp, { recursive: true, force: true }));
 };
