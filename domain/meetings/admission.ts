@@ -20,3 +20,8 @@ export function closureFor(
   if (userId && meeting.removedIds.includes(userId)) return 'removed';
   return meeting.e2eeOn && way !== 'video' ? 'encrypted' : undefined;
 }
+
+/** Ending such a meeting cancels it. */
+export function isStillToCome({ state, listedAt }: Meeting, now: number): boolean {
+  return state === 'scheduled' && listedAt > now;
+}

@@ -7,3 +7,5 @@ export const ENCRYPTED_CAMERAS = 6;
 export const MAX_INVITEES = 100;
 
 export const CONFERENCE_FULL = 'Conference full';
+
+export const USUAL_MINUTES = 30;

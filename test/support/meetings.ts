@@ -11,6 +11,7 @@ import { performAs } from './api';
 import { addCompany, addEmployee, addNumber, type Person } from './company';
 import { findRow, findRows } from './server';
 import { startLeg } from './switchEvents';
+import type { CallOptions, Phone } from './telephony/phone';
 
 export const planOf = (changes: Partial<MeetingPlan> = {}): MeetingPlan => ({
   meetingId: randomUUID(),
@@ -67,4 +68,16 @@ export async function pretendDialIn(to: string, from: string) {
     return step;
   }
   return { step: leg.step, key, end: () => leg.send({ type: 'ended', callId: callId! }) };
+}
+
+export async function dialInto(
+  meeting: Meeting,
+  phone: Phone,
+  dialIn: string,
+  options?: CallOptions,
+) {
+  const call = await phone.call(dialIn, options);
+  await call.answered();
+  await call.press(meeting.audioBridgeCode);
+  return call;
 }

@@ -1,5 +1,6 @@
 // ─── Meetings: moving between scheduled, live and ended ──────────────────────
 
+import { isStillToCome } from '../../../domain/meetings/admission';
 import {
   MEETING_CODES,
   meetingsOf,
@@ -28,7 +29,7 @@ export async function markEnded({ id, companyId }: Meeting): Promise<Meeting | u
     const before = await findRow(meetings, id, transaction);
     if (!before || before.state === 'ended') return undefined;
 
-    const cancelled = before.state === 'scheduled' && before.listedAt > Date.now();
+    const cancelled = isStillToCome(before, Date.now());
     const after: Meeting = { ...before, state: 'ended', cancelled, revision: before.revision + 1 };
     transaction.set(refTo(meetings, id), after);
     transaction.delete(refTo(MEETING_CODES, before.audioBridgeCode));

@@ -9,6 +9,7 @@ import { useColleague } from '../../hooks/contacts/useColleague';
 import { placeCall } from '../../services/calling/placeCall';
 import { countText } from '../../utils/countText';
 import { presenceLookOf } from '../contacts/presenceLooks';
+import { MeetButton } from '../meetings/MeetButton';
 import { Page, type PageProps } from '../page/Page';
 import { RoundButton } from '../ui/RoundButton';
 
@@ -37,6 +38,7 @@ export function ConversationPage(content: Pick<PageProps, 'footer' | 'children'>
               onPress={() => placeCall(partner.number)}
             />
           )}
+          {(isTeam || partner) && <MeetButton />}
           {isTeam && (
             <RoundButton
               icon="checkbox-outline"

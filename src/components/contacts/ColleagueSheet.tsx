@@ -11,6 +11,8 @@ import { directNumbers } from '../../../domain/queries/directory';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../../hooks/data/useLiveList';
 import { placeCall } from '../../services/calling/placeCall';
+import { meetNow } from '../../services/meetings/preview';
+import { showFailure } from '../../stores/toastStore';
 import type { IconName } from '../../theme/iconName';
 import { SPACE } from '../../theme/metrics';
 import { RoundButton } from '../ui/RoundButton';
@@ -26,16 +28,22 @@ interface Way {
 }
 
 function useWaysToReach({ number, userId }: Extension): Way[] {
-  const { user } = useAccount();
+  const { user, company } = useAccount();
   const navigation = useNavigation();
   const call: Way = { icon: 'call', label: 'Call', run: () => placeCall(number) };
   if (!userId) return [call];
   if (userId === user.id) return [];
 
   const chat = { conversationId: directChatId(user.id, userId) };
+  const meet: Way = {
+    icon: 'videocam',
+    label: 'Meet',
+    run: () => meetNow([userId]).catch(showFailure),
+  };
   return [
     call,
     { icon: 'chatbubble', label: 'Chat', run: () => navigation.navigate('Conversation', chat) },
+    ...(company.conferencing ? [meet] : []),
   ];
 }
 

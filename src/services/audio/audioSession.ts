@@ -5,6 +5,7 @@ import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 import { Refusal } from '../../../domain/refusal';
 import { isOnCall, useCallStore } from '../../stores/callStore';
 import { useCoverStore } from '../../stores/coverStore';
+import { useMeetingStore } from '../../stores/meetingStore';
 
 const MODES = {
   speaker: { allowsRecording: false, shouldRouteThroughEarpiece: false },
@@ -14,7 +15,8 @@ const MODES = {
 } satisfies Record<string, Partial<AudioMode>>;
 
 function isAudioTaken(): boolean {
-  return isOnCall() || useCoverStore.getState().covers > 0;
+  const isInMeeting = useMeetingStore.getState().visit !== null;
+  return isOnCall() || isInMeeting || useCoverStore.getState().covers > 0;
 }
 
 /** A meeting counts as a call. Returns the function that stops watching. */
@@ -22,7 +24,9 @@ export function whenACallStarts(giveWay: () => void): () => void {
   function check(): void {
     if (isAudioTaken()) giveWay();
   }
-  const stops = [useCallStore.subscribe(check), useCoverStore.subscribe(check)];
+  const stops = [useCallStore, useMeetingStore, useCoverStore].map((store) =>
+    store.subscribe(check),
+  );
   return () => stops.forEach((stop) => stop());
 }
 

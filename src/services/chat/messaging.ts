@@ -34,6 +34,12 @@ async function sendNewMessage(chat: Chat, draft: Draft): Promise<void> {
   }
 }
 
+/** Leaves the composer's draft as it is. */
+export function sendText(chat: Chat, text: string): Promise<void> {
+  const message = { ...wordingOf(chat, text, []), files: [] };
+  return enqueue('message', message, { lane: chat.conversation.id, keepIfFailed: true });
+}
+
 export async function sendDraft(chat: Chat): Promise<void> {
   const lane = chat.conversation.id;
   const draft = draftIn(lane);

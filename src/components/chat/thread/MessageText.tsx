@@ -10,6 +10,7 @@ import type { Mention } from '../../../../domain/model/chat';
 import { useAccount } from '../../../context/AccountContext';
 import { useChat } from '../../../context/ChatContext';
 import { placeCall } from '../../../services/calling/placeCall';
+import { meetingIdAt } from '../../../services/meetings/links';
 import { askUser } from '../../../stores/questionStore';
 import { showFailure } from '../../../stores/toastStore';
 import { FACE } from '../../../theme/typography';
@@ -48,9 +49,15 @@ export function MessageText({ text, mentions, own }: MessageTextProps): ReactNod
     }
   }
 
+  async function openLink(href: string): Promise<void> {
+    const meetingId = await meetingIdAt(href);
+    if (meetingId) navigation.navigate('Meeting', { meetingId });
+    else await Linking.openURL(href);
+  }
+
   async function open(target: TextTarget): Promise<void> {
     if (target.kind === 'mention') openMention(target.mention);
-    else if (target.kind === 'link') await Linking.openURL(target.href);
+    else if (target.kind === 'link') await openLink(target.href);
     else await confirmAndCall(target.number);
   }
 

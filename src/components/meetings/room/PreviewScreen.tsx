@@ -1,0 +1,69 @@
+// ─── Meeting room: a look at yourself before joining ─────────────────────────
+
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { Refusal } from '../../../../domain/refusal';
+import { useAccount } from '../../../context/AccountContext';
+import { useParticipantCount } from '../../../hooks/meetings/useParticipantCount';
+import { join } from '../../../services/meetings/joining';
+import { leave } from '../../../services/meetings/leaving';
+import type { Visit } from '../../../stores/meetingStore';
+import { countText } from '../../../utils/countText';
+import { failureMessage } from '../../../utils/failure';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Stack } from '../../ui/Stack';
+import { DeviceControls } from './DeviceControls';
+import { DeviceNotices } from './DeviceNotices';
+import { ownFace } from './faces';
+import { StageFrame } from './StageFrame';
+import { Tile } from './Tile';
+
+function companyText(count: number | undefined): string {
+  if (count === undefined) return 'In progress';
+  return count === 0 ? 'Nobody is here yet' : `${countText(count, 'person is', 'people are')} here`;
+}
+
+export function PreviewScreen({ visit }: { visit: Visit }): ReactNode {
+  const { id, meeting, way } = visit;
+  const { user } = useAccount();
+  const count = useParticipantCount(meeting);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (chosen: Visit['way']) => join(id, chosen),
+  });
+  const offersAudio = error instanceof Refusal && error.details.offersAudio === true;
+
+  return (
+    <StageFrame
+      label="Meeting preview"
+      title={meeting.title}
+      subtitle={companyText(count)}
+      back={{ icon: 'close', label: 'Close', onPress: () => leave(id) }}
+    >
+      <Tile face={ownFace(visit, user.displayName)} monogramSize={96} />
+      <DeviceNotices visit={visit} />
+      {meeting.e2eeOn && (
+        <Notice tone="success" icon="lock-closed" text="You’ll join with end-to-end encryption." />
+      )}
+      {error && <Notice tone="danger" text={failureMessage(error)} />}
+      <Stack across>
+        <DeviceControls visit={visit} />
+      </Stack>
+      {offersAudio && (
+        <Button
+          look="glass"
+          icon="call"
+          label="Join the audio conference"
+          onPress={() => mutate('audio')}
+        />
+      )}
+      <Button
+        icon={way === 'video' ? 'videocam' : 'call'}
+        label="Join now"
+        busy={isPending}
+        onPress={() => mutate(way)}
+      />
+    </StageFrame>
+  );
+}

@@ -1,0 +1,24 @@
+// ─── Meeting room: one video track, in a browser ─────────────────────────────
+
+import { useEffect, useRef, type CSSProperties, type ReactNode } from 'react';
+
+import type { PictureProps } from './picture';
+
+const FILL: CSSProperties = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+};
+const MIRRORED: CSSProperties = { ...FILL, transform: 'scaleX(-1)' };
+
+export function VideoPicture({ track, mirrored }: PictureProps): ReactNode {
+  const video = useRef<HTMLVideoElement>(null);
+  useEffect(() => {
+    if (video.current) video.current.srcObject = new MediaStream([track]);
+  }, [track]);
+
+  return (
+    <video ref={video} autoPlay muted playsInline aria-hidden style={mirrored ? MIRRORED : FILL} />
+  );
+}

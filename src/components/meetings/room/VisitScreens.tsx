@@ -1,0 +1,21 @@
+// ─── Meeting room: the preview, the room or its card ─────────────────────────
+
+import type { ReactNode } from 'react';
+
+import { useCallStore } from '../../../stores/callStore';
+import type { Visit } from '../../../stores/meetingStore';
+import { MinimisedMeeting } from './MinimisedMeeting';
+import { PreviewScreen } from './PreviewScreen';
+import { RoomScreen } from './RoomScreen';
+
+export default function VisitScreens({ visit }: { visit: Visit }): ReactNode {
+  // An open sheet of the room's would otherwise be drawn over a ringing call.
+  const isBehindCall = useCallStore(({ calls, minimised }) =>
+    calls.some(({ phase }) => !minimised || phase === 'ringing'),
+  );
+
+  if (isBehindCall) return null;
+  if (visit.joinedAt === null) return <PreviewScreen visit={visit} />;
+  if (visit.minimised) return <MinimisedMeeting visit={visit} since={visit.joinedAt} />;
+  return <RoomScreen visit={visit} since={visit.joinedAt} />;
+}

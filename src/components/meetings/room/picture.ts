@@ -1,0 +1,6 @@
+// ─── Meeting room: what both kinds of video view take ────────────────────────
+
+export interface PictureProps {
+  track: MediaStreamTrack;
+  mirrored: boolean;
+}

@@ -1,0 +1,130 @@
+// ─── Screen: one meeting, and where its link leads ───────────────────────────
+
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { closureFor, CLOSURES, isStillToCome } from '../../../domain/meetings/admission';
+import type { Meeting } from '../../../domain/model/meeting';
+import { Pending } from '../../components/list/Pending';
+import { JoiningDetails } from '../../components/meetings/JoiningDetails';
+import { MeetingLines, MeetingMark } from '../../components/meetings/MeetingSummary';
+import { NO_MEETING } from '../../components/meetings/meetingText';
+import { EncryptionToggle } from '../../components/meetings/room/EncryptionToggle';
+import { Page } from '../../components/page/Page';
+import { Scroller } from '../../components/page/Scroller';
+import { Button } from '../../components/ui/Button';
+import { Monogram } from '../../components/ui/Monogram';
+import { Notice } from '../../components/ui/Notice';
+import { Pane } from '../../components/ui/Pane';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { Row } from '../../components/ui/Row';
+import { Section } from '../../components/ui/Section';
+import { Stack } from '../../components/ui/Stack';
+import { Words } from '../../components/ui/Words';
+import { useAccount } from '../../context/AccountContext';
+import { useAction } from '../../hooks/data/useAction';
+import { useMeeting } from '../../hooks/meetings/useMeeting';
+import { useParams } from '../../navigation/useParams';
+import { closeMeeting } from '../../services/meetings/hostActions';
+import { openPreview } from '../../services/meetings/preview';
+import { useMeetingStore, type Visit } from '../../stores/meetingStore';
+
+function Heading({ meeting }: { meeting: Meeting }): ReactNode {
+  return (
+    <Pane>
+      <Stack across>
+        <MeetingMark meeting={meeting} size={56} />
+        <Stack grow gap="hair">
+          <Words kind="heading">{meeting.title}</Words>
+          <MeetingLines meeting={meeting} />
+        </Stack>
+      </Stack>
+    </Pane>
+  );
+}
+
+function Invited({ meeting }: { meeting: Meeting }): ReactNode {
+  if (meeting.invitees.length === 0) return null;
+  return (
+    <Section title="Invited">
+      {meeting.invitees.map(({ id, name }) => (
+        <Row key={id} title={name} leading={<Monogram name={name} size={36} />} />
+      ))}
+    </Section>
+  );
+}
+
+function HostSection({ meeting }: { meeting: Meeting }): ReactNode {
+  const close = useAction(closeMeeting);
+  const [openedAt] = useState(Date.now);
+  return (
+    <Section title="Host">
+      <EncryptionToggle meeting={meeting} />
+      <Button
+        look="caution"
+        label={isStillToCome(meeting, openedAt) ? 'Cancel meeting' : 'End meeting'}
+        busy={close.busy}
+        onPress={() => close.run(meeting)}
+      />
+    </Section>
+  );
+}
+
+function OpenMeeting({ meeting }: { meeting: Meeting }): ReactNode {
+  const navigation = useNavigation();
+  const isHost = useAccount().user.id === meeting.hostId;
+  const isInIt = useMeetingStore(({ visit }) => visit?.meeting.id === meeting.id);
+  const preview = useAction(async (way: Visit['way']) => openPreview(meeting, way));
+  const edit = (): void => navigation.navigate('PlanMeeting', { meetingId: meeting.id });
+
+  return (
+    <Page
+      title="Meeting"
+      actions={isHost && <RoundButton icon="create-outline" label="Edit" onPress={edit} />}
+      footer={
+        <Button
+          icon="videocam"
+          label={isInIt ? 'Return to meeting' : 'Join meeting'}
+          onPress={() => preview.run('video')}
+        />
+      }
+    >
+      <Scroller>
+        <Heading meeting={meeting} />
+        <JoiningDetails meeting={meeting} />
+        {!meeting.e2eeOn && !isInIt && (
+          <Button
+            look="glass"
+            icon="call-outline"
+            label="Join with audio only"
+            onPress={() => preview.run('audio')}
+          />
+        )}
+        <Invited meeting={meeting} />
+        {isHost && <HostSection meeting={meeting} />}
+      </Scroller>
+    </Page>
+  );
+}
+
+export default function MeetingScreen(): ReactNode {
+  const { user } = useAccount();
+  const stored = useMeeting(useParams<'Meeting'>().meetingId);
+  const meeting = stored.row;
+  const closure = meeting && closureFor(meeting, { userId: user.id, way: 'video' });
+  if (meeting && !closure) return <OpenMeeting meeting={meeting} />;
+
+  return (
+    <Page title="Meeting">
+      {meeting && closure ? (
+        <Scroller>
+          <Heading meeting={meeting} />
+          <Notice text={meeting.cancelled ? 'This meeting was cancelled.' : CLOSURES[closure]} />
+          <Invited meeting={meeting} />
+        </Scroller>
+      ) : (
+        <Pending status={stored} empty={NO_MEETING} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,117 @@
+// ─── Encrypted meetings: one attempt to reach one person ─────────────────────
+
+import type { Signal } from '../../../../domain/model/meeting';
+import { playRemoteAudio } from '../../calling/device/webrtc';
+import { feed, ownLine } from '../feed';
+import { fingerprintsIn, type Fingerprints } from './securityCode';
+
+/** Candidates come in bursts, and a burst goes in one write. */
+const GATHER_MS = 150;
+const MOST_CANDIDATES = 100;
+
+export interface PeerSetup {
+  visitId: string;
+  attemptId: string;
+  microphone: MediaStream;
+  configuration: RTCConfiguration;
+  send(side: Pick<Signal, 'attemptId' | 'sdp' | 'candidates'>): void;
+  changed(): void;
+}
+
+export class PeerLink {
+  readonly attemptId: string;
+  /** Set while connected. */
+  fingerprints?: Fingerprints;
+  downSince = Date.now();
+
+  private readonly setup: PeerSetup;
+  private readonly connection: RTCPeerConnection;
+  private readonly stops: (() => void)[];
+  private readonly candidates: string[] = [];
+  private sdp?: string;
+  private takenCandidates = 0;
+  private work: Promise<unknown> = Promise.resolve();
+  private sendTimer?: ReturnType<typeof setTimeout>;
+  private isClosed = false;
+
+  constructor(setup: PeerSetup) {
+    this.setup = setup;
+    this.attemptId = setup.attemptId;
+    // A copy, because react-native-webrtc rewrites the certificates in what it is given.
+    this.connection = new RTCPeerConnection({ ...setup.configuration });
+    this.stops = [playRemoteAudio(this.connection)];
+
+    this.connection.addEventListener('connectionstatechange', () =>
+      this.inTurn(() => this.noteState()),
+    );
+    this.connection.addEventListener('icecandidate', ({ candidate }) => {
+      if (!candidate || this.candidates.length >= MOST_CANDIDATES) return;
+      this.candidates.push(JSON.stringify(candidate));
+      this.sendSoon();
+    });
+  }
+
+  get picture(): MediaStreamTrack | undefined {
+    return this.fingerprints && ownLine(this.connection, 'video')?.receiver.track;
+  }
+
+  offer(): void {
+    this.connection.addTransceiver('audio');
+    this.connection.addTransceiver('video');
+    this.inTurn(() => this.describeOwnSide());
+  }
+
+  /** Takes the other side's latest word, however much of it has been taken before. */
+  take({ sdp, candidates }: Signal): void {
+    this.inTurn(async () => {
+      if (!this.connection.remoteDescription) await this.takeDescription(sdp);
+      for (const candidate of candidates.slice(this.takenCandidates)) {
+        this.takenCandidates += 1;
+        await this.connection.addIceCandidate(JSON.parse(candidate));
+      }
+    });
+  }
+
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.sendTimer);
+    this.stops.forEach((stop) => stop());
+    this.connection.close();
+  }
+
+  /** A step that fails leaves the link down, and the mesh then makes a new attempt. */
+  private inTurn(step: () => Promise<void>): void {
+    this.work = this.work.then(() => (this.isClosed ? undefined : step())).catch(() => undefined);
+  }
+
+  private async takeDescription(sdp: string): Promise<void> {
+    const type = this.sdp ? 'answer' : 'offer';
+    await this.connection.setRemoteDescription({ type, sdp });
+    if (type === 'offer') await this.describeOwnSide();
+    if (!this.isClosed) this.stops.push(feed(this.setup.visitId, this.connection));
+  }
+
+  private async describeOwnSide(): Promise<void> {
+    for (const line of this.connection.getTransceivers()) line.direction = 'sendrecv';
+    const [voice = null] = this.setup.microphone.getAudioTracks();
+    await ownLine(this.connection, 'audio')?.sender.replaceTrack(voice);
+    await this.connection.setLocalDescription();
+    this.sdp = this.connection.localDescription?.sdp;
+    this.sendSoon();
+  }
+
+  private sendSoon(): void {
+    const { attemptId, sdp } = this;
+    if (!sdp || this.isClosed) return;
+    clearTimeout(this.sendTimer);
+    const send = (): void => this.setup.send({ attemptId, sdp, candidates: [...this.candidates] });
+    this.sendTimer = setTimeout(send, GATHER_MS);
+  }
+
+  private async noteState(): Promise<void> {
+    const isUp = this.connection.connectionState === 'connected';
+    if (!isUp && this.fingerprints) this.downSince = Date.now();
+    this.fingerprints = isUp ? fingerprintsIn(await this.connection.getStats()) : undefined;
+    if (!this.isClosed) this.setup.changed();
+  }
+}

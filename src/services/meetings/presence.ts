@@ -1,0 +1,66 @@
+// ─── Meetings: telling the room about this device ────────────────────────────
+
+import { serverTimestamp } from 'firebase/firestore';
+
+import { activeSpeaker, nextTurn } from '../../../domain/meetings/room';
+import { placeOfMeeting, presencesOf, type Presence } from '../../../domain/model/meeting';
+import { followVisit, visitNow, type Visit } from '../../stores/meetingStore';
+import { useNetworkStore } from '../../stores/networkStore';
+import { putDocument } from '../data/documents';
+import { isHeard, microphoneLevel } from './feed';
+
+/** The server clears the seat of an encrypted device that it has not heard from for a minute. */
+const HEARTBEAT_MS = 20_000;
+const LISTEN_EVERY_MS = 400;
+const SPEECH_LEVEL = 0.04;
+/** Keeps two people who talk at once from flooding the room with writes. */
+const CLAIM_GAP_MS = 3000;
+
+export function sharePresence(id: string): void {
+  let own: Omit<Presence, 'id' | 'seenAt'> = { micOn: false, cameraTurn: null, speakingTurn: 0 };
+  let seatedAt: number | undefined;
+  let wasLoud = false;
+  let claimedAt = 0;
+
+  function write({ meeting, userId }: Visit): void {
+    const presence = { ...own, id: userId, seenAt: serverTimestamp() };
+    // It is refused while this device has no seat, and written again once it has.
+    putDocument(presencesOf(placeOfMeeting(meeting)), presence).catch(() => undefined);
+  }
+
+  function changed(visit: Visit): void {
+    const seat = visit.attendees.find(({ visitId }) => visitId === id);
+    if (!seat || !visit.presences) return;
+
+    const micOn = isHeard(visit);
+    const cameraTurn = visit.camera
+      ? (own.cameraTurn ?? nextTurn(visit.presences, 'cameraTurn'))
+      : null;
+    if (micOn === own.micOn && cameraTurn === own.cameraTurn && seat.joinedAt === seatedAt) return;
+
+    own = { ...own, micOn, cameraTurn };
+    seatedAt = seat.joinedAt;
+    write(visit);
+  }
+
+  async function listen(): Promise<void> {
+    const isLoud = (await microphoneLevel()) > SPEECH_LEVEL;
+    const isSpeaking = isLoud && wasLoud && own.micOn;
+    wasLoud = isLoud;
+
+    const visit = visitNow(id);
+    if (!isSpeaking || !visit?.presences || Date.now() - claimedAt < CLAIM_GAP_MS) return;
+    if (activeSpeaker(visit.presences) === visit.userId) return;
+    claimedAt = Date.now();
+    own = { ...own, speakingTurn: nextTurn(visit.presences, 'speakingTurn') };
+    write(visit);
+  }
+
+  function beat(): void {
+    const visit = visitNow(id);
+    if (visit?.meeting.e2eeOn && useNetworkStore.getState().online) write(visit);
+  }
+
+  const timers = [setInterval(listen, LISTEN_EVERY_MS), setInterval(beat, HEARTBEAT_MS)];
+  followVisit(id, { changed, over: () => timers.forEach((timer) => clearInterval(timer)) });
+}

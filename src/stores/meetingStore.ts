@@ -1,0 +1,74 @@
+// ─── Store: the meeting that this device is in, or about to join ─────────────
+
+import { create } from 'zustand';
+
+import type { Attendee, Meeting, Presence } from '../../domain/model/meeting';
+import type { LinkQuality } from '../services/calling/machine/call';
+
+export type DeviceTrouble = 'denied' | 'missing';
+
+/** One stay in a meeting, from its preview to leaving, through any number of reconnections. */
+export interface Visit {
+  id: string;
+  userId: string;
+  meeting: Meeting;
+  way: 'video' | 'audio';
+  /** Null during the preview. */
+  joinedAt: number | null;
+  minimised: boolean;
+  microphone: MediaStream | null;
+  micOn: boolean;
+  /** A phone call has the microphone and the speaker. */
+  paused: boolean;
+  camera: MediaStream | null;
+  facing: 'user' | 'environment';
+  microphoneTrouble: DeviceTrouble | null;
+  cameraTrouble: DeviceTrouble | null;
+  /** Those in the video room. */
+  attendees: Attendee[];
+  /** Null until the server has answered. */
+  presences: Presence[] | null;
+  /** Other people's video: by leg id from the switch, and by user id when direct. */
+  pictures: Record<string, MediaStreamTrack>;
+  /** Where this device's media goes now. */
+  route: 'switch' | 'direct' | null;
+  link: LinkQuality | null;
+  securityCode: string | null;
+}
+
+export const useMeetingStore = create<{ visit: Visit | null }>(() => ({ visit: null }));
+
+/** Undefined once that visit is over. */
+export function visitNow(id: string): Visit | undefined {
+  const { visit } = useMeetingStore.getState();
+  return visit?.id === id ? visit : undefined;
+}
+
+export function changeVisit(id: string, changes: Partial<Visit>): void {
+  const visit = visitNow(id);
+  const differs = Object.entries(changes).some(
+    ([field, value]) => visit?.[field as keyof Visit] !== value,
+  );
+  if (visit && differs) useMeetingStore.setState({ visit: { ...visit, ...changes } });
+}
+
+interface VisitFollower {
+  /** Called at once, and after every change. */
+  changed?(visit: Visit): void;
+  over?(): void;
+}
+
+/** Returns the function that stops following before the visit is over. */
+export function followVisit(id: string, follower: VisitFollower): () => void {
+  const stop = useMeetingStore.subscribe(look);
+
+  function look(): void {
+    const visit = visitNow(id);
+    if (visit) return follower.changed?.(visit);
+    stop();
+    follower.over?.();
+  }
+
+  look();
+  return stop;
+}
