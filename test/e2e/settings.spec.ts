@@ -43,6 +43,14 @@ test('profile, appearance and a support request; signing out leaves nothing behi
     'rgb(255, 255, 255)',
   );
 
+  await setAirplaneMode(page.context(), true);
+  await page.getByRole('switch', { name: 'Do Not Disturb' }).click();
+  await row(page, 'Sign out').click();
+  await expect(text(page, '1 item not sent yet')).toBeVisible();
+  await button(page, 'Stay signed in').click();
+  await setAirplaneMode(page.context(), false);
+  await page.waitForFunction(() => !Object.keys(localStorage).join().includes(':queue:'));
+
   await row(page, 'Sign out').click();
   await expect(field(page, 'Work e-mail')).toBeVisible();
   await expect

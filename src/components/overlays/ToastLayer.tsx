@@ -19,6 +19,8 @@ const BRIEF_MS = 4000;
 const READING_MS = 7000;
 
 const swipeAway = Gesture.Fling().direction(Directions.UP).runOnJS(true).onEnd(dismissToast);
+const tapAway = Gesture.Tap().runOnJS(true).onEnd(dismissToast);
+const swipeOrTapAway = Gesture.Race(swipeAway, tapAway);
 
 function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
   const styles = useStyles();
@@ -38,7 +40,7 @@ function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
   }
 
   return (
-    <GestureDetector gesture={swipeAway}>
+    <GestureDetector gesture={action ? swipeAway : swipeOrTapAway}>
       <Animated.View
         role="status"
         style={[styles.card, !action && !detail && styles.seeThrough, entrance]}

@@ -9,8 +9,7 @@ async function pagesIn(file: LocalFile): Promise<number | null> {
   const uri = isCountable && (await uriOfFile(file));
   if (!uri) return null;
 
-  // The ES build's old tslib throws under Metro.
-  const { PDFDocument } = await import('pdf-lib/cjs');
+  const { PDFDocument } = await import('pdf-lib');
   const bytes = await (await fetch(uri)).arrayBuffer();
   const pdf = await PDFDocument.load(bytes, { ignoreEncryption: true, throwOnInvalidObject: true });
   return pdf.getPageCount();
