@@ -62,10 +62,15 @@ export class PretendCall {
     return this.store(await applyChange(this.office, this.call, this.now, change));
   }
 
-  async ask(fields: object, legId = this.id) {
+  /** Numbers a question now, to be sent later. */
+  prepareQuestion(fields: object, legId: string) {
     const seq = (this.seqs.get(legId) ?? 0) + 1;
     this.seqs.set(legId, seq);
-    const step = (await this.send({ legId, seq, ...fields })) as Step;
+    return async () => (await this.send({ legId, seq, ...fields })) as Step;
+  }
+
+  async ask(fields: object, legId = this.id) {
+    const step = await this.prepareQuestion(fields, legId)();
     if (legId === this.id) this.step = step;
     return step;
   }

@@ -101,6 +101,13 @@ describe('a message that the switch took while the server was down', () => {
     expect(boxesOf(await leaveStranded(e164, await callIn(office, e164)))).toEqual([SHARED_BOX_ID]);
   });
 
+  test('is thrown away on the access number, which only personal mobiles ring', async () => {
+    robin.user.role = 'admin';
+    const call = await leaveStranded(office.addNumber('carrierAccess', null));
+    expect(call.effects).toEqual([{ kind: 'removeRecording', recording: 'message' }]);
+    expect(call.records.callLogs).toEqual([]);
+  });
+
   test('goes to an admin when the number leads to no box', async () => {
     robin.user.role = 'admin';
     expect(boxesOf(await leaveStranded(office.addReceptionist().e164))).toEqual([robin.box.id]);

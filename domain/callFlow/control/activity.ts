@@ -8,6 +8,7 @@ export interface CarrierDial {
 
 export type ControlActivity =
   | { kind: 'seated' }
+  | { kind: 'leaving'; afterLegId: string | null }
   /** With no `dial`, the mobile takes over from the phone that its user is talking on. */
   | { kind: 'callingBack'; userId: string; dial: CarrierDial | null }
   | { kind: 'enteringAccessCode' }

@@ -82,6 +82,8 @@ export async function startCallBack(
 /** The mobile's seat keeps the other party on the line, even if the app's leg ends meanwhile. */
 export async function moveToCarrier(flow: Flow, controller: Controller): Promise<void> {
   const own = requireFreeSeat(flow, controller.line);
+  if (own.device === 'mobile') throw notNow('This call is on the carrier network already.');
+
   const mobile = await ringMobile(flow, controller, null);
   seat(mobile, { ...own.seat, placement: 'away', order: null });
 }

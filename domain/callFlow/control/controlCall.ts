@@ -8,7 +8,7 @@ import type { Dialler } from '../outbound/dialler';
 import { moveToCarrier } from './callBack';
 import { dropParticipant, invite } from './invitations';
 import { notNow, requireOwnLine, requireSteadyLeg, type Controller } from './ownLine';
-import { seatWithPartner } from './seats';
+import { isLeaving, seatWithPartner } from './seats';
 import {
   askFirst,
   cancelTransfer,
@@ -29,6 +29,12 @@ function hold(flow: Flow, { line }: Controller): void {
 function resume(flow: Flow, { line }: Controller): void {
   refuseWhileAsking(flow, requireSteadyLeg(flow, line));
   line.held = false;
+}
+
+function endOwnLegs(flow: Flow, { line }: Controller): void {
+  for (const leg of legsOf(flow.call, line.extensionId)) {
+    if (!isLeaving(leg)) dropLeg(flow, leg);
+  }
 }
 
 export async function controlCall(
@@ -62,6 +68,6 @@ export async function controlCall(
     case 'moveToCarrier':
       return moveToCarrier(flow, controller);
     case 'hangUp':
-      return legsOf(flow.call, line.extensionId).forEach((leg) => dropLeg(flow, leg));
+      return endOwnLegs(flow, controller);
   }
 }

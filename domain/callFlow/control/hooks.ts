@@ -10,14 +10,15 @@ import { arrange, seated } from './arrangement';
 import { callingBack } from './callBack';
 import { followInvitation } from './guests';
 import { hasOrdersInFlight } from './orders';
-import { completePull, pulling } from './pull';
-import { dropLeftovers, listOthers, seatHolders, unseatPlainPair } from './roster';
+import { completePull } from './pull';
+import { dropLeavers, dropLeftovers, listOthers, seatHolders, unseatPlainPair } from './roster';
 
 export const CONTROL_BEHAVIOURS: Behaviours<ControlActivity['kind']> = {
   seated,
   callingBack,
   enteringAccessCode,
-  pulling,
+  pulling: { finished: () => hangUp() },
+  leaving: { finished: () => hangUp() },
 };
 
 /** Runs after every event and command, before the call's records are derived. */
@@ -27,13 +28,14 @@ export async function settleControl(flow: Flow, asker?: Leg): Promise<void> {
   seatHolders(call);
 
   // Whatever has to wait is taken up when the last redirected leg asks for its step.
-  if (!hasOrdersInFlight(flow)) {
-    followInvitation(flow);
-    dropLeftovers(flow);
-    await arrange(flow, asker);
-    unseatPlainPair(call);
-  }
+  if (hasOrdersInFlight(flow)) return listOthers(call);
+
+  followInvitation(flow);
+  dropLeftovers(flow);
+  await arrange(flow, asker);
+  dropLeavers(flow);
   listOthers(call);
+  unseatPlainPair(call);
 }
 
 /** The step for a seated leg that is asking for one: `step`, unless the call has moved on. */

@@ -1,7 +1,6 @@
 // ─── Call control: ringing a third person ────────────────────────────────────
 
-import type { Flow } from '../flow';
-import { note } from '../flow';
+import { note, type Flow } from '../flow';
 import { assignStep, startAfresh } from '../legs';
 import { dial, requireDialled } from '../outbound/dialling';
 import { proceed } from '../routing';
@@ -11,7 +10,7 @@ import type { Controller } from './ownLine';
 import { dismiss, membersOf } from './seats';
 import type { Invitation } from './state';
 
-export const MAX_PEOPLE_IN_CALL = 10;
+const MAX_PEOPLE_IN_CALL = 10;
 
 /** The user's own leg does the ringing, so the guest's answering rules apply as to any call. */
 export async function invite(
@@ -31,6 +30,7 @@ export async function invite(
 
   const id = `guest${call.commandCount}`;
   call.invitation = { id, role, party, hostLegId: host.id, guestLegId: null };
+  for (const { seat } of membersOf(call)) seat.isHandedOver = false;
   line.held = role === 'consulted';
   note(flow, `${extension.name} ${role === 'added' ? 'added someone' : 'asked about a transfer'}`);
 

@@ -8,7 +8,7 @@ import type { Dialler } from '../outbound/dialler';
 import { stateOf } from '../records/lineStatus';
 import type { Call, Leg, Line, Party } from '../state';
 import { hasOrdersInFlight } from './orders';
-import { legInUse, seatWithPartner, type Member } from './seats';
+import { isLeaving, legInUse, seatWithPartner, type Member } from './seats';
 
 /** A user, and their part in the call. */
 export interface Controller extends Dialler {
@@ -29,9 +29,9 @@ export function requireOwnLine({ call }: Flow, { user, extension }: Dialler): Li
 /** Refuses as `unavailable` for what passes in a moment, so that the command is tried again. */
 export function requireSteadyLeg(flow: Flow, line: Line): Leg {
   const { call } = flow;
-  if (stateOf(call, line) === 'ended') throw notNow('That call has ended.');
-
   const leg = legInUse(call, line);
+  if (stateOf(call, line) === 'ended' || isLeaving(leg)) throw notNow('That call has ended.');
+
   const isBeingPulled = call.legs.some((each) => isLive(each) && each.activity.kind === 'pulling');
   if (leg && !isBeingPulled && !hasOrdersInFlight(flow)) return leg;
   throw new Refusal('unavailable', 'The call is still connecting. Try again in a moment.');

@@ -3,7 +3,7 @@
 import type { EventOf, SwitchEvent } from '../../switchContract/events';
 import { SERVICE_CODES } from '../../switchContract/sipHeaders';
 import type { Step } from '../../switchContract/steps';
-import { note, type Behaviour, type Flow } from '../flow';
+import { note, type Flow } from '../flow';
 import { addLeg, findLeg, hangUp, isLive } from '../legs';
 import { findLine } from '../lines';
 import { readIntent, type DeviceDialler, type Dialler } from '../outbound/dialler';
@@ -74,5 +74,3 @@ export function completePull(flow: Flow): void {
     note(flow, 'switched to the app', leg.extensionId);
   }
 }
-
-export const pulling: Behaviour<'pulling'> = { finished: () => hangUp() };

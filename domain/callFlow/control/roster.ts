@@ -3,6 +3,7 @@
 import type { ActiveCall } from '../../model/call';
 import { dropLeg } from '../commands';
 import type { Flow } from '../flow';
+import { findLeg, isLive } from '../legs';
 import type { Call, Line, Party } from '../state';
 import { isMember, legInUse, membersOf, personOn, seatWithPartner, unseat } from './seats';
 import type { Member } from './seats';
@@ -27,6 +28,14 @@ export function dropLeftovers(flow: Flow): void {
 
   for (const member of members) dropLeg(flow, member);
   flow.call.invitation = null;
+}
+
+export function dropLeavers(flow: Flow): void {
+  for (const leg of flow.call.legs) {
+    if (leg.activity.kind !== 'leaving') continue;
+    const partner = findLeg(flow.call, leg.activity.afterLegId);
+    if (!partner?.redirecting || !isLive(partner)) dropLeg(flow, leg);
+  }
 }
 
 /** Two people who are simply talking are the switch's to look after again. */

@@ -2,7 +2,7 @@
 
 import { dropLeg } from '../commands';
 import type { Flow } from '../flow';
-import { endLeg, findLeg, isLive } from '../legs';
+import { findLeg, isLive } from '../legs';
 import { connectedLegs } from '../records/lineStatus';
 import type { Call, Leg, Line } from '../state';
 import type { Seat } from './state';
@@ -53,13 +53,22 @@ export function seatWithPartner(call: Call, leg: Leg): Member | undefined {
   return seat(leg, { facing: personOn(partner) });
 }
 
-/** Hanging up half of a pair would end both, so the switch is left to do it as the other moves. */
-export function dismiss(flow: Flow, member: Member): void {
-  if (member.seat.placement === 'paired') endLeg(flow, member);
-  else dropLeg(flow, member);
-}
-
 export function unseat(leg: Leg): void {
   leg.seat = null;
   if (leg.activity.kind === 'seated') leg.activity = { kind: 'talking' };
+}
+
+/**
+ * Hanging up half of a pair would end both, and an app hangs up as soon as its call shows as ended.
+ * So such a leg stays until its partner has been moved away.
+ */
+export function dismiss(flow: Flow, member: Member): void {
+  if (member.seat.placement !== 'paired') return dropLeg(flow, member);
+  member.activity = { kind: 'leaving', afterLegId: member.partnerId };
+  member.partnerId = null;
+  unseat(member);
+}
+
+export function isLeaving(leg: Leg | undefined): boolean {
+  return leg?.activity.kind === 'leaving';
 }

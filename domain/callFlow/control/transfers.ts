@@ -7,7 +7,7 @@ import { note, type Flow } from '../flow';
 import { voicemailOf } from '../inbound/voicemail';
 import { findLeg, startAfresh } from '../legs';
 import { findLine, partyOf } from '../lines';
-import { dial, requireDialled, requireExtension } from '../outbound/dialling';
+import { asOthersSee, dial, requireDialled, requireExtension } from '../outbound/dialling';
 import { proceed } from '../routing';
 import type { Leg, Party } from '../state';
 import { NOT_AVAILABLE, withdrawInvitation } from './guests';
@@ -41,7 +41,7 @@ async function sendOn(
   redirect(flow, [far, step]);
 
   const farLine = findLine(flow.call, far.extensionId);
-  if (farLine) farLine.successor = party;
+  if (farLine) farLine.successor = asOthersSee(controller, party);
 }
 
 /** Unanswered, it ends in the colleague's voicemail, or comes back from an outside number. */

@@ -7,7 +7,7 @@ import type { EventOf } from '../../switchContract/events';
 import { findOwn, note, type Flow } from '../flow';
 import { findLeg } from '../legs';
 import { missSought, seek } from '../lines';
-import type { Leg } from '../state';
+import type { Leg, Party } from '../state';
 import { defaultChoiceOf } from './menuChoices';
 import {
   admitCaller,
@@ -18,6 +18,7 @@ import {
 } from './numbers';
 
 const STRANDED = 'the phone service was unreachable';
+const WITHHELD: Party = { number: '', name: null };
 const DEEPEST_MENU = 5;
 const ADMINS_CONSIDERED = 10;
 
@@ -57,6 +58,12 @@ async function firstAdmin({ setup, call }: Flow): Promise<Destination | undefine
 export async function admitStranded(flow: Flow, event: EventOf<'ended'>): Promise<void> {
   const number = await findCalledNumber(flow, event.to);
   if (!number || flow.call.path.some(({ text }) => text === STRANDED)) return;
+
+  // A message left there would show a colleague's personal mobile to whoever received it.
+  if (number.route === 'carrierAccess') {
+    if (!findLeg(flow.call, event.legId)) admitCaller(flow, event.legId, WITHHELD, number);
+    return;
+  }
 
   const known = findLeg(flow.call, event.legId);
   const leg = known ?? admitCaller(flow, event.legId, readCaller(event, number.country), number);

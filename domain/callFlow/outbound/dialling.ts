@@ -73,6 +73,11 @@ export async function requireDialled(
   return { dialled, party };
 }
 
+/** A user's own mobile is known to everybody else by their extension. */
+export function asOthersSee({ user, extension }: Dialler, dialledParty: Party): Party {
+  return dialledParty.number === user.mobileNumber ? partyOf(extension) : dialledParty;
+}
+
 async function planEmergencyCall(flow: Flow, dialler: Dialler, number: string): Promise<RingPlan> {
   return planOutsideRing(flow, null, {
     number,
@@ -88,13 +93,11 @@ async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string
   const own = await findOwnNumber(flow, e164);
   if (own && destinationOfNumber(own)) return routeNumber(flow, leg, own);
 
-  // A personal mobile must not show to others: not in the path, nor if its leg is sent on.
-  const isOwnMobile = e164 === dialler.user.mobileNumber;
   const plan = await planOutsideRing(flow, dialler.user.id, {
     number: e164,
     callerId: await chooseCallerId(flow, dialler, order.callerId),
     seconds: OUTSIDE_RING_SECONDS,
-    occupant: outsider(isOwnMobile ? partyOf(dialler.extension) : { number: e164, name: null }),
+    occupant: outsider(asOthersSee(dialler, { number: e164, name: null })),
   });
   const { country } = await companyOf(flow);
   note(flow, `rang ${displayNumber(e164, country)}`, dialler.extension.id);

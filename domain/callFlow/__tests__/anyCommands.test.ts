@@ -1,0 +1,104 @@
+// ─── Tests: any commands and hang-ups, in any order, leave a sound call ──────
+
+import fc from 'fast-check';
+
+import type { CallCommand } from '../../api/callControl';
+import { isLive } from '../legs';
+import { asRefusal } from '../outbound/outside';
+import { Office, type Worker } from './office';
+import { callIn, CUSTOMER, dialOut } from './pretendCall';
+import { PretendSwitch } from './pretendSwitch';
+
+const TURNS = 30;
+const DESTINATIONS = ['101', '102', '103', '+442079460555'];
+
+type Pick = <Value>(...options: Value[]) => Value;
+
+function anyCommand(exchange: PretendSwitch, worker: Worker, pick: Pick) {
+  const to = pick(...DESTINATIONS);
+  return pick<CallCommand>(
+    { kind: pick('hold', 'resume') },
+    { kind: pick('askFirst', 'askFirst', 'transfer'), to },
+    { kind: 'addParticipant', to },
+    { kind: pick('completeTransfer', 'cancelTransfer') },
+    { kind: 'dropParticipant', participantId: exchange.rowOf(worker)?.others[0]?.id ?? 'none' },
+    { kind: 'moveToCarrier' },
+  );
+}
+
+async function takeTurn(exchange: PretendSwitch, workers: Worker[], pick: Pick, turn: number) {
+  const worker = pick(workers[0], ...workers);
+  const command = () => exchange.give(worker, anyCommand(exchange, worker, pick)).catch(asRefusal);
+  const answer = () => exchange.answer(`leg${turn}`);
+  const useMobile = () =>
+    exchange.answerMobile() ?? exchange.finish(exchange.idsDoing('gather')[0], 'done', '1');
+  const decline = () => exchange.finish(exchange.idsDoing('ring')[0], 'busy');
+  const hangUp = () => exchange.hangUp(pick('nobody', ...exchange.channels.keys()));
+
+  await pick<() => unknown>(
+    command,
+    command,
+    command,
+    answer,
+    answer,
+    useMobile,
+    pick(decline, hangUp),
+  )();
+  while (exchange.pending.length > 0 && pick(true, true, true, false)) {
+    await exchange.deliver(pick(...exchange.pending.keys()));
+  }
+}
+
+function expectSound(exchange: PretendSwitch) {
+  const { legs, lines, invitation } = exchange.call.call;
+  const live = legs.filter(isLive);
+  expect(live.map(({ id }) => id).sort()).toEqual([...exchange.channels.keys()].sort());
+
+  const elsewhere = (['ring', 'gather', 'record', 'play'] as const).flatMap((action) =>
+    exchange.idsDoing(action),
+  );
+  const inCall = live.filter(
+    ({ id }) => !elsewhere.includes(id) && !exchange.ringingMobiles.has(id),
+  );
+  const isAside = (id: string) => id === invitation?.hostLegId || id === invitation?.guestLegId;
+  const present = inCall.filter(
+    ({ id, extensionId }) =>
+      id === invitation?.hostLegId ||
+      !lines.some((line) => line.extensionId === extensionId && line.held),
+  );
+
+  for (const leg of inCall) {
+    const circle = present.filter(({ id }) => id !== leg.id && isAside(id) === isAside(leg.id));
+    const company = circle.length > 0 ? circle.map(({ id }) => id) : ['music'];
+    expect(exchange.heardBy(leg.id).sort()).toEqual(present.includes(leg) ? company.sort() : []);
+    expect(live.length).toBeGreaterThan(1);
+  }
+}
+
+test('everyone hears whom the call’s state says, and nobody is left behind', async () => {
+  const property = fc.asyncProperty(fc.gen(), async (generate) => {
+    const pick: Pick = (...options) => options[generate(fc.nat, options.length - 1)];
+    const office = new Office();
+    const workers = ['101', '102', '103'].map((number) => office.hire(number));
+    for (const { user, extension } of workers) user.mobileNumber = `+447700900${extension.number}`;
+
+    const [{ e164, app }] = workers;
+    const to = pick(null, CUSTOMER, '102');
+    const exchange = new PretendSwitch(
+      await (to ? dialOut(office, app, to) : callIn(office, e164)),
+    );
+    exchange.answer('callee');
+
+    for (let turn = 0; turn < TURNS && exchange.channels.size > 0; turn++) {
+      await takeTurn(exchange, workers, pick, turn);
+      if (exchange.pending.length > 0) continue;
+      await exchange.settle();
+      expectSound(exchange);
+    }
+    for (const id of exchange.channels.keys()) exchange.hangUp(id);
+    await exchange.settle();
+    expect(exchange.call.call.endedAt).not.toBeNull();
+    expect(exchange.call.records).toMatchObject({ busyExtensionIds: [], payerIds: [] });
+  });
+  await fc.assert(property, { unbiased: true });
+}, 60_000);
