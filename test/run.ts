@@ -1,4 +1,4 @@
-// ─── Command: npm test, test:e2e, test:asterisk and test:stack ───────────────
+// ─── Command: npm test, test:e2e, test:asterisk, test:stack and bench ────────
 
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -19,7 +19,8 @@ import { fromRoot } from '../scripts/paths';
 import { STACK_FOLDER } from './support/folders';
 
 const [mode, ...args] = process.argv.slice(2);
-const onAsterisk = mode === 'asterisk' || (mode === 'stack' && args.includes('--asterisk'));
+const onAsterisk =
+  mode === 'asterisk' || mode === 'bench' || (mode === 'stack' && args.includes('--asterisk'));
 
 const serveApp: StartPart = () =>
   serve(createServer(sirv(fromRoot('dev/dist'), { single: true, dev: true })), PORTS.app);
@@ -45,6 +46,8 @@ void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async (
     console.log('The test stack is up. Run Jest or Playwright beside it; Ctrl-C stops it.');
     return FOR_EVER;
   }
+  if (mode === 'bench') return run('playwright', ['test', '--config=bench', ...args]);
+
   const jestCode = mode === 'all' ? await run('jest', ['--maxWorkers=2']) : 0;
   const projects = onAsterisk ? ['calls', 'asterisk'] : ['app', 'calls'];
   const selection = projects.map((name) => `--project=${name}`);

@@ -1,50 +1,25 @@
 // ─── Asterisk test: a call whose only path is a TURN relay ───────────────────
 
-import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import { connect } from 'node:net';
-import { join } from 'node:path';
 
 import type { BrowserContext } from '@playwright/test';
 
 import { LOOPBACK } from '../../dev/addresses';
-import { findLanAddress } from '../../dev/stack/lan';
 import { button } from '../support/app';
 import { SIP_SOCKET, usingIceServers } from '../support/appNetwork';
 import { expectToHear } from '../support/browserAudio';
-import { STACK_FOLDER } from '../support/folders';
 import { addOffice, APP_TONE, callCustomer, openPhone } from '../support/phoneApp';
-import { expect, test, TONES } from '../support/telephony/fixtures';
+import { relayIceServers, startRelay } from '../support/relay';
+import { test, TONES } from '../support/telephony/fixtures';
 
-const PORT = 3478;
-const RELAY = { urls: [`turn:${LOOPBACK}:${PORT}`], username: 'app', credential: randomUUID() };
-
-let relay: ReturnType<typeof spawn>;
+let stopRelay: () => Promise<void>;
 
 test.beforeAll(async () => {
-  const options = [
-    '-n',
-    `--listening-ip=${LOOPBACK}`,
-    `--listening-port=${PORT}`,
-    // Asterisk offers this address, and would answer a relay on loopback from another.
-    `--relay-ip=${findLanAddress()}`,
-    `--user=${RELAY.username}:${RELAY.credential}`,
-    `--db=${join(STACK_FOLDER, 'turn.db')}`,
-    `--pidfile=${join(STACK_FOLDER, 'turn.pid')}`,
-    ...['--realm=dialfinch', '--lt-cred-mech', '--allow-loopback-peers'],
-    ...['--no-cli', '--no-tls', '--no-dtls', '--log-file=stdout'],
-  ];
-  relay = spawn('turnserver', options, { stdio: 'ignore' });
-  await expect(async () => {
-    const probe = connect(PORT, LOOPBACK);
-    await once(probe, 'connect');
-    probe.destroy();
-  }).toPass();
+  stopRelay = await startRelay();
 });
 
-test.afterAll(() => relay.kill());
+test.afterAll(() => stopRelay());
 
 /** Runs in the page. */
 function allowOnlyRelays() {
@@ -73,7 +48,7 @@ test('calls connect both ways when a TURN relay is the only path', async ({ open
   const page = await openPhone(openApp, employee, async (context) => {
     await context.addInitScript(allowOnlyRelays);
     await signalOnlyADeadPort(context);
-    await usingIceServers([RELAY])(context);
+    await usingIceServers(relayIceServers())(context);
   });
 
   await (await callCustomer(page, trunk, TONES.low)).hangUp();

@@ -50,7 +50,14 @@ export class Listener {
 
   /** How many 20 ms frames of the last half minute held this tone. */
   framesOf(hz: number, since = 0) {
-    return this.samplesSince(since).filter((samples) => holdsTone(samples, hz)).length;
+    return this.timesOf(hz, since).length;
+  }
+
+  /** When each of those frames arrived. */
+  timesOf(hz: number, since = 0) {
+    return this.frames
+      .filter(({ at, pcmu }) => at >= since && holdsTone(mulaw.decode(pcmu), hz))
+      .map(({ at }) => at);
   }
 
   private samplesSince(since: number, most = KEPT_FRAMES) {
