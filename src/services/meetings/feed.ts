@@ -66,7 +66,8 @@ export function feed(id: string, connection: RTCPeerConnection): () => void {
 
 /** From 0 to 1. Only a connection's statistics give this on a phone. */
 export async function microphoneLevel(): Promise<number> {
-  const [connection] = fed;
+  // Asked before its handshake, WebRTC never again reports the certificate for the security code.
+  const connection = [...fed].find(({ connectionState }) => connectionState === 'connected');
   const sender = connection && ownLine(connection, 'audio')?.sender;
   const report = await sender?.getStats().catch(() => undefined);
 

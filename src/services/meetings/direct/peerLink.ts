@@ -51,8 +51,12 @@ export class PeerLink {
     });
   }
 
+  get isUp(): boolean {
+    return this.connection.connectionState === 'connected';
+  }
+
   get picture(): MediaStreamTrack | undefined {
-    return this.fingerprints && ownLine(this.connection, 'video')?.receiver.track;
+    return this.isUp ? ownLine(this.connection, 'video')?.receiver.track : undefined;
   }
 
   offer(): void {
@@ -109,7 +113,7 @@ export class PeerLink {
   }
 
   private async noteState(): Promise<void> {
-    const isUp = this.connection.connectionState === 'connected';
+    const { isUp } = this;
     if (!isUp && this.fingerprints) this.downSince = Date.now();
     this.fingerprints = isUp ? fingerprintsIn(await this.connection.getStats()) : undefined;
     if (!this.isClosed) this.setup.changed();

@@ -1,0 +1,113 @@
+// ─── Tests: planning, finding and starting meetings in the app ───────────────
+
+import type { BrowserContext } from '@playwright/test';
+
+import { button, expect, field, inspect, row, tab, test, text } from '../support/app';
+import { addCompany, addEmployee } from '../support/company';
+import { latestMailTo } from '../support/mail';
+import { closeSheet, pathOf } from '../support/meetingApp';
+import { addMeeting, addMeetingCompany, takeSeat } from '../support/meetings';
+import { toggle } from '../support/phoneApp';
+
+const TITLE = 'Showroom refit: final quotes, lighting and the delivery dates';
+
+const blockingCamera = (context: BrowserContext) =>
+  context.addInitScript(() => {
+    if (!navigator.mediaDevices) return;
+    const { getUserMedia } = MediaDevices.prototype;
+    MediaDevices.prototype.getUserMedia = function (wanted) {
+      if (!wanted?.video) return getUserMedia.call(this, wanted);
+      return Promise.reject(new DOMException('Denied', 'NotAllowedError'));
+    };
+  });
+
+test('a meeting is scheduled, edited and cancelled, and another is found by its ID', async ({
+  openApp,
+}) => {
+  const { host, guest } = await addMeetingCompany();
+  const live = await addMeeting(guest, { inviteeIds: [host.id] });
+  await takeSeat(guest, live);
+  const page = await openApp(host, '/meetings', blockingCamera);
+
+  await button(page, 'Schedule').click();
+  await field(page, 'Name').fill(TITLE);
+  await field(page, 'Date').fill('2020-06-01');
+  await field(page, 'Starts at').fill('14:30');
+  await button(page, 'Add people').click();
+  await page.getByRole('checkbox', { name: 'Tom Ferreira' }).click();
+  await button(page, 'Add 1 person').click();
+  await button(page, 'Schedule meeting').click();
+  await expect(text(page, 'Choose a time that is still to come.')).toBeVisible();
+  await inspect(page, 'meeting-form');
+  await field(page, 'Date').fill('2099-06-01');
+  await button(page, 'Schedule meeting').click();
+
+  await expect(text(page, '1 Jun 2099, 14:30–15:00')).toBeVisible();
+  await expect(text(page, 'Dial-in number')).toBeVisible();
+  await inspect(page, 'meeting-page');
+  const [calendar] = (await latestMailTo(guest.email)).attachments;
+  expect(atob(calendar.base64)).toContain('DTSTART:20990601T133000Z');
+
+  await button(page, 'Edit').click();
+  await field(page, 'Starts at').fill('16:00');
+  await button(page, 'Save').click();
+  await expect(text(page, '1 Jun 2099, 16:00–16:30')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Join Spring range review')).toBeVisible();
+  await inspect(page, 'meetings-tab');
+
+  await row(page, TITLE).click();
+  await button(page, 'Cancel meeting').click();
+  await button(page, 'Cancel it').click();
+  await expect(text(page, 'This meeting was cancelled.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, TITLE)).toBeHidden();
+  await tab(page, 'Past').click();
+  await expect(row(page, TITLE)).toBeVisible();
+
+  await button(page, 'Join by ID').click();
+  await field(page, 'Meeting ID or link').fill('0000 0000');
+  await button(page, 'Find meeting').click();
+  await expect(text(page, 'No meeting in your company has that ID.')).toBeVisible();
+  await inspect(page, 'meeting-find');
+  await field(page, 'Meeting ID or link').fill(live.audioBridgeCode);
+  await button(page, 'Find meeting').click();
+  await button(page, 'Join meeting').click();
+  await expect(text(page, 'The camera is blocked.')).toBeVisible();
+  await inspect(page, 'meeting-preview');
+});
+
+test('meet, from a contact or a conversation, invites the colleague', async ({ openApp }) => {
+  const { host, guest } = await addMeetingCompany();
+  const [amara, tom] = [await openApp(host, '/contacts'), await openApp(guest, '/meetings')];
+
+  await row(amara, 'Tom Ferreira').first().click();
+  await button(amara, 'Meet').click();
+  await expect(toggle(amara, 'Camera')).toBeChecked();
+  await expect(row(tom, 'Amara Whitlock’s meeting').first()).toBeVisible();
+  await closeSheet(amara);
+
+  await amara.goto(`/chat-with/${guest.id}`);
+  await button(amara, 'Meet').click();
+  await expect(button(amara, 'Join now')).toBeVisible();
+  await tom.goto(`/chat-with/${host.id}`);
+  await tom.getByRole('link', { name: '/meeting/' }).click();
+  await expect(button(tom, 'Join meeting')).toBeVisible();
+});
+
+test('without the plan there is no tab and no Meet, and a link leads nowhere', async ({
+  openApp,
+}) => {
+  const meeting = await addMeeting((await addMeetingCompany()).host);
+  const company = await addCompany();
+  await addEmployee(company, '102', { displayName: 'Mei Tanaka' });
+  const page = await openApp(await addEmployee(company, '101'), pathOf(meeting));
+  await expect(text(page, 'Meeting not found')).toBeVisible();
+
+  await page.goto('/contacts');
+  await expect(tab(page, 'Contacts').last()).toBeVisible();
+  await expect(tab(page, 'Meetings')).toHaveCount(0);
+  await row(page, 'Mei Tanaka').first().click();
+  await expect(button(page, 'Chat')).toBeVisible();
+  await expect(button(page, 'Meet')).toHaveCount(0);
+});

@@ -1,0 +1,87 @@
+// ─── Test support: a meeting in the app, with a tone and a colour for each person ───
+
+import type { BrowserContext, Page } from '@playwright/test';
+
+import type { Meeting } from '../../domain/model/meeting';
+import { button, expect, text } from './app';
+import { speaking } from './browserAudio';
+import { toggle } from './phoneApp';
+
+export type Colour = 'red' | 'lime' | 'blue';
+
+/** Runs in the page. The picture is tiny, so that three browsers fit on two cores. */
+function installCamera(colour: Colour) {
+  navigator.mediaDevices.getUserMedia = async () => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 160, height: 90 });
+    const brush = canvas.getContext('2d')!;
+    let frame = 0;
+    setInterval(() => {
+      brush.fillStyle = colour;
+      brush.fillRect(0, 0, canvas.width, canvas.height);
+      brush.fillStyle = 'white';
+      brush.fillRect((frame += 4) % canvas.width, 0, 8, 8);
+    }, 125);
+    return canvas.captureStream();
+  };
+}
+
+export const appearing = (colour: Colour, hz: number) => async (context: BrowserContext) => {
+  await context.addInitScript(`if (navigator.mediaDevices) (${installCamera})('${colour}')`);
+  await speaking(hz)(context);
+};
+
+export const pathOf = (meeting: Meeting) => `/meeting/${meeting.id}`;
+export const room = (page: Page) => page.getByRole('dialog', { name: 'Meeting room' });
+export const tile = (page: Page, name: string | RegExp) => room(page).getByRole('img', { name });
+export const banner = (page: Page) => text(page, 'End-to-end encrypted. Dial-in is off.');
+export const closeSheet = (page: Page) => button(page, 'Close').click();
+
+export async function joinFromPage(page: Page, how = 'Join meeting') {
+  await button(page, how).click();
+  await button(page, 'Join now').click();
+  await expect(room(page).getByRole('timer')).toBeVisible();
+}
+
+export async function encrypt(host: Page) {
+  await button(host, 'Meeting options').click();
+  await toggle(host, 'Encrypt end-to-end').click();
+  await button(host, 'Encrypt').click();
+}
+
+/** Runs in the page: the colour of the next frame that is decoded, if one comes. */
+async function nextColour([video]: HTMLVideoElement[]) {
+  const isMoving = await new Promise((settle) => {
+    video?.requestVideoFrameCallback(() => settle(true));
+    setTimeout(() => settle(false), 1000);
+  });
+  if (!isMoving) return 'nothing';
+
+  const brush = new OffscreenCanvas(1, 1).getContext('2d')!;
+  brush.drawImage(video, 0, 0, 1, 1);
+  const levels = brush.getImageData(0, 0, 1, 1).data;
+  return ['red', 'lime', 'blue'].filter((_, channel) => levels[channel] > 150).join();
+}
+
+export async function expectToSee(page: Page, name: string, colour: Colour) {
+  await expect
+    .poll(() => tile(page, name).locator('video').evaluateAll(nextColour), {
+      message: `the tile of ${name}`,
+      timeout: 30_000,
+    })
+    .toBe(colour);
+}
+
+export const openConnections = (page: Page) =>
+  page.evaluate(
+    () =>
+      window.testAudio.connections.filter(({ signalingState }) => signalingState !== 'closed')
+        .length,
+  );
+
+export const videoLinesReceived = (page: Page) =>
+  page.evaluate(() => {
+    const lines = window.testAudio.connections.at(-1)!.getTransceivers();
+    return lines.filter(
+      (line) => line.receiver.track.kind === 'video' && line.currentDirection?.includes('recv'),
+    ).length;
+  });
