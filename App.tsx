@@ -11,7 +11,7 @@ import { Overlays } from './src/components/overlays/Overlays';
 import { Sky } from './src/components/page/Sky';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { queryClient } from './src/services/data/queryClient';
-import { FONT_FILES } from './src/theme/typography';
+import { FONT_FILES, SWAPS_FONTS } from './src/theme/typography';
 
 export function App(): ReactNode {
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
@@ -19,7 +19,7 @@ export function App(): ReactNode {
     <GestureRoot style={styles.fill}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          {fontsLoaded || fontFailure ? <RootNavigator /> : <Sky />}
+          {SWAPS_FONTS || fontsLoaded || fontFailure ? <RootNavigator /> : <Sky />}
           <Overlays />
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -3,15 +3,22 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
+/** A browser draws text at once and redraws it when the font arrives. A phone must wait for it. */
+export const SWAPS_FONTS: boolean = Platform.OS === 'web';
+
+function family(name: keyof typeof FONT_FILES): string {
+  return SWAPS_FONTS ? `${name}, system-ui, sans-serif` : name;
+}
+
 export const FACE = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-} as const satisfies Record<string, keyof typeof FONT_FILES>;
+  regular: family('Inter_400Regular'),
+  medium: family('Inter_600SemiBold'),
+  bold: family('Inter_700Bold'),
+} as const;
 
 export const TEXT_STYLES = {
   display: { fontFamily: FACE.regular, fontSize: 30, lineHeight: 38 },
