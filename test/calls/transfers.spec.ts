@@ -1,0 +1,102 @@
+// ─── Call tests: blind, ask-first and voicemail transfers ────────────────────
+
+import {
+  command,
+  CUSTOMER,
+  expectCallOf,
+  expectOffTheCall,
+  hearsOnly,
+  MUSIC,
+  OTHER,
+  PREMIUM_RATE,
+  ROBIN,
+  SUPPLIER,
+  test,
+} from '../support/callControl';
+import { callersReach, callLogOf } from '../support/callRecords';
+import { expect } from '../support/telephony/fixtures';
+
+test('a blind transfer that is barred or fails does not lose the caller', async ({
+  office,
+  trunk,
+}) => {
+  const { robin, sam, robinsDesk, samsDesk, talk } = office;
+  const { customer, desk, number } = await talk('out');
+
+  await expect(command(robin, { kind: 'transfer', to: PREMIUM_RATE })).rejects.toThrow(
+    'premium-rate',
+  );
+  await customer.hears(ROBIN);
+
+  await command(robin, { kind: 'transfer', to: SUPPLIER });
+  await desk.ended();
+  (await trunk.nextCall(SUPPLIER)).reject(486);
+  const rungBack = (await robinsDesk.nextCall()).answer(ROBIN);
+  await rungBack.hears(CUSTOMER);
+
+  await command(robin, { kind: 'hold' });
+  await command(robin, { kind: 'transfer', to: '102' });
+  const sams = (await samsDesk.nextCall()).answer(OTHER);
+  expect(sams.callerNumber).toBe(number);
+  await Promise.all([hearsOnly(sams, CUSTOMER), hearsOnly(customer, OTHER), rungBack.ended()]);
+
+  await sams.hangUp();
+  await customer.ended();
+  await expectOffTheCall(robin, sam);
+});
+
+test('a transfer to voicemail rings nobody', async ({ office }) => {
+  const { robin, samsDesk, direct, talk } = office;
+  const { customer, desk } = await talk('in');
+
+  await command(robin, { kind: 'transferToVoicemail', to: '102' });
+  await desk.ended();
+  await customer.hearsSound();
+  await customer.press('1');
+  await callersReach(direct, 'leavingMessage');
+  expect(samsDesk.incoming).toEqual([]);
+});
+
+test('asking first is private, and can be turned down, cancelled or completed', async ({
+  office,
+}) => {
+  const { robin, sam, samsDesk, talk } = office;
+  const { customer, desk, number } = await talk('in');
+  async function askSam() {
+    await command(robin, { kind: 'askFirst', to: '102' });
+    const sams = (await samsDesk.nextCall()).answer(OTHER);
+    await Promise.all([hearsOnly(sams, ROBIN), hearsOnly(desk, OTHER), hearsOnly(customer, MUSIC)]);
+    return sams;
+  }
+
+  await (await askSam()).hangUp();
+  await expectCallOf(robin).toMatchObject({ state: 'held', others: [] });
+
+  const cancelled = await askSam();
+  await command(robin, { kind: 'cancelTransfer' });
+  await Promise.all([hearsOnly(customer, ROBIN), hearsOnly(desk, CUSTOMER), cancelled.ended()]);
+
+  const sams = await askSam();
+  await command(robin, { kind: 'completeTransfer' });
+  await Promise.all([hearsOnly(customer, OTHER), hearsOnly(sams, CUSTOMER), desk.ended()]);
+
+  await customer.hangUp();
+  await sams.ended();
+  await expectOffTheCall(robin, sam);
+  expect(await callLogOf(sam)).toMatchObject([{ direction: 'in', remoteE164: number }]);
+});
+
+test('a caller who gives up on hold leaves the other two talking', async ({ office, trunk }) => {
+  const { robin, talk } = office;
+  const { customer, desk } = await talk('out');
+  await command(robin, { kind: 'askFirst', to: SUPPLIER });
+  const supplier = (await trunk.nextCall(SUPPLIER)).answer(OTHER);
+  await expectCallOf(robin).toMatchObject({ others: [{ state: 'active' }] });
+
+  await customer.hangUp();
+  await expectCallOf(robin).toMatchObject({ state: 'active', remoteE164: SUPPLIER, others: [] });
+  await hearsOnly(desk, OTHER);
+  await supplier.hangUp();
+  await desk.ended();
+  await expectOffTheCall(robin);
+});
