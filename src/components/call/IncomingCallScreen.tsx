@@ -1,19 +1,13 @@
 // ─── Call: somebody is ringing ───────────────────────────────────────────────
 
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import type { Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
-import { CORNER, SPACE } from '../../theme/metrics';
-import { NAVY } from '../../theme/palettes';
+import { SPACE } from '../../theme/metrics';
+import { Pulse } from '../motion/whenLoaded';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
 import { Notice } from '../ui/Notice';
@@ -24,23 +18,7 @@ import { CallerIdLine } from './CallStatus';
 import { PartyHeading } from './PartyHeading';
 import { HangUpButton } from './RoundControl';
 
-const PULSE_MS = 2000;
 const BUTTON_SIZE = 72;
-
-function Pulse(): ReactNode {
-  const progress = useSharedValue(0);
-  const spread = useAnimatedStyle(() => ({
-    opacity: 0.45 * (1 - progress.get()),
-    transform: [{ scale: 1 + 0.3 * progress.get() }],
-  }));
-
-  useEffect(() => {
-    progress.set(withRepeat(withTiming(1, { duration: PULSE_MS }), -1));
-    return () => progress.set(0);
-  }, [progress]);
-
-  return <Animated.View style={[StyleSheet.absoluteFill, styles.pulse, spread]} />;
-}
 
 function HoldWarning({ call }: { call: Call }): ReactNode {
   const name = usePartyName(call.number, call.name);
@@ -83,6 +61,5 @@ export function IncomingCallScreen({ call, current }: { call: Call; current?: Ca
 }
 
 const styles = StyleSheet.create({
-  pulse: { borderRadius: CORNER.round, backgroundColor: NAVY.accent },
   choices: { justifyContent: 'space-around', padding: SPACE.lg, paddingBottom: 48 },
 });

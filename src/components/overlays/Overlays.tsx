@@ -1,20 +1,18 @@
 // ─── Overlay: what is drawn above the navigator ──────────────────────────────
 
 import { StatusBar } from 'expo-status-bar';
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { AccountContext } from '../../context/AccountContext';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useToastStore } from '../../stores/toastStore';
 import { usePalette } from '../../theme/usePalette';
-import { onDemand } from '../../utils/onDemand';
 import { CallLayer } from '../call/CallLayer';
 import { FaxShareListener } from '../fax/FaxShareListener';
 import { MeetingLayer } from '../meetings/MeetingLayer';
+import { ToastLayer } from '../motion/whenLoaded';
 import { PushListener } from '../push/PushListener';
 import { QuestionLayer } from './QuestionLayer';
-
-const ToastLayer = onDemand(() => import('./ToastLayer'));
 
 export function Overlays(): ReactNode {
   const account = useSessionStore((state) => state.account);
@@ -31,7 +29,7 @@ export function Overlays(): ReactNode {
         </AccountContext>
       )}
       <QuestionLayer />
-      <Suspense>{hasToast && <ToastLayer />}</Suspense>
+      {hasToast && <ToastLayer />}
     </>
   );
 }

@@ -65,7 +65,7 @@ function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
   );
 }
 
-export default function ToastLayer(): ReactNode {
+export function ToastLayer(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { toast, serial } = useToastStore();

@@ -17,7 +17,7 @@ import { Pending } from '../../list/Pending';
 import { RoundButton } from '../../ui/RoundButton';
 import { MessageRow } from './MessageRow';
 import { ThreadStart } from './ThreadStart';
-import { TypingBubble } from './TypingBubble';
+import { TypingBubble } from '../../motion/whenLoaded';
 
 interface MessageListProps {
   thread: LiveRows<ThreadRow>;
