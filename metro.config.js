@@ -1,0 +1,13 @@
+// ─── Config: the production bundler ──────────────────────────────────────────
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(module.path);
+
+// These are built into the code, and Metro's cache would otherwise keep an earlier build's values.
+const builtInSettings = Object.entries(process.env).filter(([name]) =>
+  name.startsWith('EXPO_PUBLIC_FIREBASE_'),
+);
+config.cacheVersion += builtInSettings.sort().join();
+
+module.exports = config;
