@@ -40,6 +40,13 @@ export class IncomingCall extends PhoneCall {
     return this;
   }
 
+  /** Signalling only: no audio goes either way. */
+  answerWithoutMedia() {
+    this.state = 'answered';
+    this.respond(200, this.media.describe('inactive'));
+    return this;
+  }
+
   /** 486 is busy, 603 declined, 404 no such number. */
   reject(status = 486) {
     this.respond(status);

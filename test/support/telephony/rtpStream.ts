@@ -21,7 +21,7 @@ const KEY_FRAMES = 6;
 const KEY_VOLUME = 10;
 const KEY_GAP_MS = 120;
 
-export type Direction = 'sendrecv' | 'sendonly' | 'recvonly';
+export type Direction = 'sendrecv' | 'sendonly' | 'recvonly' | 'inactive';
 
 export type RtpStream = Awaited<ReturnType<typeof openRtpStream>>;
 

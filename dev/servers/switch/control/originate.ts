@@ -5,7 +5,7 @@ import { dialOut } from '../carrier/dialOut';
 import type { Exchange } from '../exchange';
 import { json, type HttpReply } from '../http';
 import { CAUSE } from '../legs/causes';
-import { askForSteps } from '../steps/stepLoop';
+import { askForSteps, runOneStep } from '../steps/stepLoop';
 
 interface ChannelRequest {
   channelId: string;
@@ -15,7 +15,8 @@ interface ChannelRequest {
   callerId: string;
   timeout: number;
   extension: string;
-  variables: { CALL_ID: string };
+  /** With a STEP, the leg enters the dialplan there, and the server never hears of it. */
+  variables: { CALL_ID: string; STEP?: string };
 }
 
 function numberIn(text: string): string {
@@ -28,15 +29,17 @@ export function originate(exchange: Exchange, request: ChannelRequest): HttpRepl
   const callerNumber = numberIn(request.callerId);
   const leg = dialOut(exchange, numberIn(request.endpoint), { callerNumber });
   leg.id = request.channelId;
-  leg.callId = request.variables.CALL_ID;
-  leg.isKnownToServer = true;
+  const { CALL_ID: callId, STEP: step } = request.variables;
+  leg.callId = callId;
+  leg.isKnownToServer = !step;
   admit(exchange, leg);
 
   const timer = setTimeout(() => leg.hangUp(CAUSE.noAnswer), request.timeout * 1000);
   leg.once('ended', () => clearTimeout(timer));
   leg.once('answered', () => {
     clearTimeout(timer);
-    askForSteps(exchange, leg, { type: 'commanded', commandId: request.extension });
+    if (step) runOneStep(exchange, leg, JSON.parse(step));
+    else askForSteps(exchange, leg, { type: 'commanded', commandId: request.extension });
   });
   return json({ id: leg.id });
 }

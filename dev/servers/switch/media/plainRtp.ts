@@ -60,7 +60,7 @@ export function openPlainRtp(listener: MediaListener): Media {
     },
     async acceptAnswer(answer) {
       follow(answer);
-      wantsAudio = true;
+      wantsAudio = audioDirection(answer) !== 'inactive';
     },
     send(frame) {
       if (wantsAudio) send(packets.ofAudio(frame));

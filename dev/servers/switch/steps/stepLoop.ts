@@ -76,6 +76,10 @@ export function askForSteps(exchange: Exchange, leg: Leg, question: Question): v
   });
 }
 
+export function runOneStep(exchange: Exchange, leg: Leg, step: Action): void {
+  perform({ exchange, leg, signal: leg.takeOver() }, step).then(() => leg.hangUp(), leg.fail);
+}
+
 export function startCall(
   exchange: Exchange,
   leg: Leg,
