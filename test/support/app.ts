@@ -71,6 +71,9 @@ export const test = base.extend<Fixtures>({
 
 /** Checks the screen with axe. With SCREENSHOTS set, also saves it light, and dark at 320 points. */
 export async function inspect(page: Page, name: string) {
+  // A sheet is a dialog only between fading in and fading out.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
+
   if (process.env.SCREENSHOTS) {
     const viewport = page.viewportSize()!;
     const save = (look: string) =>
