@@ -6,10 +6,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { fromRoot } from '../../scripts/paths';
-import { PROJECT_ID } from '../addresses';
+import { PROJECT_ID, localUrl } from '../addresses';
 import type { StartPart } from './context';
 import { requireProgram } from './prerequisites';
-import { startProgram } from './program';
+import { killIfRunning, startProgram } from './program';
 
 /** A CLI configuration of our own: no account, no usage reports, and today's notice "seen". */
 async function quietCliHome(dataFolder: string): Promise<string> {
@@ -20,6 +20,12 @@ async function quietCliHome(dataFolder: string): Promise<string> {
     JSON.stringify({ usage: false, motd: { fetched: Date.now() } }),
   );
   return home;
+}
+
+async function findFirestorePid(): Promise<number> {
+  const reply = await fetch(`${localUrl('emulatorHub')}/emulators`);
+  const running: { firestore: { pid: number } } = await reply.json();
+  return running.firestore.pid;
 }
 
 export const startEmulators: StartPart = async ({ dataFolder }) => {
@@ -49,5 +55,12 @@ export const startEmulators: StartPart = async ({ dataFolder }) => {
     logFile: join(dataFolder, 'emulators.log'),
     readyWhen: /All emulators ready/,
   });
-  return () => stop().then(() => rm(ownTemp, { recursive: true, force: true }));
+  const firestorePid = await findFirestorePid();
+
+  return async () => {
+    await stop();
+    // It has a process group of its own, and when busy it outlives the CLI.
+    killIfRunning(firestorePid);
+    await rm(ownTemp, { recursive: true, force: true });
+  };
 };

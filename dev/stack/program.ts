@@ -22,6 +22,15 @@ export interface Program {
 
 const STOP_GRACE_MS = 30_000;
 
+/** A negative id names a whole process group. */
+export function killIfRunning(pid: number): void {
+  try {
+    process.kill(pid, 'SIGKILL');
+  } catch {
+    // It has already gone.
+  }
+}
+
 export async function startProgram(program: Program): Promise<Stop> {
   // In a group of its own, it misses the terminal's Ctrl-C and is stopped in order by the stack.
   const child = spawn(program.command, program.args, {
@@ -32,13 +41,6 @@ export async function startProgram(program: Program): Promise<Stop> {
   });
   const exited = once(child, 'exit');
 
-  function killGroup(): void {
-    try {
-      if (child.pid) process.kill(-child.pid, 'SIGKILL');
-    } catch {
-      // The whole group has already gone.
-    }
-  }
   function interrupt(): void {
     child.kill('SIGINT');
   }
@@ -61,6 +63,6 @@ export async function startProgram(program: Program): Promise<Stop> {
     process.off('exit', interrupt);
     interrupt();
     await Promise.race([exited, delay(STOP_GRACE_MS, undefined, { ref: false })]);
-    killGroup();
+    if (child.pid) killIfRunning(-child.pid);
   };
 }
