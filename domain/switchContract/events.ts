@@ -2,6 +2,8 @@
 
 import { z } from 'zod';
 
+import { accountOfEndpoint } from './endpoints';
+
 export const SECRET_HEADER = 'X-Switch-Secret';
 
 /** The `account` of a leg that came from, or went to, the carrier. */
@@ -10,6 +12,7 @@ export const TRUNK = 'trunk';
 // Events arrive form-encoded, so every value is text, and an empty one may be left out.
 const channelId = z.string().regex(/^[\w.-]{1,128}$/);
 const text = z.string().max(512).default('');
+const account = text.transform(accountOfEndpoint);
 const count = z.coerce.number().int().nonnegative();
 
 const leg = z.object({
@@ -26,7 +29,7 @@ const question = leg.extend({ seq: count });
 export const switchEventSchema = z.discriminatedUnion('type', [
   question.extend({
     type: z.literal('start'),
-    account: text,
+    account,
     to: text,
     /** Empty when withheld. Meaningful only from the trunk: a device is known by its account. */
     from: text,
@@ -52,13 +55,13 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     /** A leg that `parentLegId` rang was picked up, and confirmed if that was asked. */
     type: z.literal('answered'),
     parentLegId: channelId,
-    account: text,
+    account,
   }),
   leg.extend({
     /** Sent for every leg that asked for a step, answered or was originated; kept until taken. */
     type: z.literal('ended'),
     parentLegId: text,
-    account: text,
+    account,
     /** The Q.850 cause: 16 normal, 17 busy, 19 no answer, 21 declined. */
     cause: count.default(0),
     answeredAt: count.optional(),

@@ -2,6 +2,7 @@
 
 import type { DeviceKind } from '../../../domain/model/sipAccount';
 import type { SwitchControl } from '../../../domain/switchContract/commands';
+import { meetingEndpointOf } from '../../../domain/switchContract/endpoints';
 import { ami } from './ami';
 import { ari, NOT_FOUND } from './ari';
 
@@ -42,9 +43,21 @@ const OPTIONS_BY_KIND: Record<DeviceKind, { aor: Options; endpoint: Options }> =
   },
 };
 
+/** With no media time-out, a dead app shows by not answering the session's refresh. */
+const IN_MEETINGS: Options = {
+  rtp_timeout: '0',
+  rtp_timeout_hold: '0',
+  timers: 'always',
+  timers_sess_expires: '90',
+};
+
 async function putObject(type: string, id: string, options: Options): Promise<void> {
   const fields = Object.entries(options).map(([attribute, value]) => ({ attribute, value }));
   await ari('PUT', [...PJSIP_OBJECTS, type, id], { json: { fields } });
+}
+
+async function removeObject(type: string, id: string): Promise<void> {
+  await ari('DELETE', [...PJSIP_OBJECTS, type, id], { tolerate: NOT_FOUND });
 }
 
 export const putAccount: SwitchControl['putAccount'] = async ({ id, kind, password }) => {
@@ -53,13 +66,16 @@ export const putAccount: SwitchControl['putAccount'] = async ({ id, kind, passwo
     putObject('auth', id, { username: id, password }),
     putObject('aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor }),
   ]);
-  await putObject('endpoint', id, { ...EVERY_ENDPOINT, ...endpoint, auth: id, aors: id });
+  const options = { ...EVERY_ENDPOINT, ...endpoint, auth: id };
+  await Promise.all([
+    putObject('endpoint', id, { ...options, aors: id }),
+    kind === 'app' && putObject('endpoint', meetingEndpointOf(id), { ...options, ...IN_MEETINGS }),
+  ]);
 };
 
 export async function removeAccount(accountId: string): Promise<void> {
-  for (const type of ['endpoint', 'aor', 'auth']) {
-    await ari('DELETE', [...PJSIP_OBJECTS, type, accountId], { tolerate: NOT_FOUND });
-  }
+  await removeObject('endpoint', meetingEndpointOf(accountId));
+  for (const type of ['endpoint', 'aor', 'auth']) await removeObject(type, accountId);
 }
 
 /** Not from ARI's endpoint state, which stays "offline" once Asterisk has restarted. */

@@ -2,6 +2,7 @@
 
 import type { Core } from 'sip.js';
 
+import { accountOfEndpoint } from '../../../../domain/switchContract/endpoints';
 import { TRUNK } from '../../../../domain/switchContract/events';
 import { INTENT_HEADER } from '../../../../domain/switchContract/sipHeaders';
 import { admit } from '../admission';
@@ -14,7 +15,7 @@ import type { SipHandlers } from './endpoint';
 /** Gives the account that the request proves, or challenges it. */
 function authenticate({ accounts }: Exchange, request: Core.IncomingRequest): string | undefined {
   const { message } = request;
-  const id = message.from.uri.user ?? '';
+  const id = accountOfEndpoint(message.from.uri.user ?? '');
   const password = accounts.read(id)?.toString();
   const proof = message.getHeader('Authorization') ?? '';
   if (password && provesPassword(proof, message.method, { id, password })) return id;

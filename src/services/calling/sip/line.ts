@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
 import type { AppLine } from '../../../../domain/api/calls';
+import { meetingEndpointOf } from '../../../../domain/switchContract/endpoints';
 import { INTENT_HEADER, type DialIntent } from '../../../../domain/switchContract/sipHeaders';
 import { unreachable } from '../../../utils/failure';
 import { deviceId } from '../../deviceId';
@@ -77,10 +78,16 @@ export class Line {
   }
 
   dial(target: string, intent: DialIntent, mediaStream: MediaStream): RTCSession {
-    if (!this.registration || !this.isReady) throw unreachable();
+    if (!this.registration || !this.login || !this.isReady) throw unreachable();
     const extraHeaders = [`${INTENT_HEADER}: ${new URLSearchParams(intent)}`];
     const pcConfig = this.connectionSettings();
-    return this.registration.agent.call(target, { mediaStream, pcConfig, extraHeaders });
+    const fromUserName = intent.meetingId && meetingEndpointOf(this.login.account);
+    return this.registration.agent.call(target, {
+      mediaStream,
+      pcConfig,
+      extraHeaders,
+      fromUserName,
+    });
   }
 
   accept(session: RTCSession, mediaStream: MediaStream): void {
