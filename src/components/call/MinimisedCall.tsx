@@ -10,7 +10,7 @@ import { setMinimised } from '../../stores/callStore';
 import { Monogram } from '../ui/Monogram';
 import { Words } from '../ui/Words';
 import { CallStatus } from './CallStatus';
-import { FloatingCard } from './FloatingCard';
+import { FloatingCard } from '../motion/whenLoaded';
 
 export function MinimisedCall({ call }: { call: Call }): ReactNode {
   const name = usePartyName(call.number, call.name);

@@ -18,7 +18,7 @@ function whenLoaded<Props extends object>(
   };
 }
 
-export const DraggableCard = whenLoaded((parts) => parts.DraggableCard);
+export const FloatingCard = whenLoaded((parts) => parts.FloatingCard);
 export const Pulse = whenLoaded((parts) => parts.Pulse);
 export const ToastLayer = whenLoaded((parts) => parts.ToastLayer);
 export const TypingBubble = whenLoaded((parts) => parts.TypingBubble);

@@ -1,0 +1,418 @@
+// Made from rules/ by `npm run build:server`. Whatever no rule allows is denied.
+rules_version = '2';
+
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // ─── Rules: who the caller is ────────────────────────────────────────────────
+
+    // The User document decides, not a claim, so a removal or a change of role holds at once.
+    function me() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function signedInFor(companyId) {
+      return request.auth != null
+        && request.auth.token.firebase.sign_in_provider in ['password', 'oidc.company-' + companyId];
+    }
+
+    function isMember(companyId) {
+      return signedInFor(companyId) && me().companyId == companyId;
+    }
+
+    function isAdmin(companyId) {
+      return isMember(companyId) && me().role == 'admin';
+    }
+
+    function isSelf(userId) {
+      return request.auth != null && request.auth.uid == userId && signedInFor(me().companyId);
+    }
+
+    function holdsExtension(companyId, extensionId) {
+      return isMember(companyId) && extensionId != null && me().extensionId == extensionId;
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function hasExactly(map, fields) {
+      return map.keys().hasAll(fields) && map.keys().hasOnly(fields);
+    }
+
+    function isText(value, shortest, longest) {
+      return value is string && value.size() >= shortest && value.size() <= longest;
+    }
+
+    function isE164(value) {
+      return value is string && value.matches('[+][1-9][0-9]{5,14}');
+    }
+
+    // ─── Rules: the change log, which only the server writes ─────────────────────
+
+    match /companies/{companyId}/changes/{id} {
+      allow read: if isAdmin(companyId);
+    }
+
+    // ─── Rules: AnsweringRule, which the extension's holder writes ───────────────
+
+    function isClockTime(value) {
+      return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+    }
+
+    function isSchedule(schedule) {
+      return hasExactly(schedule, ['days', 'start', 'end'])
+        && schedule.days.size() in [1, 2, 3, 4, 5, 6, 7]
+        && schedule.days.hasOnly([1, 2, 3, 4, 5, 6, 7])
+        && isClockTime(schedule.start)
+        && isClockTime(schedule.end);
+    }
+
+    function isAnsweringRule(rule) {
+      return hasExactly(rule, ['id', 'extensionId', 'name', 'schedule', 'action', 'targetE164',
+          'targetId', 'ringSeconds', 'priority'])
+        && isText(rule.name, 1, 80)
+        && isSchedule(rule.schedule)
+        && rule.action in ['ring_app', 'ring_desk', 'ring_all', 'forward', 'voicemail', 'queue']
+        && (rule.targetE164 == null || isE164(rule.targetE164))
+        && (rule.targetId == null || rule.targetId.matches('[A-Za-z0-9][-A-Za-z0-9]{0,127}'))
+        && rule.ringSeconds is int && rule.ringSeconds >= 5 && rule.ringSeconds <= 60
+        && rule.priority is int;
+    }
+
+    match /companies/{companyId}/answeringRules/{ruleId} {
+      function ownsStoredRule() {
+        return resource == null
+          ? isMember(companyId)
+          : holdsExtension(companyId, resource.data.extensionId);
+      }
+
+      allow read: if ownsStoredRule() || isAdmin(companyId);
+      allow delete: if ownsStoredRule();
+      allow create, update: if ownsStoredRule()
+        && holdsExtension(companyId, request.resource.data.extensionId)
+        && request.resource.data.id == ruleId
+        && isAnsweringRule(request.resource.data);
+    }
+
+    // ─── Rules: CallLog and ActiveCall, which only the server writes ─────────────
+
+    match /companies/{companyId}/callLogs/{id} {
+      allow read: if holdsExtension(companyId, resource.data.extensionId);
+    }
+
+    match /companies/{companyId}/activeCalls/{id} {
+      allow read: if holdsExtension(companyId, resource.data.extensionId);
+    }
+
+    // ─── Rules: conversations, messages, tasks and marks ─────────────────────────
+
+    function isOwnOrGone(field) {
+      // Deleting twice, as after a lost acknowledgement, is no error.
+      return resource == null || resource.data[field] == request.auth.uid;
+    }
+
+    function hasFewFiles(data) {
+      return data.attachmentKeys is list
+        && data.files is list
+        && data.files.size() == data.attachmentKeys.size()
+        && data.files.size() <= 10;
+    }
+
+    function isMessageContent(message) {
+      return isText(message.text, message.files.size() > 0 ? 0 : 1, 4000)
+        && message.mentions is list
+        && message.mentions.size() <= 50
+        && hasFewFiles(message);
+    }
+
+    function isNewMessage(message) {
+      return hasExactly(message, ['id', 'conversationId', 'senderId', 'text', 'mentions',
+          'attachmentKeys', 'files', 'sentAt', 'editedAt'])
+        && message.senderId == request.auth.uid
+        && message.sentAt == request.time
+        && message.editedAt == null
+        && isMessageContent(message);
+    }
+
+    function isTaskContent(task) {
+      return isText(task.title, 1, 200)
+        && (task.due == null || task.due.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && hasFewFiles(task);
+    }
+
+    function isNewTask(task) {
+      return hasExactly(task, ['id', 'conversationId', 'authorId', 'title', 'assigneeId', 'due', 'done',
+          'attachmentKeys', 'files', 'createdAt'])
+        && task.authorId == request.auth.uid
+        && task.createdAt == request.time
+        && task.done == false
+        && isTaskContent(task);
+    }
+
+    match /companies/{companyId}/teamNames/{id} {
+      allow read: if isMember(companyId);
+    }
+
+    match /companies/{companyId}/inbox/{id} {
+      allow read: if isMember(companyId) && resource.data.userId == request.auth.uid;
+    }
+
+    match /companies/{companyId}/conversations/{conversationId} {
+      function conversation() {
+        return get(/databases/$(database)/documents/companies/$(companyId)/conversations/$(conversationId)).data;
+      }
+
+      function takesPart() {
+        return isMember(companyId) && request.auth.uid in conversation().memberIds;
+      }
+
+      // A direct chat's id names its pair, who may listen before its first message creates it.
+      function mayRead() {
+        let pair = conversationId.split('_');
+        return pair.size() == 2 ? isMember(companyId) && request.auth.uid in pair : takesPart();
+      }
+
+      function belongsHere(id) {
+        return request.resource.data.id == id && request.resource.data.conversationId == conversationId;
+      }
+
+      // Someone who has since left still counts, so that a task written offline is not refused.
+      function hasKnownAssignee(task) {
+        return task.assigneeId == null || task.assigneeId in conversation().memberNames;
+      }
+
+      function writesOwnMark(userId, field) {
+        return takesPart()
+          && userId == request.auth.uid
+          && hasExactly(request.resource.data, ['id', field])
+          && request.resource.data.id == userId;
+      }
+
+      allow get: if mayRead();
+
+      match /messages/{id} {
+        allow read: if mayRead();
+        allow create: if takesPart() && belongsHere(id) && isNewMessage(request.resource.data);
+        allow update: if takesPart()
+          && resource.data.senderId == request.auth.uid
+          && changesOnly(['text', 'mentions', 'editedAt'])
+          && request.resource.data.editedAt == request.time
+          && isMessageContent(request.resource.data);
+        allow delete: if takesPart() && isOwnOrGone('senderId');
+      }
+
+      match /tasks/{id} {
+        allow read: if mayRead();
+        allow create: if takesPart()
+          && belongsHere(id)
+          && isNewTask(request.resource.data)
+          && hasKnownAssignee(request.resource.data);
+        allow update: if takesPart()
+          && resource.data.authorId == request.auth.uid
+          && changesOnly(['title', 'assigneeId', 'due', 'attachmentKeys', 'files'])
+          && isTaskContent(request.resource.data)
+          && hasKnownAssignee(request.resource.data);
+        allow delete: if takesPart() && isOwnOrGone('authorId');
+      }
+
+      match /readMarks/{userId} {
+        allow read: if mayRead();
+        allow create, update: if writesOwnMark(userId, 'readAt')
+          && request.resource.data.readAt is int
+          && request.resource.data.readAt <= request.time.toMillis()
+          && (resource == null || request.resource.data.readAt >= resource.data.readAt);
+      }
+
+      match /typingMarks/{userId} {
+        allow read: if mayRead();
+        allow create, update: if writesOwnMark(userId, 'typedAt')
+          && request.resource.data.typedAt == request.time;
+        allow delete: if takesPart() && userId == request.auth.uid;
+      }
+    }
+
+    // ─── Rules: company set-up, which only the server writes ─────────────────────
+
+    match /companies/{companyId} {
+      allow get: if isMember(companyId);
+
+      match /{collection}/{id} {
+        allow read: if isMember(companyId)
+          && collection in ['extensions', 'voicemailBoxes', 'receptionists', 'queues', 'musicOnHold'];
+      }
+    }
+
+    match /phoneNumbers/{e164} {
+      allow read: if resource.data.companyId != null && isMember(resource.data.companyId);
+    }
+
+    // ─── Rules: Fax, which only the server writes ────────────────────────────────
+
+    match /companies/{companyId}/faxes/{id} {
+      // The app listens for a fax that it has queued before the server has made it.
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if holdsExtension(companyId, resource.data.extensionId);
+    }
+
+    // ─── Rules: Greeting; the company's own are written by the server ────────────
+
+    match /companies/{companyId}/greetings/{id} {
+      function isOwn(greeting) {
+        return isMember(companyId) && greeting.ownerId == request.auth.uid;
+      }
+
+      function isClipOfOwnExtension(mediaKey) {
+        let parts = mediaKey.split('/');
+        return parts.size() == 5
+          && parts[0:4] == [companyId, 'extension', me().extensionId, 'server']
+          && parts[4].matches('clip-[0-9a-f-]{36}[.]wav');
+      }
+
+      function isPersonalGreeting(data) {
+        return hasExactly(data, ['id', 'ownerId', 'kind', 'name', 'mediaKey', 'durationSec', 'waveform'])
+          && data.id == id
+          && data.kind == 'voicemail'
+          && isText(data.name, 1, 80)
+          && isClipOfOwnExtension(data.mediaKey)
+          && data.durationSec is int
+          && data.waveform is list
+          && data.waveform.size() <= 64;
+      }
+
+      function ownBoxId() {
+        return get(/databases/$(database)/documents/companies/$(companyId)/extensions/$(me().extensionId))
+          .data.voicemailBoxId;
+      }
+
+      function isHeardByCallers() {
+        return me().extensionId != null && voicemailBox(companyId, ownBoxId()).greetingId == id;
+      }
+
+      allow read: if isOwn(resource.data) || (isAdmin(companyId) && resource.data.ownerId == companyId);
+      allow create: if isOwn(request.resource.data) && isPersonalGreeting(request.resource.data);
+      allow update: if isOwn(resource.data)
+        && changesOnly(['name'])
+        && isText(request.resource.data.name, 1, 80);
+      allow delete: if isOwn(resource.data) && !isHeardByCallers();
+    }
+
+    // ─── Rules: meetings, who is in them, and their signals ──────────────────────
+
+    function mayMeet(companyId) {
+      return isMember(companyId)
+        && get(/databases/$(database)/documents/companies/$(companyId)).data.conferencing;
+    }
+
+    function isPresence(presence) {
+      return hasExactly(presence, ['id', 'micOn', 'cameraTurn', 'speakingTurn', 'seenAt'])
+        && presence.id == request.auth.uid
+        && presence.micOn is bool
+        && (presence.cameraTurn == null || presence.cameraTurn is int)
+        && presence.speakingTurn is int
+        && presence.seenAt == request.time;
+    }
+
+    function isSignal(signal) {
+      return hasExactly(signal, ['id', 'fromId', 'toId', 'toVisitId', 'attemptId', 'sdp', 'candidates'])
+        && signal.fromId == request.auth.uid
+        && signal.id == signal.fromId + '_' + signal.toId
+        && isText(signal.toVisitId, 1, 128)
+        && isText(signal.attemptId, 1, 128)
+        && isText(signal.sdp, 1, 40000)
+        && signal.candidates is list
+        && signal.candidates.size() <= 100;
+    }
+
+    match /companies/{companyId}/meetings/{meetingId} {
+      function isWelcome() {
+        return mayMeet(companyId) && !(request.auth.uid in
+          get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)).data.removedIds);
+      }
+
+      function isInVideoRoom() {
+        return isWelcome()
+          && get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)/attendees/$(request.auth.uid)).data.way == 'video';
+      }
+
+      // Any colleague who has the link may open it. Only those invited can find it without.
+      allow get: if mayMeet(companyId);
+      allow list: if mayMeet(companyId) && request.auth.uid in resource.data.memberIds;
+
+      match /attendees/{id} {
+        allow read: if isWelcome();
+      }
+
+      match /presences/{id} {
+        allow read: if isWelcome();
+        allow create, update: if isInVideoRoom() && id == request.auth.uid && isPresence(request.resource.data);
+      }
+
+      match /signals/{id} {
+        allow read: if isWelcome() && resource.data.toId == request.auth.uid;
+        allow create, update: if isInVideoRoom() && id == request.resource.data.id && isSignal(request.resource.data);
+      }
+    }
+
+    // ─── Rules: push registrations ───────────────────────────────────────────────
+
+    function isRegistration(data, userId, deviceId) {
+      return hasExactly(data, ['id', 'userId', 'platform', 'token', 'voipToken', 'refreshedAt'])
+        && data.id == deviceId
+        && data.userId == userId
+        && data.platform in ['ios', 'android']
+        && isText(data.token, 1, 1024)
+        && (data.voipToken == null || isText(data.voipToken, 1, 1024))
+        && data.refreshedAt is int;
+    }
+
+    match /users/{userId}/pushRegistrations/{deviceId} {
+      allow read, delete: if isSelf(userId);
+      allow create, update: if isSelf(userId)
+        && isRegistration(request.resource.data, userId, deviceId);
+    }
+
+    // ─── Rules: User ─────────────────────────────────────────────────────────────
+
+    function isPreferences(preferences) {
+      return hasExactly(preferences,
+          ['callerId', 'callMode', 'confirmCallBack', 'blockedNumbers', 'mutedNotifications'])
+        && (preferences.callerId == null || isE164(preferences.callerId))
+        && preferences.callMode in ['voip', 'carrier']
+        && preferences.confirmCallBack is bool
+        && preferences.blockedNumbers is list
+        && preferences.blockedNumbers.size() <= 500
+        && preferences.mutedNotifications.hasOnly(['missedCall', 'voicemail', 'fax', 'chat', 'mention', 'meeting']);
+    }
+
+    match /users/{userId} {
+      // Someone who was never invited, or was removed, may learn just that.
+      allow get: if request.auth != null && request.auth.uid == userId && resource == null;
+      allow read: if isSelf(userId) || isAdmin(resource.data.companyId);
+      allow update: if isSelf(userId)
+        && changesOnly(['displayName', 'preferences'])
+        && isText(request.resource.data.displayName, 1, 80)
+        && isPreferences(request.resource.data.preferences);
+    }
+
+    // ─── Rules: Voicemail and a box's settings, which only the server writes ─────
+
+    function voicemailBox(companyId, boxId) {
+      return get(/databases/$(database)/documents/companies/$(companyId)/voicemailBoxes/$(boxId)).data;
+    }
+
+    function isBoxMember(companyId, boxId) {
+      return isMember(companyId)
+        && me().extensionId in voicemailBox(companyId, boxId).memberExtensionIds;
+    }
+
+    match /companies/{companyId}/voicemails/{id} {
+      // An old push may name a message that has been purged.
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if isBoxMember(companyId, resource.data.boxId);
+    }
+
+    match /companies/{companyId}/voicemailSettings/{boxId} {
+      allow get: if isBoxMember(companyId, boxId);
+    }
+  }
+}
