@@ -7,6 +7,5 @@ export * from './admin/functions';
 export * from './calls/functions';
 export * from './chat/functions';
 export * from './fax/functions';
-export * from './meetings/functions';
 export * from './sso/functions';
 export * from './voicemail/functions';

@@ -88,6 +88,17 @@ test.each(['', 'anonymous', '102', 'a/b'])(
 );
 
 describe('forwarding', () => {
+  test('asks for a key on the verified mobile, and on no other number', async () => {
+    office.addRule(robin, { action: 'forward', targetE164: MOBILE });
+    expect((await dialOut(office, sam.app, '101')).step).not.toHaveProperty('confirm');
+
+    robin.user.mobileNumber = MOBILE;
+    expect((await dialOut(office, sam.app, '101')).step).toMatchObject({
+      number: MOBILE,
+      confirm: ['followme/no-recording', 'followme/options'],
+    });
+  });
+
   test('shows the business number, and hides the mobile and the rule from a colleague', async () => {
     office.addRule(robin, { action: 'forward', targetE164: MOBILE, name: 'At the clinic' });
     const call = await dialOut(office, sam.app, '101');

@@ -76,8 +76,10 @@ export async function forward(
     payerId: user.id,
     usualCallerId: () => chooseCallerId(flow, owner, null),
   };
+  // Without the key, a business message could land in the mobile's personal voicemail.
+  const asksForKey = targetE164 === user.mobileNumber && user.preferences.confirmCallBack;
   const next = await forwardToNumber(flow, leg, forwarding, (plan) =>
-    screenAndRing(flow, leg, extension, plan),
+    screenAndRing(flow, leg, extension, plan, asksForKey),
   );
   return next ?? voicemailOf(extension);
 }

@@ -29,12 +29,12 @@ async function ringExtension(
   flow: Flow,
   leg: Leg,
   ring: ExtensionRing,
-  isScreened: boolean,
+  asksForKey: boolean,
 ): Promise<Step> {
   note(flow, describeRinging(ring.targets), ring.extensionId);
   leg.activity = { kind: 'ringing', otherwise: { kind: 'voicemailBox', target: ring.boxId } };
   const step = await startRing(flow, leg, ring);
-  if (!isScreened) return step;
+  if (!asksForKey) return step;
 
   const introduction = leg.spokenName
     ? [...say('priv-callpending'), `recording:${leg.spokenName}`]
@@ -51,10 +51,13 @@ export async function screenAndRing(
   leg: Leg,
   extension: Extension,
   plan: RingPlan,
+  alwaysAsksForKey: boolean = false,
 ): Promise<Step> {
   const ring = { ...plan, extensionId: extension.id, boxId: extension.voicemailBoxId };
   const isScreened = extension.screeningOn && !(await isKnown(flow, leg, extension.id));
-  if (!isScreened || leg.spokenName) return ringExtension(flow, leg, ring, isScreened);
+  if (!isScreened || leg.spokenName) {
+    return ringExtension(flow, leg, ring, isScreened || alwaysAsksForKey);
+  }
 
   note(flow, 'asked for the caller’s name');
   leg.activity = { kind: 'givingName', ring };

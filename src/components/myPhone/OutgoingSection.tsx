@@ -65,7 +65,7 @@ export function OutgoingSection(): ReactNode {
         <SwitchRow
           icon="keypad-outline"
           title="Press 1 to connect"
-          detail="Keeps your personal voicemail out of carrier calls"
+          detail="Keeps your personal voicemail out of business calls"
           on={user.preferences.confirmCallBack}
           onChange={(confirmCallBack) => change.run({ confirmCallBack })}
         />

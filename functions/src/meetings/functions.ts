@@ -1,3 +1,0 @@
-// ─── Functions: meetings triggers and schedules ──────────────────────────────
-
-export {};
