@@ -23,7 +23,9 @@ const NO_COUNTRY = '';
 function stockEntry(text: string, type: NumberType): PhoneNumber {
   const read = readDialString(text, NO_COUNTRY);
   const e164 = read.kind === 'external' && !read.postDial ? read.e164 : '';
-  const country = parsePhoneNumberFromString(e164)?.country;
+  const number = parsePhoneNumberFromString(e164);
+  // A range that is newer than the library's data counts as its calling code's main country.
+  const country = number?.country ?? number?.getPossibleCountries()[0];
   if (!country) {
     throw new Error(`'${text}' is not a full number like +442079460000. Nothing was added.`);
   }

@@ -3,12 +3,14 @@
 import './environment';
 
 import { randomInt, randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
 
 import { putCompany, putExtension, putNumber, putUser } from '../../dev/seed/builders';
 import type { Company } from '../../domain/model/company';
 import type { Extension } from '../../domain/model/extension';
 import type { PhoneNumber } from '../../domain/model/phoneNumber';
 import type { User } from '../../domain/model/user';
+import { STACK_FOLDER } from './folders';
 
 export type Person = User & { password: string };
 export type Employee = Person & { extensionId: string; extension: Extension };
@@ -19,8 +21,12 @@ const ALREADY_EXISTS = 6;
 
 const threeDigits = () => String(randomInt(1000)).padStart(3, '0');
 
-/** A fictional mobile number, for an outside caller or an employee's own phone. */
-export const someMobile = () => `+447700900${threeDigits()}`;
+/** A fictional mobile number that no other test has had, since limits are counted by number. */
+export function someMobile(): string {
+  const e164 = `+447700900${threeDigits()}`;
+  const isFirstUse = mkdirSync(`${STACK_FOLDER}/mobiles/${e164}`, { recursive: true });
+  return isFirstUse ? e164 : someMobile();
+}
 
 export const addCompany = (details: Partial<Company> = {}) =>
   putCompany({ name: 'Alder & Finch', ...details });

@@ -52,6 +52,12 @@ test('a request for a number reaches the operator, and closes when the company t
   expect(await findRow(NUMBER_REQUESTS, numberRequestId(company.id, 'local'))).toBeUndefined();
 });
 
+test('a number from a range that the library does not know is stocked', async () => {
+  await runOperator('add-numbers', 'local', '+44 7700 900999');
+  expect(await findRow(PHONE_NUMBERS, '+447700900999')).toMatchObject({ country: 'GB' });
+  await refTo(PHONE_NUMBERS, '+447700900999').delete();
+});
+
 test('an admin from another company is refused, and no lock is left behind', async () => {
   const { admin } = await addOffice();
   expect(await createCompanyAs(admin.email)).toEqual({
