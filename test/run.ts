@@ -39,7 +39,7 @@ void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async (
   const servers = onAsterisk ? [...standIns({ except: 'switch' }), startAsterisk] : standIns();
   await Promise.all([
     start(startEmulators, serveApp, ...servers).then(warmUpFunctions),
-    mode !== 'stack' && exportApp(fromRoot('dev'), ['--platform', 'web']),
+    !['stack', 'jest'].includes(mode) && exportApp(fromRoot('dev'), ['--platform', 'web']),
   ]);
 
   if (mode === 'stack') {
@@ -48,8 +48,9 @@ void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async (
   }
   if (mode === 'bench') return run('playwright', ['test', '--config=bench', ...args]);
 
-  const jestCode = mode === 'all' ? await run('jest', ['--maxWorkers=2']) : 0;
+  if (mode === 'jest') return run('jest', ['--maxWorkers=2', '--silent', ...args]);
+
   const projects = onAsterisk ? ['calls', 'asterisk'] : ['app', 'calls'];
   const selection = projects.map((name) => `--project=${name}`);
-  return (await run('playwright', ['test', ...selection, ...args])) || jestCode;
+  return run('playwright', ['test', ...selection, ...args]);
 });
