@@ -21,7 +21,7 @@ test('acceptance 4: a call on baresip switches to the app, and the desk leg ends
     await customer.hears(TONES.high);
     await button(page, 'Switch to mobile').click();
 
-    await expect.poll(desk.output).toMatch(/Call with .* terminated/);
+    await expect.poll(desk.output).toMatch(/session closed/);
     await customer.hears(APP_TONE);
     await expectToHear(page, TONES.low);
     await expect
