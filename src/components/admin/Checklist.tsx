@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 
 import { useChecklist } from '../../hooks/admin/useChecklist';
 import { GlyphTile } from '../ui/GlyphTile';
+import { LinkRow } from '../ui/LinkRow';
 import { Pane } from '../ui/Pane';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { DigitTile } from './DigitTile';
-import { DoorRow } from './DoorRow';
 
 export function Checklist(): ReactNode {
   const steps = useChecklist();
@@ -29,7 +29,7 @@ export function Checklist(): ReactNode {
         <ProgressBar label="Set-up" done={doneCount} total={steps.length} />
       </Pane>
       {steps.map((step, index) => (
-        <DoorRow
+        <LinkRow
           key={step.title}
           title={step.title}
           detail={step.done ? 'Done' : step.detail}

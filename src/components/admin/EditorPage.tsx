@@ -10,7 +10,6 @@ import { ReferencesSheet } from './ReferencesSheet';
 
 interface EditorPageProps {
   title: string;
-  subtitle?: string;
   submission: SubmissionStatus;
   submitLabel?: string;
   /** Null for something that has not been saved yet. */

@@ -4,9 +4,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Reference } from '../../../domain/admin/references';
+import { LinkRow } from '../ui/LinkRow';
 import { Sheet } from '../ui/Sheet';
 import { Words } from '../ui/Words';
-import { DoorRow } from './DoorRow';
 import { SUBJECT_ICONS } from './subjectIcons';
 
 interface ReferencesSheetProps {
@@ -49,7 +49,7 @@ export function ReferencesSheet({ references, onClose }: ReferencesSheetProps): 
         again.
       </Words>
       {references.map((reference) => (
-        <DoorRow
+        <LinkRow
           key={`${reference.kind}/${reference.id}`}
           icon={SUBJECT_ICONS[reference.kind]}
           title={reference.name}

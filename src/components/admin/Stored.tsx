@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { Collection } from '../../../domain/collection';
 import { useLiveDocument } from '../../hooks/data/useLiveDocument';
-import { Pending } from '../list/Pending';
-import { Page } from '../page/Page';
+import { MissingPage, wasDeleted } from '../page/MissingPage';
 
 interface StoredProps<Row> {
   title: string;
@@ -18,16 +17,5 @@ interface StoredProps<Row> {
 export function Stored<Row>({ title, collection, id, children }: StoredProps<Row>): ReactNode {
   const { row, ...status } = useLiveDocument(collection, id);
   if (row || !id) return children(row);
-  return (
-    <Page title={title}>
-      <Pending
-        status={status}
-        empty={{
-          icon: 'trash-outline',
-          title: 'This has been deleted',
-          hint: 'Go back to the list.',
-        }}
-      />
-    </Page>
-  );
+  return <MissingPage title={title} status={status} empty={wasDeleted(title.toLowerCase())} />;
 }

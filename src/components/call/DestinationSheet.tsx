@@ -2,7 +2,6 @@
 
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { CallCommand } from '../../../domain/api/callControl';
 import { readDialString } from '../../../domain/dialling';
@@ -12,16 +11,15 @@ import { useAccount } from '../../context/AccountContext';
 import { useDirectory } from '../../hooks/directory/useDirectory';
 import { commandCall } from '../../services/calling/callCommands';
 import type { Call } from '../../services/calling/machine/call';
-import { SPACE } from '../../theme/metrics';
 import { failureMessage } from '../../utils/failure';
 import { LiveList } from '../list/LiveList';
 import { SearchBox } from '../list/SearchBox';
+import { Gutters } from '../ui/Gutters';
 import { Monogram } from '../ui/Monogram';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
-import { Stack } from '../ui/Stack';
 
 type Way = Extract<CallCommand, { to: string }>['kind'];
 
@@ -83,7 +81,7 @@ export default function DestinationSheet({
       title={purpose === 'add' ? 'Add a person' : 'Transfer the call'}
       onClose={onClose}
     >
-      <Stack gap="row" style={styles.gutters}>
+      <Gutters>
         {purpose === 'transfer' && (
           <Segments<Way>
             as="radio"
@@ -108,7 +106,7 @@ export default function DestinationSheet({
             onPress={() => send.mutate(outside)}
           />
         )}
-      </Stack>
+      </Gutters>
       {!outside && (
         <LiveList
           list={{ ...directory, rows: colleagues }}
@@ -123,5 +121,3 @@ export default function DestinationSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ gutters: { paddingHorizontal: SPACE.gutter } });

@@ -1,13 +1,12 @@
 // ─── Component: picks colleagues to add to a team ────────────────────────────
 
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Extension } from '../../../domain/model/extension';
-import { SPACE } from '../../theme/metrics';
 import { countText } from '../../utils/countText';
 import { DirectoryPicker } from '../directory/DirectorySheet';
 import { Button } from '../ui/Button';
+import { Gutters } from '../ui/Gutters';
 import { Sheet } from '../ui/Sheet';
 
 export interface Colleague {
@@ -55,15 +54,16 @@ export function AddPeopleButton({ memberIds, busy, onAdd }: AddPeopleButtonProps
           isTicked={({ userId }) => ticked.some((person) => person.userId === userId)}
           isOffered={({ userId }) => userId !== null && !memberIds.includes(userId)}
         />
-        <Button
-          label={ticked.length > 0 ? `Add ${countText(ticked.length, 'person', 'people')}` : 'Add'}
-          disabled={ticked.length === 0}
-          onPress={add}
-          style={styles.add}
-        />
+        <Gutters below>
+          <Button
+            label={
+              ticked.length > 0 ? `Add ${countText(ticked.length, 'person', 'people')}` : 'Add'
+            }
+            disabled={ticked.length === 0}
+            onPress={add}
+          />
+        </Gutters>
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({ add: { margin: SPACE.gutter } });

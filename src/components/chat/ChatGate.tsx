@@ -7,8 +7,7 @@ import { useInbox } from '../../hooks/chat/useInbox';
 import { useOpenChat } from '../../hooks/chat/useOpenChat';
 import { useParams } from '../../navigation/useParams';
 import { forgetConversation } from '../../services/chat/forgetConversation';
-import { Pending } from '../list/Pending';
-import { Page } from '../page/Page';
+import { MissingPage } from '../page/MissingPage';
 import { ClosedTeam, NOT_A_MEMBER } from './ClosedTeam';
 
 /** A refused listener never recovers, so it is started again when the inbox shows a new joining. */
@@ -37,11 +36,7 @@ export function ChatGate({ children }: { children: ReactNode }): ReactNode {
 
   if (shutOut) return <ClosedTeam teamId={conversationId} />;
   if (!chat) {
-    return (
-      <Page title="Chat">
-        <Pending status={status} empty={NOT_A_MEMBER} />
-      </Page>
-    );
+    return <MissingPage title="Chat" status={status} empty={NOT_A_MEMBER} />;
   }
   return (
     <ChatContext key={conversationId} value={chat}>

@@ -1,11 +1,10 @@
 // ─── Component: picks a number from the phone's own contacts ─────────────────
 
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { DeviceContact } from '../../../domain/contacts/deviceContacts';
-import { SPACE } from '../../theme/metrics';
 import { SearchBox } from '../list/SearchBox';
+import { Gutters } from '../ui/Gutters';
 import { Monogram } from '../ui/Monogram';
 import { Row } from '../ui/Row';
 import { Sheet, type SheetProps } from '../ui/Sheet';
@@ -41,12 +40,10 @@ export function DeviceContactSheet({ open, onClose, onPick }: DeviceContactSheet
 
   return (
     <Sheet tall open={open} title="Device contacts" onClose={onClose}>
-      <View style={styles.search}>
+      <Gutters>
         <SearchBox label="Search by name or number" value={search} onChange={setSearch} />
-      </View>
+      </Gutters>
       <DeviceContactList search={search} renderRow={renderNumbers} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: SPACE.gutter } });

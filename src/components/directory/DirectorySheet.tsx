@@ -1,14 +1,13 @@
 // ─── Directory: a sheet for choosing colleagues ──────────────────────────────
 
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Extension } from '../../../domain/model/extension';
 import { useDirectory } from '../../hooks/directory/useDirectory';
-import { SPACE } from '../../theme/metrics';
 import { LiveList } from '../list/LiveList';
 import { SearchBox } from '../list/SearchBox';
 import { Button } from '../ui/Button';
+import { Gutters } from '../ui/Gutters';
 import { Monogram } from '../ui/Monogram';
 import { OptionRow } from '../ui/OptionRow';
 import { Row } from '../ui/Row';
@@ -41,9 +40,9 @@ export function DirectoryPicker({ onPick, isTicked, isOffered }: DirectoryPicker
 
   return (
     <>
-      <View style={styles.gutters}>
+      <Gutters>
         <SearchBox label="Search by name or extension" value={search} onChange={setSearch} />
-      </View>
+      </Gutters>
       <LiveList
         list={isOffered ? { ...directory, rows: directory.rows.filter(isOffered) } : directory}
         renderRow={renderRow}
@@ -73,12 +72,11 @@ export function DirectorySheet({
   return (
     <Sheet tall open={open} title={title} onClose={onClose}>
       <DirectoryPicker {...picker} onPick={pick} />
-      {picker.isTicked && <Button label="Done" onPress={onClose} style={styles.done} />}
+      {picker.isTicked && (
+        <Gutters below>
+          <Button label="Done" onPress={onClose} />
+        </Gutters>
+      )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  gutters: { paddingHorizontal: SPACE.gutter },
-  done: { margin: SPACE.gutter },
-});

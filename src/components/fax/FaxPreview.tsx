@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { LEAST_ZOOM, MOST_ZOOM } from '../../../pdfViewer/messages';
 import { usePdfViewer } from '../../hooks/fax/usePdfViewer';
-import type { IconName } from '../../theme/iconName';
 import { CORNER, LIFT, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { Pending } from '../list/Pending';
-import { Glyph } from '../ui/Glyph';
+import { GlyphButton } from '../ui/GlyphButton';
 import { Stack } from '../ui/Stack';
-import { Tap, type TapProps } from '../ui/Tap';
 import { Words } from '../ui/Words';
 import { PdfFrame } from './PdfFrame';
 
@@ -24,14 +22,6 @@ interface FaxPreviewProps {
 }
 
 const ZOOM_STEP = 1.6;
-
-function Tool({ icon, ...tap }: TapProps & { icon: IconName }): ReactNode {
-  return (
-    <Tap {...tap} style={useStyles().tool}>
-      <Glyph name={icon} size={22} />
-    </Tap>
-  );
-}
 
 export function FaxPreview({ mediaKey, pages, expanded, onExpand }: FaxPreviewProps): ReactNode {
   const styles = useStyles();
@@ -53,21 +43,21 @@ export function FaxPreview({ mediaKey, pages, expanded, onExpand }: FaxPreviewPr
           <Words kind="label" maxFontSizeMultiplier={1.3} style={styles.place}>
             {`Page ${page} of ${pages}`}
           </Words>
-          <Tool
+          <GlyphButton
             icon="remove"
-            aria-label="Zoom out"
+            label="Zoom out"
             disabled={zoom <= LEAST_ZOOM}
             onPress={() => zoomTo(zoom / ZOOM_STEP)}
           />
-          <Tool
+          <GlyphButton
             icon="add"
-            aria-label="Zoom in"
+            label="Zoom in"
             disabled={zoom >= MOST_ZOOM}
             onPress={() => zoomTo(zoom * ZOOM_STEP)}
           />
-          <Tool
+          <GlyphButton
             icon={expanded ? 'contract-outline' : 'expand-outline'}
-            aria-label={expanded ? 'Leave full screen' : 'Full screen'}
+            label={expanded ? 'Leave full screen' : 'Full screen'}
             onPress={() => onExpand(!expanded)}
           />
         </Stack>
@@ -89,5 +79,4 @@ const useStyles = themedStyles(({ raised, hairline }) => ({
     boxShadow: LIFT.card,
   },
   place: { paddingLeft: SPACE.gutter, paddingRight: SPACE.xs },
-  tool: { alignItems: 'center', justifyContent: 'center' },
 }));

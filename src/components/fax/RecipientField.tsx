@@ -2,13 +2,11 @@
 
 import { useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import type { FaxDraft } from '../../services/fax/draft';
 import { DeviceContactSheet } from '../contacts/DeviceContactSheet';
 import { PhoneField } from '../form/TextField';
-import { Glyph } from '../ui/Glyph';
-import { Tap } from '../ui/Tap';
+import { GlyphButton } from '../ui/GlyphButton';
 
 interface RecipientFieldProps {
   form: UseFormReturn<FaxDraft, unknown, FaxDraft>;
@@ -23,13 +21,11 @@ export function RecipientField({ form }: RecipientFieldProps): ReactNode {
         name="to"
         label="Recipient’s fax number"
         trailing={
-          <Tap
-            aria-label="Choose from contacts"
+          <GlyphButton
+            icon="person-add-outline"
+            label="Choose from contacts"
             onPress={() => setPicking(true)}
-            style={styles.picker}
-          >
-            <Glyph name="person-circle-outline" size={26} />
-          </Tap>
+          />
         }
       />
       <DeviceContactSheet
@@ -42,7 +38,3 @@ export function RecipientField({ form }: RecipientFieldProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { alignItems: 'center', justifyContent: 'center' },
-});

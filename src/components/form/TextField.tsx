@@ -2,10 +2,8 @@
 
 import { useState, type ReactNode } from 'react';
 import { Controller, type FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
-import { Glyph } from '../ui/Glyph';
-import { Tap } from '../ui/Tap';
+import { GlyphButton } from '../ui/GlyphButton';
 import { Labelled, type Binding } from './Labelled';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -63,16 +61,13 @@ export function PasswordField<Values extends FieldValues, Valid>(
       {...field}
       secureTextEntry={!shown}
       trailing={
-        <Tap
-          aria-label={shown ? 'Hide' : 'Show'}
+        <GlyphButton
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          tone="quiet"
+          label={shown ? 'Hide' : 'Show'}
           onPress={() => setShown(!shown)}
-          style={styles.eye}
-        >
-          <Glyph name={shown ? 'eye-off-outline' : 'eye-outline'} tone="quiet" />
-        </Tap>
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ eye: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,11 +1,9 @@
 // ─── List: a search field ────────────────────────────────────────────────────
 
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { TextBox } from '../form/TextBox';
-import { Glyph } from '../ui/Glyph';
-import { Tap } from '../ui/Tap';
+import { GlyphButton } from '../ui/GlyphButton';
 
 interface SearchBoxProps {
   label: string;
@@ -27,13 +25,14 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode
       icon="search"
       trailing={
         value !== '' && (
-          <Tap aria-label="Clear search" onPress={() => onChange('')} style={styles.clear}>
-            <Glyph name="close-circle" tone="quiet" />
-          </Tap>
+          <GlyphButton
+            icon="close-circle"
+            tone="quiet"
+            label="Clear search"
+            onPress={() => onChange('')}
+          />
         )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ clear: { alignItems: 'center', justifyContent: 'center' } });

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
+import { Gutters } from '../ui/Gutters';
 import { Stack } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Words } from '../ui/Words';
@@ -54,11 +55,7 @@ export function Page({
         </Stack>
       </Stack>
       <OfflineBar />
-      {controls && (
-        <Stack gap="row" style={styles.controls}>
-          {controls}
-        </Stack>
-      )}
+      {controls && <Gutters>{controls}</Gutters>}
       {children}
       {footer && (
         <Stack gap="row" style={styles.footer}>
@@ -78,7 +75,6 @@ const useStyles = themedStyles(({ hairline }) => ({
   },
   back: { justifyContent: 'center' },
   actions: { minWidth: TOUCH_TARGET },
-  controls: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
   footer: {
     padding: SPACE.gutter,
     paddingTop: SPACE.row,

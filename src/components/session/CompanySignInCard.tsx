@@ -6,10 +6,10 @@ import { ssoOperations } from '../../../domain/api/sso';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { signInThroughCompany } from '../../services/session/companySignIn';
 import { SubmitButton } from '../form/SubmitButton';
-import { EmailField } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { Doorway } from './Doorway';
 import type { WelcomeCardProps } from './welcomeCard';
+import { WorkEmailField } from './WorkEmailField';
 
 export function CompanySignInCard({ email, turnTo }: WelcomeCardProps): ReactNode {
   const submission = useSubmission({
@@ -21,11 +21,9 @@ export function CompanySignInCard({ email, turnTo }: WelcomeCardProps): ReactNod
 
   return (
     <Doorway title="Company sign-in" hint="We’ll take you to your company’s own sign-in page.">
-      <EmailField
+      <WorkEmailField
         control={control}
         name="email"
-        label="Work e-mail"
-        autoComplete="username"
         enterKeyHint="go"
         onSubmitEditing={submission.submit}
       />

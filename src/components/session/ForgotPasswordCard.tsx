@@ -6,11 +6,11 @@ import { accountOperations } from '../../../domain/api/account';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { perform } from '../../services/server';
 import { SubmitButton } from '../form/SubmitButton';
-import { EmailField } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Doorway } from './Doorway';
 import type { WelcomeCardProps } from './welcomeCard';
+import { WorkEmailField } from './WorkEmailField';
 
 export function ForgotPasswordCard({ email, turnTo }: WelcomeCardProps): ReactNode {
   const [sentTo, setSentTo] = useState<string>();
@@ -26,11 +26,9 @@ export function ForgotPasswordCard({ email, turnTo }: WelcomeCardProps): ReactNo
 
   return (
     <Doorway title="Reset your password" hint="We’ll e-mail you a link to choose a new one.">
-      <EmailField
+      <WorkEmailField
         control={control}
         name="email"
-        label="Work e-mail"
-        autoComplete="username"
         enterKeyHint="send"
         onSubmitEditing={submission.submit}
       />

@@ -7,10 +7,11 @@ import { emailField } from '../../../domain/model/fields';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { signInWithPassword } from '../../services/session/credentials';
 import { SubmitButton } from '../form/SubmitButton';
-import { EmailField, PasswordField } from '../form/TextField';
+import { PasswordField } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { Doorway } from './Doorway';
 import type { WelcomeCardProps } from './welcomeCard';
+import { WorkEmailField } from './WorkEmailField';
 
 const schema = z.object({ email: emailField, password: z.string().min(1, 'Enter your password.') });
 
@@ -24,11 +25,9 @@ export function SignInCard({ email, turnTo }: WelcomeCardProps): ReactNode {
 
   return (
     <Doorway title="Sign in" hint="Your business line, on your own phone.">
-      <EmailField
+      <WorkEmailField
         control={control}
         name="email"
-        label="Work e-mail"
-        autoComplete="username"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />

@@ -93,7 +93,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.round,
     backgroundColor: palette.fieldRim,
   },
-  bar: { paddingLeft: SPACE.lg, paddingRight: SPACE.gutter, paddingBottom: SPACE.sm },
+  bar: { paddingLeft: SPACE.lg, paddingRight: SPACE.gutter, paddingBottom: SPACE.xs },
   title: { flex: 1 },
-  content: { gap: SPACE.row, padding: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+  content: { gap: SPACE.row, padding: SPACE.gutter, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
 }));

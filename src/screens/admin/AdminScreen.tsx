@@ -4,10 +4,10 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Checklist } from '../../components/admin/Checklist';
-import { DoorRow } from '../../components/admin/DoorRow';
 import { SUBJECT_ICONS } from '../../components/admin/subjectIcons';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { Section } from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
 import type { AdminDoor } from '../../navigation/routes/admin';
@@ -119,7 +119,7 @@ export default function AdminScreen(): ReactNode {
         {Object.entries(SECTIONS).map(([title, doors]) => (
           <Section key={title} title={title}>
             {doors.map(({ to, ...door }) => (
-              <DoorRow key={to} {...door} onPress={() => dispatch(CommonActions.navigate(to))} />
+              <LinkRow key={to} {...door} onPress={() => dispatch(CommonActions.navigate(to))} />
             ))}
           </Section>
         ))}

@@ -10,7 +10,7 @@ import { ConversationAvatar } from '../../components/chat/ConversationAvatar';
 import { TeamMembers } from '../../components/chat/TeamMembers';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
-import { Row } from '../../components/ui/Row';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { Stack } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Words } from '../../components/ui/Words';
@@ -58,14 +58,14 @@ function Details(): ReactNode {
           </Words>
         </Stack>
         <Stack gap="sm">
-          <Row
+          <LinkRow
             icon="checkbox-outline"
             title="Tasks"
             onPress={() => navigation.navigate('Tasks', params)}
           />
           {!startsChatWith && <MuteRow />}
           {isTeam && (
-            <Row
+            <LinkRow
               icon="create-outline"
               title="Rename team"
               onPress={() => navigation.navigate('RenameTeam', params)}

@@ -2,15 +2,14 @@
 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { directChatId } from '../../../domain/chat/conversations';
 import type { Extension } from '../../../domain/model/extension';
 import { DirectoryPicker } from '../../components/directory/DirectorySheet';
 import { Page } from '../../components/page/Page';
-import { Row } from '../../components/ui/Row';
+import { Gutters } from '../../components/ui/Gutters';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { useAccount } from '../../context/AccountContext';
-import { SPACE } from '../../theme/metrics';
 
 export default function NewChatScreen(): ReactNode {
   const { user } = useAccount();
@@ -24,14 +23,14 @@ export default function NewChatScreen(): ReactNode {
 
   return (
     <Page title="New chat">
-      <View style={styles.team}>
-        <Row
+      <Gutters>
+        <LinkRow
           icon="people-outline"
           title="New team"
           detail="A group with its own tasks and #mention"
           onPress={() => navigation.dispatch(StackActions.replace('NewTeam'))}
         />
-      </View>
+      </Gutters>
       <DirectoryPicker
         onPick={chatWith}
         isOffered={({ userId }) => userId !== null && userId !== user.id}
@@ -39,5 +38,3 @@ export default function NewChatScreen(): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ team: { padding: SPACE.gutter } });

@@ -8,7 +8,7 @@ import { FaxPreview } from '../../components/fax/FaxPreview';
 import { FaxStatusCard } from '../../components/fax/FaxStatusCard';
 import { UnsentFaxActions } from '../../components/fax/UnsentFaxActions';
 import { UnsentFaxContents } from '../../components/fax/UnsentFaxContents';
-import { Pending } from '../../components/list/Pending';
+import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { Page } from '../../components/page/Page';
 import { Stack } from '../../components/ui/Stack';
 import { useAccount } from '../../context/AccountContext';
@@ -57,16 +57,5 @@ export default function FaxScreen(): ReactNode {
   const { row: fax, ...status } = useFax(useParams<'Fax'>().faxId);
   if (fax) return <FaxDetail key={fax.id} fax={fax} />;
 
-  return (
-    <Page title="Fax">
-      <Pending
-        status={status}
-        empty={{
-          icon: 'trash-outline',
-          title: 'This fax was deleted',
-          hint: 'Go back to see your other faxes.',
-        }}
-      />
-    </Page>
-  );
+  return <MissingPage title="Fax" status={status} empty={wasDeleted('fax')} />;
 }

@@ -6,10 +6,9 @@ import { useState, type ReactNode } from 'react';
 
 import type { AnsweringRule } from '../../../domain/model/answeringRule';
 import { FormPage } from '../../components/form/FormPage';
-import { Pending } from '../../components/list/Pending';
 import { draftOf, ruleDraftSchema } from '../../components/myPhone/ruleDraft';
 import { RuleFields } from '../../components/myPhone/RuleFields';
-import { Page } from '../../components/page/Page';
+import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { Button } from '../../components/ui/Button';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
@@ -72,18 +71,7 @@ export default function RuleEditorScreen(): ReactNode {
   const rule = list.rows.find(({ id }) => id === ruleId);
 
   if (list.loading || (ruleId && !rule)) {
-    return (
-      <Page title="Edit rule">
-        <Pending
-          status={list}
-          empty={{
-            icon: 'git-branch-outline',
-            title: 'This rule was deleted',
-            hint: 'Go back to see the others.',
-          }}
-        />
-      </Page>
-    );
+    return <MissingPage title="Edit rule" status={list} empty={wasDeleted('rule')} />;
   }
   const priority = rule?.priority ?? (list.rows.at(-1)?.priority ?? 0) + 1;
   return <RuleForm extensionId={extensionId} rule={rule} priority={priority} />;

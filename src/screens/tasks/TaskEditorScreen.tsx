@@ -6,7 +6,7 @@ import { shortened } from '../../../domain/chat/previews';
 import { wellFormedMessage } from '../../../domain/chat/wellFormed';
 import { MAX_TASK_TITLE_LENGTH, messagesOf } from '../../../domain/model/chat';
 import { ChatGate } from '../../components/chat/ChatGate';
-import { MissingTask } from '../../components/tasks/MissingTask';
+import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { TaskForm, type TaskValues } from '../../components/tasks/TaskForm';
 import { useChat } from '../../context/ChatContext';
 import { useListedRow } from '../../hooks/chat/useListedRow';
@@ -18,7 +18,7 @@ const BLANK: TaskValues = { title: '', assigneeId: null, due: null, files: [] };
 
 function ExistingTask({ taskId }: { taskId: string }): ReactNode {
   const { row, ...status } = useTask(taskId);
-  if (!row) return <MissingTask status={status} />;
+  if (!row) return <MissingPage title="Task" status={status} empty={wasDeleted('task')} />;
   const { title, assigneeId, due, files } = row;
   return <TaskForm taskId={taskId} initial={{ title, assigneeId, due, files }} />;
 }
@@ -30,8 +30,10 @@ function TaskFromMessage({ messageId }: { messageId: string }): ReactNode {
   // Held on to, so that the form outlives the message's deletion.
   const [message, setMessage] = useState(row);
   if (row && !message) setMessage(row);
-  if (!message)
-    return status.loading ? <MissingTask status={status} /> : <TaskForm initial={BLANK} />;
+  if (!message && status.loading) {
+    return <MissingPage title="New task" status={status} empty={wasDeleted('message')} />;
+  }
+  if (!message) return <TaskForm initial={BLANK} />;
 
   const { text, mentions, files } = wellFormedMessage(message);
   const assigneeId = mentions.find(({ id }) => conversation.memberIds.includes(id))?.id ?? null;

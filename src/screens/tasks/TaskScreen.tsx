@@ -7,10 +7,10 @@ import { memberName } from '../../../domain/chat/conversations';
 import { ChatGate } from '../../components/chat/ChatGate';
 import { FilePreview } from '../../components/chat/files/FilePreview';
 import { RetryButton } from '../../components/chat/RetryButton';
+import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { dueDayOf } from '../../components/tasks/dueText';
-import { MissingTask } from '../../components/tasks/MissingTask';
 import { Button } from '../../components/ui/Button';
 import { Fact } from '../../components/ui/Fact';
 import { Pane } from '../../components/ui/Pane';
@@ -65,7 +65,7 @@ function TaskPage(): ReactNode {
     await deleteTask(chat, params.taskId);
   });
 
-  if (!task) return <MissingTask status={status} />;
+  if (!task) return <MissingPage title="Task" status={status} empty={wasDeleted('task')} />;
   const mayChange = task.authorId === chat.userId && !task.unsent;
 
   return (

@@ -7,8 +7,8 @@ import { PIN_LOCK_OUT } from '../../../domain/model/voicemail';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { Notice } from '../../components/ui/Notice';
-import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { BoxSettingsRows } from '../../components/voicemail/BoxSettingsRows';
 import { useMyGreetings } from '../../hooks/greetings/useMyGreetings';
@@ -39,7 +39,7 @@ export default function VoicemailSettingsScreen(): ReactNode {
           {boxes.rows.map((box) => (
             <Section key={box.id} title={boxLabel(box)}>
               {box.kind === 'personal' && (
-                <Row
+                <LinkRow
                   icon="mic-outline"
                   title="Greeting"
                   detail={chosenName}

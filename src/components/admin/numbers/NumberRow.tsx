@@ -6,7 +6,7 @@ import { NUMBER_TYPE_NAMES, routeText } from '../../../../domain/admin/routeText
 import { TARGET_OF_ROUTE, type PhoneNumber } from '../../../../domain/model/phoneNumber';
 import { displayNumber } from '../../../../domain/phoneDisplay';
 import { useDestinationName } from '../../../hooks/admin/usePlaces';
-import { DoorRow } from '../DoorRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { ROUTE_CHOICES } from './routeChoices';
 
 export function NumberRow({
@@ -20,7 +20,7 @@ export function NumberRow({
   const kind = TARGET_OF_ROUTE[route];
   const targetName = useDestinationName(kind && assignedTo ? { kind, target: assignedTo } : null);
   return (
-    <DoorRow
+    <LinkRow
       icon={ROUTE_CHOICES[route].icon}
       title={displayNumber(e164, country)}
       detail={`${label || NUMBER_TYPE_NAMES[type]} · ${routeText(route, targetName)}`}

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 
 import type { User } from '../../../../domain/model/user';
 import { useExtension } from '../../../hooks/directory/useExtension';
+import { LinkRow } from '../../ui/LinkRow';
 import { Monogram } from '../../ui/Monogram';
 import { Words } from '../../ui/Words';
-import { DoorRow } from '../DoorRow';
 
 export function PersonRow({ user, onPress }: { user: User; onPress(): void }): ReactNode {
   const extension = useExtension(user.extensionId).row;
@@ -18,7 +18,7 @@ export function PersonRow({ user, onPress }: { user: User; onPress(): void }): R
   const needsAttention = !user.extensionId || user.invitedAt !== null;
 
   return (
-    <DoorRow
+    <LinkRow
       title={user.displayName}
       leading={<Monogram name={user.displayName} />}
       detail={

@@ -3,13 +3,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { DoorRow } from '../DoorRow';
+import { LinkRow } from '../../ui/LinkRow';
 import { SUBJECT_ICONS } from '../subjectIcons';
 
 export function RulesRow({ extensionId }: { extensionId: string }): ReactNode {
   const { navigate } = useNavigation();
   return (
-    <DoorRow
+    <LinkRow
       icon={SUBJECT_ICONS.rule}
       title="Answering rules"
       detail="When calls ring, are forwarded or go to voicemail."

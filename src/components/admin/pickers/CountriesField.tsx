@@ -6,8 +6,9 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { fixedList } from '../../../hooks/admin/fixedList';
 import type { Binding } from '../../form/Labelled';
 import { Button } from '../../ui/Button';
+import { Gutters } from '../../ui/Gutters';
 import { COUNTRIES } from './geography';
-import { Gutters, OptionList } from './OptionList';
+import { OptionList } from './OptionList';
 import { PickerField } from './PickerField';
 
 export function CountriesField<Values extends FieldValues, Valid>(
@@ -28,7 +29,7 @@ export function CountriesField<Values extends FieldValues, Valid>(
       {({ close }) => (
         <>
           <OptionList options={fixedList(COUNTRIES)} chosen={codes} onPick={toggle} />
-          <Gutters>
+          <Gutters below>
             <Button label="Done" onPress={close} />
           </Gutters>
         </>

@@ -98,5 +98,5 @@ export function DestinationField<Values extends FieldValues, Valid>(
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  shelves: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  shelves: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.row },
 });

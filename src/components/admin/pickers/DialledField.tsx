@@ -7,9 +7,9 @@ import { displayNumber } from '../../../../domain/phoneDisplay';
 import { useAccount } from '../../../context/AccountContext';
 import { DirectoryPicker } from '../../directory/DirectorySheet';
 import type { Binding } from '../../form/Labelled';
+import { Gutters } from '../../ui/Gutters';
 import { Segments, type Segment } from '../../ui/Segments';
 import { NumberList } from './NumberField';
-import { Gutters } from './OptionList';
 import { PickerField } from './PickerField';
 
 type Shelf = 'numbers' | 'extensions';

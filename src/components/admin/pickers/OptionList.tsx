@@ -1,15 +1,14 @@
 // ─── Admin: a searchable list of options, for a tall sheet ───────────────────
 
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Identified } from '../../../../domain/collection';
 import { matchesSearch } from '../../../../domain/search';
 import type { LiveRows } from '../../../hooks/data/useLiveList';
-import { SPACE } from '../../../theme/metrics';
 import { LiveList } from '../../list/LiveList';
 import { SearchBox } from '../../list/SearchBox';
 import type { BlankProps } from '../../ui/Blank';
+import { Gutters } from '../../ui/Gutters';
 import { OptionRow } from '../../ui/OptionRow';
 import { NO_MATCHES } from '../ListPage';
 
@@ -26,10 +25,6 @@ interface OptionListProps {
   empty?: BlankProps;
 }
 
-export function Gutters({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.gutters}>{children}</View>;
-}
-
 export function OptionList({
   options,
   chosen,
@@ -43,9 +38,9 @@ export function OptionList({
   return (
     <>
       {options.rows.length > 0 && (
-        <View style={styles.search}>
+        <Gutters>
           <SearchBox label="Search" value={search} onChange={setSearch} />
-        </View>
+        </Gutters>
       )}
       <LiveList
         list={{ ...options, rows }}
@@ -63,8 +58,3 @@ export function OptionList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACE.gutter },
-  gutters: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.row, gap: SPACE.row },
-});

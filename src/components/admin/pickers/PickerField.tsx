@@ -6,10 +6,10 @@ import { useController, type FieldValues } from 'react-hook-form';
 
 import { Labelled, type Binding } from '../../form/Labelled';
 import { Opener } from '../../form/Opener';
+import { Gutters } from '../../ui/Gutters';
 import { OptionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
-import { Gutters } from './OptionList';
 
 export interface Picker {
   /** Sets the field and closes the sheet. */

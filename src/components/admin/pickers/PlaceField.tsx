@@ -9,8 +9,9 @@ import { useDestinationName, usePlaces, type PlaceKind } from '../../../hooks/ad
 import type { AdminDoor } from '../../../navigation/routes/admin';
 import type { Binding } from '../../form/Labelled';
 import { Button } from '../../ui/Button';
+import { Gutters } from '../../ui/Gutters';
 import { EXPLANATIONS } from '../explanations';
-import { Gutters, OptionList } from './OptionList';
+import { OptionList } from './OptionList';
 import { PickerField, type Optional } from './PickerField';
 
 interface PlaceListProps {
@@ -36,7 +37,7 @@ export function PlaceList({ kind, chosen, onPick }: PlaceListProps): ReactNode {
   return (
     <>
       <OptionList options={places} chosen={chosen} onPick={onPick} empty={EXPLANATIONS[kind]} />
-      <Gutters>
+      <Gutters below>
         <Button
           look="glass"
           icon="add"

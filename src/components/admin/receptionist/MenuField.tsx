@@ -8,10 +8,10 @@ import type { MenuChoice } from '../../../../domain/model/callHandling';
 import { useDestinationName } from '../../../hooks/admin/usePlaces';
 import { Button } from '../../ui/Button';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { LinkRow } from '../../ui/LinkRow';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { Sheet } from '../../ui/Sheet';
 import { DigitTile } from '../DigitTile';
-import { DoorRow } from '../DoorRow';
 import { DestinationPicker, WHAT_HAPPENS, type Shelf } from '../pickers/DestinationField';
 import type { ReceptionistControl } from './receptionistForm';
 
@@ -30,7 +30,7 @@ function withKeysSwapped(menu: MenuChoice[], one: string, other: string): MenuCh
 
 function ChoiceRow({ choice, onPress }: { choice: MenuChoice; onPress(): void }): ReactNode {
   return (
-    <DoorRow
+    <LinkRow
       leading={<DigitTile digit={choice.digit} />}
       title={useDestinationName(choice) ?? '…'}
       detail={`Pressing ${choice.digit} ${WHAT_HAPPENS[choice.kind]}`}

@@ -7,9 +7,8 @@ import { idOfFile, type ShownFile } from '../../../services/chat/thread';
 import { CORNER, SPACE } from '../../../theme/metrics';
 import { bevelOf, themedStyles } from '../../../theme/usePalette';
 import { sizeText } from '../../../utils/sizeText';
-import { Glyph } from '../../ui/Glyph';
+import { GlyphButton } from '../../ui/GlyphButton';
 import { Stack } from '../../ui/Stack';
-import { Tap } from '../../ui/Tap';
 import { Words } from '../../ui/Words';
 import { Thumbnail } from './Thumbnail';
 
@@ -38,13 +37,12 @@ export function FileTray<File extends ShownFile>({
               {sizeText(file.sizeBytes)}
             </Words>
           </Stack>
-          <Tap
-            aria-label={`Remove ${file.name}`}
+          <GlyphButton
+            icon="close-circle"
+            tone="quiet"
+            label={`Remove ${file.name}`}
             onPress={() => onRemove(file)}
-            style={styles.remove}
-          >
-            <Glyph name="close-circle" tone="quiet" size={22} />
-          </Tap>
+          />
         </View>
       ))}
     </ScrollView>
@@ -61,5 +59,4 @@ const useStyles = themedStyles((palette) => ({
   },
   picture: { width: 52, height: 52, margin: SPACE.xs },
   words: { maxWidth: 120, marginLeft: SPACE.xs },
-  remove: { alignItems: 'center', justifyContent: 'center' },
 }));

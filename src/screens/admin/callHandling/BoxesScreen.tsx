@@ -3,10 +3,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { DoorRow } from '../../../components/admin/DoorRow';
 import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { useSharedBoxes } from '../../../hooks/admin/useSetUpLists';
 import { countText } from '../../../utils/countText';
 
@@ -24,7 +24,7 @@ export default function BoxesScreen(): ReactNode {
       empty={EXPLANATIONS.voicemailBox}
       add={{ label: 'Add a shared box', run: () => navigate('AdminBox') }}
       renderRow={({ id, name, memberExtensionIds }) => (
-        <DoorRow
+        <LinkRow
           icon={SUBJECT_ICONS.voicemailBox}
           title={name}
           detail={`Heard by ${countText(memberExtensionIds.length, 'person', 'people')}`}

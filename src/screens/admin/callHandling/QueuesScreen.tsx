@@ -3,10 +3,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { DoorRow } from '../../../components/admin/DoorRow';
 import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { useQueues } from '../../../hooks/admin/useSetUpLists';
 import { countText } from '../../../utils/countText';
 
@@ -26,7 +26,7 @@ export default function QueuesScreen(): ReactNode {
       empty={EXPLANATIONS.queue}
       add={{ label: 'Add a queue', run: () => navigate('AdminQueue') }}
       renderRow={({ id, name, memberExtensionIds, strategy }) => (
-        <DoorRow
+        <LinkRow
           icon={SUBJECT_ICONS.queue}
           title={name}
           detail={`${countText(memberExtensionIds.length, 'person', 'people')}, ${HOW_IT_RINGS[strategy]}`}

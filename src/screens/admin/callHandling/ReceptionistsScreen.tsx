@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 
 import type { AutoReceptionist } from '../../../../domain/model/callHandling';
 import { displayNumber } from '../../../../domain/phoneDisplay';
-import { DoorRow } from '../../../components/admin/DoorRow';
 import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { useAccount } from '../../../context/AccountContext';
 import { useReceptionists } from '../../../hooks/admin/useSetUpLists';
 import { countText } from '../../../utils/countText';
@@ -35,7 +35,7 @@ export default function ReceptionistsScreen(): ReactNode {
       empty={EXPLANATIONS.receptionist}
       add={{ label: 'Add a receptionist', run: () => navigate('AdminReceptionist') }}
       renderRow={(receptionist) => (
-        <DoorRow
+        <LinkRow
           icon={SUBJECT_ICONS.receptionist}
           title={receptionist.name}
           detail={summaryOf(receptionist, country)}

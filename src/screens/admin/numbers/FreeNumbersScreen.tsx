@@ -5,13 +5,13 @@ import { useState, type ReactNode } from 'react';
 
 import type { NumberType } from '../../../../domain/model/phoneNumber';
 import { displayNumber } from '../../../../domain/phoneDisplay';
-import { DoorRow } from '../../../components/admin/DoorRow';
 import { NUMBER_TYPE_HINTS, NUMBER_TYPES } from '../../../components/admin/numbers/numberTypes';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
 import { LiveList } from '../../../components/list/LiveList';
 import { Page } from '../../../components/page/Page';
 import type { BlankProps } from '../../../components/ui/Blank';
 import { Button } from '../../../components/ui/Button';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { Segments } from '../../../components/ui/Segments';
 import { Words } from '../../../components/ui/Words';
 import { useAccount } from '../../../context/AccountContext';
@@ -58,7 +58,7 @@ export default function FreeNumbersScreen(): ReactNode {
         list={numbers}
         empty={NONE_LEFT}
         renderRow={({ id }) => (
-          <DoorRow
+          <LinkRow
             icon={SUBJECT_ICONS.number}
             title={displayNumber(id, country)}
             onPress={() => dispatch(StackActions.replace('AdminNewNumber', { id }))}

@@ -3,9 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { DoorRow } from '../../../components/admin/DoorRow';
 import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { Monogram } from '../../../components/ui/Monogram';
 import { useDirectory } from '../../../hooks/directory/useDirectory';
 
@@ -23,7 +23,7 @@ export default function ExtensionsScreen(): ReactNode {
       empty={EXPLANATIONS.extension}
       add={{ label: 'Add an extension', run: () => navigate('AdminExtension') }}
       renderRow={({ id, name, number, userId }) => (
-        <DoorRow
+        <LinkRow
           title={name}
           detail={userId ? `Ext. ${number}` : `Ext. ${number} · Spare, nobody uses it`}
           leading={<Monogram name={name} icon={userId ? undefined : 'keypad'} />}
