@@ -34,6 +34,7 @@ const PLUGINS: ExpoConfig['plugins'] = [
   './plugins/withConnectionService.ts',
   '@config-plugins/react-native-callkeep',
   ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
+  './plugins/withRoomyStorage.ts',
   // Self-managed calls came with Android 8.
   ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ['expo-asset', { assets: ['./assets/sounds/incallmanager_ringback.mp3'] }],

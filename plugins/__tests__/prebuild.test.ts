@@ -128,12 +128,25 @@ describe('Android', () => {
     expect(String(linked)).toContain('com.dialfinch.callservice.CallServiceModule');
   });
 
+  test('the device’s store may grow past the library’s 6 MB', () => {
+    expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=200');
+  });
+
   test('it takes shared documents, and alerts on the server’s channel', () => {
     expect(read(MANIFEST)).toMatch(/SEND_MULTIPLE.*application\/pdf/s);
     expect(read(MANIFEST)).toContain(
       `default_notification_channel_id" android:value="${ALERT_CHANNEL}"`,
     );
   });
+});
+
+test.each([
+  ['the app’s own links', 'dialfinch'],
+  ['the return from company sign-in', 'com.dialfinch.app'],
+])('both platforms open %s', (_, scheme) => {
+  expect(read(MANIFEST)).toContain(`<data android:scheme="${scheme}"/>`);
+  const [urlTypes] = /CFBundleURLSchemes.*?<\/array>/s.exec(read('ios/Dialfinch/Info.plist'))!;
+  expect(urlTypes).toContain(`<string>${scheme}</string>`);
 });
 
 test('both bundles hold the ringback tone under the name that its player looks for', () => {
