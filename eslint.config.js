@@ -39,11 +39,47 @@ const banner = {
   }),
 };
 
+/** TypeScript offers all that a browser has. Add a name only once Hermes or Expo is seen to have it. */
+const PHONE_GLOBALS = `
+  Array ArrayBuffer Boolean Date Error Infinity Intl JSON Map Math NaN Number Object Promise Reflect
+  RegExp Set String Symbol Uint8Array WeakMap WeakSet decodeURIComponent encodeURIComponent
+  globalThis parseFloat parseInt undefined
+  AbortController FileReader Response TextDecoder TextEncoder URL URLSearchParams WebSocket
+  cancelAnimationFrame clearInterval clearTimeout fetch performance process queueMicrotask
+  requestAnimationFrame require setInterval setTimeout structuredClone
+  MediaStream RTCPeerConnection navigator`.split(/\s+/);
+
+const phoneGlobals = {
+  create: (context) => ({
+    Program() {
+      const { through, variables } = context.sourceCode.scopeManager.globalScope;
+      const uses = [...through, ...variables.flatMap(({ references }) => references)];
+      for (const { identifier: node, isValueReference } of uses) {
+        if (!isValueReference || PHONE_GLOBALS.includes(node.name)) continue;
+        context.report({ node, message: `A phone is not known to have ${node.name}.` });
+      }
+    },
+  }),
+};
+
+const MISSING_FROM_HERMES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'navigator', allowProperties: ['mediaDevices'] },
+  { object: 'URL', property: 'createObjectURL' },
+  ...['toSorted', 'groupBy', 'fromAsync', 'toArray', 'toBase64', 'throwIfAborted'].map(
+    (property) => ({ property }),
+  ),
+  ...['union', 'intersection', 'difference', 'isSubsetOf'].map((property) => ({
+    property,
+    allowObjects: ['z'],
+  })),
+].map((member) => ({ ...member, message: 'A phone’s JavaScript lacks it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'dev/.data', 'test/.output']),
   expo,
   {
-    plugins: { dialfinch: { rules: { banner } } },
+    plugins: { dialfinch: { rules: { banner, 'phone-globals': phoneGlobals } } },
     rules: {
       'dialfinch/banner': 'error',
       // The compiler checks these, and much faster.
@@ -68,6 +104,15 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/**', 'domain/**', 'functions/src/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['index.ts', 'launch.ts', 'App.tsx', '{src,domain,release,dev/client}/**'],
+    // Only the server runs the last two.
+    ignores: [...TESTS, '**/*.web.*', 'domain/callFlow/**', 'domain/destinationPolicy.ts'],
+    rules: {
+      'dialfinch/phone-globals': 'error',
+      'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
+    },
+  },
   boundary(['domain/**'], folders(...OUTSIDE_APP, 'src'), PLATFORMS),
   boundary(['functions/**'], folders('dev', 'release', 'test')),
   boundary(['index.ts', 'release/**'], folders('dev', 'functions', 'test')),
