@@ -6,6 +6,7 @@ import { fromRoot } from '../../scripts/paths';
 import { button, expect, field, inspect, test, text } from '../support/app';
 import { openMicrophones, speaking } from '../support/browserAudio';
 import { addCompany, addEmployee, type Employee } from '../support/company';
+import { chooseFiles } from '../support/fileChooser';
 import { getObject, pitchOf } from '../support/media';
 import { findRow } from '../support/server';
 
@@ -21,12 +22,8 @@ test('greetings are recorded, uploaded, chosen and deleted', async ({ openApp })
   const robin = await addEmployee(await addCompany(), '101');
   const page = await openApp(robin, '/my-phone/greetings', speaking(1100));
   const choice = (name: string) => page.getByRole('radio', { name });
-
-  async function chooseFile(name: string) {
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Choose a file').click();
-    await (await chooser).setFiles(fromRoot('test/fixtures/audio', name));
-  }
+  const chooseFile = (name: string) =>
+    chooseFiles(page, 'Choose a file', fromRoot('test/fixtures/audio', name));
 
   await expect(text(page, 'Greet callers in your own voice')).toBeVisible();
   await inspect(page, 'greetings-empty');

@@ -2,7 +2,7 @@
 
 import { deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
 
-import { ruleFor } from '../support/answeringRule';
+import { ruleFor } from '../support/callHandlingRows';
 import { assembleCast, type Cast } from '../support/rules';
 import { database } from '../support/server';
 

@@ -3,6 +3,7 @@
 import type { Page } from '@playwright/test';
 
 import { button, expect } from './app';
+import { chooseFiles } from './fileChooser';
 
 export const sheet = (page: Page, title: string) => page.getByRole('dialog', { name: title });
 export const heading = (page: Page, name: string) =>
@@ -50,8 +51,5 @@ export async function confirm(page: Page, label: string) {
   await button(page, label.split(' ')[0]).click();
 }
 
-export async function chooseFile(page: Page, label: string, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-}
+export const chooseFile = (page: Page, label: string, name: string, buffer: Buffer) =>
+  chooseFiles(page, label, { name, buffer, mimeType: 'application/octet-stream' });

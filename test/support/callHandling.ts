@@ -10,9 +10,8 @@ import { greetingsOf, musicOnHoldOf, type Greeting } from '../../domain/model/au
 import { queuesOf, receptionistsOf } from '../../domain/model/callHandling';
 import { COMPANIES, type Company } from '../../domain/model/company';
 import { extensionsOf, type Extension } from '../../domain/model/extension';
-import { ruleFor } from './answeringRule';
 import { performAs } from './api';
-import { queueRow, receptionistRow } from './callHandlingRows';
+import { queueRow, receptionistRow, ruleFor } from './callHandlingRows';
 import { addNumber, type Employee } from './company';
 import { addToneClip } from './media';
 import { refTo } from './server';

@@ -4,8 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { loungePicture, quoteDocument, type MadeFile } from '../../dev/seed/chatFiles';
 import { button, expect, field } from './app';
-
-type Chosen = Parameters<Page['setInputFiles']>[1];
+import { chooseFiles, type Chosen } from './fileChooser';
 
 export const CHAT_LIST = '/messages?segment=chat';
 export const NOT_SENT = /Not sent – tap to retry/;
@@ -36,11 +35,7 @@ export async function attach(page: Page, source: 'Photos and videos' | 'Files', 
   const attached = button(page, /^Remove /);
   const before = await attached.count();
   await button(page, 'Attach').click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, source).click(),
-  ]);
-  await chooser.setFiles(file);
+  await chooseFiles(page, source, file);
   await expect(attached).toHaveCount(before + 1);
 }
 

@@ -1,7 +1,6 @@
 // ─── Test support: a company that the call flow can route calls in ───────────
 
-import { ruleFor } from '../../../test/support/answeringRule';
-import { queueRow, receptionistRow } from '../../../test/support/callHandlingRows';
+import { queueRow, receptionistRow, ruleFor } from '../../../test/support/callHandlingRows';
 import { answeringRulesOf, type AnsweringRule } from '../../model/answeringRule';
 import {
   queuesOf,

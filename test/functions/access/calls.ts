@@ -1,7 +1,7 @@
 // ─── Access rows: SIP accounts, trial calls and My phone ─────────────────────
 
 import { forAdmins, forMembers, forOneself, type AccessRows } from '../../support/access';
-import { ruleFor } from '../../support/answeringRule';
+import { ruleFor } from '../../support/callHandlingRows';
 
 export const rows: AccessRows = {
   openLine: { ...forOneself, input: () => ({ deviceId: 'phone' }) },

@@ -3,6 +3,7 @@
 import type { Page } from '@playwright/test';
 
 import { button, field } from '../app';
+import { chooseFiles } from '../fileChooser';
 
 export const recipientField = (page: Page) => field(page, 'Recipient’s fax number');
 
@@ -35,10 +36,6 @@ export async function pinchOut(page: Page) {
 }
 
 export async function attach(page: Page, source: string, files: ReturnType<typeof asPdf>[]) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, source).click(),
-  ]);
-  await chooser.setFiles(files);
+  await chooseFiles(page, source, files);
   await button(page, `Remove ${files.at(-1)!.name}`).waitFor();
 }
