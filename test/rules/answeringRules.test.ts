@@ -1,36 +1,31 @@
 // ─── Rules test: AnsweringRule ───────────────────────────────────────────────
 
-import { deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
-
 import { ruleFor } from '../support/callHandlingRows';
-import { assembleCast, type Cast } from '../support/rules';
+import { castForFile } from '../support/rules';
 import { database } from '../support/server';
 
-let cast: Cast;
+const { cast, whoCanGet, whoCanSet, whoCanDelete } = castForFile();
+
 let path: string;
-beforeAll(async () => {
-  cast = await assembleCast();
+beforeAll(() => {
   path = `companies/${cast.company.id}/answeringRules/one`;
 });
-afterAll(() => cast.close());
 
 const ownRule = (changes = {}) => ruleFor(cast.owner.extensionId, { id: 'one', ...changes });
 const restore = () => database.doc(path).set(ownRule());
 const erase = () => database.doc(path).delete();
 const whoCanWrite = (changes: object, reset: () => Promise<unknown>) =>
-  cast.whoCan((client) => setDoc(doc(client, path), ownRule(changes)), reset);
+  whoCanSet(path, ownRule(changes), reset);
 
 test('the owner and an admin read it', async () => {
-  expect(await cast.whoCan((client) => getDoc(doc(client, path)), restore)).toEqual([
-    'owner',
-    'admin',
-  ]);
+  await restore();
+  expect(await whoCanGet(path)).toEqual(['owner', 'admin']);
 });
 
 test('only the owner creates, changes and deletes it', async () => {
   expect(await whoCanWrite({}, erase)).toEqual(['owner']);
   expect(await whoCanWrite({ action: 'voicemail' }, restore)).toEqual(['owner']);
-  expect(await cast.whoCan((client) => deleteDoc(doc(client, path)), restore)).toEqual(['owner']);
+  expect(await whoCanDelete(path, restore)).toEqual(['owner']);
 });
 
 test('nobody moves a rule from one extension to another', async () => {

@@ -2,45 +2,26 @@
 
 import { randomUUID } from 'node:crypto';
 
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  where,
-  type Firestore,
-} from 'firebase/firestore';
+import { deleteDoc, doc, serverTimestamp, setDoc, where, type Firestore } from 'firebase/firestore';
 
 import { directChatId } from '../../domain/chat/conversations';
 import { inboxEntryId, type Conversation } from '../../domain/model/chat';
 import { performAs } from '../support/api';
 import { addTeam, putMessage, putTask } from '../support/chat';
-import { assembleCast, isAllowed, type Cast } from '../support/rules';
+import { castForFile, isAllowed } from '../support/rules';
 
 const MEMBERS = ['owner', 'colleague'];
 const PARTS = ['messages', 'tasks', 'readMarks', 'typingMarks'];
 
-let cast: Cast;
+const { cast, whoCanGet, whoCanList, whoCanSet, whoCanUpdate, whoCanDelete } = castForFile();
+
 let team: Conversation;
 beforeAll(async () => {
-  cast = await assembleCast();
   team = await addTeam('Sales', [cast.owner, cast.colleague]);
 });
-afterAll(() => cast.close());
 
 const inCompany = (path: string) => `companies/${cast.company.id}/${path}`;
 const inTeam = (path: string) => inCompany(`conversations/${team.id}/${path}`);
-const whoCanGet = (path: string) => cast.whoCan((client) => getDoc(doc(client, path)));
-const whoCanList = (path: string) => cast.whoCan((client) => getDocs(collection(client, path)));
-const whoCanSet = (path: string, fields: object) =>
-  cast.whoCan((client) => setDoc(doc(client, path), fields));
-const whoCanUpdate = (path: string, fields: object) =>
-  cast.whoCan((client) => updateDoc(doc(client, path), fields));
 
 const VALID = {
   messages: () => ({
@@ -83,9 +64,7 @@ describe('reading', () => {
 
   test('an inbox is its owner’s alone', async () => {
     const owners = where('userId', '==', cast.owner.id);
-    const list = (client: Firestore) =>
-      getDocs(query(collection(client, inCompany('inbox')), owners));
-    expect(await cast.whoCan(list)).toEqual(['owner']);
+    expect(await whoCanList(inCompany('inbox'), owners)).toEqual(['owner']);
   });
 
   test('only its pair listen to a direct chat, even before it exists', async () => {
@@ -113,7 +92,7 @@ test('no client writes a conversation, a team’s name or an inbox entry', async
   for (const path of [`conversations/${team.id}`, `teamNames/${team.id}`, entry].map(inCompany)) {
     expect(await whoCanUpdate(path, { memberIds: [cast.admin.id] })).toEqual([]);
     expect(await whoCanSet(`${path}-new`, { userId: cast.owner.id })).toEqual([]);
-    expect(await cast.whoCan((client) => deleteDoc(doc(client, path)))).toEqual([]);
+    expect(await whoCanDelete(path)).toEqual([]);
   }
 });
 

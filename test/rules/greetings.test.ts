@@ -2,32 +2,22 @@
 
 import { randomUUID } from 'node:crypto';
 
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDocs,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { where } from 'firebase/firestore';
 
 import { extensionScope, mediaKey, SERVER } from '../../domain/mediaKeys';
 import { voicemailBoxesOf } from '../../domain/model/voicemail';
 import type { Employee } from '../support/company';
-import { assembleCast, type Cast } from '../support/rules';
+import { castForFile } from '../support/rules';
 import { database, refTo } from '../support/server';
 
-let cast: Cast;
+const { cast, whoCanList, whoCanSet, whoCanUpdate, whoCanDelete } = castForFile();
+
 let greetings: string;
 let path: string;
-beforeAll(async () => {
-  cast = await assembleCast();
+beforeAll(() => {
   greetings = `companies/${cast.company.id}/greetings`;
   path = `${greetings}/one`;
 });
-afterAll(() => cast.close());
 
 const keyOf = (holder: Employee, author = SERVER, name = `clip-${randomUUID()}.wav`) =>
   mediaKey(extensionScope(holder.companyId, holder.extensionId), author, name);
@@ -46,30 +36,18 @@ const greeting = (changes = {}) => ({
 const store = (changes = {}) => database.doc(path).set(greeting(changes));
 
 const whoCanCreate = (changes = {}) =>
-  cast.whoCan(
-    (client) => setDoc(doc(client, path), greeting(changes)),
-    () => database.doc(path).delete(),
-  );
-const whoCanList = (ownerId: string) =>
-  cast.whoCan((client) =>
-    getDocs(query(collection(client, greetings), where('ownerId', '==', ownerId))),
-  );
-const whoCanChange = (changes: object) =>
-  cast.whoCan((client) => updateDoc(doc(client, path), changes));
-const whoCanDelete = (changes = {}) =>
-  cast.whoCan(
-    (client) => deleteDoc(doc(client, path)),
-    () => store(changes),
-  );
+  whoCanSet(path, greeting(changes), () => database.doc(path).delete());
+const whoCanListThoseOf = (ownerId: string) =>
+  whoCanList(greetings, where('ownerId', '==', ownerId));
 
 test('a personal greeting belongs to its owner alone', async () => {
   expect(await whoCanCreate()).toEqual(['owner']);
   await store();
-  expect(await whoCanList(cast.owner.id)).toEqual(['owner']);
-  expect(await whoCanChange({ name: 'Holiday' })).toEqual(['owner']);
-  expect(await whoCanChange({ ownerId: cast.company.id })).toEqual([]);
-  expect(await whoCanChange({ mediaKey: keyOf(cast.colleague) })).toEqual([]);
-  expect(await whoCanDelete()).toEqual(['owner']);
+  expect(await whoCanListThoseOf(cast.owner.id)).toEqual(['owner']);
+  expect(await whoCanUpdate(path, { name: 'Holiday' })).toEqual(['owner']);
+  expect(await whoCanUpdate(path, { ownerId: cast.company.id })).toEqual([]);
+  expect(await whoCanUpdate(path, { mediaKey: keyOf(cast.colleague) })).toEqual([]);
+  expect(await whoCanDelete(path, store)).toEqual(['owner']);
 });
 
 test('it names only converted audio of the owner’s own extension', async () => {
@@ -89,14 +67,14 @@ test('the company’s greetings are read by admins and written by no client', as
   const ownerId = cast.company.id;
   expect(await whoCanCreate({ ownerId })).toEqual([]);
   await store({ ownerId });
-  expect(await whoCanList(ownerId)).toEqual(['admin']);
-  expect(await whoCanChange({ name: 'Holiday' })).toEqual([]);
-  expect(await whoCanDelete({ ownerId })).toEqual([]);
+  expect(await whoCanListThoseOf(ownerId)).toEqual(['admin']);
+  expect(await whoCanUpdate(path, { name: 'Holiday' })).toEqual([]);
+  expect(await whoCanDelete(path, () => store({ ownerId }))).toEqual([]);
 });
 
 test('the greeting that callers hear cannot be deleted', async () => {
   const box = refTo(voicemailBoxesOf(cast.company.id), cast.owner.extension.voicemailBoxId);
   await box.update({ greetingId: 'one' });
-  expect(await whoCanDelete()).toEqual([]);
+  expect(await whoCanDelete(path, store)).toEqual([]);
   await box.update({ greetingId: null });
 });

@@ -1,47 +1,28 @@
 // ─── Rules test: User ────────────────────────────────────────────────────────
 
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { doc, getDoc, setDoc, where } from 'firebase/firestore';
 
 import { ssoProviderId } from '../../domain/model/company';
 import { addEmployee } from '../support/company';
-import { assembleCast, isAllowed, type Cast } from '../support/rules';
+import { castForFile, isAllowed } from '../support/rules';
 import { database } from '../support/server';
 
-let cast: Cast;
-beforeAll(async () => {
-  cast = await assembleCast();
-});
-afterAll(() => cast.close());
+const { cast, whoCanGet, whoCanList, whoCanUpdate, whoCanDelete } = castForFile();
 
-const whoCanUpdate = (fields: object) =>
-  cast.whoCan((client) => updateDoc(doc(client, 'users', cast.owner.id), fields));
+const ownerPath = () => `users/${cast.owner.id}`;
 
 test('the owner and their admin read it, and a colleague does not', async () => {
-  const readers = await cast.whoCan((client) => getDoc(doc(client, 'users', cast.owner.id)));
-  expect(readers).toEqual(['owner', 'admin']);
+  expect(await whoCanGet(ownerPath())).toEqual(['owner', 'admin']);
 });
 
 test('only an admin lists the company', async () => {
   const ofCompany = where('companyId', '==', cast.company.id);
-  const readers = await cast.whoCan((client) =>
-    getDocs(query(collection(client, 'users'), ofCompany)),
-  );
-  expect(readers).toEqual(['admin']);
+  expect(await whoCanList('users', ofCompany)).toEqual(['admin']);
 });
 
 test.each([{ displayName: 'New Name' }, { 'preferences.callMode': 'carrier' }])(
   'only the owner writes %j',
-  async (fields) => expect(await whoCanUpdate(fields)).toEqual(['owner']),
+  async (fields) => expect(await whoCanUpdate(ownerPath(), fields)).toEqual(['owner']),
 );
 
 test.each([
@@ -53,10 +34,12 @@ test.each([
   { displayName: '' },
   { 'preferences.callMode': 'pigeon' },
   { 'preferences.isAdmin': true },
-])('nobody writes %j', async (fields) => expect(await whoCanUpdate(fields)).toEqual([]));
+])('nobody writes %j', async (fields) =>
+  expect(await whoCanUpdate(ownerPath(), fields)).toEqual([]),
+);
 
 test('nobody deletes a user, and a stranger cannot create their own', async () => {
-  expect(await cast.whoCan((client) => deleteDoc(doc(client, 'users', cast.owner.id)))).toEqual([]);
+  expect(await whoCanDelete(ownerPath())).toEqual([]);
   const own = doc(cast.clientOf('stranger'), 'users/stranger');
   expect((await getDoc(own)).exists()).toBe(false);
   expect(await isAllowed(setDoc(own, { companyId: cast.company.id, role: 'admin' }))).toBe(false);

@@ -1,32 +1,20 @@
 // ─── Rules test: voicemail, box settings and push registrations ──────────────
 
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-  type Firestore,
-} from 'firebase/firestore';
+import { where } from 'firebase/firestore';
 
-import { assembleCast, type Cast } from '../support/rules';
+import { castForFile } from '../support/rules';
 import { database } from '../support/server';
 import { addSharedBox, boxOf, leaveMessage } from '../support/voicemail';
 
-let cast: Cast;
+const { cast, whoCanGet, whoCanList, whoCanSet, whoCanUpdate, whoCanDelete } = castForFile();
+
 let root: string;
-beforeAll(async () => {
-  cast = await assembleCast();
+beforeAll(() => {
   root = `companies/${cast.company.id}`;
 });
-afterAll(() => cast.close());
 
-const listing = (boxIds: string[]) => (client: Firestore) =>
-  getDocs(query(collection(client, `${root}/voicemails`), where('boxId', 'in', boxIds)));
+const whoCanListBoxes = (boxIds: string[]) =>
+  whoCanList(`${root}/voicemails`, where('boxId', 'in', boxIds));
 
 test.each([
   ['ROOT/voicemails/one', ['owner']],
@@ -35,35 +23,35 @@ test.each([
   ['ROOT/attachments/one', []],
   ['pushDeliveries/BOX', []],
 ])('%s is read by %j and written by no client', async (pattern, readers) => {
-  const { owner, whoCan } = cast;
+  const { owner } = cast;
   const boxId = boxOf(owner).id;
   const path = pattern.replace('ROOT', root).replace('BOX', boxId);
   const fields = { boxId, userId: owner.id, ownerId: owner.id };
 
-  expect(await whoCan((client) => setDoc(doc(client, path), fields))).toEqual([]);
+  expect(await whoCanSet(path, fields)).toEqual([]);
   await database.doc(path).set(fields);
-  expect(await whoCan((client) => getDoc(doc(client, path)))).toEqual(readers);
-  expect(await whoCan((client) => updateDoc(doc(client, path), { read: true }))).toEqual([]);
-  expect(await whoCan((client) => deleteDoc(doc(client, path)))).toEqual([]);
+  expect(await whoCanGet(path)).toEqual(readers);
+  expect(await whoCanUpdate(path, { read: true })).toEqual([]);
+  expect(await whoCanDelete(path)).toEqual([]);
 });
 
 test('a list may span only boxes that its reader belongs to', async () => {
-  const { owner, colleague, whoCan } = cast;
+  const { owner, colleague } = cast;
   const shared = await addSharedBox('Sales', [owner, colleague]);
   await leaveMessage(shared);
 
-  expect(await whoCan(listing([shared.id]))).toEqual(['owner', 'colleague']);
-  expect(await whoCan(listing([shared.id, boxOf(owner).id]))).toEqual(['owner']);
-  expect(await whoCan((client) => getDocs(collection(client, `${root}/voicemails`)))).toEqual([]);
+  expect(await whoCanListBoxes([shared.id])).toEqual(['owner', 'colleague']);
+  expect(await whoCanListBoxes([shared.id, boxOf(owner).id])).toEqual(['owner']);
+  expect(await whoCanList(`${root}/voicemails`)).toEqual([]);
 });
 
 test('nine boxes fit in one query', async () => {
   const boxes = await Promise.all([...'123456789'].map((name) => addSharedBox(name, [cast.owner])));
-  expect(await cast.whoCan(listing(boxes.map(({ id }) => id)))).toEqual(['owner']);
+  expect(await whoCanListBoxes(boxes.map(({ id }) => id))).toEqual(['owner']);
 });
 
 test('only its user writes, reads or removes a push registration', async () => {
-  const { owner, colleague, whoCan } = cast;
+  const { owner, colleague } = cast;
   const path = `users/${owner.id}/pushRegistrations/phone`;
   const registration = {
     id: 'phone',
@@ -73,13 +61,12 @@ test('only its user writes, reads or removes a push registration', async () => {
     voipToken: null,
     refreshedAt: 1,
   };
-  const whoCanWrite = (changes: object) =>
-    whoCan((client) => setDoc(doc(client, path), { ...registration, ...changes }));
+  const whoCanWrite = (changes: object) => whoCanSet(path, { ...registration, ...changes });
 
   expect(await whoCanWrite({})).toEqual(['owner']);
   for (const changes of [{ userId: colleague.id }, { id: 'other' }, { token: '' }, { extra: 1 }]) {
     expect(await whoCanWrite(changes)).toEqual([]);
   }
-  expect(await whoCan((client) => getDoc(doc(client, path)))).toEqual(['owner']);
-  expect(await whoCan((client) => deleteDoc(doc(client, path)))).toEqual(['owner']);
+  expect(await whoCanGet(path)).toEqual(['owner']);
+  expect(await whoCanDelete(path)).toEqual(['owner']);
 });

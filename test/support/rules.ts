@@ -3,12 +3,27 @@
 import './environment';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel, type Firestore } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  type Firestore,
+  type QueryConstraint,
+} from 'firebase/firestore';
 
 import { PROJECT_ID } from '../../dev/addresses';
 import { addCompany, addEmployee } from './company';
 
 export type Cast = Awaited<ReturnType<typeof assembleCast>>;
+
+/** Puts the data back before each client tries. */
+type Reset = () => Promise<unknown>;
 
 /** A company with an owner, a colleague and an admin, and another company's admin. */
 export async function assembleCast() {
@@ -35,11 +50,8 @@ export async function assembleCast() {
     signedOut: environment.unauthenticatedContext().firestore() as unknown as Firestore,
   };
 
-  /** The clients that the rules let do this. `reset` puts the data back before each one tries. */
-  async function whoCan(
-    attempt: (client: Firestore) => Promise<unknown>,
-    reset?: () => Promise<unknown>,
-  ) {
+  /** The clients that the rules let do this. */
+  async function whoCan(attempt: (client: Firestore) => Promise<unknown>, reset?: Reset) {
     const allowed = [];
     for (const [name, client] of Object.entries(clients)) {
       await reset?.();
@@ -50,6 +62,28 @@ export async function assembleCast() {
 
   const close = () => environment.cleanup();
   return { company, owner, colleague, admin, outsider, clients, clientOf, whoCan, close };
+}
+
+/** One cast for all the tests of a file. `cast` is empty until they begin. */
+export function castForFile() {
+  const cast = {} as Cast;
+  beforeAll(async () => {
+    Object.assign(cast, await assembleCast());
+  });
+  afterAll(() => cast.close());
+
+  return {
+    cast,
+    whoCanGet: (path: string) => cast.whoCan((client) => getDoc(doc(client, path))),
+    whoCanList: (path: string, ...filters: QueryConstraint[]) =>
+      cast.whoCan((client) => getDocs(query(collection(client, path), ...filters))),
+    whoCanSet: (path: string, fields: object, reset?: Reset) =>
+      cast.whoCan((client) => setDoc(doc(client, path), fields), reset),
+    whoCanUpdate: (path: string, fields: object) =>
+      cast.whoCan((client) => updateDoc(doc(client, path), fields)),
+    whoCanDelete: (path: string, reset?: Reset) =>
+      cast.whoCan((client) => deleteDoc(doc(client, path)), reset),
+  };
 }
 
 export function isAllowed(attempt: Promise<unknown>) {
