@@ -15,6 +15,11 @@ const PLATFORMS = {
   regex: '^(react|expo|firebase|node:)',
   message: 'domain/ is pure: no React, Expo, Firebase or Node.',
 };
+const SCHEMAS = {
+  regex: '^zod$|/schemas/',
+  allowTypeImports: true,
+  message: 'The dialpad loads the model, and must not wait for zod.',
+};
 const OUTSIDE_APP = ['dev', 'release', 'functions', 'test'];
 const TESTS = ['**/__tests__/**', 'test/**'];
 
@@ -114,6 +119,7 @@ module.exports = defineConfig([
     },
   },
   boundary(['domain/**'], folders(...OUTSIDE_APP, 'src'), PLATFORMS),
+  boundary(['domain/{model,queries}/**'], folders(...OUTSIDE_APP, 'src'), PLATFORMS, SCHEMAS),
   boundary(['functions/**'], folders('dev', 'release', 'test')),
   boundary(['index.ts', 'release/**'], folders('dev', 'functions', 'test')),
   boundary(['App.tsx', 'launch.ts', 'src/**'], folders(...OUTSIDE_APP), BACKEND_CLIENTS),

@@ -7,6 +7,9 @@ export interface Collection<Row> {
   row?: Row;
 }
 
+/** Ids become path segments and media keys, so they hold no separators. */
+export const ID_PATTERN = /^[A-Za-z0-9][\w.-]{0,127}$/;
+
 export interface Identified {
   id: string;
 }

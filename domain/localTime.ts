@@ -5,7 +5,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Schedule } from './model/fields';
+import type { Schedule } from './schemas/fields';
 
 export interface LocalTime {
   /** "yyyy-MM-dd" */

@@ -1,6 +1,6 @@
 // ─── Domain: media keys, which say who may read and write a file ─────────────
 
-import { idField } from './model/fields';
+import { ID_PATTERN } from './collection';
 
 const SCOPE_KINDS = ['conversation', 'box', 'extension', 'company'] as const;
 
@@ -56,7 +56,7 @@ export function mediaKey(scope: MediaScope, author: string, name: string): strin
 /** Undefined for anything that `mediaKey` could not have made from ids. */
 export function parseMediaKey(key: string): MediaKeyParts | undefined {
   const segments = key.split('/');
-  if (!segments.every((segment) => idField.safeParse(segment).success)) return undefined;
+  if (!segments.every((segment) => ID_PATTERN.test(segment))) return undefined;
 
   const [companyId, kindName, id, author, name, ...surplus] = segments;
   const kind = SCOPE_KINDS.find((known) => known === kindName);

@@ -1,19 +1,10 @@
 // ─── Domain: what a push carries ─────────────────────────────────────────────
 
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { Collection } from './collection';
-import { idField } from './model/fields';
+import type { pushTargetSchema, wakeUpSchema } from './schemas/push';
 
-/** What opens when the push is tapped. */
-export const pushTargetSchema = z.discriminatedUnion('opens', [
-  z.object({ opens: z.literal('call'), callLogId: idField }),
-  z.object({ opens: z.literal('voicemail'), voicemailId: idField }),
-  z.object({ opens: z.literal('fax'), faxId: idField }),
-  z.object({ opens: z.literal('conversation'), conversationId: idField }),
-  z.object({ opens: z.literal('directChat'), userId: idField }),
-  z.object({ opens: z.literal('meeting'), meetingId: idField }),
-]);
 export type PushTarget = z.infer<typeof pushTargetSchema>;
 
 export interface Alert {
@@ -22,12 +13,6 @@ export interface Alert {
   target: PushTarget;
 }
 
-/** Wakes a sleeping app, which then registers and is rung. */
-export const wakeUpSchema = z.object({
-  callId: idField,
-  callerNumber: z.string(),
-  callerName: z.string(),
-});
 export type WakeUp = z.infer<typeof wakeUpSchema>;
 
 export interface PushTokens {
@@ -36,8 +21,6 @@ export interface PushTokens {
   /** iOS only: the PushKit token, for calls. */
   voipToken: string | null;
 }
-
-export const pushTokenField = z.string().min(1).max(1024);
 
 /** The Android notification channel that alerts arrive on. */
 export const ALERT_CHANNEL = 'alerts';

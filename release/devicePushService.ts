@@ -3,7 +3,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { ALERT_CHANNEL, pushTargetSchema } from '../domain/push';
+import { ALERT_CHANNEL } from '../domain/push';
+import { pushTargetSchema } from '../domain/schemas/push';
 import { newPushHub } from '../src/services/push/pushHub';
 import type { PushService, ReceivedPush } from '../src/services/push/pushService';
 import { listenForWakeUps } from './wakeUps';

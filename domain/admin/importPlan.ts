@@ -3,9 +3,8 @@
 import { z } from 'zod';
 
 import type { Company } from '../model/company';
-import { extensionNumberField } from '../model/extension';
-import { emailField, nameField } from '../model/fields';
-import { roleSchema, type User } from '../model/user';
+import { ROLES, type User } from '../model/user';
+import { emailField, extensionNumberField, nameField } from '../schemas/fields';
 import { emergencyClash, freeExtensionNumbers } from './extensionNumbers';
 
 export const MAX_IMPORT_ROWS = 5000;
@@ -16,7 +15,7 @@ export const importRowSchema = z.object({
   line: z.number().int().positive(),
   displayName: nameField,
   email: emailField,
-  role: roleSchema,
+  role: z.enum(ROLES),
   /** Null asks for the next free one. */
   extensionNumber: extensionNumberField.nullable(),
 });

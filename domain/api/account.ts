@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { emailField } from '../model/fields';
+import { emailField } from '../schemas/fields';
 import type { Operations } from './operation';
 
 export const accountOperations = {

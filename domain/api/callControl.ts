@@ -3,8 +3,7 @@
 import { z } from 'zod';
 
 import type { CarrierAccess } from '../carrierAccess';
-import { extensionNumberField } from '../model/extension';
-import { e164Field, idField } from '../model/fields';
+import { e164Field, extensionNumberField, idField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
 export const MOBILE_CODE_LENGTH = 6;

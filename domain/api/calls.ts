@@ -2,8 +2,7 @@
 
 import { z } from 'zod';
 
-import { extensionNumberField } from '../model/extension';
-import { clockTimeField, e164Field, idField } from '../model/fields';
+import { clockTimeField, e164Field, extensionNumberField, idField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
 export interface IceServer {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { handleOf } from '../chat/handles';
 import { MAX_TEAM_MEMBERS } from '../model/chat';
-import { idField, nameField } from '../model/fields';
+import { idField, nameField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
 export const TEAM_IS_FULL = `A team can have at most ${MAX_TEAM_MEMBERS} people.`;

@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 import { MAX_COVER_NOTE_LENGTH, problemWithFiles, type FaxFileFacts } from '../fax/limits';
-import { e164Field, idField } from '../model/fields';
+import { e164Field, idField } from '../schemas/fields';
 import type { Operations } from './operation';
 
 /** `sendFax` answers once the pages are made, so that it can refuse a file by name. */

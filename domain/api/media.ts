@@ -3,8 +3,8 @@
 import { z } from 'zod';
 
 import type { Clip } from '../model/audio';
-import { mediaKeyField } from '../model/fields';
-import { pushTokenField } from '../push';
+import { mediaKeyField } from '../schemas/fields';
+import { pushTokenField } from '../schemas/push';
 import { returns, type Operations } from './operation';
 
 /** The store accepts only a PUT with these headers and a body of the declared size. */

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { readMeetingReference } from '../meetings/joining';
 import { MAX_INVITEES } from '../meetings/limits';
-import { idField, instantField, nameField } from '../model/fields';
+import { idField, instantField, nameField } from '../schemas/fields';
 import type { IceServer } from './calls';
 import { returns, type Operations } from './operation';
 

@@ -2,9 +2,9 @@
 
 import { z } from 'zod';
 
-import { answeringRuleSchema, MAX_RULES_PER_EXTENSION } from '../model/answeringRule';
-import { extensionSchema } from '../model/extension';
-import { idField } from '../model/fields';
+import { MAX_RULES_PER_EXTENSION } from '../model/answeringRule';
+import { answeringRuleSchema } from '../schemas/answeringRule';
+import { idField } from '../schemas/fields';
 import type { Operations } from './operation';
 
 const ruleChangeSchema = z.object({
@@ -17,8 +17,8 @@ export type RuleChange = z.infer<typeof ruleChangeSchema>;
 export const myPhoneOperations = {
   setCallHandling: {
     access: 'member',
-    input: extensionSchema
-      .pick({ doNotDisturb: true, screeningOn: true, takesQueueCalls: true })
+    input: z
+      .object({ doNotDisturb: z.boolean(), screeningOn: z.boolean(), takesQueueCalls: z.boolean() })
       .partial(),
   },
   /** Owners write their own rules directly; this is how an admin edits a colleague's. */

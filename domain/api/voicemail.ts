@@ -2,8 +2,8 @@
 
 import { z } from 'zod';
 
-import { idField } from '../model/fields';
-import { pinField } from '../model/voicemail';
+import { idField } from '../schemas/fields';
+import { pinField } from '../schemas/voicemail';
 import { returns, type Operations } from './operation';
 
 export const voicemailOperations = {

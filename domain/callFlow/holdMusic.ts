@@ -1,7 +1,7 @@
 // ─── Call flow: the name by which the switch looks up a company's music ──────
 
 import type { Company } from '../model/company';
-import { idField } from '../model/fields';
+import { idField } from '../schemas/fields';
 import type { MusicClass } from '../switchContract/steps';
 
 const STOCK_MUSIC: MusicClass = 'default';

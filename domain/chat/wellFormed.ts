@@ -1,11 +1,15 @@
 // ─── Domain: makes what a colleague's app wrote safe to use ──────────────────
 
-import { messageSchema, type Message, type WithFiles } from '../model/chat';
+import { z } from 'zod';
+
+import type { Message, WithFiles } from '../model/chat';
+import { mentionSchema, sharedFileSchema } from '../schemas/chat';
+import { mediaKeyField } from '../schemas/fields';
 
 // The rules cannot look inside a list's items, so a list of the wrong shape is read as empty.
-const mentions = messageSchema.shape.mentions.catch([]);
-const files = messageSchema.shape.files.catch([]);
-const attachmentKeys = messageSchema.shape.attachmentKeys.catch([]);
+const mentions = z.array(mentionSchema).catch([]);
+const files = z.array(sharedFileSchema).catch([]);
+const attachmentKeys = z.array(mediaKeyField).catch([]);
 
 export function withWellFormedFiles<Row extends WithFiles>(row: Row): Row {
   return {

@@ -1,36 +1,14 @@
 // ─── Model: AnsweringRule ────────────────────────────────────────────────────
 
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { companyCollection } from '../collection';
-import { e164Field, idField, nameField, scheduleField } from './fields';
+import type { answeringRuleSchema, ruleActionSchema } from '../schemas/answeringRule';
 
 export const MAX_RULES_PER_EXTENSION = 20;
 
-export const ruleActionSchema = z.enum([
-  'ring_app',
-  'ring_desk',
-  'ring_all',
-  'forward',
-  'voicemail',
-  'queue',
-]);
 export type RuleAction = z.infer<typeof ruleActionSchema>;
 
-export const answeringRuleSchema = z.object({
-  id: idField,
-  /** Whoever holds this extension owns the rule. */
-  extensionId: idField,
-  name: nameField,
-  schedule: scheduleField,
-  action: ruleActionSchema,
-  /** Where `forward` goes, when that is an outside number. */
-  targetE164: e164Field.nullable(),
-  /** The colleague's extension for `forward`, or the queue for `queue`. */
-  targetId: idField.nullable(),
-  ringSeconds: z.number().int().min(5).max(60),
-  priority: z.number().int(),
-});
 export type AnsweringRule = z.infer<typeof answeringRuleSchema>;
 
 export const answeringRulesOf = companyCollection<AnsweringRule>('answeringRules');

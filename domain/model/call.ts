@@ -1,56 +1,51 @@
 // ─── Model: CallLog and ActiveCall ───────────────────────────────────────────
 
-import { z } from 'zod';
-
 import { companyCollection } from '../collection';
-import { e164Field, idField, instantField } from './fields';
-import { callModeSchema } from './user';
+import type { CallMode } from './user';
 
-const remotePartySchema = z.object({
+interface RemoteParty {
   /** An E.164 number, a colleague's extension number, or empty when withheld. */
-  remoteE164: z.string(),
-  remoteName: z.string().nullable(),
-});
+  remoteE164: string;
+  remoteName: string | null;
+}
 
-export const callLogSchema = remotePartySchema.extend({
-  id: idField,
-  extensionId: idField,
-  direction: z.enum(['in', 'out', 'missed']),
-  callerIdUsed: e164Field.nullable(),
-  mode: callModeSchema,
-  startedAt: instantField,
-  durationSec: z.number().int().nonnegative(),
+export interface CallLog extends RemoteParty {
+  id: string;
+  extensionId: string;
+  direction: 'in' | 'out' | 'missed';
+  callerIdUsed: string | null;
+  mode: CallMode;
+  startedAt: number;
+  durationSec: number;
   /** How the call was handled, in plain words: "Main number", "menu 2", "voicemail". */
-  path: z.array(z.string()),
-});
-export type CallLog = z.infer<typeof callLogSchema>;
+  path: string[];
+}
 
 export const callLogsOf = companyCollection<CallLog>('callLogs');
 
-export const activeCallSchema = remotePartySchema.extend({
-  id: idField,
-  extensionId: idField,
+interface OtherParty extends RemoteParty {
+  id: string;
+  role: 'consulted' | 'added';
+  state: 'ringing' | 'active';
+}
+
+export interface ActiveCall extends RemoteParty {
+  id: string;
+  extensionId: string;
   /** The switch's call id, which mid-call commands name. */
-  providerCallId: idField,
+  providerCallId: string;
   /** Echoes the id that the app sent when it dialled, so that the app can find its own call. */
-  dialId: idField.nullable(),
-  direction: z.enum(['in', 'out']),
-  device: z.enum(['app', 'desk', 'mobile']),
-  state: z.enum(['ringing', 'active', 'held', 'ended']),
-  callerIdUsed: e164Field.nullable(),
-  startedAt: instantField,
-  answeredAt: instantField.nullable(),
+  dialId: string | null;
+  direction: 'in' | 'out';
+  device: 'app' | 'desk' | 'mobile';
+  state: 'ringing' | 'active' | 'held' | 'ended';
+  callerIdUsed: string | null;
+  startedAt: number;
+  answeredAt: number | null;
   /** People beside the remote party: one being asked about a transfer, or those added. */
-  others: z.array(
-    remotePartySchema.extend({
-      id: idField,
-      role: z.enum(['consulted', 'added']),
-      state: z.enum(['ringing', 'active']),
-    }),
-  ),
+  others: OtherParty[];
   /** Why the call or its last command failed, in words for the user. */
-  notice: z.string().nullable(),
-});
-export type ActiveCall = z.infer<typeof activeCallSchema>;
+  notice: string | null;
+}
 
 export const activeCallsOf = companyCollection<ActiveCall>('activeCalls');

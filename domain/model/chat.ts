@@ -1,9 +1,9 @@
 // ─── Model: Conversation, Message, Task and their marks ──────────────────────
 
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { companyCollection, type Collection } from '../collection';
-import { idField, instantField, mediaKeyField, nameField } from './fields';
+import type { mentionSchema, sharedFileSchema, taskDetailsSchema } from '../schemas/chat';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_MENTIONS = 50;
@@ -11,16 +11,15 @@ export const MAX_SHARED_FILES = 10;
 export const MAX_TASK_TITLE_LENGTH = 200;
 export const MAX_TEAM_MEMBERS = 250;
 
-export const conversationSchema = z.object({
-  id: idField,
-  companyId: idField,
-  kind: z.enum(['direct', 'team']),
-  name: nameField.nullable(),
-  memberIds: z.array(idField),
+export interface Conversation {
+  id: string;
+  companyId: string;
+  kind: 'direct' | 'team';
+  name: string | null;
+  memberIds: string[];
   /** By user id. Those who have left stay here, so that their messages keep a name. */
-  memberNames: z.record(idField, nameField),
-});
-export type Conversation = z.infer<typeof conversationSchema>;
+  memberNames: Record<string, string>;
+}
 
 export const conversationsOf = companyCollection<Conversation>('conversations');
 
@@ -37,62 +36,35 @@ export interface TeamName {
 
 export const teamNamesOf = companyCollection<TeamName>('teamNames');
 
-export const mentionSchema = z.object({
-  type: z.enum(['user', 'team']),
-  id: idField,
-  /** How the text spells it, so that the link outlives a change of name. */
-  handle: z.string(),
-});
 export type Mention = z.infer<typeof mentionSchema>;
 
-export const sharedFileSchema = z.object({
-  key: mediaKeyField,
-  name: z.string(),
-  mime: z.string(),
-  sizeBytes: z.number().nonnegative(),
-  width: z.number().nullable(),
-  height: z.number().nullable(),
-});
 export type SharedFile = z.infer<typeof sharedFileSchema>;
 
-const withFilesSchema = z.object({
-  attachmentKeys: z.array(mediaKeyField),
+export interface WithFiles {
+  attachmentKeys: string[];
   /** What a preview needs, so that showing one costs no further read. */
-  files: z.array(sharedFileSchema),
-});
-export type WithFiles = z.infer<typeof withFilesSchema>;
+  files: SharedFile[];
+}
 
-export const messageSchema = withFilesSchema.extend({
-  id: idField,
-  conversationId: idField,
-  senderId: idField,
-  text: z.string().max(MAX_MESSAGE_LENGTH),
-  mentions: z.array(mentionSchema),
-  sentAt: instantField,
-  editedAt: instantField.nullable(),
-});
-export type Message = z.infer<typeof messageSchema>;
+export interface Message extends WithFiles {
+  id: string;
+  conversationId: string;
+  senderId: string;
+  text: string;
+  mentions: Mention[];
+  sentAt: number;
+  editedAt: number | null;
+}
 
-export const taskDetailsSchema = z.object({
-  title: z
-    .string()
-    .trim()
-    .min(1, 'Enter a title.')
-    .max(MAX_TASK_TITLE_LENGTH, `Use at most ${MAX_TASK_TITLE_LENGTH} characters.`),
-  assigneeId: idField.nullable(),
-  due: z.iso.date('Enter a real date.').nullable(),
-});
 export type TaskDetails = z.infer<typeof taskDetailsSchema>;
 
-export const taskSchema = withFilesSchema.extend({
-  ...taskDetailsSchema.shape,
-  id: idField,
-  conversationId: idField,
-  authorId: idField,
-  done: z.boolean(),
-  createdAt: instantField,
-});
-export type Task = z.infer<typeof taskSchema>;
+export interface Task extends WithFiles, TaskDetails {
+  id: string;
+  conversationId: string;
+  authorId: string;
+  done: boolean;
+  createdAt: number;
+}
 
 /** Its id is its owner's. `readAt` is the time of the newest message that they have seen. */
 export interface ReadMark {

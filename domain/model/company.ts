@@ -1,32 +1,23 @@
 // ─── Model: Company ──────────────────────────────────────────────────────────
 
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { Collection } from '../collection';
-import { countryField, e164Field, emailField, idField, nameField } from './fields';
+import type { destinationPolicySchema } from '../schemas/company';
 
-export const destinationPolicySchema = z.object({
-  allowedCountries: z.array(countryField).max(250),
-  allowPremiumRate: z.boolean(),
-  allowPersonalNumbers: z.boolean(),
-  maxSimultaneousCalls: z.number().int().min(1).max(100),
-  /** Outside calls, faxes and text messages that one user may start in a day. */
-  maxDailyUses: z.number().int().min(1).max(100_000),
-});
 export type DestinationPolicy = z.infer<typeof destinationPolicySchema>;
 
-export const companySchema = z.object({
-  id: idField,
-  name: nameField,
-  country: countryField,
-  timeZone: z.string(),
-  defaultMusicOnHoldId: idField.nullable(),
+export interface Company {
+  id: string;
+  name: string;
+  country: string;
+  timeZone: string;
+  defaultMusicOnHoldId: string | null;
   /** The paid plan flag. Only the operator's command writes it. */
-  conferencing: z.boolean(),
-  destinationPolicy: destinationPolicySchema,
-  supportDesk: z.object({ phone: e164Field.nullable(), email: emailField.nullable() }),
-});
-export type Company = z.infer<typeof companySchema>;
+  conferencing: boolean;
+  destinationPolicy: DestinationPolicy;
+  supportDesk: { phone: string | null; email: string | null };
+}
 
 export const COMPANIES: Collection<Company> = { path: 'companies' };
 

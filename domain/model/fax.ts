@@ -1,32 +1,28 @@
 // ─── Model: Fax ──────────────────────────────────────────────────────────────
 
-import { z } from 'zod';
-
 import { companyCollection, type Collection } from '../collection';
-import { idField, instantField, mediaKeyField } from './fields';
 
-export const faxSchema = z.object({
-  id: idField,
-  companyId: idField,
-  extensionId: idField,
-  direction: z.enum(['in', 'out']),
+export interface Fax {
+  id: string;
+  companyId: string;
+  extensionId: string;
+  direction: 'in' | 'out';
   /** Empty when withheld. */
-  remoteE164: z.string(),
-  pages: z.number().int().nonnegative(),
+  remoteE164: string;
+  pages: number;
   /** The PDF; null when there are no pages to show. */
-  mediaKey: mediaKeyField.nullable(),
-  status: z.enum(['queued', 'sending', 'delivered', 'failed', 'received']),
+  mediaKey: string | null;
+  status: 'queued' | 'sending' | 'delivered' | 'failed' | 'received';
   /** Why it failed, or why a received one may lack pages. */
-  error: z.string().nullable(),
+  error: string | null;
   /** The FaxCall of the latest try at sending it, which alone may set its status. */
-  attemptId: idField.nullable(),
-  forwardedBy: z.string().nullable(),
-  createdAt: instantField,
-  read: z.boolean(),
-  deleted: z.boolean(),
-  deletedAt: instantField.nullable(),
-});
-export type Fax = z.infer<typeof faxSchema>;
+  attemptId: string | null;
+  forwardedBy: string | null;
+  createdAt: number;
+  read: boolean;
+  deleted: boolean;
+  deletedAt: number | null;
+}
 
 export const faxesOf = companyCollection<Fax>('faxes');
 

@@ -1,15 +1,12 @@
 // ─── Model: PhoneNumber ──────────────────────────────────────────────────────
 
-import { z } from 'zod';
-
 import type { Collection } from '../collection';
 import type { Destination } from './callHandling';
-import { countryField, e164Field, idField, MAX_NAME_LENGTH } from './fields';
 
-export const numberTypeSchema = z.enum(['local', 'freephone', 'nongeographic']);
-export type NumberType = z.infer<typeof numberTypeSchema>;
+export const NUMBER_TYPES = ['local', 'freephone', 'nongeographic'] as const;
+export type NumberType = (typeof NUMBER_TYPES)[number];
 
-export const numberRouteSchema = z.enum([
+export const NUMBER_ROUTES = [
   'none',
   'extension',
   'receptionist',
@@ -17,8 +14,8 @@ export const numberRouteSchema = z.enum([
   'fax',
   'conference',
   'carrierAccess',
-]);
-export type NumberRoute = z.infer<typeof numberRouteSchema>;
+] as const;
+export type NumberRoute = (typeof NUMBER_ROUTES)[number];
 
 /** What `assignedTo` names, for the routes that need it. */
 export const TARGET_OF_ROUTE: Partial<Record<NumberRoute, Destination['kind']>> = {
@@ -28,20 +25,19 @@ export const TARGET_OF_ROUTE: Partial<Record<NumberRoute, Destination['kind']>> 
   fax: 'extension',
 };
 
-export const phoneNumberSchema = z.object({
+export interface PhoneNumber {
   /** The number itself, so that two companies cannot hold it and a call finds it in one read. */
-  id: e164Field,
+  id: string;
   /** Null while the number is in the operator's stock. */
-  companyId: idField.nullable(),
-  e164: e164Field,
-  country: countryField,
-  type: numberTypeSchema,
-  label: z.string().max(MAX_NAME_LENGTH),
-  route: numberRouteSchema,
+  companyId: string | null;
+  e164: string;
+  country: string;
+  type: NumberType;
+  label: string;
+  route: NumberRoute;
   /** The extension, receptionist or queue that `route` names. For fax, the receiving extension. */
-  assignedTo: idField.nullable(),
-});
-export type PhoneNumber = z.infer<typeof phoneNumberSchema>;
+  assignedTo: string | null;
+}
 
 /** How a number looks in the operator's stock. */
 export const UNCLAIMED = { companyId: null, label: '', route: 'none', assignedTo: null } as const;

@@ -1,8 +1,8 @@
 // ─── Switch contract: what travels in SIP headers ────────────────────────────
 
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { e164Field, idField } from '../model/fields';
+import type { dialIntentSchema } from '../schemas/dialIntent';
 
 /** On an INVITE from the app: a form-encoded DialIntent. The server checks every part of it. */
 export const INTENT_HEADER = 'X-Dialfinch-Intent';
@@ -13,7 +13,4 @@ export const CALL_HEADER = 'X-Dialfinch-Call';
 /** What the app dials when its intent names the destination. */
 export const SERVICE_CODES = { pullCall: '*81', meeting: '*82' } as const;
 
-export const dialIntentSchema = z
-  .object({ dialId: idField, callerId: e164Field, pullCallId: idField, meetingId: idField })
-  .partial();
 export type DialIntent = z.infer<typeof dialIntentSchema>;

@@ -6,7 +6,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { readDialString } from '../../domain/dialling';
 import {
-  numberTypeSchema,
+  NUMBER_TYPES,
   PHONE_NUMBERS,
   UNCLAIMED,
   type NumberType,
@@ -64,7 +64,7 @@ export function addNumberCommands(program: Command): void {
   program
     .command('add-numbers')
     .description('add numbers that the carrier delivers to the stock that admins choose from')
-    .addArgument(new Argument('<type>').choices(numberTypeSchema.options))
+    .addArgument(new Argument('<type>').choices(NUMBER_TYPES))
     .argument('<numbers...>', 'each with its country code, like +442079460000')
     .action(addNumbers);
 

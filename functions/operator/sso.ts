@@ -3,8 +3,9 @@
 import { Command } from 'commander';
 
 import { COMPANIES, ssoProviderId } from '../../domain/model/company';
-import { SSO_CONNECTIONS, ssoConnectionSchema } from '../../domain/model/ssoConnection';
+import { SSO_CONNECTIONS } from '../../domain/model/ssoConnection';
 import { Refusal } from '../../domain/refusal';
+import { ssoConnectionSchema } from '../../domain/schemas/ssoConnection';
 import { findRow, refTo, requireRow } from '../src/core/database';
 
 interface SsoOptions {

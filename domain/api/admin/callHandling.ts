@@ -2,9 +2,10 @@
 
 import { z } from 'zod';
 
-import { MAX_QUEUE_MEMBERS, queueSchema, receptionistSchema } from '../../model/callHandling';
-import { idField, nameField } from '../../model/fields';
+import { MAX_QUEUE_MEMBERS } from '../../model/callHandling';
 import { MAX_BOX_MEMBERS } from '../../model/voicemail';
+import { queueSchema, receptionistSchema } from '../../schemas/callHandling';
+import { idField, nameField } from '../../schemas/fields';
 import type { Operations } from '../operation';
 
 function membersField(most: number): z.ZodType<string[], string[]> {

@@ -3,8 +3,8 @@
 import { z } from 'zod';
 
 import { timeZoneField } from '../../admin/timeZone';
-import { companySchema, destinationPolicySchema } from '../../model/company';
-import { nameField } from '../../model/fields';
+import { destinationPolicySchema } from '../../schemas/company';
+import { e164Field, emailField, nameField } from '../../schemas/fields';
 import type { Operations } from '../operation';
 
 export const companyOperations = {
@@ -13,5 +13,8 @@ export const companyOperations = {
     input: z.object({ name: nameField, timeZone: timeZoneField }),
   },
   saveDestinationPolicy: { access: 'admin', input: destinationPolicySchema },
-  saveSupportDesk: { access: 'admin', input: companySchema.shape.supportDesk },
+  saveSupportDesk: {
+    access: 'admin',
+    input: z.object({ phone: e164Field.nullable(), email: emailField.nullable() }),
+  },
 } satisfies Operations;

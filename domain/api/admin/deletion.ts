@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { e164Field, idField } from '../../model/fields';
+import { e164Field, idField } from '../../schemas/fields';
 import type { Operations } from '../operation';
 
 const setUpItemSchema = z.discriminatedUnion('kind', [

@@ -2,15 +2,15 @@
 
 import { z } from 'zod';
 
-import { e164Field, idField, nameField } from '../../model/fields';
-import { numberRouteSchema, numberTypeSchema, TARGET_OF_ROUTE } from '../../model/phoneNumber';
+import { NUMBER_ROUTES, NUMBER_TYPES, TARGET_OF_ROUTE } from '../../model/phoneNumber';
+import { e164Field, idField, nameField } from '../../schemas/fields';
 import { returns, type Operations } from '../operation';
 
 export const numberInput = z
   .object({
     e164: e164Field,
     label: z.string().trim().pipe(z.literal('').or(nameField)),
-    route: numberRouteSchema,
+    route: z.enum(NUMBER_ROUTES),
     assignedTo: idField.nullable(),
   })
   .refine(({ route, assignedTo }) => !TARGET_OF_ROUTE[route] || assignedTo !== null, {
@@ -20,7 +20,7 @@ export const numberInput = z
 export type NumberInput = z.infer<typeof numberInput>;
 
 export const numberRequestInput = z.object({
-  type: numberTypeSchema,
+  type: z.enum(NUMBER_TYPES),
   note: z.string().trim().max(500, 'Use at most 500 characters.'),
 });
 export type NumberRequestInput = z.infer<typeof numberRequestInput>;
@@ -28,7 +28,7 @@ export type NumberRequestInput = z.infer<typeof numberRequestInput>;
 export const numberOperations = {
   listFreeNumbers: {
     access: 'admin',
-    input: z.object({ type: numberTypeSchema }),
+    input: z.object({ type: z.enum(NUMBER_TYPES) }),
     output: returns<string[]>(),
   },
   /** Takes the number from the operator's stock, unless the company has it already. */

@@ -10,15 +10,14 @@ import {
   type ImportPlan,
   type ImportRow,
 } from '../../admin/importPlan';
-import { extensionNumberField } from '../../model/extension';
-import { emailField, idField, nameField } from '../../model/fields';
-import { roleSchema } from '../../model/user';
+import { ROLES } from '../../model/user';
 import { MAX_BOX_MEMBERS } from '../../model/voicemail';
+import { emailField, extensionNumberField, idField, nameField } from '../../schemas/fields';
 import { returns, type Operations } from '../operation';
 
 const personFields = z.object({
   displayName: nameField,
-  role: roleSchema,
+  role: z.enum(ROLES),
   /** Null leaves the person with whatever they have. */
   extensionNumber: extensionNumberField.nullable(),
   /** Agrees to hand over a spare extension of that number, with its messages and call history. */

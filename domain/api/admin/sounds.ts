@@ -2,8 +2,9 @@
 
 import { z } from 'zod';
 
-import { clipSchema, greetingSchema } from '../../model/audio';
-import { idField, nameField } from '../../model/fields';
+import { GREETING_KINDS } from '../../model/audio';
+import { clipSchema } from '../../schemas/audio';
+import { idField, nameField } from '../../schemas/fields';
 import type { Operations } from '../operation';
 
 const soundFields = z.object({
@@ -13,7 +14,7 @@ const soundFields = z.object({
   clip: clipSchema.nullable(),
 });
 
-export const companyGreetingInput = soundFields.extend({ kind: greetingSchema.shape.kind });
+export const companyGreetingInput = soundFields.extend({ kind: z.enum(GREETING_KINDS) });
 export type CompanyGreetingInput = z.infer<typeof companyGreetingInput>;
 
 export const holdMusicInput = soundFields.extend({ playing: z.boolean() });

@@ -3,8 +3,8 @@
 import fc from 'fast-check';
 
 import { ALWAYS, OFFICE_HOURS } from '../../../test/support/callHandlingRows';
-import { ruleActionSchema } from '../../model/answeringRule';
 import type { Destination } from '../../model/callHandling';
+import { ruleActionSchema } from '../../schemas/answeringRule';
 import { Office, SHARED_BOX_ID } from './office';
 import { CUSTOMER } from './pretendCall';
 

@@ -3,7 +3,8 @@
 import { extensionsOf, type Extension } from '../../model/extension';
 import { SIP_ACCOUNTS, SIP_ACCOUNT_ID, type DeviceKind } from '../../model/sipAccount';
 import { USERS, type User } from '../../model/user';
-import { dialIntentSchema, type DialIntent } from '../../switchContract/sipHeaders';
+import { dialIntentSchema } from '../../schemas/dialIntent';
+import type { DialIntent } from '../../switchContract/sipHeaders';
 import type { Flow } from '../flow';
 
 /** The person whose policy, caps and business numbers apply. */

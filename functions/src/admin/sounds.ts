@@ -3,10 +3,11 @@
 import { editText } from '../../../domain/admin/changeText';
 import type { CompanyGreetingInput, HoldMusicInput } from '../../../domain/api/admin/sounds';
 import { companyScope, isInScope } from '../../../domain/mediaKeys';
-import { clipSchema, greetingsOf, musicOnHoldOf, type Clip } from '../../../domain/model/audio';
+import { greetingsOf, musicOnHoldOf, type Clip } from '../../../domain/model/audio';
 import { COMPANIES } from '../../../domain/model/company';
 import type { User } from '../../../domain/model/user';
 import { Refusal } from '../../../domain/refusal';
+import { clipSchema } from '../../../domain/schemas/audio';
 import { findRow, refTo, requireRow } from '../core/database';
 import { logFailure } from '../core/log';
 import { removeObject } from '../media/objectStore';

@@ -1,7 +1,7 @@
 // ─── Calls: guessing what a new call will read, to fetch it all at once ──────
 
-import { e164Field } from '../../../domain/model/fields';
 import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
+import { e164Field } from '../../../domain/schemas/fields';
 import { TRUNK, type EventOf } from '../../../domain/switchContract/events';
 import { pathTo } from './store/documentReader';
 

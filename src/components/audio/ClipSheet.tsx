@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { MediaScope } from '../../../domain/mediaKeys';
 import type { Clip } from '../../../domain/model/audio';
-import { nameField } from '../../../domain/model/fields';
+import { nameField } from '../../../domain/schemas/fields';
 import { useClipDraft } from '../../hooks/audio/useClipDraft';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { whenACallStarts } from '../../services/audio/audioSession';

@@ -9,8 +9,8 @@ import { z } from 'zod';
 
 import { meetingPlanSchema, type MeetingPlan } from '../../../domain/api/meetings';
 import { USUAL_MINUTES } from '../../../domain/meetings/limits';
-import { clockTimeField } from '../../../domain/model/fields';
 import type { Invitee, Meeting } from '../../../domain/model/meeting';
+import { clockTimeField } from '../../../domain/schemas/fields';
 import type { Choice } from '../ui/ChoiceSheet';
 
 export const LENGTHS: Choice<number>[] = [

@@ -3,8 +3,9 @@
 import { z } from 'zod';
 
 import { DEFAULT_RING_SECONDS } from '../../../domain/answeringRules';
-import { answeringRuleSchema, type AnsweringRule } from '../../../domain/model/answeringRule';
+import type { AnsweringRule } from '../../../domain/model/answeringRule';
 import { displayNumber } from '../../../domain/phoneDisplay';
+import { answeringRuleSchema } from '../../../domain/schemas/answeringRule';
 import { typedNumber } from '../../../domain/typedNumber';
 
 const typedRule = answeringRuleSchema

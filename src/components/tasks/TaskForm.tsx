@@ -6,7 +6,8 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
 import { memberName } from '../../../domain/chat/conversations';
-import { taskDetailsSchema, type Conversation } from '../../../domain/model/chat';
+import type { Conversation } from '../../../domain/model/chat';
+import { taskDetailsSchema } from '../../../domain/schemas/chat';
 import { useChat } from '../../context/ChatContext';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { idOfFile, type ShownFile } from '../../services/chat/thread';

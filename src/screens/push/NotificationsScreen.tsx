@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { notificationKindSchema, type NotificationKind } from '../../../domain/model/user';
+import { NOTIFICATION_KINDS, type NotificationKind } from '../../../domain/model/user';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { PushPermissionBanner } from '../../components/push/PushPermissionBanner';
@@ -39,7 +39,7 @@ export default function NotificationsScreen(): ReactNode {
         <PushPermissionBanner />
         {unavailable && <Notice text="Notifications go to your phone, not to this browser." />}
         <Section title="Tell me about" hint="These apply on all your phones.">
-          {notificationKindSchema.options.map((kind) => (
+          {NOTIFICATION_KINDS.map((kind) => (
             <SwitchRow
               key={kind}
               {...KINDS[kind]}

@@ -2,8 +2,9 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 
-import { userSchema } from '../../../domain/model/user';
+import { nameField } from '../../../domain/schemas/fields';
 import { FormPage } from '../../components/form/FormPage';
 import { TextField } from '../../components/form/TextField';
 import { Fact } from '../../components/ui/Fact';
@@ -18,7 +19,7 @@ import { enqueue } from '../../services/sendQueue/sendQueue';
 import { perform } from '../../services/server';
 import { showToast } from '../../stores/toastStore';
 
-const schema = userSchema.pick({ displayName: true });
+const schema = z.object({ displayName: nameField });
 
 export default function OwnDetailsScreen(): ReactNode {
   const { user, company, extension } = useAccount();

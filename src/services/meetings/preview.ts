@@ -3,9 +3,9 @@
 import { randomUUID } from 'expo-crypto';
 
 import { USUAL_MINUTES } from '../../../domain/meetings/limits';
-import { MAX_NAME_LENGTH } from '../../../domain/model/fields';
 import { meetingsOf, type Meeting } from '../../../domain/model/meeting';
 import { Refusal } from '../../../domain/refusal';
+import { MAX_NAME_LENGTH } from '../../../domain/schemas/fields';
 import { isOnCall } from '../../stores/callStore';
 import {
   changeVisit,

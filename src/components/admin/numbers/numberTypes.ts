@@ -1,10 +1,10 @@
 // ─── Admin: the types of number, explained ───────────────────────────────────
 
 import { NUMBER_TYPE_NAMES } from '../../../../domain/admin/routeText';
-import { numberTypeSchema, type NumberType } from '../../../../domain/model/phoneNumber';
+import { NUMBER_TYPES, type NumberType } from '../../../../domain/model/phoneNumber';
 import type { Segment } from '../../ui/Segments';
 
-export const NUMBER_TYPES: Segment<NumberType>[] = numberTypeSchema.options.map((value) => ({
+export const NUMBER_TYPE_CHOICES: Segment<NumberType>[] = NUMBER_TYPES.map((value) => ({
   value,
   label: NUMBER_TYPE_NAMES[value],
 }));

@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { emailField } from '../../../../domain/model/fields';
 import { displayNumber } from '../../../../domain/phoneDisplay';
+import { emailField } from '../../../../domain/schemas/fields';
 import { optionalTypedNumber } from '../../../../domain/typedNumber';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { EmailField, PhoneField } from '../../../components/form/TextField';

@@ -5,7 +5,10 @@ import { useState, type ReactNode } from 'react';
 
 import type { NumberType } from '../../../../domain/model/phoneNumber';
 import { displayNumber } from '../../../../domain/phoneDisplay';
-import { NUMBER_TYPE_HINTS, NUMBER_TYPES } from '../../../components/admin/numbers/numberTypes';
+import {
+  NUMBER_TYPE_HINTS,
+  NUMBER_TYPE_CHOICES,
+} from '../../../components/admin/numbers/numberTypes';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
 import { LiveList } from '../../../components/list/LiveList';
 import { Page } from '../../../components/page/Page';
@@ -36,7 +39,7 @@ export default function FreeNumbersScreen(): ReactNode {
         <>
           <Segments<NumberType>
             label="Type of number"
-            segments={NUMBER_TYPES}
+            segments={NUMBER_TYPE_CHOICES}
             value={type}
             onChange={setType}
           />

@@ -4,9 +4,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { numberRequestInput } from '../../../../domain/api/admin/numbers';
-import { numberTypeSchema } from '../../../../domain/model/phoneNumber';
+import { NUMBER_TYPES } from '../../../../domain/model/phoneNumber';
 import { EditorPage } from '../../../components/admin/EditorPage';
-import { NUMBER_TYPE_HINTS, NUMBER_TYPES } from '../../../components/admin/numbers/numberTypes';
+import {
+  NUMBER_TYPE_HINTS,
+  NUMBER_TYPE_CHOICES,
+} from '../../../components/admin/numbers/numberTypes';
 import { PillsField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
 import { useAccount } from '../../../context/AccountContext';
@@ -19,7 +22,7 @@ export default function NumberRequestScreen(): ReactNode {
   const { email } = useAccount().user;
   const editor = useEditor({
     schema: numberRequestInput,
-    initial: { type: numberTypeSchema.catch('local').parse(suggested), note: '' },
+    initial: { type: NUMBER_TYPES.find((type) => type === suggested) ?? 'local', note: '' },
     async save(values) {
       await perform('requestNumber', values);
       return { icon: 'mail', title: 'Request sent' };
@@ -35,7 +38,7 @@ export default function NumberRequestScreen(): ReactNode {
         name="type"
         label="Type of number"
         hint={NUMBER_TYPE_HINTS[type]}
-        choices={NUMBER_TYPES}
+        choices={NUMBER_TYPE_CHOICES}
       />
       <TextField
         control={control}

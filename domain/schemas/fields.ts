@@ -1,9 +1,10 @@
-// ─── Model: field types that many documents share ────────────────────────────
+// ─── Schemas: fields that many inputs share ──────────────────────────────────
 
 import { z } from 'zod';
 
-/** Ids become path segments and media keys, so they hold no separators. */
-export const idField = z.string().regex(/^[A-Za-z0-9][\w.-]{0,127}$/, 'That id is not valid.');
+import { ID_PATTERN } from '../collection';
+
+export const idField = z.string().regex(ID_PATTERN, 'That id is not valid.');
 
 export const e164Field = z.string().regex(/^\+[1-9]\d{5,14}$/, 'Enter a full phone number.');
 
@@ -44,3 +45,8 @@ export const scheduleField = z.object({
   end: clockTimeField,
 });
 export type Schedule = z.infer<typeof scheduleField>;
+
+export const extensionNumberField = z
+  .string()
+  .trim()
+  .regex(/^\d{3,5}$/, 'Use 3 to 5 digits.');

@@ -1,0 +1,32 @@
+// ─── Schemas: mentions, shared files and tasks ───────────────────────────────
+
+import { z } from 'zod';
+
+import { MAX_TASK_TITLE_LENGTH } from '../model/chat';
+import { idField, mediaKeyField } from './fields';
+
+export const mentionSchema = z.object({
+  type: z.enum(['user', 'team']),
+  id: idField,
+  /** How the text spells it, so that the link outlives a change of name. */
+  handle: z.string(),
+});
+
+export const sharedFileSchema = z.object({
+  key: mediaKeyField,
+  name: z.string(),
+  mime: z.string(),
+  sizeBytes: z.number().nonnegative(),
+  width: z.number().nullable(),
+  height: z.number().nullable(),
+});
+
+export const taskDetailsSchema = z.object({
+  title: z
+    .string()
+    .trim()
+    .min(1, 'Enter a title.')
+    .max(MAX_TASK_TITLE_LENGTH, `Use at most ${MAX_TASK_TITLE_LENGTH} characters.`),
+  assigneeId: idField.nullable(),
+  due: z.iso.date('Enter a real date.').nullable(),
+});
