@@ -10,4 +10,9 @@ const builtInSettings = Object.entries(process.env).filter(([name]) =>
 );
 config.cacheVersion += builtInSettings.sort().join();
 
+// A file runs when it is first used, not when the app starts.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

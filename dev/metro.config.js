@@ -4,7 +4,10 @@ const { dirname } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const production = require('../metro.config');
+
 const config = getDefaultConfig(module.path);
 config.watchFolders = [dirname(module.path)];
+config.transformer.getTransformOptions = production.transformer.getTransformOptions;
 
 module.exports = config;

@@ -1,6 +1,6 @@
 // ─── Admin: one row of a people list, as spreadsheets spell it ───────────────
 
-import { MAX_NAME_LENGTH } from '../schemas/fields';
+import { MAX_NAME_LENGTH } from '../model/user';
 import type { Column, Columns } from './csvColumns';
 import { importRowSchema, type BadRow, type ImportRow } from './importPlan';
 

@@ -6,10 +6,6 @@ import { MAX_COVER_NOTE_LENGTH, problemWithFiles, type FaxFileFacts } from '../f
 import { e164Field, idField } from '../schemas/fields';
 import type { Operations } from './operation';
 
-/** `sendFax` answers once the pages are made, so that it can refuse a file by name. */
-export const SEND_FAX_TIMEOUT_SEC = 300;
-export const SEND_FAX_TIMEOUT_MS = SEND_FAX_TIMEOUT_SEC * 1000;
-
 export const coverNoteField = z
   .string()
   .trim()

@@ -1,7 +1,7 @@
 // ─── Domain: finds @ and # mentions in a text ────────────────────────────────
 
 import { MAX_MENTIONS, type Conversation, type Mention } from '../model/chat';
-import { MAX_NAME_LENGTH } from '../schemas/fields';
+import { MAX_NAME_LENGTH } from '../model/user';
 import { firstNameOf, memberName } from './conversations';
 import { firstWordOf, handleOf } from './handles';
 import { linksIn, overlapsAny, type Span } from './links';

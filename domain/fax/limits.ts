@@ -8,6 +8,10 @@ export const MAX_FAX_BYTES = MAX_FAX_MEGABYTES * MEGABYTE;
 export const MAX_FAX_PAGES = 200;
 export const MAX_COVER_NOTE_LENGTH = 1500;
 
+/** `sendFax` answers once the pages are made, so that it can refuse a file by name. */
+export const SEND_FAX_TIMEOUT_SEC = 300;
+export const SEND_FAX_TIMEOUT_MS = SEND_FAX_TIMEOUT_SEC * 1000;
+
 export const FAX_FILE_TYPES = {
   pdf: 'application/pdf',
   jpg: 'image/jpeg',

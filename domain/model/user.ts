@@ -2,6 +2,8 @@
 
 import type { Collection } from '../collection';
 
+/** Of a person, and of anything else that people name. */
+export const MAX_NAME_LENGTH = 80;
 export const MAX_BLOCKED_NUMBERS = 500;
 
 export const ROLES = ['employee', 'admin'] as const;

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import { ID_PATTERN } from '../collection';
+import { MAX_NAME_LENGTH } from '../model/user';
 
 export const idField = z.string().regex(ID_PATTERN, 'That id is not valid.');
 
@@ -20,8 +21,6 @@ export const emailField = z
   .trim()
   .toLowerCase()
   .pipe(z.email('Enter an e-mail address, like name@company.com.').max(254));
-
-export const MAX_NAME_LENGTH = 80;
 
 export const nameField = z
   .string()

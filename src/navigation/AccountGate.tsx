@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 
 import { AccountContext } from '../context/AccountContext';
 import { useLiveAccount } from '../hooks/session/useLiveAccount';
-import NoAccountScreen from '../screens/session/NoAccountScreen';
+import { NoAccountScreen } from '../screens/session/NoAccountScreen';
 import { enqueue } from '../services/sendQueue/sendQueue';
 import { useSessionStore } from '../stores/sessionStore';
 import { showFailure } from '../stores/toastStore';

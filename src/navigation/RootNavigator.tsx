@@ -4,13 +4,13 @@ import { parse, useLinkingURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 
 import { Guarded } from '../components/page/Guarded';
+import { later } from '../later/later';
 import { useSessionStore } from '../stores/sessionStore';
-import { onDemand } from '../utils/onDemand';
 import { AccountGate } from './AccountGate';
 import { WaitingPage } from './screenFrame';
 
-const WelcomeScreen = onDemand(() => import('../screens/session/WelcomeScreen'));
-const ChoosePasswordScreen = onDemand(() => import('../screens/session/ChoosePasswordScreen'));
+const WelcomeScreen = later('WelcomeScreen');
+const ChoosePasswordScreen = later('ChoosePasswordScreen');
 
 function passwordCodeIn(url: string | null): string | undefined {
   if (!url?.includes('/password?')) return undefined;

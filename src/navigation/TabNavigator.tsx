@@ -4,7 +4,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../context/AccountContext';
-import AwaitingExtensionScreen from '../screens/session/AwaitingExtensionScreen';
+import { AwaitingExtensionScreen } from '../screens/session/AwaitingExtensionScreen';
 import { PillTabBar } from './PillTabBar';
 import { screenFrame, WaitingPage } from './screenFrame';
 import { TABS, type TabName, type TabParams } from './tabs';

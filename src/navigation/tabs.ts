@@ -2,9 +2,9 @@
 
 import type { ComponentType } from 'react';
 
-import CallsTab from '../screens/calls/CallsTab';
+import { later } from '../later/later';
+import { CallsTab } from '../screens/calls/CallsTab';
 import type { IconName } from '../theme/iconName';
-import { onDemand } from '../utils/onDemand';
 
 export type MessageSegment = 'voicemail' | 'fax' | 'chat';
 
@@ -29,25 +29,25 @@ export const TABS: Record<TabName, Tab> = {
   Calls: { path: '', screen: CallsTab, icon: 'call-outline', activeIcon: 'call' },
   Messages: {
     path: 'messages',
-    screen: onDemand(() => import('../screens/messages/MessagesTab')),
+    screen: later('MessagesTab'),
     icon: 'chatbubbles-outline',
     activeIcon: 'chatbubbles',
   },
   Contacts: {
     path: 'contacts',
-    screen: onDemand(() => import('../screens/contacts/ContactsTab')),
+    screen: later('ContactsTab'),
     icon: 'people-outline',
     activeIcon: 'people',
   },
   Meetings: {
     path: 'meetings',
-    screen: onDemand(() => import('../screens/meetings/MeetingsTab')),
+    screen: later('MeetingsTab'),
     icon: 'videocam-outline',
     activeIcon: 'videocam',
   },
   Settings: {
     path: 'settings',
-    screen: onDemand(() => import('../screens/settings/SettingsTab')),
+    screen: later('SettingsTab'),
     icon: 'settings-outline',
     activeIcon: 'settings',
   },

@@ -25,14 +25,19 @@ export function deferred<Module>(load: () => Promise<Module>): () => Promise<Mod
   return loadOnce;
 }
 
-/** Like React's `lazy`, but once its code is here it renders without suspending. */
-export function onDemand<Props extends object>(
-  load: () => Promise<{ default: ComponentType<Props> }>,
-): ComponentType<Props> {
-  let loaded: ComponentType<Props> | undefined;
-  const loadComponent = deferred(async () => (loaded = (await load()).default));
-  return function OnDemand(props: Props): ReactNode {
-    return createElement(loaded ?? use(loadComponent()), props);
+/** Like React's `lazy`, for each component of a file. Once the file is here, none suspends. */
+export function onDemand<Parts>(
+  load: () => Promise<Parts>,
+): <Name extends keyof Parts>(name: Name) => Parts[Name] {
+  let loaded: Parts | undefined;
+  const loadParts = deferred(async () => (loaded = await load()));
+
+  return (name) => {
+    function OnDemand(props: object): ReactNode {
+      const parts = loaded ?? use(loadParts());
+      return createElement(parts[name] as ComponentType, props);
+    }
+    return OnDemand as Parts[typeof name];
   };
 }
 

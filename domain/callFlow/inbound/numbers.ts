@@ -3,8 +3,9 @@
 import { readDialString } from '../../dialling';
 import type { Destination } from '../../model/callHandling';
 import { PHONE_NUMBERS, type PhoneNumber } from '../../model/phoneNumber';
+import { MAX_NAME_LENGTH } from '../../model/user';
 import { displayNumber } from '../../phoneDisplay';
-import { e164Field, MAX_NAME_LENGTH, nameField } from '../../schemas/fields';
+import { e164Field, nameField } from '../../schemas/fields';
 import type { Next } from '../activity';
 import { note, type Flow } from '../flow';
 import { addLeg } from '../legs';

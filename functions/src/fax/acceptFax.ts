@@ -1,9 +1,8 @@
 // ─── Fax: turns a request into pages that wait for the line ──────────────────
 
 import type { InputOf } from '../../../domain/api/catalogue';
-import { SEND_FAX_TIMEOUT_MS } from '../../../domain/api/fax';
 import { faxPagesKey } from '../../../domain/fax/keys';
-import { FAX_FILE_TYPES } from '../../../domain/fax/limits';
+import { FAX_FILE_TYPES, SEND_FAX_TIMEOUT_MS } from '../../../domain/fax/limits';
 import { COMPANIES } from '../../../domain/model/company';
 import { faxesOf, newFax } from '../../../domain/model/fax';
 import type { User } from '../../../domain/model/user';

@@ -4,17 +4,17 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
+import { later } from '../../later/later';
 import { consultedParty, isHeld, isLive, type Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { SPACE } from '../../theme/metrics';
-import { onDemand } from '../../utils/onDemand';
 import { Guarded } from '../page/Guarded';
 import { Stack } from '../ui/Stack';
 import { AudioRouteControl } from './AudioRouteControl';
 import { KeypadSheet } from './KeypadSheet';
 import { HangUpButton, RoundControl } from './RoundControl';
 
-const DestinationSheet = onDemand(() => import('./DestinationSheet'));
+const DestinationSheet = later('DestinationSheet');
 
 export function CallControls({ call }: { call: Call }): ReactNode {
   const { id, muted } = call;

@@ -7,7 +7,7 @@ import { useCallStore } from '../../stores/callStore';
 import { onDemand } from '../../utils/onDemand';
 import { Guarded } from '../page/Guarded';
 
-const CallScreens = onDemand(() => import('./CallScreens'));
+const CallScreens = onDemand(() => import('./CallScreens'))('CallScreens');
 
 export function CallLayer(): ReactNode {
   // A ready line can ring at any moment, so the screens are fetched then and not at the first call.

@@ -8,7 +8,7 @@ import { ActiveCallScreen } from './ActiveCallScreen';
 import { IncomingCallScreen } from './IncomingCallScreen';
 import { MinimisedCall } from './MinimisedCall';
 
-export default function CallScreens(): ReactNode {
+export function CallScreens(): ReactNode {
   const { calls, minimised } = useCallStore();
   const ringing = ringingCall({ calls });
   const front = frontCall({ calls });

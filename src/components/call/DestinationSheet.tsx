@@ -40,11 +40,7 @@ function describe({ number, doNotDisturb, liveCallIds }: Extension): string {
   return liveCallIds.length > 0 ? `Ext. ${number} · On a call` : `Ext. ${number}`;
 }
 
-export default function DestinationSheet({
-  call,
-  purpose,
-  onClose,
-}: DestinationSheetProps): ReactNode {
+export function DestinationSheet({ call, purpose, onClose }: DestinationSheetProps): ReactNode {
   const { company, user } = useAccount();
   const [way, setWay] = useState<Way>(purpose === 'add' ? 'addParticipant' : 'transfer');
   const [search, setSearch] = useState('');

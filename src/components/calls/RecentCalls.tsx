@@ -64,7 +64,7 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
   );
 }
 
-export default function RecentCalls({ missedOnly }: { missedOnly: boolean }): ReactNode {
+export function RecentCalls({ missedOnly }: { missedOnly: boolean }): ReactNode {
   return (
     <LiveList
       list={useRecentCalls(missedOnly)}

@@ -2,11 +2,11 @@
 
 import type { ReactNode } from 'react';
 
+import { later } from '../../later/later';
 import { useMeetingStore } from '../../stores/meetingStore';
-import { onDemand } from '../../utils/onDemand';
 import { Guarded } from '../page/Guarded';
 
-const VisitScreens = onDemand(() => import('./room/VisitScreens'));
+const VisitScreens = later('VisitScreens');
 
 export function MeetingLayer(): ReactNode {
   const visit = useMeetingStore((state) => state.visit);

@@ -3,12 +3,10 @@
 import { Suspense, type ComponentType, type ReactNode } from 'react';
 
 import { onDemand } from '../../utils/onDemand';
-import type * as MovingParts from './movingParts';
 
-function whenLoaded<Props extends object>(
-  pick: (parts: typeof MovingParts) => ComponentType<Props>,
-): ComponentType<Props> {
-  const Part = onDemand(async () => ({ default: pick(await import('./movingParts')) }));
+const movingPart = onDemand(() => import('./movingParts'));
+
+function whenLoaded<Props extends object>(Part: ComponentType<Props>): ComponentType<Props> {
   return function MovingPart(props: Props): ReactNode {
     return (
       <Suspense>
@@ -18,7 +16,7 @@ function whenLoaded<Props extends object>(
   };
 }
 
-export const FloatingCard = whenLoaded((parts) => parts.FloatingCard);
-export const Pulse = whenLoaded((parts) => parts.Pulse);
-export const ToastLayer = whenLoaded((parts) => parts.ToastLayer);
-export const TypingBubble = whenLoaded((parts) => parts.TypingBubble);
+export const FloatingCard = whenLoaded(movingPart('FloatingCard'));
+export const Pulse = whenLoaded(movingPart('Pulse'));
+export const ToastLayer = whenLoaded(movingPart('ToastLayer'));
+export const TypingBubble = whenLoaded(movingPart('TypingBubble'));

@@ -1,6 +1,6 @@
 // ─── Routes: admin ───────────────────────────────────────────────────────────
 
-import { onDemand } from '../../utils/onDemand';
+import { later } from '../../later/later';
 import type { Routes } from '../route';
 
 /** With no id, an editor adds something new. */
@@ -42,109 +42,109 @@ export type AdminDoor = {
 }[keyof AdminParams];
 
 export const adminRoutes: Routes<AdminParams> = {
-  Admin: { path: 'admin', screen: onDemand(() => import('../../screens/admin/AdminScreen')) },
+  Admin: { path: 'admin', screen: later('AdminScreen') },
   AdminPeople: {
     path: 'admin/people',
-    screen: onDemand(() => import('../../screens/admin/people/PeopleScreen')),
+    screen: later('PeopleScreen'),
   },
   AdminInvite: {
     path: 'admin/invite',
-    screen: onDemand(() => import('../../screens/admin/people/InviteScreen')),
+    screen: later('InviteScreen'),
   },
   AdminPerson: {
     path: 'admin/people/:id',
-    screen: onDemand(() => import('../../screens/admin/people/PersonScreen')),
+    screen: later('PersonScreen'),
   },
   AdminImport: {
     path: 'admin/import',
-    screen: onDemand(() => import('../../screens/admin/people/ImportScreen')),
+    screen: later('ImportScreen'),
   },
   AdminExtensions: {
     path: 'admin/extensions',
-    screen: onDemand(() => import('../../screens/admin/people/ExtensionsScreen')),
+    screen: later('ExtensionsScreen'),
   },
   AdminExtension: {
     path: 'admin/extension',
-    screen: onDemand(() => import('../../screens/admin/people/ExtensionScreen')),
+    screen: later('ExtensionScreen'),
   },
   AdminNumbers: {
     path: 'admin/numbers',
-    screen: onDemand(() => import('../../screens/admin/numbers/NumbersScreen')),
+    screen: later('NumbersScreen'),
   },
   AdminFreeNumbers: {
     path: 'admin/free-numbers',
-    screen: onDemand(() => import('../../screens/admin/numbers/FreeNumbersScreen')),
+    screen: later('FreeNumbersScreen'),
   },
   AdminNumberRequest: {
     path: 'admin/number-request',
-    screen: onDemand(() => import('../../screens/admin/numbers/NumberRequestScreen')),
+    screen: later('NumberRequestScreen'),
   },
   AdminNewNumber: {
     path: 'admin/free-numbers/:id',
-    screen: onDemand(() => import('../../screens/admin/numbers/NewNumberScreen')),
+    screen: later('NewNumberScreen'),
   },
   AdminNumber: {
     path: 'admin/numbers/:id',
-    screen: onDemand(() => import('../../screens/admin/numbers/NumberScreen')),
+    screen: later('NumberScreen'),
   },
   AdminReceptionists: {
     path: 'admin/receptionists',
-    screen: onDemand(() => import('../../screens/admin/callHandling/ReceptionistsScreen')),
+    screen: later('ReceptionistsScreen'),
   },
   AdminReceptionist: {
     path: 'admin/receptionist',
-    screen: onDemand(() => import('../../screens/admin/callHandling/ReceptionistScreen')),
+    screen: later('ReceptionistScreen'),
   },
   AdminQueues: {
     path: 'admin/queues',
-    screen: onDemand(() => import('../../screens/admin/callHandling/QueuesScreen')),
+    screen: later('QueuesScreen'),
   },
   AdminQueue: {
     path: 'admin/queue',
-    screen: onDemand(() => import('../../screens/admin/callHandling/QueueScreen')),
+    screen: later('QueueScreen'),
   },
   AdminBoxes: {
     path: 'admin/voicemail-boxes',
-    screen: onDemand(() => import('../../screens/admin/callHandling/BoxesScreen')),
+    screen: later('BoxesScreen'),
   },
   AdminBox: {
     path: 'admin/voicemail-box',
-    screen: onDemand(() => import('../../screens/admin/callHandling/BoxScreen')),
+    screen: later('BoxScreen'),
   },
   AdminGreetings: {
     path: 'admin/greetings',
-    screen: onDemand(() => import('../../screens/admin/sounds/CompanyGreetingsScreen')),
+    screen: later('CompanyGreetingsScreen'),
   },
   AdminGreeting: {
     path: 'admin/greeting',
-    screen: onDemand(() => import('../../screens/admin/sounds/CompanyGreetingScreen')),
+    screen: later('CompanyGreetingScreen'),
   },
   AdminHoldMusic: {
     path: 'admin/hold-music',
-    screen: onDemand(() => import('../../screens/admin/sounds/HoldMusicScreen')),
+    screen: later('HoldMusicScreen'),
   },
   AdminTrack: {
     path: 'admin/track',
-    screen: onDemand(() => import('../../screens/admin/sounds/TrackScreen')),
+    screen: later('TrackScreen'),
   },
   AdminTryCall: {
     path: 'admin/try-a-call',
-    screen: onDemand(() => import('../../screens/admin/callHandling/TryCallScreen')),
+    screen: later('TryCallScreen'),
   },
   AdminCompany: {
     path: 'admin/company',
-    screen: onDemand(() => import('../../screens/admin/company/CompanyScreen')),
+    screen: later('CompanyScreen'),
   },
   AdminDestinations: {
     path: 'admin/destinations',
-    screen: onDemand(() => import('../../screens/admin/company/DestinationsScreen')),
+    screen: later('DestinationsScreen'),
   },
   AdminSupportDesk: {
     path: 'admin/support-desk',
-    screen: onDemand(() => import('../../screens/admin/company/SupportDeskScreen')),
+    screen: later('AdminSupportDeskScreen'),
   },
   AdminChanges: {
     path: 'admin/changes',
-    screen: onDemand(() => import('../../screens/admin/company/ChangesScreen')),
+    screen: later('ChangesScreen'),
   },
 };

@@ -1,7 +1,7 @@
 // ─── Routes: calls ───────────────────────────────────────────────────────────
 
 import type { CallMode } from '../../../domain/model/user';
-import { onDemand } from '../../utils/onDemand';
+import { later } from '../../later/later';
 import type { Routes } from '../route';
 
 export type CallsParams = {
@@ -12,10 +12,10 @@ export type CallsParams = {
 export const callsRoutes: Routes<CallsParams> = {
   CallDetail: {
     path: 'call/:callLogId',
-    screen: onDemand(() => import('../../screens/calls/CallDetailScreen')),
+    screen: later('CallDetailScreen'),
   },
   MobileNumber: {
     path: 'my-phone/mobile',
-    screen: onDemand(() => import('../../screens/calls/MobileNumberScreen')),
+    screen: later('MobileNumberScreen'),
   },
 };

@@ -1,6 +1,6 @@
 // ─── Navigation: chat and task screens ───────────────────────────────────────
 
-import { onDemand } from '../../utils/onDemand';
+import { later } from '../../later/later';
 import type { Routes } from '../route';
 
 type InConversation = { conversationId: string };
@@ -20,38 +20,38 @@ export type ChatParams = {
 };
 
 export const chatRoutes: Routes<ChatParams> = {
-  NewChat: { path: 'new-chat', screen: onDemand(() => import('../../screens/chat/NewChatScreen')) },
-  NewTeam: { path: 'new-team', screen: onDemand(() => import('../../screens/chat/NewTeamScreen')) },
+  NewChat: { path: 'new-chat', screen: later('NewChatScreen') },
+  NewTeam: { path: 'new-team', screen: later('NewTeamScreen') },
   ChatWith: {
     path: 'chat-with/:userId',
-    screen: onDemand(() => import('../../screens/chat/ChatWithScreen')),
+    screen: later('ChatWithScreen'),
   },
   Conversation: {
     path: 'chat/:conversationId',
-    screen: onDemand(() => import('../../screens/chat/ConversationScreen')),
+    screen: later('ConversationScreen'),
   },
   ConversationDetails: {
     path: 'chat/:conversationId/details',
-    screen: onDemand(() => import('../../screens/chat/ConversationDetailsScreen')),
+    screen: later('ConversationDetailsScreen'),
   },
   RenameTeam: {
     path: 'chat/:conversationId/rename',
-    screen: onDemand(() => import('../../screens/chat/RenameTeamScreen')),
+    screen: later('RenameTeamScreen'),
   },
   Tasks: {
     path: 'chat/:conversationId/tasks',
-    screen: onDemand(() => import('../../screens/tasks/TasksScreen')),
+    screen: later('TasksScreen'),
   },
   Task: {
     path: 'chat/:conversationId/tasks/:taskId',
-    screen: onDemand(() => import('../../screens/tasks/TaskScreen')),
+    screen: later('TaskScreen'),
   },
   TaskEditor: {
     path: 'chat/:conversationId/edit-task',
-    screen: onDemand(() => import('../../screens/tasks/TaskEditorScreen')),
+    screen: later('TaskEditorScreen'),
   },
   SharedMedia: {
     path: 'shared-media',
-    screen: onDemand(() => import('../../screens/chat/SharedMediaScreen')),
+    screen: later('SharedMediaScreen'),
   },
 };

@@ -1,6 +1,6 @@
 // ─── Routes: faxes ───────────────────────────────────────────────────────────
 
-import { onDemand } from '../../utils/onDemand';
+import { later } from '../../later/later';
 import type { Routes } from '../route';
 
 export type FaxParams = {
@@ -9,6 +9,6 @@ export type FaxParams = {
 };
 
 export const faxRoutes: Routes<FaxParams> = {
-  NewFax: { path: 'new-fax', screen: onDemand(() => import('../../screens/fax/NewFaxScreen')) },
-  Fax: { path: 'fax/:faxId', screen: onDemand(() => import('../../screens/fax/FaxScreen')) },
+  NewFax: { path: 'new-fax', screen: later('NewFaxScreen') },
+  Fax: { path: 'fax/:faxId', screen: later('FaxScreen') },
 };

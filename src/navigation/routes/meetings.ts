@@ -1,6 +1,6 @@
 // ─── Routes: meetings ────────────────────────────────────────────────────────
 
-import { onDemand } from '../../utils/onDemand';
+import { later } from '../../later/later';
 import type { Routes } from '../route';
 
 export type MeetingsParams = {
@@ -11,10 +11,10 @@ export type MeetingsParams = {
 export const meetingsRoutes: Routes<MeetingsParams> = {
   Meeting: {
     path: 'meeting/:meetingId',
-    screen: onDemand(() => import('../../screens/meetings/MeetingScreen')),
+    screen: later('MeetingScreen'),
   },
   PlanMeeting: {
     path: 'plan-meeting',
-    screen: onDemand(() => import('../../screens/meetings/PlanMeetingScreen')),
+    screen: later('PlanMeetingScreen'),
   },
 };

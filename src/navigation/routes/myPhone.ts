@@ -1,6 +1,6 @@
 // ─── Routes: My phone ────────────────────────────────────────────────────────
 
-import { onDemand } from '../../utils/onDemand';
+import { later } from '../../later/later';
 import type { Routes } from '../route';
 
 export type MyPhoneParams = {
@@ -14,22 +14,22 @@ export type MyPhoneParams = {
 export const myPhoneRoutes: Routes<MyPhoneParams> = {
   MyPhone: {
     path: 'my-phone',
-    screen: onDemand(() => import('../../screens/myPhone/MyPhoneScreen')),
+    screen: later('MyPhoneScreen'),
   },
   AnsweringRules: {
     path: 'rules/:extensionId',
-    screen: onDemand(() => import('../../screens/myPhone/AnsweringRulesScreen')),
+    screen: later('AnsweringRulesScreen'),
   },
   RuleEditor: {
     path: 'rules/:extensionId/edit',
-    screen: onDemand(() => import('../../screens/myPhone/RuleEditorScreen')),
+    screen: later('RuleEditorScreen'),
   },
   BlockedNumbers: {
     path: 'my-phone/blocked',
-    screen: onDemand(() => import('../../screens/myPhone/BlockedNumbersScreen')),
+    screen: later('BlockedNumbersScreen'),
   },
   DeskPhone: {
     path: 'my-phone/desk',
-    screen: onDemand(() => import('../../screens/myPhone/DeskPhoneScreen')),
+    screen: later('DeskPhoneScreen'),
   },
 };

@@ -1,6 +1,6 @@
 // ─── Routes: settings ────────────────────────────────────────────────────────
 
-import { onDemand } from '../../utils/onDemand';
+import { later } from '../../later/later';
 import type { Routes } from '../route';
 
 export type SettingsParams = { Profile: undefined; SupportDesk: undefined };
@@ -8,10 +8,10 @@ export type SettingsParams = { Profile: undefined; SupportDesk: undefined };
 export const settingsRoutes: Routes<SettingsParams> = {
   Profile: {
     path: 'profile',
-    screen: onDemand(() => import('../../screens/settings/OwnDetailsScreen')),
+    screen: later('OwnDetailsScreen'),
   },
   SupportDesk: {
     path: 'support',
-    screen: onDemand(() => import('../../screens/settings/SupportDeskScreen')),
+    screen: later('SupportDeskScreen'),
   },
 };

@@ -1,6 +1,6 @@
 // ─── Routes: voicemail, greetings and notifications ──────────────────────────
 
-import { onDemand } from '../../utils/onDemand';
+import { later } from '../../later/later';
 import type { Routes } from '../route';
 
 export type VoicemailParams = {
@@ -13,18 +13,18 @@ export type VoicemailParams = {
 export const voicemailRoutes: Routes<VoicemailParams> = {
   Voicemail: {
     path: 'voicemail/:voicemailId',
-    screen: onDemand(() => import('../../screens/voicemail/VoicemailScreen')),
+    screen: later('VoicemailScreen'),
   },
   VoicemailSettings: {
     path: 'my-phone/voicemail',
-    screen: onDemand(() => import('../../screens/voicemail/VoicemailSettingsScreen')),
+    screen: later('VoicemailSettingsScreen'),
   },
   MyGreetings: {
     path: 'my-phone/greetings',
-    screen: onDemand(() => import('../../screens/greetings/MyGreetingsScreen')),
+    screen: later('MyGreetingsScreen'),
   },
   Notifications: {
     path: 'my-phone/notifications',
-    screen: onDemand(() => import('../../screens/push/NotificationsScreen')),
+    screen: later('NotificationsScreen'),
   },
 };

@@ -109,7 +109,7 @@ const SECTIONS: Record<string, Door[]> = {
   ],
 };
 
-export default function AdminScreen(): ReactNode {
+export function AdminScreen(): ReactNode {
   const { company } = useAccount();
   const { dispatch } = useNavigation();
   return (

@@ -8,8 +8,8 @@ import { MAX_BLOCKED_NUMBERS } from '../../../domain/model/user';
 import { displayNumber } from '../../../domain/phoneDisplay';
 import { Refusal } from '../../../domain/refusal';
 import { PartyHeading } from '../../components/call/PartyHeading';
-import { CallPath } from '../../components/calls/CallPath';
 import { DIRECTIONS, lengthText } from '../../components/calls/callLogLooks';
+import { CallPath } from '../../components/calls/CallPath';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -99,7 +99,7 @@ function Detail({ call }: { call: CallLog }): ReactNode {
   );
 }
 
-export default function CallDetailScreen(): ReactNode {
+export function CallDetailScreen(): ReactNode {
   const { row: call, ...status } = useCallLog(useParams<'CallDetail'>().callLogId);
   return (
     <Page title={call ? `${DIRECTIONS[call.direction].label} call` : 'Call'}>

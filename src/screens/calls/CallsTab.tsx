@@ -11,11 +11,11 @@ import { Guarded } from '../../components/page/Guarded';
 import { TabPage } from '../../components/page/TabPage';
 import { Waiting } from '../../components/ui/Blank';
 import { Segments } from '../../components/ui/Segments';
+import { later } from '../../later/later';
 import type { TabParams } from '../../navigation/tabs';
 import { useCallStore } from '../../stores/callStore';
-import { onDemand } from '../../utils/onDemand';
 
-const RecentCalls = onDemand(() => import('../../components/calls/RecentCalls'));
+const RecentCalls = later('RecentCalls');
 
 const SEGMENTS = [
   { value: 'keypad', label: 'Dialpad' },
@@ -23,7 +23,7 @@ const SEGMENTS = [
   { value: 'missed', label: 'Missed' },
 ] as const;
 
-export default function CallsTab(): ReactNode {
+export function CallsTab(): ReactNode {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Calls'>>();
   const deskCalls = useCallStore(useShallow((state) => state.deskCalls));

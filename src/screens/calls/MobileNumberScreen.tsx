@@ -10,7 +10,7 @@ import type { SentCode } from '../../services/calling/verifiedMobile';
 import { changePreferences } from '../../services/session/preferences';
 import { showDone } from '../../stores/toastStore';
 
-export default function MobileNumberScreen(): ReactNode {
+export function MobileNumberScreen(): ReactNode {
   const navigation = useNavigation();
   const { modeAfter } = useParams<'MobileNumber'>();
   const [sent, setSent] = useState<SentCode | null>(null);

@@ -8,7 +8,7 @@ import { useAccount } from '../../context/AccountContext';
 import { WaitingPage } from '../../navigation/screenFrame';
 import { useParams } from '../../navigation/useParams';
 
-export default function ChatWithScreen(): ReactNode {
+export function ChatWithScreen(): ReactNode {
   const { userId } = useParams<'ChatWith'>();
   const conversationId = directChatId(useAccount().user.id, userId);
   const navigation = useNavigation();

@@ -78,7 +78,7 @@ function Details(): ReactNode {
   );
 }
 
-export default function ConversationDetailsScreen(): ReactNode {
+export function ConversationDetailsScreen(): ReactNode {
   return (
     <ChatGate>
       <Details />

@@ -37,7 +37,7 @@ function Thread(): ReactNode {
   );
 }
 
-export default function ConversationScreen(): ReactNode {
+export function ConversationScreen(): ReactNode {
   return (
     <ChatGate>
       <Thread />

@@ -11,7 +11,7 @@ import { Gutters } from '../../components/ui/Gutters';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { useAccount } from '../../context/AccountContext';
 
-export default function NewChatScreen(): ReactNode {
+export function NewChatScreen(): ReactNode {
   const { user } = useAccount();
   const navigation = useNavigation();
 

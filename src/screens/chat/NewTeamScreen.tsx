@@ -15,7 +15,7 @@ import { perform } from '../../services/server';
 
 const schema = chatOperations.createTeam.input.pick({ name: true });
 
-export default function NewTeamScreen(): ReactNode {
+export function NewTeamScreen(): ReactNode {
   const { user } = useAccount();
   const navigation = useNavigation();
   const [people, setPeople] = useState<Colleague[]>([]);

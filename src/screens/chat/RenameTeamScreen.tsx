@@ -27,7 +27,7 @@ function RenameForm(): ReactNode {
   );
 }
 
-export default function RenameTeamScreen(): ReactNode {
+export function RenameTeamScreen(): ReactNode {
   return (
     <ChatGate>
       <RenameForm />

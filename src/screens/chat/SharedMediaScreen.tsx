@@ -41,7 +41,7 @@ function Media(): ReactNode {
   );
 }
 
-export default function SharedMediaScreen(): ReactNode {
+export function SharedMediaScreen(): ReactNode {
   const { mediaKey, name, mime } = useParams<'SharedMedia'>();
   const share = useAction(() => shareMedia(mediaKey, { name, mime }));
   return (

@@ -15,7 +15,7 @@ const GROUPS = [
 
 type Group = (typeof GROUPS)[number]['value'];
 
-export default function ContactsTab(): ReactNode {
+export function ContactsTab(): ReactNode {
   const [group, setGroup] = useState<Group>('company');
   // One search each, so that the name of a personal contact never goes out in a directory query.
   const [searches, setSearches] = useState<Record<Group, string>>({ company: '', device: '' });

@@ -53,7 +53,7 @@ function FaxDetail({ fax }: { fax: ShownFax }): ReactNode {
   );
 }
 
-export default function FaxScreen(): ReactNode {
+export function FaxScreen(): ReactNode {
   const { row: fax, ...status } = useFax(useParams<'Fax'>().faxId);
   if (fax) return <FaxDetail key={fax.id} fax={fax} />;
 

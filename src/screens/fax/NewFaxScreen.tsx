@@ -15,7 +15,7 @@ import { useFaxForm } from '../../hooks/fax/useFaxForm';
 import { useLeaveGuard } from '../../hooks/form/useLeaveGuard';
 import { useParams } from '../../navigation/useParams';
 
-export default function NewFaxScreen(): ReactNode {
+export function NewFaxScreen(): ReactNode {
   const { submission, refusal } = useFaxForm(useParams<'NewFax'>().draftId);
   const { form, unsaved } = submission;
   const attachments = useAttachments(form);

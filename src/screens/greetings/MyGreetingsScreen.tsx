@@ -15,7 +15,7 @@ import { useMyGreetings } from '../../hooks/greetings/useMyGreetings';
 import { addGreeting } from '../../services/greetings/myGreetings';
 import { SPACE } from '../../theme/metrics';
 
-export default function MyGreetingsScreen(): ReactNode {
+export function MyGreetingsScreen(): ReactNode {
   const { user, company, extension } = useAccount();
   const { greetings, chosenId, isCompanyGreeting } = useMyGreetings();
   const [adding, setAdding] = useState(false);

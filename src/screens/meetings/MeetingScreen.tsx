@@ -107,7 +107,7 @@ function OpenMeeting({ meeting }: { meeting: Meeting }): ReactNode {
   );
 }
 
-export default function MeetingScreen(): ReactNode {
+export function MeetingScreen(): ReactNode {
   const { user } = useAccount();
   const stored = useMeeting(useParams<'Meeting'>().meetingId);
   const meeting = stored.row;

@@ -68,7 +68,7 @@ function WaysToMeet(): ReactNode {
   );
 }
 
-export default function MeetingsTab(): ReactNode {
+export function MeetingsTab(): ReactNode {
   const [period, setPeriod] = useState<Period>('coming');
   const meetings = useMeetings(period);
 

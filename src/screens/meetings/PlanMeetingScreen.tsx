@@ -9,7 +9,7 @@ import { Page } from '../../components/page/Page';
 import { useMeeting } from '../../hooks/meetings/useMeeting';
 import { useParams } from '../../navigation/useParams';
 
-export default function PlanMeetingScreen(): ReactNode {
+export function PlanMeetingScreen(): ReactNode {
   const { meetingId } = useParams<'PlanMeeting'>();
   const stored = useMeeting(meetingId);
   if (!meetingId || stored.row) return <MeetingForm meeting={stored.row} />;

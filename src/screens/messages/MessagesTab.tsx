@@ -26,7 +26,7 @@ const SEGMENTS = {
   },
 } as const;
 
-export default function MessagesTab(): ReactNode {
+export function MessagesTab(): ReactNode {
   const navigation = useNavigation();
   const openLink = useLinkTo();
   const unread = useUnreadCounts();

@@ -24,7 +24,7 @@ import { changeRules } from '../../services/myPhone/changeRules';
 
 const BY_DEFAULT = `calls ring every device for ${DEFAULT_RING_SECONDS} seconds, then go to voicemail.`;
 
-export default function AnsweringRulesScreen(): ReactNode {
+export function AnsweringRulesScreen(): ReactNode {
   const { extensionId } = useParams<'AnsweringRules'>();
   const navigation = useNavigation();
   const { company } = useAccount();

@@ -48,7 +48,7 @@ function BlockForm({ blocked, country }: { blocked: string[]; country: string })
   );
 }
 
-export default function BlockedNumbersScreen(): ReactNode {
+export function BlockedNumbersScreen(): ReactNode {
   const { user, company } = useAccount();
   const blocked = user.preferences.blockedNumbers;
   const unblock = useAction((e164: string) =>

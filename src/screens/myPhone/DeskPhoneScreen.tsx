@@ -52,7 +52,7 @@ function LoginRow({ name, value }: { name: string; value: string }): ReactNode {
   );
 }
 
-export default function DeskPhoneScreen(): ReactNode {
+export function DeskPhoneScreen(): ReactNode {
   const status = useDeskPhoneStatus();
   const [login, setLogin] = useState<SipLogin | null>(null);
 

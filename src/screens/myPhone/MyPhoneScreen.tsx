@@ -66,7 +66,7 @@ function IncomingSection({ extension }: { extension: Extension }): ReactNode {
   );
 }
 
-export default function MyPhoneScreen(): ReactNode {
+export function MyPhoneScreen(): ReactNode {
   const { extension } = useAccount();
   const openLink = useLinkTo();
   return (

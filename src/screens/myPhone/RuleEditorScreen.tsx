@@ -65,7 +65,7 @@ function RuleForm({ extensionId, rule, priority }: RuleFormProps): ReactNode {
   );
 }
 
-export default function RuleEditorScreen(): ReactNode {
+export function RuleEditorScreen(): ReactNode {
   const { extensionId, ruleId } = useParams<'RuleEditor'>();
   const list = useAnsweringRules(extensionId);
   const rule = list.rows.find(({ id }) => id === ruleId);

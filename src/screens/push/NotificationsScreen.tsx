@@ -24,7 +24,7 @@ const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'
   meeting: { icon: 'videocam-outline', title: 'Meeting invitations' },
 };
 
-export default function NotificationsScreen(): ReactNode {
+export function NotificationsScreen(): ReactNode {
   const muted = useAccount().user.preferences.mutedNotifications;
   const unavailable = usePushPermission() === 'unavailable';
 

@@ -8,7 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { useAccount } from '../../context/AccountContext';
 import { useSignOut } from '../../hooks/session/useSignOut';
 
-export default function AwaitingExtensionScreen(): ReactNode {
+export function AwaitingExtensionScreen(): ReactNode {
   const { user, company } = useAccount();
   const openLink = useLinkTo();
   const signOut = useSignOut();

@@ -20,7 +20,7 @@ const LENGTH_RULE = `Use at least ${SHORTEST_PASSWORD} characters.`;
 
 const schema = z.object({ password: z.string().min(SHORTEST_PASSWORD, LENGTH_RULE) });
 
-export default function ChoosePasswordScreen({ code, onLeave }: ChoosePasswordProps): ReactNode {
+export function ChoosePasswordScreen({ code, onLeave }: ChoosePasswordProps): ReactNode {
   const submission = useSubmission({
     schema,
     initial: { password: '' },

@@ -10,7 +10,7 @@ import { Button } from '../../components/ui/Button';
 import type { LiveStatus } from '../../hooks/data/useLiveSource';
 import { useSignOut } from '../../hooks/session/useSignOut';
 
-export default function NoAccountScreen({ status }: { status: LiveStatus }): ReactNode {
+export function NoAccountScreen({ status }: { status: LiveStatus }): ReactNode {
   const signOut = useSignOut();
   const shutOut = status.failure?.code === 'permission-denied';
   return (

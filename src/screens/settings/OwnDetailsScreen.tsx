@@ -21,7 +21,7 @@ import { showToast } from '../../stores/toastStore';
 
 const schema = z.object({ displayName: nameField });
 
-export default function OwnDetailsScreen(): ReactNode {
+export function OwnDetailsScreen(): ReactNode {
   const { user, company, extension } = useAccount();
   const navigation = useNavigation();
 

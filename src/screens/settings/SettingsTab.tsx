@@ -29,7 +29,7 @@ const APPEARANCES: Choice<Appearance>[] = [
   { value: 'dark', label: 'Dark', icon: 'moon-outline' },
 ];
 
-export default function SettingsTab(): ReactNode {
+export function SettingsTab(): ReactNode {
   const { user, company, extension } = useAccount();
   const { navigate } = useNavigation();
   const openLink = useLinkTo();

@@ -18,7 +18,7 @@ import { placeCall } from '../../services/calling/placeCall';
 import { perform } from '../../services/server';
 import { showToast } from '../../stores/toastStore';
 
-export default function SupportDeskScreen(): ReactNode {
+export function SupportDeskScreen(): ReactNode {
   const { user, company } = useAccount();
   const { phone } = company.supportDesk;
   const navigation = useNavigation();

@@ -47,7 +47,7 @@ function Editor(): ReactNode {
   return messageId ? <TaskFromMessage messageId={messageId} /> : <TaskForm initial={BLANK} />;
 }
 
-export default function TaskEditorScreen(): ReactNode {
+export function TaskEditorScreen(): ReactNode {
   return (
     <ChatGate>
       <Editor />

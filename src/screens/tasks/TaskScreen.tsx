@@ -110,7 +110,7 @@ function TaskPage(): ReactNode {
   );
 }
 
-export default function TaskScreen(): ReactNode {
+export function TaskScreen(): ReactNode {
   return (
     <ChatGate>
       <TaskPage />

@@ -45,7 +45,7 @@ function TaskList(): ReactNode {
   );
 }
 
-export default function TasksScreen(): ReactNode {
+export function TasksScreen(): ReactNode {
   return (
     <ChatGate>
       <TaskList />

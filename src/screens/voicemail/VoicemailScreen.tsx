@@ -8,7 +8,7 @@ import { VoicemailDetail } from '../../components/voicemail/VoicemailDetail';
 import { useVoicemail } from '../../hooks/voicemail/useVoicemail';
 import { useParams } from '../../navigation/useParams';
 
-export default function VoicemailScreen(): ReactNode {
+export function VoicemailScreen(): ReactNode {
   const { row, ...status } = useVoicemail(useParams<'Voicemail'>().voicemailId);
   return (
     <Page title="Voicemail">

@@ -18,7 +18,7 @@ const PIN_HELP =
   'With a PIN you can hear messages from any phone: call the box and press ✱ during its greeting. ' +
   `${PIN_LOCK_OUT.misses} wrong tries lock it for up to ${PIN_LOCK_OUT.minutes} minutes.`;
 
-export default function VoicemailSettingsScreen(): ReactNode {
+export function VoicemailSettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const boxes = useMyBoxes();
   const { chosenName } = useMyGreetings();

@@ -1,5 +1,8 @@
 // ─── Calling: joins the call machine to the session, pushes and the network ───
 
+// Calls and meetings use WebRTC's globals, which a phone has only once this has run.
+import './device/webrtc';
+
 import { AppState } from 'react-native';
 
 import { callUuid } from '../../../domain/callUuid';

@@ -23,7 +23,7 @@ import { uploadAll } from './uploads';
 type Wording = Envelope & { text: string; mentions: Mention[] };
 type NewTask = Envelope & { details: TaskDetails; files: LocalFile[]; keptFiles: SharedFile[] };
 
-const loadMentions = deferred(() => import('./resolveMentions'));
+const loadMentions = deferred(() => import('../../later/parts'));
 
 async function mentionsOf({ place, text, mentions }: Wording): Promise<Mention[]> {
   if (!/[@#]/.test(text)) return [];

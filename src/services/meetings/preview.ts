@@ -4,8 +4,8 @@ import { randomUUID } from 'expo-crypto';
 
 import { USUAL_MINUTES } from '../../../domain/meetings/limits';
 import { meetingsOf, type Meeting } from '../../../domain/model/meeting';
+import { MAX_NAME_LENGTH } from '../../../domain/model/user';
 import { Refusal } from '../../../domain/refusal';
-import { MAX_NAME_LENGTH } from '../../../domain/schemas/fields';
 import { isOnCall } from '../../stores/callStore';
 import {
   changeVisit,

@@ -8,7 +8,6 @@ import {
   Prompt,
 } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { OAuthProvider, signInWithCredential } from 'firebase/auth';
 
 import { Refusal } from '../../../domain/refusal';
@@ -16,9 +15,6 @@ import { appServices } from '../../config/appServices';
 import { withDeadline } from '../../utils/deadline';
 import { perform } from '../server';
 import { authRequest, SIGN_IN_DEADLINE_MS } from './credentials';
-
-// In a browser the provider returns to a pop-up running this app, which hands the reply back.
-maybeCompleteAuthSession();
 
 function askProvider<Reply>(request: Promise<Reply>): Promise<Reply> {
   const down = new Refusal('unavailable', 'Your company’s sign-in service isn’t answering.');

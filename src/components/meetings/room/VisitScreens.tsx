@@ -8,7 +8,7 @@ import { MinimisedMeeting } from './MinimisedMeeting';
 import { PreviewScreen } from './PreviewScreen';
 import { RoomScreen } from './RoomScreen';
 
-export default function VisitScreens({ visit }: { visit: Visit }): ReactNode {
+export function VisitScreens({ visit }: { visit: Visit }): ReactNode {
   // An open sheet of the room's would otherwise be drawn over a ringing call.
   const isBehindCall = useCallStore(({ calls, minimised }) =>
     calls.some(({ phase }) => !minimised || phase === 'ringing'),

@@ -57,7 +57,7 @@ function BoxEditor({ box }: { box: VoicemailBox | null }): ReactNode {
   );
 }
 
-export default function BoxScreen(): ReactNode {
+export function BoxScreen(): ReactNode {
   const { id } = useParams<'AdminBox'>();
   const { company } = useAccount();
   return (

@@ -10,7 +10,7 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { useSharedBoxes } from '../../../hooks/admin/useSetUpLists';
 import { countText } from '../../../utils/countText';
 
-export default function BoxesScreen(): ReactNode {
+export function BoxesScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const boxes = useSharedBoxes(search);

@@ -37,7 +37,7 @@ function QueueEditor({ queue }: { queue: Queue | null }): ReactNode {
   );
 }
 
-export default function QueueScreen(): ReactNode {
+export function QueueScreen(): ReactNode {
   const { id } = useParams<'AdminQueue'>();
   const { company } = useAccount();
   return (

@@ -12,7 +12,7 @@ import { countText } from '../../../utils/countText';
 
 const HOW_IT_RINGS = { simultaneous: 'rung all at once', rotating: 'rung in turn' };
 
-export default function QueuesScreen(): ReactNode {
+export function QueuesScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const queues = useQueues(search);

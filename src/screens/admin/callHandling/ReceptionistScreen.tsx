@@ -71,7 +71,7 @@ function ReceptionistEditor({
   );
 }
 
-export default function ReceptionistScreen(): ReactNode {
+export function ReceptionistScreen(): ReactNode {
   const { id } = useParams<'AdminReceptionist'>();
   const { company } = useAccount();
   return (

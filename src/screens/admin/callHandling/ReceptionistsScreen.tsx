@@ -20,7 +20,7 @@ function summaryOf({ numberId, menu, openingHours }: AutoReceptionist, country: 
   return `${number} · ${countText(menu.length, 'choice')}\n${hours}`;
 }
 
-export default function ReceptionistsScreen(): ReactNode {
+export function ReceptionistsScreen(): ReactNode {
   const { country } = useAccount().company;
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');

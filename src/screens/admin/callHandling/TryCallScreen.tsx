@@ -18,7 +18,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { useSubmission } from '../../../hooks/form/useSubmission';
 import { perform } from '../../../services/server';
 
-export default function TryCallScreen(): ReactNode {
+export function TryCallScreen(): ReactNode {
   const { country, timeZone } = useAccount().company;
   const [now] = useState(() => new Date());
   const [path, setPath] = useState<string[]>([]);

@@ -10,7 +10,7 @@ import { Words } from '../../../components/ui/Words';
 import { useChanges } from '../../../hooks/admin/useSetUpLists';
 import { momentText } from '../../../utils/timeText';
 
-export default function ChangesScreen(): ReactNode {
+export function ChangesScreen(): ReactNode {
   const changes = useChanges();
   return (
     <Page title="Change log">

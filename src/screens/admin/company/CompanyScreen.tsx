@@ -18,7 +18,7 @@ import { fixedList } from '../../../hooks/admin/fixedList';
 import { useEditor } from '../../../hooks/admin/useEditor';
 import { perform } from '../../../services/server';
 
-export default function CompanyScreen(): ReactNode {
+export function CompanyScreen(): ReactNode {
   const { name, timeZone, country, conferencing } = useAccount().company;
   const editor = useEditor({
     schema: companyOperations.saveCompanyDetails.input,

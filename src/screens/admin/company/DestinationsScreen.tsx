@@ -32,7 +32,7 @@ const policyForm = destinationPolicySchema.extend({
   maxDailyUses: typedLimit(maxDailyUses),
 });
 
-export default function DestinationsScreen(): ReactNode {
+export function DestinationsScreen(): ReactNode {
   const policy = useAccount().company.destinationPolicy;
   const editor = useEditor({
     schema: policyForm,

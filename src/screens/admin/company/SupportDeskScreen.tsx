@@ -18,7 +18,7 @@ const optionalEmail = z
   .transform((text) => text.trim() || null)
   .pipe(emailField.nullable());
 
-export default function SupportDeskScreen(): ReactNode {
+export function AdminSupportDeskScreen(): ReactNode {
   const { supportDesk, country } = useAccount().company;
   const editor = useEditor({
     schema: z.object({ phone: optionalTypedNumber(country), email: optionalEmail }),

@@ -26,7 +26,7 @@ const NONE_LEFT: BlankProps = {
   hint: 'Try another type, or ask your phone service for one.',
 };
 
-export default function FreeNumbersScreen(): ReactNode {
+export function FreeNumbersScreen(): ReactNode {
   const { country } = useAccount().company;
   const { navigate, dispatch } = useNavigation();
   const [type, setType] = useState<NumberType>('local');

@@ -11,7 +11,7 @@ import { useCompanyNumbers } from '../../../hooks/admin/useSetUpLists';
 import { useParams } from '../../../navigation/useParams';
 import { perform } from '../../../services/server';
 
-export default function NewNumberScreen(): ReactNode {
+export function NewNumberScreen(): ReactNode {
   const { id } = useParams<'AdminNewNumber'>();
   const { extensionId } = useAccount().user;
   const numbers = useCompanyNumbers();

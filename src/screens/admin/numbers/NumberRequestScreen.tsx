@@ -17,7 +17,7 @@ import { useEditor } from '../../../hooks/admin/useEditor';
 import { useParams } from '../../../navigation/useParams';
 import { perform } from '../../../services/server';
 
-export default function NumberRequestScreen(): ReactNode {
+export function NumberRequestScreen(): ReactNode {
   const { type: suggested } = useParams<'AdminNumberRequest'>();
   const { email } = useAccount().user;
   const editor = useEditor({

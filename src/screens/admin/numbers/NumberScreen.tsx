@@ -35,7 +35,7 @@ function NumberEditor({ number }: { number: PhoneNumber }): ReactNode {
   );
 }
 
-export default function NumberScreen(): ReactNode {
+export function NumberScreen(): ReactNode {
   const { id } = useParams<'AdminNumber'>();
   return (
     <Stored title="Phone number" collection={PHONE_NUMBERS} id={id}>

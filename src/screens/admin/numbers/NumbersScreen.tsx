@@ -8,7 +8,7 @@ import { ListPage } from '../../../components/admin/ListPage';
 import { NumberRow } from '../../../components/admin/numbers/NumberRow';
 import { useCompanyNumbers } from '../../../hooks/admin/useSetUpLists';
 
-export default function NumbersScreen(): ReactNode {
+export function NumbersScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const numbers = useCompanyNumbers(search);

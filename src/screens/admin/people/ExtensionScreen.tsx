@@ -81,7 +81,7 @@ function ExtensionEditor({ extension, box }: ExtensionEditorProps): ReactNode {
   );
 }
 
-export default function ExtensionScreen(): ReactNode {
+export function ExtensionScreen(): ReactNode {
   const { id } = useParams<'AdminExtension'>();
   const { company } = useAccount();
   return (

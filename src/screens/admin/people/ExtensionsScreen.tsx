@@ -9,7 +9,7 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { Monogram } from '../../../components/ui/Monogram';
 import { useDirectory } from '../../../hooks/directory/useDirectory';
 
-export default function ExtensionsScreen(): ReactNode {
+export function ExtensionsScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const extensions = useDirectory(search);

@@ -11,7 +11,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { usePeopleImport } from '../../../hooks/admin/usePeopleImport';
 import { failureMessage } from '../../../utils/failure';
 
-export default function ImportScreen(): ReactNode {
+export function ImportScreen(): ReactNode {
   const { list, progress, ...stage } = usePeopleImport();
   if (progress) return <ImportProgressPage {...stage} progress={progress} />;
   if (list) return <ImportPreviewPage {...stage} list={list} />;

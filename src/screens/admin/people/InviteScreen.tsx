@@ -16,7 +16,7 @@ const NOT_SENT: Toast = {
   detail: 'Open them in the list and choose “Send it again”.',
 };
 
-export default function InviteScreen(): ReactNode {
+export function InviteScreen(): ReactNode {
   const editor = useEditor({
     schema: personForm,
     initial: { displayName: '', email: '', extensionNumber: '', role: 'employee' },

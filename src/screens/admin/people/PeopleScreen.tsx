@@ -34,7 +34,7 @@ const EMPTY: Record<PeopleGroup, BlankProps> = {
   },
 };
 
-export default function PeopleScreen(): ReactNode {
+export function PeopleScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const [group, setGroup] = useState<PeopleGroup>('everyone');

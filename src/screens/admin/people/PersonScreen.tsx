@@ -54,7 +54,7 @@ function PersonEditor({ user, extension }: { user: User; extension: Extension | 
   );
 }
 
-export default function PersonScreen(): ReactNode {
+export function PersonScreen(): ReactNode {
   const { id } = useParams<'AdminPerson'>();
   return (
     <Stored title="Person" collection={USERS} id={id}>

@@ -44,7 +44,7 @@ function GreetingEditor({ greeting }: { greeting: Greeting }): ReactNode {
   );
 }
 
-export default function CompanyGreetingScreen(): ReactNode {
+export function CompanyGreetingScreen(): ReactNode {
   const { id } = useParams<'AdminGreeting'>();
   const { company } = useAccount();
   return (

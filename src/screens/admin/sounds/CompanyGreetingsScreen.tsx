@@ -24,7 +24,7 @@ const PURPOSES: { purpose: GreetingPurpose; icon: IconName; title: string }[] = 
   { purpose: 'voicemail', icon: SUBJECT_ICONS.voicemailBox, title: 'Asking for a message' },
 ];
 
-export default function CompanyGreetingsScreen(): ReactNode {
+export function CompanyGreetingsScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const [asking, setAsking] = useState(false);

@@ -16,7 +16,7 @@ import { useHoldMusic } from '../../../hooks/admin/useSetUpLists';
 import { perform } from '../../../services/server';
 import { durationText } from '../../../utils/timeText';
 
-export default function HoldMusicScreen(): ReactNode {
+export function HoldMusicScreen(): ReactNode {
   const { company } = useAccount();
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');

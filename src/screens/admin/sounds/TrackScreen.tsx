@@ -47,7 +47,7 @@ function TrackEditor({ track }: { track: MusicOnHold }): ReactNode {
   );
 }
 
-export default function TrackScreen(): ReactNode {
+export function TrackScreen(): ReactNode {
   const { id } = useParams<'AdminTrack'>();
   const { company } = useAccount();
   return (
