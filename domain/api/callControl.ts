@@ -8,9 +8,6 @@ import { returns, type Operations } from './operation';
 
 export const MOBILE_CODE_LENGTH = 6;
 
-/** The ActiveCall's `notice` when the user's own mobile was not picked up. */
-export const CALL_BACK_UNANSWERED = 'Call-back not answered';
-
 const mobileCodeField = z
   .string()
   .overwrite((text) => text.replace(/\s/g, ''))

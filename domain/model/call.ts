@@ -48,4 +48,7 @@ export interface ActiveCall extends RemoteParty {
   notice: string | null;
 }
 
+/** The ActiveCall's `notice` when the user's own mobile was not picked up. */
+export const CALL_BACK_UNANSWERED = 'Call-back not answered';
+
 export const activeCallsOf = companyCollection<ActiveCall>('activeCalls');

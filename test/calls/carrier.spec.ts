@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { CALL_BACK_UNANSWERED } from '../../domain/api/callControl';
+import { CALL_BACK_UNANSWERED } from '../../domain/model/call';
 import { USERS } from '../../domain/model/user';
 import { performAs } from '../support/api';
 import {

@@ -1,7 +1,7 @@
 // ─── Tests: call-back, moving to the carrier, and the pull ───────────────────
 
-import { CALL_BACK_UNANSWERED } from '../../api/callControl';
 import { USAGE } from '../../destinationPolicy';
+import { CALL_BACK_UNANSWERED } from '../../model/call';
 import { SERVICE_CODES } from '../../switchContract/sipHeaders';
 import { startCallBack } from '../control/callBack';
 import { allowPull } from '../control/pull';

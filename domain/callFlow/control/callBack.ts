@@ -1,6 +1,6 @@
 // ─── Call control: ringing a user's own mobile ───────────────────────────────
 
-import { CALL_BACK_UNANSWERED } from '../../api/callControl';
+import { CALL_BACK_UNANSWERED } from '../../model/call';
 import type { Step } from '../../switchContract/steps';
 import { originate } from '../commands';
 import { note, type Behaviour, type Flow } from '../flow';
