@@ -8,8 +8,10 @@ import { extensionClaimsOf, extensionsOf, type Extension } from '../../../domain
 import { voicemailBoxesOf } from '../../../domain/model/voicemail';
 import { directoryKeys, newExtension, personalBoxFor } from '../../../domain/people';
 import { rulesOfExtension } from '../../../domain/queries/calls';
+import { boxesOfExtension } from '../../../domain/queries/voicemail';
 import { Refusal } from '../../../domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
+import { cancelPin } from '../voicemail/pins';
 import type { Scope } from './changeLog';
 import { companyOf } from './lookups';
 
@@ -17,6 +19,7 @@ type Identity = Pick<Extension, 'number' | 'name' | 'userId'>;
 
 /** Far above what the editor allows, so that none is ever left behind. */
 const MOST_RULES_READ = 400;
+const MOST_BOXES_READ = 500;
 
 /** Whoever has this number now. `field` is where a refusal is shown. */
 export async function extensionNumbered(
@@ -75,11 +78,14 @@ export function reviseExtension(
     ...changes,
     ...directoryKeys(after),
   });
-  transaction.update(refTo(voicemailBoxesOf(companyId), after.voicemailBoxId), {
-    name: after.name,
-    // Colleagues may listen to a spare extension's messages, but never to a person's.
-    ...(after.userId ? { memberExtensionIds: [after.id] } : {}),
-  });
+  const box = refTo(voicemailBoxesOf(companyId), after.voicemailBoxId);
+  transaction.update(box, { name: after.name });
+
+  // Colleagues may listen to a spare extension's messages, but never to a person's.
+  if (after.userId && after.userId !== before.userId) {
+    transaction.update(box, { memberExtensionIds: [after.id] });
+    cancelPin(transaction, companyId, box.id);
+  }
   return after;
 }
 
@@ -88,10 +94,16 @@ export async function dropRulesOf({ companyId, transaction }: Scope, id: string)
   for (const rule of rules) transaction.delete(refTo(answeringRulesOf(companyId), rule.id));
 }
 
-/** Drops what the last holder chose, so that no call or message follows them out of the company. */
+/** Drops what the last holder chose or knew, so that no call or message follows them. */
 export async function vacateExtension(scope: Scope, extension: Extension): Promise<void> {
   const { companyId, transaction } = scope;
+  const boxes = await findRows(
+    boxesOfExtension(companyId, extension.id),
+    MOST_BOXES_READ,
+    transaction,
+  );
   await dropRulesOf(scope, extension.id);
+  for (const box of boxes) cancelPin(transaction, companyId, box.id);
   transaction.update(refTo(extensionsOf(companyId), extension.id), {
     userId: null,
     deskDeviceId: null,

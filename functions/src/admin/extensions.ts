@@ -5,13 +5,14 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { editText } from '../../../domain/admin/changeText';
 import { freeExtensionNumbers } from '../../../domain/admin/extensionNumbers';
 import type { ExtensionInput } from '../../../domain/api/admin/people';
-import { extensionsOf, type Extension } from '../../../domain/model/extension';
+import { extensionsOf } from '../../../domain/model/extension';
 import { USERS, type User } from '../../../domain/model/user';
 import { voicemailBoxesOf } from '../../../domain/model/voicemail';
 import { allExtensionClaims } from '../../../domain/queries/admin';
 import { Refusal } from '../../../domain/refusal';
 import { disconnectUser } from '../calls/disconnectUser';
 import { findRow, findRows, refTo } from '../core/database';
+import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { makeChange, type Logged, type Scope } from './changeLog';
 import {
   addExtension,
@@ -20,7 +21,6 @@ import {
   reviseExtension,
   vacateExtension,
 } from './extensionWrites';
-import { cancelPinsKnownTo } from './knownPins';
 import { companyOf, requireColleague, requireExtensions } from './lookups';
 
 /** Every number of three to five digits. */
@@ -58,14 +58,6 @@ async function chosenHolder(scope: Scope, { id, userId }: ExtensionInput): Promi
   return holder;
 }
 
-async function withListeners(
-  { companyId, transaction }: Scope,
-  extension: Extension,
-): Promise<Extension & { listeners: string[] }> {
-  const box = await findRow(voicemailBoxesOf(companyId), extension.voicemailBoxId, transaction);
-  return { ...extension, listeners: box?.memberExtensionIds ?? [] };
-}
-
 async function writeExtension(
   scope: Scope,
   input: ExtensionInput,
@@ -76,8 +68,9 @@ async function writeExtension(
   const rival = await extensionNumbered(scope, number, 'number');
   if (rival && rival.id !== id) throw numberTaken(rival, 'number');
 
-  const stored = await findRow(extensionsOf(companyId), id, transaction);
-  const before = stored && (await withListeners(scope, stored));
+  const before = await findRow(extensionsOf(companyId), id, transaction);
+  const box =
+    before && (await findRow(voicemailBoxesOf(companyId), before.voicemailBoxId, transaction));
   const holder = await chosenHolder(scope, input);
   const leaverId = before?.userId === userId ? null : before?.userId;
   const leaver = leaverId ? await requireColleague(scope, leaverId) : null;
@@ -95,17 +88,17 @@ async function writeExtension(
     ? reviseExtension(scope, before, identity)
     : addExtension(scope, identity, id);
   const listeners = [...new Set([id, ...otherListeners])];
+  if (box) cancelPinIfAnyoneLeaves(transaction, box, listeners);
   transaction.update(refTo(voicemailBoxesOf(companyId), after.voicemailBoxId), {
     memberExtensionIds: listeners,
   });
 
   const what = `extension ${number} (${after.name})`;
-  return { leaver, summary: editText(what, before, { ...after, listeners }, FIELD_NAMES) };
+  const earlier = before && { ...before, listeners: box?.memberExtensionIds };
+  return { leaver, summary: editText(what, earlier, { ...after, listeners }, FIELD_NAMES) };
 }
 
 export async function saveExtension(input: ExtensionInput, admin: User): Promise<void> {
   const { leaver } = await makeChange(admin, 'extension', (scope) => writeExtension(scope, input));
-  if (!leaver) return;
-  await cancelPinsKnownTo(leaver);
-  await disconnectUser(leaver);
+  if (leaver) await disconnectUser(leaver);
 }

@@ -12,7 +12,6 @@ import { eraseAll } from '../media/purge';
 import { forgetDevicesOf } from '../push/registrations';
 import { makeChange } from './changeLog';
 import { vacateExtension } from './extensionWrites';
-import { cancelPinsKnownTo } from './knownPins';
 import { requireColleague } from './lookups';
 import { extensionHeldBy, requireAnotherAdmin } from './people';
 import { closeSignInAccount } from './signInAccounts';
@@ -46,7 +45,6 @@ export async function removePerson(userId: string, admin: User): Promise<void> {
     return { removed: user, summary: `${deed} ${user.displayName} (${user.email})` };
   });
 
-  await cancelPinsKnownTo(removed);
   // The `finishRemoval` trigger tries again until whatever fails here has been done.
   await cutOff(removed).catch((error) => logFailure('A removal is unfinished', error, { userId }));
 }

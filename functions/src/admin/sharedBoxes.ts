@@ -6,6 +6,7 @@ import type { User } from '../../../domain/model/user';
 import { voicemailBoxesOf, type VoicemailBox } from '../../../domain/model/voicemail';
 import { Refusal } from '../../../domain/refusal';
 import { findRow, refTo } from '../core/database';
+import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { makeChange, type Scope } from './changeLog';
 import { requireCompanyGreeting, requireExtensions } from './lookups';
 
@@ -36,6 +37,7 @@ export async function saveSharedBox(input: SharedBoxInput, admin: User): Promise
     await requireExtensions(scope, input.memberExtensionIds);
     await requireCompanyGreeting(scope, input.greetingId);
 
+    if (before) cancelPinIfAnyoneLeaves(scope.transaction, before, input.memberExtensionIds);
     const after = writeSharedBox(scope, input);
     return { summary: editText(`the voicemail box “${after.name}”`, before, after, FIELD_NAMES) };
   });

@@ -1,9 +1,10 @@
 // ─── Voicemail: the PIN that opens a box from any phone ──────────────────────
 
 import { millisecondsInMinute } from 'date-fns/constants';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { companyCollection } from '../../../domain/collection';
-import { boxSettingsOf, PIN_LOCK_OUT } from '../../../domain/model/voicemail';
+import { boxSettingsOf, PIN_LOCK_OUT, type VoicemailBox } from '../../../domain/model/voicemail';
 import { database, findRow, refTo } from '../core/database';
 import { forgetAttempts, takeAttempt } from '../core/rateLimit';
 import { hashCode, isSameHash, newSalt } from '../core/secretCodes';
@@ -30,12 +31,23 @@ export async function setPin(companyId: string, boxId: string, pin: string): Pro
   return pinSetAt;
 }
 
-export async function removePin(companyId: string, boxId: string): Promise<void> {
-  await database
-    .batch()
-    .delete(refTo(pinsOf(companyId), boxId))
-    .set(refTo(boxSettingsOf(companyId), boxId), { pinSetAt: null }, { merge: true })
-    .commit();
+export function cancelPin(transaction: Transaction, companyId: string, boxId: string): void {
+  transaction.delete(refTo(pinsOf(companyId), boxId));
+  transaction.set(refTo(boxSettingsOf(companyId), boxId), { pinSetAt: null }, { merge: true });
+}
+
+/** Any member may know the PIN, and could go on listening with it after they had left the box. */
+export function cancelPinIfAnyoneLeaves(
+  transaction: Transaction,
+  { id, companyId, memberExtensionIds }: VoicemailBox,
+  stayingIds: string[],
+): void {
+  if (memberExtensionIds.every((member) => stayingIds.includes(member))) return;
+  cancelPin(transaction, companyId, id);
+}
+
+export function removePin(companyId: string, boxId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => cancelPin(transaction, companyId, boxId));
 }
 
 export async function checkPin(companyId: string, boxId: string, pin: string): Promise<PinVerdict> {
