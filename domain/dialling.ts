@@ -1,8 +1,9 @@
 // ─── Domain: the one reader of numbers as people type, paste and store them ───
 
-import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { emergencyNumbersOf } from './emergencyNumbers';
+import { extensionIn, plainText } from './pasted';
 
 /** `postDial` holds keys to send after answer; a comma in it is a pause. */
 export type DialString =
@@ -15,24 +16,23 @@ const MAX_LENGTH = 200;
 /** A number this short that no plan knows is a local one without its area code. */
 const LONGEST_LOCAL_NUMBER = 8;
 
-const LABEL = /^(?:tel(?:ephone)?|callto|phone|mob(?:ile)?|fax|[tmf](?=[.:]))[.:]*(?:\/\/)?/;
+const LABEL =
+  /^(?:tel(?:ephone)?|callto|phone|mob(?:ile)?|cell|fax|work|office|direct|[tmfdw](?=[.:]))[.:]*(?:no|number)?[.:]*(?:\/\/)?/;
 const EXTENSION_MARK = /^[,;(]?(?:ext(?:ension|n)?|x|#(?=\d))[.:=]?/;
 const POST_DIAL_START = /\(?(?:ext|x)|[,;pw#]/;
+const EXTENSION = /^\d{3,5}$/;
 const PUNCTUATION = /[()[\]./·−\p{Pd}]/gu;
 
 function invalid(reason: string): DialString {
   return { kind: 'invalid', reason };
 }
 
-/** Plain lower-case ASCII without spaces, invisible marks, quotes, escapes or a leading label. */
+/** Plain text without spaces, invisible marks, quotes, icons, escapes or a leading label. */
 function tidy(text: string): string {
   // The form decoder leaves a stray % alone, where decodeURIComponent would throw.
   const escaped = text.replace(/[+&]/g, encodeURIComponent);
-  return (new URLSearchParams(`text=${escaped}`).get('text') ?? '')
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s\p{Cf}"'‘’“”<>]/gu, '')
-    .replace(/\p{Nd}/gu, (digit) => parseDigits(digit) || digit)
+  return plainText(new URLSearchParams(`text=${escaped}`).get('text') ?? '')
+    .replace(/[\s\p{Cf}"'‘’“”<>]|^[☎📞📱📠]\uFE0F?/gu, '')
     .replace(LABEL, '');
 }
 
@@ -71,13 +71,21 @@ export function readDialString(text: string, country: string): DialString {
   const number = tidied.slice(0, splitAt).replace(PUNCTUATION, '');
   const postDial = readPostDial(tidied.slice(splitAt));
 
-  if (emergencyNumbersOf(country).includes(number)) return { kind: 'emergency', number };
+  const emergencyNumbers = emergencyNumbersOf(country);
+  if (emergencyNumbers.includes(number)) return { kind: 'emergency', number };
+
+  // Another firm's "Ext. 112" is neither one of our extensions nor a call for help.
+  const labelled = extensionIn(tidied);
+  if (EXTENSION.test(labelled) && !emergencyNumbers.includes(labelled)) {
+    return { kind: 'extension', number: labelled };
+  }
+
   if (/\p{L}/u.test(number + postDial)) return invalid('A phone number cannot contain letters.');
   if (!/^\+?\d+$/.test(number) || !/^[\d*#,]*$/.test(postDial)) {
     return invalid('Use digits only, with + before a country code.');
   }
 
-  if (/^\d{3,5}$/.test(number)) {
+  if (EXTENSION.test(number)) {
     if (postDial) return invalid('Dial the extension alone, then use the keypad.');
     return { kind: 'extension', number };
   }

@@ -25,6 +25,9 @@ test.each([
   'TEL://%2B44%2020%207946%C2%A00123',
   'tel:7946-0123;phone-context=+44-20',
   'Tel: 020 7946 0123,',
+  'Tel. No: 020 7946 0123',
+  'Office: 020 7946 0123',
+  '☎️ 020 7946 0123',
   "'+442079460123",
 ])('%j is the London number', (text) => {
   expect(readDialString(text, 'GB')).toStrictEqual({ kind: 'external', e164: LONDON });
@@ -77,6 +80,7 @@ test.each([
   ['4.42079E+11', 'letters'],
   ['*21*02079460123#', 'digits only'],
   ['100%', 'digits only'],
+  ['Ext. 112', 'digits only'],
   ['1'.repeat(500), 'too long'],
 ])('%j is refused, naming the cause', (text, cause) => {
   expect(readDialString(text, 'GB')).toEqual({
@@ -103,4 +107,9 @@ test.each([
   ['', 'Withheld'],
 ])('%j shows as %j in the UK', (stored, shown) => {
   expect(displayNumber(stored, 'GB')).toBe(shown);
+});
+
+test('an extension can be dialled as the app shows it', () => {
+  const shown = displayNumber('101', 'GB');
+  expect(readDialString(shown, 'GB')).toEqual({ kind: 'extension', number: '101' });
 });

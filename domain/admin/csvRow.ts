@@ -1,6 +1,8 @@
 // ─── Admin: one row of a people list, as spreadsheets spell it ───────────────
 
 import { MAX_NAME_LENGTH } from '../model/user';
+import { extensionIn, withoutInvisibleMarks } from '../pasted';
+import { foldedWords } from '../search';
 import type { Column, Columns } from './csvColumns';
 import { importRowSchema, type BadRow, type ImportRow } from './importPlan';
 
@@ -11,36 +13,40 @@ const GARBLED = /\uFFFD|[ÃÂ][\u0080-\u00BF]|â€/;
 
 /** Spreadsheets keep a value as text by writing '101 or ="101". */
 function unwrapped(cell: string): string {
-  return cell
-    .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060]/g, '')
+  return withoutInvisibleMarks(cell)
     .trim()
     .replace(/^=?"([^"]*)"$/, '$1')
     .replace(/^'(?=\d)/, '')
     .trim();
 }
 
-function nameIn(cellOf: CellOf): string {
-  const [full, first, last] = [cellOf('fullName'), cellOf('firstName'), cellOf('lastName')];
-  // Beside a "Surname" column, one headed "Name" holds just the first name.
-  const parts =
-    full.includes(first) && full.includes(last) ? [full] : [first || full, last || full];
-  return parts.join(' ').trim();
+/** By whole words: "Liam" is not a fuller spelling of "Li". */
+function saysMoreThan(name: string, part: string): boolean {
+  const [words, partWords] = [foldedWords(name), foldedWords(part)];
+  return words.length > partWords.length && partWords.every((word) => words.includes(word));
 }
 
-function emailIn(cell: string): string {
-  return (/<(.+)>$/.exec(cell)?.[1] ?? cell).replace(/^mailto:/i, '');
+function nameIn(cellOf: CellOf, columns: Columns): string {
+  const full = cellOf('fullName');
+  const [first, last] = [cellOf('firstName'), cellOf('lastName')];
+  if (columns.firstName.length === columns.lastName.length) {
+    return full.includes(first) && full.includes(last) ? full : `${first} ${last}`.trim();
+  }
+
+  // Beside only one of those two columns, one headed "Name" may hold just the other part.
+  if (saysMoreThan(full, first + last)) return full;
+  return `${first} ${full} ${last}`.trim();
 }
 
-function extensionIn(cell: string): string | null {
+/** A spreadsheet may have formatted it as an amount: "1,201.00". */
+function extensionInCell(cell: string): string | null {
   if (/^(|-|–|—|n\/a|none|null)$/i.test(cell)) return null;
-  return cell
-    .normalize('NFKC')
-    .replace(/^(ext(ension|n)?|x)[.:\s]*/i, '')
+  return extensionIn(cell)
     .replace(/[.,]0{1,2}$/, '')
     .replace(/^(\d{1,2})[.,'’\s](\d{3})$/, '$1$2');
 }
 
-function problemWith(field: PropertyKey | undefined, cellOf: CellOf): string {
+function problemWith(field: PropertyKey | undefined, cellOf: CellOf, name: string): string {
   if (field === 'extensionNumber') {
     return `“${cellOf('extension')}” can’t be an extension. Use 3 to 5 digits.`;
   }
@@ -48,9 +54,7 @@ function problemWith(field: PropertyKey | undefined, cellOf: CellOf): string {
     const email = cellOf('email');
     return email ? `“${email}” isn’t an e-mail address.` : 'The e-mail address is missing.';
   }
-  return nameIn(cellOf)
-    ? `The name is longer than ${MAX_NAME_LENGTH} characters.`
-    : 'The name is missing.';
+  return name ? `The name is longer than ${MAX_NAME_LENGTH} characters.` : 'The name is missing.';
 }
 
 export function readRow(
@@ -59,7 +63,7 @@ export function readRow(
   header: { columns: Columns; width: number },
 ): ImportRow | BadRow {
   const cellOf: CellOf = (column) => unwrapped(cells[header.columns[column][0] ?? -1] ?? '');
-  const displayName = nameIn(cellOf);
+  const displayName = nameIn(cellOf, header.columns);
   const label = (displayName || cells.join(' ').trim()).slice(0, MAX_NAME_LENGTH);
 
   if (cells.slice(header.width).some((cell) => cell.trim())) {
@@ -72,11 +76,15 @@ export function readRow(
   const parsed = importRowSchema.safeParse({
     line,
     displayName,
-    email: emailIn(cellOf('email')),
+    email: cellOf('email'),
     // A "Role" column often holds job titles, and those make ordinary employees.
     role: /^admin(istrator)?$/i.test(cellOf('role')) ? 'admin' : 'employee',
-    extensionNumber: extensionIn(cellOf('extension')),
+    extensionNumber: extensionInCell(cellOf('extension')),
   });
   if (parsed.success) return parsed.data;
-  return { line, label, problem: problemWith(parsed.error.issues[0]?.path[0], cellOf) };
+  return {
+    line,
+    label,
+    problem: problemWith(parsed.error.issues[0]?.path[0], cellOf, displayName),
+  };
 }

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import type { CarrierAccess } from '../carrierAccess';
+import { codeIn } from '../pasted';
 import { e164Field, extensionNumberField, idField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
@@ -10,8 +11,8 @@ export const MOBILE_CODE_LENGTH = 6;
 
 const mobileCodeField = z
   .string()
-  .overwrite((text) => text.replace(/\s/g, ''))
-  .regex(new RegExp(`^\\d{${MOBILE_CODE_LENGTH}}$`), `Enter the ${MOBILE_CODE_LENGTH}-digit code.`);
+  .overwrite((text) => codeIn(text, MOBILE_CODE_LENGTH))
+  .length(MOBILE_CODE_LENGTH, `Enter the ${MOBILE_CODE_LENGTH}-digit code.`);
 
 /** An outside number or a colleague's extension number. */
 const destinationField = z.union([e164Field, extensionNumberField]);

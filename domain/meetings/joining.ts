@@ -1,10 +1,10 @@
 // ─── Meetings: codes, links and the words of an invitation ───────────────────
 
 import type { Meeting } from '../model/meeting';
+import { codeIn } from '../pasted';
 
 export const CODE_LENGTH = 8;
 
-const CODE = new RegExp(`^\\d{${CODE_LENGTH}}$`);
 const LINK = /\/meeting\/([\da-f-]{36})(?![\w-])/i;
 
 export type MeetingReference = { code: string } | { meetingId: string };
@@ -14,8 +14,8 @@ export function readMeetingReference(text: string): MeetingReference | undefined
   const meetingId = LINK.exec(text)?.[1];
   if (meetingId) return { meetingId: meetingId.toLowerCase() };
 
-  const code = text.replace(/[\s#-]/g, '');
-  return CODE.test(code) ? { code } : undefined;
+  const code = codeIn(text, CODE_LENGTH);
+  return code ? { code } : undefined;
 }
 
 export function displayCode(code: string): string {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { ID_PATTERN } from '../collection';
 import { MAX_NAME_LENGTH } from '../model/user';
+import { emailIn, extensionIn, withoutInvisibleMarks } from '../pasted';
 
 export const idField = z.string().regex(ID_PATTERN, 'That id is not valid.');
 
@@ -18,14 +19,13 @@ export const mediaKeyField = z.string().min(1).max(512);
 
 export const emailField = z
   .string()
-  .trim()
-  .toLowerCase()
+  .overwrite(emailIn)
   .pipe(z.email('Enter an e-mail address, like name@company.com.').max(254));
 
 export const nameField = z
   .string()
   .overwrite((text) =>
-    text
+    withoutInvisibleMarks(text)
       .normalize()
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim(),
@@ -47,5 +47,5 @@ export type Schedule = z.infer<typeof scheduleField>;
 
 export const extensionNumberField = z
   .string()
-  .trim()
+  .overwrite(extensionIn)
   .regex(/^\d{3,5}$/, 'Use 3 to 5 digits.');

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import { PIN_DIGITS } from '../model/voicemail';
+import { plainText } from '../pasted';
 
 function isEasyToGuess(pin: string): boolean {
   return new Set(pin).size === 1 || '01234567890'.includes(pin) || '09876543210'.includes(pin);
@@ -10,6 +11,7 @@ function isEasyToGuess(pin: string): boolean {
 
 export const pinField = z
   .string()
+  .overwrite(plainText)
   .regex(/^\d*$/, 'Use digits only.')
   .min(PIN_DIGITS.fewest, `Use at least ${PIN_DIGITS.fewest} digits.`)
   .max(PIN_DIGITS.most, `Use at most ${PIN_DIGITS.most} digits.`)

@@ -45,6 +45,19 @@ test.each(['1201.0', '"1,201"', '"1.201,00"', "'1201", '"=""1201"""', 'Ext. 1201
   (spelling) => expect(read(PLAIN.replace('1201', spelling)).rows).toMatchObject([ZOE]),
 );
 
+test.each([
+  ['Name,Surname', 'Liam,Li', 'Liam Li'],
+  ['Name,Surname', 'Ali,Ali', 'Ali Ali'],
+  ['Name,First name', 'Johnson,John', 'John Johnson'],
+  ['Name,Surname', 'Zoë Lind,LIND', 'Zoë Lind'],
+  ['Display name,First name,Last name', 'Dr Zoë Lind,Zoë,Lind', 'Dr Zoë Lind'],
+  ['Display name,First name,Last name', 'Sukarno,Sukarno,', 'Sukarno'],
+  ['Display name,First name,Last name', '田中芽衣,芽衣,田中', '田中芽衣'],
+])('under %s, %s is %s', (headings, cells, displayName) => {
+  const { rows } = read(`${headings},Email\n${cells},someone@alder.example`);
+  expect(rows).toMatchObject([{ displayName }]);
+});
+
 test('only "admin" makes an admin, since a Role column may hold job titles', () => {
   const roles = ['ADMIN', 'Admin assistant', 'Sales manager', ''];
   const lines = roles.map((role, index) => `Sam,sam${index}@alder.example,${role}`);
