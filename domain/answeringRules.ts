@@ -1,18 +1,26 @@
 // ─── Domain: which answering rule holds at an instant ────────────────────────
 
-import { localTimeOf, scheduleCovers } from './localTime';
+import { localTimeOf, scheduleCovers, type LocalTime } from './localTime';
 import type { AnsweringRule } from './model/answeringRule';
 
 /** With no matching rule, every device rings for this long before voicemail. */
 export const DEFAULT_RING_SECONDS = 20;
 
-export function pickAnsweringRule<Rule extends Pick<AnsweringRule, 'schedule' | 'priority'>>(
+type Timed = Pick<AnsweringRule, 'schedule' | 'priority'>;
+
+export function ruleAt<Rule extends Timed>(
+  rules: readonly Rule[],
+  moment: Pick<LocalTime, 'day' | 'time'>,
+): Rule | undefined {
+  return rules
+    .filter((rule) => scheduleCovers(rule.schedule, moment))
+    .sort((a, b) => a.priority - b.priority)[0];
+}
+
+export function pickAnsweringRule<Rule extends Timed>(
   rules: readonly Rule[],
   at: Date | number,
   timeZone: string,
 ): Rule | undefined {
-  const now = localTimeOf(at, timeZone);
-  return rules
-    .filter((rule) => scheduleCovers(rule.schedule, now))
-    .sort((a, b) => a.priority - b.priority)[0];
+  return ruleAt(rules, localTimeOf(at, timeZone));
 }

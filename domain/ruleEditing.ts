@@ -1,7 +1,7 @@
 // ─── Domain: changing a list of answering rules, and laying it over a week ───
 
 import type { RuleChange } from './api/myPhone';
-import { pickAnsweringRule } from './answeringRules';
+import { ruleAt } from './answeringRules';
 import type { AnsweringRule } from './model/answeringRule';
 
 /** A part of one day that one rule holds. With no rule, the default does. */
@@ -30,9 +30,9 @@ export function reprioritised(rules: AnsweringRule[], from: number, to: number):
   );
 }
 
-/** January 2024 began on a Monday, so its first seven dates are also the ISO days. */
-function instantOf(day: number, clockTime: string): number {
-  return Date.parse(`2024-01-0${day}T${clockTime}:00Z`);
+function minutesIntoDay(clockTime: string): number {
+  const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
+  return hours * 60 + minutes;
 }
 
 /** Asks the same function as a real call, at each time when the answer can change. */
@@ -43,12 +43,11 @@ export function dayPlan(rules: AnsweringRule[], day: number): Stretch[] {
   ]);
   const changes = [...times]
     .sort()
-    .map((start) => ({ start, rule: pickAnsweringRule(rules, instantOf(day, start), 'UTC') }))
+    .map((start) => ({ start, rule: ruleAt(rules, { day, time: start }) }))
     .filter(({ rule }, index, all) => index === 0 || rule !== all[index - 1]?.rule);
 
   return changes.map((change, index) => {
-    const next = changes[index + 1];
-    const end = next ? instantOf(day, next.start) : instantOf(day + 1, '00:00');
-    return { ...change, minutes: (end - instantOf(day, change.start)) / 60_000 };
+    const end = changes[index + 1]?.start ?? '24:00';
+    return { ...change, minutes: minutesIntoDay(end) - minutesIntoDay(change.start) };
   });
 }
