@@ -1,0 +1,109 @@
+// ─── Functions test: what release 0.1.0 stored still opens ───────────────────
+
+import '../support/environment';
+
+import { doc, setDoc } from 'firebase/firestore';
+
+import { CONTENT } from '../../dev/release-0.1.0/content';
+import { SET_UP } from '../../dev/release-0.1.0/setUp';
+import { wellFormedMessage } from '../../domain/chat/wellFormed';
+import type { Identified, Query } from '../../domain/collection';
+import { faxPagesKey } from '../../domain/fax/keys';
+import { latestChanges, peopleWithSearchKey } from '../../domain/queries/admin';
+import { missedCalls } from '../../domain/queries/calls';
+import { inboxByActivity, newestMessages, tasksOpenFirst } from '../../domain/queries/chat';
+import { extensionsWithSearchKey } from '../../domain/queries/directory';
+import { unreadFaxes } from '../../domain/queries/fax';
+import { comingMeetings } from '../../domain/queries/meetings';
+import { registrationsOfUser } from '../../domain/queries/push';
+import { unreadInBoxes } from '../../domain/queries/voicemail';
+import { searchKeyOf } from '../../domain/search';
+import { checkPin } from '../../functions/src/voicemail/pins';
+import { performAs } from '../support/api';
+import { castForFile, isAllowed } from '../support/rules';
+import { auth, database, findRows } from '../support/server';
+
+const JO = { email: 'jo@old.test', password: 'chosen in 0.1.0' };
+const TEAM = { companyId: 'old', conversationId: 'it' };
+const FAX = CONTENT['companies/old/faxes/order'];
+const MESSAGE = CONTENT['companies/old/conversations/it/messages/plan'];
+
+const { cast } = castForFile();
+
+beforeAll(async () => {
+  const batch = database.batch();
+  for (const [path, fields] of Object.entries({ ...SET_UP, ...CONTENT })) {
+    batch.set(database.doc(path), fields);
+  }
+  await Promise.all([batch.commit(), auth.createUser({ ...JO, uid: 'jo' })]);
+});
+afterAll(() => auth.deleteUser('jo'));
+
+// Firestore leaves out a document that lacks a field which a query filters or sorts by.
+test.each<[string, Query<Identified>]>([
+  ['call', missedCalls('old', 'desk')],
+  ['enquiry', unreadInBoxes('old', ['box'])],
+  ['order', unreadFaxes('old', 'desk')],
+  ['it.jo', inboxByActivity('old', 'jo')],
+  ['cables', tasksOpenFirst(TEAM)],
+  ['review', comingMeetings('old', 'jo')],
+  ['phone', registrationsOfUser('jo')],
+  ['desk', extensionsWithSearchKey('old', searchKeyOf('Jo')!)],
+  ['jo', peopleWithSearchKey('old', searchKeyOf('Jo')!)],
+])('its list finds “%s”', async (id, query) => {
+  expect(await findRows(query, 2)).toMatchObject([{ id }]);
+});
+
+test('a message keeps its mention and its file', async () => {
+  const [stored] = await findRows(newestMessages(TEAM), 1);
+  expect(wellFormedMessage(stored)).toMatchObject({ ...MESSAGE, sentAt: MESSAGE.sentAt.getTime() });
+});
+
+test('stored files can still be fetched', async () => {
+  expect(faxPagesKey(FAX, 'pdf')).toBe(FAX.mediaKey);
+  const voicemail = CONTENT['companies/old/voicemails/enquiry'];
+  for (const key of [voicemail.mediaKey, FAX.mediaKey, ...MESSAGE.attachmentKeys]) {
+    expect((await performAs(JO, 'signDownload', { key })).url).toContain(`/${key}?`);
+  }
+});
+
+test.each([
+  ['2', 'Sales queue, waited 60 s → voicemail'],
+  ['101', 'Jo (101) → rule “Office” → rang the app → no answer → voicemail'],
+])('a caller who keys %s is put through', async (key, ending) => {
+  const trial = { to: '+442079460700', from: null, date: '2027-01-11', time: '10:00', keys: [key] };
+  expect((await performAs(JO, 'tryCall', trial)).path.join(' → ')).toContain(ending);
+});
+
+test('the PIN, the SIP account, the meeting’s ID and company sign-in still work', async () => {
+  expect(await checkPin('old', 'box', '482913')).toBe('correct');
+  expect(await performAs(JO, 'openLine', { deviceId: 'phone' })).toMatchObject({
+    account: 'a0ld0ld0ld',
+    password: 'old-password',
+  });
+  expect(await performAs(JO, 'findMeeting', { reference: '0100 0100' })).toEqual({
+    meetingId: 'review',
+  });
+  expect(await performAs(null, 'findSsoProvider', { email: JO.email })).toMatchObject({
+    providerId: 'oidc.company-old',
+  });
+});
+
+test('an admin can save the set-up again as it is, which changes nothing', async () => {
+  const company = SET_UP['companies/old'];
+  await performAs(JO, 'saveCompanyDetails', company);
+  await performAs(JO, 'saveDestinationPolicy', company.destinationPolicy);
+  await performAs(JO, 'saveNumber', SET_UP['phoneNumbers/+442079460700']);
+  await performAs(JO, 'saveReceptionist', SET_UP['companies/old/receptionists/menu']);
+  await performAs(JO, 'saveQueue', SET_UP['companies/old/queues/sales']);
+  expect(await findRows(latestChanges('old'), 1)).toEqual([]);
+});
+
+test.each([
+  'users/jo',
+  'users/jo/pushRegistrations/phone',
+  'companies/old/answeringRules/office',
+] as const)('the rules let its owner write %s back', async (path) => {
+  const writing = setDoc(doc(cast.clientOf('jo'), path), SET_UP[path]);
+  expect(await isAllowed(writing)).toBe(true);
+});
