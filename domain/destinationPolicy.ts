@@ -29,6 +29,12 @@ function capped(what: string, setting: string): Refusal {
   return new Refusal('resource-exhausted', message);
 }
 
+/** A range that the metadata does not list belongs to its calling code's main country. */
+export function countryOf(e164: string): string | undefined {
+  const number = parsePhoneNumberFromString(e164);
+  return number?.country ?? number?.getPossibleCountries()[0];
+}
+
 /** Undefined when the company may reach the number. */
 export function destinationRefusal(
   { destinationPolicy: policy }: Company,
@@ -37,8 +43,7 @@ export function destinationRefusal(
   const number = parsePhoneNumberFromString(e164);
   if (!number?.isPossible()) return new Refusal('invalid-argument', 'Enter a full phone number.');
 
-  // A range that the metadata does not list belongs to its calling code's main country.
-  const country = number.country ?? number.getPossibleCountries()[0];
+  const country = countryOf(e164);
   if (!country || !policy.allowedCountries.includes(country)) {
     const place = country && new Intl.DisplayNames('en-GB', { type: 'region' }).of(country);
     const what = place ? `numbers in this country (${place})` : 'satellite or global numbers';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { COMPANIES, newCompany, type Company } from '../../domain/model/company';
 import { extensionClaimsOf, extensionsOf, type Extension } from '../../domain/model/extension';
-import { PHONE_NUMBERS, type PhoneNumber } from '../../domain/model/phoneNumber';
+import { PHONE_NUMBERS, UNCLAIMED, type PhoneNumber } from '../../domain/model/phoneNumber';
 import { USERS, type User } from '../../domain/model/user';
 import { voicemailBoxesOf } from '../../domain/model/voicemail';
 import { newExtension, newUser, personalBoxFor } from '../../domain/people';
@@ -56,12 +56,9 @@ export async function putNumber(
 ): Promise<PhoneNumber> {
   const number: PhoneNumber = {
     id: details.e164,
-    companyId: null,
     country: 'GB',
     type: 'local',
-    label: '',
-    route: 'none',
-    assignedTo: null,
+    ...UNCLAIMED,
     ...details,
   };
   await refTo(PHONE_NUMBERS, number.id).create(number);

@@ -12,7 +12,6 @@ import {
 import { changesOf, type Change } from '../model/change';
 import { COMPANIES, type Company } from '../model/company';
 import { extensionClaimsOf, type ExtensionClaim } from '../model/extension';
-import { faxesOf, type Fax } from '../model/fax';
 import { NUMBER_REQUESTS, type NumberRequest } from '../model/numberRequest';
 import { PHONE_NUMBERS, type NumberType, type PhoneNumber } from '../model/phoneNumber';
 import { USERS, type User } from '../model/user';
@@ -142,16 +141,6 @@ export function rulesForwardingTo(companyId: string, e164: string): Query<Answer
 
 export function boxesGreetingWith(companyId: string, greetingId: string): Query<VoicemailBox> {
   return { from: voicemailBoxesOf(companyId), where: [['greetingId', '==', greetingId]] };
-}
-
-export function keptFaxesOf(companyId: string, extensionId: string): Query<Fax> {
-  return {
-    from: faxesOf(companyId),
-    where: [
-      ['extensionId', '==', extensionId],
-      ['deleted', '==', false],
-    ],
-  };
 }
 
 // ── The operator ──

@@ -2,9 +2,8 @@
 
 import { Argument, type Command } from 'commander';
 import { format } from 'date-fns/format';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
-import { readDialString } from '../../domain/dialling';
+import { countryOf } from '../../domain/destinationPolicy';
 import {
   NUMBER_TYPES,
   PHONE_NUMBERS,
@@ -13,6 +12,7 @@ import {
   type PhoneNumber,
 } from '../../domain/model/phoneNumber';
 import { openNumberRequests } from '../../domain/queries/admin';
+import { typedNumber } from '../../domain/typedNumber';
 import { database, findRow, findRows, refTo } from '../src/core/database';
 import { printTable } from './table';
 
@@ -21,11 +21,8 @@ const MOST_LISTED = 1000;
 const NO_COUNTRY = '';
 
 function stockEntry(text: string, type: NumberType): PhoneNumber {
-  const read = readDialString(text, NO_COUNTRY);
-  const e164 = read.kind === 'external' && !read.postDial ? read.e164 : '';
-  const number = parsePhoneNumberFromString(e164);
-  // A range that is newer than the library's data counts as its calling code's main country.
-  const country = number?.country ?? number?.getPossibleCountries()[0];
+  const e164 = typedNumber(NO_COUNTRY).safeParse(text).data ?? '';
+  const country = countryOf(e164);
   if (!country) {
     throw new Error(`'${text}' is not a full number like +442079460000. Nothing was added.`);
   }

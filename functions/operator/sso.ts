@@ -2,11 +2,12 @@
 
 import { Command } from 'commander';
 
-import { COMPANIES, ssoProviderId } from '../../domain/model/company';
+import { ssoProviderId } from '../../domain/model/company';
 import { SSO_CONNECTIONS } from '../../domain/model/ssoConnection';
 import { Refusal } from '../../domain/refusal';
 import { ssoConnectionSchema } from '../../domain/schemas/ssoConnection';
-import { findRow, refTo, requireRow } from '../src/core/database';
+import { findRow, refTo } from '../src/core/database';
+import { companyWithId } from './input';
 
 interface SsoOptions {
   domain: string;
@@ -16,7 +17,7 @@ interface SsoOptions {
 
 async function connect(companyId: string, { domain, ...provider }: SsoOptions): Promise<void> {
   const connection = ssoConnectionSchema.parse({ id: domain, companyId, ...provider });
-  const company = await requireRow('company', COMPANIES, companyId);
+  const company = await companyWithId(companyId);
 
   const existing = await findRow(SSO_CONNECTIONS, connection.id);
   if (existing && existing.companyId !== companyId) {

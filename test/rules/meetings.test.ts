@@ -18,25 +18,21 @@ import { COMPANIES } from '../../domain/model/company';
 import { MEETING_CODES, meetingsOf, type Meeting } from '../../domain/model/meeting';
 import { performAs } from '../support/api';
 import { addMeeting, takeSeat } from '../support/meetings';
-import { assembleCast, type Cast } from '../support/rules';
+import { castForFile } from '../support/rules';
 import { refTo } from '../support/server';
 
-let cast: Cast;
+const { cast } = castForFile();
 let meeting: Meeting;
 
 const setPlan = (conferencing: boolean) =>
   refTo(COMPANIES, cast.company.id).update({ conferencing });
 
-beforeAll(async () => {
-  cast = await assembleCast();
-});
 beforeEach(async () => {
   await setPlan(true);
   meeting = await addMeeting(cast.owner);
   await takeSeat(cast.owner, meeting);
   await takeSeat(cast.colleague, meeting);
 });
-afterAll(() => cast.close());
 
 const MEMBERS = ['owner', 'colleague', 'admin'];
 

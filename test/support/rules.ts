@@ -20,13 +20,13 @@ import {
 import { PROJECT_ID } from '../../dev/addresses';
 import { addCompany, addEmployee } from './company';
 
-export type Cast = Awaited<ReturnType<typeof assembleCast>>;
+type Cast = Awaited<ReturnType<typeof assembleCast>>;
 
 /** Puts the data back before each client tries. */
 type Reset = () => Promise<unknown>;
 
 /** A company with an owner, a colleague and an admin, and another company's admin. */
-export async function assembleCast() {
+async function assembleCast() {
   setLogLevel('silent');
   const environment = await initializeTestEnvironment({ projectId: PROJECT_ID });
   const [company, otherCompany] = await Promise.all([addCompany(), addCompany()]);

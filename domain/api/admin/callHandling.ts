@@ -31,7 +31,7 @@ export const queueFields = queueSchema.omit({ companyId: true }).extend({
 });
 export type QueueInput = z.infer<typeof queueFields>;
 
-export const queueInput = queueFields.refine(
+const queueInput = queueFields.refine(
   ({ overflowAction, overflowE164 }) => overflowAction !== 'forward' || overflowE164 !== null,
   { path: ['overflowE164'], error: 'Enter the number to forward to.' },
 );

@@ -1,9 +1,9 @@
 // ─── Admin: the company's own settings ───────────────────────────────────────
 
-import { editText, type FieldNames } from '../../../domain/admin/changeText';
 import { COMPANIES, type Company, type DestinationPolicy } from '../../../domain/model/company';
 import { refTo, requireRow } from '../core/database';
 import { makeChange, type Actor } from './changeLog';
+import { editText, type FieldNames } from './changeText';
 
 type Details = Pick<Company, 'name' | 'timeZone'>;
 

@@ -5,14 +5,15 @@ import type { Collection } from '../../../domain/collection';
 import { greetingsOf, musicOnHoldOf } from '../../../domain/model/audio';
 import { queuesOf, receptionistsOf } from '../../../domain/model/callHandling';
 import { COMPANIES } from '../../../domain/model/company';
-import { extensionClaimsOf, extensionsOf, type Extension } from '../../../domain/model/extension';
+import { extensionClaimsOf, extensionsOf } from '../../../domain/model/extension';
 import { PHONE_NUMBERS, UNCLAIMED } from '../../../domain/model/phoneNumber';
 import { USERS } from '../../../domain/model/user';
 import { voicemailBoxesOf } from '../../../domain/model/voicemail';
 import { displayNumber } from '../../../domain/phoneDisplay';
-import { keptFaxesOf } from '../../../domain/queries/admin';
+import { faxesOfExtension } from '../../../domain/queries/fax';
 import { disconnectUser } from '../calls/disconnectUser';
-import { database, refTo, requireRow, toFirestoreQuery } from '../core/database';
+import { refTo, requireRow } from '../core/database';
+import { markAllDeleted } from '../core/markDeleted';
 import { clearBox } from '../voicemail/clearBox';
 import type { Scope } from './changeLog';
 import { dropRulesOf } from './extensionWrites';
@@ -34,8 +35,6 @@ interface DeletionPlan {
 
 type Planner = (scope: Scope, id: string) => Promise<DeletionPlan>;
 
-const FAXES_AT_ONCE = 400;
-
 /** The plan for something that is one named document. */
 async function documentPlan<Row extends { name: string }>(
   { companyId, transaction }: Scope,
@@ -49,16 +48,6 @@ async function documentPlan<Row extends { name: string }>(
     what: `the ${noun} “${row.name}”`,
     erase: () => transaction.delete(refTo(collectionOf(companyId), id)),
   };
-}
-
-/** Nobody can open them any more, so they are left to the purge. */
-async function binFaxesOf(extension: Extension): Promise<void> {
-  const kept = toFirestoreQuery(keptFaxesOf(extension.companyId, extension.id));
-  const { docs } = await kept.limit(FAXES_AT_ONCE).get();
-  const batch = database.batch();
-  docs.forEach(({ ref }) => batch.update(ref, { deleted: true, deletedAt: Date.now() }));
-  await batch.commit();
-  if (docs.length === FAXES_AT_ONCE) await binFaxesOf(extension);
 }
 
 export const DELETION_PLANNERS: Record<SetUpItem['kind'], Planner> = {
@@ -81,7 +70,10 @@ export const DELETION_PLANNERS: Record<SetUpItem['kind'], Planner> = {
         if (holder) transaction.update(refTo(USERS, holder.id), { extensionId: null });
       },
       async tidyUp() {
-        await Promise.all([clearBox(companyId, voicemailBoxId), binFaxesOf(extension)]);
+        await Promise.all([
+          clearBox(companyId, voicemailBoxId),
+          markAllDeleted(faxesOfExtension(companyId, id)),
+        ]);
         if (holder) await disconnectUser(holder);
       },
     };

@@ -2,7 +2,6 @@
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { editText } from '../../../domain/admin/changeText';
 import { freeExtensionNumbers } from '../../../domain/admin/extensionNumbers';
 import type { ExtensionInput } from '../../../domain/api/admin/people';
 import { extensionsOf } from '../../../domain/model/extension';
@@ -14,6 +13,7 @@ import { disconnectUser } from '../calls/disconnectUser';
 import { findRow, findRows, refTo } from '../core/database';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { makeChange, type Logged, type Scope } from './changeLog';
+import { editText } from './changeText';
 import {
   addExtension,
   extensionNumbered,

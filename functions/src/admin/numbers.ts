@@ -1,6 +1,5 @@
 // ─── Admin: taking a number from stock, and choosing where it goes ───────────
 
-import { editText } from '../../../domain/admin/changeText';
 import { routeText } from '../../../domain/admin/routeText';
 import type { NumberInput } from '../../../domain/api/admin/numbers';
 import { receptionistsOf } from '../../../domain/model/callHandling';
@@ -18,6 +17,7 @@ import { numbersInStock } from '../../../domain/queries/admin';
 import { Refusal } from '../../../domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
+import { editText } from './changeText';
 import { companyOf, requireDestination } from './lookups';
 import { detachFromReceptionist } from './numberRouting';
 

@@ -1,6 +1,5 @@
 // ─── Admin: a person's name, role and extension ──────────────────────────────
 
-import { editText } from '../../../domain/admin/changeText';
 import type { PersonInput } from '../../../domain/api/admin/people';
 import { extensionsOf, type Extension } from '../../../domain/model/extension';
 import { USERS, type User } from '../../../domain/model/user';
@@ -9,6 +8,7 @@ import { signedUpAdmins } from '../../../domain/queries/admin';
 import { Refusal } from '../../../domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
+import { editText } from './changeText';
 import { addExtension, extensionNumbered, numberTaken, reviseExtension } from './extensionWrites';
 import { requireColleague } from './lookups';
 

@@ -2,7 +2,6 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { editText, type FieldNames } from '../../../domain/admin/changeText';
 import type { QueueInput } from '../../../domain/api/admin/callHandling';
 import { queuesOf, type Queue } from '../../../domain/model/callHandling';
 import type { User } from '../../../domain/model/user';
@@ -10,6 +9,7 @@ import { queuesByName } from '../../../domain/queries/admin';
 import { checkDestination } from '../calls/destinations';
 import { findRow, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
+import { editText, type FieldNames } from './changeText';
 import {
   companyOf,
   requireCompanyGreeting,

@@ -1,6 +1,5 @@
 // ─── Admin: saving an auto-receptionist ──────────────────────────────────────
 
-import { editText, type FieldNames } from '../../../domain/admin/changeText';
 import type { ReceptionistInput } from '../../../domain/api/admin/callHandling';
 import { receptionistsOf, type AutoReceptionist } from '../../../domain/model/callHandling';
 import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
@@ -9,6 +8,7 @@ import { receptionistsByName } from '../../../domain/queries/admin';
 import { Refusal } from '../../../domain/refusal';
 import { findRow, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
+import { editText, type FieldNames } from './changeText';
 import { requireCompanyGreeting, requireDestination, requireRoomFor } from './lookups';
 import { detachFromReceptionist, requireOwnNumber } from './numberRouting';
 

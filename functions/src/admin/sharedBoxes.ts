@@ -1,6 +1,5 @@
 // ─── Admin: saving a shared voicemail box ────────────────────────────────────
 
-import { editText, type FieldNames } from '../../../domain/admin/changeText';
 import type { SharedBoxInput } from '../../../domain/api/admin/callHandling';
 import type { User } from '../../../domain/model/user';
 import { voicemailBoxesOf, type VoicemailBox } from '../../../domain/model/voicemail';
@@ -8,6 +7,7 @@ import { Refusal } from '../../../domain/refusal';
 import { findRow, refTo } from '../core/database';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { makeChange, type Scope } from './changeLog';
+import { editText, type FieldNames } from './changeText';
 import { requireCompanyGreeting, requireExtensions } from './lookups';
 
 const FIELD_NAMES: FieldNames<VoicemailBox> = {

@@ -1,6 +1,5 @@
 // ─── Admin: saving company greetings and hold music ──────────────────────────
 
-import { editText } from '../../../domain/admin/changeText';
 import type { CompanyGreetingInput, HoldMusicInput } from '../../../domain/api/admin/sounds';
 import { companyScope, isInScope } from '../../../domain/mediaKeys';
 import { greetingsOf, musicOnHoldOf, type Clip } from '../../../domain/model/audio';
@@ -12,6 +11,7 @@ import { findRow, refTo, requireRow } from '../core/database';
 import { logFailure } from '../core/log';
 import { removeObject } from '../media/objectStore';
 import { makeChange } from './changeLog';
+import { editText } from './changeText';
 
 function clipToKeep(companyId: string, offered: Clip | null, present: Clip | undefined): Clip {
   const clip = offered ?? present;

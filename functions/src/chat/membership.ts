@@ -12,8 +12,9 @@ import {
   teamNamesOf,
   type Conversation,
 } from '../../../domain/model/chat';
-import { USERS, type User } from '../../../domain/model/user';
+import type { User } from '../../../domain/model/user';
 import { Refusal } from '../../../domain/refusal';
+import { requireColleague } from '../admin/lookups';
 import { database, findRow, refTo } from '../core/database';
 
 export async function requireMembership(
@@ -33,15 +34,7 @@ export async function requireMembership(
 }
 
 export function requireColleagues(companyId: string, userIds: string[]): Promise<User[]> {
-  return Promise.all(
-    [...new Set(userIds)].map(async (userId) => {
-      const user = await findRow(USERS, userId);
-      if (user?.companyId !== companyId) {
-        throw new Refusal('not-found', 'That person is no longer in your company.');
-      }
-      return user;
-    }),
-  );
+  return Promise.all([...new Set(userIds)].map((id) => requireColleague({ companyId }, id)));
 }
 
 /** Writes the conversation with these people in it, and gives each newcomer an inbox entry. */
