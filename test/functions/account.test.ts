@@ -4,13 +4,26 @@ import { USERS } from '../../domain/model/user';
 import { performAs } from '../support/api';
 import { addCompany, addPerson } from '../support/company';
 import { latestMailTo, linkIn, mailsTo } from '../support/mail';
-import { findRow } from '../support/server';
+import { auth, findRow } from '../support/server';
 
 test('a reset is mailed for an address typed in capitals with stray spaces', async () => {
   const { email } = await addPerson(await addCompany());
   await performAs(null, 'requestPasswordReset', { email: ` ${email.toUpperCase()} ` });
   expect(linkIn(await latestMailTo(email))).toMatch(/\/password\?code=[\w-]{20,}/);
 });
+
+test.each(['is missing', 'has been taken by a stranger'])(
+  'a reset brings back someone whose sign-in account %s',
+  async (state) => {
+    const { id, email } = await addPerson(await addCompany());
+    await auth.deleteUser(id);
+    if (state !== 'is missing') await auth.createUser({ email });
+
+    await performAs(null, 'requestPasswordReset', { email });
+    expect(linkIn(await latestMailTo(email))).toContain('/password?code=');
+    expect((await auth.getUserByEmail(email)).uid).toBe(id);
+  },
+);
 
 test('an unknown address gets the same reply and no mail, five times an hour', async () => {
   const email = `nobody-${Date.now()}@alder.example`;

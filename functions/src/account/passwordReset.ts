@@ -4,6 +4,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { usersWithEmail } from '../../../domain/queries/account';
 import { Refusal } from '../../../domain/refusal';
+import { openSignInAccount } from '../admin/signInAccounts';
 import { findRows } from '../core/database';
 import { sendMail } from '../core/mail';
 import { takeAttempt } from '../core/rateLimit';
@@ -19,6 +20,8 @@ export async function sendPasswordReset(email: string): Promise<void> {
   const [user] = await findRows(usersWithEmail(email), 1);
   if (!user) return;
 
+  // An invitation may have failed before making the account, and Firebase lets its owner delete it.
+  await openSignInAccount(user);
   await sendMail({
     to: email,
     subject: 'Reset your Dialfinch password',
