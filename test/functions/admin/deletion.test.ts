@@ -12,6 +12,7 @@ import { rulesOfExtension } from '../../../domain/queries/calls';
 import { addForwardingRule, addOffice, queueOf, receptionistWith } from '../../support/admin';
 import { performAs } from '../../support/api';
 import { addDirectNumber, addNumber, type Person } from '../../support/company';
+import { addFax, findFax } from '../../support/fax/faxes';
 import { addToneClip } from '../../support/media';
 import { findRow, findRows } from '../../support/server';
 
@@ -44,14 +45,17 @@ test('an extension is kept, with the list of everything that uses it or its box'
   ]);
 });
 
-test('an unused extension goes with its box and rules, and frees its number', async () => {
+test('an unused extension goes with its box, rules and faxes, and frees its number', async () => {
   const { company, act, admin, tom } = await addOffice();
   await addForwardingRule(tom, { targetId: admin.extensionId });
+  const [hisFax, herFax] = await Promise.all([addFax(tom), addFax(admin)]);
   await act('deleteSetUpItem', { kind: 'extension', id: tom.extensionId });
 
   expect(await findRow(USERS, tom.id)).toMatchObject({ extensionId: null });
   expect(await findRow(voicemailBoxesOf(company.id), tom.extension.voicemailBoxId)).toBeUndefined();
   expect(await findRows(rulesOfExtension(company.id, tom.extensionId), 1)).toEqual([]);
+  expect(await findFax(tom, hisFax.id)).toMatchObject({ deleted: true });
+  expect(await findFax(admin, herFax.id)).toEqual(herFax);
   expect(await act('suggestExtensionNumber', {})).toBe('102');
 });
 
