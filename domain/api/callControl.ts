@@ -17,7 +17,7 @@ const mobileCodeField = z
 /** An outside number or a colleague's extension number. */
 const destinationField = z.union([e164Field, extensionNumberField]);
 
-export const callCommandSchema = z.discriminatedUnion('kind', [
+const callCommandSchema = z.discriminatedUnion('kind', [
   /** Holding a held call, or resuming an active one, changes nothing and is not refused. */
   z.object({ kind: z.literal('hold') }),
   z.object({ kind: z.literal('resume') }),

@@ -32,7 +32,7 @@ const FAILURES: Partial<Record<Outcome, Failure>> = {
   timeout: { path: 'no answer', notice: 'No answer. Try again later.', cause: 'noAnswer' },
 };
 
-export function failureOf(outcome: Outcome): Failure {
+function failureOf(outcome: Outcome): Failure {
   return FAILURES[outcome] ?? UNREACHABLE;
 }
 

@@ -27,7 +27,7 @@ const personFields = z.object({
 export const invitationInput = personFields.extend({ email: emailField });
 export type InvitationInput = z.infer<typeof invitationInput>;
 
-export const personInput = personFields.extend({ userId: idField });
+const personInput = personFields.extend({ userId: idField });
 export type PersonInput = z.infer<typeof personInput>;
 
 export const extensionInput = z.object({
