@@ -1,5 +1,8 @@
 // ─── Entry: production ───────────────────────────────────────────────────────
 
+// Files run when first used, but Expo's runtime must come before them all.
+import 'expo';
+
 import { launch } from './launch';
 import { devicePushService } from './release/devicePushService';
 import { readFirebaseOptions } from './release/firebaseOptions';

@@ -1,5 +1,8 @@
 // ─── Entry: development, which hands in the stand-ins ────────────────────────
 
+// Files run when first used, but Expo's runtime must come before them all.
+import 'expo';
+
 import { launch } from '../launch';
 import { LOOPBACK } from './addresses';
 import { DEV_HOST } from './client/devHost';

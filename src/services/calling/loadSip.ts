@@ -1,4 +1,4 @@
-// ─── Calling: the SIP client, fetched once somebody has signed in ────────────
+// ─── Calling: the SIP client, which loads beside the first screen ────────────
 
 import { deferred } from '../../utils/onDemand';
 

@@ -105,6 +105,8 @@ function wake({ callId, callerNumber, callerName }: WakeUp): void {
 }
 
 export function startCalling(): void {
+  // Loads while Firebase checks the sign-in. If this fails, opening the line tries again.
+  loadSip().catch(() => undefined);
   addPerformer(performOnServer);
   addPerformer((effect) => effect.do === 'checkLine' && checkLine());
   mirrorCallsOnDevice();

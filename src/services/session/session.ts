@@ -47,10 +47,10 @@ async function changeUser(userId: string | undefined): Promise<void> {
   });
   if (!userId) return;
 
-  // A session that merely expired keeps its unsent items, for the same user only.
-  await wipeDevice({ except: userId });
   closers = await Promise.all([openStoredCache(userId), openSendQueue(userId)]);
   useSessionStore.setState({ phase: 'signedIn', userId });
+  // A session that merely expired keeps its unsent items, for the same user only.
+  await wipeDevice({ except: userId });
 }
 
 export function watchSession(): void {
