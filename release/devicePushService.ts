@@ -7,6 +7,7 @@ import { ALERT_CHANNEL } from '../domain/push';
 import { pushTargetSchema } from '../domain/schemas/push';
 import { newPushHub } from '../src/services/push/pushHub';
 import type { PushService, ReceivedPush } from '../src/services/push/pushService';
+import { useSessionStore } from '../src/stores/sessionStore';
 import { listenForWakeUps } from './wakeUps';
 
 const hub = newPushHub();
@@ -33,6 +34,11 @@ Notifications.addNotificationResponseReceivedListener(({ notification }) =>
 
 const launchTap = Notifications.getLastNotificationResponse();
 Notifications.clearLastNotificationResponse();
+
+// Alerts hold names and messages, which the phone's next user must not find in its tray.
+useSessionStore.subscribe(({ phase }) => {
+  if (phase === 'signedOut') void Notifications.dismissAllNotificationsAsync();
+});
 
 export const devicePushService: PushService = {
   async register() {

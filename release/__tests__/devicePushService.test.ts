@@ -3,6 +3,7 @@
 import * as Notifications from 'expo-notifications';
 import VoipPush from 'react-native-voip-push-notification';
 
+import { useSessionStore } from '../../src/stores/sessionStore';
 import { devicePushService } from '../devicePushService';
 
 jest.useFakeTimers();
@@ -24,6 +25,7 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: jest.fn(),
     getLastNotificationResponse: () => ({ notification: { request: { content } } }),
     clearLastNotificationResponse: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     getPermissionsAsync: async () => ({ status: 'denied', granted: false, canAskAgain: false }),
     requestPermissionsAsync: jest.fn(),
@@ -63,4 +65,11 @@ test('calls work with alerts denied, and what PushKit said before launch is not 
     voipToken: 'voip-token',
   });
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('alerts stay in the tray until their user signs out', () => {
+  useSessionStore.setState({ phase: 'signedIn' });
+  expect(Notifications.dismissAllNotificationsAsync).not.toHaveBeenCalled();
+  useSessionStore.setState({ phase: 'signedOut' });
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

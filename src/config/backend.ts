@@ -2,7 +2,12 @@
 
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { authPersistence } from './authPersistence';
@@ -15,10 +20,11 @@ export interface Backend {
 
 export function openBackend(options: FirebaseOptions): Backend {
   const app = initializeApp(options);
+  // Our own stores do the keeping. The default cache would show the next user this one's documents.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    // The default cache is in memory, which is all a phone has; our own stores do the keeping.
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, { localCache }),
     functions: getFunctions(app),
   };
 }

@@ -16,8 +16,12 @@ interface QuestionState {
 
 export const useQuestionStore = create<QuestionState>(() => ({ open: null }));
 
-export function askUser(question: Question): Promise<boolean> {
+export function withdrawQuestion(): void {
   useQuestionStore.getState().open?.answer(false);
+}
+
+export function askUser(question: Question): Promise<boolean> {
+  withdrawQuestion();
   return new Promise((resolve) => {
     function answer(confirmed: boolean): void {
       useQuestionStore.setState({ open: null });

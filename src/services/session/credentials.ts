@@ -11,6 +11,7 @@ import { NOT_INVITED, Refusal } from '../../../domain/refusal';
 import { appServices } from '../../config/appServices';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
+import { confirmAndSignOut } from './signOut';
 
 export const SIGN_IN_DEADLINE_MS = 15_000;
 
@@ -46,10 +47,21 @@ export async function signInWithPassword(email: string, password: string): Promi
   await authRequest(signInWithEmailAndPassword(appServices().backend.auth, email, password));
 }
 
+/** Signing in over somebody else would drop their unsent items and leave their line open. */
+async function makeWayFor(email: string): Promise<void> {
+  const { auth } = appServices().backend;
+  await auth.authStateReady();
+  if (!auth.currentUser || auth.currentUser.email === email) return;
+  if (!(await confirmAndSignOut())) {
+    throw new Refusal('failed-precondition', `This link is for ${email}. Sign out to use it.`);
+  }
+}
+
 /** `code` comes from an invitation or a reset e-mail. */
 export async function choosePassword(code: string, password: string): Promise<void> {
   const { auth } = appServices().backend;
   const email = await authRequest(verifyPasswordResetCode(auth, code));
+  await makeWayFor(email);
   await authRequest(confirmPasswordReset(auth, code, password));
   await signInWithPassword(email, password);
 }

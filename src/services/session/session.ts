@@ -3,7 +3,10 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
 import { appServices } from '../../config/appServices';
+import { withdrawQuestion } from '../../stores/questionStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { useSharedFilesStore } from '../../stores/sharedFilesStore';
+import { dismissToast, showFailure } from '../../stores/toastStore';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
 import { openStoredCache } from '../data/storedCache';
@@ -30,6 +33,13 @@ function closeStores(): void {
   closers = [];
 }
 
+/** These sit outside the navigator, so they would outlast the user's screens. */
+function clearLeftovers(): void {
+  dismissToast();
+  withdrawQuestion();
+  useSharedFilesStore.setState({ files: [] });
+}
+
 async function wipeDevice({ except }: { except?: string } = {}): Promise<void> {
   await Promise.allSettled([
     wipeUserStorage({ except }),
@@ -48,6 +58,7 @@ async function changeUser(userId: string | undefined): Promise<void> {
   if (!userId) return;
 
   closers = await Promise.all([openStoredCache(userId), openSendQueue(userId)]);
+  closers.push(clearLeftovers);
   useSessionStore.setState({ phase: 'signedIn', userId });
   // A session that merely expired keeps its unsent items, for the same user only.
   await wipeDevice({ except: userId });
@@ -56,7 +67,7 @@ async function changeUser(userId: string | undefined): Promise<void> {
 export function watchSession(): void {
   let changing = Promise.resolve();
   onAuthStateChanged(appServices().backend.auth, (user) => {
-    changing = changing.then(() => changeUser(user?.uid));
+    changing = changing.then(() => changeUser(user?.uid)).catch(showFailure);
   });
 }
 
