@@ -3,6 +3,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { AppState } from 'react-native';
 
 import { appServices } from '../config/appServices';
 import { useNetworkStore } from '../stores/networkStore';
@@ -26,5 +27,10 @@ export function watchConnectivity(): void {
 
     onlineManager.setOnline(online);
     useNetworkStore.setState({ online, transport: type });
+  });
+
+  // iOS never tells of a change that came while the app was in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
 }
