@@ -11,7 +11,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Refusal } from '../../../domain/refusal';
 import { borrowAudio, returnAudio } from '../../services/audio/audioSession';
 import { pauseClip } from '../../services/audio/playback';
-import { keepFile, type LocalFile } from '../../services/media/localFiles';
+import { moveToShelf, type LocalFile } from '../../services/media/localFiles';
 
 export interface RecordingOutcome {
   onRecorded(file: LocalFile): void;
@@ -62,7 +62,7 @@ export function useRecording(outcome: RecordingOutcome): Meter & { finish(): voi
     live.current = false;
     try {
       await recorder.stop();
-      outcome.onRecorded(await keepFile({ uri: recorder.uri ?? '', name: 'Your recording' }));
+      outcome.onRecorded(await moveToShelf({ uri: recorder.uri ?? '', name: 'Your recording' }));
     } catch (error) {
       outcome.onFailure(error);
     }
@@ -79,13 +79,16 @@ export function useRecording(outcome: RecordingOutcome): Meter & { finish(): voi
   });
 
   useEffect(() => {
+    let isWanted = true;
     const started = prepare(recorder).then(() => {
+      if (!isWanted) return;
       recorder.record();
       live.current = true;
     });
-    const settled = started.catch((error) => fail(error));
+    const settled = started.catch((error) => isWanted && fail(error));
     const timer = setInterval(() => takeReading(), READING_MS);
     return () => {
+      isWanted = false;
       clearInterval(timer);
       void settled.then(() => letGo(recorder));
     };

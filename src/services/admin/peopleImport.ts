@@ -1,6 +1,6 @@
 // ─── Service: previewing and importing a list of people ──────────────────────
 
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 
 import { inGroupsOf } from '../../../domain/admin/groups';
 import { IMPORT_BATCH_SIZE, type BadRow } from '../../../domain/admin/importPlan';
@@ -26,17 +26,22 @@ function inLineOrder(...lists: BadRow[][]): BadRow[] {
   return lists.flat().sort((one, other) => one.line - other.line);
 }
 
+async function bytesOf({ uri, name }: DocumentPickerAsset): Promise<Uint8Array> {
+  const blob = await fileShelf.open(uri, 'text/csv');
+  if (blob.size > LARGEST_FILE_BYTES) {
+    throw new Refusal('invalid-argument', `“${name}” is too large to be a list of people.`);
+  }
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 /** Changes nothing. Null when the admin chose no file. */
 export async function pickAndPreviewList(): Promise<PreviewedList | null> {
   // Any type is offered, since phones disagree about what a CSV file's is.
   const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!file) return null;
 
-  const blob = await fileShelf.open(file.uri, 'text/csv');
-  if (blob.size > LARGEST_FILE_BYTES) {
-    throw new Refusal('invalid-argument', `“${file.name}” is too large to be a list of people.`);
-  }
-  const { rows, bad } = readPeopleCsv(new Uint8Array(await blob.arrayBuffer()));
+  const bytes = await bytesOf(file).finally(() => fileShelf.release(file.uri));
+  const { rows, bad } = readPeopleCsv(bytes);
   const preview = await perform('previewImport', { rows });
   return { ...preview, fileName: file.name, bad: inLineOrder(bad, preview.bad) };
 }

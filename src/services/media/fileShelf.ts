@@ -23,8 +23,20 @@ export function scratchFolder(): Directory {
   return folder;
 }
 
+/** Libraries keep photos and video stills there. The loose files beside them are the app's assets. */
+async function deleteCacheFolders(): Promise<void> {
+  const folders = Paths.cache.list().filter((entry) => entry instanceof Directory);
+  await Promise.allSettled(folders.map(async (folder) => folder.delete()));
+}
+
 export const fileShelf: FileShelf = {
   open: async (uri) => new File(uri),
+
+  release(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const copy = new File(uri);
+    if (copy.exists) copy.delete();
+  },
 
   async put(path, blob) {
     const file = fileAt(path);
@@ -43,5 +55,6 @@ export const fileShelf: FileShelf = {
       .flatMap((shelves) => (shelves.exists ? shelves.list() : []))
       .filter((shelf) => shelf.name !== exceptUserId)
       .forEach((shelf) => shelf.delete());
+    if (!exceptUserId) await deleteCacheFolders();
   },
 };

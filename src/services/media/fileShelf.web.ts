@@ -22,6 +22,8 @@ export const fileShelf: FileShelf = {
     return new Blob([await response.blob()], { type: mime });
   },
 
+  release: (uri) => URL.revokeObjectURL(uri),
+
   async put(path, blob) {
     const shelf = await ownShelf();
     await shelf.put(`/${path}`, new Response(blob));

@@ -45,6 +45,11 @@ export async function keepFile(source: FileSource): Promise<LocalFile> {
   }
 }
 
+/** For a picker's or a recorder's temporary copy, so that a large video is not held twice. */
+export function moveToShelf(source: FileSource): Promise<LocalFile> {
+  return keepFile(source).finally(() => fileShelf.release(source.uri));
+}
+
 export function uriOfFile(file: LocalFile): Promise<string | undefined> {
   return fileShelf.uriOf(pathOf(file));
 }

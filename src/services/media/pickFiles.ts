@@ -12,7 +12,7 @@ import {
 import { openSettings } from 'expo-linking';
 
 import { askUser } from '../../stores/questionStore';
-import { keepFile, type LocalFile } from './localFiles';
+import { moveToShelf, type LocalFile } from './localFiles';
 
 interface MediaChoice {
   /** Offers videos as well as photos. */
@@ -33,7 +33,7 @@ function keepAssets({ assets }: ImagePickerResult): Promise<LocalFile[]> {
   return Promise.all(
     (assets ?? []).map(({ uri, fileName, mimeType, width, height }) => {
       const name = fileName ?? uri.slice(uri.lastIndexOf('/') + 1);
-      return keepFile({ uri, name, mime: mimeType, width, height });
+      return moveToShelf({ uri, name, mime: mimeType, width, height });
     }),
   );
 }
@@ -68,6 +68,6 @@ export async function pickDocuments({ types, multiple }: DocumentChoice = {}): P
 > {
   const { assets } = await getDocumentAsync({ type: types, multiple, base64: false });
   return Promise.all(
-    (assets ?? []).map(({ uri, name, mimeType }) => keepFile({ uri, name, mime: mimeType })),
+    (assets ?? []).map(({ uri, name, mimeType }) => moveToShelf({ uri, name, mime: mimeType })),
   );
 }
