@@ -7,5 +7,6 @@ export * from './admin/functions';
 export * from './calls/functions';
 export * from './chat/functions';
 export * from './fax/functions';
+export * from './media/functions';
 export * from './sso/functions';
 export * from './voicemail/functions';

@@ -5,11 +5,10 @@ import { randomUUID } from 'node:crypto';
 import { mediaKey, SERVER, type MediaScope } from '../../../domain/mediaKeys';
 import type { Clip } from '../../../domain/model/audio';
 import type { User } from '../../../domain/model/user';
-import { greetingsPlaying, musicPlaying } from '../../../domain/queries/voicemail';
 import { Refusal } from '../../../domain/refusal';
-import { findRows } from '../core/database';
 import { requireContributor, requireWritable } from '../media/access';
 import { getObject, removeObject } from '../media/objectStore';
+import { isInUse } from '../media/usage';
 import { storeClip } from './clips';
 import { decodeUpload } from './decode';
 import { toTelephoneAudio } from './telephoneAudio';
@@ -45,9 +44,5 @@ export async function discardClip(key: string, user: User): Promise<void> {
     throw new Refusal('permission-denied', 'That file is not a greeting or hold music.');
   }
 
-  const uses = await Promise.all([
-    findRows(greetingsPlaying(user.companyId, key), 1),
-    findRows(musicPlaying(user.companyId, key), 1),
-  ]);
-  if (uses.flat().length === 0) await removeObject(key);
+  if (!(await isInUse(key))) await removeObject(key);
 }

@@ -8,9 +8,12 @@ import { attachmentsOf, type Attachment } from '../../../domain/model/attachment
 import { refTo } from '../core/database';
 import { partsOf } from './access';
 
+export function documentIdFor(key: string): string {
+  return createHash('sha256').update(key).digest('hex');
+}
+
 function documentFor(key: string): DocumentReference<Attachment> {
-  const id = createHash('sha256').update(key).digest('hex');
-  return refTo(attachmentsOf(partsOf(key).scope.companyId), id);
+  return refTo(attachmentsOf(partsOf(key).scope.companyId), documentIdFor(key));
 }
 
 export async function recordAttachment(details: Omit<Attachment, 'id'>): Promise<void> {

@@ -6,6 +6,7 @@ import type { Handlers } from '../core/handlers';
 import { forgetToken } from '../push/registrations';
 import { requireWritable } from './access';
 import { removeObject } from './objectStore';
+import { notePendingUpload } from './pendingUploads';
 import { signDownload, signUpload } from './userUrls';
 
 export const mediaHandlers: Handlers<typeof mediaOperations> = {
@@ -17,7 +18,12 @@ export const mediaHandlers: Handlers<typeof mediaOperations> = {
     await removeObject(key);
   },
 
-  convertAudio: ({ key, fileName }, caller) => convertUpload(key, fileName, caller),
+  async convertAudio({ key, fileName }, caller) {
+    const clip = await convertUpload(key, fileName, caller);
+    await notePendingUpload(clip.mediaKey);
+    return clip;
+  },
+
   discardClip: ({ key }, caller) => discardClip(key, caller),
   forgetPushToken: ({ token }) => forgetToken(token),
 };

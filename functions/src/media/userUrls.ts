@@ -9,6 +9,7 @@ import type { User } from '../../../domain/model/user';
 import { Refusal } from '../../../domain/refusal';
 import { requireReadable, requireWritable } from './access';
 import { recordAttachment } from './attachments';
+import { notePendingUpload } from './pendingUploads';
 import { signedUrl } from './signing';
 
 const UPLOAD_LIFE_SEC = 10 * secondsInMinute;
@@ -31,6 +32,7 @@ export async function signUpload(
     throw new Refusal('invalid-argument', `A file can be at most ${limit / MEGABYTE} MB.`);
   }
 
+  await notePendingUpload(file.key);
   await recordAttachment({ ...file, ownerId: user.id });
   const servedAs = HARMLESS_TYPE.test(file.mime) ? file.mime : OPAQUE_TYPE;
   const headers = { 'content-type': servedAs };

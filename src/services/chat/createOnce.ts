@@ -6,11 +6,11 @@ import { withFiles } from '../../../domain/chat/sharedFiles';
 import type { Collection, Identified } from '../../../domain/collection';
 import type { SharedFile, WithFiles } from '../../../domain/model/chat';
 import { fetchDocument, putDocument, removeDocument } from '../data/documents';
-import { discardFiles, type LocalFile } from '../media/localFiles';
+import type { LocalFile } from '../media/localFiles';
 import type { Delivery } from '../sendQueue/sender';
 import { perform } from '../server';
 import type { Envelope } from './chat';
-import { uploadAll } from './uploads';
+import { releaseFiles, uploadAll } from './uploads';
 
 type Common = Identified & WithFiles & { conversationId: string };
 
@@ -48,8 +48,8 @@ export async function createOnce<Row extends Common>(
   creation: Creation<Row>,
   delivery: Delivery,
 ): Promise<void> {
-  const { collection, files } = creation;
+  const { collection, envelope, files } = creation;
   const uploadedBefore = files.length > 0 && (await fetchDocument(collection, delivery.id));
   if (!uploadedBefore) await create(creation, delivery);
-  if (!delivery.signal.aborted) await discardFiles(files);
+  if (!delivery.signal.aborted) await releaseFiles(envelope, files, delivery);
 }

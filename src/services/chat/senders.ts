@@ -14,11 +14,11 @@ import {
 import { isPassingFailure, unreachable } from '../../utils/failure';
 import { deferred } from '../../utils/onDemand';
 import { changeDocument, fetchDocument, putDocument, removeDocument } from '../data/documents';
-import { discardFiles, type LocalFile } from '../media/localFiles';
+import type { LocalFile } from '../media/localFiles';
 import type { Delivery, Sender } from '../sendQueue/sender';
 import type { Envelope } from './chat';
 import { createOnce } from './createOnce';
-import { uploadAll } from './uploads';
+import { releaseFiles, uploadAll } from './uploads';
 
 type Wording = Envelope & { text: string; mentions: Mention[] };
 type NewTask = Envelope & { details: TaskDetails; files: LocalFile[]; keptFiles: SharedFile[] };
@@ -96,7 +96,7 @@ async function sendTaskEdit(edit: NewTask & { taskId: string }, delivery: Delive
     if (delivery.signal.aborted) return;
     await changeDocument(tasks, edit.taskId, { ...edit.details, ...withFiles(files) });
   }
-  await discardFiles(edit.files);
+  await releaseFiles(edit, edit.files, delivery);
 }
 
 function sendTaskDeletion(deletion: Envelope & { taskId: string }): Promise<void> {

@@ -1,12 +1,17 @@
 // ─── Service: uploads the files of a message or a task ───────────────────────
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { needsCompression } from '../../../domain/chat/sharedFiles';
 import { conversationScope, mediaKey } from '../../../domain/mediaKeys';
 import type { SharedFile } from '../../../domain/model/chat';
+import { UPLOAD_GRACE_DAYS } from '../../../domain/model/pendingUpload';
 import { appServices } from '../../config/appServices';
 import { discardFiles, uploadFile, uriOfFile, type LocalFile } from '../media/localFiles';
 import type { Delivery } from '../sendQueue/sender';
 import type { Envelope } from './chat';
+
+const SURELY_KEPT_MS = (UPLOAD_GRACE_DAYS / 2) * millisecondsInDay;
 
 /** Reports a step's own 0 to 1 as its part of the whole. */
 function partOf(delivery: Delivery, step: number, steps: number): Delivery {
@@ -62,4 +67,20 @@ export async function uploadAll(
       await Promise.allSettled(uploaded.map(({ key }) => appServices().mediaStore.remove(key)));
     }
   }
+}
+
+/**
+ * Drops the device's copies, now that a document holds the uploads. A write can wait offline for so
+ * long that the server has swept its uploads away, so an old item sends them once more.
+ */
+export async function releaseFiles(
+  envelope: Envelope,
+  files: LocalFile[],
+  delivery: Delivery,
+): Promise<void> {
+  if (Date.now() - delivery.queuedAt > SURELY_KEPT_MS) {
+    // Cancelling removes uploads, which is wrong once they are held.
+    await uploadAll(envelope, files, { ...delivery, signal: new AbortController().signal });
+  }
+  await discardFiles(files);
 }

@@ -67,7 +67,7 @@ async function settleFailure(item: QueuedItem, error: unknown): Promise<void> {
 }
 
 async function send(item: QueuedItem): Promise<void> {
-  const { id, lane } = item;
+  const { id, lane, queuedAt } = item;
   const controller = new AbortController();
   const { signal } = controller;
   const onProgress = (fraction: number): void =>
@@ -75,7 +75,12 @@ async function send(item: QueuedItem): Promise<void> {
 
   sending.set(lane, { id, controller });
   try {
-    await (senders[item.kind] as Sender<unknown>)(item.payload, { id, signal, onProgress });
+    await (senders[item.kind] as Sender<unknown>)(item.payload, {
+      id,
+      queuedAt,
+      signal,
+      onProgress,
+    });
     retryMs = FIRST_RETRY_MS;
     if (!signal.aborted) await forget(id);
   } catch (error) {

@@ -3,6 +3,7 @@
 export interface Delivery {
   /** The item's id: the same on every try, so use it as the id of whatever is created. */
   id: string;
+  queuedAt: number;
   /** Aborted when the user discards the item or signs out. */
   signal: AbortSignal;
   onProgress(fraction: number): void;
