@@ -6,6 +6,7 @@ import 'expo';
 import { launch } from './launch';
 import { devicePushService } from './release/devicePushService';
 import { readFirebaseOptions } from './release/firebaseOptions';
+import { reachSecurely } from './release/reachSecurely';
 import { signedUrlMediaStore } from './release/signedUrlMediaStore';
 import { openBackend } from './src/config/backend';
 
@@ -13,5 +14,5 @@ launch({
   backend: openBackend(readFirebaseOptions()),
   pushService: devicePushService,
   mediaStore: signedUrlMediaStore,
-  reach: (url) => url,
+  reach: reachSecurely,
 });

@@ -2,18 +2,8 @@
 
 import { z } from 'zod';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+import { isSecure, type Scheme } from './encryption';
 
-type Scheme = 'http' | 'ws' | 'smtp';
-
-function isSecure(address: string, scheme: Scheme): boolean {
-  const { protocol, hostname } = new URL(address);
-  return (
-    protocol === `${scheme}s:` || (protocol === `${scheme}:` && LOOPBACK_HOSTS.includes(hostname))
-  );
-}
-
-/** An address in the scheme's encrypted form. Only loopback may go without. */
 export function secureAddress(scheme: Scheme): z.ZodType<string, string> {
   return z
     .url({ abort: true })
@@ -25,7 +15,8 @@ export function readSettings<Settings>(
   schema: z.ZodType<Settings>,
   values: Record<string, string | undefined>,
 ): Settings {
-  const result = schema.safeParse(values);
+  const filledIn = Object.entries(values).filter(([, value]) => value);
+  const result = schema.safeParse(Object.fromEntries(filledIn));
   if (result.success) return result.data;
 
   const problems = result.error.issues.map(({ path, message }) => {

@@ -4,11 +4,18 @@ import { z } from 'zod';
 
 import { readSettings, secureAddress } from '../../../domain/settings';
 
+const HOST_AND_PORT = /^([\w.-]+|\[[\da-f:]+\])(:\d+)?$/i;
+
 const required = z.string().min(1);
-const addressList = z
-  .string()
-  .default('')
-  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+/** One malformed address would make every app's WebRTC refuse the whole list. */
+function iceAddresses(scheme: 'stun' | 'turn'): z.ZodType<string[], string> {
+  const shape = new RegExp(`^${scheme}s?:[^/]+$`);
+  return z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(z.string().regex(shape, `must list addresses like ${scheme}:host:3478`)));
+}
 
 const plainSettings = z.object({
   APP_URL: secureAddress('http'),
@@ -16,9 +23,9 @@ const plainSettings = z.object({
   OPERATOR_EMAIL: z.email(),
   SWITCH_CONTROL_URL: secureAddress('http'),
   SWITCH_SOCKET_URL: secureAddress('ws'),
-  SWITCH_SIP_HOST: required,
-  STUN_URLS: addressList,
-  TURN_URLS: addressList,
+  SWITCH_SIP_HOST: z.string().regex(HOST_AND_PORT, 'must be host or host:port'),
+  STUN_URLS: iceAddresses('stun').prefault(''),
+  TURN_URLS: iceAddresses('turn').prefault(''),
   MEDIA_BUCKET_URL: secureAddress('http'),
   MEDIA_REGION: required.default('us-east-1'),
   MEDIA_ACCESS_KEY: required,
@@ -31,7 +38,7 @@ const plainSettings = z.object({
 
 const secretSettings = z.object({
   SMTP_URL: secureAddress('smtp'),
-  SWITCH_SECRET: z.string().min(24),
+  SWITCH_SECRET: z.string().regex(/^[a-z\d]{24,}$/i, 'must be 24 or more letters and digits'),
   TURN_SECRET: required,
   MEDIA_SECRET_KEY: required,
   PUSH_GATEWAY_TOKEN: required,

@@ -6,6 +6,7 @@ import {
   fetchDiscoveryAsync,
   makeRedirectUri,
   Prompt,
+  type DiscoveryDocument,
 } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { OAuthProvider, signInWithCredential } from 'firebase/auth';
@@ -29,9 +30,18 @@ function refuse(message: string): never {
   throw new Refusal('unauthenticated', message);
 }
 
+async function discover(issuer: string): Promise<DiscoveryDocument> {
+  const { reach } = appServices();
+  const found = await askProvider(fetchDiscoveryAsync(reach(issuer).replace(/\/$/, '')));
+  return {
+    authorizationEndpoint: found.authorizationEndpoint && reach(found.authorizationEndpoint),
+    tokenEndpoint: found.tokenEndpoint && reach(found.tokenEndpoint),
+  };
+}
+
 export async function signInThroughCompany(email: string): Promise<void> {
   const { providerId, issuer, clientId } = await perform('findSsoProvider', { email });
-  const discovery = await askProvider(fetchDiscoveryAsync(issuer.replace(/\/$/, '')));
+  const discovery = await discover(issuer);
 
   const rawNonce = randomUUID();
   const redirectUri = makeRedirectUri({ native: 'com.dialfinch.app://sso', path: 'sso' });
