@@ -1,4 +1,4 @@
-// ─── Command: npm test, test:e2e, test:asterisk, test:stack and bench ────────
+// ─── Command: npm test, each test:* script, and bench ────────────────────────
 
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -16,17 +16,31 @@ import { standIns } from '../dev/stack/standIns';
 import { warmUpFunctions } from '../dev/stack/warmUp';
 import { exportApp } from '../scripts/expoCli';
 import { fromRoot } from '../scripts/paths';
+import { startEmulatorsOnCopy } from './support/deployedCopy';
 import { STACK_FOLDER } from './support/folders';
+import { startKannel } from './support/gateways/kannel';
+import { startSeaweedFs } from './support/gateways/seaweedFs';
+
+const GATEWAY_TESTS = 'test/functions/(media|uploadSweep|sms|mobileNumber).test.ts';
 
 const [mode, ...args] = process.argv.slice(2);
 const onAsterisk =
   mode === 'asterisk' || mode === 'bench' || (mode === 'stack' && args.includes('--asterisk'));
+const onGateways = mode === 'gateways' || args.includes('--gateways');
+/** Between them, these two suites reach every function and every package that one loads. */
+const onDeployedCopy = mode === 'jest' || mode === 'asterisk' || args.includes('--deployed');
 
 const serveApp: StartPart = () =>
   serve(createServer(sirv(fromRoot('dev/dist'), { single: true, dev: true })), PORTS.app);
 
 const startAsterisk: StartPart = async (context) =>
   (await import('./support/asterisk/start')).start(context);
+
+function servers() {
+  if (onAsterisk) return [...standIns({ except: ['switch'] }), startAsterisk];
+  if (onGateways) return [...standIns({ except: ['media', 'sms'] }), startSeaweedFs, startKannel];
+  return standIns();
+}
 
 async function run(tool: string, toolArgs: string[]) {
   const [code] = await once(spawn(tool, toolArgs, { stdio: 'inherit' }), 'exit');
@@ -36,10 +50,11 @@ async function run(tool: string, toolArgs: string[]) {
 rmSync(STACK_FOLDER, { recursive: true, force: true });
 
 void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async ({ start }) => {
-  const servers = onAsterisk ? [...standIns({ except: 'switch' }), startAsterisk] : standIns();
+  const emulators = onDeployedCopy ? startEmulatorsOnCopy : startEmulators;
   await Promise.all([
-    start(startEmulators, serveApp, ...servers).then(warmUpFunctions),
-    !['stack', 'jest'].includes(mode) && exportApp(fromRoot('dev'), ['--platform', 'web']),
+    start(emulators, serveApp, ...servers()).then(warmUpFunctions),
+    !['stack', 'jest', 'gateways'].includes(mode) &&
+      exportApp(fromRoot('dev'), ['--platform', 'web']),
   ]);
 
   if (mode === 'stack') {
@@ -48,7 +63,9 @@ void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async (
   }
   if (mode === 'bench') return run('playwright', ['test', '--config=bench', ...args]);
 
-  if (mode === 'jest') return run('jest', ['--maxWorkers=2', '--silent', ...args]);
+  const jestArgs = ['--maxWorkers=2', '--silent', ...args];
+  if (mode === 'jest') return run('jest', jestArgs);
+  if (mode === 'gateways') return run('jest', [GATEWAY_TESTS, ...jestArgs]);
 
   const projects = onAsterisk ? ['calls', 'asterisk'] : ['app', 'calls'];
   const selection = projects.map((name) => `--project=${name}`);

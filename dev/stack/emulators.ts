@@ -7,7 +7,7 @@ import { join } from 'node:path';
 
 import { fromRoot } from '../../scripts/paths';
 import { PROJECT_ID, localUrl } from '../addresses';
-import type { StartPart } from './context';
+import type { StackContext, Stop } from './context';
 import { requireProgram } from './prerequisites';
 import { killIfRunning, startProgram } from './program';
 
@@ -28,7 +28,11 @@ async function findFirestorePid(): Promise<number> {
   return running.firestore.pid;
 }
 
-export const startEmulators: StartPart = async ({ dataFolder }) => {
+/** `projectFolder` holds firebase.json and what it names. */
+export async function startEmulators(
+  { dataFolder }: StackContext,
+  projectFolder: string = fromRoot(),
+): Promise<Stop> {
   const saved = join(dataFolder, 'firebase');
   // To save its data the CLI needs a temporary file, which any other run of it would delete.
   const ownTemp = await mkdtemp(join(tmpdir(), 'finch-'));
@@ -39,7 +43,7 @@ export const startEmulators: StartPart = async ({ dataFolder }) => {
       'emulators:start',
       '--only=auth,firestore,functions',
       `--project=${PROJECT_ID}`,
-      `--config=${fromRoot('firebase.json')}`,
+      `--config=${join(projectFolder, 'firebase.json')}`,
       `--export-on-exit=${saved}`,
       ...(existsSync(saved) ? [`--import=${saved}`] : []),
     ],
@@ -63,4 +67,4 @@ export const startEmulators: StartPart = async ({ dataFolder }) => {
     killIfRunning(firestorePid);
     await rm(ownTemp, { recursive: true, force: true });
   };
-};
+}

@@ -12,6 +12,10 @@ const ADVICE = {
   java: 'Java is missing: install a JDK (21 or later), which the Firestore emulator runs on.',
   firebase: 'The Firebase CLI is missing: install it with `npm install -g firebase-tools`.',
   asterisk: 'Asterisk is missing: install Asterisk 22 and put `asterisk` on PATH.',
+  weed: 'SeaweedFS is missing: install it and put `weed` on PATH.',
+  bearerbox: 'Kannel is missing: install it and put `bearerbox` on PATH.',
+  smsbox: 'Kannel is missing: install it and put `smsbox` on PATH.',
+  fakesmsc: 'Kannel’s test programs are missing: install them and put `fakesmsc` on PATH.',
 };
 
 export function requireProgram(name: keyof typeof ADVICE): string {

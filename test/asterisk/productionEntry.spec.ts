@@ -1,6 +1,7 @@
 // ─── Asterisk test: the production build, with no stand-in inside it ─────────
 
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -10,6 +11,7 @@ import { localUrl, LOOPBACK, PORTS, PROJECT_ID } from '../../dev/addresses';
 import { exportApp } from '../../scripts/expoCli';
 import { fromRoot } from '../../scripts/paths';
 import { button, row, tab } from '../support/app';
+import { runningFunctionsFolder } from '../support/deployedCopy';
 import { addOffice, APP_TONE, dial, openPhone } from '../support/phoneApp';
 import { expect, test } from '../support/telephony/fixtures';
 import { boxOf, leaveMessage } from '../support/voicemail';
@@ -44,6 +46,15 @@ async function serveProductionBuild(context: BrowserContext) {
     { firestore: `${LOOPBACK}:${PORTS.firestore}`, functions: `${LOOPBACK}:${PORTS.functions}` },
   );
 }
+
+test('the server under test can load only the packages that it declares', async () => {
+  const folder = await runningFunctionsFolder();
+  expect(folder, 'A lasting test stack needs --deployed').not.toContain(fromRoot('functions'));
+
+  const { resolve } = createRequire(join(folder, 'index.js'));
+  expect(resolve('firebase-admin')).not.toContain(fromRoot('node_modules'));
+  expect(() => resolve('date-fns')).toThrow('Cannot find module');
+});
 
 test('given only its settings, it signs in, places a call and plays a voicemail', async ({
   openApp,

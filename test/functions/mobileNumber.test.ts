@@ -5,7 +5,7 @@ import { USERS } from '../../domain/model/user';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, someMobile, type Employee } from '../support/company';
 import { findRow, refTo } from '../support/server';
-import { textsTo } from '../support/sms';
+import { latestTextTo, textsTo } from '../support/sms';
 
 let robin: Employee;
 beforeEach(async () => {
@@ -19,7 +19,7 @@ const savedMobile = async () => (await findRow(USERS, robin.id))!.mobileNumber;
 async function requestCode() {
   const mobileNumber = someMobile();
   await send(mobileNumber);
-  return { mobileNumber, code: textsTo(mobileNumber).at(-1)!.match(/\d{6}/)![0] };
+  return { mobileNumber, code: (await latestTextTo(mobileNumber)).match(/\d{6}/)![0] };
 }
 
 test('the texted code verifies the number once, for the person who asked', async () => {

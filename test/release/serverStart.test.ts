@@ -1,0 +1,62 @@
+// ─── Release test: the server does not start on wrong settings ───────────────
+
+import { spawnSync } from 'node:child_process';
+
+import { EMULATOR_ENVIRONMENT } from '../../dev/addresses';
+import { newLocalSettings } from '../../dev/stack/localSettings';
+import { runningFunctionsFolder } from '../support/deployedCopy';
+
+const ENCRYPTED = {
+  APP_URL: 'https://app.example',
+  SWITCH_CONTROL_URL: 'https://switch.example',
+  SWITCH_SOCKET_URL: 'wss://switch.example/ws',
+  MEDIA_BUCKET_URL: 'https://files.example/bucket',
+  PUSH_GATEWAY_URL: 'https://push.example',
+  SMS_GATEWAY_URL: 'https://sms.example',
+  SMTP_URL: 'smtps://me:hunter2@mail.example',
+};
+const COMPLETE = { ...newLocalSettings(), ...ENCRYPTED };
+
+/** Loading the bundle connects to nothing. */
+async function load(environment: Record<string, string>) {
+  return spawnSync(process.execPath, ['.'], {
+    cwd: await runningFunctionsFolder(),
+    env: { ...EMULATOR_ENVIRONMENT, ...environment },
+    encoding: 'utf8',
+  });
+}
+
+const start = (settings = {}) => load({ FUNCTION_TARGET: 'perform', ...settings });
+
+test('it starts on its settings alone, and a blank optional one counts as left out', async () => {
+  expect(await start({ ...COMPLETE, MEDIA_REGION: '' })).toMatchObject({ status: 0 });
+});
+
+test('Firebase can list the functions before any setting exists', async () => {
+  expect(await load({})).toMatchObject({ status: 0 });
+});
+
+test('every missing setting is named', async () => {
+  const { status, stderr } = await start();
+  expect(status).toBe(1);
+  for (const name of Object.keys(COMPLETE)) expect(stderr).toContain(`${name} is not set`);
+});
+
+test('every unencrypted address is named, without its value', async () => {
+  const plain = Object.entries(ENCRYPTED).map(([name, url]) => [name, url.replace('s://', '://')]);
+  const { status, stderr } = await start({ ...COMPLETE, ...Object.fromEntries(plain) });
+  expect(status).toBe(1);
+  for (const [name] of plain) expect(stderr).toContain(`${name}: must start with`);
+  expect(stderr).not.toContain('hunter2');
+});
+
+test('values that would fail only later, on a phone or on the switch, are named', async () => {
+  const wrong = {
+    STUN_URLS: 'stun:relay.example,relay.example:3478',
+    TURN_URLS: 'turn://relay.example',
+    SWITCH_SIP_HOST: 'sip:switch.example:5061',
+    SWITCH_SECRET: 'replace-with-switch-secret',
+  };
+  const { stderr } = await start({ ...COMPLETE, ...wrong });
+  for (const name of Object.keys(wrong)) expect(stderr).toContain(`${name}: must`);
+});
