@@ -11,11 +11,14 @@ import { FOR_EVER, runWithStack } from './stack/stack';
 import { standIns } from './stack/standIns';
 import { warmUpFunctions } from './stack/warmUp';
 
-const { values: flags } = parseArgs({ options: { lan: { type: 'boolean' } } });
+const { values: flags, positionals } = parseArgs({
+  options: { lan: { type: 'boolean' } },
+  allowPositionals: true,
+});
 
 const options = {
   dataFolder: fromRoot('dev/.data'),
-  lanAddress: flags.lan ? findLanAddress() : undefined,
+  lanAddress: flags.lan ? findLanAddress(positionals[0]) : undefined,
   report: console.log,
 };
 

@@ -19,12 +19,20 @@ const FOR_PHONES = [
   'sso',
 ] as const;
 
-export function findLanAddress(): string {
-  const addresses = Object.values(networkInterfaces()).flatMap((list) => list ?? []);
-  const found = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
-  if (found) return found.address;
+/** The first address can be a VPN's or a container bridge's, so the developer may name another. */
+export function findLanAddress(wanted?: string): string {
+  const addresses = Object.values(networkInterfaces())
+    .flatMap((list) => list ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+  const found = addresses.find((address) => !wanted || address === wanted);
+  if (found) return found;
 
-  console.error('This machine is on no network: join the phone’s Wi-Fi, or leave out --lan.');
+  console.error(
+    addresses.length > 0
+      ? `${wanted} is not this machine’s address: choose from ${addresses.join(', ')}.`
+      : 'This machine is on no network: join the phone’s Wi-Fi, or leave out --lan.',
+  );
   return process.exit(1);
 }
 
