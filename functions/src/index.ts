@@ -6,6 +6,7 @@ export * from './api/functions';
 export * from './admin/functions';
 export * from './calls/functions';
 export * from './chat/functions';
+export * from './core/functions';
 export * from './fax/functions';
 export * from './media/functions';
 export * from './sso/functions';

@@ -2,7 +2,7 @@
 
 import { createHash } from 'node:crypto';
 
-import type { Collection } from '../../../domain/collection';
+import { RATE_WINDOWS } from '../../../domain/model/rateWindow';
 import { database, findRow, refTo } from './database';
 
 export interface RateLimit {
@@ -11,8 +11,6 @@ export interface RateLimit {
   attempts: number;
   windowMs: number;
 }
-
-const WINDOWS: Collection<{ used: number; endsAt: number }> = { path: 'rateWindows' };
 
 function windowId(key: string): string {
   return createHash('sha256').update(key).digest('hex');
@@ -23,22 +21,22 @@ export function takeAttempt({ key, attempts, windowMs }: RateLimit): Promise<boo
   const id = windowId(key);
   return database.runTransaction(async (transaction) => {
     const now = Date.now();
-    const stored = await findRow(WINDOWS, id, transaction);
+    const stored = await findRow(RATE_WINDOWS, id, transaction);
     const { used, endsAt } =
       stored && stored.endsAt > now ? stored : { used: 0, endsAt: now + windowMs };
     if (used >= attempts) return false;
 
-    transaction.set(refTo(WINDOWS, id), { used: used + 1, endsAt });
+    transaction.set(refTo(RATE_WINDOWS, id), { used: used + 1, endsAt });
     return true;
   });
 }
 
 /** Looks without using one up, for a limit that counts only failures. */
 export async function hasAttemptLeft({ key, attempts }: RateLimit): Promise<boolean> {
-  const stored = await findRow(WINDOWS, windowId(key));
+  const stored = await findRow(RATE_WINDOWS, windowId(key));
   return !stored || stored.endsAt <= Date.now() || stored.used < attempts;
 }
 
 export async function forgetAttempts(key: string): Promise<void> {
-  await refTo(WINDOWS, windowId(key)).delete();
+  await refTo(RATE_WINDOWS, windowId(key)).delete();
 }
