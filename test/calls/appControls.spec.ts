@@ -1,14 +1,16 @@
 // ─── Call tests: the in-call controls, through the app's screens ─────────────
 
 import { button, field, inspect, text } from '../support/app';
-import { expectToHear } from '../support/browserAudio';
+import { expectToHear, openMicrophones } from '../support/browserAudio';
 import { addToneMusic, linkDesk } from '../support/callHandling';
+import { callersReach } from '../support/callRecords';
 import { addEmployee } from '../support/company';
 import {
   addOffice,
   APP_TONE,
   callCustomer,
   callScreen,
+  CUSTOMER_NUMBER,
   incomingScreen,
   openPhone,
   radio,
@@ -60,6 +62,41 @@ test('hold, add a person, and transfer after asking first', async ({
   await button(page, 'Complete transfer').click();
   await asked.hears(CUSTOMER);
   await expect(callScreen(page)).toBeHidden();
+});
+
+test('transfer at once, and straight to a colleague’s voicemail', async ({
+  openApp,
+  trunk,
+  deskPhone,
+}) => {
+  const { company, employee, direct } = await addOffice();
+  const colleague = await addEmployee(company, '102', { displayName: COLLEAGUE });
+  const desk = await deskPhone(await linkDesk(colleague));
+  const page = await openPhone(openApp, employee);
+  async function transfer(way: string) {
+    await button(page, 'Transfer').click();
+    await radio(page, way).click();
+    await button(page, /Ext\. 102/).click();
+    await expect(callScreen(page)).toBeHidden();
+    await expect.poll(() => openMicrophones(page)).toBe(0);
+  }
+
+  const customer = await callCustomer(page, trunk, CUSTOMER);
+  await transfer('Now');
+  const handedOver = (await desk.nextCall()).answer(OTHER);
+  expect(handedOver.callerNumber).toBe(CUSTOMER_NUMBER);
+  await Promise.all([handedOver.hears(CUSTOMER), customer.hears(OTHER)]);
+  await customer.hangUp();
+  await handedOver.ended();
+
+  const caller = await trunk.call(direct, { tone: CUSTOMER });
+  await button(page, 'Answer').click();
+  await caller.hears(APP_TONE);
+  await transfer('To voicemail');
+  await caller.hearsSound();
+  await caller.press('1');
+  await callersReach(direct, 'leavingMessage');
+  expect(desk.incoming).toEqual([handedOver]);
 });
 
 test('a second call is answered, swapped ten times, and either can be ended', async ({
