@@ -25,7 +25,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions('--allow-loopback-in-peer-connection'),
   },
   projects: [
     { name: 'app', testDir: 'test/e2e' },

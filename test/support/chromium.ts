@@ -2,7 +2,7 @@
 
 import { chromiumOnPath } from '../../functions/src/fax/conversion/chromium';
 
-export function chromiumOptions() {
+export function chromiumOptions(...extraArgs: string[]) {
   const executablePath = process.env.CHROMIUM_PATH ?? chromiumOnPath();
   if (!executablePath) throw new Error('Chromium is missing: install it, or set CHROMIUM_PATH.');
 
@@ -11,10 +11,10 @@ export function chromiumOptions() {
     args: [
       '--disable-gpu',
       '--disable-quic',
-      '--allow-loopback-in-peer-connection',
       '--autoplay-policy=no-user-gesture-required',
       '--use-fake-ui-for-media-stream',
       '--use-fake-device-for-media-stream',
+      ...extraArgs,
     ],
   };
 }
