@@ -3,13 +3,30 @@
 import { ami } from './ami';
 import { liveLegs } from './legs';
 
-export async function conferenceSize(room: string): Promise<number> {
+interface Bridge {
+  name: string;
+  people: number;
+}
+
+/** A room and its halls. In the room only the halls' links are marked; in a hall, only people. */
+async function bridgesOf(room: string): Promise<Bridge[]> {
   const { rows } = await ami('ConfbridgeListRooms');
-  return Number(rows.find(({ Conference }) => Conference === room)?.Parties ?? 0);
+  return rows.flatMap(({ Conference: name = '', Parties, Marked = '0' }) => {
+    if (name === room) return { name, people: Number(Parties) - Number(Marked) };
+    return name.startsWith(`${room}+`) ? { name, people: Number(Marked) } : [];
+  });
+}
+
+export async function conferenceSize(room: string): Promise<number> {
+  return (await bridgesOf(room)).reduce((sum, { people }) => sum + people, 0);
 }
 
 export async function muteInConference(room: string, legId: string, muted: boolean): Promise<void> {
   const leg = (await liveLegs()).find(({ id }) => id === legId);
   if (!leg) return;
-  await ami(muted ? 'ConfbridgeMute' : 'ConfbridgeUnmute', { Conference: room, Channel: leg.name });
+
+  const action = muted ? 'ConfbridgeMute' : 'ConfbridgeUnmute';
+  for (const { name } of await bridgesOf(room)) {
+    if ((await ami(action, { Conference: name, Channel: leg.name })).succeeded) return;
+  }
 }

@@ -16,6 +16,9 @@ import { join } from 'node:path';
 import { LOOPBACK, PORTS } from '../../../dev/addresses';
 import { fromRoot } from '../../../scripts/paths';
 
+/** Calls from here count as the carrier's too, so that a crowd can call beside the scripted trunk. */
+export const SECOND_TRUNK_PORT = 5090;
+
 const ROOT = process.env.ASTERISK_ROOT ?? '/';
 const MODULE_FOLDERS = [`lib/${machine()}-linux-gnu`, 'lib64', 'lib'].map((libraries) =>
   join(ROOT, 'usr', libraries, 'asterisk/modules'),
@@ -71,7 +74,9 @@ export function writeConfiguration(folder: string, eventsUrl: string, secret: st
   const site = {
     network: NETWORK,
     transports: transport('udp') + transport('ws'),
-    trunk: example('trunk').replaceAll('198.51.100.10:5060', `${LOOPBACK}:${PORTS.trunkSip}`),
+    trunk: example('trunk')
+      .concat(`match = ${LOOPBACK}:${SECOND_TRUNK_PORT}\n`)
+      .replaceAll('198.51.100.10:5060', `${LOOPBACK}:${PORTS.trunkSip}`),
     server: example('server')
       .replaceAll('https://functions.example/switchEvents', eventsUrl)
       .replaceAll('replace-with-switch-secret', secret)

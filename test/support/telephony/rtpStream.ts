@@ -98,6 +98,7 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void) {
       `m=audio ${port} RTP/AVP ${PCMU} ${KEY_EVENT}`,
       `a=rtpmap:${PCMU} PCMU/${SAMPLE_RATE}`,
       `a=rtpmap:${KEY_EVENT} telephone-event/${SAMPLE_RATE}`,
+      `a=ptime:${FRAME_MS}`,
       `a=${direction}`,
       '',
     ].join('\r\n');
