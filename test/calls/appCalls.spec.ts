@@ -2,6 +2,8 @@
 
 import { setTimeout as delay } from 'node:timers/promises';
 
+import type { Route } from '@playwright/test';
+
 import { pushRegistrationsOf } from '../../domain/push';
 import { button, inspect, tab, text } from '../support/app';
 import { sipSocket } from '../support/appNetwork';
@@ -123,6 +125,29 @@ test('an app that registers 5 s after the push takes that same call', async ({
   socket.mend();
   await caller.hears(APP_TONE);
   await expectToHear(page, TONES.low);
+});
+
+test('a restarted app rings while Firebase is still checking its sign-in', async ({
+  openApp,
+  trunk,
+}) => {
+  const { employee, direct } = await addOffice();
+  const page = await openPhone(openApp, employee);
+  const heldChecks: Route[] = [];
+  await page.route('**/accounts:lookup*', (route) => void heldChecks.push(route), { times: 1 });
+  const received: string[] = [];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => received.push(String(payload))),
+  );
+
+  await page.reload();
+  await expect.poll(() => received.join()).toContain('SIP/2.0 200');
+  const caller = await trunk.call(direct);
+  await expect.poll(() => received.join()).toContain('INVITE sip:');
+
+  await heldChecks[0].fallback();
+  await button(page, 'Answer').click();
+  await caller.hears(APP_TONE);
 });
 
 test('post-dial digits and the keypad both work a menu', async ({ openApp, deskPhone }) => {

@@ -15,41 +15,12 @@ import { perform } from '../server';
 import { beforeSignOut } from '../session/session';
 import { restockCarrierAccess } from './carrierAccess';
 import { systemCalls } from './device/systemCalls';
-import { loadSip } from './loadSip';
+import { checkLine, closeLine, reconnectLine, resumeLine, tryToAlignLine } from './deviceLine';
 import { mirrorCallsOnDevice } from './mirrorOnDevice';
 import { addPerformer, dispatch, phoneState } from './phone';
 import { performOnServer, watchServerCalls } from './serverCalls';
-import type { Line } from './sip/line';
 
-let line: Line | undefined;
 let stopWatchingServer: (() => void) | undefined;
-
-function closeLine(): void {
-  dispatch({ type: 'lineChanged', line: 'closed' });
-  line?.close();
-  line = undefined;
-}
-
-/** A woken app has no screens and so no account yet, but its stored SIP login is enough. */
-async function alignLine(): Promise<void> {
-  const sip = useSessionStore.getState().userId ? await loadSip() : undefined;
-  const { phase, userId, account } = useSessionStore.getState();
-
-  if (phase === 'starting' && !line) return;
-  if (!sip || !userId || account?.user.extensionId === null) return closeLine();
-  line ??= sip.openLine(userId);
-  if (account) line.renewLogin();
-}
-
-/** In a browser, fetching the SIP client can fail. The next check tries again. */
-function tryToAlignLine(): void {
-  alignLine().catch(() => dispatch({ type: 'lineChanged', line: 'down' }));
-}
-
-function checkLine(): void {
-  if (line) line.check();
-  else tryToAlignLine();
-}
 
 function restock(): void {
   const user = useSessionStore.getState().account?.user;
@@ -75,7 +46,7 @@ function followSession(): void {
   });
 
   beforeSignOut(async () => {
-    closeLine();
+    await closeLine();
     await perform('closeLine', { deviceId: await deviceId() });
   });
 }
@@ -84,8 +55,7 @@ function followNetwork(): void {
   useNetworkStore.subscribe(({ online, transport }, before) => {
     const moved = before.transport !== null && transport !== before.transport;
     if (!online || (before.online && !moved)) return;
-    if (line) line.reconnect();
-    else checkLine();
+    reconnectLine();
     restock();
   });
 
@@ -105,8 +75,8 @@ function wake({ callId, callerNumber, callerName }: WakeUp): void {
 }
 
 export function startCalling(): void {
-  // Loads while Firebase checks the sign-in. If this fails, opening the line tries again.
-  loadSip().catch(() => undefined);
+  // If this fails, the line opens once the user is known.
+  resumeLine().catch(() => undefined);
   addPerformer(performOnServer);
   addPerformer((effect) => effect.do === 'checkLine' && checkLine());
   mirrorCallsOnDevice();

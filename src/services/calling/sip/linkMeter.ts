@@ -2,7 +2,7 @@
 
 import type { LinkQuality } from '../machine/call';
 
-export const NO_MEDIA_LIMIT_MS = 15_000;
+const NO_MEDIA_LIMIT_MS = 15_000;
 /** Longer than the gap between two ICE keep-alives. */
 const STALL_MS = 4000;
 const WINDOW_SAMPLES = 5;
