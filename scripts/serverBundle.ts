@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
-import { dependencies } from '../package.json';
+import { dependencies, overrides } from '../package.json';
 import { bundleFaxPrograms, INSTALL_BROWSER } from './faxPrograms';
 import { assembleIndexes } from './firestoreIndexes';
 import { assembleRules } from './firestoreRules';
@@ -32,6 +32,7 @@ export async function bundleServer(): Promise<void> {
     engines: { node: '22' },
     scripts: { 'gcp-build': INSTALL_BROWSER },
     dependencies: Object.fromEntries(INSTALLED_PACKAGES.map((name) => [name, dependencies[name]])),
+    overrides: { 'pdf-lib': overrides['pdf-lib'] },
   };
   await writeFile(`${FUNCTIONS_FOLDER}/package.json`, JSON.stringify(manifest, null, 2));
   await writeFile(fromRoot('firestore.rules'), assembleRules());
