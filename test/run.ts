@@ -26,7 +26,7 @@ const GATEWAY_TESTS = 'test/functions/(media|uploadSweep|sms|mobileNumber).test.
 const [mode, ...args] = process.argv.slice(2);
 const onAsterisk =
   mode === 'asterisk' || mode === 'bench' || (mode === 'stack' && args.includes('--asterisk'));
-const onGateways = mode === 'gateways' || args.includes('--gateways');
+const onGateways = mode === 'gateways';
 /** Between them, these two suites reach every function and every package that one loads. */
 const onDeployedCopy = mode === 'jest' || mode === 'asterisk' || args.includes('--deployed');
 
@@ -65,7 +65,7 @@ void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async (
 
   const jestArgs = ['--maxWorkers=2', '--silent', ...args];
   if (mode === 'jest') return run('jest', jestArgs);
-  if (mode === 'gateways') return run('jest', [GATEWAY_TESTS, ...jestArgs]);
+  if (onGateways) return run('jest', [GATEWAY_TESTS, ...jestArgs]);
 
   const projects = onAsterisk ? ['calls', 'asterisk'] : ['app', 'calls'];
   const selection = projects.map((name) => `--project=${name}`);

@@ -15,12 +15,11 @@ import {
   type MediaScope,
 } from '../../domain/mediaKeys';
 import { conversationsOf } from '../../domain/model/chat';
-import { findAttachment } from '../../functions/src/media/attachments';
 import { urlForSwitch } from '../../functions/src/media/objectStore';
 import { signedUrl } from '../../functions/src/media/signing';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, type Employee } from '../support/company';
-import { downloadAs, putObject, uploadAs } from '../support/media';
+import { downloadAs, findAttachment, putObject, uploadAs } from '../support/media';
 import { refTo } from '../support/server';
 
 const BYTES = Buffer.from('0123456789');

@@ -8,12 +8,12 @@ import { subDays } from 'date-fns';
 
 import { companyScope, conversationScope, extensionScope, mediaKey } from '../../domain/mediaKeys';
 import type { Conversation } from '../../domain/model/chat';
-import { findAttachment, recordAttachment } from '../../functions/src/media/attachments';
+import { recordAttachment } from '../../functions/src/media/attachments';
 import { pendingUploadFor, sweepPendingUploads } from '../../functions/src/media/pendingUploads';
 import { performAs } from '../support/api';
 import { addTeam, putMessage, putTask, shareFile } from '../support/chat';
 import { addCompany, addEmployee, type Employee } from '../support/company';
-import { getObject, putObject, toneWav, uploadAs } from '../support/media';
+import { findAttachment, getObject, putObject, toneWav, uploadAs } from '../support/media';
 import { duringOutage } from '../support/outage';
 import { runScheduled } from '../support/server';
 

@@ -27,6 +27,7 @@ test.each([
   ['companies/ID/queueTickets/one', []],
   ['companies/ID/queueTurns/one', []],
   ['rateWindows/ID', []],
+  ['pendingUploads/ID', []],
   ['mobileChecks/ID', []],
   ['accessCodes/ID', []],
 ])('%s is read by %j and written by no client', async (pattern, readers) => {

@@ -12,19 +12,15 @@ export function documentIdFor(key: string): string {
   return createHash('sha256').update(key).digest('hex');
 }
 
-function documentFor(key: string): DocumentReference<Attachment> {
+export function attachmentFor(key: string): DocumentReference<Attachment> {
   return refTo(attachmentsOf(partsOf(key).scope.companyId), documentIdFor(key));
 }
 
 export async function recordAttachment(details: Omit<Attachment, 'id'>): Promise<void> {
-  const document = documentFor(details.key);
+  const document = attachmentFor(details.key);
   await document.set({ ...details, id: document.id });
 }
 
-export async function findAttachment(key: string): Promise<Attachment | undefined> {
-  return (await documentFor(key).get()).data();
-}
-
 export async function forgetAttachment(key: string): Promise<void> {
-  await documentFor(key).delete();
+  await attachmentFor(key).delete();
 }
