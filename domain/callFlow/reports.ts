@@ -71,15 +71,27 @@ function addAnswerer(flow: Flow, pickUp: PickUp): Leg | undefined {
   return answerer;
 }
 
+function takePickUp(flow: Flow, pickUp: PickUp): Leg | undefined {
+  return findLeg(flow.call, pickUp.legId) ?? addAnswerer(flow, pickUp);
+}
+
+/** Taken before the ending itself, or the call would be announced as missed. */
+function takeAnswerer(flow: Flow, ending: EventOf<'ended'>): void {
+  const { callId, legId: parentLegId } = ending;
+  const { answererId: legId, answererAccount: account, answererAt: at } = ending;
+  if (legId) takePickUp(flow, { callId, legId, parentLegId, account, at });
+}
+
 async function takeEnding(flow: Flow, event: EventOf<'ended'>): Promise<boolean> {
   const { answeredAt, strandedSince } = event;
   if (strandedSince) await admitStranded({ ...flow, at: strandedSince }, event);
 
-  const leg =
-    findLeg(flow.call, event.legId) ??
-    (answeredAt ? addAnswerer(flow, { ...event, at: answeredAt }) : undefined);
+  const leg = answeredAt
+    ? takePickUp(flow, { ...event, at: answeredAt })
+    : findLeg(flow.call, event.legId);
   if (!leg) return false;
 
+  takeAnswerer(flow, event);
   keepRecording(flow, leg, event.recording);
   if (isLive(leg)) {
     endLeg(flow, leg, event.at);
@@ -91,7 +103,7 @@ async function takeEnding(flow: Flow, event: EventOf<'ended'>): Promise<boolean>
 /** False when the report speaks of a leg that the call does not have yet. */
 async function place(flow: Flow, report: Report): Promise<boolean> {
   if (report.type === 'ended') return takeEnding(flow, report);
-  return Boolean(findLeg(flow.call, report.legId) ?? addAnswerer(flow, report));
+  return Boolean(takePickUp(flow, report));
 }
 
 export async function takeReport(flow: Flow, report: Report): Promise<void> {

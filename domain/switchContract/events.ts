@@ -65,6 +65,10 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     /** The Q.850 cause: 16 normal, 17 busy, 19 no answer, 21 declined. */
     cause: count.default(0),
     answeredAt: count.optional(),
+    /** Who last picked up this leg's ring, since their own `answered` may come after this. */
+    answererId: text,
+    answererAccount: account,
+    answererAt: count.default(0),
     /** A recording or received fax that the hang-up finished. */
     recording: text,
     faxStatus: z.enum(['success', 'failed']).optional(),

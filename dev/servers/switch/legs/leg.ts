@@ -20,9 +20,7 @@ interface LegEvents {
   ended: [cause: number];
 }
 
-type Leavings = Partial<
-  Pick<EventOf<'ended'>, 'recording' | 'faxStatus' | 'faxPages' | 'faxError'>
->;
+type Leavings = Partial<Omit<EventOf<'ended'>, 'type'>>;
 
 let legsMade = 0;
 

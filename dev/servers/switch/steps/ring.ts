@@ -27,6 +27,11 @@ export async function ring(turn: Turn, step: RingStep): Promise<StepResult> {
   if (typeof result === 'string') return { outcome: result };
 
   result.isKnownToServer = true;
+  leg.leavings = {
+    answererId: result.id,
+    answererAccount: result.account,
+    answererAt: Date.now(),
+  };
   exchange.server
     .tell(result, { type: 'answered', parentLegId: leg.id, account: result.account })
     .catch(logFault);
