@@ -17,6 +17,11 @@ export interface Origination extends Redirect {
   seconds: number;
 }
 
+export interface KeptEvent {
+  name: string;
+  event: SwitchEvent;
+}
+
 export interface SwitchControl {
   putAccount(account: Pick<SipAccount, 'id' | 'kind' | 'password'>): Promise<void>;
   removeAccount(accountId: string): Promise<void>;
@@ -31,7 +36,7 @@ export interface SwitchControl {
   /** A recording's WAV or a received fax's TIFF; undefined when there is none. */
   readRecording(name: string): Promise<Uint8Array | undefined>;
   removeRecording(name: string): Promise<void>;
-  /** Events that the switch kept on disk because the server never acknowledged them. */
-  keptEvents(): Promise<{ name: string; event: SwitchEvent }[]>;
+  /** What the server never acknowledged, and the endings of legs that died while recording. */
+  keptEvents(): Promise<KeptEvent[]>;
   removeKeptEvent(name: string): Promise<void>;
 }

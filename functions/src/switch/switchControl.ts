@@ -3,8 +3,9 @@
 import type { SwitchControl } from '../../../domain/switchContract/commands';
 import { isRegistered, putAccount, removeAccount } from './accounts';
 import { conferenceSize, muteInConference } from './conferences';
-import { keptEvents, readRecording, removeKeptEvent, removeRecording } from './keptFiles';
+import { keptEvents, removeKeptEvent } from './keptEvents';
 import { hangUp, liveLegIds, originate, redirect } from './legs';
+import { readRecording, removeRecording } from './recordings';
 
 /** Each throws an `unavailable` Refusal while the switch is down. */
 export const switchControl: SwitchControl = {

@@ -2,6 +2,7 @@
 
 import type { Effect } from '../../../../domain/callFlow/effects';
 import { sendAlert, sendWakeUp } from '../../push/send';
+import { withTrueLengths } from '../../switch/recordings';
 import { switchControl } from '../../switch/switchControl';
 import { markVoicemail } from '../../voicemail/marks';
 import { storeVoicemail } from '../../voicemail/storeVoicemail';
@@ -11,9 +12,11 @@ async function fileMessage({
   recording,
   details,
 }: Extract<Effect, { kind: 'storeVoicemail' }>): Promise<void> {
-  const wav = await switchControl.readRecording(recording);
-  if (!wav) return;
-  await storeVoicemail({ ...details, wav });
+  const file = await switchControl.readRecording(recording);
+  if (!file) return;
+
+  const wav = withTrueLengths(file);
+  if (wav) await storeVoicemail({ ...details, wav });
   await switchControl.removeRecording(recording);
 }
 

@@ -1,0 +1,32 @@
+// ─── Switch: recordings and faxes that it holds for the server ───────────────
+
+import { ari, NOT_FOUND } from './ari';
+
+const RECORDINGS = ['recordings', 'stored'];
+const DOWNLOAD_TIMEOUT_MS = 45_000;
+const WAV_HEADER_BYTES = 44;
+/** Where the header says how many bytes follow: for the whole file, and for the samples. */
+const WAV_LENGTH_OFFSETS = [4, 40];
+
+export function readRecording(name: string): Promise<Uint8Array | undefined> {
+  const options = { tolerate: NOT_FOUND, timeoutMs: DOWNLOAD_TIMEOUT_MS };
+  return ari('GET', [...RECORDINGS, name, 'file'], options);
+}
+
+export async function removeRecording(name: string): Promise<void> {
+  await ari('DELETE', [...RECORDINGS, name], { tolerate: NOT_FOUND });
+}
+
+/**
+ * Asterisk fills in the lengths as it closes the file, so one that it died while writing claims to
+ * be empty. Undefined when not even the header reached the disk.
+ */
+export function withTrueLengths(wav: Uint8Array): Uint8Array | undefined {
+  if (wav.length < WAV_HEADER_BYTES) return undefined;
+
+  const mended = Buffer.from(wav);
+  for (const offset of WAV_LENGTH_OFFSETS) {
+    mended.writeUInt32LE(wav.length - offset - Uint32Array.BYTES_PER_ELEMENT, offset);
+  }
+  return mended;
+}
