@@ -15,7 +15,7 @@ import { proceed } from './routing';
 import { SERVICE_OF_ROUTE, type HandOver } from './services';
 
 async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver> {
-  const number = await findCalledNumber(flow, event.to);
+  const number = await findCalledNumber(flow.setup, event.to);
   if (!number || number.route === 'none') return hangUp('unknownNumber');
 
   const { companyId } = number;

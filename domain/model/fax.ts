@@ -15,7 +15,7 @@ export interface Fax {
   status: 'queued' | 'sending' | 'delivered' | 'failed' | 'received';
   /** Why it failed, or why a received one may lack pages. */
   error: string | null;
-  /** The FaxCall of the latest try at sending it, which alone may set its status. */
+  /** The FaxCall of the latest try at sending it, which alone may fail it. */
   attemptId: string | null;
   forwardedBy: string | null;
   createdAt: number;
@@ -54,8 +54,11 @@ export interface FaxCall {
   legId: string;
   remoteE164: string;
   ownE164: string;
-  /** `missing` once the switch was seen without its leg, though its ending may be on the way. */
-  state: 'waiting' | 'live' | 'missing' | 'closed';
+  /**
+   * `live` from the answer on, and `missing` once the switch was seen without its leg, though its
+   * ending may be on the way.
+   */
+  state: 'waiting' | 'dialling' | 'live' | 'missing' | 'closed';
   /** When it was queued, and then when it went live. */
   since: number;
   /** How many pages it can be expected to carry. */

@@ -75,8 +75,8 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     faxPages: count.default(0),
     faxError: text,
     /**
-     * Set when the server could not be reached, so that the switch itself offered an outside
-     * caller a message (`recording`). The server may never have seen this leg's `start`.
+     * Set when the server could not be reached, so that the switch itself took an outside
+     * caller's message or fax (`recording`). The server may never have seen this leg's `start`.
      */
     strandedSince: count.optional(),
     to: text,

@@ -87,7 +87,11 @@ class UnrulySwitch {
     this.call.pass(TALK_SECONDS);
     const calleeLeftFirst = this.pick(false, true);
     if (calleeLeftFirst) this.report({ type: 'finished', outcome, seq: ++this.seq });
-    const answerer = { answererId: 'callee', answererAccount: callee.account, answererAt: answeredAt };
+    const answerer = {
+      answererId: 'callee',
+      answererAccount: callee.account,
+      answererAt: answeredAt,
+    };
     return this.report({ type: 'ended', ...callee, answeredAt }, { type: 'ended', ...answerer });
   }
 }

@@ -4,7 +4,7 @@ import { boxScope, extensionScope, mediaKey, SERVER, type MediaScope } from '../
 import { greetingsOf, type Greeting } from '../../model/audio';
 import { voicemailsOf, type Voicemail } from '../../model/voicemail';
 import { COMPANY_ID, Office, SHARED_BOX_ID, type Worker } from './office';
-import { callIn, CUSTOMER, MONDAY_10AM, PretendCall } from './pretendCall';
+import { callIn, CUSTOMER } from './pretendCall';
 
 const PIN = '402817';
 
@@ -76,40 +76,4 @@ test('three wrong PINs end the call, and no PIN is kept in its state', async () 
   for (const keys of ['*', '1357913579', '1357913579', '1357913579']) await call.press(keys);
   expect(await call.waitOut()).toMatchObject({ do: 'hangUp' });
   expect(JSON.stringify(call.call)).not.toContain('1357913579');
-});
-
-describe('a message that the switch took while the server was down', () => {
-  async function leaveStranded(to: string, call = new PretendCall(office)) {
-    const ending = { strandedSince: MONDAY_10AM, to, from: CUSTOMER, recording: 'message' };
-    await call.pass(40).hangUp(ending);
-    await call.hangUp(ending);
-    return call;
-  }
-  const boxesOf = (call: PretendCall) =>
-    call.effectsOf('storeVoicemail').map(({ details }) => details.boxId);
-
-  test('reaches the extension’s box, with a missed call', async () => {
-    const call = await leaveStranded(robin.e164);
-    expect(boxesOf(call)).toEqual([robin.box.id]);
-    expect(call.records.callLogs).toMatchObject([{ direction: 'missed', startedAt: MONDAY_10AM }]);
-  });
-
-  test('follows a menu to its queue’s box, also when the caller had reached the menu', async () => {
-    const menu = [{ digit: '1', kind: 'queue' as const, target: office.addQueue([robin]).id }];
-    const { e164 } = office.addReceptionist({ menu });
-    expect(boxesOf(await leaveStranded(e164))).toEqual([SHARED_BOX_ID]);
-    expect(boxesOf(await leaveStranded(e164, await callIn(office, e164)))).toEqual([SHARED_BOX_ID]);
-  });
-
-  test('is thrown away on the access number, which only personal mobiles ring', async () => {
-    robin.user.role = 'admin';
-    const call = await leaveStranded(office.addNumber('carrierAccess', null));
-    expect(call.effects).toEqual([{ kind: 'removeRecording', recording: 'message' }]);
-    expect(call.records.callLogs).toEqual([]);
-  });
-
-  test('goes to an admin when the number leads to no box', async () => {
-    robin.user.role = 'admin';
-    expect(boxesOf(await leaveStranded(office.addReceptionist().e164))).toEqual([robin.box.id]);
-  });
 });

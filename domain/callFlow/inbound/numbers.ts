@@ -7,7 +7,7 @@ import { MAX_NAME_LENGTH } from '../../model/user';
 import { displayNumber } from '../../phoneDisplay';
 import { e164Field, nameField } from '../../schemas/fields';
 import type { Next } from '../activity';
-import { note, type Flow } from '../flow';
+import { note, type Flow, type Setup } from '../flow';
 import { addLeg } from '../legs';
 import { outsider } from '../outbound/outside';
 import type { Leg, Party } from '../state';
@@ -16,9 +16,12 @@ import { giveUp } from './voicemail';
 type ClaimedNumber = PhoneNumber & { companyId: string };
 
 /** Carriers send the number in international form, with a plus, with 00 or with neither. */
-export async function findCalledNumber(flow: Flow, to: string): Promise<ClaimedNumber | undefined> {
+export async function findCalledNumber(
+  setup: Setup,
+  to: string,
+): Promise<ClaimedNumber | undefined> {
   const e164 = e164Field.safeParse(to.replace(/^(\+|00)?/, '+')).data;
-  const number = e164 ? await flow.setup.find(PHONE_NUMBERS, e164) : undefined;
+  const number = e164 ? await setup.find(PHONE_NUMBERS, e164) : undefined;
   return number?.companyId ? { ...number, companyId: number.companyId } : undefined;
 }
 

@@ -1,10 +1,11 @@
 // ─── Call flow: a caller whom the switch answered while the server was down ───
 
+import type { FaxAddress } from '../../fax/address';
 import { queuesOf, receptionistsOf, type Destination } from '../../model/callHandling';
 import { extensionsOf } from '../../model/extension';
 import { adminsOfCompany } from '../../queries/calls';
 import type { EventOf } from '../../switchContract/events';
-import { findOwn, note, type Flow } from '../flow';
+import { findOwn, note, type Flow, type Setup } from '../flow';
 import { findLeg } from '../legs';
 import { missSought, seek } from '../lines';
 import type { Leg, Party } from '../state';
@@ -48,15 +49,15 @@ async function boxBehind(
   }
 }
 
-async function firstAdmin({ setup, call }: Flow): Promise<Destination | undefined> {
-  const admins = await setup.list(adminsOfCompany(call.companyId), ADMINS_CONSIDERED);
+async function firstAdmin(setup: Setup, companyId: string): Promise<Destination | undefined> {
+  const admins = await setup.list(adminsOfCompany(companyId), ADMINS_CONSIDERED);
   const target = admins.find(({ extensionId }) => extensionId)?.extensionId;
   return target ? { kind: 'extension', target } : undefined;
 }
 
 /** Makes sure that the call has the caller's leg, and that the leg has a box for its message. */
 export async function admitStranded(flow: Flow, event: EventOf<'ended'>): Promise<void> {
-  const number = await findCalledNumber(flow, event.to);
+  const number = await findCalledNumber(flow.setup, event.to);
   if (!number || flow.call.path.some(({ text }) => text === STRANDED)) return;
 
   // A message left there would show a colleague's personal mobile to whoever received it.
@@ -72,9 +73,25 @@ export async function admitStranded(flow: Flow, event: EventOf<'ended'>): Promis
   note(flow, 'voicemail');
 
   leg.activity = { kind: 'leavingMessage' };
-  leg.boxId ??=
-    (await boxBehind(flow, leg, destinationOfNumber(number))) ??
-    (await boxBehind(flow, leg, event.recording ? await firstAdmin(flow) : undefined)) ??
-    null;
+  leg.boxId ??= (await boxBehind(flow, leg, destinationOfNumber(number))) ?? null;
+  if (event.recording && !leg.boxId) {
+    const admin = await firstAdmin(flow.setup, number.companyId);
+    leg.boxId = (await boxBehind(flow, leg, admin)) ?? null;
+  }
   missSought(flow, leg);
+}
+
+/** The switch takes a fax on any number, and the sender has been told that it arrived. */
+export async function addressStrandedFax(
+  setup: Setup,
+  event: EventOf<'ended'>,
+): Promise<FaxAddress | undefined> {
+  const number = await findCalledNumber(setup, event.to);
+  if (!number) return undefined;
+
+  const { companyId, route, assignedTo, country, e164: to } = number;
+  const ownerId = route === 'fax' || route === 'extension' ? assignedTo : null;
+  const extensionId = ownerId ?? (await firstAdmin(setup, companyId))?.target;
+  const from = readCaller(event, country).number;
+  return extensionId ? { companyId, extensionId, from, to } : undefined;
 }

@@ -9,6 +9,7 @@ import { CALLS, type StoredCall } from '../../../domain/model/callState';
 import { callsEndedBefore, openCalls } from '../../../domain/queries/calls';
 import { database, findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
+import { reconcileFaxCallsWithoutSwitch } from '../fax/reconciling';
 import { switchControl } from '../switch/switchControl';
 import { changeCall } from './changeCall';
 import { retryOwedEffects } from './effects/owedEffects';
@@ -20,7 +21,7 @@ const CALLS_PER_RUN = 2000;
 /** Longer than the switch goes on repeating an event, and than an app needs to read a notice. */
 const ENDED_CALL_LIFE_MS = 3 * millisecondsInMinute;
 
-/** One failure, such as a switch that is down, must not stop the rest. */
+/** One failure must not stop the rest. */
 async function tolerate(what: string, work: () => Promise<unknown>, id = ''): Promise<void> {
   await work().catch((error: unknown) => logFailure(`${what} failed`, error, { id }));
 }
@@ -67,7 +68,10 @@ async function clearEndedCalls(): Promise<void> {
 }
 
 export async function reconcile(): Promise<void> {
-  await tolerate('Comparing calls with the switch', compareWithSwitch);
+  await compareWithSwitch().catch((error: unknown) => {
+    logFailure('Comparing calls with the switch failed', error);
+    return tolerate('Reconciling faxes', reconcileFaxCallsWithoutSwitch);
+  });
   await tolerate('Clearing ended calls', clearEndedCalls);
   await tolerate('Retrying call effects', retryOwedEffects);
 }

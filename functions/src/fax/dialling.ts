@@ -6,7 +6,6 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { serviceCallId } from '../../../domain/callFlow/services';
 import { faxPagesKey } from '../../../domain/fax/keys';
-import { failedBecause } from '../../../domain/fax/outcome';
 import { COMPANIES } from '../../../domain/model/company';
 import { FAX_CALLS, faxesOf, type Fax, type FaxCall } from '../../../domain/model/fax';
 import { faxesOnTheLine } from '../../../domain/queries/fax';
@@ -14,7 +13,6 @@ import { database, findRow, findRows, refTo, requireRow } from '../core/database
 import { logFailure } from '../core/log';
 import { getObject } from '../media/objectStore';
 import { switchControl } from '../switch/switchControl';
-import { settleAttempt } from './settling';
 
 const RING_SECONDS = 50;
 
@@ -40,6 +38,12 @@ export function queueAttempt(transaction: Transaction, fax: Fax, ownE164: string
   });
 }
 
+function move(transaction: Transaction, { id, fax }: FaxCall, change: Partial<FaxCall>): void {
+  const status = change.state === 'waiting' ? 'queued' : 'sending';
+  transaction.update(refTo(FAX_CALLS, id), change);
+  transaction.update(refTo(faxesOf(fax.companyId), fax.id), { status });
+}
+
 /** The switch fetches the pages only after the answer, too late to spare the recipient the call. */
 async function areServicesUp({ fax }: FaxCall): Promise<boolean> {
   const checks = [getObject(faxPagesKey(fax, 'tiff')), switchControl.liveLegIds()];
@@ -47,29 +51,45 @@ async function areServicesUp({ fax }: FaxCall): Promise<boolean> {
 }
 
 /** False when another run has it, or when the user has as many faxes on the line as they may. */
-async function claim({ id, fax }: FaxCall): Promise<boolean> {
-  const company = await requireRow('company', COMPANIES, fax.companyId);
+async function claim(call: FaxCall): Promise<boolean> {
+  const { companyId, extensionId } = call.fax;
+  const company = await requireRow('company', COMPANIES, companyId);
   const most = company.destinationPolicy.maxSimultaneousCalls;
 
   return database.runTransaction(async (transaction) => {
-    if ((await findRow(FAX_CALLS, id, transaction))?.state !== 'waiting') return false;
-    const onTheLine = await findRows(
-      faxesOnTheLine(company.id, fax.extensionId),
-      most,
-      transaction,
-    );
+    if ((await findRow(FAX_CALLS, call.id, transaction))?.state !== 'waiting') return false;
+    const onTheLine = await findRows(faxesOnTheLine(companyId, extensionId), most, transaction);
     if (onTheLine.length >= most) return false;
 
-    transaction.update(refTo(FAX_CALLS, id), { state: 'live', since: Date.now() });
-    transaction.update(refTo(faxesOf(company.id), fax.id), { status: 'sending' });
+    move(transaction, call, { state: 'dialling' });
     return true;
   });
 }
 
-/** Safe to repeat. A fax that cannot go yet stays queued, and the reconciler tries again. */
-export async function dialFax(call: FaxCall): Promise<void> {
-  if (!(await areServicesUp(call)) || !(await claim(call))) return;
+/** Does nothing once the call has been answered. */
+export function returnToQueue(call: FaxCall): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const latest = await findRow(FAX_CALLS, call.id, transaction);
+    if (latest?.state === 'dialling') move(transaction, call, { state: 'waiting' });
+  });
+}
 
+/**
+ * A try may be dialled more than once, but only the first call to be answered gets the pages.
+ * `answeredAt` tells that call's repeated question from another call's.
+ */
+export function releasePages(call: FaxCall, answeredAt: number): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    const { state, since } = await requireRow('fax', FAX_CALLS, call.id, transaction);
+    if (state === 'live') return since === answeredAt;
+    if (state !== 'dialling' && state !== 'waiting') return false;
+
+    move(transaction, call, { state: 'live', since: answeredAt });
+    return true;
+  });
+}
+
+export async function ringRecipient(call: FaxCall): Promise<void> {
   try {
     await switchControl.originate({
       callId: call.legId,
@@ -81,8 +101,11 @@ export async function dialFax(call: FaxCall): Promise<void> {
     });
   } catch (error) {
     logFailure('Dialling a fax failed', error, { faxId: call.fax.id });
-    await settleAttempt(call, failedBecause('The phone service could not place the call.'), {
-      isGuess: true,
-    });
+    await returnToQueue(call);
   }
+}
+
+/** Safe to repeat. A fax that cannot go yet stays queued, and the reconciler tries again. */
+export async function dialFax(call: FaxCall): Promise<void> {
+  if ((await areServicesUp(call)) && (await claim(call))) await ringRecipient(call);
 }

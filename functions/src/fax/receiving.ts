@@ -2,13 +2,14 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { Arrival } from '../../../domain/callFlow/services';
+import type { FaxAddress } from '../../../domain/fax/address';
 import { faxPagesKey } from '../../../domain/fax/keys';
 import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '../../../domain/fax/limits';
 import { failedBecause, type FaxOutcome } from '../../../domain/fax/outcome';
 import { FAX_CALLS, faxesOf, newFax, type Fax, type FaxCall } from '../../../domain/model/fax';
 import type { EventOf } from '../../../domain/switchContract/events';
-import { database, findRow, refTo } from '../core/database';
+import { createOnce } from '../core/createOnce';
+import { refTo, requireRow } from '../core/database';
 import { logFailure } from '../core/log';
 import { putObject } from '../media/objectStore';
 import { switchControl } from '../switch/switchControl';
@@ -17,38 +18,28 @@ import { announceFax } from './announce';
 const CUT_OFF = 'The call was cut off, so pages may be missing.';
 const UNREADABLE = 'The pages could not be read. Ask the sender to fax them again.';
 
-/** Undefined when the number delivers to nobody. */
+/** A repeat gives the call that was opened before. */
 export async function openIncomingCall(
   legId: string,
-  { companyId, number, from }: Arrival,
-): Promise<FaxCall | undefined> {
-  if (!number?.assignedTo) return undefined;
-
+  { companyId, extensionId, from, to }: FaxAddress,
+): Promise<FaxCall> {
   const call: FaxCall = {
     id: legId,
-    fax: { id: randomUUID(), companyId, extensionId: number.assignedTo },
+    fax: { id: randomUUID(), companyId, extensionId },
     direction: 'in',
     legId,
     remoteE164: from,
-    ownE164: number.e164,
+    ownE164: to,
     state: 'live',
     since: Date.now(),
     mostPages: MAX_FAX_PAGES,
   };
-  return database.runTransaction(async (transaction) => {
-    const earlier = await findRow(FAX_CALLS, call.id, transaction);
-    if (!earlier) transaction.create(refTo(FAX_CALLS, call.id), call);
-    return earlier ?? call;
-  });
+  return (await createOnce(FAX_CALLS, call)) ? call : requireRow('fax', FAX_CALLS, legId);
 }
 
 /** Puts a fax in its extension's list with a push, unless it is there already. */
 export async function deliverToExtension(fax: Fax): Promise<void> {
-  const faxes = faxesOf(fax.companyId);
-  await database.runTransaction(async (transaction) => {
-    const earlier = await findRow(faxes, fax.id, transaction);
-    if (!earlier) transaction.create(refTo(faxes, fax.id), fax);
-  });
+  await createOnce(faxesOf(fax.companyId), fax);
   await announceFax(fax);
 }
 

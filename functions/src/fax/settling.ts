@@ -15,9 +15,14 @@ export async function settleAttempt(
   const settled = await database.runTransaction(async (transaction) => {
     const fax = await findRow(faxes, call.fax.id, transaction);
     transaction.update(refTo(FAX_CALLS, call.id), { state: 'closed' });
-    if (fax?.attemptId !== call.id || fax.status === 'delivered') return undefined;
+    if (!fax?.attemptId || fax.status === 'delivered') return undefined;
     if (isGuess && !isUnderWay(fax)) return undefined;
 
+    if (fax.attemptId !== call.id) {
+      if (outcome.status !== 'delivered') return undefined;
+      // A try that was given up for lost got through, so the user's retry is called off.
+      transaction.update(refTo(FAX_CALLS, fax.attemptId), { state: 'closed' });
+    }
     transaction.update(refTo(faxes, fax.id), outcome);
     return { ...fax, ...outcome };
   });
