@@ -16,6 +16,7 @@ import { standIns } from '../dev/stack/standIns';
 import { warmUpFunctions } from '../dev/stack/warmUp';
 import { exportApp } from '../scripts/expoCli';
 import { fromRoot } from '../scripts/paths';
+import { SERVICES } from './support/asterisk/faults';
 import { startEmulatorsOnCopy } from './support/deployedCopy';
 import { STACK_FOLDER } from './support/folders';
 import { startKannel } from './support/gateways/kannel';
@@ -37,7 +38,7 @@ const startAsterisk: StartPart = async (context) =>
   (await import('./support/asterisk/start')).start(context);
 
 function servers() {
-  if (onAsterisk) return [...standIns({ except: ['switch'] }), startAsterisk];
+  if (onAsterisk) return [...standIns({ except: SERVICES }), startAsterisk];
   if (onGateways) return [...standIns({ except: ['media', 'sms'] }), startSeaweedFs, startKannel];
   return standIns();
 }

@@ -2,13 +2,23 @@
 
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { millisecondsInHour } from 'date-fns/constants';
 import sharp from 'sharp';
 
-import { cause, undoFaults } from '../support/asterisk/faults';
+import { FAX_CALLS } from '../../domain/model/fax';
+import { performAs } from '../support/api';
+import { bringBack, takeDown, undoFaults } from '../support/asterisk/faults';
 import { pdfOf } from '../support/fax/documents';
-import { addFaxOffice, faxesListedFor, newestFax, sendFax, settledFax } from '../support/fax/faxes';
-import { runScheduled } from '../support/server';
-import { expect, test } from '../support/telephony/fixtures';
+import {
+  addFaxOffice,
+  faxesListedFor,
+  findFax,
+  newestFax,
+  sendFax,
+  settledFax,
+} from '../support/fax/faxes';
+import { refTo, runScheduled } from '../support/server';
+import { expect, test, type Phone } from '../support/telephony/fixtures';
 
 /** A modem keeps real time, however slow the machine: a short first page takes 20 to 30 s. */
 const FIRST_PAGE_MS = 45_000;
@@ -27,41 +37,76 @@ const speckledPage = () =>
     .png()
     .toBuffer();
 
+async function startTwoPages(trunk: Phone) {
+  const { robin, sam, faxNumber } = await addFaxOffice();
+  const files = { short: await pdfOf(1), long: await speckledPage() };
+  const faxId = await sendFax(robin, faxNumber, files);
+  const { outbound } = await trunk.loopBack(faxNumber);
+  return { sam, outbound, outcome: () => settledFax(robin, faxId) };
+}
+
 test.afterEach(undoFaults);
 
-test('a hang-up after page 1 of 2 is failed, and the recipient is warned', async ({ trunk }) => {
-  const { robin, sam, faxNumber } = await addFaxOffice();
-  const faxId = await sendFax(robin, faxNumber, {
-    short: await pdfOf(1),
-    long: await speckledPage(),
-  });
-  const { outbound } = await trunk.loopBack(faxNumber);
+test('a hang-up or a killed switch after page 1 of 2 fails the fax, and keeps that page', async ({
+  trunk,
+}) => {
+  test.slow();
+  const hungUp = await startTwoPages(trunk);
+  const killed = await startTwoPages(trunk);
   await delay(FIRST_PAGE_MS);
-  await outbound.hangUp();
 
-  expect(await settledFax(robin, faxId)).toMatchObject({
+  await hungUp.outbound.hangUp();
+  expect(await hungUp.outcome()).toMatchObject({
     status: 'failed',
     error: 'The call was cut off after page 1 of 2.',
   });
-  expect(await newestFax(sam)).toMatchObject({
-    pages: 1,
-    error: 'The call was cut off, so pages may be missing.',
+  await newestFax(hungUp.sam);
+
+  await takeDown('switch');
+  await bringBack('switch');
+  // The first pass allows for an ending that is still on its way.
+  await runScheduled('reconcileCalls');
+  await runScheduled('reconcileCalls');
+  expect(await killed.outcome()).toMatchObject({
+    status: 'failed',
+    error: expect.stringContaining('The call was lost'),
   });
+
+  for (const { sam } of [hungUp, killed]) {
+    expect(await faxesListedFor(sam)).toMatchObject([
+      { pages: 1, error: 'The call was cut off, so pages may be missing.' },
+    ]);
+  }
+  expect(trunk.incoming).toHaveLength(2);
 });
 
-test('a fax that ends while Functions are down is delivered and received when they return', async ({
+test('with the switch down a fax fails after an hour, and its retry is dialled once', async ({
   trunk,
 }) => {
-  const { robin, sam, faxNumber } = await addFaxOffice();
+  const { robin, faxNumber } = await addFaxOffice();
+  await takeDown('switch');
   const faxId = await sendFax(robin, faxNumber, { 'order.pdf': await pdfOf(1) });
-  const { outbound, inbound } = await trunk.loopBack(faxNumber);
-  await outbound.hearsSound();
-  await cause('cutOffFunctions');
-  await Promise.all([outbound.ended(60_000), inbound.ended(60_000)]);
 
-  await cause('reconnectFunctions');
-  await runScheduled('reconcileCalls');
-  expect(await settledFax(robin, faxId)).toMatchObject({ status: 'delivered' });
-  await newestFax(sam);
-  expect(await faxesListedFor(sam)).toMatchObject([{ pages: 1, error: null }]);
+  async function reconciledFax() {
+    await runScheduled('reconcileCalls');
+    return (await findFax(robin, faxId))!;
+  }
+
+  const { status, attemptId } = await reconciledFax();
+  expect(status).toBe('queued');
+  await refTo(FAX_CALLS, attemptId!).update({ since: Date.now() - millisecondsInHour });
+  expect(await reconciledFax()).toMatchObject({
+    status: 'failed',
+    error: 'The phone service could not send it within an hour.',
+  });
+  await performAs(robin, 'retryFax', { faxId, failedAttemptId: attemptId });
+  expect(await reconciledFax()).toMatchObject({ status: 'queued' });
+
+  await bringBack('switch');
+  expect(await reconciledFax()).toMatchObject({ status: 'sending' });
+  const ringing = await trunk.nextCall(faxNumber);
+  expect(await reconciledFax()).toMatchObject({ status: 'sending' });
+  ringing.reject();
+  expect(await settledFax(robin, faxId)).toMatchObject({ error: 'The line was busy.' });
+  expect(trunk.incoming).toHaveLength(1);
 });

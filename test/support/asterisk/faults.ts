@@ -1,23 +1,26 @@
-// ─── Asterisk for tests: faults that a test can cause ────────────────────────
+// ─── Asterisk for tests: services that a test can take down ──────────────────
 
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { STACK_FOLDER } from '../folders';
 
-export type Fault = 'killSwitch' | 'reviveSwitch' | 'cutOffFunctions' | 'reconnectFunctions';
+/** The switch is killed, Functions are cut off from it, and the other servers stop listening. */
+export const SERVICES = ['functions', 'media', 'push', 'mail', 'switch'] as const;
+export type Service = (typeof SERVICES)[number];
 
-/** Asterisk belongs to the stack's process, which takes requests at the address in this file. */
+/** They belong to the stack's process, which takes requests at the address in this file. */
 export const FAULTS_ADDRESS_FILE = join(STACK_FOLDER, 'asterisk-faults.url');
 
 /** Resolves once it has taken effect. Repeating one changes nothing. */
-export async function cause(fault: Fault) {
+async function ask(method: 'PUT' | 'DELETE', services: Service[]) {
   const address = readFileSync(FAULTS_ADDRESS_FILE, 'utf8');
-  const response = await fetch(`${address}/${fault}`, { method: 'POST' });
-  if (!response.ok) throw new Error(`${fault} failed: ${await response.text()}`);
+  for (const service of services) {
+    const response = await fetch(`${address}/${service}`, { method });
+    if (!response.ok) throw new Error(`${method} ${service} failed: ${await response.text()}`);
+  }
 }
 
-export async function undoFaults() {
-  await cause('reconnectFunctions');
-  await cause('reviveSwitch');
-}
+export const takeDown = (...services: Service[]) => ask('DELETE', services);
+export const bringBack = (...services: Service[]) => ask('PUT', services);
+export const undoFaults = () => bringBack(...SERVICES);

@@ -5,10 +5,12 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 
 import { functionUrl, LOOPBACK, PORTS } from '../../../dev/addresses';
+import type { Stop } from '../../../dev/stack/context';
 
+/** It hangs up on every connection except between `start` and its stop. */
 export async function openFunctionsLink() {
   const connections = new Set<Socket>();
-  let isCut = false;
+  let isCut = true;
 
   const relay = createServer({ noDelay: true }, (near) => {
     if (isCut) return near.destroy();
@@ -21,19 +23,13 @@ export async function openFunctionsLink() {
   const eventsUrl = new URL(functionUrl('switchEvents'));
   eventsUrl.port = String((relay.address() as AddressInfo).port);
 
-  function cut() {
-    isCut = true;
-    connections.forEach((connection) => connection.destroy());
-  }
-
-  function mend() {
+  async function start(): Promise<Stop> {
     isCut = false;
+    return async () => {
+      isCut = true;
+      connections.forEach((connection) => connection.destroy());
+    };
   }
 
-  function close() {
-    cut();
-    relay.close();
-  }
-
-  return { eventsUrl: eventsUrl.href, cut, mend, close };
+  return { eventsUrl: eventsUrl.href, start, close: () => relay.close() };
 }
