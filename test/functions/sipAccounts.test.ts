@@ -1,11 +1,15 @@
 // ─── Functions test: the SIP accounts of apps and desk phones ────────────────
 
+import '../support/environment';
+
 import { extensionsOf } from '../../domain/model/extension';
 import { MAX_APP_DEVICES } from '../../domain/model/sipAccount';
 import { accountsOfUser } from '../../domain/queries/calls';
+import { disconnectUser } from '../../functions/src/calls/disconnectUser';
 import { performAs } from '../support/api';
 import { linkDesk } from '../support/callHandling';
-import { addCompany, addEmployee, addPerson } from '../support/company';
+import { activeCallsOf } from '../support/callRecords';
+import { addCompany, addDirectNumber, addEmployee, addPerson } from '../support/company';
 import { findRow, findRows } from '../support/server';
 import { appAccountOf, dialFrom } from '../support/switchEvents';
 import type { SipLogin } from '../support/telephony/digest';
@@ -68,4 +72,17 @@ test('a desk phone is linked, seen online, replaced and unlinked', async () => {
   expect(await canRegister(second)).toBe(false);
   expect(await status()).toBe('unlinked');
   expect(await extension()).toMatchObject({ deskDeviceId: null });
+});
+
+test('cutting someone off again spares the calls of their extension’s next holder', async () => {
+  const company = await addCompany();
+  const sam = await addEmployee(company, '101');
+  await addDirectNumber(sam);
+  const leaver = { ...(await addPerson(company)), extensionId: sam.extensionId };
+  await dialFrom(await appAccountOf(sam), '+447700900123');
+
+  await disconnectUser(leaver);
+  expect(await activeCallsOf(sam)).toMatchObject([{ state: 'ringing' }]);
+  await disconnectUser(sam);
+  expect(await activeCallsOf(sam)).toMatchObject([{ state: 'ended' }]);
 });

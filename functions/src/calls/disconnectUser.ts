@@ -2,6 +2,7 @@
 
 import { dropLeg } from '../../../domain/callFlow/commands';
 import { legsOf } from '../../../domain/callFlow/legs';
+import { findLine } from '../../../domain/callFlow/lines';
 import type { User } from '../../../domain/model/user';
 import { liveCalls } from '../../../domain/queries/calls';
 import { findRows } from '../core/database';
@@ -12,10 +13,14 @@ import { findAccounts, revokeAccounts } from './sipAccounts';
 
 const MOST_CALLS = 200;
 
-async function endCallsOf(companyId: string, extensionId: string): Promise<void> {
+async function endCallsOf({ id, companyId, extensionId }: User): Promise<void> {
+  if (!extensionId) return;
+
   const calls = await findRows(liveCalls(companyId, extensionId), MOST_CALLS);
   for (const { providerCallId } of calls.filter(({ state }) => state !== 'ended')) {
     await changeCall(providerCallId, (flow) => {
+      // The extension may have passed to someone else by now.
+      if (findLine(flow.call, extensionId)?.userId !== id) return;
       for (const leg of legsOf(flow.call, extensionId)) dropLeg(flow, leg);
     });
   }
@@ -26,5 +31,5 @@ export async function disconnectUser(user: User): Promise<void> {
   await unlinkDeskPhone(user);
   await revokeAccounts(await findAccounts(user.id));
   await dropFromMeetings(user.id);
-  if (user.extensionId) await endCallsOf(user.companyId, user.extensionId);
+  await endCallsOf(user);
 }
