@@ -58,7 +58,7 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     account,
   }),
   leg.extend({
-    /** Sent for every leg that asked for a step, answered or was originated; kept until taken. */
+    /** Sent for every leg that asked for a step, picked up or was originated; kept until taken. */
     type: z.literal('ended'),
     parentLegId: text,
     account,
