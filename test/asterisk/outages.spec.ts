@@ -4,17 +4,19 @@ import '../support/environment';
 
 import { existsSync } from 'node:fs';
 
+import { voicemailBoxesOf } from '../../domain/model/voicemail';
 import { switchControl } from '../../functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import { bringBack, takeDown, undoFaults } from '../support/asterisk/faults';
 import { nextMessageFile, untilWrittenTo } from '../support/asterisk/spool';
+import { addToneGreeting } from '../support/callHandling';
 import { addDirectNumber } from '../support/company';
 import { pdfOf } from '../support/fax/documents';
 import { addFaxOffice, faxesListedFor, sendFax, settledFax } from '../support/fax/faxes';
 import { mailsTo } from '../support/mail';
 import { downloadAs, pitchOf } from '../support/media';
 import { addPushDevice } from '../support/push';
-import { runScheduled } from '../support/server';
+import { refTo, runScheduled } from '../support/server';
 import { expect, test, TONES } from '../support/telephony/fixtures';
 import { boxOf, messagesIn } from '../support/voicemail';
 
@@ -28,10 +30,13 @@ test.afterEach(undoFaults);
 
 test('a voicemail and a fax outlast all three, and everything comes once', async ({ trunk }) => {
   test.slow();
-  const { robin, sam, faxNumber } = await addFaxOffice();
+  const { company, robin, sam, faxNumber } = await addFaxOffice();
   const { e164: direct } = await addDirectNumber(sam);
   const device = await addPushDevice(sam);
   await performAs(sam, 'setVoicemailEmail', { boxId: boxOf(sam).id, on: true });
+  // The switch will be unable to fetch it.
+  const greetingId = await addToneGreeting(company, 'voicemail', TONES.low);
+  await refTo(voicemailBoxesOf(company.id), boxOf(sam).id).update({ greetingId });
 
   async function arrivals() {
     await passMinute();

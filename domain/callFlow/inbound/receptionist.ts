@@ -21,7 +21,7 @@ const KEY_SECONDS = 2;
 type Visit = Omit<ActivityOf<'inMenu'>, 'kind'>;
 
 /** Why the company is closed at that instant; undefined while it is open. */
-export function closureAt(
+function closureAt(
   { openingHours, holidays }: Pick<AutoReceptionist, 'openingHours' | 'holidays'>,
   at: number,
   timeZone: string,

@@ -9,6 +9,7 @@ import { FAX_CALLS, type FaxCall } from '../../../domain/model/fax';
 import type { EventOf } from '../../../domain/switchContract/events';
 import { DocumentReader } from '../calls/store/documentReader';
 import { findRow } from '../core/database';
+import { logFailure } from '../core/log';
 import { urlForSwitch } from '../media/objectStore';
 import { releasePages } from './dialling';
 import { fileIncomingFax, openIncomingCall } from './receiving';
@@ -45,6 +46,10 @@ export const faxCalls: CallService = {
   },
 
   async ended(event) {
+    // The modem's own words, for an operator whose trunk spoils faxes.
+    if (event.faxError)
+      logFailure('A fax failed', { code: event.faxError }, { legId: event.legId });
+
     const call = (await callOf(event)) ?? (await openStrandedCall(event));
     if (call?.direction === 'in') await fileIncomingFax(call, event);
     if (call?.direction === 'out') await settleAttempt(call, outcomeOf(event, call.mostPages));
