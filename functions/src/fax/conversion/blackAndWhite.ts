@@ -15,28 +15,40 @@ const HALFTONE = [
   15, 10, 9, 14,
 ].map((rank) => PAPER_LEVEL - ((PAPER_LEVEL - INK_LEVEL) * rank) / 15);
 
+/** Past the page there is only the dot itself. Reading there would slow every other read down. */
+function neighbour(data: Uint8Array, at: number, step: number): number {
+  const there = at + step;
+  return data[there >= 0 && there < data.length ? there : at] ?? WHITE;
+}
+
 /**
  * As a fax machine's mixed mode does: an edge is cut at its own middle, which keeps pale or
  * coloured writing crisp, and an even tone becomes a halftone, which keeps pictures.
  */
-export function toBlackAndWhite({ data, width, height }: GreyImage): GreyImage {
-  const dots = new Uint8Array(data.length);
+function isInk({ data, width }: GreyImage, at: number, grey: number): boolean {
+  const left = neighbour(data, at, -2);
+  const right = neighbour(data, at, 2);
+  const above = neighbour(data, at, -2 * width);
+  const below = neighbour(data, at, 2 * width);
 
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const at = y * width + x;
-      const grey = data[at] ?? WHITE;
-      const left = data[at - 2] ?? grey;
-      const right = data[at + 2] ?? grey;
-      const above = data[at - 2 * width] ?? grey;
-      const below = data[at + 2 * width] ?? grey;
+  const lightest = Math.max(grey, left, right, above, below);
+  const darkest = Math.min(grey, left, right, above, below);
+  if (lightest - darkest >= EDGE_CONTRAST) return grey <= (lightest + darkest) / 2;
 
-      const lightest = Math.max(grey, left, right, above, below);
-      const darkest = Math.min(grey, left, right, above, below);
-      const isEdge = lightest - darkest >= EDGE_CONTRAST;
-      const cut = isEdge ? (lightest + darkest) / 2 : (HALFTONE[(y % 4) * 4 + (x % 4)] ?? 0);
-      dots[at] = grey > Math.max(cut, INK_LEVEL) ? WHITE : 0;
-    }
+  const x = at % width;
+  const y = (at - x) / width;
+  return grey <= (HALFTONE[(y % 4) * 4 + (x % 4)] ?? 0);
+}
+
+export function toBlackAndWhite(image: GreyImage): GreyImage {
+  const { data, width, height } = image;
+  const dots = new Uint8Array(data.length).fill(WHITE);
+
+  for (let at = 0; at < data.length; at++) {
+    const grey = data[at] ?? WHITE;
+    // Most of a page is blank, and no neighbour turns white into ink.
+    if (grey === WHITE) continue;
+    if (grey <= INK_LEVEL || isInk(image, at, grey)) dots[at] = 0;
   }
   return { data: dots, width, height };
 }
