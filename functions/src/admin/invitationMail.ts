@@ -6,7 +6,7 @@ import type { User } from '../../../domain/model/user';
 import { passwordLinkFor } from '../account/passwordLink';
 import { refTo } from '../core/database';
 import { logFailure } from '../core/log';
-import { sendMail } from '../core/mail';
+import { sendMail, type SendMail } from '../core/mail';
 import { settings } from '../core/settings';
 import type { Actor } from './changeLog';
 import { openSignInAccount } from './signInAccounts';
@@ -23,10 +23,13 @@ function opening({ company, inviter }: Invitation): string {
     : `Dialfinch is ready for ${company.name}, and you are its admin. Setting up your numbers and your team takes about ten minutes.`;
 }
 
-export async function sendInvitation(invitation: Invitation): Promise<void> {
+export async function sendInvitation(
+  invitation: Invitation,
+  send: SendMail = sendMail,
+): Promise<void> {
   const { user, company } = invitation;
   await openSignInAccount(user);
-  await sendMail({
+  await send({
     to: user.email,
     subject: `Join ${company.name} on Dialfinch`,
     text: [
@@ -40,9 +43,12 @@ export async function sendInvitation(invitation: Invitation): Promise<void> {
 }
 
 /** The person is in the company either way, so a failure is reported and not thrown. */
-export async function trySendingInvitation(invitation: Invitation): Promise<boolean> {
+export async function trySendingInvitation(
+  invitation: Invitation,
+  send?: SendMail,
+): Promise<boolean> {
   try {
-    await sendInvitation(invitation);
+    await sendInvitation(invitation, send);
     return true;
   } catch (error) {
     logFailure('Sending an invitation failed', error, { userId: invitation.user.id });

@@ -16,6 +16,7 @@ import { unsentInvitationsOf } from '../../../domain/model/invitation';
 import { USERS, type User } from '../../../domain/model/user';
 import { peopleByName, usersWithEmails } from '../../../domain/queries/admin';
 import { database, findRows, refTo } from '../core/database';
+import { MOST_MAIL_CONNECTIONS, withMailer, type SendMail } from '../core/mail';
 import { makeChange, type Scope } from './changeLog';
 import { takenExtensionNumbers } from './extensions';
 import { addExtension } from './extensionWrites';
@@ -24,8 +25,6 @@ import { invitedUser, storeInvitedUser } from './invitations';
 import { companyOf } from './lookups';
 
 const MOST_VALUES_IN_A_FILTER = 30;
-/** Mail servers turn away a sender that opens many connections. */
-const MAILS_AT_ONCE = 10;
 const NAMES_IN_LOG = 3;
 
 function byEmail(users: User[]): Map<string, User> {
@@ -119,10 +118,11 @@ function importText(rows: ReadyRow[]): string | null {
 }
 
 /** Returns how many could not be sent. */
-async function sendAll(invitations: Invitation[]): Promise<number> {
+async function sendAll(invitations: Invitation[], send: SendMail): Promise<number> {
   const results: boolean[] = [];
-  for (const group of inGroupsOf(MAILS_AT_ONCE, invitations)) {
-    results.push(...(await Promise.all(group.map(trySendingInvitation))));
+  for (const group of inGroupsOf(MOST_MAIL_CONNECTIONS, invitations)) {
+    const sending = group.map((invitation) => trySendingInvitation(invitation, send));
+    results.push(...(await Promise.all(sending)));
   }
   return results.filter((mailed) => !mailed).length;
 }
@@ -144,6 +144,7 @@ export async function importPeople(rows: ImportRow[], admin: User): Promise<Impo
   });
 
   const toInvite = await neverMailed(company.id, users);
-  const unsent = await sendAll(toInvite.map((user) => ({ user, company, inviter: admin })));
+  const invitations = toInvite.map((user) => ({ user, company, inviter: admin }));
+  const unsent = await withMailer((send) => sendAll(invitations, send));
   return { added: plan.ready.length, unsent, bad: plan.bad };
 }

@@ -13,24 +13,48 @@ export interface Mail {
   attachments?: { filename: string; content: Buffer | string; contentType: string }[];
 }
 
+export type SendMail = (mail: Mail) => Promise<void>;
+
+/** Mail servers turn away a sender that opens many. */
+export const MOST_MAIL_CONNECTIONS = 10;
+
 const TIMEOUT_MS = 15_000;
 
-/** Left to itself, the library waits ten minutes for a silent server. */
-function withTimeouts(smtpUrl: string): string {
-  const url = new URL(smtpUrl);
-  for (const stage of ['connection', 'greeting', 'socket']) {
-    url.searchParams.set(`${stage}Timeout`, String(TIMEOUT_MS));
-  }
-  return url.href;
-}
+const TRANSPORT_OPTIONS = {
+  pool: true,
+  maxConnections: MOST_MAIL_CONNECTIONS,
+  // Trying again is left to the caller, who knows whether a second copy would matter.
+  maxRequeues: 0,
+  // Left to itself, the library waits ten minutes for a silent server.
+  connectionTimeout: TIMEOUT_MS,
+  greetingTimeout: TIMEOUT_MS,
+  socketTimeout: TIMEOUT_MS,
+} as const;
 
-export async function sendMail(mail: Mail): Promise<void> {
+/** Mails sent within `work` share connections, since opening one takes longer than a mail does. */
+export async function withMailer<Result>(
+  work: (send: SendMail) => Promise<Result>,
+): Promise<Result> {
   const { createTransport } = await import('nodemailer');
   const { SMTP_URL, MAIL_FROM } = settings();
-  try {
-    await createTransport(withTimeouts(SMTP_URL)).sendMail({ from: MAIL_FROM, ...mail });
-  } catch (error) {
-    logFailure('Sending mail failed', error);
-    throw new Refusal('unavailable', 'The e-mail could not be sent. Try again in a minute.');
+  const transport = createTransport({ url: SMTP_URL, ...TRANSPORT_OPTIONS });
+
+  async function send(mail: Mail): Promise<void> {
+    try {
+      await transport.sendMail({ from: MAIL_FROM, ...mail });
+    } catch (error) {
+      logFailure('Sending mail failed', error);
+      throw new Refusal('unavailable', 'The e-mail could not be sent. Try again in a minute.');
+    }
   }
+
+  try {
+    return await work(send);
+  } finally {
+    transport.close();
+  }
+}
+
+export function sendMail(mail: Mail): Promise<void> {
+  return withMailer((send) => send(mail));
 }
