@@ -9,9 +9,25 @@ export function userStorageKey(userId: string, name: string): string {
   return `${PREFIX}${userId}:${name}`;
 }
 
+async function keysUnder(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** By the rest of their keys. A damaged entry is left out, so that it cannot hold up the others. */
+export async function storedUnder<Value>(prefix: string): Promise<Record<string, Value>> {
+  const stored = await AsyncStorage.multiGet(await keysUnder(prefix));
+  const entries = stored.flatMap(([key, json]): [string, Value][] => {
+    try {
+      return [[key.slice(prefix.length), JSON.parse(json ?? '')]];
+    } catch {
+      return [];
+    }
+  });
+  return Object.fromEntries(entries);
+}
+
 export async function wipeUserStorage({ except }: { except?: string } = {}): Promise<void> {
   const spared = except && userStorageKey(except, '');
-  const keys = await AsyncStorage.getAllKeys();
-  const wiped = keys.filter((key) => key.startsWith(PREFIX) && !(spared && key.startsWith(spared)));
+  const wiped = (await keysUnder(PREFIX)).filter((key) => !(spared && key.startsWith(spared)));
   await Promise.all(wiped.map((key) => AsyncStorage.removeItem(key)));
 }

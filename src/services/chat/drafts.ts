@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { EMPTY_DRAFT, useDraftStore, type Draft } from '../../stores/draftStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { userStorageKey } from '../userStorage';
+import { storedUnder, userStorageKey } from '../userStorage';
 
 useSessionStore.subscribe(({ userId }, before) => {
   if (userId !== before.userId) useDraftStore.setState(useDraftStore.getInitialState());
@@ -15,13 +15,9 @@ function prefixFor(userId: string): string {
 }
 
 export async function loadDrafts(userId: string): Promise<void> {
-  const prefix = prefixFor(userId);
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const entries = (await AsyncStorage.multiGet(keys)).flatMap(([key, json]) =>
-    json ? [[key.slice(prefix.length), JSON.parse(json) as Draft]] : [],
-  );
+  const drafts = await storedUnder<Draft>(prefixFor(userId));
   const isWanted = useSessionStore.getState().userId === userId && !useDraftStore.getState().userId;
-  if (isWanted) useDraftStore.setState({ userId, drafts: Object.fromEntries(entries) });
+  if (isWanted) useDraftStore.setState({ userId, drafts });
 }
 
 export function draftIn(conversationId: string): Draft {

@@ -8,7 +8,7 @@ import {
   type Persister,
 } from '@tanstack/react-query-persist-client';
 
-import { userStorageKey } from '../userStorage';
+import { storedUnder, userStorageKey } from '../userStorage';
 import { LIVE, type LiveValue } from './liveSources';
 import type { Pages } from './pagedListener';
 import { queryClient } from './queryClient';
@@ -56,17 +56,15 @@ function persisterFor(prefix: string): Persister {
     },
 
     async restoreClient() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-      const entries = await AsyncStorage.multiGet(keys);
-      const queries = entries.flatMap(([, json]) =>
-        json ? [JSON.parse(json) as StoredQuery] : [],
-      );
+      const queries = Object.values(await storedUnder<StoredQuery>(prefix));
       remember(queries);
       return { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } };
     },
 
     async removeClient() {
-      await Promise.all([...savedAt.keys()].map((key) => AsyncStorage.removeItem(key)));
+      const keys = [...savedAt.keys()];
+      remember([]);
+      await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
     },
   };
 }

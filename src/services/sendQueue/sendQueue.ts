@@ -8,7 +8,7 @@ import { useNetworkStore } from '../../stores/networkStore';
 import { useSendQueueStore } from '../../stores/sendQueueStore';
 import { showFailure } from '../../stores/toastStore';
 import { failureMessage, isPassingFailure } from '../../utils/failure';
-import { userStorageKey } from '../userStorage';
+import { storedUnder, userStorageKey } from '../userStorage';
 import type { PayloadOf, QueuedItem, QueuedKind } from './queuedItem';
 import type { Sender } from './sender';
 import { senders } from './senders';
@@ -141,11 +141,10 @@ export async function discardQueued(itemId: string): Promise<void> {
 /** Loads this user's items and sends them until the returned function is called. */
 export async function openSendQueue(userId: string): Promise<() => void> {
   const prefix = userStorageKey(userId, 'queue:');
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const entries = await AsyncStorage.multiGet(keys);
+  const stored = await storedUnder<QueuedItem>(prefix);
 
   storagePrefix = prefix;
-  show(entries.flatMap(([, json]) => (json ? [JSON.parse(json) as QueuedItem] : [])));
+  show(Object.values(stored));
   lastQueuedAt = items().at(-1)?.queuedAt ?? 0;
   sendNext();
 

@@ -1,12 +1,13 @@
 // ─── Service: one live list over all of a user's boxes ───────────────────────
 
+import { inGroupsOf } from '../../../domain/admin/groups';
 import type { Voicemail } from '../../../domain/model/voicemail';
 import { unreadInBoxes, voicemailsInBoxes } from '../../../domain/queries/voicemail';
 import type { Observer } from '../data/documents';
 import { watchPages, type PagedListener, type Pages } from '../data/pagedListener';
 import { mergePages } from './mergePages';
 
-export interface BoxesRequest {
+interface BoxesRequest {
   companyId: string;
   boxIds: string[];
   unreadOnly: boolean;
@@ -16,18 +17,12 @@ export interface BoxesRequest {
 /** The rules may read ten documents for a query: the user's, and one for each box. */
 const MOST_BOXES_A_QUERY = 9;
 
-function inGroups(boxIds: string[]): string[][] {
-  return Array.from({ length: Math.ceil(boxIds.length / MOST_BOXES_A_QUERY) }, (_, group) =>
-    boxIds.slice(group * MOST_BOXES_A_QUERY, (group + 1) * MOST_BOXES_A_QUERY),
-  );
-}
-
 export function watchBoxes(
   { companyId, boxIds, unreadOnly, pageSize }: BoxesRequest,
   observer: Observer<Pages<Voicemail>>,
 ): PagedListener {
   const queryFor = unreadOnly ? unreadInBoxes : voicemailsInBoxes;
-  const groups = inGroups(boxIds);
+  const groups = inGroupsOf(MOST_BOXES_A_QUERY, boxIds);
   const answers = new Map<string[], Pages<Voicemail>>();
 
   const listeners = groups.map((group) =>

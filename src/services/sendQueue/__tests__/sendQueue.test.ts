@@ -44,6 +44,15 @@ test('items queued offline outlive the app, and go out once and in order', async
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
+test('a damaged entry holds up neither the start nor the other items', async () => {
+  useNetworkStore.setState({ online: false });
+  await add('a');
+  await AsyncStorage.setItem('user:robin:queue:cut-short', '{"id":');
+  close();
+  close = await openSendQueue('robin');
+  expect(waiting()).toMatchObject([{ id: 'a' }]);
+});
+
 test("another user never sends one's items", async () => {
   useNetworkStore.setState({ online: false });
   await add('a');
