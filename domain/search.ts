@@ -68,6 +68,11 @@ export function searchKeyOf(search: string): string | undefined {
   return prefixesOf([...longest]).at(-1);
 }
 
+/** Whether everything that matches the search is among what the key looks up. */
+export function keyCovers(key: string, search: string): boolean {
+  return foldText(search).includes(key);
+}
+
 /** The keypad digits that spell a name from the start of any of its words. */
 export function keypadKeysFor(name: string): string[] {
   const keys = foldedWords(name).flatMap((_, start, words) => {

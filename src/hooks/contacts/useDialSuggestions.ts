@@ -12,6 +12,7 @@ import {
 } from '../../../domain/queries/directory';
 import { keypadKeyOf } from '../../../domain/search';
 import { useAccount } from '../../context/AccountContext';
+import { withoutRepeats } from '../../utils/withoutRepeats';
 import { useLiveList } from '../data/useLiveList';
 import { useSettled } from '../data/useSettled';
 import { useDeviceContacts } from './useDeviceContacts';
@@ -40,12 +41,11 @@ function useMatchingExtensions(keys: string | null): Extension[] {
     if (!keys) return [];
     const found = [...numbered.rows, ...spelled.rows, ...firstPage.rows];
     const others = found.filter(({ id }) => id !== user.extensionId);
-    const ranked = [
+    return withoutRepeats([
       ...others.filter(({ number }) => number === keys),
       ...others.filter(({ number }) => number.startsWith(keys)),
       ...others.filter(({ keypadKeys }) => keypadKeys.includes(keypadKeyOf(keys))),
-    ];
-    return [...new Map(ranked.map((extension) => [extension.id, extension])).values()];
+    ]);
   }, [keys, firstPage.rows, spelled.rows, numbered.rows, user.extensionId]);
 }
 

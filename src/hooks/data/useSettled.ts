@@ -1,15 +1,20 @@
-// ─── Hook: a value once it has stopped changing ──────────────────────────────
+// ─── Hook: a typed value, less what a burst of keys passes through ───────────
 
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 const TYPING_PAUSE_MS = 150;
 
-/** Spares the server a query for every keystroke. */
+/** A change after a pause counts at once. Only fast typing waits, to spare the server. */
 export function useSettled<Value>(value: Value): Value {
   const [settled, setSettled] = useState(value);
+  const changedAt = useRef(0);
+
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    const isBurst = Date.now() - changedAt.current < TYPING_PAUSE_MS;
+    changedAt.current = Date.now();
+    const timer = setTimeout(() => setSettled(value), isBurst ? TYPING_PAUSE_MS : 0);
     return () => clearTimeout(timer);
   }, [value]);
+
   return settled;
 }

@@ -10,6 +10,7 @@ import {
 } from 'firebase/firestore';
 
 import type { Identified, Query } from '../../../domain/collection';
+import { withoutRepeats } from '../../utils/withoutRepeats';
 import { rowOf, type Observer } from './documents';
 import { refusalFor } from './firestoreFailure';
 import { toFirestoreQuery } from './queries';
@@ -51,8 +52,8 @@ export function watchPages<Row extends Identified>(
   function publish(): void {
     const lastRows = pages.at(-1)?.rows;
     // A row that moves between two pages is in both for a moment.
-    const rows = new Map(pages.flatMap((page) => page.rows ?? []).map((row) => [row.id, row]));
-    observer.next({ rows: [...rows.values()], hasMore: !lastRows || lastRows.length >= pageSize });
+    const rows = withoutRepeats(pages.flatMap((page) => page.rows ?? []));
+    observer.next({ rows, hasMore: !lastRows || lastRows.length >= pageSize });
   }
 
   function listen(page: Page<Row>, until?: DocumentSnapshot): void {
