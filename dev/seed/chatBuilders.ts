@@ -23,7 +23,7 @@ function storedTime(instant: number | undefined): Timestamp | FieldValue {
   return instant ? Timestamp.fromMillis(instant) : FieldValue.serverTimestamp();
 }
 
-function storedMessage(
+export function storedMessage(
   { id: conversationId }: Destination,
   { sentAt, files = [], ...details }: MessageDetails,
 ): { id: string } & Record<string, unknown> {
