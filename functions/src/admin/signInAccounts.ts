@@ -18,15 +18,20 @@ export async function closeSignInAccount(userId: string): Promise<void> {
 
 /** The account has no password until its owner follows an e-mailed link. */
 export async function openSignInAccount({ id, email }: User): Promise<void> {
-  const existing = await auth.getUserByEmail(email).catch(allowMissing);
-  if (existing?.uid === id) return;
+  const create = (): Promise<unknown> => auth.createUser({ uid: id, email });
+  try {
+    // Nearly every address is new, so trying first saves a look-up.
+    await create();
+  } catch (error) {
+    const existing = await auth.getUserByEmail(email).catch(allowMissing);
+    if (!existing) throw error;
+    if (existing.uid === id) return;
 
-  if (existing) {
     if (await findRow(USERS, existing.uid)) {
       throw new Refusal('already-exists', ADDRESS_USED_ELSEWHERE);
     }
     // Anyone can sign up to Firebase with any address, so an account nobody invited is never adopted.
     await closeSignInAccount(existing.uid);
+    await create();
   }
-  await auth.createUser({ uid: id, email });
 }
