@@ -15,7 +15,7 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ı: 'i',
 };
 
-export const KEYPAD_LETTERS: Record<string, string> = {
+const KEYPAD_LETTERS: Record<string, string> = {
   2: 'abc',
   3: 'def',
   4: 'ghi',

@@ -14,6 +14,9 @@ import { useLiveDocument } from '../data/useLiveDocument';
 import type { LiveRows } from '../data/useLiveList';
 import { useQueuedIn } from './useQueuedIn';
 
+/** A mark is stored, sent and shown on every badge, and a new message should not wait for that. */
+const UNTIL_DRAWN_MS = 50;
+
 function watchAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);
   return () => subscription.remove();
@@ -43,6 +46,6 @@ export function useMarkRead(thread: LiveRows<ThreadRow>, atNewest: boolean): voi
   useEffect(() => {
     if (!looking || seen <= Math.max(marked, tried.current)) return;
     tried.current = seen;
-    markRead(chat, seen).catch(showFailure);
+    setTimeout(() => markRead(chat, seen).catch(showFailure), UNTIL_DRAWN_MS);
   }, [chat, looking, seen, marked]);
 }

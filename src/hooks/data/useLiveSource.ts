@@ -40,14 +40,18 @@ export function useLiveSource<Request, Value>(
     return retainSource<Value>(key, (observer) => connect(wanted, observer));
   }, [key, connect]);
 
+  const controls = useMemo(
+    () => ({ retry: () => reconnectSource(key), loadMore: () => loadMoreOf(key) }),
+    [key],
+  );
+
   return useMemo(
     () => ({
+      ...controls,
       value: data?.value,
       loading: key[1] !== null && data?.value === undefined && !data?.failure,
       failure: data?.failure,
-      retry: () => reconnectSource(key),
-      loadMore: () => loadMoreOf(key),
     }),
-    [data, key],
+    [controls, data, key],
   );
 }

@@ -22,17 +22,21 @@ function Reply(): ReactNode {
   return draft && <Composer draft={draft} />;
 }
 
+/** A message can be deleted while it is selected. */
+function Selection({ id, onClose }: { id: string; onClose(): void }): ReactNode {
+  const message = useThread().rows.find((row) => row.id === id);
+  return message ? <MessageActions message={message} onClose={onClose} /> : <Reply />;
+}
+
 function Thread(): ReactNode {
-  const thread = useThread();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selected = thread.rows.find(({ id }) => id === selectedId);
   const deselect = (): void => setSelectedId(null);
 
   return (
     <ConversationPage
-      footer={selected ? <MessageActions message={selected} onClose={deselect} /> : <Reply />}
+      footer={selectedId ? <Selection id={selectedId} onClose={deselect} /> : <Reply />}
     >
-      <MessageList thread={thread} selectedId={selectedId} onSelect={setSelectedId} />
+      <MessageList selectedId={selectedId} onSelect={setSelectedId} />
     </ConversationPage>
   );
 }

@@ -1,6 +1,6 @@
 // ─── Service: sending, editing and deleting messages ─────────────────────────
 
-import { memberMentions, mentionsIn } from '../../../domain/chat/mentions';
+import { memberMentions, mentionedFirstWords, mentionsIn } from '../../../domain/chat/mentions';
 import type { Mention } from '../../../domain/model/chat';
 import { EMPTY_DRAFT, type Draft } from '../../stores/draftStore';
 import type { QueuedItem } from '../sendQueue/queuedItem';
@@ -14,7 +14,9 @@ function wordingOf(
   picked: Mention[],
 ): Envelope & { text: string; mentions: Mention[] } {
   const text = typed.trim();
-  const mentions = mentionsIn(text, [...picked, ...memberMentions(chat.conversation)]);
+  // Spelling out a large team's names takes longer than sending does.
+  const members = mentionedFirstWords(text).length > 0 ? memberMentions(chat.conversation) : [];
+  const mentions = mentionsIn(text, [...picked, ...members]);
   return { ...envelopeOf(chat), text, mentions };
 }
 

@@ -18,6 +18,7 @@ import type { LocalFile } from '../media/localFiles';
 import type { Delivery, Sender } from '../sendQueue/sender';
 import type { Envelope } from './chat';
 import { createOnce } from './createOnce';
+import { stopTyping } from './typing';
 import { releaseFiles, uploadAll } from './uploads';
 
 type Wording = Envelope & { text: string; mentions: Mention[] };
@@ -45,6 +46,8 @@ async function sendMessage(
     editedAt: null,
   };
   await createOnce({ collection: messagesOf(place), envelope: message, files, fields }, delivery);
+  // Only now, since writes go out in order and the message would wait for this one.
+  stopTyping(message);
 }
 
 async function sendMessageEdit(edit: Wording & { messageId: string }): Promise<void> {

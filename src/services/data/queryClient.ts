@@ -1,7 +1,10 @@
 // ─── Service: the app's one query cache ──────────────────────────────────────
 
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { millisecondsInWeek } from 'date-fns/constants';
+
+// By default news waits for a timer, behind whatever else is due.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

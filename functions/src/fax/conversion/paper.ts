@@ -14,7 +14,7 @@ export interface GreyImage extends Size {
 }
 
 export const A4: Size = { width: 1728, height: 2292 };
-export const LETTER: Size = { width: 1728, height: 2156 };
+const LETTER: Size = { width: 1728, height: 2156 };
 
 /** A page longer than the receiver's paper would be shrunk again, or cut in two. */
 export function paperFor(recipientE164: string): Size {

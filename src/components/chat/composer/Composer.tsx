@@ -80,7 +80,7 @@ export function Composer({ draft }: { draft: Draft }): ReactNode {
   }
 
   function send(): void {
-    if (canSend) sendDraft(chat).then(() => stopTyping(chat), showFailure);
+    if (canSend) sendDraft(chat).catch(showFailure);
   }
 
   return (

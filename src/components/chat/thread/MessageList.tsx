@@ -1,15 +1,24 @@
 // ─── Component: a conversation, from its newest message backwards ────────────
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { useChat } from '../../../context/ChatContext';
 import { useFirstUnreadId } from '../../../hooks/chat/useFirstUnreadId';
 import { useMarkRead } from '../../../hooks/chat/useMarkRead';
 import { useReaders } from '../../../hooks/chat/useReaders';
+import { useThread } from '../../../hooks/chat/useThread';
 import { useTypists } from '../../../hooks/chat/useTypists';
-import type { LiveRows } from '../../../hooks/data/useLiveList';
+import { useSteadyRows } from '../../../hooks/data/useSteadyRows';
 import type { ThreadRow } from '../../../services/chat/thread';
 import { CORNER, LIFT, SPACE } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/usePalette';
@@ -20,14 +29,12 @@ import { ThreadStart } from './ThreadStart';
 import { TypingBubble } from '../../motion/whenLoaded';
 
 interface MessageListProps {
-  thread: LiveRows<ThreadRow>;
   selectedId: string | null;
   /** Must be stable. */
   onSelect(messageId: string): void;
 }
 
-const TYPING = 'typing';
-type Item = ThreadRow | typeof TYPING;
+type Item = ThreadRow | { id: 'typing'; typists: string[] };
 
 /** In screen heights. */
 const NEAR_NEWEST = 0.25;
@@ -44,53 +51,71 @@ const FIRST_STEPS = {
   team: 'Type @ to mention a person, or # to mention a team.',
 };
 
-function keyOf(item: Item): string {
-  return item === TYPING ? item : item.id;
+function keyOf({ id }: Item): string {
+  return id;
 }
 
-export function MessageList({ thread, selectedId, onSelect }: MessageListProps): ReactNode {
+/** The dots are never recycled into a message, which would have to be built afresh. */
+function typeOf(item: Item): string {
+  return 'typists' in item ? 'dots' : 'message';
+}
+
+export function MessageList({ selectedId, onSelect }: MessageListProps): ReactNode {
   const styles = useStyles();
   const { conversation } = useChat();
+  const thread = useThread();
+  const { hasMore, loadMore } = thread;
+  const rows = useSteadyRows(thread.rows);
   const list = useRef<FlashListRef<Item>>(null);
   const [atNewest, setAtNewest] = useState(true);
-  const typists = useTypists();
+  const typists = useTypists(rows);
   const readUpTo = useReaders()[0]?.readAt ?? 0;
-  const firstUnreadId = useFirstUnreadId(thread.rows);
+  const firstUnreadId = useFirstUnreadId(rows);
   useMarkRead(thread, atNewest);
 
-  const isTyping = typists.length > 0;
   const items = useMemo<Item[]>(
-    () => (isTyping ? [...thread.rows, TYPING] : thread.rows),
-    [thread.rows, isTyping],
+    () => (typists.length > 0 ? [...rows, { id: 'typing', typists }] : rows),
+    [rows, typists],
   );
 
-  const justQueuedId = thread.rows.at(-1)?.unsent?.id;
+  const justQueuedId = rows.at(-1)?.unsent?.id;
   useEffect(() => {
     if (justQueuedId) list.current?.scrollToEnd({ animated: false });
   }, [justQueuedId]);
 
   // The list's own onStartReached also fires as it opens, which would read a second page.
-  function followScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const screensAbove = contentOffset.y / layoutMeasurement.height;
-    const screensBelow = contentSize.height / layoutMeasurement.height - screensAbove - 1;
-    const leftNewest = screensBelow > NEAR_NEWEST;
-    setAtNewest(!leftNewest);
-    if (leftNewest && screensAbove < NEAR_OLDEST) thread.loadMore();
-  }
+  const followScroll = useCallback(
+    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+      const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+      const screensAbove = contentOffset.y / layoutMeasurement.height;
+      const screensBelow = contentSize.height / layoutMeasurement.height - screensAbove - 1;
+      const leftNewest = screensBelow > NEAR_NEWEST;
+      setAtNewest(!leftNewest);
+      if (leftNewest && screensAbove < NEAR_OLDEST) loadMore();
+    },
+    [loadMore],
+  );
 
-  function renderItem({ item }: { item: Item }): ReactElement {
-    if (item === TYPING) return <TypingBubble userIds={typists} />;
-    return (
-      <MessageRow
-        row={item}
-        read={item.sentAt <= readUpTo}
-        opensUnread={item.id === firstUnreadId}
-        selected={item.id === selectedId}
-        onSelect={onSelect}
-      />
-    );
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: Item }): ReactElement => {
+      if ('typists' in item) return <TypingBubble userIds={item.typists} />;
+      return (
+        <MessageRow
+          row={item}
+          read={item.sentAt <= readUpTo}
+          opensUnread={item.id === firstUnreadId}
+          selected={item.id === selectedId}
+          onSelect={onSelect}
+        />
+      );
+    },
+    [readUpTo, firstUnreadId, selectedId, onSelect],
+  );
+
+  const start = useMemo(
+    () => <ThreadStart hasMore={hasMore} onMore={loadMore} />,
+    [hasMore, loadMore],
+  );
 
   return (
     <View style={styles.fill}>
@@ -108,8 +133,9 @@ export function MessageList({ thread, selectedId, onSelect }: MessageListProps):
           ref={list}
           data={items}
           keyExtractor={keyOf}
+          getItemType={typeOf}
           renderItem={renderItem}
-          ListHeaderComponent={<ThreadStart hasMore={thread.hasMore} onMore={thread.loadMore} />}
+          ListHeaderComponent={start}
           maintainVisibleContentPosition={FROM_THE_NEWEST}
           onScroll={followScroll}
           keyboardShouldPersistTaps="handled"

@@ -2,7 +2,6 @@
 
 import { memo, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { memberName } from '../../../../domain/chat/conversations';
 import { useChat } from '../../../context/ChatContext';
@@ -93,27 +92,7 @@ function MessageRowContent({
   );
 }
 
-/** Every snapshot makes new row objects. A message's files never change, nor its mentions alone. */
-function appearanceOf({ row, read, opensUnread, selected }: MessageRowProps): unknown[] {
-  const { id, text, edited, sentAt, unsent, opensDay, opensRun, mentions } = row;
-  return [
-    id,
-    text,
-    mentions.length,
-    edited,
-    sentAt,
-    unsent,
-    opensDay,
-    opensRun,
-    read,
-    opensUnread,
-    selected,
-  ];
-}
-
-export const MessageRow = memo(MessageRowContent, (before, after) =>
-  shallow(appearanceOf(before), appearanceOf(after)),
-);
+export const MessageRow = memo(MessageRowContent);
 
 const useStyles = themedStyles(({ hairline }) => ({
   apart: { marginTop: SPACE.sm },
