@@ -18,6 +18,9 @@ const UNANSWERED: [causes: number[], reason: string][] = [
 /** Also what our own switch gives when it cannot fetch the pages. */
 const TEMPORARY_FAILURE = 41;
 
+/** The switch's `faxError` when it hung up without starting its modem. */
+export const PAGES_NOT_FETCHED = 'The pages could not be fetched';
+
 export function failedBecause(reason: string): FaxOutcome {
   return { status: 'failed', error: reason };
 }

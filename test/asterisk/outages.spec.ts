@@ -12,7 +12,7 @@ import { nextMessageFile, untilWrittenTo } from '../support/asterisk/spool';
 import { addToneGreeting } from '../support/callHandling';
 import { addDirectNumber } from '../support/company';
 import { pdfOf } from '../support/fax/documents';
-import { addFaxOffice, faxesListedFor, sendFax, settledFax } from '../support/fax/faxes';
+import { addFaxOffice, faxesListedFor, findFax, sendFax, settledFax } from '../support/fax/faxes';
 import { mailsTo } from '../support/mail';
 import { downloadAs, pitchOf } from '../support/media';
 import { addPushDevice } from '../support/push';
@@ -80,4 +80,18 @@ test('a voicemail and a fax outlast all three, and everything comes once', async
   expect(String(await downloadAs(sam, fax.mediaKey!))).toMatch(/^%PDF/);
   expect(await switchControl.keptEvents()).toEqual([]);
   expect(existsSync(recording)).toBe(false);
+});
+
+test('a fax that loses the store while it rings is dialled again later', async ({ trunk }) => {
+  const { robin, faxNumber } = await addFaxOffice();
+  const faxId = await sendFax(robin, faxNumber, { 'order.pdf': await pdfOf(1) });
+  const ringing = await trunk.nextCall(faxNumber);
+  await takeDown('media');
+  await ringing.answer().ended();
+  await expect.poll(() => findFax(robin, faxId)).toMatchObject({ status: 'queued' });
+
+  await bringBack('media');
+  await passMinute();
+  await (await trunk.nextCall(faxNumber)).answer().hearsSound();
+  expect(trunk.incoming).toHaveLength(2);
 });

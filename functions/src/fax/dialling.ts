@@ -6,6 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { serviceCallId } from '../../../domain/callFlow/services';
 import { faxPagesKey } from '../../../domain/fax/keys';
+import { isUnderWay } from '../../../domain/fax/outcome';
 import { COMPANIES } from '../../../domain/model/company';
 import { FAX_CALLS, faxesOf, type Fax, type FaxCall } from '../../../domain/model/fax';
 import { faxesOnTheLine } from '../../../domain/queries/fax';
@@ -85,6 +86,23 @@ export function releasePages(call: FaxCall, answeredAt: number): Promise<boolean
     if (state !== 'dialling' && state !== 'waiting') return false;
 
     move(transaction, call, { state: 'live', since: answeredAt });
+    return true;
+  });
+}
+
+/**
+ * For a store that went down while the call rang. False if it is up: the fault is then the
+ * switch's own, and more tries would only pester the recipient.
+ */
+export async function requeueIfStoreIsDown(call: FaxCall): Promise<boolean> {
+  if (await areServicesUp(call)) return false;
+
+  return database.runTransaction(async (transaction) => {
+    const fax = await findRow(faxesOf(call.fax.companyId), call.fax.id, transaction);
+    if (fax?.attemptId !== call.id || !isUnderWay(fax)) return false;
+
+    transaction.update(refTo(FAX_CALLS, call.id), { state: 'closed' });
+    queueAttempt(transaction, fax, call.ownE164);
     return true;
   });
 }

@@ -4,14 +4,14 @@ import { addressStrandedFax } from '../../../domain/callFlow/inbound/stranded';
 import { hangUp } from '../../../domain/callFlow/legs';
 import { readServiceCallId, type CallService } from '../../../domain/callFlow/services';
 import { faxPagesKey } from '../../../domain/fax/keys';
-import { outcomeOf } from '../../../domain/fax/outcome';
+import { outcomeOf, PAGES_NOT_FETCHED } from '../../../domain/fax/outcome';
 import { FAX_CALLS, type FaxCall } from '../../../domain/model/fax';
 import type { EventOf } from '../../../domain/switchContract/events';
 import { DocumentReader } from '../calls/store/documentReader';
 import { findRow } from '../core/database';
 import { logFailure } from '../core/log';
 import { urlForSwitch } from '../media/objectStore';
-import { releasePages } from './dialling';
+import { releasePages, requeueIfStoreIsDown } from './dialling';
 import { fileIncomingFax, openIncomingCall } from './receiving';
 import { reconcileFaxCalls } from './reconciling';
 import { settleAttempt } from './settling';
@@ -26,6 +26,11 @@ async function openStrandedCall(ending: EventOf<'ended'>): Promise<FaxCall | und
   if (!ending.strandedSince) return undefined;
   const address = await addressStrandedFax(new DocumentReader(), ending);
   return address && openIncomingCall(ending.legId, address);
+}
+
+async function endOutgoingCall(call: FaxCall, ending: EventOf<'ended'>): Promise<void> {
+  if (ending.faxError === PAGES_NOT_FETCHED && (await requeueIfStoreIsDown(call))) return;
+  await settleAttempt(call, outcomeOf(ending, call.mostPages));
 }
 
 export const faxCalls: CallService = {
@@ -52,7 +57,7 @@ export const faxCalls: CallService = {
 
     const call = (await callOf(event)) ?? (await openStrandedCall(event));
     if (call?.direction === 'in') await fileIncomingFax(call, event);
-    if (call?.direction === 'out') await settleAttempt(call, outcomeOf(event, call.mostPages));
+    if (call?.direction === 'out') await endOutgoingCall(call, event);
   },
 
   reconcile: reconcileFaxCalls,
