@@ -67,7 +67,7 @@ test('a call that is answered meanwhile is not announced as missed', async ({
   await caller.hears(TONES.middle);
   await caller.hangUp();
 
-  // The caller's ending comes first in this list, before the answer.
+  // The list is sorted by leg, which usually puts the caller's ending before the answer.
   await expect.poll(() => switchControl.keptEvents()).toHaveLength(3);
   await runScheduled('reconcileCalls');
   expect(await callLogOf(robin)).toMatchObject([{ direction: 'in' }]);
