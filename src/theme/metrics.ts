@@ -15,6 +15,9 @@ export const CORNER = { small: 10, control: 14, card: 18, sheet: 24, round: 999 
 
 export const TOUCH_TARGET = 44;
 
+/** What floats over a page starts this far down, clear of the bar and its buttons. */
+export const BELOW_BAR = 72;
+
 /** In a wide window the app keeps to one centred column. */
 export const COLUMN = { width: '100%', maxWidth: 620, alignSelf: 'center' } as const;
 

@@ -40,4 +40,7 @@ export const TEXT_STYLES = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** How far text follows the user's text size: what is read, and the bars and controls around it. */
+export const MOST_SCALE = { content: 2, frame: 1.3 } as const;
+
 export type TextKind = keyof typeof TEXT_STYLES;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { FillLayer } from '../ui/FillLayer';
 import { Words } from '../ui/Words';
 
@@ -11,7 +12,7 @@ export function DigitTile({ digit }: { digit: string }): ReactNode {
   return (
     <View style={styles.tile}>
       <FillLayer corner={CORNER.small} />
-      <Words kind="bar" tone="onFill" maxFontSizeMultiplier={1.4}>
+      <Words kind="bar" tone="onFill" maxFontSizeMultiplier={MOST_SCALE.frame}>
         {digit}
       </Words>
     </View>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { usePlayhead } from '../../hooks/audio/usePlayhead';
 import { seekClip } from '../../services/audio/playback';
+import { MOST_SCALE } from '../../theme/typography';
 import { durationText } from '../../utils/timeText';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
@@ -21,7 +22,12 @@ export function ClipPlayer({ clip, name }: PlayButtonProps): ReactNode {
         positionSec={positionSec}
         onSeek={(seconds) => seekClip(clip.mediaKey, seconds)}
       />
-      <Words kind="label" tone="quiet" style={styles.timeLeft}>
+      <Words
+        kind="label"
+        tone="quiet"
+        maxFontSizeMultiplier={MOST_SCALE.frame}
+        style={styles.timeLeft}
+      >
         {durationText(clip.durationSec - Math.floor(positionSec))}
       </Words>
     </Stack>

@@ -7,6 +7,7 @@ import type { Clip } from '../../../domain/model/audio';
 import { CORNER, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { durationText } from '../../utils/timeText';
+import { onKeys } from '../ui/onKeys';
 import { Waveform } from './Waveform';
 
 interface SeekBarProps {
@@ -15,7 +16,7 @@ interface SeekBarProps {
   onSeek(positionSec: number): void;
 }
 
-const SCREEN_READER_STEP_SEC = 5;
+const STEP_SEC = 5;
 const PLAYHEAD = 12;
 
 export function SeekBar({ clip, positionSec, onSeek }: SeekBarProps): ReactNode {
@@ -27,6 +28,7 @@ export function SeekBar({ clip, positionSec, onSeek }: SeekBarProps): ReactNode 
   const within = (seconds: number): number => Math.min(durationSec, Math.max(0, seconds));
   const touched = ({ nativeEvent }: GestureResponderEvent): number =>
     within((nativeEvent.locationX / width) * durationSec);
+  const step = (direction: 1 | -1): void => onSeek(within(positionSec + direction * STEP_SEC));
   const fraction = within(draggedToSec ?? positionSec) / Math.max(1, durationSec);
 
   return (
@@ -39,10 +41,18 @@ export function SeekBar({ clip, positionSec, onSeek }: SeekBarProps): ReactNode 
       aria-valuenow={Math.floor(positionSec)}
       aria-valuetext={`${durationText(positionSec)} of ${durationText(durationSec)}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-        onSeek(within(positionSec + direction * SCREEN_READER_STEP_SEC));
-      }}
+      onAccessibilityAction={({ nativeEvent }) =>
+        step(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      tabIndex={0}
+      {...onKeys({
+        ArrowLeft: () => step(-1),
+        ArrowDown: () => step(-1),
+        ArrowRight: () => step(1),
+        ArrowUp: () => step(1),
+        Home: () => onSeek(0),
+        End: () => onSeek(durationSec),
+      })}
       onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}

@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { BELOW_BAR, CORNER, LIFT, SPACE } from '../../theme/metrics';
 import { NAVY } from '../../theme/palettes';
 import { PaletteOverride } from '../../theme/usePalette';
 import { Tap } from '../ui/Tap';
@@ -26,8 +26,7 @@ export interface FloatingCardProps {
 
 const WIDTH = 116;
 const HEIGHT = 164;
-/** It starts below a page's bar, and never settles on the tab bar. */
-const BAR_HEIGHT = 72;
+/** It never settles on the tab bar. */
 const TAB_BAR_HEIGHT = 92;
 const DRAG_AFTER = 8;
 
@@ -39,7 +38,7 @@ export function FloatingCard({ label, open, end, children }: FloatingCardProps):
 
   // From 0 at the left to 1 at the right, so that it keeps its side when the window is resized.
   const across = useSharedValue(1);
-  const down = useSharedValue(top + BAR_HEIGHT);
+  const down = useSharedValue(top + BELOW_BAR);
   const position = useAnimatedStyle(() => ({
     transform: [
       { translateX: across.get() * span },

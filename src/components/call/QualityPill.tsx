@@ -6,6 +6,7 @@ import type { LinkQuality } from '../../services/calling/machine/call';
 import type { IconName } from '../../theme/iconName';
 import { CORNER, SPACE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
+import { MOST_SCALE } from '../../theme/typography';
 import { themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
 import { Stack } from '../ui/Stack';
@@ -27,7 +28,7 @@ export function QualityPill({ link }: { link: Link }): ReactNode {
   return (
     <Stack across gap="sm" role="status" aria-live="polite" style={styles.pill}>
       <Glyph name={icon} tone={tone} size={15} />
-      <Words kind="label" tone={tone} maxFontSizeMultiplier={1.3}>
+      <Words kind="label" tone={tone} maxFontSizeMultiplier={MOST_SCALE.frame}>
         {text}
       </Words>
     </Stack>

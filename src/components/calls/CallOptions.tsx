@@ -10,6 +10,7 @@ import { useAction } from '../../hooks/data/useAction';
 import { callModeOf, chooseCallMode } from '../../services/calling/verifiedMobile';
 import { useIsOnline } from '../../stores/networkStore';
 import { CORNER, SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
 import { Stack } from '../ui/Stack';
@@ -41,10 +42,10 @@ function CallerIdPicker(): ReactNode {
         style={styles.picker}
       >
         <View style={styles.pickerWords}>
-          <Words kind="tag" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Words kind="tag" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={MOST_SCALE.frame}>
             Caller ID
           </Words>
-          <Words kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Words kind="strong" numberOfLines={1} maxFontSizeMultiplier={MOST_SCALE.frame}>
             {shown}
           </Words>
         </View>
@@ -74,7 +75,7 @@ function ModeToggle(): ReactNode {
             style={[styles.mode, mode === current && styles.chosenMode]}
           >
             <Glyph name={icon} tone={tone} size={16} />
-            <Words kind="tag" tone={tone} maxFontSizeMultiplier={1.3}>
+            <Words kind="tag" tone={tone} maxFontSizeMultiplier={MOST_SCALE.frame}>
               {label}
             </Words>
           </Tap>

@@ -7,6 +7,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useCallStore } from '../../stores/callStore';
 import { useIsOnline } from '../../stores/networkStore';
 import { CORNER, SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
 import { Stack } from '../ui/Stack';
@@ -37,10 +38,10 @@ export function LineBadge(): ReactNode {
     <Stack across gap="sm" accessible role="status" aria-live="polite" style={styles.badge}>
       <Glyph name={icon} tone={tone} size={22} />
       <View>
-        <Words kind="label" maxFontSizeMultiplier={1.3}>
+        <Words kind="label" maxFontSizeMultiplier={MOST_SCALE.frame}>
           Ext. {extension?.number}
         </Words>
-        <Words kind="tag" tone={tone} maxFontSizeMultiplier={1.3}>
+        <Words kind="tag" tone={tone} maxFontSizeMultiplier={MOST_SCALE.frame}>
           {text}
         </Words>
       </View>

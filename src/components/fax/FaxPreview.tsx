@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { LEAST_ZOOM, MOST_ZOOM } from '../../../pdfViewer/messages';
 import { usePdfViewer } from '../../hooks/fax/usePdfViewer';
 import { CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { themedStyles } from '../../theme/usePalette';
 import { Pending } from '../list/Pending';
 import { GlyphButton } from '../ui/GlyphButton';
@@ -40,7 +41,7 @@ export function FaxPreview({ mediaKey, pages, expanded, onExpand }: FaxPreviewPr
         </View>
       ) : (
         <Stack across gap="hair" style={styles.tools}>
-          <Words kind="label" maxFontSizeMultiplier={1.3} style={styles.place}>
+          <Words kind="label" maxFontSizeMultiplier={MOST_SCALE.frame} style={styles.place}>
             {`Page ${page} of ${pages}`}
           </Words>
           <GlyphButton

@@ -2,6 +2,7 @@
 
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
@@ -25,7 +26,7 @@ export function MomentField<Values extends FieldValues, Valid>({
   return (
     <Labelled label={label} hint={hint} error={fieldState.error?.message}>
       <Stack across gap="sm">
-        <Stack grow>
+        <View style={styles.input}>
           <MomentInput
             label={label}
             mode={mode}
@@ -33,7 +34,7 @@ export function MomentField<Values extends FieldValues, Valid>({
             onChange={(value) => field.onChange(optional ? value : (value ?? ''))}
             invalid={fieldState.invalid}
           />
-        </Stack>
+        </View>
         {optional && field.value !== null && (
           <RoundButton icon="close" label="Clear" onPress={() => field.onChange(null)} />
         )}
@@ -41,3 +42,6 @@ export function MomentField<Values extends FieldValues, Valid>({
     </Labelled>
   );
 }
+
+// It keeps its own width, so that two side by side wrap before either is cut off.
+const styles = StyleSheet.create({ input: { flexGrow: 1, flexShrink: 1 } });

@@ -3,9 +3,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FACE } from '../../theme/typography';
 import { usePalette } from '../../theme/usePalette';
-import { useFieldStyles } from './fieldStyles';
+import { TYPED_TEXT, useFieldStyles } from './fieldStyles';
 import type { MomentPickerProps } from './momentPicker';
 
 export function MomentInput({
@@ -25,13 +24,15 @@ export function MomentInput({
         value={value ?? ''}
         onChange={({ target }) => onChange(target.value || null)}
         style={{
-          width: '100%',
+          flexGrow: 1,
           minHeight: 30,
+          padding: 0,
           border: 0,
           background: 'none',
           color: ink,
           colorScheme: isDark ? 'dark' : 'light',
-          font: `16px ${FACE.regular}`,
+          fontFamily: TYPED_TEXT.fontFamily,
+          fontSize: TYPED_TEXT.fontSize,
         }}
       />
     </View>

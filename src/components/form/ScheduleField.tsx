@@ -49,10 +49,10 @@ export function ScheduleField<Values extends FieldValues, Valid>({
         </Stack>
       </Labelled>
       <Stack across style={styles.times}>
-        <Stack grow>
+        <Stack style={styles.time}>
           <MomentField control={control} name={part('start')} mode="time" label="From" />
         </Stack>
-        <Stack grow>
+        <Stack style={styles.time}>
           <MomentField control={control} name={part('end')} mode="time" label="Until" />
         </Stack>
       </Stack>
@@ -68,5 +68,6 @@ export function ScheduleField<Values extends FieldValues, Valid>({
 const styles = StyleSheet.create({
   days: { flexWrap: 'wrap' },
   day: { paddingHorizontal: 0 },
-  times: { alignItems: 'flex-start' },
+  times: { flexWrap: 'wrap', alignItems: 'flex-start' },
+  time: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import type { IconName } from '../../theme/iconName';
+import { MOST_SCALE } from '../../theme/typography';
 import { usePalette } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
 import { useFieldStyles } from './fieldStyles';
@@ -31,6 +32,7 @@ export function TextBox({
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {icon && <Glyph name={icon} tone="quiet" size={18} />}
       <TextInput
+        maxFontSizeMultiplier={MOST_SCALE.content}
         placeholderTextColor={palette.quiet}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         {...input}

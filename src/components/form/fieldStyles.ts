@@ -1,8 +1,12 @@
 // ─── Form: the look that all fields share ────────────────────────────────────
 
 import { CORNER, SPACE } from '../../theme/metrics';
-import { FACE } from '../../theme/typography';
+import { scalable } from '../../theme/textScale';
+import { FACE, MOST_SCALE } from '../../theme/typography';
 import { themedStyles } from '../../theme/usePalette';
+
+// Any smaller, and a phone's browser zooms in on focus.
+export const TYPED_TEXT = scalable({ fontFamily: FACE.regular, fontSize: 16 }, MOST_SCALE.content);
 
 export const useFieldStyles = themedStyles((palette) => ({
   box: {
@@ -19,16 +23,14 @@ export const useFieldStyles = themedStyles((palette) => ({
   focused: { borderColor: palette.accent, boxShadow: `0px 0px 0px 1px ${palette.accent}` },
   invalid: { borderColor: palette.danger },
   opener: { paddingRight: SPACE.md, paddingVertical: SPACE.sm },
-  shown: { flex: 1 },
+  shown: { flexGrow: 1, flexShrink: 1 },
   input: {
     flex: 1,
     minWidth: 0,
     paddingVertical: SPACE.md,
     paddingRight: SPACE.md,
     color: palette.ink,
-    fontFamily: FACE.regular,
-    // Any smaller, and a phone's browser zooms in on focus.
-    fontSize: 16,
+    ...TYPED_TEXT,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

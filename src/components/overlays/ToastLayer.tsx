@@ -7,7 +7,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToastStore, type Toast } from '../../stores/toastStore';
-import { COLUMN, CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { BELOW_BAR, COLUMN, CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { themedStyles } from '../../theme/usePalette';
 import { Button } from '../ui/Button';
 import { FillLayer } from '../ui/FillLayer';
@@ -24,7 +25,7 @@ const swipeOrTapAway = Gesture.Race(swipeAway, tapAway);
 
 function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
   const styles = useStyles();
-  const offset = useSharedValue(-160);
+  const offset = useSharedValue(-BELOW_BAR);
   const entrance = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
@@ -50,11 +51,16 @@ function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
           <Glyph name={icon} tone="onFill" />
         </Stack>
         <Stack grow gap="hair">
-          <Words kind="strong" numberOfLines={2}>
+          <Words kind="strong" numberOfLines={2} maxFontSizeMultiplier={MOST_SCALE.frame}>
             {title}
           </Words>
           {detail !== undefined && (
-            <Words kind="hint" tone="quiet" numberOfLines={4}>
+            <Words
+              kind="hint"
+              tone="quiet"
+              numberOfLines={4}
+              maxFontSizeMultiplier={MOST_SCALE.frame}
+            >
               {detail}
             </Words>
           )}
@@ -70,7 +76,9 @@ export function ToastLayer(): ReactNode {
   const { top } = useSafeAreaInsets();
   const { toast, serial } = useToastStore();
   return (
-    <View style={[styles.layer, { top }]}>{toast && <ToastCard key={serial} {...toast} />}</View>
+    <View style={[styles.layer, { top: top + BELOW_BAR }]}>
+      {toast && <ToastCard key={serial} {...toast} />}
+    </View>
   );
 }
 
@@ -86,13 +94,12 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    marginTop: SPACE.sm,
     padding: SPACE.row,
     borderRadius: CORNER.sheet,
     backgroundColor: palette.raised,
     boxShadow: LIFT.glow,
   },
-  // A bare confirmation lies over the header, whose buttons must still answer.
+  // What lies under a bare confirmation must still answer.
   seeThrough: { pointerEvents: 'none' },
   disc: { width: 40, height: 40 },
 }));

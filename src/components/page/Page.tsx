@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
 import { Gutters } from '../ui/Gutters';
@@ -41,11 +42,23 @@ export function Page({
           <Glyph name="chevron-back" size={26} />
         </Tap>
         <Stack grow gap="hair">
-          <Words kind="bar" role="heading" centred numberOfLines={1}>
+          <Words
+            kind="bar"
+            role="heading"
+            centred
+            numberOfLines={2}
+            maxFontSizeMultiplier={MOST_SCALE.frame}
+          >
             {title}
           </Words>
           {subtitle !== undefined && (
-            <Words kind="caption" tone="quiet" centred numberOfLines={1}>
+            <Words
+              kind="caption"
+              tone="quiet"
+              centred
+              numberOfLines={1}
+              maxFontSizeMultiplier={MOST_SCALE.frame}
+            >
               {subtitle}
             </Words>
           )}

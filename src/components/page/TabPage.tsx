@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { OfflineBar } from './OfflineBar';
@@ -26,7 +27,7 @@ export function TabPage({ title, actions, controls, children }: TabPageProps): R
           kind="title"
           role="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MOST_SCALE.frame}
           style={styles.title}
         >
           {title}

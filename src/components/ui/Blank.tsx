@@ -1,10 +1,11 @@
 // ─── UI: the frame of every empty, loading and error state ───────────────────
 
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import type { IconName } from '../../theme/iconName';
 import { SPACE } from '../../theme/metrics';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from './Button';
 import { GlyphTile } from './GlyphTile';
@@ -20,17 +21,24 @@ export interface BlankProps {
 }
 
 export function Blank({ icon, title, hint, action }: BlankProps): ReactNode {
+  const cramped = useIsCramped();
   return (
-    <Stack centred style={styles.frame}>
-      <GlyphTile name={icon} size={72} />
-      <Words kind="bar" centred>
-        {title}
-      </Words>
-      <Words tone="quiet" centred>
-        {hint}
-      </Words>
-      {action && <Button label={action.label} onPress={action.run} style={styles.action} />}
-    </Stack>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      style={styles.asNeeded}
+    >
+      <Stack centred style={[styles.frame, cramped && styles.tight]}>
+        {!cramped && <GlyphTile name={icon} size={72} />}
+        <Words kind="bar" centred>
+          {title}
+        </Words>
+        <Words tone="quiet" centred>
+          {hint}
+        </Words>
+        {action && <Button label={action.label} onPress={action.run} style={styles.action} />}
+      </Stack>
+    </ScrollView>
   );
 }
 
@@ -43,6 +51,8 @@ export function Waiting(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  asNeeded: { flexGrow: 0 },
   frame: { paddingHorizontal: SPACE.xl, paddingVertical: 56 },
+  tight: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.lg },
   action: { marginTop: SPACE.xs, paddingHorizontal: SPACE.xl },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CORNER } from '../../theme/metrics';
 import { FILLS, type Fill } from '../../theme/palettes';
+import { MOST_SCALE } from '../../theme/typography';
 import { Words } from './Words';
 
 interface CountBadgeProps {
@@ -23,7 +24,7 @@ export function CountBadge({ count, fill = 'danger', style }: CountBadgeProps): 
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: FILLS[fill][0] }, style]}>
-      <Words kind="tag" tone="onFill" maxFontSizeMultiplier={1.3}>
+      <Words kind="tag" tone="onFill" maxFontSizeMultiplier={MOST_SCALE.frame}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Words>
     </View>

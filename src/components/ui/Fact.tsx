@@ -3,12 +3,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACE } from '../../theme/metrics';
 import { Stack } from './Stack';
 import { Words } from './Words';
 
 export function Fact({ name, value }: { name: string; value: string }): ReactNode {
   return (
-    <Stack across accessible>
+    <Stack across accessible style={styles.line}>
       <Words kind="hint" tone="quiet">
         {name}
       </Words>
@@ -19,4 +20,8 @@ export function Fact({ name, value }: { name: string; value: string }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  // A value too long to sit beside its name goes under it.
+  line: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.hair },
+  value: { flexShrink: 1 },
+});

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { IconName } from '../../theme/iconName';
 import { CORNER, SPACE } from '../../theme/metrics';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { themedStyles } from '../../theme/usePalette';
 import { Button } from './Button';
 import { Glyph } from './Glyph';
@@ -31,20 +32,26 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const cramped = useIsCramped();
   return (
     <Stack
-      across
-      gap="row"
+      across={!cramped}
+      gap={cramped ? 'hair' : 'row'}
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={styles.strip}
     >
-      <Glyph name={icon} tone={tone} />
+      {!cramped && <Glyph name={icon} tone={tone} />}
       <Words kind="hint" tone={tone === 'accent' ? 'ink' : tone} style={styles.text}>
         {text}
       </Words>
       {action && (
-        <Button look="link" label={action.label} onPress={action.run} style={styles.action} />
+        <Button
+          look="link"
+          label={action.label}
+          onPress={action.run}
+          style={cramped ? styles.actionBelow : styles.action}
+        />
       )}
     </Stack>
   );
@@ -58,6 +65,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.fieldFill,
   },
-  text: { flex: 1, paddingVertical: SPACE.row },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.row },
   action: { maxWidth: '40%', paddingHorizontal: 0 },
+  actionBelow: { alignSelf: 'flex-end', marginTop: -SPACE.md, paddingHorizontal: 0 },
 }));

@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 
 import { CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { CountBadge, labelWithCount } from './CountBadge';
 import { FillLayer } from './FillLayer';
@@ -24,7 +25,7 @@ export function Pill({ label, chosen, count = 0, style, ...tap }: PillProps): Re
       style={[styles.pill, chosen ? styles.chosen : styles.resting, style]}
     >
       {chosen && <FillLayer corner={CORNER.round} />}
-      <Words kind="label" tone={chosen ? 'onFill' : 'ink'} maxFontSizeMultiplier={1.4}>
+      <Words kind="label" tone={chosen ? 'onFill' : 'ink'} maxFontSizeMultiplier={MOST_SCALE.frame}>
         {label}
       </Words>
       <CountBadge count={count} />

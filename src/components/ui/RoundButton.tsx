@@ -6,6 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { IconName } from '../../theme/iconName';
 import { CORNER, LIFT, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import type { Fill, Tone } from '../../theme/palettes';
+import { MOST_SCALE } from '../../theme/typography';
 import { bevelOf, themedStyles, usePalette } from '../../theme/usePalette';
 import { FillLayer } from './FillLayer';
 import { Glyph } from './Glyph';
@@ -61,7 +62,7 @@ export function RoundButton({
         )}
       </View>
       {captioned && (
-        <Words kind="label" centred>
+        <Words kind="label" centred maxFontSizeMultiplier={MOST_SCALE.frame}>
           {label}
         </Words>
       )}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { IconName } from '../../theme/iconName';
 import { CORNER, SPACE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { GlyphTile } from './GlyphTile';
 import { Stack } from './Stack';
@@ -37,11 +38,13 @@ export function Row({
   ...tap
 }: RowProps): ReactNode {
   const styles = useStyles();
+  const cramped = useIsCramped();
   const content = (
     <>
-      {icon ? <GlyphTile name={icon} tone={tone} /> : leading}
+      {icon && !cramped && <GlyphTile name={icon} tone={tone} />}
+      {leading}
       <Stack grow gap="hair">
-        <Words kind="strong" tone={tone} numberOfLines={2}>
+        <Words kind="strong" tone={tone} numberOfLines={cramped ? 4 : 3}>
           {title}
         </Words>
         {typeof detail === 'string' ? (

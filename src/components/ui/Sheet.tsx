@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCovered } from '../../stores/coverStore';
 import { useQuestionStore } from '../../stores/questionStore';
 import { COLUMN, CORNER, SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { PaletteOverride, themedStyles, usePalette } from '../../theme/usePalette';
 import { RoundButton } from './RoundButton';
 import { Stack } from './Stack';
@@ -57,7 +58,14 @@ export function Sheet({ open, title, onClose, onGone, tall, children }: SheetPro
         >
           <View style={styles.handle} />
           <Stack across style={styles.bar}>
-            <Words kind="bar" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
+            <Words
+              kind="bar"
+              role="heading"
+              aria-level={2}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MOST_SCALE.frame}
+              style={styles.title}
+            >
               {title}
             </Words>
             <RoundButton icon="close" label="Close" onPress={onClose} />

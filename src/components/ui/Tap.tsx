@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { TOUCH_TARGET } from '../../theme/metrics';
+import { onKeys } from './onKeys';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -17,16 +18,20 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 export function Tap({ style, onPress, ...pressable }: TapProps): ReactNode {
+  const { role = 'button', disabled } = pressable;
+  // In a browser, Space presses nothing but a button by itself.
+  const spaceBar = onPress && role !== 'button' && !disabled && onKeys({ ' ': onPress });
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...spaceBar}
       {...pressable}
       onPress={onPress && (() => onPress())}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        pressable.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
     />
   );

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { Tone } from '../../theme/palettes';
-import { TEXT_STYLES, type TextKind } from '../../theme/typography';
+import { scalable } from '../../theme/textScale';
+import { MOST_SCALE, TEXT_STYLES, type TextKind } from '../../theme/typography';
 import { usePalette } from '../../theme/usePalette';
 
 interface WordsProps extends TextProps {
@@ -17,15 +18,23 @@ export function Words({
   kind = 'body',
   tone = 'ink',
   centred,
+  maxFontSizeMultiplier,
   style,
   ...text
 }: WordsProps): ReactNode {
   const color = usePalette()[tone];
+  const mostScale = maxFontSizeMultiplier ?? MOST_SCALE.content;
+  const type = TEXT_STYLES[kind];
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostScale}
       {...text}
-      style={[TEXT_STYLES[kind], { color }, centred && { textAlign: 'center' }, style]}
+      style={[
+        text.allowFontScaling === false ? type : scalable(type, mostScale),
+        { color },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }

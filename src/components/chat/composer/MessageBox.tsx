@@ -4,6 +4,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { CORNER, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
+import { MOST_SCALE } from '../../../theme/typography';
 import { usePalette } from '../../../theme/usePalette';
 import { useFieldStyles } from '../../form/fieldStyles';
 import { platformInput } from './platformInput';
@@ -31,6 +32,7 @@ export function MessageBox({ onChange, onCursor, onSend, ...input }: MessageBoxP
         multiline
         aria-label="Message"
         placeholder="Message"
+        maxFontSizeMultiplier={MOST_SCALE.content}
         placeholderTextColor={quiet}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         onChangeText={onChange}

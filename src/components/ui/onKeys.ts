@@ -1,0 +1,7 @@
+// ─── Component: a phone works controls without key handlers ──────────────────
+
+import type { ViewProps } from 'react-native';
+
+export function onKeys(_actions: Record<string, () => void>): ViewProps {
+  return {};
+}

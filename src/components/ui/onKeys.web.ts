@@ -1,0 +1,15 @@
+// ─── Component: props that make a control answer keys ────────────────────────
+
+import type { KeyboardEvent } from 'react';
+import type { ViewProps } from 'react-native';
+
+/** The actions are named as `KeyboardEvent.key` names their keys. */
+export function onKeys(actions: Record<string, () => void>): ViewProps {
+  function onKeyDown(event: KeyboardEvent): void {
+    const action = actions[event.key];
+    if (!action) return;
+    event.preventDefault();
+    action();
+  }
+  return { onKeyDown } as ViewProps;
+}
