@@ -1,0 +1,47 @@
+// ─── Tour: the dialpad, a call, Recent and contacts ──────────────────────────
+
+import { seed as seedCalls } from '../../../../dev/seed/areas/calls';
+import { TEST_NUMBERS } from '../../../../dev/testNumbers';
+import { button, expect, field } from '../../../support/app';
+import { callLogOf } from '../../../support/callRecords';
+import { callScreen, dial } from '../../../support/phoneApp';
+import type { Area } from '../guide';
+import { NAMES } from '../wordyCompany';
+
+export const calls: Area<{ callLogId: string }> = {
+  async seed(sample) {
+    await seedCalls(sample);
+    const log = await callLogOf(sample.staff.amara);
+    return { callLogId: log.find(({ direction }) => direction === 'in')!.id };
+  },
+
+  stops: {
+    async Calls({ page, openTab, see, sheet, press, segment }) {
+      await openTab('Ready for calls');
+      await sheet(/^Caller ID/, 'The number people see');
+      await field(page, 'Number to call').fill('77');
+      await see(NAMES.priya);
+
+      await dial(page, TEST_NUMBERS.tone.e164);
+      await see(page.getByRole('timer'));
+      await sheet('Keypad', 'Keypad');
+      await sheet('Transfer', 'Transfer the call');
+      await sheet('More', 'This call');
+      await press('Minimise', page.getByRole('region', { name: 'Minimised call' }));
+      await button(page, 'Hang up').click();
+      await expect(button(page, 'Hang up')).toBeHidden();
+
+      await dial(page, TEST_NUMBERS.busy.e164);
+      await see('Line busy');
+      await button(page, 'Close').click();
+      await expect(callScreen(page)).toBeHidden();
+      await segment('Recent', 'Marlowe Joinery');
+    },
+    CallDetail: ({ open }, call) => open('How it was handled', call),
+    async Contacts({ openTab, sheet, segment }) {
+      await openTab(NAMES.idris);
+      await sheet(/^Idris/, NAMES.idris);
+      await segment('Device contacts', 'no address book');
+    },
+  },
+};

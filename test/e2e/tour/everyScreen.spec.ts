@@ -1,0 +1,48 @@
+// ─── Tour: every screen and sheet, small and with large text ─────────────────
+
+import { ADMIN_ROUTES } from '../../../src/navigation/routeTable';
+import { expect, signIn, test } from '../../support/app';
+import { addCompany, addPerson } from '../../support/company';
+import { adminCalls } from './areas/adminCalls';
+import { adminCompany } from './areas/adminCompany';
+import { calls } from './areas/calls';
+import { chat } from './areas/chat';
+import { meetings } from './areas/meetings';
+import { messages } from './areas/messages';
+import { settings } from './areas/settings';
+import { guideTo, type Area } from './guide';
+import { addWordyCompany } from './wordyCompany';
+
+const AREAS = { calls, messages, chat, meetings, settings, adminCompany, adminCalls };
+
+test('the tour stops at every route', () => {
+  const stops = Object.values(AREAS).flatMap((area) => Object.keys(area.stops));
+  expect(Object.keys(ADMIN_ROUTES).filter((route) => !stops.includes(route))).toEqual([]);
+});
+
+for (const [name, { seed, stops }] of Object.entries(AREAS) as [string, Area][]) {
+  test(`${name}: each screen is accessible and fits`, async ({ openApp }) => {
+    test.slow();
+    const company = await addWordyCompany();
+    const seeded = await seed(company);
+    const page = await openApp(company.staff.amara);
+    for (const [stop, visit] of Object.entries(stops)) {
+      await test.step(stop, () => visit(guideTo(page, stop), seeded));
+    }
+  });
+}
+
+test('welcome: each screen is accessible and fits', async ({ newDevice }) => {
+  const newcomer = await addPerson(await addCompany());
+  const { page, see, press } = guideTo(await newDevice(), 'Welcome');
+
+  await page.goto('/password?code=unused');
+  await see('Choose a password');
+  await press('Back to sign in', 'Your business line');
+  await press('Use company sign-in', 'own sign-in page');
+  await page.goto('/');
+  await press('Forgot your password?', 'Reset your password');
+  await page.goto('/');
+  await signIn(page, newcomer);
+  await see('Ask your admin');
+});
