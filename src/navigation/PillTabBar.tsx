@@ -81,7 +81,8 @@ const useStyles = themedStyles((palette) => ({
     padding: SPACE.sm,
     borderRadius: 34,
   },
-  tab: { flex: 1, alignItems: 'center', gap: SPACE.hair },
+  // Each starts from its label's width, so that five labels stay apart on a small phone.
+  tab: { flexGrow: 1, alignItems: 'center', gap: SPACE.hair },
   tile: {
     width: 46,
     height: 36,

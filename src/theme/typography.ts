@@ -44,3 +44,10 @@ export const TEXT_STYLES = {
 export const MOST_SCALE = { content: 2, frame: 1.3 } as const;
 
 export type TextKind = keyof typeof TEXT_STYLES;
+
+const LARGEST_SIZE = 34;
+
+/** Type that is large already grows less, so that a name or a number still fits on its line. */
+export function mostScaleOf(kind: TextKind): number {
+  return Math.min(MOST_SCALE.content, LARGEST_SIZE / TEXT_STYLES[kind].fontSize);
+}

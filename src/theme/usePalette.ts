@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
 
 import { useAppearanceStore } from '../stores/appearanceStore';
+import { LIFT } from './metrics';
 import { DAY, MIDNIGHT, type Palette } from './palettes';
 
 /** Call and meeting screens set NAVY here, and every shared part inside them follows. */
@@ -41,4 +42,9 @@ export function bevelOf({ bevel, glass }: Palette): ViewStyle {
     borderBottomColor: bevel.bottom,
     borderRightColor: bevel.right,
   };
+}
+
+/** An opaque surface over a page. In the dark its shadow is lost, and its rim shows its edge. */
+export function raisedOf({ raised, hairline }: Palette): ViewStyle {
+  return { backgroundColor: raised, borderWidth: 1, borderColor: hairline, boxShadow: LIFT.card };
 }

@@ -11,6 +11,7 @@ import { callModeOf, chooseCallMode } from '../../services/calling/verifiedMobil
 import { useCallStore } from '../../stores/callStore';
 import { useIsOnline } from '../../stores/networkStore';
 import { CORNER, SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
 import { Monogram } from '../ui/Monogram';
@@ -49,10 +50,15 @@ function Suggestions({ typed, onDial }: DialHelpProps): ReactNode {
         >
           <Monogram name={name} size={32} />
           <Stack style={styles.words}>
-            <Words kind="label" numberOfLines={1}>
+            <Words kind="label" numberOfLines={1} maxFontSizeMultiplier={MOST_SCALE.frame}>
               {name}
             </Words>
-            <Words kind="caption" tone="quiet" numberOfLines={1}>
+            <Words
+              kind="caption"
+              tone="quiet"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MOST_SCALE.frame}
+            >
               {detail}
             </Words>
           </Stack>
@@ -91,5 +97,5 @@ const useStyles = themedStyles((palette) => ({
     paddingRight: SPACE.md,
     borderRadius: CORNER.round,
   },
-  words: { gap: 0, maxWidth: 160 },
+  words: { rowGap: 0, maxWidth: 160 },
 }));

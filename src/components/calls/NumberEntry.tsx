@@ -6,6 +6,7 @@ import MaskInput from 'react-native-mask-input';
 
 import { useAccount } from '../../context/AccountContext';
 import { TOUCH_TARGET } from '../../theme/metrics';
+import { scalable } from '../../theme/textScale';
 import { FACE } from '../../theme/typography';
 import { usePalette } from '../../theme/usePalette';
 import { dialMask } from '../../utils/dialMask';
@@ -17,6 +18,7 @@ interface NumberEntryProps {
 }
 
 const LONGEST_IN_LARGE_TYPE = 13;
+const MOST_NUMBER_SCALE = 1.2;
 
 export function NumberEntry({ value, onChange, onSubmit }: NumberEntryProps): ReactNode {
   const { country } = useAccount().company;
@@ -34,7 +36,7 @@ export function NumberEntry({ value, onChange, onSubmit }: NumberEntryProps): Re
       onSubmitEditing={onSubmit}
       inputMode="none"
       autoCorrect={false}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={MOST_NUMBER_SCALE}
       style={[styles.entry, { color: ink }, isLarge && styles.large]}
     />
   );
@@ -47,8 +49,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
     fontFamily: FACE.regular,
-    fontSize: 20,
+    ...scalable({ fontSize: 20 }, MOST_NUMBER_SCALE),
     textAlign: 'center',
   },
-  large: { fontSize: 32 },
+  large: scalable({ fontSize: 32 }, MOST_NUMBER_SCALE),
 });

@@ -23,6 +23,7 @@ export function ConversationPage(content: Pick<PageProps, 'footer' | 'children'>
   return (
     <Page
       {...content}
+      crowded
       title={title}
       subtitle={
         isTeam

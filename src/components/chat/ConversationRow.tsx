@@ -9,6 +9,7 @@ import type { ConversationSummary } from '../../hooks/chat/useConversationRows';
 import { useDraft } from '../../hooks/chat/useDraft';
 import { contentOf } from '../../services/chat/unsent';
 import type { Draft } from '../../stores/draftStore';
+import { MOST_SCALE } from '../../theme/typography';
 import { briefMomentText } from '../../utils/timeText';
 import { CountBadge, labelWithCount } from '../ui/CountBadge';
 import { Glyph } from '../ui/Glyph';
@@ -50,7 +51,7 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
       }
       trailing={
         <Stack gap="xs" style={styles.end}>
-          <Words kind="caption" tone="quiet">
+          <Words kind="caption" tone="quiet" maxFontSizeMultiplier={MOST_SCALE.frame}>
             {when}
           </Words>
           <Stack across gap="xs" style={styles.marks}>

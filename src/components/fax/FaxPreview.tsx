@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { LEAST_ZOOM, MOST_ZOOM } from '../../../pdfViewer/messages';
 import { usePdfViewer } from '../../hooks/fax/usePdfViewer';
-import { CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { CORNER, SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
-import { themedStyles } from '../../theme/usePalette';
+import { raisedOf, themedStyles } from '../../theme/usePalette';
 import { Pending } from '../list/Pending';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Stack } from '../ui/Stack';
@@ -67,17 +67,14 @@ export function FaxPreview({ mediaKey, pages, expanded, onExpand }: FaxPreviewPr
   );
 }
 
-const useStyles = themedStyles(({ raised, hairline }) => ({
+const useStyles = themedStyles((palette) => ({
   tools: {
+    ...raisedOf(palette),
     position: 'absolute',
     bottom: SPACE.md,
     alignSelf: 'center',
     paddingRight: SPACE.xs,
     borderRadius: CORNER.round,
-    borderWidth: 1,
-    borderColor: hairline,
-    backgroundColor: raised,
-    boxShadow: LIFT.card,
   },
   place: { paddingLeft: SPACE.gutter, paddingRight: SPACE.xs },
 }));

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
+import { MOST_SCALE } from '../../theme/typography';
 import { countText } from '../../utils/countText';
 import { briefMomentText } from '../../utils/timeText';
 import { GlyphTile } from '../ui/GlyphTile';
@@ -36,11 +37,11 @@ export function FaxRow({ fax }: { fax: ShownFax }): ReactNode {
       }
       trailing={
         <Stack gap="xs" style={styles.end}>
-          <Words kind="caption" tone="quiet">
+          <Words kind="caption" tone="quiet" maxFontSizeMultiplier={MOST_SCALE.frame}>
             {briefMomentText(fax.createdAt)}
           </Words>
           {!fax.read && (
-            <Words kind="label" tone="accent">
+            <Words kind="label" tone="accent" maxFontSizeMultiplier={MOST_SCALE.frame}>
               New
             </Words>
           )}

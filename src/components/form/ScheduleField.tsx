@@ -5,12 +5,15 @@ import { useController, useWatch, type FieldPath, type FieldValues } from 'react
 import { StyleSheet } from 'react-native';
 
 import type { Schedule } from '../../../domain/schemas/fields';
+import { SPACE } from '../../theme/metrics';
 import { DAY_NAMES, scheduleText } from '../../utils/scheduleText';
 import { Pill } from '../ui/Pill';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { Labelled, type Binding } from './Labelled';
 import { MomentField } from './MomentField';
+
+const WEEKDAYS = 5;
 
 export function ScheduleField<Values extends FieldValues, Valid>({
   control,
@@ -27,25 +30,31 @@ export function ScheduleField<Values extends FieldValues, Valid>({
     field.onChange(next.sort());
   }
 
+  const pills = DAY_NAMES.map((dayName, index) => {
+    const chosen = days.includes(index + 1);
+    return (
+      <Pill
+        key={dayName}
+        role="checkbox"
+        aria-label={dayName}
+        aria-checked={chosen}
+        label={dayName.slice(0, 3)}
+        chosen={chosen}
+        onPress={() => toggle(index + 1)}
+        style={styles.day}
+      />
+    );
+  });
+
   return (
     <Stack>
       <Labelled label={label} error={fieldState.error?.message}>
-        <Stack across gap="xs" style={styles.days}>
-          {DAY_NAMES.map((dayName, index) => {
-            const chosen = days.includes(index + 1);
-            return (
-              <Pill
-                key={dayName}
-                role="checkbox"
-                aria-label={dayName}
-                aria-checked={chosen}
-                label={dayName.slice(0, 3)}
-                chosen={chosen}
-                onPress={() => toggle(index + 1)}
-                style={styles.day}
-              />
-            );
-          })}
+        <Stack across gap="hair" style={styles.days}>
+          {pills.slice(0, WEEKDAYS)}
+          {/* On a small phone the weekend moves to a second line together. */}
+          <Stack across gap="hair">
+            {pills.slice(WEEKDAYS)}
+          </Stack>
         </Stack>
       </Labelled>
       <Stack across style={styles.times}>
@@ -66,7 +75,7 @@ export function ScheduleField<Values extends FieldValues, Valid>({
 }
 
 const styles = StyleSheet.create({
-  days: { flexWrap: 'wrap' },
+  days: { flexWrap: 'wrap', rowGap: SPACE.xs },
   day: { paddingHorizontal: 0 },
   times: { flexWrap: 'wrap', alignItems: 'flex-start' },
   time: { flexGrow: 1 },

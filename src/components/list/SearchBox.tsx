@@ -2,6 +2,7 @@
 
 import type { ReactNode } from 'react';
 
+import { useIsCramped } from '../../theme/useIsCramped';
 import { TextBox } from '../form/TextBox';
 import { GlyphButton } from '../ui/GlyphButton';
 
@@ -16,7 +17,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode
     <TextBox
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={useIsCramped() ? 'Search' : label}
       value={value}
       onChangeText={onChange}
       autoCapitalize="none"

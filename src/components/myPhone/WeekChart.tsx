@@ -61,7 +61,7 @@ export function WeekChart({ rules }: { rules: AnsweringRule[] }): ReactNode {
     <Pane style={styles.chart}>
       <Stack across aria-hidden style={styles.hours}>
         {HOUR_MARKS.map((hour) => (
-          <Words key={hour} kind="tag" tone="quiet">
+          <Words key={hour} kind="tag" tone="quiet" maxFontSizeMultiplier={1.2}>
             {hour}
           </Words>
         ))}

@@ -9,7 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore, type Toast } from '../../stores/toastStore';
 import { BELOW_BAR, COLUMN, CORNER, LIFT, SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
-import { themedStyles } from '../../theme/usePalette';
+import { useIsCramped } from '../../theme/useIsCramped';
+import { raisedOf, themedStyles } from '../../theme/usePalette';
 import { Button } from '../ui/Button';
 import { FillLayer } from '../ui/FillLayer';
 import { Glyph } from '../ui/Glyph';
@@ -21,10 +22,10 @@ const READING_MS = 7000;
 
 const swipeAway = Gesture.Fling().direction(Directions.UP).runOnJS(true).onEnd(dismissToast);
 const tapAway = Gesture.Tap().runOnJS(true).onEnd(dismissToast);
-const swipeOrTapAway = Gesture.Race(swipeAway, tapAway);
 
 function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
   const styles = useStyles();
+  const cramped = useIsCramped();
   const offset = useSharedValue(-BELOW_BAR);
   const entrance = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -41,31 +42,37 @@ function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
   }
 
   return (
-    <GestureDetector gesture={action ? swipeAway : swipeOrTapAway}>
+    <GestureDetector gesture={swipeAway}>
       <Animated.View
         role="status"
         style={[styles.card, !action && !detail && styles.seeThrough, entrance]}
       >
-        <Stack centred style={styles.disc}>
-          <FillLayer corner={CORNER.round} />
-          <Glyph name={icon} tone="onFill" />
-        </Stack>
-        <Stack grow gap="hair">
-          <Words kind="strong" numberOfLines={2} maxFontSizeMultiplier={MOST_SCALE.frame}>
-            {title}
-          </Words>
-          {detail !== undefined && (
-            <Words
-              kind="hint"
-              tone="quiet"
-              numberOfLines={4}
-              maxFontSizeMultiplier={MOST_SCALE.frame}
-            >
-              {detail}
-            </Words>
-          )}
-        </Stack>
-        {action && <Button look="link" label={action.label} onPress={act} />}
+        <GestureDetector gesture={tapAway}>
+          <View style={styles.message}>
+            {!cramped && (
+              <Stack centred style={styles.disc}>
+                <FillLayer corner={CORNER.round} />
+                <Glyph name={icon} tone="onFill" />
+              </Stack>
+            )}
+            <Stack grow gap="hair">
+              <Words kind="strong" numberOfLines={2} maxFontSizeMultiplier={MOST_SCALE.frame}>
+                {title}
+              </Words>
+              {detail !== undefined && (
+                <Words
+                  kind="hint"
+                  tone="quiet"
+                  numberOfLines={4}
+                  maxFontSizeMultiplier={MOST_SCALE.frame}
+                >
+                  {detail}
+                </Words>
+              )}
+            </Stack>
+          </View>
+        </GestureDetector>
+        {action && <Button look="link" label={action.label} onPress={act} style={styles.action} />}
       </Animated.View>
     </GestureDetector>
   );
@@ -91,15 +98,21 @@ const useStyles = themedStyles((palette) => ({
   },
   card: {
     ...COLUMN,
+    ...raisedOf(palette),
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.row,
     borderRadius: CORNER.sheet,
-    backgroundColor: palette.raised,
     boxShadow: LIFT.glow,
   },
   // What lies under a bare confirmation must still answer.
   seeThrough: { pointerEvents: 'none' },
-  disc: { width: 40, height: 40 },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.row,
+    padding: SPACE.md,
+  },
+  disc: { width: 36, height: 36 },
+  action: { paddingLeft: SPACE.xs },
 }));

@@ -18,6 +18,8 @@ export interface PageProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** With several actions the title has no middle to sit in, so it starts beside Back. */
+  crowded?: boolean;
   /** Segments or a search box, which stay put while the content scrolls. */
   controls?: ReactNode;
   /** Stays in view at the bottom, above the keyboard. */
@@ -29,6 +31,7 @@ export function Page({
   title,
   subtitle,
   actions,
+  crowded,
   controls,
   footer,
   children,
@@ -37,15 +40,19 @@ export function Page({
   const navigation = useNavigation();
   return (
     <Sky>
-      <Stack across gap="xs" style={styles.bar}>
-        <Tap aria-label="Back" onPress={navigation.goBack} style={styles.back}>
+      <Stack across gap="hair" style={styles.bar}>
+        <Tap
+          aria-label="Back"
+          onPress={navigation.goBack}
+          style={[styles.back, crowded && styles.tucked]}
+        >
           <Glyph name="chevron-back" size={26} />
         </Tap>
         <Stack grow gap="hair">
           <Words
-            kind="bar"
+            kind={crowded ? 'strong' : 'bar'}
             role="heading"
-            centred
+            centred={!crowded}
             numberOfLines={2}
             maxFontSizeMultiplier={MOST_SCALE.frame}
           >
@@ -55,7 +62,7 @@ export function Page({
             <Words
               kind="caption"
               tone="quiet"
-              centred
+              centred={!crowded}
               numberOfLines={1}
               maxFontSizeMultiplier={MOST_SCALE.frame}
             >
@@ -63,7 +70,7 @@ export function Page({
             </Words>
           )}
         </Stack>
-        <Stack across gap="sm" style={styles.actions}>
+        <Stack across gap="xs" style={styles.actions}>
           {actions}
         </Stack>
       </Stack>
@@ -87,6 +94,7 @@ const useStyles = themedStyles(({ hairline }) => ({
     borderBottomColor: hairline,
   },
   back: { justifyContent: 'center' },
+  tucked: { marginLeft: -SPACE.row, paddingLeft: SPACE.row },
   actions: { minWidth: TOUCH_TARGET },
   footer: {
     padding: SPACE.gutter,

@@ -2,7 +2,15 @@
 
 import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCovered } from '../../stores/coverStore';
@@ -12,6 +20,7 @@ import { MOST_SCALE } from '../../theme/typography';
 import { PaletteOverride, themedStyles, usePalette } from '../../theme/usePalette';
 import { RoundButton } from './RoundButton';
 import { Stack } from './Stack';
+import { useDragAway } from './useDragAway';
 import { Words } from './Words';
 
 export interface SheetProps {
@@ -33,30 +42,30 @@ function useMustStepAside(): boolean {
   return asking || (covered && !belongsToCall);
 }
 
-export function Sheet({ open, title, onClose, onGone, tall, children }: SheetProps): ReactNode {
+function Panel({ title, onClose, tall, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { sky } = usePalette();
-  const { bottom } = useSafeAreaInsets();
-  const mustStepAside = useMustStepAside();
+  const { top, bottom } = useSafeAreaInsets();
+  const { distance, grip } = useDragAway(onClose);
+  const floats = useWindowDimensions().width > COLUMN.maxWidth;
 
   return (
-    <Modal
-      visible={open && !mustStepAside}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-      onDismiss={onGone}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, floats && styles.centred, { paddingTop: top }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <LinearGradient
-          colors={sky}
-          style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}
-        >
-          <View style={styles.handle} />
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <LinearGradient
+        colors={sky}
+        style={[
+          styles.sheet,
+          floats ? styles.floating : styles.docked,
+          tall && styles.tall,
+          { top: distance, paddingBottom: floats ? 0 : bottom },
+        ]}
+      >
+        <View {...(!floats && grip)} style={styles.top}>
+          {!floats && <View style={styles.handle} />}
           <Stack across style={styles.bar}>
             <Words
               kind="bar"
@@ -70,29 +79,51 @@ export function Sheet({ open, title, onClose, onGone, tall, children }: SheetPro
             </Words>
             <RoundButton icon="close" label="Close" onPress={onClose} />
           </Stack>
-          {tall ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-        </LinearGradient>
-      </KeyboardAvoidingView>
+        </View>
+        {tall ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+      </LinearGradient>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Sheet(sheet: SheetProps): ReactNode {
+  const mustStepAside = useMustStepAside();
+  return (
+    <Modal
+      visible={sheet.open && !mustStepAside}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={sheet.title}
+      onRequestClose={sheet.onClose}
+      onDismiss={sheet.onGone}
+    >
+      <Panel {...sheet} />
     </Modal>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  centred: { justifyContent: 'center' },
   sheet: {
     ...COLUMN,
-    maxHeight: '88%',
-    borderTopLeftRadius: CORNER.sheet,
-    borderTopRightRadius: CORNER.sheet,
+    maxHeight: '92%',
     overflow: 'hidden',
+    // In the dark, only this rim tells the sheet from the scrim.
+    boxShadow: `0px 0px 0px 1px ${palette.bevel.left}`,
   },
-  tall: { height: '88%' },
+  docked: { borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
+  floating: { maxWidth: 480, borderRadius: CORNER.sheet },
+  tall: { height: '92%' },
+  top: { minHeight: 64, justifyContent: 'flex-end', userSelect: 'none' },
   handle: {
     alignSelf: 'center',
     width: 40,
@@ -101,7 +132,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.round,
     backgroundColor: palette.fieldRim,
   },
-  bar: { paddingLeft: SPACE.lg, paddingRight: SPACE.gutter, paddingBottom: SPACE.xs },
+  bar: { paddingLeft: SPACE.lg, paddingRight: SPACE.gutter, paddingVertical: SPACE.xs },
   title: { flex: 1 },
   content: { gap: SPACE.row, padding: SPACE.gutter, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
 }));

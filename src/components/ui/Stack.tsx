@@ -25,7 +25,8 @@ export function Stack({
     <View
       {...view}
       style={[
-        { gap: SPACE[gap] },
+        // In a browser a plain `gap` here would override a style sheet's `rowGap`.
+        { rowGap: SPACE[gap], columnGap: SPACE[gap] },
         across && styles.across,
         centred && styles.centred,
         grow && styles.grow,

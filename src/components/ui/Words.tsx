@@ -5,7 +5,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { Tone } from '../../theme/palettes';
 import { scalable } from '../../theme/textScale';
-import { MOST_SCALE, TEXT_STYLES, type TextKind } from '../../theme/typography';
+import { mostScaleOf, TEXT_STYLES, type TextKind } from '../../theme/typography';
 import { usePalette } from '../../theme/usePalette';
 
 interface WordsProps extends TextProps {
@@ -23,7 +23,7 @@ export function Words({
   ...text
 }: WordsProps): ReactNode {
   const color = usePalette()[tone];
-  const mostScale = maxFontSizeMultiplier ?? MOST_SCALE.content;
+  const mostScale = maxFontSizeMultiplier ?? mostScaleOf(kind);
   const type = TEXT_STYLES[kind];
   return (
     <Text

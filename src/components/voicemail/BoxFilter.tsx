@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { VoicemailBox } from '../../../domain/model/voicemail';
 import { boxLabel } from '../../hooks/voicemail/useMyBoxes';
 import { SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
 import { ChoiceSheet, type Choice } from '../ui/ChoiceSheet';
 import { Glyph } from '../ui/Glyph';
 import { Tap } from '../ui/Tap';
@@ -37,7 +38,13 @@ export function BoxFilter({ boxes, boxId, onChange }: BoxFilterProps): ReactNode
   return (
     <>
       <Tap aria-label={`Showing: ${label}`} onPress={() => setOpen(true)} style={styles.opener}>
-        <Words kind="strong" tone="accent" numberOfLines={1} style={styles.label}>
+        <Words
+          kind="strong"
+          tone="accent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_SCALE.frame}
+          style={styles.label}
+        >
           {label}
         </Words>
         <Glyph name="chevron-down" size={16} />

@@ -50,7 +50,7 @@ export function AnsweringRulesScreen(): ReactNode {
   return (
     <Page
       title="Answering rules"
-      subtitle={holder ? `${holder.name} · Ext. ${holder.number}` : undefined}
+      subtitle={holder ? `Ext. ${holder.number} · ${holder.name}` : undefined}
       footer={footer}
     >
       <Scroller>

@@ -72,7 +72,6 @@ export function BlockedNumbersScreen(): ReactNode {
               return (
                 <Row
                   key={e164}
-                  icon="ban-outline"
                   title={shown}
                   actions={
                     <Button

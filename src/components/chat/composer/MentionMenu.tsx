@@ -7,8 +7,8 @@ import type { MentionOption, TypedMention } from '../../../../domain/chat/mentio
 import type { Mention } from '../../../../domain/model/chat';
 import { useChat } from '../../../context/ChatContext';
 import { useMentionOptions } from '../../../hooks/chat/useMentionOptions';
-import { CORNER, LIFT, SPACE } from '../../../theme/metrics';
-import { themedStyles } from '../../../theme/usePalette';
+import { CORNER, SPACE } from '../../../theme/metrics';
+import { raisedOf, themedStyles } from '../../../theme/usePalette';
 import { Stack } from '../../ui/Stack';
 import { Tap } from '../../ui/Tap';
 import { Words } from '../../ui/Words';
@@ -63,14 +63,13 @@ export function MentionMenu({ typed, onPick }: MentionMenuProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ raised }) => ({
+const useStyles = themedStyles((palette) => ({
   // Three and a half rows, which shows that it scrolls and leaves room above a keyboard.
   menu: {
+    ...raisedOf(palette),
     flexGrow: 0,
     maxHeight: 175,
     borderRadius: CORNER.card,
-    backgroundColor: raised,
-    boxShadow: LIFT.card,
   },
   option: {
     flexDirection: 'row',

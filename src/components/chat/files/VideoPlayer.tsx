@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsCovered } from '../../../stores/coverStore';
+import { NAVY } from '../../../theme/palettes';
 import { Blank } from '../../ui/Blank';
 
 export function VideoPlayer({ url }: { url: string }): ReactNode {
@@ -42,5 +43,6 @@ export function VideoPlayer({ url }: { url: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  video: { position: 'absolute', width: '100%', height: '100%' },
+  // The player's own controls are white.
+  video: { position: 'absolute', width: '100%', height: '100%', backgroundColor: NAVY.sky[0] },
 });
