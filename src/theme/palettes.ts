@@ -14,6 +14,8 @@ export interface Palette extends Record<Tone, string> {
   fieldRim: string;
   hairline: string;
   selected: string;
+  /** Behind the message whose actions are open. */
+  marked: string;
   /** An opaque surface that floats over a page. */
   raised: string;
   scrim: string;
@@ -60,6 +62,7 @@ export const DAY: Palette = {
   fieldRim: 'rgba(10, 77, 122, 0.4)',
   hairline: 'rgba(10, 77, 122, 0.16)',
   selected: 'rgba(255, 255, 255, 0.62)',
+  marked: 'rgba(10, 77, 122, 0.16)',
   raised: '#F1F9FF',
   scrim: 'rgba(6, 18, 36, 0.45)',
 };
@@ -69,8 +72,8 @@ export const MIDNIGHT: Palette = {
   sky: ['#0F0C29', '#302B63', '#24243E'],
   ink: '#FFFFFF',
   quiet: '#C3CAE0',
-  accent: '#7CCBFF',
-  danger: '#FFA3A3',
+  accent: '#86CFFF',
+  danger: '#FFB0B0',
   success: '#6EE7A0',
   warning: '#FCD077',
   onFill: '#FFFFFF',
@@ -85,6 +88,7 @@ export const MIDNIGHT: Palette = {
   fieldRim: 'rgba(255, 255, 255, 0.36)',
   hairline: 'rgba(255, 255, 255, 0.16)',
   selected: 'rgba(255, 255, 255, 0.14)',
+  marked: 'rgba(9, 95, 168, 0.3)',
   raised: '#2E2B58',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
@@ -92,6 +96,6 @@ export const MIDNIGHT: Palette = {
 /** Calls and meetings, whatever the appearance. */
 export const NAVY: Palette = {
   ...MIDNIGHT,
-  sky: ['#0A1628', '#0D2244', '#173F76'],
+  sky: ['#0A1628', '#0D2244', '#11325F'],
   raised: '#0D2040',
 };
