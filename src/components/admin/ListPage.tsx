@@ -52,7 +52,8 @@ export function ListPage<Row extends Identified>({
       footer={
         <>
           <Button icon="add" label={add.label} onPress={add.run} />
-          {otherWayToAdd}
+          {/* Above a keyboard, the matches need its room. */}
+          {search === '' && otherWayToAdd}
         </>
       }
     >

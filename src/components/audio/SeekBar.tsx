@@ -7,7 +7,7 @@ import type { Clip } from '../../../domain/model/audio';
 import { CORNER, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { durationText } from '../../utils/timeText';
-import { onKeys } from '../ui/onKeys';
+import { onKeys } from '../ui/keyboardProps';
 import { Waveform } from './Waveform';
 
 interface SeekBarProps {

@@ -13,6 +13,7 @@ import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Labelled, type Binding } from './Labelled';
 import { Opener } from './Opener';
+import { toggled } from './toggled';
 
 interface ExtensionFieldProps<Values extends FieldValues, Valid> extends Binding<Values, Valid> {
   isOffered?(extension: Extension): boolean;
@@ -79,9 +80,7 @@ export function ExtensionsField<Values extends FieldValues, Valid>({
   const [open, setOpen] = useState(false);
   const ids: string[] = field.value;
 
-  function toggle(id: string): void {
-    field.onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
-  }
+  const toggle = (id: string): void => field.onChange(toggled(ids, id));
 
   return (
     <Labelled label={label} hint={hint} error={fieldState.error?.message}>

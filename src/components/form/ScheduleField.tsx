@@ -12,6 +12,7 @@ import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { Labelled, type Binding } from './Labelled';
 import { MomentField } from './MomentField';
+import { toggled } from './toggled';
 
 const WEEKDAYS = 5;
 
@@ -25,11 +26,6 @@ export function ScheduleField<Values extends FieldValues, Valid>({
   const schedule: Schedule | undefined = useWatch({ control, name });
   const days: number[] = field.value;
 
-  function toggle(day: number): void {
-    const next = days.includes(day) ? days.filter((other) => other !== day) : [...days, day];
-    field.onChange(next.sort());
-  }
-
   const pills = DAY_NAMES.map((dayName, index) => {
     const chosen = days.includes(index + 1);
     return (
@@ -40,7 +36,7 @@ export function ScheduleField<Values extends FieldValues, Valid>({
         aria-checked={chosen}
         label={dayName.slice(0, 3)}
         chosen={chosen}
-        onPress={() => toggle(index + 1)}
+        onPress={() => field.onChange(toggled(days, index + 1).sort())}
         style={styles.day}
       />
     );

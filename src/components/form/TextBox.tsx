@@ -1,7 +1,7 @@
 // ─── Form: a text input on flat glass ────────────────────────────────────────
 
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
 
 import type { IconName } from '../../theme/iconName';
 import { MOST_SCALE } from '../../theme/typography';
@@ -14,12 +14,14 @@ export interface TextBoxProps extends TextInputProps {
   icon?: IconName;
   trailing?: ReactNode;
   invalid?: boolean;
+  boxStyle?: ViewStyle;
 }
 
 export function TextBox({
   icon,
   trailing,
   invalid,
+  boxStyle,
   onFocus,
   onBlur,
   style,
@@ -29,7 +31,14 @@ export function TextBox({
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        boxStyle,
+        focused && (invalid ? styles.focusedInvalid : styles.focused),
+        invalid && styles.invalid,
+      ]}
+    >
       {icon && <Glyph name={icon} tone="quiet" size={18} />}
       <TextInput
         maxFontSizeMultiplier={MOST_SCALE.content}

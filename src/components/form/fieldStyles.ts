@@ -22,6 +22,7 @@ export const useFieldStyles = themedStyles((palette) => ({
   },
   focused: { borderColor: palette.accent, boxShadow: `0px 0px 0px 1px ${palette.accent}` },
   invalid: { borderColor: palette.danger },
+  focusedInvalid: { boxShadow: `0px 0px 0px 1px ${palette.danger}` },
   opener: { paddingRight: SPACE.md, paddingVertical: SPACE.sm },
   shown: { flexGrow: 1, flexShrink: 1 },
   input: {

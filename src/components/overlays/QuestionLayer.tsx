@@ -9,6 +9,7 @@ import { CORNER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { Scroller } from '../page/Scroller';
 import { Button } from '../ui/Button';
+import { onKeys, TAKES_FOCUS } from '../ui/keyboardProps';
 import { Pane } from '../ui/Pane';
 import { Words } from '../ui/Words';
 
@@ -27,6 +28,8 @@ export function QuestionLayer(): ReactNode {
       role="alertdialog"
       aria-modal
       aria-label={title}
+      {...TAKES_FOCUS}
+      {...onKeys({ Escape: () => answer(false) })}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
       <Scroller centred>
@@ -48,6 +51,6 @@ export function QuestionLayer(): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  scrim: { backgroundColor: palette.scrim },
+  scrim: { backgroundColor: palette.scrim, outlineStyle: 'solid', outlineWidth: 0 },
   card: { padding: SPACE.lg, borderRadius: CORNER.sheet, backgroundColor: palette.raised },
 }));

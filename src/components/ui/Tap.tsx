@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 
 import { TOUCH_TARGET } from '../../theme/metrics';
-import { onKeys } from './onKeys';
+import { onKeys } from './keyboardProps';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;

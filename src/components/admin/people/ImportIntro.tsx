@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_IMPORT_ROWS } from '../../../../domain/admin/importPlan';
+import { MOST_SCALE } from '../../../theme/typography';
 import { countText } from '../../../utils/countText';
 import { Scroller } from '../../page/Scroller';
 import { Pane } from '../../ui/Pane';
@@ -48,7 +49,12 @@ export function ImportIntro(): ReactNode {
           {EXAMPLE.map((cells, line) => (
             <Stack key={line} across gap="sm">
               {cells.map((cell, column) => (
-                <Words key={column} kind={line === 0 ? 'label' : 'hint'} style={columns[column]}>
+                <Words
+                  key={column}
+                  kind={line === 0 ? 'label' : 'hint'}
+                  maxFontSizeMultiplier={MOST_SCALE.frame}
+                  style={columns[column]}
+                >
                   {cell}
                 </Words>
               ))}

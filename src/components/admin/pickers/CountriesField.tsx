@@ -5,6 +5,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 
 import { fixedList } from '../../../hooks/admin/fixedList';
 import type { Binding } from '../../form/Labelled';
+import { toggled } from '../../form/toggled';
 import { Button } from '../../ui/Button';
 import { Gutters } from '../../ui/Gutters';
 import { COUNTRIES } from './geography';
@@ -18,11 +19,7 @@ export function CountriesField<Values extends FieldValues, Valid>(
   const codes: string[] = field.value;
   const names = codes.map((code) => COUNTRIES.find(({ id }) => id === code)?.name ?? code);
 
-  function toggle(code: string): void {
-    field.onChange(
-      codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code],
-    );
-  }
+  const toggle = (code: string): void => field.onChange(toggled(codes, code));
 
   return (
     <PickerField {...binding} shown={names.join(', ') || 'None: only colleagues can be called'}>

@@ -25,6 +25,8 @@ interface OptionListProps {
   empty?: BlankProps;
 }
 
+const SEEN_AT_A_GLANCE = 5;
+
 export function OptionList({
   options,
   chosen,
@@ -32,12 +34,15 @@ export function OptionList({
   empty = NO_MATCHES,
 }: OptionListProps): ReactNode {
   const [search, setSearch] = useState('');
-  const rows = options.rows.filter(({ name, detail = '' }) =>
-    matchesSearch(`${name} ${detail}`, search),
-  );
+  // What was chosen comes first, and no row moves while it is being ticked.
+  const [chosenBefore] = useState(() => [chosen].flat());
+  const rank = ({ id }: Option): number => (chosenBefore.includes(id) ? 0 : 1);
+  const rows = options.rows
+    .filter(({ name, detail = '' }) => matchesSearch(`${name} ${detail}`, search))
+    .sort((a, b) => rank(a) - rank(b));
   return (
     <>
-      {options.rows.length > 0 && (
+      {options.rows.length > SEEN_AT_A_GLANCE && (
         <Gutters>
           <SearchBox label="Search" value={search} onChange={setSearch} />
         </Gutters>

@@ -1,12 +1,10 @@
 // ─── Component: the rounded box that grows with a message ────────────────────
 
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { type ReactNode, type Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { CORNER, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
-import { MOST_SCALE } from '../../../theme/typography';
-import { usePalette } from '../../../theme/usePalette';
-import { useFieldStyles } from '../../form/fieldStyles';
+import { TextBox } from '../../form/TextBox';
 import { platformInput } from './platformInput';
 
 interface MessageBoxProps {
@@ -19,33 +17,24 @@ interface MessageBoxProps {
 }
 
 export function MessageBox({ onChange, onCursor, onSend, ...input }: MessageBoxProps): ReactNode {
-  const field = useFieldStyles();
-  const { quiet, isDark } = usePalette();
-  const [focused, setFocused] = useState(false);
   const { style, ...behaviour } = platformInput(onSend);
 
   return (
-    <View style={[field.box, styles.box, focused && field.focused]}>
-      <TextInput
-        {...input}
-        {...behaviour}
-        multiline
-        aria-label="Message"
-        placeholder="Message"
-        maxFontSizeMultiplier={MOST_SCALE.content}
-        placeholderTextColor={quiet}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        onChangeText={onChange}
-        onSelectionChange={({ nativeEvent }) => onCursor(nativeEvent.selection.end)}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={[field.input, styles.input, style]}
-      />
-    </View>
+    <TextBox
+      {...input}
+      {...behaviour}
+      multiline
+      aria-label="Message"
+      placeholder="Message"
+      onChangeText={onChange}
+      onSelectionChange={({ nativeEvent }) => onCursor(nativeEvent.selection.end)}
+      boxStyle={styles.box}
+      style={[styles.input, style]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   box: { flex: 1, minHeight: TOUCH_TARGET, paddingLeft: SPACE.gutter, borderRadius: CORNER.sheet },
-  input: { maxHeight: 132, paddingVertical: SPACE.row },
+  input: { minHeight: 0, maxHeight: 132, paddingVertical: SPACE.row },
 });

@@ -20,8 +20,8 @@ import { useThread } from '../../../hooks/chat/useThread';
 import { useTypists } from '../../../hooks/chat/useTypists';
 import { useSteadyRows } from '../../../hooks/data/useSteadyRows';
 import type { ThreadRow } from '../../../services/chat/thread';
-import { CORNER, LIFT, SPACE } from '../../../theme/metrics';
-import { themedStyles } from '../../../theme/usePalette';
+import { CORNER, SPACE } from '../../../theme/metrics';
+import { raisedOf, themedStyles } from '../../../theme/usePalette';
 import { Pending } from '../../list/Pending';
 import { RoundButton } from '../../ui/RoundButton';
 import { MessageRow } from './MessageRow';
@@ -153,14 +153,13 @@ export function MessageList({ selectedId, onSelect }: MessageListProps): ReactNo
   );
 }
 
-const useStyles = themedStyles(({ raised }) => ({
+const useStyles = themedStyles((palette) => ({
   fill: { flex: 1, paddingBottom: SPACE.xs },
   jump: {
+    ...raisedOf(palette),
     position: 'absolute',
     right: SPACE.gutter,
     bottom: SPACE.gutter,
     borderRadius: CORNER.round,
-    backgroundColor: raised,
-    boxShadow: LIFT.card,
   },
 }));

@@ -94,8 +94,8 @@ function MessageRowContent({
 
 export const MessageRow = memo(MessageRowContent);
 
-const useStyles = themedStyles(({ hairline }) => ({
+const useStyles = themedStyles(({ marked }) => ({
   apart: { marginTop: SPACE.sm },
-  marked: { backgroundColor: hairline },
+  marked: { backgroundColor: marked },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: SPACE.row },
 }));

@@ -5,3 +5,5 @@ import type { ViewProps } from 'react-native';
 export function onKeys(_actions: Record<string, () => void>): ViewProps {
   return {};
 }
+
+export const TAKES_FOCUS: ViewProps = {};

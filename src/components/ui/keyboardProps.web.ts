@@ -13,3 +13,8 @@ export function onKeys(actions: Record<string, () => void>): ViewProps {
   }
   return { onKeyDown } as ViewProps;
 }
+
+export const TAKES_FOCUS = {
+  tabIndex: -1,
+  ref: (dialog: HTMLElement | null) => dialog?.focus(),
+} as ViewProps;
