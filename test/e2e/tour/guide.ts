@@ -4,6 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { ADMIN_ROUTES } from '../../../src/navigation/routeTable';
 import { button, expect, inspect, tab, text } from '../../support/app';
+import type { LookName } from '../../support/inspection/looks';
 import type { WordyCompany } from './wordyCompany';
 
 type Params = Record<string, string>;
@@ -16,6 +17,8 @@ export interface Area<Seeded = unknown> {
 }
 
 export type Guide = ReturnType<typeof guideTo>;
+
+const OPENS_KEYBOARD = 'textarea, input:not([inputmode="none"])';
 
 function linkTo(route: string, params: Params) {
   const query = new URLSearchParams(params);
@@ -42,7 +45,9 @@ export function guideTo(page: Page, stop: string) {
     await expect(isWords ? text(page, landmark) : landmark).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     seen += 1;
-    await inspect(page, `${stop}-${seen}`, ['dark', 'large']);
+    const looks: LookName[] = ['dark', 'large'];
+    if (await page.locator(OPENS_KEYBOARD).filter({ visible: true }).count()) looks.push('typing');
+    await inspect(page, `${stop}-${seen}`, looks);
   }
 
   async function press(control: Words, landmark: Words | Locator) {

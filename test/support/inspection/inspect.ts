@@ -5,7 +5,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { SCREENSHOT_FOLDER } from '../folders';
 import { layoutFaults } from './layoutFaults';
-import { LOOKS, takeLook, type LookName } from './looks';
+import { takeLook, type LookName } from './looks';
+
+const PICTURED: LookName[] = ['light', 'dark', 'desktop', 'large'];
 
 const softly = expect.configure({ soft: true });
 
@@ -24,14 +26,14 @@ async function seriousViolations(page: Page) {
 
 /**
  * Checks the screen with axe, and its layout in each of `looks`.
- * With SCREENSHOTS set it takes every look, and saves a picture of each.
+ * With SCREENSHOTS set it adds the usual four, and saves a picture of each.
  */
 export async function inspect(page: Page, name: string, looks: LookName[] = []) {
   // A sheet is a dialog only between fading in and fading out.
   await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   softly(await seriousViolations(page), name).toEqual([]);
 
-  const taken = process.env.SCREENSHOTS ? (Object.keys(LOOKS) as LookName[]) : looks;
+  const taken = process.env.SCREENSHOTS ? [...new Set([...PICTURED, ...looks])] : looks;
   for (const look of taken) {
     await takeLook(page, look);
     await softly.poll(() => page.evaluate(layoutFaults), `${name}, ${look}`).toEqual([]);

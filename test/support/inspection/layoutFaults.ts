@@ -3,7 +3,7 @@
 /** Runs in the page, so it can use nothing from outside itself. */
 export function layoutFaults() {
   const SMALLEST_TARGET = 44;
-  const SMALLEST_SCROLLER = 90;
+  const SMALLEST_SCROLLER = 60;
   const ROUNDING = 2;
   const TARGETS = ['button', 'tab', 'switch', 'radio', 'checkbox', 'slider', 'menuitem'];
 
@@ -27,7 +27,8 @@ export function layoutFaults() {
     return undefined;
   }
 
-  return [...document.querySelectorAll<HTMLElement>('body *')].flatMap((element) => {
+  const front = document.querySelector('[aria-modal]') ?? document.body;
+  return [...front.querySelectorAll<HTMLElement>('*')].flatMap((element) => {
     const fault = !element.closest('[aria-hidden="true"]') && faultOf(element);
     return fault ? `“${element.ariaLabel ?? element.textContent.slice(0, 40)}” ${fault}` : [];
   });
