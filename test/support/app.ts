@@ -9,7 +9,7 @@ export { inspect } from './inspection/inspect';
 export { expect };
 
 /** What Chromium and Firestore print when a test cuts the network or a request is refused. */
-const EXPECTED_NOISE = /Failed to load resource|@firebase\/firestore|WebSocket connection/;
+export const EXPECTED_NOISE = /Failed to load resource|@firebase\/firestore|WebSocket connection/;
 
 type Prepare = (context: BrowserContext) => Promise<unknown>;
 

@@ -7,6 +7,7 @@ import { problemWithFiles } from '../../../domain/fax/limits';
 import { useLocalFileUri } from '../../hooks/media/useLocalFileUri';
 import type { FaxFile } from '../../services/fax/draft';
 import { CORNER } from '../../theme/metrics';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { countText } from '../../utils/countText';
 import { sizeText } from '../../utils/sizeText';
 import { GlyphTile } from '../ui/GlyphTile';
@@ -41,6 +42,7 @@ function Thumbnail({ file }: { file: FaxFile }): ReactNode {
 
 export function AttachmentRow({ file, onReorder, onRemove }: AttachmentRowProps): ReactNode {
   const { name, pages, sizeBytes } = file;
+  const cramped = useIsCramped();
   const isUnfit = problemWithFiles([file]) !== undefined;
   const facts = [
     isUnfit && 'Can’t be faxed',
@@ -53,7 +55,7 @@ export function AttachmentRow({ file, onReorder, onRemove }: AttachmentRowProps)
       title={name}
       detail={facts.filter(Boolean).join(' · ')}
       tone={isUnfit ? 'danger' : undefined}
-      leading={<Thumbnail file={file} />}
+      leading={!cramped && <Thumbnail file={file} />}
       actions={
         onRemove && (
           <>

@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { CORNER, SPACE } from '../../theme/metrics';
 import { OfflineBar } from '../page/OfflineBar';
 import { Scroller } from '../page/Scroller';
@@ -19,12 +20,18 @@ interface DoorwayProps {
 }
 
 export function Doorway({ title, hint, children }: DoorwayProps): ReactNode {
+  // A small mark keeps the fields above the keyboard, and the emergency call in view.
+  const short = useIsShortScreen();
   return (
     <Sky>
       <OfflineBar />
       <Scroller centred>
-        <Stack centred gap="sm">
-          <Image source={require('../../../assets/logo.png')} alt="" style={styles.logo} />
+        <Stack centred across={short} gap="sm">
+          <Image
+            source={require('../../../assets/logo.png')}
+            alt=""
+            style={short ? styles.smallLogo : styles.logo}
+          />
           <Words kind="title">Dialfinch</Words>
         </Stack>
         <Pane style={styles.card}>
@@ -44,5 +51,6 @@ export function Doorway({ title, hint, children }: DoorwayProps): ReactNode {
 
 const styles = StyleSheet.create({
   logo: { width: 96, height: 96 },
+  smallLogo: { width: 44, height: 44 },
   card: { gap: SPACE.gutter, padding: SPACE.lg, borderRadius: CORNER.sheet },
 });

@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import type { IconName } from '../../theme/iconName';
 import { CORNER, LIFT, SPACE } from '../../theme/metrics';
 import type { Fill, Tone } from '../../theme/palettes';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { bevelOf, themedStyles, usePalette } from '../../theme/usePalette';
 import { FillLayer } from './FillLayer';
 import { Glyph } from './Glyph';
@@ -40,6 +41,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { tone, frame, fill } = LOOKS[look];
+  const cramped = useIsCramped();
   const color = usePalette()[tone];
   return (
     <Tap
@@ -51,7 +53,7 @@ export function Button({
     >
       {fill && <FillLayer fill={fill} corner={CORNER.control} />}
       {busy && <ActivityIndicator color={color} aria-label="Working" />}
-      {icon && !busy && <Glyph name={icon} tone={tone} size={18} />}
+      {icon && !busy && !cramped && <Glyph name={icon} tone={tone} size={18} />}
       <Words kind="strong" tone={tone} centred style={styles.label}>
         {label}
       </Words>

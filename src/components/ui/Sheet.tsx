@@ -2,21 +2,14 @@
 
 import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCovered } from '../../stores/coverStore';
 import { useQuestionStore } from '../../stores/questionStore';
 import { COLUMN, CORNER, SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
+import { useIsWide } from '../../theme/useIsWide';
 import { PaletteOverride, themedStyles, usePalette } from '../../theme/usePalette';
 import { RoundButton } from './RoundButton';
 import { Stack } from './Stack';
@@ -47,7 +40,7 @@ function Panel({ title, onClose, tall, children }: SheetProps): ReactNode {
   const { sky } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const { distance, grip } = useDragAway(onClose);
-  const floats = useWindowDimensions().width > COLUMN.maxWidth;
+  const floats = useIsWide();
 
   return (
     <KeyboardAvoidingView

@@ -18,7 +18,12 @@ export interface Area<Seeded = unknown> {
 
 export type Guide = ReturnType<typeof guideTo>;
 
-const OPENS_KEYBOARD = 'textarea, input:not([inputmode="none"])';
+async function takesTyping(page: Page) {
+  const modal = page.locator('[aria-modal]');
+  const front = (await modal.count()) > 0 ? modal : page;
+  const fields = front.locator('textarea, input:not([inputmode="none"])');
+  return (await fields.filter({ visible: true }).count()) > 0;
+}
 
 function linkTo(route: string, params: Params) {
   const query = new URLSearchParams(params);
@@ -46,7 +51,7 @@ export function guideTo(page: Page, stop: string) {
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     seen += 1;
     const looks: LookName[] = ['dark', 'large'];
-    if (await page.locator(OPENS_KEYBOARD).filter({ visible: true }).count()) looks.push('typing');
+    if (await takesTyping(page)) looks.push('typing');
     await inspect(page, `${stop}-${seen}`, looks);
   }
 

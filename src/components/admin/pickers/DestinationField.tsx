@@ -7,8 +7,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Destination } from '../../../../domain/model/callHandling';
 import { useDestinationName } from '../../../hooks/admin/usePlaces';
 import { SPACE } from '../../../theme/metrics';
+import { useIsWide } from '../../../theme/useIsWide';
 import { DirectoryPicker } from '../../directory/DirectorySheet';
 import type { Binding } from '../../form/Labelled';
+import { Gutters } from '../../ui/Gutters';
 import { Segments, type Segment } from '../../ui/Segments';
 import { PickerField, type Optional } from './PickerField';
 import { PlaceList } from './PlaceField';
@@ -38,6 +40,22 @@ export const WHAT_HAPPENS: Record<Destination['kind'], string> = {
   receptionist: 'plays that menu',
 };
 
+/** A thumb swipes along it. A mouse cannot, so in a wide window it wraps. */
+function Strip({ children }: { children: ReactNode }): ReactNode {
+  if (useIsWide()) return <Gutters>{children}</Gutters>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.shelves}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function DestinationPicker({
   chosen,
   onPick,
@@ -46,20 +64,14 @@ export function DestinationPicker({
 }: DestinationPickerProps): ReactNode {
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={styles.shelves}
-      >
+      <Strip>
         <Segments<Shelf>
           label="Send callers to"
           segments={SHELVES}
           value={shelf}
           onChange={onShelf}
         />
-      </ScrollView>
+      </Strip>
       {shelf === 'extension' && (
         <DirectoryPicker onPick={({ id }) => onPick({ kind: 'extension', target: id })} />
       )}
