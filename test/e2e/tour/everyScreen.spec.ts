@@ -29,9 +29,7 @@ for (const [name, { seed, stops }] of Object.entries(AREAS) as [string, Area][])
     const seeded = await seed(company);
     const page = await openApp(company.staff.amara);
     for (const [stop, visit] of Object.entries(stops)) {
-      await test
-        .step(stop, () => visit(guideTo(page, stop), seeded))
-        .catch((e) => console.log('STOPFAIL', stop, String(e).slice(0, 500)));
+      await test.step(stop, () => visit(guideTo(page, stop), seeded));
     }
     const warnings = (await page.consoleMessages()).filter((line) => line.type() === 'warning');
     expect(
