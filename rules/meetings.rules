@@ -6,11 +6,12 @@ function mayMeet(companyId) {
 }
 
 function isPresence(presence) {
-  return hasExactly(presence, ['id', 'micOn', 'cameraTurn', 'speakingTurn', 'seenAt'])
+  return presence.keys().hasOnly(['id', 'micOn', 'cameraTurn', 'speakingTurn', 'hasPoorLink', 'seenAt'])
     && presence.id == request.auth.uid
     && presence.micOn is bool
     && (presence.cameraTurn == null || presence.cameraTurn is int)
     && presence.speakingTurn is int
+    && presence.get('hasPoorLink', false) is bool
     && presence.seenAt == request.time;
 }
 

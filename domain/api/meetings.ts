@@ -13,7 +13,8 @@ const LONGEST_MINUTES = 24 * 60;
 
 export interface Admission {
   e2eeOn: boolean;
-  /** For the direct connections of an encrypted meeting. */
+  hasDirectCamera: boolean;
+  /** For direct connections. */
   iceServers: IceServer[];
 }
 
@@ -58,6 +59,8 @@ export const meetingsOperations = {
       way: z.enum(['video', 'audio']),
       /** The app is reconnecting by itself, so it must not take the seat from another device. */
       isRejoin: z.boolean().default(false),
+      /** Missing from 0.1.0's app, which would never get out of a mute on the switch. */
+      asksToUnmute: z.boolean().default(false),
     }),
     output: returns<Admission>(),
   },
@@ -67,6 +70,7 @@ export const meetingsOperations = {
     access: 'member',
     input: oneMeeting.extend({ on: z.literal(true, 'Encryption can’t be turned off.') }),
   },
+  /** The host's, except that anybody may unmute themselves. */
   muteAttendee: { access: 'member', input: oneAttendee.extend({ muted: z.boolean() }) },
   removeAttendee: { access: 'member', input: oneAttendee },
 } satisfies Operations;

@@ -27,6 +27,7 @@ export const PROMPTS = {
   'pm-invalid-option': 'That option is invalid. Please try again.',
   'priv-callpending': 'I have a caller waiting, who introduces themselves as:',
   'priv-recordintro': 'At the tone, please say your name.',
+  'privacy-unident': 'The party you are trying to reach does not accept unidentified calls.',
   'silence/3': '',
   'vm-delete': 'Press 7 to delete this message.',
   'vm-deleted': 'Message deleted.',

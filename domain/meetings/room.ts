@@ -1,6 +1,6 @@
 // ─── Meetings: whose camera is on, who is speaking, and how sharp ────────────
 
-import type { Presence } from '../model/meeting';
+import type { Attendee, Presence } from '../model/meeting';
 import { ENCRYPTED_CAMERAS } from './limits';
 
 export interface PictureLimit {
@@ -49,4 +49,8 @@ export function surplusCameras(presences: Presence[]): string[] {
 export function activeSpeaker(presences: Presence[]): string | undefined {
   const latestId = inTurnOrder(presences, 'speakingTurn').at(-1);
   return presences.find(({ id, micOn }) => id === latestId && micOn)?.id;
+}
+
+export function switchMayMute({ way, asksToUnmute = false }: Attendee): boolean {
+  return way === 'phone' || asksToUnmute;
 }

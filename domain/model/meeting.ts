@@ -24,6 +24,7 @@ export interface Meeting {
   invitees: Invitee[];
   /** Whose Meetings tab lists it: the host and the invitees. */
   memberIds: string[];
+  /** The ids of removed users, and the marks of the numbers that may no longer dial in. */
   removedIds: string[];
   /** Counts edits, so that a calendar replaces its older copy. */
   revision: number;
@@ -55,6 +56,12 @@ export interface Attendee extends MeetingPlace {
   legId: string | null;
   joinedAt: number;
   mutedByHostAt: number | null;
+  /** Stands for an outside caller's number, which it does not give away. */
+  numberMark?: string;
+  /** Its app has the server lift a host's mute, so the switch can enforce one. */
+  asksToUnmute?: boolean;
+  /** The switch had no line left for this camera, so it goes straight to the others. */
+  hasDirectCamera?: boolean;
 }
 
 /** Written by its owner, while in the video room. */
@@ -65,6 +72,8 @@ export interface Presence {
   cameraTurn: number | null;
   /** The highest is the active speaker. Turns are counted, since phones' clocks disagree. */
   speakingTurn: number;
+  /** Asks the others for small pictures. */
+  hasPoorLink?: boolean;
   seenAt: number;
 }
 

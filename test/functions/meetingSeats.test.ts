@@ -7,7 +7,7 @@ import { ROOM_SEATS } from '../../domain/meetings/limits';
 import { COMPANIES } from '../../domain/model/company';
 import { attendeesOf, meetingsOf, placeOfMeeting } from '../../domain/model/meeting';
 import { performAs } from '../support/api';
-import { addEmployee, someMobile } from '../support/company';
+import { addDirectNumber, addEmployee, someMobile } from '../support/company';
 import {
   addMeeting,
   addMeetingCompany,
@@ -35,7 +35,10 @@ test('of those who race for the video room’s last seat, one gets it and the re
   const offered = { reason: { details: { offersAudio: true } } };
   expect(race.filter(({ status }) => status === 'rejected')).toMatchObject([offered, offered]);
 
-  await takeSeat(people[0], meeting);
+  expect(race.filter(({ status }) => status === 'fulfilled')).toMatchObject([
+    { value: { hasDirectCamera: true } },
+  ]);
+  expect(await takeSeat(people[0], meeting)).toMatchObject({ hasDirectCamera: false });
   await takeSeat(host, meeting, 'audio');
   expect(await attendees(meeting)).toHaveLength(ROOM_SEATS + 1);
   await expect(
@@ -84,6 +87,51 @@ test('a removed person stays out, and an old visit cannot give up a newer one’
   await performAs(host, 'removeAttendee', removal);
   expect(await attendees(meeting)).toEqual([]);
   await expect(takeSeat(guest, meeting)).rejects.toThrow('The host removed you');
+});
+
+test('a removed caller’s number, a removed colleague’s numbers and withheld ones are refused', async () => {
+  const { company, host, dialIn } = await addMeetingCompany();
+  const [mobileNumber, pest] = [someMobile(), someMobile()];
+  const colleague = await addEmployee(company, '103', { mobileNumber });
+  const direct = await addDirectNumber(colleague);
+  const [meeting, another] = await Promise.all([addMeeting(host), addMeeting(host)]);
+  const call = async (from: string, { audioBridgeCode } = meeting) =>
+    (await pretendDialIn(dialIn, from)).key(audioBridgeCode);
+  const remove = (attendeeId: string) =>
+    performAs(host, 'removeAttendee', { meetingId: meeting.id, attendeeId });
+
+  for (const from of [pest, 'anonymous', mobileNumber]) await call(from);
+  await takeSeat(colleague, meeting);
+  const [pestsSeat, withheldSeat] = await attendees(meeting);
+  await remove(pestsSeat.id);
+  await remove(colleague.id);
+  expect(await attendees(meeting)).toEqual([withheldSeat]);
+
+  for (const from of [pest, mobileNumber, direct.e164]) {
+    expect(await call(from)).toMatchObject(saying('conf-kicked'));
+  }
+  expect(await call('anonymous')).toMatchObject(saying('privacy-unident'));
+  expect(await call(someMobile())).toMatchObject({ do: 'conference' });
+  expect(await call(pest, another)).toMatchObject({ do: 'conference' });
+  expect(JSON.stringify([pestsSeat, await latest(meeting)])).not.toContain('7700900');
+});
+
+test('only the host mutes, a mute outlasts a reconnection, and anybody may unmute themselves', async () => {
+  const { host, guest } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const visit = { meetingId: meeting.id, visitId: randomUUID(), way: 'video' } as const;
+  const mute = (by: typeof host, { id }: typeof host, muted: boolean) =>
+    performAs(by, 'muteAttendee', { meetingId: meeting.id, attendeeId: id, muted });
+  await takeSeat(host, meeting);
+  await performAs(guest, 'joinConference', visit);
+
+  await expect(mute(guest, host, true)).rejects.toThrow('Only the host');
+  await expect(mute(guest, host, false)).rejects.toThrow('Only the host');
+  await mute(host, guest, true);
+  await performAs(guest, 'joinConference', { ...visit, isRejoin: true });
+  expect((await attendees(meeting))[1].mutedByHostAt).not.toBeNull();
+  await mute(guest, guest, false);
+  expect((await attendees(meeting))[1].mutedByHostAt).toBeNull();
 });
 
 test('a caller gets three tries a call and ten in all, and another company’s code is wrong', async () => {

@@ -88,6 +88,10 @@ test('only its owner writes a presence, and only from a seat in the room', async
   expect(await whoCanPut('presences', presenceOf(cast.colleague.id))).toEqual(['colleague']);
   expect(await whoCanPut('presences', presenceOf(cast.admin.id))).toEqual([]);
   expect(await whoCanPut('presences', presenceOf(cast.owner.id, { seenAt: 1 }))).toEqual([]);
+
+  const reporting = (hasPoorLink: unknown) => presenceOf(cast.owner.id, { hasPoorLink });
+  expect(await whoCanPut('presences', reporting(true))).toEqual(['owner']);
+  expect(await whoCanPut('presences', reporting('very'))).toEqual([]);
 });
 
 test('a signal is written by its sender and read by its addressee', async () => {

@@ -16,6 +16,7 @@ import { findRow, refTo, requireRow } from '../core/database';
 import { hasConferencing, tryCode } from './access';
 import { vacate } from './leaving';
 import { callIdAt, type Asking } from './legStage';
+import { markOfNumber } from './removing';
 import { isConferenceFull } from './seats';
 import { changeState } from './state';
 
@@ -58,6 +59,18 @@ async function nameOf({ userId, from }: Asking): Promise<string> {
   return from ? `Caller ending ${from.slice(-SHOWN_DIGITS)}` : 'Withheld number';
 }
 
+function refusalOf(meeting: Meeting, attendee: Attendee): Prompt | undefined {
+  const { removedIds } = meeting;
+  const { numberMark } = attendee;
+  const closure = closureFor(meeting, attendee);
+  if (closure) return REFUSALS[closure];
+  if (!numberMark || removedIds.length === 0) return undefined;
+
+  // Or whoever was removed would only have to withhold their number.
+  if (numberMark === markOfNumber(meeting, '')) return 'privacy-unident';
+  return removedIds.includes(numberMark) ? REFUSALS.removed : undefined;
+}
+
 async function admit(meeting: Meeting, asking: Asking, legId: string): Promise<Step> {
   const place = placeOfMeeting(meeting);
   const attendee: Attendee = {
@@ -70,18 +83,19 @@ async function admit(meeting: Meeting, asking: Asking, legId: string): Promise<S
     legId,
     joinedAt: Date.now(),
     mutedByHostAt: null,
+    ...(!asking.userId && { numberMark: markOfNumber(meeting, asking.from) }),
   };
-  const closure = closureFor(meeting, attendee);
-  if (closure) return farewell(REFUSALS[closure]);
+  const refusal = refusalOf(meeting, attendee);
+  if (refusal) return farewell(refusal);
   if (await isConferenceFull(meeting)) return farewell('conf-full');
 
   // A host who closes the conference just now either finds this row, or is seen by the next read.
   await refTo(attendeesOf(place), legId).set(attendee);
   const latest = await requireRow('meeting', meetingsOf(place.companyId), place.meetingId);
-  const lateClosure = closureFor(latest, attendee);
-  if (lateClosure) {
+  const lateRefusal = refusalOf(latest, attendee);
+  if (lateRefusal) {
     await vacate(attendee);
-    return farewell(REFUSALS[lateClosure]);
+    return farewell(lateRefusal);
   }
 
   await changeState(latest, 'scheduled', 'live');

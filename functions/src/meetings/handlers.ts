@@ -3,10 +3,11 @@
 import type { meetingsOperations } from '../../../domain/api/meetings';
 import { placeOfMeeting } from '../../../domain/model/meeting';
 import type { Handlers } from '../core/handlers';
-import { findMeeting, requireHostedMeeting, requireMeeting } from './access';
-import { encryptMeeting, endMeeting, muteAttendee, removeAttendee } from './hosting';
+import { findMeeting, requireHost, requireHostedMeeting, requireMeeting } from './access';
+import { encryptMeeting, endMeeting, muteAttendee } from './hosting';
 import { leaveMeeting } from './leaving';
 import { saveMeeting } from './planning';
+import { removeAttendee } from './removing';
 import { countParticipants, joinConference } from './seats';
 
 export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
@@ -29,7 +30,9 @@ export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
     await encryptMeeting(await requireHostedMeeting(meetingId, caller));
   },
   async muteAttendee({ meetingId, attendeeId, muted }, caller) {
-    await muteAttendee(await requireHostedMeeting(meetingId, caller), attendeeId, muted);
+    const meeting = await requireMeeting(meetingId, caller);
+    if (muted || attendeeId !== caller.id) requireHost(meeting, caller);
+    await muteAttendee(meeting, attendeeId, muted);
   },
   async removeAttendee({ meetingId, attendeeId }, caller) {
     await removeAttendee(await requireHostedMeeting(meetingId, caller), attendeeId);

@@ -1,9 +1,8 @@
 // ─── Meetings: what only the host can do ─────────────────────────────────────
 
-import { FieldValue } from 'firebase-admin/firestore';
-
 import { closureFor, CLOSURES } from '../../../domain/meetings/admission';
-import { CONFERENCE_SEATS } from '../../../domain/meetings/limits';
+import { CONFERENCE_SEATS, ROOM_SEATS } from '../../../domain/meetings/limits';
+import { switchMayMute } from '../../../domain/meetings/room';
 import {
   attendeesOf,
   meetingsOf,
@@ -13,16 +12,20 @@ import {
 } from '../../../domain/model/meeting';
 import { attendeesIn } from '../../../domain/queries/meetings';
 import { Refusal } from '../../../domain/refusal';
-import { findRow, findRows, refTo, requireRow } from '../core/database';
+import { findRows, refTo, requireRow } from '../core/database';
 import { switchControl } from '../switch/switchControl';
 import { inBatches } from './inBatches';
 import { announceCancellation } from './invitations';
 import { sendAway } from './leaving';
-import { hasRoomFor } from './seats';
+import { othersInRoom } from './seats';
 import { markEnded } from './state';
 
 /** Allows for seats that are taken but not yet dialled, or not yet cleared. */
 const MOST_ATTENDEES = 2 * CONFERENCE_SEATS;
+
+export function everybodyIn({ companyId, id }: Meeting): Promise<Attendee[]> {
+  return findRows(attendeesIn(companyId, id), MOST_ATTENDEES);
+}
 
 /** Takes an attendee out of the meeting, or just off the switch, if they may no longer be there. */
 export async function enforce(meeting: Meeting, attendee: Attendee): Promise<void> {
@@ -33,7 +36,7 @@ export async function enforce(meeting: Meeting, attendee: Attendee): Promise<voi
 
 /** Whoever this misses is caught by the reconciler. */
 async function enforceOnAll(meeting: Meeting): Promise<void> {
-  const attendees = await findRows(attendeesIn(meeting.companyId, meeting.id), MOST_ATTENDEES);
+  const attendees = await everybodyIn(meeting);
   await inBatches('Clearing a conference', attendees, (attendee) => enforce(meeting, attendee));
 }
 
@@ -45,7 +48,7 @@ export async function endMeeting(meeting: Meeting): Promise<void> {
 
 export async function encryptMeeting(meeting: Meeting): Promise<void> {
   if (meeting.state === 'ended') throw new Refusal('failed-precondition', CLOSURES.ended);
-  if (!(await hasRoomFor(meeting.hostId, meeting))) {
+  if ((await othersInRoom(meeting.hostId, meeting)).length >= ROOM_SEATS) {
     const message =
       'The video room is full, so encrypting would shut you out. Remove somebody first.';
     throw new Refusal('failed-precondition', message);
@@ -54,30 +57,16 @@ export async function encryptMeeting(meeting: Meeting): Promise<void> {
   await enforceOnAll({ ...meeting, e2eeOn: true });
 }
 
-/** A caller is muted on the switch. An app mutes itself, so that only its user can undo that. */
+/** An app also mutes itself when it sees this, and only its user can undo that. */
 export async function muteAttendee(
   meeting: Meeting,
   attendeeId: string,
   muted: boolean,
 ): Promise<void> {
   const attendees = attendeesOf(placeOfMeeting(meeting));
-  const { way, legId } = await requireRow('participant', attendees, attendeeId);
-  if (way === 'phone' && legId)
-    await switchControl.muteInConference(meeting.roomName, legId, muted);
-  await refTo(attendees, attendeeId).update({ mutedByHostAt: muted ? Date.now() : null });
-}
-
-export async function removeAttendee(meeting: Meeting, attendeeId: string): Promise<void> {
-  if (attendeeId === meeting.hostId)
-    throw new Refusal('invalid-argument', 'The host can’t be removed.');
-  const attendee = await findRow(attendeesOf(placeOfMeeting(meeting)), attendeeId);
-  if (!attendee) return;
-
-  const { userId } = attendee;
-  if (userId && userId !== meeting.hostId) {
-    await refTo(meetingsOf(meeting.companyId), meeting.id).update({
-      removedIds: FieldValue.arrayUnion(userId),
-    });
+  const attendee = await requireRow('participant', attendees, attendeeId);
+  if (attendee.legId && !meeting.e2eeOn && switchMayMute(attendee)) {
+    await switchControl.muteInConference(meeting.roomName, attendee.legId, muted);
   }
-  await sendAway(attendee, 'removed');
+  await refTo(attendees, attendeeId).update({ mutedByHostAt: muted ? Date.now() : null });
 }

@@ -4,7 +4,12 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Admission } from '../../../domain/api/meetings';
 import { closureFor, CLOSURES } from '../../../domain/meetings/admission';
-import { CONFERENCE_FULL, CONFERENCE_SEATS, ROOM_SEATS } from '../../../domain/meetings/limits';
+import {
+  CONFERENCE_FULL,
+  CONFERENCE_SEATS,
+  ROOM_SEATS,
+  SWITCH_CAMERAS,
+} from '../../../domain/meetings/limits';
 import {
   attendeesOf,
   meetingsOf,
@@ -30,6 +35,7 @@ interface JoinRequest {
   visitId: string;
   way: Way;
   isRejoin: boolean;
+  asksToUnmute: boolean;
 }
 
 export async function isConferenceFull({ roomName }: Meeting): Promise<boolean> {
@@ -40,13 +46,12 @@ function peopleInRoom({ companyId, id }: Meeting, transaction?: Transaction): Pr
   return findRows(videoAttendees(companyId, id), ROOM_SEATS, transaction);
 }
 
-export async function hasRoomFor(
+export async function othersInRoom(
   userId: string,
   meeting: Meeting,
   transaction?: Transaction,
-): Promise<boolean> {
-  const people = await peopleInRoom(meeting, transaction);
-  return people.filter(({ id }) => id !== userId).length < ROOM_SEATS;
+): Promise<Attendee[]> {
+  return (await peopleInRoom(meeting, transaction)).filter(({ id }) => id !== userId);
 }
 
 export async function countParticipants(meeting: Meeting): Promise<number> {
@@ -55,25 +60,29 @@ export async function countParticipants(meeting: Meeting): Promise<number> {
   return switchControl.conferenceSize(meeting.roomName);
 }
 
-function seat(attendee: Attendee): Promise<Meeting> {
+function seat(attendee: Attendee): Promise<{ meeting: Meeting; hasDirectCamera: boolean }> {
   const { id, companyId, meetingId, way } = attendee;
   return database.runTransaction(async (transaction) => {
     const meeting = await requireRow('meeting', meetingsOf(companyId), meetingId, transaction);
     const closure = closureFor(meeting, attendee);
     if (closure) throw new Refusal('failed-precondition', CLOSURES[closure], { closure });
 
-    if (way === 'video' && !(await hasRoomFor(id, meeting, transaction))) {
+    const others = way === 'video' ? await othersInRoom(id, meeting, transaction) : [];
+    if (others.length >= ROOM_SEATS) {
       const message = `The video room is full: it holds ${ROOM_SEATS} people.`;
       throw new Refusal('resource-exhausted', message, { offersAudio: !meeting.e2eeOn });
     }
-    transaction.set(refTo(attendeesOf(attendee), id), attendee);
+
+    const onSwitch = others.filter((other) => !other.hasDirectCamera);
+    const hasDirectCamera = onSwitch.length >= SWITCH_CAMERAS;
+    transaction.set(refTo(attendeesOf(attendee), id), { ...attendee, hasDirectCamera });
     if (way !== 'video') transaction.delete(refTo(presencesOf(attendee), id));
-    return meeting;
+    return { meeting, hasDirectCamera };
   });
 }
 
 export async function joinConference(
-  { meetingId, visitId, way, isRejoin }: JoinRequest,
+  { meetingId, visitId, way, isRejoin, asksToUnmute }: JoinRequest,
   caller: User,
 ): Promise<Admission> {
   const found = await requireMeeting(meetingId, caller);
@@ -91,7 +100,7 @@ export async function joinConference(
     throw new Refusal('resource-exhausted', CONFERENCE_FULL);
   }
 
-  const meeting = await seat({
+  const { meeting, hasDirectCamera } = await seat({
     ...place,
     id: caller.id,
     userId: caller.id,
@@ -101,11 +110,12 @@ export async function joinConference(
     // Encrypting hangs that leg up; it stays on record, so that a failure is tried again.
     legId: found.e2eeOn ? (earlierLegId ?? null) : null,
     joinedAt: Date.now(),
-    mutedByHostAt: null,
+    mutedByHostAt: isRejoin && earlier ? earlier.mutedByHostAt : null,
+    asksToUnmute,
   });
   if (earlierLegId && !meeting.e2eeOn) await switchControl.hangUp(earlierLegId);
   await changeState(meeting, 'scheduled', 'live');
 
   const { iceServers } = iceServersFor(extensionId, Date.now(), settings());
-  return { e2eeOn: meeting.e2eeOn, iceServers };
+  return { e2eeOn: meeting.e2eeOn, hasDirectCamera, iceServers };
 }

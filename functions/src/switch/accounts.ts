@@ -1,5 +1,6 @@
 // ─── Switch: the SIP accounts of devices ─────────────────────────────────────
 
+import { SWITCH_CAMERAS } from '../../../domain/meetings/limits';
 import type { DeviceKind } from '../../../domain/model/sipAccount';
 import type { SwitchControl } from '../../../domain/switchContract/commands';
 import { meetingEndpointOf } from '../../../domain/switchContract/endpoints';
@@ -26,7 +27,7 @@ const OPTIONS_BY_KIND: Record<DeviceKind, { aor: Options; endpoint: Options }> =
       webrtc: 'yes',
       dtls_auto_generate_cert: 'yes',
       allow: '!all,opus,ulaw,vp8',
-      max_video_streams: '16',
+      max_video_streams: String(SWITCH_CAMERAS),
       rtp_timeout: '15',
     },
   },

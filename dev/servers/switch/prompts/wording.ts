@@ -23,6 +23,7 @@ const WORDING: Record<string, string> = {
   'pm-invalid-option': 'That is not one of the choices. Try again.',
   'priv-callpending': 'There is a call for you from',
   'priv-recordintro': 'Say your name after the beep.',
+  'privacy-unident': 'Calls from a withheld number are not taken.',
   'vm-delete': 'To delete it, press 7.',
   'vm-deleted': 'Deleted.',
   'vm-enter-num-to-call': 'Key in the number that you want.',

@@ -1,0 +1,65 @@
+// ─── Meetings: removing somebody for the rest of the meeting ─────────────────
+
+import { createHmac } from 'node:crypto';
+
+import { FieldValue } from 'firebase-admin/firestore';
+
+import {
+  attendeesOf,
+  meetingsOf,
+  placeOfMeeting,
+  type Meeting,
+} from '../../../domain/model/meeting';
+import { USERS } from '../../../domain/model/user';
+import { directNumbers } from '../../../domain/queries/directory';
+import { Refusal } from '../../../domain/refusal';
+import { findRow, findRows, refTo } from '../core/database';
+import { settings } from '../core/settings';
+import { everybodyIn } from './hosting';
+import { sendAway } from './leaving';
+
+const MOST_DIRECT_NUMBERS = 50;
+
+/** Colleagues can read a mark, so it takes a secret to make, and differs between meetings. */
+export function markOfNumber({ roomName }: Meeting, number: string): string {
+  return createHmac('sha256', settings().SWITCH_SECRET)
+    .update(`${roomName} ${number.replace(/\D/g, '')}`)
+    .digest('base64url');
+}
+
+async function knownNumbersOf(userId: string): Promise<string[]> {
+  const user = await findRow(USERS, userId);
+  const direct = user?.extensionId
+    ? await findRows(directNumbers(user.companyId, user.extensionId), MOST_DIRECT_NUMBERS)
+    : [];
+  return direct.map(({ e164 }) => e164).concat(user?.mobileNumber ?? []);
+}
+
+async function bar({ companyId, id }: Meeting, ids: string[]): Promise<void> {
+  await refTo(meetingsOf(companyId), id).update({ removedIds: FieldValue.arrayUnion(...ids) });
+}
+
+/** They may be there more than once: in the app, on a desk phone and on their mobile. */
+async function removeColleague(meeting: Meeting, userId: string): Promise<void> {
+  const numbers = await knownNumbersOf(userId);
+  const ids = [userId, ...numbers.map((number) => markOfNumber(meeting, number))];
+  await bar(meeting, ids);
+
+  const everybody = await everybodyIn(meeting);
+  const theirs = everybody.filter((each) => ids.includes(each.userId ?? each.numberMark ?? ''));
+  await Promise.all(theirs.map((attendee) => sendAway(attendee, 'removed')));
+}
+
+export async function removeAttendee(meeting: Meeting, attendeeId: string): Promise<void> {
+  if (attendeeId === meeting.hostId) {
+    throw new Refusal('invalid-argument', 'The host can’t be removed.');
+  }
+  const attendee = await findRow(attendeesOf(placeOfMeeting(meeting)), attendeeId);
+  if (!attendee) return;
+
+  const { userId, numberMark } = attendee;
+  if (userId && userId !== meeting.hostId) return removeColleague(meeting, userId);
+  // Others who have called from the same switchboard stay.
+  if (numberMark) await bar(meeting, [numberMark]);
+  await sendAway(attendee, 'removed');
+}
