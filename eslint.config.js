@@ -52,7 +52,7 @@ const PHONE_GLOBALS = `
   AbortController FileReader Response TextDecoder TextEncoder URL URLSearchParams WebSocket
   cancelAnimationFrame clearInterval clearTimeout fetch performance process queueMicrotask
   requestAnimationFrame require setInterval setTimeout structuredClone
-  MediaStream RTCPeerConnection navigator`.split(/\s+/);
+  MediaStream RTCPeerConnection RTCRtpReceiver navigator`.split(/\s+/);
 
 const phoneGlobals = {
   create: (context) => ({

@@ -1,7 +1,7 @@
 // ─── Meetings: fitting the tiles on the stage ────────────────────────────────
 
-/** Faces crop best in a tile that is a little taller than it is wide. */
-const BEST_SHAPE = 0.9;
+/** Width over height. Faces crop best in a tile that leans the way that the stage does. */
+const BEST_SHAPE = { upright: 0.9, wide: 1.4 };
 const EMPTY_CELL_COST = 0.2;
 
 export interface Grid {
@@ -10,9 +10,11 @@ export interface Grid {
 }
 
 export function gridFor(tiles: number, width: number, height: number): Grid {
+  const bestShape = width > height ? BEST_SHAPE.wide : BEST_SHAPE.upright;
+
   function costOf({ columns, rows }: Grid): number {
     const shape = width / columns / (height / rows);
-    return Math.abs(Math.log(shape / BEST_SHAPE)) + (columns * rows - tiles) * EMPTY_CELL_COST;
+    return Math.abs(Math.log(shape / bestShape)) + (columns * rows - tiles) * EMPTY_CELL_COST;
   }
 
   let best: Grid = { columns: 1, rows: Math.max(1, tiles) };

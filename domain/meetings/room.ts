@@ -1,34 +1,7 @@
-// ─── Meetings: whose camera is on, who is speaking, and how sharp ────────────
+// ─── Meetings: whose camera is on, and who is heard ──────────────────────────
 
 import type { Attendee, Presence } from '../model/meeting';
 import { ENCRYPTED_CAMERAS } from './limits';
-
-export interface PictureLimit {
-  /** Pixels on the shorter side. */
-  lines: number;
-  bitsPerSecond: number;
-}
-
-const SMALLEST: PictureLimit = { lines: 180, bitsPerSecond: 150_000 };
-
-/** An encrypted room steps down sooner, since a phone then encodes once for each viewer. */
-const LADDER: (PictureLimit & { mostPeople: number; mostEncrypted: number })[] = [
-  { lines: 720, bitsPerSecond: 1_500_000, mostPeople: 3, mostEncrypted: 2 },
-  { lines: 540, bitsPerSecond: 800_000, mostPeople: 5, mostEncrypted: 3 },
-  { lines: 360, bitsPerSecond: 400_000, mostPeople: 9, mostEncrypted: 4 },
-];
-
-export function pictureLimit(
-  people: number,
-  isEncrypted: boolean,
-  isLinkPoor: boolean,
-): PictureLimit {
-  if (isLinkPoor) return SMALLEST;
-  return (
-    LADDER.find((rung) => people <= (isEncrypted ? rung.mostEncrypted : rung.mostPeople)) ??
-    SMALLEST
-  );
-}
 
 export function nextTurn(presences: Presence[], field: 'cameraTurn' | 'speakingTurn'): number {
   return Math.max(0, ...presences.map((presence) => presence[field] ?? 0)) + 1;

@@ -6,6 +6,7 @@ import type { Attendee, Meeting, Presence } from '../../domain/model/meeting';
 import type { LinkQuality } from '../services/calling/machine/call';
 
 export type DeviceTrouble = 'denied' | 'missing';
+export type Route = 'switch' | 'direct';
 
 /** One stay in a meeting, from its preview to leaving, through any number of reconnections. */
 export interface Visit {
@@ -18,7 +19,7 @@ export interface Visit {
   minimised: boolean;
   microphone: MediaStream | null;
   micOn: boolean;
-  /** A phone call has the microphone and the speaker. */
+  /** A phone call has the microphone and the speaker, and the camera rests. */
   paused: boolean;
   camera: MediaStream | null;
   facing: 'user' | 'environment';
@@ -28,10 +29,12 @@ export interface Visit {
   attendees: Attendee[];
   /** Null until the server has answered. */
   presences: Presence[] | null;
-  /** Other people's video: by leg id from the switch, and by user id when direct. */
-  pictures: Record<string, MediaStreamTrack>;
+  /** Other people's video, by their leg's id. */
+  switchPictures: Record<string, MediaStreamTrack>;
+  /** By user id, for everybody to whom a direct connection is up. */
+  directPictures: Record<string, MediaStreamTrack>;
   /** Where this device's media goes now. */
-  route: 'switch' | 'direct' | null;
+  route: Route | null;
   link: LinkQuality | null;
   securityCode: string | null;
 }
@@ -42,6 +45,10 @@ export const useMeetingStore = create<{ visit: Visit | null }>(() => ({ visit: n
 export function visitNow(id: string): Visit | undefined {
   const { visit } = useMeetingStore.getState();
   return visit?.id === id ? visit : undefined;
+}
+
+export function ownSeat({ id, attendees }: Visit): Attendee | undefined {
+  return attendees.find(({ visitId }) => visitId === id);
 }
 
 export function changeVisit(id: string, changes: Partial<Visit>): void {

@@ -32,7 +32,7 @@ async function passOn(message: string): Promise<void> {
   }
 }
 
-function ConferenceFacts({ meeting }: { meeting: Meeting }): ReactNode {
+export function ConferenceFacts({ meeting }: { meeting: Meeting }): ReactNode {
   const { country } = useAccount().company;
   const numbers = useDialInNumbers();
   const count = useParticipantCount(meeting);

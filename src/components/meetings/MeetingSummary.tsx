@@ -22,7 +22,7 @@ export function MeetingLines({ meeting }: { meeting: Meeting }): ReactNode {
       <Words kind="label" tone={isLive ? 'success' : 'ink'}>
         {isLive ? 'Live now' : whenText(meeting)}
       </Words>
-      <Words kind="hint" tone="quiet" numberOfLines={1}>
+      <Words kind="hint" tone="quiet" numberOfLines={2}>
         {meeting.cancelled ? 'Cancelled' : hostText(meeting, user.id)}
       </Words>
     </>

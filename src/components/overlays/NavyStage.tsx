@@ -9,7 +9,13 @@ import { NAVY } from '../../theme/palettes';
 import { PaletteOverride } from '../../theme/usePalette';
 import { Sky } from '../page/Sky';
 
-export function NavyStage({ label, children }: { label: string; children: ReactNode }): ReactNode {
+interface NavyStageProps {
+  label: string;
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function NavyStage({ label, wide, children }: NavyStageProps): ReactNode {
   useEffect(() => {
     Keyboard.dismiss();
     return addCover();
@@ -19,7 +25,7 @@ export function NavyStage({ label, children }: { label: string; children: ReactN
     <PaletteOverride value={NAVY}>
       <View role="dialog" aria-label={label} style={StyleSheet.absoluteFill}>
         <StatusBar style="light" />
-        <Sky>{children}</Sky>
+        <Sky wide={wide}>{children}</Sky>
       </View>
     </PaletteOverride>
   );

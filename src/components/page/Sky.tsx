@@ -11,10 +11,12 @@ import { usePalette } from '../../theme/usePalette';
 interface SkyProps {
   /** Room to leave at the bottom in place of the home bar's, as for the tab bar. */
   footroom?: number;
+  /** Uses the whole of a wide window. */
+  wide?: boolean;
   children?: ReactNode;
 }
 
-export function Sky({ footroom, children }: SkyProps): ReactNode {
+export function Sky({ footroom, wide, children }: SkyProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearance = {
     paddingTop: top,
@@ -29,7 +31,7 @@ export function Sky({ footroom, children }: SkyProps): ReactNode {
         keyboardVerticalOffset={-clearance.paddingBottom}
         style={styles.fill}
       >
-        <View style={[styles.column, clearance]}>{children}</View>
+        <View style={[wide ? styles.fill : styles.column, clearance]}>{children}</View>
       </KeyboardAvoidingView>
     </LinearGradient>
   );

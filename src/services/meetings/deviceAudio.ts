@@ -6,7 +6,7 @@ import { changeVisit, followVisit, type Visit } from '../../stores/meetingStore'
 import type { SystemAction } from '../calling/device/systemCall';
 import { systemCalls } from '../calling/device/systemCalls';
 import { isLive } from '../calling/machine/call';
-import { isHeard } from './feed';
+import { isHeard } from './soundFeed';
 import { leave } from './leaving';
 
 function isTalkingOnPhone(): boolean {

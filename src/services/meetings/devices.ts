@@ -1,9 +1,20 @@
 // ─── Meetings: this device's microphone and camera ───────────────────────────
 
-import { changeVisit, visitNow, type DeviceTrouble, type Visit } from '../../stores/meetingStore';
+import { SHARPEST } from '../../../domain/meetings/picture';
+import {
+  changeVisit,
+  followVisit,
+  visitNow,
+  type DeviceTrouble,
+  type Visit,
+} from '../../stores/meetingStore';
 import { capture, isCaptureDenied, release } from '../calling/device/capture';
 
-const HD = { width: 1280, height: 720, frameRate: 24 };
+const HD: MediaTrackConstraints = {
+  width: (SHARPEST.lines * 16) / 9,
+  height: SHARPEST.lines,
+  frameRate: SHARPEST.framesPerSecond,
+};
 
 async function open(
   id: string,
@@ -40,4 +51,23 @@ export function closeCamera({ id, camera }: Visit): void {
 export function flipCamera(visit: Visit): Promise<void> {
   closeCamera(visit);
   return openCamera({ ...visit, facing: visit.facing === 'user' ? 'environment' : 'user' });
+}
+
+/** A call's screen hides the room, so its user would not know that they were still being seen. */
+export function restCameraWhilePaused(id: string): void {
+  let wasPaused = false;
+  let wasOn = false;
+
+  function changed(visit: Visit): void {
+    if (visit.paused === wasPaused) return;
+    wasPaused = visit.paused;
+    if (visit.paused) {
+      wasOn = visit.camera !== null;
+      closeCamera(visit);
+    } else if (wasOn && visit.way === 'video') {
+      void openCamera(visit);
+    }
+  }
+
+  followVisit(id, { changed });
 }

@@ -42,7 +42,11 @@ export async function encryptMeeting({ id }: Meeting): Promise<void> {
 export async function removeAttendee({ id, meetingId, name, userId }: Attendee): Promise<void> {
   const isConfirmed = await askUser({
     title: `Remove ${name}?`,
-    detail: userId ? 'They can’t join this meeting again from the app.' : 'Their call is ended.',
+    detail:
+      (userId
+        ? 'They can’t join this meeting again, from the app or from their own numbers. '
+        : 'Their call is ended, and their number can’t dial in again. ') +
+      'Callers who withhold their number are refused from now on.',
     confirmLabel: 'Remove',
     destructive: true,
   });

@@ -3,10 +3,12 @@
 import type { Admission } from '../../../domain/api/meetings';
 import { Refusal } from '../../../domain/refusal';
 import { changeVisit, visitNow, type Visit } from '../../stores/meetingStore';
+import { showToast } from '../../stores/toastStore';
 import { perform } from '../server';
 import { shareDeviceAudio } from './deviceAudio';
-import { closeCamera, openMicrophone } from './devices';
-import { runDirectLink } from './direct/directLink';
+import { closeCamera, openMicrophone, restCameraWhilePaused } from './devices';
+import { runEncryptedLink } from './direct/encryptedLink';
+import { obeyHostMute } from './hostMute';
 import { giveUpSeat, leaveBecause } from './leaving';
 import { sharePresence } from './presence';
 import { watchRoom } from './roomWatch';
@@ -16,10 +18,19 @@ const ANSWER_WITHIN_MS = 20_000;
 /** The least time from the start of one try to the next. A link that lasted is retried at once. */
 const TRY_EVERY_MS = 3000;
 
+const DISCONNECTED: Partial<Visit> = {
+  route: null,
+  link: 'reconnecting',
+  switchPictures: {},
+  directPictures: {},
+  securityCode: null,
+};
+
 /** Undefined when the user has left meanwhile. */
 async function takeSeat(visit: Visit): Promise<Admission | undefined> {
   const { id, meeting, way, joinedAt } = visit;
-  const request = { meetingId: meeting.id, visitId: id, way, isRejoin: joinedAt !== null };
+  const isRejoin = joinedAt !== null;
+  const request = { meetingId: meeting.id, visitId: id, way, isRejoin, asksToUnmute: true };
   const admission = await perform('joinConference', request, { timeout: ANSWER_WITHIN_MS });
   if (visitNow(id)) return admission;
 
@@ -36,6 +47,19 @@ function isFinal(error: unknown): error is Refusal {
   );
 }
 
+export function offersAudio(error: unknown): error is Refusal {
+  return error instanceof Refusal && error.details.offersAudio === true;
+}
+
+/** For somebody whose seat was taken while they had no network. */
+function fallBackToAudio(id: string, detail: string): void {
+  const visit = visitNow(id);
+  if (!visit || visit.meeting.e2eeOn) return;
+  closeCamera(visit);
+  changeVisit(id, { way: 'audio' });
+  showToast({ icon: 'call', title: 'You’re back with audio only', detail });
+}
+
 async function stayConnected(id: string, first: Admission): Promise<void> {
   let admission: Admission | undefined = first;
 
@@ -43,13 +67,13 @@ async function stayConnected(id: string, first: Admission): Promise<void> {
     const pause = new Promise((resume) => setTimeout(resume, TRY_EVERY_MS));
     try {
       admission ??= await takeSeat(visit);
-      if (admission)
-        await (admission.e2eeOn ? runDirectLink(id, admission.iceServers) : runSwitchLink(id));
+      if (admission) await (admission.e2eeOn ? runEncryptedLink : runSwitchLink)(id, admission);
     } catch (error) {
-      if (isFinal(error)) leaveBecause(id, error.message);
+      if (offersAudio(error)) fallBackToAudio(id, error.message);
+      else if (isFinal(error)) leaveBecause(id, error.message);
     }
     admission = undefined;
-    changeVisit(id, { route: null, link: 'reconnecting', pictures: {}, securityCode: null });
+    changeVisit(id, DISCONNECTED);
     await pause;
   }
 }
@@ -65,7 +89,9 @@ export async function join(id: string, way: Visit['way']): Promise<void> {
   if (way === 'audio') closeCamera(visit);
   changeVisit(id, { way, joinedAt: Date.now(), cameraTrouble: null });
   shareDeviceAudio(id);
+  restCameraWhilePaused(id);
   watchRoom(visit);
+  obeyHostMute(visit);
   sharePresence(id);
   void stayConnected(id, admission);
 }

@@ -1,13 +1,14 @@
 // ─── Meetings: telling the room about this device ────────────────────────────
 
 import { serverTimestamp } from 'firebase/firestore';
+import { shallow } from 'zustand/shallow';
 
 import { activeSpeaker, nextTurn } from '../../../domain/meetings/room';
 import { placeOfMeeting, presencesOf, type Presence } from '../../../domain/model/meeting';
-import { followVisit, visitNow, type Visit } from '../../stores/meetingStore';
+import { followVisit, ownSeat, visitNow, type Visit } from '../../stores/meetingStore';
 import { useNetworkStore } from '../../stores/networkStore';
 import { putDocument } from '../data/documents';
-import { isHeard, microphoneLevel } from './feed';
+import { isHeard, microphoneLevel } from './soundFeed';
 
 /** The server clears the seat of an encrypted device that it has not heard from for a minute. */
 const HEARTBEAT_MS = 20_000;
@@ -15,12 +16,15 @@ const LISTEN_EVERY_MS = 400;
 const SPEECH_LEVEL = 0.04;
 /** Keeps two people who talk at once from flooding the room with writes. */
 const CLAIM_GAP_MS = 3000;
+/** Small pictures make a poor link look good, so they are kept for a while. */
+const POOR_FOR_MS = 30_000;
 
 export function sharePresence(id: string): void {
   let own: Omit<Presence, 'id' | 'seenAt'> = { micOn: false, cameraTurn: null, speakingTurn: 0 };
   let seatedAt: number | undefined;
   let wasLoud = false;
   let claimedAt = 0;
+  let poorUntil = 0;
 
   function write({ meeting, userId }: Visit): void {
     const presence = { ...own, id: userId, seenAt: serverTimestamp() };
@@ -29,16 +33,19 @@ export function sharePresence(id: string): void {
   }
 
   function changed(visit: Visit): void {
-    const seat = visit.attendees.find(({ visitId }) => visitId === id);
+    const seat = ownSeat(visit);
+    // Somebody else may have had this camera's turn by the time the seat is won back.
+    if (!seat) own = { ...own, cameraTurn: null };
     if (!seat || !visit.presences) return;
 
-    const micOn = isHeard(visit);
+    if (visit.link === 'poor') poorUntil = Date.now() + POOR_FOR_MS;
     const cameraTurn = visit.camera
       ? (own.cameraTurn ?? nextTurn(visit.presences, 'cameraTurn'))
       : null;
-    if (micOn === own.micOn && cameraTurn === own.cameraTurn && seat.joinedAt === seatedAt) return;
+    const next = { ...own, micOn: isHeard(visit), cameraTurn, hasPoorLink: Date.now() < poorUntil };
+    if (shallow(own, next) && seat.joinedAt === seatedAt) return;
 
-    own = { ...own, micOn, cameraTurn };
+    own = next;
     seatedAt = seat.joinedAt;
     write(visit);
   }
@@ -58,7 +65,9 @@ export function sharePresence(id: string): void {
 
   function beat(): void {
     const visit = visitNow(id);
-    if (visit?.meeting.e2eeOn && useNetworkStore.getState().online) write(visit);
+    if (!visit || !useNetworkStore.getState().online) return;
+    if (visit.meeting.e2eeOn) write(visit);
+    else changed(visit);
   }
 
   const timers = [setInterval(listen, LISTEN_EVERY_MS), setInterval(beat, HEARTBEAT_MS)];

@@ -3,14 +3,7 @@
 import { closureFor, CLOSURES } from '../../../domain/meetings/admission';
 import { ENCRYPTED_CAMERAS, ROOM_SEATS } from '../../../domain/meetings/limits';
 import { surplusCameras } from '../../../domain/meetings/room';
-import {
-  attendeesOf,
-  meetingsOf,
-  placeOfMeeting,
-  type Attendee,
-  type Meeting,
-  type Presence,
-} from '../../../domain/model/meeting';
+import { meetingsOf, type Meeting, type Presence } from '../../../domain/model/meeting';
 import { presencesIn, videoAttendees } from '../../../domain/queries/meetings';
 import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
 import { showToast } from '../../stores/toastStore';
@@ -45,20 +38,10 @@ function takePresences(id: string, presences: Presence[]): void {
   showToast({ icon: 'videocam-off', title: 'Your camera is off', detail });
 }
 
-export function watchRoom({ id, userId, meeting }: Visit): void {
-  let obeyedMuteAt: number | null = null;
-
-  function takeOwnSeat(seat: Attendee | null): void {
-    if (seat?.visitId !== id || !seat.mutedByHostAt || seat.mutedByHostAt === obeyedMuteAt) return;
-    obeyedMuteAt = seat.mutedByHostAt;
-    changeVisit(id, { micOn: false });
-    showToast({ icon: 'mic-off', title: 'The host muted you' });
-  }
-
+export function watchRoom({ id, meeting }: Visit): void {
   // These are refused only together with the meeting itself, whose listener says why.
   const fail = (): void => undefined;
   const stops = [
-    watchDocument(attendeesOf(placeOfMeeting(meeting)), userId, { next: takeOwnSeat, fail }),
     watchPages(videoAttendees(meeting.companyId, meeting.id), ROOM_SEATS, {
       next: ({ rows }) => changeVisit(id, { attendees: rows }),
       fail,

@@ -2,22 +2,25 @@
 
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
+import type { Admission } from '../../../domain/api/meetings';
 import { SERVICE_CODES } from '../../../domain/switchContract/sipHeaders';
 import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
 import { loadSip } from '../calling/loadSip';
-import { feed, isHeard } from './feed';
+import { carryDirectCamera } from './direct/directCamera';
+import { feedPicture } from './pictureFeed';
+import { feedSound, isHeard } from './soundFeed';
 import { legsByLine, withoutVideo } from './switchOffers';
 
 function showPictures(id: string, session: RTCSession): void {
   let legs = new Map<string, string>();
 
   function publish(): void {
-    const pictures: Visit['pictures'] = {};
+    const switchPictures: Visit['switchPictures'] = {};
     for (const { mid, receiver } of session.connection.getTransceivers()) {
       const legId = mid && legs.get(mid);
-      if (legId) pictures[legId] = receiver.track;
+      if (legId) switchPictures[legId] = receiver.track;
     }
-    changeVisit(id, { pictures });
+    changeVisit(id, { switchPictures });
   }
 
   // The connection's own copy of an offer drops the labels.
@@ -27,18 +30,26 @@ function showPictures(id: string, session: RTCSession): void {
   });
 }
 
-function prepareVideo({ id, way }: Visit, session: RTCSession, microphone: MediaStream): void {
-  if (way === 'audio') {
-    session.on('sdp', (event) => {
-      if (event.originator === 'remote') event.sdp = withoutVideo(event.sdp);
-    });
-    return;
-  }
-  // A video line from the start lets the camera come and go without a new offer.
+function declineVideo(session: RTCSession): void {
+  session.on('sdp', (event) => {
+    if (event.originator === 'remote') event.sdp = withoutVideo(event.sdp);
+  });
+}
+
+/** With every codec on every line, a full room's offer would be more than the switch will read. */
+function offerOnlyVp8({ connection }: RTCSession): void {
+  const codecs = RTCRtpReceiver.getCapabilities('video')?.codecs ?? [];
+  const vp8 = codecs.filter(({ mimeType }) => mimeType === 'video/VP8');
+  connection.addEventListener('track', ({ track, transceiver }) => {
+    if (track.kind === 'video') transceiver.setCodecPreferences(vp8);
+  });
+}
+
+/** A video line from the start lets the camera come and go without a new offer. */
+function addCameraLine({ connection }: RTCSession, microphone: MediaStream): void {
   for (const kind of ['audio', 'video']) {
-    session.connection.addTransceiver(kind, { direction: 'sendrecv', streams: [microphone] });
+    connection.addTransceiver(kind, { direction: 'sendrecv', streams: [microphone] });
   }
-  showPictures(id, session);
 }
 
 /** Returns the function that stops it. */
@@ -59,12 +70,14 @@ function obeyVisit(id: string, session: RTCSession): () => void {
 }
 
 /** Settles once the session is over, and with it all media to and from the switch. */
-export async function runSwitchLink(id: string): Promise<void> {
+export async function runSwitchLink(id: string, admission: Admission): Promise<void> {
   const sip = await loadSip();
   const visit = visitNow(id);
   const microphone = visit?.microphone;
   if (!microphone || visit.meeting.e2eeOn) return;
 
+  const isInRoom = visit.way === 'video';
+  const hasCameraLine = isInRoom && !admission.hasDirectCamera;
   const stops: (() => void)[] = [];
   await new Promise((ended) => {
     const session = sip.startSession(
@@ -78,11 +91,19 @@ export async function runSwitchLink(id: string): Promise<void> {
         linkChanged: (link) => changeVisit(id, { link }),
         connected() {
           changeVisit(id, { route: 'switch', link: 'good' });
-          stops.push(feed(id, session.connection));
+          stops.push(feedSound(id, session.connection));
+          if (hasCameraLine) stops.push(feedPicture(id, session.connection, 'switch'));
         },
       },
     );
-    prepareVideo(visit, session, microphone);
+    if (hasCameraLine) addCameraLine(session, microphone);
+    if (isInRoom) {
+      offerOnlyVp8(session);
+      showPictures(id, session);
+      stops.push(carryDirectCamera(visit, admission));
+    } else {
+      declineVideo(session);
+    }
     stops.push(obeyVisit(id, session));
   });
   stops.forEach((stop) => stop());

@@ -9,6 +9,9 @@ import { Packetiser } from './packetiser';
 import { bundlingOnlyOpenSections, withoutCandidates } from './sdp';
 import { VideoLines } from './videoLines';
 
+/** This switch does not measure the link, so a sender would otherwise creep up from 300 kbit/s. */
+const FAST_LINK = 'x-google-start-bitrate=1500';
+
 function newConnection(address: string): RTCPeerConnection {
   return new RTCPeerConnection({
     // This, and not the empty list, is what keeps werift from asking a public STUN server.
@@ -19,7 +22,7 @@ function newConnection(address: string): RTCPeerConnection {
     iceAdditionalHostAddresses: [address],
     iceInterfaceAddresses: { udp4: address },
     bundlePolicy: 'max-bundle',
-    codecs: { audio: [pcmuCodec()], video: [vp8Codec()] },
+    codecs: { audio: [pcmuCodec()], video: [vp8Codec({ parameters: FAST_LINK })] },
   });
 }
 

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isHeard } from '../../../services/meetings/feed';
+import { isHeard } from '../../../services/meetings/soundFeed';
 import { leave } from '../../../services/meetings/leaving';
 import { changeVisit, type Visit } from '../../../stores/meetingStore';
 import { CORNER } from '../../../theme/metrics';
@@ -19,7 +19,7 @@ import { VideoPicture } from './VideoPicture';
 export function MinimisedMeeting({ visit, since }: { visit: Visit; since: number }): ReactNode {
   const { id, meeting, camera } = visit;
   const onCamera = otherFaces(visit).filter((face) => face.track);
-  const track = (onCamera.find((face) => face.speaking) ?? onCamera[0])?.track;
+  const track = (onCamera.find((face) => face.state === 'speaking') ?? onCamera[0])?.track;
 
   return (
     <FloatingCard

@@ -12,17 +12,13 @@ import { LiveList } from '../../list/LiveList';
 import { Monogram } from '../../ui/Monogram';
 import { RoundButton } from '../../ui/RoundButton';
 import { Row } from '../../ui/Row';
+import { isMuted } from './faces';
 
 const WAYS: Record<Way, string> = {
   video: 'In the room',
   audio: 'Audio only',
   phone: 'Dialled in',
 };
-
-function isMuted({ presences }: Visit, { id, way, mutedByHostAt }: Attendee): boolean {
-  if (way === 'phone') return mutedByHostAt !== null;
-  return presences?.find((presence) => presence.id === id)?.micOn === false;
-}
 
 function HostButtons({ attendee, muted }: { attendee: Attendee; muted: boolean }): ReactNode {
   const { id: attendeeId, meetingId, name, way } = attendee;

@@ -3,10 +3,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { Refusal } from '../../../../domain/refusal';
 import { useAccount } from '../../../context/AccountContext';
 import { useParticipantCount } from '../../../hooks/meetings/useParticipantCount';
-import { join } from '../../../services/meetings/joining';
+import { join, offersAudio } from '../../../services/meetings/joining';
 import { leave } from '../../../services/meetings/leaving';
 import type { Visit } from '../../../stores/meetingStore';
 import { countText } from '../../../utils/countText';
@@ -32,7 +31,7 @@ export function PreviewScreen({ visit }: { visit: Visit }): ReactNode {
   const { mutate, isPending, error } = useMutation({
     mutationFn: (chosen: Visit['way']) => join(id, chosen),
   });
-  const offersAudio = error instanceof Refusal && error.details.offersAudio === true;
+  const isFull = offersAudio(error);
 
   return (
     <StageFrame
@@ -41,7 +40,7 @@ export function PreviewScreen({ visit }: { visit: Visit }): ReactNode {
       subtitle={companyText(count)}
       back={{ icon: 'close', label: 'Close', onPress: () => leave(id) }}
     >
-      <Tile face={ownFace(visit, user.displayName)} monogramSize={96} />
+      <Tile face={ownFace(visit, user.displayName)} />
       <DeviceNotices visit={visit} />
       {meeting.e2eeOn && (
         <Notice tone="success" icon="lock-closed" text="You’ll join with end-to-end encryption." />
@@ -50,20 +49,16 @@ export function PreviewScreen({ visit }: { visit: Visit }): ReactNode {
       <Stack across>
         <DeviceControls visit={visit} />
       </Stack>
-      {offersAudio && (
-        <Button
-          look="glass"
-          icon="call"
-          label="Join the audio conference"
-          onPress={() => mutate('audio')}
-        />
-      )}
       <Button
+        look={isFull ? 'glass' : undefined}
         icon={way === 'video' ? 'videocam' : 'call'}
-        label="Join now"
+        label={isFull ? 'Try the room again' : 'Join now'}
         busy={isPending}
         onPress={() => mutate(way)}
       />
+      {isFull && (
+        <Button icon="call" label="Join the audio conference" onPress={() => mutate('audio')} />
+      )}
     </StageFrame>
   );
 }

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useParticipantCount } from '../../../hooks/meetings/useParticipantCount';
 import { useIsOnCall } from '../../../stores/callStore';
 import { changeVisit, type Visit } from '../../../stores/meetingStore';
-import { TOUCH_TARGET } from '../../../theme/metrics';
+import { COLUMN, TOUCH_TARGET } from '../../../theme/metrics';
 import { countText } from '../../../utils/countText';
 import { AudioRouteControl } from '../../call/AudioRouteControl';
 import { Elapsed } from '../../call/Elapsed';
@@ -17,7 +17,7 @@ import { Notice } from '../../ui/Notice';
 import { RoundButton } from '../../ui/RoundButton';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
-import { JoiningDetails } from '../JoiningDetails';
+import { ConferenceFacts, JoiningDetails } from '../JoiningDetails';
 import { CONTROL_SIZE, DeviceControls } from './DeviceControls';
 import { DeviceNotices } from './DeviceNotices';
 import { EncryptionBanner } from './EncryptionBanner';
@@ -42,7 +42,7 @@ function RoomNotices({ visit }: { visit: Visit }): ReactNode {
       {paused && (
         <Notice
           icon="pause"
-          text="The meeting’s sound is on hold for your call."
+          text="The meeting is on hold for your call."
           action={isOnCall ? undefined : resume}
         />
       )}
@@ -61,6 +61,7 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
   return (
     <StageFrame
       label="Meeting room"
+      wide={way === 'video'}
       title={meeting.title}
       subtitle={
         link === null ? (
@@ -89,6 +90,13 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
       }
     >
       <RoomNotices visit={visit} />
+      {way === 'video' && count === 1 && people === 1 && (
+        <Notice
+          icon="person-add"
+          text="Nobody else is here yet."
+          action={{ label: 'Invite', run: () => setSheet('options') }}
+        />
+      )}
       {way === 'video' ? (
         <TileGrid visit={visit} />
       ) : (
@@ -98,9 +106,10 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
             title="Audio conference"
             hint="You hear everybody in the meeting, whether in the app or on a phone."
           />
+          <ConferenceFacts meeting={meeting} />
         </Scroller>
       )}
-      <Stack across gap="xs">
+      <Stack across gap="xs" style={COLUMN}>
         <DeviceControls visit={visit} />
         <RoundControl
           size={CONTROL_SIZE}

@@ -17,6 +17,7 @@ interface StageFrameProps {
   subtitle: ReactNode;
   back: { icon: IconName; label: string; onPress(): void };
   actions?: ReactNode;
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -26,11 +27,12 @@ export function StageFrame({
   subtitle,
   back,
   actions,
+  wide,
   children,
 }: StageFrameProps): ReactNode {
   useBackButton(back.onPress);
   return (
-    <NavyStage label={label}>
+    <NavyStage label={label} wide={wide}>
       <Stack grow style={styles.frame}>
         <Stack across gap="sm">
           <RoundButton {...back} tone="ink" />

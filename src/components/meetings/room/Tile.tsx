@@ -12,23 +12,59 @@ import { Words } from '../../ui/Words';
 import type { Face } from './faces';
 import { VideoPicture } from './VideoPicture';
 
-export function Tile({ face, monogramSize }: { face: Face; monogramSize: number }): ReactNode {
-  const { name, isOwn, track, mirrored, muted, speaking } = face;
+const LARGEST_MONOGRAM = 96;
+const MONOGRAM_SHARE = 0.46;
+/** A narrower tile has room for a first name alone. */
+const NARROW_WIDTH = 130;
+
+const SIGNS = {
+  connecting: { name: 'sync', tone: 'warning' },
+  muted: { name: 'mic-off', tone: 'danger' },
+  speaking: { name: 'volume-high', tone: 'success' },
+} as const;
+
+interface TileProps {
+  face: Face;
+  width?: number;
+  height?: number;
+}
+
+export function Tile({ face, width = Infinity, height = Infinity }: TileProps): ReactNode {
+  const { name, isOwn, track, mirrored, state } = face;
   const shownName = isOwn ? 'You' : name;
-  const label = [shownName, muted && 'muted', speaking && 'speaking'].filter(Boolean).join(', ');
+  const isNarrow = width < NARROW_WIDTH;
+  const corners = { borderRadius: isNarrow ? CORNER.control : CORNER.card };
+  const sign = state && <Glyph {...SIGNS[state]} size={13} />;
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.tile}>
-      <Monogram name={name} size={monogramSize} />
+    <View
+      accessible
+      role="img"
+      aria-label={state ? `${shownName}, ${state}` : shownName}
+      style={[styles.tile, corners, isNarrow && styles.narrowTile]}
+    >
+      <Monogram
+        name={name}
+        size={Math.min(LARGEST_MONOGRAM, Math.min(width, height) * MONOGRAM_SHARE)}
+      />
       {track && <VideoPicture track={track} mirrored={mirrored} />}
-      <Stack across gap="xs" style={styles.pill}>
-        {muted && <Glyph name="mic-off" tone="danger" size={13} />}
-        {speaking && <Glyph name="volume-high" tone="success" size={13} />}
-        <Words kind="tag" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-          {shownName}
-        </Words>
-      </Stack>
-      <View style={[StyleSheet.absoluteFill, styles.rim, speaking && styles.speaking]} />
+      <View style={[StyleSheet.absoluteFill, styles.labels, isNarrow && styles.narrowLabels]}>
+        <Stack across gap="xs" style={styles.pill}>
+          {!isNarrow && sign}
+          <Words kind="tag" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+            {isNarrow ? shownName.split(' ')[0] : shownName}
+          </Words>
+        </Stack>
+        {isNarrow && sign && <View style={styles.badge}>{sign}</View>}
+      </View>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          corners,
+          styles.rim,
+          state === 'speaking' && styles.speaking,
+        ]}
+      />
     </View>
   );
 }
@@ -39,20 +75,25 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: CORNER.card,
     backgroundColor: NAVY.fieldFill,
   },
-  rim: { borderRadius: CORNER.card, borderWidth: 1, borderColor: NAVY.hairline },
+  narrowTile: { paddingBottom: SPACE.md },
+  rim: { borderWidth: 1, borderColor: NAVY.hairline },
   speaking: { borderWidth: 3, borderColor: NAVY.success },
+  labels: {
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    padding: SPACE.sm,
+  },
+  narrowLabels: { padding: SPACE.xs },
   pill: {
-    position: 'absolute',
-    left: SPACE.sm,
-    bottom: SPACE.sm,
-    maxWidth: '84%',
+    maxWidth: '100%',
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderRadius: CORNER.round,
     backgroundColor: NAVY.raised,
   },
+  badge: { padding: SPACE.xs, borderRadius: CORNER.round, backgroundColor: NAVY.raised },
   name: { flexShrink: 1 },
 });

@@ -10,9 +10,6 @@ import { SPACE } from '../../../theme/metrics';
 import { otherFaces, ownFace } from './faces';
 import { Tile } from './Tile';
 
-const LARGEST_MONOGRAM = 96;
-const MONOGRAM_SHARE = 0.42;
-
 export function TileGrid({ visit }: { visit: Visit }): ReactNode {
   const faces = [...otherFaces(visit), ownFace(visit, useAccount().user.displayName)];
   const [stage, setStage] = useState({ width: 0, height: 0 });
@@ -22,18 +19,16 @@ export function TileGrid({ visit }: { visit: Visit }): ReactNode {
     width: Math.floor(stage.width / columns),
     height: Math.floor(stage.height / rows),
   };
-  const monogramSize = Math.min(
-    LARGEST_MONOGRAM,
-    Math.min(cell.width, cell.height) * MONOGRAM_SHARE,
-  );
+  // Stretched across a wide stage, the tiles of a short last row would crop faces to a strip.
+  const flexGrow = stage.width > stage.height ? 0 : 1;
 
   return (
     <View style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
       <View style={[StyleSheet.absoluteFill, styles.cells]}>
         {stage.width > 0 &&
           faces.map((face) => (
-            <View key={face.id} style={[styles.cell, cell]}>
-              <Tile face={face} monogramSize={monogramSize} />
+            <View key={face.id} style={[styles.cell, cell, { flexGrow }]}>
+              <Tile face={face} {...cell} />
             </View>
           ))}
       </View>
@@ -43,6 +38,6 @@ export function TileGrid({ visit }: { visit: Visit }): ReactNode {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, margin: -SPACE.xs },
-  cells: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexGrow: 1, padding: SPACE.xs },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  cell: { padding: SPACE.xs },
 });

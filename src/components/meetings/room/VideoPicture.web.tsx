@@ -6,6 +6,7 @@ import type { PictureProps } from './picture';
 
 const FILL: CSSProperties = {
   position: 'absolute',
+  inset: 0,
   width: '100%',
   height: '100%',
   objectFit: 'cover',

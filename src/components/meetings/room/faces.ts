@@ -1,8 +1,8 @@
 // ─── Meeting room: what each tile shows ──────────────────────────────────────
 
-import { activeSpeaker } from '../../../../domain/meetings/room';
+import { activeSpeaker, switchMayMute } from '../../../../domain/meetings/room';
 import type { Attendee } from '../../../../domain/model/meeting';
-import { isHeard } from '../../../services/meetings/feed';
+import { isHeard } from '../../../services/meetings/soundFeed';
 import type { Visit } from '../../../stores/meetingStore';
 
 export interface Face {
@@ -11,12 +11,17 @@ export interface Face {
   isOwn: boolean;
   track: MediaStreamTrack | undefined;
   mirrored: boolean;
-  muted: boolean;
-  speaking: boolean;
+  state: 'connecting' | 'muted' | 'speaking' | null;
 }
 
-function isSpeaking({ attendees, presences }: Visit, userId: string): boolean {
-  return attendees.length > 1 && activeSpeaker(presences ?? []) === userId;
+export function isMuted({ presences }: Visit, attendee: Attendee): boolean {
+  if (attendee.mutedByHostAt !== null && switchMayMute(attendee)) return true;
+  return presences?.find(({ id }) => id === attendee.id)?.micOn === false;
+}
+
+function voiceOf({ attendees, presences }: Visit, userId: string, muted: boolean): Face['state'] {
+  if (muted) return 'muted';
+  return attendees.length > 1 && activeSpeaker(presences ?? []) === userId ? 'speaking' : null;
 }
 
 export function ownFace(visit: Visit, name: string): Face {
@@ -26,22 +31,22 @@ export function ownFace(visit: Visit, name: string): Face {
     isOwn: true,
     track: visit.camera?.getVideoTracks()[0],
     mirrored: visit.facing === 'user',
-    muted: !isHeard(visit),
-    speaking: isSpeaking(visit, visit.userId),
+    state: voiceOf(visit, visit.userId, !isHeard(visit)),
   };
 }
 
-function faceOf(visit: Visit, { id, name, legId }: Attendee): Face {
+function faceOf(visit: Visit, attendee: Attendee): Face {
+  const { id, name, legId } = attendee;
   const presence = visit.presences?.find((each) => each.id === id);
-  const track = visit.pictures[visit.route === 'direct' ? id : (legId ?? '')];
+  const track = visit.switchPictures[legId ?? ''] ?? visit.directPictures[id];
+  const isOutOfReach = visit.route === 'direct' && !track;
   return {
     id,
     name,
     isOwn: false,
     track: presence?.cameraTurn ? track : undefined,
     mirrored: false,
-    muted: presence?.micOn === false,
-    speaking: isSpeaking(visit, id),
+    state: isOutOfReach ? 'connecting' : voiceOf(visit, id, isMuted(visit, attendee)),
   };
 }
 

@@ -1,6 +1,7 @@
-// ─── Encrypted meetings: a direct connection to everybody in the room ────────
+// ─── Direct connections: one to each of some people in the room ──────────────
 
 import { randomUUID } from 'expo-crypto';
+import { shallow } from 'zustand/shallow';
 
 import {
   placeOfMeeting,
@@ -8,50 +9,80 @@ import {
   type Attendee,
   type Signal,
 } from '../../../../domain/model/meeting';
-import { changeVisit, visitNow, type Visit } from '../../../stores/meetingStore';
+import { signalsTo } from '../../../../domain/queries/meetings';
+import { changeVisit, followVisit, visitNow, type Visit } from '../../../stores/meetingStore';
+import { useNetworkStore } from '../../../stores/networkStore';
 import { putDocument } from '../../data/documents';
-import { PeerLink, type PeerSetup } from './peerLink';
-import { securityCodeOf } from './securityCode';
+import { watchPages } from '../../data/pagedListener';
+import { PeerLink, type PeerMedia } from './peerLink';
 
-const RETRY_AFTER_MS = 12_000;
+const CHECK_EVERY_MS = 2000;
+/** Signals stay until the meeting ends, so this allows for many people coming and going. */
+const MOST_SIGNALS = 500;
 
-type MeshSetup = Pick<PeerSetup, 'visitId' | 'microphone' | 'configuration'>;
-
-function othersIn({ attendees, userId, meeting }: Visit): Attendee[] {
-  return attendees.filter(({ id }) => id !== userId && !meeting.removedIds.includes(id));
+interface MeshSetup {
+  media: PeerMedia;
+  reaches(peer: Attendee): boolean;
+  /** Given an entry for each person to be reached. */
+  aligned?(links: (PeerLink | undefined)[]): void;
 }
 
 export class Mesh {
+  private readonly visitId: string;
   private readonly setup: MeshSetup;
   private readonly links = new Map<string, { link: PeerLink; seatedAt: number }>();
+  private readonly stops: (() => void)[];
   private signals: Signal[] = [];
-  private publications = 0;
+  private seen?: Visit;
 
-  constructor(setup: MeshSetup) {
+  constructor({ id, meeting, userId }: Visit, setup: MeshSetup) {
+    this.visitId = id;
     this.setup = setup;
+
+    const checker = setInterval(() => this.align(), CHECK_EVERY_MS);
+    const { stop } = watchPages(
+      signalsTo(meeting.companyId, meeting.id, userId, id),
+      MOST_SIGNALS,
+      {
+        next: ({ rows }) => this.takeSignals(rows),
+        // It is refused only together with the meeting itself, whose listener says why.
+        fail: () => undefined,
+      },
+    );
+    const stopFollowing = followVisit(id, { changed: (visit) => this.takeVisit(visit) });
+    this.stops = [() => clearInterval(checker), stop, stopFollowing];
   }
 
-  takeSignals(signals: Signal[]): void {
+  close(): void {
+    this.stops.forEach((stop) => stop());
+    for (const peerId of this.links.keys()) this.drop(peerId);
+  }
+
+  private takeSignals(signals: Signal[]): void {
     this.signals = signals;
     this.align();
   }
 
-  /** Drops those who have gone, reaches those who are new, and tries again where a link is down. */
-  align(): void {
-    const visit = visitNow(this.setup.visitId);
-    if (!visit) return;
-
-    const others = othersIn(visit);
-    for (const peerId of this.links.keys()) {
-      if (!others.some(({ id }) => id === peerId)) this.drop(peerId);
-    }
-    others.forEach((peer) => this.reach(visit, peer));
-    void this.publish(others);
+  private takeVisit(visit: Visit): void {
+    if (visit.attendees === this.seen?.attendees && visit.meeting === this.seen.meeting) return;
+    this.seen = visit;
+    this.align();
   }
 
-  close(): void {
-    this.publications += 1;
-    for (const peerId of this.links.keys()) this.drop(peerId);
+  /** Drops those who have gone, reaches those who are new, and tries again where a link is down. */
+  private align(): void {
+    const visit = visitNow(this.visitId);
+    if (!visit) return;
+
+    const peers = visit.attendees
+      .filter(({ id }) => id !== visit.userId && !visit.meeting.removedIds.includes(id))
+      .filter(this.setup.reaches);
+    for (const peerId of this.links.keys()) {
+      if (!peers.some(({ id }) => id === peerId)) this.drop(peerId);
+    }
+    peers.forEach((peer) => this.reach(visit, peer));
+    this.showPictures(visit);
+    this.setup.aligned?.(peers.map(({ id }) => this.links.get(id)?.link));
   }
 
   /** Of each pair the lower id offers, so that two offers never cross. */
@@ -68,9 +99,10 @@ export class Mesh {
   }
 
   private needsOffer(peer: Attendee): boolean {
+    // Offers made offline would queue up, and all arrive at once.
+    if (!useNetworkStore.getState().online) return false;
     const known = this.links.get(peer.id);
-    if (known?.seatedAt !== peer.joinedAt) return true;
-    return !known.link.fingerprints && Date.now() - known.link.downSince > RETRY_AFTER_MS;
+    return known?.seatedAt !== peer.joinedAt || known.link.hasFailed;
   }
 
   private open({ userId, meeting }: Visit, peer: Attendee, attemptId: string): PeerLink {
@@ -82,7 +114,8 @@ export class Mesh {
       toVisitId: peer.visitId ?? '',
     };
     const link = new PeerLink({
-      ...this.setup,
+      ...this.setup.media,
+      visitId: this.visitId,
       attemptId,
       changed: () => this.align(),
       // A refused signal leaves the link down, and so is tried again.
@@ -99,25 +132,11 @@ export class Mesh {
     this.links.delete(peerId);
   }
 
-  private async publish(others: Attendee[]): Promise<void> {
-    const { visitId } = this.setup;
-    const pictures: Visit['pictures'] = {};
+  private showPictures({ id, directPictures: shown }: Visit): void {
+    const directPictures: Visit['directPictures'] = {};
     for (const [peerId, { link }] of this.links) {
-      if (link.picture) pictures[peerId] = link.picture;
+      if (link.picture) directPictures[peerId] = link.picture;
     }
-
-    const [first, ...rest] = [...this.links.values()].flatMap(
-      ({ link }) => link.fingerprints ?? [],
-    );
-    const isComplete = first !== undefined && rest.length + 1 === others.length;
-    this.publications += 1;
-    const publication = this.publications;
-    changeVisit(visitId, {
-      pictures,
-      link: first || others.length === 0 ? 'good' : 'reconnecting',
-    });
-
-    const securityCode = isComplete ? await securityCodeOf([first, ...rest]) : null;
-    if (publication === this.publications) changeVisit(visitId, { securityCode });
+    if (!shallow(shown, directPictures)) changeVisit(id, { directPictures });
   }
 }

@@ -1,19 +1,29 @@
-// ─── Encrypted meetings: one attempt to reach one person ─────────────────────
+// ─── Direct connections: one attempt to reach one person ─────────────────────
 
 import type { Signal } from '../../../../domain/model/meeting';
 import { playRemoteAudio } from '../../calling/device/webrtc';
-import { feed, ownLine } from '../feed';
+import { ownLine } from '../ownLine';
+import { feedPicture } from '../pictureFeed';
+import { feedSound } from '../soundFeed';
 import { fingerprintsIn, type Fingerprints } from './securityCode';
 
 /** Candidates come in bursts, and a burst goes in one write. */
 const GATHER_MS = 150;
 const MOST_CANDIDATES = 100;
+const CONNECT_WITHIN_MS = 12_000;
+/** WebRTC has itself waited for some seconds before it calls a link down. */
+const RECOVER_WITHIN_MS = 2000;
 
-export interface PeerSetup {
+export interface PeerMedia {
+  /** Null for a link that carries only a picture. */
+  microphone: MediaStream | null;
+  sendsPicture: boolean;
+  configuration: RTCConfiguration;
+}
+
+interface PeerSetup extends PeerMedia {
   visitId: string;
   attemptId: string;
-  microphone: MediaStream;
-  configuration: RTCConfiguration;
   send(side: Pick<Signal, 'attemptId' | 'sdp' | 'candidates'>): void;
   changed(): void;
 }
@@ -22,7 +32,6 @@ export class PeerLink {
   readonly attemptId: string;
   /** Set while connected. */
   fingerprints?: Fingerprints;
-  downSince = Date.now();
 
   private readonly setup: PeerSetup;
   private readonly connection: RTCPeerConnection;
@@ -32,14 +41,16 @@ export class PeerLink {
   private takenCandidates = 0;
   private work: Promise<unknown> = Promise.resolve();
   private sendTimer?: ReturnType<typeof setTimeout>;
+  private failsAt = Date.now() + CONNECT_WITHIN_MS;
   private isClosed = false;
 
   constructor(setup: PeerSetup) {
     this.setup = setup;
     this.attemptId = setup.attemptId;
     // A copy, because react-native-webrtc rewrites the certificates in what it is given.
-    this.connection = new RTCPeerConnection({ ...setup.configuration });
-    this.stops = [playRemoteAudio(this.connection)];
+    // With one transport, the security code covers the pictures as well as the sound.
+    this.connection = new RTCPeerConnection({ ...setup.configuration, bundlePolicy: 'max-bundle' });
+    this.stops = setup.microphone ? [playRemoteAudio(this.connection)] : [];
 
     this.connection.addEventListener('connectionstatechange', () =>
       this.inTurn(() => this.noteState()),
@@ -51,8 +62,12 @@ export class PeerLink {
     });
   }
 
-  get isUp(): boolean {
+  private get isUp(): boolean {
     return this.connection.connectionState === 'connected';
+  }
+
+  get hasFailed(): boolean {
+    return !this.fingerprints && Date.now() > this.failsAt;
   }
 
   get picture(): MediaStreamTrack | undefined {
@@ -60,7 +75,7 @@ export class PeerLink {
   }
 
   offer(): void {
-    this.connection.addTransceiver('audio');
+    if (this.setup.microphone) this.connection.addTransceiver('audio');
     this.connection.addTransceiver('video');
     this.inTurn(() => this.describeOwnSide());
   }
@@ -90,14 +105,20 @@ export class PeerLink {
 
   private async takeDescription(sdp: string): Promise<void> {
     const type = this.sdp ? 'answer' : 'offer';
+    // The other side may have been slow to answer, with a whole room to reach.
+    this.failsAt = Date.now() + CONNECT_WITHIN_MS;
     await this.connection.setRemoteDescription({ type, sdp });
     if (type === 'offer') await this.describeOwnSide();
-    if (!this.isClosed) this.stops.push(feed(this.setup.visitId, this.connection));
+    if (this.isClosed) return;
+
+    const { visitId, microphone, sendsPicture } = this.setup;
+    if (microphone) this.stops.push(feedSound(visitId, this.connection));
+    if (sendsPicture) this.stops.push(feedPicture(visitId, this.connection, 'direct'));
   }
 
   private async describeOwnSide(): Promise<void> {
     for (const line of this.connection.getTransceivers()) line.direction = 'sendrecv';
-    const [voice = null] = this.setup.microphone.getAudioTracks();
+    const voice = this.setup.microphone?.getAudioTracks()[0] ?? null;
     await ownLine(this.connection, 'audio')?.sender.replaceTrack(voice);
     await this.connection.setLocalDescription();
     this.sdp = this.connection.localDescription?.sdp;
@@ -114,7 +135,7 @@ export class PeerLink {
 
   private async noteState(): Promise<void> {
     const { isUp } = this;
-    if (!isUp && this.fingerprints) this.downSince = Date.now();
+    if (!isUp && this.fingerprints) this.failsAt = Date.now() + RECOVER_WITHIN_MS;
     this.fingerprints = isUp ? fingerprintsIn(await this.connection.getStats()) : undefined;
     if (!this.isClosed) this.setup.changed();
   }

@@ -1,4 +1,4 @@
-// ─── Encrypted meetings: the code that people compare ────────────────────────
+// ─── Direct connections: the code that people compare ────────────────────────
 
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 

@@ -1,0 +1,59 @@
+// ─── Direct connections: taking part in an encrypted meeting ─────────────────
+
+import type { Admission } from '../../../../domain/api/meetings';
+import { changeVisit, followVisit, ownSeat, visitNow } from '../../../stores/meetingStore';
+import { Mesh } from './mesh';
+import type { PeerLink } from './peerLink';
+import { securityCodeOf } from './securityCode';
+
+/** Long enough for a seat that was just taken to show. */
+const CHECK_SEAT_EVERY_MS = 4000;
+const KEY_KIND: EcKeyGenParams = { name: 'ECDSA', namedCurve: 'P-256' };
+
+function untilUnseated(id: string): Promise<void> {
+  return new Promise((settle) => {
+    const checker = setInterval(check, CHECK_SEAT_EVERY_MS);
+    const stopFollowing = followVisit(id, { over: check });
+
+    function check(): void {
+      const visit = visitNow(id);
+      if (visit && ownSeat(visit)) return;
+      clearInterval(checker);
+      stopFollowing();
+      settle();
+    }
+  });
+}
+
+/** Settles when the visit is over, or has lost its seat. */
+export async function runEncryptedLink(id: string, { iceServers }: Admission): Promise<void> {
+  // One key for every connection, so that all devices can work out one security code.
+  const certificate = await RTCPeerConnection.generateCertificate(KEY_KIND);
+  const visit = visitNow(id);
+  if (!visit?.microphone) return;
+  let latest: (PeerLink | undefined)[] | undefined;
+
+  async function publish(links: (PeerLink | undefined)[]): Promise<void> {
+    latest = links;
+    const [first, ...rest] = links.flatMap((link) => link?.fingerprints ?? []);
+    changeVisit(id, { link: first || links.length === 0 ? 'good' : 'reconnecting' });
+
+    const isComplete = first !== undefined && rest.length + 1 === links.length;
+    const securityCode = isComplete ? await securityCodeOf([first, ...rest]) : null;
+    if (links === latest) changeVisit(id, { securityCode });
+  }
+
+  changeVisit(id, { route: 'direct' });
+  const mesh = new Mesh(visit, {
+    media: {
+      microphone: visit.microphone,
+      sendsPicture: true,
+      configuration: { iceServers, certificates: [certificate] },
+    },
+    reaches: () => true,
+    aligned: publish,
+  });
+  await untilUnseated(id);
+  latest = undefined;
+  mesh.close();
+}
