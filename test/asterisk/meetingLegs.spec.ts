@@ -1,8 +1,16 @@
-// ─── Asterisk test: how long a meeting's legs last ───────────────────────────
+// ─── Asterisk tests: how long a meeting's legs last, and how much they carry ─
 
+import { SWITCH_CAMERAS } from '../../domain/meetings/limits';
 import { performAs } from '../support/api';
 import { addEmployee } from '../support/company';
-import { appearing, expectToSee, joinFromPage, pathOf } from '../support/meetingApp';
+import {
+  appearing,
+  expectToSee,
+  joinFromPage,
+  pathOf,
+  videoLinesReceived,
+} from '../support/meetingApp';
+import { joinWithoutMedia } from '../support/meetingLeg';
 import { addMeeting, addMeetingCompany, attendees } from '../support/meetings';
 import { expect, test, TONES } from '../support/telephony/fixtures';
 
@@ -36,4 +44,25 @@ test('a crashed app loses its leg, while the others keep theirs unbroken', async
   await expectToSee(hostPage, guest.displayName, 'red');
   await performAs(host, 'endMeeting', { meetingId: meeting.id });
   await expect.poll(legs).toEqual([]);
+});
+
+test('in a full room, everybody is offered every camera that the switch has', async ({
+  openApp,
+}) => {
+  test.slow();
+  const { company, host } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const others = [];
+  while (others.length < SWITCH_CAMERAS) {
+    const person = await addEmployee(company, `${200 + others.length}`);
+    others.push(await joinWithoutMedia(person, meeting));
+  }
+
+  const page = await openApp(host, pathOf(meeting), appearing('red', TONES.low));
+  await joinFromPage(page);
+  await expect.poll(() => videoLinesReceived(page)).toBe(SWITCH_CAMERAS);
+  for (const other of others) await expect.poll(other.picturesOffered).toBe(SWITCH_CAMERAS - 1);
+
+  await performAs(host, 'endMeeting', { meetingId: meeting.id });
+  await Promise.all(others.map((other) => other.close()));
 });

@@ -9,10 +9,11 @@ import { toggle } from './phoneApp';
 
 export type Colour = 'red' | 'lime' | 'blue';
 
-/** Runs in the page. The picture is tiny, so that three browsers fit on two cores. */
-function installCamera(colour: Colour) {
+/** Runs in the page. */
+function installCamera(colour: Colour, height: number) {
   navigator.mediaDevices.getUserMedia = async () => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 160, height: 90 });
+    const size = { width: (height * 16) / 9, height };
+    const canvas = Object.assign(document.createElement('canvas'), size);
     const brush = canvas.getContext('2d')!;
     let frame = 0;
     setInterval(() => {
@@ -25,10 +26,15 @@ function installCamera(colour: Colour) {
   };
 }
 
-export const appearing = (colour: Colour, hz: number) => async (context: BrowserContext) => {
-  await context.addInitScript(`if (navigator.mediaDevices) (${installCamera})('${colour}')`);
-  await speaking(hz)(context);
-};
+/** The usual picture is tiny, so that three browsers fit on two cores. */
+export const appearing =
+  (colour: Colour, hz: number, lines = 90) =>
+  async (context: BrowserContext) => {
+    await context.addInitScript(
+      `if (navigator.mediaDevices) (${installCamera})('${colour}', ${lines})`,
+    );
+    await speaking(hz)(context);
+  };
 
 export const pathOf = (meeting: Meeting) => `/meeting/${meeting.id}`;
 export const room = (page: Page) => page.getByRole('dialog', { name: 'Meeting room' });
@@ -62,13 +68,38 @@ async function nextColour([video]: HTMLVideoElement[]) {
   return ['red', 'lime', 'blue'].filter((_, channel) => levels[channel] > 150).join();
 }
 
-export async function expectToSee(page: Page, name: string, colour: Colour) {
+export async function expectToSee(page: Page, name: string, colour: Colour | 'nothing') {
   await expect
     .poll(() => tile(page, name).locator('video').evaluateAll(nextColour), {
       message: `the tile of ${name}`,
       timeout: 30_000,
     })
     .toBe(colour);
+}
+
+/** Runs in the page. */
+function linesAllowed() {
+  const senders = window.testAudio.connections.flatMap((connection) => connection.getSenders());
+  const sender = senders.findLast(({ track }) => track?.kind === 'video');
+  if (!sender) return 0;
+  const [{ scaleResolutionDownBy }] = sender.getParameters().encodings;
+  return Math.round(sender.track!.getSettings().height! / scaleResolutionDownBy!);
+}
+
+/** What the app allows. A busy machine makes WebRTC send less, and can make a link poor for a while. */
+export async function expectToSend(page: Page, lines: number) {
+  await expect.poll(() => page.evaluate(linesAllowed), { timeout: 90_000 }).toBe(lines);
+}
+
+/** Being offline leaves WebRTC's packets flowing, so its connections are broken as well. */
+export async function loseNetwork(page: Page) {
+  await page.context().setOffline(true);
+  await page.evaluate(() => {
+    for (const connection of window.testAudio.connections) {
+      connection.close();
+      connection.dispatchEvent(new Event('connectionstatechange'));
+    }
+  });
 }
 
 export const openConnections = (page: Page) =>
@@ -80,7 +111,9 @@ export const openConnections = (page: Page) =>
 
 export const videoLinesReceived = (page: Page) =>
   page.evaluate(() => {
-    const lines = window.testAudio.connections.at(-1)!.getTransceivers();
+    const lines = window.testAudio.connections
+      .map((connection) => connection.getTransceivers())
+      .findLast(([first]) => first?.receiver.track.kind === 'audio')!;
     return lines.filter(
       (line) => line.receiver.track.kind === 'video' && line.currentDirection?.includes('recv'),
     ).length;

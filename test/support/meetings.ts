@@ -3,13 +3,20 @@
 import { randomUUID } from 'node:crypto';
 
 import type { MeetingPlan } from '../../domain/api/meetings';
-import { meetingsOf, type Meeting } from '../../domain/model/meeting';
+import {
+  attendeesOf,
+  meetingsOf,
+  placeOfMeeting,
+  presencesOf,
+  type Meeting,
+  type Presence,
+} from '../../domain/model/meeting';
 import { attendeesIn } from '../../domain/queries/meetings';
 import { TRUNK } from '../../domain/switchContract/events';
 import type { Step } from '../../domain/switchContract/steps';
 import { performAs } from './api';
 import { addCompany, addEmployee, addNumber, type Person } from './company';
-import { findRow, findRows } from './server';
+import { database, findRow, findRows, refTo } from './server';
 import { startLeg } from './switchEvents';
 import type { CallOptions, Phone } from './telephony/phone';
 
@@ -49,6 +56,39 @@ export const takeSeat = (
 ) => performAs(person, 'joinConference', { meetingId: meeting.id, way, visitId });
 
 export const attendees = ({ companyId, id }: Meeting) => findRows(attendeesIn(companyId, id), 2000);
+
+/** People in the video room who have no app. `fill` makes them just this many. */
+export function pretendSeats(meeting: Meeting) {
+  const place = placeOfMeeting(meeting);
+  const seat = { ...place, way: 'video', legId: null, mutedByHostAt: null } as const;
+  const quiet = { micOn: true, cameraTurn: null, speakingTurn: 0 };
+  let seated = 0;
+
+  async function fill(count: number, presence: Partial<Presence> = {}) {
+    const batch = database.batch();
+    for (let index = 0; index < Math.max(count, seated); index += 1) {
+      const id = `Guest ${index}`;
+      const seatRef = refTo(attendeesOf(place), id);
+      const presenceRef = refTo(presencesOf(place), id);
+      if (index < count) {
+        batch.set(seatRef, {
+          ...seat,
+          id,
+          userId: id,
+          name: id,
+          visitId: id,
+          joinedAt: Date.now(),
+        });
+        batch.set(presenceRef, { ...quiet, ...presence, id, seenAt: Date.now() });
+      } else {
+        batch.delete(seatRef).delete(presenceRef);
+      }
+    }
+    await batch.commit();
+    seated = count;
+  }
+  return { fill };
+}
 
 export async function pretendDialIn(to: string, from: string) {
   const leg = await startLeg({ account: TRUNK, to, from });

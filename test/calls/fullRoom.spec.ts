@@ -1,0 +1,68 @@
+// ─── Tests: a video room as it fills up ──────────────────────────────────────
+
+import { button, text } from '../support/app';
+import { expectToHear } from '../support/browserAudio';
+import {
+  appearing,
+  expectToSee,
+  expectToSend,
+  joinFromPage,
+  pathOf,
+  room,
+} from '../support/meetingApp';
+import { addMeeting, addMeetingCompany, attendees, pretendSeats } from '../support/meetings';
+import { expect, test, TONES } from '../support/telephony/fixtures';
+
+test('pictures step down as the room fills, all 16 are seen, and the 17th is offered audio', async ({
+  openApp,
+}) => {
+  test.slow();
+  const { host, guest } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const others = pretendSeats(meeting);
+  const amara = await openApp(host, pathOf(meeting), appearing('red', TONES.low, 720));
+  const tom = await openApp(guest, pathOf(meeting), appearing('lime', TONES.middle));
+  await joinFromPage(amara);
+
+  await test.step('the picture follows the head count and the viewers’ links', async () => {
+    await others.fill(1, { hasPoorLink: true });
+    await expectToSend(amara, 180);
+    for (const [count, lines] of [
+      [2, 720],
+      [3, 540],
+      [5, 360],
+      [15, 180],
+    ]) {
+      await others.fill(count);
+      await expectToSend(amara, lines);
+    }
+    await expect(room(amara).getByRole('img')).toHaveCount(16);
+  });
+
+  await test.step('the 17th joins the audio conference', async () => {
+    await button(tom, 'Join meeting').click();
+    await button(tom, 'Join now').click();
+    await expect(text(tom, 'The video room is full')).toBeVisible();
+    await button(tom, 'Join the audio conference').click();
+    await expectToHear(tom, TONES.low);
+    await expectToHear(amara, TONES.middle);
+    await button(tom, 'Leave').click();
+  });
+
+  async function meetAsSixteenth() {
+    await joinFromPage(tom);
+    await expectToSee(amara, 'Tom', 'lime');
+    await expectToSee(tom, 'Amara', 'red');
+    await expectToHear(amara, TONES.middle);
+    await expectToHear(tom, TONES.low);
+    const direct = (await attendees(meeting)).filter(({ hasDirectCamera }) => hasDirectCamera);
+    expect(direct).toMatchObject([{ id: guest.id }]);
+  }
+
+  await others.fill(14);
+  await test.step('the 16th camera goes around the switch', meetAsSixteenth);
+
+  await tom.reload();
+  expect(await attendees(meeting)).toHaveLength(16);
+  await test.step('an app that died takes its own seat again at once', meetAsSixteenth);
+});
