@@ -60,6 +60,23 @@ export async function countParticipants(meeting: Meeting): Promise<number> {
   return switchControl.conferenceSize(meeting.roomName);
 }
 
+async function claimTile(
+  userId: string,
+  meeting: Meeting,
+  transaction: Transaction,
+): Promise<{ isDirect: boolean }> {
+  // Encryption makes a whole room rejoin at once, and reading every seat would make them queue.
+  const own = await findRow(attendeesOf(placeOfMeeting(meeting)), userId, transaction);
+  if (own?.way === 'video') return { isDirect: own.hasDirectCamera ?? false };
+
+  const others = await othersInRoom(userId, meeting, transaction);
+  if (others.length >= ROOM_SEATS) {
+    const message = `The video room is full: it holds ${ROOM_SEATS} people.`;
+    throw new Refusal('resource-exhausted', message, { offersAudio: !meeting.e2eeOn });
+  }
+  return { isDirect: others.filter((other) => !other.hasDirectCamera).length >= SWITCH_CAMERAS };
+}
+
 function seat(attendee: Attendee): Promise<{ meeting: Meeting; hasDirectCamera: boolean }> {
   const { id, companyId, meetingId, way } = attendee;
   return database.runTransaction(async (transaction) => {
@@ -67,14 +84,7 @@ function seat(attendee: Attendee): Promise<{ meeting: Meeting; hasDirectCamera: 
     const closure = closureFor(meeting, attendee);
     if (closure) throw new Refusal('failed-precondition', CLOSURES[closure], { closure });
 
-    const others = way === 'video' ? await othersInRoom(id, meeting, transaction) : [];
-    if (others.length >= ROOM_SEATS) {
-      const message = `The video room is full: it holds ${ROOM_SEATS} people.`;
-      throw new Refusal('resource-exhausted', message, { offersAudio: !meeting.e2eeOn });
-    }
-
-    const onSwitch = others.filter((other) => !other.hasDirectCamera);
-    const hasDirectCamera = onSwitch.length >= SWITCH_CAMERAS;
+    const hasDirectCamera = way === 'video' && (await claimTile(id, meeting, transaction)).isDirect;
     transaction.set(refTo(attendeesOf(attendee), id), { ...attendee, hasDirectCamera });
     if (way !== 'video') transaction.delete(refTo(presencesOf(attendee), id));
     return { meeting, hasDirectCamera };
