@@ -30,6 +30,17 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => rm(site, { recursive: true }));
 
+/** Runs in the page, since Playwright cannot pass Firestore's streams on. */
+function divertFirestore(emulatorUrl: string) {
+  const diverted = (url: string) => url.replace('https://firestore.googleapis.com', emulatorUrl);
+  window.Request = new Proxy(Request, {
+    construct: (Original, [url, options]) => new Original(diverted(url), options),
+  });
+  XMLHttpRequest.prototype.open = new Proxy(XMLHttpRequest.prototype.open, {
+    apply: (open, request, [method, url]) => open.call(request, method, diverted(url), true),
+  });
+}
+
 /** The browser, not the build, is told that Firebase is on this machine. */
 async function serveProductionBuild(context: BrowserContext) {
   await context.grantPermissions(['local-network-access']);
@@ -41,9 +52,10 @@ async function serveProductionBuild(context: BrowserContext) {
     const url = route.request().url().replace('https:/', localUrl('auth'));
     await route.fulfill({ response: await route.fetch({ url }) });
   });
+  await context.addInitScript(divertFirestore, localUrl('firestore'));
   await context.addInitScript(
     (emulatorHosts) => Object.assign(globalThis, { __FIREBASE_DEFAULTS__: { emulatorHosts } }),
-    { firestore: `${LOOPBACK}:${PORTS.firestore}`, functions: `${LOOPBACK}:${PORTS.functions}` },
+    { functions: `${LOOPBACK}:${PORTS.functions}` },
   );
 }
 
