@@ -18,8 +18,8 @@ const ENCRYPTED = {
 const COMPLETE = { ...newLocalSettings(), ...ENCRYPTED };
 
 /** Loading the bundle connects to nothing. */
-async function load(environment: Record<string, string>) {
-  return spawnSync(process.execPath, ['.'], {
+async function load(environment: Record<string, string>, args = ['.']) {
+  return spawnSync(process.execPath, args, {
     cwd: await runningFunctionsFolder(),
     env: { ...EMULATOR_ENVIRONMENT, ...environment },
     encoding: 'utf8',
@@ -34,6 +34,15 @@ test('it starts on its settings alone, and a blank optional one counts as left o
 
 test('Firebase can list the functions before any setting exists', async () => {
   expect(await load({})).toMatchObject({ status: 0 });
+});
+
+test('routing starts without the fax libraries', async () => {
+  const { stdout: loaded } = await load({ FUNCTION_TARGET: 'switchEvents', ...COMPLETE }, [
+    '--print',
+    'require("./index.js") && Object.keys(require.cache).join()',
+  ]);
+  expect(loaded).toContain('/firebase-admin/');
+  expect(loaded).not.toMatch(/\/(sharp|pdf-lib|utif2|pdfium|puppeteer-core|heic-decode)\//);
 });
 
 test('every missing setting is named', async () => {
