@@ -11,11 +11,12 @@ const HOLDER_KEY = 'lineHolder';
 
 let open: { userId: string; line: Line } | undefined;
 
-export async function closeLine(): Promise<void> {
+export function closeLine(): void {
   dispatch({ type: 'lineChanged', line: 'closed' });
   open?.line.close();
   open = undefined;
-  await AsyncStorage.removeItem(HOLDER_KEY);
+  // If it stays, the next start closes the line once Firebase has said who is signed in.
+  AsyncStorage.removeItem(HOLDER_KEY).catch(() => undefined);
 }
 
 /** Firebase asks its server before it says who is signed in, and a caller cannot wait for that. */
@@ -33,7 +34,7 @@ async function alignLine(): Promise<void> {
 
   if (phase === 'starting' && !open) return;
   if (!sip || !userId || account?.user.extensionId === null) return closeLine();
-  if (open && open.userId !== userId) return closeLine().then(alignLine);
+  if (open && open.userId !== userId) closeLine();
 
   open ??= { userId, line: sip.openLine(userId) };
   if (account) open.line.renewLogin();

@@ -46,7 +46,7 @@ function followSession(): void {
   });
 
   beforeSignOut(async () => {
-    await closeLine();
+    closeLine();
     await perform('closeLine', { deviceId: await deviceId() });
   });
 }
