@@ -3,8 +3,10 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+const ownRules = require('./scripts/lintRules');
+
 const folders = (...names) => ({
-  regex: `^(\\./|(\\.\\./)+)(${names.join('|')})(/|$)`,
+  regex: `^(#|\\./|(\\.\\./)+)(${names.join('|')})(/|$)`,
   message: 'Imports run one way: see docs/architecture.md.',
 });
 const BACKEND_CLIENTS = {
@@ -34,39 +36,6 @@ const banned = (files, ignores, selector, message) => ({
   rules: { 'no-restricted-syntax': ['error', { selector, message }] },
 });
 
-const banner = {
-  create: (context) => ({
-    Program(node) {
-      if (!context.sourceCode.text.startsWith('// ─── ')) {
-        context.report({ node, message: 'Open the file with a one-line banner.' });
-      }
-    },
-  }),
-};
-
-/** TypeScript offers all that a browser has. Add a name only once Hermes or Expo is seen to have it. */
-const PHONE_GLOBALS = `
-  Array ArrayBuffer Boolean Date Error Infinity Intl JSON Map Math NaN Number Object Promise Reflect
-  RegExp Set String Symbol Uint8Array WeakMap WeakSet decodeURIComponent encodeURIComponent
-  globalThis parseFloat parseInt undefined
-  AbortController FileReader Response TextDecoder TextEncoder URL URLSearchParams WebSocket
-  cancelAnimationFrame clearInterval clearTimeout fetch performance process queueMicrotask
-  requestAnimationFrame require setInterval setTimeout structuredClone
-  MediaStream RTCPeerConnection RTCRtpReceiver navigator`.split(/\s+/);
-
-const phoneGlobals = {
-  create: (context) => ({
-    Program() {
-      const { through, variables } = context.sourceCode.scopeManager.globalScope;
-      const uses = [...through, ...variables.flatMap(({ references }) => references)];
-      for (const { identifier: node, isValueReference } of uses) {
-        if (!isValueReference || PHONE_GLOBALS.includes(node.name)) continue;
-        context.report({ node, message: `A phone is not known to have ${node.name}.` });
-      }
-    },
-  }),
-};
-
 const MISSING_FROM_HERMES = [
   { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
   { object: 'navigator', allowProperties: ['mediaDevices'] },
@@ -84,7 +53,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'dev/.data', 'test/.output']),
   expo,
   {
-    plugins: { dialfinch: { rules: { banner, 'phone-globals': phoneGlobals } } },
+    plugins: { dialfinch: { rules: ownRules } },
     rules: {
       'dialfinch/banner': 'error',
       // The compiler checks these, and much faster.
@@ -108,6 +77,7 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
     },
   },
+  { files: ['*/**/*.{ts,tsx}'], rules: { 'dialfinch/top-folder-imports': 'error' } },
   { files: ['src/**', 'domain/**', 'functions/src/**'], rules: { 'no-console': 'error' } },
   {
     files: ['index.ts', 'launch.ts', 'App.tsx', '{src,domain,release,dev/client}/**'],

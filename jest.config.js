@@ -2,10 +2,13 @@
 
 const expoPreset = require('jest-expo/jest-preset');
 
+const { TOP_FOLDERS } = require('./scripts/topFolders');
+
 const UNTRANSPILED_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|firebase|@firebase';
 
 const common = {
+  moduleNameMapper: { [`^#(${TOP_FOLDERS.join('|')})/(.*)`]: '<rootDir>/$1/$2' },
   modulePathIgnorePatterns: ['<rootDir>/functions/dist', '<rootDir>/test/.output'],
   setupFilesAfterEnv: [
     '<rootDir>/test/support/emulatorsOnly.ts',

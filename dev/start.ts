@@ -2,7 +2,7 @@
 
 import { parseArgs } from 'node:util';
 
-import { fromRoot } from '../scripts/paths';
+import { fromRoot } from '#scripts/paths';
 import { EMULATOR_ENVIRONMENT } from './addresses';
 import { startEmulators } from './stack/emulators';
 import { startExpo } from './stack/expoServer';

@@ -3,11 +3,11 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { ALERT_CHANNEL } from '../domain/push';
-import { pushTargetSchema } from '../domain/schemas/push';
-import { newPushHub } from '../src/services/push/pushHub';
-import type { PushService, ReceivedPush } from '../src/services/push/pushService';
-import { useSessionStore } from '../src/stores/sessionStore';
+import { ALERT_CHANNEL } from '#domain/push';
+import { pushTargetSchema } from '#domain/schemas/push';
+import { newPushHub } from '#src/services/push/pushHub';
+import type { PushService, ReceivedPush } from '#src/services/push/pushService';
+import { useSessionStore } from '#src/stores/sessionStore';
 import { listenForWakeUps } from './wakeUps';
 
 const hub = newPushHub();

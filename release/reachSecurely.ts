@@ -1,7 +1,7 @@
 // ─── Release: refuses an unencrypted address, whoever names it ───────────────
 
-import { isSecure } from '../domain/encryption';
-import { Refusal } from '../domain/refusal';
+import { isSecure } from '#domain/encryption';
+import { Refusal } from '#domain/refusal';
 
 export function reachSecurely(url: string): string {
   if (isSecure(url, 'http') || isSecure(url, 'ws')) return url;

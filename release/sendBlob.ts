@@ -2,8 +2,8 @@
 
 import { File } from 'expo-file-system';
 
-import type { UploadTicket } from '../domain/api/media';
-import type { UploadOptions } from '../src/services/media/mediaStore';
+import type { UploadTicket } from '#domain/api/media';
+import type { UploadOptions } from '#src/services/media/mediaStore';
 
 /** Gives the store's HTTP status. */
 export async function sendBlob(

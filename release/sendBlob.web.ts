@@ -1,7 +1,7 @@
 // ─── Release: an upload from a browser, where only XHR reports progress ──────
 
-import type { UploadTicket } from '../domain/api/media';
-import type { UploadOptions } from '../src/services/media/mediaStore';
+import type { UploadTicket } from '#domain/api/media';
+import type { UploadOptions } from '#src/services/media/mediaStore';
 
 export function sendBlob(
   blob: Blob,

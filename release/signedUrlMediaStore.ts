@@ -1,9 +1,9 @@
 // ─── Release: the MediaStore, over URLs that the server signs ────────────────
 
-import { Refusal } from '../domain/refusal';
-import { appServices } from '../src/config/appServices';
-import type { MediaStore } from '../src/services/media/mediaStore';
-import { perform } from '../src/services/server';
+import { Refusal } from '#domain/refusal';
+import { appServices } from '#src/config/appServices';
+import type { MediaStore } from '#src/services/media/mediaStore';
+import { perform } from '#src/services/server';
 import { sendBlob } from './sendBlob';
 
 const STORED = 200;

@@ -5,8 +5,8 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import VoipPush from 'react-native-voip-push-notification';
 
-import type { WakeUp } from '../domain/push';
-import { wakeUpSchema } from '../domain/schemas/push';
+import type { WakeUp } from '#domain/push';
+import { wakeUpSchema } from '#domain/schemas/push';
 
 interface WakeUpSource {
   /** PushKit's token on iOS; null on Android, whose calls use the ordinary token. */

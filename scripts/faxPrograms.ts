@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import { build } from 'esbuild';
 
-import { DEPLOYED_BROWSER_FOLDER } from '../functions/src/fax/conversion/chromium';
-import { FAX_PROGRAMS } from '../functions/src/fax/conversion/programs';
+import { DEPLOYED_BROWSER_FOLDER } from '#functions/src/fax/conversion/chromium';
+import { FAX_PROGRAMS } from '#functions/src/fax/conversion/programs';
 import { fromRoot } from './paths';
 import { INSTALLED_PACKAGES } from './serverPackages';
 

@@ -2,7 +2,7 @@
 
 import { readdirSync } from 'node:fs';
 
-import { collectionName, type Query } from '../domain/collection';
+import { collectionName, type Query } from '#domain/collection';
 import { fromRoot } from './paths';
 
 type AnyQuery = Query<Record<string, unknown>>;

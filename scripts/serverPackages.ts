@@ -1,6 +1,6 @@
 // ─── Scripts: packages that the Functions bundle leaves out ──────────────────
 
-import { OFFICE_FONTS, SCRIPT_FONTS } from '../functions/src/fax/conversion/fonts';
+import { OFFICE_FONTS, SCRIPT_FONTS } from '#functions/src/fax/conversion/fonts';
 import type { dependencies } from '../package.json';
 
 /** Large, native or WebAssembly packages. A deployment installs them, and code loads them late. */

@@ -7,15 +7,15 @@ import { createServer } from 'node:http';
 
 import sirv from 'sirv';
 
-import { PORTS } from '../dev/addresses';
-import type { StartPart } from '../dev/stack/context';
-import { startEmulators } from '../dev/stack/emulators';
-import { serve } from '../dev/stack/httpServer';
-import { FOR_EVER, runWithStack } from '../dev/stack/stack';
-import { standIns } from '../dev/stack/standIns';
-import { warmUpFunctions } from '../dev/stack/warmUp';
-import { exportApp } from '../scripts/expoCli';
-import { fromRoot } from '../scripts/paths';
+import { PORTS } from '#dev/addresses';
+import type { StartPart } from '#dev/stack/context';
+import { startEmulators } from '#dev/stack/emulators';
+import { serve } from '#dev/stack/httpServer';
+import { FOR_EVER, runWithStack } from '#dev/stack/stack';
+import { standIns } from '#dev/stack/standIns';
+import { warmUpFunctions } from '#dev/stack/warmUp';
+import { exportApp } from '#scripts/expoCli';
+import { fromRoot } from '#scripts/paths';
 import { SERVICES } from './support/asterisk/faults';
 import { startEmulatorsOnCopy } from './support/deployedCopy';
 import { STACK_FOLDER } from './support/folders';

@@ -4,7 +4,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { openBackend, type Backend } from '../../src/config/backend';
+import { openBackend, type Backend } from '#src/config/backend';
 import { localUrl, PORTS, PROJECT_ID } from '../addresses';
 import { DEV_HOST } from './devHost';
 

@@ -1,8 +1,8 @@
 // ─── Dev: a MediaStore that writes under the document directory ──────────────
 
-import { signedUrlMediaStore } from '../../release/signedUrlMediaStore';
-import { fileShelf } from '../../src/services/media/fileShelf';
-import type { MediaStore } from '../../src/services/media/mediaStore';
+import { signedUrlMediaStore } from '#release/signedUrlMediaStore';
+import { fileShelf } from '#src/services/media/fileShelf';
+import type { MediaStore } from '#src/services/media/mediaStore';
 
 function pathOf(key: string): string {
   return `stored/${key}`;

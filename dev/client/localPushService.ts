@@ -1,9 +1,9 @@
 // ─── Dev: a PushService fed by the stand-in gateway ──────────────────────────
 
-import type { PushTokens } from '../../domain/push';
-import { deviceId } from '../../src/services/deviceId';
-import { newPushHub, type PushHub } from '../../src/services/push/pushHub';
-import type { PushPermission, PushService } from '../../src/services/push/pushService';
+import type { PushTokens } from '#domain/push';
+import { deviceId } from '#src/services/deviceId';
+import { newPushHub, type PushHub } from '#src/services/push/pushHub';
+import type { PushPermission, PushService } from '#src/services/push/pushService';
 import { PORTS } from '../addresses';
 import { DEV_HOST } from './devHost';
 

@@ -2,7 +2,7 @@
 
 // Never edit these documents: when a type stops fitting one, the new code needs a migration.
 
-import type { CallLog } from '../../domain/model/call';
+import type { CallLog } from '#domain/model/call';
 import type {
   Conversation,
   InboxEntry,
@@ -10,10 +10,10 @@ import type {
   ReadMark,
   Task,
   TeamName,
-} from '../../domain/model/chat';
-import type { Fax } from '../../domain/model/fax';
-import type { Meeting, MeetingCode } from '../../domain/model/meeting';
-import type { Voicemail } from '../../domain/model/voicemail';
+} from '#domain/model/chat';
+import type { Fax } from '#domain/model/fax';
+import type { Meeting, MeetingCode } from '#domain/model/meeting';
+import type { Voicemail } from '#domain/model/voicemail';
 
 /** The field is stored as a timestamp, and read as milliseconds. */
 type Stamped<Row, Field extends keyof Row> = Omit<Row, Field> & Record<Field, Date>;

@@ -2,17 +2,17 @@
 
 // Never edit these documents: when a type stops fitting one, the new code needs a migration.
 
-import type { AnsweringRule } from '../../domain/model/answeringRule';
-import type { Greeting, MusicOnHold } from '../../domain/model/audio';
-import type { AutoReceptionist, Queue } from '../../domain/model/callHandling';
-import type { Company } from '../../domain/model/company';
-import type { Extension, ExtensionClaim } from '../../domain/model/extension';
-import type { PhoneNumber } from '../../domain/model/phoneNumber';
-import type { SipAccount } from '../../domain/model/sipAccount';
-import type { SsoConnection } from '../../domain/model/ssoConnection';
-import type { User } from '../../domain/model/user';
-import type { BoxSettings, VoicemailBox } from '../../domain/model/voicemail';
-import type { PushRegistration } from '../../domain/push';
+import type { AnsweringRule } from '#domain/model/answeringRule';
+import type { Greeting, MusicOnHold } from '#domain/model/audio';
+import type { AutoReceptionist, Queue } from '#domain/model/callHandling';
+import type { Company } from '#domain/model/company';
+import type { Extension, ExtensionClaim } from '#domain/model/extension';
+import type { PhoneNumber } from '#domain/model/phoneNumber';
+import type { SipAccount } from '#domain/model/sipAccount';
+import type { SsoConnection } from '#domain/model/ssoConnection';
+import type { User } from '#domain/model/user';
+import type { BoxSettings, VoicemailBox } from '#domain/model/voicemail';
+import type { PushRegistration } from '#domain/push';
 
 export const SET_UP = {
   'companies/old': {

@@ -2,13 +2,13 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { COMPANIES, newCompany, type Company } from '../../domain/model/company';
-import { extensionClaimsOf, extensionsOf, type Extension } from '../../domain/model/extension';
-import { PHONE_NUMBERS, UNCLAIMED, type PhoneNumber } from '../../domain/model/phoneNumber';
-import { USERS, type User } from '../../domain/model/user';
-import { voicemailBoxesOf } from '../../domain/model/voicemail';
-import { newExtension, newUser, personalBoxFor } from '../../domain/people';
-import { auth, database, refTo } from '../../functions/src/core/database';
+import { COMPANIES, newCompany, type Company } from '#domain/model/company';
+import { extensionClaimsOf, extensionsOf, type Extension } from '#domain/model/extension';
+import { PHONE_NUMBERS, UNCLAIMED, type PhoneNumber } from '#domain/model/phoneNumber';
+import { USERS, type User } from '#domain/model/user';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { newExtension, newUser, personalBoxFor } from '#domain/people';
+import { auth, database, refTo } from '#functions/src/core/database';
 
 export async function putCompany(details: Partial<Company> & { name: string }): Promise<Company> {
   const basics = { id: randomUUID(), country: 'GB', timeZone: 'Europe/London', ...details };

@@ -1,6 +1,6 @@
 // ─── Seed: the sample company's people and their test logins ─────────────────
 
-import type { Role } from '../../domain/model/user';
+import type { Role } from '#domain/model/user';
 
 export const SAMPLE_COMPANY_ID = '5f0d6c1e-8a43-4c55-9b7e-2f1a0c9d4e10';
 export const SAMPLE_DOMAIN = 'harbourlane.example';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
-import { withFiles } from '../../domain/chat/sharedFiles';
+import { withFiles } from '#domain/chat/sharedFiles';
 import {
   messagesOf,
   placeOf,
@@ -13,8 +13,8 @@ import {
   type Conversation,
   type Message,
   type Task,
-} from '../../domain/model/chat';
-import { database, refTo, requireRow } from '../../functions/src/core/database';
+} from '#domain/model/chat';
+import { database, refTo, requireRow } from '#functions/src/core/database';
 
 type Destination = Pick<Conversation, 'id' | 'companyId'>;
 type MessageDetails = Partial<Message> & Pick<Message, 'senderId' | 'text'>;

@@ -5,10 +5,10 @@ import { randomUUID } from 'node:crypto';
 import { PDFDocument, StandardFonts } from 'pdf-lib';
 import sharp from 'sharp';
 
-import { conversationScope, mediaKey } from '../../domain/mediaKeys';
-import type { Conversation, SharedFile } from '../../domain/model/chat';
-import { recordAttachment } from '../../functions/src/media/attachments';
-import { putObject } from '../../functions/src/media/objectStore';
+import { conversationScope, mediaKey } from '#domain/mediaKeys';
+import type { Conversation, SharedFile } from '#domain/model/chat';
+import { recordAttachment } from '#functions/src/media/attachments';
+import { putObject } from '#functions/src/media/objectStore';
 
 export interface MadeFile extends Omit<SharedFile, 'key' | 'sizeBytes'> {
   bytes: Buffer;

@@ -1,9 +1,9 @@
 // ─── Seed: the sample company, its people and their direct lines ─────────────
 
-import type { Company } from '../../domain/model/company';
-import type { Extension } from '../../domain/model/extension';
-import type { NumberType } from '../../domain/model/phoneNumber';
-import type { User } from '../../domain/model/user';
+import type { Company } from '#domain/model/company';
+import type { Extension } from '#domain/model/extension';
+import type { NumberType } from '#domain/model/phoneNumber';
+import type { User } from '#domain/model/user';
 import { putCompany, putExtension, putNumber, putUser } from './builders';
 import { CAST, emailOf, SAMPLE_COMPANY_ID, TEST_PASSWORD, type CastName } from './cast';
 

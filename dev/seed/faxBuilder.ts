@@ -1,11 +1,11 @@
 // ─── Seed: puts a fax and its pages straight into the stores ─────────────────
 
-import { faxPagesKey } from '../../domain/fax/keys';
-import { FAX_FILE_TYPES } from '../../domain/fax/limits';
-import { faxesOf, newFax, type Fax } from '../../domain/model/fax';
-import { refTo } from '../../functions/src/core/database';
-import { tiffToPdf } from '../../functions/src/fax/conversion/tiffToPdf';
-import { putObject } from '../../functions/src/media/objectStore';
+import { faxPagesKey } from '#domain/fax/keys';
+import { FAX_FILE_TYPES } from '#domain/fax/limits';
+import { faxesOf, newFax, type Fax } from '#domain/model/fax';
+import { refTo } from '#functions/src/core/database';
+import { tiffToPdf } from '#functions/src/fax/conversion/tiffToPdf';
+import { putObject } from '#functions/src/media/objectStore';
 
 export async function putFax(
   details: Parameters<typeof newFax>[0],

@@ -2,9 +2,9 @@
 
 import { PageSizes, PDFDocument, StandardFonts, type PDFFont, type PDFPage } from 'pdf-lib';
 
-import { A4 } from '../../functions/src/fax/conversion/paper';
-import { pdfSheets } from '../../functions/src/fax/conversion/pdfSheets';
-import { joinSheets } from '../../functions/src/fax/conversion/sheets';
+import { A4 } from '#functions/src/fax/conversion/paper';
+import { pdfSheets } from '#functions/src/fax/conversion/pdfSheets';
+import { joinSheets } from '#functions/src/fax/conversion/sheets';
 
 interface Leaf {
   title: string;

@@ -2,9 +2,9 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { mediaKey, SERVER, type MediaScope } from '../../domain/mediaKeys';
-import { CLIP_SAMPLE_RATE, type Clip } from '../../domain/model/audio';
-import { storeClip } from '../../functions/src/audio/clips';
+import { mediaKey, SERVER, type MediaScope } from '#domain/mediaKeys';
+import { CLIP_SAMPLE_RATE, type Clip } from '#domain/model/audio';
+import { storeClip } from '#functions/src/audio/clips';
 
 const NOTES_HZ = [523, 659, 784, 659, 440, 523, 659, 523, 349, 440, 523, 440, 392, 494, 587, 784];
 const SAMPLES_PER_NOTE = CLIP_SAMPLE_RATE / 2;

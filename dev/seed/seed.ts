@@ -2,10 +2,10 @@
 
 import { readdirSync } from 'node:fs';
 
-import { COMPANIES } from '../../domain/model/company';
-import { displayNumber } from '../../domain/phoneDisplay';
-import { findRow } from '../../functions/src/core/database';
-import { fromRoot } from '../../scripts/paths';
+import { COMPANIES } from '#domain/model/company';
+import { displayNumber } from '#domain/phoneDisplay';
+import { findRow } from '#functions/src/core/database';
+import { fromRoot } from '#scripts/paths';
 import { localUrl } from '../addresses';
 import type { StackContext } from '../stack/context';
 import { COMPANY_NUMBERS, TEST_NUMBERS } from '../testNumbers';

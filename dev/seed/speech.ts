@@ -2,10 +2,10 @@
 
 import { readFile } from 'node:fs/promises';
 
-import type { MediaScope } from '../../domain/mediaKeys';
-import type { Clip } from '../../domain/model/audio';
-import { storeConverted } from '../../functions/src/audio/conversions';
-import { fromRoot } from '../../scripts/paths';
+import type { MediaScope } from '#domain/mediaKeys';
+import type { Clip } from '#domain/model/audio';
+import { storeConverted } from '#functions/src/audio/conversions';
+import { fromRoot } from '#scripts/paths';
 
 /** `name` is a file in speech/. */
 export async function storeSpoken(scope: MediaScope, name: string): Promise<Clip> {

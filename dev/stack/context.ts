@@ -1,6 +1,6 @@
 // ─── Dev stack: what each part is started with ───────────────────────────────
 
-import type { SettingValues } from '../../functions/src/core/settings';
+import type { SettingValues } from '#functions/src/core/settings';
 
 export interface StackContext {
   /** A git-ignored folder for whatever a part keeps. */

@@ -5,7 +5,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { fromRoot } from '../../scripts/paths';
+import { fromRoot } from '#scripts/paths';
 import { PROJECT_ID, localUrl } from '../addresses';
 import type { StackContext, Stop } from './context';
 import { requireProgram } from './prerequisites';

@@ -2,8 +2,8 @@
 
 import { join } from 'node:path';
 
-import { EXPO_CLI, OFFLINE_EXPO } from '../../scripts/expoCli';
-import { fromRoot } from '../../scripts/paths';
+import { EXPO_CLI, OFFLINE_EXPO } from '#scripts/expoCli';
+import { fromRoot } from '#scripts/paths';
 import { localUrl, PORTS } from '../addresses';
 import type { StartPart } from './context';
 import { startProgram } from './program';

@@ -3,8 +3,8 @@
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
-import { SECRET_NAMES, type SettingValues } from '../../functions/src/core/settings';
-import { FUNCTIONS_FOLDER } from '../../scripts/serverBundle';
+import { SECRET_NAMES, type SettingValues } from '#functions/src/core/settings';
+import { FUNCTIONS_FOLDER } from '#scripts/serverBundle';
 import { EMULATOR_ENVIRONMENT, localUrl, LOOPBACK, PORTS } from '../addresses';
 
 function newSecret(): string {

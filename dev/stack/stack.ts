@@ -2,7 +2,7 @@
 
 import { mkdir } from 'node:fs/promises';
 
-import { bundleServer } from '../../scripts/serverBundle';
+import { bundleServer } from '#scripts/serverBundle';
 import { SetupProblem, type StackContext, type StartPart, type Stop } from './context';
 import { newLocalSettings, publishSettings } from './localSettings';
 import { requireFreePorts, requireProgram } from './prerequisites';

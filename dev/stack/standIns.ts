@@ -2,7 +2,7 @@
 
 import { readdirSync } from 'node:fs';
 
-import { fromRoot } from '../../scripts/paths';
+import { fromRoot } from '#scripts/paths';
 import type { StartPart } from './context';
 
 /** Each folder of dev/servers exports `start` from its start.ts. */

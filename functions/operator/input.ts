@@ -3,8 +3,8 @@
 import { InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
 
-import { COMPANIES, type Company } from '../../domain/model/company';
-import { idField } from '../../domain/schemas/fields';
+import { COMPANIES, type Company } from '#domain/model/company';
+import { idField } from '#domain/schemas/fields';
 import type { Actor } from '../src/admin/changeLog';
 import { findRow } from '../src/core/database';
 

@@ -3,16 +3,16 @@
 import { Argument, type Command } from 'commander';
 import { format } from 'date-fns/format';
 
-import { countryOf } from '../../domain/destinationPolicy';
+import { countryOf } from '#domain/destinationPolicy';
 import {
   NUMBER_TYPES,
   PHONE_NUMBERS,
   UNCLAIMED,
   type NumberType,
   type PhoneNumber,
-} from '../../domain/model/phoneNumber';
-import { openNumberRequests } from '../../domain/queries/admin';
-import { typedNumber } from '../../domain/typedNumber';
+} from '#domain/model/phoneNumber';
+import { openNumberRequests } from '#domain/queries/admin';
+import { typedNumber } from '#domain/typedNumber';
 import { database, findRow, findRows, refTo } from '../src/core/database';
 import { printTable } from './table';
 

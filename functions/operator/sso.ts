@@ -2,10 +2,10 @@
 
 import { Command } from 'commander';
 
-import { ssoProviderId } from '../../domain/model/company';
-import { SSO_CONNECTIONS } from '../../domain/model/ssoConnection';
-import { Refusal } from '../../domain/refusal';
-import { ssoConnectionSchema } from '../../domain/schemas/ssoConnection';
+import { ssoProviderId } from '#domain/model/company';
+import { SSO_CONNECTIONS } from '#domain/model/ssoConnection';
+import { Refusal } from '#domain/refusal';
+import { ssoConnectionSchema } from '#domain/schemas/ssoConnection';
 import { findRow, refTo } from '../src/core/database';
 import { companyWithId } from './input';
 

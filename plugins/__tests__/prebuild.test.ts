@@ -7,9 +7,9 @@ import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { ALERT_CHANNEL } from '../../domain/push';
-import { EXPO_CLI, OFFLINE_EXPO } from '../../scripts/expoCli';
-import { fromRoot } from '../../scripts/paths';
+import { ALERT_CHANNEL } from '#domain/push';
+import { EXPO_CLI, OFFLINE_EXPO } from '#scripts/expoCli';
+import { fromRoot } from '#scripts/paths';
 
 const SOURCES = ['app.json', 'app.config.ts', 'package.json', 'assets', 'modules', 'plugins'];
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';

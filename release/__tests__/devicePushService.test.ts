@@ -3,7 +3,7 @@
 import * as Notifications from 'expo-notifications';
 import VoipPush from 'react-native-voip-push-notification';
 
-import { useSessionStore } from '../../src/stores/sessionStore';
+import { useSessionStore } from '#src/stores/sessionStore';
 import { devicePushService } from '../devicePushService';
 
 jest.useFakeTimers();

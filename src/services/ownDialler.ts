@@ -3,8 +3,8 @@
 import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 
-import { emergencyNumbersOf } from '../../domain/emergencyNumbers';
-import { Refusal } from '../../domain/refusal';
+import { emergencyNumbersOf } from '#domain/emergencyNumbers';
+import { Refusal } from '#domain/refusal';
 
 /** By the device's region, since the company's is unknown before sign-in. */
 export function localEmergencyNumbers(): string[] {

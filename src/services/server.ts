@@ -2,9 +2,9 @@
 
 import { httpsCallable, type FunctionsError, type HttpsCallableOptions } from 'firebase/functions';
 
-import { DEDICATED_CALLABLES, SHARED_CALLABLE } from '../../domain/api/callables';
-import type { InputOf, OperationName, ResultOf } from '../../domain/api/catalogue';
-import { Refusal, type RefusalCode, type RefusalDetails } from '../../domain/refusal';
+import { DEDICATED_CALLABLES, SHARED_CALLABLE } from '#domain/api/callables';
+import type { InputOf, OperationName, ResultOf } from '#domain/api/catalogue';
+import { Refusal, type RefusalCode, type RefusalDetails } from '#domain/refusal';
 import { appServices } from '../config/appServices';
 import { unreachable } from '../utils/failure';
 

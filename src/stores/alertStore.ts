@@ -2,7 +2,7 @@
 
 import { create } from 'zustand';
 
-import type { Alert } from '../../domain/push';
+import type { Alert } from '#domain/push';
 
 interface AlertState {
   waiting: { alert: Alert; tapped: boolean } | null;

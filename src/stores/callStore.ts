@@ -2,7 +2,7 @@
 
 import { create } from 'zustand';
 
-import type { ActiveCall } from '../../domain/model/call';
+import type { ActiveCall } from '#domain/model/call';
 import { isLive, STARTING_STATE, type PhoneState } from '../services/calling/machine/call';
 
 interface CallState extends PhoneState {

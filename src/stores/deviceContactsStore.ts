@@ -2,7 +2,7 @@
 
 import { create } from 'zustand';
 
-import type { DeviceContact } from '../../domain/contacts/deviceContacts';
+import type { DeviceContact } from '#domain/contacts/deviceContacts';
 
 /** A browser has no standing access: it is `byPicking` where it has a picker, else `unsupported`. */
 export type ContactAccess = 'unasked' | 'granted' | 'denied' | 'byPicking' | 'unsupported';

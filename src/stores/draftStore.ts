@@ -2,7 +2,7 @@
 
 import { create } from 'zustand';
 
-import type { Mention } from '../../domain/model/chat';
+import type { Mention } from '#domain/model/chat';
 import type { LocalFile } from '../services/media/localFiles';
 
 export interface Draft {

@@ -2,7 +2,7 @@
 
 import { create } from 'zustand';
 
-import type { Attendee, Meeting, Presence } from '../../domain/model/meeting';
+import type { Attendee, Meeting, Presence } from '#domain/model/meeting';
 import type { LinkQuality } from '../services/calling/machine/call';
 
 export type DeviceTrouble = 'denied' | 'missing';

@@ -2,10 +2,10 @@
 
 import { create } from 'zustand';
 
-import type { Company } from '../../domain/model/company';
-import type { Extension } from '../../domain/model/extension';
-import type { User } from '../../domain/model/user';
-import { Refusal } from '../../domain/refusal';
+import type { Company } from '#domain/model/company';
+import type { Extension } from '#domain/model/extension';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 
 export interface Account {
   user: User;

@@ -2,7 +2,7 @@
 
 import { create } from 'zustand';
 
-import type { VoicemailMarks } from '../../domain/model/voicemail';
+import type { VoicemailMarks } from '#domain/model/voicemail';
 
 type Marking = VoicemailMarks & { voicemailId: string };
 

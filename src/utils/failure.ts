@@ -1,6 +1,6 @@
 // ─── Utility: a failure in words for the user ────────────────────────────────
 
-import { Refusal } from '../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 
 export function unreachable(): Refusal {
   return new Refusal('unavailable', 'Can’t reach Dialfinch. Check your connection and try again.');

@@ -1,6 +1,6 @@
 // ─── Utility: a weekly schedule in words ─────────────────────────────────────
 
-import type { Schedule } from '../../domain/schemas/fields';
+import type { Schedule } from '#domain/schemas/fields';
 
 export const DAY_NAMES = [
   'Monday',

@@ -1,6 +1,6 @@
 // ─── Utility: a file's size in words ─────────────────────────────────────────
 
-import { MEGABYTE } from '../../domain/mediaKeys';
+import { MEGABYTE } from '#domain/mediaKeys';
 
 const KILOBYTE = 1024;
 

@@ -1,6 +1,6 @@
 // ─── Utility: each row of a list once ────────────────────────────────────────
 
-import type { Identified } from '../../domain/collection';
+import type { Identified } from '#domain/collection';
 
 /** A row keeps its first place, and takes its last content. */
 export function withoutRepeats<Row extends Identified>(rows: Row[]): Row[] {

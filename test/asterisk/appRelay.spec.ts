@@ -5,7 +5,7 @@ import { once } from 'node:events';
 
 import type { BrowserContext } from '@playwright/test';
 
-import { LOOPBACK } from '../../dev/addresses';
+import { LOOPBACK } from '#dev/addresses';
 import { button } from '../support/app';
 import { SIP_SOCKET, usingIceServers } from '../support/appNetwork';
 import { expectToHear } from '../support/browserAudio';

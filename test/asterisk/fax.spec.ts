@@ -5,7 +5,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { millisecondsInHour } from 'date-fns/constants';
 import sharp from 'sharp';
 
-import { FAX_CALLS } from '../../domain/model/fax';
+import { FAX_CALLS } from '#domain/model/fax';
 import { performAs } from '../support/api';
 import { bringBack, takeDown, undoFaults } from '../support/asterisk/faults';
 import { pdfOf } from '../support/fax/documents';

@@ -2,7 +2,7 @@
 
 import '../support/environment';
 
-import { switchControl } from '../../functions/src/switch/switchControl';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { callRobin, seatRobin } from '../support/asterisk/deskCall';
 import { bringBack, takeDown, undoFaults } from '../support/asterisk/faults';
 import { nextMessageFile, untilWrittenTo } from '../support/asterisk/spool';

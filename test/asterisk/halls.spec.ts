@@ -1,7 +1,7 @@
 // ─── Asterisk test: a crowd that is spread over several bridges ──────────────
 
-import { ami } from '../../functions/src/switch/ami';
-import { switchControl } from '../../functions/src/switch/switchControl';
+import { ami } from '#functions/src/switch/ami';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import { addMeeting, addMeetingCompany, attendees, dialInto } from '../support/meetings';
 import { expect, test, TONES } from '../support/telephony/fixtures';

@@ -1,6 +1,6 @@
 // ─── Asterisk tests: how long a meeting's legs last, and how much they carry ─
 
-import { SWITCH_CAMERAS } from '../../domain/meetings/limits';
+import { SWITCH_CAMERAS } from '#domain/meetings/limits';
 import { performAs } from '../support/api';
 import { addEmployee } from '../support/company';
 import {

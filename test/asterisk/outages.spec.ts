@@ -4,8 +4,8 @@ import '../support/environment';
 
 import { existsSync } from 'node:fs';
 
-import { voicemailBoxesOf } from '../../domain/model/voicemail';
-import { switchControl } from '../../functions/src/switch/switchControl';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import { bringBack, takeDown, undoFaults } from '../support/asterisk/faults';
 import { nextMessageFile, untilWrittenTo } from '../support/asterisk/spool';

@@ -7,9 +7,9 @@ import { join } from 'node:path';
 
 import type { BrowserContext } from '@playwright/test';
 
-import { localUrl, LOOPBACK, PORTS, PROJECT_ID } from '../../dev/addresses';
-import { exportApp } from '../../scripts/expoCli';
-import { fromRoot } from '../../scripts/paths';
+import { localUrl, LOOPBACK, PORTS, PROJECT_ID } from '#dev/addresses';
+import { exportApp } from '#scripts/expoCli';
+import { fromRoot } from '#scripts/paths';
 import { button, row, tab } from '../support/app';
 import { runningFunctionsFolder } from '../support/deployedCopy';
 import { addOffice, APP_TONE, dial, openPhone } from '../support/phoneApp';

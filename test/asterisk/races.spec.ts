@@ -2,7 +2,7 @@
 
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { fromRoot } from '../../scripts/paths';
+import { fromRoot } from '#scripts/paths';
 import { seatRobin } from '../support/asterisk/deskCall';
 import { callLogOf, presenceOf } from '../support/callRecords';
 import { expect, test, TONES } from '../support/telephony/fixtures';

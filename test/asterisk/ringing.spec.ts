@@ -2,9 +2,9 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { MAX_QUEUE_MEMBERS } from '../../domain/model/callHandling';
-import { MAX_APP_DEVICES } from '../../domain/model/sipAccount';
-import { CALL_HEADER } from '../../domain/switchContract/sipHeaders';
+import { MAX_QUEUE_MEMBERS } from '#domain/model/callHandling';
+import { MAX_APP_DEVICES } from '#domain/model/sipAccount';
+import { CALL_HEADER } from '#domain/switchContract/sipHeaders';
 import { performAs } from '../support/api';
 import { addQueue, linkDesk } from '../support/callHandling';
 import { addCompany, addDirectNumber, addEmployee, type Employee } from '../support/company';

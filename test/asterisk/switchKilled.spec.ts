@@ -6,8 +6,8 @@ import { existsSync, truncateSync } from 'node:fs';
 
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { attendeesOf } from '../../domain/model/meeting';
-import { switchControl } from '../../functions/src/switch/switchControl';
+import { attendeesOf } from '#domain/model/meeting';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import { button, text } from '../support/app';
 import { callRobin } from '../support/asterisk/deskCall';

@@ -4,7 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import type { Route } from '@playwright/test';
 
-import { pushRegistrationsOf } from '../../domain/push';
+import { pushRegistrationsOf } from '#domain/push';
 import { button, inspect, tab, text } from '../support/app';
 import { sipSocket } from '../support/appNetwork';
 import { expectToHear, openMicrophones } from '../support/browserAudio';

@@ -3,7 +3,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 
-import { LOOPBACK } from '../../dev/addresses';
+import { LOOPBACK } from '#dev/addresses';
 import { button, inspect, text } from '../support/app';
 import { sipSocket, usingIceServers } from '../support/appNetwork';
 import { expectToHear, openMicrophones } from '../support/browserAudio';

@@ -2,8 +2,8 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { CALL_BACK_UNANSWERED } from '../../domain/model/call';
-import { USERS } from '../../domain/model/user';
+import { CALL_BACK_UNANSWERED } from '#domain/model/call';
+import { USERS } from '#domain/model/user';
 import { performAs } from '../support/api';
 import {
   acceptCallBack,

@@ -2,8 +2,8 @@
 
 import '../support/environment';
 
-import { FAX_CALLS, faxesOf } from '../../domain/model/fax';
-import { dialFax } from '../../functions/src/fax/dialling';
+import { FAX_CALLS, faxesOf } from '#domain/model/fax';
+import { dialFax } from '#functions/src/fax/dialling';
 import { performAs } from '../support/api';
 import { button, tab, text } from '../support/app';
 import { pdfOf } from '../support/fax/documents';

@@ -20,7 +20,7 @@ import {
 } from '../support/meetingApp';
 import { addMeeting, addMeetingCompany, attendees, pretendSeats } from '../support/meetings';
 import { toggle } from '../support/phoneApp';
-import { vacate } from '../../functions/src/meetings/leaving';
+import { vacate } from '#functions/src/meetings/leaving';
 import { expect, test, TONES } from '../support/telephony/fixtures';
 
 async function expectToMeet(amara: Page, tom: Page) {

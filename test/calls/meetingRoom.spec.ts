@@ -2,7 +2,7 @@
 
 import type { Page } from '@playwright/test';
 
-import { switchControl } from '../../functions/src/switch/switchControl';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { button, inspect, row, text } from '../support/app';
 import { sipSocket } from '../support/appNetwork';
 import { expectToHear, openMicrophones } from '../support/browserAudio';

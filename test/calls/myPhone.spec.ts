@@ -1,6 +1,6 @@
 // ─── Call test: what is set in My phone decides where calls go ───────────────
 
-import { recentCalls, rulesOfExtension } from '../../domain/queries/calls';
+import { recentCalls, rulesOfExtension } from '#domain/queries/calls';
 import { button, inspect, row, text } from '../support/app';
 import { addCompany, addDirectNumber, addEmployee } from '../support/company';
 import { eventually } from '../support/eventually';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { PHONE_NUMBERS } from '../../domain/model/phoneNumber';
+import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
 import { createCompanyAs, runOperator } from '../support/admin';
 import {
   back,

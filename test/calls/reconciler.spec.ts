@@ -6,11 +6,11 @@ import { mock } from 'node:test';
 
 import { expect, test } from '@playwright/test';
 
-import { CALLS } from '../../domain/model/callState';
-import { extensionsOf } from '../../domain/model/extension';
-import { switchEventSchema } from '../../domain/switchContract/events';
-import { reconcile } from '../../functions/src/calls/reconcile';
-import { switchControl } from '../../functions/src/switch/switchControl';
+import { CALLS } from '#domain/model/callState';
+import { extensionsOf } from '#domain/model/extension';
+import { switchEventSchema } from '#domain/switchContract/events';
+import { reconcile } from '#functions/src/calls/reconcile';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { activeCallsOf, callLogOf, presenceOf } from '../support/callRecords';
 import { addCompany, addDirectNumber, addEmployee } from '../support/company';
 import { toneWav } from '../support/media';

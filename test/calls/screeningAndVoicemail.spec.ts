@@ -1,6 +1,6 @@
 // ─── Call test: screening, leaving a message, and the PIN ────────────────────
 
-import { voicemailBoxesOf } from '../../domain/model/voicemail';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { performAs } from '../support/api';
 import { addRule, addToneGreeting, changeExtension, linkDesk } from '../support/callHandling';
 import { callersReach, callLogOf } from '../support/callRecords';

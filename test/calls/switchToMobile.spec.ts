@@ -1,6 +1,6 @@
 // ─── Call tests: pulling a desk call to the app's account ────────────────────
 
-import { switchControl } from '../../functions/src/switch/switchControl';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import {
   command,

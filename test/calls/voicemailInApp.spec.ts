@@ -1,6 +1,6 @@
 // ─── Call test: a message from an outside phone, heard and returned in the app ───
 
-import { voicemailBoxesOf } from '../../domain/model/voicemail';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { button, tab, text } from '../support/app';
 import { addRule, addToneGreeting } from '../support/callHandling';
 import { callersReach } from '../support/callRecords';

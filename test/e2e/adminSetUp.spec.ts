@@ -1,7 +1,7 @@
 // ─── Browser test: an admin edits call handling, sounds and settings ─────────
 
-import { receptionistsOf } from '../../domain/model/callHandling';
-import { COMPANIES } from '../../domain/model/company';
+import { receptionistsOf } from '#domain/model/callHandling';
+import { COMPANIES } from '#domain/model/company';
 import { addOffice, queueOf, receptionistWith } from '../support/admin';
 import {
   back,

@@ -2,8 +2,8 @@
 
 import { writeFileSync } from 'node:fs';
 
-import { localUrl } from '../../dev/addresses';
-import { MEGABYTE } from '../../domain/mediaKeys';
+import { localUrl } from '#dev/addresses';
+import { MEGABYTE } from '#domain/mediaKeys';
 import { button, expect, field, inspect, test } from '../support/app';
 import { addColleagues, addTeam, storedMessages } from '../support/chat';
 import {

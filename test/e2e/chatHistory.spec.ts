@@ -3,7 +3,7 @@
 import type { Page, Route } from '@playwright/test';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { placeOf, readMarksOf } from '../../domain/model/chat';
+import { placeOf, readMarksOf } from '#domain/model/chat';
 import { button, expect, test } from '../support/app';
 import { addColleagues, addTeam, inboxShows, putMessage, putMessages } from '../support/chat';
 import { bubble, bubbles, CHAT_LIST } from '../support/chatScreen';

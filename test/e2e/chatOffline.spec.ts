@@ -1,6 +1,6 @@
 // ─── Browser test: nothing typed is lost ─────────────────────────────────────
 
-import { directChatId } from '../../domain/chat/conversations';
+import { directChatId } from '#domain/chat/conversations';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { performAs } from '../support/api';
 import { button, expect, field, inspect, test, text } from '../support/app';

@@ -2,13 +2,13 @@
 
 import type { Page } from '@playwright/test';
 
-import { localUrl } from '../../dev/addresses';
-import { emailOf, TEST_PASSWORD } from '../../dev/seed/cast';
-import type { Company } from '../../domain/model/company';
+import { localUrl } from '#dev/addresses';
+import { emailOf, TEST_PASSWORD } from '#dev/seed/cast';
+import type { Company } from '#domain/model/company';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';
 import { auth } from '../support/server';
-import { seed as connectProvider } from '../../dev/seed/areas/sso';
+import { seed as connectProvider } from '#dev/seed/areas/sso';
 
 let company: Company;
 let page: Page;

@@ -4,10 +4,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { BrowserContext } from '@playwright/test';
 
-import { callLogsOf } from '../../domain/model/call';
-import { extensionsOf } from '../../domain/model/extension';
-import { newExtension } from '../../domain/people';
-import { displayNumber } from '../../domain/phoneDisplay';
+import { callLogsOf } from '#domain/model/call';
+import { extensionsOf } from '#domain/model/extension';
+import { newExtension } from '#domain/people';
+import { displayNumber } from '#domain/phoneDisplay';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addColleagues } from '../support/chat';
 import { addDirectNumber, type Employee } from '../support/company';

@@ -1,9 +1,9 @@
 // ─── Browser tests: the dialpad, and calls that fail ─────────────────────────
 
-import { functionUrl } from '../../dev/addresses';
-import { TEST_NUMBERS } from '../../dev/testNumbers';
-import { SHARED_CALLABLE } from '../../domain/api/callables';
-import { accountsOfUser } from '../../domain/queries/calls';
+import { functionUrl } from '#dev/addresses';
+import { TEST_NUMBERS } from '#dev/testNumbers';
+import { SHARED_CALLABLE } from '#domain/api/callables';
+import { accountsOfUser } from '#domain/queries/calls';
 import { button, expect, field, inspect, signIn, tab, test, text } from '../support/app';
 import { expectToHear, openMicrophones } from '../support/browserAudio';
 import { addEmployee } from '../support/company';

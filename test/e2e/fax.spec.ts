@@ -1,6 +1,6 @@
 // ─── App test: writing, reading and tidying faxes ────────────────────────────
 
-import { TEST_NUMBERS } from '../../dev/testNumbers';
+import { TEST_NUMBERS } from '#dev/testNumbers';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { lockedPdf, pdfOf, photo } from '../support/fax/documents';

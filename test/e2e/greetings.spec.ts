@@ -1,8 +1,8 @@
 // ─── Browser test: recording, uploading and choosing a greeting ──────────────
 
-import { greetingsOf } from '../../domain/model/audio';
-import { voicemailBoxesOf } from '../../domain/model/voicemail';
-import { fromRoot } from '../../scripts/paths';
+import { greetingsOf } from '#domain/model/audio';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { fromRoot } from '#scripts/paths';
 import { button, expect, field, inspect, test, text } from '../support/app';
 import { openMicrophones, speaking } from '../support/browserAudio';
 import { addCompany, addEmployee, type Employee } from '../support/company';

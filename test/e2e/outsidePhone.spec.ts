@@ -2,8 +2,8 @@
 
 import type { Page } from '@playwright/test';
 
-import { localUrl } from '../../dev/addresses';
-import { displayNumber } from '../../domain/phoneDisplay';
+import { localUrl } from '#dev/addresses';
+import { displayNumber } from '#domain/phoneDisplay';
 import { performAs } from '../support/api';
 import { button, expect, field, inspect, test, text } from '../support/app';
 import { expectToHear, speaking } from '../support/browserAudio';

@@ -2,8 +2,8 @@
 
 import type { Page } from '@playwright/test';
 
-import { USERS } from '../../domain/model/user';
-import type { ReceivedPush } from '../../src/services/push/pushService';
+import { USERS } from '#domain/model/user';
+import type { ReceivedPush } from '#src/services/push/pushService';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, signIn, tab, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';

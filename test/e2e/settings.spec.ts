@@ -1,8 +1,8 @@
 // ─── Browser test: Settings and My phone ─────────────────────────────────────
 
-import { extensionsOf } from '../../domain/model/extension';
-import { USERS } from '../../domain/model/user';
-import { rulesOfExtension } from '../../domain/queries/calls';
+import { extensionsOf } from '#domain/model/extension';
+import { USERS } from '#domain/model/user';
+import { rulesOfExtension } from '#domain/queries/calls';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, row, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';

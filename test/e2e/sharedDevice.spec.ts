@@ -2,7 +2,7 @@
 
 import type { Page } from '@playwright/test';
 
-import { functionUrl } from '../../dev/addresses';
+import { functionUrl } from '#dev/addresses';
 import { performAs } from '../support/api';
 import { button, expect, field, row, signIn, tab, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';

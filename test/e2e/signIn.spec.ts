@@ -1,6 +1,6 @@
 // ─── Browser test: signing in ────────────────────────────────────────────────
 
-import { putExtension } from '../../dev/seed/builders';
+import { putExtension } from '#dev/seed/builders';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, signIn, tab, test, text } from '../support/app';
 import { addCompany, addEmployee, addPerson } from '../support/company';

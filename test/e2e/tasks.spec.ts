@@ -1,7 +1,7 @@
 // ─── Browser test: a team's tasks ────────────────────────────────────────────
 
-import { placeOf } from '../../domain/model/chat';
-import { tasksOpenFirst } from '../../domain/queries/chat';
+import { placeOf } from '#domain/model/chat';
+import { tasksOpenFirst } from '#domain/queries/chat';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, test, text } from '../support/app';
 import { addColleagues, addTeam, putMessage, putTask } from '../support/chat';

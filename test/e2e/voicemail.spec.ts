@@ -5,8 +5,8 @@ import '../support/environment';
 import type { Page } from '@playwright/test';
 import { subHours } from 'date-fns';
 
-import { boxSettingsOf } from '../../domain/model/voicemail';
-import { checkPin } from '../../functions/src/voicemail/pins';
+import { boxSettingsOf } from '#domain/model/voicemail';
+import { checkPin } from '#functions/src/voicemail/pins';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';

@@ -1,7 +1,7 @@
 // ─── Function tests: one-time codes on the access number ─────────────────────
 
-import { ACCESS_CODES } from '../../domain/model/mobileCodes';
-import { USERS } from '../../domain/model/user';
+import { ACCESS_CODES } from '#domain/model/mobileCodes';
+import { USERS } from '#domain/model/user';
 import { performAs } from '../support/api';
 import { addCompany, addDirectNumber, addEmployee, addNumber } from '../support/company';
 import { findRow, refTo } from '../support/server';

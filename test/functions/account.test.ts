@@ -1,6 +1,6 @@
 // ─── Functions test: password reset and first sign-in ────────────────────────
 
-import { USERS } from '../../domain/model/user';
+import { USERS } from '#domain/model/user';
 import { performAs } from '../support/api';
 import { addCompany, addPerson } from '../support/company';
 import { latestMailTo, linkIn, mailsTo } from '../support/mail';

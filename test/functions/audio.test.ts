@@ -3,10 +3,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { extensionScope } from '../../domain/mediaKeys';
-import { greetingsOf } from '../../domain/model/audio';
-import { voicemailBoxesOf } from '../../domain/model/voicemail';
-import { fromRoot } from '../../scripts/paths';
+import { extensionScope } from '#domain/mediaKeys';
+import { greetingsOf } from '#domain/model/audio';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { fromRoot } from '#scripts/paths';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, type Employee } from '../support/company';
 import { downloadAs, pitchOf, toneWav, uploadAs } from '../support/media';

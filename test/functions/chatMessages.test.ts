@@ -1,13 +1,7 @@
 // ─── Functions test: pushes, unread counts and files of messages ─────────────
 
-import {
-  messagesOf,
-  placeOf,
-  tasksOf,
-  type Conversation,
-  type Message,
-} from '../../domain/model/chat';
-import { USERS } from '../../domain/model/user';
+import { messagesOf, placeOf, tasksOf, type Conversation, type Message } from '#domain/model/chat';
+import { USERS } from '#domain/model/user';
 import { performAs } from '../support/api';
 import {
   addColleagues,

@@ -1,7 +1,7 @@
 // ─── Functions test: direct chats, teams and tasks ───────────────────────────
 
-import { conversationsOf, placeOf, tasksOf, teamNamesOf } from '../../domain/model/chat';
-import { conversationsWithMember } from '../../domain/queries/chat';
+import { conversationsOf, placeOf, tasksOf, teamNamesOf } from '#domain/model/chat';
+import { conversationsWithMember } from '#domain/queries/chat';
 import { performAs } from '../support/api';
 import {
   addColleagues,

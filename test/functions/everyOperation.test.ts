@@ -2,7 +2,7 @@
 
 import { readdirSync } from 'node:fs';
 
-import { operations, type OperationName } from '../../domain/api/catalogue';
+import { operations, type OperationName } from '#domain/api/catalogue';
 import { addScene, dataOf, type AccessRow, type Scene } from '../support/access';
 import { performAs } from '../support/api';
 import type { Person } from '../support/company';

@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { TEST_NUMBERS } from '../../dev/testNumbers';
-import { faxPagesKey } from '../../domain/fax/keys';
-import { MEGABYTE } from '../../domain/mediaKeys';
+import { TEST_NUMBERS } from '#dev/testNumbers';
+import { faxPagesKey } from '#domain/fax/keys';
+import { MEGABYTE } from '#domain/mediaKeys';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee } from '../support/company';
 import { lockedPdf, pdfOf } from '../support/fax/documents';

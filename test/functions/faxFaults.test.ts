@@ -6,14 +6,14 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { TEST_NUMBERS } from '../../dev/testNumbers';
-import { FAX_CALLS, type Fax, type FaxCall } from '../../domain/model/fax';
-import { PHONE_NUMBERS } from '../../domain/model/phoneNumber';
-import { switchEventSchema, type EventOf } from '../../domain/switchContract/events';
-import { dialFax } from '../../functions/src/fax/dialling';
-import { faxCalls } from '../../functions/src/fax/faxCalls';
-import { reconcileFaxCallsWithoutSwitch } from '../../functions/src/fax/reconciling';
-import { switchControl } from '../../functions/src/switch/switchControl';
+import { TEST_NUMBERS } from '#dev/testNumbers';
+import { FAX_CALLS, type Fax, type FaxCall } from '#domain/model/fax';
+import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
+import { switchEventSchema, type EventOf } from '#domain/switchContract/events';
+import { dialFax } from '#functions/src/fax/dialling';
+import { faxCalls } from '#functions/src/fax/faxCalls';
+import { reconcileFaxCallsWithoutSwitch } from '#functions/src/fax/reconciling';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { eventually } from '../support/eventually';
 import {
   addFax,
@@ -26,7 +26,7 @@ import {
 import { duringOutage } from '../support/outage';
 import { findRow, refTo, runScheduled } from '../support/server';
 
-jest.mock('../../functions/src/core/log');
+jest.mock('#functions/src/core/log');
 afterEach(() => jest.restoreAllMocks());
 
 const endingOf = (id: string, details: object) =>

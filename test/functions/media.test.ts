@@ -13,10 +13,10 @@ import {
   MEGABYTE,
   SERVER,
   type MediaScope,
-} from '../../domain/mediaKeys';
-import { conversationsOf } from '../../domain/model/chat';
-import { urlForSwitch } from '../../functions/src/media/objectStore';
-import { signedUrl } from '../../functions/src/media/signing';
+} from '#domain/mediaKeys';
+import { conversationsOf } from '#domain/model/chat';
+import { urlForSwitch } from '#functions/src/media/objectStore';
+import { signedUrl } from '#functions/src/media/signing';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, type Employee } from '../support/company';
 import { downloadAs, findAttachment, putObject, uploadAs } from '../support/media';

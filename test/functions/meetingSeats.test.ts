@@ -2,10 +2,10 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { meetingsOperations } from '../../domain/api/meetings';
-import { ROOM_SEATS } from '../../domain/meetings/limits';
-import { COMPANIES } from '../../domain/model/company';
-import { attendeesOf, meetingsOf, placeOfMeeting } from '../../domain/model/meeting';
+import { meetingsOperations } from '#domain/api/meetings';
+import { ROOM_SEATS } from '#domain/meetings/limits';
+import { COMPANIES } from '#domain/model/company';
+import { attendeesOf, meetingsOf, placeOfMeeting } from '#domain/model/meeting';
 import { performAs } from '../support/api';
 import { addDirectNumber, addEmployee, someMobile } from '../support/company';
 import {

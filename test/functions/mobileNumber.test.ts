@@ -1,7 +1,7 @@
 // ─── Function tests: verifying a mobile number ───────────────────────────────
 
-import { MOBILE_CHECKS } from '../../domain/model/mobileCodes';
-import { USERS } from '../../domain/model/user';
+import { MOBILE_CHECKS } from '#domain/model/mobileCodes';
+import { USERS } from '#domain/model/user';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, someMobile, type Employee } from '../support/company';
 import { findRow, refTo } from '../support/server';

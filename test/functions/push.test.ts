@@ -4,19 +4,19 @@ import '../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { DEAD_TOKEN_PREFIX } from '../../dev/servers/push/start';
-import { callUuid } from '../../domain/callUuid';
-import { DEFAULT_PREFERENCES } from '../../domain/model/user';
-import type { Alert } from '../../domain/push';
-import { devicesOf } from '../../functions/src/push/registrations';
-import { sendAlert, sendWakeUp } from '../../functions/src/push/send';
+import { DEAD_TOKEN_PREFIX } from '#dev/servers/push/start';
+import { callUuid } from '#domain/callUuid';
+import { DEFAULT_PREFERENCES } from '#domain/model/user';
+import type { Alert } from '#domain/push';
+import { devicesOf } from '#functions/src/push/registrations';
+import { sendAlert, sendWakeUp } from '#functions/src/push/send';
 import { performAs } from '../support/api';
 import { addCompany, addPerson, type Person } from '../support/company';
 import { duringOutage } from '../support/outage';
 import { addPushDevice } from '../support/push';
 import { runScheduled } from '../support/server';
 
-jest.mock('../../functions/src/core/log');
+jest.mock('#functions/src/core/log');
 
 const ALERT: Alert = { title: 'New fax', body: '2 pages', target: { opens: 'fax', faxId: 'one' } };
 const WAKE_UP = { callId: '1700000000.1', callerNumber: '+441134960482', callerName: 'Pennine' };

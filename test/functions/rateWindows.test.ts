@@ -4,8 +4,8 @@ import '../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { RATE_WINDOWS } from '../../domain/model/rateWindow';
-import { takeAttempt } from '../../functions/src/core/rateLimit';
+import { RATE_WINDOWS } from '#domain/model/rateWindow';
+import { takeAttempt } from '#functions/src/core/rateLimit';
 import { findRow, refTo, runScheduled } from '../support/server';
 
 test('an ended window is removed, and a running one still limits', async () => {

@@ -6,11 +6,11 @@ import { randomUUID } from 'node:crypto';
 
 import { Query } from 'firebase-admin/firestore';
 
-import type { Company } from '../../domain/model/company';
-import { extensionClaimsOf, extensionsOf } from '../../domain/model/extension';
-import { newExtension } from '../../domain/people';
-import { switchEventSchema } from '../../domain/switchContract/events';
-import { takeEvent } from '../../functions/src/calls/takeEvent';
+import type { Company } from '#domain/model/company';
+import { extensionClaimsOf, extensionsOf } from '#domain/model/extension';
+import { newExtension } from '#domain/people';
+import { switchEventSchema } from '#domain/switchContract/events';
+import { takeEvent } from '#functions/src/calls/takeEvent';
 import { addReceptionist, addRule } from '../support/callHandling';
 import { addCompany, addDirectNumber, addEmployee } from '../support/company';
 import { database, refTo } from '../support/server';

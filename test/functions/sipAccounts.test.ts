@@ -2,10 +2,10 @@
 
 import '../support/environment';
 
-import { extensionsOf } from '../../domain/model/extension';
-import { MAX_APP_DEVICES } from '../../domain/model/sipAccount';
-import { accountsOfUser } from '../../domain/queries/calls';
-import { disconnectUser } from '../../functions/src/calls/disconnectUser';
+import { extensionsOf } from '#domain/model/extension';
+import { MAX_APP_DEVICES } from '#domain/model/sipAccount';
+import { accountsOfUser } from '#domain/queries/calls';
+import { disconnectUser } from '#functions/src/calls/disconnectUser';
 import { performAs } from '../support/api';
 import { linkDesk } from '../support/callHandling';
 import { activeCallsOf } from '../support/callRecords';

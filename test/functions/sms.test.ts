@@ -4,7 +4,7 @@ import '../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { sendSms } from '../../functions/src/sms/sendSms';
+import { sendSms } from '#functions/src/sms/sendSms';
 import { someMobile } from '../support/company';
 import { duringOutage } from '../support/outage';
 import { settings } from '../support/server';

@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { COMPANIES } from '../../domain/model/company';
+import { COMPANIES } from '#domain/model/company';
 import { linkDesk } from '../support/callHandling';
 import { activeCallsOf, callLogOf, presenceOf } from '../support/callRecords';
 import { addCompany, addDirectNumber, addEmployee, addNumber } from '../support/company';

@@ -1,6 +1,6 @@
 // ─── Functions test: "Try a call" ────────────────────────────────────────────
 
-import { USERS } from '../../domain/model/user';
+import { USERS } from '#domain/model/user';
 import { performAs } from '../support/api';
 import { addQueue, addReceptionist, addRule } from '../support/callHandling';
 import { OFFICE_HOURS } from '../support/callHandlingRows';

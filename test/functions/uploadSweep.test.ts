@@ -6,10 +6,10 @@ import { randomUUID } from 'node:crypto';
 
 import { subDays } from 'date-fns';
 
-import { companyScope, conversationScope, extensionScope, mediaKey } from '../../domain/mediaKeys';
-import type { Conversation } from '../../domain/model/chat';
-import { recordAttachment } from '../../functions/src/media/attachments';
-import { pendingUploadFor, sweepPendingUploads } from '../../functions/src/media/pendingUploads';
+import { companyScope, conversationScope, extensionScope, mediaKey } from '#domain/mediaKeys';
+import type { Conversation } from '#domain/model/chat';
+import { recordAttachment } from '#functions/src/media/attachments';
+import { pendingUploadFor, sweepPendingUploads } from '#functions/src/media/pendingUploads';
 import { performAs } from '../support/api';
 import { addTeam, putMessage, putTask, shareFile } from '../support/chat';
 import { addCompany, addEmployee, type Employee } from '../support/company';

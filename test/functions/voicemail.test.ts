@@ -6,8 +6,8 @@ import { randomUUID } from 'node:crypto';
 
 import { subDays } from 'date-fns';
 
-import { voicemailBoxesOf, voicemailsOf, type Voicemail } from '../../domain/model/voicemail';
-import { sendOwedEmails } from '../../functions/src/voicemail/email';
+import { voicemailBoxesOf, voicemailsOf, type Voicemail } from '#domain/model/voicemail';
+import { sendOwedEmails } from '#functions/src/voicemail/email';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, type Employee } from '../support/company';
 import { eventually } from '../support/eventually';
@@ -18,7 +18,7 @@ import { addPushDevice } from '../support/push';
 import { findRow, refTo, runScheduled } from '../support/server';
 import { addSharedBox, boxOf, leaveMessage, messagesIn } from '../support/voicemail';
 
-jest.mock('../../functions/src/core/log');
+jest.mock('#functions/src/core/log');
 
 let robin: Employee;
 let sam: Employee;

@@ -2,8 +2,8 @@
 
 import '../support/environment';
 
-import { clearBox } from '../../functions/src/voicemail/clearBox';
-import { checkPin } from '../../functions/src/voicemail/pins';
+import { clearBox } from '#functions/src/voicemail/clearBox';
+import { checkPin } from '#functions/src/voicemail/pins';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, type Employee } from '../support/company';
 import { database } from '../support/server';

@@ -3,9 +3,9 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
-import { PROJECT_ID } from '../../dev/addresses';
-import { SAMPLE_DOMAIN, TEST_PASSWORD } from '../../dev/seed/cast';
-import { fromRoot } from '../../scripts/paths';
+import { PROJECT_ID } from '#dev/addresses';
+import { SAMPLE_DOMAIN, TEST_PASSWORD } from '#dev/seed/cast';
+import { fromRoot } from '#scripts/paths';
 
 const BUILD_TIMEOUT_MS = 20 * 60_000;
 const DEV_SOURCE = /^[./]*(dev|test|bench)\//;

@@ -4,8 +4,8 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { fromRoot } from '../../scripts/paths';
-import { writeServerLockfile } from '../../scripts/serverLockfile';
+import { fromRoot } from '#scripts/paths';
+import { writeServerLockfile } from '#scripts/serverLockfile';
 
 const server = mkdtempSync(join(tmpdir(), 'dialfinch-lockfile-'));
 afterAll(() => rmSync(server, { recursive: true }));

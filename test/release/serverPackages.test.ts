@@ -2,8 +2,8 @@
 
 import { readFileSync } from 'node:fs';
 
-import { TEST_NUMBERS } from '../../dev/testNumbers';
-import { fromRoot } from '../../scripts/paths';
+import { TEST_NUMBERS } from '#dev/testNumbers';
+import { fromRoot } from '#scripts/paths';
 import { addFaxOffice, findFax, sendFax } from '../support/fax/faxes';
 import { paragraph, wordDocument } from '../support/fax/wordDocument';
 

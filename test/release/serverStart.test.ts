@@ -2,8 +2,8 @@
 
 import { spawnSync } from 'node:child_process';
 
-import { EMULATOR_ENVIRONMENT } from '../../dev/addresses';
-import { newLocalSettings } from '../../dev/stack/localSettings';
+import { EMULATOR_ENVIRONMENT } from '#dev/addresses';
+import { newLocalSettings } from '#dev/stack/localSettings';
 import { runningFunctionsFolder } from '../support/deployedCopy';
 
 const ENCRYPTED = {

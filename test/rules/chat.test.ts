@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteDoc, doc, serverTimestamp, setDoc, where, type Firestore } from 'firebase/firestore';
 
-import { directChatId } from '../../domain/chat/conversations';
-import { inboxEntryId, type Conversation } from '../../domain/model/chat';
+import { directChatId } from '#domain/chat/conversations';
+import { inboxEntryId, type Conversation } from '#domain/model/chat';
 import { performAs } from '../support/api';
 import { addTeam, putMessage, putTask } from '../support/chat';
 import { castForFile, isAllowed } from '../support/rules';

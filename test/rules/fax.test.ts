@@ -2,7 +2,7 @@
 
 import { where } from 'firebase/firestore';
 
-import { FAX_CALLS, faxesOf } from '../../domain/model/fax';
+import { FAX_CALLS, faxesOf } from '#domain/model/fax';
 import { addFax } from '../support/fax/faxes';
 import { castForFile } from '../support/rules';
 

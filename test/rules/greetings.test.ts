@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 
 import { where } from 'firebase/firestore';
 
-import { extensionScope, mediaKey, SERVER } from '../../domain/mediaKeys';
-import { voicemailBoxesOf } from '../../domain/model/voicemail';
+import { extensionScope, mediaKey, SERVER } from '#domain/mediaKeys';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
 import type { Employee } from '../support/company';
 import { castForFile } from '../support/rules';
 import { database, refTo } from '../support/server';

@@ -14,8 +14,8 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 
-import { COMPANIES } from '../../domain/model/company';
-import { MEETING_CODES, meetingsOf, type Meeting } from '../../domain/model/meeting';
+import { COMPANIES } from '#domain/model/company';
+import { MEETING_CODES, meetingsOf, type Meeting } from '#domain/model/meeting';
 import { performAs } from '../support/api';
 import { addMeeting, takeSeat } from '../support/meetings';
 import { castForFile } from '../support/rules';

@@ -2,7 +2,7 @@
 
 import { doc, getDoc, setDoc, where } from 'firebase/firestore';
 
-import { ssoProviderId } from '../../domain/model/company';
+import { ssoProviderId } from '#domain/model/company';
 import { addEmployee } from '../support/company';
 import { castForFile, isAllowed } from '../support/rules';
 import { database } from '../support/server';

@@ -1,9 +1,9 @@
 // ─── Test support: the rows and the cast of everyOperation.test.ts ───────────
 
-import type { InputOf, OperationName } from '../../domain/api/catalogue';
-import { COMPANIES, type Company } from '../../domain/model/company';
-import { companyNumbers, peopleByName } from '../../domain/queries/admin';
-import type { RefusalCode } from '../../domain/refusal';
+import type { InputOf, OperationName } from '#domain/api/catalogue';
+import { COMPANIES, type Company } from '#domain/model/company';
+import { companyNumbers, peopleByName } from '#domain/queries/admin';
+import type { RefusalCode } from '#domain/refusal';
 import { idTokenOf, performAs } from './api';
 import { addCompany, addDirectNumber, addEmployee } from './company';
 import { refTo, toFirestoreQuery } from './server';

@@ -3,11 +3,11 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 
-import type { QueueInput, ReceptionistInput } from '../../domain/api/admin/callHandling';
-import type { InputOf, OperationName } from '../../domain/api/catalogue';
-import type { AnsweringRule } from '../../domain/model/answeringRule';
-import { usersWithEmail } from '../../domain/queries/account';
-import { latestChanges } from '../../domain/queries/admin';
+import type { QueueInput, ReceptionistInput } from '#domain/api/admin/callHandling';
+import type { InputOf, OperationName } from '#domain/api/catalogue';
+import type { AnsweringRule } from '#domain/model/answeringRule';
+import { usersWithEmail } from '#domain/queries/account';
+import { latestChanges } from '#domain/queries/admin';
 import { performAs } from './api';
 import { addRule } from './callHandling';
 import { queueRow, receptionistRow } from './callHandlingRows';

@@ -2,7 +2,7 @@
 
 import type { BrowserContext } from '@playwright/test';
 
-import { localUrl } from '../../dev/addresses';
+import { localUrl } from '#dev/addresses';
 
 /** A phone carries the app's own files, so here too they stay at hand while all else is cut off. */
 export async function setAirplaneMode(context: BrowserContext, on: boolean) {

@@ -1,9 +1,9 @@
 // ─── Test support: calling the server as the app does ────────────────────────
 
-import { functionUrl, localUrl } from '../../dev/addresses';
-import { DEDICATED_CALLABLES, SHARED_CALLABLE } from '../../domain/api/callables';
-import type { InputOf, OperationName, ResultOf } from '../../domain/api/catalogue';
-import { Refusal } from '../../domain/refusal';
+import { functionUrl, localUrl } from '#dev/addresses';
+import { DEDICATED_CALLABLES, SHARED_CALLABLE } from '#domain/api/callables';
+import type { InputOf, OperationName, ResultOf } from '#domain/api/catalogue';
+import { Refusal } from '#domain/refusal';
 
 type Login = { email: string; password: string };
 

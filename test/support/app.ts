@@ -2,7 +2,7 @@
 
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
-import { LOOPBACK } from '../../dev/addresses';
+import { LOOPBACK } from '#dev/addresses';
 import type { Person } from './company';
 
 export { inspect } from './inspection/inspect';

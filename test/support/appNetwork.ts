@@ -2,9 +2,9 @@
 
 import type { BrowserContext, WebSocketRoute } from '@playwright/test';
 
-import { functionUrl, PORTS } from '../../dev/addresses';
-import { SHARED_CALLABLE } from '../../domain/api/callables';
-import type { IceServer } from '../../domain/api/calls';
+import { functionUrl, PORTS } from '#dev/addresses';
+import { SHARED_CALLABLE } from '#domain/api/callables';
+import type { IceServer } from '#domain/api/calls';
 
 export const SIP_SOCKET = new RegExp(`:${PORTS.switchHttp}/`);
 

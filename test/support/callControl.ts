@@ -2,9 +2,9 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { CallCommand } from '../../domain/api/callControl';
-import type { ActiveCall } from '../../domain/model/call';
-import { INTENT_HEADER, SERVICE_CODES } from '../../domain/switchContract/sipHeaders';
+import type { CallCommand } from '#domain/api/callControl';
+import type { ActiveCall } from '#domain/model/call';
+import { INTENT_HEADER, SERVICE_CODES } from '#domain/switchContract/sipHeaders';
 import { performAs } from './api';
 import { addToneMusic, linkDesk } from './callHandling';
 import { activeCallsOf, presenceOf } from './callRecords';

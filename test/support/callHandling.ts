@@ -4,12 +4,12 @@ import './environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { companyScope } from '../../domain/mediaKeys';
-import { answeringRulesOf } from '../../domain/model/answeringRule';
-import { greetingsOf, musicOnHoldOf, type Greeting } from '../../domain/model/audio';
-import { queuesOf, receptionistsOf } from '../../domain/model/callHandling';
-import { COMPANIES, type Company } from '../../domain/model/company';
-import { extensionsOf, type Extension } from '../../domain/model/extension';
+import { companyScope } from '#domain/mediaKeys';
+import { answeringRulesOf } from '#domain/model/answeringRule';
+import { greetingsOf, musicOnHoldOf, type Greeting } from '#domain/model/audio';
+import { queuesOf, receptionistsOf } from '#domain/model/callHandling';
+import { COMPANIES, type Company } from '#domain/model/company';
+import { extensionsOf, type Extension } from '#domain/model/extension';
 import { performAs } from './api';
 import { queueRow, receptionistRow, ruleFor } from './callHandlingRows';
 import { addNumber, type Employee } from './company';

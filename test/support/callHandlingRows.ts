@@ -2,8 +2,8 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { AnsweringRule } from '../../domain/model/answeringRule';
-import type { AutoReceptionist, Queue } from '../../domain/model/callHandling';
+import type { AnsweringRule } from '#domain/model/answeringRule';
+import type { AutoReceptionist, Queue } from '#domain/model/callHandling';
 
 export const ALWAYS = { days: [1, 2, 3, 4, 5, 6, 7], start: '00:00', end: '00:00' };
 export const OFFICE_HOURS = { days: [1, 2, 3, 4, 5], start: '09:00', end: '17:00' };

@@ -1,9 +1,9 @@
 // ─── Test support: what the server has recorded about calls ──────────────────
 
-import type { Activity } from '../../domain/callFlow/activity';
-import type { Call } from '../../domain/callFlow/state';
-import { extensionsOf } from '../../domain/model/extension';
-import { liveCalls, openCalls, recentCalls } from '../../domain/queries/calls';
+import type { Activity } from '#domain/callFlow/activity';
+import type { Call } from '#domain/callFlow/state';
+import { extensionsOf } from '#domain/model/extension';
+import { liveCalls, openCalls, recentCalls } from '#domain/queries/calls';
 import type { Employee } from './company';
 import { eventually } from './eventually';
 import { findRow, findRows } from './server';

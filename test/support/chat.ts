@@ -4,8 +4,8 @@ import './environment';
 
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { handleOf } from '../../domain/chat/handles';
-import { conversationScope } from '../../domain/mediaKeys';
+import { handleOf } from '#domain/chat/handles';
+import { conversationScope } from '#domain/mediaKeys';
 import {
   inboxEntryId,
   inboxOf,
@@ -14,18 +14,18 @@ import {
   type InboxEntry,
   type Mention,
   type SharedFile,
-} from '../../domain/model/chat';
-import { newestMessages } from '../../domain/queries/chat';
-import { messageWritten } from '../../functions/src/chat/functions';
-import { createTeam } from '../../functions/src/chat/teams';
+} from '#domain/model/chat';
+import { newestMessages } from '#domain/queries/chat';
+import { messageWritten } from '#functions/src/chat/functions';
+import { createTeam } from '#functions/src/chat/teams';
 import { addCompany, addEmployee, type Person } from './company';
 import { eventually } from './eventually';
 import { uploadAs } from './media';
 import { findRow, findRows } from './server';
 
-export * from '../../dev/seed/chatBuilders';
-export { openDirectChat } from '../../functions/src/chat/directChats';
-export * from '../../functions/src/chat/people';
+export * from '#dev/seed/chatBuilders';
+export { openDirectChat } from '#functions/src/chat/directChats';
+export * from '#functions/src/chat/people';
 
 export async function addColleagues() {
   const company = await addCompany();

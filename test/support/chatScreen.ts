@@ -2,7 +2,7 @@
 
 import type { Page } from '@playwright/test';
 
-import { loungePicture, quoteDocument, type MadeFile } from '../../dev/seed/chatFiles';
+import { loungePicture, quoteDocument, type MadeFile } from '#dev/seed/chatFiles';
 import { button, expect, field } from './app';
 import { chooseFiles, type Chosen } from './fileChooser';
 

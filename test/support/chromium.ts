@@ -1,6 +1,6 @@
 // ─── Test support: the system's Chromium, kept off the network ───────────────
 
-import { chromiumOnPath } from '../../functions/src/fax/conversion/chromium';
+import { chromiumOnPath } from '#functions/src/fax/conversion/chromium';
 
 export function chromiumOptions(...extraArgs: string[]) {
   const executablePath = process.env.CHROMIUM_PATH ?? chromiumOnPath();

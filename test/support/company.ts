@@ -5,11 +5,11 @@ import './environment';
 import { randomInt, randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 
-import { putCompany, putExtension, putNumber, putUser } from '../../dev/seed/builders';
-import type { Company } from '../../domain/model/company';
-import type { Extension } from '../../domain/model/extension';
-import type { PhoneNumber } from '../../domain/model/phoneNumber';
-import type { User } from '../../domain/model/user';
+import { putCompany, putExtension, putNumber, putUser } from '#dev/seed/builders';
+import type { Company } from '#domain/model/company';
+import type { Extension } from '#domain/model/extension';
+import type { PhoneNumber } from '#domain/model/phoneNumber';
+import type { User } from '#domain/model/user';
 import { STACK_FOLDER } from './folders';
 
 export type Person = User & { password: string };

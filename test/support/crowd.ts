@@ -4,9 +4,9 @@ import './environment';
 
 import { randomUUID } from 'node:crypto';
 
-import type { Step } from '../../domain/switchContract/steps';
-import { ari } from '../../functions/src/switch/ari';
-import { switchControl } from '../../functions/src/switch/switchControl';
+import type { Step } from '#domain/switchContract/steps';
+import { ari } from '#functions/src/switch/ari';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { waitUntil } from './telephony/listener';
 import type { Phone } from './telephony/phone';
 import type { PhoneCall } from './telephony/phoneCall';

@@ -7,10 +7,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { localUrl } from '../../dev/addresses';
-import type { StartPart } from '../../dev/stack/context';
-import { startEmulators } from '../../dev/stack/emulators';
-import { fromRoot } from '../../scripts/paths';
+import { localUrl } from '#dev/addresses';
+import type { StartPart } from '#dev/stack/context';
+import { startEmulators } from '#dev/stack/emulators';
+import { fromRoot } from '#scripts/paths';
 
 const UPLOADED = ['firebase.json', 'firestore.rules', 'firestore.indexes.json', 'functions/dist'];
 

@@ -1,7 +1,7 @@
 // ─── Test support: e-mail that the server has sent ───────────────────────────
 
-import type { ReceivedMail } from '../../dev/servers/mail/start';
-import { openJournal } from '../../dev/stack/journal';
+import type { ReceivedMail } from '#dev/servers/mail/start';
+import { openJournal } from '#dev/stack/journal';
 import { eventually } from './eventually';
 import { STACK_FOLDER } from './folders';
 

@@ -6,14 +6,14 @@ import { randomUUID } from 'node:crypto';
 
 import { WaveFile } from 'wavefile';
 
-import { mediaKey, SERVER, type MediaScope } from '../../domain/mediaKeys';
-import { CLIP_SAMPLE_RATE } from '../../domain/model/audio';
-import { samplesOf, storeClip } from '../../functions/src/audio/clips';
-import { attachmentFor } from '../../functions/src/media/attachments';
+import { mediaKey, SERVER, type MediaScope } from '#domain/mediaKeys';
+import { CLIP_SAMPLE_RATE } from '#domain/model/audio';
+import { samplesOf, storeClip } from '#functions/src/audio/clips';
+import { attachmentFor } from '#functions/src/media/attachments';
 import { performAs } from './api';
 import type { Person } from './company';
 
-export { getObject, putObject } from '../../functions/src/media/objectStore';
+export { getObject, putObject } from '#functions/src/media/objectStore';
 
 export const findAttachment = async (key: string) => (await attachmentFor(key).get()).data();
 

@@ -2,7 +2,7 @@
 
 import type { BrowserContext, Page } from '@playwright/test';
 
-import type { Meeting } from '../../domain/model/meeting';
+import type { Meeting } from '#domain/model/meeting';
 import { button, expect, text } from './app';
 import { speaking } from './browserAudio';
 import { toggle } from './phoneApp';

@@ -2,11 +2,11 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { LOOPBACK } from '../../dev/addresses';
-import type { Meeting } from '../../domain/model/meeting';
-import { meetingEndpointOf } from '../../domain/switchContract/endpoints';
-import { INTENT_HEADER, SERVICE_CODES } from '../../domain/switchContract/sipHeaders';
-import { legsByLine } from '../../src/services/meetings/switchOffers';
+import { LOOPBACK } from '#dev/addresses';
+import type { Meeting } from '#domain/model/meeting';
+import { meetingEndpointOf } from '#domain/switchContract/endpoints';
+import { INTENT_HEADER, SERVICE_CODES } from '#domain/switchContract/sipHeaders';
+import { legsByLine } from '#src/services/meetings/switchOffers';
 import { performAs } from './api';
 import type { Person } from './company';
 import { takeSeat } from './meetings';

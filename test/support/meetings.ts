@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { MeetingPlan } from '../../domain/api/meetings';
+import type { MeetingPlan } from '#domain/api/meetings';
 import {
   attendeesOf,
   meetingsOf,
@@ -10,10 +10,10 @@ import {
   presencesOf,
   type Meeting,
   type Presence,
-} from '../../domain/model/meeting';
-import { attendeesIn } from '../../domain/queries/meetings';
-import { TRUNK } from '../../domain/switchContract/events';
-import type { Step } from '../../domain/switchContract/steps';
+} from '#domain/model/meeting';
+import { attendeesIn } from '#domain/queries/meetings';
+import { TRUNK } from '#domain/switchContract/events';
+import type { Step } from '#domain/switchContract/steps';
 import { performAs } from './api';
 import { addCompany, addEmployee, addNumber, type Person } from './company';
 import { database, findRow, findRows, refTo } from './server';

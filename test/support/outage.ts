@@ -3,7 +3,7 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 
-import { LOOPBACK } from '../../dev/addresses';
+import { LOOPBACK } from '#dev/addresses';
 import { settings } from './server';
 
 type Service = 'MEDIA_BUCKET_URL' | 'PUSH_GATEWAY_URL' | 'SMS_GATEWAY_URL' | 'SMTP_URL';

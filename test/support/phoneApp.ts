@@ -2,8 +2,8 @@
 
 import type { BrowserContext, Page } from '@playwright/test';
 
-import type { User } from '../../domain/model/user';
-import { displayNumber } from '../../domain/phoneDisplay';
+import type { User } from '#domain/model/user';
+import { displayNumber } from '#domain/phoneDisplay';
 import { button, expect, field, text } from './app';
 import { expectToHear, speaking } from './browserAudio';
 import { addCompany, addDirectNumber, addEmployee, type Person } from './company';

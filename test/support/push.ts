@@ -2,10 +2,10 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { RelayedPush } from '../../dev/servers/push/start';
-import { openJournal } from '../../dev/stack/journal';
-import { pushRegistrationsOf, type PushRegistration, type PushTokens } from '../../domain/push';
-import { registrationsOfUser } from '../../domain/queries/push';
+import type { RelayedPush } from '#dev/servers/push/start';
+import { openJournal } from '#dev/stack/journal';
+import { pushRegistrationsOf, type PushRegistration, type PushTokens } from '#domain/push';
+import { registrationsOfUser } from '#domain/queries/push';
 import { eventually } from './eventually';
 import { STACK_FOLDER } from './folders';
 import { findRows, refTo } from './server';

@@ -7,9 +7,9 @@ import { join } from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { LOOPBACK } from '../../dev/addresses';
-import { findLanAddress } from '../../dev/stack/lan';
-import { iceServersFor } from '../../functions/src/calls/iceServers';
+import { LOOPBACK } from '#dev/addresses';
+import { findLanAddress } from '#dev/stack/lan';
+import { iceServersFor } from '#functions/src/calls/iceServers';
 import { STACK_FOLDER } from './folders';
 import { settings } from './server';
 

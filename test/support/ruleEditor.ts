@@ -2,7 +2,7 @@
 
 import type { Page } from '@playwright/test';
 
-import { DAY_NAMES } from '../../src/utils/scheduleText';
+import { DAY_NAMES } from '#src/utils/scheduleText';
 import { button, expect, field, row, text } from './app';
 
 interface TypedRule {

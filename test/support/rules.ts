@@ -17,7 +17,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 
-import { PROJECT_ID } from '../../dev/addresses';
+import { PROJECT_ID } from '#dev/addresses';
 import { addCompany, addEmployee } from './company';
 
 type Cast = Awaited<ReturnType<typeof assembleCast>>;

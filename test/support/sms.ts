@@ -1,7 +1,7 @@
 // ─── Test support: text messages that the server has sent ────────────────────
 
-import type { SentText } from '../../dev/servers/sms/start';
-import { openJournal } from '../../dev/stack/journal';
+import type { SentText } from '#dev/servers/sms/start';
+import { openJournal } from '#dev/stack/journal';
 import { eventually } from './eventually';
 import { STACK_FOLDER } from './folders';
 

@@ -2,10 +2,10 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { functionUrl } from '../../dev/addresses';
-import { SECRET_HEADER } from '../../domain/switchContract/events';
-import type { DialIntent } from '../../domain/switchContract/sipHeaders';
-import type { SwitchReply } from '../../domain/switchContract/steps';
+import { functionUrl } from '#dev/addresses';
+import { SECRET_HEADER } from '#domain/switchContract/events';
+import type { DialIntent } from '#domain/switchContract/sipHeaders';
+import type { SwitchReply } from '#domain/switchContract/steps';
 import { performAs } from './api';
 import type { Employee } from './company';
 import { settings } from './server';

@@ -4,9 +4,9 @@ import './environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { voicemailBoxesOf, type VoicemailBox } from '../../domain/model/voicemail';
-import { voicemailsInBox } from '../../domain/queries/voicemail';
-import { storeVoicemail, type Recording } from '../../functions/src/voicemail/storeVoicemail';
+import { voicemailBoxesOf, type VoicemailBox } from '#domain/model/voicemail';
+import { voicemailsInBox } from '#domain/queries/voicemail';
+import { storeVoicemail, type Recording } from '#functions/src/voicemail/storeVoicemail';
 import type { Employee } from './company';
 import { toneWav } from './media';
 import { findRows, refTo } from './server';

@@ -2,18 +2,18 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { NumberInput } from '../../../domain/api/admin/numbers';
-import { companyScope } from '../../../domain/mediaKeys';
-import type { Greeting } from '../../../domain/model/audio';
-import type { NumberType } from '../../../domain/model/phoneNumber';
-import type { User } from '../../../domain/model/user';
-import { makeChange } from '../../../functions/src/admin/changeLog';
-import { addInvitedPerson } from '../../../functions/src/admin/invitations';
-import { saveNumber } from '../../../functions/src/admin/numbers';
-import { saveQueue } from '../../../functions/src/admin/queues';
-import { saveReceptionist } from '../../../functions/src/admin/receptionists';
-import { saveSharedBox } from '../../../functions/src/admin/sharedBoxes';
-import { saveCompanyGreeting, saveHoldMusic } from '../../../functions/src/admin/sounds';
+import type { NumberInput } from '#domain/api/admin/numbers';
+import { companyScope } from '#domain/mediaKeys';
+import type { Greeting } from '#domain/model/audio';
+import type { NumberType } from '#domain/model/phoneNumber';
+import type { User } from '#domain/model/user';
+import { makeChange } from '#functions/src/admin/changeLog';
+import { addInvitedPerson } from '#functions/src/admin/invitations';
+import { saveNumber } from '#functions/src/admin/numbers';
+import { saveQueue } from '#functions/src/admin/queues';
+import { saveReceptionist } from '#functions/src/admin/receptionists';
+import { saveSharedBox } from '#functions/src/admin/sharedBoxes';
+import { saveCompanyGreeting, saveHoldMusic } from '#functions/src/admin/sounds';
 import { COMPANY_NUMBERS } from '../../testNumbers';
 import { putNumber } from '../builders';
 import { emailOf } from '../cast';

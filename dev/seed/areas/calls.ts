@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { callLogsOf, type CallLog } from '../../../domain/model/call';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { database, refTo } from '../../../functions/src/core/database';
+import { callLogsOf, type CallLog } from '#domain/model/call';
+import { displayNumber } from '#domain/phoneDisplay';
+import { database, refTo } from '#functions/src/core/database';
 import { COMPANY_NUMBERS, TEST_NUMBERS } from '../../testNumbers';
 import type { CastName } from '../cast';
 import type { Sample } from '../company';

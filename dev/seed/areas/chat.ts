@@ -4,11 +4,11 @@ import { addDays } from 'date-fns/addDays';
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 
-import { handleOf } from '../../../domain/chat/handles';
-import { memberMentions, mentionsIn } from '../../../domain/chat/mentions';
-import type { Conversation, Mention } from '../../../domain/model/chat';
-import { openDirectChat } from '../../../functions/src/chat/directChats';
-import { createTeam } from '../../../functions/src/chat/teams';
+import { handleOf } from '#domain/chat/handles';
+import { memberMentions, mentionsIn } from '#domain/chat/mentions';
+import type { Conversation, Mention } from '#domain/model/chat';
+import { openDirectChat } from '#functions/src/chat/directChats';
+import { createTeam } from '#functions/src/chat/teams';
 import { putMessages, putReadMark, putTask } from '../chatBuilders';
 import { putSharedFile } from '../chatFiles';
 import { SCRIPTS, type Chore, type Line, type Script } from '../chatScripts';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Fax } from '../../../domain/model/fax';
+import type { Fax } from '#domain/model/fax';
 import { TEST_NUMBERS } from '../../testNumbers';
 import { CAST, type CastName } from '../cast';
 import type { Sample } from '../company';

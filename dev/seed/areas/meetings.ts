@@ -4,15 +4,10 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { instantOf, localTimeOf } from '../../../domain/localTime';
-import {
-  MEETING_CODES,
-  meetingsOf,
-  placeOfMeeting,
-  type Meeting,
-} from '../../../domain/model/meeting';
-import { refTo } from '../../../functions/src/core/database';
-import { settings } from '../../../functions/src/core/settings';
+import { instantOf, localTimeOf } from '#domain/localTime';
+import { MEETING_CODES, meetingsOf, placeOfMeeting, type Meeting } from '#domain/model/meeting';
+import { refTo } from '#functions/src/core/database';
+import { settings } from '#functions/src/core/settings';
 import type { CastName } from '../cast';
 import type { Sample } from '../company';
 

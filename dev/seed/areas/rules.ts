@@ -2,8 +2,8 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { answeringRulesOf, type AnsweringRule } from '../../../domain/model/answeringRule';
-import { refTo } from '../../../functions/src/core/database';
+import { answeringRulesOf, type AnsweringRule } from '#domain/model/answeringRule';
+import { refTo } from '#functions/src/core/database';
 import type { CastName } from '../cast';
 import type { Sample } from '../company';
 

@@ -1,7 +1,7 @@
 // ─── Seed: the sample company's single sign-on ───────────────────────────────
 
-import { SSO_CONNECTIONS } from '../../../domain/model/ssoConnection';
-import { refTo } from '../../../functions/src/core/database';
+import { SSO_CONNECTIONS } from '#domain/model/ssoConnection';
+import { refTo } from '#functions/src/core/database';
 import { localUrl } from '../../addresses';
 import { SAMPLE_DOMAIN, SSO_CLIENT_ID } from '../cast';
 import type { Sample } from '../company';

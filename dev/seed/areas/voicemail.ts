@@ -4,10 +4,10 @@ import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { boxScope, extensionScope } from '../../../domain/mediaKeys';
-import { greetingsOf } from '../../../domain/model/audio';
-import { voicemailBoxesOf, voicemailsOf } from '../../../domain/model/voicemail';
-import { findRows, refTo } from '../../../functions/src/core/database';
+import { boxScope, extensionScope } from '#domain/mediaKeys';
+import { greetingsOf } from '#domain/model/audio';
+import { voicemailBoxesOf, voicemailsOf } from '#domain/model/voicemail';
+import { findRows, refTo } from '#functions/src/core/database';
 import { TEST_NUMBERS } from '../../testNumbers';
 import type { Sample } from '../company';
 import { storeSpoken } from '../speech';

@@ -5,7 +5,7 @@ import type { IncomingMessage } from 'node:http';
 import { AwsV4Signer } from 'aws4fetch';
 import { addSeconds, isFuture, parseISO } from 'date-fns';
 
-import type { SettingValues } from '../../../functions/src/core/settings';
+import type { SettingValues } from '#functions/src/core/settings';
 
 /** Signs the request again, as the store's owner, and compares. */
 export async function isProperlySigned(

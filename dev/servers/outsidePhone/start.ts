@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import sirv from 'sirv';
 
-import { fromRoot } from '../../../scripts/paths';
+import { fromRoot } from '#scripts/paths';
 import { PORTS } from '../../addresses';
 import type { StartPart } from '../../stack/context';
 import { serve } from '../../stack/httpServer';

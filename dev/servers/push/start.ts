@@ -5,8 +5,8 @@ import { json } from 'node:stream/consumers';
 
 import { WebSocketServer, type WebSocket } from 'ws';
 
-import type { GorushNotification } from '../../../functions/src/push/notifications';
-import type { ReceivedPush } from '../../../src/services/push/pushService';
+import type { GorushNotification } from '#functions/src/push/notifications';
+import type { ReceivedPush } from '#src/services/push/pushService';
 import { PORTS } from '../../addresses';
 import type { StartPart } from '../../stack/context';
 import { serve } from '../../stack/httpServer';

@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 
 import type Provider from 'oidc-provider';
 
-import { fromRoot } from '../../../scripts/paths';
+import { fromRoot } from '#scripts/paths';
 import { CAST, emailOf, SSO_CLIENT_ID, TEST_PASSWORD } from '../../seed/cast';
 
 /** The visitor works at the company, but was never invited to Dialfinch. */

@@ -2,12 +2,8 @@
 
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import {
-  SECRET_HEADER,
-  type EventOf,
-  type SwitchEvent,
-} from '../../../domain/switchContract/events';
-import type { Step } from '../../../domain/switchContract/steps';
+import { SECRET_HEADER, type EventOf, type SwitchEvent } from '#domain/switchContract/events';
+import type { Step } from '#domain/switchContract/steps';
 import { functionUrl } from '../../addresses';
 import type { Leg } from './legs/leg';
 import type { Shelf } from './shelf';

@@ -2,7 +2,7 @@
 
 import fc from 'fast-check';
 
-import { ALWAYS, OFFICE_HOURS } from '../../../test/support/callHandlingRows';
+import { ALWAYS, OFFICE_HOURS } from '#test/support/callHandlingRows';
 import type { Destination } from '../../model/callHandling';
 import { ruleActionSchema } from '../../schemas/answeringRule';
 import { Office, SHARED_BOX_ID } from './office';

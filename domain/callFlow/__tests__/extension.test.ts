@@ -1,6 +1,6 @@
 // ─── Test: reaching an extension ─────────────────────────────────────────────
 
-import { OFFICE_HOURS } from '../../../test/support/callHandlingRows';
+import { OFFICE_HOURS } from '#test/support/callHandlingRows';
 import { callLogsOf } from '../../model/call';
 import { COMPANY_ID, Office, type Worker } from './office';
 import { callIn, CUSTOMER, dialOut, MONDAY_8PM } from './pretendCall';

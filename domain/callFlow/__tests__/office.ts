@@ -1,6 +1,6 @@
 // ─── Test support: a company that the call flow can route calls in ───────────
 
-import { queueRow, receptionistRow, ruleFor } from '../../../test/support/callHandlingRows';
+import { queueRow, receptionistRow, ruleFor } from '#test/support/callHandlingRows';
 import { answeringRulesOf, type AnsweringRule } from '../../model/answeringRule';
 import {
   queuesOf,

@@ -1,6 +1,6 @@
 // ─── Test: the menu, opening hours and dial-by-name ──────────────────────────
 
-import { OFFICE_HOURS } from '../../../test/support/callHandlingRows';
+import { OFFICE_HOURS } from '#test/support/callHandlingRows';
 import { MAX_REPLY_BYTES } from '../../switchContract/steps';
 import { Office, SHARED_BOX_ID, type Worker } from './office';
 import { callIn, MONDAY_8PM } from './pretendCall';

@@ -1,7 +1,7 @@
 // ─── Account: handlers ───────────────────────────────────────────────────────
 
-import type { accountOperations } from '../../../domain/api/account';
-import { USERS } from '../../../domain/model/user';
+import type { accountOperations } from '#domain/api/account';
+import { USERS } from '#domain/model/user';
 import { refTo } from '../core/database';
 import type { Handlers } from '../core/handlers';
 import { sendPasswordReset } from './passwordReset';

@@ -2,8 +2,8 @@
 
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { usersWithEmail } from '../../../domain/queries/account';
-import { Refusal } from '../../../domain/refusal';
+import { usersWithEmail } from '#domain/queries/account';
+import { Refusal } from '#domain/refusal';
 import { openSignInAccount } from '../admin/signInAccounts';
 import { findRows } from '../core/database';
 import { sendMail } from '../core/mail';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { changesOf, type ChangeSubject } from '../../../domain/model/change';
+import { changesOf, type ChangeSubject } from '#domain/model/change';
 import { database, refTo } from '../core/database';
 
 /** An admin, or the operator, who has no id. */

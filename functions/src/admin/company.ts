@@ -1,6 +1,6 @@
 // ─── Admin: the company's own settings ───────────────────────────────────────
 
-import { COMPANIES, type Company, type DestinationPolicy } from '../../../domain/model/company';
+import { COMPANIES, type Company, type DestinationPolicy } from '#domain/model/company';
 import { refTo, requireRow } from '../core/database';
 import { makeChange, type Actor } from './changeLog';
 import { editText, type FieldNames } from './changeText';

@@ -1,7 +1,7 @@
 // ─── Admin: deleting any part of the set-up, behind the one guard ────────────
 
-import type { SetUpItem } from '../../../domain/api/admin/deletion';
-import type { User } from '../../../domain/model/user';
+import type { SetUpItem } from '#domain/api/admin/deletion';
+import type { User } from '#domain/model/user';
 import { makeChange } from './changeLog';
 import { DELETION_PLANNERS } from './deletionPlans';
 import { requireUnused } from './references';

@@ -1,16 +1,16 @@
 // ─── Admin: what deleting each kind of thing involves ────────────────────────
 
-import type { SetUpItem } from '../../../domain/api/admin/deletion';
-import type { Collection } from '../../../domain/collection';
-import { greetingsOf, musicOnHoldOf } from '../../../domain/model/audio';
-import { queuesOf, receptionistsOf } from '../../../domain/model/callHandling';
-import { COMPANIES } from '../../../domain/model/company';
-import { extensionClaimsOf, extensionsOf } from '../../../domain/model/extension';
-import { PHONE_NUMBERS, UNCLAIMED } from '../../../domain/model/phoneNumber';
-import { USERS } from '../../../domain/model/user';
-import { voicemailBoxesOf } from '../../../domain/model/voicemail';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { faxesOfExtension } from '../../../domain/queries/fax';
+import type { SetUpItem } from '#domain/api/admin/deletion';
+import type { Collection } from '#domain/collection';
+import { greetingsOf, musicOnHoldOf } from '#domain/model/audio';
+import { queuesOf, receptionistsOf } from '#domain/model/callHandling';
+import { COMPANIES } from '#domain/model/company';
+import { extensionClaimsOf, extensionsOf } from '#domain/model/extension';
+import { PHONE_NUMBERS, UNCLAIMED } from '#domain/model/phoneNumber';
+import { USERS } from '#domain/model/user';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { displayNumber } from '#domain/phoneDisplay';
+import { faxesOfExtension } from '#domain/queries/fax';
 import { disconnectUser } from '../calls/disconnectUser';
 import { refTo, requireRow } from '../core/database';
 import { markAllDeleted } from '../core/markDeleted';

@@ -2,14 +2,14 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { emergencyClash } from '../../../domain/admin/extensionNumbers';
-import { answeringRulesOf } from '../../../domain/model/answeringRule';
-import { extensionClaimsOf, extensionsOf, type Extension } from '../../../domain/model/extension';
-import { voicemailBoxesOf } from '../../../domain/model/voicemail';
-import { directoryKeys, newExtension, personalBoxFor } from '../../../domain/people';
-import { rulesOfExtension } from '../../../domain/queries/calls';
-import { boxesOfExtension } from '../../../domain/queries/voicemail';
-import { Refusal } from '../../../domain/refusal';
+import { emergencyClash } from '#domain/admin/extensionNumbers';
+import { answeringRulesOf } from '#domain/model/answeringRule';
+import { extensionClaimsOf, extensionsOf, type Extension } from '#domain/model/extension';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { directoryKeys, newExtension, personalBoxFor } from '#domain/people';
+import { rulesOfExtension } from '#domain/queries/calls';
+import { boxesOfExtension } from '#domain/queries/voicemail';
+import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
 import { cancelPin } from '../voicemail/pins';
 import type { Scope } from './changeLog';

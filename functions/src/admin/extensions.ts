@@ -2,13 +2,13 @@
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { freeExtensionNumbers } from '../../../domain/admin/extensionNumbers';
-import type { ExtensionInput } from '../../../domain/api/admin/people';
-import { extensionsOf } from '../../../domain/model/extension';
-import { USERS, type User } from '../../../domain/model/user';
-import { voicemailBoxesOf } from '../../../domain/model/voicemail';
-import { allExtensionClaims } from '../../../domain/queries/admin';
-import { Refusal } from '../../../domain/refusal';
+import { freeExtensionNumbers } from '#domain/admin/extensionNumbers';
+import type { ExtensionInput } from '#domain/api/admin/people';
+import { extensionsOf } from '#domain/model/extension';
+import { USERS, type User } from '#domain/model/user';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { allExtensionClaims } from '#domain/queries/admin';
+import { Refusal } from '#domain/refusal';
 import { disconnectUser } from '../calls/disconnectUser';
 import { findRow, findRows, refTo } from '../core/database';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';

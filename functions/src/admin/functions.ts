@@ -2,7 +2,7 @@
 
 import { onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/firestore';
 
-import type { User } from '../../../domain/model/user';
+import type { User } from '#domain/model/user';
 import { rowOf } from '../core/database';
 import { spreadName } from './names';
 import { cutOff } from './removal';

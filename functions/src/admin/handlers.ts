@@ -1,6 +1,6 @@
 // ─── Handlers: company administration ────────────────────────────────────────
 
-import type { adminOperations } from '../../../domain/api/admin';
+import type { adminOperations } from '#domain/api/admin';
 import type { Handlers } from '../core/handlers';
 import { saveCompanyDetails, saveDestinationPolicy, saveSupportDesk } from './company';
 import { deleteSetUpItem } from './deletion';

@@ -1,8 +1,8 @@
 // ─── Admin: the invitation e-mail ────────────────────────────────────────────
 
-import type { Company } from '../../../domain/model/company';
-import { unsentInvitationsOf } from '../../../domain/model/invitation';
-import type { User } from '../../../domain/model/user';
+import type { Company } from '#domain/model/company';
+import { unsentInvitationsOf } from '#domain/model/invitation';
+import type { User } from '#domain/model/user';
 import { passwordLinkFor } from '../account/passwordLink';
 import { refTo } from '../core/database';
 import { logFailure } from '../core/log';

@@ -4,13 +4,13 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { ADDRESS_USED_ELSEWHERE } from '../../../domain/admin/importPlan';
-import type { InvitationInput } from '../../../domain/api/admin/people';
-import { unsentInvitationsOf } from '../../../domain/model/invitation';
-import { USERS, type User } from '../../../domain/model/user';
-import { newUser } from '../../../domain/people';
-import { usersWithEmail } from '../../../domain/queries/account';
-import { Refusal } from '../../../domain/refusal';
+import { ADDRESS_USED_ELSEWHERE } from '#domain/admin/importPlan';
+import type { InvitationInput } from '#domain/api/admin/people';
+import { unsentInvitationsOf } from '#domain/model/invitation';
+import { USERS, type User } from '#domain/model/user';
+import { newUser } from '#domain/people';
+import { usersWithEmail } from '#domain/queries/account';
+import { Refusal } from '#domain/refusal';
 import { findRows, refTo } from '../core/database';
 import { takeAttempt } from '../core/rateLimit';
 import { makeChange, type Actor, type Logged, type Scope } from './changeLog';

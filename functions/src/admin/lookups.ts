@@ -1,12 +1,12 @@
 // ─── Admin: finding what a request names, inside the admin's own company ─────
 
-import { DESTINATION_KINDS, type Named } from '../../../domain/admin/destinationKinds';
-import type { Query } from '../../../domain/collection';
-import { greetingsOf } from '../../../domain/model/audio';
-import { MAX_CALL_HANDLERS, type Destination } from '../../../domain/model/callHandling';
-import { COMPANIES, type Company } from '../../../domain/model/company';
-import { USERS, type User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { DESTINATION_KINDS, type Named } from '#domain/admin/destinationKinds';
+import type { Query } from '#domain/collection';
+import { greetingsOf } from '#domain/model/audio';
+import { MAX_CALL_HANDLERS, type Destination } from '#domain/model/callHandling';
+import { COMPANIES, type Company } from '#domain/model/company';
+import { USERS, type User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { findRow, findRows, requireRow } from '../core/database';
 import type { Scope } from './changeLog';
 

@@ -1,8 +1,8 @@
 // ─── Admin: carries a person's new name to wherever it is copied ─────────────
 
-import { USERS } from '../../../domain/model/user';
-import { userSearchKeys } from '../../../domain/people';
-import { nameField } from '../../../domain/schemas/fields';
+import { USERS } from '#domain/model/user';
+import { userSearchKeys } from '#domain/people';
+import { nameField } from '#domain/schemas/fields';
 import { renameInConversations } from '../chat/people';
 import { database, findRow, refTo } from '../core/database';
 import { reviseExtension } from './extensionWrites';

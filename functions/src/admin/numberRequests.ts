@@ -1,13 +1,9 @@
 // ─── Admin: asking the operator for a number ─────────────────────────────────
 
-import { NUMBER_TYPE_NAMES } from '../../../domain/admin/routeText';
-import type { NumberRequestInput } from '../../../domain/api/admin/numbers';
-import {
-  NUMBER_REQUESTS,
-  numberRequestId,
-  type NumberRequest,
-} from '../../../domain/model/numberRequest';
-import type { User } from '../../../domain/model/user';
+import { NUMBER_TYPE_NAMES } from '#domain/admin/routeText';
+import type { NumberRequestInput } from '#domain/api/admin/numbers';
+import { NUMBER_REQUESTS, numberRequestId, type NumberRequest } from '#domain/model/numberRequest';
+import type { User } from '#domain/model/user';
 import { refTo } from '../core/database';
 import { sendMail } from '../core/mail';
 import { settings } from '../core/settings';

@@ -1,9 +1,9 @@
 // ─── Admin: keeps a number's route and its receptionist in step ──────────────
 
-import { receptionistsOf } from '../../../domain/model/callHandling';
-import { PHONE_NUMBERS, type PhoneNumber } from '../../../domain/model/phoneNumber';
-import { numbersAssignedTo } from '../../../domain/queries/admin';
-import { Refusal } from '../../../domain/refusal';
+import { receptionistsOf } from '#domain/model/callHandling';
+import { PHONE_NUMBERS, type PhoneNumber } from '#domain/model/phoneNumber';
+import { numbersAssignedTo } from '#domain/queries/admin';
+import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
 import type { Scope } from './changeLog';
 

@@ -1,20 +1,20 @@
 // ─── Admin: taking a number from stock, and choosing where it goes ───────────
 
-import { routeText } from '../../../domain/admin/routeText';
-import type { NumberInput } from '../../../domain/api/admin/numbers';
-import { receptionistsOf } from '../../../domain/model/callHandling';
-import type { Company } from '../../../domain/model/company';
-import { NUMBER_REQUESTS, numberRequestId } from '../../../domain/model/numberRequest';
+import { routeText } from '#domain/admin/routeText';
+import type { NumberInput } from '#domain/api/admin/numbers';
+import { receptionistsOf } from '#domain/model/callHandling';
+import type { Company } from '#domain/model/company';
+import { NUMBER_REQUESTS, numberRequestId } from '#domain/model/numberRequest';
 import {
   PHONE_NUMBERS,
   TARGET_OF_ROUTE,
   type NumberType,
   type PhoneNumber,
-} from '../../../domain/model/phoneNumber';
-import type { User } from '../../../domain/model/user';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { numbersInStock } from '../../../domain/queries/admin';
-import { Refusal } from '../../../domain/refusal';
+} from '#domain/model/phoneNumber';
+import type { User } from '#domain/model/user';
+import { displayNumber } from '#domain/phoneDisplay';
+import { numbersInStock } from '#domain/queries/admin';
+import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
 import { editText } from './changeText';

@@ -1,11 +1,11 @@
 // ─── Admin: a person's name, role and extension ──────────────────────────────
 
-import type { PersonInput } from '../../../domain/api/admin/people';
-import { extensionsOf, type Extension } from '../../../domain/model/extension';
-import { USERS, type User } from '../../../domain/model/user';
-import { userSearchKeys } from '../../../domain/people';
-import { signedUpAdmins } from '../../../domain/queries/admin';
-import { Refusal } from '../../../domain/refusal';
+import type { PersonInput } from '#domain/api/admin/people';
+import { extensionsOf, type Extension } from '#domain/model/extension';
+import { USERS, type User } from '#domain/model/user';
+import { userSearchKeys } from '#domain/people';
+import { signedUpAdmins } from '#domain/queries/admin';
+import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
 import { editText } from './changeText';

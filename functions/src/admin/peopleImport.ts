@@ -2,19 +2,19 @@
 
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { inGroupsOf } from '../../../domain/admin/groups';
+import { inGroupsOf } from '#domain/admin/groups';
 import {
   MAX_IMPORT_ROWS,
   planImport,
   type ImportRow,
   type ReadyRow,
-} from '../../../domain/admin/importPlan';
-import type { ImportOutcome, ImportPreview } from '../../../domain/api/admin/people';
-import type { Collection } from '../../../domain/collection';
-import { extensionClaimsOf } from '../../../domain/model/extension';
-import { unsentInvitationsOf } from '../../../domain/model/invitation';
-import { USERS, type User } from '../../../domain/model/user';
-import { peopleByName, usersWithEmails } from '../../../domain/queries/admin';
+} from '#domain/admin/importPlan';
+import type { ImportOutcome, ImportPreview } from '#domain/api/admin/people';
+import type { Collection } from '#domain/collection';
+import { extensionClaimsOf } from '#domain/model/extension';
+import { unsentInvitationsOf } from '#domain/model/invitation';
+import { USERS, type User } from '#domain/model/user';
+import { peopleByName, usersWithEmails } from '#domain/queries/admin';
 import { database, findRows, refTo } from '../core/database';
 import { MOST_MAIL_CONNECTIONS, withMailer, type SendMail } from '../core/mail';
 import { makeChange, type Scope } from './changeLog';

@@ -2,10 +2,10 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { QueueInput } from '../../../domain/api/admin/callHandling';
-import { queuesOf, type Queue } from '../../../domain/model/callHandling';
-import type { User } from '../../../domain/model/user';
-import { queuesByName } from '../../../domain/queries/admin';
+import type { QueueInput } from '#domain/api/admin/callHandling';
+import { queuesOf, type Queue } from '#domain/model/callHandling';
+import type { User } from '#domain/model/user';
+import { queuesByName } from '#domain/queries/admin';
 import { checkDestination } from '../calls/destinations';
 import { findRow, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';

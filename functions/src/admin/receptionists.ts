@@ -1,11 +1,11 @@
 // ─── Admin: saving an auto-receptionist ──────────────────────────────────────
 
-import type { ReceptionistInput } from '../../../domain/api/admin/callHandling';
-import { receptionistsOf, type AutoReceptionist } from '../../../domain/model/callHandling';
-import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
-import type { User } from '../../../domain/model/user';
-import { receptionistsByName } from '../../../domain/queries/admin';
-import { Refusal } from '../../../domain/refusal';
+import type { ReceptionistInput } from '#domain/api/admin/callHandling';
+import { receptionistsOf, type AutoReceptionist } from '#domain/model/callHandling';
+import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
+import type { User } from '#domain/model/user';
+import { receptionistsByName } from '#domain/queries/admin';
+import { Refusal } from '#domain/refusal';
 import { findRow, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
 import { editText, type FieldNames } from './changeText';

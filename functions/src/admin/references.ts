@@ -1,10 +1,10 @@
 // ─── Admin: refuses a deletion while anything refers to it ───────────────────
 
-import { referencesTo, type Referrers } from '../../../domain/admin/references';
-import type { Query } from '../../../domain/collection';
-import type { AnsweringRule } from '../../../domain/model/answeringRule';
-import { MAX_CALL_HANDLERS } from '../../../domain/model/callHandling';
-import { extensionsOf } from '../../../domain/model/extension';
+import { referencesTo, type Referrers } from '#domain/admin/references';
+import type { Query } from '#domain/collection';
+import type { AnsweringRule } from '#domain/model/answeringRule';
+import { MAX_CALL_HANDLERS } from '#domain/model/callHandling';
+import { extensionsOf } from '#domain/model/extension';
 import {
   boxesGreetingWith,
   numbersAssignedTo,
@@ -12,9 +12,9 @@ import {
   receptionistsByName,
   rulesForwardingTo,
   rulesTargeting,
-} from '../../../domain/queries/admin';
-import { boxesOfExtension } from '../../../domain/queries/voicemail';
-import { Refusal } from '../../../domain/refusal';
+} from '#domain/queries/admin';
+import { boxesOfExtension } from '#domain/queries/voicemail';
+import { Refusal } from '#domain/refusal';
 import { findRow, findRows } from '../core/database';
 import type { Scope } from './changeLog';
 import { companyOf } from './lookups';

@@ -1,8 +1,8 @@
 // ─── Admin: removing a person, or withdrawing their invitation ───────────────
 
-import { unsentInvitationsOf } from '../../../domain/model/invitation';
-import { USERS, type User } from '../../../domain/model/user';
-import { greetingsOwnedBy } from '../../../domain/queries/voicemail';
+import { unsentInvitationsOf } from '#domain/model/invitation';
+import { USERS, type User } from '#domain/model/user';
+import { greetingsOwnedBy } from '#domain/queries/voicemail';
 import { forgetMobileCodes } from '../callControl/mobileNumber';
 import { disconnectUser } from '../calls/disconnectUser';
 import { removeFromConversations } from '../chat/people';

@@ -1,9 +1,9 @@
 // ─── Admin: saving a shared voicemail box ────────────────────────────────────
 
-import type { SharedBoxInput } from '../../../domain/api/admin/callHandling';
-import type { User } from '../../../domain/model/user';
-import { voicemailBoxesOf, type VoicemailBox } from '../../../domain/model/voicemail';
-import { Refusal } from '../../../domain/refusal';
+import type { SharedBoxInput } from '#domain/api/admin/callHandling';
+import type { User } from '#domain/model/user';
+import { voicemailBoxesOf, type VoicemailBox } from '#domain/model/voicemail';
+import { Refusal } from '#domain/refusal';
 import { findRow, refTo } from '../core/database';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { makeChange, type Scope } from './changeLog';

@@ -2,9 +2,9 @@
 
 import type { FirebaseError } from 'firebase-admin/app';
 
-import { ADDRESS_USED_ELSEWHERE } from '../../../domain/admin/importPlan';
-import { USERS, type User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { ADDRESS_USED_ELSEWHERE } from '#domain/admin/importPlan';
+import { USERS, type User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { auth, findRow } from '../core/database';
 
 function allowMissing(error: FirebaseError): undefined {

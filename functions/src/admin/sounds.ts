@@ -1,12 +1,12 @@
 // ─── Admin: saving company greetings and hold music ──────────────────────────
 
-import type { CompanyGreetingInput, HoldMusicInput } from '../../../domain/api/admin/sounds';
-import { companyScope, isInScope } from '../../../domain/mediaKeys';
-import { greetingsOf, musicOnHoldOf, type Clip } from '../../../domain/model/audio';
-import { COMPANIES } from '../../../domain/model/company';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
-import { clipSchema } from '../../../domain/schemas/audio';
+import type { CompanyGreetingInput, HoldMusicInput } from '#domain/api/admin/sounds';
+import { companyScope, isInScope } from '#domain/mediaKeys';
+import { greetingsOf, musicOnHoldOf, type Clip } from '#domain/model/audio';
+import { COMPANIES } from '#domain/model/company';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
+import { clipSchema } from '#domain/schemas/audio';
 import { findRow, refTo, requireRow } from '../core/database';
 import { logFailure } from '../core/log';
 import { removeObject } from '../media/objectStore';

@@ -2,10 +2,10 @@
 
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 
-import { operations } from '../../../domain/api/catalogue';
-import type { Operations } from '../../../domain/api/operation';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { operations } from '#domain/api/catalogue';
+import type { Operations } from '#domain/api/operation';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { identifyCaller } from '../core/caller';
 import { handlers } from './handlers';
 

@@ -2,8 +2,8 @@
 
 import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
 
-import type { DedicatedCallable } from '../../../domain/api/callables';
-import { SEND_FAX_TIMEOUT_SEC } from '../../../domain/fax/limits';
+import type { DedicatedCallable } from '#domain/api/callables';
+import { SEND_FAX_TIMEOUT_SEC } from '#domain/fax/limits';
 import { dispatch } from './dispatch';
 
 type Callable = CallableFunction<unknown, Promise<unknown>>;

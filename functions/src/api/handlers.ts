@@ -1,6 +1,6 @@
 // ─── API: every operation's handler ──────────────────────────────────────────
 
-import type { operations } from '../../../domain/api/catalogue';
+import type { operations } from '#domain/api/catalogue';
 import type { Handlers } from '../core/handlers';
 import { accountHandlers } from '../account/handlers';
 import { adminHandlers } from '../admin/handlers';

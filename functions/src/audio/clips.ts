@@ -2,7 +2,7 @@
 
 import { WaveFile } from 'wavefile';
 
-import { CLIP_MIME, CLIP_SAMPLE_RATE, type Clip } from '../../../domain/model/audio';
+import { CLIP_MIME, CLIP_SAMPLE_RATE, type Clip } from '#domain/model/audio';
 import { putObject } from '../media/objectStore';
 import { waveformOf } from './waveform';
 

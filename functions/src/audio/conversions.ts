@@ -2,10 +2,10 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { mediaKey, SERVER, type MediaScope } from '../../../domain/mediaKeys';
-import type { Clip } from '../../../domain/model/audio';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { mediaKey, SERVER, type MediaScope } from '#domain/mediaKeys';
+import type { Clip } from '#domain/model/audio';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { requireContributor, requireWritable } from '../media/access';
 import { getObject, removeObject } from '../media/objectStore';
 import { isInUse } from '../media/usage';

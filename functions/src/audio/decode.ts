@@ -4,8 +4,8 @@ import { Readable } from 'node:stream';
 
 import { secondsInMinute } from 'date-fns/constants';
 
-import { AUDIO_FORMATS_TEXT, MAX_CLIP_MINUTES } from '../../../domain/model/audio';
-import { Refusal } from '../../../domain/refusal';
+import { AUDIO_FORMATS_TEXT, MAX_CLIP_MINUTES } from '#domain/model/audio';
+import { Refusal } from '#domain/refusal';
 
 export interface MonoAudio {
   samples: Float32Array;

@@ -1,6 +1,6 @@
 // ─── Audio: bringing any sound to a telephone's rate and loudness ────────────
 
-import { CLIP_SAMPLE_RATE } from '../../../domain/model/audio';
+import { CLIP_SAMPLE_RATE } from '#domain/model/audio';
 import type { MonoAudio } from './decode';
 import { resample } from './resample';
 

@@ -2,12 +2,12 @@
 
 import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 
-import { ACCESS_CODE_LENGTH } from '../../../domain/carrierAccess';
-import type { AccessAttempt, CarrierAccess } from '../../../domain/carrierAccess';
-import { ACCESS_CODES } from '../../../domain/model/mobileCodes';
-import type { User } from '../../../domain/model/user';
-import { accessNumbers, usersWithMobile } from '../../../domain/queries/calls';
-import { Refusal } from '../../../domain/refusal';
+import { ACCESS_CODE_LENGTH } from '#domain/carrierAccess';
+import type { AccessAttempt, CarrierAccess } from '#domain/carrierAccess';
+import { ACCESS_CODES } from '#domain/model/mobileCodes';
+import type { User } from '#domain/model/user';
+import { accessNumbers, usersWithMobile } from '#domain/queries/calls';
+import { Refusal } from '#domain/refusal';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { forgetAttempts, takeAttempt } from '../core/rateLimit';
 import { hashCode, isSameHash, randomCode } from '../core/secretCodes';

@@ -4,15 +4,15 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { v5 } from 'uuid';
 
-import type { InputOf } from '../../../domain/api/catalogue';
-import { startCallBack } from '../../../domain/callFlow/control/callBack';
-import { controlCall } from '../../../domain/callFlow/control/controlCall';
-import type { Flow } from '../../../domain/callFlow/flow';
-import type { Dialler } from '../../../domain/callFlow/outbound/dialler';
-import { asRefusal } from '../../../domain/callFlow/outbound/outside';
-import { extensionsOf } from '../../../domain/model/extension';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import type { InputOf } from '#domain/api/catalogue';
+import { startCallBack } from '#domain/callFlow/control/callBack';
+import { controlCall } from '#domain/callFlow/control/controlCall';
+import type { Flow } from '#domain/callFlow/flow';
+import type { Dialler } from '#domain/callFlow/outbound/dialler';
+import { asRefusal } from '#domain/callFlow/outbound/outside';
+import { extensionsOf } from '#domain/model/extension';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { changeCall } from '../calls/changeCall';
 import { extensionIdOf } from '../core/caller';
 

@@ -2,11 +2,11 @@
 
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { MOBILE_CODE_LENGTH } from '../../../domain/api/callControl';
-import { COMPANIES } from '../../../domain/model/company';
-import { ACCESS_CODES, MOBILE_CHECKS, type MobileCheck } from '../../../domain/model/mobileCodes';
-import { USERS, type User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { MOBILE_CODE_LENGTH } from '#domain/api/callControl';
+import { COMPANIES } from '#domain/model/company';
+import { ACCESS_CODES, MOBILE_CHECKS, type MobileCheck } from '#domain/model/mobileCodes';
+import { USERS, type User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { authoriseDestination, checkDestination } from '../calls/destinations';
 import { database, findRow, refTo, requireRow } from '../core/database';
 import { takeAttempt } from '../core/rateLimit';

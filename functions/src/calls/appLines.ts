@@ -1,8 +1,8 @@
 // ─── Calls: the SIP account of each installed app ────────────────────────────
 
-import type { AppLine } from '../../../domain/api/calls';
-import { MAX_APP_DEVICES, SIP_ACCOUNTS } from '../../../domain/model/sipAccount';
-import type { User } from '../../../domain/model/user';
+import type { AppLine } from '#domain/api/calls';
+import { MAX_APP_DEVICES, SIP_ACCOUNTS } from '#domain/model/sipAccount';
+import type { User } from '#domain/model/user';
 import { extensionIdOf } from '../core/caller';
 import { database, refTo } from '../core/database';
 import { settings } from '../core/settings';

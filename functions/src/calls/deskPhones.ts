@@ -1,9 +1,9 @@
 // ─── Calls: linking a desk phone to an extension ─────────────────────────────
 
-import type { DeskPhoneStatus, SipLogin } from '../../../domain/api/calls';
-import { extensionsOf } from '../../../domain/model/extension';
-import { SIP_ACCOUNTS, type SipAccount } from '../../../domain/model/sipAccount';
-import type { User } from '../../../domain/model/user';
+import type { DeskPhoneStatus, SipLogin } from '#domain/api/calls';
+import { extensionsOf } from '#domain/model/extension';
+import { SIP_ACCOUNTS, type SipAccount } from '#domain/model/sipAccount';
+import type { User } from '#domain/model/user';
 import { extensionIdOf } from '../core/caller';
 import { database, findRow, refTo } from '../core/database';
 import { switchControl } from '../switch/switchControl';

@@ -1,9 +1,9 @@
 // ─── Calls: applying the destination policy outside a call ───────────────────
 
-import { destinationRefusal, spend, USAGE } from '../../../domain/destinationPolicy';
-import { COMPANIES, type Company } from '../../../domain/model/company';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { destinationRefusal, spend, USAGE } from '#domain/destinationPolicy';
+import { COMPANIES, type Company } from '#domain/model/company';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { database, findRow, refTo, requireRow } from '../core/database';
 
 /** For a number that is being saved, not used: refuses a barred one, and counts nothing. */

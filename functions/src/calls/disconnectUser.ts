@@ -1,10 +1,10 @@
 // ─── Calls: cutting off someone who leaves or loses their extension ──────────
 
-import { dropLeg } from '../../../domain/callFlow/commands';
-import { legsOf } from '../../../domain/callFlow/legs';
-import { findLine } from '../../../domain/callFlow/lines';
-import type { User } from '../../../domain/model/user';
-import { liveCalls } from '../../../domain/queries/calls';
+import { dropLeg } from '#domain/callFlow/commands';
+import { legsOf } from '#domain/callFlow/legs';
+import { findLine } from '#domain/callFlow/lines';
+import type { User } from '#domain/model/user';
+import { liveCalls } from '#domain/queries/calls';
 import { findRows } from '../core/database';
 import { dropFromMeetings } from '../meetings/leaving';
 import { changeCall } from './changeCall';

@@ -1,6 +1,6 @@
 // ─── Handlers: SIP accounts and call routing ─────────────────────────────────
 
-import type { callsOperations } from '../../../domain/api/calls';
+import type { callsOperations } from '#domain/api/calls';
 import type { Handlers } from '../core/handlers';
 import { closeLine, openLine } from './appLines';
 import { deskPhoneStatus, linkDeskPhone, unlinkDeskPhone } from './deskPhones';

@@ -2,7 +2,7 @@
 
 import { createHmac } from 'node:crypto';
 
-import type { AppLine, IceServer } from '../../../domain/api/calls';
+import type { AppLine, IceServer } from '#domain/api/calls';
 import type { Settings } from '../core/settings';
 
 /** A relay checks the credentials throughout a call, so they must outlast a working day. */

@@ -1,8 +1,8 @@
 // ─── Calls: guessing what a new call will read, to fetch it all at once ──────
 
-import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
-import { e164Field } from '../../../domain/schemas/fields';
-import { TRUNK, type EventOf } from '../../../domain/switchContract/events';
+import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
+import { e164Field } from '#domain/schemas/fields';
+import { TRUNK, type EventOf } from '#domain/switchContract/events';
 import { pathTo } from './store/documentReader';
 
 const MAX_SOURCES = 10_000;

@@ -1,8 +1,8 @@
 // ─── Calls: answering the switch's look-ups of a company's hold music ────────
 
-import { readMusicClass } from '../../../domain/callFlow/holdMusic';
-import { companyScope, isInScope } from '../../../domain/mediaKeys';
-import { musicOnHoldOf } from '../../../domain/model/audio';
+import { readMusicClass } from '#domain/callFlow/holdMusic';
+import { companyScope, isInScope } from '#domain/mediaKeys';
+import { musicOnHoldOf } from '#domain/model/audio';
 import { findRow } from '../core/database';
 import { urlForSwitch } from '../media/objectStore';
 

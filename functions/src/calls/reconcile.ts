@@ -2,11 +2,11 @@
 
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { recordsOf } from '../../../domain/callFlow/records/records';
-import { closeVanishedLegs } from '../../../domain/callFlow/vanished';
-import { activeCallsOf } from '../../../domain/model/call';
-import { CALLS, type StoredCall } from '../../../domain/model/callState';
-import { callsEndedBefore, openCalls } from '../../../domain/queries/calls';
+import { recordsOf } from '#domain/callFlow/records/records';
+import { closeVanishedLegs } from '#domain/callFlow/vanished';
+import { activeCallsOf } from '#domain/model/call';
+import { CALLS, type StoredCall } from '#domain/model/callState';
+import { callsEndedBefore, openCalls } from '#domain/queries/calls';
 import { database, findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { reconcileFaxCallsWithoutSwitch } from '../fax/reconciling';

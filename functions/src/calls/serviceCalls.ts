@@ -1,14 +1,14 @@
 // ─── Calls: passing fax and meeting calls to their own code ──────────────────
 
-import { hangUp } from '../../../domain/callFlow/legs';
+import { hangUp } from '#domain/callFlow/legs';
 import {
   serviceCallId,
   type CallService,
   type HandOver,
   type ServiceName,
-} from '../../../domain/callFlow/services';
-import type { SwitchEvent } from '../../../domain/switchContract/events';
-import { ACKNOWLEDGED, type Step, type SwitchReply } from '../../../domain/switchContract/steps';
+} from '#domain/callFlow/services';
+import type { SwitchEvent } from '#domain/switchContract/events';
+import { ACKNOWLEDGED, type Step, type SwitchReply } from '#domain/switchContract/steps';
 import { faxCalls } from '../fax/faxCalls';
 import { meetingCalls } from '../meetings/meetingCalls';
 

@@ -4,15 +4,15 @@ import { randomBytes, randomInt } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { SipLogin } from '../../../domain/api/calls';
+import type { SipLogin } from '#domain/api/calls';
 import {
   MAX_ACCOUNTS,
   SIP_ACCOUNTS,
   type DeviceKind,
   type SipAccount,
-} from '../../../domain/model/sipAccount';
-import type { User } from '../../../domain/model/user';
-import { accountsOfUser } from '../../../domain/queries/calls';
+} from '#domain/model/sipAccount';
+import type { User } from '#domain/model/user';
+import { accountsOfUser } from '#domain/queries/calls';
 import { database, findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';

@@ -4,7 +4,7 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 
 import type { Request } from 'firebase-functions/https';
 
-import { SECRET_HEADER, switchEventSchema } from '../../../domain/switchContract/events';
+import { SECRET_HEADER, switchEventSchema } from '#domain/switchContract/events';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 import { lookUpMusic } from './musicLookups';

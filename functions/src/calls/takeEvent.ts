@@ -2,11 +2,11 @@
 
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { advanceCall } from '../../../domain/callFlow/advance';
-import { callIdOf } from '../../../domain/callFlow/control/pull';
-import { readServiceCallId, type HandOver } from '../../../domain/callFlow/services';
-import type { EventOf, SwitchEvent } from '../../../domain/switchContract/events';
-import type { SwitchReply } from '../../../domain/switchContract/steps';
+import { advanceCall } from '#domain/callFlow/advance';
+import { callIdOf } from '#domain/callFlow/control/pull';
+import { readServiceCallId, type HandOver } from '#domain/callFlow/services';
+import type { EventOf, SwitchEvent } from '#domain/switchContract/events';
+import type { SwitchReply } from '#domain/switchContract/steps';
 import { runEffects } from './effects/owedEffects';
 import { likelyReads, rememberReads } from './likelyReads';
 import { handOver, passToService } from './serviceCalls';

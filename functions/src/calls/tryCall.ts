@@ -1,11 +1,11 @@
 // ─── Calls: "Try a call" ─────────────────────────────────────────────────────
 
-import type { TrialCall } from '../../../domain/api/calls';
-import { pathSeenBy } from '../../../domain/callFlow/records/callLog';
-import { runTrial } from '../../../domain/callFlow/trial';
-import type { Collection } from '../../../domain/collection';
-import { COMPANIES } from '../../../domain/model/company';
-import { USERS, type User } from '../../../domain/model/user';
+import type { TrialCall } from '#domain/api/calls';
+import { pathSeenBy } from '#domain/callFlow/records/callLog';
+import { runTrial } from '#domain/callFlow/trial';
+import type { Collection } from '#domain/collection';
+import { COMPANIES } from '#domain/model/company';
+import { USERS, type User } from '#domain/model/user';
 import { requireRow } from '../core/database';
 import { DocumentReader } from './store/documentReader';
 

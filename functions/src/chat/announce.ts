@@ -2,10 +2,10 @@
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { memberName } from '../../../domain/chat/conversations';
-import { mentionsIn } from '../../../domain/chat/mentions';
-import { audiencesFor } from '../../../domain/chat/messageAlerts';
-import { wellFormedMessage } from '../../../domain/chat/wellFormed';
+import { memberName } from '#domain/chat/conversations';
+import { mentionsIn } from '#domain/chat/mentions';
+import { audiencesFor } from '#domain/chat/messageAlerts';
+import { wellFormedMessage } from '#domain/chat/wellFormed';
 import {
   conversationsOf,
   MAX_TEAM_MEMBERS,
@@ -15,9 +15,9 @@ import {
   type Mention,
   type Message,
   type Task,
-} from '../../../domain/model/chat';
-import type { Alert } from '../../../domain/push';
-import { mutedEntriesOf } from '../../../domain/queries/chat';
+} from '#domain/model/chat';
+import type { Alert } from '#domain/push';
+import { mutedEntriesOf } from '#domain/queries/chat';
 import { findRow, findRows } from '../core/database';
 import { sendAlert } from '../push/send';
 

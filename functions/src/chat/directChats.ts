@@ -1,9 +1,9 @@
 // ─── Server: the one conversation between two people ─────────────────────────
 
-import { directChatId } from '../../../domain/chat/conversations';
-import { conversationsOf, type Conversation } from '../../../domain/model/chat';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { directChatId } from '#domain/chat/conversations';
+import { conversationsOf, type Conversation } from '#domain/model/chat';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { database, findRow } from '../core/database';
 import { admit, requireColleagues } from './membership';
 

@@ -1,8 +1,8 @@
 // ─── Server: removes files that nothing shows any more ───────────────────────
 
-import { withWellFormedFiles } from '../../../domain/chat/wellFormed';
-import { conversationScope, isInScope } from '../../../domain/mediaKeys';
-import type { ConversationPlace, WithFiles } from '../../../domain/model/chat';
+import { withWellFormedFiles } from '#domain/chat/wellFormed';
+import { conversationScope, isInScope } from '#domain/mediaKeys';
+import type { ConversationPlace, WithFiles } from '#domain/model/chat';
 import { removeObject } from '../media/objectStore';
 import { isInUse } from '../media/usage';
 

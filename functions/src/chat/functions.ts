@@ -3,7 +3,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
-import type { Message, Task } from '../../../domain/model/chat';
+import type { Message, Task } from '#domain/model/chat';
 import { rowOf } from '../core/database';
 import { announceAssignment, announceMessage } from './announce';
 import { removeDroppedFiles } from './droppedFiles';

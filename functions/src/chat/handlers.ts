@@ -1,7 +1,7 @@
 // ─── Handlers: conversations, teams and tasks ────────────────────────────────
 
-import type { chatOperations } from '../../../domain/api/chat';
-import { inboxEntryId, inboxOf, placeOf, tasksOf } from '../../../domain/model/chat';
+import type { chatOperations } from '#domain/api/chat';
+import { inboxEntryId, inboxOf, placeOf, tasksOf } from '#domain/model/chat';
 import { refTo, requireRow } from '../core/database';
 import type { Handlers } from '../core/handlers';
 import { openDirectChat } from './directChats';

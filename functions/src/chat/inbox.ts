@@ -2,10 +2,10 @@
 
 import { GrpcStatus, type QueryDocumentSnapshot, type Timestamp } from 'firebase-admin/firestore';
 
-import { conversationTitle } from '../../../domain/chat/conversations';
-import { previewFor } from '../../../domain/chat/previews';
-import { wellFormedMessage } from '../../../domain/chat/wellFormed';
-import type { Query } from '../../../domain/collection';
+import { conversationTitle } from '#domain/chat/conversations';
+import { previewFor } from '#domain/chat/previews';
+import { wellFormedMessage } from '#domain/chat/wellFormed';
+import type { Query } from '#domain/collection';
 import {
   conversationsOf,
   MAX_TEAM_MEMBERS,
@@ -14,14 +14,14 @@ import {
   type ConversationPlace,
   type InboxEntry,
   type Message,
-} from '../../../domain/model/chat';
+} from '#domain/model/chat';
 import {
   inboxEntriesOf,
   inboxEntryOf,
   messagesAfter,
   newestMessages,
   ownMessagesAfter,
-} from '../../../domain/queries/chat';
+} from '#domain/queries/chat';
 import { findRow, findRows, rowOf, toFirestoreQuery } from '../core/database';
 
 interface Occasion {

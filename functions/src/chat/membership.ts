@@ -2,8 +2,8 @@
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { TEAM_IS_FULL } from '../../../domain/api/chat';
-import { conversationTitle } from '../../../domain/chat/conversations';
+import { TEAM_IS_FULL } from '#domain/api/chat';
+import { conversationTitle } from '#domain/chat/conversations';
 import {
   conversationsOf,
   inboxEntryId,
@@ -11,9 +11,9 @@ import {
   MAX_TEAM_MEMBERS,
   teamNamesOf,
   type Conversation,
-} from '../../../domain/model/chat';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+} from '#domain/model/chat';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { requireColleague } from '../admin/lookups';
 import { database, findRow, refTo } from '../core/database';
 

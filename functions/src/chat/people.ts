@@ -2,9 +2,9 @@
 
 import { FieldPath } from 'firebase-admin/firestore';
 
-import { conversationsOf, placeOf, type Conversation } from '../../../domain/model/chat';
-import type { User } from '../../../domain/model/user';
-import { conversationsWithMember } from '../../../domain/queries/chat';
+import { conversationsOf, placeOf, type Conversation } from '#domain/model/chat';
+import type { User } from '#domain/model/user';
+import { conversationsWithMember } from '#domain/queries/chat';
 import { findRow, refTo, rowOf, toFirestoreQuery } from '../core/database';
 import { refreshInbox } from './inbox';
 import { dismiss } from './membership';

@@ -4,11 +4,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { teamNameFor } from '../../../domain/chat/handles';
-import { conversationsOf, teamNamesOf, type Conversation } from '../../../domain/model/chat';
-import type { User } from '../../../domain/model/user';
-import { teamsWithHandle } from '../../../domain/queries/chat';
-import { Refusal } from '../../../domain/refusal';
+import { teamNameFor } from '#domain/chat/handles';
+import { conversationsOf, teamNamesOf, type Conversation } from '#domain/model/chat';
+import type { User } from '#domain/model/user';
+import { teamsWithHandle } from '#domain/queries/chat';
+import { Refusal } from '#domain/refusal';
 import { database, findRows, refTo } from '../core/database';
 import { refreshInbox } from './inbox';
 import { admit, dismiss, requireColleagues, requireMembership } from './membership';

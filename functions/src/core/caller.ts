@@ -2,10 +2,10 @@
 
 import type { CallableRequest } from 'firebase-functions/https';
 
-import type { Access } from '../../../domain/api/operation';
-import { ssoProviderId } from '../../../domain/model/company';
-import { USERS, type User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import type { Access } from '#domain/api/operation';
+import { ssoProviderId } from '#domain/model/company';
+import { USERS, type User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { findRow } from './database';
 
 /** Reads the User document each time, so that a removal or a change of role holds at once. */

@@ -2,7 +2,7 @@
 
 import { GrpcStatus } from 'firebase-admin/firestore';
 
-import type { Collection, Identified } from '../../../domain/collection';
+import type { Collection, Identified } from '#domain/collection';
 import { refTo } from './database';
 
 /** False when it was there, in which case it is left as it is. */

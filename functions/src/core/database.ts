@@ -13,9 +13,9 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-import { collectionName, type Collection, type Query } from '../../../domain/collection';
-import { Refusal } from '../../../domain/refusal';
-import { toRow } from '../../../domain/row';
+import { collectionName, type Collection, type Query } from '#domain/collection';
+import { Refusal } from '#domain/refusal';
+import { toRow } from '#domain/row';
 
 const app = initializeApp();
 

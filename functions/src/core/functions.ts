@@ -2,7 +2,7 @@
 
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { windowsEndedBefore } from '../../../domain/queries/rateWindows';
+import { windowsEndedBefore } from '#domain/queries/rateWindows';
 import { eraseAll } from '../media/purge';
 
 /** Anyone can add one, by asking for a password reset for a made-up address. */

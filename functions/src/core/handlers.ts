@@ -2,8 +2,8 @@
 
 import type { z } from 'zod';
 
-import type { Operation, Operations, OutputOf } from '../../../domain/api/operation';
-import type { User } from '../../../domain/model/user';
+import type { Operation, Operations, OutputOf } from '#domain/api/operation';
+import type { User } from '#domain/model/user';
 
 /** Runs after access and input have been checked. It refuses by throwing a Refusal. */
 export type Handler<Declared extends Operation> = (

@@ -1,6 +1,6 @@
 // ─── Core: e-mail by SMTP ────────────────────────────────────────────────────
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { logFailure } from './log';
 import { settings } from './settings';
 

@@ -1,6 +1,6 @@
 // ─── Core: leaving voicemails or faxes to the purge ──────────────────────────
 
-import type { Query } from '../../../domain/collection';
+import type { Query } from '#domain/collection';
 import { database, toFirestoreQuery } from './database';
 
 const PAGE_SIZE = 400;

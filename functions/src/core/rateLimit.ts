@@ -2,7 +2,7 @@
 
 import { createHash } from 'node:crypto';
 
-import { RATE_WINDOWS } from '../../../domain/model/rateWindow';
+import { RATE_WINDOWS } from '#domain/model/rateWindow';
 import { database, findRow, refTo } from './database';
 
 export interface RateLimit {

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { readSettings, secureAddress } from '../../../domain/settings';
+import { readSettings, secureAddress } from '#domain/settings';
 
 const HOST_AND_PORT = /^([\w.-]+|\[[\da-f:]+\])(:\d+)?$/i;
 

@@ -1,12 +1,12 @@
 // ─── Fax: turns a request into pages that wait for the line ──────────────────
 
-import type { InputOf } from '../../../domain/api/catalogue';
-import { faxPagesKey } from '../../../domain/fax/keys';
-import { FAX_FILE_TYPES, SEND_FAX_TIMEOUT_MS } from '../../../domain/fax/limits';
-import { COMPANIES } from '../../../domain/model/company';
-import { faxesOf, newFax } from '../../../domain/model/fax';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import type { InputOf } from '#domain/api/catalogue';
+import { faxPagesKey } from '#domain/fax/keys';
+import { FAX_FILE_TYPES, SEND_FAX_TIMEOUT_MS } from '#domain/fax/limits';
+import { COMPANIES } from '#domain/model/company';
+import { faxesOf, newFax } from '#domain/model/fax';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { authoriseDestination, checkDestination } from '../calls/destinations';
 import { extensionIdOf } from '../core/caller';
 import { database, findRow, requireRow } from '../core/database';

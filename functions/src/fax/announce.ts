@@ -1,10 +1,10 @@
 // ─── Fax: the push for one that arrived or failed ────────────────────────────
 
-import { COMPANIES } from '../../../domain/model/company';
-import { extensionsOf } from '../../../domain/model/extension';
-import type { Fax } from '../../../domain/model/fax';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import type { Alert } from '../../../domain/push';
+import { COMPANIES } from '#domain/model/company';
+import { extensionsOf } from '#domain/model/extension';
+import type { Fax } from '#domain/model/fax';
+import { displayNumber } from '#domain/phoneDisplay';
+import type { Alert } from '#domain/push';
 import { findRow, requireRow } from '../core/database';
 import { sendAlert } from '../push/send';
 

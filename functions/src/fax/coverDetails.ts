@@ -1,7 +1,7 @@
 // ─── Fax: what the cover page says ───────────────────────────────────────────
 
-import type { Company } from '../../../domain/model/company';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import type { Company } from '#domain/model/company';
+import { displayNumber } from '#domain/phoneDisplay';
 import type { Cover } from './conversion/coverPage';
 import type { SenderNumbers } from './senderNumbers';
 

@@ -4,12 +4,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { serviceCallId } from '../../../domain/callFlow/services';
-import { faxPagesKey } from '../../../domain/fax/keys';
-import { isUnderWay } from '../../../domain/fax/outcome';
-import { COMPANIES } from '../../../domain/model/company';
-import { FAX_CALLS, faxesOf, type Fax, type FaxCall } from '../../../domain/model/fax';
-import { faxesOnTheLine } from '../../../domain/queries/fax';
+import { serviceCallId } from '#domain/callFlow/services';
+import { faxPagesKey } from '#domain/fax/keys';
+import { isUnderWay } from '#domain/fax/outcome';
+import { COMPANIES } from '#domain/model/company';
+import { FAX_CALLS, faxesOf, type Fax, type FaxCall } from '#domain/model/fax';
+import { faxesOnTheLine } from '#domain/queries/fax';
 import { database, findRow, findRows, refTo, requireRow } from '../core/database';
 import { logFailure } from '../core/log';
 import { getObject } from '../media/objectStore';

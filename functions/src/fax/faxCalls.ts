@@ -1,12 +1,12 @@
 // ─── Fax: what the switch does on a fax call ─────────────────────────────────
 
-import { addressStrandedFax } from '../../../domain/callFlow/inbound/stranded';
-import { hangUp } from '../../../domain/callFlow/legs';
-import { readServiceCallId, type CallService } from '../../../domain/callFlow/services';
-import { faxPagesKey } from '../../../domain/fax/keys';
-import { outcomeOf, PAGES_NOT_FETCHED } from '../../../domain/fax/outcome';
-import { FAX_CALLS, type FaxCall } from '../../../domain/model/fax';
-import type { EventOf } from '../../../domain/switchContract/events';
+import { addressStrandedFax } from '#domain/callFlow/inbound/stranded';
+import { hangUp } from '#domain/callFlow/legs';
+import { readServiceCallId, type CallService } from '#domain/callFlow/services';
+import { faxPagesKey } from '#domain/fax/keys';
+import { outcomeOf, PAGES_NOT_FETCHED } from '#domain/fax/outcome';
+import { FAX_CALLS, type FaxCall } from '#domain/model/fax';
+import type { EventOf } from '#domain/switchContract/events';
 import { DocumentReader } from '../calls/store/documentReader';
 import { findRow } from '../core/database';
 import { logFailure } from '../core/log';

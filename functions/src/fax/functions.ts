@@ -3,9 +3,9 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { faxPagesKey } from '../../../domain/fax/keys';
-import { FAX_CALLS, type FaxCall } from '../../../domain/model/fax';
-import { faxCallsBefore, faxesDeletedBefore } from '../../../domain/queries/fax';
+import { faxPagesKey } from '#domain/fax/keys';
+import { FAX_CALLS, type FaxCall } from '#domain/model/fax';
+import { faxCallsBefore, faxesDeletedBefore } from '#domain/queries/fax';
 import { rowOf } from '../core/database';
 import { purgeDeleted } from '../media/purge';
 import { dialFax } from './dialling';

@@ -1,6 +1,6 @@
 // ─── Handlers: faxes ─────────────────────────────────────────────────────────
 
-import type { faxOperations } from '../../../domain/api/fax';
+import type { faxOperations } from '#domain/api/fax';
 import type { Handlers } from '../core/handlers';
 import { acceptFax } from './acceptFax';
 import { forwardFax, markFax, retryFax } from './ownFaxes';

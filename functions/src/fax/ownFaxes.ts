@@ -2,14 +2,14 @@
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { InputOf } from '../../../domain/api/catalogue';
-import { faxPagesKey } from '../../../domain/fax/keys';
-import { FAX_FILE_TYPES } from '../../../domain/fax/limits';
-import { canBeRetried } from '../../../domain/fax/outcome';
-import { extensionsOf } from '../../../domain/model/extension';
-import { faxesOf, newFax, type Fax } from '../../../domain/model/fax';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import type { InputOf } from '#domain/api/catalogue';
+import { faxPagesKey } from '#domain/fax/keys';
+import { FAX_FILE_TYPES } from '#domain/fax/limits';
+import { canBeRetried } from '#domain/fax/outcome';
+import { extensionsOf } from '#domain/model/extension';
+import { faxesOf, newFax, type Fax } from '#domain/model/fax';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { authoriseDestination } from '../calls/destinations';
 import { extensionIdOf } from '../core/caller';
 import { database, findRow, refTo, requireRow } from '../core/database';

@@ -2,12 +2,12 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { FaxAddress } from '../../../domain/fax/address';
-import { faxPagesKey } from '../../../domain/fax/keys';
-import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '../../../domain/fax/limits';
-import { failedBecause, type FaxOutcome } from '../../../domain/fax/outcome';
-import { FAX_CALLS, faxesOf, newFax, type Fax, type FaxCall } from '../../../domain/model/fax';
-import type { EventOf } from '../../../domain/switchContract/events';
+import type { FaxAddress } from '#domain/fax/address';
+import { faxPagesKey } from '#domain/fax/keys';
+import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '#domain/fax/limits';
+import { failedBecause, type FaxOutcome } from '#domain/fax/outcome';
+import { FAX_CALLS, faxesOf, newFax, type Fax, type FaxCall } from '#domain/model/fax';
+import type { EventOf } from '#domain/switchContract/events';
 import { createOnce } from '../core/createOnce';
 import { refTo, requireRow } from '../core/database';
 import { logFailure } from '../core/log';

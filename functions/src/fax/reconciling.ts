@@ -2,9 +2,9 @@
 
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { failedBecause } from '../../../domain/fax/outcome';
-import { FAX_CALLS, type FaxCall } from '../../../domain/model/fax';
-import { faxCallsIn } from '../../../domain/queries/fax';
+import { failedBecause } from '#domain/fax/outcome';
+import { FAX_CALLS, type FaxCall } from '#domain/model/fax';
+import { faxCallsIn } from '#domain/queries/fax';
 import { findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { switchControl } from '../switch/switchControl';

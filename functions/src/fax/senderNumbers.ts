@@ -1,10 +1,10 @@
 // ─── Fax: the numbers that a fax is sent from ────────────────────────────────
 
-import { defaultCallerId } from '../../../domain/callerId';
-import type { User } from '../../../domain/model/user';
-import { directNumbers, sharedNumbers } from '../../../domain/queries/directory';
-import { faxNumbersOf } from '../../../domain/queries/fax';
-import { Refusal } from '../../../domain/refusal';
+import { defaultCallerId } from '#domain/callerId';
+import type { User } from '#domain/model/user';
+import { directNumbers, sharedNumbers } from '#domain/queries/directory';
+import { faxNumbersOf } from '#domain/queries/fax';
+import { Refusal } from '#domain/refusal';
 import { extensionIdOf } from '../core/caller';
 import { findRows } from '../core/database';
 

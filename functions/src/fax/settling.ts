@@ -1,7 +1,7 @@
 // ─── Fax: records how a try at sending ended ─────────────────────────────────
 
-import { isUnderWay, type FaxOutcome } from '../../../domain/fax/outcome';
-import { FAX_CALLS, faxesOf, type FaxCall } from '../../../domain/model/fax';
+import { isUnderWay, type FaxOutcome } from '#domain/fax/outcome';
+import { FAX_CALLS, faxesOf, type FaxCall } from '#domain/model/fax';
 import { database, findRow, refTo } from '../core/database';
 import { announceFax } from './announce';
 

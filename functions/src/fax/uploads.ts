@@ -1,9 +1,9 @@
 // ─── Fax: the files that a user uploaded for one ─────────────────────────────
 
-import { faxUploadKey } from '../../../domain/fax/keys';
-import { MAX_FAX_BYTES, tooLargeMessage } from '../../../domain/fax/limits';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { faxUploadKey } from '#domain/fax/keys';
+import { MAX_FAX_BYTES, tooLargeMessage } from '#domain/fax/limits';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { extensionIdOf } from '../core/caller';
 import { getObject, removeObject } from '../media/objectStore';
 import type { ConversionOrder } from './conversion/convert';

@@ -1,10 +1,10 @@
 // ─── Media: who may read or write a key ──────────────────────────────────────
 
-import { parseMediaKey, type MediaKeyParts, type MediaScope } from '../../../domain/mediaKeys';
-import { conversationsOf } from '../../../domain/model/chat';
-import type { User } from '../../../domain/model/user';
-import { isBoxMember, voicemailBoxesOf } from '../../../domain/model/voicemail';
-import { Refusal } from '../../../domain/refusal';
+import { parseMediaKey, type MediaKeyParts, type MediaScope } from '#domain/mediaKeys';
+import { conversationsOf } from '#domain/model/chat';
+import type { User } from '#domain/model/user';
+import { isBoxMember, voicemailBoxesOf } from '#domain/model/voicemail';
+import { Refusal } from '#domain/refusal';
 import { findRow } from '../core/database';
 
 function noAccess(): Refusal {

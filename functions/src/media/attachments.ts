@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { attachmentsOf, type Attachment } from '../../../domain/model/attachment';
+import { attachmentsOf, type Attachment } from '#domain/model/attachment';
 import { refTo } from '../core/database';
 import { partsOf } from './access';
 

@@ -1,6 +1,6 @@
 // ─── Handlers: signed media URLs, audio conversion and push tokens ───────────
 
-import type { mediaOperations } from '../../../domain/api/media';
+import type { mediaOperations } from '#domain/api/media';
 import { convertUpload, discardClip } from '../audio/conversions';
 import type { Handlers } from '../core/handlers';
 import { forgetToken } from '../push/registrations';

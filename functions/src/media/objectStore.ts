@@ -2,8 +2,8 @@
 
 import { secondsInDay, secondsInMinute } from 'date-fns/constants';
 
-import { parseMediaKey } from '../../../domain/mediaKeys';
-import { Refusal } from '../../../domain/refusal';
+import { parseMediaKey } from '#domain/mediaKeys';
+import { Refusal } from '#domain/refusal';
 import { logFailure } from '../core/log';
 import { forgetAttachment } from './attachments';
 import { signedUrl } from './signing';

@@ -7,9 +7,9 @@ import {
   PENDING_UPLOADS,
   UPLOAD_GRACE_DAYS,
   type PendingUpload,
-} from '../../../domain/model/pendingUpload';
-import { uploadsPendingSince } from '../../../domain/queries/media';
-import { Refusal } from '../../../domain/refusal';
+} from '#domain/model/pendingUpload';
+import { uploadsPendingSince } from '#domain/queries/media';
+import { Refusal } from '#domain/refusal';
 import { database, findRows, refTo } from '../core/database';
 import { documentIdFor } from './attachments';
 import { removeObject } from './objectStore';

@@ -2,8 +2,8 @@
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Query } from '../../../domain/collection';
-import { KEPT_AFTER_DELETION_DAYS } from '../../../domain/model/voicemail';
+import type { Query } from '#domain/collection';
+import { KEPT_AFTER_DELETION_DAYS } from '#domain/model/voicemail';
 import { rowOf, toFirestoreQuery } from '../core/database';
 import { removeObject } from './objectStore';
 

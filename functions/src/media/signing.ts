@@ -3,8 +3,8 @@
 import { AwsV4Signer } from 'aws4fetch';
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import { parseMediaKey } from '../../../domain/mediaKeys';
-import { Refusal } from '../../../domain/refusal';
+import { parseMediaKey } from '#domain/mediaKeys';
+import { Refusal } from '#domain/refusal';
 import { settings } from '../core/settings';
 
 interface Grant {

@@ -1,7 +1,7 @@
 // ─── Media: whether anything shows or plays a file ───────────────────────────
 
-import { messagesWithFile, tasksWithFile } from '../../../domain/queries/chat';
-import { greetingsPlaying, musicPlaying } from '../../../domain/queries/voicemail';
+import { messagesWithFile, tasksWithFile } from '#domain/queries/chat';
+import { greetingsPlaying, musicPlaying } from '#domain/queries/voicemail';
 import { findRows } from '../core/database';
 import { partsOf } from './access';
 

@@ -2,11 +2,11 @@
 
 import { secondsInMinute } from 'date-fns/constants';
 
-import type { UploadTicket } from '../../../domain/api/media';
-import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../../domain/mediaKeys';
-import type { Attachment } from '../../../domain/model/attachment';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import type { UploadTicket } from '#domain/api/media';
+import { MAX_UPLOAD_BYTES, MEGABYTE } from '#domain/mediaKeys';
+import type { Attachment } from '#domain/model/attachment';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { requireReadable, requireWritable } from './access';
 import { recordAttachment } from './attachments';
 import { notePendingUpload } from './pendingUploads';

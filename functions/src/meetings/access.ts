@@ -2,12 +2,12 @@
 
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { CLOSURES } from '../../../domain/meetings/admission';
-import { readMeetingReference } from '../../../domain/meetings/joining';
-import { COMPANIES } from '../../../domain/model/company';
-import { MEETING_CODES, meetingsOf, type Meeting } from '../../../domain/model/meeting';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { CLOSURES } from '#domain/meetings/admission';
+import { readMeetingReference } from '#domain/meetings/joining';
+import { COMPANIES } from '#domain/model/company';
+import { MEETING_CODES, meetingsOf, type Meeting } from '#domain/model/meeting';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { findRow, requireRow } from '../core/database';
 import { hasAttemptLeft, takeAttempt, type RateLimit } from '../core/rateLimit';
 

@@ -1,17 +1,17 @@
 // ─── Meetings: joining from any phone ────────────────────────────────────────
 
-import { say, type Prompt } from '../../../domain/callFlow/prompts';
-import { closureFor, type Closure } from '../../../domain/meetings/admission';
-import { CODE_LENGTH } from '../../../domain/meetings/joining';
+import { say, type Prompt } from '#domain/callFlow/prompts';
+import { closureFor, type Closure } from '#domain/meetings/admission';
+import { CODE_LENGTH } from '#domain/meetings/joining';
 import {
   attendeesOf,
   meetingsOf,
   placeOfMeeting,
   type Attendee,
   type Meeting,
-} from '../../../domain/model/meeting';
-import { USERS } from '../../../domain/model/user';
-import type { Step } from '../../../domain/switchContract/steps';
+} from '#domain/model/meeting';
+import { USERS } from '#domain/model/user';
+import type { Step } from '#domain/switchContract/steps';
 import { findRow, refTo, requireRow } from '../core/database';
 import { hasConferencing, tryCode } from './access';
 import { vacate } from './leaving';

@@ -1,7 +1,7 @@
 // ─── Handlers: meetings and conferences ──────────────────────────────────────
 
-import type { meetingsOperations } from '../../../domain/api/meetings';
-import { placeOfMeeting } from '../../../domain/model/meeting';
+import type { meetingsOperations } from '#domain/api/meetings';
+import { placeOfMeeting } from '#domain/model/meeting';
 import type { Handlers } from '../core/handlers';
 import { findMeeting, requireHost, requireHostedMeeting, requireMeeting } from './access';
 import { encryptMeeting, endMeeting, muteAttendee } from './hosting';

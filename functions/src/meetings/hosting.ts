@@ -1,17 +1,17 @@
 // ─── Meetings: what only the host can do ─────────────────────────────────────
 
-import { closureFor, CLOSURES } from '../../../domain/meetings/admission';
-import { CONFERENCE_SEATS, ROOM_SEATS } from '../../../domain/meetings/limits';
-import { switchMayMute } from '../../../domain/meetings/room';
+import { closureFor, CLOSURES } from '#domain/meetings/admission';
+import { CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
+import { switchMayMute } from '#domain/meetings/room';
 import {
   attendeesOf,
   meetingsOf,
   placeOfMeeting,
   type Attendee,
   type Meeting,
-} from '../../../domain/model/meeting';
-import { attendeesIn } from '../../../domain/queries/meetings';
-import { Refusal } from '../../../domain/refusal';
+} from '#domain/model/meeting';
+import { attendeesIn } from '#domain/queries/meetings';
+import { Refusal } from '#domain/refusal';
 import { findRows, refTo, requireRow } from '../core/database';
 import { switchControl } from '../switch/switchControl';
 import { inBatches } from './inBatches';

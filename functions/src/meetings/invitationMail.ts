@@ -1,8 +1,8 @@
 // ─── Meetings: the e-mail and its calendar file ──────────────────────────────
 
-import { joiningInstructions } from '../../../domain/meetings/joining';
-import type { Meeting } from '../../../domain/model/meeting';
-import type { User } from '../../../domain/model/user';
+import { joiningInstructions } from '#domain/meetings/joining';
+import type { Meeting } from '#domain/model/meeting';
+import type { User } from '#domain/model/user';
 import type { Mail } from '../core/mail';
 
 export type News = 'Invitation' | 'Updated' | 'Cancelled';

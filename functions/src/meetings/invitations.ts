@@ -1,9 +1,9 @@
 // ─── Meetings: telling people of a plan or its change ────────────────────────
 
-import { COMPANIES } from '../../../domain/model/company';
-import type { Meeting } from '../../../domain/model/meeting';
-import { USERS } from '../../../domain/model/user';
-import { dialInNumbers } from '../../../domain/queries/meetings';
+import { COMPANIES } from '#domain/model/company';
+import type { Meeting } from '#domain/model/meeting';
+import { USERS } from '#domain/model/user';
+import { dialInNumbers } from '#domain/queries/meetings';
 import { findRow, findRows, requireRow } from '../core/database';
 import { sendMail } from '../core/mail';
 import { sendAlert } from '../push/send';

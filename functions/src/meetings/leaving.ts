@@ -1,14 +1,14 @@
 // ─── Meetings: giving up a seat, or being sent away ──────────────────────────
 
-import type { Closure } from '../../../domain/meetings/admission';
+import type { Closure } from '#domain/meetings/admission';
 import {
   attendeesOf,
   meetingsOf,
   presencesOf,
   type Attendee,
   type MeetingPlace,
-} from '../../../domain/model/meeting';
-import { attendancesOf } from '../../../domain/queries/meetings';
+} from '#domain/model/meeting';
+import { attendancesOf } from '#domain/queries/meetings';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { switchControl } from '../switch/switchControl';
 

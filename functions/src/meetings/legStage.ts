@@ -1,7 +1,7 @@
 // ─── Meetings: how far a leg has got, carried in its call id ─────────────────
 
-import { readServiceCallId, serviceCallId } from '../../../domain/callFlow/services';
-import type { MeetingPlace } from '../../../domain/model/meeting';
+import { readServiceCallId, serviceCallId } from '#domain/callFlow/services';
+import type { MeetingPlace } from '#domain/model/meeting';
 
 /** Being asked for the access code. */
 export interface Asking {

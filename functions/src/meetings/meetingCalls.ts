@@ -1,12 +1,12 @@
 // ─── Meetings: calls into a meeting ──────────────────────────────────────────
 
-import { hangUp } from '../../../domain/callFlow/legs';
-import { readIntent } from '../../../domain/callFlow/outbound/dialler';
-import type { Prompt } from '../../../domain/callFlow/prompts';
-import type { CallService } from '../../../domain/callFlow/services';
-import { closureFor } from '../../../domain/meetings/admission';
-import { attendeesOf, meetingsOf } from '../../../domain/model/meeting';
-import type { Step } from '../../../domain/switchContract/steps';
+import { hangUp } from '#domain/callFlow/legs';
+import { readIntent } from '#domain/callFlow/outbound/dialler';
+import type { Prompt } from '#domain/callFlow/prompts';
+import type { CallService } from '#domain/callFlow/services';
+import { closureFor } from '#domain/meetings/admission';
+import { attendeesOf, meetingsOf } from '#domain/model/meeting';
+import type { Step } from '#domain/switchContract/steps';
 import { database, findRow, refTo } from '../core/database';
 import { hasConferencing } from './access';
 import { askForCode, farewell, takeCode } from './dialIn';

@@ -6,17 +6,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { MeetingPlan } from '../../../domain/api/meetings';
-import { CLOSURES } from '../../../domain/meetings/admission';
-import { CODE_LENGTH } from '../../../domain/meetings/joining';
-import {
-  MEETING_CODES,
-  meetingsOf,
-  type Invitee,
-  type Meeting,
-} from '../../../domain/model/meeting';
-import { USERS, type User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import type { MeetingPlan } from '#domain/api/meetings';
+import { CLOSURES } from '#domain/meetings/admission';
+import { CODE_LENGTH } from '#domain/meetings/joining';
+import { MEETING_CODES, meetingsOf, type Invitee, type Meeting } from '#domain/model/meeting';
+import { USERS, type User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { database, findRow, refTo } from '../core/database';
 import { settings } from '../core/settings';
 import { requireConferencing, requireHost } from './access';

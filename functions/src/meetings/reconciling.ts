@@ -2,18 +2,13 @@
 
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import {
-  meetingsOf,
-  presencesOf,
-  type Attendee,
-  type Meeting,
-} from '../../../domain/model/meeting';
+import { meetingsOf, presencesOf, type Attendee, type Meeting } from '#domain/model/meeting';
 import {
   attendeesIn,
   attendeesSince,
   liveMeetings,
   meetingsDueToEndBefore,
-} from '../../../domain/queries/meetings';
+} from '#domain/queries/meetings';
 import { findRow, findRows } from '../core/database';
 import { hasConferencing } from './access';
 import { enforce } from './hosting';

@@ -4,15 +4,10 @@ import { createHmac } from 'node:crypto';
 
 import { FieldValue } from 'firebase-admin/firestore';
 
-import {
-  attendeesOf,
-  meetingsOf,
-  placeOfMeeting,
-  type Meeting,
-} from '../../../domain/model/meeting';
-import { USERS } from '../../../domain/model/user';
-import { directNumbers } from '../../../domain/queries/directory';
-import { Refusal } from '../../../domain/refusal';
+import { attendeesOf, meetingsOf, placeOfMeeting, type Meeting } from '#domain/model/meeting';
+import { USERS } from '#domain/model/user';
+import { directNumbers } from '#domain/queries/directory';
+import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
 import { settings } from '../core/settings';
 import { everybodyIn } from './hosting';

@@ -2,14 +2,14 @@
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { Admission } from '../../../domain/api/meetings';
-import { closureFor, CLOSURES } from '../../../domain/meetings/admission';
+import type { Admission } from '#domain/api/meetings';
+import { closureFor, CLOSURES } from '#domain/meetings/admission';
 import {
   CONFERENCE_FULL,
   CONFERENCE_SEATS,
   ROOM_SEATS,
   SWITCH_CAMERAS,
-} from '../../../domain/meetings/limits';
+} from '#domain/meetings/limits';
 import {
   attendeesOf,
   meetingsOf,
@@ -18,10 +18,10 @@ import {
   type Attendee,
   type Meeting,
   type Way,
-} from '../../../domain/model/meeting';
-import type { User } from '../../../domain/model/user';
-import { videoAttendees } from '../../../domain/queries/meetings';
-import { Refusal } from '../../../domain/refusal';
+} from '#domain/model/meeting';
+import type { User } from '#domain/model/user';
+import { videoAttendees } from '#domain/queries/meetings';
+import { Refusal } from '#domain/refusal';
 import { iceServersFor } from '../calls/iceServers';
 import { extensionIdOf } from '../core/caller';
 import { database, findRow, findRows, refTo, requireRow } from '../core/database';

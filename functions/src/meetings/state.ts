@@ -1,13 +1,13 @@
 // ─── Meetings: moving between scheduled, live and ended ──────────────────────
 
-import { isStillToCome } from '../../../domain/meetings/admission';
+import { isStillToCome } from '#domain/meetings/admission';
 import {
   MEETING_CODES,
   meetingsOf,
   placeOfMeeting,
   signalsOf,
   type Meeting,
-} from '../../../domain/model/meeting';
+} from '#domain/model/meeting';
 import { database, findRow, refTo } from '../core/database';
 
 type State = Meeting['state'];

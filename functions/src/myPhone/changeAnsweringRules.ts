@@ -1,12 +1,12 @@
 // ─── My phone: an admin changes a colleague's answering rules ────────────────
 
-import type { RuleChange } from '../../../domain/api/myPhone';
-import { answeringRulesOf, MAX_RULES_PER_EXTENSION } from '../../../domain/model/answeringRule';
-import { extensionsOf } from '../../../domain/model/extension';
-import type { User } from '../../../domain/model/user';
-import { rulesOfExtension } from '../../../domain/queries/calls';
-import { Refusal } from '../../../domain/refusal';
-import { applyRuleChange } from '../../../domain/ruleEditing';
+import type { RuleChange } from '#domain/api/myPhone';
+import { answeringRulesOf, MAX_RULES_PER_EXTENSION } from '#domain/model/answeringRule';
+import { extensionsOf } from '#domain/model/extension';
+import type { User } from '#domain/model/user';
+import { rulesOfExtension } from '#domain/queries/calls';
+import { Refusal } from '#domain/refusal';
+import { applyRuleChange } from '#domain/ruleEditing';
 import { makeChange } from '../admin/changeLog';
 import { findRows, refTo, requireRow } from '../core/database';
 

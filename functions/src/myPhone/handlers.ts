@@ -1,7 +1,7 @@
 // ─── Handlers: personal call handling ────────────────────────────────────────
 
-import type { myPhoneOperations } from '../../../domain/api/myPhone';
-import { extensionsOf } from '../../../domain/model/extension';
+import type { myPhoneOperations } from '#domain/api/myPhone';
+import { extensionsOf } from '#domain/model/extension';
 import { extensionIdOf } from '../core/caller';
 import { refTo } from '../core/database';
 import type { Handlers } from '../core/handlers';

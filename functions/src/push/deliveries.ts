@@ -9,8 +9,8 @@ import {
   type Alert,
   type PushDelivery,
   type PushRegistration,
-} from '../../../domain/push';
-import { deliveriesDue, deliveriesMadeBefore } from '../../../domain/queries/push';
+} from '#domain/push';
+import { deliveriesDue, deliveriesMadeBefore } from '#domain/queries/push';
 import { createOnce } from '../core/createOnce';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { eraseAll } from '../media/purge';

@@ -1,6 +1,6 @@
 // ─── Push: the gorush client ─────────────────────────────────────────────────
 
-import type { PushRegistration } from '../../../domain/push';
+import type { PushRegistration } from '#domain/push';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 import type { GorushNotification } from './notifications';

@@ -2,13 +2,8 @@
 
 import { getUnixTime } from 'date-fns/getUnixTime';
 
-import { callUuid } from '../../../domain/callUuid';
-import {
-  ALERT_CHANNEL,
-  type Alert,
-  type PushRegistration,
-  type WakeUp,
-} from '../../../domain/push';
+import { callUuid } from '#domain/callUuid';
+import { ALERT_CHANNEL, type Alert, type PushRegistration, type WakeUp } from '#domain/push';
 import { settings } from '../core/settings';
 
 export interface GorushNotification {

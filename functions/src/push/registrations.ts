@@ -1,7 +1,7 @@
 // ─── Push: the devices that a user is reached on ─────────────────────────────
 
-import { pushRegistrationsOf, type PushRegistration } from '../../../domain/push';
-import { registrationsOfUser, registrationsWithToken } from '../../../domain/queries/push';
+import { pushRegistrationsOf, type PushRegistration } from '#domain/push';
+import { registrationsOfUser, registrationsWithToken } from '#domain/queries/push';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { eraseAll } from '../media/purge';
 

@@ -1,7 +1,7 @@
 // ─── Push: what the rest of the server calls ─────────────────────────────────
 
-import { USERS, type NotificationKind } from '../../../domain/model/user';
-import type { Alert, WakeUp } from '../../../domain/push';
+import { USERS, type NotificationKind } from '#domain/model/user';
+import type { Alert, WakeUp } from '#domain/push';
 import { findRow } from '../core/database';
 import { logFailure } from '../core/log';
 import { deliverOnce } from './deliveries';

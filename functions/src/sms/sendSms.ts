@@ -1,7 +1,7 @@
 // ─── SMS: the Kannel client ──────────────────────────────────────────────────
 
-import { Refusal } from '../../../domain/refusal';
-import { e164Field } from '../../../domain/schemas/fields';
+import { Refusal } from '#domain/refusal';
+import { e164Field } from '#domain/schemas/fields';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 

@@ -2,9 +2,9 @@
 
 import { beforeUserSignedIn, HttpsError } from 'firebase-functions/identity';
 
-import { ssoProviderId } from '../../../domain/model/company';
-import { USERS } from '../../../domain/model/user';
-import { NOT_INVITED } from '../../../domain/refusal';
+import { ssoProviderId } from '#domain/model/company';
+import { USERS } from '#domain/model/user';
+import { NOT_INVITED } from '#domain/refusal';
 import { findRow } from '../core/database';
 
 /**

@@ -1,9 +1,9 @@
 // ─── Handlers: company single sign-on ────────────────────────────────────────
 
-import type { ssoOperations } from '../../../domain/api/sso';
-import { ssoProviderId } from '../../../domain/model/company';
-import { SSO_CONNECTIONS } from '../../../domain/model/ssoConnection';
-import { Refusal } from '../../../domain/refusal';
+import type { ssoOperations } from '#domain/api/sso';
+import { ssoProviderId } from '#domain/model/company';
+import { SSO_CONNECTIONS } from '#domain/model/ssoConnection';
+import { Refusal } from '#domain/refusal';
 import { findRow } from '../core/database';
 import type { Handlers } from '../core/handlers';
 

@@ -2,9 +2,9 @@
 
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { DIAGNOSTIC_NAMES, type supportOperations } from '../../../domain/api/support';
-import { COMPANIES } from '../../../domain/model/company';
-import { Refusal } from '../../../domain/refusal';
+import { DIAGNOSTIC_NAMES, type supportOperations } from '#domain/api/support';
+import { COMPANIES } from '#domain/model/company';
+import { Refusal } from '#domain/refusal';
 import { requireRow } from '../core/database';
 import type { Handlers } from '../core/handlers';
 import { sendMail } from '../core/mail';

@@ -1,9 +1,9 @@
 // ─── Switch: the SIP accounts of devices ─────────────────────────────────────
 
-import { SWITCH_CAMERAS } from '../../../domain/meetings/limits';
-import type { DeviceKind } from '../../../domain/model/sipAccount';
-import type { SwitchControl } from '../../../domain/switchContract/commands';
-import { meetingEndpointOf } from '../../../domain/switchContract/endpoints';
+import { SWITCH_CAMERAS } from '#domain/meetings/limits';
+import type { DeviceKind } from '#domain/model/sipAccount';
+import type { SwitchControl } from '#domain/switchContract/commands';
+import { meetingEndpointOf } from '#domain/switchContract/endpoints';
 import { ami } from './ami';
 import { ari, NOT_FOUND } from './ari';
 

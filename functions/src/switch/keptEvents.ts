@@ -1,7 +1,7 @@
 // ─── Switch: events that it keeps on disk until the server has them ──────────
 
-import type { KeptEvent } from '../../../domain/switchContract/commands';
-import { switchEventSchema } from '../../../domain/switchContract/events';
+import type { KeptEvent } from '#domain/switchContract/commands';
+import { switchEventSchema } from '#domain/switchContract/events';
 import { logFailure } from '../core/log';
 import { ami } from './ami';
 import { liveLegIds } from './legs';

@@ -1,7 +1,7 @@
 // ─── Switch: starting, moving and ending legs ────────────────────────────────
 
-import type { Origination, Redirect } from '../../../domain/switchContract/commands';
-import { TRUNK } from '../../../domain/switchContract/events';
+import type { Origination, Redirect } from '#domain/switchContract/commands';
+import { TRUNK } from '#domain/switchContract/events';
 import { ami } from './ami';
 import { ari, CONFLICT, NOT_FOUND } from './ari';
 

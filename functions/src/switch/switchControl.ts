@@ -1,6 +1,6 @@
 // ─── Switch: every command that the server can give ──────────────────────────
 
-import type { SwitchControl } from '../../../domain/switchContract/commands';
+import type { SwitchControl } from '#domain/switchContract/commands';
 import { isRegistered, putAccount, removeAccount } from './accounts';
 import { conferenceSize, muteInConference } from './conferences';
 import { keptEvents, removeKeptEvent } from './keptEvents';

@@ -1,6 +1,6 @@
 // ─── Switch: one request to its control port ─────────────────────────────────
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 

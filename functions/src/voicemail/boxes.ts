@@ -1,15 +1,15 @@
 // ─── Voicemail: a box and its members ────────────────────────────────────────
 
-import { extensionsOf } from '../../../domain/model/extension';
-import type { User } from '../../../domain/model/user';
+import { extensionsOf } from '#domain/model/extension';
+import type { User } from '#domain/model/user';
 import {
   isBoxMember,
   voicemailBoxesOf,
   voicemailsOf,
   type Voicemail,
   type VoicemailBox,
-} from '../../../domain/model/voicemail';
-import { Refusal } from '../../../domain/refusal';
+} from '#domain/model/voicemail';
+import { Refusal } from '#domain/refusal';
 import { findRow, requireRow } from '../core/database';
 
 export async function requireOwnBox(user: User, boxId: string): Promise<VoicemailBox> {

@@ -1,7 +1,7 @@
 // ─── Voicemail: what goes when a box does ────────────────────────────────────
 
-import { boxSettingsOf } from '../../../domain/model/voicemail';
-import { voicemailsInBox } from '../../../domain/queries/voicemail';
+import { boxSettingsOf } from '#domain/model/voicemail';
+import { voicemailsInBox } from '#domain/queries/voicemail';
 import { refTo } from '../core/database';
 import { markAllDeleted } from '../core/markDeleted';
 import { removePin } from './pins';

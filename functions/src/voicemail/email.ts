@@ -3,16 +3,16 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { CLIP_MIME } from '../../../domain/model/audio';
-import { USERS, type User } from '../../../domain/model/user';
+import { CLIP_MIME } from '#domain/model/audio';
+import { USERS, type User } from '#domain/model/user';
 import {
   boxSettingsOf,
   isBoxMember,
   voicemailBoxesOf,
   voicemailsOf,
   type Voicemail,
-} from '../../../domain/model/voicemail';
-import { voicemailsToEmail } from '../../../domain/queries/voicemail';
+} from '#domain/model/voicemail';
+import { voicemailsToEmail } from '#domain/queries/voicemail';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { sendMail } from '../core/mail';

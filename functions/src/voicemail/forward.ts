@@ -2,9 +2,9 @@
 
 import { createHash } from 'node:crypto';
 
-import type { InputOf } from '../../../domain/api/catalogue';
-import { extensionsOf } from '../../../domain/model/extension';
-import type { User } from '../../../domain/model/user';
+import type { InputOf } from '#domain/api/catalogue';
+import { extensionsOf } from '#domain/model/extension';
+import type { User } from '#domain/model/user';
 import { requireRow } from '../core/database';
 import { requireReadable } from '../media/access';
 import { getObject } from '../media/objectStore';

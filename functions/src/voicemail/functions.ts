@@ -3,7 +3,7 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { voicemailsDeletedBefore } from '../../../domain/queries/voicemail';
+import { voicemailsDeletedBefore } from '#domain/queries/voicemail';
 import { purgeDeleted } from '../media/purge';
 import { forgetOldDeliveries, retryDeliveries } from '../push/deliveries';
 import { retryEmails, sendOwedEmails } from './email';

@@ -1,11 +1,11 @@
 // ─── Voicemail: the greeting that a person's callers hear ────────────────────
 
-import { extensionScope, isInScope } from '../../../domain/mediaKeys';
-import { greetingsOf } from '../../../domain/model/audio';
-import { extensionsOf } from '../../../domain/model/extension';
-import type { User } from '../../../domain/model/user';
-import { voicemailBoxesOf } from '../../../domain/model/voicemail';
-import { Refusal } from '../../../domain/refusal';
+import { extensionScope, isInScope } from '#domain/mediaKeys';
+import { greetingsOf } from '#domain/model/audio';
+import { extensionsOf } from '#domain/model/extension';
+import type { User } from '#domain/model/user';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { Refusal } from '#domain/refusal';
 import { extensionIdOf } from '../core/caller';
 import { database, refTo, requireRow } from '../core/database';
 

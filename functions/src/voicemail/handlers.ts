@@ -1,6 +1,6 @@
 // ─── Handlers: voicemail ─────────────────────────────────────────────────────
 
-import type { voicemailOperations } from '../../../domain/api/voicemail';
+import type { voicemailOperations } from '#domain/api/voicemail';
 import type { Handlers } from '../core/handlers';
 import { requireOwnBox, requireOwnVoicemail } from './boxes';
 import { setEmailForwarding } from './email';

@@ -1,6 +1,6 @@
 // ─── Voicemail: marking a message read or deleted ────────────────────────────
 
-import { voicemailsOf, type VoicemailMarks } from '../../../domain/model/voicemail';
+import { voicemailsOf, type VoicemailMarks } from '#domain/model/voicemail';
 import { database, findRow, refTo } from '../core/database';
 
 /** Deleting twice keeps the first date, so a repeat does not put off the purge. */

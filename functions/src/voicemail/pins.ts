@@ -3,8 +3,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { companyCollection } from '../../../domain/collection';
-import { boxSettingsOf, PIN_LOCK_OUT, type VoicemailBox } from '../../../domain/model/voicemail';
+import { companyCollection } from '#domain/collection';
+import { boxSettingsOf, PIN_LOCK_OUT, type VoicemailBox } from '#domain/model/voicemail';
 import { database, findRow, refTo } from '../core/database';
 import { forgetAttempts, takeAttempt } from '../core/rateLimit';
 import { hashCode, isSameHash, newSalt } from '../core/secretCodes';

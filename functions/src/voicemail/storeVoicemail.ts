@@ -1,13 +1,13 @@
 // ─── Voicemail: putting a recording into a box ───────────────────────────────
 
-import { boxScope, mediaKey, SERVER } from '../../../domain/mediaKeys';
-import { CLIP_SAMPLE_RATE } from '../../../domain/model/audio';
+import { boxScope, mediaKey, SERVER } from '#domain/mediaKeys';
+import { CLIP_SAMPLE_RATE } from '#domain/model/audio';
 import {
   boxSettingsOf,
   voicemailBoxesOf,
   voicemailsOf,
   type Voicemail,
-} from '../../../domain/model/voicemail';
+} from '#domain/model/voicemail';
 import { samplesOf, storeClip } from '../audio/clips';
 import { createOnce } from '../core/createOnce';
 import { findRow } from '../core/database';

@@ -1,9 +1,9 @@
 // ─── Voicemail: how a push and an e-mail describe a message ──────────────────
 
-import { COMPANIES } from '../../../domain/model/company';
-import type { Voicemail, VoicemailBox } from '../../../domain/model/voicemail';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import type { Alert } from '../../../domain/push';
+import { COMPANIES } from '#domain/model/company';
+import type { Voicemail, VoicemailBox } from '#domain/model/voicemail';
+import { displayNumber } from '#domain/phoneDisplay';
+import type { Alert } from '#domain/push';
 import { requireRow } from '../core/database';
 
 export async function describeVoicemail(voicemail: Voicemail, box: VoicemailBox): Promise<Alert> {

@@ -2,7 +2,7 @@
 
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Identified } from '../../../domain/collection';
+import type { Identified } from '#domain/collection';
 import type { LiveRows } from '../../hooks/data/useLiveList';
 import { LiveList } from '../list/LiveList';
 import { SearchBox } from '../list/SearchBox';

@@ -3,7 +3,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { Reference } from '../../../domain/admin/references';
+import type { Reference } from '#domain/admin/references';
 import { LinkRow } from '../ui/LinkRow';
 import { Sheet } from '../ui/Sheet';
 import { Words } from '../ui/Words';

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { Collection } from '../../../domain/collection';
+import type { Collection } from '#domain/collection';
 import { useLiveDocument } from '../../hooks/data/useLiveDocument';
 import { MissingPage, wasDeleted } from '../page/MissingPage';
 

@@ -1,6 +1,6 @@
 // ─── Admin: the icon of each kind of thing ───────────────────────────────────
 
-import type { ChangeSubject } from '../../../domain/model/change';
+import type { ChangeSubject } from '#domain/model/change';
 import type { IconName } from '../../theme/iconName';
 
 export const SUBJECT_ICONS: Record<ChangeSubject | 'supportDesk', IconName> = {

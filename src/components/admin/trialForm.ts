@@ -2,8 +2,8 @@
 
 import { z } from 'zod';
 
-import { trialCallSchema, type TrialCall } from '../../../domain/api/calls';
-import { optionalTypedNumber } from '../../../domain/typedNumber';
+import { trialCallSchema, type TrialCall } from '#domain/api/calls';
+import { optionalTypedNumber } from '#domain/typedNumber';
 
 export interface TypedTrial {
   to: string | null;

@@ -3,9 +3,9 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { z } from 'zod';
 
-import type { MediaScope } from '../../../domain/mediaKeys';
-import type { Clip } from '../../../domain/model/audio';
-import { nameField } from '../../../domain/schemas/fields';
+import type { MediaScope } from '#domain/mediaKeys';
+import type { Clip } from '#domain/model/audio';
+import { nameField } from '#domain/schemas/fields';
 import { useClipDraft } from '../../hooks/audio/useClipDraft';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { whenACallStarts } from '../../services/audio/audioSession';

@@ -4,8 +4,8 @@ import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { MAX_UPLOAD_BYTES, MEGABYTE, type MediaScope } from '../../../domain/mediaKeys';
-import { AUDIO_FORMATS_TEXT, MAX_CLIP_MINUTES } from '../../../domain/model/audio';
+import { MAX_UPLOAD_BYTES, MEGABYTE, type MediaScope } from '#domain/mediaKeys';
+import { AUDIO_FORMATS_TEXT, MAX_CLIP_MINUTES } from '#domain/model/audio';
 import type { ClipDrafting } from '../../hooks/audio/useClipDraft';
 import { MICROPHONE_DENIED } from '../../hooks/audio/useRecording';
 import type { LocalFile } from '../../services/media/localFiles';

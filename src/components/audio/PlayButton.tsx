@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { Clip } from '../../../domain/model/audio';
+import type { Clip } from '#domain/model/audio';
 import { usePlayhead } from '../../hooks/audio/usePlayhead';
 import { pauseClip, playClip } from '../../services/audio/playback';
 import { RoundButton } from '../ui/RoundButton';

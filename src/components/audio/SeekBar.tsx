@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
-import type { Clip } from '../../../domain/model/audio';
+import type { Clip } from '#domain/model/audio';
 import { CORNER, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { durationText } from '../../utils/timeText';

@@ -4,8 +4,8 @@ import { openSettings } from 'expo-linking';
 import { useCallback, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { CALL_BACK_UNANSWERED } from '../../../domain/model/call';
-import type { CallMode } from '../../../domain/model/user';
+import { CALL_BACK_UNANSWERED } from '#domain/model/call';
+import type { CallMode } from '#domain/model/user';
 import { useBackButton } from '../../hooks/overlays/useBackButton';
 import type { Call, Ending } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';

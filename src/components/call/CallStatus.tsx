@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { consultedParty, isHeld, type Call } from '../../services/calling/machine/call';
 import type { TextKind } from '../../theme/typography';

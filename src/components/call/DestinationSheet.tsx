@@ -3,10 +3,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { CallCommand } from '../../../domain/api/callControl';
-import { readDialString } from '../../../domain/dialling';
-import type { Extension } from '../../../domain/model/extension';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import type { CallCommand } from '#domain/api/callControl';
+import { readDialString } from '#domain/dialling';
+import type { Extension } from '#domain/model/extension';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useDirectory } from '../../hooks/directory/useDirectory';
 import { commandCall } from '../../services/calling/callCommands';

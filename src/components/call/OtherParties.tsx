@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CallCommand } from '../../../domain/api/callControl';
-import type { ActiveCall } from '../../../domain/model/call';
+import type { CallCommand } from '#domain/api/callControl';
+import type { ActiveCall } from '#domain/model/call';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { useAction } from '../../hooks/data/useAction';
 import { commandCall } from '../../services/calling/callCommands';

@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useCallerIds } from '../../hooks/calls/useCallerIds';
 import { useAction } from '../../hooks/data/useAction';

@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import type { PhoneNumber } from '../../../domain/model/phoneNumber';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import type { PhoneNumber } from '#domain/model/phoneNumber';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useCallerIds } from '../../hooks/calls/useCallerIds';
 import { useAction } from '../../hooks/data/useAction';

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ActiveCall } from '../../../domain/model/call';
+import type { ActiveCall } from '#domain/model/call';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { useAction } from '../../hooks/data/useAction';
 import { switchToMobile } from '../../services/calling/placeCall';

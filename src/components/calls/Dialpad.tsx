@@ -4,8 +4,8 @@ import { getStringAsync } from 'expo-clipboard';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { readDialString } from '../../../domain/dialling';
-import { Refusal } from '../../../domain/refusal';
+import { readDialString } from '#domain/dialling';
+import { Refusal } from '#domain/refusal';
 import { useAccount } from '../../context/AccountContext';
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { useAction } from '../../hooks/data/useAction';

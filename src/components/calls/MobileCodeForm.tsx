@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import { callControlOperations, MOBILE_CODE_LENGTH } from '../../../domain/api/callControl';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { callControlOperations, MOBILE_CODE_LENGTH } from '#domain/api/callControl';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useSecondsSince } from '../../hooks/calls/useSecondsSince';
 import { useAction } from '../../hooks/data/useAction';

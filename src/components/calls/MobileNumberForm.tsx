@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { typedNumber } from '../../../domain/typedNumber';
+import { displayNumber } from '#domain/phoneDisplay';
+import { typedNumber } from '#domain/typedNumber';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { useSubmission } from '../../hooks/form/useSubmission';

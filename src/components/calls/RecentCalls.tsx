@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CallLog } from '../../../domain/model/call';
+import type { CallLog } from '#domain/model/call';
 import { useRecentCalls } from '../../hooks/calls/useRecentCalls';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { placeCall } from '../../services/calling/placeCall';

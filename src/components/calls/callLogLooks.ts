@@ -1,6 +1,6 @@
 // ─── Calls: how each kind of logged call is shown ────────────────────────────
 
-import type { CallLog } from '../../../domain/model/call';
+import type { CallLog } from '#domain/model/call';
 import type { IconName } from '../../theme/iconName';
 import type { Tone } from '../../theme/palettes';
 import { durationText } from '../../utils/timeText';

@@ -2,7 +2,7 @@
 
 import { useState, type ReactNode } from 'react';
 
-import type { Extension } from '../../../domain/model/extension';
+import type { Extension } from '#domain/model/extension';
 import { countText } from '../../utils/countText';
 import { DirectoryPicker } from '../directory/DirectorySheet';
 import { Button } from '../ui/Button';

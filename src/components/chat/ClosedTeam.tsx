@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import { gistOf } from '../../../domain/chat/previews';
-import { teamNamesOf } from '../../../domain/model/chat';
+import { gistOf } from '#domain/chat/previews';
+import { teamNamesOf } from '#domain/model/chat';
 import { useAccount } from '../../context/AccountContext';
 import { useDraft } from '../../hooks/chat/useDraft';
 import { useQueuedIn } from '../../hooks/chat/useQueuedIn';

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { Conversation } from '../../../domain/model/chat';
+import type { Conversation } from '#domain/model/chat';
 import { Monogram } from '../ui/Monogram';
 
 interface ConversationAvatarProps {

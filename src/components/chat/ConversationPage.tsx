@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { partnerIn } from '../../../domain/chat/conversations';
+import { partnerIn } from '#domain/chat/conversations';
 import { useChat } from '../../context/ChatContext';
 import { useColleague } from '../../hooks/contacts/useColleague';
 import { placeCall } from '../../services/calling/placeCall';

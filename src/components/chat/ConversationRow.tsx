@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { gistOf } from '../../../domain/chat/previews';
+import { gistOf } from '#domain/chat/previews';
 import type { ConversationSummary } from '../../hooks/chat/useConversationRows';
 import { useDraft } from '../../hooks/chat/useDraft';
 import { contentOf } from '../../services/chat/unsent';

@@ -3,7 +3,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { memberName } from '../../../domain/chat/conversations';
+import { memberName } from '#domain/chat/conversations';
 import { useChat } from '../../context/ChatContext';
 import { useAction } from '../../hooks/data/useAction';
 import { forgetConversation } from '../../services/chat/forgetConversation';

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { handleOf } from '../../../domain/chat/handles';
+import { handleOf } from '#domain/chat/handles';
 import type { Binding } from '../form/Labelled';
 import { TextField } from '../form/TextField';
 

@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { directChatId } from '../../../domain/chat/conversations';
-import type { Extension } from '../../../domain/model/extension';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { directNumbers } from '../../../domain/queries/directory';
+import { directChatId } from '#domain/chat/conversations';
+import type { Extension } from '#domain/model/extension';
+import { displayNumber } from '#domain/phoneDisplay';
+import { directNumbers } from '#domain/queries/directory';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../../hooks/data/useLiveList';
 import { placeCall } from '../../services/calling/placeCall';

@@ -2,7 +2,7 @@
 
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Extension } from '../../../domain/model/extension';
+import type { Extension } from '#domain/model/extension';
 import { useAccount } from '../../context/AccountContext';
 import { useCompanyContacts } from '../../hooks/contacts/useCompanyContacts';
 import { placeCall } from '../../services/calling/placeCall';

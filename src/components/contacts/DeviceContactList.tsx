@@ -3,7 +3,7 @@
 import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { matchesContact, type DeviceContact } from '../../../domain/contacts/deviceContacts';
+import { matchesContact, type DeviceContact } from '#domain/contacts/deviceContacts';
 import { useDeviceContacts } from '../../hooks/contacts/useDeviceContacts';
 import { loadDeviceContacts, requestDeviceContacts } from '../../services/contacts/deviceContacts';
 import type { ContactAccess } from '../../stores/deviceContactsStore';

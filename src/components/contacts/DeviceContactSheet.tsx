@@ -2,7 +2,7 @@
 
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { DeviceContact } from '../../../domain/contacts/deviceContacts';
+import type { DeviceContact } from '#domain/contacts/deviceContacts';
 import { SearchBox } from '../list/SearchBox';
 import { Gutters } from '../ui/Gutters';
 import { Monogram } from '../ui/Monogram';

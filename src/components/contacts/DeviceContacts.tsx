@@ -2,7 +2,7 @@
 
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { DeviceContact } from '../../../domain/contacts/deviceContacts';
+import type { DeviceContact } from '#domain/contacts/deviceContacts';
 import { Monogram } from '../ui/Monogram';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';

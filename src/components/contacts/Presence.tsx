@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Extension } from '../../../domain/model/extension';
+import type { Extension } from '#domain/model/extension';
 import { CORNER } from '../../theme/metrics';
 import { FILLS } from '../../theme/palettes';
 import { themedStyles } from '../../theme/usePalette';

@@ -1,7 +1,7 @@
 // ─── Component: the words and marks for a colleague's presence ───────────────
 
-import { presenceOf, type Presence } from '../../../domain/contacts/presence';
-import type { Extension } from '../../../domain/model/extension';
+import { presenceOf, type Presence } from '#domain/contacts/presence';
+import type { Extension } from '#domain/model/extension';
 import type { IconName } from '../../theme/iconName';
 import type { Fill, Tone } from '../../theme/palettes';
 

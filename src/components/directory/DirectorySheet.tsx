@@ -2,7 +2,7 @@
 
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Extension } from '../../../domain/model/extension';
+import type { Extension } from '#domain/model/extension';
 import { useDirectory } from '../../hooks/directory/useDirectory';
 import { LiveList } from '../list/LiveList';
 import { SearchBox } from '../list/SearchBox';

@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import { problemWithFiles } from '../../../domain/fax/limits';
+import { problemWithFiles } from '#domain/fax/limits';
 import { useLocalFileUri } from '../../hooks/media/useLocalFileUri';
 import type { FaxFile } from '../../services/fax/draft';
 import { CORNER } from '../../theme/metrics';

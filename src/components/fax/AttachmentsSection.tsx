@@ -9,7 +9,7 @@ import {
   MAX_FAX_FILES,
   MAX_FAX_MEGABYTES,
   MAX_FAX_PAGES,
-} from '../../../domain/fax/limits';
+} from '#domain/fax/limits';
 import type { Attachments } from '../../hooks/fax/useAttachments';
 import type { FaxFile } from '../../services/fax/draft';
 import { captureWithCamera, pickDocuments, pickFromLibrary } from '../../services/media/pickFiles';

@@ -5,10 +5,10 @@ import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FAX_FILE_TYPES } from '../../../domain/fax/limits';
-import { isUnderWay } from '../../../domain/fax/outcome';
-import type { Extension } from '../../../domain/model/extension';
-import type { Fax } from '../../../domain/model/fax';
+import { FAX_FILE_TYPES } from '#domain/fax/limits';
+import { isUnderWay } from '#domain/fax/outcome';
+import type { Extension } from '#domain/model/extension';
+import type { Fax } from '#domain/model/fax';
 import { useAction } from '../../hooks/data/useAction';
 import { forwardFax, markFax } from '../../services/fax/faxActions';
 import { shareMedia } from '../../services/media/shareMedia';

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LEAST_ZOOM, MOST_ZOOM } from '../../../pdfViewer/messages';
+import { LEAST_ZOOM, MOST_ZOOM } from '#pdfViewer/messages';
 import { usePdfViewer } from '../../hooks/fax/usePdfViewer';
 import { CORNER, SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';

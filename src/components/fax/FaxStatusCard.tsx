@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { canBeRetried, isUnderWay } from '../../../domain/fax/outcome';
+import { canBeRetried, isUnderWay } from '#domain/fax/outcome';
 import { useAction } from '../../hooks/data/useAction';
 import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
 import { retryFax } from '../../services/fax/faxActions';

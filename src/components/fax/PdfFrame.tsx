@@ -6,7 +6,7 @@ import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import type { ViewerState } from '../../../pdfViewer/messages';
+import type { ViewerState } from '#pdfViewer/messages';
 import { VIEWER_PAGE, type ViewerFrameProps } from './viewerFrame';
 
 const FAILED = JSON.stringify({ phase: 'failed' } satisfies Partial<ViewerState>);

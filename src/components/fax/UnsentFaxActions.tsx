@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { useAction } from '../../hooks/data/useAction';
 import { discardUnsentFax } from '../../services/fax/faxActions';
 import type { QueuedItem } from '../../services/sendQueue/queuedItem';

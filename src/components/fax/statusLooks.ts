@@ -1,6 +1,6 @@
 // ─── Component: how each fax status is shown ─────────────────────────────────
 
-import type { Fax } from '../../../domain/model/fax';
+import type { Fax } from '#domain/model/fax';
 import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
 import type { IconName } from '../../theme/iconName';
 import type { Tone } from '../../theme/palettes';

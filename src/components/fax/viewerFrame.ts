@@ -13,4 +13,4 @@ export interface ViewerFrameProps {
 }
 
 /** Built from pdfViewer/ after `npm install`. */
-export const VIEWER_PAGE = Asset.fromModule(require('../../../assets/dist/pdfViewer.html'));
+export const VIEWER_PAGE = Asset.fromModule(require('#assets/dist/pdfViewer.html'));

@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import type { Extension } from '../../../domain/model/extension';
+import type { Extension } from '#domain/model/extension';
 import { useExtension } from '../../hooks/directory/useExtension';
 import { DirectorySheet } from '../directory/DirectorySheet';
 import { Button } from '../ui/Button';

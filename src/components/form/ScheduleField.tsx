@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import type { Schedule } from '../../../domain/schemas/fields';
+import type { Schedule } from '#domain/schemas/fields';
 import { SPACE } from '../../theme/metrics';
 import { DAY_NAMES, scheduleText } from '../../utils/scheduleText';
 import { Pill } from '../ui/Pill';

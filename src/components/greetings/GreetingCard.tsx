@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { Greeting } from '../../../domain/model/audio';
+import type { Greeting } from '#domain/model/audio';
 import { useAction } from '../../hooks/data/useAction';
 import { STANDARD_GREETING } from '../../hooks/greetings/useMyGreetings';
 import { chooseGreeting, deleteGreeting } from '../../services/greetings/myGreetings';

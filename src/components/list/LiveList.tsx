@@ -4,7 +4,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Identified } from '../../../domain/collection';
+import type { Identified } from '#domain/collection';
 import type { LiveRows } from '../../hooks/data/useLiveList';
 import { useIsOnline } from '../../stores/networkStore';
 import { SPACE } from '../../theme/metrics';

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { meetingLookupSchema } from '../../../domain/api/meetings';
+import { meetingLookupSchema } from '#domain/api/meetings';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { perform } from '../../services/server';
 import { SubmitButton } from '../form/SubmitButton';

@@ -4,11 +4,11 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { Platform, Share } from 'react-native';
 
-import { CLOSURES } from '../../../domain/meetings/admission';
-import { displayCode, joiningInstructions } from '../../../domain/meetings/joining';
-import { CONFERENCE_SEATS } from '../../../domain/meetings/limits';
-import type { Meeting } from '../../../domain/model/meeting';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { CLOSURES } from '#domain/meetings/admission';
+import { displayCode, joiningInstructions } from '#domain/meetings/joining';
+import { CONFERENCE_SEATS } from '#domain/meetings/limits';
+import type { Meeting } from '#domain/model/meeting';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { useDialInNumbers } from '../../hooks/meetings/useDialInNumbers';

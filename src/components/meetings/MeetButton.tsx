@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { MAX_INVITEES } from '../../../domain/meetings/limits';
+import { MAX_INVITEES } from '#domain/meetings/limits';
 import { useAccount } from '../../context/AccountContext';
 import { useChat } from '../../context/ChatContext';
 import { useAction } from '../../hooks/data/useAction';

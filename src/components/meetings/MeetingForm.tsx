@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
-import type { Meeting } from '../../../domain/model/meeting';
+import type { Meeting } from '#domain/model/meeting';
 import { useAccount } from '../../context/AccountContext';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { perform } from '../../services/server';

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { Meeting } from '../../../domain/model/meeting';
+import type { Meeting } from '#domain/model/meeting';
 import { useAction } from '../../hooks/data/useAction';
 import { openPreview } from '../../services/meetings/preview';
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { Meeting } from '../../../domain/model/meeting';
+import type { Meeting } from '#domain/model/meeting';
 import { useAccount } from '../../context/AccountContext';
 import { GlyphTile } from '../ui/GlyphTile';
 import { Words } from '../ui/Words';

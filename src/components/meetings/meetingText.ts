@@ -1,6 +1,6 @@
 // ─── Meetings: a meeting's time and state in words ───────────────────────────
 
-import type { Meeting } from '../../../domain/model/meeting';
+import type { Meeting } from '#domain/model/meeting';
 import { clockText, momentText } from '../../utils/timeText';
 import type { BlankProps } from '../ui/Blank';
 

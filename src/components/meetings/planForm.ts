@@ -7,10 +7,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod';
 
-import { meetingPlanSchema, type MeetingPlan } from '../../../domain/api/meetings';
-import { USUAL_MINUTES } from '../../../domain/meetings/limits';
-import type { Invitee, Meeting } from '../../../domain/model/meeting';
-import { clockTimeField } from '../../../domain/schemas/fields';
+import { meetingPlanSchema, type MeetingPlan } from '#domain/api/meetings';
+import { USUAL_MINUTES } from '#domain/meetings/limits';
+import type { Invitee, Meeting } from '#domain/model/meeting';
+import { clockTimeField } from '#domain/schemas/fields';
 import type { Choice } from '../ui/ChoiceSheet';
 
 export const LENGTHS: Choice<number>[] = [

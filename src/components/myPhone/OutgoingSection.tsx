@@ -3,8 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import type { CallMode } from '../../../domain/model/user';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import type { CallMode } from '#domain/model/user';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useCallerIds } from '../../hooks/calls/useCallerIds';
 import { useAction } from '../../hooks/data/useAction';

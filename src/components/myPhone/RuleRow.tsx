@@ -3,9 +3,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { AnsweringRule } from '../../../domain/model/answeringRule';
-import { queuesOf } from '../../../domain/model/callHandling';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import type { AnsweringRule } from '#domain/model/answeringRule';
+import { queuesOf } from '#domain/model/callHandling';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument } from '../../hooks/data/useLiveDocument';
 import { useExtension } from '../../hooks/directory/useExtension';

@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { AnsweringRule } from '../../../domain/model/answeringRule';
-import { dayPlan } from '../../../domain/ruleEditing';
+import type { AnsweringRule } from '#domain/model/answeringRule';
+import { dayPlan } from '#domain/ruleEditing';
 import { SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { DAY_NAMES } from '../../utils/scheduleText';

@@ -2,11 +2,11 @@
 
 import { z } from 'zod';
 
-import { DEFAULT_RING_SECONDS } from '../../../domain/answeringRules';
-import type { AnsweringRule } from '../../../domain/model/answeringRule';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { answeringRuleSchema } from '../../../domain/schemas/answeringRule';
-import { typedNumber } from '../../../domain/typedNumber';
+import { DEFAULT_RING_SECONDS } from '#domain/answeringRules';
+import type { AnsweringRule } from '#domain/model/answeringRule';
+import { displayNumber } from '#domain/phoneDisplay';
+import { answeringRuleSchema } from '#domain/schemas/answeringRule';
+import { typedNumber } from '#domain/typedNumber';
 
 const typedRule = answeringRuleSchema
   .pick({ name: true, schedule: true, action: true, ringSeconds: true })

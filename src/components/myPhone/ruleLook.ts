@@ -1,6 +1,6 @@
 // ─── My phone: how a rule and its action are shown ───────────────────────────
 
-import type { RuleAction } from '../../../domain/model/answeringRule';
+import type { RuleAction } from '#domain/model/answeringRule';
 import { AVATAR_FILLS, FILLS } from '../../theme/palettes';
 import type { Choice } from '../ui/ChoiceSheet';
 

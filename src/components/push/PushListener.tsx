@@ -2,7 +2,7 @@
 
 import { useEffect, type ReactNode } from 'react';
 
-import type { PushTarget } from '../../../domain/push';
+import type { PushTarget } from '#domain/push';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useAlertStore } from '../../stores/alertStore';
 import { showToast } from '../../stores/toastStore';

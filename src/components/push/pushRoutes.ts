@@ -3,7 +3,7 @@
 import { StackActions } from '@react-navigation/native';
 import { shallow } from 'zustand/shallow';
 
-import type { PushTarget } from '../../../domain/push';
+import type { PushTarget } from '#domain/push';
 import { navigationRef } from '../../navigation/navigationRef';
 import { MEMBER_ROUTES } from '../../navigation/routeTable';
 

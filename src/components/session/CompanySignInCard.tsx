@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { ssoOperations } from '../../../domain/api/sso';
+import { ssoOperations } from '#domain/api/sso';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { signInThroughCompany } from '../../services/session/companySignIn';
 import { SubmitButton } from '../form/SubmitButton';

@@ -28,7 +28,7 @@ export function Doorway({ title, hint, children }: DoorwayProps): ReactNode {
       <Scroller centred>
         <Stack centred across={short} gap="sm">
           <Image
-            source={require('../../../assets/logo.png')}
+            source={require('#assets/logo.png')}
             alt=""
             style={short ? styles.smallLogo : styles.logo}
           />

@@ -2,7 +2,7 @@
 
 import { useState, type ReactNode } from 'react';
 
-import { accountOperations } from '../../../domain/api/account';
+import { accountOperations } from '#domain/api/account';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { perform } from '../../services/server';
 import { SubmitButton } from '../form/SubmitButton';

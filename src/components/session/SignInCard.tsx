@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { emailField } from '../../../domain/schemas/fields';
+import { emailField } from '#domain/schemas/fields';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { signInWithPassword } from '../../services/session/credentials';
 import { SubmitButton } from '../form/SubmitButton';

@@ -5,9 +5,9 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
-import { memberName } from '../../../domain/chat/conversations';
-import type { Conversation } from '../../../domain/model/chat';
-import { taskDetailsSchema } from '../../../domain/schemas/chat';
+import { memberName } from '#domain/chat/conversations';
+import type { Conversation } from '#domain/model/chat';
+import { taskDetailsSchema } from '#domain/schemas/chat';
 import { useChat } from '../../context/ChatContext';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { idOfFile, type ShownFile } from '../../services/chat/thread';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { memberName } from '../../../domain/chat/conversations';
+import { memberName } from '#domain/chat/conversations';
 import { useChat } from '../../context/ChatContext';
 import type { ShownTask } from '../../hooks/tasks/useTasks';
 import { confirmAndDiscard } from '../../services/chat/unsent';

@@ -5,7 +5,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { Task } from '../../../domain/model/chat';
+import type { Task } from '#domain/model/chat';
 import { dayText } from '../../utils/timeText';
 
 /** A due date is a calendar day, the same one in every time zone. */

@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { VoicemailBox } from '../../../domain/model/voicemail';
+import type { VoicemailBox } from '#domain/model/voicemail';
 import { boxLabel } from '../../hooks/voicemail/useMyBoxes';
 import { SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';

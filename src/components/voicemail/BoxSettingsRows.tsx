@@ -2,7 +2,7 @@
 
 import { useState, type ReactNode } from 'react';
 
-import type { VoicemailBox } from '../../../domain/model/voicemail';
+import type { VoicemailBox } from '#domain/model/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { useBoxSettings } from '../../hooks/voicemail/useBoxSettings';
 import { setEmailForwarding } from '../../services/voicemail/boxSettings';

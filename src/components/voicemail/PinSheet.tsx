@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import { voicemailOperations } from '../../../domain/api/voicemail';
-import { PIN_DIGITS, type VoicemailBox } from '../../../domain/model/voicemail';
+import { voicemailOperations } from '#domain/api/voicemail';
+import { PIN_DIGITS, type VoicemailBox } from '#domain/model/voicemail';
 import { useAction } from '../../hooks/data/useAction';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { removePin, setPin } from '../../services/voicemail/boxSettings';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Voicemail } from '../../../domain/model/voicemail';
+import type { Voicemail } from '#domain/model/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { placeCall } from '../../services/calling/placeCall';
 import { deleteVoicemail, forwardVoicemail, markVoicemail } from '../../services/voicemail/actions';

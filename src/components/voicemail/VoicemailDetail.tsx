@@ -2,8 +2,8 @@
 
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import { KEPT_AFTER_DELETION_DAYS, type Voicemail } from '../../../domain/model/voicemail';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { KEPT_AFTER_DELETION_DAYS, type Voicemail } from '#domain/model/voicemail';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { boxLabel, useMyBoxes } from '../../hooks/voicemail/useMyBoxes';

@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Voicemail } from '../../../domain/model/voicemail';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import type { Voicemail } from '#domain/model/voicemail';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { placeCall } from '../../services/calling/placeCall';

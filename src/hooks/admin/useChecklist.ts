@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 
-import { sharedNumbers } from '../../../domain/queries/directory';
+import { sharedNumbers } from '#domain/queries/directory';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
 import { usePeople } from './usePeople';

@@ -3,9 +3,9 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { referenceSchema, type Reference } from '../../../domain/admin/references';
-import type { SetUpItem } from '../../../domain/api/admin/deletion';
-import { Refusal } from '../../../domain/refusal';
+import { referenceSchema, type Reference } from '#domain/admin/references';
+import type { SetUpItem } from '#domain/api/admin/deletion';
+import { Refusal } from '#domain/refusal';
 import { perform } from '../../services/server';
 import { askUser } from '../../stores/questionStore';
 import { useAction, type Action } from '../data/useAction';

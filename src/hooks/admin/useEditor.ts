@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
-import type { Identified } from '../../../domain/collection';
+import type { Identified } from '#domain/collection';
 import type { Toast } from '../../stores/toastStore';
 import { useSubmission, type Submission } from '../form/useSubmission';
 import { useFinish } from './useFinish';

@@ -2,9 +2,9 @@
 
 import { useQuery } from '@tanstack/react-query';
 
-import type { Identified } from '../../../domain/collection';
-import type { NumberType } from '../../../domain/model/phoneNumber';
-import type { Refusal } from '../../../domain/refusal';
+import type { Identified } from '#domain/collection';
+import type { NumberType } from '#domain/model/phoneNumber';
+import type { Refusal } from '#domain/refusal';
 import { perform } from '../../services/server';
 import type { LiveRows } from '../data/useLiveList';
 import { fixedList } from './fixedList';

@@ -1,12 +1,12 @@
 // ─── Hook: the company's people, searched by name or address ─────────────────
 
-import type { User } from '../../../domain/model/user';
+import type { User } from '#domain/model/user';
 import {
   invitedPeople,
   peopleByName,
   peopleWithoutExtension,
   peopleWithSearchKey,
-} from '../../../domain/queries/admin';
+} from '#domain/queries/admin';
 import { useAccount } from '../../context/AccountContext';
 import type { LiveRows } from '../data/useLiveList';
 import { useSearchedList } from '../data/useSearchedList';

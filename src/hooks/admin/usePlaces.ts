@@ -1,7 +1,7 @@
 // ─── Hooks: the queues, boxes and receptionists that a call can be sent to ───
 
-import { DESTINATION_KINDS, type Named } from '../../../domain/admin/destinationKinds';
-import type { Destination } from '../../../domain/model/callHandling';
+import { DESTINATION_KINDS, type Named } from '#domain/admin/destinationKinds';
+import type { Destination } from '#domain/model/callHandling';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument } from '../data/useLiveDocument';
 import type { LiveRows } from '../data/useLiveList';

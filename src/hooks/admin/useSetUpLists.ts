@@ -1,13 +1,13 @@
 // ─── Hooks: the lists that make up a company's set-up ────────────────────────
 
-import type { Named } from '../../../domain/admin/destinationKinds';
-import type { Identified, Query } from '../../../domain/collection';
-import type { Greeting, MusicOnHold } from '../../../domain/model/audio';
-import type { AutoReceptionist, Queue } from '../../../domain/model/callHandling';
-import type { Change } from '../../../domain/model/change';
-import type { PhoneNumber } from '../../../domain/model/phoneNumber';
-import type { VoicemailBox } from '../../../domain/model/voicemail';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import type { Named } from '#domain/admin/destinationKinds';
+import type { Identified, Query } from '#domain/collection';
+import type { Greeting, MusicOnHold } from '#domain/model/audio';
+import type { AutoReceptionist, Queue } from '#domain/model/callHandling';
+import type { Change } from '#domain/model/change';
+import type { PhoneNumber } from '#domain/model/phoneNumber';
+import type { VoicemailBox } from '#domain/model/voicemail';
+import { displayNumber } from '#domain/phoneDisplay';
 import {
   companyNumbers,
   holdMusicByName,
@@ -15,8 +15,8 @@ import {
   queuesByName,
   receptionistsByName,
   sharedBoxesByName,
-} from '../../../domain/queries/admin';
-import { greetingsOwnedBy } from '../../../domain/queries/voicemail';
+} from '#domain/queries/admin';
+import { greetingsOwnedBy } from '#domain/queries/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 import { useSearchedList } from '../data/useSearchedList';

@@ -2,9 +2,9 @@
 
 import { useRef, useState } from 'react';
 
-import type { MediaScope } from '../../../domain/mediaKeys';
-import type { Clip } from '../../../domain/model/audio';
-import { Refusal } from '../../../domain/refusal';
+import type { MediaScope } from '#domain/mediaKeys';
+import type { Clip } from '#domain/model/audio';
+import { Refusal } from '#domain/refusal';
 import { convertToClip, discardClip } from '../../services/audio/clips';
 import { discardFiles, type LocalFile } from '../../services/media/localFiles';
 import { showFailure } from '../../stores/toastStore';

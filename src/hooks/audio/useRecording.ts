@@ -8,7 +8,7 @@ import {
 } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { borrowAudio, returnAudio } from '../../services/audio/audioSession';
 import { pauseClip } from '../../services/audio/playback';
 import { moveToShelf, type LocalFile } from '../../services/media/localFiles';

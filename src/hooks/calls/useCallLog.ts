@@ -1,6 +1,6 @@
 // ─── Hook: one row of the call log ───────────────────────────────────────────
 
-import { callLogsOf, type CallLog } from '../../../domain/model/call';
+import { callLogsOf, type CallLog } from '#domain/model/call';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 

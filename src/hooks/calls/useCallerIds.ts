@@ -1,8 +1,8 @@
 // ─── Hook: the business numbers that this user may show ──────────────────────
 
-import { defaultCallerId } from '../../../domain/callerId';
-import type { PhoneNumber } from '../../../domain/model/phoneNumber';
-import { directNumbers, sharedNumbers } from '../../../domain/queries/directory';
+import { defaultCallerId } from '#domain/callerId';
+import type { PhoneNumber } from '#domain/model/phoneNumber';
+import { directNumbers, sharedNumbers } from '#domain/queries/directory';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
 

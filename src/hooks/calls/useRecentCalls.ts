@@ -1,7 +1,7 @@
 // ─── Hook: the call log, newest first ────────────────────────────────────────
 
-import type { CallLog } from '../../../domain/model/call';
-import { missedCalls, recentCalls } from '../../../domain/queries/calls';
+import type { CallLog } from '#domain/model/call';
+import { missedCalls, recentCalls } from '#domain/queries/calls';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 

@@ -1,6 +1,6 @@
 // ─── Hook: the two lines that name the other party ───────────────────────────
 
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../contacts/usePartyName';
 

@@ -2,8 +2,8 @@
 
 import { useMemo } from 'react';
 
-import { partnerIn } from '../../../domain/chat/conversations';
-import type { InboxEntry } from '../../../domain/model/chat';
+import { partnerIn } from '#domain/chat/conversations';
+import type { InboxEntry } from '#domain/model/chat';
 import { WRITTEN_KINDS, type Unsent } from '../../services/chat/unsent';
 import type { LiveRows } from '../data/useLiveList';
 import { useInbox } from './useInbox';

@@ -1,7 +1,7 @@
 // ─── Hook: the user's conversations, most recent first ───────────────────────
 
-import type { InboxEntry } from '../../../domain/model/chat';
-import { inboxByActivity } from '../../../domain/queries/chat';
+import type { InboxEntry } from '#domain/model/chat';
+import { inboxByActivity } from '#domain/queries/chat';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 

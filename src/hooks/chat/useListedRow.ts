@@ -1,6 +1,6 @@
 // ─── Hook: one row, from a list at hand or else from the server ──────────────
 
-import type { Collection, Identified } from '../../../domain/collection';
+import type { Collection, Identified } from '#domain/collection';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 
 /** What a list has shown can so be opened offline. */

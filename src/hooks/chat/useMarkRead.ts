@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { readMarksOf } from '../../../domain/model/chat';
+import { readMarksOf } from '#domain/model/chat';
 import { useChat } from '../../context/ChatContext';
 import { markRead } from '../../services/chat/messaging';
 import type { ThreadRow } from '../../services/chat/thread';

@@ -1,14 +1,10 @@
 // ─── Hook: the people and teams that a typed mention may mean ────────────────
 
-import { memberName } from '../../../domain/chat/conversations';
-import { handleOf } from '../../../domain/chat/handles';
-import {
-  optionsFor,
-  type MentionOption,
-  type TypedMention,
-} from '../../../domain/chat/mentionTyping';
-import type { Mention, TeamName } from '../../../domain/model/chat';
-import { teamsByHandle, teamsWithSearchKey } from '../../../domain/queries/chat';
+import { memberName } from '#domain/chat/conversations';
+import { handleOf } from '#domain/chat/handles';
+import { optionsFor, type MentionOption, type TypedMention } from '#domain/chat/mentionTyping';
+import type { Mention, TeamName } from '#domain/model/chat';
+import { teamsByHandle, teamsWithSearchKey } from '#domain/queries/chat';
 import { useChat } from '../../context/ChatContext';
 import { useSearchedList } from '../data/useSearchedList';
 import { useDirectory } from '../directory/useDirectory';

@@ -1,7 +1,7 @@
 // ─── Hook: a conversation's messages, newest first ───────────────────────────
 
-import type { Message } from '../../../domain/model/chat';
-import { newestMessages } from '../../../domain/queries/chat';
+import type { Message } from '#domain/model/chat';
+import { newestMessages } from '#domain/queries/chat';
 import { useChat } from '../../context/ChatContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 

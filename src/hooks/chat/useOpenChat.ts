@@ -2,8 +2,8 @@
 
 import { useMemo } from 'react';
 
-import { conversationTitle, partnerIn } from '../../../domain/chat/conversations';
-import { conversationsOf, placeOf, type Conversation } from '../../../domain/model/chat';
+import { conversationTitle, partnerIn } from '#domain/chat/conversations';
+import { conversationsOf, placeOf, type Conversation } from '#domain/model/chat';
 import { useAccount } from '../../context/AccountContext';
 import type { Chat } from '../../services/chat/chat';
 import { useIsOnline } from '../../stores/networkStore';

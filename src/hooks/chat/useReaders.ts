@@ -2,8 +2,8 @@
 
 import { useMemo } from 'react';
 
-import type { ReadMark } from '../../../domain/model/chat';
-import { furthestReaders } from '../../../domain/queries/chat';
+import type { ReadMark } from '#domain/model/chat';
+import { furthestReaders } from '#domain/queries/chat';
 import { useChat } from '../../context/ChatContext';
 import { useLiveList } from '../data/useLiveList';
 

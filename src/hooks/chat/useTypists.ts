@@ -3,8 +3,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo, useState } from 'react';
 
-import type { TypingMark } from '../../../domain/model/chat';
-import { latestTypists } from '../../../domain/queries/chat';
+import type { TypingMark } from '#domain/model/chat';
+import { latestTypists } from '#domain/queries/chat';
 import { useChat } from '../../context/ChatContext';
 import type { ThreadRow } from '../../services/chat/thread';
 import { TYPING_SHOWS_MS } from '../../services/chat/typing';

@@ -1,7 +1,7 @@
 // ─── Hook: the conversations that hold something unread ──────────────────────
 
-import type { InboxEntry } from '../../../domain/model/chat';
-import { inboxWithUnread } from '../../../domain/queries/chat';
+import type { InboxEntry } from '#domain/model/chat';
+import { inboxWithUnread } from '#domain/queries/chat';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
 import { useWithQueuedMarks } from './useWithQueuedMarks';

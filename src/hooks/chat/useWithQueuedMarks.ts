@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import type { InboxEntry } from '../../../domain/model/chat';
+import type { InboxEntry } from '#domain/model/chat';
 import { useQueued, useQueuedInputs } from '../data/useQueued';
 
 export function useWithQueuedMarks(entries: InboxEntry[]): InboxEntry[] {

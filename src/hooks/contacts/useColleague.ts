@@ -1,8 +1,8 @@
 // ─── Hook: a colleague's extension, by their user id ─────────────────────────
 
-import type { Extension } from '../../../domain/model/extension';
-import { extensionHeldBy } from '../../../domain/queries/contacts';
-import { extensionsByName } from '../../../domain/queries/directory';
+import type { Extension } from '#domain/model/extension';
+import { extensionHeldBy } from '#domain/queries/contacts';
+import { extensionsByName } from '#domain/queries/directory';
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../stores/networkStore';
 import { useLiveList } from '../data/useLiveList';

@@ -1,7 +1,7 @@
 // ─── Hook: the directory, searched by name, extension or direct line ─────────
 
-import { readDialString } from '../../../domain/dialling';
-import type { Extension } from '../../../domain/model/extension';
+import { readDialString } from '#domain/dialling';
+import type { Extension } from '#domain/model/extension';
 import { useAccount } from '../../context/AccountContext';
 import type { LiveRows } from '../data/useLiveList';
 import { useDirectory } from '../directory/useDirectory';

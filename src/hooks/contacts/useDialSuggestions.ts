@@ -2,15 +2,15 @@
 
 import { useMemo } from 'react';
 
-import { numbersForKeys, type DeviceContact } from '../../../domain/contacts/deviceContacts';
-import type { Extension } from '../../../domain/model/extension';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { numbersForKeys, type DeviceContact } from '#domain/contacts/deviceContacts';
+import type { Extension } from '#domain/model/extension';
+import { displayNumber } from '#domain/phoneDisplay';
 import {
   extensionsByName,
   extensionsWithKeypadKey,
   extensionsWithSearchKey,
-} from '../../../domain/queries/directory';
-import { keypadKeyOf } from '../../../domain/search';
+} from '#domain/queries/directory';
+import { keypadKeyOf } from '#domain/search';
 import { useAccount } from '../../context/AccountContext';
 import { withoutRepeats } from '../../utils/withoutRepeats';
 import { useLiveList } from '../data/useLiveList';

@@ -1,7 +1,7 @@
 // ─── Hook: the extension that a business number rings ────────────────────────
 
-import type { Extension } from '../../../domain/model/extension';
-import { directLineNumbered, directLines } from '../../../domain/queries/contacts';
+import type { Extension } from '#domain/model/extension';
+import { directLineNumbered, directLines } from '#domain/queries/contacts';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
 import { useExtension } from '../directory/useExtension';

@@ -1,7 +1,7 @@
 // ─── Hook: what to call a number ─────────────────────────────────────────────
 
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { extensionNumbered } from '../../../domain/queries/contacts';
+import { displayNumber } from '#domain/phoneDisplay';
+import { extensionNumbered } from '#domain/queries/contacts';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
 import { useDeviceContacts } from './useDeviceContacts';

@@ -1,6 +1,6 @@
 // ─── Hook: one live document that is kept on the device ──────────────────────
 
-import type { Collection } from '../../../domain/collection';
+import type { Collection } from '#domain/collection';
 import { watchDocument, type Observer } from '../../services/data/documents';
 import type { Listener } from '../../services/data/liveSources';
 import { useLiveSource, type LiveStatus } from './useLiveSource';

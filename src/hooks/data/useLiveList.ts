@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import type { Identified, Query } from '../../../domain/collection';
+import type { Identified, Query } from '#domain/collection';
 import type { Observer } from '../../services/data/documents';
 import { watchPages, type PagedListener, type Pages } from '../../services/data/pagedListener';
 import { useLiveSource, type LiveStatus } from './useLiveSource';

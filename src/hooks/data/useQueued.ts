@@ -2,7 +2,7 @@
 
 import { useShallow } from 'zustand/react/shallow';
 
-import type { InputOf, OperationName } from '../../../domain/api/catalogue';
+import type { InputOf, OperationName } from '#domain/api/catalogue';
 import type { QueuedItem, QueuedKind } from '../../services/sendQueue/queuedItem';
 import { useSendQueueStore } from '../../stores/sendQueueStore';
 

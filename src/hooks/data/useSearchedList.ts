@@ -2,8 +2,8 @@
 
 import { useMemo, useState } from 'react';
 
-import type { Identified, Query } from '../../../domain/collection';
-import { keyCovers, matchesSearch, searchKeyOf } from '../../../domain/search';
+import type { Identified, Query } from '#domain/collection';
+import { keyCovers, matchesSearch, searchKeyOf } from '#domain/search';
 import { withoutRepeats } from '../../utils/withoutRepeats';
 import { useLiveList, type LiveRows } from './useLiveList';
 import { useSettled } from './useSettled';

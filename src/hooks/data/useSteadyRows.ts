@@ -3,7 +3,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-import type { Identified } from '../../../domain/collection';
+import type { Identified } from '#domain/collection';
 
 function newRowKeeper<Row extends Identified>(): (rows: Row[]) => Row[] {
   let kept = new Map<string, Row>();

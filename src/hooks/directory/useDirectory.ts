@@ -1,7 +1,7 @@
 // ─── Hook: the company's extensions, searched by name or number ──────────────
 
-import type { Extension } from '../../../domain/model/extension';
-import { extensionsByName, extensionsWithSearchKey } from '../../../domain/queries/directory';
+import type { Extension } from '#domain/model/extension';
+import { extensionsByName, extensionsWithSearchKey } from '#domain/queries/directory';
 import { useAccount } from '../../context/AccountContext';
 import type { LiveRows } from '../data/useLiveList';
 import { useSearchedList } from '../data/useSearchedList';

@@ -1,6 +1,6 @@
 // ─── Hook: one extension of the company ──────────────────────────────────────
 
-import { extensionsOf, type Extension } from '../../../domain/model/extension';
+import { extensionsOf, type Extension } from '#domain/model/extension';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 

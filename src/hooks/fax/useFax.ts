@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 
-import { faxesOf } from '../../../domain/model/fax';
+import { faxesOf } from '#domain/model/fax';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 import { useFaxChanges } from './useFaxChanges';

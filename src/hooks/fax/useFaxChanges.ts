@@ -2,8 +2,8 @@
 
 import { useCallback } from 'react';
 
-import { canBeRetried } from '../../../domain/fax/outcome';
-import type { Fax } from '../../../domain/model/fax';
+import { canBeRetried } from '#domain/fax/outcome';
+import type { Fax } from '#domain/model/fax';
 import { useQueuedInputs } from '../data/useQueued';
 
 export function useFaxChanges(): (fax: Fax) => Fax {

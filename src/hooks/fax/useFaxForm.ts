@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { faxDraftSchema, type FaxDraft } from '../../services/fax/draft';
 import { queueFax } from '../../services/fax/faxActions';

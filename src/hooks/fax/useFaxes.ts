@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import { faxesOfExtension } from '../../../domain/queries/fax';
+import { faxesOfExtension } from '#domain/queries/fax';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 import { useFaxChanges } from './useFaxChanges';

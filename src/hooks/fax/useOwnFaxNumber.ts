@@ -1,7 +1,7 @@
 // ─── Hook: the number on which the user receives faxes ───────────────────────
 
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { faxNumbersOf } from '../../../domain/queries/fax';
+import { displayNumber } from '#domain/phoneDisplay';
+import { faxNumbersOf } from '#domain/queries/fax';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
 

@@ -3,7 +3,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
-import { LEAST_ZOOM, type ViewerCommand, type ViewerState } from '../../../pdfViewer/messages';
+import { LEAST_ZOOM, type ViewerCommand, type ViewerState } from '#pdfViewer/messages';
 import type { ViewerFrameProps, ViewerHandle } from '../../components/fax/viewerFrame';
 import { downloadPdf } from '../../services/fax/downloadPdf';
 import { failureMessage } from '../../utils/failure';

@@ -1,6 +1,6 @@
 // ─── Hook: how many faxes are unread ─────────────────────────────────────────
 
-import { unreadFaxes } from '../../../domain/queries/fax';
+import { unreadFaxes } from '#domain/queries/fax';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
 import { useFaxChanges } from './useFaxChanges';

@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import { newFax, type Fax } from '../../../domain/model/fax';
+import { newFax, type Fax } from '#domain/model/fax';
 import type { QueuedItem } from '../../services/sendQueue/queuedItem';
 import { useQueued } from '../data/useQueued';
 

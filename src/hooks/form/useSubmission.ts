@@ -12,7 +12,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 
 export interface SubmissionStatus {
   submit(): void;

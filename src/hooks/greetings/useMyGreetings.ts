@@ -1,7 +1,7 @@
 // ─── Hook: the user's greetings, and the one that callers hear ───────────────
 
-import type { Greeting } from '../../../domain/model/audio';
-import { greetingsOwnedBy } from '../../../domain/queries/voicemail';
+import type { Greeting } from '#domain/model/audio';
+import { greetingsOwnedBy } from '#domain/queries/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 import { useQueuedInputs } from '../data/useQueued';

@@ -1,7 +1,7 @@
 // ─── Hook: everybody in a meeting, a page at a time ──────────────────────────
 
-import type { Attendee, Meeting } from '../../../domain/model/meeting';
-import { attendeesIn } from '../../../domain/queries/meetings';
+import type { Attendee, Meeting } from '#domain/model/meeting';
+import { attendeesIn } from '#domain/queries/meetings';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 
 export function useAttendees({ companyId, id }: Meeting): LiveRows<Attendee> {

@@ -1,7 +1,7 @@
 // ─── Hook: the company's conference numbers ──────────────────────────────────
 
-import type { PhoneNumber } from '../../../domain/model/phoneNumber';
-import { dialInNumbers } from '../../../domain/queries/meetings';
+import type { PhoneNumber } from '#domain/model/phoneNumber';
+import { dialInNumbers } from '#domain/queries/meetings';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 

@@ -1,6 +1,6 @@
 // ─── Hook: one meeting ───────────────────────────────────────────────────────
 
-import { meetingsOf, type Meeting } from '../../../domain/model/meeting';
+import { meetingsOf, type Meeting } from '#domain/model/meeting';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 

@@ -1,7 +1,7 @@
 // ─── Hook: the meetings that this user hosts or is invited to ────────────────
 
-import type { Meeting } from '../../../domain/model/meeting';
-import { comingMeetings, pastMeetings } from '../../../domain/queries/meetings';
+import type { Meeting } from '#domain/model/meeting';
+import { comingMeetings, pastMeetings } from '#domain/queries/meetings';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 

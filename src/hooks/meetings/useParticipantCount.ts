@@ -2,7 +2,7 @@
 
 import { useQuery } from '@tanstack/react-query';
 
-import type { Meeting } from '../../../domain/model/meeting';
+import type { Meeting } from '#domain/model/meeting';
 import { perform } from '../../services/server';
 
 const POLL_MS = 4000;

@@ -2,9 +2,9 @@
 
 import { useMemo } from 'react';
 
-import type { AnsweringRule } from '../../../domain/model/answeringRule';
-import { rulesOfExtension } from '../../../domain/queries/calls';
-import { applyRuleChange } from '../../../domain/ruleEditing';
+import type { AnsweringRule } from '#domain/model/answeringRule';
+import { rulesOfExtension } from '#domain/queries/calls';
+import { applyRuleChange } from '#domain/ruleEditing';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 import { useQueued } from '../data/useQueued';

@@ -1,6 +1,6 @@
 // ─── Hook: Do Not Disturb, screening and queue calls ─────────────────────────
 
-import type { InputOf } from '../../../domain/api/catalogue';
+import type { InputOf } from '#domain/api/catalogue';
 import { useAccount } from '../../context/AccountContext';
 import { enqueue } from '../../services/sendQueue/sendQueue';
 import { useAction } from '../data/useAction';

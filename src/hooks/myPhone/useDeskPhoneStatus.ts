@@ -2,7 +2,7 @@
 
 import { useQuery } from '@tanstack/react-query';
 
-import type { DeskPhoneStatus } from '../../../domain/api/calls';
+import type { DeskPhoneStatus } from '#domain/api/calls';
 import { useAccount } from '../../context/AccountContext';
 import { perform } from '../../services/server';
 

@@ -2,9 +2,9 @@
 
 import { useMemo } from 'react';
 
-import { COMPANIES } from '../../../domain/model/company';
-import { extensionsOf } from '../../../domain/model/extension';
-import { USERS } from '../../../domain/model/user';
+import { COMPANIES } from '#domain/model/company';
+import { extensionsOf } from '#domain/model/extension';
+import { USERS } from '#domain/model/user';
 import { withQueuedPreferences } from '../../services/session/preferences';
 import type { Account } from '../../stores/sessionStore';
 import { useLiveDocument } from '../data/useLiveDocument';

@@ -3,7 +3,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import type { Diagnostics } from '../../../domain/api/support';
+import type { Diagnostics } from '#domain/api/support';
 import { useCallStore } from '../../stores/callStore';
 import { useNetworkStore } from '../../stores/networkStore';
 

@@ -1,8 +1,8 @@
 // ─── Hook: tasks as they will be once the queue has emptied ──────────────────
 
-import { withWellFormedFiles } from '../../../domain/chat/wellFormed';
-import { tasksOf, type Task, type TaskDetails } from '../../../domain/model/chat';
-import { tasksOpenFirst } from '../../../domain/queries/chat';
+import { withWellFormedFiles } from '#domain/chat/wellFormed';
+import { tasksOf, type Task, type TaskDetails } from '#domain/model/chat';
+import { tasksOpenFirst } from '#domain/queries/chat';
 import { useChat } from '../../context/ChatContext';
 import type { ShownFile } from '../../services/chat/thread';
 import type { QueuedItem } from '../../services/sendQueue/queuedItem';

@@ -2,7 +2,7 @@
 
 import { useQuery } from '@tanstack/react-query';
 
-import { boxSettingsOf } from '../../../domain/model/voicemail';
+import { boxSettingsOf } from '#domain/model/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { keptPins } from '../../services/voicemail/keptPins';
 import { KEPT_PINS_KEY } from '../../services/voicemail/boxSettings';

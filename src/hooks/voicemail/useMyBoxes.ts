@@ -2,8 +2,8 @@
 
 import { useMemo } from 'react';
 
-import type { VoicemailBox } from '../../../domain/model/voicemail';
-import { boxesOfExtension } from '../../../domain/queries/voicemail';
+import type { VoicemailBox } from '#domain/model/voicemail';
+import { boxesOfExtension } from '#domain/queries/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 

@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import type { VoicemailMarks } from '../../../domain/model/voicemail';
+import type { VoicemailMarks } from '#domain/model/voicemail';
 import { useVoicemailMarksStore } from '../../stores/voicemailMarksStore';
 import { useQueuedInputs } from '../data/useQueued';
 

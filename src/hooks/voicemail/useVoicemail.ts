@@ -1,6 +1,6 @@
 // ─── Hook: one voicemail ─────────────────────────────────────────────────────
 
-import { voicemailsOf, type Voicemail } from '../../../domain/model/voicemail';
+import { voicemailsOf, type Voicemail } from '#domain/model/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 import { usePendingMarks } from './usePendingMarks';

@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import type { Voicemail } from '../../../domain/model/voicemail';
+import type { Voicemail } from '#domain/model/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { watchBoxes } from '../../services/voicemail/watchBoxes';
 import type { LiveRows } from '../data/useLiveList';

@@ -1,6 +1,6 @@
 // ─── Routes: calls ───────────────────────────────────────────────────────────
 
-import type { CallMode } from '../../../domain/model/user';
+import type { CallMode } from '#domain/model/user';
 import { later } from '../../later/later';
 import type { Routes } from '../route';
 

@@ -3,10 +3,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
-import type { CallLog } from '../../../domain/model/call';
-import { MAX_BLOCKED_NUMBERS } from '../../../domain/model/user';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { Refusal } from '../../../domain/refusal';
+import type { CallLog } from '#domain/model/call';
+import { MAX_BLOCKED_NUMBERS } from '#domain/model/user';
+import { displayNumber } from '#domain/phoneDisplay';
+import { Refusal } from '#domain/refusal';
 import { PartyHeading } from '../../components/call/PartyHeading';
 import { DIRECTIONS, lengthText } from '../../components/calls/callLogLooks';
 import { CallPath } from '../../components/calls/CallPath';

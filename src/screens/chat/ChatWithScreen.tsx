@@ -3,7 +3,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
-import { directChatId } from '../../../domain/chat/conversations';
+import { directChatId } from '#domain/chat/conversations';
 import { useAccount } from '../../context/AccountContext';
 import { WaitingPage } from '../../navigation/screenFrame';
 import { useParams } from '../../navigation/useParams';

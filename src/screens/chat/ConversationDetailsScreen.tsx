@@ -3,8 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { handleOf } from '../../../domain/chat/handles';
-import { inboxEntryId, inboxOf } from '../../../domain/model/chat';
+import { handleOf } from '#domain/chat/handles';
+import { inboxEntryId, inboxOf } from '#domain/model/chat';
 import { ChatGate } from '../../components/chat/ChatGate';
 import { ConversationAvatar } from '../../components/chat/ConversationAvatar';
 import { TeamMembers } from '../../components/chat/TeamMembers';

@@ -3,8 +3,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { directChatId } from '../../../domain/chat/conversations';
-import type { Extension } from '../../../domain/model/extension';
+import { directChatId } from '#domain/chat/conversations';
+import type { Extension } from '#domain/model/extension';
 import { DirectoryPicker } from '../../components/directory/DirectorySheet';
 import { Page } from '../../components/page/Page';
 import { Gutters } from '../../components/ui/Gutters';

@@ -3,7 +3,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { chatOperations } from '../../../domain/api/chat';
+import { chatOperations } from '#domain/api/chat';
 import { AddPeopleButton, type Colleague } from '../../components/chat/AddPeopleButton';
 import { MemberRow } from '../../components/chat/MemberRow';
 import { TeamNameField } from '../../components/chat/TeamNameField';

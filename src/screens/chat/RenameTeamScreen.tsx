@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { chatOperations } from '../../../domain/api/chat';
+import { chatOperations } from '#domain/api/chat';
 import { ChatGate } from '../../components/chat/ChatGate';
 import { TeamNameField } from '../../components/chat/TeamNameField';
 import { FormPage } from '../../components/form/FormPage';

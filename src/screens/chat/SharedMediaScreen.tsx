@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
-import { kindOfFile } from '../../../domain/chat/sharedFiles';
+import { kindOfFile } from '#domain/chat/sharedFiles';
 import { VideoPlayer } from '../../components/chat/files/VideoPlayer';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';

@@ -2,7 +2,7 @@
 
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { displayNumber } from '#domain/phoneDisplay';
 import { FaxActions } from '../../components/fax/FaxActions';
 import { FaxPreview } from '../../components/fax/FaxPreview';
 import { FaxStatusCard } from '../../components/fax/FaxStatusCard';

@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { extensionScope } from '../../../domain/mediaKeys';
+import { extensionScope } from '#domain/mediaKeys';
 import { ClipSheet } from '../../components/audio/ClipSheet';
 import { GreetingCard } from '../../components/greetings/GreetingCard';
 import { LiveList } from '../../components/list/LiveList';

@@ -3,8 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { closureFor, CLOSURES, isStillToCome } from '../../../domain/meetings/admission';
-import type { Meeting } from '../../../domain/model/meeting';
+import { closureFor, CLOSURES, isStillToCome } from '#domain/meetings/admission';
+import type { Meeting } from '#domain/model/meeting';
 import { Pending } from '../../components/list/Pending';
 import { JoiningDetails } from '../../components/meetings/JoiningDetails';
 import { MeetingLines, MeetingMark } from '../../components/meetings/MeetingSummary';

@@ -3,9 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { DEFAULT_RING_SECONDS } from '../../../domain/answeringRules';
-import { MAX_RULES_PER_EXTENSION } from '../../../domain/model/answeringRule';
-import { reprioritised } from '../../../domain/ruleEditing';
+import { DEFAULT_RING_SECONDS } from '#domain/answeringRules';
+import { MAX_RULES_PER_EXTENSION } from '#domain/model/answeringRule';
+import { reprioritised } from '#domain/ruleEditing';
 import { Pending } from '../../components/list/Pending';
 import { RuleRow } from '../../components/myPhone/RuleRow';
 import { WeekChart } from '../../components/myPhone/WeekChart';

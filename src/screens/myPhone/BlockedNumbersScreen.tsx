@@ -3,9 +3,9 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { MAX_BLOCKED_NUMBERS } from '../../../domain/model/user';
-import { displayNumber } from '../../../domain/phoneDisplay';
-import { typedNumber } from '../../../domain/typedNumber';
+import { MAX_BLOCKED_NUMBERS } from '#domain/model/user';
+import { displayNumber } from '#domain/phoneDisplay';
+import { typedNumber } from '#domain/typedNumber';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { PhoneField } from '../../components/form/TextField';
 import { Page } from '../../components/page/Page';

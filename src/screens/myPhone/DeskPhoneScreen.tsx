@@ -3,7 +3,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 
-import type { SipLogin } from '../../../domain/api/calls';
+import type { SipLogin } from '#domain/api/calls';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { Blank } from '../../components/ui/Blank';

@@ -3,7 +3,7 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { Extension } from '../../../domain/model/extension';
+import type { Extension } from '#domain/model/extension';
 import { DoNotDisturbRow } from '../../components/myPhone/DoNotDisturbRow';
 import { OutgoingSection } from '../../components/myPhone/OutgoingSection';
 import { Page } from '../../components/page/Page';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 
-import type { AnsweringRule } from '../../../domain/model/answeringRule';
+import type { AnsweringRule } from '#domain/model/answeringRule';
 import { FormPage } from '../../components/form/FormPage';
 import { draftOf, ruleDraftSchema } from '../../components/myPhone/ruleDraft';
 import { RuleFields } from '../../components/myPhone/RuleFields';

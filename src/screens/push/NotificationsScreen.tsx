@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { NOTIFICATION_KINDS, type NotificationKind } from '../../../domain/model/user';
+import { NOTIFICATION_KINDS, type NotificationKind } from '#domain/model/user';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { PushPermissionBanner } from '../../components/push/PushPermissionBanner';

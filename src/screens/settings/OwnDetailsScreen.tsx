@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { nameField } from '../../../domain/schemas/fields';
+import { nameField } from '#domain/schemas/fields';
 import { FormPage } from '../../components/form/FormPage';
 import { TextField } from '../../components/form/TextField';
 import { Fact } from '../../components/ui/Fact';

@@ -3,8 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { DIAGNOSTIC_NAMES, supportQuestionSchema } from '../../../domain/api/support';
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { DIAGNOSTIC_NAMES, supportQuestionSchema } from '#domain/api/support';
+import { displayNumber } from '#domain/phoneDisplay';
 import { FormPage } from '../../components/form/FormPage';
 import { TextField } from '../../components/form/TextField';
 import { Fact } from '../../components/ui/Fact';

@@ -2,9 +2,9 @@
 
 import { useState, type ReactNode } from 'react';
 
-import { shortened } from '../../../domain/chat/previews';
-import { wellFormedMessage } from '../../../domain/chat/wellFormed';
-import { MAX_TASK_TITLE_LENGTH, messagesOf } from '../../../domain/model/chat';
+import { shortened } from '#domain/chat/previews';
+import { wellFormedMessage } from '#domain/chat/wellFormed';
+import { MAX_TASK_TITLE_LENGTH, messagesOf } from '#domain/model/chat';
 import { ChatGate } from '../../components/chat/ChatGate';
 import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { TaskForm, type TaskValues } from '../../components/tasks/TaskForm';

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { memberName } from '../../../domain/chat/conversations';
+import { memberName } from '#domain/chat/conversations';
 import { ChatGate } from '../../components/chat/ChatGate';
 import { FilePreview } from '../../components/chat/files/FilePreview';
 import { RetryButton } from '../../components/chat/RetryButton';

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { PIN_LOCK_OUT } from '../../../domain/model/voicemail';
+import { PIN_LOCK_OUT } from '#domain/model/voicemail';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';

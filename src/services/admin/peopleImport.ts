@@ -2,12 +2,12 @@
 
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 
-import { inGroupsOf } from '../../../domain/admin/groups';
-import { IMPORT_BATCH_SIZE, type BadRow } from '../../../domain/admin/importPlan';
-import { readPeopleCsv } from '../../../domain/admin/peopleCsv';
-import type { ImportOutcome, ImportPreview } from '../../../domain/api/admin/people';
-import { MEGABYTE } from '../../../domain/mediaKeys';
-import { Refusal } from '../../../domain/refusal';
+import { inGroupsOf } from '#domain/admin/groups';
+import { IMPORT_BATCH_SIZE, type BadRow } from '#domain/admin/importPlan';
+import { readPeopleCsv } from '#domain/admin/peopleCsv';
+import type { ImportOutcome, ImportPreview } from '#domain/api/admin/people';
+import { MEGABYTE } from '#domain/mediaKeys';
+import { Refusal } from '#domain/refusal';
 import { fileShelf } from '../media/fileShelf';
 import { perform } from '../server';
 

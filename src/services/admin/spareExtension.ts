@@ -1,6 +1,6 @@
 // ─── Service: offers to hand over a spare extension that is in the way ───────
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { askUser } from '../../stores/questionStore';
 
 export async function offeringSpare<Result>(

@@ -2,7 +2,7 @@
 
 import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { isOnCall, useCallStore } from '../../stores/callStore';
 import { useCoverStore } from '../../stores/coverStore';
 import { useMeetingStore } from '../../stores/meetingStore';

@@ -1,8 +1,8 @@
 // ─── Service: having the server turn a file into a Clip ──────────────────────
 
-import { MAX_UPLOAD_BYTES, mediaKey, MEGABYTE, type MediaScope } from '../../../domain/mediaKeys';
-import type { Clip } from '../../../domain/model/audio';
-import { Refusal } from '../../../domain/refusal';
+import { MAX_UPLOAD_BYTES, mediaKey, MEGABYTE, type MediaScope } from '#domain/mediaKeys';
+import type { Clip } from '#domain/model/audio';
+import { Refusal } from '#domain/refusal';
 import { currentAccount } from '../../stores/sessionStore';
 import { uploadFile, type LocalFile } from '../media/localFiles';
 import { enqueue } from '../sendQueue/sendQueue';

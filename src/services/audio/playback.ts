@@ -2,7 +2,7 @@
 
 import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { AT_REST, usePlaybackStore } from '../../stores/playbackStore';
 import { showFailure } from '../../stores/toastStore';

@@ -1,6 +1,6 @@
 // ─── Calling: mid-call commands, which the server carries out ────────────────
 
-import type { CallCommand } from '../../../domain/api/callControl';
+import type { CallCommand } from '#domain/api/callControl';
 import { unreachable } from '../../utils/failure';
 import { showToast } from '../../stores/toastStore';
 import { perform } from '../server';

@@ -2,9 +2,9 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { accessDialString, type CarrierAccess } from '../../../domain/carrierAccess';
-import type { User } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { accessDialString, type CarrierAccess } from '#domain/carrierAccess';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { deviceId } from '../deviceId';
 import { openOwnDialler } from '../ownDialler';
 import { perform } from '../server';

@@ -2,10 +2,10 @@
 
 import { randomUUID } from 'expo-crypto';
 
-import { readDialString } from '../../../domain/dialling';
-import type { ActiveCall } from '../../../domain/model/call';
-import type { CallMode } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { readDialString } from '#domain/dialling';
+import type { ActiveCall } from '#domain/model/call';
+import type { CallMode } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { useCallStore } from '../../stores/callStore';
 import { useNetworkStore } from '../../stores/networkStore';
 import { askUser } from '../../stores/questionStore';

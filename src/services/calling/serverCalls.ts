@@ -1,7 +1,7 @@
 // ─── Calling: the server's side of this user's calls ─────────────────────────
 
-import type { ActiveCall } from '../../../domain/model/call';
-import { liveCalls } from '../../../domain/queries/calls';
+import type { ActiveCall } from '#domain/model/call';
+import { liveCalls } from '#domain/queries/calls';
 import { useCallStore } from '../../stores/callStore';
 import { showFailure } from '../../stores/toastStore';
 import { isPassingFailure } from '../../utils/failure';

@@ -5,8 +5,8 @@ import './device/webrtc';
 
 import { AppState } from 'react-native';
 
-import { callUuid } from '../../../domain/callUuid';
-import type { WakeUp } from '../../../domain/push';
+import { callUuid } from '#domain/callUuid';
+import type { WakeUp } from '#domain/push';
 import { appServices } from '../../config/appServices';
 import { useNetworkStore } from '../../stores/networkStore';
 import { useSessionStore } from '../../stores/sessionStore';

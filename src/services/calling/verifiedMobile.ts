@@ -1,6 +1,6 @@
 // ─── Calling: the verified mobile that Carrier mode needs ────────────────────
 
-import type { CallMode, User } from '../../../domain/model/user';
+import type { CallMode, User } from '#domain/model/user';
 import { navigationRef } from '../../navigation/navigationRef';
 import { setMinimised } from '../../stores/callStore';
 import { askUser } from '../../stores/questionStore';

@@ -1,6 +1,6 @@
 // ─── Service: a conversation as one member has it open ───────────────────────
 
-import type { Conversation, ConversationPlace } from '../../../domain/model/chat';
+import type { Conversation, ConversationPlace } from '#domain/model/chat';
 
 /** Stored with every queued item, because the queue starts before the account has loaded. */
 export interface Envelope {

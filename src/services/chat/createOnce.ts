@@ -2,9 +2,9 @@
 
 import type { FieldValue } from 'firebase/firestore';
 
-import { withFiles } from '../../../domain/chat/sharedFiles';
-import type { Collection, Identified } from '../../../domain/collection';
-import type { SharedFile, WithFiles } from '../../../domain/model/chat';
+import { withFiles } from '#domain/chat/sharedFiles';
+import type { Collection, Identified } from '#domain/collection';
+import type { SharedFile, WithFiles } from '#domain/model/chat';
 import { fetchDocument, putDocument, removeDocument } from '../data/documents';
 import type { LocalFile } from '../media/localFiles';
 import type { Delivery } from '../sendQueue/sender';

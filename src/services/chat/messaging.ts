@@ -1,7 +1,7 @@
 // ─── Service: sending, editing and deleting messages ─────────────────────────
 
-import { memberMentions, mentionedFirstWords, mentionsIn } from '../../../domain/chat/mentions';
-import type { Mention } from '../../../domain/model/chat';
+import { memberMentions, mentionedFirstWords, mentionsIn } from '#domain/chat/mentions';
+import type { Mention } from '#domain/model/chat';
 import { EMPTY_DRAFT, type Draft } from '../../stores/draftStore';
 import type { QueuedItem } from '../sendQueue/queuedItem';
 import { discardQueued, enqueue } from '../sendQueue/sendQueue';

@@ -1,8 +1,8 @@
 // ─── Service: links typed team names as a message leaves ─────────────────────
 
-import { mentionedFirstWords, mentionsIn } from '../../../domain/chat/mentions';
-import type { Mention } from '../../../domain/model/chat';
-import { teamsStartingWith } from '../../../domain/queries/chat';
+import { mentionedFirstWords, mentionsIn } from '#domain/chat/mentions';
+import type { Mention } from '#domain/model/chat';
+import { teamsStartingWith } from '#domain/queries/chat';
 import { fetchRows } from '../data/queries';
 
 /** As many values as one Firestore `in` filter takes. */

@@ -2,7 +2,7 @@
 
 import { serverTimestamp } from 'firebase/firestore';
 
-import { withFiles } from '../../../domain/chat/sharedFiles';
+import { withFiles } from '#domain/chat/sharedFiles';
 import {
   messagesOf,
   readMarksOf,
@@ -10,7 +10,7 @@ import {
   type Mention,
   type SharedFile,
   type TaskDetails,
-} from '../../../domain/model/chat';
+} from '#domain/model/chat';
 import { isPassingFailure, unreachable } from '../../utils/failure';
 import { deferred } from '../../utils/onDemand';
 import { changeDocument, fetchDocument, putDocument, removeDocument } from '../data/documents';

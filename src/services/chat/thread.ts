@@ -3,8 +3,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { wellFormedMessage } from '../../../domain/chat/wellFormed';
-import type { Message, SharedFile } from '../../../domain/model/chat';
+import { wellFormedMessage } from '#domain/chat/wellFormed';
+import type { Message, SharedFile } from '#domain/model/chat';
 import type { LocalFile } from '../media/localFiles';
 import type { QueuedItem } from '../sendQueue/queuedItem';
 

@@ -2,7 +2,7 @@
 
 import { serverTimestamp } from 'firebase/firestore';
 
-import { typingMarksOf } from '../../../domain/model/chat';
+import { typingMarksOf } from '#domain/model/chat';
 import { useNetworkStore } from '../../stores/networkStore';
 import { putDocument, removeDocument } from '../data/documents';
 import type { Envelope } from './chat';

@@ -2,10 +2,10 @@
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { needsCompression } from '../../../domain/chat/sharedFiles';
-import { conversationScope, mediaKey } from '../../../domain/mediaKeys';
-import type { SharedFile } from '../../../domain/model/chat';
-import { UPLOAD_GRACE_DAYS } from '../../../domain/model/pendingUpload';
+import { needsCompression } from '#domain/chat/sharedFiles';
+import { conversationScope, mediaKey } from '#domain/mediaKeys';
+import type { SharedFile } from '#domain/model/chat';
+import { UPLOAD_GRACE_DAYS } from '#domain/model/pendingUpload';
 import { appServices } from '../../config/appServices';
 import { discardFiles, uploadFile, uriOfFile, type LocalFile } from '../media/localFiles';
 import type { Delivery } from '../sendQueue/sender';

@@ -9,7 +9,7 @@ import {
 } from 'expo-contacts';
 import { AppState } from 'react-native';
 
-import type { ContactCard } from '../../../domain/contacts/deviceContacts';
+import type { ContactCard } from '#domain/contacts/deviceContacts';
 import { useDeviceContactsStore } from '../../stores/deviceContactsStore';
 import type { AddressBook } from './addressBookContract';
 

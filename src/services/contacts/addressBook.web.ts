@@ -2,7 +2,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { ContactCard } from '../../../domain/contacts/deviceContacts';
+import type { ContactCard } from '#domain/contacts/deviceContacts';
 import { useSessionStore } from '../../stores/sessionStore';
 import { userStorageKey } from '../userStorage';
 import type { AddressBook } from './addressBookContract';

@@ -1,6 +1,6 @@
 // ─── Service: what each platform's address book offers ───────────────────────
 
-import type { ContactCard } from '../../../domain/contacts/deviceContacts';
+import type { ContactCard } from '#domain/contacts/deviceContacts';
 import type { ContactAccess } from '../../stores/deviceContactsStore';
 
 export interface AddressBook {

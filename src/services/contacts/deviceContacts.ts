@@ -6,7 +6,7 @@ import {
   toDeviceContact,
   type ContactCard,
   type DeviceContact,
-} from '../../../domain/contacts/deviceContacts';
+} from '#domain/contacts/deviceContacts';
 import { useDeviceContactsStore } from '../../stores/deviceContactsStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { addressBook } from './addressBook';

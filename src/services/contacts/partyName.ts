@@ -1,6 +1,6 @@
 // ─── Service: what to call a number, outside React ───────────────────────────
 
-import { displayNumber } from '../../../domain/phoneDisplay';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useDeviceContactsStore } from '../../stores/deviceContactsStore';
 import { homeCountry, loadDeviceContacts } from './deviceContacts';
 

@@ -15,9 +15,9 @@ import {
   type WithFieldValue,
 } from 'firebase/firestore';
 
-import type { Collection, Identified } from '../../../domain/collection';
-import type { Refusal } from '../../../domain/refusal';
-import { toRow } from '../../../domain/row';
+import type { Collection, Identified } from '#domain/collection';
+import type { Refusal } from '#domain/refusal';
+import { toRow } from '#domain/row';
 import { appServices } from '../../config/appServices';
 import { refusalFor } from './firestoreFailure';
 

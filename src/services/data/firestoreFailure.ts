@@ -2,7 +2,7 @@
 
 import type { FirestoreError } from 'firebase/firestore';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { unreachable } from '../../utils/failure';
 
 export function refusalFor(error: unknown): Refusal {

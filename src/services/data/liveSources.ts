@@ -2,7 +2,7 @@
 
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 
-import type { Refusal } from '../../../domain/refusal';
+import type { Refusal } from '#domain/refusal';
 import type { Observer } from './documents';
 import { queryClient } from './queryClient';
 

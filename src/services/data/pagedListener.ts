@@ -9,7 +9,7 @@ import {
   type DocumentSnapshot,
 } from 'firebase/firestore';
 
-import type { Identified, Query } from '../../../domain/collection';
+import type { Identified, Query } from '#domain/collection';
 import { withoutRepeats } from '../../utils/withoutRepeats';
 import { rowOf, type Observer } from './documents';
 import { refusalFor } from './firestoreFailure';

@@ -10,7 +10,7 @@ import {
   type Query as FirestoreQuery,
 } from 'firebase/firestore';
 
-import type { Query } from '../../../domain/collection';
+import type { Query } from '#domain/collection';
 import { appServices } from '../../config/appServices';
 import { rowOf } from './documents';
 import { refusalFor } from './firestoreFailure';

@@ -1,6 +1,6 @@
 // ─── Service: counts a picked file's pages before it is uploaded ─────────────
 
-import { FAX_FILE_TYPES, MAX_FAX_BYTES } from '../../../domain/fax/limits';
+import { FAX_FILE_TYPES, MAX_FAX_BYTES } from '#domain/fax/limits';
 import { uriOfFile, type LocalFile } from '../media/localFiles';
 import type { FaxFile } from './draft';
 

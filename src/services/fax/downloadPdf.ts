@@ -1,6 +1,6 @@
 // ─── Service: a fax's PDF, as text that a viewer page can be handed ──────────
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { unreachable } from '../../utils/failure';
 

@@ -2,9 +2,9 @@
 
 import { z } from 'zod';
 
-import { checkFaxContent, coverNoteField } from '../../../domain/api/fax';
-import { problemWithPages } from '../../../domain/fax/limits';
-import { typedNumber } from '../../../domain/typedNumber';
+import { checkFaxContent, coverNoteField } from '#domain/api/fax';
+import { problemWithPages } from '#domain/fax/limits';
+import { typedNumber } from '#domain/typedNumber';
 import type { LocalFile } from '../media/localFiles';
 
 export interface FaxFile extends LocalFile {

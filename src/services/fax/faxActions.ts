@@ -2,8 +2,8 @@
 
 import { randomUUID } from 'expo-crypto';
 
-import { faxUploadKey } from '../../../domain/fax/keys';
-import type { Fax, FaxMarks } from '../../../domain/model/fax';
+import { faxUploadKey } from '#domain/fax/keys';
+import type { Fax, FaxMarks } from '#domain/model/fax';
 import { useSendQueueStore } from '../../stores/sendQueueStore';
 import { discardFiles, type LocalFile } from '../media/localFiles';
 import type { QueuedItem } from '../sendQueue/queuedItem';

@@ -1,7 +1,7 @@
 // ─── Service: hands a fax and its files to the server ────────────────────────
 
-import { faxUploadKey, type FaxAuthor } from '../../../domain/fax/keys';
-import { SEND_FAX_TIMEOUT_MS } from '../../../domain/fax/limits';
+import { faxUploadKey, type FaxAuthor } from '#domain/fax/keys';
+import { SEND_FAX_TIMEOUT_MS } from '#domain/fax/limits';
 import { discardFiles, uploadFile } from '../media/localFiles';
 import type { Delivery } from '../sendQueue/sender';
 import { perform } from '../server';

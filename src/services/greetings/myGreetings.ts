@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'expo-crypto';
 
-import { greetingsOf, type Clip, type Greeting } from '../../../domain/model/audio';
+import { greetingsOf, type Clip, type Greeting } from '#domain/model/audio';
 import { useNetworkStore } from '../../stores/networkStore';
 import { currentAccount } from '../../stores/sessionStore';
 import { unreachable } from '../../utils/failure';

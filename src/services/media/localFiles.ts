@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'expo-crypto';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { fileShelf } from './fileShelf';
 import type { UploadOptions } from './mediaStore';

@@ -1,6 +1,6 @@
 // ─── Service: saves a stored file to the browser's downloads ─────────────────
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { unreachable } from '../../utils/failure';
 import type { LocalFile } from './localFiles';

@@ -1,6 +1,6 @@
 // ─── Service: whose files the shelf holds ────────────────────────────────────
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 
 /** Asks Auth itself, because the send queue starts before the session is published. */

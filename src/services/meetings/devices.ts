@@ -1,6 +1,6 @@
 // ─── Meetings: this device's microphone and camera ───────────────────────────
 
-import { SHARPEST } from '../../../domain/meetings/picture';
+import { SHARPEST } from '#domain/meetings/picture';
 import {
   changeVisit,
   followVisit,

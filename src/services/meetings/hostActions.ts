@@ -1,8 +1,8 @@
 // ─── Meetings: the host's actions that ask first ─────────────────────────────
 
-import { isStillToCome } from '../../../domain/meetings/admission';
-import { ENCRYPTED_CAMERAS, ROOM_SEATS } from '../../../domain/meetings/limits';
-import type { Attendee, Meeting } from '../../../domain/model/meeting';
+import { isStillToCome } from '#domain/meetings/admission';
+import { ENCRYPTED_CAMERAS, ROOM_SEATS } from '#domain/meetings/limits';
+import type { Attendee, Meeting } from '#domain/model/meeting';
 import { askUser, type Question } from '../../stores/questionStore';
 import { perform } from '../server';
 

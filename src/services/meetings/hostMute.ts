@@ -1,6 +1,6 @@
 // ─── Meetings: being muted by the host, and unmuting again ───────────────────
 
-import { attendeesOf, placeOfMeeting, type Attendee } from '../../../domain/model/meeting';
+import { attendeesOf, placeOfMeeting, type Attendee } from '#domain/model/meeting';
 import { changeVisit, followVisit, type Visit } from '../../stores/meetingStore';
 import { showFailure, showToast } from '../../stores/toastStore';
 import { watchDocument } from '../data/documents';

@@ -1,7 +1,7 @@
 // ─── Meetings: joining, and rejoining after every break ──────────────────────
 
-import type { Admission } from '../../../domain/api/meetings';
-import { Refusal } from '../../../domain/refusal';
+import type { Admission } from '#domain/api/meetings';
+import { Refusal } from '#domain/refusal';
 import { changeVisit, visitNow, type Visit } from '../../stores/meetingStore';
 import { showToast } from '../../stores/toastStore';
 import { perform } from '../server';

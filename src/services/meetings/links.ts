@@ -1,7 +1,7 @@
 // ─── Meetings: knowing one's link when it is tapped ──────────────────────────
 
-import { readMeetingReference } from '../../../domain/meetings/joining';
-import { meetingsOf } from '../../../domain/model/meeting';
+import { readMeetingReference } from '#domain/meetings/joining';
+import { meetingsOf } from '#domain/model/meeting';
 import { currentAccount } from '../../stores/sessionStore';
 import { fetchDocument } from '../data/documents';
 

@@ -2,7 +2,7 @@
 
 import { shallow } from 'zustand/shallow';
 
-import { pictureLimit, type PictureLimit } from '../../../domain/meetings/picture';
+import { pictureLimit, type PictureLimit } from '#domain/meetings/picture';
 import { followVisit, visitNow, type Route, type Visit } from '../../stores/meetingStore';
 import { ownLine } from './ownLine';
 

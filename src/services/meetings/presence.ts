@@ -3,8 +3,8 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { shallow } from 'zustand/shallow';
 
-import { activeSpeaker, nextTurn } from '../../../domain/meetings/room';
-import { placeOfMeeting, presencesOf, type Presence } from '../../../domain/model/meeting';
+import { activeSpeaker, nextTurn } from '#domain/meetings/room';
+import { placeOfMeeting, presencesOf, type Presence } from '#domain/model/meeting';
 import { followVisit, ownSeat, visitNow, type Visit } from '../../stores/meetingStore';
 import { useNetworkStore } from '../../stores/networkStore';
 import { putDocument } from '../data/documents';

@@ -2,10 +2,10 @@
 
 import { randomUUID } from 'expo-crypto';
 
-import { USUAL_MINUTES } from '../../../domain/meetings/limits';
-import { meetingsOf, type Meeting } from '../../../domain/model/meeting';
-import { MAX_NAME_LENGTH } from '../../../domain/model/user';
-import { Refusal } from '../../../domain/refusal';
+import { USUAL_MINUTES } from '#domain/meetings/limits';
+import { meetingsOf, type Meeting } from '#domain/model/meeting';
+import { MAX_NAME_LENGTH } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
 import { isOnCall } from '../../stores/callStore';
 import {
   changeVisit,

@@ -1,10 +1,10 @@
 // ─── Meetings: following the server's word on a meeting ──────────────────────
 
-import { closureFor, CLOSURES } from '../../../domain/meetings/admission';
-import { ENCRYPTED_CAMERAS, ROOM_SEATS } from '../../../domain/meetings/limits';
-import { surplusCameras } from '../../../domain/meetings/room';
-import { meetingsOf, type Meeting, type Presence } from '../../../domain/model/meeting';
-import { presencesIn, videoAttendees } from '../../../domain/queries/meetings';
+import { closureFor, CLOSURES } from '#domain/meetings/admission';
+import { ENCRYPTED_CAMERAS, ROOM_SEATS } from '#domain/meetings/limits';
+import { surplusCameras } from '#domain/meetings/room';
+import { meetingsOf, type Meeting, type Presence } from '#domain/model/meeting';
+import { presencesIn, videoAttendees } from '#domain/queries/meetings';
 import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
 import { showToast } from '../../stores/toastStore';
 import { watchDocument } from '../data/documents';

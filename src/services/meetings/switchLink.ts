@@ -2,8 +2,8 @@
 
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
-import type { Admission } from '../../../domain/api/meetings';
-import { SERVICE_CODES } from '../../../domain/switchContract/sipHeaders';
+import type { Admission } from '#domain/api/meetings';
+import { SERVICE_CODES } from '#domain/switchContract/sipHeaders';
 import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
 import { loadSip } from '../calling/loadSip';
 import { carryDirectCamera } from './direct/directCamera';

@@ -1,6 +1,6 @@
 // ─── Service: changing one's own answering rules, or a colleague's ───────────
 
-import type { RuleChange } from '../../../domain/api/myPhone';
+import type { RuleChange } from '#domain/api/myPhone';
 import { currentAccount } from '../../stores/sessionStore';
 import { enqueue } from '../sendQueue/sendQueue';
 import { perform } from '../server';

@@ -2,8 +2,8 @@
 
 import { doc, writeBatch } from 'firebase/firestore';
 
-import type { RuleChange } from '../../../domain/api/myPhone';
-import { answeringRulesOf } from '../../../domain/model/answeringRule';
+import type { RuleChange } from '#domain/api/myPhone';
+import { answeringRulesOf } from '#domain/model/answeringRule';
 import { appServices } from '../../config/appServices';
 import { refusalFor } from '../data/firestoreFailure';
 import type { Sender } from '../sendQueue/sender';

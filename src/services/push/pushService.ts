@@ -1,6 +1,6 @@
 // ─── Interface: PushService ──────────────────────────────────────────────────
 
-import type { Alert, PushTokens, WakeUp } from '../../../domain/push';
+import type { Alert, PushTokens, WakeUp } from '#domain/push';
 
 /** `unavailable` is a device that no push can reach. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';

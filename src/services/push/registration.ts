@@ -2,7 +2,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { pushRegistrationsOf, type PushRegistration } from '../../../domain/push';
+import { pushRegistrationsOf, type PushRegistration } from '#domain/push';
 import { appServices } from '../../config/appServices';
 import { useNetworkStore } from '../../stores/networkStore';
 import { useSessionStore } from '../../stores/sessionStore';

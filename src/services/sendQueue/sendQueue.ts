@@ -3,7 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { useNetworkStore } from '../../stores/networkStore';
 import { useSendQueueStore } from '../../stores/sendQueueStore';
 import { showFailure } from '../../stores/toastStore';

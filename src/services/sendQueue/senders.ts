@@ -1,7 +1,7 @@
 // ─── Send queue: how each kind of item goes out ──────────────────────────────
 
-import type { InputOf, OperationName } from '../../../domain/api/catalogue';
-import { USERS, type Preferences } from '../../../domain/model/user';
+import type { InputOf, OperationName } from '#domain/api/catalogue';
+import { USERS, type Preferences } from '#domain/model/user';
 import { chatSenders } from '../chat/senders';
 import { changeDocument } from '../data/documents';
 import { faxSenders } from '../fax/senders';

@@ -11,7 +11,7 @@ import {
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { OAuthProvider, signInWithCredential } from 'firebase/auth';
 
-import { Refusal } from '../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { withDeadline } from '../../utils/deadline';
 import { perform } from '../server';

@@ -7,7 +7,7 @@ import {
   verifyPasswordResetCode,
 } from 'firebase/auth';
 
-import { NOT_INVITED, Refusal } from '../../../domain/refusal';
+import { NOT_INVITED, Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';

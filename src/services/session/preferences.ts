@@ -1,6 +1,6 @@
 // ─── Service: changing the user's own preferences ────────────────────────────
 
-import { USERS, type Preferences, type User } from '../../../domain/model/user';
+import { USERS, type Preferences, type User } from '#domain/model/user';
 import { currentAccount } from '../../stores/sessionStore';
 import type { QueuedItem } from '../sendQueue/queuedItem';
 import { enqueue } from '../sendQueue/sendQueue';

@@ -1,6 +1,6 @@
 // ─── Service: saving, ticking and deleting tasks ─────────────────────────────
 
-import type { TaskDetails } from '../../../domain/model/chat';
+import type { TaskDetails } from '#domain/model/chat';
 import { envelopeOf, type Chat } from '../chat/chat';
 import type { ShownFile } from '../chat/thread';
 import { enqueue } from '../sendQueue/sendQueue';

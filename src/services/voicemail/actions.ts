@@ -2,8 +2,8 @@
 
 import { randomUUID } from 'expo-crypto';
 
-import type { Extension } from '../../../domain/model/extension';
-import type { VoicemailMarks } from '../../../domain/model/voicemail';
+import type { Extension } from '#domain/model/extension';
+import type { VoicemailMarks } from '#domain/model/voicemail';
 import { useNetworkStore } from '../../stores/networkStore';
 import { showDone, showFailure, showToast } from '../../stores/toastStore';
 import { holdMarkBriefly } from '../../stores/voicemailMarksStore';

@@ -1,8 +1,8 @@
 // ─── Service: one live list over all of a user's boxes ───────────────────────
 
-import { inGroupsOf } from '../../../domain/admin/groups';
-import type { Voicemail } from '../../../domain/model/voicemail';
-import { unreadInBoxes, voicemailsInBoxes } from '../../../domain/queries/voicemail';
+import { inGroupsOf } from '#domain/admin/groups';
+import type { Voicemail } from '#domain/model/voicemail';
+import { unreadInBoxes, voicemailsInBoxes } from '#domain/queries/voicemail';
 import type { Observer } from '../data/documents';
 import { watchPages, type PagedListener, type Pages } from '../data/pagedListener';
 import { mergePages } from './mergePages';

@@ -1,7 +1,7 @@
 // ─── Tour: every screen and sheet, small and with large text ─────────────────
 
-import { USERS } from '../../../domain/model/user';
-import { ADMIN_ROUTES } from '../../../src/navigation/routeTable';
+import { USERS } from '#domain/model/user';
+import { ADMIN_ROUTES } from '#src/navigation/routeTable';
 import { expect, EXPECTED_NOISE, signIn, test } from '../../support/app';
 import { addCompany, addPerson } from '../../support/company';
 import { refTo } from '../../support/server';

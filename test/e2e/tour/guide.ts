@@ -2,7 +2,7 @@
 
 import type { Locator, Page } from '@playwright/test';
 
-import { ADMIN_ROUTES } from '../../../src/navigation/routeTable';
+import { ADMIN_ROUTES } from '#src/navigation/routeTable';
 import { button, expect, inspect, tab, text } from '../../support/app';
 import type { LookName } from '../../support/inspection/looks';
 import type { WordyCompany } from './wordyCompany';

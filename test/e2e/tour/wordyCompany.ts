@@ -1,6 +1,6 @@
 // ─── Tour: a company in which every name is long ─────────────────────────────
 
-import type { Sample } from '../../../dev/seed/company';
+import type { Sample } from '#dev/seed/company';
 import { addCompany, addDirectNumber, addEmployee, type Employee } from '../../support/company';
 
 /** They stand in for the sample company's cast, so that its areas can be seeded for them. */

@@ -1,6 +1,6 @@
 // ─── Access rows: accounts, company sign-in and support ──────────────────────
 
-import { SSO_CONNECTIONS } from '../../../domain/model/ssoConnection';
+import { SSO_CONNECTIONS } from '#domain/model/ssoConnection';
 import { forAnyone, forOneself, type AccessRows } from '../../support/access';
 import { refTo } from '../../support/server';
 

@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { companyScope } from '../../../domain/mediaKeys';
+import { companyScope } from '#domain/mediaKeys';
 import { forAdmins, type AccessRows, type Scene } from '../../support/access';
 import { queueOf, receptionistWith } from '../../support/admin';
 import { addToneClip } from '../../support/media';

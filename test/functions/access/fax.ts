@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { TEST_NUMBERS } from '../../../dev/testNumbers';
+import { TEST_NUMBERS } from '#dev/testNumbers';
 import { forMembers, forOneself, type AccessRows } from '../../support/access';
 import { addFax } from '../../support/fax/faxes';
 

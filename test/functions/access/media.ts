@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { extensionScope, mediaKey } from '../../../domain/mediaKeys';
+import { extensionScope, mediaKey } from '#domain/mediaKeys';
 import { forAnyone, forMembers, type AccessRows, type Scene } from '../../support/access';
 import { performAs } from '../../support/api';
 import { toneWav, uploadAs } from '../../support/media';

@@ -2,13 +2,13 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { Reference } from '../../../domain/admin/references';
-import type { SetUpItem } from '../../../domain/api/admin/deletion';
-import { companyScope } from '../../../domain/mediaKeys';
-import { PHONE_NUMBERS, UNCLAIMED } from '../../../domain/model/phoneNumber';
-import { USERS } from '../../../domain/model/user';
-import { voicemailBoxesOf } from '../../../domain/model/voicemail';
-import { rulesOfExtension } from '../../../domain/queries/calls';
+import type { Reference } from '#domain/admin/references';
+import type { SetUpItem } from '#domain/api/admin/deletion';
+import { companyScope } from '#domain/mediaKeys';
+import { PHONE_NUMBERS, UNCLAIMED } from '#domain/model/phoneNumber';
+import { USERS } from '#domain/model/user';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { rulesOfExtension } from '#domain/queries/calls';
 import { addForwardingRule, addOffice, queueOf, receptionistWith } from '../../support/admin';
 import { performAs } from '../../support/api';
 import { addDirectNumber, addNumber, type Person } from '../../support/company';

@@ -2,7 +2,7 @@
 
 import '../../support/environment';
 
-import { checkPin, setPin } from '../../../functions/src/voicemail/pins';
+import { checkPin, setPin } from '#functions/src/voicemail/pins';
 import { addOffice } from '../../support/admin';
 import { addEmployee, addPerson } from '../../support/company';
 import { addSharedBox, boxOf } from '../../support/voicemail';

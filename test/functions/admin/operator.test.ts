@@ -1,9 +1,9 @@
 // ─── Functions test: the operator's command ──────────────────────────────────
 
-import { COMPANIES } from '../../../domain/model/company';
-import { NUMBER_REQUESTS, numberRequestId } from '../../../domain/model/numberRequest';
-import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
-import { USERS } from '../../../domain/model/user';
+import { COMPANIES } from '#domain/model/company';
+import { NUMBER_REQUESTS, numberRequestId } from '#domain/model/numberRequest';
+import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
+import { USERS } from '#domain/model/user';
 import {
   addOffice,
   createCompanyAs,

@@ -4,13 +4,13 @@ import '../../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { extensionsOf } from '../../../domain/model/extension';
-import { USERS } from '../../../domain/model/user';
-import { voicemailBoxesOf, voicemailsOf } from '../../../domain/model/voicemail';
-import { rulesOfExtension } from '../../../domain/queries/calls';
-import { findAccounts } from '../../../functions/src/calls/sipAccounts';
-import { devicesOf } from '../../../functions/src/push/registrations';
-import { checkPin, setPin } from '../../../functions/src/voicemail/pins';
+import { extensionsOf } from '#domain/model/extension';
+import { USERS } from '#domain/model/user';
+import { voicemailBoxesOf, voicemailsOf } from '#domain/model/voicemail';
+import { rulesOfExtension } from '#domain/queries/calls';
+import { findAccounts } from '#functions/src/calls/sipAccounts';
+import { devicesOf } from '#functions/src/push/registrations';
+import { checkPin, setPin } from '#functions/src/voicemail/pins';
 import { addForwardingRule, addOffice, someEmail, userWithEmail } from '../../support/admin';
 import { idTokenOf, performAs } from '../../support/api';
 import { addTeam, inboxEntry } from '../../support/chat';

@@ -2,9 +2,9 @@
 
 import '../../support/environment';
 
-import type { ImportRow } from '../../../domain/admin/importPlan';
-import { peopleByName } from '../../../domain/queries/admin';
-import { importPeople } from '../../../functions/src/admin/peopleImport';
+import type { ImportRow } from '#domain/admin/importPlan';
+import { peopleByName } from '#domain/queries/admin';
+import { importPeople } from '#functions/src/admin/peopleImport';
 import { addOffice, someEmail } from '../../support/admin';
 import { mailsTo } from '../../support/mail';
 import { duringOutage } from '../../support/outage';

@@ -2,11 +2,11 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { companyScope, extensionScope } from '../../../domain/mediaKeys';
-import { receptionistsOf } from '../../../domain/model/callHandling';
-import { COMPANIES } from '../../../domain/model/company';
-import { PHONE_NUMBERS } from '../../../domain/model/phoneNumber';
-import { sharedBoxesByName } from '../../../domain/queries/admin';
+import { companyScope, extensionScope } from '#domain/mediaKeys';
+import { receptionistsOf } from '#domain/model/callHandling';
+import { COMPANIES } from '#domain/model/company';
+import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
+import { sharedBoxesByName } from '#domain/queries/admin';
 import { addOffice, queueOf, receptionistWith } from '../../support/admin';
 import { addNumber } from '../../support/company';
 import { addToneClip, downloadAs } from '../../support/media';

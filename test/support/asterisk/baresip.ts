@@ -3,8 +3,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { LOOPBACK, PORTS } from '../../../dev/addresses';
-import { startProgram } from '../../../dev/stack/program';
+import { LOOPBACK, PORTS } from '#dev/addresses';
+import { startProgram } from '#dev/stack/program';
 import { STACK_FOLDER } from '../folders';
 import { toneWav } from '../media';
 import type { SipLogin } from '../telephony/digest';

@@ -13,8 +13,8 @@ import {
 import { machine, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { LOOPBACK, PORTS } from '../../../dev/addresses';
-import { fromRoot } from '../../../scripts/paths';
+import { LOOPBACK, PORTS } from '#dev/addresses';
+import { fromRoot } from '#scripts/paths';
 
 /** Calls from here count as the carrier's too, so that a crowd can call beside the scripted trunk. */
 export const SECOND_TRUNK_PORT = 5090;

@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 
-import { functionUrl, LOOPBACK, PORTS } from '../../../dev/addresses';
-import type { Stop } from '../../../dev/stack/context';
+import { functionUrl, LOOPBACK, PORTS } from '#dev/addresses';
+import type { Stop } from '#dev/stack/context';
 
 /** It hangs up on every connection except between `start` and its stop. */
 export async function openFunctionsLink() {

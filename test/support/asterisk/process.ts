@@ -4,8 +4,8 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { openSync } from 'node:fs';
 
-import { SetupProblem, type Stop } from '../../../dev/stack/context';
-import { requireProgram } from '../../../dev/stack/prerequisites';
+import { SetupProblem, type Stop } from '#dev/stack/context';
+import { requireProgram } from '#dev/stack/prerequisites';
 import { eventually } from '../eventually';
 
 const BOOT_MS = 90_000;

@@ -5,12 +5,12 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
-import { LOOPBACK } from '../../../dev/addresses';
-import { start as startMail } from '../../../dev/servers/mail/start';
-import { start as startMedia } from '../../../dev/servers/media/start';
-import { start as startPush } from '../../../dev/servers/push/start';
-import type { StartPart, Stop } from '../../../dev/stack/context';
-import { serve } from '../../../dev/stack/httpServer';
+import { LOOPBACK } from '#dev/addresses';
+import { start as startMail } from '#dev/servers/mail/start';
+import { start as startMedia } from '#dev/servers/media/start';
+import { start as startPush } from '#dev/servers/push/start';
+import type { StartPart, Stop } from '#dev/stack/context';
+import { serve } from '#dev/stack/httpServer';
 import { eventually } from '../eventually';
 import { writeConfiguration } from './configuration';
 import { FAULTS_ADDRESS_FILE, SERVICES, type Service } from './faults';

@@ -4,11 +4,11 @@ import '../environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { putFax } from '../../../dev/seed/faxBuilder';
-import { faxUploadKey } from '../../../domain/fax/keys';
-import { isUnderWay } from '../../../domain/fax/outcome';
-import { faxesOf, type Fax } from '../../../domain/model/fax';
-import { faxesOfExtension } from '../../../domain/queries/fax';
+import { putFax } from '#dev/seed/faxBuilder';
+import { faxUploadKey } from '#domain/fax/keys';
+import { isUnderWay } from '#domain/fax/outcome';
+import { faxesOf, type Fax } from '#domain/model/fax';
+import { faxesOfExtension } from '#domain/queries/fax';
 import { performAs } from '../api';
 import { addCompany, addDirectNumber, addEmployee, addNumber, type Employee } from '../company';
 import { eventually } from '../eventually';

@@ -5,12 +5,12 @@ import { writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 
-import { LOOPBACK, PORTS } from '../../../dev/addresses';
-import type { SentText } from '../../../dev/servers/sms/start';
-import type { StackContext, StartPart, Stop } from '../../../dev/stack/context';
-import { openJournal } from '../../../dev/stack/journal';
-import { requireProgram } from '../../../dev/stack/prerequisites';
-import { startProgram } from '../../../dev/stack/program';
+import { LOOPBACK, PORTS } from '#dev/addresses';
+import type { SentText } from '#dev/servers/sms/start';
+import type { StackContext, StartPart, Stop } from '#dev/stack/context';
+import { openJournal } from '#dev/stack/journal';
+import { requireProgram } from '#dev/stack/prerequisites';
+import { startProgram } from '#dev/stack/program';
 import { eventually } from '../eventually';
 
 const ADMIN_PORT = 13000;

@@ -5,10 +5,10 @@ import { join } from 'node:path';
 
 import { AwsClient } from 'aws4fetch';
 
-import { LOOPBACK, PORTS } from '../../../dev/addresses';
-import type { StartPart } from '../../../dev/stack/context';
-import { requireProgram } from '../../../dev/stack/prerequisites';
-import { startProgram } from '../../../dev/stack/program';
+import { LOOPBACK, PORTS } from '#dev/addresses';
+import type { StartPart } from '#dev/stack/context';
+import { requireProgram } from '#dev/stack/prerequisites';
+import { startProgram } from '#dev/stack/program';
 import { eventually } from '../eventually';
 
 const OPTIONS = {

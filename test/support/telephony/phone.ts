@@ -2,7 +2,7 @@
 
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { LOOPBACK, PORTS } from '../../../dev/addresses';
+import { LOOPBACK, PORTS } from '#dev/addresses';
 import type { SipLogin } from './digest';
 import { IncomingCall } from './incomingCall';
 import { waitUntil } from './listener';

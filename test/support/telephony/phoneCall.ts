@@ -1,6 +1,6 @@
 // ─── Telephony: what a scripted phone can do in any call ─────────────────────
 
-import { LOOPBACK } from '../../../dev/addresses';
+import { LOOPBACK } from '#dev/addresses';
 import { Listener, waitUntil } from './listener';
 import { openRtpStream, type Direction, type RtpStream } from './rtpStream';
 import type { SipMessage } from './sipMessage';

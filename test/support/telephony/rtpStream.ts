@@ -7,7 +7,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { mulaw } from 'alawmulaw';
 
-import { LOOPBACK } from '../../../dev/addresses';
+import { LOOPBACK } from '#dev/addresses';
 import { SAMPLE_RATE, toneSamples } from './tones';
 
 const FRAME_MS = 20;

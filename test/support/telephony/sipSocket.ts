@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 
-import { LOOPBACK, PORTS } from '../../../dev/addresses';
+import { LOOPBACK, PORTS } from '#dev/addresses';
 import { answerChallenge, type SipLogin } from './digest';
 import { formatMessage, parseMessage, type SipHeaders, type SipMessage } from './sipMessage';
 

@@ -1,6 +1,6 @@
 // ─── Outside phone: the app's palettes as CSS variables ──────────────────────
 
-import { DAY, FILLS, MIDNIGHT, NAVY, type Palette } from '../../../../src/theme/palettes';
+import { DAY, FILLS, MIDNIGHT, NAVY, type Palette } from '#src/theme/palettes';
 import { element } from './dom';
 
 function paint(target: HTMLElement, { bevel, ...colours }: Palette): void {

@@ -1,7 +1,7 @@
 // ─── Outside phone: numbers as typed and shown, in the sample company's country ───
 
-import { readDialString } from '../../../../domain/dialling';
-import { displayNumber } from '../../../../domain/phoneDisplay';
+import { readDialString } from '#domain/dialling';
+import { displayNumber } from '#domain/phoneDisplay';
 
 const COUNTRY = 'GB';
 

@@ -2,7 +2,7 @@
 
 import { readFile } from 'node:fs/promises';
 
-import type { MusicClass, Sound } from '../../../../domain/switchContract/steps';
+import type { MusicClass, Sound } from '#domain/switchContract/steps';
 import { logFault } from '../faults';
 import { download } from '../http';
 import { soundOfPrompt } from '../prompts/voice';

@@ -2,7 +2,7 @@
 
 import { URI } from 'sip.js';
 
-import { TRUNK } from '../../../../domain/switchContract/events';
+import { TRUNK } from '#domain/switchContract/events';
 import { localUrl, LOOPBACK, PORTS } from '../../../addresses';
 import { COMPANY_NUMBERS } from '../../../testNumbers';
 import type { Exchange } from '../exchange';

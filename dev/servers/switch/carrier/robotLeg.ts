@@ -1,6 +1,6 @@
 // ─── Pretend carrier: an outside party played by a script ────────────────────
 
-import { TRUNK } from '../../../../domain/switchContract/events';
+import { TRUNK } from '#domain/switchContract/events';
 import type { AudioSource, Samples } from '../audio/frames';
 import { Leg } from '../legs/leg';
 import { wait } from '../steps/waiting';

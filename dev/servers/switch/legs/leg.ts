@@ -2,8 +2,8 @@
 
 import { EventEmitter, setMaxListeners } from 'node:events';
 
-import type { EventOf } from '../../../../domain/switchContract/events';
-import type { MusicClass } from '../../../../domain/switchContract/steps';
+import type { EventOf } from '#domain/switchContract/events';
+import type { MusicClass } from '#domain/switchContract/steps';
 import { SILENCE, type AudioSource, type Samples } from '../audio/frames';
 import { logFault } from '../faults';
 import type { VideoLines } from '../media/videoLines';

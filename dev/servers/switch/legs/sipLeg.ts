@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Core } from 'sip.js';
 
-import { TRUNK } from '../../../../domain/switchContract/events';
+import { TRUNK } from '#domain/switchContract/events';
 import type { Samples } from '../audio/frames';
 import { JitterBuffer } from '../audio/jitterBuffer';
 import type { Media } from '../media/media';

@@ -2,9 +2,9 @@
 
 import type { Core } from 'sip.js';
 
-import { accountOfEndpoint } from '../../../../domain/switchContract/endpoints';
-import { TRUNK } from '../../../../domain/switchContract/events';
-import { INTENT_HEADER } from '../../../../domain/switchContract/sipHeaders';
+import { accountOfEndpoint } from '#domain/switchContract/endpoints';
+import { TRUNK } from '#domain/switchContract/events';
+import { INTENT_HEADER } from '#domain/switchContract/sipHeaders';
 import { admit } from '../admission';
 import type { Exchange } from '../exchange';
 import { IncomingLeg } from '../legs/incomingLeg';

@@ -1,6 +1,6 @@
 // ─── Stand-in switch: the steps that play to a caller and take their keys ────
 
-import type { MusicClass, Sound } from '../../../../domain/switchContract/steps';
+import type { MusicClass, Sound } from '#domain/switchContract/steps';
 import { looped, playedOnce, secondsOf, type Samples } from '../audio/frames';
 import { DONE, type StepOf, type StepResult, type Turn } from './turn';
 import { wait, waitFor } from './waiting';

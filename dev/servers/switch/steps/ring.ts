@@ -1,6 +1,6 @@
 // ─── Stand-in switch: the ring step ──────────────────────────────────────────
 
-import type { RingStep } from '../../../../domain/switchContract/steps';
+import type { RingStep } from '#domain/switchContract/steps';
 import { looped } from '../audio/frames';
 import { RINGBACK } from '../audio/tones';
 import { logFault } from '../faults';

@@ -1,8 +1,8 @@
 // ─── Stand-in switch: several phones ringing until one takes the call ────────
 
-import { TRUNK } from '../../../../domain/switchContract/events';
-import { CALL_HEADER } from '../../../../domain/switchContract/sipHeaders';
-import type { RingStep, Sound } from '../../../../domain/switchContract/steps';
+import { TRUNK } from '#domain/switchContract/events';
+import { CALL_HEADER } from '#domain/switchContract/sipHeaders';
+import type { RingStep, Sound } from '#domain/switchContract/steps';
 import { admit } from '../admission';
 import { dialOut } from '../carrier/dialOut';
 import { CAUSE } from '../legs/causes';

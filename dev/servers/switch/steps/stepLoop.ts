@@ -1,6 +1,6 @@
 // ─── Stand-in switch: a leg asks the server what to do, does it, and asks again ───
 
-import type { Action } from '../../../../domain/switchContract/steps';
+import type { Action } from '#domain/switchContract/steps';
 import type { Exchange } from '../exchange';
 import type { Leg } from '../legs/leg';
 import type { Question } from '../serverLink';

@@ -1,7 +1,7 @@
 // ─── Stand-in switch: what a step is given, and what it reports ──────────────
 
-import type { EventOf } from '../../../../domain/switchContract/events';
-import type { Action } from '../../../../domain/switchContract/steps';
+import type { EventOf } from '#domain/switchContract/events';
+import type { Action } from '#domain/switchContract/steps';
 import type { Exchange } from '../exchange';
 import type { Leg } from '../legs/leg';
 

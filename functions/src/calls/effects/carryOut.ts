@@ -1,6 +1,6 @@
 // ─── Call effects: doing each kind ───────────────────────────────────────────
 
-import type { Effect } from '../../../../domain/callFlow/effects';
+import type { Effect } from '#domain/callFlow/effects';
 import { sendAlert, sendWakeUp } from '../../push/send';
 import { withTrueLengths } from '../../switch/recordings';
 import { switchControl } from '../../switch/switchControl';

@@ -2,10 +2,10 @@
 
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 
-import type { Effect } from '../../../../domain/callFlow/effects';
-import { findLeg, isLive } from '../../../../domain/callFlow/legs';
-import { OWED_EFFECTS, type OwedEffect } from '../../../../domain/model/callState';
-import { effectsByLastTry } from '../../../../domain/queries/calls';
+import type { Effect } from '#domain/callFlow/effects';
+import { findLeg, isLive } from '#domain/callFlow/legs';
+import { OWED_EFFECTS, type OwedEffect } from '#domain/model/callState';
+import { effectsByLastTry } from '#domain/queries/calls';
 import { findRows, refTo } from '../../core/database';
 import { logFailure } from '../../core/log';
 import { findCall } from '../store/storedCalls';

@@ -5,20 +5,20 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 
-import type { Advance } from '../../../../domain/callFlow/advance';
-import { recordsOf, type CallRecords } from '../../../../domain/callFlow/records/records';
-import type { Call } from '../../../../domain/callFlow/state';
-import type { Collection, Identified } from '../../../../domain/collection';
-import { USAGE } from '../../../../domain/destinationPolicy';
-import { activeCallsOf, callLogsOf } from '../../../../domain/model/call';
+import type { Advance } from '#domain/callFlow/advance';
+import { recordsOf, type CallRecords } from '#domain/callFlow/records/records';
+import type { Call } from '#domain/callFlow/state';
+import type { Collection, Identified } from '#domain/collection';
+import { USAGE } from '#domain/destinationPolicy';
+import { activeCallsOf, callLogsOf } from '#domain/model/call';
 import {
   CALLS,
   OWED_EFFECTS,
   queueTicketsOf,
   queueTurnsOf,
   type OwedEffect,
-} from '../../../../domain/model/callState';
-import { extensionsOf } from '../../../../domain/model/extension';
+} from '#domain/model/callState';
+import { extensionsOf } from '#domain/model/extension';
 import { database, refTo } from '../../core/database';
 import { pathTo, type DocumentReader } from './documentReader';
 

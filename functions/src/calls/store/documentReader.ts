@@ -2,8 +2,8 @@
 
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import type { Setup } from '../../../../domain/callFlow/flow';
-import type { Collection, Query } from '../../../../domain/collection';
+import type { Setup } from '#domain/callFlow/flow';
+import type { Collection, Query } from '#domain/collection';
 import { redeemAccessCode } from '../../callControl/accessCodes';
 import { database, findRows, rowOf } from '../../core/database';
 import { urlForSwitch } from '../../media/objectStore';

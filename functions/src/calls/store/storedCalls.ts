@@ -1,7 +1,7 @@
 // ─── Call store: reading a call's state ──────────────────────────────────────
 
-import type { Call } from '../../../../domain/callFlow/state';
-import { CALLS, type StoredCall } from '../../../../domain/model/callState';
+import type { Call } from '#domain/callFlow/state';
+import { CALLS, type StoredCall } from '#domain/model/callState';
 import { findRow } from '../../core/database';
 
 export function callIn({ state }: Pick<StoredCall, 'state'>): Call {

@@ -4,9 +4,9 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { GrpcStatus } from 'firebase-admin/firestore';
 
-import type { Advance } from '../../../../domain/callFlow/advance';
-import { newCall, type Call } from '../../../../domain/callFlow/state';
-import { CALLS, type OwedEffect } from '../../../../domain/model/callState';
+import type { Advance } from '#domain/callFlow/advance';
+import { newCall, type Call } from '#domain/callFlow/state';
+import { CALLS, type OwedEffect } from '#domain/model/callState';
 import { rowOf } from '../../core/database';
 import { commitAdvance } from './callWrites';
 import { DocumentReader, pathTo } from './documentReader';

@@ -1,6 +1,6 @@
 // ─── Fax conversion: attachments and a cover into one fax ────────────────────
 
-import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '../../../../domain/fax/limits';
+import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '#domain/fax/limits';
 import { coverPdf, type Cover } from './coverPage';
 import type { Size } from './paper';
 import { pdfSheets } from './pdfSheets';

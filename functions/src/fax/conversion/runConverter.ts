@@ -6,7 +6,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { Refusal } from '../../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import type { ConversionOrder, ConvertedFax } from './convert';
 import type { ConverterNews } from './converterProcess';
 import { flawMessage } from './unusableFile';

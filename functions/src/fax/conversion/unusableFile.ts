@@ -1,6 +1,6 @@
 // ─── Fax conversion: why a file cannot be faxed ──────────────────────────────
 
-import { tooManyPagesMessage, wrongTypeMessage } from '../../../../domain/fax/limits';
+import { tooManyPagesMessage, wrongTypeMessage } from '#domain/fax/limits';
 
 const MESSAGES = {
   wrongType: wrongTypeMessage,

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 
 import JSZip from 'jszip';
 
-import { MEGABYTE } from '../../../../domain/mediaKeys';
+import { MEGABYTE } from '#domain/mediaKeys';
 import { programPath } from './programs';
 import { typeset } from './typesetter';
 import { UnusableFile } from './unusableFile';

@@ -3,8 +3,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import type { NumberInput } from '../../../../domain/api/admin/numbers';
-import { displayNumber } from '../../../../domain/phoneDisplay';
+import type { NumberInput } from '#domain/api/admin/numbers';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../../context/AccountContext';
 import { ChoiceField } from '../../form/ChoiceField';
 import { ExtensionField } from '../../form/ExtensionField';

@@ -2,9 +2,9 @@
 
 import type { ReactNode } from 'react';
 
-import { NUMBER_TYPE_NAMES, routeText } from '../../../../domain/admin/routeText';
-import { TARGET_OF_ROUTE, type PhoneNumber } from '../../../../domain/model/phoneNumber';
-import { displayNumber } from '../../../../domain/phoneDisplay';
+import { NUMBER_TYPE_NAMES, routeText } from '#domain/admin/routeText';
+import { TARGET_OF_ROUTE, type PhoneNumber } from '#domain/model/phoneNumber';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useDestinationName } from '../../../hooks/admin/usePlaces';
 import { LinkRow } from '../../ui/LinkRow';
 import { ROUTE_CHOICES } from './routeChoices';

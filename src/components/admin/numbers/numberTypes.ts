@@ -1,7 +1,7 @@
 // ─── Admin: the types of number, explained ───────────────────────────────────
 
-import { NUMBER_TYPE_NAMES } from '../../../../domain/admin/routeText';
-import { NUMBER_TYPES, type NumberType } from '../../../../domain/model/phoneNumber';
+import { NUMBER_TYPE_NAMES } from '#domain/admin/routeText';
+import { NUMBER_TYPES, type NumberType } from '#domain/model/phoneNumber';
 import type { Segment } from '../../ui/Segments';
 
 export const NUMBER_TYPE_CHOICES: Segment<NumberType>[] = NUMBER_TYPES.map((value) => ({

@@ -1,6 +1,6 @@
 // ─── Admin: where a number can go, explained ─────────────────────────────────
 
-import type { NumberRoute } from '../../../../domain/model/phoneNumber';
+import type { NumberRoute } from '#domain/model/phoneNumber';
 import type { Choice } from '../../ui/ChoiceSheet';
 import { SUBJECT_ICONS } from '../subjectIcons';
 

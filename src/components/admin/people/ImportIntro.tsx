@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_IMPORT_ROWS } from '../../../../domain/admin/importPlan';
+import { MAX_IMPORT_ROWS } from '#domain/admin/importPlan';
 import { MOST_SCALE } from '../../../theme/typography';
 import { countText } from '../../../utils/countText';
 import { Scroller } from '../../page/Scroller';

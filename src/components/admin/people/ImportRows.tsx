@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { BadRow, ImportRow, ReadyRow } from '../../../../domain/admin/importPlan';
+import type { BadRow, ImportRow, ReadyRow } from '#domain/admin/importPlan';
 import { fixedList } from '../../../hooks/admin/fixedList';
 import { LiveList } from '../../list/LiveList';
 import type { BlankProps } from '../../ui/Blank';

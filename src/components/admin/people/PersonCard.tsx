@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { User } from '../../../../domain/model/user';
+import type { User } from '#domain/model/user';
 import { useAction } from '../../../hooks/data/useAction';
 import { perform } from '../../../services/server';
 import { showDone } from '../../../stores/toastStore';

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { invitationInput } from '../../../../domain/api/admin/people';
-import type { Role } from '../../../../domain/model/user';
-import { extensionNumberField } from '../../../../domain/schemas/fields';
+import { invitationInput } from '#domain/api/admin/people';
+import type { Role } from '#domain/model/user';
+import { extensionNumberField } from '#domain/schemas/fields';
 import { useSuggestedExtension } from '../../../hooks/admin/useSuggestedExtension';
 import { PillsField } from '../../form/ChoiceField';
 import { EmailField, TextField } from '../../form/TextField';

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { User } from '../../../../domain/model/user';
+import type { User } from '#domain/model/user';
 import { useExtension } from '../../../hooks/directory/useExtension';
 import { LinkRow } from '../../ui/LinkRow';
 import { Monogram } from '../../ui/Monogram';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { Destination } from '../../../../domain/model/callHandling';
+import type { Destination } from '#domain/model/callHandling';
 import { useDestinationName } from '../../../hooks/admin/usePlaces';
 import { SPACE } from '../../../theme/metrics';
 import { useIsWide } from '../../../theme/useIsWide';

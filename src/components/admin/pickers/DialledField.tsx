@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { displayNumber } from '../../../../domain/phoneDisplay';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../../context/AccountContext';
 import { DirectoryPicker } from '../../directory/DirectorySheet';
 import type { Binding } from '../../form/Labelled';

@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { greetingsOf } from '../../../../domain/model/audio';
+import { greetingsOf } from '#domain/model/audio';
 import { useAccount } from '../../../context/AccountContext';
 import { useCompanyGreetings } from '../../../hooks/admin/useSetUpLists';
 import { useLiveDocument } from '../../../hooks/data/useLiveDocument';

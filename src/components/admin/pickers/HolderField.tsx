@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { USERS } from '../../../../domain/model/user';
+import { USERS } from '#domain/model/user';
 import { usePeople } from '../../../hooks/admin/usePeople';
 import { useLiveDocument } from '../../../hooks/data/useLiveDocument';
 import type { Binding } from '../../form/Labelled';

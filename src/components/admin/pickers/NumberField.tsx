@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { NUMBER_TYPE_NAMES } from '../../../../domain/admin/routeText';
-import { displayNumber } from '../../../../domain/phoneDisplay';
+import { NUMBER_TYPE_NAMES } from '#domain/admin/routeText';
+import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../../context/AccountContext';
 import { useCompanyNumbers } from '../../../hooks/admin/useSetUpLists';
 import type { Binding } from '../../form/Labelled';

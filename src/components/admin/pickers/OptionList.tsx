@@ -2,8 +2,8 @@
 
 import { useState, type ReactNode } from 'react';
 
-import type { Identified } from '../../../../domain/collection';
-import { matchesSearch } from '../../../../domain/search';
+import type { Identified } from '#domain/collection';
+import { matchesSearch } from '#domain/search';
 import type { LiveRows } from '../../../hooks/data/useLiveList';
 import { LiveList } from '../../list/LiveList';
 import { SearchBox } from '../../list/SearchBox';

@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { DESTINATION_KINDS } from '../../../../domain/admin/destinationKinds';
+import { DESTINATION_KINDS } from '#domain/admin/destinationKinds';
 import { useDestinationName, usePlaces, type PlaceKind } from '../../../hooks/admin/usePlaces';
 import type { AdminDoor } from '../../../navigation/routes/admin';
 import type { Binding } from '../../form/Labelled';

@@ -3,7 +3,7 @@
 import { getAllCountries } from 'countries-and-timezones';
 import { isSupportedCountry } from 'libphonenumber-js';
 
-import { zoneCity } from '../../../../domain/admin/timeZone';
+import { zoneCity } from '#domain/admin/timeZone';
 import type { Option } from './OptionList';
 
 const WORLD = Object.values(getAllCountries()).sort((a, b) => a.name.localeCompare(b.name));

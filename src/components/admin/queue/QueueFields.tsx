@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import type { QueueInput } from '../../../../domain/api/admin/callHandling';
+import type { QueueInput } from '#domain/api/admin/callHandling';
 import { countText } from '../../../utils/countText';
 import { ChoiceField, PillsField } from '../../form/ChoiceField';
 import { ExtensionsField } from '../../form/ExtensionField';

@@ -2,8 +2,8 @@
 
 import { z } from 'zod';
 
-import { queueFields, type QueueInput } from '../../../../domain/api/admin/callHandling';
-import { typedNumber } from '../../../../domain/typedNumber';
+import { queueFields, type QueueInput } from '#domain/api/admin/callHandling';
+import { typedNumber } from '#domain/typedNumber';
 
 export type TypedQueue = Omit<QueueInput, 'overflowE164'> & { overflowE164: string };
 

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
-import { MAX_HOLIDAYS } from '../../../../domain/model/callHandling';
+import { MAX_HOLIDAYS } from '#domain/model/callHandling';
 import { Labelled } from '../../form/Labelled';
 import { MomentInput } from '../../form/MomentInput';
 import { Button } from '../../ui/Button';

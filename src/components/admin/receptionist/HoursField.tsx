@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { MAX_OPENING_PERIODS } from '../../../../domain/model/callHandling';
-import type { Schedule } from '../../../../domain/schemas/fields';
+import { MAX_OPENING_PERIODS } from '#domain/model/callHandling';
+import type { Schedule } from '#domain/schemas/fields';
 import { ScheduleField } from '../../form/ScheduleField';
 import { Button } from '../../ui/Button';
 import { Pane } from '../../ui/Pane';

@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { MenuChoice } from '../../../../domain/model/callHandling';
+import type { MenuChoice } from '#domain/model/callHandling';
 import { useDestinationName } from '../../../hooks/admin/usePlaces';
 import { Button } from '../../ui/Button';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';

@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { zoneCity } from '../../../../domain/admin/timeZone';
-import { isEverClosed } from '../../../../domain/model/callHandling';
+import { zoneCity } from '#domain/admin/timeZone';
+import { isEverClosed } from '#domain/model/callHandling';
 import { useAccount } from '../../../context/AccountContext';
 import { SwitchField } from '../../form/SwitchField';
 import { TextField } from '../../form/TextField';

@@ -2,7 +2,7 @@
 
 import type { Control } from 'react-hook-form';
 
-import type { ReceptionistInput } from '../../../../domain/api/admin/callHandling';
+import type { ReceptionistInput } from '#domain/api/admin/callHandling';
 
 export type ReceptionistControl = Control<ReceptionistInput, unknown, ReceptionistInput>;
 

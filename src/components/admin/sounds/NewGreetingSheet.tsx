@@ -3,8 +3,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 
-import { companyScope } from '../../../../domain/mediaKeys';
-import type { Greeting } from '../../../../domain/model/audio';
+import { companyScope } from '#domain/mediaKeys';
+import type { Greeting } from '#domain/model/audio';
 import { useAccount } from '../../../context/AccountContext';
 import { perform } from '../../../services/server';
 import { ClipSheet } from '../../audio/ClipSheet';

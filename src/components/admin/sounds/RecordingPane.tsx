@@ -2,8 +2,8 @@
 
 import { useState, type ReactNode } from 'react';
 
-import { companyScope } from '../../../../domain/mediaKeys';
-import type { Clip } from '../../../../domain/model/audio';
+import { companyScope } from '#domain/mediaKeys';
+import type { Clip } from '#domain/model/audio';
 import { useAccount } from '../../../context/AccountContext';
 import { ClipPlayer } from '../../audio/ClipPlayer';
 import { ClipSheet } from '../../audio/ClipSheet';

@@ -1,6 +1,6 @@
 // ─── Admin: a greeting's second line ─────────────────────────────────────────
 
-import type { Greeting } from '../../../../domain/model/audio';
+import type { Greeting } from '#domain/model/audio';
 import { durationText } from '../../../utils/timeText';
 
 const MADE_FOR: Record<Greeting['kind'], string> = {

@@ -8,8 +8,8 @@ import {
   mentionBeingTyped,
   type MentionOption,
   type TypedMention,
-} from '../../../../domain/chat/mentionTyping';
-import { MAX_MESSAGE_LENGTH, MAX_SHARED_FILES } from '../../../../domain/model/chat';
+} from '#domain/chat/mentionTyping';
+import { MAX_MESSAGE_LENGTH, MAX_SHARED_FILES } from '#domain/model/chat';
 import { useChat } from '../../../context/ChatContext';
 import { changeDraft, draftIn, typeIntoDraft } from '../../../services/chat/drafts';
 import { sendDraft } from '../../../services/chat/messaging';

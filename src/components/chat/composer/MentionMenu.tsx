@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import type { MentionOption, TypedMention } from '../../../../domain/chat/mentionTyping';
-import type { Mention } from '../../../../domain/model/chat';
+import type { MentionOption, TypedMention } from '#domain/chat/mentionTyping';
+import type { Mention } from '#domain/model/chat';
 import { useChat } from '../../../context/ChatContext';
 import { useMentionOptions } from '../../../hooks/chat/useMentionOptions';
 import { CORNER, SPACE } from '../../../theme/metrics';

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { admitFiles } from '../../../../domain/chat/sharedFiles';
+import { admitFiles } from '#domain/chat/sharedFiles';
 import { discardFiles, type LocalFile } from '../../../services/media/localFiles';
 import {
   captureWithCamera,

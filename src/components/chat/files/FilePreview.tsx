@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { kindOfFile } from '../../../../domain/chat/sharedFiles';
-import type { SharedFile } from '../../../../domain/model/chat';
+import { kindOfFile } from '#domain/chat/sharedFiles';
+import type { SharedFile } from '#domain/model/chat';
 import { useAction } from '../../../hooks/data/useAction';
 import type { ShownFile } from '../../../services/chat/thread';
 import { shareMedia } from '../../../services/media/shareMedia';

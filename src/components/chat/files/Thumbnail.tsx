@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { kindOfFile } from '../../../../domain/chat/sharedFiles';
+import { kindOfFile } from '#domain/chat/sharedFiles';
 import { useFileUri } from '../../../hooks/chat/useFileUri';
 import type { ShownFile } from '../../../services/chat/thread';
 import { CORNER } from '../../../theme/metrics';

@@ -5,7 +5,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { firstNameOf, memberName } from '../../../../domain/chat/conversations';
+import { firstNameOf, memberName } from '#domain/chat/conversations';
 import { useChat } from '../../../context/ChatContext';
 import { useReaders } from '../../../hooks/chat/useReaders';
 import { useBackButton } from '../../../hooks/overlays/useBackButton';

@@ -3,7 +3,7 @@
 import { memo, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
-import { memberName } from '../../../../domain/chat/conversations';
+import { memberName } from '#domain/chat/conversations';
 import { useChat } from '../../../context/ChatContext';
 import { takeBack } from '../../../services/chat/messaging';
 import { idOfFile, type ThreadRow } from '../../../services/chat/thread';

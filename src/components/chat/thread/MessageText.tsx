@@ -4,9 +4,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { Linking, StyleSheet, Text } from 'react-native';
 
-import { directChatId } from '../../../../domain/chat/conversations';
-import { textParts, type TextTarget } from '../../../../domain/chat/textParts';
-import type { Mention } from '../../../../domain/model/chat';
+import { directChatId } from '#domain/chat/conversations';
+import { textParts, type TextTarget } from '#domain/chat/textParts';
+import type { Mention } from '#domain/model/chat';
 import { useAccount } from '../../../context/AccountContext';
 import { useChat } from '../../../context/ChatContext';
 import { placeCall } from '../../../services/calling/placeCall';

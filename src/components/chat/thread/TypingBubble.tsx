@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
-import { firstNameOf, memberName } from '../../../../domain/chat/conversations';
+import { firstNameOf, memberName } from '#domain/chat/conversations';
 import { useChat } from '../../../context/ChatContext';
 import { CORNER, SPACE } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/usePalette';

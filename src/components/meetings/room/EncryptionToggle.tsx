@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { Meeting } from '../../../../domain/model/meeting';
+import type { Meeting } from '#domain/model/meeting';
 import { useAction } from '../../../hooks/data/useAction';
 import { encryptMeeting } from '../../../services/meetings/hostActions';
 import { SwitchRow } from '../../ui/SwitchRow';

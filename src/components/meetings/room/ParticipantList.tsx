@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { Attendee, Way } from '../../../../domain/model/meeting';
+import type { Attendee, Way } from '#domain/model/meeting';
 import { useAction } from '../../../hooks/data/useAction';
 import { useAttendees } from '../../../hooks/meetings/useAttendees';
 import { removeAttendee } from '../../../services/meetings/hostActions';

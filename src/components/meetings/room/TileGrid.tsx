@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { gridFor } from '../../../../domain/meetings/grid';
+import { gridFor } from '#domain/meetings/grid';
 import { useAccount } from '../../../context/AccountContext';
 import type { Visit } from '../../../stores/meetingStore';
 import { SPACE } from '../../../theme/metrics';

@@ -1,7 +1,7 @@
 // ─── Meeting room: what each tile shows ──────────────────────────────────────
 
-import { activeSpeaker, switchMayMute } from '../../../../domain/meetings/room';
-import type { Attendee } from '../../../../domain/model/meeting';
+import { activeSpeaker, switchMayMute } from '#domain/meetings/room';
+import type { Attendee } from '#domain/model/meeting';
 import { isHeard } from '../../../services/meetings/soundFeed';
 import type { Visit } from '../../../stores/meetingStore';
 

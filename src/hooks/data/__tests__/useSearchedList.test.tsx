@@ -3,7 +3,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 
-import { searchKeysFor } from '../../../../domain/search';
+import { searchKeysFor } from '#domain/search';
 import { queryClient } from '../../../services/data/queryClient';
 import { useSearchedList } from '../useSearchedList';
 

@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import { sharedBoxInput } from '../../../../domain/api/admin/callHandling';
-import { voicemailBoxesOf, type VoicemailBox } from '../../../../domain/model/voicemail';
+import { sharedBoxInput } from '#domain/api/admin/callHandling';
+import { voicemailBoxesOf, type VoicemailBox } from '#domain/model/voicemail';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { GreetingField } from '../../../components/admin/pickers/GreetingField';
 import { Stored } from '../../../components/admin/Stored';

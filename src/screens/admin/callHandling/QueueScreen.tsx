@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import { queuesOf, type Queue } from '../../../../domain/model/callHandling';
-import { displayNumber } from '../../../../domain/phoneDisplay';
+import { queuesOf, type Queue } from '#domain/model/callHandling';
+import { displayNumber } from '#domain/phoneDisplay';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { QueueFields } from '../../../components/admin/queue/QueueFields';
 import { BLANK_QUEUE, queueForm } from '../../../components/admin/queue/queueForm';

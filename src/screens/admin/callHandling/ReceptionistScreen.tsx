@@ -2,15 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import {
-  receptionistInput,
-  type ReceptionistInput,
-} from '../../../../domain/api/admin/callHandling';
-import {
-  isEverClosed,
-  receptionistsOf,
-  type AutoReceptionist,
-} from '../../../../domain/model/callHandling';
+import { receptionistInput, type ReceptionistInput } from '#domain/api/admin/callHandling';
+import { isEverClosed, receptionistsOf, type AutoReceptionist } from '#domain/model/callHandling';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { ReceptionistFields } from '../../../components/admin/receptionist/ReceptionistFields';
 import { BLANK_RECEPTIONIST } from '../../../components/admin/receptionist/receptionistForm';

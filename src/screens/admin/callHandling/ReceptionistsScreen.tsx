@@ -3,8 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import type { AutoReceptionist } from '../../../../domain/model/callHandling';
-import { displayNumber } from '../../../../domain/phoneDisplay';
+import type { AutoReceptionist } from '#domain/model/callHandling';
+import { displayNumber } from '#domain/phoneDisplay';
 import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';

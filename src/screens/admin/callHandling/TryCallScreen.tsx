@@ -3,7 +3,7 @@
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 
-import { zoneCity } from '../../../../domain/admin/timeZone';
+import { zoneCity } from '#domain/admin/timeZone';
 import { DialledField } from '../../../components/admin/pickers/DialledField';
 import { trialForm } from '../../../components/admin/trialForm';
 import { CallPath } from '../../../components/calls/CallPath';

@@ -3,8 +3,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { zoneCity } from '../../../../domain/admin/timeZone';
-import { companyOperations } from '../../../../domain/api/admin/company';
+import { zoneCity } from '#domain/admin/timeZone';
+import { companyOperations } from '#domain/api/admin/company';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { COUNTRIES, timeZonesSeenFrom } from '../../../components/admin/pickers/geography';
 import { OptionList } from '../../../components/admin/pickers/OptionList';

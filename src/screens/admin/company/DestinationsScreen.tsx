@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { destinationPolicySchema } from '../../../../domain/schemas/company';
+import { destinationPolicySchema } from '#domain/schemas/company';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { CountriesField } from '../../../components/admin/pickers/CountriesField';
 import { SwitchField } from '../../../components/form/SwitchField';

@@ -3,9 +3,9 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { displayNumber } from '../../../../domain/phoneDisplay';
-import { emailField } from '../../../../domain/schemas/fields';
-import { optionalTypedNumber } from '../../../../domain/typedNumber';
+import { displayNumber } from '#domain/phoneDisplay';
+import { emailField } from '#domain/schemas/fields';
+import { optionalTypedNumber } from '#domain/typedNumber';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { EmailField, PhoneField } from '../../../components/form/TextField';
 import { Notice } from '../../../components/ui/Notice';

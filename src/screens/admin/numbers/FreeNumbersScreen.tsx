@@ -3,8 +3,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import type { NumberType } from '../../../../domain/model/phoneNumber';
-import { displayNumber } from '../../../../domain/phoneDisplay';
+import type { NumberType } from '#domain/model/phoneNumber';
+import { displayNumber } from '#domain/phoneDisplay';
 import {
   NUMBER_TYPE_HINTS,
   NUMBER_TYPE_CHOICES,

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { numberInput } from '../../../../domain/api/admin/numbers';
+import { numberInput } from '#domain/api/admin/numbers';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { NumberFields } from '../../../components/admin/numbers/NumberFields';
 import { useAccount } from '../../../context/AccountContext';

@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { numberRequestInput } from '../../../../domain/api/admin/numbers';
-import { NUMBER_TYPES } from '../../../../domain/model/phoneNumber';
+import { numberRequestInput } from '#domain/api/admin/numbers';
+import { NUMBER_TYPES } from '#domain/model/phoneNumber';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import {
   NUMBER_TYPE_HINTS,

@@ -2,9 +2,9 @@
 
 import type { ReactNode } from 'react';
 
-import { NUMBER_TYPE_NAMES } from '../../../../domain/admin/routeText';
-import { numberInput } from '../../../../domain/api/admin/numbers';
-import { PHONE_NUMBERS, type PhoneNumber } from '../../../../domain/model/phoneNumber';
+import { NUMBER_TYPE_NAMES } from '#domain/admin/routeText';
+import { numberInput } from '#domain/api/admin/numbers';
+import { PHONE_NUMBERS, type PhoneNumber } from '#domain/model/phoneNumber';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { NumberFields } from '../../../components/admin/numbers/NumberFields';
 import { Stored } from '../../../components/admin/Stored';

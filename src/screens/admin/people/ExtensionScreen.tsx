@@ -3,9 +3,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { extensionInput } from '../../../../domain/api/admin/people';
-import { extensionsOf, type Extension } from '../../../../domain/model/extension';
-import { voicemailBoxesOf, type VoicemailBox } from '../../../../domain/model/voicemail';
+import { extensionInput } from '#domain/api/admin/people';
+import { extensionsOf, type Extension } from '#domain/model/extension';
+import { voicemailBoxesOf, type VoicemailBox } from '#domain/model/voicemail';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { RulesRow } from '../../../components/admin/people/RulesRow';
 import { HolderField } from '../../../components/admin/pickers/HolderField';

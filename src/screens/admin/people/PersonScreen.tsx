@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import { extensionsOf, type Extension } from '../../../../domain/model/extension';
-import { USERS, type User } from '../../../../domain/model/user';
+import { extensionsOf, type Extension } from '#domain/model/extension';
+import { USERS, type User } from '#domain/model/user';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { PersonCard } from '../../../components/admin/people/PersonCard';
 import { PersonFields, personForm } from '../../../components/admin/people/PersonFields';

@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import { companyGreetingInput } from '../../../../domain/api/admin/sounds';
-import { greetingsOf, type Greeting } from '../../../../domain/model/audio';
+import { companyGreetingInput } from '#domain/api/admin/sounds';
+import { greetingsOf, type Greeting } from '#domain/model/audio';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { RecordingPane } from '../../../components/admin/sounds/RecordingPane';
 import { Stored } from '../../../components/admin/Stored';

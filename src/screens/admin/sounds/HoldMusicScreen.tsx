@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 
-import { companyScope } from '../../../../domain/mediaKeys';
+import { companyScope } from '#domain/mediaKeys';
 import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';

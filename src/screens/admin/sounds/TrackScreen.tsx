@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 
-import { holdMusicInput } from '../../../../domain/api/admin/sounds';
-import { musicOnHoldOf, type MusicOnHold } from '../../../../domain/model/audio';
+import { holdMusicInput } from '#domain/api/admin/sounds';
+import { musicOnHoldOf, type MusicOnHold } from '#domain/model/audio';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { RecordingPane } from '../../../components/admin/sounds/RecordingPane';
 import { Stored } from '../../../components/admin/Stored';

@@ -3,5 +3,5 @@
 import { loopingSound } from './loopingSound.web';
 
 export const setRingback: (on: boolean) => void = loopingSound(
-  require('../../../../assets/sounds/incallmanager_ringback.mp3'),
+  require('#assets/sounds/incallmanager_ringback.mp3'),
 );

@@ -4,8 +4,8 @@ import { BUILT_IN_ROUTES, useAudioRouteStore } from '../../../stores/audioRouteS
 import { loopingSound } from './loopingSound.web';
 import type { SystemCall, SystemCalls } from './systemCall';
 
-const setRingtone = loopingSound(require('../../../../assets/sounds/ringtone.mp3'));
-const setWaitingTone = loopingSound(require('../../../../assets/sounds/call_waiting.mp3'));
+const setRingtone = loopingSound(require('#assets/sounds/ringtone.mp3'));
+const setWaitingTone = loopingSound(require('#assets/sounds/call_waiting.mp3'));
 
 const shown = new Map<string, SystemCall>();
 

@@ -1,7 +1,7 @@
 // ─── Call machine: its state ─────────────────────────────────────────────────
 
-import type { ActiveCall } from '../../../../domain/model/call';
-import type { CallMode } from '../../../../domain/model/user';
+import type { ActiveCall } from '#domain/model/call';
+import type { CallMode } from '#domain/model/user';
 
 export const MAX_LIVE_CALLS = 2;
 

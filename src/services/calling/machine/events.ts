@@ -1,6 +1,6 @@
 // ─── Call machine: what happens to it, and what it asks for ──────────────────
 
-import type { ActiveCall } from '../../../../domain/model/call';
+import type { ActiveCall } from '#domain/model/call';
 import type { Call, Ending, LineStatus, LinkQuality, Party } from './call';
 
 export interface Arrival extends Party {

@@ -1,6 +1,6 @@
 // ─── Call machine: following the server's ActiveCall rows ────────────────────
 
-import type { ActiveCall } from '../../../../domain/model/call';
+import type { ActiveCall } from '#domain/model/call';
 import { isLive, newCall, type Call } from './call';
 import { end } from './ending';
 import { dropMetHoldRequest, sendWaitingHoldRequest } from './holding';

@@ -3,12 +3,8 @@
 import type { OutgoingEvent, RTCSession } from 'jssip/lib/RTCSession';
 import type { IncomingRTCSessionEvent } from 'jssip/lib/UA';
 
-import { callUuid } from '../../../../domain/callUuid';
-import {
-  CALL_HEADER,
-  SERVICE_CODES,
-  type DialIntent,
-} from '../../../../domain/switchContract/sipHeaders';
+import { callUuid } from '#domain/callUuid';
+import { CALL_HEADER, SERVICE_CODES, type DialIntent } from '#domain/switchContract/sipHeaders';
 import { capture, isCaptureDenied, release } from '../device/capture';
 import { consultedParty, isAudible, isHeld, type Call, type Ending } from '../machine/call';
 import type { Effect, LegClosure } from '../machine/events';

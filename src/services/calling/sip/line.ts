@@ -3,9 +3,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
-import type { AppLine } from '../../../../domain/api/calls';
-import { meetingEndpointOf } from '../../../../domain/switchContract/endpoints';
-import { INTENT_HEADER, type DialIntent } from '../../../../domain/switchContract/sipHeaders';
+import type { AppLine } from '#domain/api/calls';
+import { meetingEndpointOf } from '#domain/switchContract/endpoints';
+import { INTENT_HEADER, type DialIntent } from '#domain/switchContract/sipHeaders';
 import { unreachable } from '../../../utils/failure';
 import { deviceId } from '../../deviceId';
 import { perform } from '../../server';

@@ -3,7 +3,7 @@
 import { UA } from 'jssip';
 import type { IncomingRTCSessionEvent, RTCSessionEvent } from 'jssip/lib/UA';
 
-import type { AppLine } from '../../../../domain/api/calls';
+import type { AppLine } from '#domain/api/calls';
 import { appServices } from '../../../config/appServices';
 import { LineSocket } from './lineSocket';
 

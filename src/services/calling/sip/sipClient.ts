@@ -2,7 +2,7 @@
 
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
-import type { DialIntent } from '../../../../domain/switchContract/sipHeaders';
+import type { DialIntent } from '#domain/switchContract/sipHeaders';
 import { useCallStore } from '../../../stores/callStore';
 import { unreachable } from '../../../utils/failure';
 import { addPerformer, dispatch } from '../phone';

@@ -1,6 +1,6 @@
 // ─── Direct connections: the one camera that the switch has no line for ──────
 
-import type { Admission } from '../../../../domain/api/meetings';
+import type { Admission } from '#domain/api/meetings';
 import type { Visit } from '../../../stores/meetingStore';
 import { Mesh } from './mesh';
 

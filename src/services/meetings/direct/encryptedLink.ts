@@ -1,6 +1,6 @@
 // ─── Direct connections: taking part in an encrypted meeting ─────────────────
 
-import type { Admission } from '../../../../domain/api/meetings';
+import type { Admission } from '#domain/api/meetings';
 import { changeVisit, followVisit, ownSeat, visitNow } from '../../../stores/meetingStore';
 import { Mesh } from './mesh';
 import type { PeerLink } from './peerLink';

@@ -3,13 +3,8 @@
 import { randomUUID } from 'expo-crypto';
 import { shallow } from 'zustand/shallow';
 
-import {
-  placeOfMeeting,
-  signalsOf,
-  type Attendee,
-  type Signal,
-} from '../../../../domain/model/meeting';
-import { signalsTo } from '../../../../domain/queries/meetings';
+import { placeOfMeeting, signalsOf, type Attendee, type Signal } from '#domain/model/meeting';
+import { signalsTo } from '#domain/queries/meetings';
 import { changeVisit, followVisit, visitNow, type Visit } from '../../../stores/meetingStore';
 import { useNetworkStore } from '../../../stores/networkStore';
 import { putDocument } from '../../data/documents';

@@ -1,6 +1,6 @@
 // ─── Direct connections: one attempt to reach one person ─────────────────────
 
-import type { Signal } from '../../../../domain/model/meeting';
+import type { Signal } from '#domain/model/meeting';
 import { playRemoteAudio } from '../../calling/device/webrtc';
 import { ownLine } from '../ownLine';
 import { feedPicture } from '../pictureFeed';

@@ -2,7 +2,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { Refusal } from '../../../../domain/refusal';
+import { Refusal } from '#domain/refusal';
 import { useNetworkStore } from '../../../stores/networkStore';
 import { useSendQueueStore } from '../../../stores/sendQueueStore';
 import { discardQueued, enqueue, openSendQueue, retryQueued } from '../sendQueue';

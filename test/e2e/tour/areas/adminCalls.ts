@@ -1,6 +1,6 @@
 // ─── Tour: the admin's menus, queues, boxes and sounds ───────────────────────
 
-import { holdMusicByName } from '../../../../domain/queries/admin';
+import { holdMusicByName } from '#domain/queries/admin';
 import { pickIn } from '../../../support/adminApp';
 import { button } from '../../../support/app';
 import {

@@ -1,7 +1,7 @@
 // ─── Tour: the dialpad, a call, Recent and contacts ──────────────────────────
 
-import { seed as seedCalls } from '../../../../dev/seed/areas/calls';
-import { TEST_NUMBERS } from '../../../../dev/testNumbers';
+import { seed as seedCalls } from '#dev/seed/areas/calls';
+import { TEST_NUMBERS } from '#dev/testNumbers';
 import { button, expect, field } from '../../../support/app';
 import { callLogOf } from '../../../support/callRecords';
 import { callScreen, dial } from '../../../support/phoneApp';

@@ -1,7 +1,7 @@
 // ─── Tour: chat and tasks ────────────────────────────────────────────────────
 
-import { seed as seedChat } from '../../../../dev/seed/areas/chat';
-import { conversationsWithMember } from '../../../../domain/queries/chat';
+import { seed as seedChat } from '#dev/seed/areas/chat';
+import { conversationsWithMember } from '#domain/queries/chat';
 import { button, field, tab } from '../../../support/app';
 import { addTeam, putTask } from '../../../support/chat';
 import { attach, holdMessage, someVideo } from '../../../support/chatScreen';

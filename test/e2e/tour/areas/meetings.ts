@@ -1,7 +1,7 @@
 // ─── Tour: planning and finding meetings ─────────────────────────────────────
 
-import { seed as seedMeetings } from '../../../../dev/seed/areas/meetings';
-import { comingMeetings } from '../../../../domain/queries/meetings';
+import { seed as seedMeetings } from '#dev/seed/areas/meetings';
+import { comingMeetings } from '#domain/queries/meetings';
 import { findRows } from '../../../support/server';
 import type { Area } from '../guide';
 

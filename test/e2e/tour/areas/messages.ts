@@ -1,7 +1,7 @@
 // ─── Tour: voicemail and fax ─────────────────────────────────────────────────
 
-import { seed as seedVoicemail } from '../../../../dev/seed/areas/voicemail';
-import { quoteDocument } from '../../../../dev/seed/chatFiles';
+import { seed as seedVoicemail } from '#dev/seed/areas/voicemail';
+import { quoteDocument } from '#dev/seed/chatFiles';
 import { addFax } from '../../../support/fax/faxes';
 import { asPdf, attach } from '../../../support/fax/screens';
 import { addSharedBox, boxOf, leaveMessage } from '../../../support/voicemail';

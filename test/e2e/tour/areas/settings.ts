@@ -1,6 +1,6 @@
 // ─── Tour: Settings and My phone ─────────────────────────────────────────────
 
-import { seed as seedRules } from '../../../../dev/seed/areas/rules';
+import { seed as seedRules } from '#dev/seed/areas/rules';
 import { field } from '../../../support/app';
 import type { Area } from '../guide';
 

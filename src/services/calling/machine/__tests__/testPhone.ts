@@ -1,6 +1,6 @@
 // ─── Test support: a call machine that remembers what it asked for ───────────
 
-import type { ActiveCall } from '../../../../../domain/model/call';
+import type { ActiveCall } from '#domain/model/call';
 import { isAudible, STARTING_STATE, type LineStatus } from '../call';
 import type { Dialled, Effect, PhoneEvent } from '../events';
 import { transition } from '../transition';
