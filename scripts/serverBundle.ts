@@ -4,7 +4,8 @@ import { writeFile } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
-import { dependencies, overrides } from '../package.json';
+import { dependencies, name } from '#functions/package.json';
+import { overrides } from '../package.json';
 import { bundleFaxPrograms, INSTALL_BROWSER } from './faxPrograms';
 import { assembleIndexes } from './firestoreIndexes';
 import { assembleRules } from './firestoreRules';
@@ -26,12 +27,12 @@ export async function bundleServer(): Promise<void> {
   await bundleFaxPrograms(FUNCTIONS_FOLDER);
 
   const manifest = {
-    name: 'dialfinch-functions',
+    name,
     private: true,
     main: 'index.js',
     engines: { node: '22' },
     scripts: { 'gcp-build': INSTALL_BROWSER },
-    dependencies: Object.fromEntries(INSTALLED_PACKAGES.map((name) => [name, dependencies[name]])),
+    dependencies: Object.fromEntries(INSTALLED_PACKAGES.map((one) => [one, dependencies[one]])),
     overrides: { 'pdf-lib': overrides['pdf-lib'] },
   };
   await writeFile(`${FUNCTIONS_FOLDER}/package.json`, JSON.stringify(manifest, null, 2));

@@ -1,7 +1,7 @@
 // ─── Scripts: packages that the Functions bundle leaves out ──────────────────
 
 import { OFFICE_FONTS, SCRIPT_FONTS } from '#functions/src/fax/conversion/fonts';
-import type { dependencies } from '../package.json';
+import type { dependencies } from '#functions/package.json';
 
 /** Large, native or WebAssembly packages. A deployment installs them, and code loads them late. */
 export const INSTALLED_PACKAGES: (keyof typeof dependencies)[] = [
