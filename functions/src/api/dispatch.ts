@@ -7,6 +7,7 @@ import type { Operations } from '#domain/api/operation';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { identifyCaller } from '../core/caller';
+import { logFailure } from '../core/log';
 import { handlers } from './handlers';
 
 type AnyHandler = (input: unknown, caller: User | undefined) => Promise<unknown>;
@@ -14,10 +15,19 @@ type AnyHandler = (input: unknown, caller: User | undefined) => Promise<unknown>
 const declared = new Map(Object.entries(operations as Operations));
 const handlerOf = new Map(Object.entries(handlers) as [string, AnyHandler][]);
 
+export function unknownOperation(): Refusal {
+  return new Refusal('not-found', 'Update Dialfinch to do that.');
+}
+
+/** The client SDK appends a status to `message`, so the exact words travel in the details. */
+export function toHttpsError({ code, message, details }: Refusal): HttpsError {
+  return new HttpsError(code, message, { ...details, message });
+}
+
 async function run(name: string, input: unknown, request: CallableRequest): Promise<unknown> {
   const operation = declared.get(name);
   const handler = handlerOf.get(name);
-  if (!operation || !handler) throw new Refusal('not-found', 'Update Dialfinch to do that.');
+  if (!operation || !handler) throw unknownOperation();
 
   const { access } = operation;
   const caller = access === 'public' ? undefined : await identifyCaller(request.auth, access);
@@ -40,8 +50,9 @@ export async function dispatch(
   try {
     return await run(name, input, request);
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    // The client SDK appends a status to `message`, so the exact words travel in the details.
-    throw new HttpsError(error.code, error.message, { ...error.details, message: error.message });
+    if (error instanceof Refusal) throw toHttpsError(error);
+    // Left to Firebase, the error would be logged with its message, which can quote a user.
+    logFailure('An operation failed', error, { operation: name });
+    throw new HttpsError('internal', 'INTERNAL');
   }
 }

@@ -2,9 +2,22 @@
 
 import * as logger from 'firebase-functions/logger';
 
-/** An error's message can quote an address or a user's text, so only its kind and place go in. */
+import { Refusal } from '#domain/refusal';
+import { describeFailure, ServiceFailure, type Service } from './failures';
+
+/** Logs at error severity, with the `service` that failed and the `code` that says why. */
 export function logFailure(what: string, error: unknown, ids: Record<string, string> = {}): void {
-  const { name, code, stack = '' } = Object(error) as Partial<Error> & { code?: unknown };
-  const frames = stack.split('\n').filter((line) => line.startsWith('    at '));
-  logger.warn(what, { ...ids, name, code, frames });
+  logger.write({ severity: 'ERROR', message: what, ...ids, ...describeFailure(error) });
+}
+
+/** Logs an outside service's failure, and returns the refusal to throw, worded as `message`. */
+export function serviceUnavailable(
+  service: Service,
+  error: unknown,
+  message: string,
+  ids: Record<string, string> = {},
+): Refusal {
+  const cause = new ServiceFailure(service, error);
+  logFailure(cause.message, cause, ids);
+  return Object.assign(new Refusal('unavailable', message), { cause });
 }

@@ -1,7 +1,6 @@
 // ─── Core: e-mail by SMTP ────────────────────────────────────────────────────
 
-import { Refusal } from '#domain/refusal';
-import { logFailure } from './log';
+import { serviceUnavailable } from './log';
 import { settings } from './settings';
 
 /** Plain text only, so that nothing a user typed can become markup. */
@@ -43,8 +42,8 @@ export async function withMailer<Result>(
     try {
       await transport.sendMail({ from: MAIL_FROM, ...mail });
     } catch (error) {
-      logFailure('Sending mail failed', error);
-      throw new Refusal('unavailable', 'The e-mail could not be sent. Try again in a minute.');
+      const message = 'The e-mail could not be sent. Try again in a minute.';
+      throw serviceUnavailable('mail', error, message);
     }
   }
 

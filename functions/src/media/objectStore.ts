@@ -4,7 +4,8 @@ import { secondsInDay, secondsInMinute } from 'date-fns/constants';
 
 import { parseMediaKey } from '#domain/mediaKeys';
 import { Refusal } from '#domain/refusal';
-import { logFailure } from '../core/log';
+import { statusError } from '../core/failures';
+import { serviceUnavailable } from '../core/log';
 import { forgetAttachment } from './attachments';
 import { signedUrl } from './signing';
 
@@ -22,10 +23,10 @@ async function askStore(key: string, request: StoreRequest): Promise<Buffer | un
     const body = Buffer.from(await reply.arrayBuffer());
     if (reply.ok) return body;
     if (reply.status === NOT_FOUND && request.method !== 'PUT') return undefined;
-    throw Object.assign(new Error('The store refused'), { code: reply.status });
+    throw statusError(reply.status);
   } catch (error) {
-    logFailure('The media store failed', error, { key });
-    throw new Refusal('unavailable', 'Files cannot be reached just now. Try again in a minute.');
+    const message = 'Files cannot be reached just now. Try again in a minute.';
+    throw serviceUnavailable('store', error, message, { key });
   }
 }
 

@@ -2,7 +2,8 @@
 
 import { Refusal } from '#domain/refusal';
 import { e164Field } from '#domain/schemas/fields';
-import { logFailure } from '../core/log';
+import { statusError } from '../core/failures';
+import { serviceUnavailable } from '../core/log';
 import { settings } from '../core/settings';
 
 const TIMEOUT_MS = 8000;
@@ -20,9 +21,9 @@ export async function sendSms(toE164: string, text: string): Promise<void> {
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
     await reply.body?.cancel();
-    if (!reply.ok) throw Object.assign(new Error('The gateway refused'), { code: reply.status });
+    if (!reply.ok) throw statusError(reply.status);
   } catch (error) {
-    logFailure('Sending a text message failed', error);
-    throw new Refusal('unavailable', 'The text message could not be sent. Try again in a minute.');
+    const message = 'The text message could not be sent. Try again in a minute.';
+    throw serviceUnavailable('sms', error, message);
   }
 }

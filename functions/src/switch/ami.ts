@@ -1,5 +1,6 @@
 // ─── Switch: Asterisk's manager interface, for what ARI cannot do without a socket ───
 
+import { ServiceFailure } from '../core/failures';
 import { settings } from '../core/settings';
 import { CONTROL_USER, requestSwitch, type SwitchResponse } from './switchRequest';
 
@@ -37,7 +38,7 @@ export async function ami(action: string, fields: Fields = {}): Promise<AmiReply
     Secret: settings().SWITCH_SECRET,
     Events: 'off',
   });
-  if (!readReply(login).succeeded) throw new Error('The switch refused the manager login.');
+  if (!readReply(login).succeeded) throw new ServiceFailure('switch', { code: 'LoginRefused' });
 
   const cookie = login.headers.get('set-cookie')?.split(';')[0];
   const reply = readReply(await post({ Action: action, ...fields }, cookie));

@@ -1,5 +1,6 @@
 // ─── Switch: Asterisk's REST interface ───────────────────────────────────────
 
+import { ServiceFailure, statusError } from '../core/failures';
 import { settings } from '../core/settings';
 import { CONTROL_USER, requestSwitch } from './switchRequest';
 
@@ -29,6 +30,6 @@ export async function ari(
   );
 
   if (status === tolerate) return undefined;
-  if (status >= 300) throw new Error(`The switch answered ${method} ${path[0]} with ${status}.`);
+  if (status >= 300) throw new ServiceFailure('switch', statusError(status));
   return body;
 }

@@ -1,7 +1,8 @@
 // ─── Switch: one request to its control port ─────────────────────────────────
 
-import { Refusal } from '#domain/refusal';
-import { logFailure } from '../core/log';
+import type { Refusal } from '#domain/refusal';
+import { statusError } from '../core/failures';
+import { serviceUnavailable } from '../core/log';
 import { settings } from '../core/settings';
 
 /** The ARI and AMI user in switch/; its password is SWITCH_SECRET. */
@@ -16,8 +17,9 @@ export interface SwitchResponse {
   body: Buffer;
 }
 
-function unavailable(): Refusal {
-  return new Refusal('unavailable', 'The phone service cannot be reached. Try again in a moment.');
+function unavailable(error: unknown): Refusal {
+  const message = 'The phone service cannot be reached. Try again in a moment.';
+  return serviceUnavailable('switch', error, message);
 }
 
 export async function requestSwitch(
@@ -34,9 +36,8 @@ export async function requestSwitch(
   }
 
   const response = await exchange().catch((error: unknown) => {
-    logFailure('The switch did not answer', error);
-    throw unavailable();
+    throw unavailable(error);
   });
-  if (GATEWAY_FAILURES.includes(response.status)) throw unavailable();
+  if (GATEWAY_FAILURES.includes(response.status)) throw unavailable(statusError(response.status));
   return response;
 }
