@@ -9,6 +9,26 @@ export function withoutInvisibleMarks(text: string): string {
   return text.replace(INVISIBLE_MARKS, '');
 }
 
+/** Half of an emoji that was cut in two. No encoding can carry it. */
+const LONE_SURROGATES = /\p{Cs}/gu;
+
+/** For a name, a title or a subject: line breaks and control characters become single spaces. */
+export function asOneLine(text: string): string {
+  return withoutInvisibleMarks(text.replace(LONE_SURROGATES, ''))
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** For a note or a message: line breaks and tabs stay, and other control characters go. */
+export function asParagraphs(text: string): string {
+  return text
+    .replace(LONE_SURROGATES, '')
+    .replace(/\r\n?|[\v\f]/g, '\n')
+    .replace(/(?![\n\t])\p{Cc}/gu, '')
+    .trim();
+}
+
 /** In lower case, with ordinary letters and digits for those of any other keyboard. */
 export function plainText(text: string): string {
   return withoutInvisibleMarks(text)

@@ -3,13 +3,10 @@
 import { z } from 'zod';
 
 import { MAX_COVER_NOTE_LENGTH, problemWithFiles, type FaxFileFacts } from '../fax/limits';
-import { e164Field, idField } from '../schemas/fields';
+import { e164Field, idField, lineField, paragraphsField } from '../schemas/fields';
 import type { Operations } from './operation';
 
-export const coverNoteField = z
-  .string()
-  .trim()
-  .max(MAX_COVER_NOTE_LENGTH, `Use at most ${MAX_COVER_NOTE_LENGTH} characters.`);
+export const coverNoteField = paragraphsField(MAX_COVER_NOTE_LENGTH);
 
 /** The rules on a fax's content that the form and the server share. */
 export function checkFaxContent(
@@ -24,8 +21,8 @@ export function checkFaxContent(
 /** Uploaded beforehand under the `faxUploadKey` of its id. */
 const uploadedFile = z.object({
   id: z.uuid(),
-  name: z.string().max(512),
-  mime: z.string().max(255),
+  name: lineField(512),
+  mime: lineField(255),
   sizeBytes: z.number().int().nonnegative(),
 });
 

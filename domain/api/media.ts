@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 import type { Clip } from '../model/audio';
-import { mediaKeyField } from '../schemas/fields';
+import { lineField, mediaKeyField } from '../schemas/fields';
 import { pushTokenField } from '../schemas/push';
 import { returns, type Operations } from './operation';
 
@@ -18,7 +18,7 @@ const oneFile = z.object({ key: mediaKeyField });
 export const mediaOperations = {
   signUpload: {
     access: 'member',
-    input: oneFile.extend({ mime: z.string().max(255), sizeBytes: z.number().int().nonnegative() }),
+    input: oneFile.extend({ mime: lineField(255), sizeBytes: z.number().int().nonnegative() }),
     output: returns<UploadTicket>(),
   },
   signDownload: { access: 'member', input: oneFile, output: returns<{ url: string }>() },
@@ -26,7 +26,7 @@ export const mediaOperations = {
   /** Uses up the upload. `fileName` is only for a refusal to quote. */
   convertAudio: {
     access: 'member',
-    input: oneFile.extend({ fileName: z.string().max(255) }),
+    input: oneFile.extend({ fileName: lineField(255) }),
     output: returns<Clip>(),
   },
   discardClip: { access: 'member', input: oneFile },

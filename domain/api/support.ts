@@ -2,22 +2,15 @@
 
 import { z } from 'zod';
 
+import { lineField, paragraphsField } from '../schemas/fields';
 import type { Operations } from './operation';
 
 export const supportQuestionSchema = z.object({
-  subject: z
-    .string()
-    .trim()
-    .min(1, 'Say in a few words what it’s about.')
-    .max(120, 'Use at most 120 characters.'),
-  details: z
-    .string()
-    .trim()
-    .min(1, 'Describe what happened.')
-    .max(5000, 'Use at most 5,000 characters.'),
+  subject: lineField(120).min(1, 'Say in a few words what it’s about.'),
+  details: paragraphsField(5000).min(1, 'Describe what happened.'),
 });
 
-const fact = z.string().max(120);
+const fact = lineField(120);
 
 const diagnosticsSchema = z.object({ appVersion: fact, device: fact, network: fact, line: fact });
 export type Diagnostics = z.infer<typeof diagnosticsSchema>;

@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 import { MAX_TASK_TITLE_LENGTH } from '../model/chat';
-import { idField, mediaKeyField } from './fields';
+import { idField, lineField, mediaKeyField } from './fields';
 
 export const mentionSchema = z.object({
   type: z.enum(['user', 'team']),
@@ -22,11 +22,7 @@ export const sharedFileSchema = z.object({
 });
 
 export const taskDetailsSchema = z.object({
-  title: z
-    .string()
-    .trim()
-    .min(1, 'Enter a title.')
-    .max(MAX_TASK_TITLE_LENGTH, `Use at most ${MAX_TASK_TITLE_LENGTH} characters.`),
+  title: lineField(MAX_TASK_TITLE_LENGTH).min(1, 'Enter a title.'),
   assigneeId: idField.nullable(),
   due: z.iso.date('Enter a real date.').nullable(),
 });

@@ -4,7 +4,8 @@ import { z } from 'zod';
 
 import { ID_PATTERN } from '../collection';
 import { MAX_NAME_LENGTH } from '../model/user';
-import { emailIn, extensionIn, withoutInvisibleMarks } from '../pasted';
+import { asOneLine, asParagraphs, emailIn, extensionIn } from '../pasted';
+import './defaultWording';
 
 export const idField = z.string().regex(ID_PATTERN, 'That id is not valid.');
 
@@ -22,16 +23,17 @@ export const emailField = z
   .overwrite(emailIn)
   .pipe(z.email('Enter an e-mail address, like name@company.com.').max(254));
 
-export const nameField = z
-  .string()
-  .overwrite((text) =>
-    withoutInvisibleMarks(text)
-      .normalize()
-      .replace(/[\s\p{Cc}]+/gu, ' ')
-      .trim(),
-  )
-  .min(1, 'Enter a name.')
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+/** Any text of one line that a person types. */
+export function lineField(longest: number): z.ZodString {
+  return z.string().overwrite(asOneLine).max(longest);
+}
+
+/** Any text of several lines that a person types. */
+export function paragraphsField(longest: number): z.ZodString {
+  return z.string().overwrite(asParagraphs).max(longest);
+}
+
+export const nameField = lineField(MAX_NAME_LENGTH).min(1, 'Enter a name.');
 
 export const clockTimeField = z
   .string()

@@ -3,13 +3,14 @@
 import { z } from 'zod';
 
 import { NUMBER_ROUTES, NUMBER_TYPES, TARGET_OF_ROUTE } from '../../model/phoneNumber';
-import { e164Field, idField, nameField } from '../../schemas/fields';
+import { MAX_NAME_LENGTH } from '../../model/user';
+import { e164Field, idField, lineField, paragraphsField } from '../../schemas/fields';
 import { returns, type Operations } from '../operation';
 
 export const numberInput = z
   .object({
     e164: e164Field,
-    label: z.string().trim().pipe(z.literal('').or(nameField)),
+    label: lineField(MAX_NAME_LENGTH),
     route: z.enum(NUMBER_ROUTES),
     assignedTo: idField.nullable(),
   })
@@ -21,7 +22,7 @@ export type NumberInput = z.infer<typeof numberInput>;
 
 export const numberRequestInput = z.object({
   type: z.enum(NUMBER_TYPES),
-  note: z.string().trim().max(500, 'Use at most 500 characters.'),
+  note: paragraphsField(500),
 });
 export type NumberRequestInput = z.infer<typeof numberRequestInput>;
 

@@ -13,6 +13,7 @@ import {
 import type { z } from 'zod';
 
 import { Refusal } from '#domain/refusal';
+import '#domain/schemas/defaultWording';
 
 export interface SubmissionStatus {
   submit(): void;

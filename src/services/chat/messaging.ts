@@ -2,6 +2,7 @@
 
 import { memberMentions, mentionedFirstWords, mentionsIn } from '#domain/chat/mentions';
 import type { Mention } from '#domain/model/chat';
+import { asParagraphs } from '#domain/pasted';
 import { EMPTY_DRAFT, type Draft } from '../../stores/draftStore';
 import type { QueuedItem } from '../sendQueue/queuedItem';
 import { discardQueued, enqueue } from '../sendQueue/sendQueue';
@@ -13,7 +14,7 @@ function wordingOf(
   typed: string,
   picked: Mention[],
 ): Envelope & { text: string; mentions: Mention[] } {
-  const text = typed.trim();
+  const text = asParagraphs(typed);
   // Spelling out a large team's names takes longer than sending does.
   const members = mentionedFirstWords(text).length > 0 ? memberMentions(chat.conversation) : [];
   const mentions = mentionsIn(text, [...picked, ...members]);
