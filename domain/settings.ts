@@ -4,11 +4,27 @@ import { z } from 'zod';
 
 import { isSecure, type Scheme } from './encryption';
 
+const NO_ADDRESS = { abort: true, error: 'must be a full address' };
+
 export function secureAddress(scheme: Scheme): z.ZodType<string, string> {
   return z
-    .url({ abort: true })
+    .url(NO_ADDRESS)
     .refine((address) => isSecure(address, scheme), `must start with ${scheme}s://`);
 }
+
+function withStartTlsRequired(address: string): string {
+  if (isSecure(address, 'smtp')) return address;
+  const url = new URL(address);
+  url.searchParams.delete('ignoreTLS');
+  url.searchParams.delete('opportunisticTLS');
+  url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
+/** Over smtp://, neither the login nor a mail is sent until STARTTLS has succeeded. */
+export const mailServerAddress: z.ZodType<string, string> = z
+  .url({ protocol: /^smtps?$/, error: 'must start with smtps://, or smtp:// for STARTTLS' })
+  .transform(withStartTlsRequired);
 
 /** Throws one error that names every missing or wrong setting, and none of their values. */
 export function readSettings<Settings>(

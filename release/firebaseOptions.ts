@@ -1,8 +1,8 @@
 // ─── Release: the Firebase project that the app is built for ─────────────────
 
-import type { FirebaseOptions } from 'firebase/app';
+import type { BackendOptions } from '#src/config/backend';
 
-export function readFirebaseOptions(): FirebaseOptions {
+export function readFirebaseOptions(): BackendOptions {
   // Expo fills in each of these at build time, and only where it is spelled out in full.
   const settings = {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
@@ -14,5 +14,6 @@ export function readFirebaseOptions(): FirebaseOptions {
   return {
     apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
     projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    region: process.env.EXPO_PUBLIC_FIREBASE_REGION || undefined,
   };
 }

@@ -14,7 +14,8 @@ import { INSTALLED_PACKAGES } from './serverPackages';
 
 export const FUNCTIONS_FOLDER = fromRoot('functions/dist');
 
-export async function bundleServer(): Promise<void> {
+/** With no `region`, the functions are in Firebase's default one, as the emulators expect. */
+export async function bundleServer(region: string = ''): Promise<void> {
   await build({
     entryPoints: [fromRoot('functions/src/index.ts')],
     outdir: FUNCTIONS_FOLDER,
@@ -23,6 +24,8 @@ export async function bundleServer(): Promise<void> {
     target: 'node20',
     sourcemap: true,
     external: INSTALLED_PACKAGES,
+    // Firebase needs the region when it lists the functions, which is before it reads any setting.
+    define: { 'process.env.EXPO_PUBLIC_FIREBASE_REGION': JSON.stringify(region) },
   });
   await bundleFaxPrograms(FUNCTIONS_FOLDER);
 

@@ -7,7 +7,9 @@ const WORKERS = 3;
 
 /** Production keeps these warm; the emulator starts them only when asked. */
 export async function warmUpFunctions(): Promise<void> {
-  const names = ['switchEvents', 'perform'].flatMap((name) => Array<string>(WORKERS).fill(name));
+  const names = ['switchEvents', 'perform', 'performInCall'].flatMap((name) =>
+    Array<string>(WORKERS).fill(name),
+  );
   names.push('guardSignIn');
   await Promise.all(names.map((name) => fetch(functionUrl(name), { method: 'OPTIONS' })));
 }

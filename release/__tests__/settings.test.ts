@@ -12,6 +12,16 @@ test('a missing setting is named', () => {
   expect(readFirebaseOptions()).toEqual({ apiKey: 'key', projectId: 'project' });
 });
 
+test('the region is optional, and a blank one counts as left out', () => {
+  process.env.EXPO_PUBLIC_FIREBASE_API_KEY = 'key';
+  process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID = 'project';
+  process.env.EXPO_PUBLIC_FIREBASE_REGION = 'europe-west2';
+  expect(readFirebaseOptions().region).toBe('europe-west2');
+
+  process.env.EXPO_PUBLIC_FIREBASE_REGION = '';
+  expect(readFirebaseOptions().region).toBeUndefined();
+});
+
 test.each([
   'https://files.example/a?b',
   'wss://switch.example:8443/ws',

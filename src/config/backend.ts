@@ -18,13 +18,18 @@ export interface Backend {
   functions: Functions;
 }
 
-export function openBackend(options: FirebaseOptions): Backend {
+export interface BackendOptions extends FirebaseOptions {
+  /** Where the functions are deployed. Left out, it is Firebase's default, us-central1. */
+  region?: string;
+}
+
+export function openBackend({ region, ...options }: BackendOptions): Backend {
   const app = initializeApp(options);
   // Our own stores do the keeping. The default cache would show the next user this one's documents.
   const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
     firestore: initializeFirestore(app, { localCache }),
-    functions: getFunctions(app),
+    functions: getFunctions(app, region),
   };
 }

@@ -2,7 +2,7 @@
 
 import { httpsCallable, type FunctionsError, type HttpsCallableOptions } from 'firebase/functions';
 
-import { DEDICATED_CALLABLES, SHARED_CALLABLE } from '#domain/api/callables';
+import { callableData, callableFor } from '#domain/api/callables';
 import type { InputOf, OperationName, ResultOf } from '#domain/api/catalogue';
 import { Refusal, type RefusalCode, type RefusalDetails } from '#domain/refusal';
 import { appServices } from '../config/appServices';
@@ -20,14 +20,9 @@ export async function perform<Name extends OperationName>(
   input: InputOf<Name>,
   options?: HttpsCallableOptions,
 ): Promise<ResultOf<Name>> {
-  const dedicated = DEDICATED_CALLABLES.some((callable: string) => callable === name);
-  const call = httpsCallable(
-    appServices().backend.functions,
-    dedicated ? name : SHARED_CALLABLE,
-    options,
-  );
+  const call = httpsCallable(appServices().backend.functions, callableFor(name), options);
   try {
-    const { data } = await call(dedicated ? input : { name, input });
+    const { data } = await call(callableData(name, input));
     return data as ResultOf<Name>;
   } catch (error) {
     throw toRefusal(error as FunctionsError);

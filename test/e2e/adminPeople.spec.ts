@@ -153,7 +153,7 @@ test('an import of 5,000 shows its progress, and carries on after losing the con
   const page = await openApp(admin, '/admin/import');
 
   let batches = 0;
-  await page.route(/\/perform$/, (route) => {
+  await page.route(/\/performHeavy$/, (route) => {
     const isBatch = route.request().postData()?.includes('importPeople');
     const isDropped = isBatch && ++batches % 2 === 0;
     return isDropped ? route.abort() : route.fallback();

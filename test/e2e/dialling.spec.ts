@@ -2,7 +2,7 @@
 
 import { functionUrl } from '#dev/addresses';
 import { TEST_NUMBERS } from '#dev/testNumbers';
-import { SHARED_CALLABLE } from '#domain/api/callables';
+import { callableFor } from '#domain/api/callables';
 import { accountsOfUser } from '#domain/queries/calls';
 import { button, expect, field, inspect, signIn, tab, test, text } from '../support/app';
 import { expectToHear, openMicrophones } from '../support/browserAudio';
@@ -108,7 +108,7 @@ test('the line registers from its stored login, and signing out revokes it', asy
   const page = await openPhone(openApp, employee);
   const accounts = () => findRows(accountsOfUser(employee.id), 2);
 
-  await page.route(functionUrl(SHARED_CALLABLE), (route) => route.abort());
+  await page.route(functionUrl(callableFor('openLine')), (route) => route.abort());
   await page.reload();
   await expectReady(page);
   await page.unrouteAll();

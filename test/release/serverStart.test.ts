@@ -4,6 +4,7 @@ import { spawnSync } from 'node:child_process';
 
 import { EMULATOR_ENVIRONMENT } from '#dev/addresses';
 import { newLocalSettings } from '#dev/stack/localSettings';
+import { callableFor } from '#domain/api/callables';
 import { runningFunctionsFolder } from '../support/deployedCopy';
 
 const ENCRYPTED = {
@@ -12,10 +13,10 @@ const ENCRYPTED = {
   SWITCH_SOCKET_URL: 'wss://switch.example/ws',
   MEDIA_BUCKET_URL: 'https://files.example/bucket',
   PUSH_GATEWAY_URL: 'https://push.example',
-  SMS_GATEWAY_URL: 'https://sms.example',
-  SMTP_URL: 'smtps://me:hunter2@mail.example',
+  SMS_GATEWAY_URL: 'https://sms.example/hunter2',
 };
-const COMPLETE = { ...newLocalSettings(), ...ENCRYPTED };
+const SMTP_URL = 'smtp://me:hunter2@mail.example:587';
+const COMPLETE = { ...newLocalSettings(), ...ENCRYPTED, SMTP_URL };
 
 /** Loading the bundle connects to nothing. */
 async function load(environment: Record<string, string>, args = ['.']) {
@@ -34,6 +35,25 @@ test('it starts on its settings alone, and a blank optional one counts as left o
 
 test('Firebase can list the functions before any setting exists', async () => {
   expect(await load({})).toMatchObject({ status: 0 });
+});
+
+test('whatever a call waits for is kept warm', async () => {
+  const { stdout } = await load({}, [
+    '--print',
+    `Object.entries(require('./index.js'))
+      .flatMap(([name, { __endpoint }]) => (__endpoint.minInstances === 1 ? name : []))
+      .join()`,
+  ]);
+  const awaited = [
+    'openLine',
+    'controlCall',
+    'switchToMobile',
+    'startCarrierCall',
+    'joinConference',
+    'setMeetingE2ee',
+  ].map(callableFor);
+  expect(stdout.trim().split(',')).toEqual(expect.arrayContaining(awaited));
+  expect(awaited).not.toContain(callableFor('convertAudio'));
 });
 
 test('routing starts without the fax libraries', async () => {

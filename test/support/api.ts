@@ -1,7 +1,7 @@
 // ─── Test support: calling the server as the app does ────────────────────────
 
 import { functionUrl, localUrl } from '#dev/addresses';
-import { DEDICATED_CALLABLES, SHARED_CALLABLE } from '#domain/api/callables';
+import { callableData, callableFor } from '#domain/api/callables';
 import type { InputOf, OperationName, ResultOf } from '#domain/api/catalogue';
 import { Refusal } from '#domain/refusal';
 
@@ -35,10 +35,9 @@ export async function performAs<Name extends OperationName>(
   name: Name,
   input: InputOf<Name>,
 ): Promise<ResultOf<Name>> {
-  const dedicated = (DEDICATED_CALLABLES as readonly string[]).includes(name);
   const { result, error } = await post(
-    functionUrl(dedicated ? name : SHARED_CALLABLE),
-    { data: dedicated ? input : { name, input } },
+    functionUrl(callableFor(name)),
+    { data: callableData(name, input) },
     login ? { authorization: `Bearer ${await idTokenOf(login)}` } : {},
   );
   if (!error) return result;

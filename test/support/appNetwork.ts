@@ -3,7 +3,7 @@
 import type { BrowserContext, WebSocketRoute } from '@playwright/test';
 
 import { functionUrl, PORTS } from '#dev/addresses';
-import { SHARED_CALLABLE } from '#domain/api/callables';
+import { callableFor } from '#domain/api/callables';
 import type { IceServer } from '#domain/api/calls';
 
 export const SIP_SOCKET = new RegExp(`:${PORTS.switchHttp}/`);
@@ -32,7 +32,7 @@ export function sipSocket() {
 
 /** As if the server's settings named these STUN and TURN servers. */
 export const usingIceServers = (iceServers: IceServer[]) => (context: BrowserContext) =>
-  context.route(functionUrl(SHARED_CALLABLE), async (route) => {
+  context.route(functionUrl(callableFor('openLine')), async (route) => {
     if (route.request().postDataJSON()?.data.name !== 'openLine') return route.fallback();
     const response = await route.fetch();
     const { result } = await response.json();

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { readSettings, secureAddress } from '#domain/settings';
+import { mailServerAddress, readSettings, secureAddress } from '#domain/settings';
 
 const HOST_AND_PORT = /^([\w.-]+|\[[\da-f:]+\])(:\d+)?$/i;
 
@@ -20,7 +20,7 @@ function iceAddresses(scheme: 'stun' | 'turn'): z.ZodType<string[], string> {
 const plainSettings = z.object({
   APP_URL: secureAddress('http'),
   MAIL_FROM: required,
-  OPERATOR_EMAIL: z.email(),
+  OPERATOR_EMAIL: z.email('must be an e-mail address'),
   SWITCH_CONTROL_URL: secureAddress('http'),
   SWITCH_SOCKET_URL: secureAddress('ws'),
   SWITCH_SIP_HOST: z.string().regex(HOST_AND_PORT, 'must be host or host:port'),
@@ -37,7 +37,7 @@ const plainSettings = z.object({
 });
 
 const secretSettings = z.object({
-  SMTP_URL: secureAddress('smtp'),
+  SMTP_URL: mailServerAddress,
   SWITCH_SECRET: z.string().regex(/^[a-z\d]{24,}$/i, 'must be 24 or more letters and digits'),
   TURN_SECRET: required,
   MEDIA_SECRET_KEY: required,
