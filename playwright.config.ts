@@ -10,8 +10,9 @@ import { chromiumOptions } from './test/support/chromium';
 export default defineConfig({
   outputDir: 'test/.output/results',
   testMatch: '*.spec.ts',
-  // Calls carry real-time audio, which a second worker on a small machine would starve.
+  // Each worker needs a stack of its own, so test/run.ts says how many there are.
   workers: 1,
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
   timeout: 120_000,

@@ -3,15 +3,18 @@
 export const PROJECT_ID = 'demo-dialfinch';
 export const LOOPBACK = '127.0.0.1';
 
-export const PORTS = {
+const FIRST_PORTS = {
   app: 8081,
   outsidePhone: 8082,
   auth: 9099,
   firestore: 8080,
   firestoreSocket: 9150,
   functions: 5001,
+  triggers: 5002,
   emulatorHub: 4400,
   emulatorLogs: 4500,
+  emulatorEvents: 4501,
+  emulatorTasks: 4502,
   switchHttp: 8088,
   switchSip: 5060,
   trunkSip: 5070,
@@ -22,6 +25,21 @@ export const PORTS = {
   sms: 13013,
   sso: 8091,
 } as const;
+
+const LANE_WIDTH = 200;
+
+function currentLane(): number {
+  const pagePort = globalThis.location?.port;
+  if (pagePort) return Math.floor((Number(pagePort) - FIRST_PORTS.app) / LANE_WIDTH);
+  return Number(process.env.TEST_PARALLEL_INDEX ?? 0);
+}
+
+/** Tests run several stacks side by side, each in a lane of ports. Development uses lane 0. */
+export const LANE: number = currentLane();
+
+export const PORTS = Object.fromEntries(
+  Object.entries(FIRST_PORTS).map(([name, port]) => [name, port + LANE * LANE_WIDTH]),
+) as Record<keyof typeof FIRST_PORTS, number>;
 
 /** Points the Admin SDK at the emulators, and stops it probing for a cloud metadata server. */
 export const EMULATOR_ENVIRONMENT: Record<string, string> = {

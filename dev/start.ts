@@ -3,6 +3,7 @@
 import { parseArgs } from 'node:util';
 
 import { fromRoot } from '#scripts/paths';
+import { bundleServer } from '#scripts/serverBundle';
 import { EMULATOR_ENVIRONMENT } from './addresses';
 import { startEmulators } from './stack/emulators';
 import { startExpo } from './stack/expoServer';
@@ -24,6 +25,7 @@ const options = {
 
 void runWithStack(options, async ({ context, start }) => {
   console.log('Starting the emulators, the stand-ins and Expo…');
+  await bundleServer();
   await start(startEmulators, startExpo, ...standIns());
   await start(openToLan);
 

@@ -3,72 +3,58 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
-import { createServer } from 'node:http';
+import { availableParallelism } from 'node:os';
+import { dirname } from 'node:path';
 
-import sirv from 'sirv';
-
-import { PORTS } from '#dev/addresses';
-import type { StartPart } from '#dev/stack/context';
-import { startEmulators } from '#dev/stack/emulators';
-import { serve } from '#dev/stack/httpServer';
-import { FOR_EVER, runWithStack } from '#dev/stack/stack';
-import { standIns } from '#dev/stack/standIns';
-import { warmUpFunctions } from '#dev/stack/warmUp';
 import { exportApp } from '#scripts/expoCli';
 import { fromRoot } from '#scripts/paths';
-import { SERVICES } from './support/asterisk/faults';
-import { startEmulatorsOnCopy } from './support/deployedCopy';
+import { bundleServer } from '#scripts/serverBundle';
+import type { LanePlan } from './stack/lane';
+import { withLanes } from './stack/lanes';
 import { STACK_FOLDER } from './support/folders';
-import { startKannel } from './support/gateways/kannel';
-import { startSeaweedFs } from './support/gateways/seaweedFs';
 
 const GATEWAY_TESTS = 'test/functions/(media|uploadSweep|sms|mobileNumber).test.ts';
 
+/** Calls carry real-time audio, so each lane gets a core. */
+const LANES = Number(process.env.LANES ?? Math.min(availableParallelism(), 4));
+
 const [mode, ...args] = process.argv.slice(2);
-const onAsterisk =
-  mode === 'asterisk' || mode === 'bench' || (mode === 'stack' && args.includes('--asterisk'));
-const onGateways = mode === 'gateways';
-/** Between them, these two suites reach every function and every package that one loads. */
-const onDeployedCopy = mode === 'jest' || mode === 'asterisk' || args.includes('--deployed');
 
-const serveApp: StartPart = () =>
-  serve(createServer(sirv(fromRoot('dev/dist'), { single: true, dev: true })), PORTS.app);
-
-const startAsterisk: StartPart = async (context) =>
-  (await import('./support/asterisk/start')).start(context);
-
-function servers() {
-  if (onAsterisk) return [...standIns({ except: SERVICES }), startAsterisk];
-  if (onGateways) return [...standIns({ except: ['media', 'sms'] }), startSeaweedFs, startKannel];
-  return standIns();
-}
-
-async function run(tool: string, toolArgs: string[]) {
-  const [code] = await once(spawn(tool, toolArgs, { stdio: 'inherit' }), 'exit');
+async function run(tool: string, ...toolArgs: string[]): Promise<number> {
+  const [code] = await once(spawn(tool, [...toolArgs, ...args], { stdio: 'inherit' }), 'exit');
   return code ?? 1;
 }
 
-rmSync(STACK_FOLDER, { recursive: true, force: true });
+const runJest = (servers: LanePlan['servers'], ...selection: string[]) =>
+  withLanes(1, { servers, functions: 'emulator' }, () =>
+    run('jest', '--maxWorkers=2', '--silent', ...selection),
+  );
 
-void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async ({ start }) => {
-  const emulators = onDeployedCopy ? startEmulatorsOnCopy : startEmulators;
-  await Promise.all([
-    start(emulators, serveApp, ...servers()).then(warmUpFunctions),
-    !['stack', 'jest', 'gateways'].includes(mode) &&
-      exportApp(fromRoot('dev'), ['--platform', 'web']),
-  ]);
+function runPlaywright(servers: LanePlan['servers'], lanes: number, ...selection: string[]) {
+  const bundling = exportApp(fromRoot('dev'), ['--platform', 'web']);
+  return withLanes(lanes, { servers, functions: 'instance' }, async () => {
+    await bundling;
+    return run('playwright', 'test', ...selection, `--workers=${lanes}`);
+  });
+}
 
-  if (mode === 'stack') {
+function keepStack() {
+  const servers = args.includes('--asterisk') ? 'asterisk' : 'standIns';
+  return withLanes(1, { servers, functions: 'instance' }, async () => {
     console.log('The test stack is up. Run Jest or Playwright beside it; Ctrl-C stops it.');
-    return FOR_EVER;
-  }
-  if (mode === 'bench') return run('playwright', ['test', '--config=bench', ...args]);
+    await once(process, 'SIGINT');
+    return 0;
+  });
+}
 
-  const jestArgs = ['--maxWorkers=2', '--silent', ...args];
-  if (mode === 'jest') return run('jest', jestArgs);
-  if (onGateways) return run('jest', [GATEWAY_TESTS, ...jestArgs]);
+const MODES: Record<string, () => Promise<number>> = {
+  jest: () => runJest('standIns'),
+  gateways: () => runJest('gateways', GATEWAY_TESTS),
+  e2e: () => runPlaywright('standIns', LANES, '--project=app', '--project=calls'),
+  asterisk: () => runPlaywright('asterisk', LANES, '--project=calls', '--project=asterisk'),
+  bench: () => runPlaywright('asterisk', 1, '--config=bench'),
+  stack: keepStack,
+};
 
-  const projects = onAsterisk ? ['calls', 'asterisk'] : ['app', 'calls'];
-  const selection = projects.map((name) => `--project=${name}`);
-  return run('playwright', ['test', ...selection, ...args]);
-});
+rmSync(dirname(STACK_FOLDER), { recursive: true, force: true });
+void bundleServer().then(MODES[mode]).then(process.exit);

@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { fromRoot } from '#scripts/paths';
 import { PROJECT_ID, localUrl } from '../addresses';
 import type { StackContext, Stop } from './context';
+import { configureFunctions } from './localSettings';
 import { requireProgram } from './prerequisites';
 import { killIfRunning, startProgram } from './program';
 
@@ -30,9 +31,10 @@ async function findFirestorePid(): Promise<number> {
 
 /** `projectFolder` holds firebase.json and what it names. */
 export async function startEmulators(
-  { dataFolder }: StackContext,
+  { dataFolder, settings }: StackContext,
   projectFolder: string = fromRoot(),
 ): Promise<Stop> {
+  await configureFunctions(settings, join(projectFolder, 'functions/dist'));
   const saved = join(dataFolder, 'firebase');
   // To save its data the CLI needs a temporary file, which any other run of it would delete.
   const ownTemp = await mkdtemp(join(tmpdir(), 'finch-'));

@@ -4,7 +4,6 @@ import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { SECRET_NAMES, type SettingValues } from '#functions/src/core/settings';
-import { FUNCTIONS_FOLDER } from '#scripts/serverBundle';
 import { EMULATOR_ENVIRONMENT, localUrl, LOOPBACK, PORTS } from '../addresses';
 
 function newSecret(): string {
@@ -37,16 +36,18 @@ function asEnvFile(entries: [string, string | undefined][]): string {
   return entries.map(([name, value]) => `${name}="${value}"\n`).join('');
 }
 
-/** Writes the emulator's two files, and one that the tests and the operator's command load. */
-export async function publishSettings(settings: SettingValues, dataFolder: string): Promise<void> {
+/** Writes the two files that the Functions emulator reads. */
+export async function configureFunctions(settings: SettingValues, folder: string): Promise<void> {
   const entries = Object.entries(settings);
   const secret = entries.filter(([name]) => SECRET_NAMES.includes(name));
   const plain = entries.filter(([name]) => !SECRET_NAMES.includes(name));
 
-  await writeFile(`${FUNCTIONS_FOLDER}/.secret.local`, asEnvFile(secret));
-  await writeFile(`${FUNCTIONS_FOLDER}/.env.local`, asEnvFile(plain));
-  await writeFile(
-    `${dataFolder}/settings.env`,
-    asEnvFile([...entries, ...Object.entries(EMULATOR_ENVIRONMENT)]),
-  );
+  await writeFile(`${folder}/.secret.local`, asEnvFile(secret));
+  await writeFile(`${folder}/.env.local`, asEnvFile(plain));
+}
+
+/** Writes the file that the tests and the operator's command load. */
+export async function publishSettings(settings: SettingValues, dataFolder: string): Promise<void> {
+  const entries = Object.entries({ ...settings, ...EMULATOR_ENVIRONMENT });
+  await writeFile(`${dataFolder}/settings.env`, asEnvFile(entries));
 }

@@ -2,7 +2,6 @@
 
 import { mkdir } from 'node:fs/promises';
 
-import { bundleServer } from '#scripts/serverBundle';
 import { SetupProblem, type StackContext, type StartPart, type Stop } from './context';
 import { newLocalSettings, publishSettings } from './localSettings';
 import { requireFreePorts, requireProgram } from './prerequisites';
@@ -43,7 +42,6 @@ export async function runWithStack(
     requireProgram('firebase');
     await requireFreePorts();
     await mkdir(context.dataFolder, { recursive: true });
-    await bundleServer();
     await publishSettings(context.settings, context.dataFolder);
     return job({ context, start });
   }

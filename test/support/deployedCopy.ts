@@ -1,46 +1,58 @@
-// ─── Test support: the server as it is deployed, outside the checkout ────────
+// ─── Test support: Functions as they are deployed, outside the checkout ──────
 
-import { execFile } from 'node:child_process';
 import { rmSync } from 'node:fs';
-import { cp, mkdtemp, readFile } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readFile, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
+import { dirname, join } from 'node:path';
 
-import { localUrl } from '#dev/addresses';
+import { localUrl, PORTS } from '#dev/addresses';
 import type { StartPart } from '#dev/stack/context';
 import { startEmulators } from '#dev/stack/emulators';
 import { fromRoot } from '#scripts/paths';
 
-const UPLOADED = ['firebase.json', 'firestore.rules', 'firestore.indexes.json', 'functions/dist'];
+const UPLOADED = ['firestore.rules', 'firestore.indexes.json', 'functions/dist'];
 
-/** The packages that the bundle declares, and theirs. With no network, the checkout's must do. */
-async function installedPaths() {
-  const manifest = JSON.parse(await readFile(fromRoot('functions/dist/package.json'), 'utf8'));
-  const declared = Object.keys(manifest.dependencies).map((name) => `:root > [name="${name}"]`);
-  const selector = declared.flatMap((one) => [one, `${one} *`]).join();
-  const { stdout } = await promisify(execFile)('npm', ['query', selector], {
-    cwd: fromRoot(),
-    maxBuffer: Infinity,
-  });
-  const paths: string[] = JSON.parse(stdout).map(({ location }) => location);
-  const outermost = paths.filter((path) => !path.includes('/node_modules/'));
-  return [...outermost, 'node_modules/.bin/firebase-functions'];
+const readJson = async (path: string) => JSON.parse(await readFile(fromRoot(path), 'utf8'));
+
+/** Linking only what the bundle declares makes an undeclared package fail, as it would deployed. */
+async function linkDeclaredPackages(copy: string) {
+  const { dependencies } = await readJson('functions/dist/package.json');
+  for (const name of Object.keys(dependencies)) {
+    const link = join(copy, 'node_modules', name);
+    await mkdir(dirname(link), { recursive: true });
+    await symlink(fromRoot('node_modules', name), link);
+  }
 }
 
-export const startEmulatorsOnCopy: StartPart = async (context) => {
-  const copy = await mkdtemp(join(tmpdir(), 'dialfinch-server-'));
-  process.once('exit', () => rmSync(copy, { recursive: true, force: true }));
-  await Promise.all(
-    [...UPLOADED, ...(await installedPaths())].map((path) =>
-      cp(fromRoot(path), join(copy, path), { recursive: true, verbatimSymlinks: true }),
-    ),
-  );
-  return startEmulators(context, copy);
-};
+async function writeFirebaseJson(copy: string, functionsPort: number) {
+  const config = await readJson('firebase.json');
+  const { auth, firestore, functions, hub, logging } = config.emulators;
+  auth.port = PORTS.auth;
+  firestore.port = PORTS.firestore;
+  firestore.websocketPort = PORTS.firestoreSocket;
+  functions.port = functionsPort;
+  hub.port = PORTS.emulatorHub;
+  logging.port = PORTS.emulatorLogs;
+  config.emulators.eventarc = { ...hub, port: PORTS.emulatorEvents };
+  config.emulators.tasks = { ...hub, port: PORTS.emulatorTasks };
+  await writeFile(join(copy, 'firebase.json'), JSON.stringify(config));
+}
+
+export const emulatorsOnCopy =
+  (functionsPort: number): StartPart =>
+  async (context) => {
+    const copy = await mkdtemp(join(tmpdir(), 'dialfinch-server-'));
+    process.once('exit', () => rmSync(copy, { recursive: true, force: true }));
+    await Promise.all([
+      ...UPLOADED.map((path) => cp(fromRoot(path), join(copy, path), { recursive: true })),
+      linkDeclaredPackages(copy),
+      writeFirebaseJson(copy, functionsPort),
+    ]);
+    return startEmulators(context, copy);
+  };
 
 /** The folder from which the emulator is running the functions. */
-export async function runningFunctionsFolder(): Promise<string> {
-  const { backends } = await (await fetch(`${localUrl('functions')}/backends`)).json();
+export async function runningFunctionsFolder(emulator = localUrl('functions')): Promise<string> {
+  const { backends } = await (await fetch(`${emulator}/backends`)).json();
   return backends[0].directory;
 }
