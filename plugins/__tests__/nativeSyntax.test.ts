@@ -19,7 +19,9 @@ const read = (path: string) => readFileSync(fromRoot(path), 'utf8');
 const filesIn = (folder: string) =>
   readdirSync(fromRoot(folder), { recursive: true }).map((name) => `${folder}/${name}`);
 
-const OWN_SOURCES = ['plugins', 'modules'].flatMap(filesIn).filter((path) => GRAMMARS[extname(path)]);
+const OWN_SOURCES = ['plugins', 'modules']
+  .flatMap(filesIn)
+  .filter((path) => GRAMMARS[extname(path)]);
 const PATCHED_SOURCES = filesIn('patches')
   .flatMap((patch) => read(patch).match(/(?<=^\+\+\+ b\/).*/gm) ?? [])
   .filter((path) => GRAMMARS[extname(path)]);

@@ -1,25 +1,14 @@
 // ─── Device: Android's call notification and microphone service ──────────────
 
-import { requireOptionalNativeModule, type NativeModule } from 'expo';
 import { AppRegistry } from 'react-native';
 
+import { callServiceModule as native } from './callServiceModule';
 import type { SystemAction, SystemCall } from './systemCall';
-
-/** Written in modules/call-service. */
-declare class CallServiceModule extends NativeModule<{ action(action: SystemAction): void }> {
-  present(id: string, name: string, ringing: boolean): void;
-  silence(): void;
-  dismiss(): void;
-  coverLockScreen(covers: boolean): void;
-}
 
 /** Android stops JavaScript's timers in the background unless a headless task is running. */
 const KEEP_AWAKE_TASK = 'DialfinchCall';
 /** callkeep starts this one for a call that is placed while the app has no window. */
 const CALLKEEP_TASK = 'RNCallKeepBackgroundMessage';
-
-/** Null on iOS, where CallKit does all of this. */
-const native = requireOptionalNativeModule<CallServiceModule>('CallService');
 
 let presented: string | undefined;
 let finishTasks: (() => void)[] = [];
