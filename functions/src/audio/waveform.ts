@@ -5,7 +5,7 @@ const BARS = 40;
 /** Quieter audio than this is not scaled up, so that line hiss draws as the silence it is. */
 const QUIETEST_FULL_BAR = 500;
 
-function loudnessOf(samples: Int16Array): number {
+export function loudnessOf(samples: Int16Array): number {
   const energy = samples.reduce((sum, sample) => sum + sample * sample, 0);
   return Math.sqrt(energy / Math.max(1, samples.length));
 }

@@ -1,7 +1,6 @@
 // ─── Voicemail: putting a recording into a box ───────────────────────────────
 
 import { boxScope, mediaKey, SERVER } from '#domain/mediaKeys';
-import { CLIP_SAMPLE_RATE } from '#domain/model/audio';
 import {
   boxSettingsOf,
   voicemailBoxesOf,
@@ -9,6 +8,7 @@ import {
   type Voicemail,
 } from '#domain/model/voicemail';
 import { samplesOf, storeClip } from '../audio/clips';
+import { isSilent } from '../audio/silence';
 import { createOnce } from '../core/createOnce';
 import { findRow } from '../core/database';
 import { sendAlert } from '../push/send';
@@ -24,12 +24,9 @@ export interface Recording extends Pick<Voicemail, Known> {
   forwarded?: Voicemail['forwarded'];
 }
 
-/** Anything shorter is the click of someone hanging up at the beep. */
-const SHORTEST_MESSAGE_SAMPLES = CLIP_SAMPLE_RATE / 2;
-
 async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemail | undefined> {
   const samples = samplesOf(wav);
-  if (samples.length < SHORTEST_MESSAGE_SAMPLES) return undefined;
+  if (!details.forwarded && isSilent(samples)) return undefined;
 
   const { id, companyId, boxId } = details;
   const [clip, boxSettings] = await Promise.all([
