@@ -18,7 +18,6 @@ export interface RingPlan {
 
 /** How an extension's rules say to ring it. */
 export interface ExtensionRing extends RingPlan {
-  extensionId: string;
   boxId: string;
 }
 
@@ -45,8 +44,8 @@ export type Activity =
   | { kind: 'hearingGreeting'; boxId: string }
   | { kind: 'leavingMessage' }
   | { kind: 'enteringPin'; boxId: string; misses: number }
-  /** The first of `voicemailIds` is playing. */
-  | { kind: 'hearingMessages'; boxId: string; voicemailIds: string[] }
+  /** The first of `voicemailIds` is being introduced or, once it has an `endsAt`, played. */
+  | { kind: 'hearingMessages'; boxId: string; voicemailIds: string[]; endsAt: number | null }
   | { kind: 'inMenu'; receptionistId: string; closed: boolean; misses: number }
   | { kind: 'spellingName'; receptionistId: string; misses: number }
   | { kind: 'choosingName'; receptionistId: string; misses: number; key: string; page: number }

@@ -2,7 +2,7 @@
 
 import type { Sound, Step } from '../switchContract/steps';
 import type { Next } from './activity';
-import type { Flow } from './flow';
+import { note, type Flow } from './flow';
 import { missSought } from './lines';
 import { say, type Prompt } from './prompts';
 import type { Call, Leg, Occupant } from './state';
@@ -16,6 +16,8 @@ export const CAUSES = {
   refused: 21,
   unreachable: 27,
 } as const;
+
+const MAX_HOPS = 10;
 
 export function hangUp(reason: keyof typeof CAUSES = 'normal'): Step {
   return { do: 'hangUp', cause: CAUSES[reason] };
@@ -80,6 +82,14 @@ export function assignStep(flow: Flow, leg: Leg, step: Step): void {
   leg.step = step;
   for (const ring of leg.rings) ring.isCurrent = step.do === 'ring' && ring === leg.rings.at(-1);
   if (step.do === 'hangUp') endLeg(flow, leg);
+}
+
+/** Records that the leg passes a place. False if it is going round in a loop. */
+export function visitOnce(flow: Flow, leg: Leg, placeId: string): boolean {
+  const isLoop = leg.visitedIds.includes(placeId) || leg.visitedIds.length >= MAX_HOPS;
+  if (isLoop) note(flow, 'forwarding loop');
+  else leg.visitedIds.push(placeId);
+  return !isLoop;
 }
 
 /** A person has sent the leg somewhere new, so where it has been no longer counts. */

@@ -66,3 +66,12 @@ export function missSought({ call }: Flow, leg: Leg): void {
   markMissed(call, leg.soughtIds, true);
   leg.soughtIds = [];
 }
+
+/** The leg turns out to have wanted nobody, so those whom it sought keep no record of it. */
+export function forgetSought({ call }: Flow, leg: Leg): void {
+  const tookPart = (id: string): boolean => call.legs.some(({ extensionId }) => extensionId === id);
+  call.lines = call.lines.filter(
+    ({ extensionId }) => !leg.soughtIds.includes(extensionId) || tookPart(extensionId),
+  );
+  leg.soughtIds = [];
+}

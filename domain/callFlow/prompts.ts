@@ -5,6 +5,7 @@ import type { Sound } from '../switchContract/steps';
 
 /** Each prompt with its words. Beside these there are digits/0 to 9 and letters/a to z. */
 export const PROMPTS = {
+  'auth-thankyou': 'Thank you.',
   'conf-full': 'That conference is full.',
   'conf-getpin': 'Please enter the conference PIN number.',
   'conf-invalidpin': 'That PIN is invalid for this conference.',
@@ -12,6 +13,9 @@ export const PROMPTS = {
   'conf-locked': 'This conference is locked.',
   'conf-lockednow': 'The conference is now locked.',
   'confbridge-conf-end': 'The conference has ended.',
+  // Asterisk has no such prompt, so this one ships in switch/sounds.
+  'dialfinch/closed':
+    'Thank you for calling. We are closed at the moment. If you know the extension you want, enter it now.',
   'digits/star': 'star',
   'dir-firstlast': 'letters of your party’s first or last name.',
   'dir-multi1': 'Press',
@@ -40,7 +44,6 @@ export const PROMPTS = {
   'vm-isunavail': 'is unavailable.',
   'vm-message': 'Message',
   'vm-messages': 'messages.',
-  'vm-msgsaved': 'Your message has been saved.',
   'vm-next': 'Press 6 to play the next message.',
   'vm-no': 'no',
   'vm-nobodyavail': 'Nobody is available to take your call at the moment.',

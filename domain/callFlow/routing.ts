@@ -4,11 +4,12 @@ import type { Destination } from '../model/callHandling';
 import type { Step } from '../switchContract/steps';
 import type { Next } from './activity';
 import { bringHostBack } from './control/guests';
-import { note, type Flow } from './flow';
+import type { Flow } from './flow';
 import { reachExtension } from './inbound/extension';
 import { reachQueue } from './inbound/queue';
 import { reachReceptionist } from './inbound/receptionist';
 import { giveUp, reachVoicemail } from './inbound/voicemail';
+import { visitOnce } from './legs';
 import type { Leg } from './state';
 
 type Entrance = (flow: Flow, leg: Leg, id: string) => Promise<Next>;
@@ -20,16 +21,9 @@ const ENTRANCES: Record<Destination['kind'], Entrance> = {
   voicemailBox: reachVoicemail,
 };
 
-const MAX_HOPS = 10;
-
 async function enter(flow: Flow, leg: Leg, { kind, target }: Destination): Promise<Next> {
-  const isLoop = leg.visitedIds.includes(target) || leg.visitedIds.length >= MAX_HOPS;
-  if (isLoop && kind !== 'voicemailBox') {
-    note(flow, 'forwarding loop');
-    return giveUp(leg);
-  }
-  leg.visitedIds.push(target);
-  return ENTRANCES[kind](flow, leg, target);
+  const mayEnter = kind === 'voicemailBox' || visitOnce(flow, leg, target);
+  return mayEnter ? ENTRANCES[kind](flow, leg, target) : giveUp(leg);
 }
 
 export async function proceed(flow: Flow, leg: Leg, next: Next): Promise<Step> {

@@ -73,7 +73,14 @@ export interface Leg extends Occupant {
 /** One extension's part in a call. With its legs, it gives an ActiveCall and a CallLog row. */
 export interface Line extends Pick<
   ActiveCall,
-  'extensionId' | 'direction' | 'dialId' | 'callerIdUsed' | 'startedAt' | 'others' | 'notice'
+  | 'extensionId'
+  | 'direction'
+  | 'dialId'
+  | 'callerIdUsed'
+  | 'startedAt'
+  | 'others'
+  | 'notice'
+  | 'forwardedBy'
 > {
   userId: string | null;
   remote: Party;

@@ -46,7 +46,13 @@ export interface ActiveCall extends RemoteParty {
   others: OtherParty[];
   /** Why the call or its last command failed, in words for the user. */
   notice: string | null;
+  /** The name of the colleague who was called, when their rule sent the call here. */
+  forwardedBy?: string;
+  /** Set while picking up only plays the caller's name, until a SCREENING_KEYS key decides. */
+  screened?: true;
 }
+
+export const SCREENING_KEYS = { accept: '1', voicemail: '2' } as const;
 
 /** The ActiveCall's `notice` when the user's own mobile was not picked up. */
 export const CALL_BACK_UNANSWERED = 'Call-back not answered';

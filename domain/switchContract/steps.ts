@@ -20,6 +20,7 @@ export interface RingStep {
   /** Empty for a withheld number, which phones are shown as "anonymous". */
   callerNumber: string;
   callerName: string;
+  /** The time to pick up. Whoever does so may take longer to `confirm`. */
   seconds: number;
   /** What the caller hears in place of ringback. */
   music?: MusicClass;

@@ -63,9 +63,11 @@ test('a simultaneous queue overflows to voicemail', async ({ trunk, deskPhone })
   await (await desk.nextCall()).ended();
   await callersReach(e164, 'hearingGreeting');
   await caller.hearsSound();
+  await caller.hangUp();
 
-  const path = ['Sales line', expect.stringMatching(/^Sales queue, waited \d+ s$/), 'voicemail'];
-  expect(await callLogOf(sam)).toMatchObject([{ direction: 'missed', path }]);
+  const waited = expect.stringMatching(/^Sales queue, waited \d+ s$/);
+  const path = ['Sales line', waited, 'voicemail for Robin Hale'];
+  await expect.poll(() => callLogOf(sam)).toMatchObject([{ direction: 'missed', path }]);
 });
 
 test('a rotating queue rings one member at a time, then forwards', async ({ trunk, deskPhone }) => {

@@ -8,10 +8,12 @@ import { addCompany, addDirectNumber, addEmployee } from '../support/company';
 import { downloadAs, pitchOf, toneWav } from '../support/media';
 import { addPushDevice } from '../support/push';
 import { refTo } from '../support/server';
+import { appAccountOf } from '../support/switchEvents';
 import { expect, OUTSIDE_CALLER, test, TONES } from '../support/telephony/fixtures';
 import { boxOf, leaveMessage, messagesIn } from '../support/voicemail';
 
 const GREETING = TONES.highest;
+const OTHER_CALLER = '+447700900456';
 const PIN = '402817';
 
 async function addRobin(greetingSeconds: number) {
@@ -35,6 +37,30 @@ test('a screened caller’s name is played, and 1 accepts the call', async ({ tr
 
   await offered.press('1');
   await Promise.all([caller.hears(TONES.middle), offered.hears(TONES.high)]);
+});
+
+test('"Ring for" holds when key 1 is required, but spares someone who has picked up', async ({
+  trunk,
+  deskPhone,
+}) => {
+  const { robin, e164 } = await addRobin(3);
+  await changeExtension(robin, { screeningOn: true });
+  await addRule(robin, { action: 'ring_all', ringSeconds: 5 });
+  await appAccountOf(robin);
+  const desk = await deskPhone(await linkDesk(robin));
+  const callFrom = (from: string) => trunk.call(e164, { from, tone: TONES.low });
+  const [patient, ignored] = await Promise.all([callFrom(OUTSIDE_CALLER), callFrom(OTHER_CALLER)]);
+
+  const rings = await Promise.all([desk.nextCall(), desk.nextCall()]);
+  const [pickedUp, unanswered] = rings[0].callerNumber === OUTSIDE_CALLER ? rings : rings.reverse();
+  await pickedUp.answer(TONES.middle).hears(TONES.low);
+  await unanswered.ended();
+  expect(Date.now() - unanswered.rangAt).toBeLessThan(12_000);
+  await ignored.hears(GREETING);
+  await callersReach(e164, 'leavingMessage');
+
+  await pickedUp.press('1');
+  await patient.hears(TONES.middle);
 });
 
 test('a refused caller hears the greeting, and their message outlives the hang-up', async ({
@@ -85,4 +111,5 @@ test('star and the PIN open a box from an outside phone', async ({ trunk }) => {
   await caller.hears(TONES.high);
   await caller.press('7');
   await expect.poll(() => messagesIn(boxOf(robin))).toEqual([]);
+  expect(await callLogOf(robin), 'nobody missed a call').toEqual([]);
 });

@@ -38,7 +38,7 @@ test('it follows a menu through the longest queue, ringing nobody and storing no
   const { e164 } = await addReceptionist(company, { menu });
 
   expect(await pathOf(robin, e164, '10:00', ['2'])).toBe(
-    'Main number → menu 2 → Sales queue, waited 3600 s → voicemail',
+    'Main number → menu 2 → Sales queue, waited 3600 s → voicemail for Robin Hale',
   );
   expect([await callLogOf(robin), await activeCallsOf(robin), device.received()]).toEqual([
     [],
@@ -54,10 +54,10 @@ test('it goes by the company’s clock', async () => {
   await addRule(robin, { name: 'Otherwise', action: 'voicemail', priority: 9 });
 
   expect(await pathOf(robin, '101', '16:59')).toBe(
-    'Robin Hale (101) → rule “Office” → rang the app → no answer → voicemail',
+    'Robin Hale (101) → rule “Office” → rang the app → no answer → voicemail for Robin Hale',
   );
   expect(await pathOf(robin, '101', '17:00')).toBe(
-    'Robin Hale (101) → rule “Otherwise” → voicemail',
+    'Robin Hale (101) → rule “Otherwise” → voicemail for Robin Hale',
   );
 });
 
@@ -70,7 +70,7 @@ test('a colleague’s rules and blocked numbers show to an admin only', async ()
   const admin = await addPerson(company, { role: 'admin' });
   expect(await pathOf(admin, '101')).toBe('Robin Hale (101) → blocked number');
   expect(await pathOf(await addEmployee(company, '102'), '101')).toBe(
-    'Robin Hale (101) → voicemail',
+    'Robin Hale (101) → voicemail for Robin Hale',
   );
 });
 

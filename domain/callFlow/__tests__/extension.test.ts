@@ -24,10 +24,11 @@ test('with no rule, every device rings for 20 s and then voicemail answers', asy
 
   await call.waitOut();
   expect(call.boxId).toBe(robin.box.id);
+  await call.waitOut();
   expect(call.records.callLogs).toMatchObject([{ direction: 'missed', durationSec: 0 }]);
   expect(call.effectsOf('alertMissedCall')).toMatchObject([{ alert: { body: '07700 900123' } }]);
   expect(call.path).toBe(
-    'Direct line → Robin Hale (101) → rang the app and desk phone → no answer → voicemail',
+    'Direct line → Robin Hale (101) → rang the app and desk phone → no answer → voicemail for Robin Hale',
   );
 });
 
@@ -67,6 +68,7 @@ test('Do Not Disturb takes a message and a blocked number hears busy, with no pu
   const blocked = await callIn(office, sam.e164, { from: '07700900123' });
 
   expect(quiet.boxId).toBe(robin.box.id);
+  await quiet.hangUp();
   expect(blocked.step).toEqual({ do: 'hangUp', cause: 17 });
   expect([...quiet.effects, ...blocked.effects]).toEqual([]);
   expect(blocked.records.callLogs[0].path).toContain('blocked number');
@@ -89,12 +91,13 @@ test.each(['', 'anonymous', '102', 'a/b'])(
 
 describe('forwarding', () => {
   test('asks for a key on the verified mobile, and on no other number', async () => {
-    office.addRule(robin, { action: 'forward', targetE164: MOBILE });
+    office.addRule(robin, { action: 'forward', targetE164: MOBILE, ringSeconds: 5 });
     expect((await dialOut(office, sam.app, '101')).step).not.toHaveProperty('confirm');
 
     robin.user.mobileNumber = MOBILE;
     expect((await dialOut(office, sam.app, '101')).step).toMatchObject({
       number: MOBILE,
+      seconds: 5,
       confirm: ['followme/no-recording', 'followme/options'],
     });
   });
@@ -125,7 +128,7 @@ describe('forwarding', () => {
     office.addRule(sam, { action: 'forward', targetE164: robin.e164 });
     const call = await callIn(office, robin.e164);
     expect(call.boxId).toBe(robin.box.id);
-    expect(call.path).toMatch(/forwarding loop → voicemail$/);
+    expect(call.path).toMatch(/forwarding loop → voicemail for Robin Hale$/);
   });
 
   test('to a mobile that diverts back ends in voicemail', async () => {
@@ -136,6 +139,71 @@ describe('forwarding', () => {
   test('back to the colleague who is calling takes a message instead', async () => {
     office.addRule(robin, { action: 'forward', targetId: sam.id });
     expect((await dialOut(office, sam.app, '101')).boxId).toBe(robin.box.id);
+  });
+});
+
+describe.each(['extension', 'direct number'])('forwarding for 5 s to a colleague’s %s', (way) => {
+  beforeEach(() => {
+    const target = way === 'extension' ? { targetId: sam.id } : { targetE164: sam.e164 };
+    office.addRule(robin, { action: 'forward', ringSeconds: 5, ...target });
+  });
+
+  test('rings for 5 s, says whom it is for, and ends in the owner’s voicemail', async () => {
+    const call = await callIn(office, robin.e164, { fromName: 'Eleanor' });
+    expect(call.step).toMatchObject({
+      accounts: [sam.app, sam.desk],
+      seconds: 5,
+      callerNumber: CUSTOMER,
+      callerName: 'Eleanor for Robin Hale',
+    });
+    expect(call.effects).toMatchObject([{ kind: 'wakeUp', userIds: [sam.user.id] }]);
+    expect(call.records.activeCalls).toMatchObject([
+      { extensionId: sam.id, remoteName: 'Eleanor', forwardedBy: 'Robin Hale' },
+    ]);
+
+    await call.waitOut();
+    expect(call.boxId).toBe(robin.box.id);
+  });
+
+  test('is screened as the owner chose, whatever the colleague chose', async () => {
+    sam.extension.screeningOn = true;
+    expect((await callIn(office, robin.e164)).step.do).toBe('ring');
+
+    [robin.extension.screeningOn, sam.extension.screeningOn] = [true, false];
+    const call = await callIn(office, robin.e164);
+    expect(await call.finish('done', { recording: 'name' })).toMatchObject({
+      accounts: [sam.app, sam.desk],
+      seconds: 5,
+      confirm: expect.arrayContaining(['recording:name']),
+    });
+    await call.finish('busy');
+    expect(call.boxId).toBe(robin.box.id);
+  });
+
+  test('finds the colleague where their own rule does, on the owner’s terms', async () => {
+    office.addRule(sam, { action: 'forward', targetE164: MOBILE, ringSeconds: 60 });
+    const call = await callIn(office, robin.e164);
+    expect(call.step).toMatchObject({ number: MOBILE, seconds: 5 });
+    await call.waitOut();
+    expect(call.boxId).toBe(robin.box.id);
+  });
+
+  test.each([
+    ['has blocked the caller', () => (sam.user.preferences.blockedNumbers = [CUSTOMER])],
+    ['is not to be disturbed', () => (sam.extension.doNotDisturb = true)],
+    ['has left', () => (sam.extension.userId = null)],
+    ['sends calls to voicemail', () => office.addRule(sam, { action: 'voicemail' })],
+    [
+      'sends calls to a queue',
+      () => office.addRule(sam, { action: 'queue', targetId: office.addQueue([sam]).id }),
+    ],
+  ])('who %s takes a message for the owner, who alone has missed it', async (_why, arrange) => {
+    arrange();
+    const call = await callIn(office, robin.e164);
+    expect(call.boxId).toBe(robin.box.id);
+    await call.hangUp();
+    expect(call.records.callLogs).toMatchObject([{ extensionId: robin.id, direction: 'missed' }]);
+    expect(call.effects).toMatchObject([{ kind: 'alertMissedCall', userId: robin.user.id }]);
   });
 });
 
@@ -156,6 +224,15 @@ describe('screening', () => {
     await call.hangUp({ recording: 'name' });
     expect(call.effectsOf('removeRecording')).toMatchObject([{ recording: 'name' }]);
     expect(call.effectsOf('storeVoicemail')).toEqual([]);
+  });
+
+  test('rings for no longer than usual, and shows as screened until it is accepted', async () => {
+    const call = await callIn(office, robin.e164);
+    expect(await call.finish('done', { recording: 'name' })).toMatchObject({ seconds: 20 });
+    expect(call.records.activeCalls).toMatchObject([{ state: 'ringing', screened: true }]);
+
+    await call.answer(robin.app);
+    expect(call.records.activeCalls[0]).not.toHaveProperty('screened');
   });
 
   test('lets through colleagues and numbers that the user has called', async () => {

@@ -1,9 +1,10 @@
 // ─── Test: queues ────────────────────────────────────────────────────────────
 
 import { MAX_QUEUE_MEMBERS } from '../../model/callHandling';
+import { SIP_ACCOUNTS } from '../../model/sipAccount';
 import { MAX_REPLY_BYTES } from '../../switchContract/steps';
 import { Office, SHARED_BOX_ID, type Worker } from './office';
-import { callIn, MONDAY_10AM } from './pretendCall';
+import { callIn, CUSTOMER, MONDAY_10AM } from './pretendCall';
 
 let office: Office;
 let team: Worker[];
@@ -23,6 +24,38 @@ test('only members who are free and take queue calls are rung', async () => {
   team[2].extension.liveCallIds = ['another'];
   const { step } = await callIn(office, office.addQueue(team).e164);
   expect(step).toMatchObject(ringing(team[3]));
+});
+
+test.each(['simultaneous', 'rotating'] as const)(
+  'a %s queue does not ring a member who has blocked the caller',
+  async (strategy) => {
+    team[0].user.preferences.blockedNumbers = [CUSTOMER];
+    const { e164 } = office.addQueue(team.slice(0, 2), { strategy });
+    expect((await callIn(office, e164)).step).toMatchObject(ringing(team[1]));
+  },
+);
+
+test.each([
+  ['has left the company', () => (team[0].extension.userId = null)],
+  ['has stopped taking queue calls', () => (team[0].extension.takesQueueCalls = false)],
+  ['has no phone', () => office.rowsOf(SIP_ACCOUNTS).clear()],
+  ['has blocked the caller', () => (team[0].user.preferences.blockedNumbers = [CUSTOMER])],
+])('nobody waits in a queue whose only member %s', async (_why, arrange) => {
+  arrange();
+  const call = await callIn(office, office.addQueue([team[0]]).e164);
+  expect(call.path).toBe(
+    'Sales line → Sales queue → nobody to take the call → voicemail for Enquiries',
+  );
+});
+
+test('a caller waits for a member who is busy, but not once that member has left', async () => {
+  team[0].extension.liveCallIds = ['another'];
+  const call = await callIn(office, office.addQueue([team[0]]).e164);
+  expect(await call.waitOut()).toMatchObject({ do: 'music' });
+
+  team[0].extension.userId = null;
+  await call.waitOut();
+  expect(call.path).toContain('waited 6 s → nobody to take the call → voicemail');
 });
 
 test('only the member who answers gets a row, with the wait in its path', async () => {
@@ -77,7 +110,8 @@ test('the wait ends on time, and everyone who was rung has missed the call once'
   const call = await callIn(office, office.addQueue(team, { maxWaitSec: 40 }).e164);
   await call.waitOut();
   await call.waitOut();
-  expect(call.path).toBe('Sales line → Sales queue, waited 40 s → voicemail');
+  expect(call.path).toBe('Sales line → Sales queue, waited 40 s → voicemail for Enquiries');
+  await call.hangUp();
   expect(call.effectsOf('alertMissedCall')).toHaveLength(team.length);
 });
 

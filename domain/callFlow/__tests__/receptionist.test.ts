@@ -37,7 +37,7 @@ test.each(['', '7', '999', '90044', '*'])(
     const call = await callAndPress(e164, keys, keys);
     expect(call.step.do).toBe('gather');
     await call.press(keys);
-    expect(call.path).toBe('Main number → no choice made → voicemail');
+    expect(call.path).toBe('Main number → no choice made → voicemail for Enquiries');
   },
 );
 
@@ -61,15 +61,24 @@ test('outside opening hours and on holidays the call goes where the admin chose'
 
   expect((await callIn(office, e164)).path).toBe('Main number');
   const evening = await callIn(office, e164, { at: MONDAY_8PM });
-  expect(evening.path).toBe('Main number → outside opening hours → voicemail');
+  await evening.waitOut();
+  expect(evening.path).toBe('Main number → outside opening hours → voicemail for Enquiries');
   const holiday = await callIn(office, onHoliday.e164);
-  expect(holiday.path).toBe('Main number → closed for a holiday → voicemail');
+  await holiday.waitOut();
+  expect(holiday.path).toBe('Main number → closed for a holiday → voicemail for Enquiries');
+});
+
+test('the standard greeting says that the company is closed, and takes an extension', async () => {
+  const { e164 } = office.addReceptionist({ holidays: ['2026-01-05'], whenClosed: SHARED_BOX });
+  const call = await callIn(office, e164);
+  expect(call.step).toMatchObject({ do: 'gather', sounds: ['dialfinch/closed'] });
+  expect(await call.press('101')).toMatchObject(ringing(robin));
 });
 
 test('a closed menu that leads back to itself does not go round for ever', async () => {
   const whenClosed = { kind: 'receptionist', target: 'circle' } as const;
   const { e164 } = office.addReceptionist({ id: 'circle', holidays: ['2026-01-05'], whenClosed });
-  expect(await (await callIn(office, e164)).waitOut()).toMatchObject({ do: 'hangUp' });
+  expect(await (await callAndPress(e164, '')).waitOut()).toMatchObject({ do: 'hangUp' });
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { boxScope, extensionScope, mediaKey, SERVER, type MediaScope } from '../
 import { greetingsOf, type Greeting } from '../../model/audio';
 import { voicemailsOf, type Voicemail } from '../../model/voicemail';
 import { COMPANY_ID, Office, SHARED_BOX_ID, type Worker } from './office';
-import { callIn, CUSTOMER } from './pretendCall';
+import { callIn, CUSTOMER, type PretendCall } from './pretendCall';
 
 const PIN = '402817';
 
@@ -53,22 +53,53 @@ test.each([
   expect(call.effectsOf('storeVoicemail')).toMatchObject([{ recording: 'message', details }]);
 });
 
-test('the PIN plays unread messages first, and keys repeat, keep or delete them', async () => {
-  addMessage('heard', { read: true, receivedAt: 2 });
-  addMessage('unread', { read: false, receivedAt: 1 });
-  const call = await callIn(office, robin.e164);
-  await call.press('*');
+describe('by PIN', () => {
+  let call: PretendCall;
+  beforeEach(async () => {
+    addMessage('heard', { read: true, receivedAt: 2, durationSec: 3 });
+    addMessage('unread', { read: false, receivedAt: 1, durationSec: 3 });
+    call = await callIn(office, robin.e164);
+    await call.press('*');
+    await call.press(PIN);
+  });
 
-  expect(await call.press(PIN)).toMatchObject(playing('unread.wav'));
-  expect(await call.press('5')).toMatchObject(playing('unread.wav'));
-  expect(await call.press('6')).toMatchObject(playing('heard.wav'));
-  expect(await call.press('7')).toMatchObject(playing('vm-nomore'));
-  expect(
-    call.effectsOf('markVoicemail').map(({ voicemailId, marks }) => [voicemailId, marks]),
-  ).toEqual([
-    ['unread', { read: true }],
-    ['heard', { read: true, deleted: true }],
-  ]);
+  const marks = () => call.effectsOf('markVoicemail').map((mark) => [mark.voicemailId, mark.marks]);
+
+  test('unread messages come first, and keys repeat, skip or delete them', async () => {
+    expect(call.step).toMatchObject(playing('vm-from-phonenumber'));
+    expect(await call.waitOut()).toMatchObject(playing('unread.wav'));
+    expect(await call.press('5')).toMatchObject(playing('unread.wav'));
+    await call.press('6');
+    expect(await call.waitOut()).toMatchObject(playing('heard.wav'));
+    expect(await call.press('7')).toMatchObject(playing('vm-nomore'));
+    expect(marks()).toEqual([['heard', { read: true, deleted: true }]]);
+  });
+
+  test.each([
+    ['hangs up', () => call.hangUp()],
+    ['goes on to the next', () => call.press('6')],
+    ['plays it again', () => call.press('5')],
+    ['just waits', () => call.waitOut()],
+  ])('a message heard to its end is read when the listener %s', async (_how, react) => {
+    await call.waitOut();
+    call.pass(3);
+    await react();
+    expect(marks()).toEqual([['unread', { read: true }]]);
+  });
+
+  test.each([
+    ['is cut short', () => call.pass(2).hangUp()],
+    ['could not be played', () => call.waitOut()],
+  ])('a message that %s stays unread', async (_how, happen) => {
+    await call.waitOut();
+    await happen();
+    expect(marks()).toEqual([]);
+  });
+
+  test('nobody has missed a call', async () => {
+    await call.hangUp();
+    expect([call.records.callLogs, call.effectsOf('alertMissedCall')]).toEqual([[], []]);
+  });
 });
 
 test('three wrong PINs end the call, and no PIN is kept in its state', async () => {
@@ -76,4 +107,5 @@ test('three wrong PINs end the call, and no PIN is kept in its state', async () 
   for (const keys of ['*', '1357913579', '1357913579', '1357913579']) await call.press(keys);
   expect(await call.waitOut()).toMatchObject({ do: 'hangUp' });
   expect(JSON.stringify(call.call)).not.toContain('1357913579');
+  expect(call.records.callLogs).toMatchObject([{ direction: 'missed' }]);
 });

@@ -3,66 +3,71 @@
 import { DEFAULT_RING_SECONDS, pickAnsweringRule } from '../../answeringRules';
 import { MAX_RULES_PER_EXTENSION, type AnsweringRule } from '../../model/answeringRule';
 import { extensionsOf } from '../../model/extension';
-import type { DeviceKind } from '../../model/sipAccount';
-import { USERS } from '../../model/user';
 import { rulesOfExtension } from '../../queries/calls';
 import type { Next } from '../activity';
 import { companyOf, findOwn, note, type Flow } from '../flow';
-import { hangUp, isLive, legsOf } from '../legs';
+import { hangUp, isLive, legsOf, visitOnce } from '../legs';
 import { seek } from '../lines';
-import type { Dialler } from '../outbound/dialler';
 import type { Leg } from '../state';
+import {
+  hasBlocked,
+  holderOf,
+  isCovering,
+  ringDevices,
+  type Callee,
+  type RingTerms,
+} from './callee';
 import { devicesOf } from './devices';
-import { forward } from './forwarding';
-import { screenAndRing } from './screening';
+import { destinationOfRule, forwardOutside } from './forwarding';
 import { giveUp, voicemailOf } from './voicemail';
 
-interface Ringing {
-  kinds: DeviceKind[];
-  seconds: number;
-}
-
-const RING_ALL: Ringing = { kinds: ['app', 'desk'], seconds: DEFAULT_RING_SECONDS };
-
-async function ringDevices(
-  flow: Flow,
-  leg: Leg,
-  { extension }: Dialler,
-  { kinds, seconds }: Ringing,
-): Promise<Next> {
-  const devices = await devicesOf(flow, extension);
-  const targets = devices.filter(({ device }) => kinds.some((kind) => kind === device));
-  if (targets.length > 0) {
-    return screenAndRing(flow, leg, extension, { targets, shown: leg.party, seconds });
+async function sendOn(flow: Flow, leg: Leg, callee: Callee, rule: AnsweringRule): Promise<Next> {
+  const voicemail = voicemailOf(callee.owner);
+  const destination = await destinationOfRule(flow, rule);
+  if (!destination) {
+    return rule.targetE164 ? forwardOutside(flow, leg, callee, rule.targetE164) : voicemail;
   }
-  note(flow, 'no phone to ring');
-  return voicemailOf(extension);
+  // A colleague's queue or menu would keep the caller from the owner's voicemail.
+  if (destination.kind !== 'extension' && isCovering(callee)) return voicemail;
+
+  if (rule.action === 'forward') note(flow, 'forwarded');
+  if (destination.kind !== 'extension') return destination;
+  const { target } = destination;
+  return visitOnce(flow, leg, target) ? reachExtension(flow, leg, target, callee) : voicemail;
 }
 
 async function followRule(
   flow: Flow,
   leg: Leg,
-  owner: Dialler,
-  rule: AnsweringRule,
+  callee: Callee,
+  rule: AnsweringRule | undefined,
 ): Promise<Next> {
-  const seconds = rule.ringSeconds;
-  switch (rule.action) {
+  switch (rule?.action) {
     case 'ring_app':
-      return ringDevices(flow, leg, owner, { kinds: ['app'], seconds });
+      return ringDevices(flow, leg, callee, ['app']);
     case 'ring_desk':
-      return ringDevices(flow, leg, owner, { kinds: ['desk'], seconds });
+      return ringDevices(flow, leg, callee, ['desk']);
     case 'ring_all':
-      return ringDevices(flow, leg, owner, { ...RING_ALL, seconds });
+    case undefined:
+      return ringDevices(flow, leg, callee, ['app', 'desk']);
     case 'forward':
-      return forward(flow, leg, owner, rule);
     case 'queue':
-      return rule.targetId ? { kind: 'queue', target: rule.targetId } : giveUp(leg);
+      return sendOn(flow, leg, callee, rule);
     case 'voicemail':
-      return voicemailOf(owner.extension);
+      return voicemailOf(callee.owner);
   }
 }
 
-export async function reachExtension(flow: Flow, leg: Leg, extensionId: string): Promise<Next> {
+/**
+ * With `forwarded`, a colleague's rule has sent the call here and it stays that colleague's call:
+ * this extension's settings decide only whether and where its holder is rung.
+ */
+export async function reachExtension(
+  flow: Flow,
+  leg: Leg,
+  extensionId: string,
+  forwarded?: RingTerms,
+): Promise<Next> {
   const { setup, call } = flow;
   const [extension, rules, { timeZone }] = await Promise.all([
     findOwn(flow, extensionsOf, extensionId),
@@ -76,23 +81,25 @@ export async function reachExtension(flow: Flow, leg: Leg, extensionId: string):
   // Nobody is rung by a call that they are already on.
   if (legsOf(call, extensionId).some(isLive)) return giveUp(leg);
 
-  const line = seek(flow, leg, extension);
+  const owner = forwarded?.owner ?? extension;
+  // A colleague's call is logged here only if it comes to ring.
+  const line = forwarded ? undefined : seek(flow, leg, extension);
   const [user] = await Promise.all([
-    extension.userId ? setup.find(USERS, extension.userId) : undefined,
+    holderOf(flow, extension),
     // Asked for now, to save a round trip in the usual case.
     devicesOf(flow, extension),
   ]);
-  if (!user) return voicemailOf(extension);
+  if (!user) return voicemailOf(owner);
 
-  const isBlocked = user.preferences.blockedNumbers.includes(leg.party.number);
+  const isBlocked = hasBlocked(user, leg.party);
   if (isBlocked || extension.doNotDisturb) {
-    line.alertIfMissed = false;
+    if (line) line.alertIfMissed = false;
     note(flow, isBlocked ? 'blocked number' : 'Do Not Disturb', extensionId);
-    return isBlocked ? hangUp('busy') : voicemailOf(extension);
+    return isBlocked && !forwarded ? hangUp('busy') : voicemailOf(owner);
   }
 
   const rule = pickAnsweringRule(rules, flow.at, timeZone);
-  if (!rule) return ringDevices(flow, leg, { user, extension }, RING_ALL);
-  note(flow, `rule “${rule.name}”`, extensionId);
-  return followRule(flow, leg, { user, extension }, rule);
+  if (rule) note(flow, `rule “${rule.name}”`, extensionId);
+  const seconds = forwarded?.seconds ?? rule?.ringSeconds ?? DEFAULT_RING_SECONDS;
+  return followRule(flow, leg, { user, extension, owner, seconds }, rule);
 }

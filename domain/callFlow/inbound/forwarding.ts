@@ -1,17 +1,17 @@
 // ─── Call flow: a rule that forwards to a colleague or an outside number ─────
 
 import type { AnsweringRule } from '../../model/answeringRule';
+import type { Destination } from '../../model/callHandling';
 import { Refusal } from '../../refusal';
 import type { Next, RingPlan } from '../activity';
 import { note, type Flow } from '../flow';
 import { partyOf } from '../lines';
 import { chooseCallerId } from '../outbound/callerIds';
-import type { Dialler } from '../outbound/dialler';
 import { findOwnNumber } from '../outbound/dialling';
 import { asRefusal, planOutsideRing, type OutsideRing } from '../outbound/outside';
 import type { Leg } from '../state';
+import { ringCallee, type Callee } from './callee';
 import { destinationOfNumber, routeNumber } from './numbers';
-import { screenAndRing } from './screening';
 import { voicemailOf } from './voicemail';
 
 export interface Forwarding extends Omit<OutsideRing, 'callerId'> {
@@ -56,30 +56,38 @@ export async function forwardToNumber(
   return undefined;
 }
 
-export async function forward(
+/** Where in the company a rule sends calls, whether it names the place or one of its numbers. */
+export async function destinationOfRule(
+  flow: Flow,
+  { action, targetE164, targetId }: AnsweringRule,
+): Promise<Destination | undefined> {
+  if (action === 'forward' && targetE164) {
+    const own = await findOwnNumber(flow, targetE164);
+    return own && destinationOfNumber(own);
+  }
+  if (!targetId) return undefined;
+  return { kind: action === 'queue' ? 'queue' : 'extension', target: targetId };
+}
+
+export async function forwardOutside(
   flow: Flow,
   leg: Leg,
-  owner: Dialler,
-  { targetE164, targetId, ringSeconds }: AnsweringRule,
+  callee: Callee,
+  number: string,
 ): Promise<Next> {
-  const { user, extension } = owner;
-  if (!targetE164) {
-    note(flow, 'forwarded');
-    return targetId ? { kind: 'extension', target: targetId } : voicemailOf(extension);
-  }
-
+  const { user, extension, owner, seconds } = callee;
   const forwarding: Forwarding = {
-    number: targetE164,
-    seconds: ringSeconds,
+    number,
+    seconds,
     // The number may be a personal mobile, so whoever answers is known by the extension.
     occupant: { party: partyOf(extension), extensionId: extension.id, device: 'mobile' },
     payerId: user.id,
-    usualCallerId: () => chooseCallerId(flow, owner, null),
+    usualCallerId: () => chooseCallerId(flow, callee, null),
   };
   // Without the key, a business message could land in the mobile's personal voicemail.
-  const asksForKey = targetE164 === user.mobileNumber && user.preferences.confirmCallBack;
+  const asksForKey = number === user.mobileNumber && user.preferences.confirmCallBack;
   const next = await forwardToNumber(flow, leg, forwarding, (plan) =>
-    screenAndRing(flow, leg, extension, plan, asksForKey),
+    ringCallee(flow, leg, callee, plan, asksForKey),
   );
-  return next ?? voicemailOf(extension);
+  return next ?? voicemailOf(owner);
 }

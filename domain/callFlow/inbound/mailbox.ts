@@ -1,12 +1,18 @@
 // ─── Call flow: opening a voicemail box by its PIN, from any phone ───────────
 
 import { boxScope, isInScope } from '../../mediaKeys';
-import { PIN_DIGITS, voicemailsOf, type Voicemail } from '../../model/voicemail';
+import {
+  PIN_DIGITS,
+  voicemailsOf,
+  type Voicemail,
+  type VoicemailMarks,
+} from '../../model/voicemail';
 import { voicemailsInBox } from '../../queries/voicemail';
 import type { Sound, Step } from '../../switchContract/steps';
 import type { ActivityOf } from '../activity';
 import { findOwn, note, type Behaviour, type Flow } from '../flow';
 import { announce, hangUp, sayGoodbye } from '../legs';
+import { forgetSought } from '../lines';
 import { say, spell } from '../prompts';
 import type { Leg } from '../state';
 
@@ -14,6 +20,10 @@ const TRIES_PER_CALL = 3;
 const KEY_SECONDS = 5;
 const MESSAGES_OFFERED = 50;
 const KEYS = { repeat: '5', delete: '7' };
+/** A message's length is stored to the nearest second. */
+const ROUNDING_MS = 500;
+
+type Playlist = Pick<ActivityOf<'hearingMessages'>, 'boxId' | 'voicemailIds'>;
 
 export function askForPin(leg: Leg, boxId: string, misses: number): Step {
   leg.activity = { kind: 'enteringPin', boxId, misses };
@@ -27,48 +37,78 @@ function introduce({ fromE164 }: Voicemail): Sound[] {
   return [...say(source), ...spell(fromE164)];
 }
 
-/** Plays the first of the messages that is still there. */
-async function playMessages(
+async function findCurrent(
+  flow: Flow,
+  { boxId, voicemailIds }: Playlist,
+): Promise<Voicemail | undefined> {
+  const message = await findOwn(flow, voicemailsOf, voicemailIds[0]);
+  const isPlayable = message && isInScope(message.mediaKey, boxScope(flow.call.companyId, boxId));
+  return isPlayable && !message.deleted ? message : undefined;
+}
+
+function withoutCurrent({ boxId, voicemailIds }: Playlist): Playlist {
+  return { boxId, voicemailIds: voicemailIds.slice(1) };
+}
+
+/** Says who left the first of the messages that is still there. */
+async function introduceNext(
   flow: Flow,
   leg: Leg,
-  activity: ActivityOf<'hearingMessages'>,
+  playlist: Playlist,
   before: Sound[] = [],
 ): Promise<Step> {
-  const [id, ...later] = activity.voicemailIds;
-  if (!id) return announce(leg, [...before, ...say('vm-nomore', 'vm-goodbye')], hangUp());
-
-  const { companyId } = flow.call;
-  const message = await findOwn(flow, voicemailsOf, id);
-  const isPlayable = message && isInScope(message.mediaKey, boxScope(companyId, activity.boxId));
-  if (!isPlayable || message.deleted) {
-    return playMessages(flow, leg, { ...activity, voicemailIds: later }, before);
+  if (playlist.voicemailIds.length === 0) {
+    return announce(leg, [...before, ...say('vm-nomore', 'vm-goodbye')], hangUp());
   }
+  const message = await findCurrent(flow, playlist);
+  if (!message) return introduceNext(flow, leg, withoutCurrent(playlist), before);
 
-  leg.activity = activity;
+  leg.activity = { ...playlist, kind: 'hearingMessages', endsAt: null };
+  return { do: 'gather', sounds: [...before, ...introduce(message)], maxDigits: 1, seconds: 1 };
+}
+
+/** The message starts a step of its own, so that the clock tells whether it was heard out. */
+async function playCurrent(flow: Flow, leg: Leg, playlist: Playlist): Promise<Step> {
+  const message = await findCurrent(flow, playlist);
+  if (!message) return introduceNext(flow, leg, withoutCurrent(playlist));
+
+  const endsAt = flow.at + message.durationSec * 1000;
+  leg.activity = { ...playlist, kind: 'hearingMessages', endsAt };
   const sounds = [
-    ...before,
-    ...introduce(message),
-    await flow.setup.soundOf(message.mediaKey, companyId),
+    await flow.setup.soundOf(message.mediaKey, flow.call.companyId),
     ...say('vm-repeat', 'vm-next', 'vm-delete'),
   ];
   return { do: 'gather', sounds, maxDigits: 1, seconds: KEY_SECONDS };
 }
 
-async function openBox(flow: Flow, leg: Leg, boxId: string): Promise<Step> {
-  note(flow, 'opened with the PIN');
+function markCurrent({ call, effects }: Flow, playlist: Playlist, marks: VoicemailMarks): void {
+  const [voicemailId] = playlist.voicemailIds;
+  if (!voicemailId) return;
+  effects.push({ kind: 'markVoicemail', companyId: call.companyId, voicemailId, marks });
+}
+
+function markIfHeard(flow: Flow, activity: ActivityOf<'hearingMessages'>, stoppedAt: number): void {
+  const isHeard = activity.endsAt && stoppedAt >= activity.endsAt - ROUNDING_MS;
+  if (isHeard) markCurrent(flow, activity, { read: true });
+}
+
+/** Plays a box's messages to a caller who has shown that they may hear them. */
+export async function openBox(flow: Flow, leg: Leg, boxId: string): Promise<Step> {
   const query = voicemailsInBox(flow.call.companyId, boxId);
   const messages = await flow.setup.list(query, MESSAGES_OFFERED);
   if (messages.length === 0) return sayGoodbye(leg, 'vm-youhave', 'vm-no', 'vm-messages');
 
   const unreadFirst = [...messages].sort((a, b) => Number(a.read) - Number(b.read));
   const voicemailIds = unreadFirst.map(({ id }) => id);
-  return playMessages(flow, leg, { kind: 'hearingMessages', boxId, voicemailIds });
+  return introduceNext(flow, leg, { boxId, voicemailIds });
 }
 
 /** A locked box and one with no PIN sound just like a wrong PIN. */
 export const enteringPin: Behaviour<'enteringPin'> = {
   async finished(flow, leg, { boxId, misses }, { digits }) {
     if (digits && (await flow.setup.opensBox(flow.call.companyId, boxId, digits))) {
+      note(flow, 'opened with the PIN');
+      forgetSought(flow, leg);
       return openBox(flow, leg, boxId);
     }
     if (misses + 1 < TRIES_PER_CALL) return askForPin(leg, boxId, misses + 1);
@@ -79,19 +119,16 @@ export const enteringPin: Behaviour<'enteringPin'> = {
 
 export const hearingMessages: Behaviour<'hearingMessages'> = {
   finished(flow, leg, activity, { digits }) {
-    const [voicemailId, ...later] = activity.voicemailIds;
-    if (!voicemailId || digits === KEYS.repeat) return playMessages(flow, leg, activity);
+    if (digits === KEYS.delete) {
+      markCurrent(flow, activity, { read: true, deleted: true });
+      return introduceNext(flow, leg, withoutCurrent(activity), say('vm-deleted'));
+    }
+    // With no key, the sounds stopped before the wait for one: early, if they could not be played.
+    markIfHeard(flow, activity, digits ? flow.at : flow.at - KEY_SECONDS * 1000);
 
-    const isDeleted = digits === KEYS.delete;
-    const marks = isDeleted ? { read: true, deleted: true } : { read: true };
-    flow.effects.push({
-      kind: 'markVoicemail',
-      companyId: flow.call.companyId,
-      voicemailId,
-      marks,
-    });
-
-    const before = isDeleted ? say('vm-deleted') : [];
-    return playMessages(flow, leg, { ...activity, voicemailIds: later }, before);
+    const wasIntroduced = !digits && !activity.endsAt;
+    if (wasIntroduced || digits === KEYS.repeat) return playCurrent(flow, leg, activity);
+    return introduceNext(flow, leg, withoutCurrent(activity));
   },
+  ended: (flow, _leg, activity, { at }) => markIfHeard(flow, activity, at),
 };

@@ -10,7 +10,7 @@ import { seek } from '../lines';
 import { startRing } from '../rings';
 import type { Leg } from '../state';
 import { greetingSounds } from './greetings';
-import { membersToRing, roundSeconds } from './queueMembers';
+import { isStaffedFor, membersToRing, roundSeconds } from './queueMembers';
 import { overflow } from './queueOverflow';
 import { giveUp } from './voicemail';
 
@@ -45,7 +45,13 @@ async function keepWaiting(flow: Flow, leg: Leg, wait: QueueWait, mayRing: boole
   }
 
   const isTurn = mayRing && (await isFirstInLine(flow, leg, queue.id));
-  const members = isTurn ? await membersToRing(flow, queue, wait) : [];
+  const members = isTurn ? await membersToRing(flow, leg.party, queue, wait) : [];
+  if (isTurn && members.length === 0 && !(await isStaffedFor(flow, leg.party, queue))) {
+    if (flow.at > wait.joinedAt) noteWait(flow, wait, flow.at);
+    note(flow, 'nobody to take the call');
+    return overflow(flow, leg, queue);
+  }
+
   const seconds = Math.min(secondsLeft, members.length > 0 ? roundSeconds(queue) : PAUSE_SECONDS);
   const music = musicClassOf(await companyOf(flow));
   wait.expiresAt = flow.at + (seconds + TICKET_GRACE_SECONDS) * 1000;

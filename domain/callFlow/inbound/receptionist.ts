@@ -5,7 +5,7 @@ import { receptionistsOf, type AutoReceptionist } from '../../model/callHandling
 import type { Sound, Step } from '../../switchContract/steps';
 import type { ActivityOf, Next } from '../activity';
 import { companyOf, findOwn, note, type Behaviour, type Flow } from '../flow';
-import { sayGoodbye, startAfresh } from '../legs';
+import { startAfresh } from '../legs';
 import { findExtension } from '../outbound/dialling';
 import { say } from '../prompts';
 import type { Leg } from '../state';
@@ -62,8 +62,8 @@ export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promi
 
   note(flow, closure);
   const greeting = await greetingSounds(flow, receptionist.closedGreetingId);
-  if (greeting) return listen(leg, { receptionistId: id, closed: true, misses: 0 }, greeting);
-  return receptionist.whenClosed ?? giveUp(leg);
+  const visit = { receptionistId: id, closed: true, misses: 0 };
+  return listen(leg, visit, greeting ?? say('dialfinch/closed'));
 }
 
 /** Keys only ever name a place inside the company, so no caller can dial out. */
@@ -87,7 +87,7 @@ export const inMenu: Behaviour<'inMenu'> = {
 
     const dialled = await dialExtension(flow, leg, digits);
     if (dialled) return dialled;
-    if (closed) return receptionist.whenClosed ?? sayGoodbye(leg);
+    if (closed) return receptionist.whenClosed ?? giveUp(leg);
 
     const option = receptionist.menu.find(({ digit }) => digit === digits);
     if (option) {

@@ -11,8 +11,6 @@ import type { Leg } from '../state';
 import { describeRinging } from './devices';
 
 const NAME_SECONDS = 5;
-/** Hearing the name and the choices must not use up the time allowed for picking up. */
-const DECIDING_SECONDS = 15;
 const CALLS_CONSIDERED = 10;
 
 /** Known callers are colleagues, and numbers that this extension has called or spoken to. */
@@ -31,7 +29,7 @@ async function ringExtension(
   ring: ExtensionRing,
   asksForKey: boolean,
 ): Promise<Step> {
-  note(flow, describeRinging(ring.targets), ring.extensionId);
+  note(flow, describeRinging(ring.targets), ring.targets[0]?.extensionId);
   leg.activity = { kind: 'ringing', otherwise: { kind: 'voicemailBox', target: ring.boxId } };
   const step = await startRing(flow, leg, ring);
   if (!asksForKey) return step;
@@ -39,13 +37,10 @@ async function ringExtension(
   const introduction = leg.spokenName
     ? [...say('priv-callpending'), `recording:${leg.spokenName}`]
     : say('followme/no-recording');
-  return {
-    ...step,
-    seconds: step.seconds + DECIDING_SECONDS,
-    confirm: [...introduction, ...say('followme/options')],
-  };
+  return { ...step, confirm: [...introduction, ...say('followme/options')] };
 }
 
+/** `extension` is the one that was called, whoever the plan rings for it. */
 export async function screenAndRing(
   flow: Flow,
   leg: Leg,
@@ -53,7 +48,7 @@ export async function screenAndRing(
   plan: RingPlan,
   alwaysAsksForKey: boolean = false,
 ): Promise<Step> {
-  const ring = { ...plan, extensionId: extension.id, boxId: extension.voicemailBoxId };
+  const ring = { ...plan, boxId: extension.voicemailBoxId };
   const isScreened = extension.screeningOn && !(await isKnown(flow, leg, extension.id));
   if (!isScreened || leg.spokenName) {
     return ringExtension(flow, leg, ring, isScreened || alwaysAsksForKey);

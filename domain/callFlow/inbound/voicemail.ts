@@ -40,8 +40,7 @@ export async function reachVoicemail(flow: Flow, leg: Leg, boxId: string): Promi
     return giveUp(leg);
   }
 
-  note(flow, 'voicemail');
-  missSought(flow, leg);
+  note(flow, `voicemail for ${box.name}`);
   leg.boxId = boxId;
   leg.activity = { kind: 'hearingGreeting', boxId };
 
@@ -53,13 +52,16 @@ export async function reachVoicemail(flow: Flow, leg: Leg, boxId: string): Promi
 
 /** Star opens the box; any other key skips to the tone. */
 export const hearingGreeting: Behaviour<'hearingGreeting'> = {
-  finished(_flow, leg, { boxId }, { digits }) {
+  finished(flow, leg, { boxId }, { digits }) {
     if (digits === '*') return askForPin(leg, boxId, 0);
+    // Until now the caller might have been the owner, ringing in for their messages.
+    missSought(flow, leg);
     leg.activity = { kind: 'leavingMessage' };
     return { do: 'record', sounds: [], seconds: LONGEST_MESSAGE_SECONDS };
   },
 };
 
+/** It does not say that the message was saved, because a silent one is not. */
 export const leavingMessage: Behaviour<'leavingMessage'> = {
-  finished: (_flow, leg) => sayGoodbye(leg, 'vm-msgsaved'),
+  finished: (_flow, leg) => sayGoodbye(leg, 'auth-thankyou'),
 };

@@ -3,7 +3,7 @@
 import type { ActiveCall } from '../../model/call';
 import { isLive, legsOf } from '../legs';
 import type { Call, Line } from '../state';
-import { connectedLegs, recordIdOf, stateOf } from './lineStatus';
+import { connectedLegs, isScreened, recordIdOf, stateOf } from './lineStatus';
 
 /** Undefined for a line on which no phone has rung or dialled. */
 export function activeCallOf(call: Call, line: Line): ActiveCall | undefined {
@@ -28,5 +28,7 @@ export function activeCallOf(call: Call, line: Line): ActiveCall | undefined {
     answeredAt: connected[0]?.connectedAt ?? null,
     others: line.others,
     notice: line.notice,
+    ...(line.forwardedBy && { forwardedBy: line.forwardedBy }),
+    ...(isScreened(call, line) && { screened: true }),
   };
 }

@@ -19,12 +19,21 @@ export function connectedLegs(call: Call, line: Line): ConnectedLeg[] {
     .sort((a, b) => a.connectedAt - b.connectedAt);
 }
 
+function legsRinging(call: Call, line: Line): Leg[] {
+  return call.legs.filter((leg) =>
+    ringingTargets(leg).some(({ extensionId }) => extensionId === line.extensionId),
+  );
+}
+
+/** Whoever picks up the line's ringing phone must still accept the call. */
+export function isScreened(call: Call, line: Line): boolean {
+  return legsRinging(call, line).some(({ step }) => step?.do === 'ring' && step.confirm);
+}
+
 export function stateOf(call: Call, line: Line): ActiveCall['state'] {
   if (connectedLegs(call, line).some(isLive)) return line.held ? 'held' : 'active';
 
   const isDialling = legsOf(call, line.extensionId).some(isLive);
-  const isRung = call.legs
-    .flatMap(ringingTargets)
-    .some(({ extensionId }) => extensionId === line.extensionId);
+  const isRung = legsRinging(call, line).length > 0;
   return isDialling || isRung ? 'ringing' : 'ended';
 }

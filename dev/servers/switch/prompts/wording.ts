@@ -1,6 +1,7 @@
 // ─── Stand-in switch: our own words for Asterisk's stock prompts ─────────────
 
 const WORDING: Record<string, string> = {
+  'auth-thankyou': 'Thank you.',
   'conf-full': 'This conference has no room left.',
   'conf-getpin': 'Key in the access code.',
   'conf-invalidpin': 'That access code is wrong.',
@@ -8,6 +9,7 @@ const WORDING: Record<string, string> = {
   'conf-locked': 'This conference is closed to callers.',
   'conf-lockednow': 'This conference is now closed to callers.',
   'confbridge-conf-end': 'The conference is over.',
+  'dialfinch/closed': 'We are closed at the moment. If you know the extension, key it in now.',
   'dir-firstlast': 'letters of the first name or the surname.',
   'dir-multi1': 'Press',
   'dir-multi2': 'for',
@@ -35,7 +37,6 @@ const WORDING: Record<string, string> = {
   'vm-isunavail': 'cannot take your call.',
   'vm-message': 'message',
   'vm-messages': 'messages',
-  'vm-msgsaved': 'We have your message.',
   'vm-next': 'For the next one, press 6.',
   'vm-no': 'no',
   'vm-nobodyavail': 'Nobody can take your call just now.',

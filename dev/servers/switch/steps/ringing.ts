@@ -47,7 +47,7 @@ export class Ringing {
   begin(): void {
     const { exchange, signal } = this.turn;
     const { accounts, number, seconds } = this.step;
-    this.timer = setTimeout(() => this.finish('timeout'), seconds * 1000);
+    this.timer = setTimeout(() => this.stopRinging(), seconds * 1000);
     signal.addEventListener('abort', () => this.finish('failed'));
     exchange.devices.on('arrived', this.ringWokenApp);
 
@@ -96,6 +96,16 @@ export class Ringing {
     const { digits } = await gather(turn, { sounds, maxDigits: 1, seconds: CONFIRM_SECONDS });
     if (digits) this.finish(digits === ACCEPT_KEY ? leg : 'busy');
     else leg.hangUp();
+  }
+
+  /** Time is up, but whoever has picked up may still confirm. */
+  private stopRinging(): void {
+    const confirming = this.rung.filter((leg) => leg.answeredAt && this.hopes.has(leg.account));
+    if (confirming.length === 0) return this.finish('timeout');
+
+    this.hopes.clear();
+    for (const { account } of confirming) this.hopes.add(account);
+    for (const leg of this.rung) if (!leg.answeredAt) leg.hangUp(CAUSE.normal);
   }
 
   private finishIfHopeless(): void {
