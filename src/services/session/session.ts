@@ -10,10 +10,10 @@ import { dismissToast, showFailure } from '../../stores/toastStore';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
 import { openStoredCache } from '../data/storedCache';
+import { wipeKeychain } from '../keychain';
 import { fileShelf } from '../media/fileShelf';
 import { openSendQueue } from '../sendQueue/sendQueue';
 import { wipeUserStorage } from '../userStorage';
-import { wipeKeptPins } from '../voicemail/keptPins';
 
 type Task = () => Promise<unknown>;
 
@@ -44,7 +44,7 @@ async function wipeDevice({ except }: { except?: string } = {}): Promise<void> {
   await Promise.allSettled([
     wipeUserStorage({ except }),
     fileShelf.wipe(except),
-    wipeKeptPins(except),
+    wipeKeychain(except),
   ]);
 }
 

@@ -1,6 +1,5 @@
 // ─── SIP: this device's line, kept registered while a user is signed in ──────
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
 import type { AppLine } from '#domain/api/calls';
@@ -9,8 +8,8 @@ import { INTENT_HEADER, type DialIntent } from '#domain/switchContract/sipHeader
 import { unreachable } from '../../../utils/failure';
 import { deviceId } from '../../deviceId';
 import { perform } from '../../server';
-import { userStorageKey } from '../../userStorage';
 import type { LineStatus } from '../machine/call';
+import { storedLogin, storeLogin } from '../storedLogin';
 import { register, type Registration, type RegistrationWatcher } from './registration';
 
 /** A short break mends itself, and is not worth alarming anyone. */
@@ -22,7 +21,7 @@ function isSameAccount(a: AppLine | undefined, b: AppLine): boolean {
 }
 
 export class Line {
-  private readonly storageKey: string;
+  private readonly userId: string;
   private readonly onInvite: RegistrationWatcher['invited'];
   private readonly listeners = new Set<(status: LineStatus) => void>();
   private status: LineStatus = 'starting';
@@ -34,7 +33,7 @@ export class Line {
   private retryMs = RETRY_MS.first;
 
   constructor(userId: string, onInvite: RegistrationWatcher['invited']) {
-    this.storageKey = userStorageKey(userId, 'line');
+    this.userId = userId;
     this.onInvite = onInvite;
   }
 
@@ -51,9 +50,8 @@ export class Line {
   /** Registers with the stored login, without waiting for the server. */
   async open(): Promise<void> {
     this.noteBreak();
-    const json = await AsyncStorage.getItem(this.storageKey);
-    if (!json || this.login) return;
-    const stored = JSON.parse(json) as AppLine;
+    const stored = await storedLogin(this.userId);
+    if (!stored || this.login) return;
     this.use(stored);
     if (stored.expiresAt <= Date.now()) this.renewLogin();
   }
@@ -110,7 +108,7 @@ export class Line {
     if (this.status === 'closed') return;
     this.use(login);
     this.renewLogin(Math.max((login.expiresAt - Date.now()) / 2, RETRY_MS.longest));
-    await AsyncStorage.setItem(this.storageKey, JSON.stringify(login));
+    await storeLogin(this.userId, login);
   }
 
   private retry(): void {

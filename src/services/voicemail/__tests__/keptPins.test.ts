@@ -1,6 +1,7 @@
 // ─── Test: PINs in the keychain ──────────────────────────────────────────────
 
-import { keepPin, keptPins, wipeKeptPins } from '../keptPins';
+import { wipeKeychain } from '../../keychain';
+import { keepPin, keptPins } from '../keptPins';
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
@@ -16,10 +17,10 @@ test('PINs are kept for one user, through a restart but not a sign-out', async (
   const pins = { own: { pin: '739204', setAt: 1 }, sales: { pin: '582016', setAt: 2 } };
   await keepPin('robin', 'own', pins.own);
   await keepPin('robin', 'sales', pins.sales);
-  await wipeKeptPins('robin');
+  await wipeKeychain('robin');
   expect(await keptPins('robin')).toEqual(pins);
   expect(await keptPins('sam')).toEqual({});
 
-  await wipeKeptPins();
+  await wipeKeychain();
   expect(await keptPins('robin')).toEqual({});
 });
