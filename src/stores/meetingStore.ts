@@ -30,9 +30,9 @@ export interface Visit {
   /** Null until the server has answered. */
   presences: Presence[] | null;
   /** Other people's video, by their leg's id. */
-  switchPictures: Record<string, MediaStreamTrack>;
+  switchPictures: Record<string, MediaStream>;
   /** By user id, for everybody to whom a direct connection is up. */
-  directPictures: Record<string, MediaStreamTrack>;
+  directPictures: Record<string, MediaStream>;
   /** Where this device's media goes now. */
   route: Route | null;
   link: LinkQuality | null;

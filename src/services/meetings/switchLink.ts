@@ -8,6 +8,7 @@ import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/mee
 import { loadSip } from '../calling/loadSip';
 import { carryDirectCamera } from './direct/directCamera';
 import { feedPicture } from './pictureFeed';
+import { remotePicture } from './remotePicture';
 import { feedSound, isHeard } from './soundFeed';
 import { legsByLine, withoutVideo } from './switchOffers';
 
@@ -18,7 +19,7 @@ function showPictures(id: string, session: RTCSession): void {
     const switchPictures: Visit['switchPictures'] = {};
     for (const { mid, receiver } of session.connection.getTransceivers()) {
       const legId = mid && legs.get(mid);
-      if (legId) switchPictures[legId] = receiver.track;
+      if (legId) switchPictures[legId] = remotePicture(session.connection, receiver.track);
     }
     changeVisit(id, { switchPictures });
   }

@@ -18,8 +18,8 @@ import { VideoPicture } from './VideoPicture';
 
 export function MinimisedMeeting({ visit, since }: { visit: Visit; since: number }): ReactNode {
   const { id, meeting, camera } = visit;
-  const onCamera = otherFaces(visit).filter((face) => face.track);
-  const track = (onCamera.find((face) => face.state === 'speaking') ?? onCamera[0])?.track;
+  const onCamera = otherFaces(visit).filter((face) => face.picture);
+  const picture = (onCamera.find((face) => face.state === 'speaking') ?? onCamera[0])?.picture;
 
   return (
     <FloatingCard
@@ -31,8 +31,8 @@ export function MinimisedMeeting({ visit, since }: { visit: Visit; since: number
       end={{ label: 'Leave', run: () => leave(id) }}
     >
       <View style={styles.window}>
-        {track ? (
-          <VideoPicture track={track} mirrored={false} />
+        {picture ? (
+          <VideoPicture stream={picture} mirrored={false} />
         ) : (
           <Monogram name={meeting.title} icon="people" size={48} />
         )}

@@ -30,7 +30,7 @@ interface TileProps {
 }
 
 export function Tile({ face, width = Infinity, height = Infinity }: TileProps): ReactNode {
-  const { name, isOwn, track, mirrored, state } = face;
+  const { name, isOwn, picture, mirrored, state } = face;
   const shownName = isOwn ? 'You' : name;
   const isNarrow = width < NARROW_WIDTH;
   const corners = { borderRadius: isNarrow ? CORNER.control : CORNER.card };
@@ -47,7 +47,7 @@ export function Tile({ face, width = Infinity, height = Infinity }: TileProps): 
         name={name}
         size={Math.min(LARGEST_MONOGRAM, Math.min(width, height) * MONOGRAM_SHARE)}
       />
-      {track && <VideoPicture track={track} mirrored={mirrored} />}
+      {picture && <VideoPicture stream={picture} mirrored={mirrored} />}
       <View style={[StyleSheet.absoluteFill, styles.labels, isNarrow && styles.narrowLabels]}>
         <Stack across gap="xs" style={styles.pill}>
           {!isNarrow && sign}

@@ -1,4 +1,4 @@
-// ─── Meeting room: one video track, in a browser ─────────────────────────────
+// ─── Meeting room: one video stream, in a browser ────────────────────────────
 
 import { useEffect, useRef, type CSSProperties, type ReactNode } from 'react';
 
@@ -13,11 +13,11 @@ const FILL: CSSProperties = {
 };
 const MIRRORED: CSSProperties = { ...FILL, transform: 'scaleX(-1)' };
 
-export function VideoPicture({ track, mirrored }: PictureProps): ReactNode {
+export function VideoPicture({ stream, mirrored }: PictureProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
   useEffect(() => {
-    if (video.current) video.current.srcObject = new MediaStream([track]);
-  }, [track]);
+    if (video.current) video.current.srcObject = stream;
+  }, [stream]);
 
   return (
     <video ref={video} autoPlay muted playsInline aria-hidden style={mirrored ? MIRRORED : FILL} />

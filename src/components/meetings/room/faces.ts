@@ -9,7 +9,7 @@ export interface Face {
   id: string;
   name: string;
   isOwn: boolean;
-  track: MediaStreamTrack | undefined;
+  picture: MediaStream | undefined;
   mirrored: boolean;
   state: 'connecting' | 'muted' | 'speaking' | null;
 }
@@ -29,7 +29,7 @@ export function ownFace(visit: Visit, name: string): Face {
     id: visit.userId,
     name,
     isOwn: true,
-    track: visit.camera?.getVideoTracks()[0],
+    picture: visit.camera ?? undefined,
     mirrored: visit.facing === 'user',
     state: voiceOf(visit, visit.userId, !isHeard(visit)),
   };
@@ -38,13 +38,13 @@ export function ownFace(visit: Visit, name: string): Face {
 function faceOf(visit: Visit, attendee: Attendee): Face {
   const { id, name, legId } = attendee;
   const presence = visit.presences?.find((each) => each.id === id);
-  const track = visit.switchPictures[legId ?? ''] ?? visit.directPictures[id];
-  const isOutOfReach = visit.route === 'direct' && !track;
+  const picture = visit.switchPictures[legId ?? ''] ?? visit.directPictures[id];
+  const isOutOfReach = visit.route === 'direct' && !picture;
   return {
     id,
     name,
     isOwn: false,
-    track: presence?.cameraTurn ? track : undefined,
+    picture: presence?.cameraTurn ? picture : undefined,
     mirrored: false,
     state: isOutOfReach ? 'connecting' : voiceOf(visit, id, isMuted(visit, attendee)),
   };

@@ -4,6 +4,7 @@ import type { Signal } from '#domain/model/meeting';
 import { playRemoteAudio } from '../../calling/device/webrtc';
 import { ownLine } from '../ownLine';
 import { feedPicture } from '../pictureFeed';
+import { remotePicture } from '../remotePicture';
 import { feedSound } from '../soundFeed';
 import { fingerprintsIn, type Fingerprints } from './securityCode';
 
@@ -70,8 +71,9 @@ export class PeerLink {
     return !this.fingerprints && Date.now() > this.failsAt;
   }
 
-  get picture(): MediaStreamTrack | undefined {
-    return this.isUp ? ownLine(this.connection, 'video')?.receiver.track : undefined;
+  get picture(): MediaStream | undefined {
+    const track = ownLine(this.connection, 'video')?.receiver.track;
+    return this.isUp && track ? remotePicture(this.connection, track) : undefined;
   }
 
   offer(): void {
