@@ -34,6 +34,10 @@ function emit(action: SystemAction): void {
   listeners.forEach((listener) => listener(action));
 }
 
+function hangUp(id: string): void {
+  emit({ type: 'hangUp', id });
+}
+
 function hear(action: SystemAction): void {
   const echo = echoes.find((asked) => JSON.stringify(asked) === JSON.stringify(action));
   echoes = echoes.filter((asked) => asked !== echo);
@@ -109,8 +113,9 @@ export const systemCalls: SystemCalls = {
       acted: hear,
       created: catchUp,
       displayed: rename,
+      refused: hangUp,
       routeChanged: followRoute,
-      reset: () => [...shown.keys()].forEach((id) => emit({ type: 'hangUp', id })),
+      reset: () => [...shown.keys()].forEach(hangUp),
     });
   },
 
