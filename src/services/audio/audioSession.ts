@@ -14,20 +14,25 @@ const MODES = {
   microphone: { allowsRecording: true, shouldRouteThroughEarpiece: false },
 } satisfies Record<string, Partial<AudioMode>>;
 
-function isAudioTaken(): boolean {
+/** Whatever plays or records must ask this first. A meeting counts as a call. */
+export function isAudioTaken(): boolean {
   const isInMeeting = useMeetingStore.getState().visit !== null;
   return isOnCall() || isInMeeting || useCoverStore.getState().covers > 0;
 }
 
-/** A meeting counts as a call. Returns the function that stops watching. */
-export function whenACallStarts(giveWay: () => void): () => void {
-  function check(): void {
-    if (isAudioTaken()) giveWay();
-  }
+/** Tells of every change that can alter `isAudioTaken`. Returns the function that stops watching. */
+export function watchAudio(onChange: () => void): () => void {
   const stops = [useCallStore, useMeetingStore, useCoverStore].map((store) =>
-    store.subscribe(check),
+    store.subscribe(onChange),
   );
   return () => stops.forEach((stop) => stop());
+}
+
+/** Returns the function that stops watching. */
+export function whenACallStarts(giveWay: () => void): () => void {
+  return watchAudio(() => {
+    if (isAudioTaken()) giveWay();
+  });
 }
 
 /** Changing the mode in mid-call would cut off the call's microphone. */

@@ -12,6 +12,7 @@ import {
 import { openSettings } from 'expo-linking';
 
 import { askUser } from '../../stores/questionStore';
+import { isAudioTaken } from '../audio/audioSession';
 import { moveToShelf, type LocalFile } from './localFiles';
 
 interface MediaChoice {
@@ -52,7 +53,9 @@ export async function pickFromLibrary(choice: MediaChoice = {}): Promise<LocalFi
 
 export async function captureWithCamera(choice: MediaChoice = {}): Promise<LocalFile[]> {
   const { granted } = await requestCameraPermissionsAsync();
-  if (granted) return keepAssets(await launchCameraAsync(optionsFor(choice)));
+  // Filming would take the microphone from a call.
+  const videos = choice.videos && !isAudioTaken();
+  if (granted) return keepAssets(await launchCameraAsync(optionsFor({ videos })));
 
   const agreed = await askUser({
     title: 'The camera is turned off',

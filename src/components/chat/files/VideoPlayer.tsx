@@ -2,25 +2,20 @@
 
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsCovered } from '../../../stores/coverStore';
+import { isAudioTaken, watchAudio } from '../../../services/audio/audioSession';
 import { NAVY } from '../../../theme/palettes';
 import { Blank } from '../../ui/Blank';
 
-export function VideoPlayer({ url }: { url: string }): ReactNode {
+function Playback({ url, autoplay }: { url: string; autoplay: boolean }): ReactNode {
   const player = useVideoPlayer(url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const covered = useIsCovered();
 
   useEffect(() => {
-    player.play();
-  }, [player]);
-
-  useEffect(() => {
-    if (covered) player.pause();
-  }, [covered, player]);
+    if (autoplay) player.play();
+  }, [autoplay, player]);
 
   if (status === 'error') {
     return (
@@ -38,6 +33,22 @@ export function VideoPlayer({ url }: { url: string }): ReactNode {
       fullscreenOptions={{ enable: true }}
       playsInline
       style={styles.video}
+    />
+  );
+}
+
+/** On iOS even a paused video view sets the audio to playback alone, which cuts a call's microphone. */
+export function VideoPlayer({ url }: { url: string }): ReactNode {
+  const isInCall = useSyncExternalStore(watchAudio, isAudioTaken);
+  const [wasInterrupted, setWasInterrupted] = useState(false);
+  if (isInCall && !wasInterrupted) setWasInterrupted(true);
+
+  if (!isInCall) return <Playback url={url} autoplay={!wasInterrupted} />;
+  return (
+    <Blank
+      icon="call-outline"
+      title="Finish your call first"
+      hint="This video can be played once your call or meeting has ended."
     />
   );
 }
