@@ -1,16 +1,14 @@
 // ─── Admin: a company's time zone ────────────────────────────────────────────
 
+import { getTimezone } from 'countries-and-timezones';
 import { z } from 'zod';
 
-/** A fixed offset would ignore clock changes, so only names count. */
+/**
+ * A fixed offset would ignore clock changes, so only names count. They come from a list, because a
+ * phone's Intl refuses some that the server knows, such as Asia/Kolkata.
+ */
 function isNamedZone(timeZone: string): boolean {
-  if (!/^(UTC|[A-Z]\w+(\/[A-Z][\w+-]*)+)$/.test(timeZone)) return false;
-  try {
-    new Intl.DateTimeFormat('en', { timeZone }).format(0);
-    return true;
-  } catch {
-    return false;
-  }
+  return (timeZone === 'UTC' || timeZone.includes('/')) && getTimezone(timeZone) !== null;
 }
 
 export const timeZoneField = z.string().refine(isNamedZone, 'Use a time zone like Europe/London.');
