@@ -22,6 +22,7 @@ test('the server can tell the time in every zone on offer', () => {
   for (const zone of OFFERED) expect(localTimeOf(1.8e12, zone).time).toMatch(/^\d\d:\d\d$/);
 });
 
-test.each(['London', '+01:00', 'EST', 'europe/london', 'Europe/Atlantis'])('%s is refused', (zone) =>
-  expect(isAccepted(zone)).toBe(false),
+test.each(['London', '+01:00', 'EST', 'europe/london', 'Europe/Atlantis'])(
+  '%s is refused',
+  (zone) => expect(isAccepted(zone)).toBe(false),
 );

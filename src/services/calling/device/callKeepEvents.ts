@@ -27,7 +27,9 @@ export function listenToCallKeep(watcher: CallKeepWatcher): void {
     CallKeep.clearInitialEvents();
     events.forEach(({ name, data }) => DeviceEventEmitter.emit(name, data));
   });
-  CallKeep.addEventListener('answerCall', ({ callUUID }) => acted({ type: 'answer', id: callUUID }));
+  CallKeep.addEventListener('answerCall', ({ callUUID }) =>
+    acted({ type: 'answer', id: callUUID }),
+  );
   CallKeep.addEventListener('endCall', ({ callUUID }) => acted({ type: 'hangUp', id: callUUID }));
   CallKeep.addEventListener('didToggleHoldCallAction', ({ callUUID, hold }) =>
     acted({ type: 'hold', id: callUUID, held: hold }),
