@@ -52,6 +52,11 @@ export interface ActiveCall extends RemoteParty {
   screened?: true;
 }
 
+/** The caller's name for a screen with only one line: a desk phone's, or the lock screen. */
+export function withForwarder(callerName: string, forwardedBy: string | undefined): string {
+  return forwardedBy ? `${callerName} for ${forwardedBy}` : callerName;
+}
+
 export const SCREENING_KEYS = { accept: '1', voicemail: '2' } as const;
 
 /** The ActiveCall's `notice` when the user's own mobile was not picked up. */

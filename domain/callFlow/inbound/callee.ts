@@ -1,5 +1,6 @@
 // ─── Call flow: ringing a person, for their own call or for a colleague's ────
 
+import { withForwarder } from '../../model/call';
 import type { Extension } from '../../model/extension';
 import type { DeviceKind } from '../../model/sipAccount';
 import { USERS, type User } from '../../model/user';
@@ -45,11 +46,10 @@ export function ringCallee(
   return screenAndRing(flow, leg, callee.owner, plan, asksForKey);
 }
 
-/** A desk phone has only the caller's name in which to show whom the call is for. */
 async function callerShownTo(flow: Flow, callee: Callee, caller: Party): Promise<Party> {
   if (!isCovering(callee)) return caller;
   const name = caller.name ?? displayNumber(caller.number, (await companyOf(flow)).country);
-  return { ...caller, name: `${name} for ${callee.owner.name}` };
+  return { ...caller, name: withForwarder(name, callee.owner.name) };
 }
 
 export async function ringDevices(

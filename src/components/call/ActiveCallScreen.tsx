@@ -7,7 +7,7 @@ import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { useAction } from '../../hooks/data/useAction';
 import { useBackButton } from '../../hooks/overlays/useBackButton';
 import { moveToCarrier } from '../../services/calling/callCommands';
-import { isLive, type Call } from '../../services/calling/machine/call';
+import { isBeingScreened, isLive, type Call } from '../../services/calling/machine/call';
 import { isFailure } from '../../services/calling/machine/ending';
 import { setMinimised } from '../../stores/callStore';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
@@ -19,10 +19,11 @@ import { Stack } from '../ui/Stack';
 import { CallControls } from './CallControls';
 import { CallFailure } from './CallFailure';
 import { CallNotice, hasNotice } from './CallNotice';
-import { CallerIdLine, CallStatus } from './CallStatus';
+import { CallerIdLine, CallStatus, ForwardedLine } from './CallStatus';
 import { OtherParties, WaitingCall } from './OtherParties';
 import { PartyHeading } from './PartyHeading';
 import { QualityPill } from './QualityPill';
+import { ScreeningChoices } from './ScreeningChoices';
 
 function minimise(): void {
   setMinimised(true);
@@ -61,10 +62,17 @@ function TopBar({ call }: { call: Call }): ReactNode {
       <RoundButton icon="chevron-down" tone="ink" label="Minimise" onPress={minimise} />
       {link && isLive(call) && <QualityPill link={link} />}
       <View style={styles.corner}>
-        {call.mode === 'voip' && call.phase === 'connected' && <MoreButton call={call} />}
+        {call.mode === 'voip' && call.phase === 'connected' && !isBeingScreened(call) && (
+          <MoreButton call={call} />
+        )}
       </View>
     </Stack>
   );
+}
+
+function Dock({ call }: { call: Call }): ReactNode {
+  if (isFailure(call.ending)) return <CallFailure call={call} />;
+  return isBeingScreened(call) ? <ScreeningChoices call={call} /> : <CallControls call={call} />;
 }
 
 function pictureSize(short: boolean, crowded: boolean): number | null {
@@ -85,6 +93,7 @@ export function ActiveCallScreen({ call, waiting }: { call: Call; waiting?: Call
         {!failed && (
           <Stack gap="xs">
             <CallStatus call={call} kind="bar" />
+            <ForwardedLine call={call} />
             {!crowded && <CallerIdLine call={call} />}
           </Stack>
         )}
@@ -93,7 +102,7 @@ export function ActiveCallScreen({ call, waiting }: { call: Call; waiting?: Call
         {waiting && <WaitingCall call={waiting} />}
       </Scroller>
       <View style={styles.dock}>
-        {failed ? <CallFailure call={call} /> : <CallControls key={call.id} call={call} />}
+        <Dock key={call.id} call={call} />
       </View>
     </NavyStage>
   );

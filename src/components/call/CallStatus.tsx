@@ -4,7 +4,12 @@ import type { ReactNode } from 'react';
 
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
-import { consultedParty, isHeld, type Call } from '../../services/calling/machine/call';
+import {
+  consultedParty,
+  isBeingScreened,
+  isHeld,
+  type Call,
+} from '../../services/calling/machine/call';
 import type { TextKind } from '../../theme/typography';
 import { Words } from '../ui/Words';
 import { Elapsed } from './Elapsed';
@@ -18,10 +23,11 @@ function waitingText({ phase, mode, pulled, ending }: Call): string {
 }
 
 export function CallStatus({ call, kind }: { call: Call; kind: TextKind }): ReactNode {
-  if (call.phase !== 'connected' || call.connectedAt === null) {
+  const screening = isBeingScreened(call);
+  if (call.phase !== 'connected' || call.connectedAt === null || screening) {
     return (
       <Words kind={kind} tone="accent" centred aria-live="polite">
-        {waitingText(call)}
+        {screening ? 'Screening…' : waitingText(call)}
       </Words>
     );
   }
@@ -31,6 +37,15 @@ export function CallStatus({ call, kind }: { call: Call; kind: TextKind }): Reac
     <Words kind={kind} tone={held ? 'warning' : 'accent'} centred>
       {held && 'On hold · '}
       <Elapsed since={call.connectedAt} />
+    </Words>
+  );
+}
+
+export function ForwardedLine({ call }: { call: Call }): ReactNode {
+  if (!call.server?.forwardedBy) return null;
+  return (
+    <Words kind="strong" centred>
+      For {call.server.forwardedBy}
     </Words>
   );
 }

@@ -14,7 +14,7 @@ import { Notice } from '../ui/Notice';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
-import { CallerIdLine } from './CallStatus';
+import { CallerIdLine, ForwardedLine } from './CallStatus';
 import { PartyHeading } from './PartyHeading';
 import { HangUpButton } from './RoundControl';
 
@@ -36,6 +36,7 @@ export function IncomingCallScreen({ call, current }: { call: Call; current?: Ca
           <Words kind="strong" tone="accent" centred>
             Incoming business call
           </Words>
+          <ForwardedLine call={call} />
           <CallerIdLine call={call} />
         </Stack>
         {current && <HoldWarning call={current} />}

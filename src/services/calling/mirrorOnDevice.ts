@@ -1,5 +1,6 @@
 // ─── Calling: keeps the system's call screen and the ringback in step ────────
 
+import { withForwarder } from '#domain/model/call';
 import { useCallStore } from '../../stores/callStore';
 import { useDeviceContactsStore } from '../../stores/deviceContactsStore';
 import { partyName } from '../contacts/partyName';
@@ -18,7 +19,7 @@ function stageOf({ phase }: Call): SystemCall['stage'] {
 
 function toSystemCall(call: Call): SystemCall {
   const { id, number, direction, muted } = call;
-  const name = partyName(number, call.name);
+  const name = withForwarder(partyName(number, call.name), call.server?.forwardedBy);
   return { id, number, name, direction, muted, held: isHeld(call), stage: stageOf(call) };
 }
 

@@ -92,6 +92,11 @@ export function isLive(call: Call): boolean {
   return call.phase !== 'ended';
 }
 
+/** Picked up, but only to hear who is calling: the caller is still waiting. */
+export function isBeingScreened({ phase, server }: Call): boolean {
+  return (phase === 'answering' || phase === 'connected') && Boolean(server?.screened);
+}
+
 export function ringingCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefined {
   return calls.find((call) => call.phase === 'ringing');
 }

@@ -16,6 +16,9 @@ function isOnMobile({ device, state }: ActiveCall): boolean {
 
 function follow(turn: Turn, call: Call, row: ActiveCall): void {
   const wasUnnamed = call.switchCallId === null;
+  // The time spent hearing a screened caller's name is not talk time.
+  if (call.server?.screened && call.connectedAt)
+    call.connectedAt = row.answeredAt ?? call.connectedAt;
   call.server = row;
   call.switchCallId = row.providerCallId;
   // A transfer by the other side changes who is on the line.
@@ -56,6 +59,7 @@ function followEnd(turn: Turn, call: Call, row: ActiveCall): void {
 
 /** Taken elsewhere or given up, which no CANCEL tells a call that has no INVITE or lost its socket. */
 function ringsInVain({ phase, hasLeg, server }: Call, row: ActiveCall): boolean {
+  if (server?.screened && row.device === 'desk') return true;
   const isWaiting = phase === 'ringing' || (phase === 'answering' && !hasLeg);
   if (!isWaiting || row.state === 'ringing') return false;
   return server?.state === 'ringing' || (!hasLeg && row.state !== 'ended');
