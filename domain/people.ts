@@ -38,6 +38,7 @@ export function newExtension(
     ...details,
     ...directoryKeys(details),
     deskDeviceId: null,
+    hasApp: false,
     screeningOn: false,
     doNotDisturb: false,
     takesQueueCalls: true,

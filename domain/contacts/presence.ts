@@ -2,9 +2,13 @@
 
 import type { Extension } from '../model/extension';
 
-export type Presence = 'available' | 'onCall' | 'doNotDisturb';
+export type Presence = 'available' | 'onCall' | 'doNotDisturb' | 'signedOut';
 
-export function presenceOf(extension: Pick<Extension, 'doNotDisturb' | 'liveCallIds'>): Presence {
+/** Undefined when nobody holds the extension, or it is not yet known whether they have a phone. */
+export function presenceOf(extension: Extension): Presence | undefined {
   if (extension.doNotDisturb) return 'doNotDisturb';
-  return extension.liveCallIds.length > 0 ? 'onCall' : 'available';
+  if (extension.liveCallIds.length > 0) return 'onCall';
+  if (!extension.userId) return undefined;
+  if (extension.hasApp || extension.deskDeviceId) return 'available';
+  return extension.hasApp === false ? 'signedOut' : undefined;
 }

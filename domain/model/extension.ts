@@ -11,6 +11,8 @@ export interface Extension {
   voicemailBoxId: string;
   /** The desk phone's SIP account. */
   deskDeviceId: string | null;
+  /** Whether the holder is signed in to an app. Absent until their app next opens its line. */
+  hasApp?: boolean;
   screeningOn: boolean;
   doNotDisturb: boolean;
   takesQueueCalls: boolean;

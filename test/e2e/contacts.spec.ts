@@ -8,6 +8,7 @@ import { callLogsOf } from '#domain/model/call';
 import { extensionsOf } from '#domain/model/extension';
 import { newExtension } from '#domain/people';
 import { displayNumber } from '#domain/phoneDisplay';
+import { performAs } from '../support/api';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addColleagues } from '../support/chat';
 import { addDirectNumber, type Employee } from '../support/company';
@@ -47,7 +48,11 @@ test('colleagues show their presence, are found by name or number, and lead to a
   const line = displayNumber((await addDirectNumber(cleo)).e164, 'GB');
   const page = await openApp(ada, '/contacts');
   const rows = button(page, /Ext\. /);
+  await expect(button(page, /Ben Whitfield.*Not signed in/)).toBeVisible();
+  await performAs(ben, 'openLine', { deviceId: 'phone' });
   await expect(button(page, /Ben Whitfield.*Available/)).toBeVisible();
+  await performAs(ben, 'closeLine', { deviceId: 'phone' });
+  await expect(button(page, /Ben Whitfield.*Not signed in/)).toBeVisible();
 
   await refTo(extensionsOf(company.id), ben.extensionId).update({ liveCallIds: ['a-call'] });
   await refTo(extensionsOf(company.id), cleo.extensionId).update({ doNotDisturb: true });

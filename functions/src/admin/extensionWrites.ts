@@ -107,6 +107,7 @@ export async function vacateExtension(scope: Scope, extension: Extension): Promi
   transaction.update(refTo(extensionsOf(companyId), extension.id), {
     userId: null,
     deskDeviceId: null,
+    hasApp: false,
     screeningOn: false,
     doNotDisturb: false,
     takesQueueCalls: true,

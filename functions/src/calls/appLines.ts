@@ -8,7 +8,14 @@ import { database, refTo } from '../core/database';
 import { settings } from '../core/settings';
 import { switchControl } from '../switch/switchControl';
 import { iceServersFor } from './iceServers';
-import { findAccounts, loginOf, newAccount, removeFromSwitch, revokeAccounts } from './sipAccounts';
+import {
+  findAccounts,
+  loginOf,
+  newAccount,
+  recordAppPresence,
+  removeFromSwitch,
+  revokeAccounts,
+} from './sipAccounts';
 
 /** A device keeps its account. One too many displaces the device that was used longest ago. */
 export async function openLine(user: User, deviceId: string): Promise<AppLine> {
@@ -28,7 +35,11 @@ export async function openLine(user: User, deviceId: string): Promise<AppLine> {
   });
 
   // Pushed every time, which mends a switch that has lost it.
-  await Promise.all([switchControl.putAccount(account), removeFromSwitch(displaced)]);
+  await Promise.all([
+    switchControl.putAccount(account),
+    removeFromSwitch(displaced),
+    recordAppPresence(user.id),
+  ]);
   return {
     ...loginOf(account),
     ...iceServersFor(account.id, Date.now(), settings()),

@@ -5,15 +5,16 @@ import { randomBytes, randomInt } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { SipLogin } from '#domain/api/calls';
+import { extensionsOf } from '#domain/model/extension';
 import {
   MAX_ACCOUNTS,
   SIP_ACCOUNTS,
   type DeviceKind,
   type SipAccount,
 } from '#domain/model/sipAccount';
-import type { User } from '#domain/model/user';
+import { USERS, type User } from '#domain/model/user';
 import { accountsOfUser } from '#domain/queries/calls';
-import { database, findRows, refTo } from '../core/database';
+import { database, findRow, findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 import { switchControl } from '../switch/switchControl';
@@ -54,9 +55,29 @@ export async function removeFromSwitch(accounts: SipAccount[]): Promise<void> {
   );
 }
 
+/** Keeps the extension's `hasApp`, which colleagues see as presence, in step with the accounts. */
+export function recordAppPresence(userId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const user = await findRow(USERS, userId, transaction);
+    if (!user?.extensionId) return;
+
+    const extensions = extensionsOf(user.companyId);
+    const [extension, accounts] = await Promise.all([
+      findRow(extensions, user.extensionId, transaction),
+      findAccounts(userId, transaction),
+    ]);
+    const hasApp = accounts.some(({ kind }) => kind === 'app');
+    if (extension && extension.hasApp !== hasApp) {
+      transaction.update(refTo(extensions, extension.id), { hasApp });
+    }
+  });
+}
+
 export async function revokeAccounts(accounts: SipAccount[]): Promise<void> {
   const batch = database.batch();
   for (const { id } of accounts) batch.delete(refTo(SIP_ACCOUNTS, id));
   await batch.commit();
-  await removeFromSwitch(accounts);
+
+  const userIds = new Set(accounts.map(({ userId }) => userId));
+  await Promise.all([removeFromSwitch(accounts), ...[...userIds].map(recordAppPresence)]);
 }

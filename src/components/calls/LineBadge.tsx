@@ -20,6 +20,8 @@ const CONNECTING = {
 } as const;
 const DOWN = { text: 'Can’t take calls', tone: 'danger', icon: 'alert-circle' } as const;
 
+const UNDISTURBED = { text: 'Do Not Disturb', tone: 'danger', icon: 'moon' } as const;
+
 const LOOKS = {
   starting: CONNECTING,
   connecting: CONNECTING,
@@ -32,7 +34,8 @@ export function LineBadge(): ReactNode {
   const styles = useStyles();
   const { extension } = useAccount();
   const line = useCallStore((state) => state.line);
-  const { text, tone, icon } = useIsOnline() ? LOOKS[line] : DOWN;
+  const look = useIsOnline() ? LOOKS[line] : DOWN;
+  const { text, tone, icon } = look === LOOKS.ready && extension?.doNotDisturb ? UNDISTURBED : look;
 
   return (
     <Stack across gap="sm" accessible role="status" aria-live="polite" style={styles.badge}>

@@ -20,13 +20,13 @@ export function PresenceAvatar({
   size?: number;
 }): ReactNode {
   const styles = useStyles();
-  const look = presenceLookOf(extension);
+  const mark = presenceLookOf(extension)?.mark;
   return (
     <View>
       <Monogram name={extension.name} size={size} />
-      {look && (
-        <View style={[styles.mark, { backgroundColor: FILLS[look.fill][0] }]}>
-          <Glyph name={look.icon} tone="onFill" size={10} />
+      {mark && (
+        <View style={[styles.mark, { backgroundColor: FILLS[mark.fill][0] }]}>
+          <Glyph name={mark.icon} tone="onFill" size={10} />
         </View>
       )}
     </View>

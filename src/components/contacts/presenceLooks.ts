@@ -8,18 +8,18 @@ import type { Fill, Tone } from '../../theme/palettes';
 interface PresenceLook {
   text: string;
   tone: Tone;
-  fill: Fill;
-  icon: IconName;
+  /** On the corner of the picture. */
+  mark?: { fill: Fill; icon: IconName };
 }
 
 const LOOKS: Record<Presence, PresenceLook> = {
-  available: { text: 'Available', tone: 'success', fill: 'success', icon: 'checkmark' },
-  onCall: { text: 'On a call', tone: 'accent', fill: 'brand', icon: 'call' },
-  doNotDisturb: { text: 'Do not disturb', tone: 'danger', fill: 'danger', icon: 'moon' },
+  available: { text: 'Available', tone: 'success', mark: { fill: 'success', icon: 'checkmark' } },
+  onCall: { text: 'On a call', tone: 'accent', mark: { fill: 'brand', icon: 'call' } },
+  doNotDisturb: { text: 'Do not disturb', tone: 'danger', mark: { fill: 'danger', icon: 'moon' } },
+  signedOut: { text: 'Not signed in', tone: 'quiet' },
 };
 
-/** Undefined for an extension that nobody holds, unless its desk phone is busy. */
 export function presenceLookOf(extension: Extension): PresenceLook | undefined {
   const presence = presenceOf(extension);
-  return extension.userId || presence !== 'available' ? LOOKS[presence] : undefined;
+  return presence && LOOKS[presence];
 }
