@@ -1,9 +1,9 @@
 // ─── Screen: where a call would go, without ringing anyone ───────────────────
 
-import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 
 import { zoneCity } from '#domain/admin/timeZone';
+import { localTimeOf } from '#domain/localTime';
 import { DialledField } from '../../../components/admin/pickers/DialledField';
 import { trialForm } from '../../../components/admin/trialForm';
 import { CallPath } from '../../../components/calls/CallPath';
@@ -20,16 +20,16 @@ import { perform } from '../../../services/server';
 
 export function TryCallScreen(): ReactNode {
   const { country, timeZone } = useAccount().company;
-  const [now] = useState(() => new Date());
+  const [now] = useState(() => localTimeOf(Date.now(), timeZone));
   const [path, setPath] = useState<string[]>([]);
   const [showing, setShowing] = useState(false);
   const trial = useSubmission({
     schema: trialForm(country),
     initial: {
-      to: null,
+      to: '',
       from: '',
-      date: format(now, 'yyyy-MM-dd'),
-      time: format(now, 'HH:mm'),
+      date: now.date,
+      time: now.time,
       keys: '',
     },
     async save(values) {
