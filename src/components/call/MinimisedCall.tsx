@@ -7,7 +7,7 @@ import { usePartyName } from '../../hooks/contacts/usePartyName';
 import type { Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { setMinimised } from '../../stores/callStore';
-import { Monogram } from '../ui/Monogram';
+import { CallerMark } from '../calls/CallerMark';
 import { Words } from '../ui/Words';
 import { CallStatus } from './CallStatus';
 import { FloatingCard } from '../motion/whenLoaded';
@@ -20,7 +20,7 @@ export function MinimisedCall({ call }: { call: Call }): ReactNode {
       open={{ label: `Return to the call with ${name}`, run: () => setMinimised(false) }}
       end={{ label: 'Hang up', run: () => dispatch({ type: 'hangUp', id: call.id }) }}
     >
-      <Monogram name={name} size={44} />
+      <CallerMark name={name} number={call.number} size={44} />
       <Words kind="tag" centred numberOfLines={1} allowFontScaling={false} style={styles.name}>
         {name}
       </Words>

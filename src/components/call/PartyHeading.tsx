@@ -7,7 +7,7 @@ import { useShownParty } from '../../hooks/calls/useShownParty';
 import type { Party } from '../../services/calling/machine/call';
 import { CORNER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
-import { Monogram } from '../ui/Monogram';
+import { CallerMark } from '../calls/CallerMark';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 
@@ -30,7 +30,7 @@ export function PartyHeading({ number, name, size, halo }: PartyHeadingProps): R
       {size !== null && (
         <View style={[styles.ring, isLarge && styles.spaced]}>
           {halo}
-          <Monogram name={title} size={size} icon={number ? undefined : 'eye-off'} />
+          <CallerMark name={title} number={number} size={size} />
         </View>
       )}
       <Words kind={isLarge ? 'title' : 'heading'} role="heading" centred numberOfLines={2}>

@@ -12,11 +12,11 @@ import { momentText } from '../../utils/timeText';
 import { LiveList } from '../list/LiveList';
 import type { BlankProps } from '../ui/Blank';
 import { Glyph } from '../ui/Glyph';
-import { Monogram } from '../ui/Monogram';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
+import { CallerMark } from './CallerMark';
 import { DIRECTIONS, lengthText } from './callLogLooks';
 
 const NO_CALLS: BlankProps = {
@@ -43,7 +43,7 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
       aria-label={`${isWithheld ? name : `Call ${name}`}. ${label}, ${summary}`}
       title={name}
       tone={call.direction === 'missed' ? 'danger' : undefined}
-      leading={<Monogram name={name} size={42} icon={isWithheld ? 'eye-off' : undefined} />}
+      leading={<CallerMark name={name} number={call.remoteE164} size={42} />}
       detail={
         <Stack across gap="xs">
           <Glyph name={icon} tone={tone} size={14} />

@@ -11,6 +11,7 @@ import { markVoicemail } from '../../services/voicemail/actions';
 import { usePlaybackStore } from '../../stores/playbackStore';
 import { showFailure } from '../../stores/toastStore';
 import { durationText, momentText } from '../../utils/timeText';
+import { CallerMark } from '../calls/CallerMark';
 import { ClipPlayer } from '../audio/ClipPlayer';
 import { PlaybackOptions } from '../audio/PlaybackOptions';
 import { Scroller } from '../page/Scroller';
@@ -19,7 +20,6 @@ import { Notice } from '../ui/Notice';
 import { Pane } from '../ui/Pane';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
-import { CallerMark } from './CallerMark';
 import { VoicemailActions } from './VoicemailActions';
 
 /** A message counts as read once it is heard, not when it is merely opened. */
@@ -55,7 +55,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
         />
       )}
       <Stack centred gap="xs">
-        <CallerMark name={name} number={fromE164} size={84} />
+        <CallerMark name={name ?? number} number={fromE164} size={84} />
         <Words kind="heading" centred selectable>
           {name ?? number}
         </Words>

@@ -10,11 +10,11 @@ import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { placeCall } from '../../services/calling/placeCall';
 import { CORNER, SPACE } from '../../theme/metrics';
 import { durationText, momentText } from '../../utils/timeText';
+import { CallerMark } from '../calls/CallerMark';
 import { FillLayer } from '../ui/FillLayer';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
 import { Words } from '../ui/Words';
-import { CallerMark } from './CallerMark';
 
 interface VoicemailRowProps {
   voicemail: Voicemail;
@@ -52,7 +52,7 @@ export function VoicemailRow({ voicemail, boxName, onOpen }: VoicemailRowProps):
       highlighted={!read}
       leading={
         <View>
-          <CallerMark name={name} number={fromE164} />
+          <CallerMark name={caller} number={fromE164} />
           {!read && <NewTag />}
         </View>
       }
