@@ -8,6 +8,8 @@ const UNTRANSPILED_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|firebase|@firebase';
 
 const common = {
+  // Or Jest would list all of node_modules at each start.
+  roots: [...TOP_FOLDERS, 'plugins'].map((folder) => `<rootDir>/${folder}`),
   moduleNameMapper: { [`^#(${TOP_FOLDERS.join('|')})/(.*)`]: '<rootDir>/$1/$2' },
   modulePathIgnorePatterns: ['<rootDir>/functions/dist', '<rootDir>/test/.output'],
   setupFilesAfterEnv: [

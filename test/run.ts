@@ -31,7 +31,8 @@ const runJest = (servers: LanePlan['servers'], ...selection: string[]) =>
   );
 
 function runPlaywright(servers: LanePlan['servers'], lanes: number, ...selection: string[]) {
-  const bundling = exportApp(fromRoot('dev'), ['--platform', 'web']);
+  // Call tests that open no page, and a second run on the same app, can do without this.
+  const bundling = process.env.SKIP_APP_BUNDLE ?? exportApp(fromRoot('dev'), ['--platform', 'web']);
   return withLanes(lanes, { servers, functions: 'instance' }, async () => {
     await bundling;
     return run('playwright', 'test', ...selection, `--workers=${lanes}`);
