@@ -13,8 +13,8 @@ match /companies/{companyId}/greetings/{id} {
   }
 
   function isPersonalGreeting(data) {
-    return hasExactly(data, ['id', 'ownerId', 'kind', 'name', 'mediaKey', 'durationSec', 'waveform'])
-      && data.id == id
+    return data.keys().hasOnly(['id', 'ownerId', 'kind', 'name', 'mediaKey', 'durationSec', 'waveform'])
+      && data.get('id', id) == id
       && data.kind == 'voicemail'
       && isText(data.name, 1, 80)
       && isClipOfOwnExtension(data.mediaKey)

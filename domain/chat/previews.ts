@@ -27,8 +27,12 @@ export function gistOf({ text, files }: Content): string {
   ];
 }
 
+export function ownPreview(content: Content): string {
+  return `You: ${gistOf(content)}`;
+}
+
 export function previewFor(readerId: string, conversation: Conversation, message: Message): string {
-  if (message.senderId === readerId) return `You: ${gistOf(message)}`;
+  if (message.senderId === readerId) return ownPreview(message);
   if (conversation.kind === 'direct') return gistOf(message);
   return `${firstNameOf(memberName(conversation, message.senderId))}: ${gistOf(message)}`;
 }

@@ -20,6 +20,16 @@ export function unreadFaxes(companyId: string, extensionId: string): Query<Fax> 
   return { ...rest, where: [...where, ['read', '==', false]] };
 }
 
+export function deletedFaxes(companyId: string, extensionId: string): Query<Fax> {
+  return {
+    ...faxesOfExtension(companyId, extensionId),
+    where: [
+      ['extensionId', '==', extensionId],
+      ['deleted', '==', true],
+    ],
+  };
+}
+
 export function faxesOnTheLine(companyId: string, extensionId: string): Query<Fax> {
   return {
     from: faxesOf(companyId),

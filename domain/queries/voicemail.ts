@@ -34,6 +34,16 @@ export function unreadInBoxes(companyId: string, boxIds: string[]): Query<Voicem
   return { ...rest, where: [...where, ['read', '==', false]] };
 }
 
+export function deletedInBoxes(companyId: string, boxIds: string[]): Query<Voicemail> {
+  return {
+    ...voicemailsInBoxes(companyId, boxIds),
+    where: [
+      ['boxId', 'in', boxIds],
+      ['deleted', '==', true],
+    ],
+  };
+}
+
 export function voicemailsInBox(companyId: string, boxId: string): Query<Voicemail> {
   return voicemailsInBoxes(companyId, [boxId]);
 }

@@ -10,6 +10,8 @@ export interface Toast {
   title: string;
   detail?: string;
   action?: { label: string; run(): void };
+  /** Later toasts show below it and do not replace it, so that its action stays in reach. */
+  stays?: boolean;
 }
 
 interface ToastState {

@@ -23,7 +23,6 @@ const keyOf = (holder: Employee, author = SERVER, name = `clip-${randomUUID()}.w
   mediaKey(extensionScope(holder.companyId, holder.extensionId), author, name);
 
 const greeting = (changes = {}) => ({
-  id: 'one',
   ownerId: cast.owner.id,
   kind: 'voicemail',
   name: 'Everyday',
@@ -42,6 +41,7 @@ const whoCanListThoseOf = (ownerId: string) =>
 
 test('a personal greeting belongs to its owner alone', async () => {
   expect(await whoCanCreate()).toEqual(['owner']);
+  expect(await whoCanCreate({ id: 'another' })).toEqual([]);
   await store();
   expect(await whoCanListThoseOf(cast.owner.id)).toEqual(['owner']);
   expect(await whoCanUpdate(path, { name: 'Holiday' })).toEqual(['owner']);

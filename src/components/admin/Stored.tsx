@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import type { Collection } from '#domain/collection';
+import type { Collection, Identified } from '#domain/collection';
 import { useLiveDocument } from '../../hooks/data/useLiveDocument';
 import { MissingPage, wasDeleted } from '../page/MissingPage';
 
@@ -14,7 +14,12 @@ interface StoredProps<Row> {
   children(row: Row | null): ReactNode;
 }
 
-export function Stored<Row>({ title, collection, id, children }: StoredProps<Row>): ReactNode {
+export function Stored<Row extends Identified>({
+  title,
+  collection,
+  id,
+  children,
+}: StoredProps<Row>): ReactNode {
   const { row, ...status } = useLiveDocument(collection, id);
   if (row || !id) return children(row);
   return <MissingPage title={title} status={status} empty={wasDeleted(title.toLowerCase())} />;

@@ -3,18 +3,21 @@
 import type { ReactNode } from 'react';
 
 import { gistOf } from '#domain/chat/previews';
-import { teamNamesOf } from '#domain/model/chat';
+import {
+  messagesOf,
+  tasksOf,
+  teamNamesOf,
+  type ConversationPlace,
+  type Message,
+} from '#domain/model/chat';
 import { useAccount } from '../../context/AccountContext';
 import { useDraft } from '../../hooks/chat/useDraft';
-import { useQueuedIn } from '../../hooks/chat/useQueuedIn';
 import { useAction } from '../../hooks/data/useAction';
 import { useLiveDocument } from '../../hooks/data/useLiveDocument';
-import {
-  confirmAndDiscard,
-  contentOf,
-  WRITTEN_KINDS,
-  type Unsent,
-} from '../../services/chat/unsent';
+import { useUnsentFields } from '../../hooks/data/useUnsentFields';
+import type { WithLocalFiles } from '../../services/chat/thread';
+import { confirmAndDiscard } from '../../services/chat/unsent';
+import type { Unsent } from '../../services/data/unsent';
 import { Page } from '../page/Page';
 import { Scroller } from '../page/Scroller';
 import { Blank, type BlankProps } from '../ui/Blank';
@@ -30,30 +33,49 @@ export const NOT_A_MEMBER: BlankProps = {
   hint: 'Only its members see its messages, tasks and files. Any of them can add you.',
 };
 
-function UnsentCard({ item }: { item: Unsent }): ReactNode {
-  const content = contentOf(item);
+interface Writing {
+  text: string;
+  unsent: Unsent;
+}
+
+function useUnsentWriting(place: ConversationPlace): Writing[] {
+  const messages = useUnsentFields<Message & WithLocalFiles>(messagesOf(place)).map(
+    ({ text = '', localFiles: files = [], unsent }) => ({
+      text: text || gistOf({ text, files }),
+      unsent,
+    }),
+  );
+  const tasks = useUnsentFields(tasksOf(place)).map(({ title = '', unsent }) => ({
+    text: title,
+    unsent,
+  }));
+  return [...messages, ...tasks].filter(({ text, unsent }) => text !== '' || unsent.failure);
+}
+
+function UnsentCard({ text, unsent }: Writing): ReactNode {
   const discard = useAction(confirmAndDiscard);
   return (
     <Pane>
-      <Words selectable>{content.text || gistOf(content)}</Words>
-      <RetryButton item={item} />
-      <Button look="caution" label="Discard" onPress={() => discard.run(item)} />
+      <Words selectable>{text}</Words>
+      <RetryButton unsent={unsent} />
+      <Button look="caution" label="Discard" onPress={() => discard.run(unsent)} />
     </Pane>
   );
 }
 
 /** Whatever they wrote before they were removed stays within their reach. */
 export function ClosedTeam({ teamId }: { teamId: string }): ReactNode {
-  const team = useLiveDocument(teamNamesOf(useAccount().company.id), teamId).row;
-  const unsent = useQueuedIn(teamId, ...WRITTEN_KINDS);
+  const companyId = useAccount().company.id;
+  const team = useLiveDocument(teamNamesOf(companyId), teamId).row;
+  const written = useUnsentWriting({ companyId, conversationId: teamId });
   const drafted = useDraft(teamId)?.text.trim() ?? '';
 
   return (
     <Page title={team?.name ?? 'Team'}>
       <Scroller>
         <Blank {...NOT_A_MEMBER} />
-        {unsent.map((item) => (
-          <UnsentCard key={item.id} item={item} />
+        {written.map((writing) => (
+          <UnsentCard key={writing.unsent.itemId} {...writing} />
         ))}
         {drafted !== '' && (
           <Section title="Your draft">

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useConversationRows } from '../../hooks/chat/useConversationRows';
+import { useInbox } from '../../hooks/chat/useInbox';
 import { LiveList } from '../list/LiveList';
 import { ConversationRow } from './ConversationRow';
 
@@ -11,8 +11,8 @@ export function ConversationList(): ReactNode {
   const navigation = useNavigation();
   return (
     <LiveList
-      list={useConversationRows()}
-      renderRow={(summary) => <ConversationRow summary={summary} />}
+      list={useInbox()}
+      renderRow={(entry) => <ConversationRow entry={entry} />}
       empty={{
         icon: 'chatbubbles-outline',
         title: 'No conversations yet',

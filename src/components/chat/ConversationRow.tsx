@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { gistOf } from '#domain/chat/previews';
-import type { ConversationSummary } from '../../hooks/chat/useConversationRows';
 import { useDraft } from '../../hooks/chat/useDraft';
-import { contentOf } from '../../services/chat/unsent';
+import type { ShownEntry } from '../../services/chat/inboxChanges';
+import { unsentOf } from '../../services/data/unsent';
 import type { Draft } from '../../stores/draftStore';
 import { MOST_SCALE } from '../../theme/typography';
 import { briefMomentText } from '../../utils/timeText';
@@ -21,19 +21,20 @@ import { ConversationAvatar } from './ConversationAvatar';
 const FLAG_TONES = { 'Not sent': 'danger', Queued: 'warning', Draft: 'accent' } as const;
 
 function secondLine(
-  { unsent, preview, unreadCount }: ConversationSummary,
+  entry: ShownEntry,
   draft: Draft | null,
 ): { flag?: keyof typeof FLAG_TONES; gist: string } {
-  if (unsent)
-    return { flag: unsent.failure ? 'Not sent' : 'Queued', gist: gistOf(contentOf(unsent)) };
+  const { failedGist, queuedGist = '', preview, unreadCount } = entry;
+  if (failedGist !== undefined) return { flag: 'Not sent', gist: failedGist };
+  if (unsentOf(entry, 'queuedGist')) return { flag: 'Queued', gist: queuedGist };
   const drafted = draft && unreadCount === 0 && gistOf(draft);
   return drafted ? { flag: 'Draft', gist: drafted } : { gist: preview ?? 'No messages yet' };
 }
 
-export function ConversationRow({ summary }: { summary: ConversationSummary }): ReactNode {
-  const { id, kind, title, muted, unreadCount, activeAt } = summary;
+export function ConversationRow({ entry }: { entry: ShownEntry }): ReactNode {
+  const { conversationId, kind, title, muted, unreadCount, activeAt } = entry;
   const navigation = useNavigation();
-  const { flag, gist } = secondLine(summary, useDraft(id));
+  const { flag, gist } = secondLine(entry, useDraft(conversationId));
   const when = briefMomentText(activeAt);
   const spoken = [labelWithCount(title, unreadCount), muted && 'muted', flag, gist, when];
 
@@ -60,7 +61,7 @@ export function ConversationRow({ summary }: { summary: ConversationSummary }): 
           </Stack>
         </Stack>
       }
-      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
+      onPress={() => navigation.navigate('Conversation', { conversationId })}
     />
   );
 }

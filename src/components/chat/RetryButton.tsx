@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { QueuedItem } from '../../services/sendQueue/queuedItem';
+import type { Unsent } from '../../services/data/unsent';
 import { retryQueued } from '../../services/sendQueue/sendQueue';
 import { showFailure } from '../../stores/toastStore';
 import { SPACE } from '../../theme/metrics';
@@ -12,12 +12,12 @@ import { Stack } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Words } from '../ui/Words';
 
-export function RetryButton({ item }: { item: Pick<QueuedItem, 'id' | 'failure'> }): ReactNode {
-  if (!item.failure) return null;
+export function RetryButton({ unsent }: { unsent: Unsent }): ReactNode {
+  if (!unsent.failure) return null;
   return (
     <Tap
       aria-live="polite"
-      onPress={() => retryQueued(item.id).catch(showFailure)}
+      onPress={() => retryQueued(unsent.itemId).catch(showFailure)}
       style={styles.button}
     >
       <Glyph name="alert-circle" tone="danger" />
@@ -26,7 +26,7 @@ export function RetryButton({ item }: { item: Pick<QueuedItem, 'id' | 'failure'>
           Not sent – tap to retry
         </Words>
         <Words kind="caption" tone="quiet">
-          {item.failure}
+          {unsent.failure}
         </Words>
       </Stack>
     </Tap>

@@ -10,10 +10,8 @@ import { isUnderWay } from '#domain/fax/outcome';
 import type { Extension } from '#domain/model/extension';
 import type { Fax } from '#domain/model/fax';
 import { useAction } from '../../hooks/data/useAction';
-import { forwardFax, markFax } from '../../services/fax/faxActions';
+import { deleteFax, forwardFax } from '../../services/fax/faxActions';
 import { shareMedia } from '../../services/media/shareMedia';
-import { useIsOnline } from '../../stores/networkStore';
-import { showDone, showFailure, showToast } from '../../stores/toastStore';
 import { DirectorySheet } from '../directory/DirectorySheet';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
@@ -21,7 +19,6 @@ import { Stack } from '../ui/Stack';
 export function FaxActions({ fax }: { fax: Fax }): ReactNode {
   const { id, mediaKey } = fax;
   const navigation = useNavigation();
-  const online = useIsOnline();
   const [forwarding, setForwarding] = useState(false);
 
   const share = useAction(async () => {
@@ -29,16 +26,11 @@ export function FaxActions({ fax }: { fax: Fax }): ReactNode {
     if (mediaKey) await shareMedia(mediaKey, { name, mime: FAX_FILE_TYPES.pdf });
   });
 
-  const forward = useAction(async (colleague: Extension) => {
-    await forwardFax(id, colleague.id);
-    showDone(`${online ? 'Forwarded' : 'Will be forwarded'} to ${colleague.name}`);
-  });
+  const forward = useAction((colleague: Extension) => forwardFax(id, colleague));
 
   const remove = useAction(async () => {
     navigation.goBack();
-    await markFax(id, { deleted: true });
-    const undo = (): void => void markFax(id, { deleted: false }).catch(showFailure);
-    showToast({ icon: 'trash', title: 'Fax deleted', action: { label: 'Undo', run: undo } });
+    await deleteFax(fax);
   });
 
   return (

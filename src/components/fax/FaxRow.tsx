@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePartyName } from '../../hooks/contacts/usePartyName';
-import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
+import type { ShownFax } from '../../services/fax/shownFax';
 import { MOST_SCALE } from '../../theme/typography';
 import { countText } from '../../utils/countText';
 import { briefMomentText } from '../../utils/timeText';

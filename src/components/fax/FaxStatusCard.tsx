@@ -5,11 +5,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { canBeRetried, isUnderWay } from '#domain/fax/outcome';
 import { useAction } from '../../hooks/data/useAction';
-import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
+import { unsentOf, type Unsent } from '../../services/data/unsent';
 import { retryFax } from '../../services/fax/faxActions';
+import type { ShownFax } from '../../services/fax/shownFax';
 import { retryQueued } from '../../services/sendQueue/sendQueue';
-import { useIsOnline } from '../../stores/networkStore';
-import { useSendQueueStore } from '../../stores/sendQueueStore';
+import { useIsConnected } from '../../stores/networkStore';
 import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { countText } from '../../utils/countText';
@@ -21,14 +21,16 @@ import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { statusLookOf } from './statusLooks';
 
-function unsentProgressText(uploaded: number, online: boolean): string {
+function unsentText({ state, progress }: Unsent, online: boolean): string {
   if (!online) return 'It will be sent when you’re back online.';
-  return uploaded < 1 ? `Uploading, ${Math.round(uploaded * 100)}%` : 'Preparing the pages…';
+  if (state === 'waiting') return 'It will be sent as soon as Dialfinch can be reached.';
+  return progress < 1 ? `Uploading, ${Math.round(progress * 100)}%` : 'Preparing the pages…';
 }
 
-function explanationOf(fax: ShownFax, uploaded: number, online: boolean): string | null {
+function explanationOf(fax: ShownFax, online: boolean): string | null {
   if (fax.error) return fax.error;
-  if (fax.unsent) return unsentProgressText(uploaded, online);
+  const unsent = fax.status === 'queued' ? unsentOf(fax, 'status') : null;
+  if (unsent && (fax.draft || unsent.state === 'waiting')) return unsentText(unsent, online);
   if (isUnderWay(fax)) return 'You can close the app. You’ll be told if it fails.';
   if (fax.status === 'delivered') return 'The other fax machine confirmed every page.';
   return fax.forwardedBy && `Forwarded by ${fax.forwardedBy}`;
@@ -36,12 +38,11 @@ function explanationOf(fax: ShownFax, uploaded: number, online: boolean): string
 
 export function FaxStatusCard({ fax }: { fax: ShownFax }): ReactNode {
   const { accent } = usePalette();
-  const online = useIsOnline();
-  const uploaded = useSendQueueStore(({ progress }) => progress[fax.id] ?? 0);
-  const retry = useAction(() => (fax.unsent ? retryQueued(fax.id) : retryFax(fax)));
+  const online = useIsConnected();
+  const retry = useAction(() => (fax.draft ? retryQueued(fax.id) : retryFax(fax)));
 
   const { label, icon, tone } = statusLookOf(fax);
-  const explanation = explanationOf(fax, uploaded, online);
+  const explanation = explanationOf(fax, online);
 
   return (
     <Pane style={styles.card}>

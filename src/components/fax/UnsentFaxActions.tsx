@@ -4,25 +4,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Refusal } from '#domain/refusal';
+import type { Fax } from '#domain/model/fax';
 import { useAction } from '../../hooks/data/useAction';
+import { unsentOf } from '../../services/data/unsent';
 import { discardUnsentFax } from '../../services/fax/faxActions';
-import type { QueuedItem } from '../../services/sendQueue/queuedItem';
+import type { UnsentFax } from '../../services/fax/uploadFax';
 import { askUser } from '../../stores/questionStore';
-import { useSendQueueStore } from '../../stores/sendQueueStore';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';
 
-type SendQueue = ReturnType<typeof useSendQueueStore.getState>;
-
-/** Once the server is making its pages, a fax will go whatever this device does. */
-function canBeStopped(faxId: string, { items, progress }: SendQueue): boolean {
-  return items.some(({ id, failure }) => id === faxId && (failure || progress[id] !== 1));
-}
-
-export function UnsentFaxActions({ unsent }: { unsent: QueuedItem<'fax'> }): ReactNode {
+export function UnsentFaxActions({ fax, draft }: { fax: Fax; draft: UnsentFax }): ReactNode {
   const navigation = useNavigation();
-  const isStoppable = useSendQueueStore((queue) => canBeStopped(unsent.id, queue));
+  const isStoppable = fax.error !== null || (unsentOf(fax)?.progress ?? 1) < 1;
 
   const discard = useAction(async () => {
     const agreed = await askUser({
@@ -32,11 +25,8 @@ export function UnsentFaxActions({ unsent }: { unsent: QueuedItem<'fax'> }): Rea
       destructive: true,
     });
     if (!agreed) return;
-    if (!canBeStopped(unsent.id, useSendQueueStore.getState())) {
-      throw new Refusal('failed-precondition', 'The fax is already on its way.');
-    }
     navigation.goBack();
-    await discardUnsentFax(unsent);
+    await discardUnsentFax(fax.id, draft);
   });
 
   return (
@@ -48,11 +38,11 @@ export function UnsentFaxActions({ unsent }: { unsent: QueuedItem<'fax'> }): Rea
         onPress={discard.run}
         style={styles.button}
       />
-      {unsent.failure !== null && (
+      {fax.error !== null && (
         <Button
           icon="create-outline"
           label="Edit fax"
-          onPress={() => navigation.navigate('NewFax', { draftId: unsent.id })}
+          onPress={() => navigation.navigate('NewFax', { draftId: fax.id })}
           style={styles.button}
         />
       )}

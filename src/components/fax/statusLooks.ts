@@ -1,7 +1,7 @@
 // ─── Component: how each fax status is shown ─────────────────────────────────
 
 import type { Fax } from '#domain/model/fax';
-import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
+import type { ShownFax } from '../../services/fax/shownFax';
 import type { IconName } from '../../theme/iconName';
 import type { Tone } from '../../theme/palettes';
 
@@ -19,6 +19,6 @@ const LOOKS: Record<Fax['status'], StatusLook> = {
   received: { label: 'Received', icon: 'document-text-outline', tone: 'accent' },
 };
 
-export function statusLookOf({ status, unsent }: ShownFax): StatusLook {
-  return unsent?.failure ? { ...LOOKS.failed, label: 'Not sent' } : LOOKS[status];
+export function statusLookOf({ status, draft }: ShownFax): StatusLook {
+  return draft && status === 'failed' ? { ...LOOKS.failed, label: 'Not sent' } : LOOKS[status];
 }

@@ -6,14 +6,13 @@ import { useCallHandling } from '../../hooks/myPhone/useCallHandling';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function DoNotDisturbRow(): ReactNode {
-  const [handling, change] = useCallHandling();
+  const doNotDisturb = useCallHandling('doNotDisturb');
   return (
     <SwitchRow
       icon="moon-outline"
       title="Do Not Disturb"
       detail="Send every call to voicemail"
-      on={handling.doNotDisturb}
-      onChange={(doNotDisturb) => change({ doNotDisturb })}
+      {...doNotDisturb}
     />
   );
 }

@@ -9,6 +9,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useCallerIds } from '../../hooks/calls/useCallerIds';
 import { useAction } from '../../hooks/data/useAction';
 import { callModeOf, chooseCallMode } from '../../services/calling/verifiedMobile';
+import { unsentOf } from '../../services/data/unsent';
 import { changePreferences } from '../../services/session/preferences';
 import { CallerIdSheet } from '../calls/CallerIdSheet';
 import { ChoiceRow } from '../ui/ChoiceRow';
@@ -41,6 +42,7 @@ export function OutgoingSection(): ReactNode {
         icon="id-card-outline"
         title="Default caller ID"
         detail={callerId ? displayNumber(callerId.e164, company.country) : 'No business number yet'}
+        unsent={unsentOf(user, 'preferences.callerId')}
         onPress={() => setChoosingCallerId(true)}
       />
       <CallerIdSheet open={choosingCallerId} onClose={() => setChoosingCallerId(false)} />
@@ -49,6 +51,7 @@ export function OutgoingSection(): ReactNode {
         title="Default call mode"
         choices={MODES}
         value={callModeOf(user)}
+        unsent={unsentOf(user, 'preferences.callMode')}
         onChange={chooseMode.run}
       />
       <LinkRow
@@ -67,6 +70,7 @@ export function OutgoingSection(): ReactNode {
           title="Press 1 to connect"
           detail="Keeps your personal voicemail out of business calls"
           on={user.preferences.confirmCallBack}
+          unsent={unsentOf(user, 'preferences.confirmCallBack')}
           onChange={(confirmCallBack) => change.run({ confirmCallBack })}
         />
       )}

@@ -9,6 +9,7 @@ import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument } from '../../hooks/data/useLiveDocument';
 import { useExtension } from '../../hooks/directory/useExtension';
+import { unsentOf } from '../../services/data/unsent';
 import { CORNER } from '../../theme/metrics';
 import { scheduleText } from '../../utils/scheduleText';
 import { Row, type RowProps } from '../ui/Row';
@@ -38,6 +39,7 @@ export function RuleRow({ rule, index, ...row }: RuleRowProps): ReactNode {
     <Row
       {...row}
       title={rule.name}
+      unsent={unsentOf(rule)}
       detail={`${scheduleText(rule.schedule)}\n${useActionText(rule)}${length}`}
       leading={
         <Stack centred style={[styles.number, { backgroundColor: ruleFill(index) }]}>

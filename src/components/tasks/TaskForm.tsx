@@ -13,7 +13,6 @@ import { useSubmission } from '../../hooks/form/useSubmission';
 import { idOfFile, type ShownFile } from '../../services/chat/thread';
 import { discardFiles, type LocalFile } from '../../services/media/localFiles';
 import { saveTask } from '../../services/tasks/taskChanges';
-import { showDone } from '../../stores/toastStore';
 import { AttachMenu } from '../chat/files/AttachMenu';
 import { FileTray } from '../chat/files/FileTray';
 import { ChoiceField } from '../form/ChoiceField';
@@ -52,7 +51,6 @@ export function TaskForm({ initial, taskId }: { initial: TaskValues; taskId?: st
       await saveTask(chat, values, taskId);
       const claimed = values.files.map(idOfFile);
       unclaimed.current = unclaimed.current.filter(({ id }) => !claimed.includes(id));
-      if (!taskId) showDone('Task added');
       navigation.goBack();
     },
   });

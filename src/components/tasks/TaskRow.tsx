@@ -45,7 +45,8 @@ function Tag({
 
 function Tags({ task }: { task: ShownTask }): ReactNode {
   const { conversation, userId } = useChat();
-  const { assigneeId, files, unsent } = task;
+  const { assigneeId, files, unsent, unsentTick } = task;
+  const isQueued = unsent ? !unsent.failure : unsentTick?.state === 'waiting';
   const due = dueDayOf(task);
   return (
     <Stack across style={styles.tags}>
@@ -59,7 +60,7 @@ function Tags({ task }: { task: ShownTask }): ReactNode {
         <Tag icon="calendar-outline" text={due.text} tone={due.overdue ? 'danger' : 'quiet'} />
       )}
       {files.length > 0 && <Tag icon="attach" text={countText(files.length, 'file')} />}
-      {unsent && !unsent.failure && <Tag icon="time-outline" text="Queued" tone="warning" />}
+      {isQueued && <Tag icon="time-outline" text="Queued" tone="warning" />}
     </Stack>
   );
 }
@@ -110,8 +111,8 @@ export function TaskRow({ task }: { task: ShownTask }): ReactNode {
           />
         )}
       </Stack>
-      {unsent && unsent.payload.files.length > 0 && <UploadProgress item={unsent} />}
-      {unsent && <RetryButton item={unsent} />}
+      {unsent && task.files.some((file) => 'id' in file) && <UploadProgress unsent={unsent} />}
+      {unsent && <RetryButton unsent={unsent} />}
     </Pane>
   );
 }

@@ -6,7 +6,7 @@ import { ChoiceSheet, type Choice } from './ChoiceSheet';
 import { Glyph } from './Glyph';
 import { Row, type RowProps } from './Row';
 
-interface ChoiceRowProps<Value> extends Pick<RowProps, 'icon' | 'title'> {
+interface ChoiceRowProps<Value> extends Pick<RowProps, 'icon' | 'title' | 'unsent'> {
   choices: readonly Choice<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;

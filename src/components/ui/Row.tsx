@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Unsent } from '../../services/data/unsent';
 import type { IconName } from '../../theme/iconName';
 import { CORNER, SPACE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
@@ -11,6 +12,7 @@ import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { GlyphTile } from './GlyphTile';
 import { Stack } from './Stack';
 import { Tap, type TapProps } from './Tap';
+import { UnsentNote } from './UnsentNote';
 import { Words } from './Words';
 
 export interface RowProps extends Omit<TapProps, 'children' | 'style'> {
@@ -24,6 +26,8 @@ export interface RowProps extends Omit<TapProps, 'children' | 'style'> {
   actions?: ReactNode;
   tone?: Tone;
   highlighted?: boolean;
+  /** A change to what the row shows, which the server does not have yet. */
+  unsent?: Unsent | null;
 }
 
 export function Row({
@@ -35,6 +39,7 @@ export function Row({
   actions,
   tone,
   highlighted,
+  unsent,
   ...tap
 }: RowProps): ReactNode {
   const styles = useStyles();
@@ -54,6 +59,7 @@ export function Row({
         ) : (
           detail
         )}
+        <UnsentNote unsent={unsent} />
       </Stack>
       {trailing}
     </>

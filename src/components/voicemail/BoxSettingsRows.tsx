@@ -14,7 +14,7 @@ import { PinSheet } from './PinSheet';
 
 export function BoxSettingsRows({ box }: { box: VoicemailBox }): ReactNode {
   const { user } = useAccount();
-  const { loading, hasPin, pin, emailOn } = useBoxSettings(box.id);
+  const { loading, hasPin, pin, emailOn, emailUnsent } = useBoxSettings(box.id);
   const [editing, setEditing] = useState(false);
   const [revealed, setRevealed] = useState(false);
 
@@ -47,6 +47,7 @@ export function BoxSettingsRows({ box }: { box: VoicemailBox }): ReactNode {
         detail={user.email}
         disabled={loading}
         on={emailOn}
+        unsent={emailUnsent}
         onChange={(on) => setEmailForwarding(box.id, on).catch(showFailure)}
       />
       <PinSheet open={editing} box={box} hasPin={hasPin} onClose={() => setEditing(false)} />

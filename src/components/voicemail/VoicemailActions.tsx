@@ -24,7 +24,7 @@ export function VoicemailActions({ voicemail }: { voicemail: Voicemail }): React
 
   function remove(): void {
     navigation.goBack();
-    deleteVoicemail(id).catch(showFailure);
+    deleteVoicemail(voicemail).catch(showFailure);
   }
 
   return (
@@ -36,7 +36,7 @@ export function VoicemailActions({ voicemail }: { voicemail: Voicemail }): React
       <Action
         icon={read ? 'mail-unread-outline' : 'mail-open-outline'}
         label={read ? 'Mark unread' : 'Mark read'}
-        onPress={() => markVoicemail(id, { read: !read }).catch(showFailure)}
+        onPress={() => markVoicemail(voicemail, { read: !read }).catch(showFailure)}
       />
       <Action icon="trash-outline" tone="danger" label="Delete" onPress={remove} />
       <DirectorySheet

@@ -23,12 +23,13 @@ import { Words } from '../ui/Words';
 import { VoicemailActions } from './VoicemailActions';
 
 /** A message counts as read once it is heard, not when it is merely opened. */
-function useReadOnceHeard({ id, mediaKey, read }: Voicemail): void {
+function useReadOnceHeard(voicemail: Voicemail): void {
+  const { mediaKey, read } = voicemail;
   const playing = usePlaybackStore(
     (state) => state.mediaKey === mediaKey && state.phase === 'playing',
   );
   const markRead = useEffectEvent(() => {
-    if (!read) markVoicemail(id, { read: true }).catch(showFailure);
+    if (!read) markVoicemail(voicemail, { read: true }).catch(showFailure);
   });
   useEffect(() => {
     if (playing) markRead();
@@ -36,7 +37,7 @@ function useReadOnceHeard({ id, mediaKey, read }: Voicemail): void {
 }
 
 export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactNode {
-  const { id, boxId, fromE164, fromName, receivedAt, durationSec, forwarded } = voicemail;
+  const { boxId, fromE164, fromName, receivedAt, durationSec, forwarded } = voicemail;
   const number = displayNumber(fromE164, useAccount().company.country);
   const name = useKnownName(fromE164, fromName);
   const box = useMyBoxes().rows.find((mine) => mine.id === boxId);
@@ -50,7 +51,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
           text={`Deleted. It can be restored for ${KEPT_AFTER_DELETION_DAYS} days.`}
           action={{
             label: 'Restore',
-            run: () => markVoicemail(id, { deleted: false }).catch(showFailure),
+            run: () => markVoicemail(voicemail, { deleted: false }).catch(showFailure),
           }}
         />
       )}

@@ -16,7 +16,7 @@ export function VoicemailList(): ReactNode {
   const [wantedBoxId, setWantedBoxId] = useState<string>();
   // An admin may take the user out of the box that they are looking at.
   const boxId = boxes.find(({ id }) => id === wantedBoxId)?.id;
-  const voicemails = useVoicemails(boxId);
+  const voicemails = useVoicemails({ boxId });
 
   return (
     <>

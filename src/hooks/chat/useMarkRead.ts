@@ -12,7 +12,6 @@ import { useIsCovered } from '../../stores/coverStore';
 import { showFailure } from '../../stores/toastStore';
 import { useLiveDocument } from '../data/useLiveDocument';
 import type { LiveRows } from '../data/useLiveList';
-import { useQueuedIn } from './useQueuedIn';
 
 /** A mark is stored, sent and shown on every badge, and a new message should not wait for that. */
 const UNTIL_DRAWN_MS = 50;
@@ -37,9 +36,7 @@ function seenUpTo({ rows, hasMore }: LiveRows<ThreadRow>, userId: string): numbe
 export function useMarkRead(thread: LiveRows<ThreadRow>, atNewest: boolean): void {
   const chat = useChat();
   const looking = useIsInSight() && atNewest;
-  const stored = useLiveDocument(readMarksOf(chat.place), chat.userId).row;
-  const queued = useQueuedIn(chat.conversation.id, 'readMark').at(-1);
-  const marked = Math.max(stored?.readAt ?? 0, queued?.payload.readAt ?? 0);
+  const marked = useLiveDocument(readMarksOf(chat.place), chat.userId).row?.readAt ?? 0;
   const seen = seenUpTo(thread, chat.userId);
   const tried = useRef(0);
 

@@ -5,14 +5,14 @@ import { useMemo } from 'react';
 import type { Identified, Query } from '#domain/collection';
 import type { Observer } from '../../services/data/documents';
 import { watchPages, type PagedListener, type Pages } from '../../services/data/pagedListener';
-import { useLiveSource, type LiveStatus } from './useLiveSource';
+import { useLiveSource, type LiveSource, type LiveStatus } from './useLiveSource';
+import { useUnsentChanges } from './useUnsentChanges';
 
 export interface LiveRows<Row> extends LiveStatus, Pages<Row> {
   loadMore(): void;
 }
 
 const PAGE_SIZE = 25;
-const NO_PAGES: Pages<never> = { rows: [], hasMore: false };
 
 function connect<Row extends Identified>(
   { query, pageSize }: { query: Query<Row>; pageSize: number },
@@ -21,14 +21,22 @@ function connect<Row extends Identified>(
   return watchPages(query, pageSize, observer);
 }
 
+/** For a list with a listener of its own, whose rows together answer `query`. */
+export function useRowsOfSource<Row extends Identified>(
+  query: Query<Row> | null,
+  source: LiveSource<Pages<Row>>,
+): LiveRows<Row> {
+  const rows = useUnsentChanges(query, source.value?.rows);
+  return useMemo(() => {
+    const { value, ...status } = source;
+    return { ...status, rows, hasMore: value?.hasMore ?? false };
+  }, [source, rows]);
+}
+
 /** A null query gives an empty list. */
 export function useLiveList<Row extends Identified>(
   query: Query<Row> | null,
   pageSize: number = PAGE_SIZE,
 ): LiveRows<Row> {
-  const source = useLiveSource(query && { query, pageSize }, connect<Row>);
-  return useMemo(() => {
-    const { value = NO_PAGES, ...status } = source;
-    return { ...status, ...value };
-  }, [source]);
+  return useRowsOfSource(query, useLiveSource(query && { query, pageSize }, connect<Row>));
 }

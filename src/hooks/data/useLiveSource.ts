@@ -20,7 +20,7 @@ export interface LiveStatus {
   retry(): void;
 }
 
-interface LiveSource<Value> extends LiveStatus {
+export interface LiveSource<Value> extends LiveStatus {
   value: Value | undefined;
   loadMore(): void;
 }

@@ -8,8 +8,8 @@ import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { faxDraftSchema, type FaxDraft } from '../../services/fax/draft';
 import { queueFax } from '../../services/fax/faxActions';
-import { useQueued } from '../data/useQueued';
 import { useSubmission, type Submission } from '../form/useSubmission';
+import { useFaxes } from './useFaxes';
 
 interface FaxForm {
   submission: Submission<FaxDraft, FaxDraft>;
@@ -23,8 +23,10 @@ const EMPTY_DRAFT: FaxDraft = { to: '', coverNote: '', files: [] };
 export function useFaxForm(draftId: string | undefined): FaxForm {
   const navigation = useNavigation();
   const { user, company, extension } = useAccount();
-  const unsent = useQueued('fax');
-  const [refused] = useState(() => unsent.find(({ id, failure }) => id === draftId && failure));
+  const faxes = useFaxes().rows;
+  const [refused] = useState(() =>
+    faxes.find(({ id, draft, error }) => id === draftId && draft && error),
+  );
 
   async function save(draft: FaxDraft): Promise<void> {
     if (!extension) return;
@@ -38,10 +40,10 @@ export function useFaxForm(draftId: string | undefined): FaxForm {
 
   const submission = useSubmission({
     schema: faxDraftSchema(company.country),
-    initial: refused
-      ? { ...refused.payload, to: displayNumber(refused.payload.to, company.country) }
+    initial: refused?.draft
+      ? { ...refused.draft, to: displayNumber(refused.draft.to, company.country) }
       : EMPTY_DRAFT,
     save,
   });
-  return { submission, refusal: refused?.failure ?? null };
+  return { submission, refusal: refused?.error ?? null };
 }

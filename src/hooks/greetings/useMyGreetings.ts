@@ -3,8 +3,8 @@
 import type { Greeting } from '#domain/model/audio';
 import { greetingsOwnedBy } from '#domain/queries/voicemail';
 import { useAccount } from '../../context/AccountContext';
+import { unsentOf, type Unsent } from '../../services/data/unsent';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
-import { useQueuedInputs } from '../data/useQueued';
 import { useMyBoxes } from '../voicemail/useMyBoxes';
 
 interface MyGreetings {
@@ -12,6 +12,7 @@ interface MyGreetings {
   /** Null for the standard greeting. */
   chosenId: string | null;
   chosenName: string;
+  unsentChoice: Unsent | null;
   /** An admin has given the box one of the company's greetings. */
   isCompanyGreeting: boolean;
 }
@@ -22,15 +23,15 @@ export function useMyGreetings(): MyGreetings {
   const { user, company, extension } = useAccount();
   const greetings = useLiveList(greetingsOwnedBy(company.id, user.id));
   const ownBox = useMyBoxes().rows.find(({ id }) => id === extension?.voicemailBoxId);
-  const queued = useQueuedInputs('chooseGreeting').at(-1);
 
-  const chosenId = (queued ?? ownBox)?.greetingId ?? null;
+  const chosenId = ownBox?.greetingId ?? null;
   const chosen = greetings.rows.find(({ id }) => id === chosenId);
   const allKnown = !greetings.loading && !greetings.hasMore;
   return {
     greetings,
     chosenId,
     chosenName: chosenId ? (chosen?.name ?? 'Recorded greeting') : STANDARD_GREETING,
+    unsentChoice: unsentOf(ownBox, 'greetingId'),
     isCompanyGreeting: chosenId !== null && !chosen && allKnown,
   };
 }

@@ -5,11 +5,9 @@ import { useMemo } from 'react';
 import { COMPANIES } from '#domain/model/company';
 import { extensionsOf } from '#domain/model/extension';
 import { USERS } from '#domain/model/user';
-import { withQueuedPreferences } from '../../services/session/preferences';
 import type { Account } from '../../stores/sessionStore';
 import { useLiveDocument } from '../data/useLiveDocument';
 import type { LiveStatus } from '../data/useLiveSource';
-import { useQueued } from '../data/useQueued';
 
 interface LiveAccount extends LiveStatus {
   account: Account | null;
@@ -21,11 +19,10 @@ export function useLiveAccount(userId: string): LiveAccount {
   const liveCompany = useLiveDocument(COMPANIES, user?.companyId);
   const company = liveCompany.row;
   const extension = useLiveDocument(user && extensionsOf(user.companyId), user?.extensionId).row;
-  const queued = useQueued('preferences');
 
   const account = useMemo(
-    () => user && company && { user: withQueuedPreferences(user, queued), company, extension },
-    [user, company, extension, queued],
+    () => user && company && { user, company, extension },
+    [user, company, extension],
   );
   const { loading, failure, retry } = user ? liveCompany : liveUser;
   return { account, loading, failure, retry };

@@ -4,10 +4,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import { boxSettingsOf } from '#domain/model/voicemail';
 import { useAccount } from '../../context/AccountContext';
+import { unsentOf, type Unsent } from '../../services/data/unsent';
 import { keptPins } from '../../services/voicemail/keptPins';
 import { KEPT_PINS_KEY } from '../../services/voicemail/boxSettings';
 import { useLiveDocument } from '../data/useLiveDocument';
-import { useQueuedInputs } from '../data/useQueued';
 
 interface MyBoxSettings {
   loading: boolean;
@@ -15,12 +15,12 @@ interface MyBoxSettings {
   /** Known only on the phone that set it. */
   pin: string | undefined;
   emailOn: boolean;
+  emailUnsent: Unsent | null;
 }
 
 export function useBoxSettings(boxId: string): MyBoxSettings {
   const { user, company } = useAccount();
   const { row, loading } = useLiveDocument(boxSettingsOf(company.id), boxId);
-  const queued = useQueuedInputs('setVoicemailEmail').findLast((input) => input.boxId === boxId);
   const { data: pins } = useQuery({
     queryKey: KEPT_PINS_KEY,
     queryFn: () => keptPins(user.id),
@@ -33,6 +33,7 @@ export function useBoxSettings(boxId: string): MyBoxSettings {
     loading,
     hasPin: Boolean(row?.pinSetAt),
     pin: kept?.setAt === row?.pinSetAt ? kept?.pin : undefined,
-    emailOn: queued?.on ?? row?.emailUserIds?.includes(user.id) ?? false,
+    emailOn: row?.emailUserIds?.includes(user.id) ?? false,
+    emailUnsent: unsentOf(row, 'emailUserIds'),
   };
 }

@@ -4,29 +4,28 @@ import { useMemo } from 'react';
 
 import type { Voicemail } from '#domain/model/voicemail';
 import { useAccount } from '../../context/AccountContext';
-import { watchBoxes } from '../../services/voicemail/watchBoxes';
-import type { LiveRows } from '../data/useLiveList';
+import { queryOfBoxes, watchBoxes, type BoxesRequest } from '../../services/voicemail/watchBoxes';
+import { useRowsOfSource, type LiveRows } from '../data/useLiveList';
 import { useLiveSource } from '../data/useLiveSource';
 import { useMyBoxes } from './useMyBoxes';
-import { usePendingMarks } from './usePendingMarks';
+
+interface Selection extends Partial<Pick<BoxesRequest, 'unreadOnly' | 'deleted' | 'pageSize'>> {
+  /** Without it, every box of the user's. */
+  boxId?: string;
+}
 
 const PAGE_SIZE = 25;
 
-/** From every box of theirs, unless one is named. */
-export function useVoicemails(onlyBoxId?: string): LiveRows<Voicemail> {
+export function useVoicemails({ boxId, ...selection }: Selection = {}): LiveRows<Voicemail> {
   const companyId = useAccount().company.id;
   const boxes = useMyBoxes();
-  const boxIds = onlyBoxId ? [onlyBoxId] : boxes.rows.map(({ id }) => id);
-  const request = { companyId, boxIds, unreadOnly: false, pageSize: PAGE_SIZE };
+  const boxIds = boxId ? [boxId] : boxes.rows.map(({ id }) => id);
+  const request = { companyId, boxIds, unreadOnly: false, pageSize: PAGE_SIZE, ...selection };
   const source = useLiveSource(boxIds.length > 0 ? request : null, watchBoxes);
-  const marks = usePendingMarks();
+  const voicemails = useRowsOfSource(queryOfBoxes(request), source);
 
-  return useMemo(() => {
-    if (boxes.rows.length === 0) return { ...boxes, rows: [] };
-    const { value, ...status } = source;
-    const rows = (value?.rows ?? [])
-      .map((voicemail) => ({ ...voicemail, ...marks.get(voicemail.id) }))
-      .filter(({ deleted }) => !deleted);
-    return { ...status, rows, hasMore: value?.hasMore ?? false };
-  }, [boxes, source, marks]);
+  return useMemo(
+    () => (boxes.rows.length > 0 ? voicemails : { ...boxes, rows: [] }),
+    [boxes, voicemails],
+  );
 }

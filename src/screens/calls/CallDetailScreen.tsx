@@ -23,7 +23,7 @@ import { useCallLog } from '../../hooks/calls/useCallLog';
 import { useAction } from '../../hooks/data/useAction';
 import { useParams } from '../../navigation/useParams';
 import { placeCall } from '../../services/calling/placeCall';
-import { changePreferences } from '../../services/session/preferences';
+import { setBlocked } from '../../services/session/preferences';
 import { showDone } from '../../stores/toastStore';
 import { momentText } from '../../utils/timeText';
 
@@ -34,12 +34,10 @@ function BlockButton({ number }: { number: string }): ReactNode {
   const isBlocked = blockedNumbers.includes(number);
 
   const toggle = useAction(async () => {
-    const others = blockedNumbers.filter((blocked) => blocked !== number);
-    if (others.length >= MAX_BLOCKED_NUMBERS) {
+    if (!isBlocked && blockedNumbers.length >= MAX_BLOCKED_NUMBERS) {
       throw new Refusal('resource-exhausted', 'Your blocked list is full. Unblock a number first.');
     }
-    await changePreferences({ blockedNumbers: isBlocked ? others : [...others, number] });
-    showDone(isBlocked ? 'Number unblocked' : 'Number blocked');
+    await setBlocked(number, !isBlocked);
   });
 
   const label = isBlocked ? 'Unblock' : 'Block';

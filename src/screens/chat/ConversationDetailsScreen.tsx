@@ -17,22 +17,22 @@ import { Words } from '../../components/ui/Words';
 import { useChat } from '../../context/ChatContext';
 import { useInbox } from '../../hooks/chat/useInbox';
 import { useListedRow } from '../../hooks/chat/useListedRow';
-import { useWithQueuedMarks } from '../../hooks/chat/useWithQueuedMarks';
 import { setMuted } from '../../services/chat/messaging';
+import { unsentOf } from '../../services/data/unsent';
 import { showFailure } from '../../stores/toastStore';
 import { countText } from '../../utils/countText';
 
 function MuteRow(): ReactNode {
   const { place, userId } = useChat();
   const entryId = inboxEntryId(place.conversationId, userId);
-  const { row } = useListedRow(useInbox().rows, inboxOf(place.companyId), entryId);
-  const [entry] = useWithQueuedMarks(row ? [row] : []);
+  const { row: entry } = useListedRow(useInbox().rows, inboxOf(place.companyId), entryId);
   return (
     <SwitchRow
       icon="notifications-off-outline"
       title="Mute"
       detail="Notify me only when I’m mentioned"
       on={entry?.muted ?? false}
+      unsent={unsentOf(entry, 'muted')}
       onChange={(muted) => setMuted(place.conversationId, muted).catch(showFailure)}
     />
   );

@@ -14,23 +14,23 @@ import { Stack } from '../../components/ui/Stack';
 import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { useFax } from '../../hooks/fax/useFax';
-import type { ShownFax } from '../../hooks/fax/useUnsentFaxes';
 import { useParams } from '../../navigation/useParams';
 import { markFax } from '../../services/fax/faxActions';
+import type { ShownFax } from '../../services/fax/shownFax';
 import { showFailure } from '../../stores/toastStore';
 
 function FaxDetail({ fax }: { fax: ShownFax }): ReactNode {
-  const { id, unsent, mediaKey } = fax;
+  const { draft, mediaKey } = fax;
   const number = displayNumber(fax.remoteE164, useAccount().company.country);
   const name = useKnownName(fax.remoteE164);
   const [expanded, setExpanded] = useState(false);
 
-  const [openedUnread] = useState(!fax.read);
+  const [asOpened] = useState(fax);
   useEffect(() => {
-    if (openedUnread) markFax(id, { read: true }).catch(showFailure);
-  }, [id, openedUnread]);
+    if (!asOpened.read) markFax(asOpened, { read: true }).catch(showFailure);
+  }, [asOpened]);
 
-  const actions = unsent ? <UnsentFaxActions unsent={unsent} /> : <FaxActions fax={fax} />;
+  const actions = draft ? <UnsentFaxActions fax={fax} draft={draft} /> : <FaxActions fax={fax} />;
   return (
     <Page
       title={`${fax.direction === 'out' ? 'Fax to' : 'Fax from'} ${name ?? number}`}
@@ -39,7 +39,7 @@ function FaxDetail({ fax }: { fax: ShownFax }): ReactNode {
     >
       {!expanded && <FaxStatusCard fax={fax} />}
       <Stack grow>
-        {unsent && <UnsentFaxContents draft={unsent.payload} />}
+        {draft && <UnsentFaxContents draft={draft} />}
         {mediaKey !== null && (
           <FaxPreview
             mediaKey={mediaKey}

@@ -17,7 +17,7 @@ import { SPACE } from '../../theme/metrics';
 
 export function MyGreetingsScreen(): ReactNode {
   const { user, company, extension } = useAccount();
-  const { greetings, chosenId, isCompanyGreeting } = useMyGreetings();
+  const { greetings, chosenId, isCompanyGreeting, unsentChoice } = useMyGreetings();
   const [adding, setAdding] = useState(false);
   const count = greetings.rows.length;
 
@@ -25,7 +25,11 @@ export function MyGreetingsScreen(): ReactNode {
     <Page
       title="Greetings"
       controls={
-        isCompanyGreeting && <Notice text="Callers hear a greeting that your admin chose." />
+        unsentChoice?.state === 'waiting' ? (
+          <Notice tone="warning" text="Not saved yet. Callers still hear your earlier choice." />
+        ) : (
+          isCompanyGreeting && <Notice text="Callers hear a greeting that your admin chose." />
+        )
       }
       footer={<Button icon="mic" label="New greeting" onPress={() => setAdding(true)} />}
     >

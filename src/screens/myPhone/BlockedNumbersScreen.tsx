@@ -18,7 +18,8 @@ import { Section } from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { useSubmission } from '../../hooks/form/useSubmission';
-import { changePreferences } from '../../services/session/preferences';
+import { listEntry, unsentOf } from '../../services/data/unsent';
+import { setBlocked } from '../../services/session/preferences';
 
 function BlockForm({ blocked, country }: { blocked: string[]; country: string }): ReactNode {
   const number = typedNumber(country)
@@ -31,7 +32,7 @@ function BlockForm({ blocked, country }: { blocked: string[]; country: string })
   const submission = useSubmission({
     schema: z.object({ number }),
     initial: { number: '' },
-    save: (typed) => changePreferences({ blockedNumbers: [typed.number, ...blocked] }),
+    save: (typed) => setBlocked(typed.number, true),
     clearAfterSave: true,
   });
 
@@ -50,10 +51,8 @@ function BlockForm({ blocked, country }: { blocked: string[]; country: string })
 
 export function BlockedNumbersScreen(): ReactNode {
   const { user, company } = useAccount();
-  const blocked = user.preferences.blockedNumbers;
-  const unblock = useAction((e164: string) =>
-    changePreferences({ blockedNumbers: blocked.filter((other) => other !== e164) }),
-  );
+  const blocked = [...user.preferences.blockedNumbers].reverse();
+  const unblock = useAction((e164: string) => setBlocked(e164, false));
 
   return (
     <Page title="Blocked numbers">
@@ -73,6 +72,7 @@ export function BlockedNumbersScreen(): ReactNode {
                 <Row
                   key={e164}
                   title={shown}
+                  unsent={unsentOf(user, listEntry('preferences.blockedNumbers', e164))}
                   actions={
                     <Button
                       look="link"

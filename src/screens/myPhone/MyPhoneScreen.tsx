@@ -20,7 +20,8 @@ import { countText } from '../../utils/countText';
 function IncomingSection({ extension }: { extension: Extension }): ReactNode {
   const { navigate } = useNavigation();
   const blocked = useAccount().user.preferences.blockedNumbers.length;
-  const [handling, change] = useCallHandling();
+  const screening = useCallHandling('screeningOn');
+  const queueCalls = useCallHandling('takesQueueCalls');
   const ownQueues = useQueues().rows.filter((queue) =>
     queue.memberExtensionIds.includes(extension.id),
   );
@@ -38,16 +39,14 @@ function IncomingSection({ extension }: { extension: Extension }): ReactNode {
         icon="shield-checkmark-outline"
         title="Call screening"
         detail="Unknown callers say their name first"
-        on={handling.screeningOn}
-        onChange={(screeningOn) => change({ screeningOn })}
+        {...screening}
       />
       {ownQueues.length > 0 && (
         <SwitchRow
           icon="people-outline"
           title="Take queue calls"
           detail={ownQueues.map(({ name }) => name).join(', ')}
-          on={handling.takesQueueCalls}
-          onChange={(takesQueueCalls) => change({ takesQueueCalls })}
+          {...queueCalls}
         />
       )}
       <LinkRow

@@ -12,7 +12,8 @@ import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAccount } from '../../context/AccountContext';
 import { usePushPermission } from '../../hooks/push/usePushPermission';
-import { changePreferences } from '../../services/session/preferences';
+import { listEntry, unsentOf } from '../../services/data/unsent';
+import { setNotificationMuted } from '../../services/session/preferences';
 import { showFailure } from '../../stores/toastStore';
 
 const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'>> = {
@@ -25,13 +26,9 @@ const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'
 };
 
 export function NotificationsScreen(): ReactNode {
-  const muted = useAccount().user.preferences.mutedNotifications;
+  const { user } = useAccount();
+  const muted = user.preferences.mutedNotifications;
   const unavailable = usePushPermission() === 'unavailable';
-
-  function change(kind: NotificationKind, on: boolean): void {
-    const others = muted.filter((other) => other !== kind);
-    changePreferences({ mutedNotifications: on ? others : [...others, kind] }).catch(showFailure);
-  }
 
   return (
     <Page title="Notifications">
@@ -44,7 +41,8 @@ export function NotificationsScreen(): ReactNode {
               key={kind}
               {...KINDS[kind]}
               on={!muted.includes(kind)}
-              onChange={(on) => change(kind, on)}
+              unsent={unsentOf(user, listEntry('preferences.mutedNotifications', kind))}
+              onChange={(on) => setNotificationMuted(kind, !on).catch(showFailure)}
             />
           ))}
         </Section>

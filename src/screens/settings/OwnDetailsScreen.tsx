@@ -21,6 +21,8 @@ import { showToast } from '../../stores/toastStore';
 
 const schema = z.object({ displayName: nameField });
 
+const PLACEMENT = { lane: 'displayName', receipt: { waiting: 'Name not saved yet' } };
+
 export function OwnDetailsScreen(): ReactNode {
   const { user, company, extension } = useAccount();
   const navigation = useNavigation();
@@ -29,7 +31,7 @@ export function OwnDetailsScreen(): ReactNode {
     schema,
     initial: { displayName: user.displayName },
     async save({ displayName }) {
-      await enqueue('displayName', { userId: user.id, displayName }, { lane: 'displayName' });
+      await enqueue('displayName', { userId: user.id, displayName }, PLACEMENT);
       navigation.goBack();
     },
   });

@@ -16,6 +16,7 @@ import { Fact } from '../../components/ui/Fact';
 import { Pane } from '../../components/ui/Pane';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Section } from '../../components/ui/Section';
+import { UnsentNote } from '../../components/ui/UnsentNote';
 import { Words } from '../../components/ui/Words';
 import { useChat } from '../../context/ChatContext';
 import { useAction } from '../../hooks/data/useAction';
@@ -41,7 +42,8 @@ function Summary({ task }: { task: ShownTask }): ReactNode {
       <Fact name="Due" value={dueDayOf(task)?.text ?? 'No date'} />
       <Fact name="Added by" value={memberName(conversation, task.authorId)} />
       <Fact name="Added" value={momentText(task.createdAt)} />
-      {task.unsent && <RetryButton item={task.unsent} />}
+      {task.unsent && <RetryButton unsent={task.unsent} />}
+      <UnsentNote unsent={task.unsent ?? task.unsentTick} />
     </Pane>
   );
 }

@@ -21,7 +21,7 @@ const PIN_HELP =
 export function VoicemailSettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const boxes = useMyBoxes();
-  const { chosenName } = useMyGreetings();
+  const { chosenName, unsentChoice } = useMyGreetings();
 
   return (
     <Page title="Voicemail settings">
@@ -43,6 +43,7 @@ export function VoicemailSettingsScreen(): ReactNode {
                   icon="mic-outline"
                   title="Greeting"
                   detail={chosenName}
+                  unsent={unsentChoice}
                   onPress={() => navigation.navigate('MyGreetings')}
                 />
               )}

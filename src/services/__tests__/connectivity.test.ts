@@ -23,5 +23,5 @@ test('a network that came back unannounced is noticed when the app comes to the 
   jest.mocked(NetInfo.refresh).mockImplementation(async () => report(wifi) as never);
   changeAppState('active');
 
-  expect(useNetworkStore.getState()).toEqual({ online: true, transport: 'wifi' });
+  expect(useNetworkStore.getState()).toMatchObject({ online: true, transport: 'wifi' });
 });

@@ -4,7 +4,7 @@ import { memberMentions, mentionedFirstWords, mentionsIn } from '#domain/chat/me
 import type { Mention } from '#domain/model/chat';
 import { asParagraphs } from '#domain/pasted';
 import { EMPTY_DRAFT, type Draft } from '../../stores/draftStore';
-import type { QueuedItem } from '../sendQueue/queuedItem';
+import { queuedItems } from '../sendQueue/queueState';
 import { discardQueued, enqueue } from '../sendQueue/sendQueue';
 import { envelopeOf, type Chat, type Envelope } from './chat';
 import { changeDraft, draftIn, restoreToDraft } from './drafts';
@@ -57,14 +57,17 @@ export async function sendDraft(chat: Chat): Promise<void> {
 export function deleteMessage(chat: Chat, messageId: string): Promise<void> {
   const lane = chat.conversation.id;
   if (draftIn(lane).edit?.messageId === messageId) changeDraft(lane, { edit: null });
-  return enqueue('messageDeletion', { ...envelopeOf(chat), messageId }, { lane });
+  const receipt = { waiting: 'Message not deleted yet' };
+  return enqueue('messageDeletion', { ...envelopeOf(chat), messageId }, { lane, receipt });
 }
 
 /** Stops a message that has not gone out, and puts it back in the composer. */
-export function takeBack({ id, payload }: QueuedItem<'message'>): Promise<void> {
-  const { place, text, files, mentions } = payload;
+export async function takeBack(messageId: string): Promise<void> {
+  const item = queuedItems('message').find(({ id }) => id === messageId);
+  if (!item) return;
+  const { place, text, files, mentions } = item.payload;
   restoreToDraft(place.conversationId, { text, files, picked: mentions });
-  return discardQueued(id);
+  await discardQueued(messageId);
 }
 
 // These two have a lane of their own, so that they never wait behind an upload.

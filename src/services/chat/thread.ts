@@ -1,15 +1,20 @@
-// ─── Service: a conversation's rows, with what is still queued ───────────────
+// ─── Service: a conversation's messages as rows to draw ──────────────────────
 
 import { isSameDay } from 'date-fns/isSameDay';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { wellFormedMessage } from '#domain/chat/wellFormed';
 import type { Message, SharedFile } from '#domain/model/chat';
+import { unsentOf, type Unsent } from '../data/unsent';
 import type { LocalFile } from '../media/localFiles';
-import type { QueuedItem } from '../sendQueue/queuedItem';
 
 /** In the media store, or still only on this device. */
 export type ShownFile = SharedFile | LocalFile;
+
+/** On a message or a task whose files are still on their way to the store. */
+export interface WithLocalFiles {
+  localFiles?: LocalFile[];
+}
 
 export interface ThreadMessage extends Pick<
   Message,
@@ -17,8 +22,10 @@ export interface ThreadMessage extends Pick<
 > {
   files: ShownFile[];
   edited: boolean;
-  /** The message itself, or its latest edit, while that waits or has failed. */
-  unsent: QueuedItem<'message'> | QueuedItem<'messageEdit'> | null;
+  /** The message itself, or an edit of it, while that waits or has failed. */
+  unsent: Unsent | null;
+  /** The message itself is unsent, so nobody else has it. */
+  onlyHere: boolean;
 }
 
 export interface ThreadRow extends ThreadMessage {
@@ -27,37 +34,29 @@ export interface ThreadRow extends ThreadMessage {
   opensRun: boolean;
 }
 
-export interface QueuedChanges {
-  messages: QueuedItem<'message'>[];
-  edits: QueuedItem<'messageEdit'>[];
-  deletions: QueuedItem<'messageDeletion'>[];
-}
-
 const RUN_GAP_MS = 10 * millisecondsInMinute;
 
 export function idOfFile(file: ShownFile): string {
   return 'key' in file ? file.key : file.id;
 }
 
-function asQueued(item: QueuedItem<'message'>): ThreadMessage {
-  const { userId: senderId, text, mentions, files } = item.payload;
+function asShown(message: Message & WithLocalFiles): ThreadMessage {
+  const { id, senderId, text, mentions, files, sentAt, editedAt } = wellFormedMessage(message);
   return {
-    id: item.id,
+    id,
     senderId,
     text,
     mentions,
-    files,
-    sentAt: item.queuedAt,
-    edited: false,
-    unsent: item,
+    sentAt,
+    files: [...files, ...(message.localFiles ?? [])],
+    edited: editedAt !== null,
+    unsent: unsentOf(message),
+    onlyHere: unsentOf(message, 'sentAt') !== null,
   };
 }
 
-function asEdited(message: Message, edits: QueuedChanges['edits']): ThreadMessage {
-  const edit = edits.findLast(({ payload }) => payload.messageId === message.id);
-  if (!edit) return { ...message, edited: message.editedAt !== null, unsent: null };
-  const { text, mentions } = edit.payload;
-  return { ...message, text, mentions, edited: true, unsent: edit };
+function queuedAtOf({ onlyHere, unsent }: ThreadMessage): number {
+  return onlyHere && unsent ? unsent.queuedAt : 0;
 }
 
 function inContext(message: ThreadMessage, previous: ThreadMessage | undefined): ThreadRow {
@@ -69,20 +68,14 @@ function inContext(message: ThreadMessage, previous: ThreadMessage | undefined):
   return { ...message, opensDay: false, opensRun: !follows };
 }
 
-/** Takes the stored messages newest first, and gives rows oldest first. */
-export function threadRows(
-  stored: Message[],
-  { messages, edits, deletions }: QueuedChanges,
-): ThreadRow[] {
-  const hidden = new Set([
-    ...messages.map(({ id }) => id),
-    ...deletions.map(({ payload }) => payload.messageId),
-  ]);
-  const sent = stored
-    .filter(({ id }) => !hidden.has(id))
-    .map((message) => asEdited(wellFormedMessage(message), edits))
-    .reverse();
-  return [...sent, ...messages.map(asQueued)].map((message, index, all) =>
-    inContext(message, all[index - 1]),
+/** Takes the messages newest first, and gives rows oldest first. */
+export function threadRows(messages: Message[]): ThreadRow[] {
+  return (
+    messages
+      .map(asShown)
+      .reverse()
+      // Unsent messages go last, whatever the device's clock says.
+      .sort((a, b) => queuedAtOf(a) - queuedAtOf(b))
+      .map((message, index, all) => inContext(message, all[index - 1]))
   );
 }

@@ -1,23 +1,17 @@
 // ─── Service: giving up on something that did not go out ─────────────────────
 
+import { Refusal } from '#domain/refusal';
 import { askUser } from '../../stores/questionStore';
-import { discardFiles, type LocalFile } from '../media/localFiles';
-import type { QueuedItem } from '../sendQueue/queuedItem';
+import type { Unsent } from '../data/unsent';
+import { discardFiles } from '../media/localFiles';
+import { queuedItems } from '../sendQueue/queueState';
 import { discardQueued } from '../sendQueue/sendQueue';
 
-/** The queued items that hold something the user wrote. */
-export const WRITTEN_KINDS = ['message', 'messageEdit', 'task', 'taskEdit'] as const;
+export async function confirmAndDiscard({ itemId }: Unsent): Promise<void> {
+  const written = queuedItems('message', 'messageEdit', 'task', 'taskEdit');
+  const item = written.find(({ id }) => id === itemId);
+  if (!item) return;
 
-export type Unsent = QueuedItem<(typeof WRITTEN_KINDS)[number]>;
-
-export function contentOf({ payload }: Unsent): { text: string; files: LocalFile[] } {
-  return {
-    text: 'text' in payload ? payload.text : payload.details.title,
-    files: 'files' in payload ? payload.files : [],
-  };
-}
-
-export async function confirmAndDiscard(item: Unsent): Promise<void> {
   const isEdit = item.kind === 'messageEdit' || item.kind === 'taskEdit';
   const agreed = await askUser({
     title: `Discard this ${isEdit ? 'change' : item.kind}?`,
@@ -26,6 +20,9 @@ export async function confirmAndDiscard(item: Unsent): Promise<void> {
     destructive: true,
   });
   if (!agreed) return;
-  await discardQueued(item.id);
-  await discardFiles(contentOf(item).files);
+  if (!queuedItems(item.kind).some(({ id }) => id === itemId)) {
+    throw new Refusal('failed-precondition', 'It was sent in the meantime.');
+  }
+  await discardQueued(itemId);
+  if ('files' in item.payload) await discardFiles(item.payload.files);
 }

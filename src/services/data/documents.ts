@@ -1,6 +1,8 @@
 // ─── Service: reading and writing single documents ───────────────────────────
 
 import {
+  addDoc,
+  collection as collectionAt,
   deleteDoc,
   doc,
   getDocFromServer,
@@ -64,7 +66,16 @@ export async function fetchDocument<Row>(
   return snapshot.exists() ? rowOf<Row>(snapshot) : null;
 }
 
-// These three settle only when the server answers, so offline work goes through the send queue.
+// These four settle only when the server answers, so offline work goes through the send queue.
+
+/** For a create that is never retried. Gives the new document's id. */
+export async function addDocument<Row>(
+  { path }: Collection<Row>,
+  fields: Omit<Row, 'id'>,
+): Promise<string> {
+  const collection = collectionAt(appServices().backend.firestore, path);
+  return (await addDoc(collection, fields as DocumentData).catch(refuse)).id;
+}
 
 /** The row brings its own id, so that a retry cannot add it twice. */
 export function putDocument<Row extends Identified>(

@@ -3,17 +3,19 @@
 import { randomUUID } from 'expo-crypto';
 
 import { faxUploadKey } from '#domain/fax/keys';
+import type { Extension } from '#domain/model/extension';
 import type { Fax, FaxMarks } from '#domain/model/fax';
-import { useSendQueueStore } from '../../stores/sendQueueStore';
+import { showFailure } from '../../stores/toastStore';
 import { discardFiles, type LocalFile } from '../media/localFiles';
-import type { QueuedItem } from '../sendQueue/queuedItem';
-import type { OperationRequest } from '../sendQueue/senders';
+import type { OperationRequest } from '../sendQueue/operationSender';
+import { queuedItems } from '../sendQueue/queueState';
+import { forwardingReceipt, type Receipt } from '../sendQueue/receipts';
 import { discardQueued, enqueue } from '../sendQueue/sendQueue';
 import type { UnsentFax } from './uploadFax';
 
 /** Apart from uploads, so that a long one holds nothing else up. */
-function request(operation: OperationRequest): Promise<void> {
-  return enqueue('operation', operation, { lane: 'faxChanges' });
+function request(operation: OperationRequest, receipt?: Receipt): Promise<void> {
+  return enqueue('operation', operation, { lane: 'faxChanges', receipt });
 }
 
 /** Replaces the unsent fax of this id, if there is one. A refused fax stays, to be edited. */
@@ -21,7 +23,7 @@ export function queueFax(faxId: string, fax: UnsentFax): Promise<void> {
   return enqueue('fax', fax, { id: faxId, lane: 'faxUploads', keepIfFailed: true });
 }
 
-export async function discardUnsentFax({ id, payload }: QueuedItem<'fax'>): Promise<void> {
+export async function discardUnsentFax(id: string, payload: UnsentFax): Promise<void> {
   await discardQueued(id);
   await discardFiles(payload.files);
   for (const file of payload.files) {
@@ -30,20 +32,28 @@ export async function discardUnsentFax({ id, payload }: QueuedItem<'fax'>): Prom
 }
 
 export function discardFilesOfNoFax(files: LocalFile[]): Promise<void> {
-  const needed = useSendQueueStore
-    .getState()
-    .items.flatMap(({ kind, payload }) => (kind === 'fax' ? (payload as UnsentFax).files : []));
+  const needed = queuedItems('fax').flatMap(({ payload }) => payload.files);
   return discardFiles(files.filter((file) => !needed.some(({ id }) => id === file.id)));
 }
 
-export function markFax(faxId: string, marks: FaxMarks): Promise<void> {
-  return request({ name: 'markFax', input: { faxId, marks } });
+export function markFax(row: Fax, marks: FaxMarks, receipt?: Receipt): Promise<void> {
+  return request({ name: 'markFax', input: { faxId: row.id, marks }, row }, receipt);
+}
+
+export function deleteFax(fax: Fax): Promise<void> {
+  const receipt = {
+    done: 'Fax deleted',
+    waiting: 'Fax not deleted yet',
+    undo: () => markFax(fax, { deleted: false }).catch(showFailure),
+  };
+  return markFax(fax, { deleted: true }, receipt);
 }
 
 export function retryFax({ id, attemptId }: Fax): Promise<void> {
   return request({ name: 'retryFax', input: { faxId: id, failedAttemptId: attemptId } });
 }
 
-export function forwardFax(faxId: string, extensionId: string): Promise<void> {
-  return request({ name: 'forwardFax', input: { faxId, extensionId, copyId: randomUUID() } });
+export function forwardFax(faxId: string, to: Extension): Promise<void> {
+  const input = { faxId, extensionId: to.id, copyId: randomUUID() };
+  return request({ name: 'forwardFax', input }, forwardingReceipt(to.name));
 }

@@ -1,19 +1,17 @@
 // ─── Service: a user's own voicemail greetings ───────────────────────────────
 
-import { randomUUID } from 'expo-crypto';
-
 import { greetingsOf, type Clip, type Greeting } from '#domain/model/audio';
-import { useNetworkStore } from '../../stores/networkStore';
+import { isConnected, useNetworkStore } from '../../stores/networkStore';
 import { currentAccount } from '../../stores/sessionStore';
 import { unreachable } from '../../utils/failure';
 import { discardClip } from '../audio/clips';
-import { putDocument, removeDocument } from '../data/documents';
+import { addDocument, removeDocument } from '../data/documents';
 import { enqueue } from '../sendQueue/sendQueue';
 import { perform } from '../server';
 
 /** Offline, a write would neither succeed nor fail. */
 function requireNetwork(): void {
-  if (!useNetworkStore.getState().online) throw unreachable();
+  if (!isConnected(useNetworkStore.getState())) throw unreachable();
 }
 
 export function chooseGreeting(greetingId: string | null): Promise<void> {
@@ -25,9 +23,8 @@ export function chooseGreeting(greetingId: string | null): Promise<void> {
 export async function addGreeting(named: Clip & Pick<Greeting, 'name'>): Promise<void> {
   requireNetwork();
   const { user, company } = currentAccount();
-  const greeting: Greeting = { ...named, id: randomUUID(), ownerId: user.id, kind: 'voicemail' };
-  await putDocument<Greeting>(greetingsOf(company.id), greeting);
-  await chooseGreeting(greeting.id);
+  const greeting = { ...named, ownerId: user.id, kind: 'voicemail' as const };
+  await chooseGreeting(await addDocument(greetingsOf(company.id), greeting));
 }
 
 export async function deleteGreeting(greeting: Greeting, inUse: boolean): Promise<void> {

@@ -1,15 +1,20 @@
-// ─── Send queue: the user's own answering rules ──────────────────────────────
+// ─── Send queue: the user's answering rules and call handling ────────────────
 
 import { doc, writeBatch } from 'firebase/firestore';
 
 import type { RuleChange } from '#domain/api/myPhone';
 import { answeringRulesOf } from '#domain/model/answeringRule';
+import { extensionsOf } from '#domain/model/extension';
 import { appServices } from '../../config/appServices';
 import { refusalFor } from '../data/firestoreFailure';
+import { createRow, patchRow, removeRow } from '../data/rowChanges';
+import type { OperationChanges } from '../sendQueue/operationChanges';
 import type { Sender } from '../sendQueue/sender';
 
+type OwnRuleChange = RuleChange & { companyId: string };
+
 /** One batch, so that no call meets a half-reordered list. */
-async function writeOwnRules(change: RuleChange & { companyId: string }): Promise<void> {
+async function writeOwnRules(change: OwnRuleChange): Promise<void> {
   const { firestore } = appServices().backend;
   const { path } = answeringRulesOf(change.companyId);
   const batch = writeBatch(firestore);
@@ -18,4 +23,22 @@ async function writeOwnRules(change: RuleChange & { companyId: string }): Promis
   await batch.commit().catch((error) => Promise.reject(refusalFor(error)));
 }
 
-export const myPhoneSenders = { answeringRules: writeOwnRules } satisfies Record<string, Sender>;
+const answeringRules: Sender<OwnRuleChange> = {
+  send: writeOwnRules,
+  changes({ companyId, put, remove }) {
+    const rules = answeringRulesOf(companyId);
+    return [
+      ...put.flatMap((rule) => [createRow(rules, rule), patchRow(rules, rule.id, rule)]),
+      ...remove.map((id) => removeRow(rules, id)),
+    ];
+  },
+};
+
+export const myPhoneSenders = { answeringRules };
+
+export const myPhoneOperationChanges: OperationChanges = {
+  setCallHandling(switches, { account }) {
+    const { companyId, extensionId } = account.user;
+    return extensionId ? [patchRow(extensionsOf(companyId), extensionId, switches)] : [];
+  },
+};

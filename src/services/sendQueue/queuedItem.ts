@@ -4,7 +4,7 @@ import type { senders } from './senders';
 
 export type QueuedKind = keyof typeof senders;
 
-export type PayloadOf<Kind extends QueuedKind> = Parameters<(typeof senders)[Kind]>[0];
+export type PayloadOf<Kind extends QueuedKind> = Parameters<(typeof senders)[Kind]['send']>[0];
 
 export interface QueuedItem<Kind extends QueuedKind = QueuedKind> {
   id: string;
@@ -16,4 +16,6 @@ export interface QueuedItem<Kind extends QueuedKind = QueuedKind> {
   /** A failed item stays for the user to retry or discard. Otherwise a toast reports it. */
   keepIfFailed: boolean;
   failure: string | null;
+  /** Queued offline and not tried since, so the server cannot have it. */
+  untried?: boolean;
 }

@@ -5,32 +5,41 @@ import { randomUUID } from 'expo-crypto';
 
 import { Refusal } from '#domain/refusal';
 import { useNetworkStore } from '../../stores/networkStore';
-import { useSendQueueStore } from '../../stores/sendQueueStore';
 import { showFailure } from '../../stores/toastStore';
 import { failureMessage, isPassingFailure } from '../../utils/failure';
+import { listenersCaughtUp } from '../data/catchingUp';
 import { storedUnder, userStorageKey } from '../userStorage';
+import { publishChanges } from './publishChanges';
 import type { PayloadOf, QueuedItem, QueuedKind } from './queuedItem';
-import type { Sender } from './sender';
-import { senders } from './senders';
+import { queueState } from './queueState';
+import { showReceiptFor, type Receipt } from './receipts';
+import { senderOf } from './senders';
 
-type Placement = Pick<QueuedItem, 'lane'> & Partial<Pick<QueuedItem, 'id' | 'keepIfFailed'>>;
+interface Placement extends Partial<Pick<QueuedItem, 'id' | 'keepIfFailed'>> {
+  lane: string;
+  receipt?: Receipt;
+}
 
 const FIRST_RETRY_MS = 1000;
 const SLOWEST_RETRY_MS = 30_000;
+/** A send that has shown no sign of life for this long is shown as waiting. */
+const SLOW_SEND_MS = 5000;
 
 const sending = new Map<string, { id: string; controller: AbortController }>();
 const resting = new Map<string, ReturnType<typeof setTimeout>>();
+const confirming = new Set<AbortController>();
+let ownerId = '';
 let retryMs = FIRST_RETRY_MS;
 let lastQueuedAt = 0;
 /** Each item has its own entry, so two browser tabs cannot overwrite each other's. */
 let storagePrefix: string | undefined;
 
 function items(): QueuedItem[] {
-  return useSendQueueStore.getState().items;
+  return queueState.getState().items;
 }
 
 function show(next: QueuedItem[]): void {
-  useSendQueueStore.setState({ items: next.sort((a, b) => a.queuedAt - b.queuedAt) });
+  queueState.setState({ items: next.sort((a, b) => a.queuedAt - b.queuedAt) });
 }
 
 async function keep(item: QueuedItem): Promise<void> {
@@ -39,12 +48,18 @@ async function keep(item: QueuedItem): Promise<void> {
 }
 
 async function forget(itemId: string): Promise<void> {
-  const { [itemId]: _finished, ...progress } = useSendQueueStore.getState().progress;
-  useSendQueueStore.setState({ items: items().filter(({ id }) => id !== itemId), progress });
+  const { [itemId]: _finished, ...progress } = queueState.getState().progress;
+  queueState.setState({ items: items().filter(({ id }) => id !== itemId), progress });
   await AsyncStorage.removeItem(storagePrefix + itemId);
 }
 
+function setHeldUp(lane: string, isHeldUp: boolean): void {
+  const others = queueState.getState().heldUpLanes.filter((other) => other !== lane);
+  queueState.setState({ heldUpLanes: isHeldUp ? [...others, lane] : others });
+}
+
 function rest(lane: string): void {
+  setHeldUp(lane, true);
   const wake = (): void => {
     resting.delete(lane);
     sendNext();
@@ -61,28 +76,63 @@ function endRests(): void {
 
 async function settleFailure(item: QueuedItem, error: unknown): Promise<void> {
   if (isPassingFailure(error) || !useNetworkStore.getState().online) return rest(item.lane);
+  setHeldUp(item.lane, false);
   if (item.keepIfFailed) return keep({ ...item, failure: failureMessage(error) });
   showFailure(error);
   await forget(item.id);
 }
 
-async function send(item: QueuedItem): Promise<void> {
-  const { id, lane, queuedAt } = item;
+/** Keeps a sent item's changes applied until the listeners show them. */
+async function confirm(item: QueuedItem): Promise<void> {
+  const { id, kind, payload } = item;
   const controller = new AbortController();
   const { signal } = controller;
-  const onProgress = (fraction: number): void =>
-    useSendQueueStore.setState(({ progress }) => ({ progress: { ...progress, [id]: fraction } }));
+
+  confirming.add(controller);
+  queueState.setState(({ sent }) => ({ sent: [...sent, item] }));
+  try {
+    await (senderOf(kind).confirm?.(payload, { id, signal }) ?? listenersCaughtUp(ownerId, signal));
+  } finally {
+    confirming.delete(controller);
+    controller.abort();
+    queueState.setState(({ sent }) => ({ sent: sent.filter((other) => other !== item) }));
+  }
+}
+
+async function deliver(item: QueuedItem, signal: AbortSignal): Promise<void> {
+  const { id, kind, payload, lane, queuedAt } = item;
+  const slowness = setTimeout(() => !signal.aborted && setHeldUp(lane, true), SLOW_SEND_MS);
+
+  function onProgress(fraction: number): void {
+    if (signal.aborted) return;
+    clearTimeout(slowness);
+    // In whole percents, since each step redraws the row.
+    const shown = Math.floor(fraction * 100) / 100;
+    queueState.setState(({ progress }) => ({ progress: { ...progress, [id]: shown } }));
+  }
+
+  try {
+    await senderOf(kind).send(payload, { id, queuedAt, signal, onProgress });
+  } finally {
+    clearTimeout(slowness);
+  }
+}
+
+async function send({ untried, ...item }: QueuedItem): Promise<void> {
+  const { id, lane } = item;
+  const controller = new AbortController();
+  const { signal } = controller;
 
   sending.set(lane, { id, controller });
   try {
-    await (senders[item.kind] as Sender<unknown>)(item.payload, {
-      id,
-      queuedAt,
-      signal,
-      onProgress,
-    });
+    if (untried) await keep(item);
+    if (!signal.aborted) await deliver(item, signal);
+    if (signal.aborted) return;
+
     retryMs = FIRST_RETRY_MS;
-    if (!signal.aborted) await forget(id);
+    void confirm(item);
+    setHeldUp(lane, false);
+    await forget(id);
   } catch (error) {
     if (!signal.aborted) await settleFailure(item, error);
   } finally {
@@ -110,12 +160,13 @@ function abort(isMeant: (itemId: string) => boolean): void {
 export async function enqueue<Kind extends QueuedKind>(
   kind: Kind,
   payload: PayloadOf<Kind>,
-  { lane, id = randomUUID(), keepIfFailed = false }: Placement,
+  { lane, id = randomUUID(), keepIfFailed = false, receipt }: Placement,
 ): Promise<void> {
   if (!storagePrefix) throw new Refusal('unauthenticated', 'Sign in to continue.');
   lastQueuedAt = Math.max(Date.now(), lastQueuedAt + 1);
+  const item = { id, kind, payload, lane, keepIfFailed, queuedAt: lastQueuedAt, failure: null };
   try {
-    await keep({ id, kind, payload, lane, keepIfFailed, queuedAt: lastQueuedAt, failure: null });
+    await keep({ ...item, untried: !useNetworkStore.getState().online });
   } catch {
     await forget(id);
     throw new Refusal(
@@ -123,6 +174,7 @@ export async function enqueue<Kind extends QueuedKind>(
       'This device is out of storage. Free some and try again.',
     );
   }
+  if (receipt) showReceiptFor(id, receipt);
   sendNext();
 }
 
@@ -144,6 +196,8 @@ export async function openSendQueue(userId: string): Promise<() => void> {
   const stored = await storedUnder<QueuedItem>(prefix);
 
   storagePrefix = prefix;
+  ownerId = userId;
+  const stopPublishing = publishChanges();
   show(Object.values(stored));
   lastQueuedAt = items().at(-1)?.queuedAt ?? 0;
   sendNext();
@@ -157,7 +211,9 @@ export async function openSendQueue(userId: string): Promise<() => void> {
     unsubscribe();
     endRests();
     abort(() => true);
+    confirming.forEach((controller) => controller.abort());
     storagePrefix = undefined;
-    useSendQueueStore.setState({ items: [], progress: {} });
+    queueState.setState(queueState.getInitialState());
+    stopPublishing();
   };
 }

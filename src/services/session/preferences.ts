@@ -1,18 +1,32 @@
 // ─── Service: changing the user's own preferences ────────────────────────────
 
-import { USERS, type Preferences, type User } from '#domain/model/user';
+import { USERS, type NotificationKind, type Preferences } from '#domain/model/user';
 import { currentAccount } from '../../stores/sessionStore';
-import type { QueuedItem } from '../sendQueue/queuedItem';
+import type { Receipt } from '../sendQueue/receipts';
 import { enqueue } from '../sendQueue/sendQueue';
 
-export function changePreferences(changes: Partial<Preferences>): Promise<void> {
+type ListName = 'blockedNumbers' | 'mutedNotifications';
+
+export function changePreferences(changes: Partial<Omit<Preferences, ListName>>): Promise<void> {
   const userId = currentAccount().user.id;
   return enqueue('preferences', { userId, changes }, { lane: USERS.path });
 }
 
-/** The user as they will be once the send queue has emptied. */
-export function withQueuedPreferences(user: User, queued: QueuedItem<'preferences'>[]): User {
-  if (queued.length === 0) return user;
-  const changes = queued.map((item) => item.payload.changes);
-  return { ...user, preferences: Object.assign({}, user.preferences, ...changes) };
+function editList(
+  name: ListName,
+  entry: { value: string; included: boolean },
+  receipt?: Receipt,
+): Promise<void> {
+  const edit = { ...entry, userId: currentAccount().user.id, field: `preferences.${name}` };
+  return enqueue('preferenceList', edit, { lane: USERS.path, receipt });
+}
+
+export function setBlocked(number: string, blocked: boolean): Promise<void> {
+  const verb = blocked ? 'blocked' : 'unblocked';
+  const receipt = { done: `Number ${verb}`, waiting: `Not ${verb} yet` };
+  return editList('blockedNumbers', { value: number, included: blocked }, receipt);
+}
+
+export function setNotificationMuted(kind: NotificationKind, muted: boolean): Promise<void> {
+  return editList('mutedNotifications', { value: kind, included: muted });
 }

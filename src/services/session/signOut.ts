@@ -1,13 +1,13 @@
 // ─── Service: signing out, with a warning about unsent items ─────────────────
 
 import { askUser } from '../../stores/questionStore';
-import { useSendQueueStore } from '../../stores/sendQueueStore';
 import { countText } from '../../utils/countText';
+import { queueState } from '../sendQueue/queueState';
 import { endSession } from './session';
 
 /** False when the user chose to stay. */
 export async function confirmAndSignOut(): Promise<boolean> {
-  const unsent = useSendQueueStore.getState().items.length;
+  const unsent = queueState.getState().items.length;
   const agreed =
     unsent === 0 ||
     (await askUser({

@@ -5,6 +5,8 @@ import { envelopeOf, type Chat } from '../chat/chat';
 import type { ShownFile } from '../chat/thread';
 import { enqueue } from '../sendQueue/sendQueue';
 
+const ADDED = { done: 'Task added', waiting: 'Task not added yet' };
+
 function laneOf({ conversation }: Chat): { lane: string } {
   return { lane: `tasks:${conversation.id}` };
 }
@@ -24,7 +26,7 @@ export function saveTask(
   const placement = { ...laneOf(chat), keepIfFailed: true };
   return taskId
     ? enqueue('taskEdit', { ...task, taskId }, placement)
-    : enqueue('task', task, placement);
+    : enqueue('task', task, { ...placement, receipt: ADDED });
 }
 
 export function setTaskDone(chat: Chat, taskId: string, done: boolean): Promise<void> {
@@ -33,5 +35,6 @@ export function setTaskDone(chat: Chat, taskId: string, done: boolean): Promise<
 }
 
 export function deleteTask(chat: Chat, taskId: string): Promise<void> {
-  return enqueue('taskDeletion', { ...envelopeOf(chat), taskId }, laneOf(chat));
+  const receipt = { waiting: 'Task not deleted yet' };
+  return enqueue('taskDeletion', { ...envelopeOf(chat), taskId }, { ...laneOf(chat), receipt });
 }

@@ -3,35 +3,33 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Extension } from '#domain/model/extension';
-import type { VoicemailMarks } from '#domain/model/voicemail';
-import { useNetworkStore } from '../../stores/networkStore';
-import { showDone, showFailure, showToast } from '../../stores/toastStore';
-import { holdMarkBriefly } from '../../stores/voicemailMarksStore';
+import type { Voicemail, VoicemailMarks } from '#domain/model/voicemail';
+import { showFailure } from '../../stores/toastStore';
+import { forwardingReceipt, type Receipt } from '../sendQueue/receipts';
 import { enqueue } from '../sendQueue/sendQueue';
 
-const PLACEMENT = { lane: 'voicemail' };
+const lane = 'voicemail';
 
-export async function markVoicemail(voicemailId: string, marks: VoicemailMarks): Promise<void> {
-  const input = { voicemailId, ...marks };
-  holdMarkBriefly(input);
-  await enqueue('operation', { name: 'markVoicemail', input }, PLACEMENT);
+export function markVoicemail(
+  row: Voicemail,
+  marks: VoicemailMarks,
+  receipt?: Receipt,
+): Promise<void> {
+  const input = { voicemailId: row.id, ...marks };
+  return enqueue('operation', { name: 'markVoicemail', input, row }, { lane, receipt });
 }
 
-export async function deleteVoicemail(voicemailId: string): Promise<void> {
-  await markVoicemail(voicemailId, { deleted: true });
-  showToast({
-    icon: 'trash',
-    title: 'Voicemail deleted',
-    action: {
-      label: 'Undo',
-      run: () => markVoicemail(voicemailId, { deleted: false }).catch(showFailure),
-    },
-  });
+export function deleteVoicemail(voicemail: Voicemail): Promise<void> {
+  const receipt = {
+    done: 'Voicemail deleted',
+    waiting: 'Voicemail not deleted yet',
+    undo: () => markVoicemail(voicemail, { deleted: false }).catch(showFailure),
+  };
+  return markVoicemail(voicemail, { deleted: true }, receipt);
 }
 
-export async function forwardVoicemail(voicemailId: string, to: Extension): Promise<void> {
+export function forwardVoicemail(voicemailId: string, to: Extension): Promise<void> {
   const input = { requestId: randomUUID(), voicemailId, extensionId: to.id };
-  await enqueue('operation', { name: 'forwardVoicemail', input }, PLACEMENT);
-  if (useNetworkStore.getState().online) showDone(`Forwarded to ${to.name}`);
-  else showToast({ icon: 'time', title: `It will go to ${to.name} when you’re back online` });
+  const receipt = forwardingReceipt(to.name);
+  return enqueue('operation', { name: 'forwardVoicemail', input }, { lane, receipt });
 }

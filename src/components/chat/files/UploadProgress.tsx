@@ -2,21 +2,20 @@
 
 import type { ReactNode } from 'react';
 
-import type { QueuedItem } from '../../../services/sendQueue/queuedItem';
-import { useSendQueueStore } from '../../../stores/sendQueueStore';
+import type { Unsent } from '../../../services/data/unsent';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { RoundButton } from '../../ui/RoundButton';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
 
 interface UploadProgressProps {
-  item: Pick<QueuedItem, 'id' | 'failure'>;
+  unsent: Unsent;
   onCancel?: () => void;
 }
 
-export function UploadProgress({ item, onCancel }: UploadProgressProps): ReactNode {
-  const percent = useSendQueueStore(({ progress }) => Math.round((progress[item.id] ?? 0) * 100));
-  if (item.failure) return null;
+export function UploadProgress({ unsent, onCancel }: UploadProgressProps): ReactNode {
+  const percent = Math.round(unsent.progress * 100);
+  if (unsent.failure) return null;
 
   return (
     <Stack across gap="sm">

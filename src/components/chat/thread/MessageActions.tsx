@@ -36,15 +36,18 @@ async function copy({ text }: ThreadMessage): Promise<void> {
 
 async function startEditing({ conversation }: Chat, message: ThreadMessage): Promise<void> {
   const { id: messageId, text, files, mentions, unsent } = message;
-  if (unsent?.kind === 'message') return takeBack(unsent);
+  if (message.onlyHere) return takeBack(messageId);
 
   const picked = [...mentions, ...draftIn(conversation.id).picked];
   changeDraft(conversation.id, { picked, edit: { messageId, text, hasFiles: files.length > 0 } });
-  if (unsent?.failure) await discardQueued(unsent.id);
+  if (unsent?.failure) await discardQueued(unsent.itemId);
 }
 
-async function confirmAndDelete(chat: Chat, { id, unsent }: ThreadMessage): Promise<void> {
-  if (unsent?.kind === 'message' || unsent?.failure) return confirmAndDiscard(unsent);
+async function confirmAndDelete(
+  chat: Chat,
+  { id, unsent, onlyHere }: ThreadMessage,
+): Promise<void> {
+  if (unsent && (onlyHere || unsent.failure)) return confirmAndDiscard(unsent);
   const agreed = await askUser({
     title: 'Delete this message?',
     detail: 'It disappears for everyone in the conversation.',

@@ -78,7 +78,7 @@ export function MessageList({ selectedId, onSelect }: MessageListProps): ReactNo
     [rows, typists],
   );
 
-  const justQueuedId = rows.at(-1)?.unsent?.id;
+  const justQueuedId = rows.at(-1)?.unsent?.itemId;
   useEffect(() => {
     if (justQueuedId) list.current?.scrollToEnd({ animated: false });
   }, [justQueuedId]);

@@ -48,7 +48,7 @@ function MessageRowContent({
   const select = (): void => onSelect(row.id);
 
   function press(): void {
-    if (unsent?.failure) retryQueued(unsent.id).catch(showFailure);
+    if (unsent?.failure) retryQueued(unsent.itemId).catch(showFailure);
     // A mouse or a keyboard has no long press.
     else if (Platform.OS === 'web') select();
   }
@@ -82,10 +82,10 @@ function MessageRowContent({
             {row.text !== '' && <MessageText text={row.text} mentions={row.mentions} own={own} />}
             <MessageStamp message={row} own={own} read={read} />
           </View>
-          {unsent?.kind === 'message' && files.length > 0 && (
-            <UploadProgress item={unsent} onCancel={() => takeBack(unsent).catch(showFailure)} />
+          {unsent && row.onlyHere && files.length > 0 && (
+            <UploadProgress unsent={unsent} onCancel={() => takeBack(row.id).catch(showFailure)} />
           )}
-          {unsent && <RetryButton item={unsent} />}
+          {unsent && <RetryButton unsent={unsent} />}
         </Bubble>
       </Pressable>
     </View>

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ThreadMessage } from '../../../services/chat/thread';
-import { useIsOnline } from '../../../stores/networkStore';
 import { clockText } from '../../../utils/timeText';
 import { Glyph } from '../../ui/Glyph';
 import { Stack } from '../../ui/Stack';
@@ -32,7 +31,6 @@ function Ticks({ stage }: { stage: keyof typeof TICKS }): ReactNode {
 
 export function MessageStamp({ message, own, read }: MessageStampProps): ReactNode {
   const { unsent, edited, sentAt } = message;
-  const online = useIsOnline();
   if (unsent?.failure) return null;
 
   const arrived = read ? 'Read' : 'Sent';
@@ -40,7 +38,7 @@ export function MessageStamp({ message, own, read }: MessageStampProps): ReactNo
     <Stack across gap="xs" style={styles.stamp}>
       <Words kind="caption" tone={own ? 'quiet' : 'onFill'}>
         {edited && 'Edited · '}
-        {unsent && !online ? 'Queued' : clockText(sentAt)}
+        {unsent?.state === 'waiting' ? 'Queued' : clockText(sentAt)}
       </Words>
       {own && <Ticks stage={unsent ? 'Sending' : arrived} />}
     </Stack>

@@ -1,0 +1,9 @@
+// ─── Service: a fax with what only this device knows of it ───────────────────
+
+import type { Fax } from '#domain/model/fax';
+import type { UnsentFax } from './uploadFax';
+
+export interface ShownFax extends Fax {
+  /** Set until the server's own row arrives. */
+  draft?: UnsentFax;
+}

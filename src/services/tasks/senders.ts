@@ -1,0 +1,80 @@
+// ─── Send queue: tasks ───────────────────────────────────────────────────────
+
+import { serverTimestamp } from 'firebase/firestore';
+
+import { gistOf } from '#domain/chat/previews';
+import { withFiles } from '#domain/chat/sharedFiles';
+import { tasksOf, type SharedFile, type Task, type TaskDetails } from '#domain/model/chat';
+import type { Envelope } from '../chat/chat';
+import { createOnce } from '../chat/createOnce';
+import { flagEntry } from '../chat/inboxChanges';
+import type { WithLocalFiles } from '../chat/thread';
+import { releaseFiles, uploadAll } from '../chat/uploads';
+import { changeDocument, fetchDocument, removeDocument } from '../data/documents';
+import { createRow, patchRow, removeRow, type RowChange } from '../data/rowChanges';
+import type { LocalFile } from '../media/localFiles';
+import type { OperationChanges } from '../sendQueue/operationChanges';
+import type { ItemContext, Sender } from '../sendQueue/sender';
+
+type SavedTask = Envelope & { details: TaskDetails; files: LocalFile[]; keptFiles: SharedFile[] };
+
+function fieldsOf({ details, keptFiles, files }: SavedTask): Partial<Task & WithLocalFiles> {
+  return { ...details, files: keptFiles, localFiles: files };
+}
+
+function flagConversation(saved: SavedTask, item: ItemContext): RowChange[] {
+  return flagEntry(saved, gistOf({ text: saved.details.title, files: [] }), item);
+}
+
+const task: Sender<SavedTask> = {
+  send(saved, delivery) {
+    const { place, userId, details, files, keptFiles } = saved;
+    const fields = { ...details, authorId: userId, done: false, createdAt: serverTimestamp() };
+    return createOnce(
+      { collection: tasksOf(place), envelope: saved, files, keptFiles, fields },
+      delivery,
+    );
+  },
+
+  changes: (saved, item) => [
+    createRow(tasksOf(saved.place), {
+      ...fieldsOf(saved),
+      id: item.id,
+      conversationId: saved.place.conversationId,
+      authorId: saved.userId,
+      done: false,
+      createdAt: item.queuedAt,
+    }),
+    ...flagConversation(saved, item),
+  ],
+};
+
+const taskEdit: Sender<SavedTask & { taskId: string }> = {
+  async send(edit, delivery) {
+    const tasks = tasksOf(edit.place);
+    if (await fetchDocument(tasks, edit.taskId)) {
+      const files = [...edit.keptFiles, ...(await uploadAll(edit, edit.files, delivery))];
+      if (delivery.signal.aborted) return;
+      await changeDocument(tasks, edit.taskId, { ...edit.details, ...withFiles(files) });
+    }
+    await releaseFiles(edit, edit.files, delivery);
+  },
+
+  changes: (edit, item) => [
+    patchRow(tasksOf(edit.place), edit.taskId, fieldsOf(edit)),
+    ...flagConversation(edit, item),
+  ],
+};
+
+const taskDeletion: Sender<Envelope & { taskId: string }> = {
+  send: ({ place, taskId }) => removeDocument(tasksOf(place), taskId),
+  changes: ({ place, taskId }) => [removeRow(tasksOf(place), taskId)],
+};
+
+export const taskSenders = { task, taskEdit, taskDeletion };
+
+export const taskOperationChanges: OperationChanges = {
+  setTaskDone: ({ conversationId, taskId, done }, { account }) => [
+    patchRow(tasksOf({ companyId: account.company.id, conversationId }), taskId, { done }),
+  ],
+};
