@@ -1,9 +1,9 @@
 // ─── Domain: the documents that make up a new person or extension ────────────
 
 import type { Extension } from './model/extension';
-import { DEFAULT_PREFERENCES, type User } from './model/user';
+import { DEFAULT_PREFERENCES, MAX_NAME_LENGTH, type User } from './model/user';
 import type { VoicemailBox } from './model/voicemail';
-import { keypadKeysFor, searchKeysFor } from './search';
+import { keypadKeysFor, searchKeysFor, sortKeyOf } from './search';
 
 export function newUser(
   details: Pick<User, 'id' | 'companyId' | 'email' | 'displayName' | 'role' | 'invitedAt'>,
@@ -14,21 +14,39 @@ export function newUser(
     extensionId: null,
     mobileNumber: null,
     preferences: DEFAULT_PREFERENCES,
-    searchKeys: userSearchKeys(details),
+    ...userKeys(details),
   };
 }
 
-export function userSearchKeys(user: Pick<User, 'displayName' | 'email'>): string[] {
-  return searchKeysFor(`${user.displayName} ${user.email}`);
+export function userKeys({
+  displayName,
+  email,
+}: Pick<User, 'displayName' | 'email'>): Pick<User, 'searchKeys' | 'sortKey'> {
+  return { searchKeys: searchKeysFor(`${displayName} ${email}`), sortKey: sortKeyOf(displayName) };
 }
 
-export function directoryKeys(
-  extension: Pick<Extension, 'name' | 'number'>,
-): Pick<Extension, 'searchKeys' | 'keypadKeys'> {
+export function directoryKeys({
+  name,
+  number,
+  unlisted,
+}: Pick<Extension, 'name' | 'number' | 'unlisted'>): Pick<
+  Extension,
+  'searchKeys' | 'keypadKeys' | 'sortKey'
+> {
   return {
-    searchKeys: searchKeysFor(`${extension.name} ${extension.number}`),
-    keypadKeys: keypadKeysFor(extension.name),
+    searchKeys: searchKeysFor(`${name} ${number}`),
+    keypadKeys: unlisted ? [] : keypadKeysFor(name),
+    sortKey: sortKeyOf(name),
   };
+}
+
+/** How an extension is shown once its holder has gone, so that nothing seems to reach them. */
+export function vacatedListing(formerName: string): Pick<Extension, 'name' | 'unlisted'> {
+  return { name: `${`Spare (was ${formerName}`.slice(0, MAX_NAME_LENGTH - 1)})`, unlisted: true };
+}
+
+export function isListed({ unlisted }: Extension): boolean {
+  return !unlisted;
 }
 
 export function newExtension(

@@ -45,6 +45,11 @@ export function foldedWords(text: string): string[] {
   return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Sorts as people expect, whatever the case or accents: Firestore compares only code points. */
+export function sortKeyOf(name: string): string {
+  return foldedWords(name).join(' ');
+}
+
 export function matchesSearch(text: string, search: string): boolean {
   const folded = foldText(text);
   return foldedWords(search).every((word) => folded.includes(word));

@@ -5,6 +5,7 @@ import { readdirSync } from 'node:fs';
 import { COMPANIES } from '#domain/model/company';
 import { displayNumber } from '#domain/phoneDisplay';
 import { findRow } from '#functions/src/core/database';
+import { migrateEveryCompany } from '#functions/src/migrations/migrate';
 import { fromRoot } from '#scripts/paths';
 import { localUrl } from '../addresses';
 import type { StackContext } from '../stack/context';
@@ -14,7 +15,8 @@ import { seedCompany, type Sample } from './company';
 
 /** Each file in areas/ exports `seed`, which adds one area's content. */
 export async function seedOnce(): Promise<void> {
-  if (await findRow(COMPANIES, SAMPLE_COMPANY_ID)) return;
+  // The emulator has no scheduler to migrate data that an earlier release left here.
+  if (await findRow(COMPANIES, SAMPLE_COMPANY_ID)) return migrateEveryCompany(Date.now());
 
   const sample = await seedCompany();
   for (const name of readdirSync(fromRoot('dev/seed/areas')).sort()) {

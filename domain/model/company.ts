@@ -4,10 +4,11 @@ import type { z } from 'zod';
 
 import type { Collection } from '../collection';
 import type { destinationPolicySchema } from '../schemas/company';
+import { CURRENT_FORMAT, type Versioned } from '../storedFormat';
 
 export type DestinationPolicy = z.infer<typeof destinationPolicySchema>;
 
-export interface Company {
+export interface Company extends Versioned {
   id: string;
   name: string;
   country: string;
@@ -26,6 +27,7 @@ export function newCompany(
 ): Company {
   return {
     ...details,
+    formatVersion: CURRENT_FORMAT,
     defaultMusicOnHoldId: null,
     conferencing: false,
     destinationPolicy: {

@@ -20,6 +20,10 @@ export interface Extension {
   liveCallIds: string[];
   searchKeys: string[];
   keypadKeys: string[];
+  /** Missing until the company's data has been migrated. */
+  sortKey?: string;
+  /** Its holder has left. Only admins see it, until it is handed over or given a new name. */
+  unlisted?: boolean;
 }
 
 export const extensionsOf = companyCollection<Extension>('extensions');

@@ -45,6 +45,8 @@ export interface User {
   invitedAt: number | null;
   preferences: Preferences;
   searchKeys: string[];
+  /** Missing until the company's data has been migrated. */
+  sortKey?: string;
 }
 
 export const USERS: Collection<User> = { path: 'users' };

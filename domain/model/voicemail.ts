@@ -17,6 +17,8 @@ export interface VoicemailBox {
   kind: 'personal' | 'shared';
   memberExtensionIds: string[];
   greetingId: string | null;
+  /** The queue that it was made for. Whoever joins or leaves that queue joins or leaves the box. */
+  queueId?: string | null;
 }
 
 export const voicemailBoxesOf = companyCollection<VoicemailBox>('voicemailBoxes');

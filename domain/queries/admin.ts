@@ -23,7 +23,7 @@ export function peopleByName(companyId: string): Query<User> {
   return {
     from: USERS,
     where: [['companyId', '==', companyId]],
-    orderBy: [['displayName', 'asc']],
+    orderBy: [['sortKey', 'asc']],
   };
 }
 
@@ -117,6 +117,16 @@ export function holdMusicByName(companyId: string): Query<MusicOnHold> {
 
 export function latestChanges(companyId: string): Query<Change> {
   return { from: changesOf(companyId), orderBy: [['at', 'desc']] };
+}
+
+export function changesStartingWith(companyId: string, words: string): Query<Change> {
+  return {
+    from: changesOf(companyId),
+    where: [
+      ['summary', '>=', words],
+      ['summary', '<', `${words}\u{10ffff}`],
+    ],
+  };
 }
 
 // ── What refers to something ──

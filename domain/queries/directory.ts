@@ -6,15 +6,24 @@ import { extensionsOf, type Extension } from '../model/extension';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
 
 export function extensionsByName(companyId: string): Query<Extension> {
-  return { from: extensionsOf(companyId), orderBy: [['name', 'asc']] };
+  return { from: extensionsOf(companyId), orderBy: [['sortKey', 'asc']] };
 }
 
 export function extensionsWithSearchKey(companyId: string, key: string): Query<Extension> {
   return { ...extensionsByName(companyId), where: [['searchKeys', 'array-contains', key]] };
 }
 
+/** Calls use it, so it does not depend on a sort key that a migration may have yet to add. */
 export function extensionsWithKeypadKey(companyId: string, key: string): Query<Extension> {
-  return { ...extensionsByName(companyId), where: [['keypadKeys', 'array-contains', key]] };
+  return {
+    from: extensionsOf(companyId),
+    where: [['keypadKeys', 'array-contains', key]],
+    orderBy: [['name', 'asc']],
+  };
+}
+
+export function spareExtensions(companyId: string): Query<Extension> {
+  return { from: extensionsOf(companyId), where: [['userId', '==', null]] };
 }
 
 export function directNumbers(companyId: string, extensionId: string): Query<PhoneNumber> {

@@ -9,5 +9,6 @@ export * from './chat/functions';
 export * from './core/functions';
 export * from './fax/functions';
 export * from './media/functions';
+export * from './migrations/functions';
 export * from './sso/functions';
 export * from './voicemail/functions';

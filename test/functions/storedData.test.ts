@@ -18,6 +18,7 @@ import { comingMeetings } from '#domain/queries/meetings';
 import { registrationsOfUser } from '#domain/queries/push';
 import { unreadInBoxes } from '#domain/queries/voicemail';
 import { searchKeyOf } from '#domain/search';
+import { migrateCompany } from '#functions/src/migrations/migrate';
 import { checkPin } from '#functions/src/voicemail/pins';
 import { performAs } from '../support/api';
 import { castForFile, isAllowed } from '../support/rules';
@@ -36,6 +37,7 @@ beforeAll(async () => {
     batch.set(database.doc(path), fields);
   }
   await Promise.all([batch.commit(), auth.createUser({ ...JO, uid: 'jo' })]);
+  await migrateCompany(SET_UP['companies/old']);
 });
 afterAll(() => auth.deleteUser('jo'));
 
@@ -104,6 +106,6 @@ test.each([
   'users/jo/pushRegistrations/phone',
   'companies/old/answeringRules/office',
 ] as const)('the rules let its owner write %s back', async (path) => {
-  const writing = setDoc(doc(cast.clientOf('jo'), path), SET_UP[path]);
+  const writing = setDoc(doc(cast.clientOf('jo'), path), SET_UP[path], { merge: true });
   expect(await isAllowed(writing)).toBe(true);
 });

@@ -15,7 +15,7 @@ import { cancelPin } from '../voicemail/pins';
 import type { Scope } from './changeLog';
 import { companyOf } from './lookups';
 
-type Identity = Pick<Extension, 'number' | 'name' | 'userId'>;
+type Identity = Pick<Extension, 'number' | 'name' | 'userId' | 'unlisted'>;
 
 /** Far above what the editor allows, so that none is ever left behind. */
 const MOST_RULES_READ = 400;
@@ -68,7 +68,9 @@ export function reviseExtension(
   changes: Partial<Identity>,
 ): Extension {
   const { companyId, transaction } = scope;
-  const after = { ...before, ...changes };
+  const revised = { ...before, ...changes };
+  const staysUnlisted = Boolean(before.unlisted) && !revised.userId && revised.name === before.name;
+  const after = { ...revised, unlisted: changes.unlisted ?? staysUnlisted };
   if (after.number !== before.number) {
     transaction.delete(refTo(extensionClaimsOf(companyId), before.number));
     claimNumber(scope, after);
@@ -76,6 +78,7 @@ export function reviseExtension(
 
   transaction.update(refTo(extensionsOf(companyId), after.id), {
     ...changes,
+    unlisted: after.unlisted,
     ...directoryKeys(after),
   });
   const box = refTo(voicemailBoxesOf(companyId), after.voicemailBoxId);

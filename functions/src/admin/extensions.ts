@@ -7,6 +7,7 @@ import type { ExtensionInput } from '#domain/api/admin/people';
 import { extensionsOf } from '#domain/model/extension';
 import { USERS, type User } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { vacatedListing } from '#domain/people';
 import { allExtensionClaims } from '#domain/queries/admin';
 import { Refusal } from '#domain/refusal';
 import { disconnectUser } from '../calls/disconnectUser';
@@ -83,7 +84,9 @@ async function writeExtension(
   }
   if (holder) transaction.update(refTo(USERS, holder.id), { extensionId: id });
 
-  const identity = { number, userId, name: holder?.displayName ?? input.name };
+  const name = holder?.displayName ?? input.name;
+  const isLeftVacant = leaver && !holder && name === before?.name;
+  const identity = { number, userId, ...(isLeftVacant ? vacatedListing(name) : { name }) };
   const after = before
     ? reviseExtension(scope, before, identity)
     : addExtension(scope, identity, id);

@@ -1,7 +1,7 @@
 // ─── Admin: carries a person's new name to wherever it is copied ─────────────
 
 import { USERS } from '#domain/model/user';
-import { userSearchKeys } from '#domain/people';
+import { userKeys } from '#domain/people';
 import { nameField } from '#domain/schemas/fields';
 import { renameInConversations } from '../chat/people';
 import { database, findRow, refTo } from '../core/database';
@@ -19,7 +19,7 @@ export async function spreadName(userId: string): Promise<void> {
     const scope = { companyId: user.companyId, transaction };
     const extension = await extensionHeldBy(scope, user);
     if (extension) reviseExtension(scope, extension, { name });
-    transaction.update(refTo(USERS, userId), { searchKeys: userSearchKeys(user) });
+    transaction.update(refTo(USERS, userId), userKeys(user));
     return user;
   });
   if (renamed) await renameInConversations(renamed);

@@ -3,7 +3,7 @@
 import type { PersonInput } from '#domain/api/admin/people';
 import { extensionsOf, type Extension } from '#domain/model/extension';
 import { USERS, type User } from '#domain/model/user';
-import { userSearchKeys } from '#domain/people';
+import { userKeys } from '#domain/people';
 import { signedUpAdmins } from '#domain/queries/admin';
 import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
@@ -71,7 +71,7 @@ export async function savePerson(input: PersonInput, admin: User): Promise<void>
       displayName,
       role,
       extensionId: extension?.id ?? null,
-      searchKeys: userSearchKeys(after),
+      ...userKeys(after),
     });
 
     const summary = editText(

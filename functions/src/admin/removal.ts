@@ -2,6 +2,7 @@
 
 import { unsentInvitationsOf } from '#domain/model/invitation';
 import { USERS, type User } from '#domain/model/user';
+import { vacatedListing } from '#domain/people';
 import { greetingsOwnedBy } from '#domain/queries/voicemail';
 import { forgetMobileCodes } from '../callControl/mobileNumber';
 import { disconnectUser } from '../calls/disconnectUser';
@@ -11,7 +12,7 @@ import { logFailure } from '../core/log';
 import { eraseAll } from '../media/purge';
 import { forgetDevicesOf } from '../push/registrations';
 import { makeChange } from './changeLog';
-import { vacateExtension } from './extensionWrites';
+import { reviseExtension, vacateExtension } from './extensionWrites';
 import { requireColleague } from './lookups';
 import { extensionHeldBy, requireAnotherAdmin } from './people';
 import { closeSignInAccount } from './signInAccounts';
@@ -37,7 +38,10 @@ export async function removePerson(userId: string, admin: User): Promise<void> {
     await requireAnotherAdmin(scope, user);
     const extension = await extensionHeldBy(scope, user);
 
-    if (extension) await vacateExtension(scope, extension);
+    if (extension) {
+      await vacateExtension(scope, extension);
+      reviseExtension(scope, extension, vacatedListing(extension.name));
+    }
     scope.transaction.delete(refTo(USERS, userId));
     scope.transaction.delete(refTo(unsentInvitationsOf(scope.companyId), userId));
 

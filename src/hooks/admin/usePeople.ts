@@ -7,6 +7,7 @@ import {
   peopleWithoutExtension,
   peopleWithSearchKey,
 } from '#domain/queries/admin';
+import { sortedAsStored } from '#domain/storedFormat';
 import { useAccount } from '../../context/AccountContext';
 import type { LiveRows } from '../data/useLiveList';
 import { useSearchedList } from '../data/useSearchedList';
@@ -27,7 +28,12 @@ export function usePeople(group: PeopleGroup, search: string = ''): LiveRows<Use
   const { company } = useAccount();
   const { query, includes } = GROUPS[group];
   const people = useSearchedList(
-    { all: query(company.id), withKey: (key) => peopleWithSearchKey(company.id, key), textOf },
+    {
+      all: sortedAsStored(company, query(company.id), 'displayName'),
+      withKey: (key) =>
+        sortedAsStored(company, peopleWithSearchKey(company.id, key), 'displayName'),
+      textOf,
+    },
     search,
   );
   // A search of a long list looks through the whole company.

@@ -3,6 +3,7 @@
 import type { Extension } from '#domain/model/extension';
 import { extensionHeldBy } from '#domain/queries/contacts';
 import { extensionsByName } from '#domain/queries/directory';
+import { sortedAsStored } from '#domain/storedFormat';
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../stores/networkStore';
 import { useLiveList } from '../data/useLiveList';
@@ -12,6 +13,7 @@ export function useColleague(userId: string | undefined): Extension | undefined 
   const { company } = useAccount();
   const online = useIsOnline();
   const exact = useLiveList(userId ? extensionHeldBy(company.id, userId) : null);
-  const stored = useLiveList(exact.loading && !online ? extensionsByName(company.id) : null);
+  const directory = sortedAsStored(company, extensionsByName(company.id), 'name');
+  const stored = useLiveList(exact.loading && !online ? directory : null);
   return exact.rows[0] ?? stored.rows.find((extension) => extension.userId === userId);
 }

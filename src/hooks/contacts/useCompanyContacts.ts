@@ -2,6 +2,7 @@
 
 import { readDialString } from '#domain/dialling';
 import type { Extension } from '#domain/model/extension';
+import { isListed } from '#domain/people';
 import { useAccount } from '../../context/AccountContext';
 import type { LiveRows } from '../data/useLiveList';
 import { useDirectory } from '../directory/useDirectory';
@@ -11,5 +12,5 @@ export function useCompanyContacts(search: string): LiveRows<Extension> {
   const read = readDialString(search, useAccount().company.country);
   const holder = useDirectLineHolder(read.kind === 'external' ? read.e164 : null);
   const directory = useDirectory(search);
-  return holder ? { ...directory, rows: [holder], hasMore: false } : directory;
+  return holder && isListed(holder) ? { ...directory, rows: [holder], hasMore: false } : directory;
 }

@@ -2,8 +2,10 @@
 
 import { useMemo } from 'react';
 
+import type { Query } from '#domain/collection';
 import { numbersForKeys, type DeviceContact } from '#domain/contacts/deviceContacts';
 import type { Extension } from '#domain/model/extension';
+import { isListed } from '#domain/people';
 import { displayNumber } from '#domain/phoneDisplay';
 import {
   extensionsByName,
@@ -11,6 +13,7 @@ import {
   extensionsWithSearchKey,
 } from '#domain/queries/directory';
 import { keypadKeyOf } from '#domain/search';
+import { sortedAsStored } from '#domain/storedFormat';
 import { useAccount } from '../../context/AccountContext';
 import { withoutRepeats } from '../../utils/withoutRepeats';
 import { useLiveList } from '../data/useLiveList';
@@ -32,15 +35,17 @@ const MOST_SUGGESTIONS = 8;
 /** The directory's first page answers at once, and offline. The server searches the rest. */
 function useMatchingExtensions(keys: string | null): Extension[] {
   const { company, user } = useAccount();
-  const firstPage = useLiveList(keys ? extensionsByName(company.id) : null);
+  const sorted = (query: Query<Extension>): Query<Extension> =>
+    sortedAsStored(company, query, 'name');
+  const firstPage = useLiveList(keys ? sorted(extensionsByName(company.id)) : null);
   const key = useSettled(keys && firstPage.hasMore ? keypadKeyOf(keys) : null);
   const spelled = useLiveList(key ? extensionsWithKeypadKey(company.id, key) : null);
-  const numbered = useLiveList(key ? extensionsWithSearchKey(company.id, key) : null);
+  const numbered = useLiveList(key ? sorted(extensionsWithSearchKey(company.id, key)) : null);
 
   return useMemo(() => {
     if (!keys) return [];
     const found = [...numbered.rows, ...spelled.rows, ...firstPage.rows];
-    const others = found.filter(({ id }) => id !== user.extensionId);
+    const others = found.filter(isListed).filter(({ id }) => id !== user.extensionId);
     return withoutRepeats([
       ...others.filter(({ number }) => number === keys),
       ...others.filter(({ number }) => number.startsWith(keys)),

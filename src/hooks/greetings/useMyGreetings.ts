@@ -4,7 +4,8 @@ import type { Greeting } from '#domain/model/audio';
 import { greetingsOwnedBy } from '#domain/queries/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { unsentOf, type Unsent } from '../../services/data/unsent';
-import { useLiveList, type LiveRows } from '../data/useLiveList';
+import type { LiveRows } from '../data/useLiveList';
+import { useNamedList } from '../data/useNamedList';
 import { useMyBoxes } from '../voicemail/useMyBoxes';
 
 interface MyGreetings {
@@ -21,7 +22,7 @@ export const STANDARD_GREETING = 'Standard greeting';
 
 export function useMyGreetings(): MyGreetings {
   const { user, company, extension } = useAccount();
-  const greetings = useLiveList(greetingsOwnedBy(company.id, user.id));
+  const greetings = useNamedList(greetingsOwnedBy(company.id, user.id));
   const ownBox = useMyBoxes().rows.find(({ id }) => id === extension?.voicemailBoxId);
 
   const chosenId = ownBox?.greetingId ?? null;

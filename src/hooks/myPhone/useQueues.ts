@@ -1,10 +1,11 @@
 // ─── Hook: the company's call queues ─────────────────────────────────────────
 
-import { MAX_CALL_HANDLERS, type Queue } from '#domain/model/callHandling';
+import type { Queue } from '#domain/model/callHandling';
 import { queuesByName } from '#domain/queries/admin';
 import { useAccount } from '../../context/AccountContext';
-import { useLiveList, type LiveRows } from '../data/useLiveList';
+import type { LiveRows } from '../data/useLiveList';
+import { useNamedList } from '../data/useNamedList';
 
 export function useQueues(): LiveRows<Queue> {
-  return useLiveList(queuesByName(useAccount().company.id), MAX_CALL_HANDLERS);
+  return useNamedList(queuesByName(useAccount().company.id));
 }

@@ -130,13 +130,14 @@ test('a leaver’s extension is heard by chosen colleagues until it is knowingly
   await act('saveExtension', {
     ...tom.extension,
     userId: null,
+    name: 'Spare (was Tom Ferreira)',
     listenerExtensionIds: [admin.extensionId],
   });
   expect(await members()).toEqual([tom.extensionId, admin.extensionId]);
 
   const noor = invitee('102');
   await expect(act('invitePerson', noor)).rejects.toMatchObject({
-    details: { spareName: 'Tom Ferreira' },
+    details: { spareName: 'Spare (was Tom Ferreira)' },
   });
   await act('invitePerson', { ...noor, takeOverSpare: true });
   expect(await userWithEmail(noor.email)).toMatchObject({ extensionId: tom.extensionId });

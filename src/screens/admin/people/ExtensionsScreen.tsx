@@ -7,12 +7,12 @@ import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Monogram } from '../../../components/ui/Monogram';
-import { useDirectory } from '../../../hooks/directory/useDirectory';
+import { useAllExtensions } from '../../../hooks/directory/useDirectory';
 
 export function ExtensionsScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
-  const extensions = useDirectory(search);
+  const extensions = useAllExtensions(search);
 
   return (
     <ListPage

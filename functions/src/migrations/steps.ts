@@ -1,0 +1,15 @@
+// ─── Migrations: the step that leads to each format ──────────────────────────
+
+import type { FORMATS } from '#domain/storedFormat';
+import { linkQueueBoxes } from './queueBoxes';
+import { addSortKeys } from './sortKeys';
+import { unlistLeavers } from './unlistedLeavers';
+
+/** Runs while the company is in use, and more than once: it must leave migrated rows alone. */
+type Step = (companyId: string) => Promise<void>;
+
+export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> = {
+  sortKeys: addSortKeys,
+  queueBoxes: linkQueueBoxes,
+  unlistedLeavers: unlistLeavers,
+};

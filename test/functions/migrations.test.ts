@@ -1,0 +1,134 @@
+// ─── Functions test: stored data is brought to the current format ────────────
+
+import '../support/environment';
+
+import { randomUUID } from 'node:crypto';
+
+import { millisecondsInHour } from 'date-fns/constants';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { queuesOf } from '#domain/model/callHandling';
+import { COMPANIES, type Company } from '#domain/model/company';
+import { extensionsOf } from '#domain/model/extension';
+import { USERS } from '#domain/model/user';
+import { voicemailBoxesOf } from '#domain/model/voicemail';
+import { peopleByName } from '#domain/queries/admin';
+import { extensionsByName } from '#domain/queries/directory';
+import { CURRENT_FORMAT, FORMATS, sortedAsStored } from '#domain/storedFormat';
+import { makeChange } from '#functions/src/admin/changeLog';
+import {
+  migrateCompany,
+  migrateEveryCompany,
+  MIGRATIONS,
+  PROGRESS_ID,
+} from '#functions/src/migrations/migrate';
+import { updateEach } from '#functions/src/migrations/rows';
+import { queueRow } from '../support/callHandlingRows';
+import { addCompany, addEmployee } from '../support/company';
+import { database, findRow, findRows, refTo } from '../support/server';
+
+const addOldCompany = () => addCompany({ formatVersion: FORMATS.firstRelease });
+
+async function addOldEmployee(company: Company, number: string, displayName: string) {
+  const employee = await addEmployee(company, number, { displayName });
+  const withoutKey = { sortKey: FieldValue.delete() };
+  await refTo(USERS, employee.id).update(withoutKey);
+  await refTo(extensionsOf(company.id), employee.extensionId).update(withoutKey);
+  return employee;
+}
+
+const log = ({ id: companyId }: Company, summary: string) =>
+  makeChange({ id: null, companyId, displayName: 'Jo' }, 'company', async () => ({ summary }));
+
+/** Both lists of people, read as the app reads them. */
+async function namesListed({ id }: Company) {
+  const company = (await findRow(COMPANIES, id))!;
+  const people = await findRows(sortedAsStored(company, peopleByName(id), 'displayName'), 9);
+  const directory = await findRows(sortedAsStored(company, extensionsByName(id), 'name'), 9);
+  const names = directory.map(({ name }) => name);
+  expect(people.map(({ displayName }) => displayName)).toEqual(names);
+  return names;
+}
+
+test('each format has a number of its own', () => {
+  expect(Object.values(FORMATS)).toEqual(Array.from({ length: CURRENT_FORMAT }, (_, i) => i + 1));
+});
+
+test('the schedule migrates at once, and again for what old functions stored meanwhile', async () => {
+  const company = await addOldCompany();
+  await addOldEmployee(company, '101', 'Zoe Adams');
+  await addOldEmployee(company, '102', 'Émile Roux');
+  expect(await namesListed(company)).toEqual(['Zoe Adams', 'Émile Roux']);
+
+  await refTo(MIGRATIONS, PROGRESS_ID).delete();
+  const deployment = Date.now();
+  await migrateEveryCompany(deployment);
+  expect(await namesListed(company)).toEqual(['Émile Roux', 'Zoe Adams']);
+  expect(await findRow(COMPANIES, company.id)).toMatchObject({ formatVersion: CURRENT_FORMAT });
+
+  await addOldEmployee(company, '103', 'de Vries');
+  await migrateEveryCompany(deployment + millisecondsInHour);
+  expect(await namesListed(company)).toEqual(['de Vries', 'Émile Roux', 'Zoe Adams']);
+  expect(await findRow(MIGRATIONS, PROGRESS_ID)).toMatchObject({ finished: CURRENT_FORMAT });
+});
+
+test('a step reaches every page of a long collection', async () => {
+  const from = { path: `companies/${randomUUID()}/rows` } as {
+    path: string;
+    row?: { done: boolean };
+  };
+  const batch = database.batch();
+  for (let id = 0; id < 201; id++) batch.set(refTo(from, String(id)), { done: false });
+  await batch.commit();
+
+  await updateEach({ from }, () => ({ done: true }));
+  expect(await findRows({ from, where: [['done', '==', true]] }, 300)).toHaveLength(201);
+});
+
+test.each([
+  ['that was made with its queue catches up with it', null, true, ['new']],
+  [
+    'whose listeners were chosen keeps them',
+    'Changed the voicemail box “Sales”: who listens',
+    true,
+    ['old'],
+  ],
+  ['that an admin made is left alone', 'Added the voicemail box “Sales”', false, ['old']],
+])('a box %s', async (_, logged, isLinked, listeners) => {
+  const company = await addOldCompany();
+  const companyId = company.id;
+  const queue = queueRow(companyId, { overflowBoxId: 'box', memberExtensionIds: ['new'] });
+  await refTo(queuesOf(companyId), queue.id).set(queue);
+  await refTo(voicemailBoxesOf(companyId), 'box').set({
+    id: 'box',
+    companyId,
+    name: 'Sales',
+    kind: 'shared',
+    memberExtensionIds: ['old'],
+    greetingId: null,
+  });
+  if (logged) await log(company, logged);
+
+  await migrateCompany(company);
+  const box = (await findRow(voicemailBoxesOf(companyId), 'box'))!;
+  expect([box.queueId === queue.id, box.memberExtensionIds]).toEqual([isLinked, listeners]);
+});
+
+test('a leaver leaves the directory, once, and a named spare stays', async () => {
+  const company = await addOldCompany();
+  for (const [number, name] of [
+    ['101', 'Tom (Sales)'],
+    ['102', 'Warehouse'],
+  ]) {
+    const { extensionId } = await addOldEmployee(company, number, name);
+    await refTo(extensionsOf(company.id), extensionId).update({ userId: null });
+  }
+  await log(company, 'Removed Tom (Sales) (tom@alder.example)');
+
+  await migrateCompany(company);
+  await migrateCompany(company);
+  expect(await findRows(extensionsByName(company.id), 9)).toMatchObject([
+    { name: 'Spare (was Tom (Sales))', unlisted: true, keypadKeys: [] },
+    { name: 'Warehouse', keypadKeys: expect.arrayContaining(['927']) },
+  ]);
+});
