@@ -2,6 +2,7 @@
 
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,8 @@ function pathsOf(routes: Record<string, { path: string }>): Record<string, strin
 
 const linking: LinkingOptions<StackParams> = {
   prefixes: ['dialfinch://', 'https://*'],
+  // The default knows only a link that started the app, not one that came before the navigator did.
+  getInitialURL: getLinkingURL,
   config: {
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(ADMIN_ROUTES) },
@@ -44,6 +47,9 @@ export function SignedInNavigator({ isAdmin }: { isAdmin: boolean }): ReactNode 
     const timer = setTimeout(loadDeferredCode, BACKGROUND_LOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [online]);
+
+  // The next user must not be led to this one's link.
+  useEffect(() => clearInitialURL, []);
 
   return (
     <View aria-hidden={covered || asking} style={styles.fill}>
