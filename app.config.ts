@@ -7,6 +7,9 @@ const cameraPermission = 'Dialfinch uses the camera for video meetings and photo
 const photosPermission = 'Dialfinch attaches the photos and videos that you choose.';
 const contactsPermission =
   'Dialfinch shows your contacts’ names on calls and lets you ring them from your business number. They never leave this phone.';
+const savedPhotosPermission = 'Dialfinch saves the photos and videos that you choose to keep.';
+const localNetworkPermission =
+  'Dialfinch connects calls and meetings directly when the other end is on the same network.';
 
 const MOST_SHARED_FILES = 10;
 const FAXABLE_TYPES = [
@@ -35,13 +38,17 @@ const PLUGINS: ExpoConfig['plugins'] = [
   '@config-plugins/react-native-callkeep',
   ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
   './plugins/withRoomyStorage.ts',
-  // Self-managed calls came with Android 8.
-  ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  './plugins/withAppLinks.ts',
+  // Self-managed calls came with Android 8. iOS 27 ends at launch an app that has no scenes.
+  ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
   ['expo-asset', { assets: ['./assets/sounds/incallmanager_ringback.mp3'] }],
   ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
   ['expo-contacts', { contactsPermission }],
   ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
-  ['expo-notifications', { defaultChannel: 'alerts', enableBackgroundRemoteNotifications: true }],
+  [
+    'expo-notifications',
+    { defaultChannel: 'alerts', icon: './assets/notification-icon.png', color: '#1879BD' },
+  ],
   ['expo-secure-store', { faceIDPermission: false }],
   [
     'expo-sharing',
@@ -81,6 +88,16 @@ export default function configure({ config }: ConfigContext): Partial<ExpoConfig
   return {
     ...config,
     plugins: PLUGINS,
+    ios: {
+      ...config.ios,
+      // It uses only standard encryption: TLS, and WebRTC's DTLS-SRTP.
+      config: { usesNonExemptEncryption: false, ...config.ios?.config },
+      infoPlist: {
+        NSLocalNetworkUsageDescription: localNetworkPermission,
+        NSPhotoLibraryAddUsageDescription: savedPhotosPermission,
+        ...config.ios?.infoPlist,
+      },
+    },
     android: {
       ...config.android,
       // A restored backup would give a second phone this one's device id and SIP login.

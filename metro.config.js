@@ -6,7 +6,7 @@ const config = getDefaultConfig(module.path);
 
 // These are built into the code, and Metro's cache would otherwise keep an earlier build's values.
 const builtInSettings = Object.entries(process.env).filter(([name]) =>
-  name.startsWith('EXPO_PUBLIC_FIREBASE_'),
+  /^EXPO_PUBLIC_(FIREBASE|PRIVACY)_/.test(name),
 );
 config.cacheVersion += builtInSettings.sort().join();
 

@@ -51,8 +51,8 @@ const withBridgedHeaders: ConfigPlugin = (config) =>
 
 const withBackgroundModes: ConfigPlugin = (config) =>
   withInfoPlist(config, (mod) => {
-    const modes = mod.modResults.UIBackgroundModes ?? [];
-    mod.modResults.UIBackgroundModes = [...new Set([...modes, ...BACKGROUND_MODES])];
+    // This replaces the modes that libraries add, since App Review refuses any that go unused.
+    mod.modResults.UIBackgroundModes = BACKGROUND_MODES;
     return mod;
   });
 

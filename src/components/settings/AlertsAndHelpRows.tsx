@@ -1,9 +1,13 @@
-// ─── Settings: the rows for notifications and the support desk ───────────────
+// ─── Settings: the rows for notifications, the support desk and privacy ──────
 
 import { useLinkTo } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 
+import { showFailure } from '../../stores/toastStore';
 import { LinkRow } from '../ui/LinkRow';
+
+const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 
 export function AlertsAndHelpRows(): ReactNode {
   const openLink = useLinkTo();
@@ -15,6 +19,13 @@ export function AlertsAndHelpRows(): ReactNode {
         onPress={() => openLink('/my-phone/notifications')}
       />
       <LinkRow icon="help-buoy-outline" title="Support desk" onPress={() => openLink('/support')} />
+      {PRIVACY_POLICY_URL ? (
+        <LinkRow
+          icon="shield-checkmark-outline"
+          title="Privacy policy"
+          onPress={() => Linking.openURL(PRIVACY_POLICY_URL).catch(showFailure)}
+        />
+      ) : null}
     </>
   );
 }
