@@ -1,8 +1,9 @@
 // ─── Domain: the one guard on everything that costs money ────────────────────
 
 // Number types need the full metadata, which is large: only the server imports this file.
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { parsePhoneNumberFromString, type NumberType } from 'libphonenumber-js/max';
 
+import { ceilingOf, overCeiling } from './ceilings';
 import type { Collection } from './collection';
 import { localTimeOf } from './localTime';
 import type { Company } from './model/company';
@@ -16,16 +17,28 @@ export interface Usage {
   openCallIds: string[];
 }
 
-/** Server only, keyed by the payer's id. */
+/** Server only, keyed by the payer's id. A company's own id holds its premium-rate calls. */
 export const USAGE: Collection<Usage> = { path: 'destinationUsage' };
+
+const COSTLY_TYPES: NumberType[] = ['PREMIUM_RATE', 'PERSONAL_NUMBER', 'PAGER'];
 
 function barred(what: string, setting: string): Refusal {
   const message = `Your company does not allow ${what}. An admin can change “${setting}”.`;
   return new Refusal('permission-denied', message);
 }
 
-function capped(what: string, setting: string): Refusal {
-  const message = `You have reached the limit of ${what}. An admin can raise “${setting}”.`;
+export const POLICY_CAPS = ['maxSimultaneousCalls', 'maxDailyUses'] as const;
+type PolicyCap = (typeof POLICY_CAPS)[number];
+
+/** What the admin chose, unless the operator's ceiling is lower. */
+export function capInForce(company: Company, cap: PolicyCap): number {
+  return Math.min(company.destinationPolicy[cap], ceilingOf(company, cap));
+}
+
+function capped(company: Company, cap: PolicyCap, what: string, setting: string): Refusal {
+  const most = company.destinationPolicy[cap];
+  if (most >= ceilingOf(company, cap)) return overCeiling(company, cap);
+  const message = `You have reached the limit of ${what} (${most}). An admin can raise “${setting}”.`;
   return new Refusal('resource-exhausted', message);
 }
 
@@ -60,23 +73,56 @@ export function destinationRefusal(
   return undefined;
 }
 
+function oneMoreUse({ timeZone }: Company, usage: Usage | undefined, at: number): Usage {
+  const { date } = localTimeOf(at, timeZone);
+  const uses = (usage?.date === date ? usage.uses : 0) + 1;
+  return { date, uses, openCallIds: usage?.openCallIds ?? [] };
+}
+
 /** The usage after one more fax, text message or, with `callId`, outside leg of a call. */
 export function spend(
-  { destinationPolicy: policy, timeZone }: Company,
-  usage: Usage | undefined,
+  company: Company,
+  before: Usage | undefined,
   at: number,
   callId?: string,
 ): Usage | Refusal {
-  const { date } = localTimeOf(at, timeZone);
-  const uses = (usage?.date === date ? usage.uses : 0) + 1;
-  if (uses > policy.maxDailyUses) {
-    return capped(`outside calls, faxes and texts in a day (${policy.maxDailyUses})`, 'Daily use');
+  const usage = oneMoreUse(company, before, at);
+  if (usage.uses > capInForce(company, 'maxDailyUses')) {
+    return capped(company, 'maxDailyUses', 'outside calls, faxes and texts in a day', 'Daily use');
   }
 
-  const openCallIds = usage?.openCallIds ?? [];
-  if (!callId || openCallIds.includes(callId)) return { date, uses, openCallIds };
-  if (openCallIds.length >= policy.maxSimultaneousCalls) {
-    return capped(`outside calls at once (${policy.maxSimultaneousCalls})`, 'Simultaneous calls');
+  const { openCallIds } = usage;
+  if (!callId || openCallIds.includes(callId)) return usage;
+  if (openCallIds.length >= capInForce(company, 'maxSimultaneousCalls')) {
+    return capped(company, 'maxSimultaneousCalls', 'outside calls at once', 'Simultaneous calls');
   }
-  return { date, uses, openCallIds: [...openCallIds, callId] };
+  return { ...usage, openCallIds: [...openCallIds, callId] };
+}
+
+interface OutsideUse {
+  payerId: string;
+  e164: string;
+  at: number;
+  callId?: string;
+}
+
+/** The USAGE documents to store for one more use, by id. Throws the policy's refusal. */
+export async function usageAfter(
+  company: Company,
+  { payerId, e164, at, callId }: OutsideUse,
+  usageOf: (id: string) => Promise<Usage | undefined>,
+): Promise<Map<string, Usage>> {
+  const ofPayer =
+    destinationRefusal(company, e164) ?? spend(company, await usageOf(payerId), at, callId);
+  if (ofPayer instanceof Refusal) throw ofPayer;
+
+  const changed = new Map([[payerId, ofPayer]]);
+  if (!COSTLY_TYPES.includes(parsePhoneNumberFromString(e164)?.getType())) return changed;
+
+  // Counted for the whole company, since an admin could add any number of people.
+  const ofCompany = oneMoreUse(company, await usageOf(company.id), at);
+  if (ofCompany.uses > ceilingOf(company, 'premiumRateCalls')) {
+    throw overCeiling(company, 'premiumRateCalls');
+  }
+  return changed.set(company.id, ofCompany);
 }

@@ -1,6 +1,6 @@
 // ─── Test: the destination policy and its caps ───────────────────────────────
 
-import { destinationRefusal, spend, type Usage } from '../destinationPolicy';
+import { destinationRefusal, spend, usageAfter, type Usage } from '../destinationPolicy';
 import { newCompany, type DestinationPolicy } from '../model/company';
 
 function companyWith(policy: Partial<DestinationPolicy> = {}, country = 'GB') {
@@ -47,4 +47,31 @@ test('the cap on calls at once stops a new call, but not a second leg or a fax',
   });
   expect(spend(company, busy, 0, 'one')).toMatchObject({ uses: 2, openCallIds: ['one'] });
   expect(spend(company, busy, 0)).toMatchObject({ uses: 2, openCallIds: ['one'] });
+});
+
+test('a policy saved before there were ceilings is held to them', () => {
+  const company = companyWith({ maxDailyUses: 100_000 });
+  const spent: Usage = { date: '1970-01-01', uses: 2000, openCallIds: [] };
+  expect(spend(company, spent, 0)).toMatchObject({
+    message: expect.stringContaining('Your phone service can raise it'),
+  });
+  const trusted = { ...company, ceilings: { maxDailyUses: 3000 } };
+  expect(spend(trusted, spent, 0)).toMatchObject({ uses: 2001 });
+});
+
+test('premium-rate calls run out for the whole company, and ordinary ones carry on', async () => {
+  const company = companyWith({ allowPremiumRate: true, allowPersonalNumbers: true });
+  const stored = new Map<string, Usage>();
+  async function call(payerId: string, e164: string) {
+    const changed = await usageAfter(company, { payerId, e164, at: 0 }, async (id) =>
+      stored.get(id),
+    );
+    for (const [id, usage] of changed) stored.set(id, usage);
+  }
+
+  for (let person = 0; person < 50; person++) await call(`person-${person}`, '+449098790000');
+  await expect(call('another', '+449098790000')).rejects.toThrow('The limit is 50 calls a day');
+  await expect(call('another', '+447010000000')).rejects.toThrow('The limit is 50 calls a day');
+  await call('another', '+442079460900');
+  expect(stored.get('another')).toMatchObject({ uses: 1 });
 });

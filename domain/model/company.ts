@@ -2,6 +2,7 @@
 
 import type { z } from 'zod';
 
+import type { CeilingName } from '../ceilings';
 import type { Collection } from '../collection';
 import type { destinationPolicySchema } from '../schemas/company';
 import { CURRENT_FORMAT, type Versioned } from '../storedFormat';
@@ -16,6 +17,8 @@ export interface Company extends Versioned {
   defaultMusicOnHoldId: string | null;
   /** The paid plan flag. Only the operator's command writes it. */
   conferencing: boolean;
+  /** Those that the operator's command has set. The rest are at their standard values. */
+  ceilings?: Partial<Record<CeilingName, number>>;
   destinationPolicy: DestinationPolicy;
   supportDesk: { phone: string | null; email: string | null };
 }
@@ -41,7 +44,7 @@ export function newCompany(
   };
 }
 
-/** The one SSO provider whose sign-ins count for a company. The rules build the same id. */
+/** A company's SSO provider in Firebase Authentication. The rules build the same id. */
 export function ssoProviderId(companyId: string): string {
   return `oidc.company-${companyId}`;
 }

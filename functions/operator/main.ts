@@ -3,6 +3,7 @@
 import { Command } from 'commander';
 import { ZodError } from 'zod';
 
+import { addCeilingCommands } from './ceilings';
 import { addCompanyCommands } from './companies';
 import { addNumberCommands } from './numbers';
 import { ssoCommand } from './sso';
@@ -17,6 +18,7 @@ const program = new Command('npm run operator --')
   .showSuggestionAfterError(false);
 
 addCompanyCommands(program);
+addCeilingCommands(program);
 addNumberCommands(program);
 program.addCommand(ssoCommand.copyInheritedSettings(program));
 

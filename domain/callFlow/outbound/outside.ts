@@ -1,6 +1,6 @@
 // ─── Call flow: the one way out to the carrier ───────────────────────────────
 
-import { destinationRefusal, spend, USAGE } from '../../destinationPolicy';
+import { USAGE, usageAfter, type Usage } from '../../destinationPolicy';
 import { Refusal } from '../../refusal';
 import { TRUNK } from '../../switchContract/events';
 import type { RingPlan } from '../activity';
@@ -21,14 +21,14 @@ export function outsider(party: Party): Occupant {
 
 /** Counts one outside leg against the payer's caps, or throws the policy's refusal. */
 export async function charge(flow: Flow, payerId: string, e164: string): Promise<void> {
-  const { call, setup } = flow;
-  const [company, stored] = await Promise.all([companyOf(flow), setup.find(USAGE, payerId)]);
-  const usage =
-    destinationRefusal(company, e164) ??
-    spend(company, flow.usage.get(payerId) ?? stored, flow.at, call.id);
-  if (usage instanceof Refusal) throw usage;
+  const { call, setup, at } = flow;
+  const usageOf = async (id: string): Promise<Usage | undefined> =>
+    flow.usage.get(id) ?? setup.find(USAGE, id);
+  // Reads are remembered, so starting this one now saves a round trip.
+  const [company] = await Promise.all([companyOf(flow), usageOf(payerId)]);
 
-  flow.usage.set(payerId, usage);
+  const changed = await usageAfter(company, { payerId, e164, at, callId: call.id }, usageOf);
+  for (const [id, usage] of changed) flow.usage.set(id, usage);
   if (!call.payerIds.includes(payerId)) call.payerIds.push(payerId);
 }
 

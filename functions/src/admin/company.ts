@@ -1,9 +1,12 @@
 // ─── Admin: the company's own settings ───────────────────────────────────────
 
+import { ceilingOf, overCeiling } from '#domain/ceilings';
+import { POLICY_CAPS } from '#domain/destinationPolicy';
 import { COMPANIES, type Company, type DestinationPolicy } from '#domain/model/company';
 import { refTo, requireRow } from '../core/database';
 import { makeChange, type Actor } from './changeLog';
 import { editText, type FieldNames } from './changeText';
+import { companyOf } from './lookups';
 
 type Details = Pick<Company, 'name' | 'timeZone'>;
 
@@ -30,7 +33,14 @@ export function saveCompanyDetails({ name, timeZone }: Details, admin: Actor): P
   );
 }
 
-export function saveDestinationPolicy(policy: DestinationPolicy, admin: Actor): Promise<void> {
+export async function saveDestinationPolicy(
+  policy: DestinationPolicy,
+  admin: Actor,
+): Promise<void> {
+  const company = await companyOf(admin);
+  const tooHigh = POLICY_CAPS.find((cap) => policy[cap] > ceilingOf(company, cap));
+  if (tooHigh) throw overCeiling(company, tooHigh, { field: tooHigh });
+
   const verdict = (allowed: boolean): string => (allowed ? 'allowed' : 'blocked');
   const names: FieldNames<DestinationPolicy> = {
     allowedCountries: `countries (${policy.allowedCountries.join(' ') || 'none'})`,

@@ -2,8 +2,6 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { millisecondsInHour } from 'date-fns/constants';
-
 import { ADDRESS_USED_ELSEWHERE } from '#domain/admin/importPlan';
 import type { InvitationInput } from '#domain/api/admin/people';
 import { unsentInvitationsOf } from '#domain/model/invitation';
@@ -12,7 +10,6 @@ import { newUser } from '#domain/people';
 import { usersWithEmail } from '#domain/queries/account';
 import { Refusal } from '#domain/refusal';
 import { findRows, refTo } from '../core/database';
-import { takeAttempt } from '../core/rateLimit';
 import { makeChange, type Actor, type Logged, type Scope } from './changeLog';
 import { sendInvitation, trySendingInvitation } from './invitationMail';
 import { companyOf, requireColleague } from './lookups';
@@ -64,10 +61,6 @@ export async function resendInvitation(userId: string, inviter: User): Promise<v
   const user = await requireColleague(inviter, userId);
   if (user.invitedAt === null) {
     throw new Refusal('failed-precondition', `${user.displayName} has already signed in.`);
-  }
-  const limit = { key: `invitation:${userId}`, attempts: 5, windowMs: millisecondsInHour };
-  if (!(await takeAttempt(limit))) {
-    throw new Refusal('resource-exhausted', 'That’s been sent five times. Try again in an hour.');
   }
 
   await sendInvitation({ user, inviter, company: await companyOf(inviter) });

@@ -13,8 +13,9 @@ import {
 } from '#domain/model/phoneNumber';
 import type { User } from '#domain/model/user';
 import { displayNumber } from '#domain/phoneDisplay';
-import { numbersInStock } from '#domain/queries/admin';
+import { companyNumbers, numbersInStock } from '#domain/queries/admin';
 import { Refusal } from '#domain/refusal';
+import { requireRoom } from '../core/allowances';
 import { findRow, findRows, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
 import { editText } from './changeText';
@@ -51,6 +52,8 @@ export async function saveNumber(input: NumberInput, admin: User): Promise<void>
   await makeChange(admin, 'number', async (scope) => {
     const { transaction } = scope;
     const before = await ownOrFreeNumber(scope, company, e164);
+    const isNew = before.companyId === null;
+    if (isNew) await requireRoom(company, 'numbers', companyNumbers(companyId), transaction);
     if (route === 'conference' && before.route !== route && !company.conferencing) {
       const message = 'Your plan doesn’t include conferences. Ask your phone service.';
       throw new Refusal('failed-precondition', message, { field: 'route' });
@@ -65,7 +68,6 @@ export async function saveNumber(input: NumberInput, admin: User): Promise<void>
     if (receptionist && receptionist.numberId === null) {
       transaction.update(refTo(receptionistsOf(companyId), receptionist.id), { numberId: e164 });
     }
-    const isNew = before.companyId === null;
     if (isNew) transaction.delete(refTo(NUMBER_REQUESTS, numberRequestId(companyId, before.type)));
     const after = { ...before, companyId, label, route, assignedTo };
     transaction.set(refTo(PHONE_NUMBERS, e164), after);

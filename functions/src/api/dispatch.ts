@@ -9,6 +9,7 @@ import { Refusal } from '#domain/refusal';
 import { identifyCaller } from '../core/caller';
 import { logFailure } from '../core/log';
 import { handlers } from './handlers';
+import { metered } from './metering';
 
 type AnyHandler = (input: unknown, caller: User | undefined) => Promise<unknown>;
 
@@ -39,7 +40,7 @@ async function run(name: string, input: unknown, request: CallableRequest): Prom
       field: issue?.path.join('.'),
     });
   }
-  return handler(parsed.data, caller);
+  return metered(name, parsed.data, caller, () => handler(parsed.data, caller));
 }
 
 export async function dispatch(

@@ -1,6 +1,6 @@
 // ─── Calls: applying the destination policy outside a call ───────────────────
 
-import { destinationRefusal, spend, USAGE } from '#domain/destinationPolicy';
+import { destinationRefusal, USAGE, usageAfter } from '#domain/destinationPolicy';
 import { COMPANIES, type Company } from '#domain/model/company';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
@@ -22,8 +22,8 @@ export async function authoriseDestination(
   checkDestination(company, e164, field);
 
   await database.runTransaction(async (transaction) => {
-    const usage = spend(company, await findRow(USAGE, user.id, transaction), Date.now());
-    if (usage instanceof Refusal) throw usage;
-    transaction.set(refTo(USAGE, user.id), usage);
+    const use = { payerId: user.id, e164, at: Date.now() };
+    const changed = await usageAfter(company, use, (id) => findRow(USAGE, id, transaction));
+    for (const [id, usage] of changed) transaction.set(refTo(USAGE, id), usage);
   });
 }

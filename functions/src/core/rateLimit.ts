@@ -2,7 +2,9 @@
 
 import { createHash } from 'node:crypto';
 
-import { RATE_WINDOWS } from '#domain/model/rateWindow';
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import { RATE_WINDOWS, type RateWindow } from '#domain/model/rateWindow';
 import { database, findRow, refTo } from './database';
 
 export interface RateLimit {
@@ -14,6 +16,10 @@ export interface RateLimit {
 
 function windowId(key: string): string {
   return createHash('sha256').update(key).digest('hex');
+}
+
+export function rateWindowFor(key: string): DocumentReference<RateWindow> {
+  return refTo(RATE_WINDOWS, windowId(key));
 }
 
 /** Uses up one attempt. False when none is left. */
@@ -38,5 +44,5 @@ export async function hasAttemptLeft({ key, attempts }: RateLimit): Promise<bool
 }
 
 export async function forgetAttempts(key: string): Promise<void> {
-  await refTo(RATE_WINDOWS, windowId(key)).delete();
+  await rateWindowFor(key).delete();
 }

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { capInForce } from '#domain/destinationPolicy';
 import { serviceCallId } from '#domain/callFlow/services';
 import { faxPagesKey } from '#domain/fax/keys';
 import { isUnderWay } from '#domain/fax/outcome';
@@ -55,7 +56,7 @@ async function areServicesUp({ fax }: FaxCall): Promise<boolean> {
 async function claim(call: FaxCall): Promise<boolean> {
   const { companyId, extensionId } = call.fax;
   const company = await requireRow('company', COMPANIES, companyId);
-  const most = company.destinationPolicy.maxSimultaneousCalls;
+  const most = capInForce(company, 'maxSimultaneousCalls');
 
   return database.runTransaction(async (transaction) => {
     if ((await findRow(FAX_CALLS, call.id, transaction))?.state !== 'waiting') return false;

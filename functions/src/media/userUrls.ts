@@ -7,8 +7,8 @@ import { MAX_UPLOAD_BYTES, MEGABYTE } from '#domain/mediaKeys';
 import type { Attachment } from '#domain/model/attachment';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
-import { requireReadable, requireWritable } from './access';
-import { recordAttachment } from './attachments';
+import { partsOf, requireReadable, requireWritable } from './access';
+import { attachmentFor, recordAttachment } from './attachments';
 import { notePendingUpload } from './pendingUploads';
 import { signedUrl } from './signing';
 
@@ -22,10 +22,21 @@ const HARMLESS_TYPE = /^((image|audio|video)\/[a-z0-9.-]+|application\/pdf)$/;
 /** Not octet-stream, which some stores take as leave to guess the type from the bytes. */
 const OPAQUE_TYPE = 'application/x-binary';
 
-export async function signUpload(
-  file: Pick<Attachment, 'key' | 'mime' | 'sizeBytes'>,
-  user: User,
-): Promise<UploadTicket> {
+type Upload = Pick<Attachment, 'key' | 'mime' | 'sizeBytes'>;
+
+/** At least one, so that the number of files is bounded too. */
+function megabytesOf({ sizeBytes }: Upload): number {
+  return Math.max(1, Math.ceil(sizeBytes / MEGABYTE));
+}
+
+/** Nothing for a second try at the same file, or for one that its size alone will have refused. */
+export async function megabytesAddedBy(file: Upload): Promise<number> {
+  if (file.sizeBytes > MAX_UPLOAD_BYTES[partsOf(file.key).scope.kind]) return 0;
+  const earlier = (await attachmentFor(file.key).get()).data();
+  return Math.max(0, megabytesOf(file) - (earlier ? megabytesOf(earlier) : 0));
+}
+
+export async function signUpload(file: Upload, user: User): Promise<UploadTicket> {
   const { scope } = await requireWritable(user, file.key);
   const limit = MAX_UPLOAD_BYTES[scope.kind];
   if (file.sizeBytes > limit) {

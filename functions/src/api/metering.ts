@@ -1,0 +1,81 @@
+// ─── API: what each costly operation takes from the day's allowances ─────────
+
+import type { z } from 'zod';
+
+import type { OperationName, operations, ResultOf } from '#domain/api/catalogue';
+import { COMPANIES } from '#domain/model/company';
+import type { User } from '#domain/model/user';
+import { requireColleague } from '../admin/lookups';
+import { withinAllowances, type Cost } from '../core/allowances';
+import { requireRow } from '../core/database';
+import { megabytesAddedBy } from '../media/userUrls';
+
+interface Meter<Input, Result> {
+  costs(input: Input, caller: User): Cost[] | Promise<Cost[]>;
+  /** For an operation that reports a failure in its result, and does not throw it. */
+  hasFailed?(result: Result, input: Input): boolean;
+}
+
+type Meters = {
+  [Name in OperationName]?: Meter<z.output<(typeof operations)[Name]['input']>, ResultOf<Name>>;
+};
+
+function invitationsTo(people: { email: string }[]): Cost[] {
+  return [
+    { ceiling: 'invitations', amount: people.length },
+    ...people.map(({ email }): Cost => ({ ceiling: 'invitationsToOneAddress', per: email })),
+  ];
+}
+
+const METERS: Meters = {
+  requestNumber: { costs: () => [{ ceiling: 'numberRequests' }] },
+  sendSupportRequest: { costs: (_input, { id }) => [{ ceiling: 'supportRequests', per: id }] },
+  convertAudio: {
+    costs: (_input, { id }) => [{ ceiling: 'audioConversions', per: id, countsBadInput: true }],
+  },
+  invitePerson: { costs: (person) => invitationsTo([person]), hasFailed: ({ mailed }) => !mailed },
+  resendInvitation: {
+    costs: async ({ userId }, admin) => invitationsTo([await requireColleague(admin, userId)]),
+  },
+  importPeople: {
+    costs: ({ rows }) => invitationsTo(rows),
+    hasFailed: ({ unsent }, { rows }) => unsent === rows.length,
+  },
+  saveMeeting: {
+    costs: ({ meetingId, inviteeIds }, { id }) => [
+      { ceiling: 'meetingEdits', per: meetingId },
+      // The host is sent one too.
+      { ceiling: 'meetingInvitations', per: id, amount: inviteeIds.length + 1 },
+    ],
+  },
+  signUpload: {
+    async costs(file, caller) {
+      const amount = await megabytesAddedBy(file);
+      return [
+        { ceiling: 'uploadMegabytes', per: caller.id, amount },
+        { ceiling: 'companyUploadMegabytes', amount },
+      ];
+    },
+  },
+};
+
+export async function metered(
+  name: string,
+  input: unknown,
+  caller: User | undefined,
+  work: () => Promise<unknown>,
+): Promise<unknown> {
+  const meter: Meter<unknown, unknown> | undefined = METERS[name as OperationName];
+  if (!meter || !caller) return work();
+
+  const [company, costs] = await Promise.all([
+    requireRow('company', COMPANIES, caller.companyId),
+    meter.costs(input, caller),
+  ]);
+  return withinAllowances(
+    company,
+    costs,
+    work,
+    (result) => meter.hasFailed?.(result, input) ?? false,
+  );
+}
