@@ -12,7 +12,8 @@ service cloud.firestore {
 
     function signedInFor(companyId) {
       return request.auth != null
-        && request.auth.token.firebase.sign_in_provider in ['password', 'oidc.company-' + companyId];
+        && request.auth.token.firebase.sign_in_provider in
+          ['password', 'oidc.company-' + companyId, 'oidc.ios-' + companyId, 'oidc.android-' + companyId];
     }
 
     function isMember(companyId) {
@@ -43,6 +44,13 @@ service cloud.firestore {
       return value is string && value.size() >= shortest && value.size() <= longest;
     }
 
+    // A name or a title has no control character or line break. One that is left as stored may stay.
+    function isLine(field, longest) {
+      let value = request.resource.data[field];
+      return (resource != null && resource.data[field] == value)
+        || (isText(value, 1, longest) && value.matches('[^\\p{Cc}\\p{Zl}\\p{Zp}]*'));
+    }
+
     function isE164(value) {
       return value is string && value.matches('[+][1-9][0-9]{5,14}');
     }
@@ -51,6 +59,29 @@ service cloud.firestore {
 
     match /companies/{companyId}/changes/{id} {
       allow read: if isAdmin(companyId);
+    }
+
+    // ─── Rules: the list that bounds an extension's answering rules ──────────────
+
+    // Rules cannot count documents, so a new answering rule must be named in a list of at most 20.
+    function isListedRule(companyId, rule) {
+      return rule.id in
+        getAfter(/databases/$(database)/documents/companies/$(companyId)/answeringRuleLists/$(rule.extensionId)).data.ruleIds;
+    }
+
+    match /companies/{companyId}/answeringRuleLists/{extensionId} {
+      // One at a time, since each takes a read.
+      function dropsOnlyADeletedRule() {
+        let dropped = resource.data.ruleIds.removeAll(request.resource.data.ruleIds);
+        return dropped.size() == 0 || (dropped.size() == 1
+          && !existsAfter(/databases/$(database)/documents/companies/$(companyId)/answeringRules/$(dropped[0])));
+      }
+
+      allow get: if holdsExtension(companyId, extensionId);
+      allow create, update: if holdsExtension(companyId, extensionId)
+        && hasExactly(request.resource.data, ['ruleIds'])
+        && listFits(request.resource.data.ruleIds, 20, 2560)
+        && (resource == null || dropsOnlyADeletedRule());
     }
 
     // ─── Rules: AnsweringRule, which the extension's holder writes ───────────────
@@ -70,7 +101,7 @@ service cloud.firestore {
     function isAnsweringRule(rule) {
       return hasExactly(rule, ['id', 'extensionId', 'name', 'schedule', 'action', 'targetE164',
           'targetId', 'ringSeconds', 'priority'])
-        && isText(rule.name, 1, 80)
+        && isLine('name', 80)
         && isSchedule(rule.schedule)
         && rule.action in ['ring_app', 'ring_desk', 'ring_all', 'forward', 'voicemail', 'queue']
         && (rule.targetE164 == null || isE164(rule.targetE164))
@@ -91,7 +122,8 @@ service cloud.firestore {
       allow create, update: if ownsStoredRule()
         && holdsExtension(companyId, request.resource.data.extensionId)
         && request.resource.data.id == ruleId
-        && isAnsweringRule(request.resource.data);
+        && isAnsweringRule(request.resource.data)
+        && (resource != null || isListedRule(companyId, request.resource.data));
     }
 
     // ─── Rules: CallLog and ActiveCall, which only the server writes ─────────────
@@ -112,16 +144,25 @@ service cloud.firestore {
     }
 
     function hasFewFiles(data) {
-      return data.attachmentKeys is list
-        && data.files is list
+      return listFits(data.attachmentKeys, 10, 5120)
         && data.files.size() == data.attachmentKeys.size()
-        && data.files.size() <= 10;
+        && tenMapsFit(padded(data.files), 15000);
+    }
+
+    function areFewMentions(mentions) {
+      let count = mentions.size();
+      let all = padded(mentions);
+      return count <= 50
+        && tenMapsFit(all, 4000)
+        && (count <= 10 || tenMapsFit(all[10:20], 4000))
+        && (count <= 20 || tenMapsFit(all[20:30], 4000))
+        && (count <= 30 || tenMapsFit(all[30:40], 4000))
+        && (count <= 40 || tenMapsFit(all[40:50], 4000));
     }
 
     function isMessageContent(message) {
       return isText(message.text, message.files.size() > 0 ? 0 : 1, 4000)
-        && message.mentions is list
-        && message.mentions.size() <= 50
+        && areFewMentions(message.mentions)
         && hasFewFiles(message);
     }
 
@@ -135,7 +176,7 @@ service cloud.firestore {
     }
 
     function isTaskContent(task) {
-      return isText(task.title, 1, 200)
+      return isLine('title', 200)
         && (task.due == null || task.due.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
         && hasFewFiles(task);
     }
@@ -272,11 +313,10 @@ service cloud.firestore {
         return data.keys().hasOnly(['id', 'ownerId', 'kind', 'name', 'mediaKey', 'durationSec', 'waveform'])
           && data.get('id', id) == id
           && data.kind == 'voicemail'
-          && isText(data.name, 1, 80)
+          && isLine('name', 80)
           && isClipOfOwnExtension(data.mediaKey)
           && data.durationSec is int
-          && data.waveform is list
-          && data.waveform.size() <= 64;
+          && listFits(data.waveform, 64, 2000);
       }
 
       function ownBoxId() {
@@ -292,7 +332,7 @@ service cloud.firestore {
       allow create: if isOwn(request.resource.data) && isPersonalGreeting(request.resource.data);
       allow update: if isOwn(resource.data)
         && changesOnly(['name'])
-        && isText(request.resource.data.name, 1, 80);
+        && isLine('name', 80);
       allow delete: if isOwn(resource.data) && !isHeardByCallers();
     }
 
@@ -320,8 +360,7 @@ service cloud.firestore {
         && isText(signal.toVisitId, 1, 128)
         && isText(signal.attemptId, 1, 128)
         && isText(signal.sdp, 1, 40000)
-        && signal.candidates is list
-        && signal.candidates.size() <= 100;
+        && listFits(signal.candidates, 100, 50000);
     }
 
     match /companies/{companyId}/meetings/{meetingId} {
@@ -372,6 +411,34 @@ service cloud.firestore {
         && isRegistration(request.resource.data, userId, deviceId);
     }
 
+    // ─── Rules: how much a list may hold ─────────────────────────────────────────
+
+    // Joining fails on an item that is a map, so nothing can hide inside one.
+    function listFits(items, mostItems, mostCharacters) {
+      return items.size() <= mostItems && items.join('').size() <= mostCharacters;
+    }
+
+    // Rules have no loops, so maps are measured ten at a time. They also stop after 1,000 expressions,
+    // of which a message with every mention and file that it may have takes most.
+    function tenMapsFit(maps, mostCharacters) {
+      return maps[0].keys().concat(maps[0].values())
+        .concat(maps[1].keys()).concat(maps[1].values())
+        .concat(maps[2].keys()).concat(maps[2].values())
+        .concat(maps[3].keys()).concat(maps[3].values())
+        .concat(maps[4].keys()).concat(maps[4].values())
+        .concat(maps[5].keys()).concat(maps[5].values())
+        .concat(maps[6].keys()).concat(maps[6].values())
+        .concat(maps[7].keys()).concat(maps[7].values())
+        .concat(maps[8].keys()).concat(maps[8].values())
+        .concat(maps[9].keys()).concat(maps[9].values())
+        .join('').size() <= mostCharacters;
+    }
+
+    // Fills up a list's last ten.
+    function padded(maps) {
+      return maps.concat([{}, {}, {}, {}, {}, {}, {}, {}, {}, {}]);
+    }
+
     // ─── Rules: User ─────────────────────────────────────────────────────────────
 
     function isPreferences(preferences) {
@@ -380,8 +447,8 @@ service cloud.firestore {
         && (preferences.callerId == null || isE164(preferences.callerId))
         && preferences.callMode in ['voip', 'carrier']
         && preferences.confirmCallBack is bool
-        && preferences.blockedNumbers is list
-        && preferences.blockedNumbers.size() <= 500
+        && listFits(preferences.blockedNumbers, 500, 10000)
+        && preferences.mutedNotifications.size() <= 20
         && preferences.mutedNotifications.hasOnly(['missedCall', 'voicemail', 'fax', 'chat', 'mention', 'meeting']);
     }
 
@@ -391,7 +458,7 @@ service cloud.firestore {
       allow read: if isSelf(userId) || isAdmin(resource.data.companyId);
       allow update: if isSelf(userId)
         && changesOnly(['displayName', 'preferences'])
-        && isText(request.resource.data.displayName, 1, 80)
+        && isLine('displayName', 80)
         && isPreferences(request.resource.data.preferences);
     }
 

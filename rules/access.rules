@@ -7,7 +7,8 @@ function me() {
 
 function signedInFor(companyId) {
   return request.auth != null
-    && request.auth.token.firebase.sign_in_provider in ['password', 'oidc.company-' + companyId];
+    && request.auth.token.firebase.sign_in_provider in
+      ['password', 'oidc.company-' + companyId, 'oidc.ios-' + companyId, 'oidc.android-' + companyId];
 }
 
 function isMember(companyId) {
@@ -36,6 +37,13 @@ function hasExactly(map, fields) {
 
 function isText(value, shortest, longest) {
   return value is string && value.size() >= shortest && value.size() <= longest;
+}
+
+// A name or a title has no control character or line break. One that is left as stored may stay.
+function isLine(field, longest) {
+  let value = request.resource.data[field];
+  return (resource != null && resource.data[field] == value)
+    || (isText(value, 1, longest) && value.matches('[^\\p{Cc}\\p{Zl}\\p{Zp}]*'));
 }
 
 function isE164(value) {

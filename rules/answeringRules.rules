@@ -15,7 +15,7 @@ function isSchedule(schedule) {
 function isAnsweringRule(rule) {
   return hasExactly(rule, ['id', 'extensionId', 'name', 'schedule', 'action', 'targetE164',
       'targetId', 'ringSeconds', 'priority'])
-    && isText(rule.name, 1, 80)
+    && isLine('name', 80)
     && isSchedule(rule.schedule)
     && rule.action in ['ring_app', 'ring_desk', 'ring_all', 'forward', 'voicemail', 'queue']
     && (rule.targetE164 == null || isE164(rule.targetE164))
@@ -36,5 +36,6 @@ match /companies/{companyId}/answeringRules/{ruleId} {
   allow create, update: if ownsStoredRule()
     && holdsExtension(companyId, request.resource.data.extensionId)
     && request.resource.data.id == ruleId
-    && isAnsweringRule(request.resource.data);
+    && isAnsweringRule(request.resource.data)
+    && (resource != null || isListedRule(companyId, request.resource.data));
 }

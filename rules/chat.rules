@@ -6,16 +6,25 @@ function isOwnOrGone(field) {
 }
 
 function hasFewFiles(data) {
-  return data.attachmentKeys is list
-    && data.files is list
+  return listFits(data.attachmentKeys, 10, 5120)
     && data.files.size() == data.attachmentKeys.size()
-    && data.files.size() <= 10;
+    && tenMapsFit(padded(data.files), 15000);
+}
+
+function areFewMentions(mentions) {
+  let count = mentions.size();
+  let all = padded(mentions);
+  return count <= 50
+    && tenMapsFit(all, 4000)
+    && (count <= 10 || tenMapsFit(all[10:20], 4000))
+    && (count <= 20 || tenMapsFit(all[20:30], 4000))
+    && (count <= 30 || tenMapsFit(all[30:40], 4000))
+    && (count <= 40 || tenMapsFit(all[40:50], 4000));
 }
 
 function isMessageContent(message) {
   return isText(message.text, message.files.size() > 0 ? 0 : 1, 4000)
-    && message.mentions is list
-    && message.mentions.size() <= 50
+    && areFewMentions(message.mentions)
     && hasFewFiles(message);
 }
 
@@ -29,7 +38,7 @@ function isNewMessage(message) {
 }
 
 function isTaskContent(task) {
-  return isText(task.title, 1, 200)
+  return isLine('title', 200)
     && (task.due == null || task.due.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
     && hasFewFiles(task);
 }

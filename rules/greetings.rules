@@ -16,11 +16,10 @@ match /companies/{companyId}/greetings/{id} {
     return data.keys().hasOnly(['id', 'ownerId', 'kind', 'name', 'mediaKey', 'durationSec', 'waveform'])
       && data.get('id', id) == id
       && data.kind == 'voicemail'
-      && isText(data.name, 1, 80)
+      && isLine('name', 80)
       && isClipOfOwnExtension(data.mediaKey)
       && data.durationSec is int
-      && data.waveform is list
-      && data.waveform.size() <= 64;
+      && listFits(data.waveform, 64, 2000);
   }
 
   function ownBoxId() {
@@ -36,6 +35,6 @@ match /companies/{companyId}/greetings/{id} {
   allow create: if isOwn(request.resource.data) && isPersonalGreeting(request.resource.data);
   allow update: if isOwn(resource.data)
     && changesOnly(['name'])
-    && isText(request.resource.data.name, 1, 80);
+    && isLine('name', 80);
   allow delete: if isOwn(resource.data) && !isHeardByCallers();
 }

@@ -22,8 +22,7 @@ function isSignal(signal) {
     && isText(signal.toVisitId, 1, 128)
     && isText(signal.attemptId, 1, 128)
     && isText(signal.sdp, 1, 40000)
-    && signal.candidates is list
-    && signal.candidates.size() <= 100;
+    && listFits(signal.candidates, 100, 50000);
 }
 
 match /companies/{companyId}/meetings/{meetingId} {

@@ -6,8 +6,8 @@ function isPreferences(preferences) {
     && (preferences.callerId == null || isE164(preferences.callerId))
     && preferences.callMode in ['voip', 'carrier']
     && preferences.confirmCallBack is bool
-    && preferences.blockedNumbers is list
-    && preferences.blockedNumbers.size() <= 500
+    && listFits(preferences.blockedNumbers, 500, 10000)
+    && preferences.mutedNotifications.size() <= 20
     && preferences.mutedNotifications.hasOnly(['missedCall', 'voicemail', 'fax', 'chat', 'mention', 'meeting']);
 }
 
@@ -17,6 +17,6 @@ match /users/{userId} {
   allow read: if isSelf(userId) || isAdmin(resource.data.companyId);
   allow update: if isSelf(userId)
     && changesOnly(['displayName', 'preferences'])
-    && isText(request.resource.data.displayName, 1, 80)
+    && isLine('displayName', 80)
     && isPreferences(request.resource.data.preferences);
 }

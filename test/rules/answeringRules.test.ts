@@ -7,8 +7,10 @@ import { database } from '../support/server';
 const { cast, whoCanGet, whoCanSet, whoCanDelete } = castForFile();
 
 let path: string;
-beforeAll(() => {
+beforeAll(async () => {
   path = `companies/${cast.company.id}/answeringRules/one`;
+  const list = `companies/${cast.company.id}/answeringRuleLists/${cast.owner.extensionId}`;
+  await database.doc(list).set({ ruleIds: ['one'] });
 });
 
 const ownRule = (changes = {}) => ruleFor(cast.owner.extensionId, { id: 'one', ...changes });
@@ -33,6 +35,7 @@ test('nobody moves a rule from one extension to another', async () => {
 });
 
 test.each([
+  { name: 'Two\nlines' },
   { ringSeconds: 4 },
   { ringSeconds: 61 },
   { action: 'dance' },

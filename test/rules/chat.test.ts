@@ -41,6 +41,22 @@ const VALID = {
   }),
 };
 
+const BULK = 'x'.repeat(50_000);
+const MENTION = { type: 'user', id: randomUUID(), handle: 'a'.repeat(80) };
+const FILE = {
+  key: 'k'.repeat(200),
+  name: 'n'.repeat(255),
+  mime: 'image/png',
+  sizeBytes: 1,
+  width: 1.5,
+  height: null,
+};
+const FULLEST = {
+  mentions: Array(50).fill(MENTION),
+  files: Array(10).fill(FILE),
+  attachmentKeys: Array(10).fill(FILE.key),
+};
+
 function create(
   client: Firestore,
   kind: keyof typeof VALID,
@@ -101,6 +117,7 @@ describe('messages and tasks', () => {
     ['messages', 'plain text', {}],
     ['messages', '4,000 characters', { text: 'é'.repeat(3000) + '😀'.repeat(500) }],
     ['messages', 'a file alone', { text: '', attachmentKeys: ['key'], files: [{}] }],
+    ['messages', '50 mentions and 10 files', FULLEST],
     ['tasks', 'an assignee and a date', {}],
     ['tasks', 'a title alone', { assigneeId: null, due: null }],
   ] as const)('only the author creates %s with %s', async (kind, _what, changes) => {
@@ -114,6 +131,12 @@ describe('messages and tasks', () => {
     ['messages', 'another conversation’s id', { conversationId: 'other' }],
     ['messages', 'an unknown field', { pinned: true }],
     ['messages', '11 files', { attachmentKeys: Array(11).fill('key'), files: Array(11).fill({}) }],
+    ['messages', '51 mentions', { mentions: Array(51).fill(MENTION) }],
+    ['messages', 'a bulky 50th mention', { mentions: FULLEST.mentions.with(49, { handle: BULK }) }],
+    ['messages', 'bulk nested in a mention', { mentions: [{ handle: { BULK } }] }],
+    ['messages', 'a bulky file name', { attachmentKeys: ['key'], files: [{ name: BULK }] }],
+    ['tasks', 'a bulky key', { attachmentKeys: [BULK], files: [{}] }],
+    ['tasks', 'a line break in the title', { title: 'Two\nlines' }],
     ['tasks', 'no title', { title: '' }],
     ['tasks', '201 characters', { title: 'a'.repeat(201) }],
     ['tasks', 'a date that is none', { due: 'soon' }],
@@ -132,6 +155,13 @@ describe('messages and tasks', () => {
     const id = randomUUID();
     await create(cast.clients.owner, 'messages', {}, id);
     expect(await isAllowed(create(cast.clients.owner, 'messages', {}, id))).toBe(false);
+  });
+
+  test('the fullest message can still be edited', async () => {
+    const id = randomUUID();
+    await create(cast.clients.owner, 'messages', FULLEST, id);
+    const edit = { text: 'Edited', editedAt: serverTimestamp() };
+    expect(await whoCanUpdate(inTeam(`messages/${id}`), edit)).toEqual(['owner']);
   });
 
   test('only the author edits, and an edit always shows', async () => {

@@ -63,6 +63,11 @@ test('it names only converted audio of the owner’s own extension', async () =>
   expect(await whoCanCreate({ kind: 'receptionist' })).toEqual([]);
 });
 
+test('its name is one line, and its waveform is small', async () => {
+  expect(await whoCanCreate({ name: 'Two\nlines' })).toEqual([]);
+  expect(await whoCanCreate({ waveform: ['1'.repeat(50_000)] })).toEqual([]);
+});
+
 test('the company’s greetings are read by admins and written by no client', async () => {
   const ownerId = cast.company.id;
   expect(await whoCanCreate({ ownerId })).toEqual([]);

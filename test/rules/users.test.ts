@@ -20,7 +20,7 @@ test('only an admin lists the company', async () => {
   expect(await whoCanList('users', ofCompany)).toEqual(['admin']);
 });
 
-test.each([{ displayName: 'New Name' }, { 'preferences.callMode': 'carrier' }])(
+test.each([{ displayName: 'Zoë 😀 O’Neill' }, { 'preferences.callMode': 'carrier' }])(
   'only the owner writes %j',
   async (fields) => expect(await whoCanUpdate(ownerPath(), fields)).toEqual(['owner']),
 );
@@ -32,11 +32,31 @@ test.each([
   { mobileNumber: '+447700900001' },
   { email: 'other@alder.example' },
   { displayName: '' },
+  { displayName: 'Robin\0' },
+  { displayName: 'Robin\nHale' },
+  { displayName: 'Robin\u2028Hale' },
   { 'preferences.callMode': 'pigeon' },
   { 'preferences.isAdmin': true },
 ])('nobody writes %j', async (fields) =>
   expect(await whoCanUpdate(ownerPath(), fields)).toEqual([]),
 );
+
+test('the lists hold 500 blocked numbers, and nothing bulky', async () => {
+  const whoCanStore = (list: string, items: unknown[]) =>
+    whoCanUpdate(ownerPath(), { [`preferences.${list}`]: items });
+  const bulk = '1'.repeat(50_000);
+  expect(await whoCanStore('blockedNumbers', Array(500).fill('+123456789012345'))).toEqual([
+    'owner',
+  ]);
+  expect(await whoCanStore('blockedNumbers', [bulk])).toEqual([]);
+  expect(await whoCanStore('blockedNumbers', [{ bulk }])).toEqual([]);
+  expect(await whoCanStore('mutedNotifications', Array(1000).fill('fax'))).toEqual([]);
+});
+
+test('a name that was stored with a line break does not lock its owner’s preferences', async () => {
+  await database.doc(ownerPath()).update({ displayName: 'Robin\nHale' });
+  expect(await whoCanUpdate(ownerPath(), { 'preferences.callMode': 'voip' })).toEqual(['owner']);
+});
 
 test('nobody deletes a user, and a stranger cannot create their own', async () => {
   expect(await whoCanDelete(ownerPath())).toEqual([]);
@@ -50,6 +70,10 @@ test("only the company's own SSO provider counts", async () => {
     isAllowed(getDoc(doc(cast.clientOf(cast.owner.id, provider), 'companies', cast.company.id)));
   expect(await readAs(ssoProviderId(cast.company.id))).toBe(true);
   expect(await readAs(ssoProviderId(cast.outsider.companyId))).toBe(false);
+  for (const platform of ['ios', 'android']) {
+    expect(await readAs(`oidc.${platform}-${cast.company.id}`)).toBe(true);
+    expect(await readAs(`oidc.${platform}-${cast.outsider.companyId}`)).toBe(false);
+  }
   expect(await readAs('google.com')).toBe(false);
 });
 

@@ -1,7 +1,11 @@
 // ─── My phone: an admin changes a colleague's answering rules ────────────────
 
 import type { RuleChange } from '#domain/api/myPhone';
-import { answeringRulesOf, MAX_RULES_PER_EXTENSION } from '#domain/model/answeringRule';
+import {
+  answeringRulesOf,
+  MAX_RULES_PER_EXTENSION,
+  TOO_MANY_RULES,
+} from '#domain/model/answeringRule';
 import { extensionsOf } from '#domain/model/extension';
 import type { User } from '#domain/model/user';
 import { rulesOfExtension } from '#domain/queries/calls';
@@ -25,10 +29,7 @@ export async function changeAnsweringRules(change: RuleChange, admin: User): Pro
       transaction,
     );
     if (applyRuleChange(before, change).length > MAX_RULES_PER_EXTENSION) {
-      throw new Refusal(
-        'resource-exhausted',
-        `An extension has at most ${MAX_RULES_PER_EXTENSION} rules.`,
-      );
+      throw new Refusal('resource-exhausted', TOO_MANY_RULES);
     }
 
     const rules = answeringRulesOf(companyId);
