@@ -31,3 +31,8 @@ export class Refusal extends Error {
 
 /** Plain ASCII, because the app finds it again inside Firebase's own error text. */
 export const NOT_INVITED = 'This account is not part of the company. Ask your admin to invite you.';
+
+export const ADDRESS_NOT_VERIFIED =
+  'Your company’s provider hasn’t verified this address. Use your password instead.';
+
+export const PROVIDER_IS_DOWN = 'Your company’s sign-in service isn’t answering.';

@@ -2,19 +2,18 @@
 
 import { z } from 'zod';
 
+import { SSO_PLATFORMS, type SsoProvider } from '../model/ssoConnection';
 import { emailField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
-export interface SsoProvider {
-  providerId: string;
-  issuer: string;
-  clientId: string;
-}
+/** The address only picks the provider. Who signs in is for the provider to say. */
+const signingIn = z.object({ email: emailField, platform: z.enum(SSO_PLATFORMS).default('web') });
 
 export const ssoOperations = {
-  findSsoProvider: {
+  findSsoProvider: { access: 'public', input: signingIn, output: returns<SsoProvider>() },
+  /** Lets Firebase recognise the token's holder as the colleague whom the provider vouches for. */
+  linkSsoAccount: {
     access: 'public',
-    input: z.object({ email: emailField }),
-    output: returns<SsoProvider>(),
+    input: signingIn.extend({ idToken: z.string().max(20_000) }),
   },
 } satisfies Operations;

@@ -1,8 +1,14 @@
 // ─── Queries: accounts ───────────────────────────────────────────────────────
 
 import type { Query } from '../collection';
+import { SSO_CONNECTIONS, type SsoConnection } from '../model/ssoConnection';
 import { USERS, type User } from '../model/user';
 
 export function usersWithEmail(email: string): Query<User> {
   return { from: USERS, where: [['email', '==', email]] };
+}
+
+/** One for each of the company's domains, all to the same provider. */
+export function ssoConnectionsOf(companyId: string): Query<SsoConnection> {
+  return { from: SSO_CONNECTIONS, where: [['companyId', '==', companyId]] };
 }

@@ -2,8 +2,11 @@
 
 import { z } from 'zod';
 
+import { SSO_KINDS } from '../model/ssoConnection';
 import { secureAddress } from '../settings';
 import { idField } from './fields';
+
+const clientIdField = z.string().trim().min(1, 'Give the client id.');
 
 export const ssoConnectionSchema = z.object({
   /** The e-mail domain. */
@@ -15,5 +18,10 @@ export const ssoConnectionSchema = z.object({
     .regex(z.regexes.domain, 'Give a domain, like company.com.'),
   companyId: idField,
   issuer: secureAddress('http'),
-  clientId: z.string().trim().min(1, 'Give the client id.'),
+  /** Left out, it is told from the issuer. */
+  kind: z.enum(SSO_KINDS).optional(),
+  /** For the web, and for any platform that has no client of its own. */
+  clientId: clientIdField,
+  iosClientId: clientIdField.optional(),
+  androidClientId: clientIdField.optional(),
 });

@@ -1,22 +1,45 @@
 // ─── Operator: connecting a company's OpenID provider ────────────────────────
 
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 
-import { ssoProviderId } from '#domain/model/company';
-import { SSO_CONNECTIONS } from '#domain/model/ssoConnection';
+import {
+  SSO_CONNECTIONS,
+  SSO_KINDS,
+  SSO_PLATFORMS,
+  ssoKindOf,
+  ssoProviderOn,
+  type SsoConnection,
+} from '#domain/model/ssoConnection';
 import { Refusal } from '#domain/refusal';
 import { ssoConnectionSchema } from '#domain/schemas/ssoConnection';
 import { findRow, refTo } from '../src/core/database';
 import { companyWithId } from './input';
+import { printTable } from './table';
 
-interface SsoOptions {
-  domain: string;
-  issuer: string;
-  clientId: string;
+type SsoOptions = Omit<SsoConnection, 'id' | 'companyId'> & { domain: string };
+
+const SHARED_ENTRA_ISSUER = /\/(common|organizations|consumers)\b/;
+
+function requireUsable(connection: SsoConnection): void {
+  const kind = ssoKindOf(connection);
+  if (kind === 'google' && !(connection.iosClientId && connection.androidClientId)) {
+    throw new Error('Google also needs --ios-client-id and --android-client-id.');
+  }
+  if (kind === 'entra' && SHARED_ENTRA_ISSUER.test(connection.issuer)) {
+    throw new Error('give the tenant’s own issuer: https://login.microsoftonline.com/<id>/v2.0');
+  }
+}
+
+function printFirebaseProviders(connection: SsoConnection): void {
+  const providers = SSO_PLATFORMS.map((platform) => ssoProviderOn(platform, connection));
+  const clientOf = new Map(providers.map(({ providerId, clientId }) => [providerId, clientId]));
+  console.log('In Firebase Authentication, add each of these as an OpenID Connect provider:');
+  printTable(['PROVIDER ID', 'CLIENT ID'], [...clientOf], '');
 }
 
 async function connect(companyId: string, { domain, ...provider }: SsoOptions): Promise<void> {
   const connection = ssoConnectionSchema.parse({ id: domain, companyId, ...provider });
+  requireUsable(connection);
   const company = await companyWithId(companyId);
 
   const existing = await findRow(SSO_CONNECTIONS, connection.id);
@@ -26,9 +49,7 @@ async function connect(companyId: string, { domain, ...provider }: SsoOptions): 
   await refTo(SSO_CONNECTIONS, connection.id).set(connection);
 
   console.log(`${connection.id} now leads to the provider of ${company.name}.`);
-  console.log(
-    `In Firebase Authentication, add it as the OpenID Connect provider ${ssoProviderId(companyId)}.`,
-  );
+  printFirebaseProviders(connection);
 }
 
 export const ssoCommand: Command = new Command('sso')
@@ -36,5 +57,8 @@ export const ssoCommand: Command = new Command('sso')
   .argument('<company-id>')
   .requiredOption('--domain <domain>', 'the part after @ in its people’s addresses')
   .requiredOption('--issuer <url>', 'the provider’s issuer address')
-  .requiredOption('--client-id <id>', 'the public client registered there for Dialfinch')
+  .requiredOption('--client-id <id>', 'the client registered there; for Google, the web one')
+  .option('--ios-client-id <id>', 'if the provider wants a client for each platform')
+  .option('--android-client-id <id>', 'likewise')
+  .addOption(new Option('--kind <kind>', 'if the issuer does not show it').choices(SSO_KINDS))
   .action(connect);

@@ -5,17 +5,18 @@ import type { Page } from '@playwright/test';
 import { localUrl } from '#dev/addresses';
 import { emailOf, TEST_PASSWORD } from '#dev/seed/cast';
 import type { Company } from '#domain/model/company';
+import { SSO_KINDS } from '#domain/model/ssoConnection';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';
 import { auth } from '../support/server';
-import { seed as connectProvider } from '#dev/seed/areas/sso';
+import { connectProvider } from '#dev/seed/areas/sso';
 
 let company: Company;
 let page: Page;
 
 test.beforeEach(async ({ newDevice }) => {
   company = await addCompany();
-  await connectProvider({ company });
+  await connectProvider(company.id, 'openid');
   page = await newDevice();
   await page.goto('/');
   await button(page, 'Use company sign-in').click();
@@ -42,11 +43,14 @@ async function logInAtProvider(email: string) {
   await button(provider, 'Log in').click({ noWaitAfter: true });
 }
 
-test('an invited employee signs in through a real redirect', async () => {
-  await employ(company, emailOf('tom'));
-  await logInAtProvider(emailOf('tom'));
-  await expect(tab(page, 'Calls')).toBeVisible();
-});
+for (const kind of SSO_KINDS) {
+  test(`an invited employee signs in through a real redirect: ${kind}`, async () => {
+    await connectProvider(company.id, kind);
+    await employ(company, emailOf('tom'));
+    await logInAtProvider(emailOf('tom'));
+    await expect(tab(page, 'Calls')).toBeVisible();
+  });
+}
 
 test("the provider cannot sign in another company's user, or someone never invited", async () => {
   await employ(await addCompany(), emailOf('priya'));

@@ -1,16 +1,16 @@
 // ─── Seed: the sample company's single sign-on ───────────────────────────────
 
-import { SSO_CONNECTIONS } from '#domain/model/ssoConnection';
+import { SSO_CONNECTIONS, type SsoKind } from '#domain/model/ssoConnection';
 import { refTo } from '#functions/src/core/database';
-import { localUrl } from '../../addresses';
-import { SAMPLE_DOMAIN, SSO_CLIENT_ID } from '../cast';
+import { MANNERS } from '../../servers/sso/manners';
+import { SAMPLE_DOMAIN } from '../cast';
 import type { Sample } from '../company';
 
-export async function seed({ company }: Pick<Sample, 'company'>): Promise<void> {
-  await refTo(SSO_CONNECTIONS, SAMPLE_DOMAIN).set({
-    id: SAMPLE_DOMAIN,
-    companyId: company.id,
-    issuer: localUrl('sso'),
-    clientId: SSO_CLIENT_ID,
-  });
+export async function connectProvider(companyId: string, kind: SsoKind): Promise<void> {
+  const connection = { id: SAMPLE_DOMAIN, companyId, ...MANNERS[kind].connection };
+  await refTo(SSO_CONNECTIONS, SAMPLE_DOMAIN).set(connection);
+}
+
+export function seed({ company }: Sample): Promise<void> {
+  return connectProvider(company.id, 'openid');
 }

@@ -7,7 +7,7 @@ import { text } from 'node:stream/consumers';
 import type Provider from 'oidc-provider';
 
 import { fromRoot } from '#scripts/paths';
-import { CAST, emailOf, SSO_CLIENT_ID, TEST_PASSWORD } from '../../seed/cast';
+import { CAST, emailOf, TEST_PASSWORD } from '../../seed/cast';
 
 /** The visitor works at the company, but was never invited to Dialfinch. */
 const KNOWN_ADDRESSES = [...Object.keys(CAST), 'noor', 'visitor'].map(emailOf);
@@ -24,10 +24,12 @@ export async function answerLoginPage(
     return provider.interactionFinished(request, response, { error: 'access_denied' });
   }
   if (KNOWN_ADDRESSES.includes(accountId) && form.get('password') === TEST_PASSWORD) {
-    const grant = new provider.Grant({ accountId, clientId: SSO_CLIENT_ID });
-    grant.addOIDCScope('openid email');
+    const { params } = await provider.interactionDetails(request, response);
+    const grant = new provider.Grant({ accountId, clientId: String(params.client_id) });
+    grant.addOIDCScope(String(params.scope));
     const consent = { grantId: await grant.save() };
-    return provider.interactionFinished(request, response, { login: { accountId }, consent });
+    const result = { select_account: {}, login: { accountId }, consent };
+    return provider.interactionFinished(request, response, result);
   }
 
   const page = await readFile(fromRoot('dev/servers/sso/login.html'), 'utf8');

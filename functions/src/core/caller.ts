@@ -3,7 +3,7 @@
 import type { CallableRequest } from 'firebase-functions/https';
 
 import type { Access } from '#domain/api/operation';
-import { ssoProviderId } from '#domain/model/company';
+import { isCompanyProvider } from '#domain/model/ssoConnection';
 import { USERS, type User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { findRow } from './database';
@@ -17,7 +17,7 @@ export async function identifyCaller(
 
   const user = await findRow(USERS, session.uid);
   const provider = session.token.firebase.sign_in_provider;
-  if (!user || !['password', ssoProviderId(user.companyId)].includes(provider)) {
+  if (!user || !(provider === 'password' || isCompanyProvider(provider, user.companyId))) {
     throw new Refusal('permission-denied', 'This account does not belong to a company.');
   }
   if (access === 'admin' && user.role !== 'admin') {

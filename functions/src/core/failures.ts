@@ -1,6 +1,6 @@
 // ─── Core: which service failed, and why ─────────────────────────────────────
 
-export type Service = 'switch' | 'store' | 'mail' | 'push' | 'sms' | 'firestore' | 'auth';
+export type Service = 'switch' | 'store' | 'mail' | 'push' | 'sms' | 'sso' | 'firestore' | 'auth';
 
 /** Names the service behind an error, however many callers wrap it before it is logged. */
 export class ServiceFailure extends Error {

@@ -7,7 +7,7 @@ import {
   verifyPasswordResetCode,
 } from 'firebase/auth';
 
-import { NOT_INVITED, Refusal } from '#domain/refusal';
+import { ADDRESS_NOT_VERIFIED, NOT_INVITED, Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
@@ -25,8 +25,7 @@ const MESSAGES: Record<string, string> = {
   'auth/wrong-password': WRONG_LOGIN,
   'auth/user-disabled': 'This account is switched off. Ask your admin.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes, or reset your password.',
-  'auth/account-exists-with-different-credential':
-    'Your company’s provider hasn’t verified this address. Use your password instead.',
+  'auth/account-exists-with-different-credential': ADDRESS_NOT_VERIFIED,
   'auth/expired-action-code': STALE_LINK,
   'auth/invalid-action-code': STALE_LINK,
   'auth/password-does-not-meet-requirements': 'Choose a longer, more varied password.',

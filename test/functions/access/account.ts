@@ -16,6 +16,14 @@ export const rows: AccessRows = {
       return { email: `someone@${id}` };
     },
   },
+  // Being signed in counts for nothing here: companySignIn.test.ts tries the tokens that do.
+  linkSsoAccount: {
+    signedOut: 'not-found',
+    removed: 'not-found',
+    outsider: 'not-found',
+    employee: 'not-found',
+    input: () => ({ email: 'someone@unconnected.example', idToken: 'made-up' }),
+  },
   sendSupportRequest: {
     ...forOneself,
     input: () => ({
