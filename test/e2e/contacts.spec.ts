@@ -14,6 +14,7 @@ import { addColleagues } from '../support/chat';
 import { addDirectNumber, type Employee } from '../support/company';
 import { countingReads, documentsRead } from '../support/documentReads';
 import { database, refTo } from '../support/server';
+import { boxOf, leaveMessage } from '../support/voicemail';
 
 /** Desktop Chromium lacks the Contact Picker API that it has on Android. */
 const withContactPicker = (context: BrowserContext) =>
@@ -138,4 +139,20 @@ test('with 5,000 extensions it reads and draws only a few, and still finds anyon
   await page.getByRole('searchbox').fill('wroblew');
   await expect(rows).toHaveText([/Zofia Wróblewska/]);
   expect(await documentsRead(page)).toBeLessThan(300);
+});
+
+test('a stranger has the same colour in Recent as in Voicemail', async ({ openApp }) => {
+  const { ada } = await addColleagues();
+  const fromE164 = '+447700900123';
+  await Promise.all([
+    addPastCall(ada, fromE164),
+    leaveMessage(boxOf(ada), { fromE164, fromName: null }),
+  ]);
+  const page = await openApp(ada);
+  const markIn = (row: RegExp) => button(page, row).locator('[aria-hidden="true"]').first();
+
+  await tab(page, 'Recent').click();
+  const colour = await markIn(/^Call 07700 900123/).evaluate((mark) => mark.style.backgroundColor);
+  await tab(page, 'Messages').click();
+  await expect(markIn(/^07700 900123, unread/)).toHaveCSS('background-color', colour);
 });
