@@ -1,6 +1,6 @@
 // ─── Domain: the one guard on everything that costs money ────────────────────
 
-// Number types need the full metadata, which is large: only the server imports this file.
+// Number types need the full metadata, which is large: keep this file out of the app's first load.
 import { parsePhoneNumberFromString, type NumberType } from 'libphonenumber-js/max';
 
 import { ceilingOf, overCeiling } from './ceilings';
@@ -48,29 +48,37 @@ export function countryOf(e164: string): string | undefined {
   return number?.country ?? number?.getPossibleCountries()[0];
 }
 
-/** Undefined when the company may reach the number. */
-export function destinationRefusal(
+type BarringSetting = 'Allowed countries' | 'Premium-rate numbers' | 'Personal numbers';
+
+/** The setting that bars a number, as Admin names it. Undefined when none does. */
+export function settingThatBars(
   { destinationPolicy: policy }: Company,
   e164: string,
-): Refusal | undefined {
+): BarringSetting | undefined {
+  const country = countryOf(e164);
+  if (!country || !policy.allowedCountries.includes(country)) return 'Allowed countries';
+
+  const type = parsePhoneNumberFromString(e164)?.getType();
+  if (type === 'PREMIUM_RATE' && !policy.allowPremiumRate) return 'Premium-rate numbers';
+  const isPersonal = type === 'PERSONAL_NUMBER' || type === 'PAGER';
+  return isPersonal && !policy.allowPersonalNumbers ? 'Personal numbers' : undefined;
+}
+
+function describeBarred(setting: BarringSetting, e164: string): string {
+  if (setting === 'Premium-rate numbers') return 'premium-rate numbers';
+  if (setting === 'Personal numbers') return 'personal or pager numbers';
+  const country = countryOf(e164);
+  const place = country && new Intl.DisplayNames('en-GB', { type: 'region' }).of(country);
+  return place ? `numbers in this country (${place})` : 'satellite or global numbers';
+}
+
+/** Undefined when the company may reach the number. */
+export function destinationRefusal(company: Company, e164: string): Refusal | undefined {
   const number = parsePhoneNumberFromString(e164);
   if (!number?.isPossible()) return new Refusal('invalid-argument', 'Enter a full phone number.');
 
-  const country = countryOf(e164);
-  if (!country || !policy.allowedCountries.includes(country)) {
-    const place = country && new Intl.DisplayNames('en-GB', { type: 'region' }).of(country);
-    const what = place ? `numbers in this country (${place})` : 'satellite or global numbers';
-    return barred(what, 'Allowed countries');
-  }
-
-  const type = number.getType();
-  if (type === 'PREMIUM_RATE' && !policy.allowPremiumRate) {
-    return barred('premium-rate numbers', 'Premium-rate numbers');
-  }
-  if ((type === 'PERSONAL_NUMBER' || type === 'PAGER') && !policy.allowPersonalNumbers) {
-    return barred('personal or pager numbers', 'Personal numbers');
-  }
-  return undefined;
+  const setting = settingThatBars(company, e164);
+  return setting && barred(describeBarred(setting, e164), setting);
 }
 
 function oneMoreUse({ timeZone }: Company, usage: Usage | undefined, at: number): Usage {

@@ -16,6 +16,13 @@ export interface LocalTime {
   time: string;
 }
 
+export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+export const ALL_DAY = { start: '00:00', end: '00:00' };
+
+export function isAllDay({ start, end }: Schedule): boolean {
+  return start === ALL_DAY.start && end === ALL_DAY.end;
+}
+
 export function localTimeOf(at: Date | number, timeZone: string): LocalTime {
   const local = new TZDate(Number(at), timeZone);
   return {

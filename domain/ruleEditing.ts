@@ -2,7 +2,11 @@
 
 import type { RuleChange } from './api/myPhone';
 import { ruleAt } from './answeringRules';
+import { ALL_DAY, EVERY_DAY, isAllDay, scheduleCovers } from './localTime';
 import type { AnsweringRule } from './model/answeringRule';
+import type { Schedule } from './schemas/fields';
+
+export const WHOLE_WEEK: Schedule = { days: EVERY_DAY, ...ALL_DAY };
 
 /** A part of one day that one rule holds. With no rule, the default does. */
 export interface Stretch {
@@ -30,6 +34,48 @@ export function reprioritised(rules: AnsweringRule[], from: number, to: number):
   );
 }
 
+/** The rule at place `to` in the list, and the others whose priority that changes. */
+export function placed(
+  rules: AnsweringRule[],
+  rule: Omit<AnsweringRule, 'priority'>,
+  to: number,
+): AnsweringRule[] {
+  const others = rules.filter(({ id }) => id !== rule.id);
+  return reprioritised([...others, { ...rule, priority: 0 }], others.length, to);
+}
+
+/** "Otherwise" is a last rule that covers the whole week, and so takes what the others leave. */
+export function otherwiseRuleOf(rules: AnsweringRule[]): AnsweringRule | undefined {
+  const last = rules.at(-1);
+  const coversWeek = last?.schedule.days.length === EVERY_DAY.length && isAllDay(last.schedule);
+  return coversWeek ? last : undefined;
+}
+
+/** A rule keeps its place. A new one goes last, but ahead of Otherwise, which would hide it. */
+export function usualPlaceOf(rules: AnsweringRule[], ruleId: string): number {
+  const place = rules.findIndex(({ id }) => id === ruleId);
+  if (place >= 0) return place;
+  return otherwiseRuleOf(rules) ? rules.length - 1 : rules.length;
+}
+
+/** The times of day at which a different rule may take over, in order. */
+function changeTimes(rules: AnsweringRule[]): string[] {
+  const times = rules.flatMap(({ schedule }) => [schedule.start, schedule.end]);
+  return [...new Set(['00:00', ...times])].sort();
+}
+
+/** The earlier rules that take all of a rule's times between them. Empty if it ever applies. */
+export function rulesHiding(
+  rules: AnsweringRule[],
+  rule: Pick<AnsweringRule, 'id' | 'schedule'>,
+): AnsweringRule[] {
+  const times = changeTimes(rules);
+  const winners = EVERY_DAY.flatMap((day) => times.map((time) => ({ day, time })))
+    .filter((moment) => scheduleCovers(rule.schedule, moment))
+    .map((moment) => ruleAt(rules, moment)?.id);
+  return winners.includes(rule.id) ? [] : rules.filter(({ id }) => winners.includes(id));
+}
+
 function minutesIntoDay(clockTime: string): number {
   const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
   return hours * 60 + minutes;
@@ -37,12 +83,7 @@ function minutesIntoDay(clockTime: string): number {
 
 /** Asks the same function as a real call, at each time when the answer can change. */
 export function dayPlan(rules: AnsweringRule[], day: number): Stretch[] {
-  const times = new Set([
-    '00:00',
-    ...rules.flatMap(({ schedule }) => [schedule.start, schedule.end]),
-  ]);
-  const changes = [...times]
-    .sort()
+  const changes = changeTimes(rules)
     .map((start) => ({ start, rule: ruleAt(rules, { day, time: start }) }))
     .filter(({ rule }, index, all) => index === 0 || rule !== all[index - 1]?.rule);
 

@@ -1,5 +1,6 @@
 // ─── Utility: a weekly schedule in words ─────────────────────────────────────
 
+import { isAllDay } from '#domain/localTime';
 import type { Schedule } from '#domain/schemas/fields';
 
 export const DAY_NAMES = [
@@ -25,8 +26,9 @@ function daysText(days: number[]): string {
   );
 }
 
-export function scheduleText({ days, start, end }: Schedule): string {
-  if (start === '00:00' && end === '00:00') return `${daysText(days)}, all day`;
+export function scheduleText(schedule: Schedule): string {
+  const { days, start, end } = schedule;
+  if (isAllDay(schedule)) return `${daysText(days)}, all day`;
   const overnight = end <= start && end !== '00:00';
   return `${daysText(days)}, ${start}–${end}${overnight ? ' the next day' : ''}`;
 }

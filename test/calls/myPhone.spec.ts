@@ -1,12 +1,16 @@
 // ─── Call test: what is set in My phone decides where calls go ───────────────
 
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+
+import { ALL_DAY } from '#domain/localTime';
 import { recentCalls, rulesOfExtension } from '#domain/queries/calls';
 import { button, inspect, row, text } from '../support/app';
 import { addCompany, addDirectNumber, addEmployee } from '../support/company';
 import { eventually } from '../support/eventually';
-import { addOffice, incomingScreen } from '../support/phoneApp';
+import { addOffice, incomingScreen, toggle } from '../support/phoneApp';
 import { addPushDevice } from '../support/push';
-import { addRule } from '../support/ruleEditor';
+import { addRule, typeRule } from '../support/ruleEditor';
 import { findRows } from '../support/server';
 import { expect, test } from '../support/telephony/fixtures';
 
@@ -15,6 +19,8 @@ function timeZoneAt(hour: number) {
   const ahead = ((hour - new Date().getUTCHours() + 36) % 24) - 12;
   return `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}`;
 }
+
+const dayAfterTomorrow = () => getISODay(addDays(Date.now(), 2));
 
 test('acceptance 8: with "weekdays 9–17 ring the app, else voicemail", a call at 20:00 goes straight to voicemail', async ({
   openApp,
@@ -33,16 +39,21 @@ test('acceptance 8: with "weekdays 9–17 ring the app, else voicemail", a call 
     from: '09:00',
     until: '17:00',
   });
-  await addRule(page, {
-    name: 'Otherwise',
+  await row(page, 'Otherwise').click();
+  await expect(row(page, 'When a call comes')).toContainText('Send to voicemail');
+  await button(page, 'Save').click();
+
+  // A rule that is added later still comes before Otherwise.
+  await typeRule(page, {
+    name: 'Day off',
     action: 'Send to voicemail',
-    days: [1, 2, 3, 4, 5, 6, 7],
-    from: '00:00',
-    until: '00:00',
+    days: [dayAfterTomorrow()],
   });
+  await toggle(page, 'All day').click();
+  await button(page, 'Save').click();
   await expect
     .poll(() => findRows(rulesOfExtension(company.id, employee.extensionId), 5))
-    .toHaveLength(2);
+    .toMatchObject([{ name: 'Office hours' }, { schedule: ALL_DAY }, { name: 'Otherwise' }]);
 
   const call = await trunk.call(e164);
   await call.answered();

@@ -7,7 +7,7 @@ import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, row, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';
 import { latestMailTo } from '../support/mail';
-import { addRule } from '../support/ruleEditor';
+import { addRule, typeRule } from '../support/ruleEditor';
 import { findRow, findRows } from '../support/server';
 
 test('profile, appearance and a support request; signing out leaves nothing behind', async ({
@@ -99,19 +99,27 @@ for (const editor of ['their owner', 'an admin']) {
     const monday = page.getByRole('img', { name: 'Monday' });
 
     await addRule(page, { name: 'Office hours', action: 'Ring the app' });
-    await addRule(page, {
+    await typeRule(page, {
       name: 'Lunch',
       action: 'Forward',
       from: '12:00',
       until: '14:00',
-      number: '(0161) 496 0555',
+      number: '+1 202 555 0143',
     });
-    await expect(monday).not.toHaveAccessibleName(/Lunch/);
+    await button(page, 'Save').click();
+    await expect(text(page, 'An admin can change “Allowed countries”')).toBeVisible();
+    await field(page, 'Phone number').fill('(0161) 496 0555');
+    await button(page, 'Save').click();
+    await expect(text(page, 'This rule would never apply')).toBeVisible();
+    await button(page, 'Put this one first').click();
+
+    await button(page, 'Move Office hours up').click();
+    await expect(text(page, /Never applies.*“Office hours”/)).toBeVisible();
+    await inspect(page, 'answering-rules');
     await button(page, 'Move Lunch up').click();
     await expect(monday).toHaveAccessibleName(
       /09:00 Office hours, from 12:00 Lunch, from 14:00 Office/,
     );
-    await inspect(page, 'answering-rules');
     await expect
       .poll(stored)
       .toMatchObject([{ name: 'Lunch', targetE164: '+441614960555' }, { action: 'ring_app' }]);

@@ -14,7 +14,7 @@ interface TypedRule {
   number?: string;
 }
 
-export async function addRule(page: Page, { name, action, days, from, until, number }: TypedRule) {
+export async function typeRule(page: Page, { name, action, days, from, until, number }: TypedRule) {
   await button(page, 'Add a rule').click();
   await field(page, 'Name').fill(name);
   for (const [index, day] of days ? DAY_NAMES.entries() : []) {
@@ -26,7 +26,11 @@ export async function addRule(page: Page, { name, action, days, from, until, num
   await page.getByRole('radio', { name: action, exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   if (number) await field(page, 'Phone number').fill(number);
+}
+
+export async function addRule(page: Page, rule: TypedRule) {
+  await typeRule(page, rule);
   await button(page, 'Save').click();
   await expect(button(page, 'Add a rule')).toBeVisible();
-  await expect(text(page, name)).toBeVisible();
+  await expect(text(page, rule.name)).toBeVisible();
 }

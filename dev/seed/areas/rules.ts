@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { ALL_DAY } from '#domain/localTime';
 import { answeringRulesOf, type AnsweringRule } from '#domain/model/answeringRule';
 import { refTo } from '#functions/src/core/database';
 import type { CastName } from '../cast';
@@ -11,7 +12,6 @@ type SampleRule = [owner: CastName, Pick<AnsweringRule, 'name' | 'action' | 'sch
 
 const WEEKDAYS = [1, 2, 3, 4, 5];
 const OFFICE_HOURS = { days: WEEKDAYS, start: '09:00', end: '17:30' };
-const ALL_DAY = { start: '00:00', end: '00:00' };
 
 const RULES: SampleRule[] = [
   [

@@ -9,11 +9,11 @@ import { ExtensionField } from '../form/ExtensionField';
 import { ScheduleField } from '../form/ScheduleField';
 import { PhoneField, TextField } from '../form/TextField';
 import { Pane } from '../ui/Pane';
-import type { RuleDetails, RuleDraft } from './ruleDraft';
+import type { CheckedRule, RuleDraft } from './ruleDraft';
 import { ACTION_CHOICES, ringsSomewhere } from './ruleLook';
 
 interface RuleFieldsProps {
-  control: Control<RuleDraft, unknown, RuleDetails>;
+  control: Control<RuleDraft, unknown, CheckedRule>;
   extensionId: string;
 }
 
@@ -27,18 +27,18 @@ const FORWARD_CHOICES = [
   { value: 'colleague', label: 'A colleague' },
 ];
 
+const APPLIES_CHOICES = [
+  { value: 'atSetTimes', label: 'At set times' },
+  { value: 'otherwise', label: 'Otherwise' },
+];
+
 function ForwardFields({ control, extensionId }: RuleFieldsProps): ReactNode {
   const forwardTo = useWatch({ control, name: 'forwardTo' });
   return (
     <>
       <PillsField control={control} name="forwardTo" label="Forward to" choices={FORWARD_CHOICES} />
       {forwardTo === 'number' ? (
-        <PhoneField
-          control={control}
-          name="number"
-          label="Phone number"
-          hint="If your company doesn’t allow calls to it, callers reach voicemail."
-        />
+        <PhoneField control={control} name="number" label="Phone number" />
       ) : (
         <ExtensionField
           control={control}
@@ -51,7 +51,12 @@ function ForwardFields({ control, extensionId }: RuleFieldsProps): ReactNode {
   );
 }
 
-export function RuleFields({ control, extensionId }: RuleFieldsProps): ReactNode {
+export function RuleFields({
+  control,
+  extensionId,
+  offersOtherwise,
+}: RuleFieldsProps & { offersOtherwise: boolean }): ReactNode {
+  const isOtherwise = useWatch({ control, name: 'applies' }) === 'otherwise';
   const action = useWatch({ control, name: 'action' });
   const queues = useQueues().rows.map(({ id, name }) => ({ value: id, label: name }));
   const actions = ACTION_CHOICES.filter(({ value }) => value !== 'queue' || queues.length > 0);
@@ -60,7 +65,16 @@ export function RuleFields({ control, extensionId }: RuleFieldsProps): ReactNode
     <>
       <TextField control={control} name="name" label="Name" placeholder="Office hours" />
       <Pane>
-        <ScheduleField control={control} name="schedule" label="On these days" />
+        {offersOtherwise && (
+          <PillsField
+            control={control}
+            name="applies"
+            label="Applies"
+            hint={isOtherwise ? 'Whenever no other rule does.' : undefined}
+            choices={APPLIES_CHOICES}
+          />
+        )}
+        {!isOtherwise && <ScheduleField control={control} name="schedule" label="On these days" />}
       </Pane>
       <Pane>
         <ChoiceField control={control} name="action" label="When a call comes" choices={actions} />

@@ -1,6 +1,6 @@
 // ─── My phone: how a rule and its action are shown ───────────────────────────
 
-import type { RuleAction } from '#domain/model/answeringRule';
+import type { AnsweringRule, RuleAction } from '#domain/model/answeringRule';
 import { AVATAR_FILLS, FILLS } from '../../theme/palettes';
 import type { Choice } from '../ui/ChoiceSheet';
 
@@ -13,6 +13,8 @@ export const ACTION_CHOICES: Choice<RuleAction>[] = [
   { value: 'voicemail', label: 'Send to voicemail', icon: 'recording-outline' },
 ];
 
+export const OTHER_TIMES = 'At any other time';
+
 const RULE_FILLS = [FILLS.brand[0], ...AVATAR_FILLS];
 
 export function ruleFill(index: number): string | undefined {
@@ -21,4 +23,9 @@ export function ruleFill(index: number): string | undefined {
 
 export function ringsSomewhere(action: RuleAction): boolean {
   return action !== 'voicemail' && action !== 'queue';
+}
+
+export function hiddenText(hiders: AnsweringRule[]): string {
+  const names = hiders.map(({ name }) => `“${name}”`).join(' or ');
+  return `At all of its times, ${names} comes first.`;
 }

@@ -6,7 +6,7 @@ import type { Routes } from '../route';
 export type MyPhoneParams = {
   MyPhone: undefined;
   AnsweringRules: { extensionId: string };
-  RuleEditor: { extensionId: string; ruleId?: string };
+  RuleEditor: { extensionId: string; ruleId?: string; applies?: 'otherwise' };
   BlockedNumbers: undefined;
   DeskPhone: undefined;
 };

@@ -5,13 +5,15 @@ import type { ReactNode } from 'react';
 
 import { DEFAULT_RING_SECONDS } from '#domain/answeringRules';
 import { MAX_RULES_PER_EXTENSION } from '#domain/model/answeringRule';
-import { reprioritised } from '#domain/ruleEditing';
+import { otherwiseRuleOf, reprioritised } from '#domain/ruleEditing';
 import { Pending } from '../../components/list/Pending';
+import { OTHER_TIMES } from '../../components/myPhone/ruleLook';
 import { RuleRow } from '../../components/myPhone/RuleRow';
 import { WeekChart } from '../../components/myPhone/WeekChart';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { Button } from '../../components/ui/Button';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { Notice } from '../../components/ui/Notice';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Section } from '../../components/ui/Section';
@@ -38,14 +40,14 @@ export function AnsweringRulesScreen(): ReactNode {
     changeRules({ extensionId, put: reprioritised(rules, index, index - 1), remove: [] }),
   );
 
-  const footer =
-    rules.length < MAX_RULES_PER_EXTENSION ? (
-      <Button icon="add" label="Add a rule" onPress={edit} />
-    ) : (
-      <Notice
-        text={`An extension has at most ${MAX_RULES_PER_EXTENSION} rules. Delete one to add another.`}
-      />
-    );
+  const hasRoom = rules.length < MAX_RULES_PER_EXTENSION;
+  const footer = hasRoom ? (
+    <Button icon="add" label="Add a rule" onPress={edit} />
+  ) : (
+    <Notice
+      text={`An extension has at most ${MAX_RULES_PER_EXTENSION} rules. Delete one to add another.`}
+    />
+  );
 
   return (
     <Page
@@ -74,7 +76,7 @@ export function AnsweringRulesScreen(): ReactNode {
                 <RuleRow
                   key={rule.id}
                   rule={rule}
-                  index={index}
+                  rules={rules}
                   onPress={() => edit(rule.id)}
                   actions={
                     index > 0 && (
@@ -88,8 +90,18 @@ export function AnsweringRulesScreen(): ReactNode {
                   }
                 />
               ))}
+              {!otherwiseRuleOf(rules) && (
+                <LinkRow
+                  icon="return-down-forward"
+                  title="Otherwise"
+                  detail={`${OTHER_TIMES}, ${BY_DEFAULT}`}
+                  disabled={!hasRoom}
+                  onPress={() =>
+                    navigation.navigate('RuleEditor', { extensionId, applies: 'otherwise' })
+                  }
+                />
+              )}
             </Section>
-            <Notice text={`At any other time, ${BY_DEFAULT}`} />
           </>
         )}
       </Scroller>

@@ -5,9 +5,18 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 
 import type { AnsweringRule } from '#domain/model/answeringRule';
+import { Refusal } from '#domain/refusal';
+import {
+  applyRuleChange,
+  otherwiseRuleOf,
+  placed,
+  rulesHiding,
+  usualPlaceOf,
+} from '#domain/ruleEditing';
 import { FormPage } from '../../components/form/FormPage';
 import { draftOf, ruleDraftSchema } from '../../components/myPhone/ruleDraft';
 import { RuleFields } from '../../components/myPhone/RuleFields';
+import { hiddenText } from '../../components/myPhone/ruleLook';
 import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { Button } from '../../components/ui/Button';
 import { useAccount } from '../../context/AccountContext';
@@ -21,23 +30,46 @@ import { askUser } from '../../stores/questionStore';
 interface RuleFormProps {
   extensionId: string;
   rule: AnsweringRule | undefined;
-  priority: number;
+  rules: AnsweringRule[];
+  startsAsOtherwise: boolean;
 }
 
-function RuleForm({ extensionId, rule, priority }: RuleFormProps): ReactNode {
+/** The rules to write so that this one is at `place`, or above the rules that would hide it there. */
+async function placeInForce(
+  rules: AnsweringRule[],
+  rule: Omit<AnsweringRule, 'priority'>,
+  place: number,
+): Promise<AnsweringRule[]> {
+  const put = placed(rules, rule, place);
+  const after = applyRuleChange(rules, { extensionId: rule.extensionId, put, remove: [] });
+  const hiders = rulesHiding(after, rule);
+  if (!hiders[0]) return put;
+
+  const agreed = await askUser({
+    title: 'This rule would never apply',
+    detail: hiddenText(hiders),
+    confirmLabel: 'Put this one first',
+    cancelLabel: 'Keep editing',
+  });
+  if (agreed) return placed(rules, rule, after.indexOf(hiders[0]));
+  throw new Refusal('failed-precondition', `This rule isn’t saved. ${hiddenText(hiders)}`);
+}
+
+function RuleForm({ extensionId, rule, rules, startsAsOtherwise }: RuleFormProps): ReactNode {
   const navigation = useNavigation();
-  const { country } = useAccount().company;
+  const { company } = useAccount();
   const [id] = useState(() => rule?.id ?? randomUUID());
 
   const submission = useSubmission({
-    schema: ruleDraftSchema(country),
-    initial: draftOf(rule, country),
-    async save(details) {
-      await changeRules({
-        extensionId,
-        put: [{ ...details, id, extensionId, priority }],
-        remove: [],
-      });
+    schema: ruleDraftSchema(company),
+    initial: draftOf(rule, company.country, startsAsOtherwise),
+    async save({ applies, ...details }) {
+      const edited = { ...details, id, extensionId };
+      const put =
+        applies === 'otherwise'
+          ? placed(rules, edited, rules.length)
+          : await placeInForce(rules, edited, usualPlaceOf(rules, id));
+      await changeRules({ extensionId, put, remove: [] });
       navigation.goBack();
     },
   });
@@ -57,7 +89,11 @@ function RuleForm({ extensionId, rule, priority }: RuleFormProps): ReactNode {
 
   return (
     <FormPage title={rule ? 'Edit rule' : 'New rule'} submission={submission}>
-      <RuleFields control={submission.form.control} extensionId={extensionId} />
+      <RuleFields
+        control={submission.form.control}
+        extensionId={extensionId}
+        offersOtherwise={(otherwiseRuleOf(rules)?.id ?? id) === id}
+      />
       {rule && (
         <Button look="caution" icon="trash-outline" label="Delete rule" onPress={removal.run} />
       )}
@@ -66,13 +102,20 @@ function RuleForm({ extensionId, rule, priority }: RuleFormProps): ReactNode {
 }
 
 export function RuleEditorScreen(): ReactNode {
-  const { extensionId, ruleId } = useParams<'RuleEditor'>();
+  const { extensionId, ruleId, applies } = useParams<'RuleEditor'>();
   const list = useAnsweringRules(extensionId);
   const rule = list.rows.find(({ id }) => id === ruleId);
 
   if (list.loading || (ruleId && !rule)) {
     return <MissingPage title="Edit rule" status={list} empty={wasDeleted('rule')} />;
   }
-  const priority = rule?.priority ?? (list.rows.at(-1)?.priority ?? 0) + 1;
-  return <RuleForm extensionId={extensionId} rule={rule} priority={priority} />;
+  const startsAsOtherwise = rule ? rule === otherwiseRuleOf(list.rows) : applies === 'otherwise';
+  return (
+    <RuleForm
+      extensionId={extensionId}
+      rule={rule}
+      rules={list.rows}
+      startsAsOtherwise={startsAsOtherwise}
+    />
+  );
 }
