@@ -8,6 +8,7 @@ export const FORMATS = {
   sortKeys: 2,
   queueBoxes: 3,
   unlistedLeavers: 4,
+  appPresence: 5,
 } as const;
 
 export const CURRENT_FORMAT: number = Math.max(...Object.values(FORMATS));

@@ -11,7 +11,7 @@ export interface Extension {
   voicemailBoxId: string;
   /** The desk phone's SIP account. */
   deskDeviceId: string | null;
-  /** Whether the holder is signed in to an app. Absent until their app next opens its line. */
+  /** Whether the holder is signed in to an app. Absent until the company is migrated. */
   hasApp?: boolean;
   screeningOn: boolean;
   doNotDisturb: boolean;

@@ -26,6 +26,7 @@ import { updateEach } from '#functions/src/migrations/rows';
 import { queueRow } from '../support/callHandlingRows';
 import { addCompany, addEmployee } from '../support/company';
 import { database, findRow, findRows, refTo } from '../support/server';
+import { appAccountOf } from '../support/switchEvents';
 
 const addOldCompany = () => addCompany({ formatVersion: FORMATS.firstRelease });
 
@@ -131,4 +132,17 @@ test('a leaver leaves the directory, once, and a named spare stays', async () =>
     { name: 'Spare (was Tom (Sales))', unlisted: true, keypadKeys: [] },
     { name: 'Warehouse', keypadKeys: expect.arrayContaining(['927']) },
   ]);
+});
+
+test('presence is worked out from the apps that people already have', async () => {
+  const company = await addOldCompany();
+  const people = [await addEmployee(company, '101'), await addEmployee(company, '102')];
+  await appAccountOf(people[0]);
+  const extensions = extensionsOf(company.id);
+  const ids = people.map(({ extensionId }) => extensionId);
+  for (const id of ids) await refTo(extensions, id).update({ hasApp: FieldValue.delete() });
+
+  await migrateCompany(company);
+  const migrated = await Promise.all(ids.map((id) => findRow(extensions, id)));
+  expect(migrated).toMatchObject([{ hasApp: true }, { hasApp: false }]);
 });

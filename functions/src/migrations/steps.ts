@@ -1,6 +1,7 @@
 // ─── Migrations: the step that leads to each format ──────────────────────────
 
 import type { FORMATS } from '#domain/storedFormat';
+import { addAppPresence } from './appPresence';
 import { linkQueueBoxes } from './queueBoxes';
 import { addSortKeys } from './sortKeys';
 import { unlistLeavers } from './unlistedLeavers';
@@ -12,4 +13,5 @@ export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> 
   sortKeys: addSortKeys,
   queueBoxes: linkQueueBoxes,
   unlistedLeavers: unlistLeavers,
+  appPresence: addAppPresence,
 };
