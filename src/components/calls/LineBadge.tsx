@@ -3,7 +3,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Extension } from '#domain/model/extension';
 import { useAccount } from '../../context/AccountContext';
+import { unsentOf } from '../../services/data/unsent';
 import { useCallStore } from '../../stores/callStore';
 import { useIsOnline } from '../../stores/networkStore';
 import { CORNER, SPACE } from '../../theme/metrics';
@@ -21,6 +23,7 @@ const CONNECTING = {
 const DOWN = { text: 'Can’t take calls', tone: 'danger', icon: 'alert-circle' } as const;
 
 const UNDISTURBED = { text: 'Do Not Disturb', tone: 'danger', icon: 'moon' } as const;
+const UNSENT = { text: 'Change not sent', tone: 'warning', icon: 'time' } as const;
 
 const LOOKS = {
   starting: CONNECTING,
@@ -30,12 +33,19 @@ const LOOKS = {
   ready: { text: 'Ready for calls', tone: 'success', icon: 'checkmark-circle' },
 } as const;
 
+type Look = (typeof LOOKS)[keyof typeof LOOKS] | typeof UNDISTURBED | typeof UNSENT;
+
+function connectedLook(extension: Extension | null | undefined): Look {
+  if (unsentOf(extension, 'doNotDisturb')) return UNSENT;
+  return extension?.doNotDisturb ? UNDISTURBED : LOOKS.ready;
+}
+
 export function LineBadge(): ReactNode {
   const styles = useStyles();
   const { extension } = useAccount();
   const line = useCallStore((state) => state.line);
   const look = useIsOnline() ? LOOKS[line] : DOWN;
-  const { text, tone, icon } = look === LOOKS.ready && extension?.doNotDisturb ? UNDISTURBED : look;
+  const { text, tone, icon } = look === LOOKS.ready ? connectedLook(extension) : look;
 
   return (
     <Stack across gap="sm" accessible role="status" aria-live="polite" style={styles.badge}>
