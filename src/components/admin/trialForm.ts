@@ -6,14 +6,14 @@ import { trialCallSchema, type TrialCall } from '#domain/api/calls';
 import { optionalTypedNumber } from '#domain/typedNumber';
 
 export interface TypedTrial {
-  to: string;
+  to: string | null;
   from: string;
   date: string;
   time: string;
   keys: string;
 }
 
-const { keys } = trialCallSchema.shape;
+const { to, keys } = trialCallSchema.shape;
 
 const typedKeys = z
   .string()
@@ -22,6 +22,7 @@ const typedKeys = z
 
 export function trialForm(country: string): z.ZodType<TrialCall, TypedTrial> {
   return trialCallSchema.extend({
+    to: z.string().nullable().pipe(z.string('Choose a number or an extension.')).pipe(to),
     from: optionalTypedNumber(country),
     keys: typedKeys,
   });

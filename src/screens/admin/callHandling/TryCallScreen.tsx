@@ -26,7 +26,7 @@ export function TryCallScreen(): ReactNode {
   const trial = useSubmission({
     schema: trialForm(country),
     initial: {
-      to: '',
+      to: null,
       from: '',
       date: now.date,
       time: now.time,
