@@ -63,9 +63,16 @@ export interface PhoneState {
   calls: Call[];
   /** Calls that have just gone, whose push or INVITE may still be on its way. */
   departed: { id: string; declined: boolean }[];
+  /** The server's ringing calls, which it often tells of before their push or INVITE comes. */
+  ringingRows: ActiveCall[];
 }
 
-export const STARTING_STATE: PhoneState = { line: 'starting', calls: [], departed: [] };
+export const STARTING_STATE: PhoneState = {
+  line: 'starting',
+  calls: [],
+  departed: [],
+  ringingRows: [],
+};
 
 export function newCall(details: Pick<Call, 'id' | 'direction' | 'phase'> & Partial<Call>): Call {
   return {

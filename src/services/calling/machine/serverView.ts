@@ -65,7 +65,15 @@ function ringsInVain({ phase, hasLeg, server }: Call, row: ActiveCall): boolean 
   return server?.state === 'ringing' || (!hasLeg && row.state !== 'ended');
 }
 
+export function followRingingRows(turn: Turn): void {
+  for (const row of turn.ringingRows) {
+    const call = turn.calls.find((known) => describes(row, known));
+    if (call) follow(turn, call, row);
+  }
+}
+
 export function followServerCalls(turn: Turn, rows: ActiveCall[]): void {
+  turn.ringingRows = rows.filter(({ state }) => state === 'ringing');
   for (const row of rows) {
     const call = turn.calls.find((known) => describes(row, known)) ?? adopt(turn, row);
     if (!call) continue;

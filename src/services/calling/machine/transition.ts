@@ -7,7 +7,7 @@ import { dial, noteCallBack, sendDueInvites } from './dialling';
 import { end, endLeg, forget, hangUp, remove } from './ending';
 import type { CallEvent, Effect, PhoneEvent } from './events';
 import { hold, settleHold } from './holding';
-import { followServerCalls } from './serverView';
+import { followRingingRows, followServerCalls } from './serverView';
 import { beginTurn, findCall, type Turn } from './turn';
 
 function changeLine(turn: Turn, line: LineStatus): void {
@@ -67,9 +67,11 @@ function apply(turn: Turn, event: PhoneEvent): void {
     case 'lineChanged':
       return changeLine(turn, event.line);
     case 'woken':
-      return wake(turn, event.arrival);
+      wake(turn, event.arrival);
+      return followRingingRows(turn);
     case 'invited':
-      return takeInvite(turn, event.arrival);
+      takeInvite(turn, event.arrival);
+      return followRingingRows(turn);
     case 'answer':
       return answer(turn, event.id);
     case 'dial':

@@ -3,11 +3,13 @@
 import { isBeingScreened } from '../call';
 import { readyPhoneAfter, serverSays, talkOn } from './testPhone';
 
-const screening = () =>
-  readyPhoneAfter(
-    ...talkOn('a'),
-    serverSays('a', { state: 'ringing', answeredAt: null, screened: true }),
-  );
+const SCREENED = serverSays('a', { state: 'ringing', answeredAt: null, screened: true });
+
+const screening = () => readyPhoneAfter(...talkOn('a'), SCREENED);
+
+test('the server’s word counts when it comes before the INVITE', () => {
+  expect(isBeingScreened(readyPhoneAfter(SCREENED, ...talkOn('a')).call('a')!)).toBe(true);
+});
 
 test('a screened call that is picked up is timed only from when it is accepted', () => {
   const phone = screening();
