@@ -21,7 +21,9 @@ const FIRST_PORTS = {
   carrier: 8089,
   mail: 2525,
   media: 9000,
+  mediaBehindLink: 9010,
   push: 8090,
+  pushBehindLink: 9011,
   sms: 13013,
   sso: 8091,
 } as const;

@@ -43,6 +43,8 @@ export interface PushDelivery {
   alert: Alert | null;
   createdAt: number;
   retryAt: number | null;
+  /** The devices that have not had it yet. Absent until a try has failed. */
+  deviceIds?: string[];
 }
 
 export const PUSH_DELIVERIES: Collection<PushDelivery> = { path: 'pushDeliveries' };

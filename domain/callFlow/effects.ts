@@ -9,13 +9,14 @@ type MessageDetails = Pick<
   'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedAt'
 >;
 
-/** All but `wakeUp` are tried until they succeed, so each must be safe to repeat. */
+/** Each is tried until it succeeds (a wake-up, until the ring ends), so it must be safe to repeat. */
 export type Effect =
   | { kind: 'wakeUp'; userIds: string[]; wakeUp: WakeUp }
   | { kind: 'alertMissedCall'; userId: string; alert: Alert; callLogId: string }
   | { kind: 'storeVoicemail'; recording: string; details: MessageDetails }
   | { kind: 'markVoicemail'; companyId: string; voicemailId: string; marks: VoicemailMarks }
   | { kind: 'removeRecording'; recording: string }
+  | { kind: 'logLostRecording'; callId: string }
   | { kind: 'redirect'; callId: string; first: Redirect; second: Redirect | null }
   | { kind: 'originate'; origination: Origination }
   | { kind: 'hangUp'; legId: string };

@@ -7,7 +7,6 @@ import { COMPANIES, type Company } from '../model/company';
 import { Refusal } from '../refusal';
 import { idField } from '../schemas/fields';
 import type { EventOf } from '../switchContract/events';
-import type { Sound } from '../switchContract/steps';
 import type { Activity, ActivityOf, Next } from './activity';
 import type { Effect } from './effects';
 import type { Call, Leg } from './state';
@@ -16,7 +15,7 @@ import type { Call, Leg } from './state';
 export interface Setup {
   find<Row>(collection: Collection<Row>, id: string): Promise<Row | undefined>;
   list<Row>(query: Query<Row>, limit: number): Promise<Row[]>;
-  soundOf(mediaKey: string, companyId: string): Promise<Sound>;
+  urlOf(mediaKey: string, companyId: string): Promise<string>;
   opensBox(companyId: string, boxId: string, pin: string): Promise<boolean>;
   /** Uses the code up, and gives the id of the user whose it was. */
   redeemAccessCode(attempt: AccessAttempt): Promise<string | undefined>;

@@ -1,17 +1,13 @@
-// ─── Call flow: the name by which the switch looks up a company's music ──────
+// ─── Call flow: the music that a company's callers hear on hold ──────────────
 
-import type { Company } from '../model/company';
-import { idField } from '../schemas/fields';
-import type { MusicClass } from '../switchContract/steps';
+import { companyScope, isInScope } from '../mediaKeys';
+import { musicOnHoldOf } from '../model/audio';
+import { STOCK_MUSIC, type Music } from '../switchContract/steps';
+import { companyOf, findOwn, type Flow } from './flow';
 
-const STOCK_MUSIC: MusicClass = 'default';
-
-/** It names the track too, so that a switch which remembers a class still notices a change. */
-export function musicClassOf({ id, defaultMusicOnHoldId }: Company): MusicClass {
-  return defaultMusicOnHoldId ? `${id}_${defaultMusicOnHoldId}` : STOCK_MUSIC;
-}
-
-export function readMusicClass(name: string): { companyId: string; musicId: string } | undefined {
-  const [companyId, musicId] = name.split('_').map((part) => idField.safeParse(part).data);
-  return companyId && musicId ? { companyId, musicId } : undefined;
+export async function holdMusicOf(flow: Flow): Promise<Music> {
+  const { id, defaultMusicOnHoldId } = await companyOf(flow);
+  const track = await findOwn(flow, musicOnHoldOf, defaultMusicOnHoldId);
+  if (!track || !isInScope(track.mediaKey, companyScope(id))) return STOCK_MUSIC;
+  return flow.setup.urlOf(track.mediaKey, id);
 }

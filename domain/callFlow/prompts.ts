@@ -1,7 +1,7 @@
 // ─── Call flow: the stock Asterisk prompts that callers hear ─────────────────
 
 import { foldText } from '../search';
-import type { Sound } from '../switchContract/steps';
+import type { LocalSound } from '../switchContract/steps';
 
 /** Each prompt with its words. Beside these there are digits/0 to 9 and letters/a to z. */
 export const PROMPTS = {
@@ -26,6 +26,8 @@ export const PROMPTS = {
   'dir-pls-enter': 'Please enter the first',
   'followme/no-recording': 'You have an incoming call.',
   'followme/options': 'Press 1 to accept this call, or 2 to reject it.',
+  'im-sorry': 'I’m sorry.',
+  'one-moment-please': 'One moment, please.',
   'pbx-invalid': 'I am sorry, that’s not a valid extension. Please try again.',
   'please-try-call-later': 'Please try your call again later.',
   'pm-invalid-option': 'That option is invalid. Please try again.',
@@ -58,12 +60,12 @@ export const PROMPTS = {
 export type Prompt = keyof typeof PROMPTS;
 
 /** Lets the compiler check prompt names, which are otherwise plain sounds. */
-export function say(...prompts: Prompt[]): Sound[] {
+export function say(...prompts: Prompt[]): LocalSound[] {
   return prompts;
 }
 
 /** Reads out the digits and Latin letters of a text one by one, and skips the rest. */
-export function spell(text: string): Sound[] {
+export function spell(text: string): LocalSound[] {
   const characters = foldText(text).match(/[a-z\d]/g) ?? [];
   return characters.map((character) =>
     /\d/.test(character) ? `digits/${character}` : `letters/${character}`,

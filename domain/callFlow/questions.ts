@@ -5,7 +5,7 @@ import type { Step } from '../switchContract/steps';
 import { behaviourOf } from './behaviours';
 import { placeAsker } from './control/hooks';
 import type { Flow } from './flow';
-import { keepRecording } from './inbound/recordings';
+import { takeRecording } from './inbound/recordings';
 import { assignStep, findLeg, hangUp, isLive } from './legs';
 import { followSipTransfer } from './outbound/sipTransfer';
 import { closeRing } from './rings';
@@ -27,7 +27,7 @@ async function finishStep(flow: Flow, leg: Leg, event: EventOf<'finished'>): Pro
 
 async function decide(flow: Flow, event: Question): Promise<Step | HandOver> {
   const leg = findLeg(flow.call, event.legId);
-  if (leg && event.type === 'finished') keepRecording(flow, leg, event.recording);
+  if (leg && event.type === 'finished') await takeRecording(flow, leg, event);
   if (leg && !isLive(leg)) return hangUp();
 
   if (event.type === 'start' && event.referredBy) return followSipTransfer(flow, event);

@@ -3,7 +3,7 @@
 import type { EventOf } from '../switchContract/events';
 import { behaviourOf } from './behaviours';
 import { note, type Flow } from './flow';
-import { keepRecording } from './inbound/recordings';
+import { takeRecording } from './inbound/recordings';
 import { admitStranded } from './inbound/stranded';
 import { addLeg, endLeg, findLeg, isLive } from './legs';
 import { findLine } from './lines';
@@ -92,7 +92,7 @@ async function takeEnding(flow: Flow, event: EventOf<'ended'>): Promise<boolean>
   if (!leg) return false;
 
   takeAnswerer(flow, event);
-  keepRecording(flow, leg, event.recording);
+  await takeRecording(flow, leg, event);
   if (isLive(leg)) {
     endLeg(flow, leg, event.at);
     behaviourOf(leg.activity.kind).ended?.(flow, leg, leg.activity, event);

@@ -3,11 +3,11 @@
 import { TRUNK, type EventOf } from '../switchContract/events';
 import type { RingStep } from '../switchContract/steps';
 import type { RingPlan } from './activity';
-import { companyOf, note, type Behaviour, type Flow } from './flow';
-import { musicClassOf } from './holdMusic';
+import { note, type Behaviour, type Flow } from './flow';
+import { holdMusicOf } from './holdMusic';
 import { hangUp, isLive, type CAUSES } from './legs';
 import { findLine, markMissed } from './lines';
-import type { Leg, Ring, RingTarget } from './state';
+import type { Call, Leg, Ring, RingTarget } from './state';
 
 type Outcome = EventOf<'finished'>['outcome'];
 
@@ -46,10 +46,19 @@ export function ringingTargets(leg: Leg): RingTarget[] {
   return isLive(leg) && ring && !ring.answered ? ring.targets : [];
 }
 
-function wakeApps(flow: Flow, { targets, shown }: RingPlan): void {
-  const userIds = targets
+function usersOfApps(call: Call, targets: RingTarget[]): string[] {
+  return targets
     .filter(({ device }) => device === 'app')
-    .flatMap(({ extensionId }) => findLine(flow.call, extensionId)?.userId ?? []);
+    .flatMap(({ extensionId }) => findLine(call, extensionId)?.userId ?? []);
+}
+
+/** The ids of the users whose apps the call is ringing now. */
+export function usersBeingRung(call: Call): string[] {
+  return usersOfApps(call, call.legs.flatMap(ringingTargets));
+}
+
+function wakeApps(flow: Flow, { targets, shown }: RingPlan): void {
+  const userIds = usersOfApps(flow.call, targets);
   if (userIds.length === 0) return;
 
   const wakeUp = { callId: flow.call.id, callerNumber: shown.number, callerName: shown.name ?? '' };
@@ -82,7 +91,7 @@ export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<R
     callerNumber: shown.number,
     callerName: shown.name ?? '',
     seconds,
-    holdMusic: musicClassOf(await companyOf(flow)),
+    holdMusic: await holdMusicOf(flow),
   };
 }
 

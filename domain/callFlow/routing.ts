@@ -33,7 +33,7 @@ export async function proceed(flow: Flow, leg: Leg, next: Next): Promise<Step> {
 
   const step = await proceed(flow, leg, await enter(flow, leg, next));
   // A menu, a queue or a greeting picks the call up as a person would.
-  const isStillRinging = step.do === 'ring' && !step.music;
+  const isStillRinging = step.do === 'ring' && !step.playsMusic;
   if (!isStillRinging && step.do !== 'hangUp') leg.connectedAt ??= flow.at;
   return step;
 }

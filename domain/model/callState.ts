@@ -18,6 +18,8 @@ export interface OwedEffect {
   effect: Effect;
   createdAt: number;
   triedAt: number;
+  /** The follow-up that is to make the first try. Null once something has taken that on. */
+  followUp?: string | null;
 }
 
 export const OWED_EFFECTS: Collection<OwedEffect> = { path: 'callEffects' };

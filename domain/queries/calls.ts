@@ -12,7 +12,7 @@ import {
   type StoredCall,
 } from '../model/callState';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
-import { SIP_ACCOUNTS, type SipAccount } from '../model/sipAccount';
+import { SIP_ACCOUNTS, type DeviceKind, type SipAccount } from '../model/sipAccount';
 import { USERS, type User } from '../model/user';
 
 export function recentCalls(companyId: string, extensionId: string): Query<CallLog> {
@@ -66,6 +66,17 @@ export function accountsOfUser(userId: string): Query<SipAccount> {
   return { from: SIP_ACCOUNTS, where: [['userId', '==', userId]] };
 }
 
+export function accountsByAge(kind: DeviceKind): Query<SipAccount> {
+  return {
+    from: SIP_ACCOUNTS,
+    where: [['kind', '==', kind]],
+    orderBy: [
+      ['lastUsedAt', 'asc'],
+      ['id', 'asc'],
+    ],
+  };
+}
+
 export function adminsOfCompany(companyId: string): Query<User> {
   return {
     from: USERS,
@@ -114,4 +125,8 @@ export function callsEndedBefore(instant: number): Query<StoredCall> {
 
 export function effectsByLastTry(): Query<OwedEffect> {
   return { from: OWED_EFFECTS, orderBy: [['triedAt', 'asc']] };
+}
+
+export function effectsAwaiting(followUp: string): Query<OwedEffect> {
+  return { from: OWED_EFFECTS, where: [['followUp', '==', followUp]] };
 }

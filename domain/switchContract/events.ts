@@ -14,6 +14,7 @@ const channelId = z.string().regex(/^[\w.-]{1,128}$/);
 const text = z.string().max(512).default('');
 const account = text.transform(accountOfEndpoint);
 const count = z.coerce.number().int().nonnegative();
+const flag = z.stringbool().optional();
 
 const leg = z.object({
   /** The first leg's id. Legs that a call rings inherit it, and a step can change it. */
@@ -25,6 +26,9 @@ const leg = z.object({
 
 /** The leg waits for a step. A retry repeats `legId` and `seq`, and must get the same step. */
 const question = leg.extend({ seq: count });
+
+/** The request that a reply's `followUp` asks for. */
+export const followUpSchema = z.object({ followUp: channelId });
 
 export const switchEventSchema = z.discriminatedUnion('type', [
   question.extend({
@@ -44,7 +48,11 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     /** `done` after a ring or a bridge means that the two talked and the other leg left. */
     outcome: z.enum(['done', 'timeout', 'busy', 'unavailable', 'full', 'removed', 'failed']),
     digits: text,
+    /** A download was late, so the caller heard its stock sounds. */
+    clipSkipped: flag,
     recording: text,
+    /** The switch could not write all of the recording, as when its disk is full. */
+    recordingFailed: flag,
   }),
   question.extend({
     /** The leg was redirected, or was originated and has answered. */
@@ -71,6 +79,7 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     answererAt: count.default(0),
     /** A recording or received fax that the hang-up finished. */
     recording: text,
+    recordingFailed: flag,
     faxStatus: z.enum(['success', 'failed']).optional(),
     faxPages: count.default(0),
     faxError: text,

@@ -2,14 +2,34 @@
 
 export const MAX_REPLY_BYTES = 3900;
 
-/**
- * A stock Asterisk prompt ("vm-intro", "digits/1"), a signed URL of a WAV file, or
- * "recording:" and the name of a recording that is still on the switch.
- */
-export type Sound = string;
+/** How long a leg waits for a step, over all its tries. SERVER_SECONDS in the dialplan. */
+export const REPLY_DEADLINE_SECONDS = 15;
 
-/** "default", or a class that the switch looks up from the server: one company's own music. */
-export type MusicClass = string;
+/** How long a caller waits for a download. SOUND_SECONDS in the dialplan. */
+export const SOUND_WAIT_SECONDS = 2;
+
+/** How long the switch holds a follow-up open. It has the same name in the dialplan. */
+export const FOLLOW_UP_SECONDS = 60;
+
+/**
+ * A stock Asterisk prompt ("vm-intro", "digits/1"), or "recording:" and the name of a recording
+ * that is still on the switch.
+ */
+export type LocalSound = string;
+
+/** A WAV file at a signed URL. The switch caches it by the URL's path, so the file must not change. */
+export interface RemoteSound {
+  url: string;
+  /** Played instead if the download is late. Never empty. */
+  stock: LocalSound[];
+}
+
+export type Sound = LocalSound | RemoteSound;
+
+/** The signed URL of a company's track, cached in the same way, or STOCK_MUSIC. */
+export type Music = string;
+
+export const STOCK_MUSIC: Music = 'default';
 
 export interface RingStep {
   do: 'ring';
@@ -22,12 +42,12 @@ export interface RingStep {
   callerName: string;
   /** The time to pick up. Whoever does so may take longer to `confirm`. */
   seconds: number;
-  /** What the caller hears in place of ringback. */
-  music?: MusicClass;
   /** What either side hears when the other presses a desk phone's own hold key. */
-  holdMusic?: MusicClass;
+  holdMusic?: Music;
+  /** The caller hears `holdMusic` in place of ringback. */
+  playsMusic?: true;
   /** Played to whoever picks up: 1 takes the call, and any other key ends the ring as `busy`. */
-  confirm?: Sound[];
+  confirm?: LocalSound[];
 }
 
 export type Action =
@@ -37,7 +57,7 @@ export type Action =
   | { do: 'record'; sounds: Sound[]; seconds: number }
   | { do: 'bridge'; legId: string }
   | { do: 'conference'; room: string; video: boolean }
-  | { do: 'music'; music: MusicClass; seconds: number }
+  | { do: 'music'; music: Music; seconds: number }
   | { do: 'wait'; seconds: number }
   | { do: 'sendFax'; url: string; stationId: string }
   | { do: 'receiveFax'; stationId: string }
@@ -46,7 +66,12 @@ export type Action =
 /** With `callId`, the leg belongs to that call from here on. */
 export type Step = Action & { callId?: string };
 
-/** The reply to `answered` and `ended`, which lets the switch forget them. */
+/** The reply to `answered`, `ended` and a follow-up, which lets the switch forget them. */
 export const ACKNOWLEDGED = { do: 'nothing' } as const;
 
-export type SwitchReply = Step | typeof ACKNOWLEDGED;
+/**
+ * Cloud Functions gives no CPU after a reply, and a caller must not wait for a push or an upload.
+ * So a reply that leaves work pending carries `followUp`. The switch posts that field back at once,
+ * from a side channel, and the server does the work during that request. Repeating it is harmless.
+ */
+export type SwitchReply = (Step | typeof ACKNOWLEDGED) & { followUp?: string };

@@ -1,5 +1,6 @@
 // ─── Call test: calls out, between extensions, and a desk phone's own transfer ───
 
+import { holdWithMusic } from '../support/callControl';
 import { addToneMusic, linkDesk } from '../support/callHandling';
 import { activeCallsOf, callLogOf, presenceOf } from '../support/callRecords';
 import { addCompany, addDirectNumber, addEmployee } from '../support/company';
@@ -58,8 +59,7 @@ test('a desk phone transfers a caller under its own user’s policy', async ({
   const caller = await trunk.call(e164, { tone: TONES.low });
   const first = (await robinsDesk.nextCall()).answer(TONES.middle);
   await caller.hears(TONES.middle);
-  await first.hold();
-  await caller.hears(TONES.highest);
+  await holdWithMusic(first, caller);
 
   await first.transfer(PREMIUM_RATE);
   const rungBack = (await robinsDesk.nextCall()).answer(TONES.middle);

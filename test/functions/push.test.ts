@@ -4,10 +4,11 @@ import '../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { DEAD_TOKEN_PREFIX } from '#dev/servers/push/start';
+import { DEAD_TOKEN_PREFIX, FLAKY_TOKEN_PREFIX } from '#dev/servers/push/start';
 import { callUuid } from '#domain/callUuid';
 import { DEFAULT_PREFERENCES } from '#domain/model/user';
 import type { Alert } from '#domain/push';
+import { logFailure } from '#functions/src/core/log';
 import { devicesOf } from '#functions/src/push/registrations';
 import { sendAlert, sendWakeUp } from '#functions/src/push/send';
 import { performAs } from '../support/api';
@@ -28,6 +29,7 @@ beforeEach(async () => {
 });
 
 const send = (onceKey = 'one', alert = ALERT) => sendAlert([person.id], 'fax', alert, onceKey);
+const wake = async () => sendWakeUp(await devicesOf(person.id), WAKE_UP);
 
 test('an alert reaches each device once, however often it is sent', async () => {
   const devices = [await addPushDevice(person), await addPushDevice(person, { platform: 'ios' })];
@@ -46,9 +48,7 @@ test('a muted kind is not sent, and long text is cut between characters', async 
 
 test('an alert waits out a gateway that is down; a wake-up does not', async () => {
   const device = await addPushDevice(person);
-  await duringOutage('PUSH_GATEWAY_URL', () =>
-    Promise.all([send(), sendWakeUp([person.id], WAKE_UP)]),
-  );
+  await duringOutage('PUSH_GATEWAY_URL', () => Promise.all([send(), wake()]));
   await Promise.all([runScheduled('retryNotices'), runScheduled('retryNotices')]);
 
   await device.latestAlert();
@@ -56,11 +56,26 @@ test('an alert waits out a gateway that is down; a wake-up does not', async () =
   expect(device.wakeUps()).toEqual([]);
 });
 
+test('a failure that gorush lists is logged, and tried again for that device alone', async () => {
+  const steady = await addPushDevice(person);
+  const flaky = await addPushDevice(person, { token: FLAKY_TOKEN_PREFIX + randomUUID() });
+  await send();
+  expect(logFailure).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.objectContaining({ service: 'push', cause: { code: 'ServiceUnavailable' } }),
+    expect.objectContaining({ deviceId: flaky.registration.id }),
+  );
+
+  await runScheduled('retryNotices');
+  await flaky.latestAlert();
+  expect([steady.alerts(), flaky.alerts()]).toEqual([[ALERT], [ALERT]]);
+});
+
 test('a wake-up is a VoIP push on iOS, and only data on Android', async () => {
   const voipToken = randomUUID();
   const iphone = await addPushDevice(person, { platform: 'ios', voipToken });
   const android = await addPushDevice(person);
-  await sendWakeUp([person.id], WAKE_UP);
+  await wake();
 
   expect(iphone.received()[0].notification).toMatchObject({
     tokens: [voipToken],
@@ -82,7 +97,7 @@ test('a dead token is dropped, and its neighbours stay', async () => {
   await addPushDevice(person, { token: DEAD_TOKEN_PREFIX + randomUUID() });
   const iphone = await addPushDevice(person, { platform: 'ios', voipToken: DEAD_TOKEN_PREFIX });
   await send();
-  await sendWakeUp([person.id], WAKE_UP);
+  await wake();
   expect(await devicesOf(person.id)).toEqual([{ ...iphone.registration, voipToken: null }]);
 });
 

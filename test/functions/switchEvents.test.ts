@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { FLAKY_TOKEN_PREFIX } from '#dev/servers/push/start';
 import { COMPANIES } from '#domain/model/company';
 import { linkDesk } from '../support/callHandling';
 import { activeCallsOf, callLogOf, presenceOf } from '../support/callRecords';
@@ -13,6 +14,7 @@ import {
   dialFrom,
   newLegIds,
   postEvent,
+  sendEvent,
   startLeg,
   switchClock,
 } from '../support/switchEvents';
@@ -112,7 +114,7 @@ test('events that repeat and race get the same reply, and make one row and one p
   const device = await addPushDevice(robin);
   const [ids, at] = [newLegIds(), switchClock()];
   const race = (...events: object[]) =>
-    Promise.all(events.map(async (event) => (await postEvent({ ...ids, at, ...event })).json()));
+    Promise.all(events.map((event) => sendEvent({ ...ids, at, ...event })));
 
   const start = { type: 'start', seq: 1, account: 'trunk', from: CUSTOMER, to: e164 };
   const [step, ...repeats] = await race(start, start, start);
@@ -131,4 +133,31 @@ test('events that repeat and race get the same reply, and make one row and one p
   expect(await presenceOf(robin)).toEqual([]);
   await device.latestWakeUp();
   expect(device.wakeUps()).toMatchObject([{ callId: ids.callId, callerNumber: CUSTOMER }]);
+});
+
+async function ringSleepingApp(token: string) {
+  const { robin, e164 } = await addCaller();
+  const device = await addPushDevice(robin, { token });
+  const ids = newLegIds();
+  const start = { ...ids, at: switchClock(), type: 'start', seq: 1, account: 'trunk', to: e164 };
+  const reply = await (await postEvent(start)).json();
+  return { device, start, reply, end: () => sendEvent({ ...ids, type: 'ended' }) };
+}
+
+test('a wake-up waits for the follow-up, even after a lost reply, and is retried there', async () => {
+  const { device, start, reply, end } = await ringSleepingApp(FLAKY_TOKEN_PREFIX + randomUUID());
+  expect(reply).toMatchObject({ do: 'ring', followUp: start.callId });
+  expect(device.wakeUps()).toEqual([]);
+
+  await sendEvent(start);
+  expect(device.wakeUps()).toHaveLength(1);
+  await end();
+});
+
+test('no wake-up is sent once the ring is over', async () => {
+  const { device, reply, end } = await ringSleepingApp(randomUUID());
+  await end();
+  await sendEvent({ followUp: reply.followUp });
+  expect(device.wakeUps()).toEqual([]);
+  expect(device.alerts()).toMatchObject([{ title: 'Missed call' }]);
 });

@@ -84,3 +84,11 @@ export async function acceptCallBack(mobile: IncomingCall, tone: number) {
 
 export const pull = (app: Phone, callId: string, tone: number | null) =>
   app.call(SERVICE_CODES.pullCall, { tone, headers: { [INTENT_HEADER]: `pullCallId=${callId}` } });
+
+/** The music downloads as the call rings, so a hold in its first moments can get the stock one. */
+export const holdWithMusic = (holder: PhoneCall, held: PhoneCall) =>
+  expect(async () => {
+    await holder.resume();
+    await holder.hold();
+    await held.hears(MUSIC, 2000);
+  }).toPass();

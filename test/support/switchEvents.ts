@@ -24,6 +24,15 @@ export function postEvent(fields: Fields, secret = settings().SWITCH_SECRET) {
   });
 }
 
+/** Gives the reply once its follow-up, if it asks for one, is over too. */
+export async function sendEvent(fields: Fields): Promise<SwitchReply> {
+  const response = await postEvent(fields);
+  if (!response.ok) throw new Error(`The event was refused with status ${response.status}`);
+  const { followUp, ...reply } = await response.json();
+  if (followUp) await sendEvent({ followUp });
+  return reply;
+}
+
 export function newLegIds() {
   const id = randomUUID();
   return { callId: id, legId: id };
@@ -32,11 +41,7 @@ export function newLegIds() {
 /** Starts a leg that no switch has. Its later events are its own unless they name a `legId`. */
 export async function startLeg(start: Fields) {
   const ids = newLegIds();
-  async function send(fields: Fields): Promise<SwitchReply> {
-    const response = await postEvent({ ...ids, ...fields });
-    if (!response.ok) throw new Error(`The event was refused with status ${response.status}`);
-    return response.json();
-  }
+  const send = (fields: Fields) => sendEvent({ ...ids, ...fields });
   const step = await send({ type: 'start', seq: 1, ...start });
   return { ...ids, step, send, end: () => send({ type: 'ended' }) };
 }

@@ -4,7 +4,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { join } from 'node:path';
 
 import { localUrl, PORTS } from '../../addresses';
-import type { StartPart } from '../../stack/context';
+import type { StackContext, Stop } from '../../stack/context';
 import { serve } from '../../stack/httpServer';
 import { deleteObject, receiveObject, sendObject, type Verb } from './objects';
 import { isProperlySigned } from './signature';
@@ -18,7 +18,10 @@ const COMMON_HEADERS = new Headers({
   connection: 'close',
 });
 
-export const start: StartPart = ({ dataFolder, settings }) => {
+export function start(
+  { dataFolder, settings }: StackContext,
+  port: number = PORTS.media,
+): Promise<Stop> {
   async function answer(request: IncomingMessage, response: ServerResponse): Promise<void> {
     response.setHeaders(COMMON_HEADERS);
     if (request.method === 'OPTIONS') return void response.writeHead(204).end();
@@ -38,5 +41,5 @@ export const start: StartPart = ({ dataFolder, settings }) => {
   const server = createServer((request, response) => {
     answer(request, response).catch(() => response.destroy());
   });
-  return serve(server, PORTS.media);
-};
+  return serve(server, port);
+}

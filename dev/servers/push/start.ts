@@ -8,7 +8,7 @@ import { WebSocketServer, type WebSocket } from 'ws';
 import type { GorushNotification } from '#functions/src/push/notifications';
 import type { ReceivedPush } from '#src/services/push/pushService';
 import { PORTS } from '../../addresses';
-import type { StartPart } from '../../stack/context';
+import type { StackContext, Stop } from '../../stack/context';
 import { serve } from '../../stack/httpServer';
 import { openJournal } from '../../stack/journal';
 
@@ -22,20 +22,30 @@ export interface RelayedPush {
 /** A token that starts so plays a phone from which the app has been removed. */
 export const DEAD_TOKEN_PREFIX = 'uninstalled-';
 
+/** The first push to a token that starts so fails, as when Apple or Google is briefly down. */
+export const FLAKY_TOKEN_PREFIX = 'flaky-';
+
 function asReceived({ data, title = '', message = '' }: GorushNotification): ReceivedPush {
   if (!('body' in data)) return { kind: 'wakeUp', wakeUp: data };
   return { kind: 'alert', alert: { title, body: message, ...data.body }, tapped: false };
 }
 
-export const start: StartPart = async ({ dataFolder, settings }) => {
+export async function start(
+  { dataFolder, settings }: StackContext,
+  port: number = PORTS.push,
+): Promise<Stop> {
   const journal = openJournal<RelayedPush>(dataFolder, 'push');
   const tokenOf = new WeakMap<WebSocket, string | undefined>();
+  const failedTokens = new Set<string>();
 
   /** Returns gorush's log of failures. */
   function relay(notification: GorushNotification): object[] {
     const [token] = notification.tokens;
-    if (token.startsWith(DEAD_TOKEN_PREFIX)) {
-      return [{ type: 'failed-push', notif_id: notification.notif_id, error: 'Unregistered' }];
+    const failure = { type: 'failed-push', notif_id: notification.notif_id };
+    if (token.startsWith(DEAD_TOKEN_PREFIX)) return [{ ...failure, error: 'Unregistered' }];
+    if (token.startsWith(FLAKY_TOKEN_PREFIX) && !failedTokens.has(token)) {
+      failedTokens.add(token);
+      return [{ ...failure, error: 'ServiceUnavailable' }];
     }
 
     const push = asReceived(notification);
@@ -67,9 +77,9 @@ export const start: StartPart = async ({ dataFolder, settings }) => {
     device.on('error', () => device.terminate());
   });
 
-  const stop = await serve(server, PORTS.push);
+  const stop = await serve(server, port);
   return async () => {
     devices.clients.forEach((device) => device.terminate());
     await stop();
   };
-};
+}

@@ -36,7 +36,7 @@ export function newExchange(context: StackContext, udpLink: Exchange['udpLink'])
   return {
     context,
     server,
-    sounds: new SoundLibrary(server, recordings),
+    sounds: new SoundLibrary(recordings),
     accounts: shelf('accounts'),
     recordings,
     devices: new Registrar(),

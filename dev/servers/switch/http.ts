@@ -53,8 +53,11 @@ export function httpServer(
   });
 }
 
-export async function download(url: string): Promise<Buffer> {
-  const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
+export async function download(
+  url: string,
+  timeoutMs: number = DOWNLOAD_TIMEOUT_MS,
+): Promise<Buffer> {
+  const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
   if (!response.ok) throw new Error(`A download was answered with ${response.status}.`);
   return Buffer.from(await response.arrayBuffer());
 }

@@ -3,13 +3,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECRET_HEADER, type EventOf, type SwitchEvent } from '#domain/switchContract/events';
-import type { Step } from '#domain/switchContract/steps';
+import {
+  FOLLOW_UP_SECONDS,
+  REPLY_DEADLINE_SECONDS,
+  type Step,
+  type SwitchReply,
+} from '#domain/switchContract/steps';
 import { functionUrl } from '../../addresses';
+import { logFault } from './faults';
 import type { Leg } from './legs/leg';
 import type { Shelf } from './shelf';
 
-/** Far longer than Asterisk waits, because an emulated function can be slow to start. */
-const REPLY_TIMEOUT_MS = 20_000;
+const TRIES_PER_QUESTION = 3;
+const PAUSE_BETWEEN_TRIES_MS = 500;
 const RETRY_EVERY_MS = 5000;
 const MOST_TRIES = 24;
 
@@ -34,7 +40,7 @@ export class ServerLink {
   async ask(leg: Leg, question: Question): Promise<Step> {
     leg.questionsAsked += 1;
     const form = formOf(leg, { ...question, seq: leg.questionsAsked });
-    return JSON.parse(await this.post(form).catch(() => this.post(form))) as Step;
+    return (await this.request(form, REPLY_DEADLINE_SECONDS)) as Step;
   }
 
   /** The event stays on disk until the server has acknowledged or collected it. */
@@ -44,25 +50,39 @@ export class ServerLink {
     this.keptEvents.put(name, form);
 
     for (let tries = 0; tries < MOST_TRIES && this.keptEvents.has(name); tries++) {
-      await this.post(form).then(
+      await this.request(form, REPLY_DEADLINE_SECONDS).then(
         () => this.keptEvents.remove(name),
         () => sleep(RETRY_EVERY_MS, undefined, { ref: false }),
       );
     }
   }
 
-  async post(form: string, path: string = ''): Promise<string> {
-    const response = await fetch(functionUrl('switchEvents') + path, {
+  /** All tries share one deadline, so a slow reply is obeyed and only a failure is retried. */
+  private async request(form: string, seconds: number): Promise<SwitchReply> {
+    const deadline = AbortSignal.timeout(seconds * 1000);
+    for (let tries = 1; ; tries++) {
+      try {
+        const { followUp, ...reply } = await this.post(form, deadline);
+        if (followUp) this.request(`followUp=${followUp}`, FOLLOW_UP_SECONDS).catch(logFault);
+        return reply;
+      } catch (error) {
+        if (deadline.aborted || tries === TRIES_PER_QUESTION) throw error;
+        await sleep(PAUSE_BETWEEN_TRIES_MS, undefined, { ref: false });
+      }
+    }
+  }
+
+  private async post(form: string, signal: AbortSignal): Promise<SwitchReply> {
+    const response = await fetch(functionUrl('switchEvents'), {
       method: 'POST',
       headers: {
         [SECRET_HEADER]: this.secret,
         'Content-Type': 'application/x-www-form-urlencoded',
       },
       body: form,
-      signal: AbortSignal.timeout(REPLY_TIMEOUT_MS),
+      signal,
     });
-    const text = await response.text();
     if (!response.ok) throw new Error(`The server answered with ${response.status}.`);
-    return text;
+    return (await response.json()) as SwitchReply;
   }
 }

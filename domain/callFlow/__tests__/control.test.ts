@@ -34,13 +34,15 @@ async function haveSamCallRobin() {
 }
 
 test('a held caller hears the company’s music for as long as it takes', async () => {
-  office.company.defaultMusicOnHoldId = 'tune';
+  office.addMusic('tune.wav');
   await exchange.command(robin, { kind: 'hold' });
   await exchange.command(robin, { kind: 'hold' });
   exchange.finish(customer, 'done');
   await exchange.settle();
 
-  expect(exchange.channels.get(customer)?.step).toMatchObject({ music: 'alder_tune' });
+  expect(exchange.channels.get(customer)?.step).toMatchObject({
+    music: expect.stringContaining('tune.wav'),
+  });
   expect(exchange.call.effectsOf('redirect')).toHaveLength(1);
 });
 

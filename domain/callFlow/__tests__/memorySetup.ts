@@ -44,7 +44,7 @@ export class MemorySetup implements Setup {
     return rows.slice(0, limit);
   }
 
-  async soundOf(mediaKey: string) {
+  async urlOf(mediaKey: string) {
     return `https://media.example/${mediaKey}`;
   }
 

@@ -1,7 +1,9 @@
 // ─── Test support: a company that the call flow can route calls in ───────────
 
 import { queueRow, receptionistRow, ruleFor } from '#test/support/callHandlingRows';
+import { companyScope, mediaKey, SERVER } from '../../mediaKeys';
 import { answeringRulesOf, type AnsweringRule } from '../../model/answeringRule';
+import { musicOnHoldOf, type MusicOnHold } from '../../model/audio';
 import {
   queuesOf,
   receptionistsOf,
@@ -75,6 +77,11 @@ export class Office extends MemorySetup {
 
   addRule({ id }: { id: string }, details: Partial<AnsweringRule>) {
     return this.put(answeringRulesOf(companyId), ruleFor(id, details));
+  }
+
+  addMusic(name: string) {
+    const track = { id: 'track', mediaKey: mediaKey(companyScope(companyId), SERVER, name) };
+    this.company.defaultMusicOnHoldId = this.put(musicOnHoldOf(companyId), track as MusicOnHold).id;
   }
 
   addQueue(members: { id: string }[], details: Partial<Queue> = {}) {

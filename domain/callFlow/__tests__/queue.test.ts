@@ -6,6 +6,8 @@ import { MAX_REPLY_BYTES } from '../../switchContract/steps';
 import { Office, SHARED_BOX_ID, type Worker } from './office';
 import { callIn, CUSTOMER, MONDAY_10AM } from './pretendCall';
 
+const LONGEST_SIGNED_URL = 700;
+
 let office: Office;
 let team: Worker[];
 beforeEach(() => {
@@ -15,7 +17,8 @@ beforeEach(() => {
 
 const ringing = (...members: Worker[]) => ({
   accounts: members.flatMap(({ app, desk }) => [app, desk]),
-  music: 'default',
+  holdMusic: 'default',
+  playsMusic: true,
 });
 
 test('only members who are free and take queue calls are rung', async () => {
@@ -128,7 +131,8 @@ test.each([
 test('the largest queue, with every device, fits in the switch’s reply', async () => {
   const members = Array.from({ length: MAX_QUEUE_MEMBERS }, (_, n) => office.hire(`${200 + n}`));
   for (const { user } of [...members, ...members]) office.addAccount(user.id, 'app');
-  office.company.defaultMusicOnHoldId = 'm'.repeat(72);
+  office.addMusic('tune.wav');
+  office.urlOf = async () => 'u'.repeat(LONGEST_SIGNED_URL);
 
   const { step } = await callIn(office, office.addQueue(members).e164, {
     fromName: '名'.repeat(200),

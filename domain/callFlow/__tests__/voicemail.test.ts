@@ -2,7 +2,7 @@
 
 import { boxScope, extensionScope, mediaKey, SERVER, type MediaScope } from '../../mediaKeys';
 import { greetingsOf, type Greeting } from '../../model/audio';
-import { voicemailsOf, type Voicemail } from '../../model/voicemail';
+import { voicemailBoxesOf, voicemailsOf, type Voicemail } from '../../model/voicemail';
 import { COMPANY_ID, Office, SHARED_BOX_ID, type Worker } from './office';
 import { callIn, CUSTOMER, type PretendCall } from './pretendCall';
 
@@ -18,7 +18,9 @@ beforeEach(() => {
 });
 
 const playing = (name: string) => ({
-  sounds: expect.arrayContaining([expect.stringContaining(name)]),
+  sounds: expect.arrayContaining([
+    name.endsWith('.wav') ? expect.objectContaining({ url: expect.stringContaining(name) }) : name,
+  ]),
 });
 
 function recordGreetingIn(scope: MediaScope) {
@@ -108,4 +110,26 @@ test('three wrong PINs end the call, and no PIN is kept in its state', async () 
   expect(await call.waitOut()).toMatchObject({ do: 'hangUp' });
   expect(JSON.stringify(call.call)).not.toContain('1357913579');
   expect(call.records.callLogs).toMatchObject([{ direction: 'missed' }]);
+});
+
+test.each([
+  ['presses hash', ['finished', 'ended']],
+  ['hangs up', ['ended', 'ended']],
+])('a shared box’s members learn of a lost message when the caller %s', async (_how, reports) => {
+  office.put(voicemailBoxesOf(COMPANY_ID), { ...office.sharedBox, memberExtensionIds: [robin.id] });
+  const menu = [{ digit: '1', kind: 'voicemailBox' as const, target: SHARED_BOX_ID }];
+  const call = await callIn(office, office.addReceptionist({ menu }).e164);
+  await call.press('1');
+  await call.waitOut();
+
+  const steps = [];
+  for (const type of reports) {
+    steps.push(await call.ask({ type, outcome: 'done', recordingFailed: '1' }));
+  }
+  expect(JSON.stringify(steps).includes('im-sorry')).toBe(reports.includes('finished'));
+  expect(call.effectsOf('logLostRecording')).toHaveLength(1);
+  expect(call.effectsOf('alertMissedCall')).toMatchObject([{ userId: robin.user.id }]);
+  expect(call.records.callLogs).toMatchObject([
+    { direction: 'missed', path: expect.arrayContaining(['the message could not be recorded']) },
+  ]);
 });

@@ -1,8 +1,8 @@
 // ─── Call control: moving each leg to where it belongs ───────────────────────
 
 import type { Step } from '../../switchContract/steps';
-import { companyOf, type Behaviour, type Flow } from '../flow';
-import { musicClassOf } from '../holdMusic';
+import { type Behaviour, type Flow } from '../flow';
+import { holdMusicOf } from '../holdMusic';
 import { assignStep, hangUp } from '../legs';
 import type { Leg } from '../state';
 import { hasLostOrder, sendOrder, type SeatOrder } from './orders';
@@ -27,7 +27,7 @@ export function park(member: Member): Step {
 async function stepFor(flow: Flow, leg: Leg, placement: Placement): Promise<Step> {
   switch (placement) {
     case 'music':
-      return { do: 'music', music: musicClassOf(await companyOf(flow)), seconds: HOLD_SECONDS };
+      return { do: 'music', music: await holdMusicOf(flow), seconds: HOLD_SECONDS };
     case 'room':
       return { do: 'conference', room: `call-${flow.call.id}`, video: false };
     case 'away':

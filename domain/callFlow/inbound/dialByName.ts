@@ -3,7 +3,7 @@
 import type { Extension } from '../../model/extension';
 import { extensionsWithKeypadKey } from '../../queries/directory';
 import { foldedWords, keypadKeyOf } from '../../search';
-import type { Sound } from '../../switchContract/steps';
+import type { LocalSound } from '../../switchContract/steps';
 import type { Next } from '../activity';
 import { note, type Behaviour, type Flow } from '../flow';
 import { startAfresh } from '../legs';
@@ -24,7 +24,11 @@ interface Search {
   misses: number;
 }
 
-function askForName(leg: Leg, { receptionistId, misses }: Search, apology: Sound[] = []): Next {
+function askForName(
+  leg: Leg,
+  { receptionistId, misses }: Search,
+  apology: LocalSound[] = [],
+): Next {
   leg.activity = { kind: 'spellingName', receptionistId, misses };
   const sounds = [
     ...apology,
@@ -35,7 +39,12 @@ function askForName(leg: Leg, { receptionistId, misses }: Search, apology: Sound
   return { do: 'gather', sounds, maxDigits: MOST_LETTERS, seconds: KEY_SECONDS };
 }
 
-async function tryAgain(flow: Flow, leg: Leg, search: Search, apology: Sound[]): Promise<Next> {
+async function tryAgain(
+  flow: Flow,
+  leg: Leg,
+  search: Search,
+  apology: LocalSound[],
+): Promise<Next> {
   if (search.misses >= MAX_MISSES) return chooseForCaller(flow, leg, search.receptionistId);
   return askForName(leg, { ...search, misses: search.misses + 1 }, apology);
 }
@@ -49,7 +58,7 @@ function pageOf(matches: Extension[], page: number): Extension[] {
 }
 
 /** The switch has no speech synthesis, so it spells the start of the first and last names. */
-function sayPerson({ name, number }: Extension): Sound[] {
+function sayPerson({ name, number }: Extension): LocalSound[] {
   const [first = '', ...rest] = foldedWords(name);
   const starts = [first, rest.at(-1) ?? ''].map((word) => word.slice(0, LETTERS_SPELLED_PER_WORD));
   return [...spell(starts.join('')), ...sayExtension(number)];

@@ -2,16 +2,18 @@
 
 import { companyScope, isInScope, type MediaScope } from '../../mediaKeys';
 import { greetingsOf } from '../../model/audio';
-import type { Sound } from '../../switchContract/steps';
+import type { LocalSound, Sound } from '../../switchContract/steps';
 import { findOwn, type Flow } from '../flow';
 
 /**
  * Undefined when there is none to play. A user writes their own greeting documents, so the file
  * must lie in the company's audio or in `scopes`: naming somebody's voicemail does not play it.
+ * The caller hears `stock` if the file does not reach the switch in time.
  */
 export async function greetingSounds(
   flow: Flow,
   greetingId: string | null,
+  stock: LocalSound[],
   scopes: MediaScope[] = [],
 ): Promise<Sound[] | undefined> {
   const { companyId } = flow.call;
@@ -20,5 +22,5 @@ export async function greetingSounds(
 
   const allowed = [companyScope(companyId), ...scopes];
   if (!allowed.some((scope) => isInScope(greeting.mediaKey, scope))) return undefined;
-  return [await flow.setup.soundOf(greeting.mediaKey, companyId)];
+  return [{ url: await flow.setup.urlOf(greeting.mediaKey, companyId), stock }];
 }

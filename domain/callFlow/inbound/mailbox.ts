@@ -74,8 +74,9 @@ async function playCurrent(flow: Flow, leg: Leg, playlist: Playlist): Promise<St
 
   const endsAt = flow.at + message.durationSec * 1000;
   leg.activity = { ...playlist, kind: 'hearingMessages', endsAt };
+  const url = await flow.setup.urlOf(message.mediaKey, flow.call.companyId);
   const sounds = [
-    await flow.setup.soundOf(message.mediaKey, flow.call.companyId),
+    { url, stock: say('im-sorry', 'please-try-call-later') },
     ...say('vm-repeat', 'vm-next', 'vm-delete'),
   ];
   return { do: 'gather', sounds, maxDigits: 1, seconds: KEY_SECONDS };
@@ -118,13 +119,14 @@ export const enteringPin: Behaviour<'enteringPin'> = {
 };
 
 export const hearingMessages: Behaviour<'hearingMessages'> = {
-  finished(flow, leg, activity, { digits }) {
+  finished(flow, leg, activity, { digits, clipSkipped }) {
     if (digits === KEYS.delete) {
       markCurrent(flow, activity, { read: true, deleted: true });
       return introduceNext(flow, leg, withoutCurrent(activity), say('vm-deleted'));
     }
     // With no key, the sounds stopped before the wait for one: early, if they could not be played.
-    markIfHeard(flow, activity, digits ? flow.at : flow.at - KEY_SECONDS * 1000);
+    const stoppedAt = digits ? flow.at : flow.at - KEY_SECONDS * 1000;
+    if (!clipSkipped) markIfHeard(flow, activity, stoppedAt);
 
     const wasIntroduced = !digits && !activity.endsAt;
     if (wasIntroduced || digits === KEYS.repeat) return playCurrent(flow, leg, activity);

@@ -9,7 +9,7 @@ import {
 import { extensionsOf } from '../../model/extension';
 import { voicemailBoxesOf } from '../../model/voicemail';
 import { foldedWords } from '../../search';
-import type { Sound } from '../../switchContract/steps';
+import type { LocalSound } from '../../switchContract/steps';
 import type { Next } from '../activity';
 import { findOwn, note, type Flow } from '../flow';
 import { say, spell } from '../prompts';
@@ -42,15 +42,15 @@ export async function chooseForCaller(flow: Flow, leg: Leg, receptionistId: stri
   return (receptionist && defaultChoiceOf(receptionist)) ?? giveUp(leg);
 }
 
-export function offerKey(key: Sound[], what: Sound[]): Sound[] {
+export function offerKey(key: LocalSound[], what: LocalSound[]): LocalSound[] {
   return [...say('dir-multi1'), ...key, ...say('dir-multi2'), ...what];
 }
 
-export function sayExtension(number: string): Sound[] {
+export function sayExtension(number: string): LocalSound[] {
   return [...say('dir-multi3'), ...spell(number)];
 }
 
-async function sayDestination(flow: Flow, { kind, target }: Destination): Promise<Sound[]> {
+async function sayDestination(flow: Flow, { kind, target }: Destination): Promise<LocalSound[]> {
   if (kind === 'extension') {
     return sayExtension((await findOwn(flow, extensionsOf, target))?.number ?? '');
   }
@@ -60,7 +60,7 @@ async function sayDestination(flow: Flow, { kind, target }: Destination): Promis
 }
 
 /** The menu in stock prompts, for a receptionist that has no recorded greeting. */
-export async function stockMenu(flow: Flow, receptionist: AutoReceptionist): Promise<Sound[]> {
+export async function stockMenu(flow: Flow, receptionist: AutoReceptionist): Promise<LocalSound[]> {
   const options = await Promise.all(
     inKeyOrder(receptionist).map(async (option) =>
       offerKey(spell(option.digit), await sayDestination(flow, option)),

@@ -3,10 +3,11 @@
 import { queuesOf, type Queue } from '../../model/callHandling';
 import { ticketsInQueue } from '../../queries/calls';
 import type { Next, QueueWait } from '../activity';
-import { companyOf, findOwn, note, type Behaviour, type Flow } from '../flow';
-import { musicClassOf } from '../holdMusic';
+import { findOwn, note, type Behaviour, type Flow } from '../flow';
+import { holdMusicOf } from '../holdMusic';
 import { hangUp } from '../legs';
 import { seek } from '../lines';
+import { say } from '../prompts';
 import { startRing } from '../rings';
 import type { Leg } from '../state';
 import { greetingSounds } from './greetings';
@@ -53,13 +54,13 @@ async function keepWaiting(flow: Flow, leg: Leg, wait: QueueWait, mayRing: boole
   }
 
   const seconds = Math.min(secondsLeft, members.length > 0 ? roundSeconds(queue) : PAUSE_SECONDS);
-  const music = musicClassOf(await companyOf(flow));
   wait.expiresAt = flow.at + (seconds + TICKET_GRACE_SECONDS) * 1000;
-  if (members.length === 0) return { do: 'music', music, seconds };
+  if (members.length === 0) return { do: 'music', music: await holdMusicOf(flow), seconds };
 
   for (const { extension } of members) seek(flow, leg, extension, true);
   const targets = members.flatMap(({ devices }) => devices);
-  return { ...(await startRing(flow, leg, { targets, shown: leg.party, seconds })), music };
+  const ring = await startRing(flow, leg, { targets, shown: leg.party, seconds });
+  return { ...ring, playsMusic: true };
 }
 
 function titleOf({ name }: Queue): string {
@@ -83,7 +84,7 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
   leg.activity = wait;
   leg.boxId ??= queue.overflowBoxId;
 
-  const sounds = await greetingSounds(flow, queue.greetingId);
+  const sounds = await greetingSounds(flow, queue.greetingId, say('one-moment-please'));
   return sounds ? { do: 'play', sounds } : keepWaiting(flow, leg, wait, true);
 }
 

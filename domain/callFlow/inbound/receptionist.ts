@@ -44,8 +44,8 @@ async function offerMenu(
   receptionist: AutoReceptionist,
   { misses, apology }: { misses: number; apology: Sound[] },
 ): Promise<Step> {
-  const menu =
-    (await greetingSounds(flow, receptionist.greetingId)) ?? (await stockMenu(flow, receptionist));
+  const stock = await stockMenu(flow, receptionist);
+  const menu = (await greetingSounds(flow, receptionist.greetingId, stock)) ?? stock;
   const visit = { receptionistId: receptionist.id, closed: false, misses };
   return listen(leg, visit, [...apology, ...menu, ...say('silence/3')]);
 }
@@ -61,9 +61,9 @@ export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promi
   if (!closure) return offerMenu(flow, leg, receptionist, { misses: 0, apology: [] });
 
   note(flow, closure);
-  const greeting = await greetingSounds(flow, receptionist.closedGreetingId);
-  const visit = { receptionistId: id, closed: true, misses: 0 };
-  return listen(leg, visit, greeting ?? say('dialfinch/closed'));
+  const stock = say('dialfinch/closed');
+  const greeting = await greetingSounds(flow, receptionist.closedGreetingId, stock);
+  return listen(leg, { receptionistId: id, closed: true, misses: 0 }, greeting ?? stock);
 }
 
 /** Keys only ever name a place inside the company, so no caller can dial out. */

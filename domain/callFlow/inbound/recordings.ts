@@ -1,10 +1,15 @@
 // ─── Call flow: what becomes of a recording that the switch reports ──────────
 
-import type { Flow } from '../flow';
+import { extensionsOf } from '../../model/extension';
+import { voicemailBoxesOf } from '../../model/voicemail';
+import type { EventOf } from '../../switchContract/events';
+import { findOwn, note, type Flow } from '../flow';
+import { missSought, seek } from '../lines';
 import type { Leg } from '../state';
 
-/** It may come with the step's end or the leg's, and so also when the caller hangs up mid-word. */
-export function keepRecording({ call, at, effects }: Flow, leg: Leg, recording: string): void {
+const NOT_RECORDED = 'the message could not be recorded';
+
+function keepRecording({ call, at, effects }: Flow, leg: Leg, recording: string): void {
   if (!recording || call.recordings.includes(recording)) return;
   call.recordings.push(recording);
 
@@ -23,4 +28,30 @@ export function keepRecording({ call, at, effects }: Flow, leg: Leg, recording: 
   } else {
     effects.push({ kind: 'removeRecording', recording });
   }
+}
+
+/** With no message to tell them, the box's members get a missed call that says what happened. */
+async function tellOfLostMessage(flow: Flow, leg: Leg): Promise<void> {
+  const box = await findOwn(flow, voicemailBoxesOf, leg.boxId);
+  const members = await Promise.all(
+    (box?.memberExtensionIds ?? []).map((id) => findOwn(flow, extensionsOf, id)),
+  );
+  for (const member of members) {
+    if (member && member.id !== leg.extensionId) seek(flow, leg, member);
+  }
+  missSought(flow, leg);
+  note(flow, NOT_RECORDED);
+}
+
+/** It may come with the step's end or the leg's, and so also when the caller hangs up mid-word. */
+export async function takeRecording(
+  flow: Flow,
+  leg: Leg,
+  { recording, recordingFailed }: EventOf<'finished' | 'ended'>,
+): Promise<void> {
+  keepRecording(flow, leg, recording);
+  if (!recordingFailed || flow.call.path.some(({ text }) => text === NOT_RECORDED)) return;
+
+  flow.effects.push({ kind: 'logLostRecording', callId: flow.call.id });
+  if (leg.activity.kind === 'leavingMessage') await tellOfLostMessage(flow, leg);
 }

@@ -4,7 +4,7 @@ import { extensionScope } from '../../mediaKeys';
 import type { Destination } from '../../model/callHandling';
 import { extensionsOf, type Extension } from '../../model/extension';
 import { voicemailBoxesOf, type VoicemailBox } from '../../model/voicemail';
-import type { Sound } from '../../switchContract/steps';
+import type { LocalSound } from '../../switchContract/steps';
 import type { Next } from '../activity';
 import { findOwn, note, type Behaviour, type Flow } from '../flow';
 import { sayGoodbye } from '../legs';
@@ -26,7 +26,7 @@ export function giveUp(leg: Leg): Next {
   return sayGoodbye(leg, 'vm-nobodyavail', 'please-try-call-later');
 }
 
-async function stockGreeting(flow: Flow, box: VoicemailBox): Promise<Sound[]> {
+async function stockGreeting(flow: Flow, box: VoicemailBox): Promise<LocalSound[]> {
   const ownerId = box.kind === 'personal' ? box.memberExtensionIds[0] : undefined;
   const owner = await findOwn(flow, extensionsOf, ownerId);
   if (!owner) return say('vm-nobodyavail', 'vm-intro');
@@ -45,8 +45,8 @@ export async function reachVoicemail(flow: Flow, leg: Leg, boxId: string): Promi
   leg.activity = { kind: 'hearingGreeting', boxId };
 
   const scopes = box.memberExtensionIds.map((id) => extensionScope(box.companyId, id));
-  const custom = await greetingSounds(flow, box.greetingId, scopes);
-  const sounds = custom ?? (await stockGreeting(flow, box));
+  const stock = await stockGreeting(flow, box);
+  const sounds = (await greetingSounds(flow, box.greetingId, stock, scopes)) ?? stock;
   return { do: 'gather', sounds, maxDigits: 1, seconds: 1 };
 }
 
@@ -63,5 +63,8 @@ export const hearingGreeting: Behaviour<'hearingGreeting'> = {
 
 /** It does not say that the message was saved, because a silent one is not. */
 export const leavingMessage: Behaviour<'leavingMessage'> = {
-  finished: (_flow, leg) => sayGoodbye(leg, 'auth-thankyou'),
+  finished(_flow, leg, _activity, { recordingFailed }) {
+    if (recordingFailed) return sayGoodbye(leg, 'im-sorry', 'please-try-call-later');
+    return sayGoodbye(leg, 'auth-thankyou');
+  },
 };

@@ -18,8 +18,11 @@ export async function changeCall<Result>(
   callId: string,
   change: Change<Result>,
 ): Promise<Changed<Result>> {
-  const committed = await transact(callId, (reader, call) =>
-    applyChange(reader, call, Date.now(), change),
+  const { result, owed } = await transact(
+    callId,
+    (reader, call) => applyChange(reader, call, Date.now(), change),
+    // A wake-up can take as long as its ring, so it follows the reply that starts that ring.
+    { awaitsFollowUp: ({ kind }) => kind === 'wakeUp' },
   );
-  return { result: committed.result, effectsDone: await runEffects(committed) };
+  return { result, effectsDone: await runEffects(owed.filter(({ followUp }) => !followUp)) };
 }

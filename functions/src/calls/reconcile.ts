@@ -12,7 +12,7 @@ import { logFailure } from '../core/log';
 import { reconcileFaxCallsWithoutSwitch } from '../fax/reconciling';
 import { switchControl } from '../switch/switchControl';
 import { changeCall } from './changeCall';
-import { retryOwedEffects } from './effects/owedEffects';
+import { retryOwedEffects, runFollowUp } from './effects/owedEffects';
 import { CALL_SERVICES } from './serviceCalls';
 import { callIn } from './store/storedCalls';
 import { takeEvent } from './takeEvent';
@@ -28,8 +28,11 @@ async function tolerate(what: string, work: () => Promise<unknown>, id = ''): Pr
 
 async function collectKeptEvents(): Promise<void> {
   for (const { name, event } of await switchControl.keptEvents()) {
-    const collect = (): Promise<void> =>
-      takeEvent(event).then(() => switchControl.removeKeptEvent(name));
+    const collect = async (): Promise<void> => {
+      const { followUp } = await takeEvent(event);
+      await switchControl.removeKeptEvent(name);
+      if (followUp) await runFollowUp(followUp);
+    };
     await tolerate('Collecting a kept event', collect, event.callId);
   }
 }

@@ -4,10 +4,11 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 
 import type { Request } from 'firebase-functions/https';
 
-import { SECRET_HEADER, switchEventSchema } from '#domain/switchContract/events';
+import { followUpSchema, SECRET_HEADER, switchEventSchema } from '#domain/switchContract/events';
+import { ACKNOWLEDGED, type SwitchReply } from '#domain/switchContract/steps';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
-import { lookUpMusic } from './musicLookups';
+import { runFollowUp } from './effects/owedEffects';
 import { takeEvent } from './takeEvent';
 
 interface Answer {
@@ -21,17 +22,28 @@ function isSecret(offered: string): boolean {
   return timingSafeEqual(digest(offered), digest(settings().SWITCH_SECRET));
 }
 
-async function answerEvent(form: URLSearchParams): Promise<Answer> {
-  const fields = [...form].filter(([, value]) => value !== '');
-  const event = switchEventSchema.safeParse(Object.fromEntries(fields)).data;
-  if (!event) return { status: 400, body: 'That is not a switch event.' };
-
+async function answerWith(
+  work: Promise<SwitchReply>,
+  ids: Record<string, string>,
+): Promise<Answer> {
   try {
-    return { status: 200, body: await takeEvent(event) };
+    return { status: 200, body: await work };
   } catch (error) {
-    logFailure('A switch event failed', error, { callId: event.callId, type: event.type });
+    logFailure('A switch event failed', error, ids);
     return { status: 500, body: 'The event was not taken.' };
   }
+}
+
+async function answerForm(form: URLSearchParams): Promise<Answer> {
+  const fields = Object.fromEntries([...form].filter(([, value]) => value !== ''));
+
+  const event = switchEventSchema.safeParse(fields).data;
+  if (event) return answerWith(takeEvent(event), { callId: event.callId, type: event.type });
+
+  const ids = followUpSchema.safeParse(fields).data;
+  if (!ids) return { status: 400, body: 'That is not a switch event.' };
+  const work = runFollowUp(ids.followUp).then(() => ACKNOWLEDGED);
+  return answerWith(work, ids);
 }
 
 export async function answerSwitch(request: Request): Promise<Answer> {
@@ -40,10 +52,5 @@ export async function answerSwitch(request: Request): Promise<Answer> {
   }
   if (request.method !== 'POST') return { status: 405, body: 'Use POST.' };
 
-  const form = new URLSearchParams(request.rawBody?.toString());
-  const table = /\/music\/(class|entry)\//.exec(request.path)?.[1];
-  if (table === 'class' || table === 'entry') {
-    return { status: 200, body: await lookUpMusic(table, form.get('name') ?? '') };
-  }
-  return answerEvent(form);
+  return answerForm(new URLSearchParams(request.rawBody?.toString()));
 }

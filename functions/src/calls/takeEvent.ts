@@ -1,22 +1,13 @@
 // ─── Calls: one event from the switch in, one reply out ──────────────────────
 
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { advanceCall } from '#domain/callFlow/advance';
 import { callIdOf } from '#domain/callFlow/control/pull';
 import { readServiceCallId, type HandOver } from '#domain/callFlow/services';
 import type { EventOf, SwitchEvent } from '#domain/switchContract/events';
 import type { SwitchReply } from '#domain/switchContract/steps';
-import { runEffects } from './effects/owedEffects';
 import { likelyReads, rememberReads } from './likelyReads';
 import { handOver, passToService } from './serviceCalls';
 import { transact, type Committed } from './store/transact';
-
-/**
- * An instance is slowed down once it has replied, so effects get a head start. It is short when a
- * caller is waiting for the step. Whatever then fails to finish is left to the reconciler.
- */
-const HEAD_START_MS = { question: 150, report: 1500 };
 
 function advanceStart(event: EventOf<'start'>): Promise<Committed<SwitchReply | HandOver>> {
   return transact(
@@ -26,10 +17,23 @@ function advanceStart(event: EventOf<'start'>): Promise<Committed<SwitchReply | 
       rememberReads(event, reader.usedPaths);
       return advance;
     },
-    likelyReads(event),
+    { likelyPaths: likelyReads(event) },
   );
 }
 
+function mayLeaveEffects(
+  event: SwitchEvent,
+  reply: SwitchReply,
+  { owed, isChanged, call }: Committed<unknown>,
+): boolean {
+  // The switch repeats an event when the first reply, and so its follow-up, was lost.
+  const isRepeat = !isChanged && call.legs.length > 0;
+  // A command stores its wake-ups before the leg comes for its step.
+  const isCommandedRing = event.type === 'commanded' && reply.do === 'ring';
+  return owed.length > 0 || isRepeat || isCommandedRing;
+}
+
+/** It carries out no effect: whoever calls it must see to the reply's `followUp`. */
 export async function takeEvent(event: SwitchEvent): Promise<SwitchReply> {
   const owner = readServiceCallId(event.callId);
   if (owner) return passToService(owner.service, event);
@@ -38,11 +42,7 @@ export async function takeEvent(event: SwitchEvent): Promise<SwitchReply> {
     ? advanceStart(event)
     : transact(event.callId, (reader, call) => advanceCall(reader, call, event)));
 
-  if (committed.effects.length > 0) {
-    const headStart = 'seq' in event ? HEAD_START_MS.question : HEAD_START_MS.report;
-    await Promise.race([runEffects(committed), delay(headStart, undefined, { ref: false })]);
-  }
-
-  const { result } = committed;
-  return 'service' in result ? handOver(result) : result;
+  const { result, call } = committed;
+  if ('service' in result) return handOver(result);
+  return mayLeaveEffects(event, result, committed) ? { ...result, followUp: call.id } : result;
 }

@@ -1,6 +1,7 @@
 // ─── Push: the gorush client ─────────────────────────────────────────────────
 
 import type { PushRegistration } from '#domain/push';
+import { ServiceFailure, statusError } from '../core/failures';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 import type { GorushNotification } from './notifications';
@@ -16,8 +17,15 @@ interface Failure {
   error: string;
 }
 
-/** Short, because a caller may be waiting behind it. */
-const TIMEOUT_MS = 2000;
+export interface Handover {
+  /** The devices to try again. */
+  unreached: PushRegistration[];
+  /** The gateway never replied, so it may have sent them all the same. */
+  timedOut: boolean;
+}
+
+/** gorush replies only once Apple and Google have, which can take seconds. */
+export const GATEWAY_TIMEOUT_MS = 10_000;
 
 /** Apple's reasons, then FCM's. BadDeviceToken is left out: a wrong gateway setting also gives it. */
 const DEAD_TOKEN = /Unregistered|ExpiredToken|not.?registered|entity was not found/i;
@@ -29,27 +37,52 @@ async function post(notifications: GorushNotification[]): Promise<Failure[]> {
     // gorush checks nobody: the token is for the proxy in front of it.
     headers: { 'content-type': 'application/json', authorization: `Bearer ${PUSH_GATEWAY_TOKEN}` },
     body: JSON.stringify({ notifications }),
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
   });
-  if (!reply.ok) throw Object.assign(new Error('The gateway refused'), { code: reply.status });
+  if (!reply.ok) throw statusError(reply.status);
   const { logs } = (await reply.json()) as { logs?: Failure[] | null };
   return logs ?? [];
 }
 
-/** Sends to one user's devices. False when the gateway did not take them. */
-export async function handToGateway(batch: Addressed[]): Promise<boolean> {
-  if (batch.length === 0) return true;
+/** True when the push is worth another try. */
+async function takeFailure(
+  { device, notification }: Addressed,
+  failure: Failure,
+): Promise<boolean> {
+  const [token] = notification.tokens;
+  if (failure.notif_id && DEAD_TOKEN.test(failure.error)) {
+    await dropDeadToken(device, token);
+    return false;
+  }
 
-  const failures = await post(
-    batch.map(({ device, notification }) => ({ ...notification, notif_id: device.id })),
-  ).catch((error) => logFailure('The push gateway failed', error));
-  if (!failures) return false;
-
-  const dead = batch.filter(({ device }) =>
-    failures.some((failure) => failure.notif_id === device.id && DEAD_TOKEN.test(failure.error)),
-  );
-  await Promise.all(
-    dead.map(({ device, notification }) => dropDeadToken(device, notification.tokens[0])),
-  );
+  // A network error quotes Apple's URL, which ends with the token.
+  const code = failure.error.replaceAll(token, '…');
+  const { id: deviceId, userId, platform } = device;
+  const error = new ServiceFailure('push', { code });
+  logFailure('The push gateway could not send a push', error, { userId, deviceId, platform });
   return true;
+}
+
+/** Sends to one user's devices. gorush answers 200 even when it fails, and lists the failures. */
+export async function handToGateway(batch: Addressed[]): Promise<Handover> {
+  const unreached: PushRegistration[] = [];
+  if (batch.length === 0) return { unreached, timedOut: false };
+
+  let failures: Failure[];
+  try {
+    failures = await post(
+      batch.map(({ device, notification }) => ({ ...notification, notif_id: device.id })),
+    );
+  } catch (error) {
+    logFailure('The push gateway failed', new ServiceFailure('push', error));
+    const timedOut = (error as Error).name === 'TimeoutError';
+    return { unreached: batch.map(({ device }) => device), timedOut };
+  }
+
+  for (const addressed of batch) {
+    const { id } = addressed.device;
+    const failure = failures.find(({ notif_id }) => !notif_id || notif_id === id);
+    if (failure && (await takeFailure(addressed, failure))) unreached.push(addressed.device);
+  }
+  return { unreached, timedOut: false };
 }

@@ -22,9 +22,9 @@ export async function removeRecording(name: string): Promise<void> {
  * be empty. Undefined when not even the header reached the disk.
  */
 export function withTrueLengths(wav: Uint8Array): Uint8Array | undefined {
-  if (wav.length < WAV_HEADER_BYTES) return undefined;
-
   const mended = Buffer.from(wav);
+  if (wav.length < WAV_HEADER_BYTES || mended.toString('latin1', 0, 4) !== 'RIFF') return undefined;
+
   for (const offset of WAV_LENGTH_OFFSETS) {
     mended.writeUInt32LE(wav.length - offset - Uint32Array.BYTES_PER_ELEMENT, offset);
   }

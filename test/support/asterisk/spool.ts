@@ -1,6 +1,7 @@
 // ─── Asterisk for tests: the recordings on its disk ──────────────────────────
 
-import { readdirSync, statSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { readdirSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { eventually } from '../eventually';
@@ -23,3 +24,10 @@ export function nextMessageFile() {
 /** Asterisk writes two seconds at a time. */
 export const untilWrittenTo = (file: string) =>
   eventually(() => statSync(file).size > WAV_HEADER_BYTES);
+
+/** The recording that a leg makes as its step number `seq` meets a full disk. Gives the undoing. */
+export function fillDiskFor(legId: string, seq: number) {
+  const file = join(RECORDINGS, `${hash('md5', `${legId}/${seq}`)}.wav`);
+  symlinkSync('/dev/full', file);
+  return () => rmSync(file, { force: true });
+}

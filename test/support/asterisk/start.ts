@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
-import { LOOPBACK } from '#dev/addresses';
+import { functionUrl, LOOPBACK, PORTS } from '#dev/addresses';
 import { start as startMail } from '#dev/servers/mail/start';
 import { start as startMedia } from '#dev/servers/media/start';
 import { start as startPush } from '#dev/servers/push/start';
@@ -14,16 +14,15 @@ import { serve } from '#dev/stack/httpServer';
 import { eventually } from '../eventually';
 import { writeConfiguration } from './configuration';
 import { FAULTS_ADDRESS_FILE, SERVICES, type Service } from './faults';
-import { openFunctionsLink } from './functionsLink';
+import { openLink, type Link, type LinkState } from './link';
 import { launchAsterisk } from './process';
 
-type Control = (service: Service) => Promise<void>;
-
-async function serveFaults(bringUp: Control, takeDown: Control) {
-  const server = createServer(async ({ method, url }, response) => {
+async function serveFaults(change: (service: Service, state: LinkState) => Promise<void>) {
+  const server = createServer(async ({ url }, response) => {
     response.setHeader('connection', 'close');
     try {
-      await (method === 'PUT' ? bringUp : takeDown)(url!.slice(1) as Service);
+      const [, service, state] = url!.split('/');
+      await change(service as Service, state === 'cut' ? state : Number(state));
       response.end();
     } catch (error) {
       response.writeHead(500).end(String(error));
@@ -37,9 +36,16 @@ async function serveFaults(bringUp: Control, takeDown: Control) {
 
 export const start: StartPart = async (context) => {
   const { dataFolder, settings } = context;
-  const link = await openFunctionsLink();
+  const functions = await openLink(0, PORTS.functions);
+  const links: Partial<Record<Service, Link>> = {
+    functions,
+    media: await openLink(PORTS.media, PORTS.mediaBehindLink),
+    push: await openLink(PORTS.push, PORTS.pushBehindLink),
+  };
+  const eventsUrl = new URL(functionUrl('switchEvents'));
+  eventsUrl.port = String(functions.port);
   const folder = join(dataFolder, 'asterisk');
-  const configFile = writeConfiguration(folder, link.eventsUrl, settings.SWITCH_SECRET);
+  const configFile = writeConfiguration(folder, eventsUrl.href, settings.SWITCH_SECRET);
 
   async function startSwitch(): Promise<Stop> {
     const kill = await launchAsterisk(configFile, join(dataFolder, 'asterisk.log'));
@@ -49,30 +55,29 @@ export const start: StartPart = async (context) => {
     };
   }
 
-  const parts: Record<Service, StartPart> = {
-    functions: link.start,
-    media: startMedia,
-    push: startPush,
-    mail: startMail,
-    switch: startSwitch,
-  };
   const running = new Map<Service, Stop>();
 
-  async function bringUp(service: Service) {
-    if (!running.has(service)) running.set(service, await parts[service](context));
+  async function change(service: Service, state: LinkState) {
+    const link = links[service];
+    if (link) return link.set(state);
+
+    if (state === 'cut') {
+      await running.get(service)?.();
+      running.delete(service);
+    } else if (!running.has(service)) {
+      running.set(service, await (service === 'mail' ? startMail(context) : startSwitch()));
+    }
   }
 
-  async function takeDown(service: Service) {
-    await running.get(service)?.();
-    running.delete(service);
-  }
-
-  await Promise.all(SERVICES.map(bringUp));
-  const stopFaults = await serveFaults(bringUp, takeDown);
+  const stopMedia = await startMedia(context, PORTS.mediaBehindLink);
+  const stopPush = await startPush(context, PORTS.pushBehindLink);
+  await Promise.all(SERVICES.map((service) => change(service, 0)));
+  const stopFaults = await serveFaults(change);
 
   return async () => {
     await stopFaults();
-    await Promise.all(SERVICES.map(takeDown));
-    link.close();
+    await Promise.all(SERVICES.map((service) => change(service, 'cut')));
+    await Promise.all([stopMedia(), stopPush()]);
+    Object.values(links).forEach((link) => link.close());
   };
 };

@@ -3,7 +3,7 @@
 import { EventEmitter, setMaxListeners } from 'node:events';
 
 import type { EventOf } from '#domain/switchContract/events';
-import type { MusicClass } from '#domain/switchContract/steps';
+import type { Music } from '#domain/switchContract/steps';
 import { SILENCE, type AudioSource, type Samples } from '../audio/frames';
 import { logFault } from '../faults';
 import type { VideoLines } from '../media/videoLines';
@@ -49,7 +49,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   /** Whether the party has put the call on hold from its own phone. */
   isHolding = false;
   hasStoppedSending = false;
-  holdMusic?: MusicClass;
+  holdMusic?: Music;
   partner?: Leg;
   /** Set on a leg whose own step made the pair. Any other is hung up when its partner leaves. */
   whenLeftAlone?: () => void;

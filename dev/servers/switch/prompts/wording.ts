@@ -20,6 +20,7 @@ const WORDING: Record<string, string> = {
   'followme/no-recording': 'There is a call for you.',
   'followme/options': 'To take it, press 1. To refuse it, press 2.',
   'im-sorry': 'Sorry.',
+  'one-moment-please': 'Just a moment.',
   'pbx-invalid': 'There is no such extension. Try again.',
   'please-try-call-later': 'Please ring again later.',
   'pm-invalid-option': 'That is not one of the choices. Try again.',

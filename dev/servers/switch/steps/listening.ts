@@ -1,6 +1,6 @@
 // ─── Stand-in switch: the steps that play to a caller and take their keys ────
 
-import type { MusicClass, Sound } from '#domain/switchContract/steps';
+import type { Music, Sound } from '#domain/switchContract/steps';
 import { looped, playedOnce, secondsOf, type Samples } from '../audio/frames';
 import { DONE, type StepOf, type StepResult, type Turn } from './turn';
 import { wait, waitFor } from './waiting';
@@ -56,10 +56,13 @@ export async function gather(turn: Turn, step: Omit<StepOf<'gather'>, 'do'>): Pr
   return { outcome: 'done', digits };
 }
 
-export async function startMusic({ exchange, leg, signal }: Turn, name: MusicClass): Promise<void> {
-  const [music] = await Promise.all([exchange.sounds.music(name), leg.answer()]);
+export async function startMusic(
+  { exchange, leg, signal }: Turn,
+  track: Music | undefined,
+): Promise<void> {
+  const [music] = await Promise.all([exchange.sounds.music(track), leg.answer()]);
   signal.throwIfAborted();
-  leg.holdMusic = name;
+  leg.holdMusic = track;
   leg.hears = looped(music);
 }
 

@@ -3,6 +3,9 @@
 import { FRAME_MS, joined, SILENCE, type Samples } from '../audio/frames';
 import { BEEP } from '../audio/tones';
 import { writeWav } from '../audio/wav';
+import { logFault } from '../faults';
+import type { Leg } from '../legs/leg';
+import type { Shelf } from '../shelf';
 import { END_KEY, play, playSamples } from './listening';
 import type { StepOf, StepResult, Turn } from './turn';
 import { waitFor } from './waiting';
@@ -27,6 +30,16 @@ function capture({ leg, signal }: Turn, frames: Samples[], seconds: number): Pro
   });
 }
 
+function store(recordings: Shelf, recording: string, frames: Samples[]): Leg['leavings'] {
+  try {
+    recordings.put(recording, writeWav(joined(frames)));
+    return { recording };
+  } catch (error) {
+    logFault(error);
+    return { recordingFailed: true };
+  }
+}
+
 export async function record(turn: Turn, step: StepOf<'record'>): Promise<StepResult> {
   const { exchange, leg } = turn;
   await play(turn, step);
@@ -38,8 +51,7 @@ export async function record(turn: Turn, step: StepOf<'record'>): Promise<StepRe
     await capture(turn, frames, step.seconds);
   } finally {
     // What was said is kept when the caller hangs up mid-sentence too.
-    exchange.recordings.put(recording, writeWav(joined(frames)));
-    leg.leavings = { recording };
+    leg.leavings = store(exchange.recordings, recording, frames);
   }
-  return { outcome: 'done', recording };
+  return { outcome: 'done', ...leg.leavings };
 }

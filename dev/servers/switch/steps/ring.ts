@@ -10,8 +10,8 @@ import { Ringing, type RingResult } from './ringing';
 import type { StepResult, Turn } from './turn';
 import { waitFor } from './waiting';
 
-async function keepCallerCompany(turn: Turn, { music }: RingStep): Promise<void> {
-  if (music) return startMusic(turn, music);
+async function keepCallerCompany(turn: Turn, { holdMusic, playsMusic }: RingStep): Promise<void> {
+  if (playsMusic) return startMusic(turn, holdMusic);
   turn.leg.indicateRinging();
   turn.leg.hears = looped(RINGBACK);
 }

@@ -20,6 +20,7 @@ export interface StepResult {
   outcome: Outcome;
   digits?: string;
   recording?: string;
+  recordingFailed?: boolean;
 }
 
 export const DONE: StepResult = { outcome: 'done' };

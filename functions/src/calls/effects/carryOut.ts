@@ -1,11 +1,14 @@
 // ─── Call effects: doing each kind ───────────────────────────────────────────
 
 import type { Effect } from '#domain/callFlow/effects';
-import { sendAlert, sendWakeUp } from '../../push/send';
+import { ServiceFailure } from '../../core/failures';
+import { logFailure } from '../../core/log';
+import { sendAlert } from '../../push/send';
 import { withTrueLengths } from '../../switch/recordings';
 import { switchControl } from '../../switch/switchControl';
 import { markVoicemail } from '../../voicemail/marks';
 import { storeVoicemail } from '../../voicemail/storeVoicemail';
+import { wakeApps } from './wakeApps';
 
 /** The switch keeps its copy until the box has one. With no copy left, the work was done before. */
 async function fileMessage({
@@ -20,10 +23,15 @@ async function fileMessage({
   await switchControl.removeRecording(recording);
 }
 
+async function logLostRecording(callId: string): Promise<void> {
+  const error = new ServiceFailure('switch', { code: 'RECORDING_FAILED' });
+  logFailure('The switch could not write a recording: check its disk', error, { callId });
+}
+
 export function carryOut(effect: Effect): Promise<unknown> {
   switch (effect.kind) {
     case 'wakeUp':
-      return sendWakeUp(effect.userIds, effect.wakeUp);
+      return wakeApps(effect.userIds, effect.wakeUp);
     case 'alertMissedCall':
       return sendAlert([effect.userId], 'missedCall', effect.alert, `call/${effect.callLogId}`);
     case 'storeVoicemail':
@@ -32,6 +40,8 @@ export function carryOut(effect: Effect): Promise<unknown> {
       return markVoicemail(effect.companyId, effect.voicemailId, effect.marks);
     case 'removeRecording':
       return switchControl.removeRecording(effect.recording);
+    case 'logLostRecording':
+      return logLostRecording(effect.callId);
     case 'redirect':
       return switchControl.redirect(effect.first, effect.second ?? undefined);
     case 'originate':

@@ -1,21 +1,22 @@
 // ─── Call effects: trying each one until it has been done ────────────────────
 
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Effect } from '#domain/callFlow/effects';
 import { findLeg, isLive } from '#domain/callFlow/legs';
 import { OWED_EFFECTS, type OwedEffect } from '#domain/model/callState';
-import { effectsByLastTry } from '#domain/queries/calls';
-import { findRows, refTo } from '../../core/database';
+import { effectsAwaiting, effectsByLastTry } from '#domain/queries/calls';
+import { findRows, refTo, rowOf, toFirestoreQuery } from '../../core/database';
 import { logFailure } from '../../core/log';
 import { findCall } from '../store/storedCalls';
-import type { Committed } from '../store/transact';
+import { isConflict } from '../store/transact';
 import { carryOut } from './carryOut';
 
-const RETRIES_PER_RUN = 100;
+const EFFECTS_PER_RUN = 100;
 const GIVE_UP_AFTER_MS = millisecondsInWeek;
 /** By now the first try at a command has finished, one way or the other. */
-const COMMAND_SETTLED_MS = millisecondsInMinute / 4;
+const FIRST_TRY_MS = millisecondsInMinute / 4;
 
 /** False when it failed, and so is still owed. */
 async function settle({ id, effect }: OwedEffect): Promise<boolean> {
@@ -29,11 +30,9 @@ async function settle({ id, effect }: OwedEffect): Promise<boolean> {
   }
 }
 
-/** The first try, straight after the change is stored. It never rejects. */
-export async function runEffects({ effects, owed }: Committed<unknown>): Promise<boolean> {
-  const wakeUps = effects.filter(({ kind }) => kind === 'wakeUp');
-  const [done] = await Promise.all([Promise.all(owed.map(settle)), ...wakeUps.map(carryOut)]);
-  return done.every(Boolean);
+/** False when any is still owed. It never rejects. */
+export async function runEffects(owed: OwedEffect[]): Promise<boolean> {
+  return (await Promise.all(owed.map(settle))).every(Boolean);
 }
 
 function commandIn(effect: Effect): { callId: string; legId: string } | undefined {
@@ -48,20 +47,55 @@ async function isStillAwaited(command: { callId: string; legId: string }): Promi
   return leg !== undefined && isLive(leg) && leg.redirecting;
 }
 
+function isFresh({ createdAt }: OwedEffect): boolean {
+  return Date.now() - createdAt < FIRST_TRY_MS;
+}
+
+async function isObsolete(entry: OwedEffect): Promise<boolean> {
+  const { effect, createdAt } = entry;
+  if (isFresh(entry)) return false;
+  if (Date.now() - createdAt > GIVE_UP_AFTER_MS) return true;
+
+  const command = commandIn(effect);
+  return command !== undefined && !(await isStillAwaited(command));
+}
+
+/** False when another follow-up, or the reconciler, has taken it since it was read. */
+async function claim({ ref, updateTime }: QueryDocumentSnapshot): Promise<boolean> {
+  try {
+    await ref.update({ followUp: null }, { lastUpdateTime: updateTime });
+    return true;
+  } catch (error) {
+    if (isConflict(error)) return false;
+    throw error;
+  }
+}
+
+/** Makes the first try at the effects that a reply left pending. See SwitchReply. */
+export async function runFollowUp(followUp: string): Promise<void> {
+  const { docs } = await toFirestoreQuery(effectsAwaiting(followUp)).limit(EFFECTS_PER_RUN).get();
+  await Promise.all(
+    docs.map(async (snapshot) => {
+      const entry = rowOf<OwedEffect>(snapshot);
+      if ((await claim(snapshot)) && !(await isObsolete(entry))) await settle(entry);
+    }),
+  );
+}
+
 async function retry(entry: OwedEffect): Promise<void> {
   const reference = refTo(OWED_EFFECTS, entry.id);
-  const age = Date.now() - entry.createdAt;
-  const command = commandIn(entry.effect);
-  if (command && age < COMMAND_SETTLED_MS) return;
+  // A wake-up does its own retrying, and only during a follow-up.
+  const isWakeUp = entry.effect.kind === 'wakeUp';
+  if (isFresh(entry) && (isWakeUp || commandIn(entry.effect))) return;
 
-  if (age > GIVE_UP_AFTER_MS || (command && !(await isStillAwaited(command)))) {
+  if (isWakeUp || (await isObsolete(entry))) {
     await reference.delete();
   } else if (!(await settle(entry))) {
     // To the back of the line, so that one which keeps failing holds up no other.
-    await reference.set({ ...entry, triedAt: Date.now() });
+    await reference.set({ ...entry, triedAt: Date.now(), followUp: null });
   }
 }
 
 export async function retryOwedEffects(): Promise<void> {
-  for (const entry of await findRows(effectsByLastTry(), RETRIES_PER_RUN)) await retry(entry);
+  for (const entry of await findRows(effectsByLastTry(), EFFECTS_PER_RUN)) await retry(entry);
 }

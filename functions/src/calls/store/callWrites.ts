@@ -6,6 +6,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 
 import type { Advance } from '#domain/callFlow/advance';
+import type { Effect } from '#domain/callFlow/effects';
 import { recordsOf, type CallRecords } from '#domain/callFlow/records/records';
 import type { Call } from '#domain/callFlow/state';
 import type { Collection, Identified } from '#domain/collection';
@@ -95,6 +96,7 @@ export async function commitAdvance(
   reader: DocumentReader,
   before: Call,
   { call, effects, usage }: Advance<unknown>,
+  awaitsFollowUp: (effect: Effect) => boolean,
 ): Promise<OwedEffect[]> {
   const batch = database.batch();
   const writing = { batch, reader, call, was: recordsOf(before), now: recordsOf(call) };
@@ -106,9 +108,13 @@ export async function commitAdvance(
   await writeUsage(writing, usage);
 
   const createdAt = Date.now();
-  const owed = effects
-    .filter(({ kind }) => kind !== 'wakeUp')
-    .map((effect) => ({ id: randomUUID(), effect, createdAt, triedAt: createdAt }));
+  const owed = effects.map((effect) => ({
+    id: randomUUID(),
+    effect,
+    createdAt,
+    triedAt: createdAt,
+    followUp: awaitsFollowUp(effect) ? call.id : null,
+  }));
   for (const entry of owed) batch.create(refTo(OWED_EFFECTS, entry.id), entry);
 
   await batch.commit();

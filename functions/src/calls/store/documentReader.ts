@@ -27,7 +27,7 @@ export class DocumentReader implements Setup {
   /** What the call flow itself asked for, as opposed to what was fetched ahead. */
   readonly usedPaths = new Set<string>();
 
-  readonly soundOf = urlForSwitch;
+  readonly urlOf = urlForSwitch;
   readonly redeemAccessCode = redeemAccessCode;
 
   snapshotAt(path: string): Promise<DocumentSnapshot> {

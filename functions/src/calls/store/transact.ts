@@ -5,6 +5,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import type { Advance } from '#domain/callFlow/advance';
+import type { Effect } from '#domain/callFlow/effects';
 import { newCall, type Call } from '#domain/callFlow/state';
 import { CALLS, type OwedEffect } from '#domain/model/callState';
 import { rowOf } from '../../core/database';
@@ -23,10 +24,23 @@ const CONFLICTS: unknown[] = [
   GrpcStatus.NOT_FOUND,
 ];
 
+export function isConflict(error: unknown): boolean {
+  return CONFLICTS.includes((Object(error) as { code?: unknown }).code);
+}
+
 export type Work<Result> = (reader: DocumentReader, call: Call) => Promise<Advance<Result>>;
 
 export interface Committed<Result> extends Advance<Result> {
   owed: OwedEffect[];
+  /** False when there was nothing to store, as when an event is repeated. */
+  isChanged: boolean;
+}
+
+interface Options {
+  /** Documents to fetch in the same round trip as the call. */
+  likelyPaths?: string[];
+  /** Which effects are left to the switch's follow-up. By default, all of them. */
+  awaitsFollowUp?: (effect: Effect) => boolean;
 }
 
 /** A call with no leg and no report was refused at the door, or belongs to a service. */
@@ -38,7 +52,7 @@ function isWorthStoring(before: Call, { call, effects }: Advance<unknown>): bool
 async function attempt<Result>(
   callId: string,
   work: Work<Result>,
-  likelyPaths: string[],
+  { likelyPaths = [], awaitsFollowUp = () => true }: Options,
 ): Promise<Committed<Result>> {
   const reader = new DocumentReader();
   const [stored] = await Promise.all([
@@ -48,26 +62,25 @@ async function attempt<Result>(
   const before = stored.exists ? callIn(rowOf(stored)) : newCall(callId);
 
   const advance = await work(reader, before);
-  const owed = isWorthStoring(before, advance) ? await commitAdvance(reader, before, advance) : [];
-  return { ...advance, owed };
+  const isChanged = isWorthStoring(before, advance);
+  const owed = isChanged ? await commitAdvance(reader, before, advance, awaitsFollowUp) : [];
+  return { ...advance, owed, isChanged };
 }
 
 /**
  * Both legs of a call report at the same instant. Locking transactions would make one of them wait
  * out a back-off of a second or more; here the loser just reads again and redoes its work.
- * `likelyPaths` are documents to fetch in the same round trip as the call.
  */
 export async function transact<Result>(
   callId: string,
   work: Work<Result>,
-  likelyPaths: string[] = [],
+  options: Options = {},
 ): Promise<Committed<Result>> {
   for (let tries = 1; ; tries++) {
     try {
-      return await attempt(callId, work, likelyPaths);
+      return await attempt(callId, work, options);
     } catch (error) {
-      const { code } = Object(error) as { code?: unknown };
-      if (!CONFLICTS.includes(code) || tries === MAX_ATTEMPTS) throw error;
+      if (!isConflict(error) || tries === MAX_ATTEMPTS) throw error;
       await delay(Math.random() * BACK_OFF_MS * tries);
     }
   }
