@@ -1,6 +1,6 @@
 // ─── Switch contract: what the server asks of the switch ─────────────────────
 
-import type { SipAccount } from '../model/sipAccount';
+import type { DeviceKind, SipAccount } from '../model/sipAccount';
 import type { SwitchEvent } from './events';
 
 /** The leg drops what it is doing and sends `commanded` with this id (letters and digits). */
@@ -22,9 +22,15 @@ export interface KeptEvent {
   event: SwitchEvent;
 }
 
+/** The last account restored, in the order of `accountsByAge`, or that none is left to restore. */
+export type RestorePoint = [lastUsedAt: number, id: string] | 'complete';
+
 export interface SwitchControl {
   putAccount(account: Pick<SipAccount, 'id' | 'kind' | 'password'>): Promise<void>;
   removeAccount(accountId: string): Promise<void>;
+  /** Kept beside the accounts, so it is undefined once they are lost, or their settings are old. */
+  readRestorePoint(kind: DeviceKind): Promise<RestorePoint | undefined>;
+  writeRestorePoint(kind: DeviceKind, point: RestorePoint): Promise<void>;
   isRegistered(accountId: string): Promise<boolean>;
   originate(origination: Origination): Promise<void>;
   /** Two bridged legs must move together. False when a leg is gone. */

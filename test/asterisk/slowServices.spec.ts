@@ -2,11 +2,13 @@
 
 import '../support/environment';
 
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { REPLY_DEADLINE_SECONDS } from '#domain/switchContract/steps';
 import { sendAlert } from '#functions/src/push/send';
+import { switchControl } from '#functions/src/switch/switchControl';
+import { performAs } from '../support/api';
 import { seatRobin } from '../support/asterisk/deskCall';
 import { bringBack, hang, slowDown, takeDown, undoFaults } from '../support/asterisk/faults';
 import { fillDiskFor } from '../support/asterisk/spool';
@@ -170,3 +172,26 @@ for (const ending of ['presses hash', 'hangs up']) {
     freeDisk();
   });
 }
+
+test('a switch that is rebuilt empty gets its accounts back unasked', async ({
+  trunk,
+  deskPhone,
+}) => {
+  const { robin, desk } = await seatRobin(deskPhone);
+  const app = await performAs(robin, 'openLine', { deviceId: 'phone' });
+  await takeDown('switch');
+  rmSync(join(STACK_FOLDER, 'asterisk/astdb.sqlite3'));
+  await bringBack('switch');
+  expect(await desk.register()).toBe(401);
+
+  async function appsAfterARun() {
+    await runScheduled('restoreSipAccounts');
+    return switchControl.readRestorePoint('app');
+  }
+  await expect.poll(appsAfterARun, { timeout: 90_000 }).toBe('complete');
+
+  expect(await desk.register()).toBe(200);
+  await desk.call('999');
+  await trunk.nextCall('999');
+  await deskPhone({ username: app.account, password: app.password });
+});

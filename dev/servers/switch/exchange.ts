@@ -17,6 +17,7 @@ export interface Exchange {
   sounds: SoundLibrary;
   /** Each SIP account's password. */
   accounts: Shelf;
+  restorePoints: Shelf;
   recordings: Shelf;
   devices: Registrar;
   /** The outside-phone pages, by the number that each one plays. */
@@ -38,6 +39,7 @@ export function newExchange(context: StackContext, udpLink: Exchange['udpLink'])
     server,
     sounds: new SoundLibrary(recordings),
     accounts: shelf('accounts'),
+    restorePoints: shelf('restored'),
     recordings,
     devices: new Registrar(),
     outsidePhones: new Registrar(),

@@ -4,6 +4,7 @@ import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { reconcile } from './reconcile';
+import { restoreAccounts } from './restoreAccounts';
 import { answerSwitch } from './switchRequests';
 
 export const switchEvents = onRequest({ minInstances: 1 }, async (request, response) => {
@@ -17,4 +18,9 @@ export const switchEvents = onRequest({ minInstances: 1 }, async (request, respo
 export const reconcileCalls = onSchedule(
   { schedule: 'every 1 minutes', timeoutSeconds: 300, maxInstances: 1 },
   reconcile,
+);
+
+export const restoreSipAccounts = onSchedule(
+  { schedule: 'every 1 minutes', timeoutSeconds: 120, maxInstances: 1 },
+  restoreAccounts,
 );

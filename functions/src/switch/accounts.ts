@@ -1,5 +1,7 @@
 // ─── Switch: the SIP accounts of devices ─────────────────────────────────────
 
+import { hash } from 'node:crypto';
+
 import { SWITCH_CAMERAS } from '#domain/meetings/limits';
 import type { DeviceKind } from '#domain/model/sipAccount';
 import type { SwitchControl } from '#domain/switchContract/commands';
@@ -51,6 +53,12 @@ const IN_MEETINGS: Options = {
   timers: 'always',
   timers_sess_expires: '90',
 };
+
+/** Changes with the settings above, so that an upgrade sends every account to the switch again. */
+export const SETTINGS_VERSION: string = hash(
+  'sha1',
+  JSON.stringify([EVERY_ENDPOINT, OPTIONS_BY_KIND, IN_MEETINGS]),
+);
 
 async function putObject(type: string, id: string, options: Options): Promise<void> {
   const fields = Object.entries(options).map(([attribute, value]) => ({ attribute, value }));

@@ -6,11 +6,14 @@ import { conferenceSize, muteInConference } from './conferences';
 import { keptEvents, removeKeptEvent } from './keptEvents';
 import { hangUp, liveLegIds, originate, redirect } from './legs';
 import { readRecording, removeRecording } from './recordings';
+import { readRestorePoint, writeRestorePoint } from './restorePoints';
 
 /** Each throws an `unavailable` Refusal while the switch is down. */
 export const switchControl: SwitchControl = {
   putAccount,
   removeAccount,
+  readRestorePoint,
+  writeRestorePoint,
   isRegistered,
   originate,
   redirect,

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Exchange } from '../exchange';
 import type { HttpReply, HttpRequest } from '../http';
+import type { Shelf } from '../shelf';
 import { askForSteps } from '../steps/stepLoop';
 
 type Fields = Record<string, string | undefined>;
@@ -31,6 +32,12 @@ function mute({ legs, rooms }: Exchange, fields: Fields, isMuted: boolean): Resu
   return true;
 }
 
+/** The families of Asterisk's database that the server reads back. */
+function shelfOf({ server, restorePoints }: Exchange, family = ''): Shelf | undefined {
+  const shelves: Record<string, Shelf> = { kept: server.keptEvents, restored: restorePoints };
+  return shelves[family];
+}
+
 const ACTIONS: Record<string, (exchange: Exchange, fields: Fields) => Result> = {
   Logoff: () => true,
   Redirect: redirect,
@@ -42,12 +49,20 @@ const ACTIONS: Record<string, (exchange: Exchange, fields: Fields) => Result> = 
   ConfbridgeUnmute: (exchange, fields) => mute(exchange, fields, false),
   ConfbridgeListRooms: ({ rooms }) =>
     [...rooms].map(([name, { members }]) => ({ Conference: name, Parties: String(members.size) })),
-  DBGetTree: ({ server: { keptEvents } }) =>
-    keptEvents
-      .names()
-      .map((name) => ({ Key: `/kept/${name}`, Val: String(keptEvents.read(name)) })),
-  DBDel({ server }, { Key = '' }) {
-    server.keptEvents.remove(Key);
+  DBGetTree(exchange, { Family }) {
+    const shelf = shelfOf(exchange, Family);
+    const row = (name: string): Fields => ({
+      Key: `/${Family}/${name}`,
+      Val: String(shelf?.read(name)),
+    });
+    return shelf?.names().map(row) ?? [];
+  },
+  DBPut(exchange, { Family, Key = '', Val = '' }) {
+    shelfOf(exchange, Family)?.put(Key, Val);
+    return true;
+  },
+  DBDel(exchange, { Family, Key = '' }) {
+    shelfOf(exchange, Family)?.remove(Key);
     return true;
   },
 };
