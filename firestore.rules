@@ -55,9 +55,13 @@ service cloud.firestore {
       return value is string && value.matches('[+][1-9][0-9]{5,14}');
     }
 
-    // ─── Rules: the change log, which only the server writes ─────────────────────
+    // ─── Rules: what only admins read, and only the server writes ────────────────
 
     match /companies/{companyId}/changes/{id} {
+      allow read: if isAdmin(companyId);
+    }
+
+    match /companies/{companyId}/unsentInvitations/{userId} {
       allow read: if isAdmin(companyId);
     }
 

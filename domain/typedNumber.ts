@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import { readDialString, type DialString } from './dialling';
+import { optionalField } from './schemas/fields';
 
 function problemWith(read: DialString): string {
   switch (read.kind) {
@@ -17,21 +18,28 @@ function problemWith(read: DialString): string {
   }
 }
 
-/** Accepts a number as people type it, and gives E.164. */
-export function typedNumber(country: string): z.ZodType<string, string> {
+function numberField(country: string, takesExtension: boolean): z.ZodType<string, string> {
   return z.string().transform((text, context) => {
     const read = readDialString(text, country);
     if (read.kind === 'external' && !read.postDial) return read.e164;
+    if (read.kind === 'extension' && takesExtension) return read.number;
 
     context.addIssue({ code: 'custom', message: problemWith(read) });
     return z.NEVER;
   });
 }
 
+/** Accepts a number as people type it, and gives E.164. */
+export function typedNumber(country: string): z.ZodType<string, string> {
+  return numberField(country, false);
+}
+
 /** The same, where leaving it empty gives null. */
 export function optionalTypedNumber(country: string): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(typedNumber(country).nullable());
+  return optionalField(typedNumber(country));
+}
+
+/** Gives E.164, or an extension's digits. */
+export function typedNumberOrExtension(country: string): z.ZodType<string, string> {
+  return numberField(country, true);
 }

@@ -10,6 +10,11 @@ export interface Named {
   name: string;
 }
 
+/** An extension that nobody holds rings no phone. */
+export function isSpare(place: Named | null): boolean {
+  return place !== null && 'userId' in place && place.userId === null;
+}
+
 interface DestinationKind {
   noun: string;
   collectionOf(companyId: string): Collection<Named>;

@@ -110,7 +110,7 @@ function supportDeskHolder({ id, supportDesk }: Company): Holder {
     kind: 'supportDesk',
     id,
     name: 'Support desk',
-    links: [[supportDesk.phone, 'calls for help']],
+    links: [[supportDesk.extensionId ?? supportDesk.phone, 'calls for help']],
   };
 }
 

@@ -1,6 +1,7 @@
 // ─── Admin: a number's type and route in words ───────────────────────────────
 
 import type { NumberRoute, NumberType } from '../model/phoneNumber';
+import { isSpare, type Named } from './destinationKinds';
 
 export const NUMBER_TYPE_NAMES: Record<NumberType, string> = {
   local: 'Local',
@@ -8,10 +9,11 @@ export const NUMBER_TYPE_NAMES: Record<NumberType, string> = {
   nongeographic: 'Non-geographic',
 };
 
-export function routeText(route: NumberRoute, targetName: string = '…'): string {
+export function routeText(route: NumberRoute, target: Named | null): string {
+  const targetName = target?.name ?? '…';
   const texts: Record<NumberRoute, string> = {
     none: 'not in use yet',
-    extension: `rings ${targetName}`,
+    extension: `${isSpare(target) ? 'takes messages for' : 'rings'} ${targetName}`,
     receptionist: `answered by ${targetName}`,
     queue: `joins the queue for ${targetName}`,
     fax: `receives faxes for ${targetName}`,

@@ -20,7 +20,8 @@ export interface Company extends Versioned {
   /** Those that the operator's command has set. The rest are at their standard values. */
   ceilings?: Partial<Record<CeilingName, number>>;
   destinationPolicy: DestinationPolicy;
-  supportDesk: { phone: string | null; email: string | null };
+  /** Calls for help go to a full `phone` number or to an extension, never both. */
+  supportDesk: { phone: string | null; extensionId?: string | null; email: string | null };
 }
 
 export const COMPANIES: Collection<Company> = { path: 'companies' };

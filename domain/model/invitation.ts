@@ -1,6 +1,13 @@
 // ─── Model: an invitation whose e-mail has not left yet ──────────────────────
 
-import { companyCollection, type Identified } from '../collection';
+import { companyCollection } from '../collection';
 
-/** Server only, keyed by user. Importing a list again sends these, and no others. */
-export const unsentInvitationsOf = companyCollection<Identified>('unsentInvitations');
+export interface UnsentInvitation {
+  /** The invited user's. */
+  id: string;
+  /** Until then one request is sending it, and no other may. */
+  claimedUntil?: number;
+}
+
+/** Importing a list again sends these, and no others. */
+export const unsentInvitationsOf = companyCollection<UnsentInvitation>('unsentInvitations');

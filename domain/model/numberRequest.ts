@@ -3,7 +3,7 @@
 import type { Collection } from '../collection';
 import type { NumberType } from './phoneNumber';
 
-/** Server only. It is closed when the company takes a number of that type. */
+/** Server only. Each number that the company takes closes its oldest request for that type. */
 export interface NumberRequest {
   id: string;
   companyId: string;
@@ -16,8 +16,3 @@ export interface NumberRequest {
 }
 
 export const NUMBER_REQUESTS: Collection<NumberRequest> = { path: 'numberRequests' };
-
-/** Asking again replaces the earlier request. */
-export function numberRequestId(companyId: string, type: NumberType): string {
-  return `${companyId}.${type}`;
-}

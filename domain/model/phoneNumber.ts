@@ -39,6 +39,14 @@ export interface PhoneNumber {
   assignedTo: string | null;
 }
 
+export function destinationOf({
+  route,
+  assignedTo,
+}: Pick<PhoneNumber, 'route' | 'assignedTo'>): Destination | null {
+  const kind = TARGET_OF_ROUTE[route];
+  return kind && assignedTo ? { kind, target: assignedTo } : null;
+}
+
 /** How a number looks in the operator's stock. */
 export const UNCLAIMED = { companyId: null, label: '', route: 'none', assignedTo: null } as const;
 

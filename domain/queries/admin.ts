@@ -111,6 +111,10 @@ export function sharedBoxesByName(companyId: string): Query<VoicemailBox> {
   };
 }
 
+export function boxesNamed(companyId: string, name: string): Query<VoicemailBox> {
+  return { from: voicemailBoxesOf(companyId), where: [['name', '==', name]] };
+}
+
 export function holdMusicByName(companyId: string): Query<MusicOnHold> {
   return { from: musicOnHoldOf(companyId), orderBy: [['name', 'asc']] };
 }
@@ -161,4 +165,14 @@ export function companiesByName(): Query<Company> {
 
 export function openNumberRequests(): Query<NumberRequest> {
   return { from: NUMBER_REQUESTS, orderBy: [['requestedAt', 'asc']] };
+}
+
+export function numberRequestsOf(companyId: string, type: NumberType): Query<NumberRequest> {
+  return {
+    ...openNumberRequests(),
+    where: [
+      ['companyId', '==', companyId],
+      ['type', '==', type],
+    ],
+  };
 }

@@ -51,3 +51,11 @@ export const extensionNumberField = z
   .string()
   .overwrite(extensionIn)
   .regex(/^\d{3,5}$/, 'Use 3 to 5 digits.');
+
+/** A typed field where leaving it empty gives null. */
+export function optionalField(field: z.ZodType<string, string>): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(field.nullable());
+}

@@ -28,6 +28,7 @@ export { ImportScreen } from '../screens/admin/people/ImportScreen';
 export { InviteScreen } from '../screens/admin/people/InviteScreen';
 export { PeopleScreen } from '../screens/admin/people/PeopleScreen';
 export { PersonScreen } from '../screens/admin/people/PersonScreen';
+export { RemovalScreen } from '../screens/admin/people/RemovalScreen';
 export { CompanyGreetingScreen } from '../screens/admin/sounds/CompanyGreetingScreen';
 export { CompanyGreetingsScreen } from '../screens/admin/sounds/CompanyGreetingsScreen';
 export { HoldMusicScreen } from '../screens/admin/sounds/HoldMusicScreen';

@@ -160,7 +160,7 @@ test('company settings are saved, and the log says who changed what', async ({ o
   await save(page);
 
   await rowTitled(page, 'Support desk').click();
-  await field(page, 'Phone number (optional)').fill('020 7946 0999');
+  await field(page, 'Phone number or extension (optional)').fill('020 7946 0999');
   await inspect(page, 'admin-support');
   await save(page);
 

@@ -9,7 +9,7 @@ const { cast, whoCanList, whoCanSet, whoCanDelete } = castForFile();
 
 test.each([
   ['companies/ID/changes', ['admin']],
-  ['companies/ID/unsentInvitations', []],
+  ['companies/ID/unsentInvitations', ['admin']],
   ['numberRequests', []],
 ])('%s is listed by %j and written by no client', async (pattern, readers) => {
   const { company, admin } = cast;

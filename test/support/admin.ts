@@ -45,6 +45,13 @@ export const queueOf = (members: Employee[], details: Partial<QueueInput> = {}):
 export const receptionistWith = (details: Partial<ReceptionistInput>) =>
   receptionistRow(ANY_COMPANY, details);
 
+/** Its key 1 rings this person. */
+export const menuLeadingTo = (
+  { extensionId }: Employee,
+  details: Partial<ReceptionistInput> = {},
+) =>
+  receptionistWith({ menu: [{ digit: '1', kind: 'extension', target: extensionId }], ...details });
+
 export const addForwardingRule = (owner: Employee, target: Partial<AnsweringRule>) =>
   addRule(owner, { name: 'Cover', action: 'forward', ...target });
 

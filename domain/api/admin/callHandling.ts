@@ -2,11 +2,13 @@
 
 import { z } from 'zod';
 
+import type { DeadEnd } from '../../admin/deadEnds';
+import { editable } from '../../admin/edit';
 import { MAX_QUEUE_MEMBERS } from '../../model/callHandling';
 import { MAX_BOX_MEMBERS } from '../../model/voicemail';
 import { queueSchema, receptionistSchema } from '../../schemas/callHandling';
 import { idField, nameField } from '../../schemas/fields';
-import type { Operations } from '../operation';
+import { returns, type Operations } from '../operation';
 
 function membersField(most: number): z.ZodType<string[], string[]> {
   return z
@@ -21,8 +23,18 @@ export const receptionistInput = receptionistSchema
   .refine(({ menu }) => new Set(menu.map(({ digit }) => digit)).size === menu.length, {
     path: ['menu'],
     error: 'Use each key only once.',
+  })
+  .refine(({ menu, whenNoChoice }) => menu.length > 0 || whenNoChoice !== null, {
+    path: ['whenNoChoice'],
+    error: 'The menu has no keys, so choose where these callers go.',
   });
 export type ReceptionistInput = z.infer<typeof receptionistInput>;
+
+const numberConsent = z.object({
+  /** Agrees to take its number from wherever that number's calls go now. */
+  takeOverNumber: z.boolean().optional(),
+});
+export type NumberConsent = z.infer<typeof numberConsent>;
 
 export const queueFields = queueSchema.omit({ companyId: true }).extend({
   memberExtensionIds: membersField(MAX_QUEUE_MEMBERS),
@@ -31,7 +43,7 @@ export const queueFields = queueSchema.omit({ companyId: true }).extend({
 });
 export type QueueInput = z.infer<typeof queueFields>;
 
-const queueInput = queueFields.refine(
+export const queueInput = queueFields.refine(
   ({ overflowAction, overflowE164 }) => overflowAction !== 'forward' || overflowE164 !== null,
   { path: ['overflowE164'], error: 'Enter the number to forward to.' },
 );
@@ -45,7 +57,8 @@ export const sharedBoxInput = z.object({
 export type SharedBoxInput = z.infer<typeof sharedBoxInput>;
 
 export const callHandlingOperations = {
-  saveReceptionist: { access: 'admin', input: receptionistInput },
-  saveQueue: { access: 'admin', input: queueInput },
-  saveSharedBox: { access: 'admin', input: sharedBoxInput },
+  saveReceptionist: { access: 'admin', input: editable(receptionistInput.and(numberConsent)) },
+  saveQueue: { access: 'admin', input: editable(queueInput) },
+  saveSharedBox: { access: 'admin', input: editable(sharedBoxInput) },
+  listDeadEnds: { access: 'admin', input: z.object({}), output: returns<DeadEnd[]>() },
 } satisfies Operations;

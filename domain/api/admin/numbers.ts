@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import { editable } from '../../admin/edit';
 import { NUMBER_ROUTES, NUMBER_TYPES, TARGET_OF_ROUTE } from '../../model/phoneNumber';
 import { MAX_NAME_LENGTH } from '../../model/user';
 import { e164Field, idField, lineField, paragraphsField } from '../../schemas/fields';
@@ -33,6 +34,6 @@ export const numberOperations = {
     output: returns<string[]>(),
   },
   /** Takes the number from the operator's stock, unless the company has it already. */
-  saveNumber: { access: 'admin', input: numberInput },
+  saveNumber: { access: 'admin', input: editable(numberInput) },
   requestNumber: { access: 'admin', input: numberRequestInput },
 } satisfies Operations;

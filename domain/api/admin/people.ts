@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import { editable } from '../../admin/edit';
 import {
   IMPORT_BATCH_SIZE,
   importRowSchema,
@@ -10,6 +11,7 @@ import {
   type ImportPlan,
   type ImportRow,
 } from '../../admin/importPlan';
+import type { Reference } from '../../admin/references';
 import { ROLES } from '../../model/user';
 import { MAX_BOX_MEMBERS } from '../../model/voicemail';
 import { emailField, extensionNumberField, idField, nameField } from '../../schemas/fields';
@@ -27,7 +29,11 @@ const personFields = z.object({
 export const invitationInput = personFields.extend({ email: emailField });
 export type InvitationInput = z.infer<typeof invitationInput>;
 
-const personInput = personFields.extend({ userId: idField });
+const personInput = personFields.extend({
+  userId: idField,
+  /** Can be corrected until they have signed in. */
+  email: emailField.optional(),
+});
 export type PersonInput = z.infer<typeof personInput>;
 
 export const extensionInput = z.object({
@@ -54,13 +60,26 @@ export interface ImportOutcome {
 
 const somebody = z.object({ userId: idField });
 
+const removalInput = somebody.extend({
+  /** The extension that takes over their calls and messages. Null leaves them with a spare. */
+  successorId: idField.nullable().default(null),
+});
+export type RemovalInput = z.infer<typeof removalInput>;
+
 export const peopleOperations = {
   invitePerson: { access: 'admin', input: invitationInput, output: returns<{ mailed: boolean }>() },
-  savePerson: { access: 'admin', input: personInput },
+  /** `mailed` is null unless a corrected address called for a new invitation. */
+  savePerson: {
+    access: 'admin',
+    input: editable(personInput),
+    output: returns<{ mailed: boolean | null }>(),
+  },
   resendInvitation: { access: 'admin', input: somebody },
+  /** What sends calls, faxes or messages to a person. */
+  listDependents: { access: 'admin', input: somebody, output: returns<Reference[]>() },
   /** Also withdraws an invitation. */
-  removePerson: { access: 'admin', input: somebody },
-  saveExtension: { access: 'admin', input: extensionInput },
+  removePerson: { access: 'admin', input: removalInput },
+  saveExtension: { access: 'admin', input: editable(extensionInput) },
   suggestExtensionNumber: {
     access: 'admin',
     input: z.object({}),

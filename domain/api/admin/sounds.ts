@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import { editable } from '../../admin/edit';
 import { GREETING_KINDS } from '../../model/audio';
 import { clipSchema } from '../../schemas/audio';
 import { idField, nameField } from '../../schemas/fields';
@@ -21,6 +22,6 @@ export const holdMusicInput = soundFields.extend({ playing: z.boolean() });
 export type HoldMusicInput = z.infer<typeof holdMusicInput>;
 
 export const soundOperations = {
-  saveCompanyGreeting: { access: 'admin', input: companyGreetingInput },
-  saveHoldMusic: { access: 'admin', input: holdMusicInput },
+  saveCompanyGreeting: { access: 'admin', input: editable(companyGreetingInput) },
+  saveHoldMusic: { access: 'admin', input: editable(holdMusicInput) },
 } satisfies Operations;

@@ -10,10 +10,12 @@ import { PHONE_NUMBERS, UNCLAIMED } from '#domain/model/phoneNumber';
 import { USERS } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { displayNumber } from '#domain/phoneDisplay';
+import { recentCalls } from '#domain/queries/calls';
 import { faxesOfExtension } from '#domain/queries/fax';
 import { disconnectUser } from '../calls/disconnectUser';
 import { refTo, requireRow } from '../core/database';
 import { markAllDeleted } from '../core/markDeleted';
+import { eraseAll } from '../media/purge';
 import { clearBox } from '../voicemail/clearBox';
 import type { Scope } from './changeLog';
 import { dropRulesOf } from './extensionWrites';
@@ -73,6 +75,7 @@ export const DELETION_PLANNERS: Record<SetUpItem['kind'], Planner> = {
         await Promise.all([
           clearBox(companyId, voicemailBoxId),
           markAllDeleted(faxesOfExtension(companyId, id)),
+          eraseAll(recentCalls(companyId, id)),
         ]);
         if (holder) await disconnectUser(holder);
       },

@@ -9,7 +9,7 @@ import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { directoryKeys, newExtension, personalBoxFor } from '#domain/people';
 import { rulesOfExtension } from '#domain/queries/calls';
 import { boxesOfExtension } from '#domain/queries/voicemail';
-import { Refusal } from '#domain/refusal';
+import { Refusal, type RefusalDetails } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
 import { cancelPin } from '../voicemail/pins';
 import type { Scope } from './changeLog';
@@ -35,12 +35,11 @@ export async function extensionNumbered(
   return claim && findRow(extensionsOf(companyId), claim.extensionId, transaction);
 }
 
-/** `spareName` lets the app offer to hand over an extension that nobody holds. */
-export function numberTaken({ number, name, userId }: Extension, field: string): Refusal {
-  return new Refusal('already-exists', `${name} has extension ${number}. Choose another.`, {
-    field,
-    spareName: userId ? null : name,
-  });
+export function numberTaken({ number, name, userId }: Extension, details: RefusalDetails): Refusal {
+  const message = userId
+    ? `${name} has extension ${number}. Choose another.`
+    : `${number} is a spare extension. Choose another, or delete it under Extensions first.`;
+  return new Refusal('already-exists', message, details);
 }
 
 function claimNumber({ companyId, transaction }: Scope, { id, number }: Extension): void {

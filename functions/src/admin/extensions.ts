@@ -2,9 +2,10 @@
 
 import type { Transaction } from 'firebase-admin/firestore';
 
+import type { Edited } from '#domain/admin/edit';
 import { freeExtensionNumbers } from '#domain/admin/extensionNumbers';
 import type { ExtensionInput } from '#domain/api/admin/people';
-import { extensionsOf } from '#domain/model/extension';
+import { extensionsOf, type Extension } from '#domain/model/extension';
 import { USERS, type User } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { vacatedListing } from '#domain/people';
@@ -15,6 +16,7 @@ import { findRow, findRows, refTo } from '../core/database';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { makeChange, type Logged, type Scope } from './changeLog';
 import { editText } from './changeText';
+import { EXTENSION_EDIT } from './editRules';
 import {
   addExtension,
   extensionNumbered,
@@ -23,16 +25,10 @@ import {
   vacateExtension,
 } from './extensionWrites';
 import { companyOf, requireColleague, requireExtensions } from './lookups';
+import { mergeEdit } from './mergeEdit';
 
 /** Every number of three to five digits. */
 const MOST_EXTENSIONS = 111_000;
-
-const FIELD_NAMES = {
-  number: 'number',
-  name: 'name',
-  userId: 'who uses it',
-  listeners: 'who hears its voicemail',
-};
 
 export async function takenExtensionNumbers(
   companyId: string,
@@ -59,19 +55,25 @@ async function chosenHolder(scope: Scope, { id, userId }: ExtensionInput): Promi
   return holder;
 }
 
+function asEdited(extension: Extension, boxMemberIds: string[] = []): ExtensionInput {
+  return { ...extension, listenerExtensionIds: boxMemberIds.filter((id) => id !== extension.id) };
+}
+
 async function writeExtension(
   scope: Scope,
-  input: ExtensionInput,
+  edited: Edited<ExtensionInput>,
 ): Promise<Logged & { leaver: User | null }> {
   const { companyId, transaction } = scope;
+  const before = await findRow(extensionsOf(companyId), edited.id, transaction);
+  const box =
+    before && (await findRow(voicemailBoxesOf(companyId), before.voicemailBoxId, transaction));
+  const stored = before && asEdited(before, box?.memberExtensionIds);
+  const input = mergeEdit(edited, stored, EXTENSION_EDIT);
   const { id, number, userId } = input;
 
   const rival = await extensionNumbered(scope, number, 'number');
-  if (rival && rival.id !== id) throw numberTaken(rival, 'number');
+  if (rival && rival.id !== id) throw numberTaken(rival, { field: 'number' });
 
-  const before = await findRow(extensionsOf(companyId), id, transaction);
-  const box =
-    before && (await findRow(voicemailBoxesOf(companyId), before.voicemailBoxId, transaction));
   const holder = await chosenHolder(scope, input);
   const leaverId = before?.userId === userId ? null : before?.userId;
   const leaver = leaverId ? await requireColleague(scope, leaverId) : null;
@@ -97,11 +99,13 @@ async function writeExtension(
   });
 
   const what = `extension ${number} (${after.name})`;
-  const earlier = before && { ...before, listeners: box?.memberExtensionIds };
-  return { leaver, summary: editText(what, earlier, { ...after, listeners }, FIELD_NAMES) };
+  return {
+    leaver,
+    summary: editText(what, stored, asEdited(after, listeners), EXTENSION_EDIT.names),
+  };
 }
 
-export async function saveExtension(input: ExtensionInput, admin: User): Promise<void> {
+export async function saveExtension(input: Edited<ExtensionInput>, admin: User): Promise<void> {
   const { leaver } = await makeChange(admin, 'extension', (scope) => writeExtension(scope, input));
   if (leaver) await disconnectUser(leaver);
 }

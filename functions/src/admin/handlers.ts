@@ -3,8 +3,10 @@
 import type { adminOperations } from '#domain/api/admin';
 import type { Handlers } from '../core/handlers';
 import { saveCompanyDetails, saveDestinationPolicy, saveSupportDesk } from './company';
+import { listDeadEnds } from './deadEnds';
 import { deleteSetUpItem } from './deletion';
 import { saveExtension, suggestExtensionNumber } from './extensions';
+import { listDependents } from './handOver';
 import { invitePerson, resendInvitation } from './invitations';
 import { requestNumber } from './numberRequests';
 import { listFreeNumbers, saveNumber } from './numbers';
@@ -20,7 +22,8 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
   invitePerson,
   savePerson,
   resendInvitation: ({ userId }, admin) => resendInvitation(userId, admin),
-  removePerson: ({ userId }, admin) => removePerson(userId, admin),
+  listDependents: ({ userId }, admin) => listDependents(userId, admin),
+  removePerson,
   saveExtension,
   suggestExtensionNumber: (_input, admin) => suggestExtensionNumber(admin),
   previewImport: ({ rows }, admin) => previewImport(rows, admin),
@@ -36,6 +39,7 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
   saveCompanyGreeting,
   saveHoldMusic,
   deleteSetUpItem,
+  listDeadEnds: (_input, admin) => listDeadEnds(admin),
 
   saveCompanyDetails,
   saveDestinationPolicy,

@@ -1,11 +1,13 @@
 // ─── Admin: finding what a request names, inside the admin's own company ─────
 
 import { DESTINATION_KINDS, type Named } from '#domain/admin/destinationKinds';
+import { ADDRESS_USED_ELSEWHERE } from '#domain/admin/importPlan';
 import type { Query } from '#domain/collection';
 import { greetingsOf } from '#domain/model/audio';
 import { MAX_CALL_HANDLERS, type Destination } from '#domain/model/callHandling';
 import { COMPANIES, type Company } from '#domain/model/company';
 import { USERS, type User } from '#domain/model/user';
+import { usersWithEmail } from '#domain/queries/account';
 import { Refusal } from '#domain/refusal';
 import { findRow, findRows, requireRow } from '../core/database';
 import type { Scope } from './changeLog';
@@ -24,6 +26,19 @@ export async function requireColleague(
     throw new Refusal('not-found', 'That person is no longer in your company.');
   }
   return user;
+}
+
+export async function requireFreeAddress(
+  { companyId, transaction }: Scope,
+  email: string,
+): Promise<void> {
+  const [owner] = await findRows(usersWithEmail(email), 1, transaction);
+  if (!owner) return;
+  const message =
+    owner.companyId === companyId
+      ? `${owner.displayName} already has that address.`
+      : ADDRESS_USED_ELSEWHERE;
+  throw new Refusal('already-exists', message, { field: 'email' });
 }
 
 /** Reading it in the transaction also stops it being deleted at the same moment. */

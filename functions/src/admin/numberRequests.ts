@@ -1,8 +1,10 @@
 // ─── Admin: asking the operator for a number ─────────────────────────────────
 
+import { randomUUID } from 'node:crypto';
+
 import { NUMBER_TYPE_NAMES } from '#domain/admin/routeText';
 import type { NumberRequestInput } from '#domain/api/admin/numbers';
-import { NUMBER_REQUESTS, numberRequestId, type NumberRequest } from '#domain/model/numberRequest';
+import { NUMBER_REQUESTS, type NumberRequest } from '#domain/model/numberRequest';
 import type { User } from '#domain/model/user';
 import { refTo } from '../core/database';
 import { sendMail } from '../core/mail';
@@ -17,7 +19,7 @@ export async function requestNumber(
   const company = await companyOf(admin);
   const wanted = `a ${NUMBER_TYPE_NAMES[type].toLowerCase()} number`;
   const request: NumberRequest = {
-    id: numberRequestId(company.id, type),
+    id: randomUUID(),
     companyId: company.id,
     companyName: company.name,
     country: company.country,
@@ -27,10 +29,7 @@ export async function requestNumber(
     requestedAt: Date.now(),
   };
 
-  await makeChange(admin, 'number', async ({ transaction }) => {
-    transaction.set(refTo(NUMBER_REQUESTS, request.id), request);
-    return { summary: `Asked the phone service for ${wanted}` };
-  });
+  // The mail goes first, since a request that the operator never heard of was not made.
   await sendMail({
     to: settings().OPERATOR_EMAIL,
     replyTo: admin.email,
@@ -40,5 +39,9 @@ export async function requestNumber(
       `Their note: ${note || 'none'}`,
       `Stock one with “npm run operator -- add-numbers ${type} NUMBER”, then reply to let them know.`,
     ].join('\n\n'),
+  });
+  await makeChange(admin, 'number', async ({ transaction }) => {
+    transaction.set(refTo(NUMBER_REQUESTS, request.id), request);
+    return { summary: `Asked the phone service for ${wanted}` };
   });
 }

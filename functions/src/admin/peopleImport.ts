@@ -15,12 +15,12 @@ import { extensionClaimsOf } from '#domain/model/extension';
 import { unsentInvitationsOf } from '#domain/model/invitation';
 import { USERS, type User } from '#domain/model/user';
 import { peopleByName, usersWithEmails } from '#domain/queries/admin';
-import { database, findRows, refTo } from '../core/database';
+import { database, findRows, refTo, rowOf } from '../core/database';
 import { MOST_MAIL_CONNECTIONS, withMailer, type SendMail } from '../core/mail';
 import { makeChange, type Scope } from './changeLog';
 import { takenExtensionNumbers } from './extensions';
 import { addExtension } from './extensionWrites';
-import { trySendingInvitation, type Invitation } from './invitationMail';
+import { claimInvitation, trySendingInvitation, type Invitation } from './invitationMail';
 import { invitedUser, storeInvitedUser } from './invitations';
 import { companyOf } from './lookups';
 
@@ -54,22 +54,29 @@ async function colleaguesAndOthers(
   return new Map([...colleagues, ...others]);
 }
 
-async function idsThatExist(
-  collection: Collection<unknown>,
+async function rowsWithIds<Row>(
+  collection: Collection<Row>,
   ids: string[],
   reader: Pick<Firestore, 'getAll'> = database,
-): Promise<Set<string>> {
-  if (ids.length === 0) return new Set();
+): Promise<Row[]> {
+  if (ids.length === 0) return [];
   const snapshots = await reader.getAll(
     ...ids.map((id) => database.collection(collection.path).doc(id)),
   );
-  return new Set(snapshots.filter(({ exists }) => exists).map(({ id }) => id));
+  return snapshots.filter(({ exists }) => exists).map((snapshot) => rowOf<Row>(snapshot));
 }
 
-async function neverMailed(companyId: string, users: User[]): Promise<User[]> {
+/** Those whose invitation never left, and is not being sent by another request. */
+async function neverMailed(
+  companyId: string,
+  users: User[],
+  transaction?: Transaction,
+): Promise<User[]> {
   const pendingIds = users.filter(({ invitedAt }) => invitedAt).map(({ id }) => id);
-  const unsent = await idsThatExist(unsentInvitationsOf(companyId), pendingIds);
-  return users.filter(({ id }) => unsent.has(id));
+  const unsent = await rowsWithIds(unsentInvitationsOf(companyId), pendingIds, transaction);
+  const unclaimed = unsent.filter(({ claimedUntil = 0 }) => claimedUntil < Date.now());
+  const unclaimedIds = new Set(unclaimed.map(({ id }) => id));
+  return users.filter(({ id }) => unclaimedIds.has(id));
 }
 
 export async function previewImport(rows: ImportRow[], admin: User): Promise<ImportPreview> {
@@ -86,14 +93,14 @@ export async function previewImport(rows: ImportRow[], admin: User): Promise<Imp
 }
 
 /** After a preview every row has its number, and only those need reading. */
-function numbersInTheWay(
+async function numbersInTheWay(
   { companyId, transaction }: Scope,
   rows: ImportRow[],
 ): Promise<Set<string>> {
   const askedFor = rows.flatMap(({ extensionNumber }) => extensionNumber ?? []);
-  return askedFor.length === rows.length
-    ? idsThatExist(extensionClaimsOf(companyId), askedFor, transaction)
-    : takenExtensionNumbers(companyId, transaction);
+  if (askedFor.length < rows.length) return takenExtensionNumbers(companyId, transaction);
+  const claims = await rowsWithIds(extensionClaimsOf(companyId), askedFor, transaction);
+  return new Set(claims.map(({ id }) => id));
 }
 
 function addRow(scope: Scope, row: ReadyRow, colleague: User | undefined): User {
@@ -130,20 +137,23 @@ async function sendAll(invitations: Invitation[], send: SendMail): Promise<numbe
 /** Judges the rows again, since the company may have changed since the preview. */
 export async function importPeople(rows: ImportRow[], admin: User): Promise<ImportOutcome> {
   const company = await companyOf(admin);
-  const { plan, users } = await makeChange(admin, 'person', async (scope) => {
+  const { plan, toInvite } = await makeChange(admin, 'person', async (scope) => {
     const [usersByEmail, takenNumbers] = await Promise.all([
       usersNamedIn(rows, scope.transaction),
       numbersInTheWay(scope, rows),
     ]);
     const plan = planImport(rows, { company, usersByEmail, takenNumbers });
-    const users = [
-      ...plan.ready.map((row) => addRow(scope, row, usersByEmail.get(row.email))),
-      ...plan.alreadyHere.flatMap(({ email }) => usersByEmail.get(email) ?? []),
-    ];
-    return { plan, users, summary: importText(plan.ready) };
+    const known = [...plan.ready, ...plan.alreadyHere].flatMap(
+      ({ email }) => usersByEmail.get(email) ?? [],
+    );
+    const missed = await neverMailed(company.id, known, scope.transaction);
+    for (const { id } of missed) claimInvitation(scope, id);
+
+    const added = plan.ready.map((row) => addRow(scope, row, usersByEmail.get(row.email)));
+    const toInvite = [...added.filter(({ email }) => !usersByEmail.has(email)), ...missed];
+    return { plan, toInvite, summary: importText(plan.ready) };
   });
 
-  const toInvite = await neverMailed(company.id, users);
   const invitations = toInvite.map((user) => ({ user, company, inviter: admin }));
   const unsent = await withMailer((send) => sendAll(invitations, send));
   return { added: plan.ready.length, unsent, bad: plan.bad };

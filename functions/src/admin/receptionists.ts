@@ -1,29 +1,22 @@
 // ─── Admin: saving an auto-receptionist ──────────────────────────────────────
 
-import type { ReceptionistInput } from '#domain/api/admin/callHandling';
-import { receptionistsOf, type AutoReceptionist } from '#domain/model/callHandling';
-import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
+import type { Edited } from '#domain/admin/edit';
+import { routeText } from '#domain/admin/routeText';
+import type { NumberConsent, ReceptionistInput } from '#domain/api/admin/callHandling';
+import { isEverClosed, receptionistsOf, type AutoReceptionist } from '#domain/model/callHandling';
+import { destinationOf, PHONE_NUMBERS, type PhoneNumber } from '#domain/model/phoneNumber';
 import type { User } from '#domain/model/user';
+import { displayNumber } from '#domain/phoneDisplay';
 import { receptionistsByName } from '#domain/queries/admin';
 import { Refusal } from '#domain/refusal';
 import { findRow, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
-import { editText, type FieldNames } from './changeText';
+import { editText } from './changeText';
+import { RECEPTIONIST_EDIT } from './editRules';
 import { requireCompanyGreeting, requireDestination, requireRoomFor } from './lookups';
+import { mergeEdit } from './mergeEdit';
 import { detachFromReceptionist, requireOwnNumber } from './numberRouting';
-
-const FIELD_NAMES: FieldNames<AutoReceptionist> = {
-  name: 'name',
-  numberId: 'number',
-  greetingId: 'greeting',
-  menu: 'menu',
-  dialByName: 'dial by name',
-  whenNoChoice: 'callers who press nothing',
-  openingHours: 'opening hours',
-  holidays: 'holidays',
-  closedGreetingId: 'calls while closed',
-  whenClosed: 'calls while closed',
-};
+import { findNamed, requireFreeName } from './uniqueNames';
 
 async function checkLinks(scope: Scope, input: ReceptionistInput): Promise<void> {
   for (const field of ['whenClosed', 'whenNoChoice'] as const) {
@@ -40,15 +33,26 @@ async function checkLinks(scope: Scope, input: ReceptionistInput): Promise<void>
   ]);
 }
 
+async function numberInUse(scope: Scope, number: PhoneNumber): Promise<Refusal> {
+  const destination = destinationOf(number);
+  const target = destination && (await requireDestination(scope, destination));
+  const message = `${displayNumber(number.e164, number.country)} is in use (${routeText(number.route, target)}).`;
+  return new Refusal('failed-precondition', message, { field: 'numberId', isNumberInUse: true });
+}
+
 async function moveToNumber(
   scope: Scope,
   { id, numberId }: AutoReceptionist,
   formerNumberId: string | null,
+  takeOverNumber: boolean,
 ): Promise<void> {
   const { transaction } = scope;
   if (numberId === formerNumberId) return;
   if (numberId) {
-    await detachFromReceptionist(scope, await requireOwnNumber(scope, numberId));
+    const number = await requireOwnNumber(scope, numberId);
+    const isInUse = number.route !== 'none' && number.assignedTo !== id;
+    if (isInUse && !takeOverNumber) throw await numberInUse(scope, number);
+    await detachFromReceptionist(scope, number);
     transaction.update(refTo(PHONE_NUMBERS, numberId), { route: 'receptionist', assignedTo: id });
   }
   if (formerNumberId) {
@@ -56,21 +60,31 @@ async function moveToNumber(
   }
 }
 
-export async function saveReceptionist(input: ReceptionistInput, admin: User): Promise<void> {
+/** Settings that the editor hides must not hold up the deletion of what they name. */
+function withoutHiddenSettings(input: ReceptionistInput): ReceptionistInput {
+  return isEverClosed(input) ? input : { ...input, closedGreetingId: null, whenClosed: null };
+}
+
+export async function saveReceptionist(
+  { takeOverNumber = false, ...edited }: Edited<ReceptionistInput & NumberConsent>,
+  admin: User,
+): Promise<void> {
   const { companyId } = admin;
-  const after: AutoReceptionist = {
-    ...input,
-    companyId,
-    holidays: [...new Set(input.holidays)].sort(),
-  };
+  const all = receptionistsByName(companyId);
 
   await makeChange(admin, 'receptionist', async (scope) => {
-    const before = await findRow(receptionistsOf(companyId), after.id, scope.transaction);
-    if (!before) await requireRoomFor('receptionists', receptionistsByName(companyId));
+    const before = await findRow(receptionistsOf(companyId), edited.id, scope.transaction);
+    const input = withoutHiddenSettings(mergeEdit(edited, before, RECEPTIONIST_EDIT));
+    if (!before) await requireRoomFor('receptionists', all);
+    if (input.name !== before?.name)
+      requireFreeName('receptionist', input, await findNamed(scope, all));
     await checkLinks(scope, input);
 
-    await moveToNumber(scope, after, before?.numberId ?? null);
+    const after = { ...input, companyId, holidays: [...new Set(input.holidays)].sort() };
+    await moveToNumber(scope, after, before?.numberId ?? null, takeOverNumber);
     scope.transaction.set(refTo(receptionistsOf(companyId), after.id), after);
-    return { summary: editText(`the receptionist “${after.name}”`, before, after, FIELD_NAMES) };
+
+    const what = `the receptionist “${after.name}”`;
+    return { summary: editText(what, before, after, RECEPTIONIST_EDIT.names) };
   });
 }

@@ -21,10 +21,10 @@ import { companyOf } from './lookups';
 
 type Search<Row> = (companyId: string, id: string) => Query<Row>;
 
-/** Of each kind. More than an extension's own rules, which do not count as references. */
-const MOST_LISTED = 100;
+/** Of each kind. A hand-over has to find them all. */
+const MOST_LISTED = 5000;
 
-async function findReferrers(scope: Scope, ids: string[]): Promise<Referrers> {
+export async function findReferrers(scope: Scope, ids: string[]): Promise<Referrers> {
   const { companyId, transaction } = scope;
 
   async function findBy<Row>(...searches: Search<Row>[]): Promise<Row[]> {

@@ -1,5 +1,6 @@
 // ─── Admin: removing a person, or withdrawing their invitation ───────────────
 
+import type { RemovalInput } from '#domain/api/admin/people';
 import { unsentInvitationsOf } from '#domain/model/invitation';
 import { USERS, type User } from '#domain/model/user';
 import { vacatedListing } from '#domain/people';
@@ -13,6 +14,7 @@ import { eraseAll } from '../media/purge';
 import { forgetDevicesOf } from '../push/registrations';
 import { makeChange } from './changeLog';
 import { reviseExtension, vacateExtension } from './extensionWrites';
+import { handOver, planHandOver } from './handOver';
 import { requireColleague } from './lookups';
 import { extensionHeldBy, requireAnotherAdmin } from './people';
 import { closeSignInAccount } from './signInAccounts';
@@ -32,21 +34,28 @@ export async function cutOff(user: User): Promise<void> {
 }
 
 /** Their extension stays behind as a spare, with its voicemail and call history. */
-export async function removePerson(userId: string, admin: User): Promise<void> {
+export async function removePerson(
+  { userId, successorId }: RemovalInput,
+  admin: User,
+): Promise<void> {
   const { removed } = await makeChange(admin, 'person', async (scope) => {
     const user = await requireColleague(scope, userId);
     await requireAnotherAdmin(scope, user);
     const extension = await extensionHeldBy(scope, user);
+    const plan =
+      extension && successorId ? await planHandOver(scope, extension, successorId) : null;
 
     if (extension) {
       await vacateExtension(scope, extension);
       reviseExtension(scope, extension, vacatedListing(extension.name));
     }
+    if (plan) handOver(scope, plan);
     scope.transaction.delete(refTo(USERS, userId));
     scope.transaction.delete(refTo(unsentInvitationsOf(scope.companyId), userId));
 
     const deed = user.invitedAt ? 'Withdrew the invitation to' : 'Removed';
-    return { removed: user, summary: `${deed} ${user.displayName} (${user.email})` };
+    const takenOver = plan ? `; ${plan.successor.name} takes over` : '';
+    return { removed: user, summary: `${deed} ${user.displayName} (${user.email})${takenOver}` };
   });
 
   // The `finishRemoval` trigger tries again until whatever fails here has been done.

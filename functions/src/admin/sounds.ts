@@ -1,5 +1,6 @@
 // ─── Admin: saving company greetings and hold music ──────────────────────────
 
+import type { Edited } from '#domain/admin/edit';
 import type { CompanyGreetingInput, HoldMusicInput } from '#domain/api/admin/sounds';
 import { companyScope, isInScope } from '#domain/mediaKeys';
 import { greetingsOf, musicOnHoldOf, type Clip } from '#domain/model/audio';
@@ -12,6 +13,8 @@ import { logFailure } from '../core/log';
 import { removeObject } from '../media/objectStore';
 import { makeChange } from './changeLog';
 import { editText } from './changeText';
+import { GREETING_EDIT, HOLD_MUSIC_EDIT } from './editRules';
+import { mergeEdit } from './mergeEdit';
 
 function clipToKeep(companyId: string, offered: Clip | null, present: Clip | undefined): Clip {
   const clip = offered ?? present;
@@ -36,17 +39,20 @@ async function discardIfReplaced(saved: { before?: Clip; after: Clip }): Promise
   if (before && before.mediaKey !== after.mediaKey) await discardRecording(before);
 }
 
-export async function saveCompanyGreeting(input: CompanyGreetingInput, admin: User): Promise<void> {
-  const { clip, ...fields } = input;
+export async function saveCompanyGreeting(
+  input: Edited<CompanyGreetingInput>,
+  admin: User,
+): Promise<void> {
   const saved = await makeChange(admin, 'greeting', async ({ companyId, transaction }) => {
-    const before = await findRow(greetingsOf(companyId), fields.id, transaction);
+    const before = await findRow(greetingsOf(companyId), input.id, transaction);
     if (before && before.ownerId !== companyId) {
       throw new Refusal('permission-denied', 'Only its owner can change a personal greeting.');
     }
 
+    const { clip, ...fields } = mergeEdit(input, before, GREETING_EDIT);
     const after = { ...fields, ...clipToKeep(companyId, clip, before), ownerId: companyId };
     transaction.set(refTo(greetingsOf(companyId), after.id), after);
-    const names = { name: 'name', kind: 'what it is for', mediaKey: 'recording' };
+    const names = { ...GREETING_EDIT.names, mediaKey: 'recording' };
     return {
       before,
       after,
@@ -56,12 +62,14 @@ export async function saveCompanyGreeting(input: CompanyGreetingInput, admin: Us
   await discardIfReplaced(saved);
 }
 
-export async function saveHoldMusic(input: HoldMusicInput, admin: User): Promise<void> {
-  const { id, name, clip, playing } = input;
+export async function saveHoldMusic(input: Edited<HoldMusicInput>, admin: User): Promise<void> {
+  const { id } = input;
   const saved = await makeChange(admin, 'music', async ({ companyId, transaction }) => {
     const before = await findRow(musicOnHoldOf(companyId), id, transaction);
     const company = await requireRow('company', COMPANIES, companyId, transaction);
     const wasPlaying = company.defaultMusicOnHoldId === id;
+    const stored = before && { ...before, playing: wasPlaying };
+    const { name, clip, playing } = mergeEdit(input, stored, HOLD_MUSIC_EDIT);
 
     const after = { id, companyId, name, ...clipToKeep(companyId, clip, before) };
     transaction.set(refTo(musicOnHoldOf(companyId), id), after);
@@ -73,7 +81,7 @@ export async function saveHoldMusic(input: HoldMusicInput, admin: User): Promise
 
     const summary = editText(
       `the hold music “${name}”`,
-      before && { ...before, playing: wasPlaying },
+      stored,
       { ...after, playing },
       { name: 'name', mediaKey: 'recording', playing: playing ? 'now playing' : 'switched off' },
     );

@@ -37,6 +37,13 @@ const METERS: Meters = {
   resendInvitation: {
     costs: async ({ userId }, admin) => invitationsTo([await requireColleague(admin, userId)]),
   },
+  savePerson: {
+    async costs({ userId, email }, admin) {
+      const person = await requireColleague(admin, userId);
+      return email && email !== person.email ? invitationsTo([{ email }]) : [];
+    },
+    hasFailed: ({ mailed }) => !mailed,
+  },
   importPeople: {
     costs: ({ rows }) => invitationsTo(rows),
     hasFailed: ({ unsent }, { rows }) => unsent === rows.length,

@@ -9,9 +9,11 @@ import { Notice } from '../ui/Notice';
 
 export function SubmitButton({
   label,
+  look,
   submission,
 }: {
   label: string;
+  look?: 'destructive';
   submission: SubmissionStatus;
 }): ReactNode {
   const { failure, busy, submit } = submission;
@@ -24,7 +26,7 @@ export function SubmitButton({
           action={isPassingFailure(failure) ? { label: 'Retry', run: submit } : undefined}
         />
       )}
-      <Button label={label} busy={busy} onPress={submit} />
+      <Button look={look} label={label} busy={busy} onPress={submit} />
     </>
   );
 }

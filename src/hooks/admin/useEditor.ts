@@ -5,7 +5,9 @@ import { useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
+import type { Edited } from '#domain/admin/edit';
 import type { Identified } from '#domain/collection';
+import { askingAboutConflicts } from '../../services/admin/questions';
 import type { Toast } from '../../stores/toastStore';
 import { useSubmission, type Submission } from '../form/useSubmission';
 import { useFinish } from './useFinish';
@@ -13,9 +15,18 @@ import { useFinish } from './useFinish';
 interface EditorOptions<Typed extends FieldValues, Valid> {
   schema: z.ZodType<Valid, Typed>;
   initial: NoInfer<Typed>;
+  /** What is stored now, in the shape that is saved. Not given for something new. */
+  stored?: Partial<NoInfer<Valid>> | null;
   /** May give something to say in place of "Saved". */
-  save(values: Valid): Promise<Toast | void>;
+  save(values: Edited<NoInfer<Valid>>): Promise<Toast | void>;
 }
+
+interface Snapshot<Typed> {
+  initial: Typed;
+  stored: Record<string, unknown> | null;
+}
+
+const SAVED: Toast = { icon: 'checkmark', title: 'Saved' };
 
 /** Something new gets its id before it is saved, so that a retry cannot add it twice. */
 export function useItemId(stored: Identified | null): string {
@@ -23,26 +34,35 @@ export function useItemId(stored: Identified | null): string {
   return stored?.id ?? newId;
 }
 
-export function useEditor<Typed extends FieldValues, Valid>({
+/** Each save says where its edit began, so that the server can keep what others saved meanwhile. */
+export function useEditor<Typed extends FieldValues, Valid extends object>({
   schema,
   initial,
+  stored = null,
   save,
 }: EditorOptions<Typed, Valid>): Submission<Typed, Valid> {
   const finish = useFinish();
+  const latest = JSON.stringify({ initial, stored });
+  const shown = useRef(latest);
+
+  function saveEdit(values: Valid): Promise<Toast | void> {
+    const from = (JSON.parse(shown.current) as Snapshot<Typed>).stored;
+    if (!from) return save(values);
+    return askingAboutConflicts((overruled) => save({ ...values, edit: { from, overruled } }));
+  }
+
   const submission = useSubmission({
     schema,
     initial,
-    save: async (values) => finish((await save(values)) ?? { icon: 'checkmark', title: 'Saved' }),
+    save: async (values) => finish((await saveEdit(values)) ?? SAVED),
   });
 
-  // The first values may be the device's old copy, which saving would otherwise write back.
+  // An untouched form follows what is stored, since it may have opened with the device's old copy.
   const { form, unsaved, busy } = submission;
-  const latest = JSON.stringify(initial);
-  const shown = useRef(latest);
   useEffect(() => {
     if (shown.current === latest || unsaved || busy) return;
     shown.current = latest;
-    form.reset(JSON.parse(latest) as Typed);
+    form.reset((JSON.parse(latest) as Snapshot<Typed>).initial);
   }, [form, latest, unsaved, busy]);
 
   return submission;

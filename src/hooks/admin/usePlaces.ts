@@ -19,8 +19,12 @@ export function usePlaces(kind: PlaceKind): LiveRows<Named> {
   return lists[kind];
 }
 
-export function useDestinationName(destination: Destination | null): string | undefined {
+export function useDestination(destination: Destination | null): Named | null {
   const { company } = useAccount();
   const collection = destination && DESTINATION_KINDS[destination.kind].collectionOf(company.id);
-  return useLiveDocument(collection, destination?.target).row?.name;
+  return useLiveDocument(collection, destination?.target).row;
+}
+
+export function useDestinationName(destination: Destination | null): string | undefined {
+  return useDestination(destination)?.name;
 }

@@ -6,17 +6,22 @@ import type { FieldPath, FieldValues, PathValue, UseFormReturn } from 'react-hoo
 
 import { perform } from '../../services/server';
 
-export function useSuggestedExtension<Values extends FieldValues, Valid>(
-  form: UseFormReturn<Values, unknown, Valid>,
-  name: FieldPath<Values>,
-  wanted: boolean,
-): void {
-  const { data: suggestion } = useQuery({
+export function useFreeExtensionNumber(wanted: boolean): string | null {
+  const { data = null } = useQuery({
     queryKey: ['suggestedExtension'],
     queryFn: () => perform('suggestExtensionNumber', {}),
     enabled: wanted,
     gcTime: 0,
   });
+  return wanted ? data : null;
+}
+
+export function useSuggestedExtension<Values extends FieldValues, Valid>(
+  form: UseFormReturn<Values, unknown, Valid>,
+  name: FieldPath<Values>,
+  wanted: boolean,
+): void {
+  const suggestion = useFreeExtensionNumber(wanted);
 
   useEffect(() => {
     if (!suggestion || form.getValues(name)) return;

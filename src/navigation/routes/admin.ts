@@ -11,6 +11,7 @@ export type AdminParams = {
   AdminPeople: undefined;
   AdminInvite: undefined;
   AdminPerson: { id: string };
+  AdminRemoval: { id: string };
   AdminImport: undefined;
   AdminExtensions: undefined;
   AdminExtension: Editor;
@@ -54,6 +55,10 @@ export const adminRoutes: Routes<AdminParams> = {
   AdminPerson: {
     path: 'admin/people/:id',
     screen: later('PersonScreen'),
+  },
+  AdminRemoval: {
+    path: 'admin/people/:id/remove',
+    screen: later('RemovalScreen'),
   },
   AdminImport: {
     path: 'admin/import',

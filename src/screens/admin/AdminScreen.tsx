@@ -4,6 +4,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Checklist } from '../../components/admin/Checklist';
+import { DeadEnds } from '../../components/admin/DeadEnds';
 import { SUBJECT_ICONS } from '../../components/admin/subjectIcons';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -115,6 +116,7 @@ export function AdminScreen(): ReactNode {
   return (
     <Page title="Admin" subtitle={company.name}>
       <Scroller>
+        <DeadEnds />
         <Checklist />
         {Object.entries(SECTIONS).map(([title, doors]) => (
           <Section key={title} title={title}>

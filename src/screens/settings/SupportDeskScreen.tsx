@@ -10,8 +10,10 @@ import { TextField } from '../../components/form/TextField';
 import { Fact } from '../../components/ui/Fact';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { Pane } from '../../components/ui/Pane';
+import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
+import { useExtension } from '../../hooks/directory/useExtension';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { useDiagnostics } from '../../hooks/settings/useDiagnostics';
 import { placeCall } from '../../services/calling/placeCall';
@@ -20,7 +22,8 @@ import { showToast } from '../../stores/toastStore';
 
 export function SupportDeskScreen(): ReactNode {
   const { user, company } = useAccount();
-  const { phone } = company.supportDesk;
+  const { extensionId = null, email } = company.supportDesk;
+  const phone = useExtension(extensionId).row?.number ?? company.supportDesk.phone;
   const navigation = useNavigation();
   const diagnostics = useDiagnostics();
 
@@ -49,6 +52,7 @@ export function SupportDeskScreen(): ReactNode {
           onPress={() => placeCall(phone)}
         />
       )}
+      {email !== null && <Row icon="mail-outline" title="Your request goes to" detail={email} />}
       <TextField control={control} name="subject" label="Subject" />
       <TextField control={control} name="details" label="What happened?" multiline />
       <Section title="Sent with your request">

@@ -22,6 +22,7 @@ export const rows: AccessRows = {
     input: (scene) => ({ ...describedAgain(scene), ...theEmployee(scene) }),
   },
   resendInvitation: { ...forAdmins, outsider: 'not-found', input: theEmployee },
+  listDependents: { ...forAdmins, outsider: 'not-found', input: theEmployee },
   removePerson: { ...forAdmins, outsider: 'not-found', input: theEmployee },
   saveExtension: {
     ...forAdmins,

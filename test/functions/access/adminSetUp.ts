@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { companyScope } from '#domain/mediaKeys';
 import { forAdmins, type AccessRows, type Scene } from '../../support/access';
-import { queueOf, receptionistWith } from '../../support/admin';
+import { menuLeadingTo, queueOf } from '../../support/admin';
 import { addToneClip } from '../../support/media';
 
 const namingOurs = { ...forAdmins, outsider: 'not-found' } as const;
@@ -22,9 +22,10 @@ export const rows: AccessRows = {
   saveNumber: { ...namingOurs, input: ({ number }) => ({ ...number, route: 'none' }) },
   deleteSetUpItem: { ...namingOurs, input: ({ number }) => ({ kind: 'number', id: number.id }) },
 
+  listDeadEnds: { ...onOwnCompany, input: () => ({}) },
   saveReceptionist: {
     ...namingOurs,
-    input: ({ number }) => receptionistWith({ numberId: number.id }),
+    input: ({ number, employee }) => menuLeadingTo(employee, { numberId: number.id }),
   },
   saveQueue: { ...namingOurs, input: ({ employee }) => queueOf([employee]) },
   saveSharedBox: {

@@ -2,9 +2,11 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { CONTENT } from '#dev/release-0.1.0/content';
 import type { Reference } from '#domain/admin/references';
 import type { SetUpItem } from '#domain/api/admin/deletion';
 import { companyScope } from '#domain/mediaKeys';
+import { callLogsOf } from '#domain/model/call';
 import { PHONE_NUMBERS, UNCLAIMED } from '#domain/model/phoneNumber';
 import { USERS } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
@@ -14,7 +16,7 @@ import { performAs } from '../../support/api';
 import { addDirectNumber, addNumber, type Person } from '../../support/company';
 import { addFax, findFax } from '../../support/fax/faxes';
 import { addToneClip } from '../../support/media';
-import { findRow, findRows } from '../../support/server';
+import { findRow, findRows, refTo } from '../../support/server';
 
 async function obstaclesTo(admin: Person, item: SetUpItem) {
   const refusal = await performAs(admin, 'deleteSetUpItem', item).catch((error) => error);
@@ -45,15 +47,18 @@ test('an extension is kept, with the list of everything that uses it or its box'
   ]);
 });
 
-test('an unused extension goes with its box, rules and faxes, and frees its number', async () => {
+test('an unused extension goes with its box, rules, faxes and calls, and frees its number', async () => {
   const { company, act, admin, tom } = await addOffice();
   await addForwardingRule(tom, { targetId: admin.extensionId });
   const [hisFax, herFax] = await Promise.all([addFax(tom), addFax(admin)]);
+  const call = { ...CONTENT['companies/old/callLogs/call'], extensionId: tom.extensionId };
+  await refTo(callLogsOf(company.id), call.id).set(call);
   await act('deleteSetUpItem', { kind: 'extension', id: tom.extensionId });
 
   expect(await findRow(USERS, tom.id)).toMatchObject({ extensionId: null });
   expect(await findRow(voicemailBoxesOf(company.id), tom.extension.voicemailBoxId)).toBeUndefined();
   expect(await findRows(rulesOfExtension(company.id, tom.extensionId), 1)).toEqual([]);
+  expect(await findRow(callLogsOf(company.id), call.id)).toBeUndefined();
   expect(await findFax(tom, hisFax.id)).toMatchObject({ deleted: true });
   expect(await findFax(admin, herFax.id)).toEqual(herFax);
   expect(await act('suggestExtensionNumber', {})).toBe('102');

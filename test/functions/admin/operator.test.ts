@@ -1,9 +1,9 @@
 // ─── Functions test: the operator's command ──────────────────────────────────
 
 import { COMPANIES } from '#domain/model/company';
-import { NUMBER_REQUESTS, numberRequestId } from '#domain/model/numberRequest';
 import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
 import { USERS } from '#domain/model/user';
+import { numberRequestsOf } from '#domain/queries/admin';
 import {
   addOffice,
   createCompanyAs,
@@ -13,7 +13,7 @@ import {
 } from '../../support/admin';
 import { addDirectNumber, addNumber } from '../../support/company';
 import { latestMailTo, mailsTo } from '../../support/mail';
-import { findRow, refTo, settings } from '../../support/server';
+import { findRow, findRows, refTo, settings } from '../../support/server';
 
 test('creates a company, invites its admin, and sets its plan', async () => {
   const email = someEmail();
@@ -49,7 +49,7 @@ test('a request for a number reaches the operator, and closes when the company t
   expect(await findRow(PHONE_NUMBERS, inUse.e164)).toEqual(inUse);
 
   await act('saveNumber', { e164, label: '', route: 'none', assignedTo: null });
-  expect(await findRow(NUMBER_REQUESTS, numberRequestId(company.id, 'local'))).toBeUndefined();
+  expect(await findRows(numberRequestsOf(company.id, 'local'), 1)).toEqual([]);
 });
 
 test('a number from a range that the library does not know is stocked', async () => {

@@ -41,6 +41,14 @@ test('importing twice adds and mails nobody twice', async () => {
   expect(await changeLog()).toEqual(['Imported Person 1, Person 2, Person 3 and 1 more']);
 });
 
+test('two imports at once invite each person once', async () => {
+  const { admin } = await addOffice();
+  const rows = listOf(20);
+  await duringOutage('SMTP_URL', () => importPeople(rows.slice(0, 5), admin));
+  await Promise.all([importPeople(rows, admin), importPeople(rows, admin)]);
+  expect(mailCounts(rows)).toEqual(rows.map(() => 1));
+});
+
 test('invitations that the mail server missed are sent by importing again', async () => {
   const { admin, act } = await addOffice();
   const [mailed, missed] = listOf(2);

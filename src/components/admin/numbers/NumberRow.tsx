@@ -3,9 +3,9 @@
 import type { ReactNode } from 'react';
 
 import { NUMBER_TYPE_NAMES, routeText } from '#domain/admin/routeText';
-import { TARGET_OF_ROUTE, type PhoneNumber } from '#domain/model/phoneNumber';
+import { destinationOf, type PhoneNumber } from '#domain/model/phoneNumber';
 import { displayNumber } from '#domain/phoneDisplay';
-import { useDestinationName } from '../../../hooks/admin/usePlaces';
+import { useDestination } from '../../../hooks/admin/usePlaces';
 import { LinkRow } from '../../ui/LinkRow';
 import { ROUTE_CHOICES } from './routeChoices';
 
@@ -16,14 +16,13 @@ export function NumberRow({
   number: PhoneNumber;
   onPress(): void;
 }): ReactNode {
-  const { e164, country, label, type, route, assignedTo } = number;
-  const kind = TARGET_OF_ROUTE[route];
-  const targetName = useDestinationName(kind && assignedTo ? { kind, target: assignedTo } : null);
+  const { e164, country, label, type, route } = number;
+  const target = useDestination(destinationOf(number));
   return (
     <LinkRow
       icon={ROUTE_CHOICES[route].icon}
       title={displayNumber(e164, country)}
-      detail={`${label || NUMBER_TYPE_NAMES[type]} · ${routeText(route, targetName)}`}
+      detail={`${label || NUMBER_TYPE_NAMES[type]} · ${routeText(route, target)}`}
       onPress={onPress}
     />
   );

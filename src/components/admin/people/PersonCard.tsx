@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 
 import type { User } from '#domain/model/user';
+import { useInvitationState, type InvitationState } from '../../../hooks/admin/useInvitationState';
 import { useAction } from '../../../hooks/data/useAction';
 import { perform } from '../../../services/server';
 import { showDone } from '../../../stores/toastStore';
@@ -14,10 +15,17 @@ import { Pane } from '../../ui/Pane';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
 
+function invitationText(state: InvitationState, invitedAt: number): string {
+  if (state === 'unsent') return 'Invitation not sent\nThe e-mail hasn’t gone yet.';
+  const lastSent = state === 'sent' ? `\nLast sent: ${momentText(invitedAt)}` : '';
+  return `Invitation pending${lastSent}`;
+}
+
 export function PersonCard({ user }: { user: User }): ReactNode {
+  const invitation = useInvitationState(user);
   const resend = useAction(async () => {
     await perform('resendInvitation', { userId: user.id });
-    showDone('Invitation sent again');
+    showDone('Invitation sent');
   });
 
   return (
@@ -36,12 +44,12 @@ export function PersonCard({ user }: { user: User }): ReactNode {
           <Notice
             tone="warning"
             icon="time-outline"
-            text={`Invitation pending\nLast sent: ${momentText(user.invitedAt)}`}
+            text={invitationText(invitation, user.invitedAt)}
           />
           <Button
             look="glass"
             icon="mail-outline"
-            label="Send it again"
+            label={invitation === 'unsent' ? 'Send it now' : 'Send it again'}
             busy={resend.busy}
             onPress={resend.run}
           />

@@ -1,28 +1,26 @@
 // ─── Admin: the fields that inviting and editing a person share ──────────────
 
 import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
 
 import { invitationInput } from '#domain/api/admin/people';
-import type { Role } from '#domain/model/user';
-import { extensionNumberField } from '#domain/schemas/fields';
-import { useSuggestedExtension } from '../../../hooks/admin/useSuggestedExtension';
+import type { Role, User } from '#domain/model/user';
+import { extensionNumberField, optionalField } from '#domain/schemas/fields';
+import { useFreeExtensionNumber } from '../../../hooks/admin/useSuggestedExtension';
 import { PillsField } from '../../form/ChoiceField';
 import { EmailField, TextField } from '../../form/TextField';
+import { Button } from '../../ui/Button';
 import type { Segment } from '../../ui/Segments';
 
 export const personForm = invitationInput.omit({ takeOverSpare: true }).extend({
-  extensionNumber: z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(extensionNumberField.nullable()),
+  extensionNumber: optionalField(extensionNumberField),
 });
 
 interface PersonFieldsProps {
   form: UseFormReturn<z.input<typeof personForm>, unknown, z.output<typeof personForm>>;
-  isNew?: boolean;
-  hasExtension?: boolean;
+  /** Null for somebody who is being invited. */
+  user: User | null;
 }
 
 const ROLES: Segment<Role>[] = [
@@ -30,18 +28,23 @@ const ROLES: Segment<Role>[] = [
   { value: 'admin', label: 'Admin' },
 ];
 
-export function PersonFields({ form, isNew, hasExtension }: PersonFieldsProps): ReactNode {
+export function PersonFields({ form, user }: PersonFieldsProps): ReactNode {
   const { control } = form;
-  useSuggestedExtension(form, 'extensionNumber', !hasExtension);
+  const extension = useController({ control, name: 'extensionNumber' }).field;
+  const freeNumber = useFreeExtensionNumber(user?.extensionId === null);
   return (
     <>
       <TextField control={control} name="displayName" label="Full name" autoCapitalize="words" />
-      {isNew && (
+      {user?.invitedAt !== null && (
         <EmailField
           control={control}
           name="email"
           label="Their work e-mail"
-          hint="We’ll send them a link to choose a password."
+          hint={
+            user
+              ? 'Correct it, and the invitation goes to the new address. The old link stops working.'
+              : 'We’ll send them a link to choose a password.'
+          }
         />
       )}
       <TextField
@@ -51,6 +54,14 @@ export function PersonFields({ form, isNew, hasExtension }: PersonFieldsProps): 
         hint="The short number that rings them. They need one to make and take calls."
         inputMode="numeric"
       />
+      {freeNumber !== null && extension.value === '' && (
+        <Button
+          look="glass"
+          icon="keypad-outline"
+          label={`Use extension ${freeNumber}`}
+          onPress={() => extension.onChange(freeNumber)}
+        />
+      )}
       <PillsField
         control={control}
         name="role"

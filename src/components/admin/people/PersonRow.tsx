@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 
 import type { User } from '#domain/model/user';
+import { useInvitationState } from '../../../hooks/admin/useInvitationState';
 import { useExtension } from '../../../hooks/directory/useExtension';
 import { LinkRow } from '../../ui/LinkRow';
 import { Monogram } from '../../ui/Monogram';
@@ -10,10 +11,13 @@ import { Words } from '../../ui/Words';
 
 export function PersonRow({ user, onPress }: { user: User; onPress(): void }): ReactNode {
   const extension = useExtension(user.extensionId).row;
+  const invitation = useInvitationState(user);
   const facts = [
     user.extensionId ? `Ext. ${extension?.number ?? '…'}` : 'No extension',
     user.role === 'admin' && 'Admin',
-    user.invitedAt !== null && 'Invitation pending',
+    invitation === 'unsent'
+      ? 'Invitation not sent'
+      : invitation !== 'accepted' && 'Invitation pending',
   ];
   const needsAttention = !user.extensionId || user.invitedAt !== null;
 

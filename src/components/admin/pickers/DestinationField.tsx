@@ -4,8 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { isSpare, type Named } from '#domain/admin/destinationKinds';
 import type { Destination } from '#domain/model/callHandling';
-import { useDestinationName } from '../../../hooks/admin/usePlaces';
+import { useDestination } from '../../../hooks/admin/usePlaces';
 import { SPACE } from '../../../theme/metrics';
 import { useIsWide } from '../../../theme/useIsWide';
 import { DirectoryPicker } from '../../directory/DirectorySheet';
@@ -33,12 +34,16 @@ const SHELVES: Segment<Shelf>[] = [
   { value: 'receptionist', label: 'Another menu' },
 ];
 
-export const WHAT_HAPPENS: Record<Destination['kind'], string> = {
+const WHAT_HAPPENS: Record<Destination['kind'], string> = {
   extension: 'rings their phone',
   queue: 'rings the team',
   voicemailBox: 'takes a message',
   receptionist: 'plays that menu',
 };
+
+export function whatHappensAt({ kind }: Destination, place: Named | null): string {
+  return WHAT_HAPPENS[isSpare(place) ? 'voicemailBox' : kind];
+}
 
 /** A thumb swipes along it. A mouse cannot, so in a wide window it wraps. */
 function Strip({ children }: { children: ReactNode }): ReactNode {
@@ -97,8 +102,8 @@ export function DestinationField<Values extends FieldValues, Valid>(
 ): ReactNode {
   const chosen: Destination | null = useWatch({ control: binding.control, name: binding.name });
   const [shelf, setShelf] = useState<Shelf>('extension');
-  const name = useDestinationName(chosen);
-  const shown = chosen && name ? `${name} (${WHAT_HAPPENS[chosen.kind]})` : undefined;
+  const place = useDestination(chosen);
+  const shown = chosen && place ? `${place.name} (${whatHappensAt(chosen, place)})` : undefined;
   return (
     <PickerField {...binding} shown={shown}>
       {({ pick }) => (

@@ -2,8 +2,6 @@
 
 import { useState, type ReactNode } from 'react';
 
-import type { Identified } from '#domain/collection';
-import { matchesSearch } from '#domain/search';
 import type { LiveRows } from '../../../hooks/data/useLiveList';
 import { LiveList } from '../../list/LiveList';
 import { SearchBox } from '../../list/SearchBox';
@@ -11,11 +9,7 @@ import type { BlankProps } from '../../ui/Blank';
 import { Gutters } from '../../ui/Gutters';
 import { OptionRow } from '../../ui/OptionRow';
 import { NO_MATCHES } from '../ListPage';
-
-export interface Option extends Identified {
-  name: string;
-  detail?: string;
-}
+import { searchOptions, type Option } from './options';
 
 interface OptionListProps {
   options: LiveRows<Option>;
@@ -37,9 +31,7 @@ export function OptionList({
   // What was chosen comes first, and no row moves while it is being ticked.
   const [chosenBefore] = useState(() => [chosen].flat());
   const rank = ({ id }: Option): number => (chosenBefore.includes(id) ? 0 : 1);
-  const rows = options.rows
-    .filter(({ name, detail = '' }) => matchesSearch(`${name} ${detail}`, search))
-    .sort((a, b) => rank(a) - rank(b));
+  const rows = searchOptions(options.rows, search).sort((a, b) => rank(a) - rank(b));
   return (
     <>
       {options.rows.length > SEEN_AT_A_GLANCE && (

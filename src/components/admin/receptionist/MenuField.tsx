@@ -5,14 +5,14 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { MenuChoice } from '#domain/model/callHandling';
-import { useDestinationName } from '../../../hooks/admin/usePlaces';
+import { useDestination } from '../../../hooks/admin/usePlaces';
 import { Button } from '../../ui/Button';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
 import { LinkRow } from '../../ui/LinkRow';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { Sheet } from '../../ui/Sheet';
 import { DigitTile } from '../DigitTile';
-import { DestinationPicker, WHAT_HAPPENS, type Shelf } from '../pickers/DestinationField';
+import { DestinationPicker, whatHappensAt, type Shelf } from '../pickers/DestinationField';
 import type { ReceptionistControl } from './receptionistForm';
 
 type OpenSheet = 'actions' | 'destination' | 'key' | null;
@@ -29,11 +29,12 @@ function withKeysSwapped(menu: MenuChoice[], one: string, other: string): MenuCh
 }
 
 function ChoiceRow({ choice, onPress }: { choice: MenuChoice; onPress(): void }): ReactNode {
+  const place = useDestination(choice);
   return (
     <LinkRow
       leading={<DigitTile digit={choice.digit} />}
-      title={useDestinationName(choice) ?? '…'}
-      detail={`Pressing ${choice.digit} ${WHAT_HAPPENS[choice.kind]}`}
+      title={place?.name ?? '…'}
+      detail={`Pressing ${choice.digit} ${whatHappensAt(choice, place)}`}
       onPress={onPress}
     />
   );

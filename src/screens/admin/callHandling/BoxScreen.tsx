@@ -12,6 +12,7 @@ import { TextField } from '../../../components/form/TextField';
 import { useAccount } from '../../../context/AccountContext';
 import { deletable } from '../../../hooks/admin/useDeletion';
 import { useEditor, useItemId } from '../../../hooks/admin/useEditor';
+import { useDestinationName } from '../../../hooks/admin/usePlaces';
 import { useParams } from '../../../navigation/useParams';
 import { perform } from '../../../services/server';
 
@@ -22,9 +23,13 @@ function BoxEditor({ box }: { box: VoicemailBox | null }): ReactNode {
   const editor = useEditor({
     schema: sharedBoxInput,
     initial: box ?? { id, name: '', memberExtensionIds: [], greetingId: null },
+    stored: box,
     save: (values) => perform('saveSharedBox', values),
   });
   const { control } = editor.form;
+  const queueName = useDestinationName(
+    box?.queueId ? { kind: 'queue', target: box.queueId } : null,
+  );
 
   return (
     <EditorPage
@@ -44,7 +49,11 @@ function BoxEditor({ box }: { box: VoicemailBox | null }): ReactNode {
         control={control}
         name="memberExtensionIds"
         label="Who hears its messages"
-        hint="They see them beside their own voicemail."
+        hint={
+          queueName
+            ? `Whoever joins or leaves the queue “${queueName}” joins or leaves this box too.`
+            : 'They see them beside their own voicemail.'
+        }
       />
       <GreetingField
         control={control}

@@ -7,13 +7,14 @@ import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
 import { LinkRow } from '../../../components/ui/LinkRow';
+import { useHeadcount } from '../../../hooks/admin/useHeadcount';
 import { useSharedBoxes } from '../../../hooks/admin/useSetUpLists';
-import { countText } from '../../../utils/countText';
 
 export function BoxesScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const boxes = useSharedBoxes(search);
+  const headcount = useHeadcount();
 
   return (
     <ListPage
@@ -27,7 +28,7 @@ export function BoxesScreen(): ReactNode {
         <LinkRow
           icon={SUBJECT_ICONS.voicemailBox}
           title={name}
-          detail={`Heard by ${countText(memberExtensionIds.length, 'person', 'people')}`}
+          detail={`Heard by ${headcount(memberExtensionIds)}`}
           onPress={() => navigate('AdminBox', { id })}
         />
       )}

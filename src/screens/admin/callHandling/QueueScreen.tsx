@@ -23,6 +23,7 @@ function QueueEditor({ queue }: { queue: Queue | null }): ReactNode {
   const editor = useEditor({
     schema: queueForm(country),
     initial: { ...(queue ?? BLANK_QUEUE), id, overflowE164 },
+    stored: queue,
     save: (values) => perform('saveQueue', values),
   });
 

@@ -7,8 +7,8 @@ import { EXPLANATIONS } from '../../../components/admin/explanations';
 import { ListPage } from '../../../components/admin/ListPage';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
 import { LinkRow } from '../../../components/ui/LinkRow';
+import { useHeadcount } from '../../../hooks/admin/useHeadcount';
 import { useQueues } from '../../../hooks/admin/useSetUpLists';
-import { countText } from '../../../utils/countText';
 
 const HOW_IT_RINGS = { simultaneous: 'rung all at once', rotating: 'rung in turn' };
 
@@ -16,6 +16,7 @@ export function QueuesScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const queues = useQueues(search);
+  const headcount = useHeadcount();
 
   return (
     <ListPage
@@ -29,7 +30,7 @@ export function QueuesScreen(): ReactNode {
         <LinkRow
           icon={SUBJECT_ICONS.queue}
           title={name}
-          detail={`${countText(memberExtensionIds.length, 'person', 'people')}, ${HOW_IT_RINGS[strategy]}`}
+          detail={`${headcount(memberExtensionIds)}, ${HOW_IT_RINGS[strategy]}`}
           onPress={() => navigate('AdminQueue', { id })}
         />
       )}

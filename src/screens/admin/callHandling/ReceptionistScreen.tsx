@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 
 import { receptionistInput, type ReceptionistInput } from '#domain/api/admin/callHandling';
-import { isEverClosed, receptionistsOf, type AutoReceptionist } from '#domain/model/callHandling';
+import { receptionistsOf, type AutoReceptionist } from '#domain/model/callHandling';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { ReceptionistFields } from '../../../components/admin/receptionist/ReceptionistFields';
 import { BLANK_RECEPTIONIST } from '../../../components/admin/receptionist/receptionistForm';
@@ -13,6 +13,7 @@ import { deletable } from '../../../hooks/admin/useDeletion';
 import { useEditor, useItemId } from '../../../hooks/admin/useEditor';
 import { useCompanyNumbers, useReceptionists } from '../../../hooks/admin/useSetUpLists';
 import { useParams } from '../../../navigation/useParams';
+import { askingToMoveNumber } from '../../../services/admin/questions';
 import { perform } from '../../../services/server';
 
 const DELETION_WARNING = 'Its menu and opening hours go. Its greetings are kept.';
@@ -32,11 +33,6 @@ function useStartingPoint(): Omit<ReceptionistInput, 'id'> {
   };
 }
 
-/** Settings that the editor hides must not hold up the deletion of what they name. */
-function withoutHiddenSettings(values: ReceptionistInput): ReceptionistInput {
-  return isEverClosed(values) ? values : { ...values, closedGreetingId: null, whenClosed: null };
-}
-
 function ReceptionistEditor({
   receptionist,
 }: {
@@ -47,7 +43,11 @@ function ReceptionistEditor({
   const editor = useEditor({
     schema: receptionistInput,
     initial: receptionist ?? { ...startingPoint, id },
-    save: (values) => perform('saveReceptionist', withoutHiddenSettings(values)),
+    stored: receptionist,
+    save: (values) =>
+      askingToMoveNumber((takeOverNumber) =>
+        perform('saveReceptionist', { ...values, takeOverNumber }),
+      ),
   });
 
   return (

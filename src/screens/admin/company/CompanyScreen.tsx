@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { zoneCity } from '#domain/admin/timeZone';
-import { companyOperations } from '#domain/api/admin/company';
+import { companyDetailsInput } from '#domain/api/admin/company';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { COUNTRIES, timeZonesSeenFrom } from '../../../components/admin/pickers/geography';
 import { OptionList } from '../../../components/admin/pickers/OptionList';
@@ -21,8 +21,9 @@ import { perform } from '../../../services/server';
 export function CompanyScreen(): ReactNode {
   const { name, timeZone, country, conferencing } = useAccount().company;
   const editor = useEditor({
-    schema: companyOperations.saveCompanyDetails.input,
+    schema: companyDetailsInput,
     initial: { name, timeZone },
+    stored: { name, timeZone },
     save: (values) => perform('saveCompanyDetails', values),
   });
   const { control } = editor.form;

@@ -41,6 +41,7 @@ export function DestinationsScreen(): ReactNode {
       maxSimultaneousCalls: String(policy.maxSimultaneousCalls),
       maxDailyUses: String(policy.maxDailyUses),
     },
+    stored: policy,
     save: (values) => perform('saveDestinationPolicy', values),
   });
   const { control } = editor.form;

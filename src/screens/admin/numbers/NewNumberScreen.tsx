@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 
 import { numberInput } from '#domain/api/admin/numbers';
+import { UNCLAIMED } from '#domain/model/phoneNumber';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { NumberFields } from '../../../components/admin/numbers/NumberFields';
 import { useAccount } from '../../../context/AccountContext';
@@ -27,6 +28,7 @@ export function NewNumberScreen(): ReactNode {
       route: extensionId ? 'extension' : 'none',
       assignedTo,
     },
+    stored: UNCLAIMED,
     async save(values) {
       await perform('saveNumber', values);
       return { icon: 'call', title: 'The number is yours' };

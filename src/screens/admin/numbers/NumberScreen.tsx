@@ -21,6 +21,7 @@ function NumberEditor({ number }: { number: PhoneNumber }): ReactNode {
   const editor = useEditor({
     schema: numberInput,
     initial: { e164, label, route, assignedTo },
+    stored: number,
     save: (values) => perform('saveNumber', values),
   });
 

@@ -29,18 +29,21 @@ const DELETION_WARNING =
   'Its voicemail, faxes and call history go with it, and whoever uses it can no longer make or take calls.';
 const HANDOVER_NOTE =
   'Its voicemail, faxes and call history stay with the extension, for whoever uses it next. The last person’s rules, greeting and PIN are cleared.';
+const UNLISTED_NOTE = 'It’s left out of Contacts and dial-by-name unless you give it a new name.';
 
 function ExtensionEditor({ extension, box }: ExtensionEditorProps): ReactNode {
   const id = useItemId(extension);
+  const initial = {
+    id,
+    number: extension?.number ?? '',
+    userId: extension?.userId ?? null,
+    name: extension?.name ?? 'Spare',
+    listenerExtensionIds: box?.memberExtensionIds.filter((member) => member !== id) ?? [],
+  };
   const editor = useEditor({
     schema: extensionInput,
-    initial: {
-      id,
-      number: extension?.number ?? '',
-      userId: extension?.userId ?? null,
-      name: extension?.name ?? 'Spare',
-      listenerExtensionIds: box?.memberExtensionIds.filter((member) => member !== id) ?? [],
-    },
+    initial,
+    stored: extension && initial,
     save: (values) => perform('saveExtension', values),
   });
   const { control } = editor.form;
@@ -66,7 +69,12 @@ function ExtensionEditor({ extension, box }: ExtensionEditorProps): ReactNode {
       {extension && userId !== extension.userId && <Notice tone="warning" text={HANDOVER_NOTE} />}
       {userId === null && (
         <>
-          <TextField control={control} name="name" label="Name in the directory" />
+          <TextField
+            control={control}
+            name="name"
+            label="Name in the directory"
+            hint={extension?.unlisted || extension?.userId ? UNLISTED_NOTE : undefined}
+          />
           <ExtensionsField
             control={control}
             name="listenerExtensionIds"

@@ -3,18 +3,12 @@
 import type { ReactNode } from 'react';
 
 import { EditorPage } from '../../../components/admin/EditorPage';
+import { invitationToast } from '../../../components/admin/people/invitationToast';
 import { PersonFields, personForm } from '../../../components/admin/people/PersonFields';
 import { useEditor } from '../../../hooks/admin/useEditor';
-import { offeringSpare } from '../../../services/admin/spareExtension';
+import { useSuggestedExtension } from '../../../hooks/admin/useSuggestedExtension';
+import { offeringSpare } from '../../../services/admin/questions';
 import { perform } from '../../../services/server';
-import type { Toast } from '../../../stores/toastStore';
-
-const SENT: Toast = { icon: 'mail', title: 'Invitation sent' };
-const NOT_SENT: Toast = {
-  icon: 'alert',
-  title: 'Added, but the e-mail didn’t go',
-  detail: 'Open them in the list and choose “Send it again”.',
-};
 
 export function InviteScreen(): ReactNode {
   const editor = useEditor({
@@ -24,13 +18,14 @@ export function InviteScreen(): ReactNode {
       const { mailed } = await offeringSpare(values.displayName, (takeOverSpare) =>
         perform('invitePerson', { ...values, takeOverSpare }),
       );
-      return mailed ? SENT : NOT_SENT;
+      return invitationToast(mailed);
     },
   });
+  useSuggestedExtension(editor.form, 'extensionNumber', true);
 
   return (
     <EditorPage title="Invite someone" submission={editor} submitLabel="Send invitation">
-      <PersonFields form={editor.form} isNew />
+      <PersonFields form={editor.form} user={null} />
     </EditorPage>
   );
 }

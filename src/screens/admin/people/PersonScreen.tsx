@@ -1,18 +1,20 @@
 // ─── Screen: one person's name, extension and role ───────────────────────────
 
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { extensionsOf, type Extension } from '#domain/model/extension';
 import { USERS, type User } from '#domain/model/user';
 import { EditorPage } from '../../../components/admin/EditorPage';
+import { invitationToast } from '../../../components/admin/people/invitationToast';
 import { PersonCard } from '../../../components/admin/people/PersonCard';
 import { PersonFields, personForm } from '../../../components/admin/people/PersonFields';
 import { RulesRow } from '../../../components/admin/people/RulesRow';
 import { Stored } from '../../../components/admin/Stored';
-import type { Deletable } from '../../../hooks/admin/useDeletion';
+import { Button } from '../../../components/ui/Button';
 import { useEditor } from '../../../hooks/admin/useEditor';
 import { useParams } from '../../../navigation/useParams';
-import { offeringSpare } from '../../../services/admin/spareExtension';
+import { offeringSpare } from '../../../services/admin/questions';
 import { perform } from '../../../services/server';
 
 const holderForm = personForm.refine(({ extensionNumber }) => extensionNumber !== null, {
@@ -20,36 +22,32 @@ const holderForm = personForm.refine(({ extensionNumber }) => extensionNumber !=
   error: 'Enter a number. To take their extension away, open it under Extensions.',
 });
 
-function removalOf({ id, displayName, invitedAt }: User): Deletable {
-  const run = (): Promise<void> => perform('removePerson', { userId: id });
-  if (invitedAt !== null) {
-    const warning = 'The link in their e-mail stops working. Their extension stays, as a spare.';
-    return { run, warning, label: 'Withdraw invitation', done: 'Invitation withdrawn' };
-  }
-  return {
-    run,
-    label: 'Remove from company',
-    warning: `${displayName} is signed out and cut off from any call at once. Voicemail PINs they knew are cancelled. Their extension stays, with its voicemail and call history.`,
-    done: `${displayName} removed`,
-  };
-}
-
 function PersonEditor({ user, extension }: { user: User; extension: Extension | null }): ReactNode {
+  const { navigate } = useNavigation();
   const { id: userId, displayName, email, role } = user;
   const editor = useEditor({
     schema: extension ? holderForm : personForm,
     initial: { displayName, email, role, extensionNumber: extension?.number ?? '' },
-    save: (values) =>
-      offeringSpare(values.displayName, (takeOverSpare) =>
+    stored: { displayName, email, role, extensionNumber: extension?.number ?? null },
+    async save(values) {
+      const { mailed } = await offeringSpare(values.displayName, (takeOverSpare) =>
         perform('savePerson', { ...values, userId, takeOverSpare }),
-      ),
+      );
+      return mailed === null ? undefined : invitationToast(mailed);
+    },
   });
 
   return (
-    <EditorPage title="Person" submission={editor} deletable={removalOf(user)}>
+    <EditorPage title="Person" submission={editor}>
       <PersonCard user={user} />
-      <PersonFields form={editor.form} hasExtension={extension !== null} />
+      <PersonFields form={editor.form} user={user} />
       {extension && <RulesRow extensionId={extension.id} />}
+      <Button
+        look="caution"
+        icon="trash-outline"
+        label={user.invitedAt === null ? 'Remove from company' : 'Withdraw invitation'}
+        onPress={() => navigate('AdminRemoval', { id: userId })}
+      />
     </EditorPage>
   );
 }

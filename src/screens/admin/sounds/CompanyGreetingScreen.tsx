@@ -21,6 +21,7 @@ function GreetingEditor({ greeting }: { greeting: Greeting }): ReactNode {
   const editor = useEditor({
     schema: companyGreetingInput,
     initial: { id, kind, name: greeting.name, clip: null },
+    stored: { kind, name: greeting.name },
     save: (values) => perform('saveCompanyGreeting', values),
   });
 

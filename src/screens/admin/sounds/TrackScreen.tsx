@@ -21,6 +21,7 @@ function TrackEditor({ track }: { track: MusicOnHold }): ReactNode {
   const editor = useEditor({
     schema: holdMusicInput,
     initial: { id, playing, name: track.name, clip: null },
+    stored: { playing, name: track.name },
     save: (values) => perform('saveHoldMusic', values),
   });
   const { control } = editor.form;

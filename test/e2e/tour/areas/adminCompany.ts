@@ -36,6 +36,7 @@ export const adminCompany: Area<{ tom: Employee; ownNumber: string; freeNumber: 
       await press('Send invitation', page.getByRole('alert').first());
     },
     AdminPerson: ({ open }, { tom }) => open('Full name', { id: tom.id }),
+    AdminRemoval: ({ open }, { tom }) => open('What depends on them', { id: tom.id }),
     async AdminImport({ page, open, see }) {
       await open('For example');
       await chooseFile(page, 'Choose a file', 'Staff.csv', Buffer.from(STAFF_LIST));

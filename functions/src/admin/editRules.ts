@@ -1,0 +1,116 @@
+// ─── Admin: how each editor's fields merge, and what they are called ─────────
+
+import {
+  queueInput,
+  receptionistInput,
+  sharedBoxInput,
+  type QueueInput,
+  type ReceptionistInput,
+  type SharedBoxInput,
+} from '#domain/api/admin/callHandling';
+import type { CompanyDetails, SupportDeskInput } from '#domain/api/admin/company';
+import type { NumberInput } from '#domain/api/admin/numbers';
+import { extensionInput, type ExtensionInput, type PersonInput } from '#domain/api/admin/people';
+import type { CompanyGreetingInput, HoldMusicInput } from '#domain/api/admin/sounds';
+import type { DestinationPolicy } from '#domain/model/company';
+import type { EditRules } from './mergeEdit';
+
+export const PERSON_EDIT: EditRules<PersonInput> = {
+  names: {
+    displayName: 'name',
+    email: 'e-mail address',
+    role: 'role',
+    extensionNumber: 'extension',
+  },
+  quoted: ['displayName', 'email', 'extensionNumber'],
+};
+
+export const EXTENSION_EDIT: EditRules<ExtensionInput> = {
+  names: {
+    number: 'number',
+    name: 'name',
+    userId: 'who uses it',
+    listenerExtensionIds: 'who hears its voicemail',
+  },
+  lists: { listenerExtensionIds: String },
+  quoted: ['number', 'name'],
+  schema: extensionInput,
+};
+
+export const NUMBER_EDIT: EditRules<NumberInput> = {
+  names: { label: 'name', route: 'where it goes', assignedTo: 'where it goes' },
+  quoted: ['label'],
+};
+
+export const RECEPTIONIST_EDIT: EditRules<ReceptionistInput> = {
+  names: {
+    name: 'name',
+    numberId: 'number',
+    greetingId: 'greeting',
+    menu: 'menu',
+    dialByName: 'dial by name',
+    whenNoChoice: 'callers who press nothing',
+    openingHours: 'opening hours',
+    holidays: 'holidays',
+    closedGreetingId: 'greeting when closed',
+    whenClosed: 'calls while closed',
+  },
+  lists: { menu: ({ digit }) => `key ${digit}`, holidays: String },
+  quoted: ['name', 'numberId'],
+  schema: receptionistInput,
+};
+
+export const QUEUE_EDIT: EditRules<QueueInput> = {
+  names: {
+    name: 'name',
+    greetingId: 'greeting',
+    memberExtensionIds: 'who answers',
+    strategy: 'how it rings',
+    maxWaitSec: 'longest wait',
+    overflowAction: 'unanswered calls',
+    overflowE164: 'unanswered calls',
+    overflowBoxId: 'where messages go',
+  },
+  lists: { memberExtensionIds: String },
+  quoted: ['name'],
+  schema: queueInput,
+};
+
+export const SHARED_BOX_EDIT: EditRules<SharedBoxInput> = {
+  names: { name: 'name', memberExtensionIds: 'who listens', greetingId: 'greeting' },
+  lists: { memberExtensionIds: String },
+  quoted: ['name'],
+  schema: sharedBoxInput,
+};
+
+export const GREETING_EDIT: EditRules<CompanyGreetingInput> = {
+  names: { name: 'name', kind: 'what it is for' },
+  quoted: ['name'],
+};
+
+export const HOLD_MUSIC_EDIT: EditRules<HoldMusicInput> = {
+  names: { name: 'name', playing: 'whether it plays' },
+  quoted: ['name'],
+};
+
+export const COMPANY_EDIT: EditRules<CompanyDetails> = {
+  names: { name: 'name', timeZone: 'time zone' },
+  quoted: ['name', 'timeZone'],
+};
+
+export const DESTINATION_POLICY_EDIT: EditRules<DestinationPolicy> = {
+  names: {
+    allowedCountries: 'countries',
+    allowPremiumRate: 'premium-rate numbers',
+    allowPersonalNumbers: 'personal numbers',
+    maxSimultaneousCalls: 'simultaneous calls',
+    maxDailyUses: 'daily use',
+  },
+  lists: { allowedCountries: String },
+  quoted: ['maxSimultaneousCalls', 'maxDailyUses'],
+};
+
+export const SUPPORT_DESK_EDIT: EditRules<SupportDeskInput> = {
+  names: { phone: 'phone number', email: 'e-mail address' },
+  quoted: ['phone', 'email'],
+};
