@@ -43,6 +43,8 @@ export const faxOperations = {
   },
   /** Names the try that failed, so that a repeated request dials only once. */
   retryFax: { access: 'member', input: oneFax.extend({ failedAttemptId: idField.nullable() }) },
+  /** Also stops a fax whose `sendFax` request is still on its way or at work. */
+  cancelFax: { access: 'member', input: z.object({ faxId: z.uuid() }) },
   markFax: {
     access: 'member',
     input: oneFax.extend({

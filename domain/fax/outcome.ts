@@ -51,3 +51,7 @@ export function isUnderWay({ status }: Fax): boolean {
 export function canBeRetried({ direction, status }: Fax): boolean {
   return direction === 'out' && status === 'failed';
 }
+
+export function wasCancelled({ status, attemptId, cancelledAttemptId }: Fax): boolean {
+  return status === 'failed' && cancelledAttemptId === attemptId;
+}

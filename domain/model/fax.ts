@@ -17,6 +17,8 @@ export interface Fax {
   error: string | null;
   /** The FaxCall of the latest try at sending it, which alone may fail it. */
   attemptId: string | null;
+  /** The try that the user cancelled, which then counts as failed. */
+  cancelledAttemptId?: string | null;
   forwardedBy: string | null;
   createdAt: number;
   read: boolean;

@@ -64,6 +64,7 @@ export { SupportDeskScreen } from '../screens/settings/SupportDeskScreen';
 export { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
 export { TaskScreen } from '../screens/tasks/TaskScreen';
 export { TasksScreen } from '../screens/tasks/TasksScreen';
+export { RecentlyDeletedScreen } from '../screens/messages/RecentlyDeletedScreen';
 export { VoicemailScreen } from '../screens/voicemail/VoicemailScreen';
 export { VoicemailSettingsScreen } from '../screens/voicemail/VoicemailSettingsScreen';
 export { resolveMentions } from '../services/chat/resolveMentions';

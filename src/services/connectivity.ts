@@ -1,12 +1,14 @@
-// ─── Service: following the device's connection ──────────────────────────────
+// ─── Service: following the connection, and whether the servers answer ───────
 
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
 import { AppState } from 'react-native';
 
+import { USERS } from '#domain/model/user';
 import { appServices } from '../config/appServices';
 import { useNetworkStore } from '../stores/networkStore';
+import { useSessionStore } from '../stores/sessionStore';
 
 /** On a phone Firestore never hears of a reconnect, and would back off for up to a minute. */
 async function reconnectFirestore(): Promise<void> {
@@ -15,7 +17,33 @@ async function reconnectFirestore(): Promise<void> {
   await enableNetwork(firestore);
 }
 
+function setReachable(reachable: boolean): void {
+  if (reachable !== useNetworkStore.getState().reachable) useNetworkStore.setState({ reachable });
+}
+
+/**
+ * Firestore answers from its cache once it has lost the server. The account already listens to the
+ * user's document, so this costs no read.
+ */
+function watchServers(userId: string): () => void {
+  return onSnapshot(
+    doc(appServices().backend.firestore, USERS.path, userId),
+    { includeMetadataChanges: true },
+    ({ metadata }) => setReachable(!metadata.fromCache),
+    // A refusal is an answer too.
+    () => setReachable(true),
+  );
+}
+
 export function watchConnectivity(): void {
+  let stopWatchingServers: (() => void) | undefined;
+  useSessionStore.subscribe(({ userId }, before) => {
+    if (userId === before.userId) return;
+    stopWatchingServers?.();
+    setReachable(true);
+    stopWatchingServers = userId ? watchServers(userId) : undefined;
+  });
+
   // The default check would call a third party's server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 

@@ -14,16 +14,31 @@ export interface Toast {
   stays?: boolean;
 }
 
-interface ToastState {
-  toast: Toast | null;
+export interface ShownToast extends Toast {
   /** Counts toasts, so that each one gets its own entrance. */
   serial: number;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, serial: 0 }));
+interface ToastState {
+  staying: ShownToast | null;
+  toast: ShownToast | null;
+}
+
+export const useToastStore = create<ToastState>(() => ({ staying: null, toast: null }));
+
+let serial = 0;
+
+function slotOf({ stays }: Toast): keyof ToastState {
+  return stays ? 'staying' : 'toast';
+}
 
 export function showToast(toast: Toast): void {
-  useToastStore.setState(({ serial }) => ({ toast, serial: serial + 1 }));
+  serial += 1;
+  useToastStore.setState({ [slotOf(toast)]: { ...toast, serial } });
+}
+
+export function isShown(toast: Toast): boolean {
+  return useToastStore.getState()[slotOf(toast)]?.title === toast.title;
 }
 
 export function showDone(title: string): void {
@@ -34,6 +49,7 @@ export function showFailure(error: unknown): void {
   showToast({ icon: 'alert', title: 'That didn’t work', detail: failureMessage(error) });
 }
 
-export function dismissToast(): void {
-  useToastStore.setState({ toast: null });
+/** Without an argument, every toast goes. */
+export function dismissToast(toast?: Toast): void {
+  useToastStore.setState(toast ? { [slotOf(toast)]: null } : useToastStore.getInitialState());
 }

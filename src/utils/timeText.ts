@@ -25,11 +25,26 @@ export function briefMomentText(at: number, now: number = Date.now()): string {
   return differenceInCalendarDays(at, now) === 0 ? clockText(at) : dayText(at, now);
 }
 
-/** 0:07, 12:30 or 1:02:45. */
-export function durationText(totalSeconds: number): string {
+function partsOf(totalSeconds: number): { hours: number; minutes: number; seconds: number } {
   const whole = Math.max(0, Math.floor(totalSeconds));
-  const hours = Math.floor(whole / 3600);
-  const minutes = String(Math.floor(whole / 60) % 60);
-  const seconds = String(whole % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+  return {
+    hours: Math.floor(whole / 3600),
+    minutes: Math.floor(whole / 60) % 60,
+    seconds: whole % 60,
+  };
+}
+
+/** 0:07, 12:30 or 1:02:45, for a running timer. */
+export function durationText(totalSeconds: number): string {
+  const { hours, minutes, seconds } = partsOf(totalSeconds);
+  const padded = (count: number): string => String(count).padStart(2, '0');
+  return `${hours > 0 ? `${hours}:${padded(minutes)}` : minutes}:${padded(seconds)}`;
+}
+
+/** "7 s", "5 min 52 s" or "1 h 2 min", for wherever 5:52 could be read as a time of day. */
+export function lengthInUnits(totalSeconds: number): string {
+  const { hours, minutes, seconds } = partsOf(totalSeconds);
+  const parts = hours > 0 ? { h: hours, min: minutes } : { min: minutes, s: seconds };
+  const words = Object.entries(parts).flatMap(([unit, count]) => (count > 0 ? [count, unit] : []));
+  return words.join('\u00a0') || '0\u00a0s';
 }

@@ -7,7 +7,16 @@ import { dialFax } from '#functions/src/fax/dialling';
 import { performAs } from '../support/api';
 import { button, tab, text } from '../support/app';
 import { pdfOf } from '../support/fax/documents';
-import { addFaxOffice, faxRequest, newestFax, settledFax, SUPPLIER } from '../support/fax/faxes';
+import {
+  addFax,
+  addFaxOffice,
+  faxesListedFor,
+  faxRequest,
+  newestFax,
+  sendFax,
+  settledFax,
+  SUPPLIER,
+} from '../support/fax/faxes';
 import { inkIn, inkMapsOf } from '../support/fax/pages';
 import { asPdf, attach, previewPage, recipientField, statusShown } from '../support/fax/screens';
 import { getObject } from '../support/media';
@@ -90,4 +99,36 @@ test('busy, no answer and a voice each fail plainly, and nothing repeated dials 
   await person.hangUp();
   expect((await settledFax(robin, faxId)).error).toMatch(/no fax machine/);
   expect(trunk.incoming).toHaveLength(3);
+});
+
+test('a fax can be cancelled before it arrives, while it rings and once answered', async ({
+  trunk,
+}) => {
+  const { robin, sam } = await addFaxOffice();
+  const phone = await addPushDevice(robin);
+  const files = { 'order.pdf': await pdfOf(1) };
+
+  const overtaken = await faxRequest(robin, SUPPLIER, files);
+  await performAs(robin, 'cancelFax', { faxId: overtaken.faxId });
+  await performAs(robin, 'sendFax', overtaken);
+  expect(await faxesListedFor(robin)).toEqual([]);
+
+  const faxId = await sendFax(robin, SUPPLIER, files);
+  await trunk.nextCall(SUPPLIER);
+  await expect(performAs(sam, 'cancelFax', { faxId })).rejects.toThrow('no longer exists');
+  await performAs(robin, 'cancelFax', { faxId });
+  const unanswered = await settledFax(robin, faxId);
+  expect(unanswered.error).toMatch(/before any page/);
+
+  await performAs(robin, 'retryFax', { faxId, failedAttemptId: unanswered.attemptId });
+  const receiver = (await trunk.nextCall(SUPPLIER)).answer(TONES.low);
+  await receiver.hearsSound();
+  await performAs(robin, 'cancelFax', { faxId });
+  await receiver.ended();
+  expect((await settledFax(robin, faxId)).error).toMatch(/Some pages may have arrived/);
+  expect(trunk.incoming).toHaveLength(2);
+  expect(phone.alerts()).toEqual([]);
+
+  const delivered = await addFax(robin, { direction: 'out', status: 'delivered' });
+  await expect(performAs(robin, 'cancelFax', { faxId: delivered.id })).rejects.toThrow('too late');
 });

@@ -133,7 +133,7 @@ test('greetings and hold music are added, changed and deleted', async ({ openApp
   await button(page, 'Add a greeting').click();
   await rowTitled(page, 'Asking callers to hold').click();
   await upload('Busy morning');
-  await expect(rowTitled(page, 'Busy morning')).toContainText('For a queue · 0:03');
+  await expect(rowTitled(page, 'Busy morning')).toContainText('For a queue · 3 s');
   await rowTitled(page, 'Busy morning').click();
   await field(page, 'Name').fill('Half a new name');
   await confirm(page, 'Delete greeting');

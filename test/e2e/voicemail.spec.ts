@@ -150,3 +150,33 @@ test('a box gets a PIN and forwards to e-mail', async ({ openApp }) => {
   await leaveMessage(boxOf(robin));
   expect((await latestMailTo(robin.email)).subject).toBe('Voicemail from 0113 496 0482');
 });
+
+test('a message that fails to play stays unread, and a deleted one can be restored', async ({
+  openApp,
+}) => {
+  const [robin] = await twoColleagues();
+  await leaveMessage(boxOf(robin), { fromName: 'Canal House' });
+  await leaveMessage(boxOf(robin), { fromName: 'Pennine Freight', wav: toneWav(700, 65) });
+  const page = await openApp(robin, '/messages');
+  await page.route(/\.wav\?/, (route) => route.abort());
+  // In a browser expo-audio reports the failure, but also leaves play()'s promise unhandled.
+  await page.evaluate(() => addEventListener('unhandledrejection', (event) => event.preventDefault()));
+  await expect(row(page, 'Pennine Freight')).toContainText('· 1 min 5 s');
+
+  await row(page, 'Pennine Freight').click();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'Voicemail deleted')).toBeVisible();
+  await row(page, 'Canal House').press('Enter');
+  await button(page, 'Play').click();
+  await expect(text(page, 'The audio couldn’t be loaded')).toBeVisible();
+  await expect(button(page, 'Mark read')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Recently deleted').click();
+  await expect(button(page, 'Restore Pennine Freight')).toBeVisible();
+  await inspect(page, 'recently-deleted');
+  await button(page, 'Restore Pennine Freight').press('Enter');
+  await expect(text(page, 'Nothing deleted')).toBeVisible();
+  await button(page, 'Back').click();
+  await expectUnread(page, 2);
+});

@@ -1,6 +1,6 @@
 // ─── Fax: records how a try at sending ended ─────────────────────────────────
 
-import { isUnderWay, type FaxOutcome } from '#domain/fax/outcome';
+import { isUnderWay, wasCancelled, type FaxOutcome } from '#domain/fax/outcome';
 import { FAX_CALLS, faxesOf, type FaxCall } from '#domain/model/fax';
 import { database, findRow, refTo } from '../core/database';
 import { announceFax } from './announce';
@@ -16,6 +16,7 @@ export async function settleAttempt(
     const fax = await findRow(faxes, call.fax.id, transaction);
     transaction.update(refTo(FAX_CALLS, call.id), { state: 'closed' });
     if (!fax?.attemptId || fax.status === 'delivered') return undefined;
+    if (wasCancelled(fax) && outcome.status !== 'delivered') return undefined;
     if (isGuess && !isUnderWay(fax)) return undefined;
 
     if (fax.attemptId !== call.id) {

@@ -12,11 +12,11 @@ import { Words } from '../ui/Words';
 import { PlayButton, type PlayButtonProps } from './PlayButton';
 import { SeekBar } from './SeekBar';
 
-export function ClipPlayer({ clip, name }: PlayButtonProps): ReactNode {
+export function ClipPlayer({ clip, ...button }: PlayButtonProps): ReactNode {
   const { positionSec } = usePlayhead(clip.mediaKey);
   return (
     <Stack across>
-      <PlayButton clip={clip} name={name} />
+      <PlayButton clip={clip} {...button} />
       <SeekBar
         clip={clip}
         positionSec={positionSec}

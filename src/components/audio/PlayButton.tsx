@@ -11,9 +11,11 @@ export interface PlayButtonProps {
   clip: Clip;
   /** Tells it from other clips on the screen: "Play Out of hours". */
   name?: string;
+  /** It plays at the speed, and on the speaker, chosen in `PlaybackOptions`. */
+  adjustable?: boolean;
 }
 
-export function PlayButton({ clip, name }: PlayButtonProps): ReactNode {
+export function PlayButton({ clip, name, adjustable }: PlayButtonProps): ReactNode {
   const { phase } = usePlayhead(clip.mediaKey);
   const playing = phase === 'playing';
   return (
@@ -22,7 +24,7 @@ export function PlayButton({ clip, name }: PlayButtonProps): ReactNode {
       icon={playing ? 'pause' : 'play'}
       label={[playing ? 'Pause' : 'Play', name].filter(Boolean).join(' ')}
       busy={phase === 'loading'}
-      onPress={playing ? pauseClip : () => playClip(clip.mediaKey)}
+      onPress={playing ? pauseClip : () => playClip(clip.mediaKey, adjustable)}
     />
   );
 }

@@ -3,7 +3,7 @@
 import type { CallLog } from '#domain/model/call';
 import type { IconName } from '../../theme/iconName';
 import type { Tone } from '../../theme/palettes';
-import { durationText } from '../../utils/timeText';
+import { lengthInUnits } from '../../utils/timeText';
 
 export const DIRECTIONS: Record<
   CallLog['direction'],
@@ -16,5 +16,5 @@ export const DIRECTIONS: Record<
 
 export function lengthText({ direction, durationSec }: CallLog): string {
   if (direction === 'missed') return 'Missed';
-  return direction === 'out' && durationSec === 0 ? 'No answer' : durationText(durationSec);
+  return direction === 'out' && durationSec === 0 ? 'No answer' : lengthInUnits(durationSec);
 }

@@ -15,6 +15,7 @@ import { shareMedia } from '../../services/media/shareMedia';
 import { DirectorySheet } from '../directory/DirectorySheet';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
+import { CancelFaxButton } from './CancelFaxButton';
 
 export function FaxActions({ fax }: { fax: Fax }): ReactNode {
   const { id, mediaKey } = fax;
@@ -50,14 +51,18 @@ export function FaxActions({ fax }: { fax: Fax }): ReactNode {
         disabled={!mediaKey}
         onPress={() => setForwarding(true)}
       />
-      <RoundButton
-        captioned
-        icon="trash-outline"
-        label="Delete"
-        tone="danger"
-        disabled={isUnderWay(fax)}
-        onPress={remove.run}
-      />
+      {isUnderWay(fax) ? (
+        <CancelFaxButton fax={fax} />
+      ) : (
+        <RoundButton
+          captioned
+          icon="trash-outline"
+          label="Delete"
+          tone="danger"
+          disabled={fax.deleted}
+          onPress={remove.run}
+        />
+      )}
       <DirectorySheet
         open={forwarding}
         title="Forward to"

@@ -5,10 +5,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePartyName } from '../../hooks/contacts/usePartyName';
+import { unsentOf } from '../../services/data/unsent';
+import { restoreFax } from '../../services/fax/faxActions';
 import type { ShownFax } from '../../services/fax/shownFax';
 import { MOST_SCALE } from '../../theme/typography';
 import { countText } from '../../utils/countText';
 import { briefMomentText } from '../../utils/timeText';
+import { RestoreButton } from '../messages/Restoring';
 import { GlyphTile } from '../ui/GlyphTile';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
@@ -47,6 +50,8 @@ export function FaxRow({ fax }: { fax: ShownFax }): ReactNode {
           )}
         </Stack>
       }
+      unsent={fax.draft ? null : unsentOf(fax, 'deleted')}
+      actions={fax.deleted && <RestoreButton name={party} onRestore={() => restoreFax(fax)} />}
     />
   );
 }

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { canBeRetried, isUnderWay } from '#domain/fax/outcome';
+import { canBeRetried, isUnderWay, wasCancelled } from '#domain/fax/outcome';
 import { useAction } from '../../hooks/data/useAction';
 import { unsentOf, type Unsent } from '../../services/data/unsent';
 import { retryFax } from '../../services/fax/faxActions';
@@ -28,6 +28,7 @@ function unsentText({ state, progress }: Unsent, online: boolean): string {
 }
 
 function explanationOf(fax: ShownFax, online: boolean): string | null {
+  if (fax.cancelling) return 'It isn’t stopped yet, and may still be delivered.';
   if (fax.error) return fax.error;
   const unsent = fax.status === 'queued' ? unsentOf(fax, 'status') : null;
   if (unsent && (fax.draft || unsent.state === 'waiting')) return unsentText(unsent, online);
@@ -61,7 +62,7 @@ export function FaxStatusCard({ fax }: { fax: ShownFax }): ReactNode {
         {canBeRetried(fax) && <Button label="Retry" busy={retry.busy} onPress={retry.run} />}
       </Stack>
       {explanation ? (
-        <Words kind="hint" tone={fax.error ? 'danger' : 'quiet'}>
+        <Words kind="hint" tone={fax.error && !wasCancelled(fax) ? 'danger' : 'quiet'}>
           {explanation}
         </Words>
       ) : null}

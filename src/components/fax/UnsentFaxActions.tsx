@@ -6,8 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Fax } from '#domain/model/fax';
 import { useAction } from '../../hooks/data/useAction';
-import { unsentOf } from '../../services/data/unsent';
-import { discardUnsentFax } from '../../services/fax/faxActions';
+import { discardUnsentFax, mayHaveReachedServer } from '../../services/fax/faxActions';
 import type { UnsentFax } from '../../services/fax/uploadFax';
 import { askUser } from '../../stores/questionStore';
 import { Button } from '../ui/Button';
@@ -15,12 +14,13 @@ import { Stack } from '../ui/Stack';
 
 export function UnsentFaxActions({ fax, draft }: { fax: Fax; draft: UnsentFax }): ReactNode {
   const navigation = useNavigation();
-  const isStoppable = fax.error !== null || (unsentOf(fax)?.progress ?? 1) < 1;
 
   const discard = useAction(async () => {
     const agreed = await askUser({
       title: 'Discard this fax?',
-      detail: 'It won’t be sent, and its cover note will be lost.',
+      detail: mayHaveReachedServer(fax.id)
+        ? 'Dialfinch may already have it. It will be stopped unless it’s delivered before this device gets through.'
+        : 'It won’t be sent, and its cover note will be lost.',
       confirmLabel: 'Discard fax',
       destructive: true,
     });
@@ -31,13 +31,7 @@ export function UnsentFaxActions({ fax, draft }: { fax: Fax; draft: UnsentFax })
 
   return (
     <Stack across gap="row">
-      <Button
-        look="caution"
-        label="Discard"
-        disabled={!isStoppable}
-        onPress={discard.run}
-        style={styles.button}
-      />
+      <Button look="caution" label="Discard" onPress={discard.run} style={styles.button} />
       {fax.error !== null && (
         <Button
           icon="create-outline"

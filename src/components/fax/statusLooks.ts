@@ -1,5 +1,6 @@
 // ─── Component: how each fax status is shown ─────────────────────────────────
 
+import { wasCancelled } from '#domain/fax/outcome';
 import type { Fax } from '#domain/model/fax';
 import type { ShownFax } from '../../services/fax/shownFax';
 import type { IconName } from '../../theme/iconName';
@@ -19,6 +20,11 @@ const LOOKS: Record<Fax['status'], StatusLook> = {
   received: { label: 'Received', icon: 'document-text-outline', tone: 'accent' },
 };
 
-export function statusLookOf({ status, draft }: ShownFax): StatusLook {
+const CANCELLED: StatusLook = { label: 'Cancelled', icon: 'close-circle-outline', tone: 'quiet' };
+
+export function statusLookOf(fax: ShownFax): StatusLook {
+  const { status, draft, cancelling } = fax;
+  if (cancelling) return { ...LOOKS.queued, label: 'Cancelling' };
+  if (wasCancelled(fax)) return CANCELLED;
   return draft && status === 'failed' ? { ...LOOKS.failed, label: 'Not sent' } : LOOKS[status];
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Identified } from '#domain/collection';
 import type { LiveRows } from '../../hooks/data/useLiveList';
-import { useIsOnline } from '../../stores/networkStore';
+import { useIsConnected } from '../../stores/networkStore';
 import { SPACE } from '../../theme/metrics';
 import { Waiting, type BlankProps } from '../ui/Blank';
 import { Pending } from './Pending';
@@ -30,7 +30,7 @@ export function LiveList<Row extends Identified>({
   ...flashList
 }: LiveListProps<Row>): ReactNode {
   const { rows, hasMore, loadMore } = list;
-  const online = useIsOnline();
+  const online = useIsConnected();
 
   // A search can leave too few rows to scroll, and then the end would never be reached.
   useEffect(() => {

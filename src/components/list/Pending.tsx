@@ -3,11 +3,11 @@
 import type { ReactNode } from 'react';
 
 import type { LiveStatus } from '../../hooks/data/useLiveSource';
-import { useIsOnline } from '../../stores/networkStore';
+import { useIsConnected } from '../../stores/networkStore';
 import { Blank, Waiting, type BlankProps } from '../ui/Blank';
 
 export function Pending({ status, empty }: { status: LiveStatus; empty: BlankProps }): ReactNode {
-  const online = useIsOnline();
+  const online = useIsConnected();
   if (status.failure) {
     return (
       <Blank

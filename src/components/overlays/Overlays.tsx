@@ -16,7 +16,7 @@ import { QuestionLayer } from './QuestionLayer';
 
 export function Overlays(): ReactNode {
   const account = useSessionStore((state) => state.account);
-  const hasToast = useToastStore((state) => state.toast !== null);
+  const hasToast = useToastStore((state) => Boolean(state.toast ?? state.staying));
   return (
     <>
       <StatusBar style={usePalette().isDark ? 'light' : 'dark'} />

@@ -1,6 +1,6 @@
 // ─── Overlay: a toast that springs from the top ──────────────────────────────
 
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -20,24 +20,26 @@ import { Words } from '../ui/Words';
 const BRIEF_MS = 4000;
 const READING_MS = 7000;
 
-const swipeAway = Gesture.Fling().direction(Directions.UP).runOnJS(true).onEnd(dismissToast);
-const tapAway = Gesture.Tap().runOnJS(true).onEnd(dismissToast);
-
-function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
+function ToastCard({ toast }: { toast: Toast }): ReactNode {
+  const { icon, title, detail, action } = toast;
   const styles = useStyles();
   const cramped = useIsCramped();
   const offset = useSharedValue(-BELOW_BAR);
   const entrance = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
+  const dismiss = useCallback(() => dismissToast(toast), [toast]);
+  const swipeAway = Gesture.Fling().direction(Directions.UP).runOnJS(true).onEnd(dismiss);
+  const tapAway = Gesture.Tap().runOnJS(true).onEnd(dismiss);
+
   useEffect(() => {
     offset.set(withSpring(0));
     AccessibilityInfo.announceForAccessibility([title, detail].join(' '));
-    const timer = setTimeout(dismissToast, (action ?? detail) ? READING_MS : BRIEF_MS);
+    const timer = setTimeout(dismiss, (action ?? detail) ? READING_MS : BRIEF_MS);
     return () => clearTimeout(timer);
-  }, [offset, title, detail, action]);
+  }, [offset, title, detail, action, dismiss]);
 
   function act(): void {
-    dismissToast();
+    dismiss();
     action?.run();
   }
 
@@ -81,10 +83,10 @@ function ToastCard({ icon, title, detail, action }: Toast): ReactNode {
 export function ToastLayer(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { toast, serial } = useToastStore();
+  const { staying, toast } = useToastStore();
   return (
     <View style={[styles.layer, { top: top + BELOW_BAR }]}>
-      {toast && <ToastCard key={serial} {...toast} />}
+      {[staying, toast].map((shown) => shown && <ToastCard key={shown.serial} toast={shown} />)}
     </View>
   );
 }
@@ -94,6 +96,7 @@ const useStyles = themedStyles((palette) => ({
     position: 'absolute',
     left: SPACE.gutter,
     right: SPACE.gutter,
+    gap: SPACE.sm,
     pointerEvents: 'box-none',
   },
   card: {

@@ -12,7 +12,12 @@ interface ChoiceRowProps<Value> extends Pick<RowProps, 'icon' | 'title' | 'unsen
   onChange(value: Value): void;
 }
 
-export function ChoiceRow<Value>({ icon, title, ...choice }: ChoiceRowProps<Value>): ReactNode {
+export function ChoiceRow<Value>({
+  icon,
+  title,
+  unsent,
+  ...choice
+}: ChoiceRowProps<Value>): ReactNode {
   const [open, setOpen] = useState(false);
   const chosen = choice.choices.find(({ value }) => value === choice.value);
   return (
@@ -21,6 +26,7 @@ export function ChoiceRow<Value>({ icon, title, ...choice }: ChoiceRowProps<Valu
         icon={icon}
         title={title}
         detail={chosen?.label}
+        unsent={unsent}
         trailing={<Glyph name="chevron-down" tone="quiet" size={18} />}
         onPress={() => setOpen(true)}
       />

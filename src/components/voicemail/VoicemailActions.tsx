@@ -38,7 +38,13 @@ export function VoicemailActions({ voicemail }: { voicemail: Voicemail }): React
         label={read ? 'Mark unread' : 'Mark read'}
         onPress={() => markVoicemail(voicemail, { read: !read }).catch(showFailure)}
       />
-      <Action icon="trash-outline" tone="danger" label="Delete" onPress={remove} />
+      <Action
+        icon="trash-outline"
+        tone="danger"
+        label="Delete"
+        disabled={voicemail.deleted}
+        onPress={remove}
+      />
       <DirectorySheet
         open={forwarding}
         title="Forward to"

@@ -2,21 +2,21 @@
 
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import { KEPT_AFTER_DELETION_DAYS, type Voicemail } from '#domain/model/voicemail';
+import type { Voicemail } from '#domain/model/voicemail';
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { boxLabel, useMyBoxes } from '../../hooks/voicemail/useMyBoxes';
-import { markVoicemail } from '../../services/voicemail/actions';
+import { markVoicemail, restoreVoicemail } from '../../services/voicemail/actions';
 import { usePlaybackStore } from '../../stores/playbackStore';
 import { showFailure } from '../../stores/toastStore';
-import { durationText, momentText } from '../../utils/timeText';
+import { lengthInUnits, momentText } from '../../utils/timeText';
 import { CallerMark } from '../calls/CallerMark';
 import { ClipPlayer } from '../audio/ClipPlayer';
 import { PlaybackOptions } from '../audio/PlaybackOptions';
+import { DeletedNotice } from '../messages/Restoring';
 import { Scroller } from '../page/Scroller';
 import { Fact } from '../ui/Fact';
-import { Notice } from '../ui/Notice';
 import { Pane } from '../ui/Pane';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
@@ -25,15 +25,13 @@ import { VoicemailActions } from './VoicemailActions';
 /** A message counts as read once it is heard, not when it is merely opened. */
 function useReadOnceHeard(voicemail: Voicemail): void {
   const { mediaKey, read } = voicemail;
-  const playing = usePlaybackStore(
-    (state) => state.mediaKey === mediaKey && state.phase === 'playing',
-  );
+  const heard = usePlaybackStore((state) => state.mediaKey === mediaKey && state.heard);
   const markRead = useEffectEvent(() => {
     if (!read) markVoicemail(voicemail, { read: true }).catch(showFailure);
   });
   useEffect(() => {
-    if (playing) markRead();
-  }, [playing]);
+    if (heard) markRead();
+  }, [heard]);
 }
 
 export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactNode {
@@ -45,16 +43,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
 
   return (
     <Scroller>
-      {voicemail.deleted && (
-        <Notice
-          tone="warning"
-          text={`Deleted. It can be restored for ${KEPT_AFTER_DELETION_DAYS} days.`}
-          action={{
-            label: 'Restore',
-            run: () => markVoicemail(voicemail, { deleted: false }).catch(showFailure),
-          }}
-        />
-      )}
+      {voicemail.deleted && <DeletedNotice onRestore={() => restoreVoicemail(voicemail)} />}
       <Stack centred gap="xs">
         <CallerMark name={name ?? number} number={fromE164} size={84} />
         <Words kind="heading" centred selectable>
@@ -67,7 +56,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
         )}
       </Stack>
       <Pane>
-        <ClipPlayer clip={voicemail} />
+        <ClipPlayer clip={voicemail} adjustable />
         <PlaybackOptions />
       </Pane>
       <VoicemailActions voicemail={voicemail} />
@@ -75,7 +64,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
         <Fact name="Date" value={momentText(forwarded?.leftAt ?? receivedAt)} />
         {forwarded && <Fact name="Forwarded by" value={forwarded.by} />}
         {box && <Fact name="Box" value={boxLabel(box)} />}
-        <Fact name="Length" value={durationText(durationSec)} />
+        <Fact name="Length" value={lengthInUnits(durationSec)} />
       </Pane>
     </Scroller>
   );

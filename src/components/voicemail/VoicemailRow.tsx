@@ -8,9 +8,12 @@ import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { placeCall } from '../../services/calling/placeCall';
+import { unsentOf } from '../../services/data/unsent';
+import { restoreVoicemail } from '../../services/voicemail/actions';
 import { CORNER, SPACE } from '../../theme/metrics';
-import { durationText, momentText } from '../../utils/timeText';
+import { lengthInUnits, momentText } from '../../utils/timeText';
 import { CallerMark } from '../calls/CallerMark';
+import { RestoreButton } from '../messages/Restoring';
 import { FillLayer } from '../ui/FillLayer';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
@@ -40,7 +43,7 @@ export function VoicemailRow({ voicemail, boxName, onOpen }: VoicemailRowProps):
   const name = useKnownName(fromE164, fromName);
   const caller = name ?? displayNumber(fromE164, company.country);
   const lines = [
-    `${momentText(receivedAt)} · ${durationText(durationSec)}`,
+    `${momentText(receivedAt)} · ${lengthInUnits(durationSec)}`,
     forwarded ? `Forwarded by ${forwarded.by}` : boxName,
   ].filter(Boolean);
 
@@ -56,14 +59,19 @@ export function VoicemailRow({ voicemail, boxName, onOpen }: VoicemailRowProps):
           {!read && <NewTag />}
         </View>
       }
+      unsent={unsentOf(voicemail, 'deleted')}
       onPress={onOpen}
       actions={
-        fromE164 !== '' && (
-          <RoundButton
-            icon="call"
-            label={`Call back ${caller}`}
-            onPress={() => placeCall(fromE164)}
-          />
+        voicemail.deleted ? (
+          <RestoreButton name={caller} onRestore={() => restoreVoicemail(voicemail)} />
+        ) : (
+          fromE164 !== '' && (
+            <RoundButton
+              icon="call"
+              label={`Call back ${caller}`}
+              onPress={() => placeCall(fromE164)}
+            />
+          )
         )
       }
     />

@@ -6,7 +6,7 @@ import { conversationTitle, partnerIn } from '#domain/chat/conversations';
 import { conversationsOf, placeOf, type Conversation } from '#domain/model/chat';
 import { useAccount } from '../../context/AccountContext';
 import type { Chat } from '../../services/chat/chat';
-import { useIsOnline } from '../../stores/networkStore';
+import { useIsConnected } from '../../stores/networkStore';
 import { useColleague } from '../contacts/useColleague';
 import { useLiveDocument } from '../data/useLiveDocument';
 import type { LiveStatus } from '../data/useLiveSource';
@@ -15,7 +15,7 @@ import { useInbox } from './useInbox';
 /** Enough to write in a direct chat that has no message yet, or offline in a team never opened. */
 function useOutline(id: string, wanted: boolean): Conversation | null {
   const { id: userId, companyId, displayName } = useAccount().user;
-  const online = useIsOnline();
+  const online = useIsConnected();
   const partnerId = partnerIn(id, userId);
   const partner = useColleague(wanted ? partnerId : undefined);
   const entry = useInbox(wanted && !online).rows.find((row) => row.conversationId === id);

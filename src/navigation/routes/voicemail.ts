@@ -5,6 +5,7 @@ import type { Routes } from '../route';
 
 export type VoicemailParams = {
   Voicemail: { voicemailId: string };
+  RecentlyDeleted: { kind: 'voicemail' | 'fax' };
   VoicemailSettings: undefined;
   MyGreetings: undefined;
   Notifications: undefined;
@@ -14,6 +15,10 @@ export const voicemailRoutes: Routes<VoicemailParams> = {
   Voicemail: {
     path: 'voicemail/:voicemailId',
     screen: later('VoicemailScreen'),
+  },
+  RecentlyDeleted: {
+    path: 'recently-deleted/:kind',
+    screen: later('RecentlyDeletedScreen'),
   },
   VoicemailSettings: {
     path: 'my-phone/voicemail',

@@ -8,6 +8,7 @@ import { FaxPreview } from '../../components/fax/FaxPreview';
 import { FaxStatusCard } from '../../components/fax/FaxStatusCard';
 import { UnsentFaxActions } from '../../components/fax/UnsentFaxActions';
 import { UnsentFaxContents } from '../../components/fax/UnsentFaxContents';
+import { DeletedNotice } from '../../components/messages/Restoring';
 import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { Page } from '../../components/page/Page';
 import { Stack } from '../../components/ui/Stack';
@@ -15,7 +16,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { useFax } from '../../hooks/fax/useFax';
 import { useParams } from '../../navigation/useParams';
-import { markFax } from '../../services/fax/faxActions';
+import { markFax, restoreFax } from '../../services/fax/faxActions';
 import type { ShownFax } from '../../services/fax/shownFax';
 import { showFailure } from '../../stores/toastStore';
 
@@ -35,6 +36,7 @@ function FaxDetail({ fax }: { fax: ShownFax }): ReactNode {
     <Page
       title={`${fax.direction === 'out' ? 'Fax to' : 'Fax from'} ${name ?? number}`}
       subtitle={name ? number : undefined}
+      controls={fax.deleted && !expanded && <DeletedNotice onRestore={() => restoreFax(fax)} />}
       footer={!expanded && actions}
     >
       {!expanded && <FaxStatusCard fax={fax} />}

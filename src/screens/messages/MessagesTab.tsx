@@ -40,12 +40,21 @@ export function MessagesTab(): ReactNode {
     <TabPage
       title="Messages"
       actions={
-        <RoundButton
-          fill="brand"
-          icon={action.icon}
-          label={action.label}
-          onPress={() => openLink(action.link)}
-        />
+        <>
+          {current !== 'chat' && (
+            <RoundButton
+              icon="trash-outline"
+              label="Recently deleted"
+              onPress={() => navigation.navigate('RecentlyDeleted', { kind: current })}
+            />
+          )}
+          <RoundButton
+            fill="brand"
+            icon={action.icon}
+            label={action.label}
+            onPress={() => openLink(action.link)}
+          />
+        </>
       }
       controls={
         <Segments

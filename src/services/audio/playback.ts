@@ -15,6 +15,10 @@ const PLAYER_OPTIONS = { updateInterval: 100, keepAudioSessionActive: true };
 
 let loaded: { player: AudioPlayer; close(): void } | undefined;
 
+function options(): { speed: number; speaker: boolean } {
+  return getState().adjustable ? getState() : usePlaybackStore.getInitialState();
+}
+
 function unload(): void {
   loaded?.close();
   loaded = undefined;
@@ -23,13 +27,13 @@ function unload(): void {
 function select(mediaKey: string): void {
   if (getState().mediaKey === mediaKey) return;
   unload();
-  setState({ ...AT_REST, mediaKey });
+  setState({ ...AT_REST, mediaKey, heard: false });
 }
 
 function stop(): void {
   unload();
   setState({ ...AT_REST, mediaKey: null });
-  if (!getState().speaker) void returnAudio();
+  if (!options().speaker) void returnAudio();
 }
 
 function fail(error: unknown): void {
@@ -40,7 +44,12 @@ function fail(error: unknown): void {
 function follow({ error, didJustFinish, playing, isBuffering, currentTime }: AudioStatus): void {
   if (error) return fail(new Refusal('unavailable', 'The audio couldn’t be loaded. Try again.'));
   if (didJustFinish) return stop();
-  if (playing) return setState({ phase: 'playing', positionSec: currentTime });
+  if (playing) {
+    // A player says that it is playing before it knows whether the sound will load.
+    const { phase, positionSec, heard } = getState();
+    const advanced = phase === 'playing' && currentTime > positionSec;
+    return setState({ phase: 'playing', positionSec: currentTime, heard: heard || advanced });
+  }
 
   // The system also pauses by itself, as when headphones are pulled out.
   const wasCutOff = getState().phase === 'playing' && !isBuffering && loaded?.player.paused;
@@ -63,21 +72,21 @@ function load(uri: string): AudioPlayer {
   return player;
 }
 
-export async function playClip(mediaKey: string): Promise<void> {
+export async function playClip(mediaKey: string, adjustable: boolean = false): Promise<void> {
   const isStillWanted = (): boolean =>
     getState().mediaKey === mediaKey && getState().phase === 'loading';
 
   select(mediaKey);
-  setState({ phase: 'loading' });
+  setState({ phase: 'loading', heard: false, adjustable });
   try {
     const uri = loaded ? '' : await appServices().mediaStore.getUrl(mediaKey);
-    await borrowAudio(getState().speaker ? 'speaker' : 'earpiece');
+    await borrowAudio(options().speaker ? 'speaker' : 'earpiece');
     if (!isStillWanted()) return;
 
-    const { positionSec, speed } = getState();
+    const { positionSec } = getState();
     const player = loaded?.player ?? load(uri);
     if (positionSec > 0) void player.seekTo(positionSec);
-    player.setPlaybackRate(speed, 'high');
+    player.setPlaybackRate(options().speed, 'high');
     player.play();
   } catch (error) {
     if (isStillWanted()) fail(error);

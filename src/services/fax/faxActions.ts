@@ -23,11 +23,23 @@ export function queueFax(faxId: string, fax: UnsentFax): Promise<void> {
   return enqueue('fax', fax, { id: faxId, lane: 'faxUploads', keepIfFailed: true });
 }
 
-export async function discardUnsentFax(id: string, payload: UnsentFax): Promise<void> {
-  await discardQueued(id);
-  await discardFiles(payload.files);
-  for (const file of payload.files) {
-    await request({ name: 'removeUpload', input: { key: faxUploadKey(payload.author, file.id) } });
+export function cancelFax(faxId: string): Promise<void> {
+  const receipt = { done: 'Fax cancelled', waiting: 'Fax not cancelled yet' };
+  return request({ name: 'cancelFax', input: { faxId } }, receipt);
+}
+
+/** After a try that got no answer, the server may have the fax without this device knowing. */
+export function mayHaveReachedServer(faxId: string): boolean {
+  return !queuedItems('fax').some(
+    ({ id, untried, failure }) => id === faxId && (untried || failure),
+  );
+}
+
+export async function discardUnsentFax(faxId: string, { author, files }: UnsentFax): Promise<void> {
+  await Promise.all([mayHaveReachedServer(faxId) && cancelFax(faxId), discardQueued(faxId)]);
+  await discardFiles(files);
+  for (const file of files) {
+    await request({ name: 'removeUpload', input: { key: faxUploadKey(author, file.id) } });
   }
 }
 
@@ -40,11 +52,19 @@ export function markFax(row: Fax, marks: FaxMarks, receipt?: Receipt): Promise<v
   return request({ name: 'markFax', input: { faxId: row.id, marks }, row }, receipt);
 }
 
+export function restoreFax(fax: Fax): Promise<void> {
+  return markFax(
+    fax,
+    { deleted: false },
+    { done: 'Fax restored', waiting: 'Fax not restored yet' },
+  );
+}
+
 export function deleteFax(fax: Fax): Promise<void> {
   const receipt = {
     done: 'Fax deleted',
     waiting: 'Fax not deleted yet',
-    undo: () => markFax(fax, { deleted: false }).catch(showFailure),
+    undo: () => restoreFax(fax).catch(showFailure),
   };
   return markFax(fax, { deleted: true }, receipt);
 }

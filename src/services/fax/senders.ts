@@ -8,6 +8,8 @@ import type { Sender } from '../sendQueue/sender';
 import type { ShownFax } from './shownFax';
 import { uploadFax, type UnsentFax } from './uploadFax';
 
+const NOT_DELIVERED: Filter<Fax> = ['status', 'in', ['queued', 'sending', 'failed']];
+
 const fax: Sender<UnsentFax> = {
   send: uploadFax,
   changes(draft, { id, queuedAt, failure }) {
@@ -30,6 +32,15 @@ export const faxSenders = { fax };
 
 export const faxOperationChanges: OperationChanges = {
   markFax: ({ faxId, marks }, { account }) => [patchRow(faxesOf(account.company.id), faxId, marks)],
+
+  cancelFax: ({ faxId }, { account }) => [
+    patchRow<ShownFax>(
+      faxesOf(account.company.id),
+      faxId,
+      { cancelling: true },
+      { onlyIf: [NOT_DELIVERED] },
+    ),
+  ],
 
   retryFax({ faxId, failedAttemptId }, { account }) {
     const onlyIf: Filter<Fax>[] = [

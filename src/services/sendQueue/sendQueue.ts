@@ -54,7 +54,9 @@ async function forget(itemId: string): Promise<void> {
 }
 
 function setHeldUp(lane: string, isHeldUp: boolean): void {
-  const others = queueState.getState().heldUpLanes.filter((other) => other !== lane);
+  const { heldUpLanes } = queueState.getState();
+  if (heldUpLanes.includes(lane) === isHeldUp) return;
+  const others = heldUpLanes.filter((other) => other !== lane);
   queueState.setState({ heldUpLanes: isHeldUp ? [...others, lane] : others });
 }
 
@@ -106,6 +108,7 @@ async function deliver(item: QueuedItem, signal: AbortSignal): Promise<void> {
   function onProgress(fraction: number): void {
     if (signal.aborted) return;
     clearTimeout(slowness);
+    if (fraction > 0 && fraction < 1) setHeldUp(lane, false);
     // In whole percents, since each step redraws the row.
     const shown = Math.floor(fraction * 100) / 100;
     queueState.setState(({ progress }) => ({ progress: { ...progress, [id]: shown } }));
@@ -166,7 +169,9 @@ export async function enqueue<Kind extends QueuedKind>(
   lastQueuedAt = Math.max(Date.now(), lastQueuedAt + 1);
   const item = { id, kind, payload, lane, keepIfFailed, queuedAt: lastQueuedAt, failure: null };
   try {
-    await keep({ ...item, untried: !useNetworkStore.getState().online });
+    const storing = keep({ ...item, untried: !useNetworkStore.getState().online });
+    if (receipt) showReceiptFor(id, receipt);
+    await storing;
   } catch {
     await forget(id);
     throw new Refusal(
@@ -174,7 +179,6 @@ export async function enqueue<Kind extends QueuedKind>(
       'This device is out of storage. Free some and try again.',
     );
   }
-  if (receipt) showReceiptFor(id, receipt);
   sendNext();
 }
 
@@ -185,8 +189,12 @@ export async function retryQueued(itemId: string): Promise<void> {
 }
 
 export async function discardQueued(itemId: string): Promise<void> {
+  const lane = items().find(({ id }) => id === itemId)?.lane;
   abort((id) => id === itemId);
   await forget(itemId);
+  // It may have been what held its lane up, so the next item gets a try at once.
+  if (lane) setHeldUp(lane, false);
+  endRests();
   sendNext();
 }
 

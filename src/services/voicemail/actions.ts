@@ -19,11 +19,16 @@ export function markVoicemail(
   return enqueue('operation', { name: 'markVoicemail', input, row }, { lane, receipt });
 }
 
+export function restoreVoicemail(voicemail: Voicemail): Promise<void> {
+  const receipt = { done: 'Voicemail restored', waiting: 'Voicemail not restored yet' };
+  return markVoicemail(voicemail, { deleted: false }, receipt);
+}
+
 export function deleteVoicemail(voicemail: Voicemail): Promise<void> {
   const receipt = {
     done: 'Voicemail deleted',
     waiting: 'Voicemail not deleted yet',
-    undo: () => markVoicemail(voicemail, { deleted: false }).catch(showFailure),
+    undo: () => restoreVoicemail(voicemail).catch(showFailure),
   };
   return markVoicemail(voicemail, { deleted: true }, receipt);
 }

@@ -1,6 +1,6 @@
 // ─── Test: dates and durations ───────────────────────────────────────────────
 
-import { dayText, durationText } from '../timeText';
+import { dayText, durationText, lengthInUnits } from '../timeText';
 
 const now = new Date(2027, 0, 7, 0, 5).getTime();
 
@@ -18,3 +18,13 @@ test.each([
   [3765, '1:02:45'],
   [-2, '0:00'],
 ])('%d seconds is %j', (seconds, text) => expect(durationText(seconds)).toBe(text));
+
+test.each([
+  [0, '0 s'],
+  [7.9, '7 s'],
+  [120, '2 min'],
+  [352, '5 min 52 s'],
+  [3765, '1 h 2 min'],
+])('in a list, %d seconds is %j', (seconds, text) =>
+  expect(lengthInUnits(seconds)).toBe(text.replaceAll(' ', '\u00a0')),
+);

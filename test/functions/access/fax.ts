@@ -23,6 +23,7 @@ export const rows: AccessRows = {
       return { faxId: fax.id, failedAttemptId: null };
     },
   },
+  cancelFax: { ...forOneself, input: () => ({ faxId: randomUUID() }) },
   markFax: {
     ...forTheRecipient,
     input: async ({ employee }) => ({ faxId: (await addFax(employee)).id, marks: { read: true } }),

@@ -1,7 +1,7 @@
 // ─── Admin: a greeting's second line ─────────────────────────────────────────
 
 import type { Greeting } from '#domain/model/audio';
-import { durationText } from '../../../utils/timeText';
+import { lengthInUnits } from '../../../utils/timeText';
 
 const MADE_FOR: Record<Greeting['kind'], string> = {
   receptionist: 'For a receptionist',
@@ -10,5 +10,5 @@ const MADE_FOR: Record<Greeting['kind'], string> = {
 };
 
 export function greetingSummary({ kind, durationSec }: Greeting): string {
-  return `${MADE_FOR[kind]} · ${durationText(durationSec)}`;
+  return `${MADE_FOR[kind]} · ${lengthInUnits(durationSec)}`;
 }

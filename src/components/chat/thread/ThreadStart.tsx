@@ -3,13 +3,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsOnline } from '../../../stores/networkStore';
+import { useIsConnected } from '../../../stores/networkStore';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
 
 export function ThreadStart({ hasMore, onMore }: { hasMore: boolean; onMore(): void }): ReactNode {
-  const online = useIsOnline();
+  const online = useIsConnected();
   return (
     <Stack centred style={styles.frame}>
       {hasMore && online ? (

@@ -14,7 +14,7 @@ import { Row } from '../../../components/ui/Row';
 import { useAccount } from '../../../context/AccountContext';
 import { useHoldMusic } from '../../../hooks/admin/useSetUpLists';
 import { perform } from '../../../services/server';
-import { durationText } from '../../../utils/timeText';
+import { lengthInUnits } from '../../../utils/timeText';
 
 export function HoldMusicScreen(): ReactNode {
   const { company } = useAccount();
@@ -38,7 +38,7 @@ export function HoldMusicScreen(): ReactNode {
             <Row
               icon={SUBJECT_ICONS.music}
               title={track.name}
-              detail={`${playing ? 'Callers hear this' : 'Not in use'} · ${durationText(track.durationSec)}`}
+              detail={`${playing ? 'Callers hear this' : 'Not in use'} · ${lengthInUnits(track.durationSec)}`}
               highlighted={playing}
               actions={<PlayButton clip={track} name={track.name} />}
               onPress={() => navigate('AdminTrack', { id: track.id })}

@@ -157,3 +157,21 @@ test('an item counts as untried only until its first try, also after a restart',
   close = await openSendQueue('robin');
   expect(waiting()[0].untried).toBeUndefined();
 });
+
+test('a toast that says “not yet” is corrected when the item gets through', async () => {
+  mockSend.mockRejectedValueOnce(new Refusal('unavailable', 'Down'));
+  const receipt = { done: 'Done', waiting: 'Not yet' };
+  await enqueue('operation', {}, { id: 'a', lane: 'lane', receipt });
+  await pass(1000);
+  expect(toastTitle()).toBe('Done');
+});
+
+test('discarding what held a lane up lets the next item go at once', async () => {
+  mockSend.mockRejectedValueOnce(new Refusal('unavailable', 'Down'));
+  await add('a');
+  await pass();
+  await discardQueued('a');
+  await add('b');
+  expect(tried()).toEqual(['a', 'b']);
+  expect(useUnsentStore.getState().waitingCount).toBe(0);
+});

@@ -2,6 +2,7 @@
 
 import { seed as seedVoicemail } from '#dev/seed/areas/voicemail';
 import { quoteDocument } from '#dev/seed/chatFiles';
+import { performAs } from '../../../support/api';
 import { addFax } from '../../../support/fax/faxes';
 import { asPdf, attach } from '../../../support/fax/screens';
 import { addSharedBox, boxOf, leaveMessage } from '../../../support/voicemail';
@@ -16,6 +17,8 @@ export const messages: Area<{ voicemailId: string; faxId: string }> = {
     await addSharedBox('Out-of-hours trade enquiries', [amara, tom]);
     await seedVoicemail(sample);
     const voicemail = await leaveMessage(boxOf(amara), { fromName: CALLER });
+    const unwanted = await leaveMessage(boxOf(amara), { fromName: 'Pennine Freight' });
+    await performAs(amara, 'markVoicemail', { voicemailId: unwanted.id, deleted: true });
     await addFax(amara, { forwardedBy: NAMES.tom });
     const fax = await addFax(amara, {
       direction: 'out',
@@ -35,6 +38,9 @@ export const messages: Area<{ voicemailId: string; faxId: string }> = {
     async Voicemail({ open, sheet }, { voicemailId }) {
       await open('Length', { voicemailId });
       await sheet('Forward', 'Forward to');
+    },
+    async RecentlyDeleted({ open }) {
+      await open('Pennine Freight', { kind: 'voicemail' });
     },
     async VoicemailSettings({ open, sheet }) {
       await open('Not set');

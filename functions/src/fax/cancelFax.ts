@@ -1,0 +1,71 @@
+// ─── Fax: stops one that is not through yet ──────────────────────────────────
+
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { InputOf } from '#domain/api/catalogue';
+import { failedBecause, isUnderWay, wasCancelled } from '#domain/fax/outcome';
+import { FAX_CALLS, faxesOf, newFax, type Fax, type FaxCall } from '#domain/model/fax';
+import type { User } from '#domain/model/user';
+import { Refusal } from '#domain/refusal';
+import { extensionIdOf } from '../core/caller';
+import { database, findRow, refTo } from '../core/database';
+import { switchControl } from '../switch/switchControl';
+
+const BEFORE_THE_ANSWER = 'You cancelled it before any page was sent.';
+const AFTER_THE_ANSWER = 'You cancelled it during the call. Some pages may have arrived.';
+
+/** Holds the id, so that `sendFax` takes the fax for a repeat and does not queue it. */
+function discardedFax(id: string, user: User): Fax {
+  const now = Date.now();
+  return newFax({
+    ...failedBecause(BEFORE_THE_ANSWER),
+    id,
+    companyId: user.companyId,
+    extensionId: extensionIdOf(user),
+    direction: 'out',
+    remoteE164: '',
+    createdAt: now,
+    deleted: true,
+    deletedAt: now,
+  });
+}
+
+/** Gives the call to hang up, if it may be on the line. */
+async function markCancelled(
+  faxId: string,
+  user: User,
+  transaction: Transaction,
+): Promise<FaxCall | undefined> {
+  const faxes = faxesOf(user.companyId);
+  const fax = await findRow(faxes, faxId, transaction);
+  if (!fax) {
+    transaction.create(refTo(faxes, faxId), discardedFax(faxId, user));
+    return undefined;
+  }
+  if (fax.extensionId !== extensionIdOf(user)) {
+    throw new Refusal('not-found', 'That fax no longer exists.');
+  }
+  if (fax.status === 'delivered') {
+    throw new Refusal('failed-precondition', 'It’s too late to cancel: the fax was delivered.');
+  }
+
+  const call = fax.attemptId ? await findRow(FAX_CALLS, fax.attemptId, transaction) : undefined;
+  // A repeat, since the switch could not be reached the first time.
+  if (wasCancelled(fax)) return fax.error === AFTER_THE_ANSWER ? call : undefined;
+  if (!call || !isUnderWay(fax)) return undefined;
+
+  const wasAnswered = call.state !== 'waiting' && call.state !== 'dialling';
+  transaction.update(refTo(FAX_CALLS, call.id), { state: 'closed' });
+  transaction.update(refTo(faxes, faxId), {
+    ...failedBecause(wasAnswered ? AFTER_THE_ANSWER : BEFORE_THE_ANSWER),
+    cancelledAttemptId: call.id,
+  });
+  return call.state === 'waiting' ? undefined : call;
+}
+
+export async function cancelFax({ faxId }: InputOf<'cancelFax'>, user: User): Promise<void> {
+  const call = await database.runTransaction((transaction) =>
+    markCancelled(faxId, user, transaction),
+  );
+  if (call) await switchControl.hangUp(call.legId);
+}
