@@ -13,6 +13,10 @@ const BACKEND_CLIENTS = {
   regex: '^(firebase|jssip)(/|$)',
   message: 'Only src/services and src/config talk to Firebase or JsSIP.',
 };
+const QUEUE_STATE = {
+  regex: '/queueState$',
+  message: 'Rows carry their unsent changes: use unsentOf.',
+};
 const PLATFORMS = {
   regex: '^(react|expo|firebase|node:)',
   message: 'domain/ is pure: no React, Expo, Firebase or Node.',
@@ -92,8 +96,18 @@ module.exports = defineConfig([
   boundary(['domain/{model,queries}/**'], folders(...OUTSIDE_APP, 'src'), PLATFORMS, SCHEMAS),
   boundary(['functions/**'], folders('dev', 'release', 'test')),
   boundary(['index.ts', 'release/**'], folders('dev', 'functions', 'test')),
-  boundary(['App.tsx', 'launch.ts', 'src/**'], folders(...OUTSIDE_APP), BACKEND_CLIENTS),
-  boundary(['src/{components,hooks}/**'], folders(...OUTSIDE_APP, 'screens'), BACKEND_CLIENTS),
+  boundary(
+    ['App.tsx', 'launch.ts', 'src/**'],
+    folders(...OUTSIDE_APP),
+    BACKEND_CLIENTS,
+    QUEUE_STATE,
+  ),
+  boundary(
+    ['src/{components,hooks}/**'],
+    folders(...OUTSIDE_APP, 'screens'),
+    BACKEND_CLIENTS,
+    QUEUE_STATE,
+  ),
   boundary(
     ['src/{stores,utils,theme}/**'],
     folders(...OUTSIDE_APP, 'screens', 'components', 'hooks'),

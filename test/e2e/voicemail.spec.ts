@@ -160,7 +160,9 @@ test('a message that fails to play stays unread, and a deleted one can be restor
   const page = await openApp(robin, '/messages');
   await page.route(/\.wav\?/, (route) => route.abort());
   // In a browser expo-audio reports the failure, but also leaves play()'s promise unhandled.
-  await page.evaluate(() => addEventListener('unhandledrejection', (event) => event.preventDefault()));
+  await page.evaluate(() =>
+    addEventListener('unhandledrejection', (event) => event.preventDefault()),
+  );
   await expect(row(page, 'Pennine Freight')).toContainText('· 1 min 5 s');
 
   await row(page, 'Pennine Freight').click();

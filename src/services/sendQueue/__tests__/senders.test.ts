@@ -15,7 +15,11 @@ const account = {
   company: { id: 'alder' },
   extension: { id: 'ext', voicemailBoxId: 'box' },
 };
-const chat = { place: { companyId: 'alder', conversationId: 'sales' }, userId: 'robin', title: 'Sales' };
+const chat = {
+  place: { companyId: 'alder', conversationId: 'sales' },
+  userId: 'robin',
+  title: 'Sales',
+};
 const words = { ...chat, text: 'Hello', mentions: [] };
 const task = { ...chat, details: { title: 'Ring back' }, files: [], keptFiles: [] };
 const operation = (name, input) => ['operation', { name, input }];
@@ -38,7 +42,11 @@ test.each([
   [...operation('chooseGreeting', { greetingId: null }), 'patch voicemailBoxes/box'],
   [...operation('muteConversation', { conversationId: 'sales' }), 'patch inbox/sales.robin'],
 ])('a stored %s (%#) shows on its row', (kind, payload, expected) => {
-  const [{ type, path, id }] = senderOf(kind).changes(payload, { id: 'item', queuedAt: 1, account });
+  const [{ type, path, id }] = senderOf(kind).changes(payload, {
+    id: 'item',
+    queuedAt: 1,
+    account,
+  });
   expect(`${type} ${path.split('/').at(-1)}/${id}`).toBe(expected);
 });
 
