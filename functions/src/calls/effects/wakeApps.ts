@@ -7,6 +7,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { usersBeingRung } from '#domain/callFlow/rings';
 import type { WakeUp } from '#domain/push';
 import { FOLLOW_UP_SECONDS } from '#domain/switchContract/steps';
+import { logFailure } from '../../core/log';
 import { GATEWAY_TIMEOUT_MS } from '../../push/gateway';
 import { devicesOf } from '../../push/registrations';
 import { sendWakeUp } from '../../push/send';
@@ -38,5 +39,10 @@ async function wakeUser(userId: string, wakeUp: WakeUp): Promise<void> {
 export async function wakeApps(userIds: string[], wakeUp: WakeUp): Promise<void> {
   const rungIds = await stillRung(wakeUp);
   const wanted = userIds.filter((userId) => rungIds.includes(userId));
-  await Promise.all(wanted.map((userId) => wakeUser(userId, wakeUp)));
+  // Caught one by one, or the first failure would end the follow-up with the others unfinished.
+  await Promise.all(
+    wanted.map((userId) =>
+      wakeUser(userId, wakeUp).catch((error) => logFailure('A wake-up failed', error, { userId })),
+    ),
+  );
 }
