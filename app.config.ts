@@ -41,7 +41,6 @@ const PLUGINS: ExpoConfig['plugins'] = [
   './plugins/withAppLinks.ts',
   // Self-managed calls came with Android 8. iOS 27 ends at launch an app that has no scenes.
   ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
-  ['expo-asset', { assets: ['./assets/sounds/incallmanager_ringback.mp3'] }],
   ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
   ['expo-contacts', { contactsPermission }],
   ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],

@@ -2,8 +2,9 @@
 
 import { TRUNK, type EventOf } from '../switchContract/events';
 import type { RingStep } from '../switchContract/steps';
+import { toneZoneOf } from '../switchContract/toneZones';
 import type { RingPlan } from './activity';
-import { note, type Behaviour, type Flow } from './flow';
+import { companyOf, note, type Behaviour, type Flow } from './flow';
 import { holdMusicOf } from './holdMusic';
 import { hangUp, isLive, type CAUSES } from './legs';
 import { findLine, markMissed } from './lines';
@@ -91,6 +92,7 @@ export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<R
     callerNumber: shown.number,
     callerName: shown.name ?? '',
     seconds,
+    tones: toneZoneOf((await companyOf(flow)).country),
     holdMusic: await holdMusicOf(flow),
   };
 }

@@ -13,4 +13,7 @@ export const CALL_HEADER = 'X-Dialfinch-Call';
 /** What the app dials when its intent names the destination. */
 export const SERVICE_CODES = { pullCall: '*81', meeting: '*82' } as const;
 
+/** What a desk phone dials to hear its user's voicemail. */
+export const VOICEMAIL_CODE = '*97';
+
 export type DialIntent = z.infer<typeof dialIntentSchema>;

@@ -1,5 +1,7 @@
 // ─── Switch contract: what the server tells a leg to do next ─────────────────
 
+import type { ToneZone } from './toneZones';
+
 export const MAX_REPLY_BYTES = 3900;
 
 /** How long a leg waits for a step, over all its tries. SERVER_SECONDS in the dialplan. */
@@ -35,13 +37,17 @@ export interface RingStep {
   do: 'ring';
   /** SIP accounts, rung together. An app's account also rings if it registers meanwhile. */
   accounts: string[];
-  /** An E.164 number to ring through the trunk. */
+  /** An E.164, emergency or service number to ring through the trunk. */
   number?: string;
   /** Empty for a withheld number, which phones are shown as "anonymous". */
   callerNumber: string;
   callerName: string;
   /** The time to pick up. Whoever does so may take longer to `confirm`. */
   seconds: number;
+  /** An emergency call is never anonymous: with no `callerNumber`, the switch shows its own. */
+  emergency?: true;
+  /** Whose ringback the caller hears. An app gets it as early media, and makes none itself. */
+  tones?: ToneZone;
   /** What either side hears when the other presses a desk phone's own hold key. */
   holdMusic?: Music;
   /** The caller hears `holdMusic` in place of ringback. */

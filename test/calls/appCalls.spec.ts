@@ -25,6 +25,8 @@ import {
 import { findRows } from '../support/server';
 import { expect, OUTSIDE_CALLER, test, TONES } from '../support/telephony/fixtures';
 
+const UK_RINGBACK = [400, 450];
+
 test('acceptance 2: the callee sees the second business number, and a VoIP call is logged', async ({
   openApp,
   trunk,
@@ -43,6 +45,7 @@ test('acceptance 2: the callee sees the second business number, and a VoIP call 
   const callee = await trunk.nextCall(customer);
   expect(callee.callerNumber).toBe(second);
   await expect(callScreen(page)).toContainText('Ringing…');
+  await expectToHear(page, ...UK_RINGBACK);
   await callee.answer(TONES.low).hears(APP_TONE);
   await expectToHear(page, TONES.low);
 

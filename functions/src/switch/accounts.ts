@@ -28,6 +28,8 @@ const OPTIONS_BY_KIND: Record<DeviceKind, { aor: Options; endpoint: Options }> =
     endpoint: {
       webrtc: 'yes',
       dtls_auto_generate_cert: 'yes',
+      // Ringback comes as early media, so that it follows the call's own audio route.
+      inband_progress: 'yes',
       allow: '!all,opus,ulaw,vp8',
       max_video_streams: String(SWITCH_CAMERAS),
       rtp_timeout: '15',

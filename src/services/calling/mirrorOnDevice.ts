@@ -1,17 +1,15 @@
-// ─── Calling: keeps the system's call screen and the ringback in step ────────
+// ─── Calling: keeps the system's call screen in step ─────────────────────────
 
 import { withForwarder } from '#domain/model/call';
 import { useCallStore } from '../../stores/callStore';
 import { useDeviceContactsStore } from '../../stores/deviceContactsStore';
 import { partyName } from '../contacts/partyName';
-import { setRingback } from './device/ringback';
 import type { SystemCall } from './device/systemCall';
 import { systemCalls } from './device/systemCalls';
 import { isHeld, isLive, type Call } from './machine/call';
 import { dispatch } from './phone';
 
 let shownIds: string[] = [];
-let ringbackOn = false;
 
 function stageOf({ phase }: Call): SystemCall['stage'] {
   return phase === 'ringing' || phase === 'connected' ? phase : 'connecting';
@@ -34,10 +32,6 @@ function mirror(): void {
   // Back to front, so that one call is held before the other takes over.
   [...live].reverse().forEach((call) => systemCalls.show(toSystemCall(call)));
   systemCalls.coverLockScreen(live.some((call) => !minimised || call.phase === 'ringing'));
-
-  const wantsRingback = live.some((call) => call.phase === 'ringback' && !call.pulled);
-  if (wantsRingback !== ringbackOn) setRingback(wantsRingback);
-  ringbackOn = wantsRingback;
 }
 
 export function mirrorCallsOnDevice(): void {

@@ -26,9 +26,6 @@ export function pause(seconds: number): Samples {
   return synthesise(seconds, () => 0);
 }
 
-const RING = tone(0.4, 400, 450);
-
-export const RINGBACK: Samples = joined([RING, pause(0.2), RING, pause(2)]);
 export const BEEP: Samples = tone(0.4, 1400);
 export const FAX_CALLING: Samples = joined([tone(0.5, 1100), pause(3)]);
 export const FAX_ANSWERING: Samples = joined([tone(3, 2100), pause(3)]);

@@ -4,12 +4,14 @@ import type { Core } from 'sip.js';
 
 import type { SipEndpoint } from '../sip/endpoint';
 import { CAUSE, reasonHeader, statusOfCause } from './causes';
+import { isApp } from './leg';
 import { SipLeg } from './sipLeg';
 
 const WITHHELD = /^anonymous$/i;
 
 export class IncomingLeg extends SipLeg {
   private answering?: Promise<void>;
+  private description?: Promise<Core.Body>;
 
   constructor(
     account: string,
@@ -30,8 +32,11 @@ export class IncomingLeg extends SipLeg {
     request.trying();
   }
 
-  override indicateRinging(): void {
-    if (!this.answering && !this.hasEnded) this.request.progress({ statusCode: 180 });
+  override async indicateRinging(): Promise<void> {
+    const body = isApp(this.account) ? await this.describeMedia() : undefined;
+    if (this.answering || this.hasEnded || this.hasEarlyMedia) return;
+    this.hasEarlyMedia = Boolean(body);
+    this.request.progress({ statusCode: body ? 183 : 180, body });
   }
 
   override answer(): Promise<void> {
@@ -43,8 +48,14 @@ export class IncomingLeg extends SipLeg {
     this.request.reject({ statusCode: statusOfCause(cause), extraHeaders: [reasonHeader(cause)] });
   }
 
+  /** Early media and the answer must carry the same description. */
+  private describeMedia(): Promise<Core.Body> {
+    this.description ??= this.replyTo(this.request.message.body);
+    return this.description;
+  }
+
   private async accept(): Promise<void> {
-    const body = await this.replyTo(this.request.message.body);
+    const body = await this.describeMedia();
     if (this.hasEnded) return;
     this.adopt(this.request.accept({ statusCode: 200, body }).session);
     this.markAnswered();

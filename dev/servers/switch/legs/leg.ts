@@ -24,6 +24,10 @@ type Leavings = Partial<Omit<EventOf<'ended'>, 'type'>>;
 
 let legsMade = 0;
 
+export function isApp(account: string): boolean {
+  return account.startsWith('a');
+}
+
 export abstract class Leg extends EventEmitter<LegEvents> {
   id = `${Math.floor(Date.now() / 1000)}.${legsMade++}`;
   callId = this.id;
@@ -55,6 +59,8 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   whenLeftAlone?: () => void;
   video?: VideoLines;
 
+  /** Whether the party is sent audio before the call is answered. */
+  protected hasEarlyMedia = false;
   private activity = new AbortController();
 
   constructor(readonly account: string) {
@@ -63,7 +69,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
 
   /** These two matter only to a leg that called the switch. */
   async answer(): Promise<void> {}
-  indicateRinging(): void {}
+  async indicateRinging(): Promise<void> {}
 
   protected sendKey(_key: string): void {}
 
@@ -79,7 +85,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
     // Between two parties Asterisk only relays packets, so one's dead line is dead for the other.
     if (this.partner?.hasStoppedSending) return;
     try {
-      if (this.answeredAt) this.deliver(this.hears?.() ?? SILENCE);
+      if (this.answeredAt || this.hasEarlyMedia) this.deliver(this.hears?.() ?? SILENCE);
     } catch (error) {
       this.fail(error);
     }

@@ -2,7 +2,7 @@
 
 import type { RingStep } from '#domain/switchContract/steps';
 import { looped } from '../audio/frames';
-import { RINGBACK } from '../audio/tones';
+import { ringbackOf } from '../audio/ringback';
 import { logFault } from '../faults';
 import { talk } from './bridge';
 import { startMusic } from './listening';
@@ -10,10 +10,10 @@ import { Ringing, type RingResult } from './ringing';
 import type { StepResult, Turn } from './turn';
 import { waitFor } from './waiting';
 
-async function keepCallerCompany(turn: Turn, { holdMusic, playsMusic }: RingStep): Promise<void> {
+async function keepCallerCompany(turn: Turn, { holdMusic, playsMusic, tones }: RingStep): Promise<void> {
   if (playsMusic) return startMusic(turn, holdMusic);
-  turn.leg.indicateRinging();
-  turn.leg.hears = looped(RINGBACK);
+  turn.leg.indicateRinging().catch(turn.leg.fail);
+  turn.leg.hears = looped(ringbackOf(tones));
 }
 
 export async function ring(turn: Turn, step: RingStep): Promise<StepResult> {

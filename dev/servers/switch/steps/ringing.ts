@@ -6,7 +6,7 @@ import type { RingStep, Sound } from '#domain/switchContract/steps';
 import { admit } from '../admission';
 import { dialOut } from '../carrier/dialOut';
 import { CAUSE } from '../legs/causes';
-import type { Leg } from '../legs/leg';
+import { isApp, type Leg } from '../legs/leg';
 import { OutgoingLeg } from '../legs/outgoingLeg';
 import type { Contact } from '../sip/registrar';
 import { gather } from './listening';
@@ -17,10 +17,6 @@ const CONFIRM_SECONDS = 6;
 
 /** The leg that took the call, or why none did. */
 export type RingResult = Leg | Outcome;
-
-function isApp(account: string): boolean {
-  return account.startsWith('a');
-}
 
 function failureOf({ account, answeredAt }: Leg, cause: number): Outcome {
   const pickedUpWithoutConfirming = Boolean(answeredAt);

@@ -13,7 +13,7 @@ export type Dialled = Pick<Call, 'id' | 'number' | 'mode'> &
 
 /** These concern one call, and are dropped when it has gone. */
 export type CallEvent = { id: string } & (
-  | { type: 'progress'; earlyMedia: boolean }
+  | { type: 'progress' }
   | { type: 'connected'; at: number }
   | { type: 'linkChanged'; link: LinkQuality }
   | { type: 'legEnded'; ending: Ending }

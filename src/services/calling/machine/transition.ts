@@ -36,7 +36,7 @@ function press(turn: Turn, { id, phase, hasLeg }: Call, keys: string): void {
 function applyToCall(turn: Turn, call: Call, event: CallEvent): void {
   switch (event.type) {
     case 'progress':
-      if (call.phase !== 'connected') call.phase = event.earlyMedia ? 'dialling' : 'ringback';
+      if (call.phase !== 'connected') call.phase = 'ringback';
       return;
     case 'connected':
       return connect(turn, call, event.at);

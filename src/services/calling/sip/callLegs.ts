@@ -1,6 +1,6 @@
 // ─── SIP: the session and microphone of each call ────────────────────────────
 
-import type { OutgoingEvent, RTCSession } from 'jssip/lib/RTCSession';
+import type { RTCSession } from 'jssip/lib/RTCSession';
 import type { IncomingRTCSessionEvent } from 'jssip/lib/UA';
 
 import { callUuid } from '#domain/callUuid';
@@ -84,9 +84,7 @@ function invite(line: Line, call: Call): void {
   void withMicrophone(id, leg, (microphone) => {
     const session = line.dial(pulled ? SERVICE_CODES.pullCall : number, intentOf(call), microphone);
     attach(line, id, leg, session);
-    session.on('progress', ({ response }: OutgoingEvent) =>
-      dispatch({ type: 'progress', id, earlyMedia: Boolean(response.body) }),
-    );
+    session.on('progress', () => dispatch({ type: 'progress', id }));
   });
 }
 
