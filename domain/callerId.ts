@@ -23,3 +23,16 @@ export function defaultCallerId(
 ): PhoneNumber | undefined {
   return allowed.find((number) => number.e164 === preferred) ?? allowed[0];
 }
+
+/** The emergency services call back, so the number must lead to a person. */
+export function mayRegisterForEmergency({ route }: PhoneNumber): boolean {
+  return route === 'extension' || SHARED_ROUTES.includes(route);
+}
+
+/**
+ * For a company that has registered none. A queue would keep a call back waiting, and only a local
+ * number has an address.
+ */
+export function fallbackEmergencyNumber(allowed: PhoneNumber[]): PhoneNumber | undefined {
+  return allowed.find(({ route, type }) => route !== 'queue' && type === 'local');
+}

@@ -13,6 +13,7 @@ interface Ceiling {
 export const CEILINGS = {
   numbers: { standard: 50, unit: 'phone numbers for a company' },
   numberRequests: { standard: 10, unit: 'requests for numbers a day' },
+  emergencyAddresses: { standard: 20, unit: 'changes a day to the emergency address' },
   invitations: { standard: 10_000, unit: 'invitations a day' },
   invitationsToOneAddress: { standard: 10, unit: 'invitations a day to one address' },
   uploadMegabytes: { standard: 5000, unit: 'MB of uploads a day for each person' },

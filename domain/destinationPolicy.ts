@@ -8,6 +8,7 @@ import type { Collection } from './collection';
 import { localTimeOf } from './localTime';
 import type { Company } from './model/company';
 import { Refusal } from './refusal';
+import { publicServiceAt } from './serviceNumbers';
 
 /** What one payer (a user, or a queue that overflows) has used. */
 export interface Usage {
@@ -72,8 +73,10 @@ function describeBarred(setting: BarringSetting, e164: string): string {
   return place ? `numbers in this country (${place})` : 'satellite or global numbers';
 }
 
-/** Undefined when the company may reach the number. */
+/** Undefined when the company may reach the number, as it always may a public service's. */
 export function destinationRefusal(company: Company, e164: string): Refusal | undefined {
+  if (publicServiceAt(e164, company.country)) return undefined;
+
   const number = parsePhoneNumberFromString(e164);
   if (!number?.isPossible()) return new Refusal('invalid-argument', 'Enter a full phone number.');
 

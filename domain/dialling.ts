@@ -4,12 +4,15 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 
 import { emergencyNumbersOf } from './emergencyNumbers';
 import { extensionIn, plainText } from './pasted';
+import { publicServiceAt } from './serviceNumbers';
 
 /** `postDial` holds keys to send after answer; a comma in it is a pause. */
 export type DialString =
   | { kind: 'external'; e164: string; postDial?: string }
   | { kind: 'extension'; number: string }
   | { kind: 'emergency'; number: string }
+  /** A service's number that could be an extension's is read as one; only the server can tell. */
+  | { kind: 'service'; number: string }
   | { kind: 'invalid'; reason: string };
 
 const MAX_LENGTH = 200;
@@ -89,6 +92,8 @@ export function readDialString(text: string, country: string): DialString {
     if (postDial) return invalid('Dial the extension alone, then use the keypad.');
     return { kind: 'extension', number };
   }
+
+  if (publicServiceAt(number, country)) return { kind: 'service', number };
 
   const e164 = toE164(number, country);
   if (!e164) return invalid('That number has too few or too many digits. Include the area code.');

@@ -6,9 +6,12 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
 
+import { emergencyNumbersOf } from './emergencyNumbers';
+
 /** Takes a stored party: an E.164 number, an extension number, or nothing when withheld. */
 export function displayNumber(stored: string, country: string): string {
   if (!stored) return 'Withheld';
+  if (emergencyNumbersOf(country).includes(stored)) return stored;
   if (/^\d{3,5}$/.test(stored)) return `Ext. ${stored}`;
 
   const number = parsePhoneNumberFromString(stored);

@@ -12,6 +12,7 @@ function problemWith(read: DialString): string {
     case 'emergency':
       return 'An emergency number cannot be used here.';
     case 'extension':
+    case 'service':
       return 'Enter a full phone number, with its area code.';
     case 'external':
       return 'Enter the number without an extension or pauses.';

@@ -19,6 +19,7 @@ export const referenceSchema = z.object({
     'receptionist',
     'queue',
     'supportDesk',
+    'emergency',
   ]),
   id: z.string(),
   /** For a rule, whose it is. */
@@ -114,6 +115,15 @@ function supportDeskHolder({ id, supportDesk }: Company): Holder {
   };
 }
 
+function emergencyHolder({ id, emergency }: Company): Holder {
+  return {
+    kind: 'emergency',
+    id,
+    name: 'Emergency calls',
+    links: [[emergency?.e164, 'the number that they show']],
+  };
+}
+
 /** `ids` go together, as an extension and its box do, so links among them do not count. */
 export function referencesTo(ids: string[], referrers: Referrers): Reference[] {
   const isGoing = (id: Link[0]): boolean => ids.some((going) => going === id);
@@ -124,6 +134,7 @@ export function referencesTo(ids: string[], referrers: Referrers): Reference[] {
     ...referrers.boxes.map(boxHolder),
     ...referrers.rules.map(ruleHolder),
     supportDeskHolder(referrers.company),
+    emergencyHolder(referrers.company),
   ];
 
   return holders

@@ -18,6 +18,10 @@ export interface SipLogin {
   sipHost: string;
 }
 
+export interface DeskLogin extends SipLogin {
+  transport: 'TLS' | 'TCP' | 'UDP';
+}
+
 export interface AppLine extends SipLogin {
   socketUrl: string;
   iceServers: IceServer[];
@@ -49,7 +53,7 @@ export const callsOperations = {
   openLine: { access: 'member', input: deviceSchema, output: returns<AppLine>() },
   closeLine: { access: 'member', input: deviceSchema },
   /** The password is given only this once. Linking again replaces the earlier phone. */
-  linkDeskPhone: { access: 'member', input: z.object({}), output: returns<SipLogin>() },
+  linkDeskPhone: { access: 'member', input: z.object({}), output: returns<DeskLogin>() },
   unlinkDeskPhone: { access: 'member', input: z.object({}) },
   deskPhoneStatus: {
     access: 'member',

@@ -1,7 +1,7 @@
 // ─── Call flow: a new leg, from the carrier or from a company's own phone ────
 
 import { TRUNK, type EventOf } from '../switchContract/events';
-import { SERVICE_CODES } from '../switchContract/sipHeaders';
+import { SERVICE_CODES, VOICEMAIL_CODE } from '../switchContract/sipHeaders';
 import type { Step } from '../switchContract/steps';
 import { answerAccessNumber } from './control/accessNumber';
 import { pullCall } from './control/pull';
@@ -10,6 +10,7 @@ import { admitCaller, findCalledNumber, readCaller, routeNumber } from './inboun
 import { hangUp } from './legs';
 import { identifyDialler } from './outbound/dialler';
 import { findOwnNumber, readDialled } from './outbound/dialling';
+import { callOwnVoicemail } from './outbound/ownVoicemail';
 import { placeCall } from './outbound/placeCall';
 import { proceed } from './routing';
 import { SERVICE_OF_ROUTE, type HandOver } from './services';
@@ -39,6 +40,8 @@ async function startFromDevice(flow: Flow, event: EventOf<'start'>): Promise<Ste
   if (event.to === SERVICE_CODES.meeting) return { service: 'meeting', event, arrival };
 
   flow.call.companyId = user.companyId;
+  if (event.to === VOICEMAIL_CODE) return callOwnVoicemail(flow, event.legId, dialler);
+
   const dialled = await readDialled(flow, event.to);
   const number = dialled.kind === 'external' ? await findOwnNumber(flow, dialled.e164) : undefined;
   const service = number && SERVICE_OF_ROUTE[number.route];

@@ -9,6 +9,11 @@ import { CURRENT_FORMAT, type Versioned } from '../storedFormat';
 
 export type DestinationPolicy = z.infer<typeof destinationPolicySchema>;
 
+export interface EmergencyRegistration {
+  e164: string;
+  address: string;
+}
+
 export interface Company extends Versioned {
   id: string;
   name: string;
@@ -22,6 +27,8 @@ export interface Company extends Versioned {
   destinationPolicy: DestinationPolicy;
   /** Calls for help go to a full `phone` number or to an extension, never both. */
   supportDesk: { phone: string | null; extensionId?: string | null; email: string | null };
+  /** The caller ID of its emergency calls, and the address that the carrier holds for it. */
+  emergency?: EmergencyRegistration;
 }
 
 export const COMPANIES: Collection<Company> = { path: 'companies' };

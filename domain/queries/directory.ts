@@ -46,3 +46,7 @@ export function sharedNumbers(companyId: string): Query<PhoneNumber> {
     ],
   };
 }
+
+export function numbersAmong(e164s: string[]): Query<PhoneNumber> {
+  return { from: PHONE_NUMBERS, where: [['e164', 'in', e164s]] };
+}

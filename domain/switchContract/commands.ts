@@ -1,7 +1,7 @@
 // ─── Switch contract: what the server asks of the switch ─────────────────────
 
 import type { DeviceKind, SipAccount } from '../model/sipAccount';
-import type { SwitchEvent } from './events';
+import type { SwitchMessage } from './events';
 
 /** The leg drops what it is doing and sends `commanded` with this id (letters and digits). */
 export interface Redirect {
@@ -19,19 +19,28 @@ export interface Origination extends Redirect {
 
 export interface KeptEvent {
   name: string;
-  event: SwitchEvent;
+  event: SwitchMessage;
+}
+
+/** What the switch needs to place a company's emergency calls while the server is slow or down. */
+export interface EmergencyPlan {
+  numbers: string[];
+  /** The company's registered number; empty if it has none. */
+  callerId: string;
 }
 
 /** The last account restored, in the order of `accountsByAge`, or that none is left to restore. */
 export type RestorePoint = [lastUsedAt: number, id: string] | 'complete';
 
 export interface SwitchControl {
-  putAccount(account: Pick<SipAccount, 'id' | 'kind' | 'password'>): Promise<void>;
+  putAccount(account: Pick<SipAccount, 'id' | 'kind' | 'companyId' | 'password'>): Promise<void>;
   removeAccount(accountId: string): Promise<void>;
   /** Kept beside the accounts, so it is undefined once they are lost, or their settings are old. */
   readRestorePoint(kind: DeviceKind): Promise<RestorePoint | undefined>;
   writeRestorePoint(kind: DeviceKind, point: RestorePoint): Promise<void>;
   isRegistered(accountId: string): Promise<boolean>;
+  setMessageLamp(accountId: string, unread: number): Promise<void>;
+  putEmergencyPlan(companyId: string, plan: EmergencyPlan): Promise<void>;
   originate(origination: Origination): Promise<void>;
   /** Two bridged legs must move together. False when a leg is gone. */
   redirect(first: Redirect, second?: Redirect): Promise<boolean>;

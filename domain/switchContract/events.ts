@@ -92,7 +92,19 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     from: text,
     fromName: text,
   }),
+  leg.extend({
+    /** The leg has dialled an emergency number, with the server's help or without; kept until taken. */
+    type: z.literal('emergency'),
+    account,
+    to: text,
+    /** The caller ID that the emergency services were given. */
+    from: text,
+  }),
 ]);
 
-export type SwitchEvent = z.infer<typeof switchEventSchema>;
-export type EventOf<Type extends SwitchEvent['type']> = Extract<SwitchEvent, { type: Type }>;
+export type SwitchMessage = z.infer<typeof switchEventSchema>;
+export type EmergencyReport = Extract<SwitchMessage, { type: 'emergency' }>;
+
+/** The messages that move a call on. */
+export type SwitchEvent = Exclude<SwitchMessage, EmergencyReport>;
+export type EventOf<Type extends SwitchMessage['type']> = Extract<SwitchMessage, { type: Type }>;

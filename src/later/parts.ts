@@ -16,6 +16,7 @@ export { TryCallScreen } from '../screens/admin/callHandling/TryCallScreen';
 export { ChangesScreen } from '../screens/admin/company/ChangesScreen';
 export { CompanyScreen } from '../screens/admin/company/CompanyScreen';
 export { DestinationsScreen } from '../screens/admin/company/DestinationsScreen';
+export { AdminEmergencyScreen } from '../screens/admin/company/EmergencyScreen';
 export { AdminSupportDeskScreen } from '../screens/admin/company/SupportDeskScreen';
 export { FreeNumbersScreen } from '../screens/admin/numbers/FreeNumbersScreen';
 export { NewNumberScreen } from '../screens/admin/numbers/NewNumberScreen';

@@ -78,6 +78,7 @@ test('a desk phone linked in Settings rings, until it is unlinked', async ({
   await button(page, 'Link a desk phone').click();
   const username = await page.getByTestId('User name').innerText();
   const password = await page.getByTestId('Password').innerText();
+  await expect(page.getByTestId('Transport')).toHaveText('UDP');
 
   const desk = await deskPhone({ username, password });
   await expect(text(page, 'Connected')).toBeVisible();

@@ -23,7 +23,7 @@ import { expect } from '../support/telephony/fixtures';
 async function appLogin(employee: Employee) {
   const { account, password } = await performAs(employee, 'openLine', { deviceId: 'phone' });
   await switchControl.removeAccount(account);
-  await switchControl.putAccount({ id: account, kind: 'desk', password });
+  await switchControl.putAccount({ id: account, kind: 'desk', companyId: '', password });
   return { username: account, password };
 }
 

@@ -2,7 +2,7 @@
 
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { SECRET_HEADER, type EventOf, type SwitchEvent } from '#domain/switchContract/events';
+import { SECRET_HEADER, type EventOf, type SwitchMessage } from '#domain/switchContract/events';
 import {
   FOLLOW_UP_SECONDS,
   REPLY_DEADLINE_SECONDS,
@@ -20,10 +20,10 @@ const RETRY_EVERY_MS = 5000;
 const MOST_TRIES = 24;
 
 /** An event without what every event says about its leg. */
-type Details<Type extends SwitchEvent['type']> = Partial<EventOf<Type>> & { type: Type };
+type Details<Type extends SwitchMessage['type']> = Partial<EventOf<Type>> & { type: Type };
 
 export type Question = Details<'start' | 'finished' | 'commanded'>;
-export type News = Details<'answered' | 'ended'>;
+export type News = Details<'answered' | 'ended' | 'emergency'>;
 
 function formOf(leg: Leg, details: Question | News): string {
   const fields = Object.entries({ ...details, callId: leg.callId, legId: leg.id, at: Date.now() });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { editable } from '../../admin/edit';
 import { timeZoneField } from '../../admin/timeZone';
-import { destinationPolicySchema } from '../../schemas/company';
+import { destinationPolicySchema, emergencyRegistrationSchema } from '../../schemas/company';
 import { e164Field, emailField, extensionNumberField, nameField } from '../../schemas/fields';
 import type { Operations } from '../operation';
 
@@ -21,4 +21,5 @@ export const companyOperations = {
   saveCompanyDetails: { access: 'admin', input: editable(companyDetailsInput) },
   saveDestinationPolicy: { access: 'admin', input: editable(destinationPolicySchema) },
   saveSupportDesk: { access: 'admin', input: editable(supportDeskInput) },
+  saveEmergencyRegistration: { access: 'admin', input: editable(emergencyRegistrationSchema) },
 } satisfies Operations;

@@ -1,11 +1,12 @@
 // ─── Call flow: a call that arrives on a business number ─────────────────────
 
-import { readDialString } from '../../dialling';
+import { internationalReading, nationalReadings, readCallerNumber } from '../../carrierNumbers';
 import type { Destination } from '../../model/callHandling';
 import { PHONE_NUMBERS, type PhoneNumber } from '../../model/phoneNumber';
 import { MAX_NAME_LENGTH } from '../../model/user';
 import { displayNumber } from '../../phoneDisplay';
-import { e164Field, nameField } from '../../schemas/fields';
+import { numbersAmong } from '../../queries/directory';
+import { nameField } from '../../schemas/fields';
 import type { Next } from '../activity';
 import { note, type Flow, type Setup } from '../flow';
 import { addLeg } from '../legs';
@@ -15,13 +16,29 @@ import { giveUp } from './voicemail';
 
 type ClaimedNumber = PhoneNumber & { companyId: string };
 
-/** Carriers send the number in international form, with a plus, with 00 or with neither. */
+/** The most values that Firestore takes for `in`. */
+const NUMBERS_PER_QUERY = 30;
+
+/** Undefined too if the same digits are a company's number in two countries. */
+async function findNationalNumber(setup: Setup, to: string): Promise<PhoneNumber | undefined> {
+  const readings = nationalReadings(to);
+  const lookups: Promise<PhoneNumber[]>[] = [];
+  while (readings.length > 0) {
+    lookups.push(
+      setup.list(numbersAmong(readings.splice(0, NUMBERS_PER_QUERY)), NUMBERS_PER_QUERY),
+    );
+  }
+  const claimed = (await Promise.all(lookups)).flat().filter(({ companyId }) => companyId);
+  return claimed.length === 1 ? claimed[0] : undefined;
+}
+
 export async function findCalledNumber(
   setup: Setup,
   to: string,
 ): Promise<ClaimedNumber | undefined> {
-  const e164 = e164Field.safeParse(to.replace(/^(\+|00)?/, '+')).data;
-  const number = e164 ? await setup.find(PHONE_NUMBERS, e164) : undefined;
+  const e164 = internationalReading(to);
+  const international = e164 ? await setup.find(PHONE_NUMBERS, e164) : undefined;
+  const number = international ?? (await findNationalNumber(setup, to));
   return number?.companyId ? { ...number, companyId: number.companyId } : undefined;
 }
 
@@ -30,14 +47,12 @@ export function readCaller(
   { from, fromName }: { from: string; fromName: string },
   country: string,
 ): Party {
-  const read = [from, `+${from}`]
-    .map((spelling) => readDialString(spelling, country))
-    .find((candidate) => candidate.kind === 'external');
-  if (!read) return { number: '', name: null };
+  const number = readCallerNumber(from, country);
+  if (!number) return { number: '', name: null };
 
   // Carriers that have no name for a caller repeat the number in its place.
   const name = nameField.safeParse(fromName.slice(0, MAX_NAME_LENGTH)).data ?? '';
-  return { number: read.e164, name: /\p{L}/u.test(name) ? name : null };
+  return { number, name: /\p{L}/u.test(name) ? name : null };
 }
 
 export function admitCaller(

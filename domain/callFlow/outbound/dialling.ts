@@ -5,7 +5,8 @@ import { extensionClaimsOf, extensionsOf, type Extension } from '../../model/ext
 import { PHONE_NUMBERS, type PhoneNumber } from '../../model/phoneNumber';
 import { displayNumber } from '../../phoneDisplay';
 import { Refusal } from '../../refusal';
-import type { Next, RingPlan } from '../activity';
+import { publicServiceAt } from '../../serviceNumbers';
+import type { Next } from '../activity';
 import { companyOf, findOwn, note, type Flow } from '../flow';
 import { destinationOfNumber, routeNumber } from '../inbound/numbers';
 import { partyOf } from '../lines';
@@ -13,10 +14,8 @@ import { startRing } from '../rings';
 import type { Leg, Party } from '../state';
 import { chooseCallerId } from './callerIds';
 import type { Dialler } from './dialler';
-import { outsider, planOutsideRing } from './outside';
-
-const OUTSIDE_RING_SECONDS = 60;
-const EMERGENCY_RING_SECONDS = 600;
+import { OUTSIDE_RING_SECONDS, outsider, planOutsideRing } from './outside';
+import { planEmergencyCall, planServiceCall } from './shortNumbers';
 
 export interface DialOrder {
   dialler: Dialler;
@@ -27,8 +26,16 @@ export interface DialOrder {
   otherwise: Next | null;
 }
 
+/** An extension comes before a public service that has the same number. */
 export async function readDialled(flow: Flow, text: string): Promise<DialString> {
-  return readDialString(text, (await companyOf(flow)).country);
+  const { country } = await companyOf(flow);
+  const dialled = readDialString(text, country);
+  if (dialled.kind !== 'extension') return dialled;
+
+  const { number } = dialled;
+  const service = publicServiceAt(number, country);
+  if (!service || (await findExtension(flow, number))) return dialled;
+  return { kind: service.isEmergency ? 'emergency' : 'service', number };
 }
 
 export async function findOwnNumber(flow: Flow, e164: string): Promise<PhoneNumber | undefined> {
@@ -54,6 +61,10 @@ export async function partyDialled(flow: Flow, dialled: DialString): Promise<Par
       return undefined;
     case 'emergency':
       return { number: dialled.number, name: 'Emergency services' };
+    case 'service': {
+      const service = publicServiceAt(dialled.number, (await companyOf(flow)).country);
+      return { number: dialled.number, name: service?.name ?? null };
+    }
     case 'external':
       return { number: dialled.e164, name: null };
     case 'extension': {
@@ -76,15 +87,6 @@ export async function requireDialled(
 /** A user's own mobile is known to everybody else by their extension. */
 export function asOthersSee({ user, extension }: Dialler, dialledParty: Party): Party {
   return dialledParty.number === user.mobileNumber ? partyOf(extension) : dialledParty;
-}
-
-async function planEmergencyCall(flow: Flow, dialler: Dialler, number: string): Promise<RingPlan> {
-  return planOutsideRing(flow, null, {
-    number,
-    callerId: await chooseCallerId(flow, dialler, null).catch(() => ''),
-    seconds: EMERGENCY_RING_SECONDS,
-    occupant: outsider({ number, name: null }),
-  });
 }
 
 async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string): Promise<Next> {
@@ -115,8 +117,15 @@ export async function dial(flow: Flow, leg: Leg, order: DialOrder): Promise<Next
       return { kind: 'extension', target: (await requireExtension(flow, dialled.number)).id };
     case 'external':
       return dialExternal(flow, leg, order, dialled.e164);
-    case 'emergency':
+    case 'emergency': {
+      const plan = await planEmergencyCall(flow, dialler, dialled.number);
       leg.activity = { kind: 'ringing', otherwise };
-      return startRing(flow, leg, await planEmergencyCall(flow, dialler, dialled.number));
+      return { ...(await startRing(flow, leg, plan)), emergency: true };
+    }
+    case 'service': {
+      const plan = await planServiceCall(flow, order, dialled.number);
+      leg.activity = { kind: 'ringing', otherwise };
+      return startRing(flow, leg, plan);
+    }
   }
 }

@@ -7,6 +7,8 @@ import type { RingPlan } from '../activity';
 import { companyOf, type Flow } from '../flow';
 import type { Occupant, Party } from '../state';
 
+export const OUTSIDE_RING_SECONDS = 60;
+
 export interface OutsideRing {
   number: string;
   callerId: string;

@@ -12,7 +12,7 @@ import type { CompanyDetails, SupportDeskInput } from '#domain/api/admin/company
 import type { NumberInput } from '#domain/api/admin/numbers';
 import { extensionInput, type ExtensionInput, type PersonInput } from '#domain/api/admin/people';
 import type { CompanyGreetingInput, HoldMusicInput } from '#domain/api/admin/sounds';
-import type { DestinationPolicy } from '#domain/model/company';
+import type { DestinationPolicy, EmergencyRegistration } from '#domain/model/company';
 import type { EditRules } from './mergeEdit';
 
 export const PERSON_EDIT: EditRules<PersonInput> = {
@@ -113,4 +113,9 @@ export const DESTINATION_POLICY_EDIT: EditRules<DestinationPolicy> = {
 export const SUPPORT_DESK_EDIT: EditRules<SupportDeskInput> = {
   names: { phone: 'phone number', email: 'e-mail address' },
   quoted: ['phone', 'email'],
+};
+
+export const EMERGENCY_EDIT: EditRules<EmergencyRegistration> = {
+  names: { e164: 'number', address: 'address' },
+  quoted: ['e164', 'address'],
 };

@@ -5,6 +5,7 @@ import type { Handlers } from '../core/handlers';
 import { saveCompanyDetails, saveDestinationPolicy, saveSupportDesk } from './company';
 import { listDeadEnds } from './deadEnds';
 import { deleteSetUpItem } from './deletion';
+import { saveEmergencyRegistration } from './emergency';
 import { saveExtension, suggestExtensionNumber } from './extensions';
 import { listDependents } from './handOver';
 import { invitePerson, resendInvitation } from './invitations';
@@ -43,5 +44,6 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
 
   saveCompanyDetails,
   saveDestinationPolicy,
+  saveEmergencyRegistration,
   saveSupportDesk,
 };

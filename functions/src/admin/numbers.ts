@@ -3,6 +3,7 @@
 import type { Edited } from '#domain/admin/edit';
 import { routeText } from '#domain/admin/routeText';
 import type { NumberInput } from '#domain/api/admin/numbers';
+import { mayRegisterForEmergency } from '#domain/callerId';
 import { receptionistsOf } from '#domain/model/callHandling';
 import type { Company } from '#domain/model/company';
 import { NUMBER_REQUESTS } from '#domain/model/numberRequest';
@@ -79,6 +80,11 @@ export async function saveNumber(edited: Edited<NumberInput>, admin: User): Prom
     }
     if (request) transaction.delete(refTo(NUMBER_REQUESTS, request.id));
     const after = { ...before, companyId, label, route, assignedTo };
+    if (company.emergency?.e164 === e164 && !mayRegisterForEmergency(after)) {
+      const message =
+        'The emergency services call back on this number, so a person must answer it. Choose another in “Emergency calls” first.';
+      throw new Refusal('failed-precondition', message, { field: 'route' });
+    }
     transaction.set(refTo(PHONE_NUMBERS, e164), after);
 
     const what = `${displayNumber(e164, company.country)} (${routeText(route, destination)})`;

@@ -29,6 +29,7 @@ function invitationsTo(people: { email: string }[]): Cost[] {
 
 const METERS: Meters = {
   requestNumber: { costs: () => [{ ceiling: 'numberRequests' }] },
+  saveEmergencyRegistration: { costs: () => [{ ceiling: 'emergencyAddresses' }] },
   sendSupportRequest: { costs: (_input, { id }) => [{ ceiling: 'supportRequests', per: id }] },
   convertAudio: {
     costs: (_input, { id }) => [{ ceiling: 'audioConversions', per: id, countsBadInput: true }],

@@ -1,13 +1,19 @@
 // ─── Calls: linking a desk phone to an extension ─────────────────────────────
 
-import type { DeskPhoneStatus, SipLogin } from '#domain/api/calls';
+import type { DeskLogin, DeskPhoneStatus } from '#domain/api/calls';
 import { extensionsOf } from '#domain/model/extension';
 import { SIP_ACCOUNTS, type SipAccount } from '#domain/model/sipAccount';
-import type { User } from '#domain/model/user';
+import { USERS, type User } from '#domain/model/user';
 import { extensionIdOf } from '../core/caller';
 import { database, findRow, refTo } from '../core/database';
+import { logFailure } from '../core/log';
+import { settings } from '../core/settings';
 import { switchControl } from '../switch/switchControl';
+import { updateLampOfExtension } from '../voicemail/messageLamp';
+import { sendEmergencyPlan } from './emergencyPlan';
 import { findAccounts, loginOf, newAccount, removeFromSwitch } from './sipAccounts';
+
+const SIP_TLS_PORT = 5061;
 
 async function replaceDeskPhone(user: User, next: SipAccount | null): Promise<void> {
   const extensions = extensionsOf(user.companyId);
@@ -28,13 +34,30 @@ async function replaceDeskPhone(user: User, next: SipAccount | null): Promise<vo
   await removeFromSwitch(replaced);
 }
 
-export async function linkDeskPhone(user: User): Promise<SipLogin> {
-  extensionIdOf(user);
+function deskTransport(): DeskLogin['transport'] {
+  const { SWITCH_SIP_HOST, SWITCH_SIP_TRANSPORT } = settings();
+  return SWITCH_SIP_TRANSPORT ?? (SWITCH_SIP_HOST.endsWith(`:${SIP_TLS_PORT}`) ? 'TLS' : 'UDP');
+}
+
+/** Gives the switch everything that it keeps for a linked desk phone. It is safe to repeat. */
+export async function provisionDeskPhone(account: SipAccount): Promise<void> {
+  const { companyId, userId } = account;
+  await Promise.all([switchControl.putAccount(account), sendEmergencyPlan(companyId)]);
+  const user = await findRow(USERS, userId);
+  if (user?.extensionId) await updateLampOfExtension(companyId, user.extensionId);
+}
+
+export async function linkDeskPhone(user: User): Promise<DeskLogin> {
+  const extensionId = extensionIdOf(user);
   const account = newAccount(user, 'desk', null);
   // The switch comes first, so that the earlier phone keeps working if it is down.
-  await switchControl.putAccount(account);
+  await Promise.all([switchControl.putAccount(account), sendEmergencyPlan(user.companyId)]);
   await replaceDeskPhone(user, account);
-  return loginOf(account);
+  // The password is shown only once, so a lamp that fails must not lose it.
+  await updateLampOfExtension(user.companyId, extensionId).catch((error: unknown) =>
+    logFailure('Lighting a message lamp failed', error, { accountId: account.id }),
+  );
+  return { ...loginOf(account), transport: deskTransport() };
 }
 
 export function unlinkDeskPhone(user: User): Promise<void> {

@@ -7,6 +7,7 @@ import type { RestorePoint } from '#domain/switchContract/commands';
 import { rowOf, toFirestoreQuery } from '../core/database';
 import { logFailure } from '../core/log';
 import { switchControl } from '../switch/switchControl';
+import { provisionDeskPhone } from './deskPhones';
 
 /** A page is sent all at once, and the switch has calls to carry meanwhile. */
 const PAGE_SIZE = 10;
@@ -25,7 +26,9 @@ async function pageAfter(
 /** One account that the switch rejects must not hold up the rest. A switch that is down does. */
 async function restore(account: SipAccount): Promise<void> {
   try {
-    await switchControl.putAccount(account);
+    await (account.kind === 'desk'
+      ? provisionDeskPhone(account)
+      : switchControl.putAccount(account));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     logFailure('Restoring a SIP account failed', error, { accountId: account.id });

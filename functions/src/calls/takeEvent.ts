@@ -3,8 +3,9 @@
 import { advanceCall } from '#domain/callFlow/advance';
 import { callIdOf } from '#domain/callFlow/control/pull';
 import { readServiceCallId, type HandOver } from '#domain/callFlow/services';
-import type { EventOf, SwitchEvent } from '#domain/switchContract/events';
-import type { SwitchReply } from '#domain/switchContract/steps';
+import type { EventOf, SwitchEvent, SwitchMessage } from '#domain/switchContract/events';
+import { ACKNOWLEDGED, type SwitchReply } from '#domain/switchContract/steps';
+import { alertAdminsOfEmergency } from './emergencyAlert';
 import { likelyReads, rememberReads } from './likelyReads';
 import { handOver, passToService } from './serviceCalls';
 import { transact, type Committed } from './store/transact';
@@ -34,7 +35,9 @@ function mayLeaveEffects(
 }
 
 /** It carries out no effect: whoever calls it must see to the reply's `followUp`. */
-export async function takeEvent(event: SwitchEvent): Promise<SwitchReply> {
+export async function takeEvent(event: SwitchMessage): Promise<SwitchReply> {
+  if (event.type === 'emergency') return alertAdminsOfEmergency(event).then(() => ACKNOWLEDGED);
+
   const owner = readServiceCallId(event.callId);
   if (owner) return passToService(owner.service, event);
 

@@ -24,6 +24,11 @@ const plainSettings = z.object({
   SWITCH_CONTROL_URL: secureAddress('http'),
   SWITCH_SOCKET_URL: secureAddress('ws'),
   SWITCH_SIP_HOST: z.string().regex(HOST_AND_PORT, 'must be host or host:port'),
+  SWITCH_SIP_TRANSPORT: z
+    .string()
+    .toUpperCase()
+    .pipe(z.enum(['TLS', 'TCP', 'UDP'], 'must be TLS, TCP or UDP'))
+    .optional(),
   STUN_URLS: iceAddresses('stun').prefault(''),
   TURN_URLS: iceAddresses('turn').prefault(''),
   MEDIA_BUCKET_URL: secureAddress('http'),

@@ -6,6 +6,7 @@ import { SWITCH_CAMERAS } from '#domain/meetings/limits';
 import type { DeviceKind } from '#domain/model/sipAccount';
 import type { SwitchControl } from '#domain/switchContract/commands';
 import { meetingEndpointOf } from '#domain/switchContract/endpoints';
+import { VOICEMAIL_CODE } from '#domain/switchContract/sipHeaders';
 import { ami } from './ami';
 import { ari, NOT_FOUND } from './ari';
 
@@ -36,9 +37,21 @@ const OPTIONS_BY_KIND: Record<DeviceKind, { aor: Options; endpoint: Options }> =
     },
   },
   desk: {
-    // Registering often keeps a path open through the office's NAT, and shows an unplugged phone.
-    aor: { minimum_expiration: '30', default_expiration: '60', maximum_expiration: '60' },
+    aor: {
+      // Registering often shows an unplugged phone, and finds one whose address has changed.
+      minimum_expiration: '30',
+      default_expiration: '60',
+      maximum_expiration: '60',
+      // Many routers forget a NAT mapping after 30 idle seconds, so OPTIONS comes sooner.
+      qualify_frequency: '20',
+      qualify_timeout: '15',
+      voicemail_extension: VOICEMAIL_CODE,
+    },
     endpoint: {
+      // The message lamp works whether or not the phone subscribes to it.
+      allow_subscribe: 'yes',
+      mwi_subscribe_replaces_unsolicited: 'yes',
+      voicemail_extension: VOICEMAIL_CODE,
       allow: '!all,alaw,ulaw',
       media_encryption: 'sdes',
       media_encryption_optimistic: 'yes',
@@ -62,22 +75,24 @@ export const SETTINGS_VERSION: string = hash(
   JSON.stringify([EVERY_ENDPOINT, OPTIONS_BY_KIND, IN_MEETINGS]),
 );
 
-async function putObject(type: string, id: string, options: Options): Promise<void> {
+export async function putObject(type: string, id: string, options: Options): Promise<void> {
   const fields = Object.entries(options).map(([attribute, value]) => ({ attribute, value }));
   await ari('PUT', [...PJSIP_OBJECTS, type, id], { json: { fields } });
 }
 
-async function removeObject(type: string, id: string): Promise<void> {
+export async function removeObject(type: string, id: string): Promise<void> {
   await ari('DELETE', [...PJSIP_OBJECTS, type, id], { tolerate: NOT_FOUND });
 }
 
-export const putAccount: SwitchControl['putAccount'] = async ({ id, kind, password }) => {
+export const putAccount: SwitchControl['putAccount'] = async (account) => {
+  const { id, kind, companyId, password } = account;
   const { aor, endpoint } = OPTIONS_BY_KIND[kind];
+  const lamp: Options = kind === 'desk' ? { mailboxes: `${id}@desk` } : {};
   await Promise.all([
     putObject('auth', id, { username: id, password }),
-    putObject('aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor }),
+    putObject('aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor, ...lamp }),
   ]);
-  const options = { ...EVERY_ENDPOINT, ...endpoint, auth: id };
+  const options = { ...EVERY_ENDPOINT, ...endpoint, ...lamp, auth: id, accountcode: companyId };
   await Promise.all([
     putObject('endpoint', id, { ...options, aors: id }),
     kind === 'app' && putObject('endpoint', meetingEndpointOf(id), { ...options, ...IN_MEETINGS }),

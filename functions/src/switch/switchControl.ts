@@ -3,6 +3,7 @@
 import type { SwitchControl } from '#domain/switchContract/commands';
 import { isRegistered, putAccount, removeAccount } from './accounts';
 import { conferenceSize, muteInConference } from './conferences';
+import { putEmergencyPlan, setMessageLamp } from './deskServices';
 import { keptEvents, removeKeptEvent } from './keptEvents';
 import { hangUp, liveLegIds, originate, redirect } from './legs';
 import { readRecording, removeRecording } from './recordings';
@@ -15,6 +16,8 @@ export const switchControl: SwitchControl = {
   readRestorePoint,
   writeRestorePoint,
   isRegistered,
+  setMessageLamp,
+  putEmergencyPlan,
   originate,
   redirect,
   hangUp,

@@ -22,6 +22,7 @@ const KIND_NAMES: Record<Reference['kind'], string> = {
   receptionist: 'Receptionist',
   queue: 'Queue',
   supportDesk: 'Company setting',
+  emergency: 'Company setting',
 };
 
 const EDITORS = {
@@ -40,6 +41,7 @@ export function SetUpRow({ item, remark, onOpen }: SetUpRowProps): ReactNode {
     onOpen?.();
     if (kind === 'rule') navigate('RuleEditor', { extensionId, ruleId: id });
     else if (kind === 'supportDesk') navigate('AdminSupportDesk');
+    else if (kind === 'emergency') navigate('AdminEmergency');
     else dispatch(StackActions.push(EDITORS[kind], { id }));
   }
 

@@ -3,7 +3,7 @@
 import type { ChangeSubject } from '#domain/model/change';
 import type { IconName } from '../../theme/iconName';
 
-export const SUBJECT_ICONS: Record<ChangeSubject | 'supportDesk', IconName> = {
+export const SUBJECT_ICONS: Record<ChangeSubject | 'supportDesk' | 'emergency', IconName> = {
   company: 'business-outline',
   person: 'people-outline',
   extension: 'keypad-outline',
@@ -15,4 +15,5 @@ export const SUBJECT_ICONS: Record<ChangeSubject | 'supportDesk', IconName> = {
   greeting: 'mic-outline',
   music: 'musical-notes-outline',
   supportDesk: 'help-buoy-outline',
+  emergency: 'medkit-outline',
 };

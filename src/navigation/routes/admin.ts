@@ -33,6 +33,7 @@ export type AdminParams = {
   AdminTryCall: undefined;
   AdminCompany: undefined;
   AdminDestinations: undefined;
+  AdminEmergency: undefined;
   AdminSupportDesk: undefined;
   AdminChanges: undefined;
 };
@@ -143,6 +144,10 @@ export const adminRoutes: Routes<AdminParams> = {
   AdminDestinations: {
     path: 'admin/destinations',
     screen: later('DestinationsScreen'),
+  },
+  AdminEmergency: {
+    path: 'admin/emergency-calls',
+    screen: later('AdminEmergencyScreen'),
   },
   AdminSupportDesk: {
     path: 'admin/support-desk',

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Checklist } from '../../components/admin/Checklist';
 import { DeadEnds } from '../../components/admin/DeadEnds';
+import { EmergencyWarning } from '../../components/admin/EmergencyWarning';
 import { SUBJECT_ICONS } from '../../components/admin/subjectIcons';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -96,6 +97,12 @@ const SECTIONS: Record<string, Door[]> = {
       detail: 'Where your team may call, and how often',
     },
     {
+      to: 'AdminEmergency',
+      icon: SUBJECT_ICONS.emergency,
+      title: 'Emergency calls',
+      detail: 'The number and address that desk phones give',
+    },
+    {
       to: 'AdminSupportDesk',
       icon: SUBJECT_ICONS.supportDesk,
       title: 'Support desk',
@@ -116,6 +123,7 @@ export function AdminScreen(): ReactNode {
   return (
     <Page title="Admin" subtitle={company.name}>
       <Scroller>
+        <EmergencyWarning />
         <DeadEnds />
         <Checklist />
         {Object.entries(SECTIONS).map(([title, doors]) => (

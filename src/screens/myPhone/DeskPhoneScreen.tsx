@@ -3,7 +3,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 
-import type { SipLogin } from '#domain/api/calls';
+import type { DeskLogin } from '#domain/api/calls';
+import { VOICEMAIL_CODE } from '#domain/switchContract/sipHeaders';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { Blank } from '../../components/ui/Blank';
@@ -54,7 +55,7 @@ function LoginRow({ name, value }: { name: string; value: string }): ReactNode {
 
 export function DeskPhoneScreen(): ReactNode {
   const status = useDeskPhoneStatus();
-  const [login, setLogin] = useState<SipLogin | null>(null);
+  const [login, setLogin] = useState<DeskLogin | null>(null);
 
   const link = useAction(() => perform('linkDeskPhone', {}).then(setLogin));
   const unlink = useAction(async () => {
@@ -108,10 +109,16 @@ export function DeskPhoneScreen(): ReactNode {
             hint="Enter these in the phone’s account settings now. They’re shown only this once."
           >
             <LoginRow name="Server" value={login.sipHost} />
+            <LoginRow name="Transport" value={login.transport} />
             <LoginRow name="User name" value={login.account} />
             <LoginRow name="Password" value={login.password} />
           </Section>
         )}
+        <Row
+          icon="recording-outline"
+          title={`Dial ${VOICEMAIL_CODE} for voicemail`}
+          detail="The phone’s lamp shows a new message. If you have set a PIN, it’s asked for."
+        />
       </Scroller>
     </Page>
   );

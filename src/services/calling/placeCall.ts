@@ -75,6 +75,7 @@ export async function placeCall(typedNumber: string, mode?: CallMode): Promise<b
         await callEmergency(read.number);
         return true;
       case 'extension':
+      case 'service':
         return await callNumber(read.number, null, chosenMode);
       case 'external':
         return await callNumber(read.e164, read.postDial ?? null, chosenMode);

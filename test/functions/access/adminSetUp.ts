@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { companyScope } from '#domain/mediaKeys';
 import { forAdmins, type AccessRows, type Scene } from '../../support/access';
 import { menuLeadingTo, queueOf } from '../../support/admin';
+import { addDirectNumber } from '../../support/company';
 import { addToneClip } from '../../support/media';
 
 const namingOurs = { ...forAdmins, outsider: 'not-found' } as const;
@@ -55,6 +56,13 @@ export const rows: AccessRows = {
   saveDestinationPolicy: {
     ...onOwnCompany,
     input: ({ company }) => ({ ...company.destinationPolicy, allowPremiumRate: true }),
+  },
+  saveEmergencyRegistration: {
+    ...namingOurs,
+    input: async ({ employee }) => ({
+      e164: (await addDirectNumber(employee)).e164,
+      address: '1 Mill Lane, Leeds LS1 1AA',
+    }),
   },
   saveSupportDesk: { ...onOwnCompany, input: () => ({ phone: null, email: 'help@alder.example' }) },
 };

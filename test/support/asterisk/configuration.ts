@@ -17,6 +17,9 @@ import { fromRoot } from '#scripts/paths';
 /** Calls from here count as the carrier's too, so that a crowd can call beside the scripted trunk. */
 export const SECOND_TRUNK_PORT = 5090;
 
+/** The trunk is known by this address, as it ships. Desk phones share LOOPBACK, where ports tell. */
+export const CARRIER_ADDRESS = '127.0.0.2';
+
 const ROOT = process.env.ASTERISK_ROOT ?? '/';
 const MODULE_FOLDERS = [`lib/${machine()}-linux-gnu`, 'lib64', 'lib'].map((libraries) =>
   join(ROOT, 'usr', libraries, 'asterisk/modules'),
@@ -63,8 +66,9 @@ export function writeConfiguration(folder: string, eventsUrl: string, secret: st
     network: NETWORK,
     transports: transport('udp') + transport('ws'),
     trunk: example('trunk')
-      .concat(`match = ${LOOPBACK}:${SECOND_TRUNK_PORT}\n`)
-      .replaceAll('198.51.100.10:5060', `${LOOPBACK}:${PORTS.trunkSip}`),
+      .concat(`match = ${LOOPBACK}:${PORTS.trunkSip},${LOOPBACK}:${SECOND_TRUNK_PORT}\n`)
+      .replaceAll('198.51.100.10:5060', `${LOOPBACK}:${PORTS.trunkSip}`)
+      .replaceAll('198.51.100.10', CARRIER_ADDRESS),
     server: example('server')
       .replaceAll('https://functions.example/switchEvents', eventsUrl)
       .replaceAll('replace-with-switch-secret', secret),

@@ -10,8 +10,8 @@ export class OutgoingCall extends PhoneCall {
   private settled?: Promise<void>;
 
   /** With a null tone the call sends keys but no audio. */
-  async dial(tone: number | null, headers?: SipHeaders) {
-    await this.openMedia();
+  async dial(tone: number | null, headers?: SipHeaders, inBandKeys?: boolean) {
+    await this.openMedia(inBandKeys);
 
     const follow = (response: SipMessage) => {
       this.status = response.status;

@@ -24,28 +24,42 @@ export interface CallOptions {
   /** Sent from the answer on. Zero is silence, and null sends no audio packets at all. */
   tone?: number | null;
   headers?: SipHeaders;
+  /** The To header, where it differs from the Request-URI. */
+  toHeader?: string;
+  /** Offers no RFC 4733, and sounds its keys in the audio. */
+  inBandKeys?: boolean;
 }
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 export const openTrunk = () => openPhone(PORTS.trunkSip);
 
+/** Another of the carrier's servers, which only calls in, from whatever port it is given. */
+export const openCarrierAt = (host: string) => openPhone(0, undefined, host);
+
 export const openDeskPhone = (login: SipLogin) => openPhone(0, login);
 
-async function openPhone(port: number, login?: SipLogin) {
+async function openPhone(port: number, login?: SipLogin, host: string = LOOPBACK) {
   const calls = new Map<string, PhoneCall>();
   /** Every call that has rung here, oldest first. */
   const incoming: IncomingCall[] = [];
+  /** What the switch has sent outside any call, such as OPTIONS and NOTIFY. */
+  const requests: SipMessage[] = [];
   const handedOut = new Set<IncomingCall>();
   let renewal: NodeJS.Timeout | undefined;
-  const socket = await openSipSocket(port, login, receive);
+  const socket = await openSipSocket(port, login, receive, host);
 
   async function receive(request: SipMessage) {
     const known = calls.get(request.header('Call-ID'));
     if (known) return known.receive(request);
     if (request.method === 'ACK') return;
-    if (request.header('To').includes(';tag=')) return socket.respond(request, 481);
-    if (request.method !== 'INVITE') return socket.respond(request, 200);
+    const isInDialog = request.header('To').includes(';tag=');
+    if (isInDialog && request.header('Event') !== 'message-summary')
+      return socket.respond(request, 481);
+    if (request.method !== 'INVITE') {
+      requests.push(request);
+      return socket.respond(request, 200);
+    }
 
     const ringing = new IncomingCall(socket, request);
     calls.set(ringing.dialog.callId, ringing);
@@ -59,9 +73,9 @@ async function openPhone(port: number, login?: SipLogin) {
     const displayName = name ? `"${name.replace(/["\\]/g, '\\$&')}" ` : '';
     const caller = from === null ? WITHHELD : `${displayName}<${sipUri(from)}>`;
 
-    const placed = new OutgoingCall(socket, newDialog(caller, sipUri(to)));
+    const placed = new OutgoingCall(socket, newDialog(caller, sipUri(to), options.toHeader));
     calls.set(placed.dialog.callId, placed);
-    await placed.dial(tone, headers);
+    await placed.dial(tone, headers, options.inBandKeys);
     return placed;
   }
 
@@ -98,6 +112,13 @@ async function openPhone(port: number, login?: SipLogin) {
     return (await socket.request(dialog, 'REGISTER', { headers })).status;
   }
 
+  /** Gives the SIP status. */
+  async function subscribeToLamp() {
+    const self = sipUri(login!.username);
+    const headers = { Event: 'message-summary', Expires: String(REGISTRATION_SECONDS) };
+    return (await socket.request(newDialog(`<${self}>`, self), 'SUBSCRIBE', { headers })).status;
+  }
+
   async function close() {
     const farewells: Promise<unknown>[] = [...calls.values()].map((open) => open.hangUp());
     if (login) farewells.push(register(0));
@@ -106,5 +127,5 @@ async function openPhone(port: number, login?: SipLogin) {
     calls.forEach((open) => open.end());
   }
 
-  return { call, nextCall, loopBack, incoming, register, close };
+  return { call, nextCall, loopBack, incoming, requests, register, subscribeToLamp, close };
 }

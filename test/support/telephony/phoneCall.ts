@@ -27,8 +27,8 @@ export abstract class PhoneCall extends Listener {
     super();
   }
 
-  protected async openMedia() {
-    this.media = await openRtpStream((pcmu) => this.takeFrame(pcmu));
+  protected async openMedia(inBandKeys?: boolean) {
+    this.media = await openRtpStream((pcmu) => this.takeFrame(pcmu), inBandKeys);
   }
 
   /** Ends a call that nobody has answered. */
@@ -53,6 +53,11 @@ export abstract class PhoneCall extends Listener {
     other.stopMedia();
     this.media.onPacket(other.media.transmit);
     this.relayedTo = other;
+  }
+
+  /** Asks, as carriers do, whether the call is still there. Gives the SIP status. */
+  async probe(method: 'OPTIONS' | 'INFO') {
+    return (await this.socket.request(this.dialog, method)).status;
   }
 
   hold() {

@@ -8,7 +8,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { mulaw } from 'alawmulaw';
 
 import { LOOPBACK } from '#dev/addresses';
-import { SAMPLE_RATE, toneSamples } from './tones';
+import { keySamples, SAMPLE_RATE, toneSamples } from './tones';
 
 const FRAME_MS = 20;
 const FRAME_SAMPLES = (SAMPLE_RATE * FRAME_MS) / 1000;
@@ -25,7 +25,7 @@ export type Direction = 'sendrecv' | 'sendonly' | 'recvonly' | 'inactive';
 
 export type RtpStream = Awaited<ReturnType<typeof openRtpStream>>;
 
-export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void) {
+export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void, inBandKeys = false) {
   const socket = createSocket('udp4');
   await once(socket.bind(0, LOOPBACK), 'listening');
   const { port } = socket.address();
@@ -36,6 +36,7 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void) {
   let sdpVersion = 0;
   let clock: NodeJS.Timeout | undefined;
   let isOpen = true;
+  let soundedKey = '';
 
   socket.on('message', (packet) => {
     if ((packet[1] & ~TOP_BIT) === PCMU) onFrame(packet.subarray(HEADER_BYTES));
@@ -67,12 +68,22 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void) {
     let timestamp = currentTimestamp();
     clock = setInterval(() => {
       for (; timestamp <= currentTimestamp(); timestamp += FRAME_SAMPLES) {
-        send(PCMU, timestamp, mulaw.encode(toneSamples(hz, FRAME_SAMPLES, timestamp)));
+        const samples = soundedKey
+          ? keySamples(soundedKey, FRAME_SAMPLES, timestamp)
+          : toneSamples(hz, FRAME_SAMPLES, timestamp);
+        send(PCMU, timestamp, mulaw.encode(samples));
       }
     }, FRAME_MS / 2);
   }
 
-  async function press(key: string) {
+  async function soundKey(key: string) {
+    soundedKey = key;
+    await delay(KEY_FRAMES * FRAME_MS);
+    soundedKey = '';
+    await delay(KEY_GAP_MS);
+  }
+
+  async function signalKey(key: string) {
     const timestamp = currentTimestamp();
     const report = (frames: number, flags: number) => {
       const event = Buffer.from([KEYS.indexOf(key), flags | KEY_VOLUME, 0, 0]);
@@ -95,9 +106,9 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void) {
       's=-',
       `c=IN IP4 ${LOOPBACK}`,
       't=0 0',
-      `m=audio ${port} RTP/AVP ${PCMU} ${KEY_EVENT}`,
+      `m=audio ${port} RTP/AVP ${PCMU}${inBandKeys ? '' : ` ${KEY_EVENT}`}`,
       `a=rtpmap:${PCMU} PCMU/${SAMPLE_RATE}`,
-      `a=rtpmap:${KEY_EVENT} telephone-event/${SAMPLE_RATE}`,
+      ...(inBandKeys ? [] : [`a=rtpmap:${KEY_EVENT} telephone-event/${SAMPLE_RATE}`]),
       `a=ptime:${FRAME_MS}`,
       `a=${direction}`,
       '',
@@ -113,5 +124,6 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void) {
     isOpen = false;
   }
 
+  const press = inBandKeys ? soundKey : signalKey;
   return { describe, aimAt, play, press, transmit, onPacket, stop, close };
 }

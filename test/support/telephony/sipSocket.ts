@@ -39,10 +39,11 @@ export async function openSipSocket(
   port: number,
   login: SipLogin | undefined,
   onRequest: (request: SipMessage) => void,
+  host: string,
 ) {
   const socket = createSocket({ type: 'udp4', recvBufferSize: 2 ** 22 });
-  await once(socket.bind(port, LOOPBACK), 'listening');
-  const address = `${LOOPBACK}:${socket.address().port}`;
+  await once(socket.bind(port, host), 'listening');
+  const address = `${host}:${socket.address().port}`;
   const contact = `<sip:${login?.username ?? 'carrier'}@${address}>`;
   const transactions = new Map<string, (response: SipMessage) => void>();
   let isOpen = true;

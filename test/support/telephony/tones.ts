@@ -17,6 +17,14 @@ export function toneSamples(hz: number, length: number, offset = 0) {
   );
 }
 
+/** The two tones of a key: one for its row of the keypad, and one for its column. */
+export function keySamples(key: string, length: number, offset: number) {
+  const place = '123456789*0#'.indexOf(key);
+  const row = toneSamples([697, 770, 852, 941][Math.floor(place / 3)], length, offset);
+  const column = toneSamples([1209, 1336, 1477][place % 3], length, offset);
+  return row.map((sample, index) => sample + column[index]);
+}
+
 export function loudness(samples: Int16Array) {
   return Math.sqrt(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
 }

@@ -24,6 +24,8 @@ function numberIn(text: string): string {
 }
 
 export function originate(exchange: Exchange, request: ChannelRequest): HttpReply {
+  // Only Asterisk lights message lamps.
+  if (request.endpoint.endsWith('@lamp')) return json({});
   if (exchange.legs.has(request.channelId)) return { status: 409 };
 
   const callerNumber = numberIn(request.callerId);

@@ -5,12 +5,16 @@ import { looped } from '../audio/frames';
 import { ringbackOf } from '../audio/ringback';
 import { logFault } from '../faults';
 import { talk } from './bridge';
+import { reportEmergency } from './emergency';
 import { startMusic } from './listening';
 import { Ringing, type RingResult } from './ringing';
 import type { StepResult, Turn } from './turn';
 import { waitFor } from './waiting';
 
-async function keepCallerCompany(turn: Turn, { holdMusic, playsMusic, tones }: RingStep): Promise<void> {
+async function keepCallerCompany(
+  turn: Turn,
+  { holdMusic, playsMusic, tones }: RingStep,
+): Promise<void> {
   if (playsMusic) return startMusic(turn, holdMusic);
   turn.leg.indicateRinging().catch(turn.leg.fail);
   turn.leg.hears = looped(ringbackOf(tones));
@@ -22,7 +26,7 @@ export async function ring(turn: Turn, step: RingStep): Promise<StepResult> {
   await keepCallerCompany(turn, step);
 
   const result = await waitFor<RingResult>(signal, (finish) =>
-    new Ringing(turn, step, finish).begin(),
+    new Ringing(turn, step.emergency ? reportEmergency(turn, step) : step, finish).begin(),
   );
   if (typeof result === 'string') return { outcome: result };
 

@@ -65,6 +65,7 @@ export const adminCompany: Area<{ tom: Employee; ownNumber: string; freeNumber: 
       await open('These guard your bill');
       await sheet(/^Allowed countries/, 'Allowed countries');
     },
+    AdminEmergency: ({ open }) => open('An emergency call from a desk phone'),
     AdminSupportDesk: ({ open }) => open('Who should your team'),
     AdminChanges: ({ open }) => open(INVITED),
   },
