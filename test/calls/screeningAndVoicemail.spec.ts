@@ -4,7 +4,7 @@ import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { performAs } from '../support/api';
 import { addRule, addToneGreeting, changeExtension, linkDesk } from '../support/callHandling';
 import { callersReach, callLogOf } from '../support/callRecords';
-import { addCompany, addDirectNumber, addEmployee } from '../support/company';
+import { addCompany, addDirectNumber, addEmployee, someMobile } from '../support/company';
 import { downloadAs, pitchOf, toneWav } from '../support/media';
 import { addPushDevice } from '../support/push';
 import { refTo } from '../support/server';
@@ -61,6 +61,21 @@ test('"Ring for" holds when key 1 is required, but spares someone who has picked
 
   await pickedUp.press('1');
   await patient.hears(TONES.middle);
+});
+
+test('a mobile that must press 1 is rung only for the rule’s time', async ({ trunk }) => {
+  const mobileNumber = someMobile();
+  const robin = await addEmployee(await addCompany(), '101', { mobileNumber });
+  const { e164 } = await addDirectNumber(robin);
+  await addRule(robin, { action: 'forward', targetE164: mobileNumber, ringSeconds: 5 });
+
+  const caller = await trunk.call(e164);
+  const mobile = await trunk.nextCall(mobileNumber);
+  await mobile.ended();
+  expect(Date.now() - mobile.rangAt).toBeLessThan(12_000);
+  await callersReach(e164, 'hearingGreeting');
+  await caller.hangUp();
+  await expect.poll(async () => (await callLogOf(robin))[0]?.path ?? []).toContain('no answer');
 });
 
 test('a refused caller hears the greeting, and their message outlives the hang-up', async ({
