@@ -23,7 +23,7 @@ import { useCallLog } from '../../hooks/calls/useCallLog';
 import { useAction } from '../../hooks/data/useAction';
 import { useParams } from '../../navigation/useParams';
 import { placeCall } from '../../services/calling/placeCall';
-import { setBlocked } from '../../services/session/preferences';
+import { blockingReceipt, setBlocked } from '../../services/session/preferences';
 import { showDone } from '../../stores/toastStore';
 import { momentText } from '../../utils/timeText';
 
@@ -37,7 +37,7 @@ function BlockButton({ number }: { number: string }): ReactNode {
     if (!isBlocked && blockedNumbers.length >= MAX_BLOCKED_NUMBERS) {
       throw new Refusal('resource-exhausted', 'Your blocked list is full. Unblock a number first.');
     }
-    await setBlocked(number, !isBlocked);
+    await setBlocked(number, !isBlocked, blockingReceipt(!isBlocked));
   });
 
   const label = isBlocked ? 'Unblock' : 'Block';

@@ -19,7 +19,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { useSubmission } from '../../hooks/form/useSubmission';
 import { listEntry, unsentOf } from '../../services/data/unsent';
-import { setBlocked } from '../../services/session/preferences';
+import { blockingReceipt, setBlocked } from '../../services/session/preferences';
 
 function BlockForm({ blocked, country }: { blocked: string[]; country: string }): ReactNode {
   const number = typedNumber(country)
@@ -52,7 +52,7 @@ function BlockForm({ blocked, country }: { blocked: string[]; country: string })
 export function BlockedNumbersScreen(): ReactNode {
   const { user, company } = useAccount();
   const blocked = [...user.preferences.blockedNumbers].reverse();
-  const unblock = useAction((e164: string) => setBlocked(e164, false));
+  const unblock = useAction((e164: string) => setBlocked(e164, false, blockingReceipt(false)));
 
   return (
     <Page title="Blocked numbers">

@@ -21,9 +21,12 @@ function editList(
   return enqueue('preferenceList', edit, { lane: USERS.path, receipt });
 }
 
-export function setBlocked(number: string, blocked: boolean): Promise<void> {
+export function blockingReceipt(blocked: boolean): Receipt {
   const verb = blocked ? 'blocked' : 'unblocked';
-  const receipt = { done: `Number ${verb}`, waiting: `Not ${verb} yet` };
+  return { done: `Number ${verb}`, waiting: `Not ${verb} yet` };
+}
+
+export function setBlocked(number: string, blocked: boolean, receipt?: Receipt): Promise<void> {
   return editList('blockedNumbers', { value: number, included: blocked }, receipt);
 }
 
