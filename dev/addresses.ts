@@ -26,6 +26,11 @@ const FIRST_PORTS = {
   pushBehindLink: 9011,
   sms: 13013,
   sso: 8091,
+  // Only on Asterisk, where nginx is at switchHttp.
+  asteriskHttp: 8087,
+  switchTls: 8443,
+  relay: 3478,
+  relayTls: 5349,
 } as const;
 
 const LANE_WIDTH = 200;

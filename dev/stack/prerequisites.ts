@@ -12,6 +12,8 @@ const ADVICE = {
   java: 'Java is missing: install a JDK (21 or later), which the Firestore emulator runs on.',
   firebase: 'The Firebase CLI is missing: install it with `npm install -g firebase-tools`.',
   asterisk: 'Asterisk is missing: install Asterisk 22 and put `asterisk` on PATH.',
+  nginx: 'nginx is missing: install it and put `nginx` on PATH.',
+  turnserver: 'coturn is missing: install it and put `turnserver` on PATH.',
   weed: 'SeaweedFS is missing: install it and put `weed` on PATH.',
   bearerbox: 'Kannel is missing: install it and put `bearerbox` on PATH.',
   smsbox: 'Kannel is missing: install it and put `smsbox` on PATH.',

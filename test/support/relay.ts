@@ -1,52 +1,39 @@
-// ─── Test support: coturn, sharing the server's TURN secret ──────────────────
+// ─── Test support: coturn as it ships, sharing the server's TURN secret ──────
 
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { connect } from 'node:net';
-import { join } from 'node:path';
-
-import { expect } from '@playwright/test';
-
-import { LOOPBACK } from '#dev/addresses';
+import { PORTS } from '#dev/addresses';
 import { findLanAddress } from '#dev/stack/lan';
 import { iceServersFor } from '#functions/src/calls/iceServers';
-import { STACK_FOLDER } from './folders';
+import { edgeFolder, startEdgeServer } from './network/edge';
 import { settings } from './server';
 
-const PORT = 3478;
+/** It shares the address that Asterisk offers for media. */
+export const relayAddress = () => ({ host: findLanAddress(), port: PORTS.relay });
 
 /** What the server hands to an app when its settings name this relay. */
-export const relayIceServers = () =>
-  iceServersFor('app', Date.now(), {
+export function relayIceServers(account = 'app', now = Date.now()) {
+  const { host, port } = relayAddress();
+  return iceServersFor(account, now, {
     ...settings(),
-    STUN_URLS: [`stun:${LOOPBACK}:${PORT}`],
-    TURN_URLS: [`turn:${LOOPBACK}:${PORT}`],
+    STUN_URLS: [`stun:${host}:${port}`],
+    TURN_URLS: [`turn:${host}:${port}`],
   }).iceServers;
+}
 
 /** Gives the function that stops it. */
-export async function startRelay() {
-  const options = [
-    '-n',
-    `--listening-ip=${LOOPBACK}`,
-    `--listening-port=${PORT}`,
-    // Asterisk offers this address, and would answer a relay on loopback from another.
-    `--relay-ip=${findLanAddress()}`,
-    `--static-auth-secret=${settings().TURN_SECRET}`,
-    `--db=${join(STACK_FOLDER, 'turn.db')}`,
-    `--pidfile=${join(STACK_FOLDER, 'turn.pid')}`,
-    ...['--realm=dialfinch', '--use-auth-secret', '--allow-loopback-peers'],
-    ...['--no-cli', '--no-tls', '--no-dtls', '--log-file=stdout'],
-  ];
-  const relay = spawn('turnserver', options, { stdio: 'ignore' });
-  const exited = once(relay, 'exit');
-  await expect(async () => {
-    const probe = connect(PORT, LOOPBACK);
-    await once(probe, 'connect');
-    probe.destroy();
-  }).toPass();
-
-  return async () => {
-    relay.kill('SIGKILL');
-    await exited;
-  };
+export function startRelay() {
+  const folder = edgeFolder('turnserver');
+  const { host, port } = relayAddress();
+  return startEdgeServer({
+    program: 'turnserver',
+    replacements: {
+      '203.0.113.5': host,
+      '203.0.113.6': host,
+      'port=3478': `port=${port}`,
+      'port=5349': `port=${PORTS.relayTls}`,
+      '/etc/coturn': folder,
+      'replace-with-turn-secret': settings().TURN_SECRET,
+    },
+    args: [`--db=${folder}/turn.db`, `--pidfile=${folder}/turn.pid`],
+    listensAt: { host, port },
+  });
 }

@@ -39,13 +39,6 @@ astrundir => ${folder}
 astlogdir => ${folder}
 `;
 
-const NETWORK = `[web-port](!)
-bindaddr = ${LOOPBACK}
-bindport = ${PORTS.switchHttp}
-
-[public-addresses](!)
-`;
-
 const transport = (protocol: string) => `[${protocol}]
 type = transport
 protocol = ${protocol}
@@ -63,7 +56,7 @@ export function writeConfiguration(folder: string, eventsUrl: string, secret: st
   const siteFile = (name: string) => join(folder, 'etc/local', `${name}.conf`);
   const example = (name: string) => readFileSync(siteFile(name), 'utf8');
   const site = {
-    network: NETWORK,
+    network: example('network').replace('8088', String(PORTS.asteriskHttp)),
     transports: transport('udp') + transport('ws'),
     trunk: example('trunk')
       .concat(`match = ${LOOPBACK}:${PORTS.trunkSip},${LOOPBACK}:${SECOND_TRUNK_PORT}\n`)

@@ -12,6 +12,7 @@ import { start as startPush } from '#dev/servers/push/start';
 import type { StartPart, Stop } from '#dev/stack/context';
 import { serve } from '#dev/stack/httpServer';
 import { eventually } from '../eventually';
+import { startProxy } from '../network/proxy';
 import { writeConfiguration } from './configuration';
 import { FAULTS_ADDRESS_FILE, SERVICES, type Service } from './faults';
 import { openLink, type Link, type LinkState } from './link';
@@ -69,6 +70,7 @@ export const start: StartPart = async (context) => {
     }
   }
 
+  const stopProxy = await startProxy();
   const stopMedia = await startMedia(context, PORTS.mediaBehindLink);
   const stopPush = await startPush(context, PORTS.pushBehindLink);
   await Promise.all(SERVICES.map((service) => change(service, 0)));
@@ -77,7 +79,7 @@ export const start: StartPart = async (context) => {
   return async () => {
     await stopFaults();
     await Promise.all(SERVICES.map((service) => change(service, 'cut')));
-    await Promise.all([stopMedia(), stopPush()]);
+    await Promise.all([stopProxy(), stopMedia(), stopPush()]);
     Object.values(links).forEach((link) => link.close());
   };
 };
