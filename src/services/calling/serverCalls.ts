@@ -13,6 +13,7 @@ import { dispatch } from './phone';
 
 /** Room for a busy queue's calls, which stay listed for a minute or two after they end. */
 const MOST_CALLS = 30;
+const HANG_UP = { tries: 15, pauseMs: 1000 };
 
 function isOnDesk({ device, state }: ActiveCall): boolean {
   return device === 'desk' && (state === 'active' || state === 'held');
@@ -55,12 +56,15 @@ async function setHold(id: string, callId: string, held: boolean): Promise<void>
   }
 }
 
-async function hangUp(callId: string): Promise<void> {
+/** It is often asked for during a break in the network, so it waits for that to pass. */
+async function hangUp(callId: string, triesLeft: number = HANG_UP.tries): Promise<void> {
   try {
     await perform('controlCall', { callId, command: { kind: 'hangUp' } });
   } catch (error) {
     // Any other refusal means that the call is over already.
-    if (isPassingFailure(error)) showFailure(error);
+    if (!isPassingFailure(error)) return;
+    if (triesLeft > 1) setTimeout(() => hangUp(callId, triesLeft - 1), HANG_UP.pauseMs);
+    else showFailure(error);
   }
 }
 

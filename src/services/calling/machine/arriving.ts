@@ -1,6 +1,6 @@
 // ─── Call machine: a push, an INVITE and an answer, in any order ─────────────
 
-import { isLive, MAX_LIVE_CALLS, newCall, type Call } from './call';
+import { isArriving, isLive, MAX_LIVE_CALLS, newCall, type Call } from './call';
 import { forget, remove } from './ending';
 import type { Arrival } from './events';
 import { bringToFront } from './holding';
@@ -19,13 +19,15 @@ function add(turn: Turn, id: string): Call {
   return call;
 }
 
+function awaitInvite(turn: Turn, id: string): void {
+  turn.effects.push({ do: 'wait', ms: INVITE_DEADLINE_MS, next: { type: 'legOverdue', id } });
+}
+
 /** Makes a place for a call whose INVITE is yet to come. */
 function expectCall(turn: Turn, id: string): Call | undefined {
   if (!hasRoom(turn) || turn.departed.some((call) => call.id === id)) return undefined;
-  turn.effects.push(
-    { do: 'checkLine' },
-    { do: 'wait', ms: INVITE_DEADLINE_MS, next: { type: 'legOverdue', id } },
-  );
+  turn.effects.push({ do: 'checkLine' });
+  awaitInvite(turn, id);
   return add(turn, id);
 }
 
@@ -48,6 +50,16 @@ export function takeInvite(turn: Turn, arrival: Arrival): void {
   forget(turn, id);
   const call = Object.assign(expected ?? add(turn, id), arrival, { hasLeg: true });
   if (call.phase === 'answering') turn.effects.push({ do: 'accept', id });
+}
+
+/** An INVITE can be answered only on its own socket. The switch rings again on the next one. */
+export function dropUnansweredLegs(turn: Turn): void {
+  for (const call of turn.calls) {
+    if (!call.hasLeg || !isArriving(call)) continue;
+    call.hasLeg = false;
+    turn.effects.push({ do: 'closeLeg', id: call.id, as: 'hangUp' });
+    awaitInvite(turn, call.id);
+  }
 }
 
 export function answer(turn: Turn, id: string): void {

@@ -65,6 +65,8 @@ export interface PhoneState {
   departed: { id: string; declined: boolean }[];
   /** The server's ringing calls, which it often tells of before their push or INVITE comes. */
   ringingRows: ActiveCall[];
+  /** Dialled calls whose CANCEL may be lost. The server hangs them up once it has named them. */
+  uncancelled: string[];
 }
 
 export const STARTING_STATE: PhoneState = {
@@ -72,6 +74,7 @@ export const STARTING_STATE: PhoneState = {
   calls: [],
   departed: [],
   ringingRows: [],
+  uncancelled: [],
 };
 
 export function newCall(details: Pick<Call, 'id' | 'direction' | 'phase'> & Partial<Call>): Call {
@@ -102,6 +105,10 @@ export function isLive(call: Call): boolean {
 /** Picked up, but only to hear who is calling: the caller is still waiting. */
 export function isBeingScreened({ phase, server }: Call): boolean {
   return (phase === 'answering' || phase === 'connected') && Boolean(server?.screened);
+}
+
+export function isArriving({ phase }: Call): boolean {
+  return phase === 'ringing' || phase === 'answering';
 }
 
 export function ringingCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefined {

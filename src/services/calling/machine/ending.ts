@@ -1,6 +1,6 @@
 // ─── Call machine: how calls end ─────────────────────────────────────────────
 
-import { isLive, type Call, type Ending } from './call';
+import { isArriving, isLive, type Call, type Ending } from './call';
 import { findCall, type Turn } from './turn';
 
 const LINGER_MS = 1500;
@@ -25,11 +25,19 @@ export function hangUpOnServer(turn: Turn, switchCallId: string | null): void {
   if (switchCallId) turn.effects.push({ do: 'hangUpOnServer', switchCallId });
 }
 
+/** The switch rings on when the caller's socket closes, and a CANCEL cannot use a new one. */
+function cancelOnServer(turn: Turn, call: Call): void {
+  // A call that is being pulled still belongs to the desk phone.
+  const isRingingOut = (call.phase === 'dialling' || call.phase === 'ringback') && !call.pulled;
+  if (!isRingingOut || !call.hasLeg) return;
+  if (call.switchCallId) hangUpOnServer(turn, call.switchCallId);
+  else turn.uncancelled = [...turn.uncancelled, call.id];
+}
+
 function closeLeg(turn: Turn, call: Call): void {
   if (!call.hasLeg) return;
   call.hasLeg = false;
-  const unanswered = call.phase === 'ringing' || call.phase === 'answering';
-  turn.effects.push({ do: 'closeLeg', id: call.id, as: unanswered ? 'decline' : 'hangUp' });
+  turn.effects.push({ do: 'closeLeg', id: call.id, as: isArriving(call) ? 'decline' : 'hangUp' });
 }
 
 /** The switch ends a transferred or a silent call just as it ends any other. */
@@ -50,6 +58,7 @@ export function end(turn: Turn, call: Call, ending: Ending): void {
 }
 
 export function endLeg(turn: Turn, call: Call, ending: Ending): void {
+  if (ending === 'noLine') cancelOnServer(turn, call);
   call.hasLeg = false;
   // The call has moved to the carrier network, and goes on there.
   if (call.mode === 'carrier') return;
@@ -68,6 +77,8 @@ export function hangUp(turn: Turn, id: string): void {
   if (isLive(call) && (call.mode === 'carrier' || byeWouldBeLost)) {
     hangUpOnServer(turn, call.switchCallId);
   }
+  // A dead socket can still look open.
+  cancelOnServer(turn, call);
   const inviteIsDue = isLive(call) && call.direction === 'in' && !call.hasLeg;
   closeLeg(turn, call);
   remove(turn, id, inviteIsDue && call.mode === 'voip');

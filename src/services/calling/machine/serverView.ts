@@ -2,7 +2,7 @@
 
 import type { ActiveCall } from '#domain/model/call';
 import { isLive, newCall, type Call } from './call';
-import { end } from './ending';
+import { end, hangUpOnServer } from './ending';
 import { dropMetHoldRequest, sendWaitingHoldRequest } from './holding';
 import type { Turn } from './turn';
 
@@ -72,9 +72,16 @@ export function followRingingRows(turn: Turn): void {
   }
 }
 
+function finishCancelling(turn: Turn, { dialId, providerCallId, state }: ActiveCall): void {
+  if (!dialId || !turn.uncancelled.includes(dialId)) return;
+  turn.uncancelled = turn.uncancelled.filter((id) => id !== dialId);
+  if (state !== 'ended') hangUpOnServer(turn, providerCallId);
+}
+
 export function followServerCalls(turn: Turn, rows: ActiveCall[]): void {
   turn.ringingRows = rows.filter(({ state }) => state === 'ringing');
   for (const row of rows) {
+    finishCancelling(turn, row);
     const call = turn.calls.find((known) => describes(row, known)) ?? adopt(turn, row);
     if (!call) continue;
     if (ringsInVain(call, row)) end(turn, call, 'finished');

@@ -1,7 +1,7 @@
 // ─── Call machine: the one transition function ───────────────────────────────
 
 import { afterPause } from '../../../utils/postDial';
-import { answer, takeInvite, wake } from './arriving';
+import { answer, dropUnansweredLegs, takeInvite, wake } from './arriving';
 import { isLive, type Call, type LineStatus, type PhoneState } from './call';
 import { dial, noteCallBack, sendDueInvites } from './dialling';
 import { end, endLeg, forget, hangUp, remove } from './ending';
@@ -10,14 +10,19 @@ import { hold, settleHold } from './holding';
 import { followRingingRows, followServerCalls } from './serverView';
 import { beginTurn, findCall, type Turn } from './turn';
 
-function changeLine(turn: Turn, line: LineStatus): void {
-  turn.line = line;
-  if (line !== 'closed') return sendDueInvites(turn);
-
+function removeEveryCall(turn: Turn): void {
   for (const { id, hasLeg } of turn.calls) {
     if (hasLeg) turn.effects.push({ do: 'closeLeg', id, as: 'hangUp' });
     remove(turn, id);
   }
+}
+
+function changeLine(turn: Turn, line: LineStatus): void {
+  const wasReady = turn.line === 'ready';
+  turn.line = line;
+  if (line === 'ready') sendDueInvites(turn);
+  else if (line === 'closed') removeEveryCall(turn);
+  else if (wasReady) dropUnansweredLegs(turn);
 }
 
 function connect(turn: Turn, call: Call, at: number): void {

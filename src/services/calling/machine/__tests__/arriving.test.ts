@@ -80,6 +80,31 @@ test('answering a push on a line that never connects says so', () => {
   expect(phone.call('a')?.ending).toBe('noLine');
 });
 
+describe.each([
+  ['during', [line('connecting'), answer('a')]],
+  ['just before', [answer('a'), line('connecting')]],
+])('an answer %s a break in the socket', (_when, events) => {
+  test('takes the call when it rings on the new socket', () => {
+    const phone = readyPhoneAfter(invite('a'), ...events, line('ready'), invite('a'));
+    expect(phone.asked('closeLeg')).toHaveLength(1);
+    expect(phone.effects.at(-1)).toEqual({ do: 'accept', id: 'a' });
+    expect(phone.send(connect('a')).letTimePass().call('a')?.phase).toBe('connected');
+  });
+
+  test('fails if the socket stays away', () => {
+    expect(
+      readyPhoneAfter(invite('a'), ...events)
+        .letTimePass()
+        .call('a')?.ending,
+    ).toBe('noLine');
+  });
+
+  test('ends if the caller gives up', () => {
+    const phone = readyPhoneAfter(invite('a'), serverSays('a', { state: 'ringing' }), ...events);
+    expect(phone.send(serverSays('a', { state: 'ended' })).call('a')?.phase).toBe('ended');
+  });
+});
+
 test('a push to a signed-out app stops ringing', () => {
   expect(phoneAfter(push('a'), line('closed')).state.calls).toEqual([]);
   expect(phoneAfter(line('closed'), push('a'), answer('a')).state.calls).toEqual([]);

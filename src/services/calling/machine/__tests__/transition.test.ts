@@ -120,6 +120,26 @@ describe('a carrier call', () => {
   });
 });
 
+describe.each<[string, PhoneEvent]>([
+  ['loses its socket', { type: 'legEnded', id: 'a', ending: 'noLine' }],
+  ['is hung up', hangUp('a')],
+])('a call that %s while ringing out', (_what, stop) => {
+  const ringing = serverSays('a', { state: 'ringing', answeredAt: null });
+
+  test.each([
+    ['before', [ringing, stop, ringing]],
+    ['afterwards', [stop, ringing, ringing]],
+  ])('is hung up once by the server, which names it %s', (_when, events) => {
+    const phone = readyPhoneAfter(dial('a'), ...events);
+    expect(phone.asked('hangUpOnServer')).toMatchObject([{ switchCallId: 'switch-a' }]);
+  });
+
+  test('carries on at the desk phone if it was being pulled', () => {
+    const pull = dial('a', { pulled: true, switchCallId: 'switch-a' });
+    expect(readyPhoneAfter(pull, stop, serverSays('a')).asked('hangUpOnServer')).toEqual([]);
+  });
+});
+
 describe('with the socket down', () => {
   const cutOff = () => readyPhoneAfter(...talkOn('a'), serverSays('a'), line('connecting'));
 
