@@ -7,7 +7,7 @@ import type { BrowserContext } from '@playwright/test';
 
 import { LOOPBACK } from '#dev/addresses';
 import { button } from '../support/app';
-import { SIP_SOCKET, usingIceServers } from '../support/appNetwork';
+import { provokeIceRestart, SIP_SOCKET, usingIceServers } from '../support/appNetwork';
 import { expectToHear } from '../support/browserAudio';
 import { addOffice, APP_TONE, callCustomer, openPhone } from '../support/phoneApp';
 import { relayIceServers, startRelay } from '../support/relay';
@@ -43,7 +43,7 @@ async function signalOnlyADeadPort(context: BrowserContext) {
   });
 }
 
-test('calls connect both ways when a TURN relay is the only path', async ({ openApp, trunk }) => {
+test('calls connect and restart ICE when a TURN relay is the only path', async ({ openApp, trunk }) => {
   const { employee, direct } = await addOffice();
   const page = await openPhone(openApp, employee, async (context) => {
     await context.addInitScript(allowOnlyRelays);
@@ -57,4 +57,9 @@ test('calls connect both ways when a TURN relay is the only path', async ({ open
   await button(page, 'Answer').click();
   await caller.hears(APP_TONE);
   await expectToHear(page, TONES.high);
+
+  await provokeIceRestart(page);
+  caller.say(TONES.low);
+  await expectToHear(page, TONES.low);
+  await caller.hears(APP_TONE);
 });

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { switchControl } from '#functions/src/switch/switchControl';
 import { button, inspect, row, text } from '../support/app';
-import { sipSocket } from '../support/appNetwork';
+import { provokeIceRestart, sipSocket } from '../support/appNetwork';
 import { expectToHear, openMicrophones } from '../support/browserAudio';
 import { addEmployee } from '../support/company';
 import {
@@ -158,6 +158,14 @@ test('the room’s controls work, a lost connection mends itself, and the host e
   await button(amara, 'Mute Tom Ferreira').click();
   await expectToHear(amara);
   await closeSheet(amara);
+
+  await test.step('an ICE restart keeps sound and pictures', async () => {
+    await provokeIceRestart(tom);
+    await toggle(amara, 'Mute').click();
+    await expectToHear(tom, TONES.low);
+    await toggle(amara, 'Mute').click();
+    await expectToSee(tom, 'Amara', 'red');
+  });
 
   await test.step('Tom loses the network and his leg, and comes back still muted', async () => {
     const legOfTom = async () =>

@@ -87,8 +87,6 @@ export async function runSwitchLink(id: string, admission: Admission): Promise<v
       microphone,
       {
         ended,
-        // A room in which nobody speaks may send nothing.
-        expectsSound: () => false,
         linkChanged: (link) => changeVisit(id, { link }),
         connected() {
           changeVisit(id, { route: 'switch', link: 'good' });

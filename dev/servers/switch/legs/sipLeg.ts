@@ -27,6 +27,7 @@ export abstract class SipLeg extends Leg {
   protected isAwaitingAck = false;
   private readonly received = new JitterBuffer();
   private lastHeardAt = 0;
+  private lastReportAt = 0;
   private owesOffer = false;
   private isOffering = false;
   private offers = Promise.resolve();
@@ -42,6 +43,7 @@ export abstract class SipLeg extends Leg {
         this.lastHeardAt = Date.now();
         this.received.add(samples);
       },
+      onReport: () => (this.lastReportAt = Date.now()),
       onKey: (key) => this.takeKey(key),
       onFailure: this.fail,
     });
@@ -59,7 +61,9 @@ export abstract class SipLeg extends Leg {
   protected nextVoice(): Samples | undefined {
     const limit = this.isHolding ? HOLD_TIMEOUT_SECONDS : this.endpoint.mediaTimeoutSeconds;
     const silentSeconds = (Date.now() - this.lastHeardAt) / 1000;
-    if (this.answeredAt && silentSeconds > limit) this.hangUp(CAUSE.mediaLost);
+    // As on Asterisk, any packet shows that the path is alive.
+    const deadSeconds = Math.min(silentSeconds, (Date.now() - this.lastReportAt) / 1000);
+    if (this.answeredAt && deadSeconds > limit) this.hangUp(CAUSE.mediaLost);
     this.hasStoppedSending = !this.isHolding && silentSeconds > LONGEST_GAP_SECONDS;
     return this.received.nextFrame();
   }

@@ -16,6 +16,8 @@ export interface Media {
 
 export interface MediaListener {
   onAudio(samples: Samples): void;
+  /** RTCP has arrived. */
+  onReport(): void;
   onKey(key: string): void;
   onFailure(error: unknown): void;
 }

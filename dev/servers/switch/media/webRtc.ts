@@ -37,6 +37,8 @@ export function openWebRtc(address: string, listener: MediaListener): Media {
     track.onReceiveRtp.subscribe(({ payload }) => listener.onAudio(mulaw.decode(payload)));
   });
 
+  audio.dtlsTransport.onRtcp.subscribe(listener.onReport);
+
   // werift never starts ICE again once DTLS is up, which would leave the leg deaf after a restart.
   function resumeIce(): void {
     const ice = audio.dtlsTransport.iceTransport;

@@ -30,7 +30,7 @@ export interface SipHandlers {
 export interface EndpointOptions {
   protocol: 'UDP' | 'WS';
   port: number;
-  /** A leg that sends no audio for this long is hung up. */
+  /** A leg that sends no packet for this long is hung up. */
   mediaTimeoutSeconds: number;
   openMedia(listener: MediaListener): Media;
 }

@@ -6,7 +6,7 @@ import type { IncomingRTCSessionEvent } from 'jssip/lib/UA';
 import { callUuid } from '#domain/callUuid';
 import { CALL_HEADER, SERVICE_CODES, type DialIntent } from '#domain/switchContract/sipHeaders';
 import { capture, isCaptureDenied, release } from '../device/capture';
-import { consultedParty, isAudible, isHeld, type Call, type Ending } from '../machine/call';
+import { isAudible, type Call, type Ending } from '../machine/call';
 import type { Effect, LegClosure } from '../machine/events';
 import { dispatch, phoneState } from '../phone';
 import type { Line } from './line';
@@ -40,16 +40,9 @@ function reportEnd(id: string, leg: Leg, ending: Ending): void {
   dispatch({ type: 'legEnded', id, ending });
 }
 
-function expectsSound(id: string): boolean {
-  return phoneState().calls.some(
-    (call) => call.id === id && !isHeld(call) && !consultedParty(call),
-  );
-}
-
 function attach(line: Line, id: string, leg: Leg, session: RTCSession): void {
   leg.session = session;
   supervise(line, session, {
-    expectsSound: () => expectsSound(id),
     connected: () => dispatch({ type: 'connected', id, at: Date.now() }),
     linkChanged: (link) => dispatch({ type: 'linkChanged', id, link }),
     ended: (ending) => reportEnd(id, leg, ending),

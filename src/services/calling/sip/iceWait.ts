@@ -4,15 +4,13 @@ import type { RTCSession } from 'jssip/lib/RTCSession';
 
 /**
  * The switch has a public address and learns ours from the checks that reach it, also through a
- * relay that is found later. So at first, any candidate that the switch can pair with will do.
+ * relay that is found later. So any candidate that the switch can pair with will do.
  */
-const FIRST_TRY = { enough: / udp \d+ [\d.]+ /i, atMostMs: 300 };
-/** A restart means that something went wrong, so it holds out for a relay. */
-const RESTART = { enough: / typ relay/, atMostMs: 1000 };
+const UDP_OVER_IPV4 = / udp \d+ [\d.]+ /i;
+const LONGEST_WAIT_MS = 300;
 
 /** Left alone, JsSIP waits for every candidate: 40 s when one server is silent. */
 export function boundIceWait(session: RTCSession): void {
-  let patience = FIRST_TRY;
   let deadline: ReturnType<typeof setTimeout> | undefined;
 
   function stopWaiting(): void {
@@ -21,11 +19,9 @@ export function boundIceWait(session: RTCSession): void {
   }
 
   session.on('icecandidate', ({ candidate, ready }) => {
-    const { enough, atMostMs } = patience;
-    deadline ??= setTimeout(ready, atMostMs);
-    if (enough.test(candidate.candidate)) ready();
+    deadline ??= setTimeout(ready, LONGEST_WAIT_MS);
+    if (UDP_OVER_IPV4.test(candidate.candidate)) ready();
   });
-  session.on('accepted', () => (patience = RESTART));
   session.on('sdp', stopWaiting);
   session.on('ended', stopWaiting);
   session.on('failed', stopWaiting);

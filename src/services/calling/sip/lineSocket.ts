@@ -2,10 +2,8 @@
 
 import { WebSocketInterface } from 'jssip';
 
-const REPLY_DEADLINE_MS = 3000;
-
 export class LineSocket extends WebSocketInterface {
-  private deadline?: ReturnType<typeof setTimeout>;
+  private readonly deadlines: ReturnType<typeof setTimeout>[] = [];
 
   /** After a network change the old socket can look open for minutes, and JsSIP would wait. */
   replace(): void {
@@ -14,14 +12,13 @@ export class LineSocket extends WebSocketInterface {
     this.connect();
   }
 
-  /** Replaces the socket unless `noteReply` is called soon. */
-  awaitReply(): void {
-    this.deadline ??= setTimeout(() => this.replace(), REPLY_DEADLINE_MS);
+  /** Replaces the socket unless `noteReply` is called in time. */
+  awaitReply(deadlineMs: number): void {
+    this.deadlines.push(setTimeout(() => this.replace(), deadlineMs));
   }
 
   noteReply(): void {
-    clearTimeout(this.deadline);
-    this.deadline = undefined;
+    for (const deadline of this.deadlines.splice(0)) clearTimeout(deadline);
   }
 
   override disconnect(): void {

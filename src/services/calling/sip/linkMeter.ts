@@ -3,8 +3,9 @@
 import type { LinkQuality } from '../machine/call';
 
 const NO_MEDIA_LIMIT_MS = 15_000;
-/** Longer than the gap between two ICE keep-alives. */
-const STALL_MS = 4000;
+/** Two samples without a packet start the repair, which is usually over before the user is told. */
+const STALL_MS = 1500;
+const RECONNECTING_MS = 4000;
 const WINDOW_SAMPLES = 5;
 
 const POOR = { loss: 0.08, jitterSec: 0.1, roundTripSec: 0.7 };
@@ -12,17 +13,18 @@ const FAIR = { loss: 0.03, jitterSec: 0.05, roundTripSec: 0.35 };
 
 /** Totals since the call began, except for the two in seconds. */
 export interface LinkSample {
+  /** Everything on the media path: sound, video and RTCP. */
+  pathPackets: number;
   packets: number;
   lostPackets: number;
-  keepAlives: number;
   jitterSec: number;
   roundTripSec: number;
 }
 
 const NOTHING: LinkSample = {
+  pathPackets: 0,
   packets: 0,
   lostPackets: 0,
-  keepAlives: 0,
   jitterSec: 0,
   roundTripSec: 0,
 };
@@ -34,9 +36,9 @@ export function sampleOf(report: RTCStatsReport): LinkSample {
       sample.packets += stats.packetsReceived ?? 0;
       sample.lostPackets += stats.packetsLost ?? 0;
       sample.jitterSec = stats.jitter ?? 0;
-    } else if (stats.type === 'candidate-pair' && stats.nominated) {
-      sample.keepAlives += stats.responsesReceived ?? 0;
-      sample.roundTripSec = stats.currentRoundTripTime ?? 0;
+    } else if (stats.type === 'transport') {
+      sample.pathPackets += stats.packetsReceived ?? 0;
+      sample.roundTripSec = report.get(stats.selectedCandidatePairId)?.currentRoundTripTime ?? 0;
     }
   });
   return sample;
@@ -52,21 +54,31 @@ function qualityBetween(first: LinkSample, last: LinkSample): LinkQuality {
   return exceeds(FAIR) ? 'fair' : 'good';
 }
 
-type LinkMeter = (sample: LinkSample, at: number, expectsSound: boolean) => LinkQuality | 'lost';
+interface LinkReading {
+  link: LinkQuality | 'lost';
+  isStalled: boolean;
+}
 
-/** A held call may get no sound, so there an answered keep-alive shows that the path still works. */
-export function createLinkMeter(connectedAt: number): LinkMeter {
+/**
+ * The switch sends RTCP every second, so the path is alive even while the far end sends no sound.
+ * Replies to ICE checks prove less: Asterisk also gives them to an address that it sends no media to.
+ */
+export function createLinkMeter(
+  connectedAt: number,
+): (sample: LinkSample, at: number) => LinkReading {
   let recent: LinkSample[] = [];
   let aliveAt = connectedAt;
 
-  return (sample, at, expectsSound) => {
+  return (sample, at) => {
     const previous = recent.at(-1) ?? NOTHING;
-    const keptAlive = !expectsSound && sample.keepAlives > previous.keepAlives;
-    if (sample.packets > previous.packets || keptAlive) aliveAt = at;
+    if (sample.pathPackets > previous.pathPackets) aliveAt = at;
     recent = [...recent, sample].slice(-WINDOW_SAMPLES);
 
-    if (at - aliveAt >= NO_MEDIA_LIMIT_MS) return 'lost';
-    if (at - aliveAt >= STALL_MS) return 'reconnecting';
-    return qualityBetween(recent[0] ?? sample, sample);
+    const silentMs = at - aliveAt;
+    if (silentMs >= NO_MEDIA_LIMIT_MS) return { link: 'lost', isStalled: true };
+    if (silentMs >= RECONNECTING_MS) return { link: 'reconnecting', isStalled: true };
+    // A path that has yet to deliver anything is still being set up.
+    const isStalled = silentMs >= STALL_MS && sample.pathPackets > 0;
+    return { link: qualityBetween(recent[0] ?? sample, sample), isStalled };
   };
 }

@@ -3,17 +3,17 @@
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
 import type { LinkQuality } from '../machine/call';
+import { requestInDialog } from './dialogRequests';
+import { restartIce } from './iceRestart';
 import type { Line } from './line';
 import { createLinkMeter, sampleOf } from './linkMeter';
 
 export interface LinkWatcher {
-  /** False while the session is held, when silence is no fault. */
-  expectsSound(): boolean;
   linkChanged(link: LinkQuality): void;
 }
 
 const SAMPLE_EVERY_MS = 1000;
-const RESTART_EVERY_MS = 5000;
+const MEND_EVERY_MS = 4000;
 
 /** Returns the function that stops watching. */
 export function watchLink(
@@ -24,24 +24,32 @@ export function watchLink(
 ): () => void {
   const meter = createLinkMeter(Date.now());
   let reported: LinkQuality | undefined;
-  let restartedAt = 0;
+  let isStalled = false;
+  let mendedAt = 0;
 
   function report(link: LinkQuality): void {
     if (link !== reported) watcher.linkChanged(link);
     reported = link;
   }
 
-  /** JsSIP ends a call whose re-INVITE fails, so one is sent only on a socket known to work. */
-  function restartIce(): void {
-    if (!line.isReady) return;
-    restartedAt = Date.now();
-    session.renegotiate({ rtcOfferConstraints: { iceRestart: true } });
+  function restartIfStalled(): void {
+    if (!isStalled || session.isEnded()) return;
+    mendedAt = Date.now();
+    // It is tried again for as long as the media stays away.
+    restartIce(session).catch(() => undefined);
   }
 
+  /** Whatever stopped the media has probably killed the socket too, so that is checked first. */
   function mend(): void {
-    if (Date.now() - restartedAt < RESTART_EVERY_MS) return;
-    restartedAt = Date.now();
-    line.check(restartIce);
+    if (Date.now() - mendedAt < MEND_EVERY_MS) return;
+    mendedAt = Date.now();
+    line.check(restartIfStalled);
+  }
+
+  function moveToNewSocket(): void {
+    // It fails when this socket is lost too, and the next one repeats it.
+    requestInDialog(session, 'UPDATE').catch(() => undefined);
+    restartIfStalled();
   }
 
   async function takeSample(): Promise<void> {
@@ -49,15 +57,17 @@ export function watchLink(
     const stats = await session.connection.getStats().catch(() => undefined);
     if (!stats || session.isEnded()) return;
 
-    const link = meter(sampleOf(stats), Date.now(), watcher.expectsSound());
-    if (link === 'lost') return onLost();
-    if (link === 'reconnecting') mend();
-    report(line.isReady ? link : 'reconnecting');
+    const reading = meter(sampleOf(stats), Date.now());
+    if (reading.link === 'lost') return onLost();
+    isStalled = reading.isStalled;
+    if (isStalled) mend();
+    report(line.isReady ? reading.link : 'reconnecting');
   }
 
   const sampler = setInterval(takeSample, SAMPLE_EVERY_MS);
-  // The re-INVITE also tells the switch which socket now carries this call.
-  const stopListening = line.onStatus(() => (line.isReady ? restartIce() : report('reconnecting')));
+  const stopListening = line.onStatus(() =>
+    line.isReady ? moveToNewSocket() : report('reconnecting'),
+  );
   return () => {
     clearInterval(sampler);
     stopListening();

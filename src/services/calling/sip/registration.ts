@@ -39,8 +39,11 @@ declare module 'jssip/lib/UA' {
   }
 }
 
-/** Short, so that renewing it also keeps the path through a mobile network open. */
 const REGISTRATION_LIFE_SEC = 120;
+/** Proxies and mobile networks close a socket that is idle for a minute. */
+const KEEP_ALIVE_MS = 20_000;
+/** Replacing a socket ends a call that is ringing out, so a routine ping is more patient. */
+const REPLY_DEADLINE_MS = { whenInDoubt: 3000, routine: 10_000 };
 /** Longer than any ring that the server asks for. */
 const LONGEST_RING_SEC = 300;
 const RECONNECT_SEC = { soonest: 1, latest: 8 };
@@ -70,24 +73,29 @@ export function register(login: AppLine, watcher: RegistrationWatcher): Registra
   });
   agent.start();
 
-  function ping(onAnswer?: () => void): void {
+  function ping(deadlineMs: number, onAnswer?: () => void): void {
     // A refusal proves as well as an acceptance that the socket works.
     function settle({ originator }: OptionsOutcome): void {
       if (originator !== 'remote') return;
       socket.noteReply();
       onAnswer?.();
     }
-    socket.awaitReply();
+    socket.awaitReply(deadlineMs);
     agent.sendOptions(uri, undefined, { eventHandlers: { succeeded: settle, failed: settle } });
   }
 
   function check(onAnswer?: () => void): void {
-    if (agent.isRegistered()) ping(onAnswer);
+    if (agent.isRegistered()) ping(REPLY_DEADLINE_MS.whenInDoubt, onAnswer);
     else if (socket.isConnected()) agent.register();
     else socket.connect();
   }
 
+  const keepAlive = setInterval(() => {
+    if (socket.isConnected()) ping(REPLY_DEADLINE_MS.routine);
+  }, KEEP_ALIVE_MS);
+
   function stop(): void {
+    clearInterval(keepAlive);
     agent.removeAllListeners();
     agent.stop();
   }

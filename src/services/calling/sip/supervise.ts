@@ -16,16 +16,18 @@ export interface SessionWatcher extends LinkWatcher {
 
 const { BUSY, BYE, CANCELED, CONNECTION_ERROR, REQUEST_TIMEOUT, RTP_TIMEOUT } = C.causes;
 const NOT_ANSWERED_STATUSES = [408, 480];
+const ACK_PATIENCE_MS = 1000;
 
-function failureOf({ cause, message }: EndEvent): Ending {
+function failureOf({ cause, message, originator }: EndEvent): Ending {
   if (cause === BUSY) return 'busy';
-  if (cause === CANCELED) return 'finished';
+  // JsSIP itself cancels an outgoing call whose socket closes.
+  if (cause === CANCELED) return originator === 'local' ? 'noLine' : 'finished';
   if (cause === CONNECTION_ERROR || cause === REQUEST_TIMEOUT) return 'noLine';
   const { status_code: status = 0 } = (message ?? {}) as { status_code?: number };
   return NOT_ANSWERED_STATUSES.includes(status) ? 'noAnswer' : 'failed';
 }
 
-/** Bounds the ICE wait, plays the far end, recovers from breaks, and ends after 15 s of silence. */
+/** Bounds the ICE wait, plays the far end, recovers from breaks, and ends a dead path after 15 s. */
 export function supervise(line: Line, session: RTCSession, watcher: SessionWatcher): void {
   const cleanUps: (() => void)[] = [];
 
@@ -39,7 +41,13 @@ export function supervise(line: Line, session: RTCSession, watcher: SessionWatch
   if (session.connection) cleanUps.push(playRemoteAudio(session.connection));
   session.on('peerconnection', (made) => cleanUps.push(playRemoteAudio(made.peerconnection)));
 
-  session.on('accepted', () => {
+  // An answer may have gone into a socket that is dead but still looks open.
+  session.once('accepted', () => {
+    const overdue = setTimeout(() => line.check(), ACK_PATIENCE_MS);
+    session.once('confirmed', () => clearTimeout(overdue));
+    cleanUps.push(() => clearTimeout(overdue));
+  });
+  session.once('confirmed', () => {
     const giveUp = (): void => session.terminate({ cause: RTP_TIMEOUT });
     cleanUps.push(watchLink(line, session, watcher, giveUp));
     watcher.connected();
