@@ -43,7 +43,10 @@ async function signalOnlyADeadPort(context: BrowserContext) {
   });
 }
 
-test('calls connect and restart ICE when a TURN relay is the only path', async ({ openApp, trunk }) => {
+test('calls connect and restart ICE when a TURN relay is the only path', async ({
+  openApp,
+  trunk,
+}) => {
   const { employee, direct } = await addOffice();
   const page = await openPhone(openApp, employee, async (context) => {
     await context.addInitScript(allowOnlyRelays);

@@ -1,6 +1,12 @@
 // ─── Test support: the app in a browser ──────────────────────────────────────
 
-import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type Browser,
+  type BrowserContext,
+  type Page,
+} from '@playwright/test';
 
 import { LOOPBACK } from '#dev/addresses';
 import type { Person } from './company';
@@ -14,6 +20,8 @@ export const EXPECTED_NOISE = /Failed to load resource|@firebase\/firestore|WebS
 type Prepare = (context: BrowserContext) => Promise<unknown>;
 
 interface Fixtures {
+  /** The browser in which devices open. */
+  deviceBrowser: Browser;
   /** A new device, with nobody signed in. Anything on its console fails the test. */
   newDevice: (prepare?: Prepare) => Promise<Page>;
   /** A new device, signed in as this person, at this path. */
@@ -36,7 +44,9 @@ export async function signIn(page: Page, { email, password }: Pick<Person, 'emai
 }
 
 export const test = base.extend<Fixtures>({
-  async newDevice({ browser }, provide) {
+  deviceBrowser: ({ browser }, provide) => provide(browser),
+
+  async newDevice({ deviceBrowser: browser }, provide) {
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
 
