@@ -24,12 +24,12 @@ const callCommandSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('transfer'), to: destinationField }),
   z.object({ kind: z.literal('transferToVoicemail'), to: extensionNumberField }),
   /** Holds the remote party and rings `to`, who shows in ActiveCall.others as `consulted`. */
-  z.object({ kind: z.literal('askFirst'), to: destinationField }),
+  z.object({ kind: z.literal('attendedTransfer'), to: destinationField }),
   z.object({ kind: z.literal('completeTransfer') }),
   z.object({ kind: z.literal('cancelTransfer') }),
-  z.object({ kind: z.literal('addParticipant'), to: destinationField }),
-  /** `participantId` is an id in ActiveCall.others. */
-  z.object({ kind: z.literal('dropParticipant'), participantId: idField }),
+  z.object({ kind: z.literal('addParty'), to: destinationField }),
+  /** `partyId` is an id in ActiveCall.others. */
+  z.object({ kind: z.literal('dropParty'), partyId: idField }),
   /** Rings the verified mobile. Once it answers, `device` is `mobile` and the app's leg ends. */
   z.object({ kind: z.literal('moveToCarrier') }),
   z.object({ kind: z.literal('hangUp') }),

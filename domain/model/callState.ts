@@ -1,7 +1,7 @@
 // ─── Model: the documents behind a call, which only the server reads ─────────
 
+import type { Effect } from '../callFlow/flow/effects';
 import { companyCollection, type Collection } from '../collection';
-import type { Effect } from '../callFlow/effects';
 
 export interface StoredCall {
   id: string;

@@ -17,7 +17,7 @@ export interface Origination extends Redirect {
   seconds: number;
 }
 
-export interface KeptEvent {
+export interface UndeliveredEvent {
   name: string;
   event: SwitchMessage;
 }
@@ -52,6 +52,6 @@ export interface SwitchControl {
   readRecording(name: string): Promise<Uint8Array | undefined>;
   removeRecording(name: string): Promise<void>;
   /** What the server never acknowledged, and the endings of legs that died while recording. */
-  keptEvents(): Promise<KeptEvent[]>;
-  removeKeptEvent(name: string): Promise<void>;
+  undeliveredEvents(): Promise<UndeliveredEvent[]>;
+  removeUndeliveredEvent(name: string): Promise<void>;
 }

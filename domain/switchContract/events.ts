@@ -25,13 +25,13 @@ const leg = z.object({
 });
 
 /** The leg waits for a step. A retry repeats `legId` and `seq`, and must get the same step. */
-const question = leg.extend({ seq: count });
+const request = leg.extend({ seq: count });
 
 /** The request that a reply's `followUp` asks for. */
 export const followUpSchema = z.object({ followUp: channelId });
 
-export const switchEventSchema = z.discriminatedUnion('type', [
-  question.extend({
+const messageSchema = z.discriminatedUnion('type', [
+  request.extend({
     type: z.literal('start'),
     account,
     to: text,
@@ -43,7 +43,7 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     /** The account that sent this leg here with a SIP transfer. */
     referredBy: text,
   }),
-  question.extend({
+  request.extend({
     type: z.literal('finished'),
     /** `done` after a ring or a bridge means that the two talked and the other leg left. */
     outcome: z.enum(['done', 'timeout', 'busy', 'unavailable', 'full', 'removed', 'failed']),
@@ -54,7 +54,7 @@ export const switchEventSchema = z.discriminatedUnion('type', [
     /** The switch could not write all of the recording, as when its disk is full. */
     recordingFailed: flag,
   }),
-  question.extend({
+  request.extend({
     /** The leg was redirected, or was originated and has answered. */
     type: z.literal('commanded'),
     commandId: channelId,
@@ -87,7 +87,7 @@ export const switchEventSchema = z.discriminatedUnion('type', [
      * Set when the server could not be reached, so that the switch itself took an outside
      * caller's message or fax (`recording`). The server may never have seen this leg's `start`.
      */
-    strandedSince: count.optional(),
+    serverDownSince: count.optional(),
     to: text,
     from: text,
     fromName: text,
@@ -102,9 +102,18 @@ export const switchEventSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
+/** A message that an earlier version's switch still holds calls `serverDownSince` by another name. */
+export const switchEventSchema = z.preprocess(
+  (form: Record<string, unknown> | undefined) => ({
+    serverDownSince: form?.strandedSince,
+    ...form,
+  }),
+  messageSchema,
+);
+
 export type SwitchMessage = z.infer<typeof switchEventSchema>;
-export type EmergencyReport = Extract<SwitchMessage, { type: 'emergency' }>;
+export type EmergencyNotification = Extract<SwitchMessage, { type: 'emergency' }>;
 
 /** The messages that move a call on. */
-export type SwitchEvent = Exclude<SwitchMessage, EmergencyReport>;
+export type SwitchEvent = Exclude<SwitchMessage, EmergencyNotification>;
 export type EventOf<Type extends SwitchMessage['type']> = Extract<SwitchMessage, { type: Type }>;

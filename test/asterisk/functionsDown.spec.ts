@@ -22,7 +22,7 @@ const SITE_EMERGENCY_CALLER_ID = '+442079460999';
 async function catchUp() {
   await bringBack('functions');
   await runScheduled('reconcileCalls');
-  await expect.poll(() => switchControl.keptEvents()).toEqual([]);
+  await expect.poll(() => switchControl.undeliveredEvents()).toEqual([]);
 }
 
 test.afterEach(undoFaults);
@@ -68,7 +68,7 @@ test('a call that is answered meanwhile is not announced as missed', async ({
   await caller.hangUp();
 
   // The list is sorted by leg, which usually puts the caller's ending before the answer.
-  await expect.poll(() => switchControl.keptEvents()).toHaveLength(3);
+  await expect.poll(() => switchControl.undeliveredEvents()).toHaveLength(3);
   await runScheduled('reconcileCalls');
   expect(await callLogOf(robin)).toMatchObject([{ direction: 'in' }]);
   expect(device.alerts()).toEqual([]);
@@ -87,7 +87,7 @@ test('a fax that starts meanwhile is received, and filed later', async ({ trunk 
   outbound.relayTo(inbound);
   inbound.relayTo(outbound);
   await Promise.all([outbound.ended(80_000), inbound.ended(80_000)]);
-  await expect.poll(() => switchControl.keptEvents()).toHaveLength(2);
+  await expect.poll(() => switchControl.undeliveredEvents()).toHaveLength(2);
 
   await catchUp();
   expect(await findFax(robin, faxId)).toMatchObject({ status: 'delivered' });

@@ -78,7 +78,7 @@ test('a voicemail and a fax outlast all three, and everything comes once', async
   expect(pitchOf(Buffer.from(mail.attachments[0].base64, 'base64'))).toBe(TONES.high);
   expect(fax).toMatchObject({ status: 'received', pages: 1, error: null });
   expect(String(await downloadAs(sam, fax.mediaKey!))).toMatch(/^%PDF/);
-  expect(await switchControl.keptEvents()).toEqual([]);
+  expect(await switchControl.undeliveredEvents()).toEqual([]);
   expect(existsSync(recording)).toBe(false);
 });
 

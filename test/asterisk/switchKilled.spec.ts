@@ -125,7 +125,7 @@ test('messages that were being recorded arrive, as far as they had got', async (
   const barelyBegun = await startMessage(THIRD_CALLER);
   const ordinary = await startMessage(OUTSIDE_CALLER);
   await takeDown('functions');
-  const stranded = await startMessage(SECOND_CALLER);
+  const takenWhileDown = await startMessage(SECOND_CALLER);
   await runScheduled('reconcileCalls');
   expect(await messagesIn(boxOf(employee))).toEqual([]);
 
@@ -140,6 +140,6 @@ test('messages that were being recorded arrive, as far as they had got', async (
     expect(pitchOf(await downloadAs(employee, mediaKey))).toBe(TONES.high);
   }
   expect(await callLogOf(employee)).toMatchObject(Array(3).fill({ direction: 'missed' }));
-  expect([barelyBegun, ordinary, stranded].filter(existsSync)).toEqual([]);
-  expect(await switchControl.keptEvents()).toEqual([]);
+  expect([barelyBegun, ordinary, takenWhileDown].filter(existsSync)).toEqual([]);
+  expect(await switchControl.undeliveredEvents()).toEqual([]);
 });

@@ -37,7 +37,7 @@ test('a call-back rings the mobile once, and then takes commands like any call',
   await Promise.all([supplier.answer(CUSTOMER).hears(ROBIN), mobile.hears(CUSTOMER)]);
   expect(trunk.incoming.map(({ callerNumber }) => callerNumber)).toEqual([direct, direct]);
 
-  await command(robin, { kind: 'askFirst', to: '102' });
+  await command(robin, { kind: 'attendedTransfer', to: '102' });
   const sams = (await samsDesk.nextCall()).answer(OTHER);
   await Promise.all([hearsOnly(sams, ROBIN), hearsOnly(supplier, MUSIC)]);
   await command(robin, { kind: 'completeTransfer' });

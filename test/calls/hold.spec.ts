@@ -61,10 +61,10 @@ test('people are added and dropped, and outsiders are not left talking', async (
   const { robin, sam, samsDesk, direct, talk } = office;
   const { customer, desk } = await talk('out');
 
-  await expect(command(robin, { kind: 'addParticipant', to: PREMIUM_RATE })).rejects.toThrow(
+  await expect(command(robin, { kind: 'addParty', to: PREMIUM_RATE })).rejects.toThrow(
     'premium-rate',
   );
-  await command(robin, { kind: 'addParticipant', to: '102' });
+  await command(robin, { kind: 'addParty', to: '102' });
   const sams = (await samsDesk.nextCall()).answer(OTHER);
   await Promise.all([
     hearsOnly(desk, CUSTOMER, OTHER),
@@ -74,16 +74,16 @@ test('people are added and dropped, and outsiders are not left talking', async (
 
   const { others } = await latestCallOf(robin);
   expect(others).toMatchObject([{ remoteName: 'Sam Okafor', role: 'added', state: 'active' }]);
-  await command(robin, { kind: 'dropParticipant', participantId: others[0].id });
+  await command(robin, { kind: 'dropParty', partyId: others[0].id });
   await sams.ended();
   await Promise.all([hearsOnly(desk, CUSTOMER), hearsOnly(customer, ROBIN)]);
 
-  await command(robin, { kind: 'addParticipant', to: SUPPLIER });
+  await command(robin, { kind: 'addParty', to: SUPPLIER });
   (await trunk.nextCall(SUPPLIER)).reject(486);
   await expectCallOf(robin).toMatchObject({ others: [], notice: expect.stringContaining('busy') });
   await hearsOnly(customer, ROBIN);
 
-  await command(robin, { kind: 'addParticipant', to: SUPPLIER });
+  await command(robin, { kind: 'addParty', to: SUPPLIER });
   const supplier = (await trunk.nextCall(SUPPLIER)).answer(OTHER);
   expect(supplier.callerNumber).toBe(direct);
   await hearsOnly(supplier, ROBIN, CUSTOMER);
@@ -95,7 +95,7 @@ test('people are added and dropped, and outsiders are not left talking', async (
 test('a colleague who was added carries on when the first one leaves', async ({ office }) => {
   const { robin, sam, samsDesk, talk } = office;
   const { customer, desk, number } = await talk('in');
-  await command(robin, { kind: 'addParticipant', to: '102' });
+  await command(robin, { kind: 'addParty', to: '102' });
   const sams = (await samsDesk.nextCall()).answer(OTHER);
   await customer.hears(OTHER);
 

@@ -68,12 +68,12 @@ test('a kept message outlasts a media store that is down, and arrives once', asy
   const { robin, e164 } = await addRobin();
   const device = await addPushDevice(robin);
   const at = Date.now();
-  const ending = { type: 'ended', at, strandedSince: at, to: e164, from: CUSTOMER };
+  const ending = { type: 'ended', at, serverDownSince: at, to: e164, from: CUSTOMER };
   const event = switchEventSchema.parse({ ...newLegIds(), ...ending, recording: 'message' });
 
   // This switch goes on offering the event and the recording, however often they are taken.
-  mock.method(switchControl, 'keptEvents', async () => [{ name: 'kept', event }]);
-  mock.method(switchControl, 'removeKeptEvent', async () => {});
+  mock.method(switchControl, 'undeliveredEvents', async () => [{ name: 'kept', event }]);
+  mock.method(switchControl, 'removeUndeliveredEvent', async () => {});
   mock.method(switchControl, 'readRecording', async (name: string) =>
     name === 'message' ? toneWav(700) : undefined,
   );

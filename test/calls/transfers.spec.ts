@@ -63,7 +63,7 @@ test('asking first is private, and can be turned down, cancelled or completed', 
   const { robin, sam, samsDesk, talk } = office;
   const { customer, desk, number } = await talk('in');
   async function askSam() {
-    await command(robin, { kind: 'askFirst', to: '102' });
+    await command(robin, { kind: 'attendedTransfer', to: '102' });
     const sams = (await samsDesk.nextCall()).answer(OTHER);
     await Promise.all([hearsOnly(sams, ROBIN), hearsOnly(desk, OTHER), hearsOnly(customer, MUSIC)]);
     return sams;
@@ -89,7 +89,7 @@ test('asking first is private, and can be turned down, cancelled or completed', 
 test('a caller who gives up on hold leaves the other two talking', async ({ office, trunk }) => {
   const { robin, talk } = office;
   const { customer, desk } = await talk('out');
-  await command(robin, { kind: 'askFirst', to: SUPPLIER });
+  await command(robin, { kind: 'attendedTransfer', to: SUPPLIER });
   const supplier = (await trunk.nextCall(SUPPLIER)).answer(OTHER);
   await expectCallOf(robin).toMatchObject({ others: [{ state: 'active' }] });
 

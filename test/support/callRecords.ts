@@ -1,7 +1,7 @@
 // ─── Test support: what the server has recorded about calls ──────────────────
 
-import type { Activity } from '#domain/callFlow/activity';
-import type { Call } from '#domain/callFlow/state';
+import type { Activity } from '#domain/callFlow/state/activity';
+import type { Call } from '#domain/callFlow/state/call';
 import { extensionsOf } from '#domain/model/extension';
 import { liveCalls, openCalls, recentCalls } from '#domain/queries/calls';
 import type { Employee } from './company';

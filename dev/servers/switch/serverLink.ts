@@ -14,7 +14,7 @@ import { logFault } from './faults';
 import type { Leg } from './legs/leg';
 import type { Shelf } from './shelf';
 
-const TRIES_PER_QUESTION = 3;
+const TRIES_PER_REQUEST = 3;
 const PAUSE_BETWEEN_TRIES_MS = 500;
 const RETRY_EVERY_MS = 5000;
 const MOST_TRIES = 24;
@@ -22,10 +22,10 @@ const MOST_TRIES = 24;
 /** An event without what every event says about its leg. */
 type Details<Type extends SwitchMessage['type']> = Partial<EventOf<Type>> & { type: Type };
 
-export type Question = Details<'start' | 'finished' | 'commanded'>;
+export type Request = Details<'start' | 'finished' | 'commanded'>;
 export type News = Details<'answered' | 'ended' | 'emergency'>;
 
-function formOf(leg: Leg, details: Question | News): string {
+function formOf(leg: Leg, details: Request | News): string {
   const fields = Object.entries({ ...details, callId: leg.callId, legId: leg.id, at: Date.now() });
   const filled = fields.filter(([, value]) => value !== undefined && value !== '');
   return new URLSearchParams(filled.map(([name, value]) => [name, String(value)])).toString();
@@ -34,12 +34,12 @@ function formOf(leg: Leg, details: Question | News): string {
 export class ServerLink {
   constructor(
     private readonly secret: string,
-    readonly keptEvents: Shelf,
+    readonly undeliveredEvents: Shelf,
   ) {}
 
-  async ask(leg: Leg, question: Question): Promise<Step> {
-    leg.questionsAsked += 1;
-    const form = formOf(leg, { ...question, seq: leg.questionsAsked });
+  async ask(leg: Leg, request: Request): Promise<Step> {
+    leg.requestsAsked += 1;
+    const form = formOf(leg, { ...request, seq: leg.requestsAsked });
     return (await this.request(form, REPLY_DEADLINE_SECONDS)) as Step;
   }
 
@@ -47,11 +47,11 @@ export class ServerLink {
   async tell(leg: Leg, news: News): Promise<void> {
     const name = `${leg.id}-${news.type}`;
     const form = formOf(leg, news);
-    this.keptEvents.put(name, form);
+    this.undeliveredEvents.put(name, form);
 
-    for (let tries = 0; tries < MOST_TRIES && this.keptEvents.has(name); tries++) {
+    for (let tries = 0; tries < MOST_TRIES && this.undeliveredEvents.has(name); tries++) {
       await this.request(form, REPLY_DEADLINE_SECONDS).then(
-        () => this.keptEvents.remove(name),
+        () => this.undeliveredEvents.remove(name),
         () => sleep(RETRY_EVERY_MS, undefined, { ref: false }),
       );
     }
@@ -66,7 +66,7 @@ export class ServerLink {
         if (followUp) this.request(`followUp=${followUp}`, FOLLOW_UP_SECONDS).catch(logFault);
         return reply;
       } catch (error) {
-        if (deadline.aborted || tries === TRIES_PER_QUESTION) throw error;
+        if (deadline.aborted || tries === TRIES_PER_REQUEST) throw error;
         await sleep(PAUSE_BETWEEN_TRIES_MS, undefined, { ref: false });
       }
     }

@@ -3,8 +3,8 @@
 import fc from 'fast-check';
 
 import type { CallCommand } from '../../api/callControl';
-import { isLive } from '../legs';
-import { asRefusal } from '../outbound/outside';
+import { asRefusal } from '../ringing/outside';
+import { isLive } from '../state/selectors';
 import { Office, type Worker } from './office';
 import { callIn, CUSTOMER, dialOut } from './pretendCall';
 import { PretendSwitch } from './pretendSwitch';
@@ -18,10 +18,10 @@ function anyCommand(exchange: PretendSwitch, worker: Worker, pick: Pick) {
   const to = pick(...DESTINATIONS);
   return pick<CallCommand>(
     { kind: pick('hold', 'resume') },
-    { kind: pick('askFirst', 'askFirst', 'transfer'), to },
-    { kind: 'addParticipant', to },
+    { kind: pick('attendedTransfer', 'attendedTransfer', 'transfer'), to },
+    { kind: 'addParty', to },
     { kind: pick('completeTransfer', 'cancelTransfer') },
-    { kind: 'dropParticipant', participantId: exchange.rowOf(worker)?.others[0]?.id ?? 'none' },
+    { kind: 'dropParty', partyId: exchange.rowOf(worker)?.others[0]?.id ?? 'none' },
     { kind: 'moveToCarrier' },
   );
 }
@@ -50,7 +50,7 @@ async function takeTurn(exchange: PretendSwitch, workers: Worker[], pick: Pick, 
 }
 
 function expectSound(exchange: PretendSwitch) {
-  const { legs, lines, invitation } = exchange.call.call;
+  const { legs, participants, invitation } = exchange.call.call;
   const live = legs.filter(isLive);
   expect(live.map(({ id }) => id).sort()).toEqual([...exchange.channels.keys()].sort());
 
@@ -64,7 +64,9 @@ function expectSound(exchange: PretendSwitch) {
   const present = inCall.filter(
     ({ id, extensionId }) =>
       id === invitation?.hostLegId ||
-      !lines.some((line) => line.extensionId === extensionId && line.held),
+      !participants.some(
+        (participant) => participant.extensionId === extensionId && participant.held,
+      ),
   );
 
   for (const leg of inCall) {

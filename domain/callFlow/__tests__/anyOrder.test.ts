@@ -31,14 +31,14 @@ class UnrulySwitch {
   ) {}
 
   async play(start: object) {
-    let question: object | undefined = { type: 'start', ...start };
-    while (question) {
+    let request: object | undefined = { type: 'start', ...start };
+    while (request) {
       expect(this.seq).toBeLessThan(MAX_STEPS);
-      const event = { ...question, seq: ++this.seq };
+      const event = { ...request, seq: ++this.seq };
       const step = (await this.deliver(event)) as Step;
       if (this.pick(false, true)) expect(await this.deliver(event)).toEqual(step);
       if (this.pick(false, false, true)) this.report(event);
-      question = this.carryOut(step);
+      request = this.carryOut(step);
     }
 
     while (this.undelivered.length > 0) {
@@ -59,7 +59,7 @@ class UnrulySwitch {
     this.undelivered.push(...dated, ...dated.filter(() => this.pick(false, true)));
   }
 
-  /** Gives the leg's next question, or nothing once it has gone. */
+  /** Gives the leg's next request, or nothing once it has gone. */
   private carryOut(step: Step): object | undefined {
     const recording = step.do === 'record' ? `recording-${this.seq}` : '';
     if (recording) this.recordings.push(recording);
@@ -101,7 +101,7 @@ function expectTidyEnd(call: PretendCall, exchange: UnrulySwitch) {
   expect([...exchange.endings]).toEqual([expect.any(Number)]);
   expect(activeCalls.filter(({ state }) => state !== 'ended')).toEqual([]);
   expect(call.records).toMatchObject({ tickets: [], busyExtensionIds: [], payerIds: [] });
-  expect(call.call.earlyReports).toEqual([]);
+  expect(call.call.earlyNotifications).toEqual([]);
 
   const handled = [...call.effectsOf('storeVoicemail'), ...call.effectsOf('removeRecording')];
   expect(handled.map(({ recording }) => recording).sort()).toEqual(exchange.recordings.sort());

@@ -3,8 +3,8 @@
 import { USAGE } from '../../destinationPolicy';
 import { CALL_BACK_UNANSWERED } from '../../model/call';
 import { SERVICE_CODES } from '../../switchContract/sipHeaders';
-import { startCallBack } from '../control/callBack';
-import { allowPull } from '../control/pull';
+import { startCallBack } from '../features/callBack';
+import { allowPull } from '../features/pull';
 import { Office, type Worker } from './office';
 import { CUSTOMER, dialOut, PretendCall } from './pretendCall';
 import { PretendSwitch } from './pretendSwitch';

@@ -22,7 +22,12 @@ beforeEach(async () => {
   await exchange.settle();
 });
 
-async function bringIn(kind: 'askFirst' | 'addParticipant', to: string, legId: string, by = robin) {
+async function bringIn(
+  kind: 'attendedTransfer' | 'addParty',
+  to: string,
+  legId: string,
+  by = robin,
+) {
   await exchange.command(by, { kind, to });
   exchange.answer(legId);
   await exchange.settle();
@@ -64,7 +69,7 @@ test.each<CallCommand>([{ kind: 'hold' }, { kind: 'hangUp' }, { kind: 'transfer'
   },
 );
 
-test.each(['transfer', 'askFirst', 'addParticipant'] as const)(
+test.each(['transfer', 'attendedTransfer', 'addParty'] as const)(
   '%s is refused for a barred number, an unknown extension or oneself',
   async (kind) => {
     const attempt = (to: string) => exchange.command(robin, { kind, to });
@@ -82,7 +87,7 @@ test('a caller is not transferred to a colleague who has blocked them', async ()
 });
 
 test('a transfer shows as ended only once the others are safe from the app’s hang-up', async () => {
-  await bringIn('askFirst', '102', 'sam');
+  await bringIn('attendedTransfer', '102', 'sam');
   await exchange.give(robin, { kind: 'completeTransfer' });
   expect(exchange.rowOf(robin)?.state).toBe('held');
 
@@ -101,7 +106,7 @@ test('whoever has handed a call on can no longer control it', async () => {
 });
 
 test('asking a colleague who does not answer comes back to the held caller', async () => {
-  await exchange.command(robin, { kind: 'askFirst', to: '102' });
+  await exchange.command(robin, { kind: 'attendedTransfer', to: '102' });
   expect(exchange.rowOf(robin)?.others).toMatchObject([{ role: 'consulted', state: 'ringing' }]);
   await expect(exchange.command(robin, { kind: 'completeTransfer' })).rejects.toThrow('answer');
 
@@ -116,28 +121,28 @@ test('asking a colleague who does not answer comes back to the held caller', asy
 });
 
 test('two outsiders talk on after a transfer, but not after a hang-up', async () => {
-  await bringIn('askFirst', SUPPLIER, 'supplier');
+  await bringIn('attendedTransfer', SUPPLIER, 'supplier');
   await exchange.command(robin, { kind: 'completeTransfer' });
   expect(exchange.heardBy(customer)).toEqual(['supplier']);
   expect(exchange.call.records.payerIds).toEqual([robin.user.id]);
 
   await haveSamCallRobin();
   await exchange.command(sam, { kind: 'hold' });
-  await bringIn('askFirst', SUPPLIER, 'supplier');
+  await bringIn('attendedTransfer', SUPPLIER, 'supplier');
   await exchange.command(robin, { kind: 'completeTransfer' });
-  await bringIn('addParticipant', CUSTOMER, 'customer', sam);
+  await bringIn('addParty', CUSTOMER, 'customer', sam);
   await exchange.command(sam, { kind: 'hangUp' });
   expect(exchange.channels.size).toBe(0);
 });
 
 test('the others talk on while one of three holds, and only the host drops a guest', async () => {
-  await bringIn('addParticipant', '102', 'sam');
+  await bringIn('addParty', '102', 'sam');
   await exchange.command(robin, { kind: 'hold' });
   expect([exchange.heardBy(customer), exchange.heardBy('robin')]).toEqual([['sam'], []]);
 
-  const [{ id: participantId, remoteE164 }] = exchange.rowOf(sam)!.others;
+  const [{ id: partyId, remoteE164 }] = exchange.rowOf(sam)!.others;
   expect(remoteE164).toBe(CUSTOMER);
-  await expect(exchange.command(sam, { kind: 'dropParticipant', participantId })).rejects.toThrow(
+  await expect(exchange.command(sam, { kind: 'dropParty', partyId })).rejects.toThrow(
     'Only the person who added them',
   );
 });

@@ -2,7 +2,7 @@
 
 import type { AccessAttempt } from '../../carrierAccess';
 import type { Collection, Filter, Query } from '../../collection';
-import type { Setup } from '../flow';
+import type { Setup } from '../flow/flow';
 
 function passes<Row>(row: Row, [field, operator, value]: Filter<Row>) {
   if (operator === '==') return row[field] === value;

@@ -1,7 +1,7 @@
 // ─── Test: calls that a company's own phones make ────────────────────────────
 
-import { dropLeg, redirect } from '../commands';
-import { closeVanishedLegs } from '../vanished';
+import { closeVanishedLegs } from '../engine/vanished';
+import { dropLeg, redirect } from '../flow/commands';
 import { Office, type Worker } from './office';
 import { callIn, CUSTOMER, dialOut } from './pretendCall';
 

@@ -6,10 +6,10 @@ import { USAGE } from '../../destinationPolicy';
 import { queueTicketsOf, queueTurnsOf } from '../../model/callState';
 import { switchEventSchema, TRUNK } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
-import { advanceCall, applyChange, type Advance, type Change } from '../advance';
-import type { Effect } from '../effects';
+import { advanceCall, applyChange, type Advance, type Change } from '../engine/advance';
+import type { Effect } from '../flow/effects';
 import { recordsOf } from '../records/records';
-import { newCall } from '../state';
+import { newCall } from '../state/call';
 import { COMPANY_ID, type Office } from './office';
 
 export const CUSTOMER = '+447700900123';
@@ -62,15 +62,15 @@ export class PretendCall {
     return this.store(await applyChange(this.office, this.call, this.now, change));
   }
 
-  /** Numbers a question now, to be sent later. */
-  prepareQuestion(fields: object, legId: string) {
+  /** Numbers a request now, to be sent later. */
+  prepareRequest(fields: object, legId: string) {
     const seq = (this.seqs.get(legId) ?? 0) + 1;
     this.seqs.set(legId, seq);
     return async () => (await this.send({ legId, seq, ...fields })) as Step;
   }
 
   async ask(fields: object, legId = this.id) {
-    const step = await this.prepareQuestion(fields, legId)();
+    const step = await this.prepareRequest(fields, legId)();
     if (legId === this.id) this.step = step;
     return step;
   }

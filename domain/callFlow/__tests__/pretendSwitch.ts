@@ -3,8 +3,8 @@
 import type { CallCommand } from '../../api/callControl';
 import { TRUNK } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
-import { controlCall } from '../control/controlCall';
-import type { Effect } from '../effects';
+import { controlCall } from '../features/controlCall';
+import type { Effect } from '../flow/effects';
 import type { Worker } from './office';
 import type { PretendCall } from './pretendCall';
 
@@ -109,10 +109,10 @@ export class PretendSwitch {
     this.pending.push(() => this.call.send({ ...event, at }));
   }
 
-  private ask(legId: string, question: object) {
+  private ask(legId: string, request: object) {
     const channel: Channel = {};
     this.channels.set(legId, channel);
-    const send = this.call.prepareQuestion(question, legId);
+    const send = this.call.prepareRequest(request, legId);
     this.pending.push(async () => {
       const step = await send();
       if (this.channels.get(legId) === channel) this.carryOut(legId, channel, step);

@@ -66,7 +66,7 @@ test('a call to a service counts towards the daily cap', async () => {
 test('*97 opens the user’s own box, after its PIN if it has one', async () => {
   const call = await dialOut(office, robin.desk, '*97');
   expect(call.step).toMatchObject({ sounds: expect.arrayContaining(['vm-youhave']) });
-  expect(call.call.lines).toEqual([]);
+  expect(call.call.participants).toEqual([]);
 
   office.put(boxSettingsOf(COMPANY_ID), { id: robin.box.id, pinSetAt: 1 });
   expect(await stepFor('*97')).toMatchObject({ do: 'gather', sounds: ['vm-password'] });

@@ -1,34 +1,35 @@
-// ─── Call records: the ActiveCall of a line ──────────────────────────────────
+// ─── Call records: the ActiveCall of a participant ──────────────────────────────────
 
 import type { ActiveCall } from '../../model/call';
-import { isLive, legsOf } from '../legs';
-import type { Call, Line } from '../state';
-import { connectedLegs, isScreened, recordIdOf, stateOf } from './lineStatus';
+import type { Call, Participant } from '../state/call';
+import { connectedLegs, isScreened, stateOf } from '../state/participantStatus';
+import { isLive, legsOf } from '../state/selectors';
+import { recordIdOf } from './recordId';
 
-/** Undefined for a line on which no phone has rung or dialled. */
-export function activeCallOf(call: Call, line: Line): ActiveCall | undefined {
-  const connected = connectedLegs(call, line);
-  const inUse = connected.findLast(isLive) ?? legsOf(call, line.extensionId).at(-1);
-  const device = inUse?.device ?? line.rungDevice;
+/** Undefined for a participant on which no phone has rung or dialled. */
+export function activeCallOf(call: Call, participant: Participant): ActiveCall | undefined {
+  const connected = connectedLegs(call, participant);
+  const inUse = connected.findLast(isLive) ?? legsOf(call, participant.extensionId).at(-1);
+  const device = inUse?.device ?? participant.rungDevice;
   if (!device) return undefined;
 
-  const remote = line.successor ?? line.remote;
+  const remote = participant.successor ?? participant.remote;
   return {
-    id: recordIdOf(call, line),
-    extensionId: line.extensionId,
+    id: recordIdOf(call, participant),
+    extensionId: participant.extensionId,
     providerCallId: call.id,
-    dialId: line.dialId,
-    direction: line.direction,
+    dialId: participant.dialId,
+    direction: participant.direction,
     device,
-    state: stateOf(call, line),
+    state: stateOf(call, participant),
     remoteE164: remote.number,
     remoteName: remote.name,
-    callerIdUsed: line.callerIdUsed,
-    startedAt: line.startedAt,
+    callerIdUsed: participant.callerIdUsed,
+    startedAt: participant.startedAt,
     answeredAt: connected[0]?.connectedAt ?? null,
-    others: line.others,
-    notice: line.notice,
-    ...(line.forwardedBy && { forwardedBy: line.forwardedBy }),
-    ...(isScreened(call, line) && { screened: true }),
+    others: participant.others,
+    notice: participant.notice,
+    ...(participant.forwardedBy && { forwardedBy: participant.forwardedBy }),
+    ...(isScreened(call, participant) && { screened: true }),
   };
 }

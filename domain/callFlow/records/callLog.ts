@@ -1,9 +1,10 @@
-// ─── Call records: the CallLog row of a line ─────────────────────────────────
+// ─── Call records: the CallLog row of a participant ─────────────────────────────────
 
 import type { CallLog } from '../../model/call';
-import { legsOf } from '../legs';
-import type { Call, Line } from '../state';
-import { connectedLegs, recordIdOf, stateOf, type ConnectedLeg } from './lineStatus';
+import type { Call, Participant } from '../state/call';
+import { connectedLegs, stateOf, type ConnectedLeg } from '../state/participantStatus';
+import { legsOf } from '../state/selectors';
+import { recordIdOf } from './recordId';
 
 /** Two legs overlap while a call moves from one phone to another; that time counts once. */
 function talkSeconds(legs: ConnectedLeg[]): number {
@@ -24,25 +25,25 @@ export function pathSeenBy(call: Call, extensionId: string | null): string[] {
     .map(({ text }) => text);
 }
 
-/** Undefined while the line's outcome is open, and for a queue call that another member took. */
-export function callLogOf(call: Call, line: Line): CallLog | undefined {
-  const { extensionId } = line;
-  const isSought = call.legs.some(({ soughtIds }) => soughtIds.includes(extensionId));
-  if (isSought || stateOf(call, line) !== 'ended') return undefined;
+/** Undefined while the participant's outcome is open, and for a queue call that another member took. */
+export function callLogOf(call: Call, participant: Participant): CallLog | undefined {
+  const { extensionId } = participant;
+  const isRung = call.legs.some(({ rungIds }) => rungIds.includes(extensionId));
+  if (isRung || stateOf(call, participant) !== 'ended') return undefined;
 
-  const talked = connectedLegs(call, line);
-  const isMissed = line.direction === 'in' && line.missed && talked.length === 0;
-  if (line.viaQueue && talked.length === 0 && !isMissed) return undefined;
+  const talked = connectedLegs(call, participant);
+  const isMissed = participant.direction === 'in' && participant.missed && talked.length === 0;
+  if (participant.viaQueue && talked.length === 0 && !isMissed) return undefined;
 
   return {
-    id: recordIdOf(call, line),
+    id: recordIdOf(call, participant),
     extensionId,
-    direction: isMissed ? 'missed' : line.direction,
-    remoteE164: line.remote.number,
-    remoteName: line.remote.name,
-    callerIdUsed: line.callerIdUsed,
+    direction: isMissed ? 'missed' : participant.direction,
+    remoteE164: participant.remote.number,
+    remoteName: participant.remote.name,
+    callerIdUsed: participant.callerIdUsed,
     mode: legsOf(call, extensionId)[0]?.device === 'mobile' ? 'carrier' : 'voip',
-    startedAt: line.startedAt,
+    startedAt: participant.startedAt,
     durationSec: talkSeconds(talked),
     path: pathSeenBy(call, extensionId),
   };

@@ -2,9 +2,8 @@
 
 import type { ActiveCall, CallLog } from '../../model/call';
 import type { QueueTicket, QueueTurn } from '../../model/callState';
-import { isLive } from '../legs';
-import { currentRing } from '../rings';
-import type { Call, Leg } from '../state';
+import type { Call, Leg } from '../state/call';
+import { currentRing, isLive } from '../state/selectors';
 import { activeCallOf } from './activeCall';
 import { callLogOf } from './callLog';
 
@@ -34,8 +33,8 @@ function turnsOf({ activity }: Leg): QueueTurn[] {
 export function recordsOf(call: Call): CallRecords {
   const busy = call.legs.filter(isLive).flatMap(({ extensionId }) => extensionId ?? []);
   return {
-    activeCalls: call.lines.flatMap((line) => activeCallOf(call, line) ?? []),
-    callLogs: call.lines.flatMap((line) => callLogOf(call, line) ?? []),
+    activeCalls: call.participants.flatMap((participant) => activeCallOf(call, participant) ?? []),
+    callLogs: call.participants.flatMap((participant) => callLogOf(call, participant) ?? []),
     tickets: call.legs.flatMap(ticketsOf),
     turns: call.legs.flatMap(turnsOf),
     busyExtensionIds: [...new Set(busy)],

@@ -5,11 +5,11 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { v5 } from 'uuid';
 
 import type { InputOf } from '#domain/api/catalogue';
-import { startCallBack } from '#domain/callFlow/control/callBack';
-import { controlCall } from '#domain/callFlow/control/controlCall';
-import type { Flow } from '#domain/callFlow/flow';
-import type { Dialler } from '#domain/callFlow/outbound/dialler';
-import { asRefusal } from '#domain/callFlow/outbound/outside';
+import { startCallBack } from '#domain/callFlow/features/callBack';
+import { controlCall } from '#domain/callFlow/features/controlCall';
+import type { Flow } from '#domain/callFlow/flow/flow';
+import type { Dialler } from '#domain/callFlow/ringing/dialler';
+import { asRefusal } from '#domain/callFlow/ringing/outside';
 import { extensionsOf } from '#domain/model/extension';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';

@@ -1,8 +1,8 @@
 // ─── Handlers: carrier calls and mid-call commands ───────────────────────────
 
 import type { callControlOperations } from '#domain/api/callControl';
-import { controlCall } from '#domain/callFlow/control/controlCall';
-import { allowPull } from '#domain/callFlow/control/pull';
+import { controlCall } from '#domain/callFlow/features/controlCall';
+import { allowPull } from '#domain/callFlow/features/pull';
 import type { Handlers } from '../core/handlers';
 import { issueAccessCodes } from './accessCodes';
 import { commandCall, startCarrierCall } from './commands';

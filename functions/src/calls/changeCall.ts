@@ -1,6 +1,6 @@
 // ─── Calls: changing a call from outside the switch's events ─────────────────
 
-import { applyChange, type Change } from '#domain/callFlow/advance';
+import { applyChange, type Change } from '#domain/callFlow/engine/advance';
 import { runEffects } from './effects/owedEffects';
 import { transact } from './store/transact';
 

@@ -1,8 +1,7 @@
 // ─── Calls: cutting off someone who leaves or loses their extension ──────────
 
-import { dropLeg } from '#domain/callFlow/commands';
-import { legsOf } from '#domain/callFlow/legs';
-import { findLine } from '#domain/callFlow/lines';
+import { dropLeg } from '#domain/callFlow/flow/commands';
+import { findParticipant, legsOf } from '#domain/callFlow/state/selectors';
 import type { User } from '#domain/model/user';
 import { liveCalls } from '#domain/queries/calls';
 import { findRows } from '../core/database';
@@ -20,7 +19,7 @@ async function endCallsOf({ id, companyId, extensionId }: User): Promise<void> {
   for (const { providerCallId } of calls.filter(({ state }) => state !== 'ended')) {
     await changeCall(providerCallId, (flow) => {
       // The extension may have passed to someone else by now.
-      if (findLine(flow.call, extensionId)?.userId !== id) return;
+      if (findParticipant(flow.call, extensionId)?.userId !== id) return;
       for (const leg of legsOf(flow.call, extensionId)) dropLeg(flow, leg);
     });
   }

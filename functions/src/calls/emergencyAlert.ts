@@ -9,7 +9,7 @@ import { USERS, type User } from '#domain/model/user';
 import { displayNumber } from '#domain/phoneDisplay';
 import type { Alert } from '#domain/push';
 import { signedUpAdmins } from '#domain/queries/admin';
-import type { EmergencyReport } from '#domain/switchContract/events';
+import type { EmergencyNotification } from '#domain/switchContract/events';
 import { findRow, findRows } from '../core/database';
 import { sendMail } from '../core/mail';
 import { forgetAttempts, takeAttempt } from '../core/rateLimit';
@@ -20,14 +20,18 @@ const ADMINS_ALERTED = 50;
 const MAIL_RETRY_MS = millisecondsInDay;
 
 /** An outside leg has no account: then it is the user who put it through. */
-async function findCaller({ account, callId }: EmergencyReport): Promise<User | undefined> {
+async function findCaller({ account, callId }: EmergencyNotification): Promise<User | undefined> {
   const source = SIP_ACCOUNT_ID.test(account)
     ? await findRow(SIP_ACCOUNTS, account)
-    : (await findCall(callId))?.lines.findLast(({ userId }) => userId);
+    : (await findCall(callId))?.participants.findLast(({ userId }) => userId);
   return source?.userId ? findRow(USERS, source.userId) : undefined;
 }
 
-async function describe(report: EmergencyReport, caller: User, company: Company): Promise<Alert> {
+async function describe(
+  report: EmergencyNotification,
+  caller: User,
+  company: Company,
+): Promise<Alert> {
   const { id, country, timeZone, emergency } = company;
   const extension = caller.extensionId && (await findRow(extensionsOf(id), caller.extensionId));
   const who = caller.displayName + (extension ? ` (Ext. ${extension.number})` : '');
@@ -47,7 +51,11 @@ async function describe(report: EmergencyReport, caller: User, company: Company)
   };
 }
 
-async function mailOnce(admin: User, alert: Alert, { legId, at }: EmergencyReport): Promise<void> {
+async function mailOnce(
+  admin: User,
+  alert: Alert,
+  { legId, at }: EmergencyNotification,
+): Promise<void> {
   const key = `emergencyMail:${legId}:${admin.id}`;
   if (!(await takeAttempt({ key, attempts: 1, windowMs: 2 * MAIL_RETRY_MS }))) return;
   try {
@@ -59,7 +67,7 @@ async function mailOnce(admin: User, alert: Alert, { legId, at }: EmergencyRepor
 }
 
 /** No admin can mute it. If it throws, the switch repeats the report, and nobody is told twice. */
-export async function alertAdminsOfEmergency(report: EmergencyReport): Promise<void> {
+export async function alertAdminsOfEmergency(report: EmergencyNotification): Promise<void> {
   const caller = await findCaller(report);
   const company = caller && (await findRow(COMPANIES, caller.companyId));
   if (!caller || !company) return;

@@ -2,8 +2,8 @@
 
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { closeVanishedLegs } from '#domain/callFlow/engine/vanished';
 import { recordsOf } from '#domain/callFlow/records/records';
-import { closeVanishedLegs } from '#domain/callFlow/vanished';
 import { activeCallsOf } from '#domain/model/call';
 import { CALLS, type StoredCall } from '#domain/model/callState';
 import { callsEndedBefore, openCalls } from '#domain/queries/calls';
@@ -26,11 +26,11 @@ async function tolerate(what: string, work: () => Promise<unknown>, id = ''): Pr
   await work().catch((error: unknown) => logFailure(`${what} failed`, error, { id }));
 }
 
-async function collectKeptEvents(): Promise<void> {
-  for (const { name, event } of await switchControl.keptEvents()) {
+async function collectUndeliveredEvents(): Promise<void> {
+  for (const { name, event } of await switchControl.undeliveredEvents()) {
     const collect = async (): Promise<void> => {
       const { followUp } = await takeEvent(event);
-      await switchControl.removeKeptEvent(name);
+      await switchControl.removeUndeliveredEvent(name);
       if (followUp) await runFollowUp(followUp);
     };
     await tolerate('Collecting a kept event', collect, event.callId);
@@ -43,7 +43,7 @@ async function compareWithSwitch(): Promise<void> {
   const askedAt = Date.now();
   const liveLegIds = new Set(await switchControl.liveLegIds());
   // Any leg that ended properly before that has left its own account of it.
-  await collectKeptEvents();
+  await collectUndeliveredEvents();
 
   for (const { id, legs } of calls) {
     const vanishedIds = legs.map((leg) => leg.id).filter((legId) => !liveLegIds.has(legId));

@@ -1,12 +1,12 @@
 // ─── Calls: passing fax and meeting calls to their own code ──────────────────
 
-import { hangUp } from '#domain/callFlow/legs';
 import {
   serviceCallId,
   type CallService,
   type HandOver,
   type ServiceName,
-} from '#domain/callFlow/services';
+} from '#domain/callFlow/engine/services';
+import { hangUp } from '#domain/callFlow/flow/legs';
 import type { SwitchEvent } from '#domain/switchContract/events';
 import { ACKNOWLEDGED, type Step, type SwitchReply } from '#domain/switchContract/steps';
 import { faxCalls } from '../fax/faxCalls';

@@ -1,8 +1,8 @@
 // ─── Calls: one event from the switch in, one reply out ──────────────────────
 
-import { advanceCall } from '#domain/callFlow/advance';
-import { callIdOf } from '#domain/callFlow/control/pull';
-import { readServiceCallId, type HandOver } from '#domain/callFlow/services';
+import { advanceCall } from '#domain/callFlow/engine/advance';
+import { readServiceCallId, type HandOver } from '#domain/callFlow/engine/services';
+import { callIdOf } from '#domain/callFlow/features/pull';
 import type { EventOf, SwitchEvent, SwitchMessage } from '#domain/switchContract/events';
 import { ACKNOWLEDGED, type SwitchReply } from '#domain/switchContract/steps';
 import { alertAdminsOfEmergency } from './emergencyAlert';

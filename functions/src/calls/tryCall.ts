@@ -1,8 +1,8 @@
 // ─── Calls: "Try a call" ─────────────────────────────────────────────────────
 
 import type { TrialCall } from '#domain/api/calls';
+import { runTrial } from '#domain/callFlow/engine/trial';
 import { pathSeenBy } from '#domain/callFlow/records/callLog';
-import { runTrial } from '#domain/callFlow/trial';
 import type { Collection } from '#domain/collection';
 import { COMPANIES } from '#domain/model/company';
 import { USERS, type User } from '#domain/model/user';

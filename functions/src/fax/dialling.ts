@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { serviceCallId } from '#domain/callFlow/engine/services';
 import { capInForce } from '#domain/destinationPolicy';
-import { serviceCallId } from '#domain/callFlow/services';
 import { faxPagesKey } from '#domain/fax/keys';
 import { isUnderWay } from '#domain/fax/outcome';
 import { COMPANIES } from '#domain/model/company';

@@ -1,8 +1,8 @@
 // ─── Fax: what the switch does on a fax call ─────────────────────────────────
 
-import { addressStrandedFax } from '#domain/callFlow/inbound/stranded';
-import { hangUp } from '#domain/callFlow/legs';
-import { readServiceCallId, type CallService } from '#domain/callFlow/services';
+import { readServiceCallId, type CallService } from '#domain/callFlow/engine/services';
+import { hangUp } from '#domain/callFlow/flow/legs';
+import { addressFaxTakenWhileDown } from '#domain/callFlow/routing/serverDown';
 import { faxPagesKey } from '#domain/fax/keys';
 import { outcomeOf, PAGES_NOT_FETCHED } from '#domain/fax/outcome';
 import { FAX_CALLS, type FaxCall } from '#domain/model/fax';
@@ -22,9 +22,9 @@ async function callOf({ callId }: { callId: string }): Promise<FaxCall | undefin
 }
 
 /** For a fax that the switch answered by itself, on hearing its tone. */
-async function openStrandedCall(ending: EventOf<'ended'>): Promise<FaxCall | undefined> {
-  if (!ending.strandedSince) return undefined;
-  const address = await addressStrandedFax(new DocumentReader(), ending);
+async function openCallTakenWhileDown(ending: EventOf<'ended'>): Promise<FaxCall | undefined> {
+  if (!ending.serverDownSince) return undefined;
+  const address = await addressFaxTakenWhileDown(new DocumentReader(), ending);
   return address && openIncomingCall(ending.legId, address);
 }
 
@@ -55,7 +55,7 @@ export const faxCalls: CallService = {
     if (event.faxError)
       logFailure('A fax failed', { code: event.faxError }, { legId: event.legId });
 
-    const call = (await callOf(event)) ?? (await openStrandedCall(event));
+    const call = (await callOf(event)) ?? (await openCallTakenWhileDown(event));
     if (call?.direction === 'in') await fileIncomingFax(call, event);
     if (call?.direction === 'out') await endOutgoingCall(call, event);
   },

@@ -1,6 +1,6 @@
 // ─── Meetings: joining from any phone ────────────────────────────────────────
 
-import { say, type Prompt } from '#domain/callFlow/prompts';
+import { say, type Prompt } from '#domain/callFlow/flow/prompts';
 import { closureFor, type Closure } from '#domain/meetings/admission';
 import { CODE_LENGTH } from '#domain/meetings/joining';
 import {

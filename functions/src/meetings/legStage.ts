@@ -1,6 +1,6 @@
 // ─── Meetings: how far a leg has got, carried in its call id ─────────────────
 
-import { readServiceCallId, serviceCallId } from '#domain/callFlow/services';
+import { readServiceCallId, serviceCallId } from '#domain/callFlow/engine/services';
 import type { MeetingPlace } from '#domain/model/meeting';
 
 /** Being asked for the access code. */

@@ -1,9 +1,9 @@
 // ─── Meetings: calls into a meeting ──────────────────────────────────────────
 
-import { hangUp } from '#domain/callFlow/legs';
-import { readIntent } from '#domain/callFlow/outbound/dialler';
-import type { Prompt } from '#domain/callFlow/prompts';
-import type { CallService } from '#domain/callFlow/services';
+import type { CallService } from '#domain/callFlow/engine/services';
+import { hangUp } from '#domain/callFlow/flow/legs';
+import type { Prompt } from '#domain/callFlow/flow/prompts';
+import { readIntent } from '#domain/callFlow/ringing/dialler';
 import { closureFor } from '#domain/meetings/admission';
 import { attendeesOf, meetingsOf } from '#domain/model/meeting';
 import type { Step } from '#domain/switchContract/steps';

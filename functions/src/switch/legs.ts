@@ -32,7 +32,7 @@ export async function originate(origination: Origination): Promise<void> {
     extension: origination.commandId,
     priority: 1,
     // A leg that nobody answers never reaches the dialplan, so it gets its handler here.
-    variables: { CALL_ID: origination.callId, 'CHANNEL(hangup_handler_push)': 'report,ended,1' },
+    variables: { CALL_ID: origination.callId, 'CHANNEL(hangup_handler_push)': 'notify,ended,1' },
   };
   await ari('POST', ['channels'], { json, tolerate: CONFLICT });
 }

@@ -4,7 +4,7 @@ import type { SwitchControl } from '#domain/switchContract/commands';
 import { isRegistered, putAccount, removeAccount } from './accounts';
 import { conferenceSize, muteInConference } from './conferences';
 import { putEmergencyPlan, setMessageLamp } from './deskServices';
-import { keptEvents, removeKeptEvent } from './keptEvents';
+import { undeliveredEvents, removeUndeliveredEvent } from './undeliveredEvents';
 import { hangUp, liveLegIds, originate, redirect } from './legs';
 import { readRecording, removeRecording } from './recordings';
 import { readRestorePoint, writeRestorePoint } from './restorePoints';
@@ -26,6 +26,6 @@ export const switchControl: SwitchControl = {
   muteInConference,
   readRecording,
   removeRecording,
-  keptEvents,
-  removeKeptEvent,
+  undeliveredEvents,
+  removeUndeliveredEvent,
 };

@@ -31,7 +31,7 @@ interface DestinationSheetProps {
 
 const TRANSFER_WAYS: { value: Way; label: string }[] = [
   { value: 'transfer', label: 'Now' },
-  { value: 'askFirst', label: 'Ask first' },
+  { value: 'attendedTransfer', label: 'Ask first' },
   { value: 'transferToVoicemail', label: 'To voicemail' },
 ];
 
@@ -42,7 +42,7 @@ function describe({ number, doNotDisturb, liveCallIds }: Extension): string {
 
 export function DestinationSheet({ call, purpose, onClose }: DestinationSheetProps): ReactNode {
   const { company, user } = useAccount();
-  const [way, setWay] = useState<Way>(purpose === 'add' ? 'addParticipant' : 'transfer');
+  const [way, setWay] = useState<Way>(purpose === 'add' ? 'addParty' : 'transfer');
   const [search, setSearch] = useState('');
   const directory = useDirectory(search);
   // A toast would be hidden behind this sheet, so a refusal shows inside it.

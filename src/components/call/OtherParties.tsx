@@ -30,7 +30,7 @@ function OtherParty({
   const row = { title: name, leading: <Monogram name={name} size={40} /> };
 
   if (party.role === 'added') {
-    const drop = (): void => run({ kind: 'dropParticipant', participantId: party.id });
+    const drop = (): void => run({ kind: 'dropParty', partyId: party.id });
     return (
       <Row
         {...row}

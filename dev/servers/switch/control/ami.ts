@@ -34,7 +34,10 @@ function mute({ legs, rooms }: Exchange, fields: Fields, isMuted: boolean): Resu
 
 /** The families of Asterisk's database that the server reads back. */
 function shelfOf({ server, restorePoints }: Exchange, family = ''): Shelf | undefined {
-  const shelves: Record<string, Shelf> = { kept: server.keptEvents, restored: restorePoints };
+  const shelves: Record<string, Shelf> = {
+    kept: server.undeliveredEvents,
+    restored: restorePoints,
+  };
   return shelves[family];
 }
 

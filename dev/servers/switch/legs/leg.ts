@@ -37,7 +37,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   caller?: { from: string; fromName: string };
   /** The same on the two legs of a call that leaves by the trunk and comes back in. */
   route = this.id;
-  questionsAsked = 0;
+  requestsAsked = 0;
   answeredAt?: number;
   hasEnded = false;
   /** The server is told of the end only of a leg that it has heard of. */
@@ -113,7 +113,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   }
 
   newRecordingName(): string {
-    return `${this.id}-${this.questionsAsked}`;
+    return `${this.id}-${this.requestsAsked}`;
   }
 
   /** Stops what the leg is doing. The signal aborts when it ends or is taken over again. */

@@ -3,7 +3,7 @@
 import type { Action } from '#domain/switchContract/steps';
 import type { Exchange } from '../exchange';
 import type { Leg } from '../legs/leg';
-import type { Question } from '../serverLink';
+import type { Request } from '../serverLink';
 import { bridge } from './bridge';
 import { conference } from './conference';
 import { receiveFax, sendFax } from './fax';
@@ -46,12 +46,12 @@ async function perform(turn: Turn, step: Action): Promise<StepResult> {
   }
 }
 
-async function followSteps(turn: Turn, firstQuestion: Question): Promise<void> {
+async function followSteps(turn: Turn, firstRequest: Request): Promise<void> {
   const { exchange, leg, signal } = turn;
-  let question = firstQuestion;
+  let request = firstRequest;
 
   while (!signal.aborted) {
-    const step = await exchange.server.ask(leg, question).catch(async (error: unknown) => {
+    const step = await exchange.server.ask(leg, request).catch(async (error: unknown) => {
       await play(turn, { sounds: APOLOGY });
       throw error;
     });
@@ -59,7 +59,7 @@ async function followSteps(turn: Turn, firstQuestion: Question): Promise<void> {
     leg.callId = step.callId ?? leg.callId;
     leg.leavings = {};
 
-    question = { type: 'finished', ...(await perform(turn, step)) };
+    request = { type: 'finished', ...(await perform(turn, step)) };
     signal.throwIfAborted();
     leg.rest();
     // As on Asterisk, keys are kept between steps, and lost during a step that reads none.
@@ -68,10 +68,10 @@ async function followSteps(turn: Turn, firstQuestion: Question): Promise<void> {
 }
 
 /** Takes the leg away from whatever it is doing. */
-export function askForSteps(exchange: Exchange, leg: Leg, question: Question): void {
+export function askForSteps(exchange: Exchange, leg: Leg, request: Request): void {
   const signal = leg.takeOver();
   leg.isKnownToServer = true;
-  leg.steps = followSteps({ exchange, leg, signal }, question).catch((error: unknown) => {
+  leg.steps = followSteps({ exchange, leg, signal }, request).catch((error: unknown) => {
     if (!signal.aborted) leg.fail(error);
   });
 }

@@ -1,6 +1,6 @@
 // ─── Call effects: doing each kind ───────────────────────────────────────────
 
-import type { Effect } from '#domain/callFlow/effects';
+import type { Effect } from '#domain/callFlow/flow/effects';
 import { ServiceFailure } from '../../core/failures';
 import { logFailure } from '../../core/log';
 import { sendAlert } from '../../push/send';

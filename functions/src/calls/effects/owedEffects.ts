@@ -3,8 +3,8 @@
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import type { Effect } from '#domain/callFlow/effects';
-import { findLeg, isLive } from '#domain/callFlow/legs';
+import type { Effect } from '#domain/callFlow/flow/effects';
+import { findLeg, isLive } from '#domain/callFlow/state/selectors';
 import { OWED_EFFECTS, type OwedEffect } from '#domain/model/callState';
 import { effectsAwaiting, effectsByLastTry } from '#domain/queries/calls';
 import { findRows, refTo, rowOf, toFirestoreQuery } from '../../core/database';

@@ -4,7 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import { usersBeingRung } from '#domain/callFlow/rings';
+import { usersBeingRung } from '#domain/callFlow/ringing/ringAttempts';
 import type { WakeUp } from '#domain/push';
 import { FOLLOW_UP_SECONDS } from '#domain/switchContract/steps';
 import { logFailure } from '../../core/log';

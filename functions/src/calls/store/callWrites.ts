@@ -5,10 +5,10 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 
-import type { Advance } from '#domain/callFlow/advance';
-import type { Effect } from '#domain/callFlow/effects';
+import type { Advance } from '#domain/callFlow/engine/advance';
+import type { Effect } from '#domain/callFlow/flow/effects';
 import { recordsOf, type CallRecords } from '#domain/callFlow/records/records';
-import type { Call } from '#domain/callFlow/state';
+import type { Call } from '#domain/callFlow/state/call';
 import type { Collection, Identified } from '#domain/collection';
 import { USAGE } from '#domain/destinationPolicy';
 import { activeCallsOf, callLogsOf } from '#domain/model/call';

@@ -2,7 +2,7 @@
 
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import type { Setup } from '#domain/callFlow/flow';
+import type { Setup } from '#domain/callFlow/flow/flow';
 import type { Collection, Query } from '#domain/collection';
 import { redeemAccessCode } from '../../callControl/accessCodes';
 import { database, findRows, rowOf } from '../../core/database';

@@ -1,6 +1,6 @@
 // ─── Call store: reading a call's state ──────────────────────────────────────
 
-import type { Call } from '#domain/callFlow/state';
+import type { Call } from '#domain/callFlow/state/call';
 import { CALLS, type StoredCall } from '#domain/model/callState';
 import { findRow } from '../../core/database';
 

@@ -4,9 +4,9 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { GrpcStatus } from 'firebase-admin/firestore';
 
-import type { Advance } from '#domain/callFlow/advance';
-import type { Effect } from '#domain/callFlow/effects';
-import { newCall, type Call } from '#domain/callFlow/state';
+import type { Advance } from '#domain/callFlow/engine/advance';
+import type { Effect } from '#domain/callFlow/flow/effects';
+import { newCall, type Call } from '#domain/callFlow/state/call';
 import { CALLS, type OwedEffect } from '#domain/model/callState';
 import { rowOf } from '../../core/database';
 import { commitAdvance } from './callWrites';
@@ -45,7 +45,7 @@ interface Options {
 
 /** A call with no leg and no report was refused at the door, or belongs to a service. */
 function isWorthStoring(before: Call, { call, effects }: Advance<unknown>): boolean {
-  const exists = call.legs.length > 0 || call.earlyReports.length > 0;
+  const exists = call.legs.length > 0 || call.earlyNotifications.length > 0;
   return exists && (effects.length > 0 || JSON.stringify(call) !== JSON.stringify(before));
 }
 

@@ -1,0 +1,33 @@
+// ─── Call flow: the behaviour of every activity ──────────────────────────────
+
+import { CONTROL_BEHAVIOURS } from '../features/hooks';
+import type { Behaviour, Behaviours } from '../flow/flow';
+import { hangUp } from '../flow/legs';
+import { ringing } from '../ringing/ringAttempts';
+import { choosingName, spellingName } from '../routing/dialByName';
+import { enteringPin, hearingMessages } from '../routing/mailbox';
+import { queued } from '../routing/queue/queue';
+import { inMenu } from '../routing/receptionist';
+import { givingName } from '../routing/screening';
+import { hearingGreeting, leavingMessage } from '../routing/voicemail';
+import type { Activity } from '../state/activity';
+
+const BEHAVIOURS: Behaviours<Activity['kind']> = {
+  talking: { finished: () => hangUp() },
+  announcing: { finished: (_flow, _leg, { then }) => then },
+  ringing,
+  givingName,
+  hearingGreeting,
+  leavingMessage,
+  enteringPin,
+  hearingMessages,
+  inMenu,
+  spellingName,
+  choosingName,
+  queued,
+  ...CONTROL_BEHAVIOURS,
+};
+
+export function behaviourOf<Kind extends Activity['kind']>(kind: Kind): Behaviour<Kind> {
+  return BEHAVIOURS[kind];
+}

@@ -1,0 +1,50 @@
+// ─── Call control: a carrier call through the access number ──────────────────
+
+import { ACCESS_CODE_LENGTH, readAccessKeys } from '../../carrierAccess';
+import type { Step } from '../../switchContract/steps';
+import { note, type Behaviour, type Flow } from '../flow/flow';
+import { sayGoodbye } from '../flow/legs';
+import { ensureParticipant, partyOf } from '../flow/participants';
+import { say } from '../flow/prompts';
+import { partyDialled, readDialled } from '../ringing/dialledNumbers';
+import { findDialler, type Dialler } from '../ringing/dialler';
+import { dialAs } from '../routing/placeCall';
+import type { Leg } from '../state/call';
+
+const LONGEST_NUMBER = 15;
+
+/** Every caller hears the same, so that a call does not reveal whose mobile is verified. */
+export function answerAccessNumber(flow: Flow, leg: Leg): Step {
+  // It is no business number, so it must not become anybody's caller ID.
+  flow.call.calledNumber = null;
+  leg.activity = { kind: 'enteringAccessCode' };
+  const maxDigits = ACCESS_CODE_LENGTH + LONGEST_NUMBER;
+  return { do: 'gather', sounds: say('vm-password'), maxDigits, seconds: 10 };
+}
+
+async function identify(flow: Flow, leg: Leg, code: string): Promise<Dialler | undefined> {
+  const mobileNumber = leg.party.number;
+  if (!mobileNumber) return undefined;
+
+  const attempt = { companyId: flow.call.companyId, mobileNumber, code, legId: leg.id };
+  const userId = await flow.setup.redeemAccessCode(attempt);
+  return userId ? findDialler(flow, userId) : undefined;
+}
+
+export const enteringAccessCode: Behaviour<'enteringAccessCode'> = {
+  async finished(flow, leg, _activity, { digits }) {
+    const keyed = readAccessKeys(digits);
+    const dialler = keyed && (await identify(flow, leg, keyed.code));
+    if (!keyed || !dialler) return sayGoodbye(leg, 'vm-incorrect');
+
+    const dialled = await readDialled(flow, keyed.destination);
+    const remote = await partyDialled(flow, dialled);
+    if (!remote) return sayGoodbye(leg, 'pbx-invalid');
+
+    const { extension } = dialler;
+    Object.assign(leg, { party: partyOf(extension), extensionId: extension.id, device: 'mobile' });
+    const participant = ensureParticipant(flow, extension, { direction: 'out', remote });
+    note(flow, 'Dialled through the access number', extension.id);
+    return dialAs(flow, leg, participant, { dialler, dialled, callerId: null });
+  },
+};

@@ -1,0 +1,22 @@
+// ─── Call flow: work that follows once a change is stored ────────────────────
+
+import type { Voicemail, VoicemailMarks } from '../../model/voicemail';
+import type { Alert, WakeUp } from '../../push';
+import type { Origination, Redirect } from '../../switchContract/commands';
+
+type MessageDetails = Pick<
+  Voicemail,
+  'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedAt'
+>;
+
+/** Each is tried until it succeeds (a wake-up, until the ring ends), so it must be safe to repeat. */
+export type Effect =
+  | { kind: 'wakeUp'; userIds: string[]; wakeUp: WakeUp }
+  | { kind: 'alertMissedCall'; userId: string; alert: Alert; callLogId: string }
+  | { kind: 'storeVoicemail'; recording: string; details: MessageDetails }
+  | { kind: 'markVoicemail'; companyId: string; voicemailId: string; marks: VoicemailMarks }
+  | { kind: 'removeRecording'; recording: string }
+  | { kind: 'logLostRecording'; callId: string }
+  | { kind: 'redirect'; callId: string; first: Redirect; second: Redirect | null }
+  | { kind: 'originate'; origination: Origination }
+  | { kind: 'hangUp'; legId: string };

@@ -1,0 +1,71 @@
+// ─── Call flow: what every part of it works with ─────────────────────────────
+
+import type { AccessAttempt } from '../../carrierAccess';
+import type { Collection, Query } from '../../collection';
+import type { Usage } from '../../destinationPolicy';
+import { COMPANIES, type Company } from '../../model/company';
+import { Refusal } from '../../refusal';
+import { idField } from '../../schemas/fields';
+import type { EventOf } from '../../switchContract/events';
+import type { Activity, ActivityOf, Next } from '../state/activity';
+import type { Call, Leg } from '../state/call';
+import type { Effect } from './effects';
+
+/** The company's set-up, read on demand: a call costs the same in a company of any size. */
+export interface Setup {
+  find<Row>(collection: Collection<Row>, id: string): Promise<Row | undefined>;
+  list<Row>(query: Query<Row>, limit: number): Promise<Row[]>;
+  urlOf(mediaKey: string, companyId: string): Promise<string>;
+  opensBox(companyId: string, boxId: string, pin: string): Promise<boolean>;
+  /** Uses the code up, and gives the id of the user whose it was. */
+  redeemAccessCode(attempt: AccessAttempt): Promise<string | undefined>;
+}
+
+/** One change to one call. `call` is a private copy, which the parts edit in place. */
+export interface Flow {
+  readonly setup: Setup;
+  readonly call: Call;
+  readonly at: number;
+  readonly effects: Effect[];
+  /** New usage by payer, to be stored with the call. */
+  readonly usage: Map<string, Usage>;
+}
+
+/** How an activity responds to what happens to its leg. */
+export interface Behaviour<Kind extends Activity['kind']> {
+  finished(
+    flow: Flow,
+    leg: Leg,
+    activity: ActivityOf<Kind>,
+    event: EventOf<'finished'>,
+  ): Next | Promise<Next>;
+  /** The leg's ring was picked up. This can come late, even after the leg has ended. */
+  answered?(flow: Flow, leg: Leg, activity: ActivityOf<Kind>, answerer: Leg): void;
+  /** The switch reports that the leg has gone. */
+  ended?(flow: Flow, leg: Leg, activity: ActivityOf<Kind>, event: EventOf<'ended'>): void;
+}
+
+export type Behaviours<Kind extends Activity['kind']> = { [Each in Kind]: Behaviour<Each> };
+
+export async function companyOf({ setup, call }: Flow): Promise<Company> {
+  const company = await setup.find(COMPANIES, call.companyId);
+  if (!company) throw new Refusal('not-found', 'That company no longer exists.');
+  return company;
+}
+
+/** A document of the call's own company, so that no id can lead a call into another's. */
+export async function findOwn<Row>(
+  { setup, call }: Flow,
+  collectionOf: (companyId: string) => Collection<Row>,
+  id: string | null | undefined,
+): Promise<Row | undefined> {
+  const checked = idField.safeParse(id).data;
+  return checked ? setup.find(collectionOf(call.companyId), checked) : undefined;
+}
+
+/** A caller who circles the menus all day must not grow the call without limit. */
+const LONGEST_PATH = 60;
+
+export function note({ call }: Flow, text: string, onlyFor: string | null = null): void {
+  if (call.path.length < LONGEST_PATH) call.path.push({ text, onlyFor });
+}

@@ -1,0 +1,8 @@
+// ─── Call records: the id of a participant’s rows ────────────────────────────
+
+import type { Call, Participant } from '../state/call';
+
+/** The id of the participant's ActiveCall, and of its CallLog row. */
+export function recordIdOf(call: Call, participant: Participant): string {
+  return `${call.id}-${participant.extensionId}`;
+}

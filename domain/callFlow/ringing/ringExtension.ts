@@ -1,0 +1,26 @@
+// ─── Call flow: ringing an extension’s phones ────────────────────────────────
+
+import type { Step } from '../../switchContract/steps';
+import { note, type Flow } from '../flow/flow';
+import { say } from '../flow/prompts';
+import type { ExtensionRing } from '../state/activity';
+import type { Leg } from '../state/call';
+import { describeRinging } from './devices';
+import { startRing } from './ringAttempts';
+
+export async function ringExtension(
+  flow: Flow,
+  leg: Leg,
+  ring: ExtensionRing,
+  asksForKey: boolean,
+): Promise<Step> {
+  note(flow, describeRinging(ring.targets), ring.targets[0]?.extensionId);
+  leg.activity = { kind: 'ringing', otherwise: { kind: 'voicemailBox', target: ring.boxId } };
+  const step = await startRing(flow, leg, ring);
+  if (!asksForKey) return step;
+
+  const introduction = leg.spokenName
+    ? [...say('priv-callpending'), `recording:${leg.spokenName}`]
+    : say('followme/no-recording');
+  return { ...step, confirm: [...introduction, ...say('followme/options')] };
+}

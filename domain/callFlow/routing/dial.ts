@@ -1,0 +1,65 @@
+// ─── Call flow: sending a leg to a number that a user gave ───────────────────
+
+import type { DialString } from '../../dialling';
+import { displayNumber } from '../../phoneDisplay';
+import { Refusal } from '../../refusal';
+import { companyOf, note, type Flow } from '../flow/flow';
+import { chooseCallerId } from '../ringing/callerIds';
+import { asOthersSee, findOwnNumber, requireExtension } from '../ringing/dialledNumbers';
+import type { Dialler } from '../ringing/dialler';
+import { OUTSIDE_RING_SECONDS, outsider, planOutsideRing } from '../ringing/outside';
+import { startRing } from '../ringing/ringAttempts';
+import { planEmergencyCall, planServiceCall } from '../ringing/shortNumbers';
+import type { Next } from '../state/activity';
+import type { Leg } from '../state/call';
+import { destinationOfNumber, routeNumber } from './numbers';
+
+export interface DialOrder {
+  dialler: Dialler;
+  dialled: DialString;
+  /** Null for the user's usual one. */
+  callerId: string | null;
+  /** Where the leg goes if an outside number does not answer. */
+  otherwise: Next | null;
+}
+
+async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string): Promise<Next> {
+  const { dialler, otherwise } = order;
+  // The company's own numbers are reached inside the switch, at no cost.
+  const own = await findOwnNumber(flow, e164);
+  if (own && destinationOfNumber(own)) return routeNumber(flow, leg, own);
+
+  const plan = await planOutsideRing(flow, dialler.user.id, {
+    number: e164,
+    callerId: await chooseCallerId(flow, dialler, order.callerId),
+    seconds: OUTSIDE_RING_SECONDS,
+    occupant: outsider(asOthersSee(dialler, { number: e164, name: null })),
+  });
+  const { country } = await companyOf(flow);
+  note(flow, `rang ${displayNumber(e164, country)}`, dialler.extension.id);
+  leg.activity = { kind: 'ringing', otherwise };
+  return startRing(flow, leg, plan);
+}
+
+/** Throws a Refusal, before it has changed anything, if the user may not call there. */
+export async function dial(flow: Flow, leg: Leg, order: DialOrder): Promise<Next> {
+  const { dialler, dialled, otherwise } = order;
+  switch (dialled.kind) {
+    case 'invalid':
+      throw new Refusal('invalid-argument', dialled.reason);
+    case 'extension':
+      return { kind: 'extension', target: (await requireExtension(flow, dialled.number)).id };
+    case 'external':
+      return dialExternal(flow, leg, order, dialled.e164);
+    case 'emergency': {
+      const plan = await planEmergencyCall(flow, dialler, dialled.number);
+      leg.activity = { kind: 'ringing', otherwise };
+      return { ...(await startRing(flow, leg, plan)), emergency: true };
+    }
+    case 'service': {
+      const plan = await planServiceCall(flow, order, dialled.number);
+      leg.activity = { kind: 'ringing', otherwise };
+      return startRing(flow, leg, plan);
+    }
+  }
+}

@@ -1,0 +1,106 @@
+// ─── Call flow: reaching an extension, by whatever road ──────────────────────
+
+import { DEFAULT_RING_SECONDS, pickAnsweringRule } from '../../answeringRules';
+import { MAX_RULES_PER_EXTENSION, type AnsweringRule } from '../../model/answeringRule';
+import { extensionsOf } from '../../model/extension';
+import { rulesOfExtension } from '../../queries/calls';
+import { companyOf, findOwn, note, type Flow } from '../flow/flow';
+import { hangUp, visitOnce } from '../flow/legs';
+import { markRung } from '../flow/participants';
+import { devicesOf } from '../ringing/devices';
+import type { Next } from '../state/activity';
+import type { Leg } from '../state/call';
+import { isLive, legsOf } from '../state/selectors';
+import {
+  hasBlocked,
+  holderOf,
+  isCovering,
+  ringDevices,
+  type Callee,
+  type RingTerms,
+} from './callee';
+import { destinationOfRule, forwardOutside } from './forwarding';
+import { giveUp, voicemailOf } from './voicemail';
+
+async function sendOn(flow: Flow, leg: Leg, callee: Callee, rule: AnsweringRule): Promise<Next> {
+  const voicemail = voicemailOf(callee.owner);
+  const destination = await destinationOfRule(flow, rule);
+  if (!destination) {
+    return rule.targetE164 ? forwardOutside(flow, leg, callee, rule.targetE164) : voicemail;
+  }
+  // A colleague's queue or menu would keep the caller from the owner's voicemail.
+  if (destination.kind !== 'extension' && isCovering(callee)) return voicemail;
+
+  if (rule.action === 'forward') note(flow, 'forwarded');
+  if (destination.kind !== 'extension') return destination;
+  const { target } = destination;
+  return visitOnce(flow, leg, target) ? reachExtension(flow, leg, target, callee) : voicemail;
+}
+
+async function followRule(
+  flow: Flow,
+  leg: Leg,
+  callee: Callee,
+  rule: AnsweringRule | undefined,
+): Promise<Next> {
+  switch (rule?.action) {
+    case 'ring_app':
+      return ringDevices(flow, leg, callee, ['app']);
+    case 'ring_desk':
+      return ringDevices(flow, leg, callee, ['desk']);
+    case 'ring_all':
+    case undefined:
+      return ringDevices(flow, leg, callee, ['app', 'desk']);
+    case 'forward':
+    case 'queue':
+      return sendOn(flow, leg, callee, rule);
+    case 'voicemail':
+      return voicemailOf(callee.owner);
+  }
+}
+
+/**
+ * With `forwarded`, a colleague's rule has sent the call here and it stays that colleague's call:
+ * this extension's settings decide only whether and where its holder is rung.
+ */
+export async function reachExtension(
+  flow: Flow,
+  leg: Leg,
+  extensionId: string,
+  forwarded?: RingTerms,
+): Promise<Next> {
+  const { setup, call } = flow;
+  const [extension, rules, { timeZone }] = await Promise.all([
+    findOwn(flow, extensionsOf, extensionId),
+    setup.list(rulesOfExtension(call.companyId, extensionId), MAX_RULES_PER_EXTENSION),
+    companyOf(flow),
+  ]);
+  if (!extension) return giveUp(leg);
+
+  note(flow, `${extension.name} (${extension.number})`);
+  leg.boxId ??= extension.voicemailBoxId;
+  // Nobody is rung by a call that they are already on.
+  if (legsOf(call, extensionId).some(isLive)) return giveUp(leg);
+
+  const owner = forwarded?.owner ?? extension;
+  // A colleague's call is logged here only if it comes to ring.
+  const participant = forwarded ? undefined : markRung(flow, leg, extension);
+  const [user] = await Promise.all([
+    holderOf(flow, extension),
+    // Asked for now, to save a round trip in the usual case.
+    devicesOf(flow, extension),
+  ]);
+  if (!user) return voicemailOf(owner);
+
+  const isBlocked = hasBlocked(user, leg.party);
+  if (isBlocked || extension.doNotDisturb) {
+    if (participant) participant.alertIfMissed = false;
+    note(flow, isBlocked ? 'blocked number' : 'Do Not Disturb', extensionId);
+    return isBlocked && !forwarded ? hangUp('busy') : voicemailOf(owner);
+  }
+
+  const rule = pickAnsweringRule(rules, flow.at, timeZone);
+  if (rule) note(flow, `rule “${rule.name}”`, extensionId);
+  const seconds = forwarded?.seconds ?? rule?.ringSeconds ?? DEFAULT_RING_SECONDS;
+  return followRule(flow, leg, { user, extension, owner, seconds }, rule);
+}

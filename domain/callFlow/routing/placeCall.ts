@@ -1,0 +1,62 @@
+// ─── Call flow: a call that an app or a desk phone makes ─────────────────────
+
+import type { DialString } from '../../dialling';
+import { Refusal } from '../../refusal';
+import type { EventOf } from '../../switchContract/events';
+import type { Step } from '../../switchContract/steps';
+import { note, type Flow } from '../flow/flow';
+import { addLeg, hangUp } from '../flow/legs';
+import { ensureParticipant, partyOf } from '../flow/participants';
+import { partyDialled } from '../ringing/dialledNumbers';
+import { readIntent, type DeviceDialler } from '../ringing/dialler';
+import { asRefusal } from '../ringing/outside';
+import type { Leg, Participant } from '../state/call';
+import { dial, type DialOrder } from './dial';
+import { proceed } from './proceed';
+
+/** A refusal ends the leg, and the participant's notice says why. */
+export async function dialAs(
+  flow: Flow,
+  leg: Leg,
+  participant: Participant,
+  order: Omit<DialOrder, 'otherwise'>,
+): Promise<Step> {
+  const next = await dial(flow, leg, { ...order, otherwise: null }).catch(asRefusal);
+  if (next instanceof Refusal) {
+    participant.notice = next.message;
+    note(flow, `refused: ${next.message}`, participant.extensionId);
+    return hangUp(next.code === 'not-found' ? 'unknownNumber' : 'refused');
+  }
+
+  if ('callerNumber' in next) participant.callerIdUsed = next.callerNumber || null;
+  return proceed(flow, leg, next);
+}
+
+export async function placeCall(
+  flow: Flow,
+  event: EventOf<'start'>,
+  dialler: DeviceDialler,
+  dialled: DialString,
+): Promise<Step> {
+  const intent = readIntent(event.intent);
+  if (!intent) return hangUp('refused');
+  const remote = await partyDialled(flow, dialled);
+  if (!remote) return hangUp('unknownNumber');
+
+  const { extension, device } = dialler;
+  const participant = ensureParticipant(flow, extension, {
+    direction: 'out',
+    remote,
+    dialId: intent.dialId ?? null,
+  });
+  const leg = addLeg(flow, {
+    id: event.legId,
+    role: 'caller',
+    party: partyOf(extension),
+    extensionId: extension.id,
+    device,
+  });
+  note(flow, device === 'app' ? 'Dialled in the app' : 'Dialled on the desk phone', extension.id);
+
+  return dialAs(flow, leg, participant, { dialler, dialled, callerId: intent.callerId ?? null });
+}

@@ -1,0 +1,57 @@
+// ─── Call flow: what becomes of a recording that the switch reports ──────────
+
+import { extensionsOf } from '../../model/extension';
+import { voicemailBoxesOf } from '../../model/voicemail';
+import type { EventOf } from '../../switchContract/events';
+import { findOwn, note, type Flow } from '../flow/flow';
+import { missRung, markRung } from '../flow/participants';
+import type { Leg } from '../state/call';
+
+const NOT_RECORDED = 'the message could not be recorded';
+
+function keepRecording({ call, at, effects }: Flow, leg: Leg, recording: string): void {
+  if (!recording || call.recordings.includes(recording)) return;
+  call.recordings.push(recording);
+
+  if (leg.activity.kind === 'givingName') {
+    leg.spokenName = recording;
+  } else if (leg.boxId) {
+    const details = {
+      id: `${call.id}-${call.recordings.length}`,
+      companyId: call.companyId,
+      boxId: leg.boxId,
+      fromE164: leg.party.number,
+      fromName: leg.party.name,
+      receivedAt: at,
+    };
+    effects.push({ kind: 'storeVoicemail', recording, details });
+  } else {
+    effects.push({ kind: 'removeRecording', recording });
+  }
+}
+
+/** With no message to tell them, the box's members get a missed call that says what happened. */
+async function tellOfLostMessage(flow: Flow, leg: Leg): Promise<void> {
+  const box = await findOwn(flow, voicemailBoxesOf, leg.boxId);
+  const members = await Promise.all(
+    (box?.memberExtensionIds ?? []).map((id) => findOwn(flow, extensionsOf, id)),
+  );
+  for (const member of members) {
+    if (member && member.id !== leg.extensionId) markRung(flow, leg, member);
+  }
+  missRung(flow, leg);
+  note(flow, NOT_RECORDED);
+}
+
+/** It may come with the step's end or the leg's, and so also when the caller hangs up mid-word. */
+export async function takeRecording(
+  flow: Flow,
+  leg: Leg,
+  { recording, recordingFailed }: EventOf<'finished' | 'ended'>,
+): Promise<void> {
+  keepRecording(flow, leg, recording);
+  if (!recordingFailed || flow.call.path.some(({ text }) => text === NOT_RECORDED)) return;
+
+  flow.effects.push({ kind: 'logLostRecording', callId: flow.call.id });
+  if (leg.activity.kind === 'leavingMessage') await tellOfLostMessage(flow, leg);
+}

@@ -1,0 +1,46 @@
+// ─── Call flow: asking an unknown caller's name before ringing ───────────────
+
+import type { Extension } from '../../model/extension';
+import { callsWith } from '../../queries/calls';
+import type { Step } from '../../switchContract/steps';
+import { note, type Behaviour, type Flow } from '../flow/flow';
+import { say } from '../flow/prompts';
+import { ringExtension } from '../ringing/ringExtension';
+import type { RingPlan } from '../state/activity';
+import type { Leg } from '../state/call';
+
+const NAME_SECONDS = 5;
+const CALLS_CONSIDERED = 10;
+
+/** Known callers are colleagues, and numbers that this extension has called or spoken to. */
+async function isKnown({ setup, call }: Flow, leg: Leg, extensionId: string): Promise<boolean> {
+  if (leg.extensionId) return true;
+  if (!leg.party.number) return false;
+
+  const query = callsWith(call.companyId, extensionId, leg.party.number);
+  const earlier = await setup.list(query, CALLS_CONSIDERED);
+  return earlier.some(({ direction, durationSec }) => direction === 'out' || durationSec > 0);
+}
+
+/** `extension` is the one that was called, whoever the plan rings for it. */
+export async function screenAndRing(
+  flow: Flow,
+  leg: Leg,
+  extension: Extension,
+  plan: RingPlan,
+  alwaysAsksForKey: boolean = false,
+): Promise<Step> {
+  const ring = { ...plan, boxId: extension.voicemailBoxId };
+  const isScreened = extension.screeningOn && !(await isKnown(flow, leg, extension.id));
+  if (!isScreened || leg.spokenName) {
+    return ringExtension(flow, leg, ring, isScreened || alwaysAsksForKey);
+  }
+
+  note(flow, 'asked for the caller’s name');
+  leg.activity = { kind: 'givingName', ring };
+  return { do: 'record', sounds: say('priv-recordintro'), seconds: NAME_SECONDS };
+}
+
+export const givingName: Behaviour<'givingName'> = {
+  finished: (flow, leg, { ring }) => ringExtension(flow, leg, ring, true),
+};

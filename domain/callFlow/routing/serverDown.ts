@@ -1,0 +1,97 @@
+// ─── Call flow: a caller whom the switch answered while the server was down ───
+
+import type { FaxAddress } from '../../fax/address';
+import { queuesOf, receptionistsOf, type Destination } from '../../model/callHandling';
+import { extensionsOf } from '../../model/extension';
+import { adminsOfCompany } from '../../queries/calls';
+import type { EventOf } from '../../switchContract/events';
+import { findOwn, note, type Flow, type Setup } from '../flow/flow';
+import { missRung, markRung } from '../flow/participants';
+import type { Leg, Party } from '../state/call';
+import { findLeg } from '../state/selectors';
+import { defaultChoiceOf } from './menuChoices';
+import {
+  admitCaller,
+  destinationOfNumber,
+  findCalledNumber,
+  noteNumber,
+  readCaller,
+} from './numbers';
+
+const SERVER_DOWN = 'the phone service was unreachable';
+const WITHHELD: Party = { number: '', name: null };
+const DEEPEST_MENU = 5;
+const ADMINS_CONSIDERED = 10;
+
+async function boxBehind(
+  flow: Flow,
+  leg: Leg,
+  destination: Destination | undefined,
+  depth = 0,
+): Promise<string | undefined> {
+  switch (destination?.kind) {
+    case undefined:
+      return undefined;
+    case 'voicemailBox':
+      return destination.target;
+    case 'queue':
+      return (await findOwn(flow, queuesOf, destination.target))?.overflowBoxId;
+    case 'extension': {
+      const extension = await findOwn(flow, extensionsOf, destination.target);
+      if (extension) markRung(flow, leg, extension);
+      return extension?.voicemailBoxId;
+    }
+    case 'receptionist': {
+      const receptionist = await findOwn(flow, receptionistsOf, destination.target);
+      if (!receptionist || depth >= DEEPEST_MENU) return undefined;
+      return boxBehind(flow, leg, defaultChoiceOf(receptionist), depth + 1);
+    }
+  }
+}
+
+async function firstAdmin(setup: Setup, companyId: string): Promise<Destination | undefined> {
+  const admins = await setup.list(adminsOfCompany(companyId), ADMINS_CONSIDERED);
+  const target = admins.find(({ extensionId }) => extensionId)?.extensionId;
+  return target ? { kind: 'extension', target } : undefined;
+}
+
+/** Makes sure that the call has the caller's leg, and that the leg has a box for its message. */
+export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): Promise<void> {
+  const number = await findCalledNumber(flow.setup, event.to);
+  if (!number || flow.call.path.some(({ text }) => text === SERVER_DOWN)) return;
+
+  // A message left there would show a colleague's personal mobile to whoever received it.
+  if (number.route === 'carrierAccess') {
+    if (!findLeg(flow.call, event.legId)) admitCaller(flow, event.legId, WITHHELD, number);
+    return;
+  }
+
+  const known = findLeg(flow.call, event.legId);
+  const leg = known ?? admitCaller(flow, event.legId, readCaller(event, number.country), number);
+  if (!known) noteNumber(flow, number);
+  note(flow, SERVER_DOWN);
+  note(flow, 'voicemail');
+
+  leg.activity = { kind: 'leavingMessage' };
+  leg.boxId ??= (await boxBehind(flow, leg, destinationOfNumber(number))) ?? null;
+  if (event.recording && !leg.boxId) {
+    const admin = await firstAdmin(flow.setup, number.companyId);
+    leg.boxId = (await boxBehind(flow, leg, admin)) ?? null;
+  }
+  missRung(flow, leg);
+}
+
+/** The switch takes a fax on any number, and the sender has been told that it arrived. */
+export async function addressFaxTakenWhileDown(
+  setup: Setup,
+  event: EventOf<'ended'>,
+): Promise<FaxAddress | undefined> {
+  const number = await findCalledNumber(setup, event.to);
+  if (!number) return undefined;
+
+  const { companyId, route, assignedTo, country, e164: to } = number;
+  const ownerId = route === 'fax' || route === 'extension' ? assignedTo : null;
+  const extensionId = ownerId ?? (await firstAdmin(setup, companyId))?.target;
+  const from = readCaller(event, country).number;
+  return extensionId ? { companyId, extensionId, from, to } : undefined;
+}

@@ -1,0 +1,55 @@
+// ─── Call flow: what a leg can be in the middle of ───────────────────────────
+
+import type { Destination } from '../../model/callHandling';
+import type { Step } from '../../switchContract/steps';
+import type { Party, RingTarget } from './call';
+import type { FeatureActivity } from './featureActivity';
+
+/** What comes next for a leg: a step, or a place that will decide on one. */
+export type Next = Step | Destination;
+
+export interface RingPlan {
+  targets: RingTarget[];
+  /** The outside number behind the TRUNK target. */
+  number?: string;
+  shown: Party;
+  seconds: number;
+}
+
+/** How an extension's rules say to ring it. */
+export interface ExtensionRing extends RingPlan {
+  boxId: string;
+}
+
+export interface QueueWait {
+  kind: 'queued';
+  queueId: string;
+  /** The queue's place in the call's path, and its words there. */
+  pathIndex: number;
+  title: string;
+  /** Null while the queue's greeting plays. */
+  joinedAt: number | null;
+  /** The caller loses their place if they are not heard from again by then. */
+  expiresAt: number;
+  /** The member whom a rotating queue rang last. */
+  offeredTo: string | null;
+}
+
+export type Activity =
+  | { kind: 'talking' }
+  | { kind: 'announcing'; then: Next }
+  /** With no `otherwise`, a failure ends the leg and tells its user why. */
+  | { kind: 'ringing'; otherwise: Next | null }
+  | { kind: 'givingName'; ring: ExtensionRing }
+  | { kind: 'hearingGreeting'; boxId: string }
+  | { kind: 'leavingMessage' }
+  | { kind: 'enteringPin'; boxId: string; misses: number }
+  /** The first of `voicemailIds` is being introduced or, once it has an `endsAt`, played. */
+  | { kind: 'hearingMessages'; boxId: string; voicemailIds: string[]; endsAt: number | null }
+  | { kind: 'inMenu'; receptionistId: string; closed: boolean; misses: number }
+  | { kind: 'spellingName'; receptionistId: string; misses: number }
+  | { kind: 'choosingName'; receptionistId: string; misses: number; key: string; page: number }
+  | QueueWait
+  | FeatureActivity;
+
+export type ActivityOf<Kind extends Activity['kind']> = Extract<Activity, { kind: Kind }>;

@@ -1,0 +1,33 @@
+// ─── Call records: where a participant stands, judging by the call's legs ───────────
+
+import type { ActiveCall } from '../../model/call';
+import type { Call, Leg, Participant } from './call';
+import { isLive, legsOf, ringingTargets } from './selectors';
+
+export type ConnectedLeg = Leg & { connectedAt: number };
+
+/** The participant's legs that have had talk time, earliest first. */
+export function connectedLegs(call: Call, participant: Participant): ConnectedLeg[] {
+  return legsOf(call, participant.extensionId)
+    .filter((leg): leg is ConnectedLeg => leg.connectedAt !== null)
+    .sort((a, b) => a.connectedAt - b.connectedAt);
+}
+
+function legsRinging(call: Call, participant: Participant): Leg[] {
+  return call.legs.filter((leg) =>
+    ringingTargets(leg).some(({ extensionId }) => extensionId === participant.extensionId),
+  );
+}
+
+/** Whoever picks up the participant's ringing phone must still accept the call. */
+export function isScreened(call: Call, participant: Participant): boolean {
+  return legsRinging(call, participant).some(({ step }) => step?.do === 'ring' && step.confirm);
+}
+
+export function stateOf(call: Call, participant: Participant): ActiveCall['state'] {
+  if (connectedLegs(call, participant).some(isLive)) return participant.held ? 'held' : 'active';
+
+  const isDialling = legsOf(call, participant.extensionId).some(isLive);
+  const isRung = legsRinging(call, participant).length > 0;
+  return isDialling || isRung ? 'ringing' : 'ended';
+}

@@ -1,0 +1,29 @@
+// ─── Call flow: finding things in a call ─────────────────────────────────────
+
+import type { Call, Leg, Participant, RingAttempt, RingTarget } from './call';
+
+export function findLeg(call: Call, legId: string | null): Leg | undefined {
+  return call.legs.find((leg) => leg.id === legId);
+}
+
+export function isLive(leg: Leg): boolean {
+  return leg.endedAt === null;
+}
+
+export function legsOf(call: Call, extensionId: string): Leg[] {
+  return call.legs.filter((leg) => leg.extensionId === extensionId);
+}
+
+export function findParticipant(call: Call, extensionId: string | null): Participant | undefined {
+  return call.participants.find((participant) => participant.extensionId === extensionId);
+}
+
+export function currentRing(leg: Leg): RingAttempt | undefined {
+  return leg.rings.find((ring) => ring.isCurrent);
+}
+
+/** The phones that are ringing for this leg now. */
+export function ringingTargets(leg: Leg): RingTarget[] {
+  const ring = currentRing(leg);
+  return isLive(leg) && ring && !ring.answered ? ring.targets : [];
+}
