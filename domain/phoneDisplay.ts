@@ -7,6 +7,7 @@ import {
 } from 'libphonenumber-js';
 
 import { emergencyNumbersOf } from './emergencyNumbers';
+import { publicServiceAt } from './serviceNumbers';
 
 /** Takes a stored party: an E.164 number, an extension number, or nothing when withheld. */
 export function displayNumber(stored: string, country: string): string {
@@ -20,4 +21,9 @@ export function displayNumber(stored: string, country: string): string {
   return number.countryCallingCode === homeCode
     ? number.formatNational()
     : number.formatInternational();
+}
+
+/** Only its name tells a public service from an extension with the same digits. */
+export function displayPartyNumber(stored: string, name: string | null, country: string): string {
+  return publicServiceAt(stored, country)?.name === name ? stored : displayNumber(stored, country);
 }

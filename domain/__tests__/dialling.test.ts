@@ -3,7 +3,7 @@
 import * as fc from 'fast-check';
 
 import { readDialString } from '../dialling';
-import { displayNumber } from '../phoneDisplay';
+import { displayNumber, displayPartyNumber } from '../phoneDisplay';
 
 const LONDON = '+442079460123';
 
@@ -112,4 +112,12 @@ test.each([
 test('an extension can be dialled as the app shows it', () => {
   const shown = displayNumber('101', 'GB');
   expect(readDialString(shown, 'GB')).toEqual({ kind: 'extension', number: '101' });
+});
+
+test.each([
+  ['111', 'NHS 111', '111'],
+  ['111', 'Robin Hale', 'Ext. 111'],
+  ['999', null, '999'],
+])('a call to %s named %s shows %s', (number, name, shown) => {
+  expect(displayPartyNumber(number, name, 'GB')).toBe(shown);
 });

@@ -3,6 +3,7 @@
 import '../support/environment';
 
 import { ami } from '#functions/src/switch/ami';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import { CARRIER_ADDRESS } from '../support/asterisk/configuration';
 import { callRobin, seatRobin } from '../support/asterisk/deskCall';
@@ -12,7 +13,7 @@ import { addCompany, addDirectNumber, addEmployee, addNumber } from '../support/
 import { latestMailTo, mailsTo } from '../support/mail';
 import { toneWav } from '../support/media';
 import { addPushDevice } from '../support/push';
-import { settings } from '../support/server';
+import { runScheduled, settings } from '../support/server';
 import { expect, test, TONES, type Phone } from '../support/telephony/fixtures';
 import { openCarrierAt, type CallOptions } from '../support/telephony/phone';
 import { boxOf, leaveMessage } from '../support/voicemail';
@@ -120,6 +121,10 @@ test('a company with no number still shows one to 999, and its admin is told', a
   expect((await trunk.nextCall('999')).callerNumber).toBe(SITE_EMERGENCY_CALLER_ID);
   await expect.poll(() => device.alerts()).toMatchObject([{ title: 'Emergency call to 999' }]);
 
+  const undelivered = async () => (await switchControl.keptEvents()).map(({ event }) => event.type);
+  await runScheduled('reconcileCalls');
+  expect(await undelivered()).toContain('emergency');
+
   await bringBack('mail');
   expect((await latestMailTo(admin.email)).text).toContain('Robin Hale (Ext. 101)');
   expect(device.alerts()).toHaveLength(1);
@@ -156,23 +161,24 @@ test('a desk phone is kept reachable, and its lamp stays lit until *97 is heard'
 }) => {
   const robin = await addEmployee(await addCompany(), '101');
   const desk = await deskPhone(await linkDesk(robin));
-  const lamp = () => desk.requests.findLast(({ method }) => method === 'NOTIFY')?.body ?? '';
-  await expect
-    .poll(() => desk.requests.map(({ method }) => method), { timeout: 25_000 })
-    .toContain('OPTIONS');
+  const received = (wanted: string) => desk.requests.filter(({ method }) => method === wanted);
+  const lamp = () => received('NOTIFY').at(-1)?.body ?? '';
 
   await leaveMessage(boxOf(robin), { fromE164: '102', wav: toneWav(TONES.high) });
   await expect.poll(lamp).toContain('Voice-Message: 1/0');
   expect(lamp()).toContain('Message-Account: sip:*97@');
 
   await takeDown('switch');
-  desk.requests.length = 0;
+  const beforeRestart = received('NOTIFY').length;
   await bringBack('switch');
-  expect(await desk.subscribeToLamp()).toBe(200);
+  expect(await desk.register()).toBe(200);
+  await expect.poll(() => received('NOTIFY').length).toBeGreaterThan(beforeRestart);
   await expect.poll(lamp).toContain('Messages-Waiting: yes');
 
   const call = await desk.call('*97');
   await call.hears(TONES.high);
-  await call.press('6');
+  await call.doesNotHear(TONES.high);
+  await call.hangUp();
   await expect.poll(lamp).toContain('Messages-Waiting: no');
+  await expect.poll(() => received('OPTIONS')).not.toEqual([]);
 });

@@ -45,12 +45,9 @@ const OPTIONS_BY_KIND: Record<DeviceKind, { aor: Options; endpoint: Options }> =
       // Many routers forget a NAT mapping after 30 idle seconds, so OPTIONS comes sooner.
       qualify_frequency: '20',
       qualify_timeout: '15',
-      voicemail_extension: VOICEMAIL_CODE,
     },
     endpoint: {
-      // The message lamp works whether or not the phone subscribes to it.
-      allow_subscribe: 'yes',
-      mwi_subscribe_replaces_unsolicited: 'yes',
+      // The lamp is sent unasked. With a subscription too, Asterisk 22.10 puts it out at each REGISTER.
       voicemail_extension: VOICEMAIL_CODE,
       allow: '!all,alaw,ulaw',
       media_encryption: 'sdes',
@@ -90,7 +87,7 @@ export const putAccount: SwitchControl['putAccount'] = async (account) => {
   const lamp: Options = kind === 'desk' ? { mailboxes: `${id}@desk` } : {};
   await Promise.all([
     putObject('auth', id, { username: id, password }),
-    putObject('aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor, ...lamp }),
+    putObject('aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor }),
   ]);
   const options = { ...EVERY_ENDPOINT, ...endpoint, ...lamp, auth: id, accountcode: companyId };
   await Promise.all([

@@ -1,6 +1,6 @@
 // ─── Hook: the two lines that name the other party ───────────────────────────
 
-import { displayNumber } from '#domain/phoneDisplay';
+import { displayPartyNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../contacts/usePartyName';
 
@@ -11,7 +11,7 @@ export interface ShownParty {
 }
 
 export function useShownParty(number: string, name: string | null): ShownParty {
-  const shownNumber = displayNumber(number, useAccount().company.country);
+  const shownNumber = displayPartyNumber(number, name, useAccount().company.country);
   const knownName = useKnownName(number, name);
   return { title: knownName ?? shownNumber, subtitle: knownName && shownNumber };
 }

@@ -53,9 +53,7 @@ async function openPhone(port: number, login?: SipLogin, host: string = LOOPBACK
     const known = calls.get(request.header('Call-ID'));
     if (known) return known.receive(request);
     if (request.method === 'ACK') return;
-    const isInDialog = request.header('To').includes(';tag=');
-    if (isInDialog && request.header('Event') !== 'message-summary')
-      return socket.respond(request, 481);
+    if (request.header('To').includes(';tag=')) return socket.respond(request, 481);
     if (request.method !== 'INVITE') {
       requests.push(request);
       return socket.respond(request, 200);
@@ -112,13 +110,6 @@ async function openPhone(port: number, login?: SipLogin, host: string = LOOPBACK
     return (await socket.request(dialog, 'REGISTER', { headers })).status;
   }
 
-  /** Gives the SIP status. */
-  async function subscribeToLamp() {
-    const self = sipUri(login!.username);
-    const headers = { Event: 'message-summary', Expires: String(REGISTRATION_SECONDS) };
-    return (await socket.request(newDialog(`<${self}>`, self), 'SUBSCRIBE', { headers })).status;
-  }
-
   async function close() {
     const farewells: Promise<unknown>[] = [...calls.values()].map((open) => open.hangUp());
     if (login) farewells.push(register(0));
@@ -127,5 +118,5 @@ async function openPhone(port: number, login?: SipLogin, host: string = LOOPBACK
     calls.forEach((open) => open.end());
   }
 
-  return { call, nextCall, loopBack, incoming, requests, register, subscribeToLamp, close };
+  return { call, nextCall, loopBack, incoming, requests, register, close };
 }
