@@ -50,6 +50,10 @@ export function sortKeyOf(name: string): string {
   return foldedWords(name).join(' ');
 }
 
+export function byName(a: { name: string }, b: { name: string }): number {
+  return a.name.localeCompare(b.name);
+}
+
 export function matchesSearch(text: string, search: string): boolean {
   const folded = foldText(text);
   return foldedWords(search).every((word) => folded.includes(word));

@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import { editable } from '../admin/edit';
 import { MAX_RULES_PER_EXTENSION } from '../model/answeringRule';
 import { answeringRuleSchema } from '../schemas/answeringRule';
 import { idField } from '../schemas/fields';
@@ -22,5 +23,5 @@ export const myPhoneOperations = {
       .partial(),
   },
   /** Owners write their own rules directly; this is how an admin edits a colleague's. */
-  changeAnsweringRules: { access: 'admin', input: ruleChangeSchema },
+  changeAnsweringRules: { access: 'admin', input: editable(ruleChangeSchema) },
 } satisfies Operations;

@@ -13,6 +13,7 @@ import type { User } from '#domain/model/user';
 import { usersWithEmail } from '#domain/queries/account';
 import { companiesByName } from '#domain/queries/admin';
 import { emailField, nameField } from '#domain/schemas/fields';
+import { byName } from '#domain/search';
 import { makeChange } from '../src/admin/changeLog';
 import { changeCompany } from '../src/admin/company';
 import { sendInvitation } from '../src/admin/invitationMail';
@@ -90,7 +91,7 @@ async function setConferencing(companyId: string, state: 'on' | 'off'): Promise<
 
 async function listCompanies(): Promise<void> {
   const companies = await findRows(companiesByName(), MOST_LISTED);
-  const rows = companies.map(({ id, name, country, timeZone, conferencing }) => {
+  const rows = companies.sort(byName).map(({ id, name, country, timeZone, conferencing }) => {
     return [id, name, country, timeZone, conferencing ? 'on' : 'off'];
   });
   const headings = ['ID', 'NAME', 'COUNTRY', 'TIME ZONE', 'CONFERENCING'];

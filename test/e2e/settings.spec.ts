@@ -28,6 +28,7 @@ test('profile, appearance and a support request; signing out leaves nothing behi
   await inspect(page, 'settings');
 
   await row(page, 'Support desk').click();
+  await expect(page.getByText(supportDesk.email)).toBeVisible();
   await field(page, 'Subject').fill('No sound');
   await field(page, 'What happened?').fill('Callers can’t hear me <at all>.');
   await inspect(page, 'support');

@@ -2,7 +2,7 @@
 
 import type { Extension } from '../../model/extension';
 import { extensionsWithKeypadKey } from '../../queries/directory';
-import { foldedWords, keypadKeyOf } from '../../search';
+import { byName, foldedWords, keypadKeyOf } from '../../search';
 import type { LocalSound } from '../../switchContract/steps';
 import { note, type Behaviour, type Flow } from '../flow/flow';
 import { startAfresh } from '../flow/legs';
@@ -49,8 +49,9 @@ async function tryAgain(
   return askForName(leg, { ...search, misses: search.misses + 1 }, apology);
 }
 
-function findMatches({ setup, call }: Flow, key: string): Promise<Extension[]> {
-  return setup.list(extensionsWithKeypadKey(call.companyId, key), MAX_MATCHES);
+async function findMatches({ setup, call }: Flow, key: string): Promise<Extension[]> {
+  const matches = await setup.list(extensionsWithKeypadKey(call.companyId, key), MAX_MATCHES);
+  return [...matches].sort(byName);
 }
 
 function pageOf(matches: Extension[], page: number): Extension[] {

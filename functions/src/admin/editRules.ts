@@ -12,6 +12,7 @@ import type { CompanyDetails, SupportDeskInput } from '#domain/api/admin/company
 import type { NumberInput } from '#domain/api/admin/numbers';
 import { extensionInput, type ExtensionInput, type PersonInput } from '#domain/api/admin/people';
 import type { CompanyGreetingInput, HoldMusicInput } from '#domain/api/admin/sounds';
+import type { AnsweringRule } from '#domain/model/answeringRule';
 import type { DestinationPolicy, EmergencyRegistration } from '#domain/model/company';
 import type { EditRules } from './mergeEdit';
 
@@ -35,6 +36,18 @@ export const EXTENSION_EDIT: EditRules<ExtensionInput> = {
   lists: { listenerExtensionIds: String },
   quoted: ['number', 'name'],
   schema: extensionInput,
+};
+
+export const ANSWERING_RULE_EDIT: EditRules<AnsweringRule> = {
+  names: {
+    name: 'name',
+    schedule: 'when it applies',
+    action: 'what it does',
+    targetE164: 'what it does',
+    targetId: 'what it does',
+    ringSeconds: 'how long it rings',
+  },
+  quoted: ['name'],
 };
 
 export const NUMBER_EDIT: EditRules<NumberInput> = {

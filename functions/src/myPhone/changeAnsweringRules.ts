@@ -1,5 +1,6 @@
 // ─── My phone: an admin changes a colleague's answering rules ────────────────
 
+import type { Edited } from '#domain/admin/edit';
 import type { RuleChange } from '#domain/api/myPhone';
 import {
   answeringRulesOf,
@@ -12,9 +13,14 @@ import { rulesOfExtension } from '#domain/queries/calls';
 import { Refusal } from '#domain/refusal';
 import { applyRuleChange } from '#domain/ruleEditing';
 import { makeChange } from '../admin/changeLog';
+import { ANSWERING_RULE_EDIT } from '../admin/editRules';
+import { mergeEdit } from '../admin/mergeEdit';
 import { findRows, refTo, requireRow } from '../core/database';
 
-export async function changeAnsweringRules(change: RuleChange, admin: User): Promise<void> {
+export async function changeAnsweringRules(
+  { edit, ...change }: Edited<RuleChange>,
+  admin: User,
+): Promise<void> {
   const { extensionId } = change;
   await makeChange(admin, 'rule', async ({ companyId, transaction }) => {
     const extension = await requireRow(
@@ -34,7 +40,12 @@ export async function changeAnsweringRules(change: RuleChange, admin: User): Pro
 
     const rules = answeringRulesOf(companyId);
     const removed = before.filter(({ id }) => change.remove.includes(id));
-    for (const rule of change.put) transaction.set(refTo(rules, rule.id), { ...rule, extensionId });
+    for (const rule of change.put) {
+      const stored = before.find(({ id }) => id === rule.id);
+      const isEdited = rule.id === edit?.from.id;
+      const merged = isEdited ? mergeEdit({ ...rule, edit }, stored, ANSWERING_RULE_EDIT) : rule;
+      transaction.set(refTo(rules, rule.id), { ...merged, extensionId });
+    }
     for (const rule of removed) transaction.delete(refTo(rules, rule.id));
 
     const names = [...change.put, ...removed].map(({ name }) => `“${name}”`).join(', ');

@@ -21,6 +21,9 @@ export function useAskedList<Row>(
     queryKey,
     queryFn: ask,
     gcTime: 0,
+    // Offline, it fails at once with its reason, and asks again on reconnecting.
+    networkMode: 'always',
+    refetchOnReconnect: true,
     placeholderData: isSteady ? keepPreviousData : undefined,
   });
   return {

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import type { Identified, Query } from '#domain/collection';
 import { MAX_CALL_HANDLERS } from '#domain/model/callHandling';
-import { matchesSearch } from '#domain/search';
+import { byName, matchesSearch } from '#domain/search';
 import { useLiveList, type LiveRows } from './useLiveList';
 
 /** Sorts on the device, since Firestore puts "Émile" after "Z". Long lists store a sort key. */
@@ -15,6 +15,6 @@ export function useNamedList<Row extends Identified & { name: string }>(
   const list = useLiveList(query, MAX_CALL_HANDLERS);
   return useMemo(() => {
     const matches = list.rows.filter(({ name }) => matchesSearch(name, search));
-    return { ...list, rows: matches.sort((a, b) => a.name.localeCompare(b.name)) };
+    return { ...list, rows: matches.sort(byName) };
   }, [list, search]);
 }

@@ -59,6 +59,7 @@ function RuleForm({ extensionId, rule, rules, startsAsOtherwise }: RuleFormProps
   const navigation = useNavigation();
   const { company } = useAccount();
   const [id] = useState(() => rule?.id ?? randomUUID());
+  const [asOpened] = useState(rule);
 
   const submission = useSubmission({
     schema: ruleDraftSchema(company),
@@ -69,7 +70,7 @@ function RuleForm({ extensionId, rule, rules, startsAsOtherwise }: RuleFormProps
         applies === 'otherwise'
           ? placed(rules, edited, rules.length)
           : await placeInForce(rules, edited, usualPlaceOf(rules, id));
-      await changeRules({ extensionId, put, remove: [] });
+      await changeRules({ extensionId, put, remove: [] }, asOpened);
       navigation.goBack();
     },
   });

@@ -158,4 +158,6 @@ test('the support desk can be an extension, which then cannot be deleted', async
   ).rejects.toMatchObject({
     details: { references: [{ kind: 'supportDesk' }] },
   });
+  await act('saveSupportDesk', { phone: '+442079460999', email: null });
+  await act('deleteSetUpItem', { kind: 'extension', id: tom.extensionId });
 });
