@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { CarrierAccess } from '../carrierAccess';
 import { codeIn } from '../pasted';
+import { destinationSchema } from '../schemas/callHandling';
 import { e164Field, extensionNumberField, idField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
@@ -23,6 +24,10 @@ const callCommandSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('resume') }),
   z.object({ kind: z.literal('transfer'), to: destinationField }),
   z.object({ kind: z.literal('transferToVoicemail'), to: extensionNumberField }),
+  /** To a queue, a menu or a shared box, by its id. */
+  z.object({ kind: z.literal('transferToLine'), to: destinationSchema }),
+  /** Ends the user's own leg, as a transfer does. The call then has a ParkedCall row. */
+  z.object({ kind: z.literal('park') }),
   /** Holds the remote party and rings `to`, who shows in ActiveCall.others as `consulted`. */
   z.object({ kind: z.literal('attendedTransfer'), to: destinationField }),
   z.object({ kind: z.literal('completeTransfer') }),
@@ -32,6 +37,8 @@ const callCommandSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('dropParty'), partyId: idField }),
   /** Rings the verified mobile. Once it answers, `device` is `mobile` and the app's leg ends. */
   z.object({ kind: z.literal('moveToCarrier') }),
+  /** The same for the user's desk phone. */
+  z.object({ kind: z.literal('moveToDesk') }),
   z.object({ kind: z.literal('hangUp') }),
 ]);
 export type CallCommand = z.infer<typeof callCommandSchema>;

@@ -29,7 +29,18 @@ interface OtherParty extends RemoteParty {
   state: 'ringing' | 'active';
 }
 
-export interface ActiveCall extends RemoteParty {
+/** How a call came to ring here. Each name is a colleague's, or a queue's or a menu's. */
+export interface CallOrigin {
+  /** Who was called, when their rule sent the call here. */
+  forwardedBy?: string;
+  transferredBy?: string;
+  /** The queue or menu that the caller came through. */
+  via?: string;
+  /** The user sent the call on like this, and nobody took it. */
+  returnedFrom?: 'transfer' | 'park';
+}
+
+export interface ActiveCall extends RemoteParty, CallOrigin {
   id: string;
   extensionId: string;
   /** The switch's call id, which mid-call commands name. */
@@ -46,20 +57,36 @@ export interface ActiveCall extends RemoteParty {
   others: OtherParty[];
   /** Why the call or its last command failed, in words for the user. */
   notice: string | null;
-  /** The name of the colleague who was called, when their rule sent the call here. */
-  forwardedBy?: string;
+  /** The user's other phone that is ringing to take the call over. */
+  movingTo?: 'desk' | 'mobile';
+  /** Held with the desk phone's own key, and so resumed only there. */
+  heldOnDesk?: true;
+  /** The call's former `providerCallId`, when a colleague's desk phone joined it to another. */
+  movedFrom?: string;
   /** Set while picking up only plays the caller's name, until a SCREENING_KEYS key decides. */
   screened?: true;
 }
 
 /** The caller's name for a screen with only one line: a desk phone's, or the lock screen. */
-export function withForwarder(callerName: string, forwardedBy: string | undefined): string {
-  return forwardedBy ? `${callerName} for ${forwardedBy}` : callerName;
+export function withOrigin(callerName: string, origin: CallOrigin = {}): string {
+  const { forwardedBy, transferredBy, via, returnedFrom } = origin;
+  if (returnedFrom) return `${callerName}, back from ${returnedFrom}`;
+
+  const parts = [
+    via && `${via}:`,
+    callerName,
+    forwardedBy && `for ${forwardedBy}`,
+    transferredBy && `from ${transferredBy}`,
+  ];
+  return parts.filter(Boolean).join(' ');
 }
 
 export const SCREENING_KEYS = { accept: '1', voicemail: '2' } as const;
 
 /** The ActiveCall's `notice` when the user's own mobile was not picked up. */
 export const CALL_BACK_UNANSWERED = 'Call-back not answered';
+
+/** The `notice` when somebody hung up while the user had them on hold. */
+export const HELD_PARTY_LEFT = 'The person on hold hung up.';
 
 export const activeCallsOf = companyCollection<ActiveCall>('activeCalls');

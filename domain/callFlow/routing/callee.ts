@@ -1,6 +1,6 @@
 // ─── Call flow: ringing a person, for their own call or for a colleague's ────
 
-import { withForwarder } from '../../model/call';
+import { withOrigin } from '../../model/call';
 import type { Extension } from '../../model/extension';
 import type { DeviceKind } from '../../model/sipAccount';
 import { USERS, type User } from '../../model/user';
@@ -49,7 +49,7 @@ export function ringCallee(
 async function callerShownTo(flow: Flow, callee: Callee, caller: Party): Promise<Party> {
   if (!isCovering(callee)) return caller;
   const name = caller.name ?? displayNumber(caller.number, (await companyOf(flow)).country);
-  return { ...caller, name: withForwarder(name, callee.owner.name) };
+  return { ...caller, name: withOrigin(name, { forwardedBy: callee.owner.name }) };
 }
 
 export async function ringDevices(

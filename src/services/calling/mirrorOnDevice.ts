@@ -1,6 +1,6 @@
 // ─── Calling: keeps the system's call screen in step ─────────────────────────
 
-import { withForwarder } from '#domain/model/call';
+import { withOrigin } from '#domain/model/call';
 import { useCallStore } from '../../stores/callStore';
 import { useDeviceContactsStore } from '../../stores/deviceContactsStore';
 import { partyName } from '../contacts/partyName';
@@ -17,7 +17,7 @@ function stageOf({ phase }: Call): SystemCall['stage'] {
 
 function toSystemCall(call: Call): SystemCall {
   const { id, number, direction, muted } = call;
-  const name = withForwarder(partyName(number, call.name), call.server?.forwardedBy);
+  const name = withOrigin(partyName(number, call.name), call.server ?? undefined);
   return { id, number, name, direction, muted, held: isHeld(call), stage: stageOf(call) };
 }
 
