@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import type { CallEvent } from '../model/callEvent';
 import { clockTimeField, e164Field, extensionNumberField, idField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
@@ -61,5 +62,5 @@ export const callsOperations = {
     output: returns<{ status: DeskPhoneStatus }>(),
   },
   /** The path that a call would take if nobody picked up. It rings nobody and stores nothing. */
-  tryCall: { access: 'member', input: trialCallSchema, output: returns<{ path: string[] }>() },
+  tryCall: { access: 'member', input: trialCallSchema, output: returns<{ events: CallEvent[] }>() },
 } satisfies Operations;

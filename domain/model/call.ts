@@ -1,6 +1,7 @@
 // ─── Model: CallLog and ActiveCall ───────────────────────────────────────────
 
 import { companyCollection } from '../collection';
+import type { CallDevice, CallEvent } from './callEvent';
 import type { CallMode } from './user';
 
 interface RemoteParty {
@@ -17,8 +18,9 @@ export interface CallLog extends RemoteParty {
   mode: CallMode;
   startedAt: number;
   durationSec: number;
-  /** How the call was handled, in plain words: "Main number", "menu 2", "voicemail". */
-  path: string[];
+  events?: CallEvent[];
+  /** What older rows have in place of `events`: "Main number", "menu 2", "voicemail". */
+  path?: string[];
 }
 
 export const callLogsOf = companyCollection<CallLog>('callLogs');
@@ -48,7 +50,7 @@ export interface ActiveCall extends RemoteParty, CallOrigin {
   /** Echoes the id that the app sent when it dialled, so that the app can find its own call. */
   dialId: string | null;
   direction: 'in' | 'out';
-  device: 'app' | 'desk' | 'mobile';
+  device: CallDevice;
   state: 'ringing' | 'active' | 'held' | 'ended';
   callerIdUsed: string | null;
   startedAt: number;

@@ -21,6 +21,7 @@ import { searchKeyOf } from '#domain/search';
 import { migrateCompany } from '#functions/src/migrations/migrate';
 import { checkPin } from '#functions/src/voicemail/pins';
 import { performAs } from '../support/api';
+import { stepsOf } from '../support/callRecords';
 import { castForFile, isAllowed } from '../support/rules';
 import { auth, database, findRows } from '../support/server';
 
@@ -74,7 +75,7 @@ test.each([
   ['101', 'Jo (101) → rule “Office” → rang the app → no answer → voicemail'],
 ])('a caller who keys %s is put through', async (key, ending) => {
   const trial = { to: '+442079460700', from: null, date: '2027-01-11', time: '10:00', keys: [key] };
-  expect((await performAs(JO, 'tryCall', trial)).path.join(' → ')).toContain(ending);
+  expect(stepsOf(await performAs(JO, 'tryCall', trial)).join(' → ')).toContain(ending);
 });
 
 test('the PIN, the SIP account, the meeting’s ID and company sign-in still work', async () => {

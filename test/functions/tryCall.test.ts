@@ -4,7 +4,7 @@ import { USERS } from '#domain/model/user';
 import { performAs } from '../support/api';
 import { addQueue, addReceptionist, addRule } from '../support/callHandling';
 import { OFFICE_HOURS } from '../support/callHandlingRows';
-import { activeCallsOf, callLogOf } from '../support/callRecords';
+import { activeCallsOf, callLogOf, stepsOf } from '../support/callRecords';
 import {
   addCompany,
   addDirectNumber,
@@ -21,7 +21,7 @@ const SUMMER_MONDAY = '2026-07-06';
 
 async function pathOf(person: Person, to: string, time = '10:00', keys: string[] = []) {
   const trial = { to, from: CUSTOMER, date: SUMMER_MONDAY, time, keys };
-  return (await performAs(person, 'tryCall', trial)).path.join(' → ');
+  return stepsOf(await performAs(person, 'tryCall', trial)).join(' → ');
 }
 
 test('it follows a menu through the longest queue, ringing nobody and storing nothing', async () => {

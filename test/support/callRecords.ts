@@ -2,6 +2,7 @@
 
 import type { Activity } from '#domain/callFlow/state/activity';
 import type { Call } from '#domain/callFlow/state/call';
+import { timelineOf } from '#domain/callTimeline';
 import { extensionsOf } from '#domain/model/extension';
 import { liveCalls, openCalls, recentCalls } from '#domain/queries/calls';
 import type { Employee } from './company';
@@ -10,9 +11,15 @@ import { findRow, findRows } from './server';
 
 const MOST_ROWS = 1000;
 
-/** Newest first. */
-export const callLogOf = ({ companyId, extensionId }: Employee) =>
-  findRows(recentCalls(companyId, extensionId), MOST_ROWS);
+/** The steps of a row or a trial call, as the app would word them. */
+export const stepsOf = (source: Parameters<typeof timelineOf>[0]) =>
+  timelineOf(source, 'GB').map(({ text }) => text);
+
+/** Newest first, each with its steps as `path`. */
+export async function callLogOf({ companyId, extensionId }: Employee) {
+  const rows = await findRows(recentCalls(companyId, extensionId), MOST_ROWS);
+  return rows.map((row) => ({ ...row, path: stepsOf(row) }));
+}
 
 /** Newest first, with those that have just ended. */
 export const activeCallsOf = ({ companyId, extensionId }: Employee) =>

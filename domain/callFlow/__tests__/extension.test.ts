@@ -3,7 +3,7 @@
 import { OFFICE_HOURS } from '#test/support/callHandlingRows';
 import { callLogsOf } from '../../model/call';
 import { COMPANY_ID, Office, type Worker } from './office';
-import { callIn, CUSTOMER, dialOut, MONDAY_8PM } from './pretendCall';
+import { callIn, CUSTOMER, dialOut, MONDAY_8PM, pathOf } from './pretendCall';
 
 const MOBILE = '+447700900777';
 
@@ -71,7 +71,7 @@ test('Do Not Disturb takes a message and a blocked number hears busy, with no pu
   await quiet.hangUp();
   expect(blocked.step).toEqual({ do: 'hangUp', cause: 17 });
   expect([...quiet.effects, ...blocked.effects]).toEqual([]);
-  expect(blocked.records.callLogs[0].path).toContain('blocked number');
+  expect(pathOf(blocked.records.callLogs[0])).toContain('blocked number');
 });
 
 test('an extension with nobody on it takes a message', async () => {
@@ -112,7 +112,7 @@ describe('forwarding', () => {
     await call.finish();
     const [samsRow, robinsRow] = call.records.callLogs;
     expect(robinsRow).toMatchObject({ direction: 'in', mode: 'carrier', durationSec: 30 });
-    expect(robinsRow.path).toContain('rule “At the clinic”');
+    expect(pathOf(robinsRow)).toContain('rule “At the clinic”');
     expect(JSON.stringify(samsRow)).not.toMatch(/900777|clinic/);
   });
 

@@ -84,7 +84,7 @@ test('a user who takes a call to their own mobile is still known by their extens
   const step = await call.ask({ type: 'start', to: '103', referredBy: sam.desk }, 'mobile');
   expect(step).toMatchObject({ callerNumber: '101', callerName: 'Robin Hale' });
   const samsRow = call.records.callLogs.find(({ extensionId }) => extensionId === sam.id);
-  expect(samsRow?.path.join()).not.toContain('900777');
+  expect(JSON.stringify(samsRow?.events)).not.toContain('900777');
 });
 
 test('someone who is not on a call cannot transfer it', async () => {

@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { timelineOf } from '../../callTimeline';
 import { USAGE } from '../../destinationPolicy';
 import { queueTicketsOf, queueTurnsOf } from '../../model/callState';
 import { switchEventSchema, TRUNK } from '../../switchContract/events';
@@ -15,6 +16,12 @@ import { COMPANY_ID, type Office } from './office';
 export const CUSTOMER = '+447700900123';
 export const MONDAY_10AM = Date.parse('2026-01-05T10:00Z');
 export const MONDAY_8PM = Date.parse('2026-01-05T20:00Z');
+
+/** A call, a row or a trial as the app would word it. */
+export const pathOf = (source: Parameters<typeof timelineOf>[0] = {}) =>
+  timelineOf(source, 'GB')
+    .map(({ text }) => text)
+    .join(' → ');
 
 export class PretendCall {
   readonly id: string = randomUUID();
@@ -34,7 +41,7 @@ export class PretendCall {
   }
 
   get path() {
-    return this.call.path.map(({ text }) => text).join(' → ');
+    return pathOf(this.call);
   }
 
   /** The box whose greeting the first leg is hearing. */

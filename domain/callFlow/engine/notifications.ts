@@ -1,32 +1,20 @@
 // ─── Call flow: `answered` and `ended`, which come in any order ──────────────
 
 import type { EventOf } from '../../switchContract/events';
-import { note, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { addLeg, endLeg } from '../flow/legs';
 import { markAnswered } from '../ringing/ringAttempts';
 import { takeRecording } from '../routing/recordings';
 import { admitTakenWhileDown } from '../routing/serverDown';
-import type { Device, Leg, RingAttempt, RingTarget } from '../state/call';
-import { findLeg, findParticipant, isLive } from '../state/selectors';
+import type { Leg, RingAttempt } from '../state/call';
+import { colleagueOn, findLeg, findParticipant, isLive } from '../state/selectors';
 import { behaviourOf } from './behaviours';
 
 type Notification = EventOf<'answered' | 'ended'>;
 type Answer = Omit<EventOf<'answered'>, 'type'>;
 
 const MAX_EARLY_NOTIFICATIONS = 20;
-
-const WHERE: Record<Device, string> = {
-  app: ' in the app',
-  desk: ' on the desk phone',
-  mobile: '',
-};
-
-function describeAnswer(parent: Leg, { party, device }: RingTarget): string {
-  if (!device) return 'answered';
-  return parent.activity.kind === 'queued'
-    ? `answered by ${party.name}`
-    : `answered${WHERE[device]}`;
-}
 
 function ringAnswered(parent: Leg, { account, at }: Answer): RingAttempt | undefined {
   const candidates = parent.rings.filter(
@@ -59,7 +47,12 @@ function addAnswerer(flow: Flow, answer: Answer): Leg | undefined {
   ring.answererId = answerer.id;
   markAnswered(flow, parent, ring);
   parent.connectedAt ??= answer.at;
-  note(flow, describeAnswer(parent, target));
+  recordEvent(flow, {
+    type: 'answered',
+    by: colleagueOn(target),
+    device: target.device,
+    at: answer.at,
+  });
 
   // A ring that was given up just as it was answered must not displace the leg's partner.
   if (ring === parent.rings.at(-1) && (ring.isCurrent || !parent.partnerId)) {

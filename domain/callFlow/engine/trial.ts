@@ -3,10 +3,9 @@
 import type { TrialCall } from '../../api/calls';
 import { instantOf } from '../../localTime';
 import type { Company } from '../../model/company';
-import type { NumberRoute } from '../../model/phoneNumber';
 import { Refusal } from '../../refusal';
 import type { EventOf } from '../../switchContract/events';
-import { note, type Flow, type Setup } from '../flow/flow';
+import type { Flow, Setup } from '../flow/flow';
 import { assignStep } from '../flow/legs';
 import { findOwnNumber, requireExtension } from '../ringing/dialledNumbers';
 import { admitCaller, routeNumber } from '../routing/numbers';
@@ -22,13 +21,6 @@ const MAX_STEPS = 2000;
 
 const TAKES_KEYS: Activity['kind'][] = ['inMenu', 'spellingName', 'choosingName'];
 
-const OTHER_ROUTES: Partial<Record<NumberRoute, string>> = {
-  none: 'not in use',
-  fax: 'fax',
-  conference: 'conference dial-in',
-  carrierAccess: 'carrier access',
-};
-
 async function firstMove(flow: Flow, leg: Leg, to: string): Promise<Next> {
   if (!to.startsWith('+')) {
     return { kind: 'extension', target: (await requireExtension(flow, to)).id };
@@ -37,10 +29,7 @@ async function firstMove(flow: Flow, leg: Leg, to: string): Promise<Next> {
   if (!number) throw new Refusal('not-found', 'That is not one of your company’s numbers.');
 
   flow.call.calledNumber = number.e164;
-  const next = routeNumber(flow, leg, number);
-  const otherRoute = OTHER_ROUTES[number.route];
-  if (otherRoute) note(flow, otherRoute);
-  return next;
+  return routeNumber(flow, leg, number);
 }
 
 /** What the switch would report next; undefined once the call has reached its end. */

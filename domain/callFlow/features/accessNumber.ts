@@ -2,7 +2,8 @@
 
 import { ACCESS_CODE_LENGTH, readAccessKeys } from '../../carrierAccess';
 import type { Step } from '../../switchContract/steps';
-import { note, type Behaviour, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Behaviour, Flow } from '../flow/flow';
 import { sayGoodbye } from '../flow/legs';
 import { ensureParticipant, partyOf } from '../flow/participants';
 import { say } from '../flow/prompts';
@@ -44,7 +45,7 @@ export const enteringAccessCode: Behaviour<'enteringAccessCode'> = {
     const { extension } = dialler;
     Object.assign(leg, { party: partyOf(extension), extensionId: extension.id, device: 'mobile' });
     const participant = ensureParticipant(flow, extension, { direction: 'out', remote });
-    note(flow, 'Dialled through the access number', extension.id);
+    recordEvent(flow, { type: 'dialled', via: 'accessNumber' }, extension.id);
     return dialAs(flow, leg, participant, { dialler, dialled, callerId: null });
   },
 };

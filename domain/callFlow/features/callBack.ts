@@ -5,7 +5,8 @@ import type { Step } from '../../switchContract/steps';
 import { park } from '../bridging/arrangement';
 import { dismiss, isMember, membersOf, seat } from '../bridging/seats';
 import { originate } from '../flow/commands';
-import { note, type Behaviour, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Behaviour, Flow } from '../flow/flow';
 import { addLeg, hangUp } from '../flow/legs';
 import { ensureParticipant, partyOf } from '../flow/participants';
 import { say } from '../flow/prompts';
@@ -75,7 +76,7 @@ export async function startCallBack(
   flow.call.lastSeenAt = flow.at;
   const { dialled, party } = await requireDialled(flow, to);
   ensureParticipant(flow, extension, { direction: 'out', remote: party, dialId });
-  note(flow, 'Call-back to your mobile', extension.id);
+  recordEvent(flow, { type: 'dialled', via: 'callBack' }, extension.id);
 
   const leg = await ringMobile(flow, dialler, { to, callerId });
   await rehearseDial(flow, leg, { dialler, dialled, callerId, otherwise: null });
@@ -98,14 +99,14 @@ function takeOver(flow: Flow, mobile: Leg, participant: Participant): Step {
   mobile.connectedAt = flow.at;
   // A phone holds the app's call by itself in order to answer the carrier's.
   participant.held = false;
-  note(flow, 'moved to your mobile', participant.extensionId);
+  recordEvent(flow, { type: 'moved', device: 'mobile' }, participant.extensionId);
   return park(mobile);
 }
 
 function noteUnanswered(flow: Flow, { extensionId }: Leg): void {
   const participant = findParticipant(flow.call, extensionId);
   if (participant) participant.notice = CALL_BACK_UNANSWERED;
-  note(flow, 'call-back not answered', extensionId);
+  recordEvent(flow, { type: 'callBackUnanswered' }, extensionId);
 }
 
 export const callingBack: Behaviour<'callingBack'> = {

@@ -5,7 +5,8 @@ import { Refusal } from '../../refusal';
 import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
 import { takeNotification } from '../engine/notifications';
-import { note, type Flow } from '../flow/flow';
+import { named, recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { endLeg, hangUp, startAfresh } from '../flow/legs';
 import { readDialled } from '../ringing/dialledNumbers';
 import { identifyDialler } from '../ringing/dialler';
@@ -46,7 +47,7 @@ export async function followSipTransfer(flow: Flow, event: EventOf<'start'>): Pr
   startAfresh(leg);
   leg.partnerId = null;
   followReferral(flow.call, leg);
-  note(flow, `transferred by ${extension.name}`);
+  recordEvent(flow, { type: 'transferred', by: named(extension) });
 
   const referrer: Destination = { kind: 'extension', target: extension.id };
   const dialled = await readDialled(flow, event.to);
@@ -55,6 +56,6 @@ export async function followSipTransfer(flow: Flow, event: EventOf<'start'>): Pr
   if (!(next instanceof Refusal)) return proceed(flow, leg, next);
 
   participant.notice = next.message;
-  note(flow, `refused: ${next.message}`, extension.id);
+  recordEvent(flow, { type: 'refused', code: next.code, message: next.message }, extension.id);
   return proceed(flow, leg, referrer);
 }

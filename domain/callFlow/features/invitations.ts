@@ -1,7 +1,8 @@
 // ─── Call control: ringing a third person ────────────────────────────────────
 
 import { dismiss, membersOf } from '../bridging/seats';
-import { note, type Flow } from '../flow/flow';
+import { named, recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { assignStep, startAfresh } from '../flow/legs';
 import { requireDialled } from '../ringing/dialledNumbers';
 import { dial } from '../routing/dial';
@@ -33,7 +34,7 @@ export async function invite(
   call.invitation = { id, role, party, hostLegId: host.id, guestLegId: null };
   for (const { seat } of membersOf(call)) seat.isHandedOver = false;
   participant.held = role === 'consulted';
-  note(flow, `${extension.name} ${role === 'added' ? 'added someone' : 'asked about a transfer'}`);
+  recordEvent(flow, { type: role === 'added' ? 'partyAdded' : 'consulted', by: named(extension) });
 
   startAfresh(host);
   const order = { dialler: controller, dialled, callerId: null, otherwise: null };

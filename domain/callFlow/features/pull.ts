@@ -4,7 +4,8 @@ import type { EventOf, SwitchEvent } from '../../switchContract/events';
 import { SERVICE_CODES } from '../../switchContract/sipHeaders';
 import type { Step } from '../../switchContract/steps';
 import { legInUse, partnerOf } from '../bridging/seats';
-import { note, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { addLeg, hangUp } from '../flow/legs';
 import { readIntent, type DeviceDialler, type Dialler } from '../ringing/dialler';
 import type { Call, Leg, Participant } from '../state/call';
@@ -72,6 +73,6 @@ export function completePull(flow: Flow): void {
     leg.partnerId = desk.partnerId;
     leg.connectedAt = desk.endedAt;
     leg.activity = { kind: 'talking' };
-    note(flow, 'switched to the app', leg.extensionId);
+    recordEvent(flow, { type: 'moved', device: 'app' }, leg.extensionId);
   }
 }

@@ -3,7 +3,8 @@
 import type { Destination } from '../../model/callHandling';
 import { dismiss, isMember, membersOf, unseat, type Member } from '../bridging/seats';
 import { redirect } from '../flow/commands';
-import { note, type Flow } from '../flow/flow';
+import { named, recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { startAfresh } from '../flow/legs';
 import { partyOf } from '../flow/participants';
 import { asOthersSee, requireDialled, requireExtension } from '../ringing/dialledNumbers';
@@ -32,7 +33,7 @@ async function sendOn(
   route: (far: Leg) => Next | Promise<Next>,
 ): Promise<void> {
   const { own, far } = requireOneToOne(flow, controller);
-  note(flow, `transferred by ${controller.extension.name}`);
+  recordEvent(flow, { type: 'transferred', by: named(controller.extension) });
   dismiss(flow, own);
   unseat(far);
   startAfresh(far);
@@ -87,7 +88,7 @@ export function completeTransfer(flow: Flow, { participant, extension }: Control
 
   call.invitation = null;
   guest.seat.isHandedOver = true;
-  note(flow, `transferred by ${extension.name}`);
+  recordEvent(flow, { type: 'transferred', by: named(extension) });
   dismiss(flow, own);
 
   // The guest's log names the person whom they were handed, not the one who asked.

@@ -62,10 +62,3 @@ export async function findOwn<Row>(
   const checked = idField.safeParse(id).data;
   return checked ? setup.find(collectionOf(call.companyId), checked) : undefined;
 }
-
-/** A caller who circles the menus all day must not grow the call without limit. */
-const LONGEST_PATH = 60;
-
-export function note({ call }: Flow, text: string, onlyFor: string | null = null): void {
-  if (call.path.length < LONGEST_PATH) call.path.push({ text, onlyFor });
-}

@@ -4,7 +4,8 @@ import type { Sound, Step } from '../../switchContract/steps';
 import type { Next } from '../state/activity';
 import type { Leg, Occupant } from '../state/call';
 import { isLive } from '../state/selectors';
-import { note, type Flow } from './flow';
+import { recordEvent } from './events';
+import type { Flow } from './flow';
 import { missRung } from './participants';
 import { say, type Prompt } from './prompts';
 
@@ -76,7 +77,7 @@ export function assignStep(flow: Flow, leg: Leg, step: Step): void {
 /** Records that the leg passes a place. False if it is going round in a loop. */
 export function visitOnce(flow: Flow, leg: Leg, placeId: string): boolean {
   const isLoop = leg.visitedIds.includes(placeId) || leg.visitedIds.length >= MAX_HOPS;
-  if (isLoop) note(flow, 'forwarding loop');
+  if (isLoop) recordEvent(flow, { type: 'forwardingLoop' });
   else leg.visitedIds.push(placeId);
   return !isLoop;
 }

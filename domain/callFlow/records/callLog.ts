@@ -1,6 +1,7 @@
 // ─── Call records: the CallLog row of a participant ─────────────────────────────────
 
 import type { CallLog } from '../../model/call';
+import type { CallEvent } from '../../model/callEvent';
 import type { Call, Participant } from '../state/call';
 import { connectedLegs, stateOf, type ConnectedLeg } from '../state/participantStatus';
 import { legsOf } from '../state/selectors';
@@ -19,10 +20,9 @@ function talkSeconds(legs: ConnectedLeg[]): number {
   return Math.ceil(total / 1000);
 }
 
-export function pathSeenBy(call: Call, extensionId: string | null): string[] {
-  return call.path
-    .filter(({ onlyFor }) => onlyFor === null || onlyFor === extensionId)
-    .map(({ text }) => text);
+/** With no extension, only the events that anyone in the call may see. */
+export function eventsSeenBy(call: Call, extensionId: string | null): CallEvent[] {
+  return call.events.filter(({ onlyFor }) => !onlyFor || onlyFor === extensionId);
 }
 
 /** Undefined while the participant's outcome is open, and for a queue call that another member took. */
@@ -45,6 +45,6 @@ export function callLogOf(call: Call, participant: Participant): CallLog | undef
     mode: legsOf(call, extensionId)[0]?.device === 'mobile' ? 'carrier' : 'voip',
     startedAt: participant.startedAt,
     durationSec: talkSeconds(talked),
-    path: pathSeenBy(call, extensionId),
+    events: eventsSeenBy(call, extensionId),
   };
 }

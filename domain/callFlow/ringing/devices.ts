@@ -17,10 +17,3 @@ export async function devicesOf({ setup }: Flow, extension: Extension): Promise<
     party: partyOf(extension),
   }));
 }
-
-export function describeRinging(targets: RingTarget[]): string {
-  const devices = new Set(targets.map(({ device }) => device));
-  if (devices.has('mobile')) return 'forwarded to an outside number';
-  if (devices.size > 1) return 'rang the app and desk phone';
-  return devices.has('app') ? 'rang the app' : 'rang the desk phone';
-}

@@ -1,37 +1,36 @@
 // ─── Call flow: ringing phones, and what comes of it ─────────────────────────
 
+import type { RingFailure } from '../../model/callEvent';
 import { TRUNK, type EventOf } from '../../switchContract/events';
 import type { RingStep } from '../../switchContract/steps';
 import { toneZoneOf } from '../../switchContract/toneZones';
-import { companyOf, note, type Behaviour, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import { companyOf, type Behaviour, type Flow } from '../flow/flow';
 import { holdMusicOf } from '../flow/holdMusic';
-import { hangUp, type CAUSES } from '../flow/legs';
+import { hangUp } from '../flow/legs';
 import { markMissed } from '../flow/participants';
 import type { RingPlan } from '../state/activity';
 import type { Call, Leg, RingAttempt, RingTarget } from '../state/call';
-import { currentRing, findParticipant, ringingTargets } from '../state/selectors';
+import { colleagueOn, currentRing, findParticipant, ringingTargets } from '../state/selectors';
 
 type Outcome = EventOf<'finished'>['outcome'];
 
 interface Failure {
-  path: string;
   notice: string;
-  cause: keyof typeof CAUSES;
+  cause: RingFailure;
 }
 
 const UNREACHABLE: Failure = {
-  path: 'could not be reached',
   notice: 'That number could not be reached. Check it and try again.',
   cause: 'unreachable',
 };
 
 const FAILURES: Partial<Record<Outcome, Failure>> = {
   busy: {
-    path: 'busy or declined',
     notice: 'That number is busy. Try again in a moment.',
     cause: 'busy',
   },
-  timeout: { path: 'no answer', notice: 'No answer. Try again later.', cause: 'noAnswer' },
+  timeout: { notice: 'No answer. Try again later.', cause: 'noAnswer' },
 };
 
 function failureOf(outcome: Outcome): Failure {
@@ -57,6 +56,14 @@ function wakeApps(flow: Flow, { targets, shown }: RingPlan): void {
   flow.effects.push({ kind: 'wakeUp', userIds: [...new Set(userIds)], wakeUp });
 }
 
+function recordNewlyRung(flow: Flow, targets: RingTarget[]): void {
+  const people = flow.call.participants.flatMap(({ extensionId, rungDevice }) => {
+    const target = targets.find((each) => each.extensionId === extensionId);
+    return (target && !rungDevice && colleagueOn(target)) || [];
+  });
+  if (people.length > 0) recordEvent(flow, { type: 'rung', people });
+}
+
 /** The caller sets the activity that deals with the outcome. */
 export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<RingStep> {
   const { targets, number, shown, seconds } = plan;
@@ -69,6 +76,7 @@ export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<R
     answererId: null,
   });
 
+  recordNewlyRung(flow, targets);
   for (const participant of flow.call.participants) {
     const own = targets.filter(({ extensionId }) => extensionId === participant.extensionId);
     const foremost = own.find(({ device }) => device === 'app') ?? own[0];
@@ -108,7 +116,7 @@ export const ringing: Behaviour<'ringing'> = {
     if (outcome === 'done') return hangUp();
 
     const failure = failureOf(outcome);
-    note(flow, failure.path);
+    recordEvent(flow, { type: 'ringFailed', reason: failure.cause });
     if (otherwise) return otherwise;
 
     const participant = findParticipant(flow.call, leg.extensionId);

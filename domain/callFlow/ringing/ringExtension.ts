@@ -1,11 +1,11 @@
 // ─── Call flow: ringing an extension’s phones ────────────────────────────────
 
 import type { Step } from '../../switchContract/steps';
-import { note, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { say } from '../flow/prompts';
 import type { ExtensionRing } from '../state/activity';
 import type { Leg } from '../state/call';
-import { describeRinging } from './devices';
 import { startRing } from './ringAttempts';
 
 export async function ringExtension(
@@ -14,7 +14,8 @@ export async function ringExtension(
   ring: ExtensionRing,
   asksForKey: boolean,
 ): Promise<Step> {
-  note(flow, describeRinging(ring.targets), ring.targets[0]?.extensionId);
+  const devices = [...new Set(ring.targets.flatMap(({ device }) => device ?? []))];
+  recordEvent(flow, { type: 'devicesRung', devices }, ring.targets[0]?.extensionId);
   leg.activity = { kind: 'ringing', otherwise: { kind: 'voicemailBox', target: ring.boxId } };
   const step = await startRing(flow, leg, ring);
   if (!asksForKey) return step;

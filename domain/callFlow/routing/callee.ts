@@ -5,7 +5,8 @@ import type { Extension } from '../../model/extension';
 import type { DeviceKind } from '../../model/sipAccount';
 import { USERS, type User } from '../../model/user';
 import { displayNumber } from '../../phoneDisplay';
-import { companyOf, note, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import { companyOf, type Flow } from '../flow/flow';
 import { markRung } from '../flow/participants';
 import { devicesOf } from '../ringing/devices';
 import type { Dialler } from '../ringing/dialler';
@@ -61,7 +62,7 @@ export async function ringDevices(
   const devices = await devicesOf(flow, callee.extension);
   const targets = devices.filter(({ device }) => kinds.some((kind) => kind === device));
   if (targets.length === 0) {
-    note(flow, 'no phone to ring');
+    recordEvent(flow, { type: 'noPhone' });
     return voicemailOf(callee.owner);
   }
   const shown = await callerShownTo(flow, callee, leg.party);

@@ -1,9 +1,9 @@
 // ─── Call flow: sending a leg to a number that a user gave ───────────────────
 
 import type { DialString } from '../../dialling';
-import { displayNumber } from '../../phoneDisplay';
 import { Refusal } from '../../refusal';
-import { companyOf, note, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { chooseCallerId } from '../ringing/callerIds';
 import { asOthersSee, findOwnNumber, requireExtension } from '../ringing/dialledNumbers';
 import type { Dialler } from '../ringing/dialler';
@@ -35,8 +35,7 @@ async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string
     seconds: OUTSIDE_RING_SECONDS,
     occupant: outsider(asOthersSee(dialler, { number: e164, name: null })),
   });
-  const { country } = await companyOf(flow);
-  note(flow, `rang ${displayNumber(e164, country)}`, dialler.extension.id);
+  recordEvent(flow, { type: 'numberRung', e164 }, dialler.extension.id);
   leg.activity = { kind: 'ringing', otherwise };
   return startRing(flow, leg, plan);
 }

@@ -4,7 +4,8 @@ import type { Extension } from '../../model/extension';
 import { extensionsWithKeypadKey } from '../../queries/directory';
 import { byName, foldedWords, keypadKeyOf } from '../../search';
 import type { LocalSound } from '../../switchContract/steps';
-import { note, type Behaviour, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Behaviour, Flow } from '../flow/flow';
 import { startAfresh } from '../flow/legs';
 import { say, spell } from '../flow/prompts';
 import type { Next } from '../state/activity';
@@ -98,7 +99,7 @@ export async function openDirectory(
   receptionistId: string,
   typedAhead: string,
 ): Promise<Next> {
-  note(flow, 'dial by name');
+  recordEvent(flow, { type: 'dialledByName' });
   const search = { receptionistId, misses: 0 };
   return typedAhead ? lookUp(flow, leg, search, typedAhead) : askForName(leg, search);
 }

@@ -4,7 +4,8 @@ import { DEFAULT_RING_SECONDS, pickAnsweringRule } from '../../answeringRules';
 import { MAX_RULES_PER_EXTENSION, type AnsweringRule } from '../../model/answeringRule';
 import { extensionsOf } from '../../model/extension';
 import { rulesOfExtension } from '../../queries/calls';
-import { companyOf, findOwn, note, type Flow } from '../flow/flow';
+import { named, recordEvent } from '../flow/events';
+import { companyOf, findOwn, type Flow } from '../flow/flow';
 import { hangUp, visitOnce } from '../flow/legs';
 import { markRung } from '../flow/participants';
 import { devicesOf } from '../ringing/devices';
@@ -31,7 +32,7 @@ async function sendOn(flow: Flow, leg: Leg, callee: Callee, rule: AnsweringRule)
   // A colleague's queue or menu would keep the caller from the owner's voicemail.
   if (destination.kind !== 'extension' && isCovering(callee)) return voicemail;
 
-  if (rule.action === 'forward') note(flow, 'forwarded');
+  if (rule.action === 'forward') recordEvent(flow, { type: 'forwarded' });
   if (destination.kind !== 'extension') return destination;
   const { target } = destination;
   return visitOnce(flow, leg, target) ? reachExtension(flow, leg, target, callee) : voicemail;
@@ -77,7 +78,11 @@ export async function reachExtension(
   ]);
   if (!extension) return giveUp(leg);
 
-  note(flow, `${extension.name} (${extension.number})`);
+  recordEvent(flow, {
+    type: 'extensionReached',
+    extension: named(extension),
+    number: extension.number,
+  });
   leg.boxId ??= extension.voicemailBoxId;
   // Nobody is rung by a call that they are already on.
   if (legsOf(call, extensionId).some(isLive)) return giveUp(leg);
@@ -95,12 +100,12 @@ export async function reachExtension(
   const isBlocked = hasBlocked(user, leg.party);
   if (isBlocked || extension.doNotDisturb) {
     if (participant) participant.alertIfMissed = false;
-    note(flow, isBlocked ? 'blocked number' : 'Do Not Disturb', extensionId);
+    recordEvent(flow, { type: isBlocked ? 'blocked' : 'doNotDisturb' }, extensionId);
     return isBlocked && !forwarded ? hangUp('busy') : voicemailOf(owner);
   }
 
   const rule = pickAnsweringRule(rules, flow.at, timeZone);
-  if (rule) note(flow, `rule “${rule.name}”`, extensionId);
+  if (rule) recordEvent(flow, { type: 'ruleApplied', name: rule.name }, extensionId);
   const seconds = forwarded?.seconds ?? rule?.ringSeconds ?? DEFAULT_RING_SECONDS;
   return followRule(flow, leg, { user, extension, owner, seconds }, rule);
 }

@@ -3,7 +3,8 @@
 import type { AnsweringRule } from '../../model/answeringRule';
 import type { Destination } from '../../model/callHandling';
 import { Refusal } from '../../refusal';
-import { note, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { partyOf } from '../flow/participants';
 import { chooseCallerId } from '../ringing/callerIds';
 import { findOwnNumber } from '../ringing/dialledNumbers';
@@ -30,7 +31,7 @@ async function planForwarding(flow: Flow, forwarding: Forwarding): Promise<RingP
   return planOutsideRing(flow, forwarding.payerId, { ...forwarding, callerId });
 }
 
-/** Undefined when the call cannot go there; its path then says why. */
+/** Undefined when the call cannot go there; an event then says why. */
 export async function forwardToNumber(
   flow: Flow,
   leg: Leg,
@@ -42,17 +43,18 @@ export async function forwardToNumber(
     hasComeBack(flow, leg),
   ]);
   if (own && destinationOfNumber(own)) {
-    note(flow, 'forwarded');
+    recordEvent(flow, { type: 'forwarded' });
     return routeNumber(flow, leg, own);
   }
   if (isLoop) {
-    note(flow, 'forwarding loop');
+    recordEvent(flow, { type: 'forwardingLoop' });
     return undefined;
   }
 
   const plan = await planForwarding(flow, forwarding).catch(asRefusal);
   if (!(plan instanceof Refusal)) return ring(plan);
-  note(flow, `not forwarded: ${plan.message}`, forwarding.occupant.extensionId);
+  const { code, message } = plan;
+  recordEvent(flow, { type: 'forwardingRefused', code, message }, forwarding.occupant.extensionId);
   return undefined;
 }
 

@@ -9,7 +9,8 @@ import {
 } from '../../model/voicemail';
 import { voicemailsInBox } from '../../queries/voicemail';
 import type { Sound, Step } from '../../switchContract/steps';
-import { findOwn, note, type Behaviour, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import { findOwn, type Behaviour, type Flow } from '../flow/flow';
 import { announce, hangUp, sayGoodbye } from '../flow/legs';
 import { forgetRung } from '../flow/participants';
 import { say, spell } from '../flow/prompts';
@@ -108,12 +109,12 @@ export async function openBox(flow: Flow, leg: Leg, boxId: string): Promise<Step
 export const enteringPin: Behaviour<'enteringPin'> = {
   async finished(flow, leg, { boxId, misses }, { digits }) {
     if (digits && (await flow.setup.opensBox(flow.call.companyId, boxId, digits))) {
-      note(flow, 'opened with the PIN');
+      recordEvent(flow, { type: 'boxOpened' });
       forgetRung(flow, leg);
       return openBox(flow, leg, boxId);
     }
     if (misses + 1 < TRIES_PER_CALL) return askForPin(leg, boxId, misses + 1);
-    note(flow, 'wrong PIN');
+    recordEvent(flow, { type: 'wrongPin' });
     return sayGoodbye(leg, 'vm-incorrect');
   },
 };

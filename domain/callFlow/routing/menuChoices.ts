@@ -10,7 +10,8 @@ import { extensionsOf } from '../../model/extension';
 import { voicemailBoxesOf } from '../../model/voicemail';
 import { foldedWords } from '../../search';
 import type { LocalSound } from '../../switchContract/steps';
-import { findOwn, note, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import { findOwn, type Flow } from '../flow/flow';
 import { say, spell } from '../flow/prompts';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
@@ -37,7 +38,7 @@ export function defaultChoiceOf(receptionist: AutoReceptionist): Destination | u
 }
 
 export async function chooseForCaller(flow: Flow, leg: Leg, receptionistId: string): Promise<Next> {
-  note(flow, 'no choice made');
+  recordEvent(flow, { type: 'noChoice' });
   const receptionist = await findOwn(flow, receptionistsOf, receptionistId);
   return (receptionist && defaultChoiceOf(receptionist)) ?? giveUp(leg);
 }

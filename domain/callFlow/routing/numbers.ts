@@ -1,13 +1,14 @@
 // ─── Call flow: a call that arrives on a business number ─────────────────────
 
 import { internationalReading, nationalReadings, readCallerNumber } from '../../carrierNumbers';
+import type { ServiceRoute } from '../../model/callEvent';
 import type { Destination } from '../../model/callHandling';
-import { PHONE_NUMBERS, type PhoneNumber } from '../../model/phoneNumber';
+import { PHONE_NUMBERS, type NumberRoute, type PhoneNumber } from '../../model/phoneNumber';
 import { MAX_NAME_LENGTH } from '../../model/user';
-import { displayNumber } from '../../phoneDisplay';
 import { numbersAmong } from '../../queries/directory';
 import { nameField } from '../../schemas/fields';
-import { note, type Flow, type Setup } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Flow, Setup } from '../flow/flow';
 import { addLeg } from '../flow/legs';
 import { outsider } from '../ringing/outside';
 import type { Next } from '../state/activity';
@@ -66,16 +67,20 @@ export function admitCaller(
   return addLeg(flow, { id: legId, role: 'caller', ...outsider(caller) });
 }
 
-export function destinationOfNumber({ route, assignedTo }: PhoneNumber): Destination | undefined {
-  const isAnswered = route === 'extension' || route === 'receptionist' || route === 'queue';
-  return isAnswered && assignedTo ? { kind: route, target: assignedTo } : undefined;
+function isServiceRoute(route: NumberRoute): route is ServiceRoute {
+  return route !== 'extension' && route !== 'receptionist' && route !== 'queue';
 }
 
-export function noteNumber(flow: Flow, { label, e164, country }: PhoneNumber): void {
-  note(flow, label || displayNumber(e164, country));
+export function destinationOfNumber({ route, assignedTo }: PhoneNumber): Destination | undefined {
+  return !isServiceRoute(route) && assignedTo ? { kind: route, target: assignedTo } : undefined;
+}
+
+export function recordNumberReached(flow: Flow, { e164, label, route }: PhoneNumber): void {
+  recordEvent(flow, { type: 'numberReached', e164, label });
+  if (isServiceRoute(route)) recordEvent(flow, { type: 'serviceReached', route });
 }
 
 export function routeNumber(flow: Flow, leg: Leg, number: PhoneNumber): Next {
-  noteNumber(flow, number);
+  recordNumberReached(flow, number);
   return destinationOfNumber(number) ?? giveUp(leg);
 }

@@ -4,10 +4,11 @@ import type { DialString } from '../../dialling';
 import { Refusal } from '../../refusal';
 import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
-import { note, type Flow } from '../flow/flow';
+import { named, recordEvent } from '../flow/events';
+import type { Flow } from '../flow/flow';
 import { addLeg, hangUp } from '../flow/legs';
 import { ensureParticipant, partyOf } from '../flow/participants';
-import { partyDialled } from '../ringing/dialledNumbers';
+import { asOthersSee, partyDialled } from '../ringing/dialledNumbers';
 import { readIntent, type DeviceDialler } from '../ringing/dialler';
 import { asRefusal } from '../ringing/outside';
 import type { Leg, Participant } from '../state/call';
@@ -21,10 +22,14 @@ export async function dialAs(
   participant: Participant,
   order: Omit<DialOrder, 'otherwise'>,
 ): Promise<Step> {
+  const to = asOthersSee(order.dialler, participant.remote);
+  recordEvent(flow, { type: 'placed', by: named(order.dialler.extension), to });
+
   const next = await dial(flow, leg, { ...order, otherwise: null }).catch(asRefusal);
   if (next instanceof Refusal) {
     participant.notice = next.message;
-    note(flow, `refused: ${next.message}`, participant.extensionId);
+    const { code, message } = next;
+    recordEvent(flow, { type: 'refused', code, message }, participant.extensionId);
     return hangUp(next.code === 'not-found' ? 'unknownNumber' : 'refused');
   }
 
@@ -56,7 +61,7 @@ export async function placeCall(
     extensionId: extension.id,
     device,
   });
-  note(flow, device === 'app' ? 'Dialled in the app' : 'Dialled on the desk phone', extension.id);
+  recordEvent(flow, { type: 'dialled', via: device }, extension.id);
 
   return dialAs(flow, leg, participant, { dialler, dialled, callerId: intent.callerId ?? null });
 }

@@ -3,7 +3,8 @@
 import { localTimeOf, scheduleCovers } from '../../localTime';
 import { receptionistsOf, type AutoReceptionist } from '../../model/callHandling';
 import type { Sound, Step } from '../../switchContract/steps';
-import { companyOf, findOwn, note, type Behaviour, type Flow } from '../flow/flow';
+import { named, recordEvent } from '../flow/events';
+import { companyOf, findOwn, type Behaviour, type Flow } from '../flow/flow';
 import { startAfresh } from '../flow/legs';
 import { say } from '../flow/prompts';
 import { findExtension } from '../ringing/dialledNumbers';
@@ -25,12 +26,12 @@ function closureAt(
   { openingHours, holidays }: Pick<AutoReceptionist, 'openingHours' | 'holidays'>,
   at: number,
   timeZone: string,
-): string | undefined {
+): 'holiday' | 'hours' | undefined {
   const now = localTimeOf(at, timeZone);
-  if (holidays.includes(now.date)) return 'closed for a holiday';
+  if (holidays.includes(now.date)) return 'holiday';
   const isOpen =
     openingHours.length === 0 || openingHours.some((hours) => scheduleCovers(hours, now));
-  return isOpen ? undefined : 'outside opening hours';
+  return isOpen ? undefined : 'hours';
 }
 
 function listen(leg: Leg, visit: Visit, sounds: Sound[]): Step {
@@ -57,10 +58,11 @@ export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promi
   ]);
   if (!receptionist) return giveUp(leg);
 
+  recordEvent(flow, { type: 'menuReached', menu: named(receptionist) });
   const closure = closureAt(receptionist, flow.at, timeZone);
   if (!closure) return offerMenu(flow, leg, receptionist, { misses: 0, apology: [] });
 
-  note(flow, closure);
+  recordEvent(flow, { type: 'closed', reason: closure });
   const stock = say('dialfinch/closed');
   const greeting = await greetingSounds(flow, receptionist.closedGreetingId, stock);
   return listen(leg, { receptionistId: id, closed: true, misses: 0 }, greeting ?? stock);
@@ -70,7 +72,7 @@ export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promi
 async function dialExtension(flow: Flow, leg: Leg, digits: string): Promise<Next | undefined> {
   const extension = await findExtension(flow, digits);
   if (!extension) return undefined;
-  note(flow, `dialled ${digits}`);
+  recordEvent(flow, { type: 'extensionKeyed', number: digits });
   startAfresh(leg);
   return { kind: 'extension', target: extension.id };
 }
@@ -91,7 +93,7 @@ export const inMenu: Behaviour<'inMenu'> = {
 
     const option = receptionist.menu.find(({ digit }) => digit === digits);
     if (option) {
-      note(flow, `menu ${digits}`);
+      recordEvent(flow, { type: 'menuKey', key: digits });
       startAfresh(leg);
       return option;
     }

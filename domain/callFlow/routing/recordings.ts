@@ -3,13 +3,13 @@
 import { extensionsOf } from '../../model/extension';
 import { voicemailBoxesOf } from '../../model/voicemail';
 import type { EventOf } from '../../switchContract/events';
-import { findOwn, note, type Flow } from '../flow/flow';
+import { hasEvent, recordEvent } from '../flow/events';
+import { findOwn, type Flow } from '../flow/flow';
 import { missRung, markRung } from '../flow/participants';
 import type { Leg } from '../state/call';
 
-const NOT_RECORDED = 'the message could not be recorded';
-
-function keepRecording({ call, at, effects }: Flow, leg: Leg, recording: string): void {
+function keepRecording(flow: Flow, leg: Leg, recording: string): void {
+  const { call, at, effects } = flow;
   if (!recording || call.recordings.includes(recording)) return;
   call.recordings.push(recording);
 
@@ -25,6 +25,7 @@ function keepRecording({ call, at, effects }: Flow, leg: Leg, recording: string)
       receivedAt: at,
     };
     effects.push({ kind: 'storeVoicemail', recording, details });
+    recordEvent(flow, { type: 'messageLeft', voicemailId: details.id, boxId: details.boxId });
   } else {
     effects.push({ kind: 'removeRecording', recording });
   }
@@ -40,7 +41,7 @@ async function tellOfLostMessage(flow: Flow, leg: Leg): Promise<void> {
     if (member && member.id !== leg.extensionId) markRung(flow, leg, member);
   }
   missRung(flow, leg);
-  note(flow, NOT_RECORDED);
+  recordEvent(flow, { type: 'messageLost' });
 }
 
 /** It may come with the step's end or the leg's, and so also when the caller hangs up mid-word. */
@@ -50,7 +51,7 @@ export async function takeRecording(
   { recording, recordingFailed }: EventOf<'finished' | 'ended'>,
 ): Promise<void> {
   keepRecording(flow, leg, recording);
-  if (!recordingFailed || flow.call.path.some(({ text }) => text === NOT_RECORDED)) return;
+  if (!recordingFailed || hasEvent(flow.call, 'messageLost')) return;
 
   flow.effects.push({ kind: 'logLostRecording', callId: flow.call.id });
   if (leg.activity.kind === 'leavingMessage') await tellOfLostMessage(flow, leg);

@@ -3,7 +3,8 @@
 import type { Extension } from '../../model/extension';
 import { callsWith } from '../../queries/calls';
 import type { Step } from '../../switchContract/steps';
-import { note, type Behaviour, type Flow } from '../flow/flow';
+import { recordEvent } from '../flow/events';
+import type { Behaviour, Flow } from '../flow/flow';
 import { say } from '../flow/prompts';
 import { ringExtension } from '../ringing/ringExtension';
 import type { RingPlan } from '../state/activity';
@@ -36,7 +37,7 @@ export async function screenAndRing(
     return ringExtension(flow, leg, ring, isScreened || alwaysAsksForKey);
   }
 
-  note(flow, 'asked for the caller’s name');
+  recordEvent(flow, { type: 'screened' });
   leg.activity = { kind: 'givingName', ring };
   return { do: 'record', sounds: say('priv-recordintro'), seconds: NAME_SECONDS };
 }

@@ -3,9 +3,11 @@
 import type { FaxAddress } from '../../fax/address';
 import { queuesOf, receptionistsOf, type Destination } from '../../model/callHandling';
 import { extensionsOf } from '../../model/extension';
+import { voicemailBoxesOf } from '../../model/voicemail';
 import { adminsOfCompany } from '../../queries/calls';
 import type { EventOf } from '../../switchContract/events';
-import { findOwn, note, type Flow, type Setup } from '../flow/flow';
+import { hasEvent, named, recordEvent } from '../flow/events';
+import { findOwn, type Flow, type Setup } from '../flow/flow';
 import { missRung, markRung } from '../flow/participants';
 import type { Leg, Party } from '../state/call';
 import { findLeg } from '../state/selectors';
@@ -14,11 +16,10 @@ import {
   admitCaller,
   destinationOfNumber,
   findCalledNumber,
-  noteNumber,
   readCaller,
+  recordNumberReached,
 } from './numbers';
 
-const SERVER_DOWN = 'the phone service was unreachable';
 const WITHHELD: Party = { number: '', name: null };
 const DEEPEST_MENU = 5;
 const ADMINS_CONSIDERED = 10;
@@ -58,7 +59,7 @@ async function firstAdmin(setup: Setup, companyId: string): Promise<Destination 
 /** Makes sure that the call has the caller's leg, and that the leg has a box for its message. */
 export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): Promise<void> {
   const number = await findCalledNumber(flow.setup, event.to);
-  if (!number || flow.call.path.some(({ text }) => text === SERVER_DOWN)) return;
+  if (!number || hasEvent(flow.call, 'serverDown')) return;
 
   // A message left there would show a colleague's personal mobile to whoever received it.
   if (number.route === 'carrierAccess') {
@@ -68,9 +69,8 @@ export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): 
 
   const known = findLeg(flow.call, event.legId);
   const leg = known ?? admitCaller(flow, event.legId, readCaller(event, number.country), number);
-  if (!known) noteNumber(flow, number);
-  note(flow, SERVER_DOWN);
-  note(flow, 'voicemail');
+  if (!known) recordNumberReached(flow, number);
+  recordEvent(flow, { type: 'serverDown' });
 
   leg.activity = { kind: 'leavingMessage' };
   leg.boxId ??= (await boxBehind(flow, leg, destinationOfNumber(number))) ?? null;
@@ -78,6 +78,8 @@ export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): 
     const admin = await firstAdmin(flow.setup, number.companyId);
     leg.boxId = (await boxBehind(flow, leg, admin)) ?? null;
   }
+  const box = await findOwn(flow, voicemailBoxesOf, leg.boxId);
+  if (box) recordEvent(flow, { type: 'voicemailReached', box: named(box) });
   missRung(flow, leg);
 }
 

@@ -5,7 +5,8 @@ import type { Destination } from '../../model/callHandling';
 import { extensionsOf, type Extension } from '../../model/extension';
 import { voicemailBoxesOf, type VoicemailBox } from '../../model/voicemail';
 import type { LocalSound } from '../../switchContract/steps';
-import { findOwn, note, type Behaviour, type Flow } from '../flow/flow';
+import { named, recordEvent } from '../flow/events';
+import { findOwn, type Behaviour, type Flow } from '../flow/flow';
 import { sayGoodbye } from '../flow/legs';
 import { missRung } from '../flow/participants';
 import { say, spell } from '../flow/prompts';
@@ -40,7 +41,7 @@ export async function reachVoicemail(flow: Flow, leg: Leg, boxId: string): Promi
     return giveUp(leg);
   }
 
-  note(flow, `voicemail for ${box.name}`);
+  recordEvent(flow, { type: 'voicemailReached', box: named(box) });
   leg.boxId = boxId;
   leg.activity = { kind: 'hearingGreeting', boxId };
 

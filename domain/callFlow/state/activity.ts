@@ -24,9 +24,6 @@ export interface ExtensionRing extends RingPlan {
 export interface QueueWait {
   kind: 'queued';
   queueId: string;
-  /** The queue's place in the call's path, and its words there. */
-  pathIndex: number;
-  title: string;
   /** Null while the queue's greeting plays. */
   joinedAt: number | null;
   /** The caller loses their place if they are not heard from again by then. */

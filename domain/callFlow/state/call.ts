@@ -1,6 +1,7 @@
 // ─── Call flow: everything that the server remembers about a call ────────────
 
 import type { ActiveCall } from '../../model/call';
+import type { CallEvent } from '../../model/callEvent';
 import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
 import type { Activity } from './activity';
@@ -98,12 +99,6 @@ export interface Participant extends Pick<
   alertIfMissed: boolean;
 }
 
-export interface PathEntry {
-  text: string;
-  /** The one extension that may see it, when it tells of that person's own settings. */
-  onlyFor: string | null;
-}
-
 export interface Call {
   id: string;
   /** Empty until the first leg is known. */
@@ -113,7 +108,7 @@ export interface Call {
   legs: Leg[];
   participants: Participant[];
   invitation: Invitation | null;
-  path: PathEntry[];
+  events: CallEvent[];
   /** Whose cap on simultaneous calls this one counts against. */
   payerIds: string[];
   /** Recordings that have been dealt with: the switch can report one twice. */
@@ -134,7 +129,7 @@ export function newCall(id: string): Call {
     legs: [],
     participants: [],
     invitation: null,
-    path: [],
+    events: [],
     payerIds: [],
     recordings: [],
     earlyNotifications: [],

@@ -1,6 +1,7 @@
 // ─── Call flow: finding things in a call ─────────────────────────────────────
 
-import type { Call, Leg, Participant, RingAttempt, RingTarget } from './call';
+import type { Named } from '../../model/callEvent';
+import type { Call, Leg, Occupant, Participant, RingAttempt, RingTarget } from './call';
 
 export function findLeg(call: Call, legId: string | null): Leg | undefined {
   return call.legs.find((leg) => leg.id === legId);
@@ -8,6 +9,11 @@ export function findLeg(call: Call, legId: string | null): Leg | undefined {
 
 export function isLive(leg: Leg): boolean {
   return leg.endedAt === null;
+}
+
+/** Null for somebody outside the company. */
+export function colleagueOn({ extensionId, party }: Occupant): Named | null {
+  return extensionId ? { id: extensionId, name: party.name ?? party.number } : null;
 }
 
 export function legsOf(call: Call, extensionId: string): Leg[] {

@@ -12,5 +12,5 @@ export const callsHandlers: Handlers<typeof callsOperations> = {
   linkDeskPhone: (_input, caller) => linkDeskPhone(caller),
   unlinkDeskPhone: (_input, caller) => unlinkDeskPhone(caller),
   deskPhoneStatus: async (_input, caller) => ({ status: await deskPhoneStatus(caller) }),
-  tryCall: async (trial, caller) => ({ path: await tryCall(caller, trial) }),
+  tryCall: async (trial, caller) => ({ events: await tryCall(caller, trial) }),
 };

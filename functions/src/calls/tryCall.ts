@@ -2,8 +2,9 @@
 
 import type { TrialCall } from '#domain/api/calls';
 import { runTrial } from '#domain/callFlow/engine/trial';
-import { pathSeenBy } from '#domain/callFlow/records/callLog';
+import { eventsSeenBy } from '#domain/callFlow/records/callLog';
 import type { Collection } from '#domain/collection';
+import type { CallEvent } from '#domain/model/callEvent';
 import { COMPANIES } from '#domain/model/company';
 import { USERS, type User } from '#domain/model/user';
 import { requireRow } from '../core/database';
@@ -23,10 +24,10 @@ class ReaderWithoutColleaguesBlocks extends DocumentReader {
 }
 
 /** An admin sees every step; anyone else sees what their own call log would show. */
-export async function tryCall(user: User, trial: TrialCall): Promise<string[]> {
+export async function tryCall(user: User, trial: TrialCall): Promise<CallEvent[]> {
   const isAdmin = user.role === 'admin';
   const reader = isAdmin ? new DocumentReader() : new ReaderWithoutColleaguesBlocks(user.id);
   const company = await requireRow('company', COMPANIES, user.companyId);
   const call = await runTrial(reader, company, trial);
-  return isAdmin ? call.path.map(({ text }) => text) : pathSeenBy(call, user.extensionId);
+  return isAdmin ? call.events : eventsSeenBy(call, user.extensionId);
 }

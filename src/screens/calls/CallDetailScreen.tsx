@@ -3,13 +3,14 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
+import { timelineOf } from '#domain/callTimeline';
 import type { CallLog } from '#domain/model/call';
 import { MAX_BLOCKED_NUMBERS } from '#domain/model/user';
 import { displayNumber } from '#domain/phoneDisplay';
 import { Refusal } from '#domain/refusal';
 import { PartyHeading } from '../../components/call/PartyHeading';
 import { DIRECTIONS, lengthText } from '../../components/calls/callLogLooks';
-import { CallPath } from '../../components/calls/CallPath';
+import { CallTimeline } from '../../components/calls/CallTimeline';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -67,7 +68,8 @@ function Actions({ number }: { number: string }): ReactNode {
 
 function Detail({ call }: { call: CallLog }): ReactNode {
   const { country } = useAccount().company;
-  const { direction, remoteE164, callerIdUsed, path } = call;
+  const { direction, remoteE164, callerIdUsed } = call;
+  const steps = timelineOf(call, country);
 
   return (
     <Scroller>
@@ -88,9 +90,9 @@ function Detail({ call }: { call: CallLog }): ReactNode {
           />
         )}
       </Pane>
-      {path.length > 0 && (
+      {steps.length > 0 && (
         <Section title="How it was handled">
-          <CallPath path={path} />
+          <CallTimeline steps={steps} />
         </Section>
       )}
     </Scroller>

@@ -3,7 +3,8 @@
 import type { Destination, Queue } from '../../../model/callHandling';
 import { sharedNumbers } from '../../../queries/directory';
 import { Refusal } from '../../../refusal';
-import { note, type Flow } from '../../flow/flow';
+import { recordEvent } from '../../flow/events';
+import type { Flow } from '../../flow/flow';
 import { outsider } from '../../ringing/outside';
 import { startRing } from '../../ringing/ringAttempts';
 import type { Next } from '../../state/activity';
@@ -30,7 +31,7 @@ export async function overflow(flow: Flow, leg: Leg, queue: Queue): Promise<Next
     usualCallerId: () => companyCallerId(flow),
   };
   const next = await forwardToNumber(flow, leg, forwarding, (plan) => {
-    note(flow, 'forwarded to an outside number');
+    recordEvent(flow, { type: 'forwardedOutside' });
     leg.activity = { kind: 'ringing', otherwise: voicemail };
     return startRing(flow, leg, plan);
   });

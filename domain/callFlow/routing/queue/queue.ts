@@ -1,8 +1,9 @@
 // ─── Call flow: waiting in a queue ───────────────────────────────────────────
 
-import { queuesOf, type Queue } from '../../../model/callHandling';
+import { queuesOf } from '../../../model/callHandling';
 import { ticketsInQueue } from '../../../queries/calls';
-import { findOwn, note, type Behaviour, type Flow } from '../../flow/flow';
+import { named, recordEvent } from '../../flow/events';
+import { findOwn, type Behaviour, type Flow } from '../../flow/flow';
 import { holdMusicOf } from '../../flow/holdMusic';
 import { hangUp } from '../../flow/legs';
 import { markRung } from '../../flow/participants';
@@ -27,10 +28,10 @@ async function isFirstInLine(flow: Flow, leg: Leg, queueId: string): Promise<boo
   return !first || first.id === leg.id;
 }
 
-function noteWait({ call }: Flow, { pathIndex, title, joinedAt }: QueueWait, until: number): void {
-  const entry = call.path[pathIndex];
-  if (!entry || joinedAt === null) return;
-  entry.text = `${title}, waited ${Math.max(0, Math.round((until - joinedAt) / 1000))} s`;
+function recordWait(flow: Flow, { joinedAt }: QueueWait, at: number): void {
+  if (joinedAt === null) return;
+  const waitSec = Math.max(0, Math.round((at - joinedAt) / 1000));
+  recordEvent(flow, { type: 'queueLeft', waitSec, at });
 }
 
 /** `mayRing` is false straight after a ring that failed at once, so that it is not tried in a spin. */
@@ -41,15 +42,15 @@ async function keepWaiting(flow: Flow, leg: Leg, wait: QueueWait, mayRing: boole
   wait.joinedAt ??= flow.at;
   const secondsLeft = Math.round(queue.maxWaitSec - (flow.at - wait.joinedAt) / 1000);
   if (secondsLeft <= 0) {
-    noteWait(flow, wait, flow.at);
+    recordWait(flow, wait, flow.at);
     return overflow(flow, leg, queue);
   }
 
   const isTurn = mayRing && (await isFirstInLine(flow, leg, queue.id));
   const members = isTurn ? await membersToRing(flow, leg.party, queue, wait) : [];
   if (isTurn && members.length === 0 && !(await isStaffedFor(flow, leg.party, queue))) {
-    if (flow.at > wait.joinedAt) noteWait(flow, wait, flow.at);
-    note(flow, 'nobody to take the call');
+    if (flow.at > wait.joinedAt) recordWait(flow, wait, flow.at);
+    recordEvent(flow, { type: 'queueUnstaffed' });
     return overflow(flow, leg, queue);
   }
 
@@ -63,10 +64,6 @@ async function keepWaiting(flow: Flow, leg: Leg, wait: QueueWait, mayRing: boole
   return { ...ring, playsMusic: true };
 }
 
-function titleOf({ name }: Queue): string {
-  return /\bqueue$/i.test(name) ? name : `${name} queue`;
-}
-
 export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise<Next> {
   const queue = await findOwn(flow, queuesOf, queueId);
   if (!queue) return giveUp(leg);
@@ -74,13 +71,11 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
   const wait: QueueWait = {
     kind: 'queued',
     queueId,
-    pathIndex: flow.call.path.length,
-    title: titleOf(queue),
     joinedAt: null,
     expiresAt: 0,
     offeredTo: null,
   };
-  note(flow, wait.title);
+  recordEvent(flow, { type: 'queueReached', queue: named(queue) });
   leg.activity = wait;
   leg.boxId ??= queue.overflowBoxId;
 
@@ -94,9 +89,9 @@ export const queued: Behaviour<'queued'> = {
     if (wasRinging && outcome === 'done') return hangUp();
     return keepWaiting(flow, leg, wait, !wasRinging || outcome === 'timeout');
   },
-  answered: (flow, _leg, wait, answerer) => noteWait(flow, wait, answerer.startedAt),
+  answered: (flow, _leg, wait, answerer) => recordWait(flow, wait, answerer.startedAt),
   ended(flow, leg, wait, { at }) {
     const wasServed = leg.rings.some(({ isCurrent, answered }) => isCurrent && answered);
-    if (!wasServed) noteWait(flow, wait, at);
+    if (!wasServed) recordWait(flow, wait, at);
   },
 };

@@ -3,10 +3,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { zoneCity } from '#domain/admin/timeZone';
+import { timelineOf, type TimelineStep } from '#domain/callTimeline';
 import { localTimeOf } from '#domain/localTime';
 import { DialledField } from '../../../components/admin/pickers/DialledField';
 import { trialForm } from '../../../components/admin/trialForm';
-import { CallPath } from '../../../components/calls/CallPath';
+import { CallTimeline } from '../../../components/calls/CallTimeline';
 import { FormPage } from '../../../components/form/FormPage';
 import { MomentField } from '../../../components/form/MomentField';
 import { PhoneField } from '../../../components/form/TextField';
@@ -21,7 +22,7 @@ import { perform } from '../../../services/server';
 export function TryCallScreen(): ReactNode {
   const { country, timeZone } = useAccount().company;
   const [now] = useState(() => localTimeOf(Date.now(), timeZone));
-  const [path, setPath] = useState<string[]>([]);
+  const [steps, setSteps] = useState<TimelineStep[]>([]);
   const [showing, setShowing] = useState(false);
   const trial = useSubmission({
     schema: trialForm(country),
@@ -33,7 +34,7 @@ export function TryCallScreen(): ReactNode {
       keys: '',
     },
     async save(values) {
-      setPath((await perform('tryCall', values)).path);
+      setSteps(timelineOf(await perform('tryCall', values), country));
       setShowing(true);
     },
   });
@@ -76,7 +77,7 @@ export function TryCallScreen(): ReactNode {
         <Words tone="quiet">
           Nobody picks up in a pretend call, so you see it to the very end.
         </Words>
-        <CallPath path={path} />
+        <CallTimeline steps={steps} />
         <Button look="glass" label="Try another" onPress={close} />
       </Sheet>
     </FormPage>

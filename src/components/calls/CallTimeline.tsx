@@ -3,17 +3,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { TimelineStep } from '#domain/callTimeline';
 import { CORNER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { Pane } from '../ui/Pane';
 import { Words } from '../ui/Words';
 
-export function CallPath({ path }: { path: string[] }): ReactNode {
+export function CallTimeline({ steps }: { steps: TimelineStep[] }): ReactNode {
   const styles = useStyles();
   return (
     <Pane role="list" style={styles.pane}>
-      {path.map((step, place) => {
-        const isLast = place === path.length - 1;
+      {steps.map(({ text }, place) => {
+        const isLast = place === steps.length - 1;
         return (
           <View key={place} role="listitem" style={styles.step}>
             <View style={styles.rail}>
@@ -24,7 +25,7 @@ export function CallPath({ path }: { path: string[] }): ReactNode {
               kind={isLast ? 'strong' : 'body'}
               style={[styles.words, !isLast && styles.spaced]}
             >
-              {step.charAt(0).toUpperCase() + step.slice(1)}
+              {text.charAt(0).toUpperCase() + text.slice(1)}
             </Words>
           </View>
         );

@@ -1,0 +1,161 @@
+// ─── A call's events, in the words that the app shows ────────────────────────
+
+import {
+  eventsOfType,
+  type CallDevice,
+  type CallEvent,
+  type CallEventOf,
+  type CallEventType,
+} from './model/callEvent';
+import { displayNumber } from './phoneDisplay';
+
+export interface TimelineStep {
+  text: string;
+  /** Null for a row that was stored as words alone. */
+  event: CallEvent | null;
+}
+
+interface Context {
+  country: string;
+  earlier: CallEvent[];
+  later: CallEvent[];
+}
+
+/** Null for an event that makes no step of its own. */
+type Wording<Type extends CallEventType> =
+  string | null | ((event: CallEventOf<Type>, context: Context) => string);
+
+const DIALLED_VIA = {
+  app: 'Dialled in the app',
+  desk: 'Dialled on the desk phone',
+  callBack: 'Call-back to your mobile',
+  accessNumber: 'Dialled through the access number',
+};
+
+const SERVICES = {
+  none: 'not in use',
+  fax: 'fax',
+  conference: 'conference dial-in',
+  carrierAccess: 'carrier access',
+};
+
+const RING_FAILURES = {
+  busy: 'busy or declined',
+  noAnswer: 'no answer',
+  unreachable: 'could not be reached',
+};
+
+const ANSWERED_ON: Record<CallDevice, string> = {
+  app: 'answered in the app',
+  desk: 'answered on the desk phone',
+  mobile: 'answered',
+};
+
+const MOVED_TO: Record<CallDevice, string> = {
+  app: 'switched to the app',
+  desk: 'moved to the desk phone',
+  mobile: 'moved to your mobile',
+};
+
+export function queueTitle(name: string): string {
+  return /\bqueue$/i.test(name) ? name : `${name} queue`;
+}
+
+/** The events of one stay in a queue, given all that came after the caller reached it. */
+function duringStay(later: CallEvent[]): CallEvent[] {
+  const nextQueue = later.findIndex(({ type }) => type === 'queueReached');
+  return nextQueue < 0 ? later : later.slice(0, nextQueue);
+}
+
+function queueText({ queue }: CallEventOf<'queueReached'>, { later }: Context): string {
+  const left = eventsOfType(duringStay(later), 'queueLeft').at(-1);
+  return queueTitle(queue.name) + (left ? `, waited ${left.waitSec} s` : '');
+}
+
+function devicesText({ devices }: CallEventOf<'devicesRung'>): string {
+  if (devices.includes('mobile')) return 'forwarded to an outside number';
+  if (devices.length > 1) return 'rang the app and desk phone';
+  return devices.includes('app') ? 'rang the app' : 'rang the desk phone';
+}
+
+function answerText({ by, device }: CallEventOf<'answered'>, { earlier }: Context): string {
+  if (!by || !device) return 'answered';
+  const place = eventsOfType(earlier, 'extensionReached', 'queueReached').at(-1);
+  return place?.type === 'queueReached' ? `answered by ${by.name}` : ANSWERED_ON[device];
+}
+
+const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
+  dialled: ({ via }) => DIALLED_VIA[via],
+  placed: null,
+  callBackUnanswered: 'call-back not answered',
+  refused: ({ message }) => `refused: ${message}`,
+
+  numberReached: ({ label, e164 }, { country }) => label || displayNumber(e164, country),
+  serviceReached: ({ route }) => SERVICES[route],
+  extensionReached: ({ extension, number }) => `${extension.name} (${number})`,
+  blocked: 'blocked number',
+  doNotDisturb: 'Do Not Disturb',
+  ruleApplied: ({ name }) => `rule “${name}”`,
+  forwarded: 'forwarded',
+  forwardedOutside: 'forwarded to an outside number',
+  forwardingRefused: ({ message }) => `not forwarded: ${message}`,
+  forwardingLoop: 'forwarding loop',
+  screened: 'asked for the caller’s name',
+  serverDown: 'the phone service was unreachable',
+
+  menuReached: null,
+  closed: ({ reason }) => (reason === 'holiday' ? 'closed for a holiday' : 'outside opening hours'),
+  menuKey: ({ key }) => `menu ${key}`,
+  extensionKeyed: ({ number }) => `dialled ${number}`,
+  dialledByName: 'dial by name',
+  noChoice: 'no choice made',
+
+  queueReached: queueText,
+  queueLeft: null,
+  queueUnstaffed: 'nobody to take the call',
+
+  rung: null,
+  devicesRung: devicesText,
+  numberRung: ({ e164 }, { country }) => `rang ${displayNumber(e164, country)}`,
+  noPhone: 'no phone to ring',
+  ringFailed: ({ reason }) => RING_FAILURES[reason],
+  answered: answerText,
+
+  transferred: ({ by }) => `transferred by ${by.name}`,
+  consulted: ({ by }) => `${by.name} asked about a transfer`,
+  partyAdded: ({ by }) => `${by.name} added someone`,
+  parked: ({ by }) => `parked by ${by.name}`,
+  unparked: ({ by }) => `taken by ${by.name}`,
+  pickedUp: ({ by }) => `picked up by ${by.name}`,
+  returned: ({ to }) => `returned to ${to.name}`,
+  moved: ({ device }) => MOVED_TO[device],
+
+  voicemailReached: ({ box }) => `voicemail for ${box.name}`,
+  messageLeft: null,
+  messageLost: 'the message could not be recorded',
+  boxOpened: 'opened with the PIN',
+  wrongPin: 'wrong PIN',
+};
+
+/** Also gives nothing for a type of event that a newer server has added. */
+function textOf<Type extends CallEventType>(
+  type: Type,
+  event: CallEventOf<Type>,
+  context: Context,
+): string | null {
+  const wording: Wording<Type> = WORDINGS[type];
+  return typeof wording === 'function' ? wording(event, context) : wording;
+}
+
+export function timelineOf(
+  { events, path = [] }: { events?: CallEvent[]; path?: string[] },
+  country: string,
+): TimelineStep[] {
+  if (!events) return path.map((text) => ({ text, event: null }));
+
+  return events.flatMap((event, index) => {
+    const context = { country, earlier: events.slice(0, index), later: events.slice(index + 1) };
+    const text = textOf(event.type, event, context);
+    return text ? [{ text, event }] : [];
+  });
+}
