@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { ZodError } from 'zod';
 
 import { addCeilingCommands } from './ceilings';
+import { checkCommand } from './check/command';
 import { addCompanyCommands } from './companies';
 import { addNumberCommands } from './numbers';
 import { ssoCommand } from './sso';
@@ -21,6 +22,7 @@ addCompanyCommands(program);
 addCeilingCommands(program);
 addNumberCommands(program);
 program.addCommand(ssoCommand.copyInheritedSettings(program));
+program.addCommand(checkCommand.copyInheritedSettings(program));
 
 program.parseAsync().catch((error: Error) => {
   console.error(`error: ${inOneLine(error)}`);

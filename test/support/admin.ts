@@ -55,17 +55,19 @@ export const menuLeadingTo = (
 export const addForwardingRule = (owner: Employee, target: Partial<AnsweringRule>) =>
   addRule(owner, { name: 'Cover', action: 'forward', ...target });
 
-export function runOperator(...words: string[]) {
+export function runOperatorWith(settings: Record<string, string>, ...words: string[]) {
   return new Promise<{ failed: boolean; output: string }>((resolve) => {
     execFile(
       'npm',
       ['run', '--silent', 'operator', '--', ...words],
-      { env: process.env },
+      { env: { ...process.env, ...settings } },
       (error, stdout, stderr) =>
         resolve({ failed: error !== null, output: (stdout + stderr).trim() }),
     );
   });
 }
+
+export const runOperator = (...words: string[]) => runOperatorWith({}, ...words);
 
 export const createCompanyAs = (adminEmail: string, ...overrides: string[]) =>
   runOperator(

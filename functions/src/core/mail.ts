@@ -1,5 +1,7 @@
 // ─── Core: e-mail by SMTP ────────────────────────────────────────────────────
 
+import type { Transporter } from 'nodemailer';
+
 import { serviceUnavailable } from './log';
 import { settings } from './settings';
 
@@ -30,17 +32,20 @@ const TRANSPORT_OPTIONS = {
   socketTimeout: TIMEOUT_MS,
 } as const;
 
+export async function openTransport(): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
+  return createTransport({ url: settings().SMTP_URL, ...TRANSPORT_OPTIONS });
+}
+
 /** Mails sent within `work` share connections, since opening one takes longer than a mail does. */
 export async function withMailer<Result>(
   work: (send: SendMail) => Promise<Result>,
 ): Promise<Result> {
-  const { createTransport } = await import('nodemailer');
-  const { SMTP_URL, MAIL_FROM } = settings();
-  const transport = createTransport({ url: SMTP_URL, ...TRANSPORT_OPTIONS });
+  const transport = await openTransport();
 
   async function send(mail: Mail): Promise<void> {
     try {
-      await transport.sendMail({ from: MAIL_FROM, ...mail });
+      await transport.sendMail({ from: settings().MAIL_FROM, ...mail });
     } catch (error) {
       const message = 'The e-mail could not be sent. Try again in a minute.';
       throw serviceUnavailable('mail', error, message);

@@ -1,0 +1,62 @@
+// ─── Check: the ports by which apps and desk phones reach the switch ─────────
+
+import { randomUUID } from 'node:crypto';
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
+import { isIPv6 } from 'node:net';
+import { connect } from 'node:tls';
+import { urlToHttpOptions } from 'node:url';
+
+import { WebSocket } from 'ws';
+
+import { settings } from '../../src/core/settings';
+import type { Check } from './probe';
+
+const SIP_PORT = 5060;
+const SIP_TLS_PORT = 5061;
+
+export const socketCheck: Check = {
+  service: 'Switch socket',
+  advice: 'Check SWITCH_SOCKET_URL, and that the proxy passes WebSockets to /ws.',
+  async run() {
+    const socket = new WebSocket(settings().SWITCH_SOCKET_URL, 'sip');
+    await once(socket, 'open');
+    socket.close();
+    return 'An app can connect.';
+  },
+};
+
+/** Any reply will do: the switch challenges a stranger's request. */
+async function askOverUdp(host: string, port: number): Promise<void> {
+  const id = randomUUID();
+  const request = [
+    'OPTIONS sip:check.invalid SIP/2.0',
+    `Via: SIP/2.0/UDP check.invalid;rport;branch=z9hG4bK${id}`,
+    `From: <sip:check@check.invalid>;tag=${id}`,
+    'To: <sip:check@check.invalid>',
+    `Call-ID: ${id}`,
+    'CSeq: 1 OPTIONS',
+    'Max-Forwards: 70',
+    'Content-Length: 0\r\n\r\n',
+  ];
+  const socket = createSocket(isIPv6(host) ? 'udp6' : 'udp4');
+  socket.on('connect', () => socket.send(request.join('\r\n'))).connect(port, host);
+  await once(socket, 'message').finally(() => socket.close());
+}
+
+async function shakeHands(host: string, port: number): Promise<void> {
+  const socket = connect({ host, port });
+  await once(socket, 'secureConnect').finally(() => socket.destroy());
+}
+
+export const sipCheck: Check = {
+  service: 'Switch SIP port',
+  advice: 'Check SWITCH_SIP_HOST, local/transports.conf, the certificate and the firewall.',
+  async run() {
+    const address = urlToHttpOptions(new URL(`sip://${settings().SWITCH_SIP_HOST}`));
+    const port = Number(address.port ?? SIP_PORT);
+    const usesTls = port === SIP_TLS_PORT;
+    await (usesTls ? shakeHands : askOverUdp)(String(address.hostname), port);
+    return `A desk phone can reach it over ${usesTls ? 'TLS' : 'UDP'}.`;
+  },
+};
