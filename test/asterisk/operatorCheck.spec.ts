@@ -106,9 +106,7 @@ test('it names a switch’s missing modules and wrong clock, and a public bucket
     '/ari/asterisk/ping': JSON.stringify({ timestamp: new Date(Date.now() + 3_600_000) }),
   };
   const { failures } = await check({
-    SWITCH_CONTROL_URL: await addressOf(({ url }, response) =>
-      response.end(replies[url!]),
-    ),
+    SWITCH_CONTROL_URL: await addressOf(({ url }, response) => response.end(replies[url!])),
     MEDIA_BUCKET_URL: working.APP_URL,
   });
   expect(failures).toMatchObject({

@@ -6,9 +6,10 @@ import { localUrl } from '#dev/addresses';
 import { emailOf, TEST_PASSWORD } from '#dev/seed/cast';
 import type { Company } from '#domain/model/company';
 import { SSO_KINDS } from '#domain/model/ssoConnection';
+import { USERS } from '#domain/model/user';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';
-import { auth } from '../support/server';
+import { auth, refTo } from '../support/server';
 import { connectProvider } from '#dev/seed/areas/sso';
 
 let company: Company;
@@ -25,7 +26,8 @@ test.beforeEach(async ({ newDevice }) => {
 /** The provider knows only a few addresses, so an earlier test may have used this one. */
 async function employ(employer: Company, email: string) {
   const { users } = await auth.getUsers([{ email }]);
-  await Promise.all(users.map(({ uid }) => auth.deleteUser(uid)));
+  for (const { uid } of users)
+    await Promise.all([auth.deleteUser(uid), refTo(USERS, uid).delete()]);
   await addEmployee(employer, '101', { email });
 }
 

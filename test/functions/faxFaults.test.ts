@@ -26,7 +26,7 @@ import {
 import { duringOutage } from '../support/outage';
 import { findRow, refTo, runScheduled } from '../support/server';
 
-jest.mock('#functions/src/core/log');
+jest.mock('firebase-functions/logger', () => ({ write: jest.fn() }));
 afterEach(() => jest.restoreAllMocks());
 
 const endingOf = (id: string, details: object) =>

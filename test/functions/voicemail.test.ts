@@ -18,7 +18,7 @@ import { addPushDevice } from '../support/push';
 import { findRow, refTo, runScheduled } from '../support/server';
 import { addSharedBox, boxOf, leaveMessage, messagesIn } from '../support/voicemail';
 
-jest.mock('#functions/src/core/log');
+jest.mock('firebase-functions/logger', () => ({ write: jest.fn() }));
 
 let robin: Employee;
 let sam: Employee;
