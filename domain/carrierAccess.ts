@@ -26,11 +26,3 @@ export function readAccessKeys(keys: string): { code: string; destination: strin
   if (!digits) return undefined;
   return { code, destination: digits.length > LONGEST_EXTENSION ? `+${digits}` : digits };
 }
-
-export interface AccessAttempt {
-  companyId: string;
-  mobileNumber: string;
-  code: string;
-  /** The switch may repeat a question, and the same leg must then get the same answer. */
-  legId: string;
-}

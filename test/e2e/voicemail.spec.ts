@@ -6,12 +6,12 @@ import type { Page } from '@playwright/test';
 import { subHours } from 'date-fns';
 
 import { boxSettingsOf } from '#domain/model/voicemail';
-import { checkPin } from '#functions/src/voicemail/pins';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';
 import { latestMailTo } from '../support/mail';
 import { toneWav } from '../support/media';
+import { checkPin } from '../support/pins';
 import { findRow } from '../support/server';
 import { addSharedBox, boxOf, leaveMessage, messagesIn } from '../support/voicemail';
 

@@ -19,9 +19,9 @@ import { registrationsOfUser } from '#domain/queries/push';
 import { unreadInBoxes } from '#domain/queries/voicemail';
 import { searchKeyOf } from '#domain/search';
 import { migrateCompany } from '#functions/src/migrations/migrate';
-import { checkPin } from '#functions/src/voicemail/pins';
 import { performAs } from '../support/api';
 import { stepsOf } from '../support/callRecords';
+import { checkPin } from '../support/pins';
 import { castForFile, isAllowed } from '../support/rules';
 import { auth, database, findRows } from '../support/server';
 

@@ -3,9 +3,9 @@
 import '../support/environment';
 
 import { clearBox } from '#functions/src/voicemail/clearBox';
-import { checkPin } from '#functions/src/voicemail/pins';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, type Employee } from '../support/company';
+import { checkPin } from '../support/pins';
 import { database } from '../support/server';
 import { boxOf, leaveMessage, messagesIn } from '../support/voicemail';
 
@@ -54,6 +54,15 @@ test('five misses in a row lock the box until a new PIN is set', async () => {
   await setPin('582016');
   expect(await check(PIN)).toBe('wrong');
   expect(await check('582016')).toBe('correct');
+});
+
+test('guesses that conflict are each counted once, and cannot outrun the lock-out', async () => {
+  await setPin(PIN);
+  const guesses = Array.from({ length: 8 }, () =>
+    checkPin(robin.companyId, boxId, '000000', boxId),
+  );
+  const verdicts = await Promise.all(guesses);
+  expect(verdicts.filter((verdict) => verdict === 'wrong')).toHaveLength(5);
 });
 
 test('clearing a box leaves neither its PIN nor its messages', async () => {

@@ -16,6 +16,7 @@ import { PHONE_NUMBERS, type NumberRoute } from '../../model/phoneNumber';
 import { SIP_ACCOUNTS, type DeviceKind } from '../../model/sipAccount';
 import { USERS } from '../../model/user';
 import { voicemailBoxesOf } from '../../model/voicemail';
+import { voicemailPinsOf } from '../../model/voicemailPin';
 import { newExtension, newUser, personalBoxFor } from '../../people';
 import { MemorySetup } from './memorySetup';
 
@@ -77,6 +78,10 @@ export class Office extends MemorySetup {
 
   addRule({ id }: { id: string }, details: Partial<AnsweringRule>) {
     return this.put(answeringRulesOf(companyId), ruleFor(id, details));
+  }
+
+  setPin(boxId: string, pin: string) {
+    this.rowsOf(voicemailPinsOf(companyId)).set(boxId, { salt: '', pinHash: pin });
   }
 
   addMusic(name: string) {

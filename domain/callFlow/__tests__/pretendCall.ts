@@ -104,7 +104,7 @@ export class PretendCall {
     return this.send({ type: 'ended', ...fields });
   }
 
-  private store<Result>({ call, effects, usage, result }: Advance<Result>) {
+  private store<Result>({ call, effects, usage, writes, result }: Advance<Result>) {
     const tickets = queueTicketsOf(COMPANY_ID);
     for (const { id } of this.records.tickets) this.office.rowsOf(tickets).delete(id);
 
@@ -113,6 +113,7 @@ export class PretendCall {
     for (const ticket of this.records.tickets) this.office.put(tickets, ticket);
     for (const turn of this.records.turns) this.office.put(queueTurnsOf(COMPANY_ID), turn);
     for (const [payerId, used] of usage) this.office.rowsOf(USAGE).set(payerId, used);
+    for (const { collection, id, row } of writes) this.office.rowsOf(collection).set(id, row);
     return result;
   }
 }

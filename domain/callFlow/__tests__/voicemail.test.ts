@@ -14,7 +14,7 @@ beforeEach(() => {
   office = new Office();
   robin = office.hire('101', 'Robin Hale');
   office.addRule(robin, { action: 'voicemail' });
-  office.pins.set(robin.box.id, PIN);
+  office.setPin(robin.box.id, PIN);
 });
 
 const playing = (name: string) => ({

@@ -1,10 +1,8 @@
 // ─── Call flow: the one function that moves a call on ────────────────────────
 
-import type { Usage } from '../../destinationPolicy';
 import type { SwitchEvent } from '../../switchContract/events';
 import { ACKNOWLEDGED, type SwitchReply } from '../../switchContract/steps';
-import type { Effect } from '../flow/effects';
-import type { Flow, Setup } from '../flow/flow';
+import { newFlow, type Flow, type Setup } from '../flow/flow';
 import type { Call } from '../state/call';
 import { concludeChange } from './conclude';
 import { retakeEarlyNotifications, takeNotification } from './notifications';
@@ -13,11 +11,8 @@ import type { HandOver } from './services';
 
 export type Change<Result> = (flow: Flow) => Result | Promise<Result>;
 
-export interface Advance<Result> {
-  call: Call;
+export interface Advance<Result> extends Omit<Flow, 'setup' | 'at'> {
   result: Result;
-  effects: Effect[];
-  usage: Map<string, Usage>;
 }
 
 /** Leaves `before` as it was and does nothing itself, so it can be tried again or thrown away. */
@@ -27,14 +22,15 @@ export async function applyChange<Result>(
   at: number,
   change: Change<Result>,
 ): Promise<Advance<Result>> {
-  const flow: Flow = { setup, call: structuredClone(before), at, effects: [], usage: new Map() };
+  const flow = newFlow(setup, before, at);
   const result = await change(flow);
   await retakeEarlyNotifications(flow);
   await concludeChange(flow);
+  for (const { call } of flow.otherCalls) await concludeChange({ ...flow, call });
 
-  const { call, usage } = flow;
+  const { call, usage, writes, otherCalls } = flow;
   const effects = flow.effects.filter(({ kind }) => kind !== 'wakeUp' || call.endedAt === null);
-  return { call, result, effects, usage };
+  return { call, result, effects, usage, writes, otherCalls };
 }
 
 export function advanceCall(

@@ -11,6 +11,7 @@ import { partyDialled, readDialled } from '../ringing/dialledNumbers';
 import { findDialler, type Dialler } from '../ringing/dialler';
 import { dialAs } from '../routing/placeCall';
 import type { Leg } from '../state/call';
+import { redeemAccessCode } from './accessCodes';
 
 const LONGEST_NUMBER = 15;
 
@@ -24,12 +25,8 @@ export function answerAccessNumber(flow: Flow, leg: Leg): Step {
 }
 
 async function identify(flow: Flow, leg: Leg, code: string): Promise<Dialler | undefined> {
-  const mobileNumber = leg.party.number;
-  if (!mobileNumber) return undefined;
-
-  const attempt = { companyId: flow.call.companyId, mobileNumber, code, legId: leg.id };
-  const userId = await flow.setup.redeemAccessCode(attempt);
-  return userId ? findDialler(flow, userId) : undefined;
+  const user = await redeemAccessCode(flow, leg, code);
+  return user && findDialler(flow, user.id);
 }
 
 export const enteringAccessCode: Behaviour<'enteringAccessCode'> = {

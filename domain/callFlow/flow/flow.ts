@@ -1,6 +1,5 @@
 // ─── Call flow: what every part of it works with ─────────────────────────────
 
-import type { AccessAttempt } from '../../carrierAccess';
 import type { Collection, Query } from '../../collection';
 import type { Usage } from '../../destinationPolicy';
 import { COMPANIES, type Company } from '../../model/company';
@@ -11,14 +10,27 @@ import type { Activity, ActivityOf, Next } from '../state/activity';
 import type { Call, Leg } from '../state/call';
 import type { Effect } from './effects';
 
-/** The company's set-up, read on demand: a call costs the same in a company of any size. */
+/** The company's set-up, which is only read, and on demand: a call costs the same in a company of any size. */
 export interface Setup {
   find<Row>(collection: Collection<Row>, id: string): Promise<Row | undefined>;
   list<Row>(query: Query<Row>, limit: number): Promise<Row[]>;
   urlOf(mediaKey: string, companyId: string): Promise<string>;
-  opensBox(companyId: string, boxId: string, pin: string): Promise<boolean>;
-  /** Uses the code up, and gives the id of the user whose it was. */
-  redeemAccessCode(attempt: AccessAttempt): Promise<string | undefined>;
+  /** The slow hash under which PINs and access codes are stored. */
+  hashCode(code: string, salt: string): Promise<string>;
+  rateWindowId(key: string): string;
+}
+
+/** A row to store with the call. The change is tried again if the row has changed since it was read. */
+export interface Write {
+  collection: Collection<unknown>;
+  id: string;
+  row: object;
+}
+
+/** A second call that the same change edits. Both are stored, or neither. */
+export interface OtherCall {
+  before: Call;
+  call: Call;
 }
 
 /** One change to one call. `call` is a private copy, which the parts edit in place. */
@@ -29,6 +41,8 @@ export interface Flow {
   readonly effects: Effect[];
   /** New usage by payer, to be stored with the call. */
   readonly usage: Map<string, Usage>;
+  readonly writes: Write[];
+  readonly otherCalls: OtherCall[];
 }
 
 /** How an activity responds to what happens to its leg. */
@@ -46,6 +60,11 @@ export interface Behaviour<Kind extends Activity['kind']> {
 }
 
 export type Behaviours<Kind extends Activity['kind']> = { [Each in Kind]: Behaviour<Each> };
+
+export function newFlow(setup: Setup, call: Call, at: number): Flow {
+  const blank = { effects: [], usage: new Map(), writes: [], otherCalls: [] };
+  return { setup, call: structuredClone(call), at, ...blank };
+}
 
 export async function companyOf({ setup, call }: Flow): Promise<Company> {
   const company = await setup.find(COMPANIES, call.companyId);

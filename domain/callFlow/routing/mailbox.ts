@@ -16,6 +16,7 @@ import { forgetRung } from '../flow/participants';
 import { say, spell } from '../flow/prompts';
 import type { ActivityOf } from '../state/activity';
 import type { Leg } from '../state/call';
+import { checkBoxPin } from './boxPin';
 
 const TRIES_PER_CALL = 3;
 const KEY_SECONDS = 5;
@@ -108,7 +109,7 @@ export async function openBox(flow: Flow, leg: Leg, boxId: string): Promise<Step
 /** A locked box and one with no PIN sound just like a wrong PIN. */
 export const enteringPin: Behaviour<'enteringPin'> = {
   async finished(flow, leg, { boxId, misses }, { digits }) {
-    if (digits && (await flow.setup.opensBox(flow.call.companyId, boxId, digits))) {
+    if (digits && (await checkBoxPin(flow, boxId, digits)) === 'correct') {
       recordEvent(flow, { type: 'boxOpened' });
       forgetRung(flow, leg);
       return openBox(flow, leg, boxId);

@@ -4,42 +4,36 @@ import { createHash } from 'node:crypto';
 
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { RATE_WINDOWS, type RateWindow } from '#domain/model/rateWindow';
+import {
+  RATE_WINDOWS,
+  windowAfterAttempt,
+  type RateLimit,
+  type RateWindow,
+} from '#domain/model/rateWindow';
 import { database, findRow, refTo } from './database';
 
-export interface RateLimit {
-  /** What is limited, and for whom. Only its hash is stored. */
-  key: string;
-  attempts: number;
-  windowMs: number;
-}
-
-function windowId(key: string): string {
+export function rateWindowId(key: string): string {
   return createHash('sha256').update(key).digest('hex');
 }
 
 export function rateWindowFor(key: string): DocumentReference<RateWindow> {
-  return refTo(RATE_WINDOWS, windowId(key));
+  return refTo(RATE_WINDOWS, rateWindowId(key));
 }
 
 /** Uses up one attempt. False when none is left. */
-export function takeAttempt({ key, attempts, windowMs }: RateLimit): Promise<boolean> {
-  const id = windowId(key);
+export function takeAttempt(limit: RateLimit): Promise<boolean> {
+  const id = rateWindowId(limit.key);
   return database.runTransaction(async (transaction) => {
-    const now = Date.now();
     const stored = await findRow(RATE_WINDOWS, id, transaction);
-    const { used, endsAt } =
-      stored && stored.endsAt > now ? stored : { used: 0, endsAt: now + windowMs };
-    if (used >= attempts) return false;
-
-    transaction.set(refTo(RATE_WINDOWS, id), { used: used + 1, endsAt });
-    return true;
+    const counted = windowAfterAttempt(stored, limit, Date.now());
+    if (counted) transaction.set(refTo(RATE_WINDOWS, id), counted);
+    return counted !== undefined;
   });
 }
 
 /** Looks without using one up, for a limit that counts only failures. */
 export async function hasAttemptLeft({ key, attempts }: RateLimit): Promise<boolean> {
-  const stored = await findRow(RATE_WINDOWS, windowId(key));
+  const stored = await findRow(RATE_WINDOWS, rateWindowId(key));
   return !stored || stored.endsAt <= Date.now() || stored.used < attempts;
 }
 

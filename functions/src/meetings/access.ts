@@ -6,10 +6,11 @@ import { CLOSURES } from '#domain/meetings/admission';
 import { readMeetingReference } from '#domain/meetings/joining';
 import { COMPANIES } from '#domain/model/company';
 import { MEETING_CODES, meetingsOf, type Meeting } from '#domain/model/meeting';
+import type { RateLimit } from '#domain/model/rateWindow';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { findRow, requireRow } from '../core/database';
-import { hasAttemptLeft, takeAttempt, type RateLimit } from '../core/rateLimit';
+import { hasAttemptLeft, takeAttempt } from '../core/rateLimit';
 
 const WRONG_CODES = { attempts: 10, windowMs: 15 * millisecondsInMinute };
 

@@ -8,10 +8,11 @@ import { USERS } from '#domain/model/user';
 import { sharedBoxesByName } from '#domain/queries/admin';
 import { rulesOfExtension } from '#domain/queries/calls';
 import { extensionsWithKeypadKey } from '#domain/queries/directory';
-import { checkPin, setPin } from '#functions/src/voicemail/pins';
+import { setPin } from '#functions/src/voicemail/pins';
 import { addForwardingRule, addOffice, queueOf } from '../../support/admin';
 import { addEmployee } from '../../support/company';
 import { addOfficeRelyingOnTom } from '../../support/leaver';
+import { checkPin } from '../../support/pins';
 import { findRow, findRows } from '../../support/server';
 
 test('a queue’s own box follows its members and its name, and keeps an added listener', async () => {

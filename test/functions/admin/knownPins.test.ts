@@ -2,9 +2,10 @@
 
 import '../../support/environment';
 
-import { checkPin, setPin } from '#functions/src/voicemail/pins';
+import { setPin } from '#functions/src/voicemail/pins';
 import { addOffice } from '../../support/admin';
 import { addEmployee, addPerson } from '../../support/company';
+import { checkPin } from '../../support/pins';
 import { addSharedBox, boxOf } from '../../support/voicemail';
 
 const PIN = '482913';

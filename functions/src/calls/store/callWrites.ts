@@ -7,6 +7,7 @@ import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 
 import type { Advance } from '#domain/callFlow/engine/advance';
 import type { Effect } from '#domain/callFlow/flow/effects';
+import type { OtherCall } from '#domain/callFlow/flow/flow';
 import { recordsOf, type CallRecords } from '#domain/callFlow/records/records';
 import type { Call } from '#domain/callFlow/state/call';
 import type { Collection, Identified } from '#domain/collection';
@@ -23,9 +24,12 @@ import { extensionsOf } from '#domain/model/extension';
 import { database, refTo } from '../../core/database';
 import { pathTo, type DocumentReader } from './documentReader';
 
-interface Writing {
+interface Writer {
   batch: WriteBatch;
   reader: DocumentReader;
+}
+
+interface Writing extends Writer {
   call: Call;
   was: CallRecords;
   now: CallRecords;
@@ -37,7 +41,7 @@ function without<Item>(items: Item[], others: Item[]): Item[] {
 
 /** The whole batch fails if the document has changed since it was read. */
 async function replaceUnchanged(
-  { batch, reader }: Writing,
+  { batch, reader }: Writer,
   path: string,
   fields: Record<string, unknown>,
 ): Promise<void> {
@@ -91,21 +95,33 @@ async function writeUsage(writing: Writing, spent: Advance<unknown>['usage']): P
   }
 }
 
+async function writeCall(
+  writer: Writer,
+  { before, call }: OtherCall,
+  usage: Advance<unknown>['usage'],
+): Promise<void> {
+  const writing = { ...writer, call, was: recordsOf(before), now: recordsOf(call) };
+  const stored = { id: call.id, state: JSON.stringify(call), endedAt: call.endedAt };
+  await replaceUnchanged(writer, pathTo(CALLS, call.id), stored);
+  writeRecords(writing);
+  await writePresence(writing);
+  await writeUsage(writing, usage);
+}
+
 /** Stores the call, all that is derived from it, and the effects that are now owed. */
 export async function commitAdvance(
   reader: DocumentReader,
   before: Call,
-  { call, effects, usage }: Advance<unknown>,
+  { call, effects, usage, writes, otherCalls }: Advance<unknown>,
   awaitsFollowUp: (effect: Effect) => boolean,
 ): Promise<OwedEffect[]> {
   const batch = database.batch();
-  const writing = { batch, reader, call, was: recordsOf(before), now: recordsOf(call) };
-
-  const stored = { id: call.id, state: JSON.stringify(call), endedAt: call.endedAt };
-  await replaceUnchanged(writing, pathTo(CALLS, call.id), stored);
-  writeRecords(writing);
-  await writePresence(writing);
-  await writeUsage(writing, usage);
+  const writer = { batch, reader };
+  await writeCall(writer, { before, call }, usage);
+  for (const other of otherCalls) await writeCall(writer, other, new Map());
+  for (const { collection, id, row } of writes) {
+    await replaceUnchanged(writer, pathTo(collection, id), { ...row });
+  }
 
   const createdAt = Date.now();
   const owed = effects.map((effect) => ({

@@ -4,10 +4,10 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Setup } from '#domain/callFlow/flow/flow';
 import type { Collection, Query } from '#domain/collection';
-import { redeemAccessCode } from '../../callControl/accessCodes';
 import { database, findRows, rowOf } from '../../core/database';
+import { rateWindowId } from '../../core/rateLimit';
+import { hashCode } from '../../core/secretCodes';
 import { urlForSwitch } from '../../media/objectStore';
-import { checkPin } from '../../voicemail/pins';
 
 interface Batch {
   paths: string[];
@@ -28,7 +28,8 @@ export class DocumentReader implements Setup {
   readonly usedPaths = new Set<string>();
 
   readonly urlOf = urlForSwitch;
-  readonly redeemAccessCode = redeemAccessCode;
+  readonly hashCode = hashCode;
+  readonly rateWindowId = rateWindowId;
 
   snapshotAt(path: string): Promise<DocumentSnapshot> {
     const snapshot = this.documents.get(path) ?? this.joinBatch(path);
@@ -48,10 +49,6 @@ export class DocumentReader implements Setup {
     const rows = this.lists.get(key) ?? findRows(query, limit);
     this.lists.set(key, rows);
     return rows as Promise<Row[]>;
-  }
-
-  async opensBox(companyId: string, boxId: string, pin: string): Promise<boolean> {
-    return (await checkPin(companyId, boxId, pin)) === 'correct';
   }
 
   private async joinBatch(path: string): Promise<DocumentSnapshot> {
