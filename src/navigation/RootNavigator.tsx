@@ -4,13 +4,13 @@ import { parse, useLinkingURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 
 import { Guarded } from '../components/page/Guarded';
-import { later } from '../later/later';
 import { useSessionStore } from '../stores/sessionStore';
 import { AccountGate } from './AccountGate';
+import { fixedScreen } from './fixedScreen';
 import { WaitingPage } from './screenFrame';
 
-const WelcomeScreen = later('WelcomeScreen');
-const ChoosePasswordScreen = later('ChoosePasswordScreen');
+const WelcomeScreen = fixedScreen('Welcome');
+const ChoosePasswordScreen = fixedScreen('ChoosePassword');
 
 function passwordCodeIn(url: string | null): string | undefined {
   if (!url?.includes('/password?')) return undefined;

@@ -3,22 +3,18 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCovered } from '../stores/coverStore';
-import { useIsOnline } from '../stores/networkStore';
 import { useQuestionStore } from '../stores/questionStore';
 import { usePalette } from '../theme/usePalette';
-import { loadDeferredCode } from '../utils/onDemand';
 import { navigationRef } from './navigationRef';
-import { ADMIN_ROUTES, MEMBER_ROUTES, type StackParams } from './routeTable';
+import type { Route, StackParams } from './route';
 import { screenFrame } from './screenFrame';
 import { TabNavigator } from './TabNavigator';
 import { TABS } from './tabs';
-
-/** Long enough for the dialpad to be ready first. */
-const BACKGROUND_LOAD_DELAY_MS = 3000;
+import { useStackRoutes } from './useStackRoutes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -26,27 +22,24 @@ function pathsOf(routes: Record<string, { path: string }>): Record<string, strin
   return Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
 }
 
-const linking: LinkingOptions<StackParams> = {
-  prefixes: ['dialfinch://', 'https://*'],
-  // The default knows only a link that started the app, not one that came before the navigator did.
-  getInitialURL: getLinkingURL,
-  config: {
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(ADMIN_ROUTES) },
-  },
-};
+function linkingTo(routes: Record<string, Route>): LinkingOptions<StackParams> {
+  return {
+    prefixes: ['dialfinch://', 'https://*'],
+    // The default knows only a link that started the app, not one that came before the navigator did.
+    getInitialURL: getLinkingURL,
+    config: {
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(routes) },
+    },
+  };
+}
 
 export function SignedInNavigator({ isAdmin }: { isAdmin: boolean }): ReactNode {
   const { sky, isDark } = usePalette();
-  const online = useIsOnline();
+  const { routes, onUnhandledAction } = useStackRoutes(isAdmin);
+  const linking = useMemo(() => linkingTo(routes), [routes]);
   const covered = useIsCovered();
   const asking = useQuestionStore((state) => state.open !== null);
-
-  useEffect(() => {
-    if (!online) return undefined;
-    const timer = setTimeout(loadDeferredCode, BACKGROUND_LOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [online]);
 
   // The next user must not be led to this one's link.
   useEffect(() => clearInitialURL, []);
@@ -56,6 +49,7 @@ export function SignedInNavigator({ isAdmin }: { isAdmin: boolean }): ReactNode 
       <NavigationContainer
         ref={navigationRef}
         linking={linking}
+        onUnhandledAction={onUnhandledAction}
         documentTitle={{ formatter: () => 'Dialfinch' }}
         theme={{
           ...DefaultTheme,
@@ -65,8 +59,8 @@ export function SignedInNavigator({ isAdmin }: { isAdmin: boolean }): ReactNode 
       >
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenFrame}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(isAdmin ? ADMIN_ROUTES : MEMBER_ROUTES).map(([name, { screen }]) => (
-            <Stack.Screen key={name} name={name as keyof StackParams} component={screen} />
+          {Object.entries(routes).map(([name, { screen }]) => (
+            <Stack.Screen key={name} name={name as keyof StackParams} getComponent={screen} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

@@ -1,15 +1,25 @@
 // ─── Navigation: the tabs, once the user has an extension ────────────────────
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { useAccount } from '../context/AccountContext';
+import { CallsTab } from '../screens/calls/CallsTab';
 import { AwaitingExtensionScreen } from '../screens/session/AwaitingExtensionScreen';
+import { fixedScreen } from './fixedScreen';
 import { PillTabBar } from './PillTabBar';
 import { screenFrame, WaitingPage } from './screenFrame';
 import { TABS, type TabName, type TabParams } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+const SCREENS: Record<TabName, ComponentType> = {
+  Calls: CallsTab,
+  Messages: fixedScreen('Messages'),
+  Contacts: fixedScreen('Contacts'),
+  Meetings: fixedScreen('Meetings'),
+  Settings: fixedScreen('Settings'),
+};
 
 export function TabNavigator(): ReactNode {
   const { user, company, extension } = useAccount();
@@ -26,7 +36,7 @@ export function TabNavigator(): ReactNode {
       tabBar={(bar) => <PillTabBar {...bar} />}
     >
       {names.map((name) => (
-        <Tabs.Screen key={name} name={name} component={TABS[name].screen} />
+        <Tabs.Screen key={name} name={name} component={SCREENS[name]} />
       ))}
     </Tabs.Navigator>
   );

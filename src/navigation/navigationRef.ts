@@ -2,6 +2,6 @@
 
 import { createNavigationContainerRef } from '@react-navigation/native';
 
-import type { StackParams } from './routeTable';
+import type { StackParams } from './route';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();

@@ -1,10 +1,31 @@
-// ─── Navigation: how a route is declared ─────────────────────────────────────
+// ─── Navigation: one entry of the route table ────────────────────────────────
 
 import type { ComponentType } from 'react';
 
 /** Parameters travel in a link, so they are ids and other short strings. */
-type Params = Record<string, string | undefined> | undefined;
+type LinkParams = Record<string, string | undefined> | undefined;
 
-export type Routes<List extends Record<string, Params>> = {
-  [Name in keyof List]: { path: string; screen: ComponentType };
+export interface Route<Params = LinkParams> {
+  path: string;
+  /** A function, so that the screen's file runs only when the screen is first opened. */
+  screen: () => ComponentType;
+  /** Never set: it only carries the type. */
+  params: Params;
+}
+
+export function route<Params extends LinkParams = undefined>(
+  path: string,
+  screen: () => ComponentType,
+): Route<Params> {
+  return { path, screen } as Route<Params>;
+}
+
+/** Each route's parameters by name. routeTable.ts declares them, so screens need not import it. */
+export type StackParams = {
+  [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name];
 };
+
+/** The admin screens that open without being told which item to show. */
+export type AdminDoor = {
+  [Name in keyof StackParams]: undefined extends StackParams[Name] ? Name : never;
+}[keyof StackParams & `Admin${string}`];

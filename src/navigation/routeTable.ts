@@ -1,30 +1,25 @@
-// ─── Navigation: every route ─────────────────────────────────────────────────
+// ─── Navigation: every screen, with its path and its parameters ──────────────
 
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { Routes } from './route';
-import { adminRoutes, type AdminParams } from './routes/admin';
-import { callsRoutes, type CallsParams } from './routes/calls';
-import { chatRoutes, type ChatParams } from './routes/chat';
-import { faxRoutes, type FaxParams } from './routes/fax';
-import { meetingsRoutes, type MeetingsParams } from './routes/meetings';
-import { myPhoneRoutes, type MyPhoneParams } from './routes/myPhone';
-import { settingsRoutes, type SettingsParams } from './routes/settings';
-import { voicemailRoutes, type VoicemailParams } from './routes/voicemail';
+import { VisitScreens } from '../components/meetings/room/VisitScreens';
+import { ContactsTab } from '../screens/contacts/ContactsTab';
+import { MeetingsTab } from '../screens/meetings/MeetingsTab';
+import { MessagesTab } from '../screens/messages/MessagesTab';
+import { ChoosePasswordScreen } from '../screens/session/ChoosePasswordScreen';
+import { WelcomeScreen } from '../screens/session/WelcomeScreen';
+import { SettingsTab } from '../screens/settings/SettingsTab';
+import { adminRoutes } from './routes/admin';
+import { callsRoutes } from './routes/calls';
+import { chatRoutes } from './routes/chat';
+import { faxRoutes } from './routes/fax';
+import { meetingsRoutes } from './routes/meetings';
+import { myPhoneRoutes } from './routes/myPhone';
+import { settingsRoutes } from './routes/settings';
+import { voicemailRoutes } from './routes/voicemail';
 import type { TabParams } from './tabs';
 
-export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AdminParams &
-  CallsParams &
-  ChatParams &
-  FaxParams &
-  MeetingsParams &
-  MyPhoneParams &
-  SettingsParams &
-  VoicemailParams;
-
-type AnyRoutes = Routes<Record<string, undefined>>;
-
-export const MEMBER_ROUTES: AnyRoutes = {
+export const MEMBER_ROUTES = {
   ...callsRoutes,
   ...chatRoutes,
   ...faxRoutes,
@@ -34,11 +29,25 @@ export const MEMBER_ROUTES: AnyRoutes = {
   ...voicemailRoutes,
 };
 
-export const ADMIN_ROUTES: AnyRoutes = { ...MEMBER_ROUTES, ...adminRoutes };
+export const ADMIN_ROUTES = { ...MEMBER_ROUTES, ...adminRoutes };
+
+/** Screens that are not pushed on the stack: the tabs beside Calls, sign-in and the meeting room. */
+export const FIXED_SCREENS = {
+  Messages: () => MessagesTab,
+  Contacts: () => ContactsTab,
+  Meetings: () => MeetingsTab,
+  Settings: () => SettingsTab,
+  Welcome: () => WelcomeScreen,
+  ChoosePassword: () => ChoosePasswordScreen,
+  MeetingRoom: () => VisitScreens,
+};
+
+type RouteParams = { [Name in keyof typeof ADMIN_ROUTES]: (typeof ADMIN_ROUTES)[Name]['params'] };
 
 declare global {
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the library's way to type useNavigation
-    interface RootParamList extends StackParams {}
+    interface RootParamList extends RouteParams {
+      Tabs: NavigatorScreenParams<TabParams> | undefined;
+    }
   }
 }

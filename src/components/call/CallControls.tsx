@@ -4,17 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
-import { later } from '../../later/later';
 import { consultedParty, isHeld, isLive, type Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { SPACE } from '../../theme/metrics';
-import { Guarded } from '../page/Guarded';
 import { Stack } from '../ui/Stack';
 import { AudioRouteControl } from './AudioRouteControl';
+import { DestinationSheet } from './DestinationSheet';
 import { KeypadSheet } from './KeypadSheet';
 import { HangUpButton, RoundControl } from './RoundControl';
-
-const DestinationSheet = later('DestinationSheet');
 
 export function CallControls({ call }: { call: Call }): ReactNode {
   const { id, muted } = call;
@@ -76,9 +73,7 @@ export function CallControls({ call }: { call: Call }): ReactNode {
 
       {connected && sheet === 'keypad' && <KeypadSheet callId={id} onClose={close} />}
       {connected && (sheet === 'transfer' || sheet === 'add') && (
-        <Guarded>
-          <DestinationSheet call={call} purpose={sheet} onClose={close} />
-        </Guarded>
+        <DestinationSheet call={call} purpose={sheet} onClose={close} />
       )}
     </Stack>
   );

@@ -7,7 +7,6 @@ import { usePartyName } from '../../hooks/contacts/usePartyName';
 import type { Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { SPACE } from '../../theme/metrics';
-import { Pulse } from '../motion/whenLoaded';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
 import { Notice } from '../ui/Notice';
@@ -16,6 +15,7 @@ import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { CallerIdLine, ForwardedLine } from './CallStatus';
 import { PartyHeading } from './PartyHeading';
+import { Pulse } from './Pulse';
 import { HangUpButton } from './RoundControl';
 
 const BUTTON_SIZE = 72;

@@ -10,7 +10,7 @@ import { setMinimised } from '../../stores/callStore';
 import { CallerMark } from '../calls/CallerMark';
 import { Words } from '../ui/Words';
 import { CallStatus } from './CallStatus';
-import { FloatingCard } from '../motion/whenLoaded';
+import { FloatingCard } from './FloatingCard';
 
 export function MinimisedCall({ call }: { call: Call }): ReactNode {
   const name = usePartyName(call.number, call.name);

@@ -1,29 +1,28 @@
 // ─── Call: the ring that spreads from a caller's picture ─────────────────────
 
-import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
 
 import { CORNER } from '../../theme/metrics';
+import { NATIVE_DRIVER } from '../../theme/motion';
 import { NAVY } from '../../theme/palettes';
 
 const PULSE_MS = 2000;
 
 export function Pulse(): ReactNode {
-  const progress = useSharedValue(0);
-  const spread = useAnimatedStyle(() => ({
-    opacity: 0.45 * (1 - progress.get()),
-    transform: [{ scale: 1 + 0.3 * progress.get() }],
-  }));
+  const [progress] = useState(() => new Animated.Value(0));
+  const between = (from: number, to: number): Animated.AnimatedInterpolation<number> =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
+  const spread = { opacity: between(0.45, 0), transform: [{ scale: between(1, 1.3) }] };
 
   useEffect(() => {
-    progress.set(withRepeat(withTiming(1, { duration: PULSE_MS }), -1));
-    return () => progress.set(0);
+    const pulses = Animated.loop(
+      Animated.timing(progress, { toValue: 1, duration: PULSE_MS, ...NATIVE_DRIVER }),
+    );
+    const started = AccessibilityInfo.isReduceMotionEnabled().then(
+      (isReduced) => isReduced || pulses.start(),
+    );
+    return () => void started.then(pulses.stop);
   }, [progress]);
 
   return <Animated.View style={[StyleSheet.absoluteFill, styles.pulse, spread]} />;

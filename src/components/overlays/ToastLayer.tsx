@@ -1,13 +1,12 @@
 // ─── Overlay: a toast that springs from the top ──────────────────────────────
 
-import { useCallback, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, PanResponder, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToastStore, type Toast } from '../../stores/toastStore';
 import { BELOW_BAR, COLUMN, CORNER, LIFT, SPACE } from '../../theme/metrics';
+import { NATIVE_DRIVER } from '../../theme/motion';
 import { MOST_SCALE } from '../../theme/typography';
 import { useIsCramped } from '../../theme/useIsCramped';
 import { raisedOf, themedStyles } from '../../theme/usePalette';
@@ -19,20 +18,27 @@ import { Words } from '../ui/Words';
 
 const BRIEF_MS = 4000;
 const READING_MS = 7000;
+const SWIPE_DISTANCE = 12;
 
 function ToastCard({ toast }: { toast: Toast }): ReactNode {
   const { icon, title, detail, action } = toast;
   const styles = useStyles();
   const cramped = useIsCramped();
-  const offset = useSharedValue(-BELOW_BAR);
-  const entrance = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const [offset] = useState(() => new Animated.Value(-BELOW_BAR));
+  const entrance = { transform: [{ translateY: offset }] };
 
   const dismiss = useCallback(() => dismissToast(toast), [toast]);
-  const swipeAway = Gesture.Fling().direction(Directions.UP).runOnJS(true).onEnd(dismiss);
-  const tapAway = Gesture.Tap().runOnJS(true).onEnd(dismiss);
+  const swipeAway = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponderCapture: (_event, { dy }) => dy < -SWIPE_DISTANCE,
+        onPanResponderGrant: dismiss,
+      }),
+    [dismiss],
+  );
 
   useEffect(() => {
-    offset.set(withSpring(0));
+    Animated.spring(offset, { toValue: 0, ...NATIVE_DRIVER }).start();
     AccessibilityInfo.announceForAccessibility([title, detail].join(' '));
     const timer = setTimeout(dismiss, (action ?? detail) ? READING_MS : BRIEF_MS);
     return () => clearTimeout(timer);
@@ -44,39 +50,36 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
   }
 
   return (
-    <GestureDetector gesture={swipeAway}>
-      <Animated.View
-        role="status"
-        style={[styles.card, !action && !detail && styles.seeThrough, entrance]}
-      >
-        <GestureDetector gesture={tapAway}>
-          <View style={styles.message}>
-            {!cramped && (
-              <Stack centred style={styles.disc}>
-                <FillLayer corner={CORNER.round} />
-                <Glyph name={icon} tone="onFill" />
-              </Stack>
-            )}
-            <Stack grow gap="hair">
-              <Words kind="strong" numberOfLines={2} maxFontSizeMultiplier={MOST_SCALE.frame}>
-                {title}
-              </Words>
-              {detail !== undefined && (
-                <Words
-                  kind="hint"
-                  tone="quiet"
-                  numberOfLines={4}
-                  maxFontSizeMultiplier={MOST_SCALE.frame}
-                >
-                  {detail}
-                </Words>
-              )}
-            </Stack>
-          </View>
-        </GestureDetector>
-        {action && <Button look="link" label={action.label} onPress={act} style={styles.action} />}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View
+      role="status"
+      style={[styles.card, !action && !detail && styles.seeThrough, entrance]}
+      {...swipeAway.panHandlers}
+    >
+      <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={styles.message}>
+        {!cramped && (
+          <Stack centred style={styles.disc}>
+            <FillLayer corner={CORNER.round} />
+            <Glyph name={icon} tone="onFill" />
+          </Stack>
+        )}
+        <Stack grow gap="hair">
+          <Words kind="strong" numberOfLines={2} maxFontSizeMultiplier={MOST_SCALE.frame}>
+            {title}
+          </Words>
+          {detail !== undefined && (
+            <Words
+              kind="hint"
+              tone="quiet"
+              numberOfLines={4}
+              maxFontSizeMultiplier={MOST_SCALE.frame}
+            >
+              {detail}
+            </Words>
+          )}
+        </Stack>
+      </Pressable>
+      {action && <Button look="link" label={action.label} onPress={act} style={styles.action} />}
+    </Animated.View>
   );
 }
 

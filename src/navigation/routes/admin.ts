@@ -1,160 +1,70 @@
 // ─── Routes: admin ───────────────────────────────────────────────────────────
 
-import { later } from '../../later/later';
-import type { Routes } from '../route';
+import { AdminScreen } from '../../screens/admin/AdminScreen';
+import { BoxesScreen } from '../../screens/admin/callHandling/BoxesScreen';
+import { BoxScreen } from '../../screens/admin/callHandling/BoxScreen';
+import { QueueScreen } from '../../screens/admin/callHandling/QueueScreen';
+import { QueuesScreen } from '../../screens/admin/callHandling/QueuesScreen';
+import { ReceptionistScreen } from '../../screens/admin/callHandling/ReceptionistScreen';
+import { ReceptionistsScreen } from '../../screens/admin/callHandling/ReceptionistsScreen';
+import { TryCallScreen } from '../../screens/admin/callHandling/TryCallScreen';
+import { ChangesScreen } from '../../screens/admin/company/ChangesScreen';
+import { CompanyScreen } from '../../screens/admin/company/CompanyScreen';
+import { DestinationsScreen } from '../../screens/admin/company/DestinationsScreen';
+import { AdminEmergencyScreen } from '../../screens/admin/company/EmergencyScreen';
+import { AdminSupportDeskScreen } from '../../screens/admin/company/SupportDeskScreen';
+import { FreeNumbersScreen } from '../../screens/admin/numbers/FreeNumbersScreen';
+import { NewNumberScreen } from '../../screens/admin/numbers/NewNumberScreen';
+import { NumberRequestScreen } from '../../screens/admin/numbers/NumberRequestScreen';
+import { NumberScreen } from '../../screens/admin/numbers/NumberScreen';
+import { NumbersScreen } from '../../screens/admin/numbers/NumbersScreen';
+import { ExtensionScreen } from '../../screens/admin/people/ExtensionScreen';
+import { ExtensionsScreen } from '../../screens/admin/people/ExtensionsScreen';
+import { ImportScreen } from '../../screens/admin/people/ImportScreen';
+import { InviteScreen } from '../../screens/admin/people/InviteScreen';
+import { PeopleScreen } from '../../screens/admin/people/PeopleScreen';
+import { PersonScreen } from '../../screens/admin/people/PersonScreen';
+import { RemovalScreen } from '../../screens/admin/people/RemovalScreen';
+import { CompanyGreetingScreen } from '../../screens/admin/sounds/CompanyGreetingScreen';
+import { CompanyGreetingsScreen } from '../../screens/admin/sounds/CompanyGreetingsScreen';
+import { HoldMusicScreen } from '../../screens/admin/sounds/HoldMusicScreen';
+import { TrackScreen } from '../../screens/admin/sounds/TrackScreen';
+import { route } from '../route';
 
 /** With no id, an editor adds something new. */
 type Editor = { id?: string } | undefined;
 
-export type AdminParams = {
-  Admin: undefined;
-  AdminPeople: undefined;
-  AdminInvite: undefined;
-  AdminPerson: { id: string };
-  AdminRemoval: { id: string };
-  AdminImport: undefined;
-  AdminExtensions: undefined;
-  AdminExtension: Editor;
-  AdminNumbers: undefined;
-  AdminFreeNumbers: undefined;
-  AdminNumberRequest: { type?: string } | undefined;
-  AdminNewNumber: { id: string };
-  AdminNumber: { id: string };
-  AdminReceptionists: undefined;
-  AdminReceptionist: Editor;
-  AdminQueues: undefined;
-  AdminQueue: Editor;
-  AdminBoxes: undefined;
-  AdminBox: Editor;
-  AdminGreetings: undefined;
-  AdminGreeting: { id: string };
-  AdminHoldMusic: undefined;
-  AdminTrack: { id: string };
-  AdminTryCall: undefined;
-  AdminCompany: undefined;
-  AdminDestinations: undefined;
-  AdminEmergency: undefined;
-  AdminSupportDesk: undefined;
-  AdminChanges: undefined;
-};
-
-/** The screens that open without being told which item to show. */
-export type AdminDoor = {
-  [Name in keyof AdminParams]: undefined extends AdminParams[Name] ? Name : never;
-}[keyof AdminParams];
-
-export const adminRoutes: Routes<AdminParams> = {
-  Admin: { path: 'admin', screen: later('AdminScreen') },
-  AdminPeople: {
-    path: 'admin/people',
-    screen: later('PeopleScreen'),
-  },
-  AdminInvite: {
-    path: 'admin/invite',
-    screen: later('InviteScreen'),
-  },
-  AdminPerson: {
-    path: 'admin/people/:id',
-    screen: later('PersonScreen'),
-  },
-  AdminRemoval: {
-    path: 'admin/people/:id/remove',
-    screen: later('RemovalScreen'),
-  },
-  AdminImport: {
-    path: 'admin/import',
-    screen: later('ImportScreen'),
-  },
-  AdminExtensions: {
-    path: 'admin/extensions',
-    screen: later('ExtensionsScreen'),
-  },
-  AdminExtension: {
-    path: 'admin/extension',
-    screen: later('ExtensionScreen'),
-  },
-  AdminNumbers: {
-    path: 'admin/numbers',
-    screen: later('NumbersScreen'),
-  },
-  AdminFreeNumbers: {
-    path: 'admin/free-numbers',
-    screen: later('FreeNumbersScreen'),
-  },
-  AdminNumberRequest: {
-    path: 'admin/number-request',
-    screen: later('NumberRequestScreen'),
-  },
-  AdminNewNumber: {
-    path: 'admin/free-numbers/:id',
-    screen: later('NewNumberScreen'),
-  },
-  AdminNumber: {
-    path: 'admin/numbers/:id',
-    screen: later('NumberScreen'),
-  },
-  AdminReceptionists: {
-    path: 'admin/receptionists',
-    screen: later('ReceptionistsScreen'),
-  },
-  AdminReceptionist: {
-    path: 'admin/receptionist',
-    screen: later('ReceptionistScreen'),
-  },
-  AdminQueues: {
-    path: 'admin/queues',
-    screen: later('QueuesScreen'),
-  },
-  AdminQueue: {
-    path: 'admin/queue',
-    screen: later('QueueScreen'),
-  },
-  AdminBoxes: {
-    path: 'admin/voicemail-boxes',
-    screen: later('BoxesScreen'),
-  },
-  AdminBox: {
-    path: 'admin/voicemail-box',
-    screen: later('BoxScreen'),
-  },
-  AdminGreetings: {
-    path: 'admin/greetings',
-    screen: later('CompanyGreetingsScreen'),
-  },
-  AdminGreeting: {
-    path: 'admin/greeting',
-    screen: later('CompanyGreetingScreen'),
-  },
-  AdminHoldMusic: {
-    path: 'admin/hold-music',
-    screen: later('HoldMusicScreen'),
-  },
-  AdminTrack: {
-    path: 'admin/track',
-    screen: later('TrackScreen'),
-  },
-  AdminTryCall: {
-    path: 'admin/try-a-call',
-    screen: later('TryCallScreen'),
-  },
-  AdminCompany: {
-    path: 'admin/company',
-    screen: later('CompanyScreen'),
-  },
-  AdminDestinations: {
-    path: 'admin/destinations',
-    screen: later('DestinationsScreen'),
-  },
-  AdminEmergency: {
-    path: 'admin/emergency-calls',
-    screen: later('AdminEmergencyScreen'),
-  },
-  AdminSupportDesk: {
-    path: 'admin/support-desk',
-    screen: later('AdminSupportDeskScreen'),
-  },
-  AdminChanges: {
-    path: 'admin/changes',
-    screen: later('ChangesScreen'),
-  },
+export const adminRoutes = {
+  Admin: route('admin', () => AdminScreen),
+  AdminPeople: route('admin/people', () => PeopleScreen),
+  AdminInvite: route('admin/invite', () => InviteScreen),
+  AdminPerson: route<{ id: string }>('admin/people/:id', () => PersonScreen),
+  AdminRemoval: route<{ id: string }>('admin/people/:id/remove', () => RemovalScreen),
+  AdminImport: route('admin/import', () => ImportScreen),
+  AdminExtensions: route('admin/extensions', () => ExtensionsScreen),
+  AdminExtension: route<Editor>('admin/extension', () => ExtensionScreen),
+  AdminNumbers: route('admin/numbers', () => NumbersScreen),
+  AdminFreeNumbers: route('admin/free-numbers', () => FreeNumbersScreen),
+  AdminNumberRequest: route<{ type?: string } | undefined>(
+    'admin/number-request',
+    () => NumberRequestScreen,
+  ),
+  AdminNewNumber: route<{ id: string }>('admin/free-numbers/:id', () => NewNumberScreen),
+  AdminNumber: route<{ id: string }>('admin/numbers/:id', () => NumberScreen),
+  AdminReceptionists: route('admin/receptionists', () => ReceptionistsScreen),
+  AdminReceptionist: route<Editor>('admin/receptionist', () => ReceptionistScreen),
+  AdminQueues: route('admin/queues', () => QueuesScreen),
+  AdminQueue: route<Editor>('admin/queue', () => QueueScreen),
+  AdminBoxes: route('admin/voicemail-boxes', () => BoxesScreen),
+  AdminBox: route<Editor>('admin/voicemail-box', () => BoxScreen),
+  AdminGreetings: route('admin/greetings', () => CompanyGreetingsScreen),
+  AdminGreeting: route<{ id: string }>('admin/greeting', () => CompanyGreetingScreen),
+  AdminHoldMusic: route('admin/hold-music', () => HoldMusicScreen),
+  AdminTrack: route<{ id: string }>('admin/track', () => TrackScreen),
+  AdminTryCall: route('admin/try-a-call', () => TryCallScreen),
+  AdminCompany: route('admin/company', () => CompanyScreen),
+  AdminDestinations: route('admin/destinations', () => DestinationsScreen),
+  AdminEmergency: route('admin/emergency-calls', () => AdminEmergencyScreen),
+  AdminSupportDesk: route('admin/support-desk', () => AdminSupportDeskScreen),
+  AdminChanges: route('admin/changes', () => ChangesScreen),
 };

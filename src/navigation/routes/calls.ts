@@ -1,21 +1,14 @@
 // ─── Routes: calls ───────────────────────────────────────────────────────────
 
 import type { CallMode } from '#domain/model/user';
-import { later } from '../../later/later';
-import type { Routes } from '../route';
+import { CallDetailScreen } from '../../screens/calls/CallDetailScreen';
+import { MobileNumberScreen } from '../../screens/calls/MobileNumberScreen';
+import { route } from '../route';
 
-export type CallsParams = {
-  CallDetail: { callLogId: string };
-  MobileNumber: { modeAfter?: CallMode } | undefined;
-};
-
-export const callsRoutes: Routes<CallsParams> = {
-  CallDetail: {
-    path: 'call/:callLogId',
-    screen: later('CallDetailScreen'),
-  },
-  MobileNumber: {
-    path: 'my-phone/mobile',
-    screen: later('MobileNumberScreen'),
-  },
+export const callsRoutes = {
+  CallDetail: route<{ callLogId: string }>('call/:callLogId', () => CallDetailScreen),
+  MobileNumber: route<{ modeAfter?: CallMode } | undefined>(
+    'my-phone/mobile',
+    () => MobileNumberScreen,
+  ),
 };

@@ -1,57 +1,41 @@
 // ─── Navigation: chat and task screens ───────────────────────────────────────
 
-import { later } from '../../later/later';
-import type { Routes } from '../route';
+import { ChatWithScreen } from '../../screens/chat/ChatWithScreen';
+import { ConversationDetailsScreen } from '../../screens/chat/ConversationDetailsScreen';
+import { ConversationScreen } from '../../screens/chat/ConversationScreen';
+import { NewChatScreen } from '../../screens/chat/NewChatScreen';
+import { NewTeamScreen } from '../../screens/chat/NewTeamScreen';
+import { RenameTeamScreen } from '../../screens/chat/RenameTeamScreen';
+import { SharedMediaScreen } from '../../screens/chat/SharedMediaScreen';
+import { TaskEditorScreen } from '../../screens/tasks/TaskEditorScreen';
+import { TaskScreen } from '../../screens/tasks/TaskScreen';
+import { TasksScreen } from '../../screens/tasks/TasksScreen';
+import { route } from '../route';
 
 type InConversation = { conversationId: string };
 
-export type ChatParams = {
-  NewChat: undefined;
-  NewTeam: undefined;
-  ChatWith: { userId: string };
-  Conversation: InConversation;
-  ConversationDetails: InConversation;
-  RenameTeam: InConversation;
-  Tasks: InConversation;
-  Task: InConversation & { taskId: string };
+export const chatRoutes = {
+  NewChat: route('new-chat', () => NewChatScreen),
+  NewTeam: route('new-team', () => NewTeamScreen),
+  ChatWith: route<{ userId: string }>('chat-with/:userId', () => ChatWithScreen),
+  Conversation: route<InConversation>('chat/:conversationId', () => ConversationScreen),
+  ConversationDetails: route<InConversation>(
+    'chat/:conversationId/details',
+    () => ConversationDetailsScreen,
+  ),
+  RenameTeam: route<InConversation>('chat/:conversationId/rename', () => RenameTeamScreen),
+  Tasks: route<InConversation>('chat/:conversationId/tasks', () => TasksScreen),
+  Task: route<InConversation & { taskId: string }>(
+    'chat/:conversationId/tasks/:taskId',
+    () => TaskScreen,
+  ),
   /** With a `messageId`, a new task starts from that message. */
-  TaskEditor: InConversation & { taskId?: string; messageId?: string };
-  SharedMedia: { mediaKey: string; name: string; mime: string };
-};
-
-export const chatRoutes: Routes<ChatParams> = {
-  NewChat: { path: 'new-chat', screen: later('NewChatScreen') },
-  NewTeam: { path: 'new-team', screen: later('NewTeamScreen') },
-  ChatWith: {
-    path: 'chat-with/:userId',
-    screen: later('ChatWithScreen'),
-  },
-  Conversation: {
-    path: 'chat/:conversationId',
-    screen: later('ConversationScreen'),
-  },
-  ConversationDetails: {
-    path: 'chat/:conversationId/details',
-    screen: later('ConversationDetailsScreen'),
-  },
-  RenameTeam: {
-    path: 'chat/:conversationId/rename',
-    screen: later('RenameTeamScreen'),
-  },
-  Tasks: {
-    path: 'chat/:conversationId/tasks',
-    screen: later('TasksScreen'),
-  },
-  Task: {
-    path: 'chat/:conversationId/tasks/:taskId',
-    screen: later('TaskScreen'),
-  },
-  TaskEditor: {
-    path: 'chat/:conversationId/edit-task',
-    screen: later('TaskEditorScreen'),
-  },
-  SharedMedia: {
-    path: 'shared-media',
-    screen: later('SharedMediaScreen'),
-  },
+  TaskEditor: route<InConversation & { taskId?: string; messageId?: string }>(
+    'chat/:conversationId/edit-task',
+    () => TaskEditorScreen,
+  ),
+  SharedMedia: route<{ mediaKey: string; name: string; mime: string }>(
+    'shared-media',
+    () => SharedMediaScreen,
+  ),
 };

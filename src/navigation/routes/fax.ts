@@ -1,14 +1,10 @@
 // ─── Routes: faxes ───────────────────────────────────────────────────────────
 
-import { later } from '../../later/later';
-import type { Routes } from '../route';
+import { FaxScreen } from '../../screens/fax/FaxScreen';
+import { NewFaxScreen } from '../../screens/fax/NewFaxScreen';
+import { route } from '../route';
 
-export type FaxParams = {
-  NewFax: { draftId?: string } | undefined;
-  Fax: { faxId: string };
-};
-
-export const faxRoutes: Routes<FaxParams> = {
-  NewFax: { path: 'new-fax', screen: later('NewFaxScreen') },
-  Fax: { path: 'fax/:faxId', screen: later('FaxScreen') },
+export const faxRoutes = {
+  NewFax: route<{ draftId?: string } | undefined>('new-fax', () => NewFaxScreen),
+  Fax: route<{ faxId: string }>('fax/:faxId', () => FaxScreen),
 };

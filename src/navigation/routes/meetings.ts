@@ -1,20 +1,10 @@
 // ─── Routes: meetings ────────────────────────────────────────────────────────
 
-import { later } from '../../later/later';
-import type { Routes } from '../route';
+import { MeetingScreen } from '../../screens/meetings/MeetingScreen';
+import { PlanMeetingScreen } from '../../screens/meetings/PlanMeetingScreen';
+import { route } from '../route';
 
-export type MeetingsParams = {
-  Meeting: { meetingId: string };
-  PlanMeeting: { meetingId?: string } | undefined;
-};
-
-export const meetingsRoutes: Routes<MeetingsParams> = {
-  Meeting: {
-    path: 'meeting/:meetingId',
-    screen: later('MeetingScreen'),
-  },
-  PlanMeeting: {
-    path: 'plan-meeting',
-    screen: later('PlanMeetingScreen'),
-  },
+export const meetingsRoutes = {
+  Meeting: route<{ meetingId: string }>('meeting/:meetingId', () => MeetingScreen),
+  PlanMeeting: route<{ meetingId?: string } | undefined>('plan-meeting', () => PlanMeetingScreen),
 };

@@ -1,35 +1,19 @@
 // ─── Routes: My phone ────────────────────────────────────────────────────────
 
-import { later } from '../../later/later';
-import type { Routes } from '../route';
+import { AnsweringRulesScreen } from '../../screens/myPhone/AnsweringRulesScreen';
+import { BlockedNumbersScreen } from '../../screens/myPhone/BlockedNumbersScreen';
+import { DeskPhoneScreen } from '../../screens/myPhone/DeskPhoneScreen';
+import { MyPhoneScreen } from '../../screens/myPhone/MyPhoneScreen';
+import { RuleEditorScreen } from '../../screens/myPhone/RuleEditorScreen';
+import { route } from '../route';
 
-export type MyPhoneParams = {
-  MyPhone: undefined;
-  AnsweringRules: { extensionId: string };
-  RuleEditor: { extensionId: string; ruleId?: string; applies?: 'otherwise' };
-  BlockedNumbers: undefined;
-  DeskPhone: undefined;
-};
-
-export const myPhoneRoutes: Routes<MyPhoneParams> = {
-  MyPhone: {
-    path: 'my-phone',
-    screen: later('MyPhoneScreen'),
-  },
-  AnsweringRules: {
-    path: 'rules/:extensionId',
-    screen: later('AnsweringRulesScreen'),
-  },
-  RuleEditor: {
-    path: 'rules/:extensionId/edit',
-    screen: later('RuleEditorScreen'),
-  },
-  BlockedNumbers: {
-    path: 'my-phone/blocked',
-    screen: later('BlockedNumbersScreen'),
-  },
-  DeskPhone: {
-    path: 'my-phone/desk',
-    screen: later('DeskPhoneScreen'),
-  },
+export const myPhoneRoutes = {
+  MyPhone: route('my-phone', () => MyPhoneScreen),
+  AnsweringRules: route<{ extensionId: string }>('rules/:extensionId', () => AnsweringRulesScreen),
+  RuleEditor: route<{ extensionId: string; ruleId?: string; applies?: 'otherwise' }>(
+    'rules/:extensionId/edit',
+    () => RuleEditorScreen,
+  ),
+  BlockedNumbers: route('my-phone/blocked', () => BlockedNumbersScreen),
+  DeskPhone: route('my-phone/desk', () => DeskPhoneScreen),
 };

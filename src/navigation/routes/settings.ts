@@ -1,17 +1,10 @@
 // ─── Routes: settings ────────────────────────────────────────────────────────
 
-import { later } from '../../later/later';
-import type { Routes } from '../route';
+import { OwnDetailsScreen } from '../../screens/settings/OwnDetailsScreen';
+import { SupportDeskScreen } from '../../screens/settings/SupportDeskScreen';
+import { route } from '../route';
 
-export type SettingsParams = { Profile: undefined; SupportDesk: undefined };
-
-export const settingsRoutes: Routes<SettingsParams> = {
-  Profile: {
-    path: 'profile',
-    screen: later('OwnDetailsScreen'),
-  },
-  SupportDesk: {
-    path: 'support',
-    screen: later('SupportDeskScreen'),
-  },
+export const settingsRoutes = {
+  Profile: route('profile', () => OwnDetailsScreen),
+  SupportDesk: route('support', () => SupportDeskScreen),
 };

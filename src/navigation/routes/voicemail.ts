@@ -1,35 +1,19 @@
 // ─── Routes: voicemail, greetings and notifications ──────────────────────────
 
-import { later } from '../../later/later';
-import type { Routes } from '../route';
+import { MyGreetingsScreen } from '../../screens/greetings/MyGreetingsScreen';
+import { RecentlyDeletedScreen } from '../../screens/messages/RecentlyDeletedScreen';
+import { NotificationsScreen } from '../../screens/push/NotificationsScreen';
+import { VoicemailScreen } from '../../screens/voicemail/VoicemailScreen';
+import { VoicemailSettingsScreen } from '../../screens/voicemail/VoicemailSettingsScreen';
+import { route } from '../route';
 
-export type VoicemailParams = {
-  Voicemail: { voicemailId: string };
-  RecentlyDeleted: { kind: 'voicemail' | 'fax' };
-  VoicemailSettings: undefined;
-  MyGreetings: undefined;
-  Notifications: undefined;
-};
-
-export const voicemailRoutes: Routes<VoicemailParams> = {
-  Voicemail: {
-    path: 'voicemail/:voicemailId',
-    screen: later('VoicemailScreen'),
-  },
-  RecentlyDeleted: {
-    path: 'recently-deleted/:kind',
-    screen: later('RecentlyDeletedScreen'),
-  },
-  VoicemailSettings: {
-    path: 'my-phone/voicemail',
-    screen: later('VoicemailSettingsScreen'),
-  },
-  MyGreetings: {
-    path: 'my-phone/greetings',
-    screen: later('MyGreetingsScreen'),
-  },
-  Notifications: {
-    path: 'my-phone/notifications',
-    screen: later('NotificationsScreen'),
-  },
+export const voicemailRoutes = {
+  Voicemail: route<{ voicemailId: string }>('voicemail/:voicemailId', () => VoicemailScreen),
+  RecentlyDeleted: route<{ kind: 'voicemail' | 'fax' }>(
+    'recently-deleted/:kind',
+    () => RecentlyDeletedScreen,
+  ),
+  VoicemailSettings: route('my-phone/voicemail', () => VoicemailSettingsScreen),
+  MyGreetings: route('my-phone/greetings', () => MyGreetingsScreen),
+  Notifications: route('my-phone/notifications', () => NotificationsScreen),
 };

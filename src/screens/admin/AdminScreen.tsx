@@ -12,7 +12,7 @@ import { Scroller } from '../../components/page/Scroller';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { Section } from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
-import type { AdminDoor } from '../../navigation/routes/admin';
+import type { AdminDoor } from '../../navigation/route';
 import type { IconName } from '../../theme/iconName';
 
 interface Door {

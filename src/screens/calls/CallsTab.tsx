@@ -7,15 +7,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { DeskCallCard } from '../../components/calls/DeskCallCard';
 import { Dialpad } from '../../components/calls/Dialpad';
 import { LineBadge } from '../../components/calls/LineBadge';
-import { Guarded } from '../../components/page/Guarded';
+import { RecentCalls } from '../../components/calls/RecentCalls';
 import { TabPage } from '../../components/page/TabPage';
-import { Waiting } from '../../components/ui/Blank';
 import { Segments } from '../../components/ui/Segments';
-import { later } from '../../later/later';
 import type { TabParams } from '../../navigation/tabs';
 import { useCallStore } from '../../stores/callStore';
-
-const RecentCalls = later('RecentCalls');
 
 const SEGMENTS = [
   { value: 'keypad', label: 'Dialpad' },
@@ -52,9 +48,7 @@ export function CallsTab(): ReactNode {
       {current === 'keypad' ? (
         <Dialpad key={params?.number} initialNumber={params?.number} />
       ) : (
-        <Guarded fallback={<Waiting />}>
-          <RecentCalls key={current} missedOnly={current === 'missed'} />
-        </Guarded>
+        <RecentCalls key={current} missedOnly={current === 'missed'} />
       )}
     </TabPage>
   );

@@ -3,9 +3,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useSessionStore } from '../../stores/sessionStore';
-import { loadSip } from './loadSip';
 import { dispatch } from './phone';
 import type { Line } from './sip/line';
+import { openLine } from './sip/sipClient';
 
 const HOLDER_KEY = 'lineHolder';
 
@@ -21,38 +21,32 @@ export function closeLine(): void {
 
 /** Firebase asks its server before it says who is signed in, and a caller cannot wait for that. */
 export async function resumeLine(): Promise<void> {
-  const [sip, userId] = await Promise.all([loadSip(), AsyncStorage.getItem(HOLDER_KEY)]);
+  const userId = await AsyncStorage.getItem(HOLDER_KEY);
   if (userId && useSessionStore.getState().phase === 'starting') {
-    open ??= { userId, line: sip.openLine(userId) };
+    open ??= { userId, line: openLine(userId) };
   }
 }
 
 /** A woken app has no screens and so no account yet, but its stored SIP login is enough. */
-async function alignLine(): Promise<void> {
-  const sip = useSessionStore.getState().userId ? await loadSip() : undefined;
+export function alignLine(): void {
   const { phase, userId, account } = useSessionStore.getState();
 
   if (phase === 'starting' && !open) return;
-  if (!sip || !userId || account?.user.extensionId === null) return closeLine();
+  if (!userId || account?.user.extensionId === null) return closeLine();
   if (open && open.userId !== userId) closeLine();
 
-  open ??= { userId, line: sip.openLine(userId) };
+  open ??= { userId, line: openLine(userId) };
   if (account) open.line.renewLogin();
   // Without it, the next start only takes longer.
   AsyncStorage.setItem(HOLDER_KEY, userId).catch(() => undefined);
 }
 
-/** In a browser, fetching the SIP client can fail. The next check tries again. */
-export function tryToAlignLine(): void {
-  alignLine().catch(() => dispatch({ type: 'lineChanged', line: 'down' }));
-}
-
 export function checkLine(): void {
   if (open) open.line.check();
-  else tryToAlignLine();
+  else alignLine();
 }
 
 export function reconnectLine(): void {
   if (open) open.line.reconnect();
-  else tryToAlignLine();
+  else alignLine();
 }

@@ -8,14 +8,10 @@ import { transition } from './machine/transition';
 
 type Performer = (effect: Effect) => void;
 
-/** Drawing the call screen would hold up the signalling, so it waits for that, at most this long. */
-const SIGNALLING_HEAD_START_MS = 100;
-
 const performers = new Set<Performer>();
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 let state = STARTING_STATE;
 
-/** Up to date even while the store is waiting. */
 export function phoneState(): PhoneState {
   return state;
 }
@@ -51,10 +47,7 @@ export function dispatch(event: PhoneEvent): void {
     if (effect.do === 'wait') wait(effect.ms, effect.next);
     else performers.forEach((perform) => perform(effect));
   }
-
-  const isSignalling = effects.some((effect) => effect.do === 'invite' || effect.do === 'accept');
-  if (isSignalling) setTimeout(publish, SIGNALLING_HEAD_START_MS);
-  else publish();
+  publish();
 }
 
 /** Resolves when the screens next hear from the machine. */

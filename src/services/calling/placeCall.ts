@@ -17,7 +17,7 @@ import { perform } from '../server';
 import { dialThroughAccessNumber } from './carrierAccess';
 import { canDial } from './machine/call';
 import type { Dialled } from './machine/events';
-import { dispatch, nextPublication, phoneState } from './phone';
+import { dispatch, phoneState } from './phone';
 import { callModeOf, requireVerifiedMobile } from './verifiedMobile';
 
 function requireRoom(mode: CallMode): void {
@@ -25,11 +25,9 @@ function requireRoom(mode: CallMode): void {
   throw new Refusal('failed-precondition', 'Finish your current call first.');
 }
 
-function dial(details: Omit<Dialled, 'id'>): Promise<void> {
+function dial(details: Omit<Dialled, 'id'>): void {
   requireRoom(details.mode);
-  const shown = nextPublication();
   dispatch({ type: 'dial', dialled: { ...details, id: randomUUID() } });
-  return shown;
 }
 
 function offerCarrier(): Promise<boolean> {
@@ -56,7 +54,7 @@ async function callNumber(
   if (!online && mode === 'voip' && !(await offerCarrier())) return false;
   if ((!online || mode === 'carrier') && !(await requireVerifiedMobile())) return false;
 
-  if (online) await dial({ number, postDial, mode, callerId: useCallStore.getState().callerId });
+  if (online) dial({ number, postDial, mode, callerId: useCallStore.getState().callerId });
   else await dialOffline(number, postDial);
   return true;
 }
@@ -91,7 +89,7 @@ export async function switchToMobile(deskCall: ActiveCall): Promise<void> {
   const { providerCallId, remoteE164, remoteName } = deskCall;
   requireRoom('voip');
   await perform('switchToMobile', { callId: providerCallId });
-  await dial({
+  dial({
     mode: 'voip',
     pulled: true,
     number: remoteE164,

@@ -15,7 +15,7 @@ import { perform } from '../server';
 import { beforeSignOut } from '../session/session';
 import { restockCarrierAccess } from './carrierAccess';
 import { systemCalls } from './device/systemCalls';
-import { checkLine, closeLine, reconnectLine, resumeLine, tryToAlignLine } from './deviceLine';
+import { alignLine, checkLine, closeLine, reconnectLine, resumeLine } from './deviceLine';
 import { mirrorCallsOnDevice } from './mirrorOnDevice';
 import { addPerformer, dispatch, phoneState } from './phone';
 import { performOnServer, watchServerCalls } from './serverCalls';
@@ -40,7 +40,7 @@ function followSession(): void {
         : undefined;
     }
     if (hasNewExtension || phase !== before.phase) {
-      tryToAlignLine();
+      alignLine();
     }
     if (hasNewExtension || user?.mobileNumber !== before.account?.user.mobileNumber) restock();
   });

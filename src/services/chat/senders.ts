@@ -4,8 +4,8 @@ import { serverTimestamp } from 'firebase/firestore';
 
 import { gistOf, ownPreview } from '#domain/chat/previews';
 import { messagesOf, readMarksOf, type Mention, type Message } from '#domain/model/chat';
-import { isPassingFailure, unreachable } from '../../utils/failure';
-import { deferred } from '../../utils/onDemand';
+import { isPassingFailure } from '../../utils/failure';
+import { resolveMentions } from './resolveMentions';
 import { waitForRow } from '../data/catchingUp';
 import { changeDocument, fetchDocument, putDocument, removeDocument } from '../data/documents';
 import { createRow, patchRow, removeRow } from '../data/rowChanges';
@@ -20,11 +20,8 @@ import { stopTyping } from './typing';
 
 type Wording = Envelope & { text: string; mentions: Mention[] };
 
-const loadMentions = deferred(() => import('../../later/parts'));
-
 async function mentionsOf({ place, text, mentions }: Wording): Promise<Mention[]> {
   if (!/[@#]/.test(text)) return [];
-  const { resolveMentions } = await loadMentions().catch(() => Promise.reject(unreachable()));
   return resolveMentions(place.companyId, text, mentions);
 }
 

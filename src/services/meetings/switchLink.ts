@@ -5,7 +5,7 @@ import type { RTCSession } from 'jssip/lib/RTCSession';
 import type { Admission } from '#domain/api/meetings';
 import { SERVICE_CODES } from '#domain/switchContract/sipHeaders';
 import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
-import { loadSip } from '../calling/loadSip';
+import { startSession } from '../calling/sip/sipClient';
 import { carryDirectCamera } from './direct/directCamera';
 import { feedPicture } from './pictureFeed';
 import { remotePicture } from './remotePicture';
@@ -72,7 +72,6 @@ function obeyVisit(id: string, session: RTCSession): () => void {
 
 /** Settles once the session is over, and with it all media to and from the switch. */
 export async function runSwitchLink(id: string, admission: Admission): Promise<void> {
-  const sip = await loadSip();
   const visit = visitNow(id);
   const microphone = visit?.microphone;
   if (!microphone || visit.meeting.e2eeOn) return;
@@ -81,7 +80,7 @@ export async function runSwitchLink(id: string, admission: Admission): Promise<v
   const hasCameraLine = isInRoom && !admission.hasDirectCamera;
   const stops: (() => void)[] = [];
   await new Promise((ended) => {
-    const session = sip.startSession(
+    const session = startSession(
       SERVICE_CODES.meeting,
       { meetingId: visit.meeting.id },
       microphone,

@@ -1,7 +1,7 @@
 // ─── Tour: every screen and sheet, small and with large text ─────────────────
 
 import { USERS } from '#domain/model/user';
-import { ADMIN_ROUTES } from '#src/navigation/routeTable';
+import { ROUTE_PATHS } from '../../support/routePaths';
 import { expect, EXPECTED_NOISE, signIn, test } from '../../support/app';
 import { addCompany, addPerson } from '../../support/company';
 import { refTo } from '../../support/server';
@@ -19,7 +19,8 @@ const AREAS = { calls, messages, chat, meetings, settings, adminCompany, adminCa
 
 test('the tour stops at every route', () => {
   const stops = Object.values(AREAS).flatMap((area) => Object.keys(area.stops));
-  expect(Object.keys(ADMIN_ROUTES).filter((route) => !stops.includes(route))).toEqual([]);
+  expect(ROUTE_PATHS.AdminPerson).toBe('admin/people/:id');
+  expect(Object.keys(ROUTE_PATHS).filter((route) => !stops.includes(route))).toEqual([]);
 });
 
 for (const [name, { seed, stops }] of Object.entries(AREAS) as [string, Area][]) {

@@ -2,7 +2,7 @@
 
 import type { Locator, Page } from '@playwright/test';
 
-import { ADMIN_ROUTES } from '#src/navigation/routeTable';
+import { ROUTE_PATHS } from '../../support/routePaths';
 import { button, expect, inspect, tab, text } from '../../support/app';
 import type { LookName } from '../../support/inspection/looks';
 import type { WordyCompany } from './wordyCompany';
@@ -27,7 +27,7 @@ async function takesTyping(page: Page) {
 
 function linkTo(route: string, params: Params) {
   const query = new URLSearchParams(params);
-  const path = ADMIN_ROUTES[route].path.replace(/:(\w+)/g, (_, name) => {
+  const path = ROUTE_PATHS[route].replace(/:(\w+)/g, (_, name) => {
     query.delete(name);
     return encodeURIComponent(params[name]);
   });

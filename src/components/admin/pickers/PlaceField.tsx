@@ -6,7 +6,7 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 
 import { DESTINATION_KINDS } from '#domain/admin/destinationKinds';
 import { useDestinationName, usePlaces, type PlaceKind } from '../../../hooks/admin/usePlaces';
-import type { AdminDoor } from '../../../navigation/routes/admin';
+import type { AdminDoor } from '../../../navigation/route';
 import type { Binding } from '../../form/Labelled';
 import { Button } from '../../ui/Button';
 import { Gutters } from '../../ui/Gutters';

@@ -26,7 +26,7 @@ import { Pending } from '../../list/Pending';
 import { RoundButton } from '../../ui/RoundButton';
 import { MessageRow } from './MessageRow';
 import { ThreadStart } from './ThreadStart';
-import { TypingBubble } from '../../motion/whenLoaded';
+import { TypingBubble } from './TypingBubble';
 
 interface MessageListProps {
   selectedId: string | null;

@@ -8,7 +8,7 @@ import { leave } from '../../../services/meetings/leaving';
 import { changeVisit, type Visit } from '../../../stores/meetingStore';
 import { CORNER } from '../../../theme/metrics';
 import { Elapsed } from '../../call/Elapsed';
-import { FloatingCard } from '../../motion/whenLoaded';
+import { FloatingCard } from '../../call/FloatingCard';
 import { Glyph } from '../../ui/Glyph';
 import { Monogram } from '../../ui/Monogram';
 import { Stack } from '../../ui/Stack';

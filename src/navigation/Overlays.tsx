@@ -1,0 +1,42 @@
+// ─── Navigation: what is drawn above the navigator ───────────────────────────
+
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+
+import { CallLayer } from '../components/call/CallLayer';
+import { FaxShareListener } from '../components/fax/FaxShareListener';
+import { QuestionLayer } from '../components/overlays/QuestionLayer';
+import { ToastLayer } from '../components/overlays/ToastLayer';
+import { Guarded } from '../components/page/Guarded';
+import { PushListener } from '../components/push/PushListener';
+import { AccountContext } from '../context/AccountContext';
+import { useMeetingStore } from '../stores/meetingStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { usePalette } from '../theme/usePalette';
+import { fixedScreen } from './fixedScreen';
+
+const MeetingRoom = fixedScreen('MeetingRoom');
+
+function MeetingLayer(): ReactNode {
+  const visit = useMeetingStore((state) => state.visit);
+  return <Guarded>{visit && <MeetingRoom key={visit.id} visit={visit} />}</Guarded>;
+}
+
+export function Overlays(): ReactNode {
+  const account = useSessionStore((state) => state.account);
+  return (
+    <>
+      <StatusBar style={usePalette().isDark ? 'light' : 'dark'} />
+      {account?.extension && (
+        <AccountContext value={account}>
+          <PushListener />
+          <FaxShareListener />
+          <MeetingLayer />
+          <CallLayer />
+        </AccountContext>
+      )}
+      <QuestionLayer />
+      <ToastLayer />
+    </>
+  );
+}
