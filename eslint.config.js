@@ -82,6 +82,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['*/**/*.{ts,tsx}'], rules: { 'dialfinch/top-folder-imports': 'error' } },
+  // Each launch of the app has a fresh module registry, which only `require` can reach.
+  { files: ['test/phone/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['src/**', 'domain/**', 'functions/src/**'], rules: { 'no-console': 'error' } },
   {
     files: ['index.ts', 'launch.ts', 'App.tsx', '{src,domain,release,dev/client}/**'],

@@ -5,7 +5,12 @@ const expoPreset = require('jest-expo/jest-preset');
 const { TOP_FOLDERS } = require('./scripts/topFolders');
 
 const UNTRANSPILED_PACKAGES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|firebase|@firebase';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|firebase|@firebase|uuid';
+const NOT_TRANSFORMED = [
+  `/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
 
 const common = {
   // Or Jest would list all of node_modules at each start.
@@ -18,6 +23,17 @@ const common = {
   ],
 };
 const onNode = { ...common, testEnvironment: 'node', transform: { '\\.tsx?$': '@swc/jest' } };
+
+/** Starts index.ts against the test stack, and fakes only the native modules. */
+const onPhone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/*.test.ts'],
+  testEnvironment: '<rootDir>/test/phone/jest/environment.js',
+  transform: { '\\.(m?js|jsx|tsx?)$': '<rootDir>/test/phone/jest/transformer.js' },
+  transformIgnorePatterns: NOT_TRANSFORMED,
+});
 
 module.exports = {
   testTimeout: 180_000,
@@ -33,12 +49,10 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/{src,release}/**/__tests__/*.test.{ts,tsx}'],
       transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
-      transformIgnorePatterns: [
-        `/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`,
-        '/node_modules/react-native-reanimated/plugin/',
-        '/node_modules/@react-native/babel-preset/',
-      ],
+      transformIgnorePatterns: NOT_TRANSFORMED,
     },
-    { ...onNode, displayName: 'server', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+    { ...onNode, displayName: 'server', testMatch: ['<rootDir>/test/!(phone)/**/*.test.ts'] },
+    onPhone('ios'),
+    onPhone('android'),
   ],
 };

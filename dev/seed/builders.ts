@@ -21,7 +21,12 @@ export async function putUser(
   details: Partial<User> & Pick<User, 'companyId' | 'email' | 'displayName'>,
   password: string,
 ): Promise<User> {
-  const { uid } = await auth.createUser({ email: details.email, password, emailVerified: true });
+  const { uid } = await auth.createUser({
+    uid: details.id,
+    email: details.email,
+    password,
+    emailVerified: true,
+  });
   const user = {
     ...newUser({ id: uid, role: 'employee', invitedAt: null, ...details }),
     ...details,
