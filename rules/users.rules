@@ -20,3 +20,7 @@ match /users/{userId} {
     && isLine('displayName', 80)
     && isPreferences(request.resource.data.preferences);
 }
+
+match /users/{userId}/signIns/{signInId} {
+  allow read: if isSelf(userId);
+}

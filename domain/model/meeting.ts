@@ -55,6 +55,8 @@ export interface Attendee extends MeetingPlace {
   /** Null until the app has dialled, which it never does once the meeting is encrypted. */
   legId: string | null;
   joinedAt: number;
+  /** The sign-in that an app's seat ends with. */
+  signedInAt?: number;
   mutedByHostAt: number | null;
   /** Stands for an outside caller's number, which it does not give away. */
   numberMark?: string;

@@ -20,6 +20,8 @@ export interface SipAccount {
   userId: string;
   /** The app installation that holds it; its push registration has the same id. */
   deviceId: string | null;
+  /** The sign-in that an app's account ends with. Missing until that app next opens its line. */
+  signedInAt?: number;
   password: string;
   lastUsedAt: number;
 }

@@ -1,6 +1,7 @@
 // ─── Model: User ─────────────────────────────────────────────────────────────
 
 import type { Collection } from '../collection';
+import type { EndedSignIns } from './signIn';
 
 /** Of a person, and of anything else that people name. */
 export const MAX_NAME_LENGTH = 80;
@@ -47,6 +48,9 @@ export interface User {
   searchKeys: string[];
   /** Missing until the company's data has been migrated. */
   sortKey?: string;
+  /** The name that the change log last gave them. Missing until they are first renamed. */
+  loggedName?: string;
+  endedSignIns?: EndedSignIns;
 }
 
 export const USERS: Collection<User> = { path: 'users' };

@@ -45,6 +45,8 @@ export interface SwitchControl {
   /** Two bridged legs must move together. False when a leg is gone. */
   redirect(first: Redirect, second?: Redirect): Promise<boolean>;
   hangUp(legId: string): Promise<void>;
+  /** Ends every call and meeting leg of one device. */
+  hangUpAccount(accountId: string): Promise<void>;
   liveLegIds(): Promise<string[]>;
   conferenceSize(room: string): Promise<number>;
   muteInConference(room: string, legId: string, muted: boolean): Promise<void>;

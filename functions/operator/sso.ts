@@ -12,8 +12,9 @@ import {
 } from '#domain/model/ssoConnection';
 import { Refusal } from '#domain/refusal';
 import { ssoConnectionSchema } from '#domain/schemas/ssoConnection';
+import { makeChange } from '../src/admin/changeLog';
 import { findRow, refTo } from '../src/core/database';
-import { companyWithId } from './input';
+import { companyWithId, operatorAt } from './input';
 import { printTable } from './table';
 
 type SsoOptions = Omit<SsoConnection, 'id' | 'companyId'> & { domain: string };
@@ -42,11 +43,14 @@ async function connect(companyId: string, { domain, ...provider }: SsoOptions): 
   requireUsable(connection);
   const company = await companyWithId(companyId);
 
-  const existing = await findRow(SSO_CONNECTIONS, connection.id);
-  if (existing && existing.companyId !== companyId) {
-    throw new Refusal('already-exists', `${connection.id} belongs to another company.`);
-  }
-  await refTo(SSO_CONNECTIONS, connection.id).set(connection);
+  await makeChange(operatorAt(companyId), 'company', async ({ transaction }) => {
+    const existing = await findRow(SSO_CONNECTIONS, connection.id, transaction);
+    if (existing && existing.companyId !== companyId) {
+      throw new Refusal('already-exists', `${connection.id} belongs to another company.`);
+    }
+    transaction.set(refTo(SSO_CONNECTIONS, connection.id), connection);
+    return { summary: `Connected company sign-in for ${connection.id} to ${connection.issuer}` };
+  });
 
   console.log(`${connection.id} now leads to the provider of ${company.name}.`);
   printFirebaseProviders(connection);

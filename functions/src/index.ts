@@ -3,6 +3,7 @@
 import './core/options';
 
 export * from './api/functions';
+export * from './account/functions';
 export * from './admin/functions';
 export * from './calls/functions';
 export * from './chat/functions';

@@ -4,6 +4,7 @@ import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 
 import { AccountContext } from '../context/AccountContext';
 import { useLiveAccount } from '../hooks/session/useLiveAccount';
+import { useSignInCheck } from '../hooks/session/useSignInCheck';
 import { NoAccountScreen } from '../screens/session/NoAccountScreen';
 import { enqueue } from '../services/sendQueue/sendQueue';
 import { useSessionStore } from '../stores/sessionStore';
@@ -11,7 +12,8 @@ import { showFailure } from '../stores/toastStore';
 import { SignedInNavigator } from './SignedInNavigator';
 
 export function AccountGate({ userId }: { userId: string }): ReactNode {
-  const { account, ...status } = useLiveAccount(userId);
+  const { account, isShutOut, ...status } = useLiveAccount(userId);
+  useSignInCheck(isShutOut);
   const invited = Boolean(account?.user.invitedAt);
 
   useLayoutEffect(() => {

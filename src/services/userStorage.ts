@@ -26,8 +26,11 @@ export async function storedUnder<Value>(prefix: string): Promise<Record<string,
   return Object.fromEntries(entries);
 }
 
-export async function wipeUserStorage({ except }: { except?: string } = {}): Promise<void> {
-  const spared = except && userStorageKey(except, '');
-  const wiped = (await keysUnder(PREFIX)).filter((key) => !(spared && key.startsWith(spared)));
+export async function wipeUnder(prefix: string, spared?: string): Promise<void> {
+  const wiped = (await keysUnder(prefix)).filter((key) => !(spared && key.startsWith(spared)));
   await Promise.all(wiped.map((key) => AsyncStorage.removeItem(key)));
+}
+
+export function wipeUserStorage({ except }: { except?: string } = {}): Promise<void> {
+  return wipeUnder(PREFIX, except && userStorageKey(except, ''));
 }

@@ -20,6 +20,7 @@ test.each([
   ['companies/ID/extensionClaims/one', []],
   ['companies/ID/unknown/one', []],
   ['sipAccounts/ID', []],
+  ['passwordCodes/ID', []],
   ['ssoConnections/ID', []],
   ['calls/ID', []],
   ['callEffects/ID', []],

@@ -31,6 +31,8 @@ test.each([
   { extensionId: 'another' },
   { mobileNumber: '+447700900001' },
   { email: 'other@alder.example' },
+  { 'endedSignIns.except': [1000] },
+  { loggedName: 'Somebody Else' },
   { displayName: '' },
   { displayName: 'Robin\0' },
   { displayName: 'Robin\nHale' },
@@ -83,4 +85,29 @@ test('a removal holds at once', async () => {
   expect(await read()).toBe(true);
   await database.doc(`users/${leaver.id}`).delete();
   expect(await read()).toBe(false);
+});
+
+test('only the owner lists their sign-ins, and no client hides one', async () => {
+  const path = `${ownerPath()}/signIns`;
+  await database.doc(`${path}/1`).set({ signedInAt: 1 });
+  expect(await whoCanList(path)).toEqual(['owner']);
+  expect(await whoCanUpdate(`${path}/1`, { signedInAt: 2 })).toEqual([]);
+  expect(await whoCanDelete(`${path}/1`)).toEqual([]);
+});
+
+test.each([
+  [{ signedInAt: 1999 }, true],
+  [{ signedInAt: 2000 }, false],
+  [{ signedInAt: 3000 }, true],
+  [{ signedInAt: 4000, auth_time: 9 }, false],
+  [{ signedInAt: 4001 }, true],
+  [{ auth_time: 2 }, false],
+  [{ auth_time: 3 }, true],
+])('with 2000 to 4000 ended but for 3000, a token with %j reads: %s', async (claims, reads) => {
+  const { id } = cast.colleague;
+  await database
+    .doc(`users/${id}`)
+    .update({ endedSignIns: { from: 2000, until: 4000, except: [3000] } });
+  const company = doc(cast.clientOf(id, 'password', claims), 'companies', cast.company.id);
+  expect(await isAllowed(getDoc(company))).toBe(reads);
 });

@@ -4,7 +4,7 @@ import type { InputOf, OperationName } from '#domain/api/catalogue';
 import { COMPANIES, type Company } from '#domain/model/company';
 import { companyNumbers, peopleByName } from '#domain/queries/admin';
 import type { RefusalCode } from '#domain/refusal';
-import { idTokenOf, performAs } from './api';
+import { idTokenOf, performAs, signInIdOf } from './api';
 import { addCompany, addDirectNumber, addEmployee } from './company';
 import { refTo, toFirestoreQuery } from './server';
 
@@ -53,7 +53,9 @@ export async function addScene() {
   // A token lasts an hour, so someone who has been removed still holds one.
   await idTokenOf(removed);
   await performAs(admin, 'removePerson', { userId: removed.id });
-  return { company, admin, employee, removed, outsider, number };
+  const lostPhone = { ...admin };
+  await performAs(admin, 'signOutDevice', { signInId: await signInIdOf(lostPhone) });
+  return { company, admin, employee, removed, lostPhone, outsider, number };
 }
 
 /** The company's document, people and numbers, and everything filed directly under it. */

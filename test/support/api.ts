@@ -7,7 +7,7 @@ import { Refusal } from '#domain/refusal';
 
 type Login = { email: string; password: string };
 
-const tokens = new WeakMap<Login, string>();
+const tokens = new WeakMap<Login, { idToken: string; refreshToken: string }>();
 
 export async function idTokenOf(login: Login) {
   if (!tokens.has(login)) {
@@ -15,9 +15,25 @@ export async function idTokenOf(login: Login) {
     const { email, password } = login;
     const reply = await post(`${localUrl('auth')}/${path}`, { email, password });
     if (reply.error) throw new Error(reply.error.message);
-    tokens.set(login, reply.idToken);
+    tokens.set(login, reply);
   }
-  return tokens.get(login)!;
+  return tokens.get(login)!.idToken;
+}
+
+/** As the app does every hour. */
+export async function refreshIdToken(login: Login) {
+  const held = tokens.get(login)!;
+  const reply = await post(`${localUrl('auth')}/securetoken.googleapis.com/v1/token?key=test`, {
+    grant_type: 'refresh_token',
+    refresh_token: held.refreshToken,
+  });
+  if (reply.error) throw new Error(reply.error.message);
+  held.idToken = reply.id_token;
+}
+
+export async function signInIdOf(login: Login) {
+  const [, claims] = (await idTokenOf(login)).split('.');
+  return String(JSON.parse(Buffer.from(claims, 'base64url').toString()).signedInAt);
 }
 
 async function post(url: string, body: unknown, headers = {}) {

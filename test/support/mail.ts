@@ -12,3 +12,6 @@ export const mailsTo = (address: string) => journal.read().filter(({ to }) => to
 export const latestMailTo = (address: string) => eventually(() => mailsTo(address).at(-1));
 
 export const linkIn = (mail: ReceivedMail) => mail.text.match(/https?:\/\/\S+/)![0];
+
+export const passwordCodeSentTo = async (address: string) =>
+  new URL(linkIn(await latestMailTo(address))).searchParams.get('code')!;

@@ -18,14 +18,22 @@ import {
 } from 'firebase/firestore';
 
 import { PROJECT_ID } from '#dev/addresses';
+import { USERS } from '#domain/model/user';
+import { endOne } from '#domain/signIns';
 import { addCompany, addEmployee } from './company';
+import { refTo } from './server';
 
 type Cast = Awaited<ReturnType<typeof assembleCast>>;
 
 /** Puts the data back before each client tries. */
 type Reset = () => Promise<unknown>;
 
-/** A company with an owner, a colleague and an admin, and another company's admin. */
+const LOST_SIGN_IN = 1000;
+
+/**
+ * A company with an owner, a colleague and an admin, and another company's admin. The owner and the
+ * admin each have a sign-in that has been ended, too.
+ */
 async function assembleCast() {
   setLogLevel('silent');
   const environment = await initializeTestEnvironment({ projectId: PROJECT_ID });
@@ -37,9 +45,19 @@ async function assembleCast() {
     addEmployee(otherCompany, '101', { role: 'admin' }),
   ]);
 
-  const clientOf = (userId: string, provider = 'password') =>
+  const endedSignIns = endOne(undefined, LOST_SIGN_IN, []);
+  await Promise.all([owner, admin].map(({ id }) => refTo(USERS, id).update({ endedSignIns })));
+
+  const clientOf = (
+    userId: string,
+    provider = 'password',
+    claims: object = { signedInAt: Date.now() },
+  ) =>
     environment
-      .authenticatedContext(userId, { firebase: { sign_in_provider: provider as 'password' } })
+      .authenticatedContext(userId, {
+        ...claims,
+        firebase: { sign_in_provider: provider as 'password' },
+      })
       .firestore() as unknown as Firestore;
 
   const clients = {
@@ -47,6 +65,8 @@ async function assembleCast() {
     colleague: clientOf(colleague.id),
     admin: clientOf(admin.id),
     outsider: clientOf(outsider.id),
+    ownersLostPhone: clientOf(owner.id, 'password', { signedInAt: LOST_SIGN_IN }),
+    adminsLostPhone: clientOf(admin.id, 'password', { signedInAt: LOST_SIGN_IN }),
     signedOut: environment.unauthenticatedContext().firestore() as unknown as Firestore,
   };
 

@@ -75,6 +75,7 @@ export const peopleOperations = {
     output: returns<{ mailed: boolean | null }>(),
   },
   resendInvitation: { access: 'admin', input: somebody },
+  signOutEverywhere: { access: 'admin', input: somebody },
   /** What sends calls, faxes or messages to a person. */
   listDependents: { access: 'admin', input: somebody, output: returns<Reference[]>() },
   /** Also withdraws an invitation. */

@@ -2,13 +2,26 @@
 
 import { millisecondsInHour } from 'date-fns/constants';
 
+import type { User } from '#domain/model/user';
 import { usersWithEmail } from '#domain/queries/account';
 import { Refusal } from '#domain/refusal';
-import { openSignInAccount } from '../admin/signInAccounts';
 import { findRows } from '../core/database';
 import { sendMail } from '../core/mail';
-import { takeAttempt } from '../core/rateLimit';
-import { passwordLinkFor } from './passwordLink';
+import { returnAttempt, takeAttempt } from '../core/rateLimit';
+import { newPasswordLink } from './passwordCodes';
+
+async function mailLink(user: User): Promise<void> {
+  await sendMail({
+    to: user.email,
+    subject: 'Reset your Dialfinch password',
+    text: [
+      `Hello ${user.displayName},`,
+      `Choose a new password here: ${await newPasswordLink(user, 'reset')}`,
+      'The link works for an hour. A new password signs you out on all your other devices.',
+      'If you did not ask for this, ignore this e-mail and your password stays as it is.',
+    ].join('\n\n'),
+  });
+}
 
 /** Replies the same whether or not the address has an account. */
 export async function sendPasswordReset(email: string): Promise<void> {
@@ -17,18 +30,11 @@ export async function sendPasswordReset(email: string): Promise<void> {
     throw new Refusal('resource-exhausted', 'Too many requests. Try again in an hour.');
   }
 
-  const [user] = await findRows(usersWithEmail(email), 1);
-  if (!user) return;
-
-  // An invitation may have failed before making the account, and Firebase lets its owner delete it.
-  await openSignInAccount(user);
-  await sendMail({
-    to: email,
-    subject: 'Reset your Dialfinch password',
-    text: [
-      `Hello ${user.displayName},`,
-      `Choose a new password here: ${await passwordLinkFor(email)}`,
-      'If you did not ask for this, ignore this e-mail and your password stays as it is.',
-    ].join('\n\n'),
-  });
+  try {
+    const [user] = await findRows(usersWithEmail(email), 1);
+    if (user) await mailLink(user);
+  } catch (error) {
+    await returnAttempt(limit.key);
+    throw error;
+  }
 }

@@ -24,25 +24,40 @@ export interface Logged {
   summary: string | null;
 }
 
+export function writeChange(
+  transaction: Transaction,
+  actor: Actor,
+  subject: ChangeSubject,
+  summary: string,
+): void {
+  const id = randomUUID();
+  transaction.create(refTo(changesOf(actor.companyId), id), {
+    id,
+    at: Date.now(),
+    actorId: actor.id,
+    actorName: actor.displayName,
+    subject,
+    summary,
+  });
+}
+
 export function makeChange<Outcome extends Logged>(
   actor: Actor,
   subject: ChangeSubject,
   work: (scope: Scope) => Promise<Outcome>,
 ): Promise<Outcome> {
-  const { companyId } = actor;
   return database.runTransaction(async (transaction) => {
-    const outcome = await work({ companyId, transaction });
-    if (outcome.summary === null) return outcome;
-
-    const id = randomUUID();
-    transaction.create(refTo(changesOf(companyId), id), {
-      id,
-      at: Date.now(),
-      actorId: actor.id,
-      actorName: actor.displayName,
-      subject,
-      summary: outcome.summary,
-    });
+    const outcome = await work({ companyId: actor.companyId, transaction });
+    if (outcome.summary !== null) writeChange(transaction, actor, subject, outcome.summary);
     return outcome;
   });
+}
+
+/** For what was done outside Firestore, such as an e-mail or a new password. */
+export async function logChange(
+  actor: Actor,
+  subject: ChangeSubject,
+  summary: string,
+): Promise<void> {
+  await makeChange(actor, subject, async () => ({ summary }));
 }

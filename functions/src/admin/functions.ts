@@ -11,7 +11,7 @@ const ANY_USER = { document: 'users/{userId}', retry: true } as const;
 
 export const followRename = onDocumentUpdated(ANY_USER, async ({ data, params }) => {
   if (data?.before.get('displayName') === data?.after.get('displayName')) return;
-  await spreadName(params.userId);
+  await spreadName(params.userId, data?.before.get('displayName'));
 });
 
 export const finishRemoval = onDocumentDeleted(ANY_USER, async ({ data }) => {

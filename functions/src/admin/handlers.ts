@@ -1,6 +1,7 @@
 // ─── Handlers: company administration ────────────────────────────────────────
 
 import type { adminOperations } from '#domain/api/admin';
+import { signOutEverywhere } from '../account/signOut';
 import type { Handlers } from '../core/handlers';
 import { saveCompanyDetails, saveDestinationPolicy, saveSupportDesk } from './company';
 import { listDeadEnds } from './deadEnds';
@@ -23,6 +24,7 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
   invitePerson,
   savePerson,
   resendInvitation: ({ userId }, admin) => resendInvitation(userId, admin),
+  signOutEverywhere: ({ userId }, admin) => signOutEverywhere(userId, admin),
   listDependents: ({ userId }, admin) => listDependents(userId, admin),
   removePerson,
   saveExtension,

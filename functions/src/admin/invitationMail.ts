@@ -5,7 +5,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Company } from '#domain/model/company';
 import { unsentInvitationsOf } from '#domain/model/invitation';
 import { USERS, type User } from '#domain/model/user';
-import { passwordLinkFor } from '../account/passwordLink';
+import { newPasswordLink } from '../account/passwordCodes';
 import { database, findRow, refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { sendMail, type SendMail } from '../core/mail';
@@ -62,8 +62,8 @@ export async function sendInvitation(
     text: [
       `Hello ${user.displayName},`,
       opening(invitation),
-      `Choose your password here: ${await passwordLinkFor(user.email)}`,
-      `If that link has expired, open ${settings().APP_URL} and choose “Forgot your password?” for a new one.`,
+      `Choose your password here: ${await newPasswordLink(user, 'invitation')}`,
+      `The link works for a week. After that, open ${settings().APP_URL} and choose “Forgot your password?” for a new one.`,
     ].join('\n\n'),
   });
   await markSent(user);

@@ -7,7 +7,7 @@ import { USERS, type User } from '#domain/model/user';
 import { newUser } from '#domain/people';
 import { Refusal } from '#domain/refusal';
 import { refTo } from '../core/database';
-import { makeChange, type Actor, type Logged, type Scope } from './changeLog';
+import { logChange, makeChange, type Actor, type Logged, type Scope } from './changeLog';
 import { claimInvitation, sendInvitation, trySendingInvitation } from './invitationMail';
 import { companyOf, requireColleague, requireFreeAddress } from './lookups';
 import { giveExtension } from './people';
@@ -52,7 +52,5 @@ export async function resendInvitation(userId: string, inviter: User): Promise<v
     throw new Refusal('failed-precondition', `${user.displayName} has already signed in.`);
   }
   await sendInvitation({ user, inviter, company: await companyOf(inviter) });
-  await makeChange(inviter, 'person', async () => ({
-    summary: `Sent ${user.displayName} a new invitation`,
-  }));
+  await logChange(inviter, 'person', `Sent ${user.displayName} a new invitation`);
 }

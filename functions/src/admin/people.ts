@@ -93,6 +93,7 @@ async function writePerson(
   const extension = await giveExtension(scope, after, held, input);
   scope.transaction.update(refTo(USERS, before.id), {
     displayName,
+    ...(displayName !== before.displayName && { loggedName: displayName }),
     role,
     email,
     extensionId: extension?.id ?? null,

@@ -5,6 +5,8 @@ import { unsentInvitationsOf } from '#domain/model/invitation';
 import { USERS, type User } from '#domain/model/user';
 import { vacatedListing } from '#domain/people';
 import { greetingsOwnedBy } from '#domain/queries/voicemail';
+import { voidPasswordCodes } from '../account/passwordCodes';
+import { forgetSignInsOf } from '../account/signIns';
 import { forgetMobileCodes } from '../callControl/mobileNumber';
 import { disconnectUser } from '../calls/disconnectUser';
 import { removeFromConversations } from '../chat/people';
@@ -24,6 +26,8 @@ export async function cutOff(user: User): Promise<void> {
   const results = await Promise.allSettled([
     closeSignInAccount(user.id),
     disconnectUser(user),
+    voidPasswordCodes(user.id),
+    forgetSignInsOf(user.id),
     forgetDevicesOf(user.id),
     forgetMobileCodes(user.id),
     removeFromConversations(user),

@@ -16,6 +16,10 @@ export async function closeSignInAccount(userId: string): Promise<void> {
   await auth.deleteUser(userId).catch(allowMissing);
 }
 
+export async function revokeRefreshTokens(userId: string): Promise<void> {
+  await auth.revokeRefreshTokens(userId).catch(allowMissing);
+}
+
 /** The account has no password until its owner follows an e-mailed link. */
 export async function openSignInAccount({ id, email }: User): Promise<void> {
   const create = (): Promise<unknown> => auth.createUser({ uid: id, email });
@@ -24,14 +28,16 @@ export async function openSignInAccount({ id, email }: User): Promise<void> {
     await create();
   } catch (error) {
     const existing = await auth.getUserByEmail(email).catch(allowMissing);
-    if (!existing) throw error;
-    if (existing.uid === id) return;
+    if (existing?.uid === id) return;
+    if (!existing && (error as FirebaseError).code !== 'auth/uid-already-exists') throw error;
 
-    if (await findRow(USERS, existing.uid)) {
+    if (existing && (await findRow(USERS, existing.uid))) {
       throw new Refusal('already-exists', ADDRESS_USED_ELSEWHERE);
     }
     // Anyone can sign up to Firebase with any address, so an account nobody invited is never adopted.
-    await closeSignInAccount(existing.uid);
+    if (existing) await closeSignInAccount(existing.uid);
+    // Nor is the user's own, once someone has moved it to another address.
+    await closeSignInAccount(id);
     await create();
   }
 }

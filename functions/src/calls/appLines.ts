@@ -3,7 +3,7 @@
 import type { AppLine } from '#domain/api/calls';
 import { MAX_APP_DEVICES, SIP_ACCOUNTS } from '#domain/model/sipAccount';
 import type { User } from '#domain/model/user';
-import { extensionIdOf } from '../core/caller';
+import { extensionIdOf, requireStillSignedIn, type Caller } from '../core/caller';
 import { database, refTo } from '../core/database';
 import { settings } from '../core/settings';
 import { switchControl } from '../switch/switchControl';
@@ -17,19 +17,28 @@ import {
   revokeAccounts,
 } from './sipAccounts';
 
-/** A device keeps its account. One too many displaces the device that was used longest ago. */
-export async function openLine(user: User, deviceId: string): Promise<AppLine> {
+/** A sign-in keeps its account. One too many displaces the device that was used longest ago. */
+export async function openLine(user: Caller, deviceId: string): Promise<AppLine> {
   extensionIdOf(user);
+  const { signedInAt } = user;
 
   const { account, displaced } = await database.runTransaction(async (transaction) => {
-    const apps = (await findAccounts(user.id, transaction)).filter(({ kind }) => kind === 'app');
-    const own = apps.find((app) => app.deviceId === deviceId) ?? newAccount(user, 'app', deviceId);
-    const surplus = apps
-      .filter((app) => app !== own)
+    const [accounts] = await Promise.all([
+      findAccounts(user.id, transaction),
+      requireStillSignedIn(user, transaction),
+    ]);
+    const apps = accounts.filter(({ kind }) => kind === 'app');
+    const own =
+      apps.find(
+        (app) => app.deviceId === deviceId && (app.signedInAt ?? signedInAt) === signedInAt,
+      ) ?? newAccount(user, 'app', deviceId);
+    const others = apps
+      .filter((app) => app.deviceId !== deviceId)
       .sort((a, b) => b.lastUsedAt - a.lastUsedAt)
-      .slice(MAX_APP_DEVICES - 1);
+      .slice(0, MAX_APP_DEVICES - 1);
+    const surplus = apps.filter((app) => app !== own && !others.includes(app));
 
-    transaction.set(refTo(SIP_ACCOUNTS, own.id), { ...own, lastUsedAt: Date.now() });
+    transaction.set(refTo(SIP_ACCOUNTS, own.id), { ...own, signedInAt, lastUsedAt: Date.now() });
     for (const { id } of surplus) transaction.delete(refTo(SIP_ACCOUNTS, id));
     return { account: own, displaced: surplus };
   });

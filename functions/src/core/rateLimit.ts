@@ -2,7 +2,7 @@
 
 import { createHash } from 'node:crypto';
 
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 
 import {
   RATE_WINDOWS,
@@ -29,6 +29,11 @@ export function takeAttempt(limit: RateLimit): Promise<boolean> {
     if (counted) transaction.set(refTo(RATE_WINDOWS, id), counted);
     return counted !== undefined;
   });
+}
+
+/** Gives back an attempt that failed through no fault of whoever made it. */
+export async function returnAttempt(key: string): Promise<void> {
+  await rateWindowFor(key).update({ used: FieldValue.increment(-1) });
 }
 
 /** Looks without using one up, for a limit that counts only failures. */

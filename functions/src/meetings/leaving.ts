@@ -58,7 +58,10 @@ export async function leaveMeeting(
   if (attendee?.visitId === visitId) await sendAway(attendee, 'ended');
 }
 
-export async function dropFromMeetings(userId: string): Promise<void> {
+export async function dropFromMeetings(
+  userId: string,
+  isMeant: (attendee: Attendee) => boolean = () => true,
+): Promise<void> {
   const attendances = await findRows(attendancesOf(userId), MOST_ATTENDANCES);
-  await Promise.all(attendances.map((attendee) => sendAway(attendee, 'removed')));
+  await Promise.all(attendances.filter(isMeant).map((attendee) => sendAway(attendee, 'removed')));
 }

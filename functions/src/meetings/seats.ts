@@ -19,11 +19,10 @@ import {
   type Meeting,
   type Way,
 } from '#domain/model/meeting';
-import type { User } from '#domain/model/user';
 import { videoAttendees } from '#domain/queries/meetings';
 import { Refusal } from '#domain/refusal';
 import { iceServersFor } from '../calls/iceServers';
-import { extensionIdOf } from '../core/caller';
+import { extensionIdOf, type Caller } from '../core/caller';
 import { database, findRow, findRows, refTo, requireRow } from '../core/database';
 import { settings } from '../core/settings';
 import { switchControl } from '../switch/switchControl';
@@ -93,7 +92,7 @@ function seat(attendee: Attendee): Promise<{ meeting: Meeting; hasDirectCamera: 
 
 export async function joinConference(
   { meetingId, visitId, way, isRejoin, asksToUnmute }: JoinRequest,
-  caller: User,
+  caller: Caller,
 ): Promise<Admission> {
   const found = await requireMeeting(meetingId, caller);
   const extensionId = extensionIdOf(caller);
@@ -120,6 +119,7 @@ export async function joinConference(
     // Encrypting hangs that leg up; it stays on record, so that a failure is tried again.
     legId: found.e2eeOn ? (earlierLegId ?? null) : null,
     joinedAt: Date.now(),
+    signedInAt: caller.signedInAt,
     mutedByHostAt: isRejoin && earlier ? earlier.mutedByHostAt : null,
     asksToUnmute,
   });

@@ -6,29 +6,43 @@ import { isCompanyProvider, ssoKindOf } from '#domain/model/ssoConnection';
 import { USERS, type User } from '#domain/model/user';
 import { ssoConnectionsOf } from '#domain/queries/account';
 import { NOT_INVITED } from '#domain/refusal';
-import { findRow, findRows } from '../core/database';
+import { recordSignIn } from '../account/signIns';
+import { auth, findRow, findRows } from '../core/database';
 import { vouchedAddress, type Claims } from './claims';
 
-async function mayEnter({ companyId }: User, providerId: string, claims: Claims): Promise<boolean> {
-  if (!isCompanyProvider(providerId, companyId)) return false;
+async function mayEnter(user: User, providerId: string, claims: Claims): Promise<boolean> {
+  if (!isCompanyProvider(providerId, user.companyId)) return false;
 
+  const [connection] = await findRows(ssoConnectionsOf(user.companyId), 1);
+  const kind = connection ? ssoKindOf(connection) : 'openid';
+  const address = vouchedAddress(kind, claims);
   // Google is one issuer for the whole world, so coming through it proves too little.
-  const [connection] = await findRows(ssoConnectionsOf(companyId), 1);
-  const isGoogle = connection && ssoKindOf(connection) === 'google';
-  return !isGoogle || vouchedAddress('google', claims) !== undefined;
+  if (kind === 'google' && !address) return false;
+  if (address === user.email) return true;
+
+  // Firebase would let a lost phone's token link its finder's identity to the account.
+  const { providerData } = await auth.getUser(user.id);
+  return providerData.some(
+    (linked) => linked.providerId === providerId && linked.uid === claims.sub,
+  );
 }
 
 /**
  * Firebase joins accounts by e-mail address, so any company's provider could claim anyone's. The
  * rules would show such a session nothing, but it could still set a password: it gets no token.
+ * A user's sign-in gets a claim that survives every refresh, by which it can later be ended.
  */
 export const guardSignIn = beforeUserSignedIn({ minInstances: 1 }, async (event) => {
   const { data, eventType, additionalUserInfo } = event;
   const providerId = eventType.slice(eventType.lastIndexOf(':') + 1);
-  if (providerId === 'password') return;
+  const claims = additionalUserInfo?.profile ?? {};
 
   const user = data && (await findRow(USERS, data.uid));
-  if (!user || !(await mayEnter(user, providerId, additionalUserInfo?.profile ?? {}))) {
-    throw new HttpsError('permission-denied', NOT_INVITED);
-  }
+  const isAllowed =
+    providerId === 'password' || (user && (await mayEnter(user, providerId, claims)));
+  if (!isAllowed) throw new HttpsError('permission-denied', NOT_INVITED);
+  if (!user) return undefined;
+
+  const { signedInAt } = await recordSignIn(user.id);
+  return { sessionClaims: { signedInAt } };
 });

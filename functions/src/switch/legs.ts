@@ -54,3 +54,9 @@ export async function redirect(first: Redirect, second?: Redirect): Promise<bool
 export async function hangUp(legId: string): Promise<void> {
   await ari('DELETE', ['channels', legId], { tolerate: NOT_FOUND });
 }
+
+/** Asterisk names a channel after its endpoint, and both of an account's begin with its id. */
+export async function hangUpAccount(accountId: string): Promise<void> {
+  const legs = (await liveLegs()).filter(({ name }) => name.startsWith(`PJSIP/${accountId}-`));
+  await Promise.all(legs.map(({ id }) => hangUp(id)));
+}

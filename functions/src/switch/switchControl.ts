@@ -5,7 +5,7 @@ import { isRegistered, putAccount, removeAccount } from './accounts';
 import { conferenceSize, muteInConference } from './conferences';
 import { putEmergencyPlan, setMessageLamp } from './deskServices';
 import { undeliveredEvents, removeUndeliveredEvent } from './undeliveredEvents';
-import { hangUp, liveLegIds, originate, redirect } from './legs';
+import { hangUp, hangUpAccount, liveLegIds, originate, redirect } from './legs';
 import { readRecording, removeRecording } from './recordings';
 import { readRestorePoint, writeRestorePoint } from './restorePoints';
 
@@ -21,6 +21,7 @@ export const switchControl: SwitchControl = {
   originate,
   redirect,
   hangUp,
+  hangUpAccount,
   liveLegIds,
   conferenceSize,
   muteInConference,

@@ -10,6 +10,7 @@ import { SubmitButton } from '../form/SubmitButton';
 import { PasswordField } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { Doorway } from './Doorway';
+import { SignOutNotice } from './SignOutNotice';
 import type { WelcomeCardProps } from './welcomeCard';
 import { WorkEmailField } from './WorkEmailField';
 
@@ -25,6 +26,7 @@ export function SignInCard({ email, turnTo }: WelcomeCardProps): ReactNode {
 
   return (
     <Doorway title="Sign in" hint="Your business line, on your own phone.">
+      <SignOutNotice />
       <WorkEmailField
         control={control}
         name="email"

@@ -11,6 +11,8 @@ import type { LiveStatus } from '../data/useLiveSource';
 
 interface LiveAccount extends LiveStatus {
   account: Account | null;
+  /** The user's own documents are gone, or may no longer be read. */
+  isShutOut: boolean;
 }
 
 export function useLiveAccount(userId: string): LiveAccount {
@@ -25,5 +27,6 @@ export function useLiveAccount(userId: string): LiveAccount {
     [user, company, extension],
   );
   const { loading, failure, retry } = user ? liveCompany : liveUser;
-  return { account, loading, failure, retry };
+  const isShutOut = failure ? failure.code === 'permission-denied' : !account && !loading;
+  return { account, isShutOut, loading, failure, retry };
 }

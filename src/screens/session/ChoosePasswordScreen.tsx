@@ -1,8 +1,8 @@
 // ─── Screen: choosing a password from an e-mailed link ───────────────────────
 
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
+import { newPasswordInput, PASSWORD_RULE } from '#domain/api/account';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { PasswordField } from '../../components/form/TextField';
 import { Doorway } from '../../components/session/Doorway';
@@ -15,14 +15,9 @@ interface ChoosePasswordProps {
   onLeave(): void;
 }
 
-const SHORTEST_PASSWORD = 10;
-const LENGTH_RULE = `Use at least ${SHORTEST_PASSWORD} characters.`;
-
-const schema = z.object({ password: z.string().min(SHORTEST_PASSWORD, LENGTH_RULE) });
-
 export function ChoosePasswordScreen({ code, onLeave }: ChoosePasswordProps): ReactNode {
   const submission = useSubmission({
-    schema,
+    schema: newPasswordInput,
     initial: { password: '' },
     save: ({ password }) => choosePassword(code, password).then(onLeave),
   });
@@ -33,7 +28,7 @@ export function ChoosePasswordScreen({ code, onLeave }: ChoosePasswordProps): Re
         control={submission.form.control}
         name="password"
         label="New password"
-        hint={LENGTH_RULE}
+        hint={PASSWORD_RULE}
         autoComplete="new-password"
         enterKeyHint="go"
         onSubmitEditing={submission.submit}

@@ -19,14 +19,12 @@ export function NoAccountScreen({ status }: { status: LiveStatus }): ReactNode {
         <Pending
           status={shutOut ? { ...status, failure: undefined } : status}
           empty={{
-            icon: 'mail-unread-outline',
-            title: 'This account isn’t part of a company',
-            hint: 'Ask your admin to invite you, then sign in again.',
+            icon: 'lock-closed-outline',
+            title: 'This device has no access',
+            hint: 'Sign out and in again. If that doesn’t help, ask your admin.',
           }}
         />
-        {!status.loading && (
-          <Button look="glass" label="Sign out" busy={signOut.busy} onPress={signOut.run} />
-        )}
+        <Button look="glass" label="Sign out" busy={signOut.busy} onPress={signOut.run} />
         <EmergencyButton />
       </Scroller>
     </Sky>

@@ -71,6 +71,12 @@ export function SettingsTab(): ReactNode {
             value={chosen}
             onChange={(appearance) => useAppearanceStore.setState({ appearance })}
           />
+          <LinkRow
+            icon="phone-portrait-outline"
+            title="Devices"
+            detail="Where you’re signed in"
+            onPress={() => navigate('Devices')}
+          />
           <AlertsAndHelpRows />
         </Section>
         <Row

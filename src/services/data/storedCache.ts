@@ -8,7 +8,7 @@ import {
   type Persister,
 } from '@tanstack/react-query-persist-client';
 
-import { storedUnder, userStorageKey } from '../userStorage';
+import { storedUnder, userStorageKey, wipeUnder } from '../userStorage';
 import { LIVE, type LiveValue } from './liveSources';
 import type { Pages } from './pagedListener';
 import { queryClient } from './queryClient';
@@ -18,6 +18,10 @@ type StoredQuery = DehydratedState['queries'][number];
 const SAVE_DELAY_MS = 250;
 const MOST_QUERIES = 300;
 const MOST_ROWS = 100;
+
+function cachePrefixOf(userId: string): string {
+  return userStorageKey(userId, 'cache:');
+}
 
 function firstRows(data: LiveValue<Partial<Pages<unknown>> | null>): typeof data {
   const rows = data.value?.rows;
@@ -71,7 +75,7 @@ function persisterFor(prefix: string): Persister {
 
 /** Loads this user's cache, and keeps it saved until the returned function is called. */
 export async function openStoredCache(userId: string): Promise<() => void> {
-  const persister = persisterFor(userStorageKey(userId, 'cache:'));
+  const persister = persisterFor(cachePrefixOf(userId));
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function save(): void {
@@ -98,4 +102,8 @@ export async function openStoredCache(userId: string): Promise<() => void> {
     clearTimeout(timer);
     queryClient.clear();
   };
+}
+
+export async function wipeStoredCache(userId: string): Promise<void> {
+  await wipeUnder(cachePrefixOf(userId));
 }

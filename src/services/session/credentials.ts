@@ -1,22 +1,20 @@
 // ─── Service: signing in and choosing a password ─────────────────────────────
 
 import type { FirebaseError } from 'firebase/app';
-import {
-  confirmPasswordReset,
-  signInWithEmailAndPassword,
-  verifyPasswordResetCode,
-} from 'firebase/auth';
+import { signInWithEmailAndPassword } from 'firebase/auth';
 
 import { ADDRESS_NOT_VERIFIED, NOT_INVITED, Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
-import { confirmAndSignOut } from './signOut';
+import { perform } from '../server';
+import { changingSignIn } from './ownSignIn';
+import { leaveSession } from './session';
+import { confirmAndSignOut, mayCutCall } from './signOut';
 
 export const SIGN_IN_DEADLINE_MS = 15_000;
 
 const WRONG_LOGIN = 'That e-mail and password don’t match. Check them and try again.';
-const STALE_LINK = 'This link has expired or was already used. Ask for a new one.';
 
 const MESSAGES: Record<string, string> = {
   'auth/invalid-credential': WRONG_LOGIN,
@@ -26,9 +24,6 @@ const MESSAGES: Record<string, string> = {
   'auth/user-disabled': 'This account is switched off. Ask your admin.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes, or reset your password.',
   'auth/account-exists-with-different-credential': ADDRESS_NOT_VERIFIED,
-  'auth/expired-action-code': STALE_LINK,
-  'auth/invalid-action-code': STALE_LINK,
-  'auth/password-does-not-meet-requirements': 'Choose a longer, more varied password.',
 };
 
 function toRefusal(error: FirebaseError): never {
@@ -50,7 +45,11 @@ export async function signInWithPassword(email: string, password: string): Promi
 async function makeWayFor(email: string): Promise<void> {
   const { auth } = appServices().backend;
   await auth.authStateReady();
-  if (!auth.currentUser || auth.currentUser.email === email) return;
+  if (!auth.currentUser) return;
+  if (auth.currentUser.email === email) {
+    if (await mayCutCall()) return;
+    throw new Refusal('failed-precondition', 'Save your new password once you have hung up.');
+  }
   if (!(await confirmAndSignOut())) {
     throw new Refusal('failed-precondition', `This link is for ${email}. Sign out to use it.`);
   }
@@ -58,9 +57,12 @@ async function makeWayFor(email: string): Promise<void> {
 
 /** `code` comes from an invitation or a reset e-mail. */
 export async function choosePassword(code: string, password: string): Promise<void> {
-  const { auth } = appServices().backend;
-  const email = await authRequest(verifyPasswordResetCode(auth, code));
+  const { email } = await perform('checkPasswordCode', { code }, { timeout: SIGN_IN_DEADLINE_MS });
   await makeWayFor(email);
-  await authRequest(confirmPasswordReset(auth, code, password));
+  // The new password ends this device's sign-in too, but its unsent items stay.
+  await changingSignIn(async () => {
+    await perform('choosePassword', { code, password });
+    if (appServices().backend.auth.currentUser) await leaveSession();
+  });
   await signInWithPassword(email, password);
 }

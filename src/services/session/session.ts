@@ -1,23 +1,27 @@
 // ─── Service: what is opened and closed as users come and go ─────────────────
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
 import { appServices } from '../../config/appServices';
 import { withdrawQuestion } from '../../stores/questionStore';
-import { useSessionStore } from '../../stores/sessionStore';
+import { useSessionStore, type SignOutReason } from '../../stores/sessionStore';
 import { useSharedFilesStore } from '../../stores/sharedFilesStore';
 import { dismissToast, showFailure } from '../../stores/toastStore';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
-import { openStoredCache } from '../data/storedCache';
+import { openStoredCache, wipeStoredCache } from '../data/storedCache';
 import { wipeKeychain } from '../keychain';
 import { fileShelf } from '../media/fileShelf';
 import { openSendQueue } from '../sendQueue/sendQueue';
 import { wipeUserStorage } from '../userStorage';
+import { changingSignIn, endOwnSignIn } from './ownSignIn';
 
 type Task = () => Promise<unknown>;
 
 const FAREWELL_DEADLINE_MS = 5000;
+/** Present from signing in to signing out, so a sign-in that ends any other way is noticed. */
+const HOLDER_KEY = 'sessionHolder';
 
 const farewells = new Set<Task>();
 let closers: (() => void)[] = [];
@@ -48,6 +52,15 @@ async function wipeDevice({ except }: { except?: string } = {}): Promise<void> {
   ]);
 }
 
+/** Firebase also drops a sign-in when its own server fails, so unsent work waits for its owner. */
+async function noticeRevocation(): Promise<void> {
+  const userId = await AsyncStorage.getItem(HOLDER_KEY);
+  if (!userId) return;
+  useSessionStore.setState(({ signOutReason }) => ({ signOutReason: signOutReason ?? 'revoked' }));
+  await Promise.allSettled([wipeStoredCache(userId), wipeKeychain()]);
+  await AsyncStorage.removeItem(HOLDER_KEY);
+}
+
 async function changeUser(userId: string | undefined): Promise<void> {
   closeStores();
   useSessionStore.setState({
@@ -55,13 +68,13 @@ async function changeUser(userId: string | undefined): Promise<void> {
     userId: null,
     account: null,
   });
-  if (!userId) return;
+  if (!userId) return noticeRevocation();
 
   closers = await Promise.all([openStoredCache(userId), openSendQueue(userId)]);
   closers.push(clearLeftovers);
-  useSessionStore.setState({ phase: 'signedIn', userId });
-  // A session that merely expired keeps its unsent items, for the same user only.
+  useSessionStore.setState({ phase: 'signedIn', userId, signOutReason: null });
   await wipeDevice({ except: userId });
+  await AsyncStorage.setItem(HOLDER_KEY, userId);
 }
 
 export function watchSession(): void {
@@ -71,11 +84,23 @@ export function watchSession(): void {
   });
 }
 
-export async function endSession(): Promise<void> {
-  await Promise.allSettled(
-    [...farewells].map((task) => withDeadline(task(), FAREWELL_DEADLINE_MS, unreachable())),
-  );
+function briefly(task: Task): Promise<unknown> {
+  return withDeadline(task(), FAREWELL_DEADLINE_MS, unreachable()).catch(() => undefined);
+}
+
+/** Keeps what the device stores, for a user who is about to sign in again. */
+export async function leaveSession(): Promise<void> {
+  await Promise.all([...farewells].map(briefly));
+  // The screens go first, or they would show their lists being refused.
+  useSessionStore.setState({ phase: 'starting', userId: null, account: null });
+  await briefly(endOwnSignIn);
+  await AsyncStorage.removeItem(HOLDER_KEY);
   await signOut(appServices().backend.auth);
+}
+
+export async function endSession(signOutReason: SignOutReason | null = null): Promise<void> {
+  useSessionStore.setState({ signOutReason });
+  await changingSignIn(leaveSession);
   closeStores();
   await wipeDevice();
 }

@@ -2,10 +2,26 @@
 
 import { SSO_CONNECTIONS } from '#domain/model/ssoConnection';
 import { forAnyone, forOneself, type AccessRows } from '../../support/access';
+import { signInIdOf } from '../../support/api';
 import { refTo } from '../../support/server';
+
+/** For an operation whose input is the proof, whoever is signed in. */
+const forNobody = {
+  signedOut: 'not-found',
+  removed: 'not-found',
+  outsider: 'not-found',
+  employee: 'not-found',
+} as const;
 
 export const rows: AccessRows = {
   requestPasswordReset: { ...forAnyone, input: ({ employee }) => ({ email: employee.email }) },
+  checkPasswordCode: { ...forNobody, input: () => ({ code: 'made-up' }) },
+  choosePassword: { ...forNobody, input: () => ({ code: 'made-up', password: 'a new password' }) },
+  describeDevice: { ...forOneself, input: () => ({ deviceId: 'phone', deviceName: 'iPhone' }) },
+  signOutDevice: {
+    ...forOneself,
+    input: async ({ admin }) => ({ signInId: await signInIdOf(admin) }),
+  },
   acceptInvitation: { ...forOneself, input: () => ({}) },
   findSsoProvider: {
     ...forAnyone,
@@ -18,10 +34,7 @@ export const rows: AccessRows = {
   },
   // Being signed in counts for nothing here: companySignIn.test.ts tries the tokens that do.
   linkSsoAccount: {
-    signedOut: 'not-found',
-    removed: 'not-found',
-    outsider: 'not-found',
-    employee: 'not-found',
+    ...forNobody,
     input: () => ({ email: 'someone@unconnected.example', idToken: 'made-up' }),
   },
   sendSupportRequest: {

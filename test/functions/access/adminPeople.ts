@@ -23,6 +23,7 @@ export const rows: AccessRows = {
   },
   resendInvitation: { ...forAdmins, outsider: 'not-found', input: theEmployee },
   listDependents: { ...forAdmins, outsider: 'not-found', input: theEmployee },
+  signOutEverywhere: { ...forAdmins, outsider: 'not-found', input: theEmployee },
   removePerson: { ...forAdmins, outsider: 'not-found', input: theEmployee },
   saveExtension: {
     ...forAdmins,

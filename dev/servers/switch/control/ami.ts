@@ -25,7 +25,7 @@ function redirect(exchange: Exchange, fields: Fields): Result {
 
 function mute({ legs, rooms }: Exchange, fields: Fields, isMuted: boolean): Result {
   const room = rooms.get(fields.Conference ?? '');
-  const leg = legs.get(fields.Channel ?? '');
+  const leg = [...legs.values()].find(({ channelName }) => channelName === fields.Channel);
   if (!leg || !room?.members.has(leg)) return false;
 
   room.setMuted(leg, isMuted);

@@ -23,7 +23,8 @@ const ROUTES: Record<string, Handler> = {
   // Here an account is only its password.
   [`(?:PUT|DELETE) ${PJSIP}/(?:aor|endpoint)/(.+)`]: () => NO_CONTENT,
 
-  'GET channels': ({ legs }) => json([...legs.keys()].map((id) => ({ id, name: id }))),
+  'GET channels': ({ legs }) =>
+    json([...legs.values()].map(({ id, channelName }) => ({ id, name: channelName }))),
   'POST channels': (exchange, _id, body) => originate(exchange, JSON.parse(body)),
   'DELETE channels/(.+)'({ legs }, id) {
     const leg = legs.get(id);

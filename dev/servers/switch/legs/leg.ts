@@ -67,6 +67,11 @@ export abstract class Leg extends EventEmitter<LegEvents> {
     super();
   }
 
+  /** Begins with the endpoint, as on Asterisk. */
+  get channelName(): string {
+    return `PJSIP/${this.account}-${this.id}`;
+  }
+
   /** These two matter only to a leg that called the switch. */
   async answer(): Promise<void> {}
   async indicateRinging(): Promise<void> {}

@@ -10,6 +10,7 @@ import { invitationToast } from '../../../components/admin/people/invitationToas
 import { PersonCard } from '../../../components/admin/people/PersonCard';
 import { PersonFields, personForm } from '../../../components/admin/people/PersonFields';
 import { RulesRow } from '../../../components/admin/people/RulesRow';
+import { SignOutEverywhereButton } from '../../../components/admin/people/SignOutEverywhereButton';
 import { Stored } from '../../../components/admin/Stored';
 import { Button } from '../../../components/ui/Button';
 import { useEditor } from '../../../hooks/admin/useEditor';
@@ -42,6 +43,7 @@ function PersonEditor({ user, extension }: { user: User; extension: Extension | 
       <PersonCard user={user} />
       <PersonFields form={editor.form} user={user} />
       {extension && <RulesRow extensionId={extension.id} />}
+      {user.invitedAt === null && <SignOutEverywhereButton user={user} />}
       <Button
         look="caution"
         icon="trash-outline"

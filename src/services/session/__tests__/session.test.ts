@@ -6,13 +6,18 @@ import { askUser } from '../../../stores/questionStore';
 import { useSessionStore } from '../../../stores/sessionStore';
 import { offerSharedFiles, takeSharedFiles } from '../../../stores/sharedFilesStore';
 import { showDone, useToastStore } from '../../../stores/toastStore';
+import { wipeStoredCache } from '../../data/storedCache';
 import { openSendQueue } from '../../sendQueue/sendQueue';
 import { watchSession } from '../session';
 
 jest.useFakeTimers();
 jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn() }));
 jest.mock('../../../config/appServices', () => ({ appServices: () => ({ backend: {} }) }));
-jest.mock('../../data/storedCache', () => ({ openStoredCache: async () => jest.fn() }));
+jest.mock('../../data/storedCache', () => ({
+  openStoredCache: async () => jest.fn(),
+  wipeStoredCache: jest.fn(),
+}));
+jest.mock('../ownSignIn', () => ({}));
 jest.mock('../../sendQueue/sendQueue', () => ({ openSendQueue: jest.fn(async () => jest.fn()) }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -46,4 +51,14 @@ test('a store that fails to open is reported, and does not stop the next sign-in
 
   await become('sam');
   expect(useSessionStore.getState()).toMatchObject({ phase: 'signedIn', userId: 'sam' });
+});
+
+test('a sign-in that Firebase drops loses its stored lists, and says so until the next', async () => {
+  await become('jo');
+  await become(null);
+  expect(wipeStoredCache).toHaveBeenLastCalledWith('jo');
+  expect(useSessionStore.getState().signOutReason).toBe('revoked');
+
+  await become('jo');
+  expect(useSessionStore.getState().signOutReason).toBeNull();
 });

@@ -15,6 +15,7 @@ export const settings: Area<{ extensionId: string }> = {
       await openTab('Sign out');
       await sheet(/^Appearance/, 'Appearance');
     },
+    Devices: ({ open }) => open('This device'),
     SupportDesk: ({ open }) => open('What happened?'),
     Notifications: ({ open }) => open('Tell me about'),
     async MyPhone({ open, scrollTo }) {

@@ -1,0 +1,103 @@
+// ─── Functions test: what ends with a sign-in, and what the log says ─────────
+
+import { setTimeout } from 'node:timers/promises';
+
+import { ACCESS_CODES } from '#domain/model/mobileCodes';
+import { USERS } from '#domain/model/user';
+import { signInsByLastSeen } from '#domain/queries/account';
+import { accountsOfUser } from '#domain/queries/calls';
+import { registrationsOfUser } from '#domain/queries/push';
+import { addOffice } from '../support/admin';
+import { performAs, refreshIdToken, signInIdOf } from '../support/api';
+import { linkDesk } from '../support/callHandling';
+import type { Person } from '../support/company';
+import { eventually } from '../support/eventually';
+import { addPushDevice } from '../support/push';
+import { auth, findRow, findRows, refTo, runScheduled } from '../support/server';
+
+/** Another sign-in of this person's, with a line and pushes. */
+async function addDevice(person: Person) {
+  const login = { ...person };
+  const deviceId = (await addPushDevice(person)).registration.id;
+  await performAs(login, 'describeDevice', { deviceId, deviceName: 'iPhone' });
+  await performAs(login, 'openLine', { deviceId });
+  const state = () =>
+    performAs(login, 'openLine', { deviceId }).then(
+      () => 'signed in',
+      ({ details }) => details.signOutCause,
+    );
+  return { login, deviceId, state };
+}
+
+async function expectOnlyDevices({ id }: Person, deviceIds: string[]) {
+  const [signIns, accounts, registrations] = await Promise.all([
+    findRows(signInsByLastSeen(id), 10),
+    findRows(accountsOfUser(id), 10),
+    findRows(registrationsOfUser(id), 10),
+  ]);
+  expect(signIns.flatMap(({ deviceId }) => deviceId ?? [])).toEqual(deviceIds);
+  expect(accounts.flatMap(({ deviceId }) => deviceId ?? [])).toEqual(deviceIds);
+  expect(registrations.map((registration) => registration.id)).toEqual(deviceIds);
+}
+
+test('one device is signed out for good, and the other keeps all that it has', async () => {
+  const { tom } = await addOffice();
+  const kept = await addDevice(tom);
+  const lost = await addDevice(tom);
+  const codes = [kept, lost].map(({ deviceId }) => ({
+    deviceId,
+    codeHash: '',
+    expiresAt: 0,
+    spentBy: null,
+  }));
+  await refTo(ACCESS_CODES, tom.id).set({ codes });
+
+  await performAs(kept.login, 'signOutDevice', { signInId: await signInIdOf(lost.login) });
+  await refreshIdToken(lost.login);
+
+  expect([await lost.state(), await kept.state()]).toEqual(['otherDevice', 'signed in']);
+  await expectOnlyDevices(tom, [kept.deviceId]);
+  expect((await findRow(ACCESS_CODES, tom.id))?.codes).toEqual([codes[0]]);
+});
+
+test('an admin signs someone out everywhere, which leaves their password and desk phone', async () => {
+  const { tom, act, changeLog } = await addOffice();
+  const lost = await addDevice(tom);
+  await linkDesk(tom);
+
+  await act('signOutEverywhere', { userId: tom.id });
+
+  expect(await lost.state()).toBe('admin');
+  await expectOnlyDevices(tom, []);
+  expect(await findRows(accountsOfUser(tom.id), 10)).toMatchObject([{ kind: 'desk' }]);
+  expect(await (await addDevice(tom)).state()).toBe('signed in');
+  expect(await changeLog()).toEqual(['Signed Tom Ferreira out everywhere']);
+});
+
+test.each(['the next sign-in', 'the schedule'])(
+  'a reset in Firebase itself is followed by %s',
+  async (follower) => {
+    const { tom, changeLog } = await addOffice();
+    // Firebase counts whole seconds, and the account was made in this one.
+    const [lost] = await Promise.all([addDevice(tom), setTimeout(1000)]);
+    const password = 'set in the console';
+    await auth.updateUser(tom.id, { password });
+
+    if (follower === 'the schedule') await runScheduled('followFirebaseResets');
+    else await performAs({ ...tom, password }, 'acceptInvitation', {});
+
+    expect(await eventually(async () => (await changeLog())[0])).toContain('reset in Firebase');
+    expect(await lost.state()).toBe('password');
+    await expectOnlyDevices(tom, []);
+  },
+);
+
+test('a person’s own rename is logged, and an admin’s is not taken for one', async () => {
+  const { tom, act, changeLog } = await addOffice();
+  const person = { userId: tom.id, role: 'employee', extensionNumber: '102' } as const;
+  await act('savePerson', { ...person, displayName: 'Tomas Ferreira' });
+  await refTo(USERS, tom.id).update({ displayName: 'The Boss' });
+
+  await eventually(async () => (await changeLog())[1]);
+  expect((await changeLog()).slice(1)).toEqual(['Tomas Ferreira changed their name to The Boss']);
+});
