@@ -68,3 +68,6 @@ export function isInScope(key: string, { companyId, kind, id }: MediaScope): boo
   const scope = parseMediaKey(key)?.scope;
   return scope?.companyId === companyId && scope.kind === kind && scope.id === id;
 }
+
+/** A download URL works for at least this long, and outlives its holder's access by little more. */
+export const DOWNLOAD_LIFE_SEC = 180;

@@ -149,6 +149,12 @@ test.each(['text/html', 'image/svg+xml'])('%s is never served as a page', async 
   expect(headers.get('content-disposition')).toBe('attachment');
 });
 
+test('a user’s download URL lasts five minutes at most', async () => {
+  const key = await uploadAs(people.owner, scopes.conversation, BYTES);
+  const { url } = await performAs(people.owner, 'signDownload', { key });
+  expect(new URL(url).searchParams.get('X-Amz-Expires')).toBe('300');
+});
+
 test('the switch gets a cacheable URL that serves ranges, for its own company only', async () => {
   const key = mediaKey(scopes.company, SERVER, `${randomUUID()}.wav`);
   await putObject(key, BYTES, 'audio/wav');

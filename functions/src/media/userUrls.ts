@@ -3,7 +3,7 @@
 import { secondsInMinute } from 'date-fns/constants';
 
 import type { UploadTicket } from '#domain/api/media';
-import { MAX_UPLOAD_BYTES, MEGABYTE } from '#domain/mediaKeys';
+import { DOWNLOAD_LIFE_SEC, MAX_UPLOAD_BYTES, MEGABYTE } from '#domain/mediaKeys';
 import type { Attachment } from '#domain/model/attachment';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
@@ -13,8 +13,7 @@ import { notePendingUpload } from './pendingUploads';
 import { signedUrl } from './signing';
 
 const UPLOAD_LIFE_SEC = 10 * secondsInMinute;
-const DOWNLOAD_LIFE_SEC = 50 * secondsInMinute;
-const DOWNLOAD_STABLE_SEC = 10 * secondsInMinute;
+const DOWNLOAD_STABLE_SEC = 2 * secondsInMinute;
 
 /** Types that no browser runs as a page. It leaves out SVG and every other "+xml". */
 const HARMLESS_TYPE = /^((image|audio|video)\/[a-z0-9.-]+|application\/pdf)$/;

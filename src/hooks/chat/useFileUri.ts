@@ -2,9 +2,10 @@
 
 import type { ShownFile } from '../../services/chat/thread';
 import { useLocalFileUri } from '../media/useLocalFileUri';
-import { useMediaUrl } from '../media/useMediaUrl';
+import { useMediaUrl, type MediaUrl } from '../media/useMediaUrl';
 
-export function useFileUri(file: ShownFile): string | undefined {
+export function useFileUri(file: ShownFile): MediaUrl {
   const local = useLocalFileUri('id' in file ? file : null);
-  return useMediaUrl('key' in file ? file.key : null).url ?? local;
+  const stored = useMediaUrl('key' in file ? file.key : null);
+  return { ...stored, url: stored.url ?? local };
 }

@@ -1,9 +1,9 @@
 // ─── Hook: a URL from which a stored file can be shown or played ─────────────
 
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { millisecondsInMinute } from 'date-fns/constants';
 
 import { appServices } from '../../config/appServices';
+import { URL_FRESH_MS } from '../../services/media/mediaStore';
 
 export interface MediaUrl {
   /** Undefined until it is known. Offline, it waits for the network. */
@@ -11,17 +11,22 @@ export interface MediaUrl {
   failure: Error | null;
   /** Asks for a fresh one. */
   retry(): void;
+  /** For a file that failed to load. False if the URL's age cannot be why. */
+  renewIfOld(): boolean;
 }
 
-/** Well inside a signed URL's life. */
-const FRESH_MS = 20 * millisecondsInMinute;
-
 export function useMediaUrl(key: string | null | undefined): MediaUrl {
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, dataUpdatedAt } = useQuery({
     queryKey: ['mediaUrl', key],
     queryFn: key ? () => appServices().mediaStore.getUrl(key) : skipToken,
-    staleTime: FRESH_MS,
-    gcTime: FRESH_MS,
+    staleTime: URL_FRESH_MS,
+    gcTime: URL_FRESH_MS,
   });
-  return { url: data, failure: error, retry: () => void refetch() };
+
+  function renewIfOld(): boolean {
+    const isOld = data !== undefined && Date.now() - dataUpdatedAt > URL_FRESH_MS;
+    if (isOld) void refetch();
+    return isOld;
+  }
+  return { url: data, failure: error, retry: () => void refetch(), renewIfOld };
 }

@@ -18,9 +18,9 @@ const MOST_ZOOM = 4;
 
 function Media(): ReactNode {
   const { mediaKey, name, mime } = useParams<'SharedMedia'>();
-  const { url, failure, retry } = useMediaUrl(mediaKey);
+  const { url, failure, retry, renewIfOld } = useMediaUrl(mediaKey);
 
-  if (!url) {
+  if (!url || failure) {
     return (
       <Pending
         status={{ loading: !failure, failure: undefined, retry }}
@@ -33,10 +33,16 @@ function Media(): ReactNode {
       />
     );
   }
-  if (kindOfFile({ mime }) === 'video') return <VideoPlayer url={url} />;
+  if (kindOfFile({ mime }) === 'video') return <VideoPlayer url={url} renewIfOld={renewIfOld} />;
   return (
     <ScrollView maximumZoomScale={MOST_ZOOM} contentContainerStyle={styles.fill}>
-      <Image source={{ uri: url }} aria-label={name} resizeMode="contain" style={styles.fill} />
+      <Image
+        source={{ uri: url }}
+        aria-label={name}
+        resizeMode="contain"
+        onError={renewIfOld}
+        style={styles.fill}
+      />
     </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
 import { AT_REST, usePlaybackStore } from '../../stores/playbackStore';
 import { showFailure } from '../../stores/toastStore';
+import { URL_FRESH_MS } from '../media/mediaStore';
 import { borrowAudio, returnAudio, whenACallStarts } from './audioSession';
 
 const { getState, setState } = usePlaybackStore;
@@ -13,7 +14,7 @@ const { getState, setState } = usePlaybackStore;
 /** A session that expo-audio closed a moment after a pause could take a new call's sound with it. */
 const PLAYER_OPTIONS = { updateInterval: 100, keepAudioSessionActive: true };
 
-let loaded: { player: AudioPlayer; close(): void } | undefined;
+let loaded: { player: AudioPlayer; freshUntil: number; close(): void } | undefined;
 
 function options(): { speed: number; speaker: boolean } {
   return getState().adjustable ? getState() : usePlaybackStore.getInitialState();
@@ -41,8 +42,18 @@ function fail(error: unknown): void {
   showFailure(error);
 }
 
+/** A long clip, or one left paused, outlasts its URL. It goes on from the same place with another. */
+function recover(): void {
+  const { mediaKey, phase, adjustable } = getState();
+  if (!mediaKey || !loaded || Date.now() < loaded.freshUntil) {
+    return fail(new Refusal('unavailable', 'The audio couldn’t be loaded. Try again.'));
+  }
+  unload();
+  if (phase !== 'paused') void playClip(mediaKey, adjustable);
+}
+
 function follow({ error, didJustFinish, playing, isBuffering, currentTime }: AudioStatus): void {
-  if (error) return fail(new Refusal('unavailable', 'The audio couldn’t be loaded. Try again.'));
+  if (error) return recover();
   if (didJustFinish) return stop();
   if (playing) {
     // A player says that it is playing before it knows whether the sound will load.
@@ -68,7 +79,7 @@ function load(uri: string): AudioPlayer {
     player.remove();
     player.release();
   }
-  loaded = { player, close };
+  loaded = { player, close, freshUntil: Date.now() + URL_FRESH_MS };
   return player;
 }
 

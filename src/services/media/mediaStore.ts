@@ -1,5 +1,14 @@
 // ─── Interface: MediaStore ───────────────────────────────────────────────────
 
+import { millisecondsInSecond } from 'date-fns/constants';
+
+import { DOWNLOAD_LIFE_SEC } from '#domain/mediaKeys';
+
+const MARGIN_SEC = 30;
+
+/** A URL from `getUrl` that is older than this may have expired, and another should be fetched. */
+export const URL_FRESH_MS = (DOWNLOAD_LIFE_SEC - MARGIN_SEC) * millisecondsInSecond;
+
 export interface UploadOptions {
   signal?: AbortSignal;
   /** From 0 to 1. */

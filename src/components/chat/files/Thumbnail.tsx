@@ -20,10 +20,17 @@ const ICONS = {
 
 function Picture({ file }: { file: ShownFile }): ReactNode {
   const styles = useStyles();
-  const uri = useFileUri(file);
+  const { url: uri, renewIfOld } = useFileUri(file);
   if (!uri) return null;
   if (kindOfFile(file) === 'photo') {
-    return <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />;
+    return (
+      <Image
+        source={{ uri }}
+        resizeMethod="resize"
+        onError={renewIfOld}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   }
   return (
     <>

@@ -1,23 +1,43 @@
 // ─── Component: plays a shared video with the platform's controls ────────────
 
-import { useEvent } from 'expo';
+import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { MediaUrl } from '../../../hooks/media/useMediaUrl';
 import { isAudioTaken, watchAudio } from '../../../services/audio/audioSession';
 import { NAVY } from '../../../theme/palettes';
 import { Blank } from '../../ui/Blank';
 
-function Playback({ url, autoplay }: { url: string; autoplay: boolean }): ReactNode {
-  const player = useVideoPlayer(url);
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
+interface VideoProps extends Pick<MediaUrl, 'renewIfOld'> {
+  url: string;
+}
+
+function Playback({ url, renewIfOld, autoplay }: VideoProps & { autoplay: boolean }): ReactNode {
+  const player = useVideoPlayer(url, (created) => {
+    created.timeUpdateEventInterval = 1;
+  });
+  const [unplayableUrl, setUnplayableUrl] = useState<string>();
+  const reached = useRef({ url, seconds: 0 });
+
+  // A long video outlasts its URL, and goes on from the same place with the next.
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    if (reached.current.url === url && currentTime > 0) reached.current.seconds = currentTime;
+  });
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error' && !renewIfOld()) setUnplayableUrl(url);
+    if (status === 'readyToPlay' && reached.current.url !== url) {
+      reached.current.url = url;
+      player.seekBy(reached.current.seconds);
+    }
+  });
 
   useEffect(() => {
     if (autoplay) player.play();
   }, [autoplay, player]);
 
-  if (status === 'error') {
+  if (url === unplayableUrl) {
     return (
       <Blank
         icon="videocam-off-outline"
@@ -38,12 +58,12 @@ function Playback({ url, autoplay }: { url: string; autoplay: boolean }): ReactN
 }
 
 /** On iOS even a paused video view sets the audio to playback alone, which cuts a call's microphone. */
-export function VideoPlayer({ url }: { url: string }): ReactNode {
+export function VideoPlayer(video: VideoProps): ReactNode {
   const isInCall = useSyncExternalStore(watchAudio, isAudioTaken);
   const [wasInterrupted, setWasInterrupted] = useState(false);
   if (isInCall && !wasInterrupted) setWasInterrupted(true);
 
-  if (!isInCall) return <Playback url={url} autoplay={!wasInterrupted} />;
+  if (!isInCall) return <Playback {...video} autoplay={!wasInterrupted} />;
   return (
     <Blank
       icon="call-outline"

@@ -1,6 +1,7 @@
 // ─── Test: playing clips ─────────────────────────────────────────────────────
 
 import { usePlaybackStore } from '../../../stores/playbackStore';
+import { URL_FRESH_MS } from '../../media/mediaStore';
 import { playClip, seekClip, setSpeed } from '../playback';
 
 const mockPlayer = {
@@ -8,12 +9,16 @@ const mockPlayer = {
   setPlaybackRate: jest.fn(),
   play() {},
   pause() {},
-  seekTo() {},
+  seekTo: jest.fn(),
   remove() {},
   release() {},
 };
 jest.mock('expo-audio', () => ({ createAudioPlayer: () => mockPlayer }));
-jest.mock('../audioSession', () => ({ borrowAudio: jest.fn(), whenACallStarts: () => jest.fn() }));
+jest.mock('../audioSession', () => ({
+  borrowAudio: jest.fn(),
+  returnAudio: jest.fn(),
+  whenACallStarts: () => jest.fn(),
+}));
 jest.mock('../../../config/appServices', () => ({
   appServices: () => ({ mediaStore: { getUrl: async (key) => key } }),
 }));
@@ -36,4 +41,19 @@ test('a clip counts as heard only once its sound advances, also after a seek', a
 
   report({ playing: true, currentTime: 30.1 });
   expect(usePlaybackStore.getState().heard).toBe(true);
+});
+
+test('a clip that outlasts its URL goes on with another, and fails if that is no better', async () => {
+  jest.useFakeTimers();
+  await playClip('long message');
+  report({ playing: true, currentTime: 170 });
+  jest.advanceTimersByTime(URL_FRESH_MS);
+
+  report({ error: 'Forbidden' });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(mockPlayer.seekTo).toHaveBeenLastCalledWith(170);
+  expect(usePlaybackStore.getState().mediaKey).toBe('long message');
+
+  report({ error: 'Forbidden' });
+  expect(usePlaybackStore.getState().mediaKey).toBeNull();
 });
