@@ -9,6 +9,7 @@ import { QuestionLayer } from '../components/overlays/QuestionLayer';
 import { ToastLayer } from '../components/overlays/ToastLayer';
 import { Guarded } from '../components/page/Guarded';
 import { PushListener } from '../components/push/PushListener';
+import { TapShield } from '../components/ui/TapShield';
 import { AccountContext } from '../context/AccountContext';
 import { useMeetingStore } from '../stores/meetingStore';
 import { useSessionStore } from '../stores/sessionStore';
@@ -37,6 +38,7 @@ export function Overlays(): ReactNode {
       )}
       <QuestionLayer />
       <ToastLayer />
+      <TapShield />
     </>
   );
 }

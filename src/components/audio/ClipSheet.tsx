@@ -71,13 +71,14 @@ export function ClipSheet({
   useEffect(() => whenACallStarts(() => dropRecording()), []);
 
   async function close(): Promise<void> {
-    if (draft.step === 'reviewing' && !(await askUser(DISCARD_QUESTION))) return;
+    const hasAudio = 'clip' in draft || ('file' in draft && draft.file !== undefined);
+    if (hasAudio && !(await askUser(DISCARD_QUESTION))) return;
     drafting.discard();
     onClose();
   }
 
   return (
-    <Sheet {...sheet} onClose={close}>
+    <Sheet {...sheet} pinned={draft.step === 'recording'} onClose={close}>
       {draft.step === 'choosing' && (
         <ClipSources {...draft} drafting={drafting} scope={scope} hint={hint} />
       )}

@@ -40,6 +40,7 @@ export function DialKeys({ dialling, onKey }: DialKeysProps): ReactNode {
     return (
       <Tap
         key={key}
+        repeatable
         aria-label={NAMES[key] ?? key}
         accessibilityHint={held?.hint}
         onPress={() => press(key)}

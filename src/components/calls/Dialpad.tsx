@@ -63,6 +63,7 @@ export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): Rea
         <RoundButton
           icon="backspace-outline"
           label="Delete"
+          repeatable
           accessibilityHint="Press and hold to clear the number"
           disabled={!typed}
           onPress={() => setTyped((before) => before.slice(0, -1))}

@@ -18,14 +18,14 @@ import { Notice } from '../ui/Notice';
 
 interface MobileCodeFormProps {
   sent: SentCode;
-  /** Null goes back to entering a number. */
-  onSentChange(sent: SentCode | null): void;
+  onSent(sent: SentCode): void;
+  onChangeNumber(): void;
   onVerified(): Promise<void>;
 }
 
-function ResendButton({ sent, onSentChange }: Omit<MobileCodeFormProps, 'onVerified'>): ReactNode {
+function ResendButton({ sent, onSent }: Pick<MobileCodeFormProps, 'sent' | 'onSent'>): ReactNode {
   const secondsLeft = -useSecondsSince(sent.resendAt);
-  const resend = useAction(async () => onSentChange(await sendMobileCode(sent.mobileNumber)));
+  const resend = useAction(async () => onSent(await sendMobileCode(sent.mobileNumber)));
   return (
     <Button
       look="glass"
@@ -37,7 +37,12 @@ function ResendButton({ sent, onSentChange }: Omit<MobileCodeFormProps, 'onVerif
   );
 }
 
-export function MobileCodeForm({ sent, onSentChange, onVerified }: MobileCodeFormProps): ReactNode {
+export function MobileCodeForm({
+  sent,
+  onSent,
+  onChangeNumber,
+  onVerified,
+}: MobileCodeFormProps): ReactNode {
   const shownNumber = displayNumber(sent.mobileNumber, useAccount().company.country);
   const submission = useSubmission({
     schema: callControlOperations.confirmMobileCode.input,
@@ -53,7 +58,7 @@ export function MobileCodeForm({ sent, onSentChange, onVerified }: MobileCodeFor
       <Notice
         icon="chatbox-ellipses"
         text={`We’ve sent a ${MOBILE_CODE_LENGTH}-digit code to ${shownNumber}.`}
-        action={{ label: 'Change', run: () => onSentChange(null) }}
+        action={{ label: 'Change', run: onChangeNumber }}
       />
       <TextField
         control={submission.form.control}
@@ -64,7 +69,7 @@ export function MobileCodeForm({ sent, onSentChange, onVerified }: MobileCodeFor
         autoFocus
         onSubmitEditing={submission.submit}
       />
-      <ResendButton sent={sent} onSentChange={onSentChange} />
+      <ResendButton sent={sent} onSent={onSent} />
     </FormPage>
   );
 }

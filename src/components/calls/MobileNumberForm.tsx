@@ -12,11 +12,18 @@ import { removeMobile, sendMobileCode, type SentCode } from '../../services/call
 import { FormPage } from '../form/FormPage';
 import { PhoneField } from '../form/TextField';
 import { GlyphTile } from '../ui/GlyphTile';
+import { Notice } from '../ui/Notice';
 import { Pane } from '../ui/Pane';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
+
+interface MobileNumberFormProps {
+  /** A code that has been sent already, and can still be entered. */
+  earlier: SentCode | null;
+  onSent(sent: SentCode): void;
+}
 
 function VerifiedNumber({ number }: { number: string }): ReactNode {
   const { country } = useAccount().company;
@@ -39,7 +46,7 @@ function VerifiedNumber({ number }: { number: string }): ReactNode {
   );
 }
 
-export function MobileNumberForm({ onSent }: { onSent(sent: SentCode): void }): ReactNode {
+export function MobileNumberForm({ earlier, onSent }: MobileNumberFormProps): ReactNode {
   const { user, company } = useAccount();
   const submission = useSubmission({
     schema: z.object({ mobileNumber: typedNumber(company.country) }),
@@ -60,6 +67,13 @@ export function MobileNumberForm({ onSent }: { onSent(sent: SentCode): void }): 
         </Words>
       </Pane>
       {user.mobileNumber && <VerifiedNumber number={user.mobileNumber} />}
+      {earlier && (
+        <Notice
+          icon="chatbox-ellipses"
+          text={`A code has been sent to ${displayNumber(earlier.mobileNumber, company.country)}.`}
+          action={{ label: 'Enter it', run: () => onSent(earlier) }}
+        />
+      )}
       <PhoneField
         control={submission.form.control}
         name="mobileNumber"

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useLeaveGuard } from '../../hooks/form/useLeaveGuard';
 import type { SubmissionStatus } from '../../hooks/form/useSubmission';
 import { Page, type PageProps } from '../page/Page';
-import { Scroller } from '../page/Scroller';
+import { FormScroller } from './FormScroller';
 import { SubmitButton } from './SubmitButton';
 
 interface FormPageProps extends Omit<PageProps, 'footer'> {
@@ -22,7 +22,7 @@ export function FormPage({
   useLeaveGuard(submission.unsaved, submission.isUnderWay);
   return (
     <Page {...page} footer={<SubmitButton label={submitLabel} submission={submission} />}>
-      <Scroller>{children}</Scroller>
+      <FormScroller attempts={submission.attempts}>{children}</FormScroller>
     </Page>
   );
 }

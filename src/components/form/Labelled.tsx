@@ -5,6 +5,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
+import { useRevealedError } from './FormScroller';
 
 /** What binds any field to its form. */
 export interface Binding<Values extends FieldValues, Valid> {
@@ -23,8 +24,9 @@ interface LabelledProps {
 
 export function Labelled({ label, hint, error, children }: LabelledProps): ReactNode {
   const note = error ?? hint;
+  const frame = useRevealedError(error && `${label}: ${error}`);
   return (
-    <Stack gap="xs">
+    <Stack ref={frame} collapsable={false} gap="xs">
       <Words kind="label">{label}</Words>
       {children}
       {note !== undefined && (

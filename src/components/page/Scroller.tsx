@@ -1,19 +1,21 @@
 // ─── Page: scrolling content inside the gutters ──────────────────────────────
 
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../theme/metrics';
 
 interface ScrollerProps {
+  ref?: Ref<ScrollView>;
   /** A narrow column in the middle of the screen, as for signing in. */
   centred?: boolean;
   children: ReactNode;
 }
 
-export function Scroller({ centred, children }: ScrollerProps): ReactNode {
+export function Scroller({ ref, centred, children }: ScrollerProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, centred && styles.centred]}
     >

@@ -13,6 +13,7 @@ import { useIsWide } from '../../theme/useIsWide';
 import { PaletteOverride, themedStyles, usePalette } from '../../theme/usePalette';
 import { RoundButton } from './RoundButton';
 import { Stack } from './Stack';
+import { TapShield } from './TapShield';
 import { useDragAway } from './useDragAway';
 import { Words } from './Words';
 
@@ -24,6 +25,8 @@ export interface SheetProps {
   onGone?: () => void;
   /** For a child that scrolls itself, such as a list: the sheet takes most of the screen. */
   tall?: boolean;
+  /** While it holds work under way, a tap outside or a pull does not close it. */
+  pinned?: boolean;
   children: ReactNode;
 }
 
@@ -35,7 +38,7 @@ function useMustStepAside(): boolean {
   return asking || (covered && !belongsToCall);
 }
 
-function Panel({ title, onClose, tall, children }: SheetProps): ReactNode {
+function Panel({ title, onClose, tall, pinned, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { sky } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
@@ -47,7 +50,13 @@ function Panel({ title, onClose, tall, children }: SheetProps): ReactNode {
       behavior="padding"
       style={[styles.scrim, floats && styles.centred, { paddingTop: top }]}
     >
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        disabled={pinned}
+        onPress={onClose}
+      />
       <LinearGradient
         colors={sky}
         style={[
@@ -57,7 +66,7 @@ function Panel({ title, onClose, tall, children }: SheetProps): ReactNode {
           { top: distance, paddingBottom: floats ? 0 : bottom },
         ]}
       >
-        <View {...(!floats && grip)} style={styles.top}>
+        <View {...(!floats && !pinned && grip)} style={styles.top}>
           {!floats && <View style={styles.handle} />}
           <Stack across style={styles.bar}>
             <Words
@@ -99,6 +108,7 @@ export function Sheet(sheet: SheetProps): ReactNode {
       onDismiss={sheet.onGone}
     >
       <Panel {...sheet} />
+      <TapShield />
     </Modal>
   );
 }

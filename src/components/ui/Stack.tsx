@@ -1,11 +1,12 @@
 // ─── UI: children in a column or a row, evenly spaced ────────────────────────
 
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACE } from '../../theme/metrics';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof SPACE;
   /** Side by side, centred on one line. */
   across?: boolean;

@@ -18,6 +18,8 @@ import '#domain/schemas/defaultWording';
 export interface SubmissionStatus {
   submit(): void;
   busy: boolean;
+  /** How many submissions have finished, well or not. */
+  attempts: number;
   /** Holds changes that leaving would lose. */
   unsaved: boolean;
   /** True from the tap itself, since a quick save can leave before `busy` has been drawn. */
@@ -51,7 +53,7 @@ export function useSubmission<Typed extends FieldValues, Valid>({
   });
   const [failure, setFailure] = useState<unknown>(null);
   const underWay = useRef(false);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, submitCount } = form.formState;
 
   async function trySave(values: Valid): Promise<void> {
     try {
@@ -84,6 +86,7 @@ export function useSubmission<Typed extends FieldValues, Valid>({
     failure,
     isUnderWay: () => underWay.current,
     busy: isSubmitting,
+    attempts: submitCount,
     unsaved: isDirty && !isSubmitting,
   };
 }

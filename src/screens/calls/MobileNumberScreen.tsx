@@ -14,6 +14,12 @@ export function MobileNumberScreen(): ReactNode {
   const navigation = useNavigation();
   const { modeAfter } = useParams<'MobileNumber'>();
   const [sent, setSent] = useState<SentCode | null>(null);
+  const [isChanging, setIsChanging] = useState(false);
+
+  function enterCode(code: SentCode): void {
+    setSent(code);
+    setIsChanging(false);
+  }
 
   async function finish(): Promise<void> {
     if (modeAfter === 'carrier') await changePreferences({ callMode: modeAfter });
@@ -21,6 +27,13 @@ export function MobileNumberScreen(): ReactNode {
     navigation.goBack();
   }
 
-  if (!sent) return <MobileNumberForm onSent={setSent} />;
-  return <MobileCodeForm sent={sent} onSentChange={setSent} onVerified={finish} />;
+  if (!sent || isChanging) return <MobileNumberForm earlier={sent} onSent={enterCode} />;
+  return (
+    <MobileCodeForm
+      sent={sent}
+      onSent={setSent}
+      onChangeNumber={() => setIsChanging(true)}
+      onVerified={finish}
+    />
+  );
 }

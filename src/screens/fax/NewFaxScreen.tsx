@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 
 import { AttachmentsSection } from '../../components/fax/AttachmentsSection';
 import { RecipientField } from '../../components/fax/RecipientField';
+import { FormScroller } from '../../components/form/FormScroller';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Page } from '../../components/page/Page';
-import { Scroller } from '../../components/page/Scroller';
 import { Notice } from '../../components/ui/Notice';
 import { Pane } from '../../components/ui/Pane';
 import { useAttachments } from '../../hooks/fax/useAttachments';
@@ -34,7 +34,7 @@ export function NewFaxScreen(): ReactNode {
         </>
       }
     >
-      <Scroller>
+      <FormScroller attempts={submission.attempts}>
         <Pane>
           <RecipientField form={form} />
           <TextField
@@ -46,7 +46,7 @@ export function NewFaxScreen(): ReactNode {
           />
         </Pane>
         <AttachmentsSection attachments={attachments} />
-      </Scroller>
+      </FormScroller>
     </Page>
   );
 }
