@@ -14,7 +14,7 @@ import { usersWithEmail } from '#domain/queries/account';
 import { companiesByName } from '#domain/queries/admin';
 import { emailField, nameField } from '#domain/schemas/fields';
 import { byName } from '#domain/search';
-import { makeChange } from '../src/admin/changeLog';
+import { logChange, makeChange } from '../src/admin/changeLog';
 import { changeCompany } from '../src/admin/company';
 import { sendInvitation } from '../src/admin/invitationMail';
 import { addInvitedPerson } from '../src/admin/invitations';
@@ -71,7 +71,9 @@ async function inviteAdmin(companyId: string, options: AdminOptions): Promise<vo
   const company = await companyWithId(companyId);
   const [existing] = await findRows(usersWithEmail(options.adminEmail), 1);
   if (existing?.companyId === companyId && existing.role === 'admin') {
-    return mailAdmin(existing, company);
+    await mailAdmin(existing, company);
+    const summary = `Sent ${existing.displayName} a new invitation`;
+    return logChange(operatorAt(companyId), 'person', summary);
   }
 
   const { user } = await makeChange(operatorAt(companyId), 'person', (scope) =>
