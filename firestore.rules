@@ -5,15 +5,26 @@ service cloud.firestore {
   match /databases/{database}/documents {
     // ─── Rules: who the caller is ────────────────────────────────────────────────
 
-    // The User document decides, not a claim, so a removal or a change of role holds at once.
+    // The User document decides, not a claim, so a removal, a new role or a sign-out holds at once.
     function me() {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    // As hasEnded in domain/signIns.ts. A sign-in that was made under 0.1.0 has no claim of ours.
+    function isAmong(ended) {
+      let signedInAt = request.auth.token.get('signedInAt', request.auth.token.auth_time * 1000);
+      return signedInAt >= ended.from && signedInAt <= ended.until && !(signedInAt in ended.except);
+    }
+
+    function isSignedOut(user) {
+      return 'endedSignIns' in user && isAmong(user.endedSignIns);
     }
 
     function signedInFor(companyId) {
       return request.auth != null
         && request.auth.token.firebase.sign_in_provider in
-          ['password', 'oidc.company-' + companyId, 'oidc.ios-' + companyId, 'oidc.android-' + companyId];
+          ['password', 'oidc.company-' + companyId, 'oidc.ios-' + companyId, 'oidc.android-' + companyId]
+        && !isSignedOut(me());
     }
 
     function isMember(companyId) {
@@ -474,6 +485,10 @@ service cloud.firestore {
         && changesOnly(['displayName', 'preferences'])
         && isLine('displayName', 80)
         && isPreferences(request.resource.data.preferences);
+    }
+
+    match /users/{userId}/signIns/{signInId} {
+      allow read: if isSelf(userId);
     }
 
     // ─── Rules: Voicemail and a box's settings, which only the server writes ─────

@@ -12,7 +12,7 @@ import { showFailure } from '../stores/toastStore';
 import { SignedInNavigator } from './SignedInNavigator';
 
 export function AccountGate({ userId }: { userId: string }): ReactNode {
-  const { account, isShutOut, ...status } = useLiveAccount(userId);
+  const { account, isShutOut } = useLiveAccount(userId);
   useSignInCheck(isShutOut);
   const invited = Boolean(account?.user.invitedAt);
 
@@ -27,7 +27,7 @@ export function AccountGate({ userId }: { userId: string }): ReactNode {
     );
   }, [invited]);
 
-  if (!account) return <NoAccountScreen status={status} />;
+  if (!account) return <NoAccountScreen userId={userId} />;
   return (
     <AccountContext value={account}>
       <SignedInNavigator isAdmin={account.user.role === 'admin'} />

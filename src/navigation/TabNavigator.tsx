@@ -6,9 +6,10 @@ import type { ComponentType, ReactNode } from 'react';
 import { useAccount } from '../context/AccountContext';
 import { CallsTab } from '../screens/calls/CallsTab';
 import { AwaitingExtensionScreen } from '../screens/session/AwaitingExtensionScreen';
+import { NoAccountScreen } from '../screens/session/NoAccountScreen';
 import { fixedScreen } from './fixedScreen';
 import { PillTabBar } from './PillTabBar';
-import { screenFrame, WaitingPage } from './screenFrame';
+import { screenFrame } from './screenFrame';
 import { TABS, type TabName, type TabParams } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -24,7 +25,7 @@ const SCREENS: Record<TabName, ComponentType> = {
 export function TabNavigator(): ReactNode {
   const { user, company, extension } = useAccount();
   if (!user.extensionId) return <AwaitingExtensionScreen />;
-  if (!extension) return <WaitingPage />;
+  if (!extension) return <NoAccountScreen userId={user.id} />;
 
   const names = (Object.keys(TABS) as TabName[]).filter(
     (name) => name !== 'Meetings' || company.conferencing,

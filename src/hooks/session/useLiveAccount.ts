@@ -20,13 +20,16 @@ export function useLiveAccount(userId: string): LiveAccount {
   const user = liveUser.row;
   const liveCompany = useLiveDocument(COMPANIES, user?.companyId);
   const company = liveCompany.row;
-  const extension = useLiveDocument(user && extensionsOf(user.companyId), user?.extensionId).row;
+  const liveExtension = useLiveDocument(user && extensionsOf(user.companyId), user?.extensionId);
+  const extension = liveExtension.row;
 
   const account = useMemo(
     () => user && company && { user, company, extension },
     [user, company, extension],
   );
-  const { loading, failure, retry } = user ? liveCompany : liveUser;
+  const { loading, failure, retry } =
+    [liveUser, liveCompany].find(({ row }) => !row) ?? liveExtension;
+  // Firestore can refuse the extension without ever saying that the user has been deleted.
   const isShutOut = failure ? failure.code === 'permission-denied' : !account && !loading;
   return { account, isShutOut, loading, failure, retry };
 }

@@ -7,17 +7,17 @@ import { Scroller } from '../../components/page/Scroller';
 import { Sky } from '../../components/page/Sky';
 import { EmergencyButton } from '../../components/session/EmergencyButton';
 import { Button } from '../../components/ui/Button';
-import type { LiveStatus } from '../../hooks/data/useLiveSource';
+import { useLiveAccount } from '../../hooks/session/useLiveAccount';
 import { useSignOut } from '../../hooks/session/useSignOut';
 
-export function NoAccountScreen({ status }: { status: LiveStatus }): ReactNode {
+export function NoAccountScreen({ userId }: { userId: string }): ReactNode {
+  const status = useLiveAccount(userId);
   const signOut = useSignOut();
-  const shutOut = status.failure?.code === 'permission-denied';
   return (
     <Sky>
       <Scroller centred>
         <Pending
-          status={shutOut ? { ...status, failure: undefined } : status}
+          status={status.isShutOut ? { ...status, failure: undefined } : status}
           empty={{
             icon: 'lock-closed-outline',
             title: 'This device has no access',
