@@ -2,6 +2,7 @@
 
 import { companyCollection } from '../collection';
 import type { CallDevice, CallEvent } from './callEvent';
+import type { CallOutcome } from './callRecord';
 import type { CallMode } from './user';
 
 interface RemoteParty {
@@ -18,8 +19,9 @@ export interface CallLog extends RemoteParty {
   mode: CallMode;
   startedAt: number;
   durationSec: number;
+  outcome?: CallOutcome;
   events?: CallEvent[];
-  /** What older rows have in place of `events`: "Main number", "menu 2", "voicemail". */
+  /** What older rows have in place of those two: "Main number", "menu 2", "voicemail". */
   path?: string[];
 }
 
@@ -67,6 +69,8 @@ export interface ActiveCall extends RemoteParty, CallOrigin {
   movedFrom?: string;
   /** Set while picking up only plays the caller's name, until a SCREENING_KEYS key decides. */
   screened?: true;
+  /** The user has taken the call on their mobile, and the number has been dialled. */
+  callBackAccepted?: true;
 }
 
 /** The caller's name for a screen with only one line: a desk phone's, or the lock screen. */

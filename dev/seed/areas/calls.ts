@@ -4,16 +4,27 @@ import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { named } from '#domain/callFlow/flow/events';
 import { callLogsOf, type CallLog } from '#domain/model/call';
-import { displayNumber } from '#domain/phoneDisplay';
+import type { CallEvent, Named } from '#domain/model/callEvent';
 import { database, refTo } from '#functions/src/core/database';
 import { COMPANY_NUMBERS, TEST_NUMBERS } from '../../testNumbers';
 import type { CastName } from '../cast';
 import type { Sample } from '../company';
+import { sampleVoicemailId } from './voicemail';
 
 type Person = Sample['people'][CastName];
 type Remote = Pick<CallLog, 'remoteE164' | 'remoteName'>;
-type Handling = Pick<CallLog, 'direction' | 'callerIdUsed' | 'path'>;
+/** Here an event's `at` is in seconds from the start of the call. */
+type Handling = Required<Pick<CallLog, 'direction' | 'outcome' | 'callerIdUsed' | 'events'>>;
+
+interface SampleCall {
+  person: Person;
+  remote: Remote;
+  talked: boolean;
+  minutesAgo: number;
+  salesTeam: Named[];
+}
 
 // Those who left the sample voicemails are here too, as missed calls at the same times.
 const REMOTES = {
@@ -31,36 +42,71 @@ function isColleague({ remoteE164 }: Remote): boolean {
   return /^\d/.test(remoteE164);
 }
 
-function dialled({ directNumber }: Person, remote: Remote, talked: boolean): Handling {
-  const number = remote.remoteE164;
-  const callee = isColleague(remote)
-    ? `${remote.remoteName} (${number})`
-    : `rang ${displayNumber(number, 'GB')}`;
+function dialled({ person: { directNumber }, remote, talked }: SampleCall): Handling {
+  const { remoteE164: number, remoteName: name } = remote;
+  const colleague = isColleague(remote) && name ? { id: number, name } : null;
   return {
     direction: 'out',
-    callerIdUsed: isColleague(remote) ? null : directNumber,
-    path: ['Dialled in the app', callee, talked ? 'answered' : 'no answer'],
-  };
-}
-
-function received({ extension, directNumber }: Person, remote: Remote, talked: boolean): Handling {
-  return {
-    direction: talked ? 'in' : 'missed',
-    callerIdUsed: isColleague(remote) ? null : directNumber,
-    path: [
-      ...(isColleague(remote) ? [] : ['Direct line']),
-      `${extension.name} (${extension.number})`,
-      'rang the app',
-      ...(talked ? ['answered in the app'] : ['no answer', 'voicemail']),
+    outcome: talked ? 'answered' : 'noAnswer',
+    callerIdUsed: colleague ? null : directNumber,
+    events: [
+      { at: 0, type: 'dialled', via: 'app' },
+      colleague
+        ? { at: 0, type: 'extensionReached', extension: colleague, number }
+        : { at: 0, type: 'numberRung', e164: number },
+      talked
+        ? { at: 7, type: 'answered', by: colleague, device: colleague && 'app' }
+        : { at: 60, type: 'ringFailed', reason: 'noAnswer' },
     ],
   };
 }
 
-function queued({ extension }: Person): Handling {
+function received({ person, remote, talked, minutesAgo }: SampleCall): Handling {
+  const { id, name, number, voicemailBoxId: boxId } = person.extension;
+  const e164 = isColleague(remote) ? null : person.directNumber;
+  const arrival: CallEvent[] = e164
+    ? [{ at: 0, type: 'numberReached', e164, label: 'Direct line' }]
+    : [];
+  const ending: CallEvent[] = talked
+    ? [{ at: 6, type: 'answered', by: { id, name }, device: 'app' }]
+    : [
+        { at: 25, type: 'ringFailed', reason: 'noAnswer' },
+        { at: 25, type: 'voicemailReached', box: { id: boxId, name } },
+        {
+          at: 60,
+          type: 'messageLeft',
+          boxId,
+          voicemailId: sampleVoicemailId(boxId, minutesAgo - 1),
+        },
+      ];
+
+  return {
+    direction: talked ? 'in' : 'missed',
+    outcome: talked ? 'answered' : 'voicemail',
+    callerIdUsed: e164,
+    events: [
+      ...arrival,
+      { at: 0, type: 'extensionReached', extension: { id, name }, number },
+      { at: 0, type: 'devicesRung', devices: ['app'] },
+      ...ending,
+    ],
+  };
+}
+
+function queued({ person: { extension }, salesTeam }: SampleCall): Handling {
+  const { e164 } = COMPANY_NUMBERS.main;
   return {
     direction: 'in',
-    callerIdUsed: COMPANY_NUMBERS.main.e164,
-    path: ['Main number', 'menu 1', 'Sales queue, waited 14 s', `answered by ${extension.name}`],
+    outcome: 'answered',
+    callerIdUsed: e164,
+    events: [
+      { at: 0, type: 'numberReached', e164, label: 'Main number' },
+      { at: 9, type: 'menuKey', key: '1' },
+      { at: 9, type: 'queueReached', queue: { id: 'sales', name: 'Sales' } },
+      { at: 13, type: 'rung', people: salesTeam },
+      { at: 27, type: 'answered', by: named(extension), device: 'app' },
+      { at: 27, type: 'queueLeft', waitSec: 14 },
+    ],
   };
 }
 
@@ -93,18 +139,24 @@ const LOGS: Partial<Record<CastName, Entry[]>> = {
 
 export async function seed({ company, people }: Sample): Promise<void> {
   const batch = database.batch();
+  const salesTeam = [people.amara, people.tom, people.priya].map(({ extension }) =>
+    named(extension),
+  );
   for (const [name, entries] of Object.entries(LOGS)) {
     const person = people[name as CastName];
     for (const [handle, remoteName, minutesAgo, durationSec] of entries) {
       const id = randomUUID();
       const remote = REMOTES[remoteName];
+      const startedAt = subMinutes(Date.now(), minutesAgo).getTime();
+      const handling = handle({ person, remote, talked: durationSec > 0, minutesAgo, salesTeam });
       batch.set(refTo(callLogsOf(company.id), id), {
         ...remote,
-        ...handle(person, remote, durationSec > 0),
+        ...handling,
+        events: handling.events.map((event) => ({ ...event, at: startedAt + event.at * 1000 })),
         id,
         extensionId: person.extension.id,
         mode: 'voip',
-        startedAt: subMinutes(Date.now(), minutesAgo).getTime(),
+        startedAt,
         durationSec,
       });
     }

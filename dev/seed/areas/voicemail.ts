@@ -24,9 +24,14 @@ type Message = [speech: keyof typeof CALLERS, minutesAgo: number, state: 'read' 
 
 const MOST_BOXES = 50;
 
+/** Known beforehand, so that the sample call that left a message can name it. */
+export function sampleVoicemailId(boxId: string, minutesAgo: number): string {
+  return `${boxId}-${minutesAgo}`;
+}
+
 async function fillBox(companyId: string, boxId: string, messages: Message[]): Promise<void> {
   for (const [speech, minutesAgo, state] of messages) {
-    const id = randomUUID();
+    const id = sampleVoicemailId(boxId, minutesAgo);
     await refTo(voicemailsOf(companyId), id).set({
       ...CALLERS[speech],
       ...(await storeSpoken(boxScope(companyId, boxId), speech)),

@@ -108,6 +108,14 @@ function expectTidyEnd(call: PretendCall, exchange: UnrulySwitch) {
   if (exchange.answeredBy) expect(callLogs.map((row) => row.direction)).not.toContain('missed');
 }
 
+function expectOneRecord(call: PretendCall, exchange: UnrulySwitch) {
+  expect(call.records.callRecords).toHaveLength(1);
+  const [{ outcome, talkSec, voicemailId }] = call.records.callRecords;
+  expect(outcome === 'answered').toBe(Boolean(exchange.answeredBy));
+  expect(talkSec).toBe(exchange.answeredBy ? TALK_SECONDS : 0);
+  expect(voicemailId).toBe(call.effectsOf('storeVoicemail').at(-1)?.details.id ?? null);
+}
+
 function expectRightRow(
   call: PretendCall,
   exchange: UnrulySwitch,
@@ -144,6 +152,7 @@ test('a call ends once, with one right row for each extension concerned', async 
     await exchange.play({ account, to, from: CUSTOMER });
 
     expectTidyEnd(call, exchange);
+    expectOneRecord(call, exchange);
     for (const worker of workers) expectRightRow(call, exchange, worker, account);
   });
   await fc.assert(property, { numRuns: 1000 });

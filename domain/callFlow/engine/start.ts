@@ -17,7 +17,7 @@ import { SERVICE_OF_ROUTE, type HandOver } from './services';
 
 async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver> {
   const number = await findCalledNumber(flow.setup, event.to);
-  if (!number || number.route === 'none') return hangUp('unknownNumber');
+  if (!number) return hangUp('unknownNumber');
 
   const { companyId } = number;
   const caller = readCaller(event, number.country);
@@ -27,7 +27,8 @@ async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step
 
   const leg = admitCaller(flow, event.legId, caller, number);
   if (number.route === 'carrierAccess') return answerAccessNumber(flow, leg);
-  return proceed(flow, leg, routeNumber(flow, leg, number));
+  const next = routeNumber(flow, leg, number);
+  return number.route === 'none' ? hangUp('unknownNumber') : proceed(flow, leg, next);
 }
 
 async function startFromDevice(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver> {

@@ -13,7 +13,8 @@ type MessageDetails = Pick<
 export type Effect =
   | { kind: 'wakeUp'; userIds: string[]; wakeUp: WakeUp }
   | { kind: 'alertMissedCall'; userId: string; alert: Alert; callLogId: string }
-  | { kind: 'storeVoicemail'; recording: string; details: MessageDetails }
+  /** One that was stored by 0.1.0 has no `callId`. */
+  | { kind: 'storeVoicemail'; callId?: string; recording: string; details: MessageDetails }
   | { kind: 'markVoicemail'; companyId: string; voicemailId: string; marks: VoicemailMarks }
   | { kind: 'removeRecording'; recording: string }
   | { kind: 'logLostRecording'; callId: string }

@@ -2,7 +2,7 @@
 
 import type { Sound, Step } from '../../switchContract/steps';
 import type { Next } from '../state/activity';
-import type { Leg, Occupant } from '../state/call';
+import type { Leg, Occupant, RecordingPurpose } from '../state/call';
 import { isLive } from '../state/selectors';
 import { recordEvent } from './events';
 import type { Flow } from './flow';
@@ -34,6 +34,16 @@ export function sayGoodbye(leg: Leg, ...prompts: Prompt[]): Step {
   return announce(leg, say(...prompts, 'vm-goodbye'), hangUp());
 }
 
+export function record(
+  leg: Leg,
+  purpose: RecordingPurpose,
+  sounds: Sound[],
+  seconds: number,
+): Step {
+  leg.recordingFor = purpose;
+  return { do: 'record', sounds, seconds };
+}
+
 export function addLeg(
   { call, at }: Flow,
   details: Occupant & Pick<Leg, 'id' | 'role'> & Partial<Leg>,
@@ -53,6 +63,7 @@ export function addLeg(
     visitedIds: [],
     rungIds: [],
     boxId: null,
+    recordingFor: null,
     spokenName: null,
     ...details,
   };

@@ -1,6 +1,7 @@
 // ─── Call records: the ActiveCall of a participant ──────────────────────────────────
 
 import type { ActiveCall } from '../../model/call';
+import { hasEvent } from '../flow/events';
 import type { Call, Participant } from '../state/call';
 import { connectedLegs, isScreened, stateOf } from '../state/participantStatus';
 import { isLive, legsOf } from '../state/selectors';
@@ -31,5 +32,6 @@ export function activeCallOf(call: Call, participant: Participant): ActiveCall |
     notice: participant.notice,
     ...(participant.forwardedBy && { forwardedBy: participant.forwardedBy }),
     ...(isScreened(call, participant) && { screened: true }),
+    ...(device === 'mobile' && hasEvent(call, 'placed') && { callBackAccepted: true }),
   };
 }

@@ -2,27 +2,25 @@
 
 import type { CallLog } from '../../model/call';
 import type { CallEvent } from '../../model/callEvent';
+import type { CallOutcome } from '../../model/callRecord';
+import { hasEvent } from '../flow/events';
 import type { Call, Participant } from '../state/call';
-import { connectedLegs, stateOf, type ConnectedLeg } from '../state/participantStatus';
+import { connectedLegs, stateOf } from '../state/participantStatus';
 import { legsOf } from '../state/selectors';
+import { outcomeOf } from './outcome';
 import { recordIdOf } from './recordId';
-
-/** Two legs overlap while a call moves from one phone to another; that time counts once. */
-function talkSeconds(legs: ConnectedLeg[]): number {
-  let total = 0;
-  let countedUntil = 0;
-  for (const { connectedAt, endedAt } of legs) {
-    const from = Math.max(connectedAt, countedUntil);
-    countedUntil = Math.max(from, endedAt ?? from);
-    total += countedUntil - from;
-  }
-  // Rounded up, so that only a call in which nobody spoke lasts no time.
-  return Math.ceil(total / 1000);
-}
+import { talkSeconds } from './talkTime';
 
 /** With no extension, only the events that anyone in the call may see. */
 export function eventsSeenBy(call: Call, extensionId: string | null): CallEvent[] {
   return call.events.filter(({ onlyFor }) => !onlyFor || onlyFor === extensionId);
+}
+
+/** A call that somebody else answered and then sent here can still be missed here. */
+function outcomeFor(call: Call, { direction }: Participant, isMissed: boolean): CallOutcome {
+  if (direction === 'out') return outcomeOf(call.events);
+  if (!isMissed) return 'answered';
+  return hasEvent(call, 'messageLeft') ? 'voicemail' : 'missed';
 }
 
 /** Undefined while the participant's outcome is open, and for a queue call that another member took. */
@@ -45,6 +43,7 @@ export function callLogOf(call: Call, participant: Participant): CallLog | undef
     mode: legsOf(call, extensionId)[0]?.device === 'mobile' ? 'carrier' : 'voip',
     startedAt: participant.startedAt,
     durationSec: talkSeconds(talked),
+    outcome: outcomeFor(call, participant, isMissed),
     events: eventsSeenBy(call, extensionId),
   };
 }

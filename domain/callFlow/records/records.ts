@@ -1,15 +1,19 @@
 // ─── Call records: every document that follows from a call's state ───────────
 
 import type { ActiveCall, CallLog } from '../../model/call';
+import type { CallRecord } from '../../model/callRecord';
 import type { QueueTicket, QueueTurn } from '../../model/callState';
 import type { Call, Leg } from '../state/call';
 import { currentRing, isLive } from '../state/selectors';
 import { activeCallOf } from './activeCall';
 import { callLogOf } from './callLog';
+import { callRecordOf } from './callRecord';
 
 export interface CallRecords {
   activeCalls: ActiveCall[];
   callLogs: CallLog[];
+  /** None until the call has ended, and then one. */
+  callRecords: CallRecord[];
   tickets: QueueTicket[];
   turns: QueueTurn[];
   /** Extensions that show as on this call. */
@@ -35,6 +39,7 @@ export function recordsOf(call: Call): CallRecords {
   return {
     activeCalls: call.participants.flatMap((participant) => activeCallOf(call, participant) ?? []),
     callLogs: call.participants.flatMap((participant) => callLogOf(call, participant) ?? []),
+    callRecords: [callRecordOf(call) ?? []].flat(),
     tickets: call.legs.flatMap(ticketsOf),
     turns: call.legs.flatMap(turnsOf),
     busyExtensionIds: [...new Set(busy)],

@@ -52,11 +52,13 @@ export async function dial(flow: Flow, leg: Leg, order: DialOrder): Promise<Next
       return dialExternal(flow, leg, order, dialled.e164);
     case 'emergency': {
       const plan = await planEmergencyCall(flow, dialler, dialled.number);
+      recordEvent(flow, { type: 'numberRung', e164: dialled.number });
       leg.activity = { kind: 'ringing', otherwise };
       return { ...(await startRing(flow, leg, plan)), emergency: true };
     }
     case 'service': {
       const plan = await planServiceCall(flow, order, dialled.number);
+      recordEvent(flow, { type: 'numberRung', e164: dialled.number });
       leg.activity = { kind: 'ringing', otherwise };
       return startRing(flow, leg, plan);
     }

@@ -1,7 +1,7 @@
 // ─── Call flow: a call that an app or a desk phone makes ─────────────────────
 
 import type { DialString } from '../../dialling';
-import { Refusal } from '../../refusal';
+import { Refusal, type RefusalCode } from '../../refusal';
 import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
 import { named, recordEvent } from '../flow/events';
@@ -11,9 +11,17 @@ import { ensureParticipant, partyOf } from '../flow/participants';
 import { asOthersSee, partyDialled } from '../ringing/dialledNumbers';
 import { readIntent, type DeviceDialler } from '../ringing/dialler';
 import { asRefusal } from '../ringing/outside';
-import type { Leg, Participant } from '../state/call';
+import type { Leg, Participant, Party } from '../state/call';
 import { dial, type DialOrder } from './dial';
 import { proceed } from './proceed';
+
+const NO_SUCH_NUMBER: RefusalCode[] = ['not-found', 'invalid-argument'];
+const MOST_KEYS_KEPT = 20;
+
+/** What a desk phone dialled that is no number, so that its user finds it in the call log. */
+function misdialled(text: string): Party {
+  return { number: text.replace(/[^\d+*#]/g, '').slice(0, MOST_KEYS_KEPT), name: null };
+}
 
 /** A refusal ends the leg, and the participant's notice says why. */
 export async function dialAs(
@@ -30,7 +38,7 @@ export async function dialAs(
     participant.notice = next.message;
     const { code, message } = next;
     recordEvent(flow, { type: 'refused', code, message }, participant.extensionId);
-    return hangUp(next.code === 'not-found' ? 'unknownNumber' : 'refused');
+    return hangUp(NO_SUCH_NUMBER.includes(code) ? 'unknownNumber' : 'refused');
   }
 
   if ('callerNumber' in next) participant.callerIdUsed = next.callerNumber || null;
@@ -45,8 +53,7 @@ export async function placeCall(
 ): Promise<Step> {
   const intent = readIntent(event.intent);
   if (!intent) return hangUp('refused');
-  const remote = await partyDialled(flow, dialled);
-  if (!remote) return hangUp('unknownNumber');
+  const remote = (await partyDialled(flow, dialled)) ?? misdialled(event.to);
 
   const { extension, device } = dialler;
   const participant = ensureParticipant(flow, extension, {

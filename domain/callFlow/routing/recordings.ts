@@ -13,18 +13,20 @@ function keepRecording(flow: Flow, leg: Leg, recording: string): void {
   if (!recording || call.recordings.includes(recording)) return;
   call.recordings.push(recording);
 
-  if (leg.activity.kind === 'givingName') {
+  const purpose = leg.recordingFor;
+  leg.recordingFor = null;
+  if (purpose?.kind === 'spokenName') {
     leg.spokenName = recording;
-  } else if (leg.boxId) {
+  } else if (purpose?.kind === 'voicemail') {
     const details = {
       id: `${call.id}-${call.recordings.length}`,
       companyId: call.companyId,
-      boxId: leg.boxId,
+      boxId: purpose.boxId,
       fromE164: leg.party.number,
       fromName: leg.party.name,
       receivedAt: at,
     };
-    effects.push({ kind: 'storeVoicemail', recording, details });
+    effects.push({ kind: 'storeVoicemail', callId: call.id, recording, details });
     recordEvent(flow, { type: 'messageLeft', voicemailId: details.id, boxId: details.boxId });
   } else {
     effects.push({ kind: 'removeRecording', recording });
@@ -32,8 +34,8 @@ function keepRecording(flow: Flow, leg: Leg, recording: string): void {
 }
 
 /** With no message to tell them, the box's members get a missed call that says what happened. */
-async function tellOfLostMessage(flow: Flow, leg: Leg): Promise<void> {
-  const box = await findOwn(flow, voicemailBoxesOf, leg.boxId);
+async function tellOfLostMessage(flow: Flow, leg: Leg, boxId: string): Promise<void> {
+  const box = await findOwn(flow, voicemailBoxesOf, boxId);
   const members = await Promise.all(
     (box?.memberExtensionIds ?? []).map((id) => findOwn(flow, extensionsOf, id)),
   );
@@ -50,9 +52,17 @@ export async function takeRecording(
   leg: Leg,
   { recording, recordingFailed }: EventOf<'finished' | 'ended'>,
 ): Promise<void> {
+  const purpose = leg.recordingFor;
   keepRecording(flow, leg, recording);
   if (!recordingFailed || hasEvent(flow.call, 'messageLost')) return;
 
   flow.effects.push({ kind: 'logLostRecording', callId: flow.call.id });
-  if (leg.activity.kind === 'leavingMessage') await tellOfLostMessage(flow, leg);
+  if (purpose?.kind === 'voicemail') await tellOfLostMessage(flow, leg, purpose.boxId);
+}
+
+/** The recording turned out to be silence, so the call left no message after all. */
+export function withdrawMessage({ call }: Flow, voicemailId: string): void {
+  call.events = call.events.filter(
+    (event) => event.type !== 'messageLeft' || event.voicemailId !== voicemailId,
+  );
 }

@@ -5,6 +5,7 @@ import { callsWith } from '../../queries/calls';
 import type { Step } from '../../switchContract/steps';
 import { recordEvent } from '../flow/events';
 import type { Behaviour, Flow } from '../flow/flow';
+import { record } from '../flow/legs';
 import { say } from '../flow/prompts';
 import { ringExtension } from '../ringing/ringExtension';
 import type { RingPlan } from '../state/activity';
@@ -39,7 +40,7 @@ export async function screenAndRing(
 
   recordEvent(flow, { type: 'screened' });
   leg.activity = { kind: 'givingName', ring };
-  return { do: 'record', sounds: say('priv-recordintro'), seconds: NAME_SECONDS };
+  return record(leg, { kind: 'spokenName' }, say('priv-recordintro'), NAME_SECONDS);
 }
 
 export const givingName: Behaviour<'givingName'> = {

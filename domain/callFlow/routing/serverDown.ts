@@ -79,6 +79,7 @@ export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): 
     leg.boxId = (await boxBehind(flow, leg, admin)) ?? null;
   }
   const box = await findOwn(flow, voicemailBoxesOf, leg.boxId);
+  leg.recordingFor = box ? { kind: 'voicemail', boxId: box.id } : null;
   if (box) recordEvent(flow, { type: 'voicemailReached', box: named(box) });
   missRung(flow, leg);
 }

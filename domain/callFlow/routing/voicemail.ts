@@ -7,7 +7,7 @@ import { voicemailBoxesOf, type VoicemailBox } from '../../model/voicemail';
 import type { LocalSound } from '../../switchContract/steps';
 import { named, recordEvent } from '../flow/events';
 import { findOwn, type Behaviour, type Flow } from '../flow/flow';
-import { sayGoodbye } from '../flow/legs';
+import { record, sayGoodbye } from '../flow/legs';
 import { missRung } from '../flow/participants';
 import { say, spell } from '../flow/prompts';
 import type { Next } from '../state/activity';
@@ -58,7 +58,7 @@ export const hearingGreeting: Behaviour<'hearingGreeting'> = {
     // Until now the caller might have been the owner, ringing in for their messages.
     missRung(flow, leg);
     leg.activity = { kind: 'leavingMessage' };
-    return { do: 'record', sounds: [], seconds: LONGEST_MESSAGE_SECONDS };
+    return record(leg, { kind: 'voicemail', boxId }, [], LONGEST_MESSAGE_SECONDS);
   },
 };
 

@@ -39,6 +39,8 @@ export interface RingAttempt {
   answererId: string | null;
 }
 
+export type RecordingPurpose = { kind: 'spokenName' } | { kind: 'voicemail'; boxId: string };
+
 /** One channel on the switch. A phone that is merely rung becomes a leg when it answers. */
 export interface Leg extends Occupant {
   id: string;
@@ -67,6 +69,8 @@ export interface Leg extends Occupant {
   rungIds: string[];
   /** Where a message goes if all else fails. */
   boxId: string | null;
+  /** Set with a `record` step, until its recording has arrived. */
+  recordingFor: RecordingPurpose | null;
   /** The switch's recording of a screened caller's name. */
   spokenName: string | null;
 }

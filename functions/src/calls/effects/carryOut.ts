@@ -1,6 +1,8 @@
 // ─── Call effects: doing each kind ───────────────────────────────────────────
 
+import { applyChange } from '#domain/callFlow/engine/advance';
 import type { Effect } from '#domain/callFlow/flow/effects';
+import { withdrawMessage } from '#domain/callFlow/routing/recordings';
 import { ServiceFailure } from '../../core/failures';
 import { logFailure } from '../../core/log';
 import { sendAlert } from '../../push/send';
@@ -8,10 +10,12 @@ import { withTrueLengths } from '../../switch/recordings';
 import { switchControl } from '../../switch/switchControl';
 import { markVoicemail } from '../../voicemail/marks';
 import { storeVoicemail } from '../../voicemail/storeVoicemail';
+import { transact } from '../store/transact';
 import { wakeApps } from './wakeApps';
 
 /** The switch keeps its copy until the box has one. With no copy left, the work was done before. */
 async function fileMessage({
+  callId,
   recording,
   details,
 }: Extract<Effect, { kind: 'storeVoicemail' }>): Promise<void> {
@@ -19,7 +23,12 @@ async function fileMessage({
   if (!file) return;
 
   const wav = withTrueLengths(file);
-  if (wav) await storeVoicemail({ ...details, wav });
+  const voicemail = wav && (await storeVoicemail({ ...details, wav }));
+  if (!voicemail && callId) {
+    await transact(callId, (reader, call) =>
+      applyChange(reader, call, Date.now(), (flow) => withdrawMessage(flow, details.id)),
+    );
+  }
   await switchControl.removeRecording(recording);
 }
 

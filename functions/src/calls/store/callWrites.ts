@@ -13,6 +13,7 @@ import type { Call } from '#domain/callFlow/state/call';
 import type { Collection, Identified } from '#domain/collection';
 import { USAGE } from '#domain/destinationPolicy';
 import { activeCallsOf, callLogsOf } from '#domain/model/call';
+import { callRecordsOf } from '#domain/model/callRecord';
 import {
   CALLS,
   OWED_EFFECTS,
@@ -65,6 +66,7 @@ function mirror<Row extends Identified>(
 function writeRecords({ batch, call: { companyId }, was, now }: Writing): void {
   mirror(batch, activeCallsOf(companyId), was.activeCalls, now.activeCalls);
   mirror(batch, callLogsOf(companyId), was.callLogs, now.callLogs);
+  mirror(batch, callRecordsOf(companyId), was.callRecords, now.callRecords);
   mirror(batch, queueTicketsOf(companyId), was.tickets, now.tickets);
   // A queue's turn outlives the call that moved it on.
   mirror(batch, queueTurnsOf(companyId), [], without(now.turns, was.turns));
