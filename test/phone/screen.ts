@@ -62,7 +62,7 @@ export async function see(name: string | RegExp) {
 }
 
 export async function press(name: string | RegExp) {
-  await library().fireEventAsync.press(await see(name));
+  await library().fireEventAsync.press(await see(name), { nativeEvent: {} });
 }
 
 export async function type(label: string, text: string) {
