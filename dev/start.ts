@@ -29,10 +29,11 @@ void runWithStack(options, async ({ context, start }) => {
   await start(startEmulators, startExpo, ...standIns());
   await start(openToLan);
 
-  // The Admin SDK reads its environment as it loads, so the seed is imported after this.
+  // The Admin SDK reads its environment as it loads, so its users are imported after this.
   Object.assign(process.env, context.settings, EMULATOR_ENVIRONMENT);
   const { seedOnce, welcomeText } = await import('./seed/seed');
   await Promise.all([seedOnce(), warmUpFunctions()]);
+  await start((await import('./stack/scheduler')).startScheduler);
 
   console.log(welcomeText(context));
   return FOR_EVER;

@@ -5,6 +5,13 @@ export interface Collection<Row> {
   path: string;
   /** Never set: it only carries the type. */
   row?: Row;
+  /** The field of Firestore's TTL policy. The build finds it on any export of domain/model. */
+  ttlField?: keyof Expiring;
+}
+
+export interface Expiring {
+  /** When Firestore may delete the row, which can be a day later. It is read as milliseconds. */
+  expireAt?: Date | number;
 }
 
 /** Ids become path segments and media keys, so they hold no separators. */
@@ -36,3 +43,6 @@ export function companyCollection<Row>(name: string): (companyId: string) => Col
 export function collectionName({ path }: Collection<unknown>): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
+
+/** The most values that Firestore takes for `in`. */
+export const MOST_VALUES_IN_A_FILTER = 30;

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 
 import type { Collection } from './collection';
 import type { pushTargetSchema, wakeUpSchema } from './schemas/push';
+import type { NotificationKind } from './model/user';
 
 export type PushTarget = z.infer<typeof pushTargetSchema>;
 
@@ -11,6 +12,13 @@ export interface Alert {
   title: string;
   body: string;
   target: PushTarget;
+}
+
+/** The people who are to get one alert. Nobody can mute one that has no `kind`. */
+export interface Audience {
+  userIds: string[];
+  kind: NotificationKind | null;
+  alert: Alert;
 }
 
 export type WakeUp = z.infer<typeof wakeUpSchema>;
@@ -35,16 +43,3 @@ export interface PushRegistration extends PushTokens {
 export function pushRegistrationsOf(userId: string): Collection<PushRegistration> {
   return { path: `users/${userId}/pushRegistrations` };
 }
-
-/** Server only: proof that a user has had an alert. It holds the words only until they are sent. */
-export interface PushDelivery {
-  id: string;
-  userId: string;
-  alert: Alert | null;
-  createdAt: number;
-  retryAt: number | null;
-  /** The devices that have not had it yet. Absent until a try has failed. */
-  deviceIds?: string[];
-}
-
-export const PUSH_DELIVERIES: Collection<PushDelivery> = { path: 'pushDeliveries' };

@@ -9,6 +9,7 @@ export const FORMATS = {
   queueBoxes: 3,
   unlistedLeavers: 4,
   appPresence: 5,
+  jobs: 6,
 } as const;
 
 export const CURRENT_FORMAT: number = Math.max(...Object.values(FORMATS));

@@ -2,7 +2,7 @@
 
 import { readdirSync } from 'node:fs';
 
-import { collectionName, type Query } from '#domain/collection';
+import { collectionName, type Collection, type Query } from '#domain/collection';
 import { fromRoot } from './paths';
 
 type AnyQuery = Query<Record<string, unknown>>;
@@ -49,16 +49,31 @@ export function indexFor({
   };
 }
 
-/** Each function in domain/queries has one shape, whatever it is called with. */
-export async function declaredQueries(): Promise<AnyQuery[]> {
-  const files = readdirSync(fromRoot('domain/queries')).filter((name) => name.endsWith('.ts'));
-  const modules = await Promise.all(
-    files.sort().map((name) => import(fromRoot('domain/queries', name))),
-  );
+async function exportsIn(folder: string): Promise<unknown[]> {
+  const files = readdirSync(fromRoot(folder)).filter((name) => name.endsWith('.ts'));
+  const modules = await Promise.all(files.sort().map((name) => import(fromRoot(folder, name))));
   return modules
     .flatMap((module: object) => Object.entries(module).sort(([a], [b]) => a.localeCompare(b)))
-    .filter(([, declare]) => typeof declare === 'function')
-    .map(([, declare]) => declare(...Array.from({ length: declare.length }, () => 'any')));
+    .map(([, value]) => value);
+}
+
+/** Each function in domain/queries has one shape, whatever it is called with. */
+export async function declaredQueries(): Promise<AnyQuery[]> {
+  return (await exportsIn('domain/queries'))
+    .filter((declare) => typeof declare === 'function')
+    .map((declare) => declare(...Array.from({ length: declare.length }, () => 'any')));
+}
+
+async function ttlPolicies(): Promise<object[]> {
+  return (await exportsIn('domain/model'))
+    .filter((value): value is Collection<unknown> => 'ttlField' in Object(value))
+    .map((collection) => ({
+      collectionGroup: collectionName(collection),
+      fieldPath: collection.ttlField,
+      ttl: true,
+      // Nothing queries it, and an index on a rising time slows a collection's writes.
+      indexes: [],
+    }));
 }
 
 export async function assembleIndexes(): Promise<string> {
@@ -66,7 +81,7 @@ export async function assembleIndexes(): Promise<string> {
   const distinct = [...new Map(needed.map((index) => [JSON.stringify(index), index])).values()];
 
   const indexes = distinct.filter(({ fields }) => fields.length > 1);
-  const fieldOverrides = distinct
+  const groupWideFields = distinct
     .filter(({ fields }) => fields.length === 1)
     .flatMap(({ collectionGroup, fields }) =>
       fields.map(({ fieldPath, ...kind }) => ({
@@ -81,5 +96,6 @@ export async function assembleIndexes(): Promise<string> {
         ],
       })),
     );
+  const fieldOverrides = [...groupWideFields, ...(await ttlPolicies())];
   return `${JSON.stringify({ indexes, fieldOverrides }, null, 2)}\n`;
 }

@@ -15,7 +15,7 @@ import { seedCompany, type Sample } from './company';
 
 /** Each file in areas/ exports `seed`, which adds one area's content. */
 export async function seedOnce(): Promise<void> {
-  // The emulator has no scheduler to migrate data that an earlier release left here.
+  // Data that an earlier release left here is migrated now, without waiting for the schedule.
   if (await findRow(COMPANIES, SAMPLE_COMPANY_ID)) return migrateEveryCompany(Date.now());
 
   const sample = await seedCompany();

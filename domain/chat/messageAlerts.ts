@@ -1,17 +1,10 @@
 // ─── Domain: who is told of a message, and how much ──────────────────────────
 
 import type { Conversation, Message } from '../model/chat';
-import type { NotificationKind } from '../model/user';
-import type { Alert } from '../push';
+import type { Alert, Audience } from '../push';
 import { memberName } from './conversations';
 import { handleOf } from './handles';
 import { gistOf } from './previews';
-
-export interface Audience {
-  userIds: string[];
-  kind: NotificationKind;
-  alert: Alert;
-}
 
 interface Circumstances {
   conversation: Conversation;

@@ -1,6 +1,5 @@
 // ─── Model: the documents behind a call, which only the server reads ─────────
 
-import type { Effect } from '../callFlow/flow/effects';
 import { companyCollection, type Collection } from '../collection';
 
 export interface StoredCall {
@@ -11,18 +10,6 @@ export interface StoredCall {
 }
 
 export const CALLS: Collection<StoredCall> = { path: 'calls' };
-
-/** Stored together with the change that caused it, and removed once it has been carried out. */
-export interface OwedEffect {
-  id: string;
-  effect: Effect;
-  createdAt: number;
-  triedAt: number;
-  /** The follow-up that is to make the first try. Null once something has taken that on. */
-  followUp?: string | null;
-}
-
-export const OWED_EFFECTS: Collection<OwedEffect> = { path: 'callEffects' };
 
 /** A waiting caller's place in line. Its id is their leg's. */
 export interface QueueTicket {

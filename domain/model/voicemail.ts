@@ -50,9 +50,9 @@ export interface Voicemail extends Clip {
   deletedAt: number | null;
   /** On a copy: the colleague's name, and when the caller left the original. */
   forwarded: { by: string; leftAt: number } | null;
-  /** The users who have yet to get it by e-mail, and when to try next. */
-  emailOwedTo: string[];
-  emailDueAt: number | null;
+  /** Stored only by the first release: who had yet to get it by e-mail, and when to try next. */
+  emailOwedTo?: string[];
+  emailDueAt?: number | null;
 }
 
 export type VoicemailMarks = Partial<Pick<Voicemail, 'read' | 'deleted'>>;

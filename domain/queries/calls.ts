@@ -3,14 +3,7 @@
 import type { Query } from '../collection';
 import { answeringRulesOf, type AnsweringRule } from '../model/answeringRule';
 import { activeCallsOf, callLogsOf, type ActiveCall, type CallLog } from '../model/call';
-import {
-  CALLS,
-  OWED_EFFECTS,
-  queueTicketsOf,
-  type OwedEffect,
-  type QueueTicket,
-  type StoredCall,
-} from '../model/callState';
+import { CALLS, queueTicketsOf, type QueueTicket, type StoredCall } from '../model/callState';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
 import { SIP_ACCOUNTS, type DeviceKind, type SipAccount } from '../model/sipAccount';
 import { USERS, type User } from '../model/user';
@@ -121,12 +114,4 @@ export function openCalls(): Query<StoredCall> {
 
 export function callsEndedBefore(instant: number): Query<StoredCall> {
   return { from: CALLS, where: [['endedAt', '<', instant]] };
-}
-
-export function effectsByLastTry(): Query<OwedEffect> {
-  return { from: OWED_EFFECTS, orderBy: [['triedAt', 'asc']] };
-}
-
-export function effectsAwaiting(followUp: string): Query<OwedEffect> {
-  return { from: OWED_EFFECTS, where: [['followUp', '==', followUp]] };
 }

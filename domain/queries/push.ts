@@ -1,12 +1,10 @@
-// ─── Queries: push registrations and deliveries ──────────────────────────────
+// ─── Queries: push registrations and muted kinds ─────────────────────────────
 
-import type { Query } from '../collection';
-import {
-  PUSH_DELIVERIES,
-  pushRegistrationsOf,
-  type PushDelivery,
-  type PushRegistration,
-} from '../push';
+import type { Identified, Query } from '../collection';
+import { pushRegistrationsOf, type PushRegistration } from '../push';
+import { USERS, type NotificationKind } from '../model/user';
+
+type MutingUser = Identified & { 'preferences.mutedNotifications'?: never };
 
 const EVERY_REGISTRATION = { from: pushRegistrationsOf('any'), everywhere: true } as const;
 
@@ -18,10 +16,16 @@ export function registrationsWithToken(token: string): Query<PushRegistration> {
   return { ...EVERY_REGISTRATION, where: [['token', '==', token]] };
 }
 
-export function deliveriesDue(now: number): Query<PushDelivery> {
-  return { from: PUSH_DELIVERIES, where: [['retryAt', '<=', now]] };
+export function registrationsOfUsers(userIds: string[]): Query<PushRegistration> {
+  return { ...EVERY_REGISTRATION, where: [['userId', 'in', userIds]] };
 }
 
-export function deliveriesMadeBefore(instant: number): Query<PushDelivery> {
-  return { from: PUSH_DELIVERIES, where: [['createdAt', '<', instant]] };
+export function usersWhoMuted(kind: NotificationKind, userIds: string[]): Query<MutingUser> {
+  return {
+    from: { path: USERS.path },
+    where: [
+      ['id', 'in', userIds],
+      ['preferences.mutedNotifications', 'array-contains', kind],
+    ],
+  };
 }

@@ -48,8 +48,9 @@ export function voicemailsInBox(companyId: string, boxId: string): Query<Voicema
   return voicemailsInBoxes(companyId, [boxId]);
 }
 
-export function voicemailsToEmail(now: number): Query<Voicemail> {
-  return { ...EVERY_VOICEMAIL, where: [['emailDueAt', '<=', now]] };
+/** Those that the first release had yet to send. */
+export function voicemailsLeftToEmail(companyId: string): Query<Voicemail> {
+  return { from: voicemailsOf(companyId), where: [['emailDueAt', '>', 0]] };
 }
 
 export function voicemailsDeletedBefore(instant: number): Query<Voicemail> {

@@ -2,7 +2,7 @@
 
 import { readFileSync } from 'node:fs';
 
-import { declaredQueries, indexFor, type Index } from '../firestoreIndexes';
+import { assembleIndexes, declaredQueries, indexFor, type Index } from '../firestoreIndexes';
 import { fromRoot } from '../paths';
 
 const from = { path: 'companies/any/things' };
@@ -48,4 +48,14 @@ test('firestore.indexes.json serves every declared query', async () => {
     const wanted = fields.length > 1 ? index : { collectionGroup, fieldPath: fields[0].fieldPath };
     expect([...indexes, ...fieldOverrides]).toContainEqual(expect.objectContaining(wanted));
   }
+});
+
+test.each(['jobs', 'rateWindows'])('%s has a TTL policy', async (collectionGroup) => {
+  const { fieldOverrides } = JSON.parse(await assembleIndexes());
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup,
+    fieldPath: 'expireAt',
+    ttl: true,
+    indexes: [],
+  });
 });

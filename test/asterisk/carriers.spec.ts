@@ -3,7 +3,6 @@
 import '../support/environment';
 
 import { ami } from '#functions/src/switch/ami';
-import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import { CARRIER_ADDRESS } from '../support/asterisk/configuration';
 import { callRobin, seatRobin } from '../support/asterisk/deskCall';
@@ -121,11 +120,10 @@ test('a company with no number still shows one to 999, and its admin is told', a
   expect((await trunk.nextCall('999')).callerNumber).toBe(SITE_EMERGENCY_CALLER_ID);
   await expect.poll(() => device.alerts()).toMatchObject([{ title: 'Emergency call to 999' }]);
 
-  const undelivered = async () => (await switchControl.keptEvents()).map(({ event }) => event.type);
-  await runScheduled('reconcileCalls');
-  expect(await undelivered()).toContain('emergency');
-
   await bringBack('mail');
+  await expect
+    .poll(() => runScheduled('retryJobs').then(() => mailsTo(admin.email)))
+    .toHaveLength(1);
   expect((await latestMailTo(admin.email)).text).toContain('Robin Hale (Ext. 101)');
   expect(device.alerts()).toHaveLength(1);
 });

@@ -16,15 +16,9 @@ import { addFaxOffice, faxesListedFor, findFax, sendFax, settledFax } from '../s
 import { mailsTo } from '../support/mail';
 import { downloadAs, pitchOf } from '../support/media';
 import { addPushDevice } from '../support/push';
-import { refTo, runScheduled } from '../support/server';
+import { passMinute, refTo } from '../support/server';
 import { expect, test, TONES } from '../support/telephony/fixtures';
 import { boxOf, messagesIn } from '../support/voicemail';
-
-/** Stands for a minute: these are the jobs that run in one. */
-async function passMinute() {
-  await runScheduled('reconcileCalls');
-  await runScheduled('retryNotices');
-}
 
 test.afterEach(undoFaults);
 

@@ -141,9 +141,9 @@ test('a gateway that takes 3 s to reply sends an alert once', async () => {
   const alert = { title: 'New fax', body: '', target: { opens: 'fax', faxId: 'one' } } as const;
   await slowDown('push', 3000);
 
-  await sendAlert([employee.id], 'fax', alert, 'one');
+  await sendAlert([employee.id], 'fax', alert, employee.id);
   await bringBack('push');
-  await runScheduled('retryNotices');
+  await runScheduled('retryJobs');
   expect(device.alerts()).toEqual([alert]);
 });
 

@@ -19,6 +19,8 @@ import { addPushDevice } from '../support/push';
 import { findRow, refTo, runScheduled } from '../support/server';
 import { appAccountOf, dialFrom, newLegIds, startLeg } from '../support/switchEvents';
 import { boxOf, messagesIn } from '../support/voicemail';
+import { JOB_KINDS } from '#functions/src/jobs/kinds';
+import { runDueJobs } from '#functions/src/jobs/runJobs';
 
 const CUSTOMER = '+447700900123';
 const HOUR_MS = 3_600_000;
@@ -85,6 +87,7 @@ test('a kept message outlasts a media store that is down, and arrives once', asy
   expect(removed).not.toContain('message');
 
   await reconcile();
+  await runDueJobs(JOB_KINDS);
   await reconcile();
   expect(await messagesIn(boxOf(robin))).toMatchObject([{ fromE164: CUSTOMER }]);
   expect(await callLogOf(robin)).toMatchObject([{ direction: 'missed' }]);

@@ -4,18 +4,18 @@ import '../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { RATE_WINDOWS } from '#domain/model/rateWindow';
-import { takeAttempt } from '#functions/src/core/rateLimit';
-import { findRow, refTo, runScheduled } from '../support/server';
+import { Timestamp } from 'firebase-admin/firestore';
 
-test('an ended window is removed, and a running one still limits', async () => {
-  const ended = refTo(RATE_WINDOWS, randomUUID());
-  await ended.set({ used: 1, endsAt: Date.now() - 1 });
-  const running = { key: randomUUID(), attempts: 1, windowMs: 3_600_000 };
-  await takeAttempt(running);
+import { windowEnd } from '#domain/model/rateWindow';
+import { rateWindowFor, takeAttempt } from '#functions/src/core/rateLimit';
 
-  await runScheduled('purgeRateWindows');
+test('a window limits until it ends, when Firestore may delete it but need not have', async () => {
+  const limit = { key: randomUUID(), attempts: 1, windowMs: 3_600_000 };
+  expect([await takeAttempt(limit), await takeAttempt(limit)]).toEqual([true, false]);
 
-  expect(await findRow(RATE_WINDOWS, ended.id)).toBeUndefined();
-  expect(await takeAttempt(running)).toBe(false);
+  const stored = await rateWindowFor(limit.key).get();
+  expect(stored.get('expireAt')).toEqual(Timestamp.fromMillis(stored.get('endsAt')));
+
+  await stored.ref.update(windowEnd(Date.now() - 1));
+  expect(await takeAttempt(limit)).toBe(true);
 });

@@ -7,10 +7,8 @@ import { randomUUID } from 'node:crypto';
 import { subDays } from 'date-fns';
 
 import { voicemailBoxesOf, voicemailsOf, type Voicemail } from '#domain/model/voicemail';
-import { sendOwedEmails } from '#functions/src/voicemail/email';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, type Employee } from '../support/company';
-import { eventually } from '../support/eventually';
 import { latestMailTo, mailsTo } from '../support/mail';
 import { downloadAs, getObject, pitchOf, toneWav } from '../support/media';
 import { duringOutage } from '../support/outage';
@@ -29,8 +27,6 @@ beforeEach(async () => {
 
 const documentOf = ({ companyId, id }: Voicemail) => refTo(voicemailsOf(companyId), id);
 const reread = ({ companyId, id }: Voicemail) => findRow(voicemailsOf(companyId), id);
-const emailsSettled = (voicemail: Voicemail) =>
-  eventually(async () => (await reread(voicemail))?.emailDueAt === null);
 
 test('a store that is down, then repeats, give one message and one push each', async () => {
   const box = await addSharedBox('Sales', [robin, sam]);
@@ -109,7 +105,7 @@ test('e-mail carries the recording to those who asked and are still members', as
   await performAs(sam, 'setVoicemailEmail', { boxId: box.id, on: true });
   const memberExtensionIds = [robin.extensionId];
   await refTo(voicemailBoxesOf(box.companyId), box.id).update({ memberExtensionIds });
-  await emailsSettled(await leaveMessage(box, { fromName: '<b>Eleanor</b>' }));
+  await leaveMessage(box, { fromName: '<b>Eleanor</b>' });
 
   const { subject, attachments } = await latestMailTo(robin.email);
   expect(subject).toBe('Voicemail from <b>Eleanor</b>');
@@ -118,12 +114,11 @@ test('e-mail carries the recording to those who asked and are still members', as
 });
 
 test('an e-mail waits out an SMTP server that is down, and goes once', async () => {
-  const voicemail = await leaveMessage(boxOf(robin));
-  // Owed only now, so that the first try is this process's and not the trigger's.
-  await documentOf(voicemail).update({ emailOwedTo: [robin.id], emailDueAt: Date.now() });
-  await duringOutage('SMTP_URL', () => sendOwedEmails(voicemail.companyId, voicemail.id));
+  await performAs(robin, 'setVoicemailEmail', { boxId: boxOf(robin).id, on: true });
+  const voicemail = await duringOutage('SMTP_URL', () => leaveMessage(boxOf(robin)));
 
-  await Promise.all([runScheduled('retryNotices'), runScheduled('retryNotices')]);
-  await emailsSettled(voicemail);
+  await Promise.all([runScheduled('retryJobs'), runScheduled('retryJobs')]);
+  await latestMailTo(robin.email);
+  await leaveMessage(boxOf(robin), { id: voicemail.id });
   expect(mailsTo(robin.email)).toHaveLength(1);
 });

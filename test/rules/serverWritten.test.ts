@@ -23,7 +23,7 @@ test.each([
   ['passwordCodes/ID', []],
   ['ssoConnections/ID', []],
   ['calls/ID', []],
-  ['callEffects/ID', []],
+  ['jobs/ID', []],
   ['destinationUsage/ID', []],
   ['companies/ID/queueTickets/one', []],
   ['companies/ID/queueTurns/one', []],

@@ -21,7 +21,6 @@ test.each([
   ['ROOT/voicemailSettings/BOX', ['owner']],
   ['ROOT/voicemailPins/BOX', []],
   ['ROOT/attachments/one', []],
-  ['pushDeliveries/BOX', []],
 ])('%s is read by %j and written by no client', async (pattern, readers) => {
   const { owner } = cast;
   const boxId = boxOf(owner).id;

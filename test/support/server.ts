@@ -2,14 +2,16 @@
 
 import './environment';
 
-import { functionUrl } from '#dev/addresses';
+import { runScheduled } from '#dev/stack/runScheduled';
 
 export * from '#functions/src/core/database';
 export { settings } from '#functions/src/core/settings';
 
-/** The emulator has no scheduler, but runs a scheduled function on request. */
-export async function runScheduled(name: string) {
-  const response = await fetch(functionUrl(`${name}-0`), { method: 'POST' });
-  if (!response.ok) throw new Error(`${name} failed with status ${response.status}`);
+export { runScheduled };
+
+/** Stands for a minute, in which the reconciler and the retries each run once. */
+export async function passMinute() {
+  await runScheduled('reconcileCalls');
+  await runScheduled('retryJobs');
 }
 export { reconcileMeetings } from '#functions/src/meetings/reconciling';

@@ -43,8 +43,6 @@ async function fillBox(companyId: string, boxId: string, messages: Message[]): P
       deleted: false,
       deletedAt: null,
       forwarded: null,
-      emailOwedTo: [],
-      emailDueAt: null,
     });
   }
 }

@@ -1,6 +1,11 @@
 // ─── Call flow: counting wrong guesses at a PIN or a code ────────────────────
 
-import { RATE_WINDOWS, windowAfterAttempt, type RateLimit } from '../../model/rateWindow';
+import {
+  RATE_WINDOWS,
+  windowAfterAttempt,
+  windowEnd,
+  type RateLimit,
+} from '../../model/rateWindow';
 import type { Flow } from './flow';
 
 /**
@@ -17,6 +22,10 @@ export async function countGuess<Found>(
   if (!counted) return 'locked';
 
   const found = await check();
-  writes.push({ collection: RATE_WINDOWS, id, row: found ? { used: 0, endsAt: at } : counted });
+  writes.push({
+    collection: RATE_WINDOWS,
+    id,
+    row: found ? { used: 0, ...windowEnd(at) } : counted,
+  });
   return found;
 }

@@ -6,6 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { changesOf, type ChangeSubject } from '#domain/model/change';
 import { database, refTo } from '../core/database';
+import type { FirstTry } from '../jobs/addJob';
 
 /** An admin, or the operator, who has no id. */
 export interface Actor {
@@ -22,6 +23,8 @@ export interface Scope {
 export interface Logged {
   /** Null when nothing changed, as when a request is repeated. */
   summary: string | null;
+  /** Of the jobs that the change has added, which are tried as soon as it is committed. */
+  firstTries?: FirstTry[];
 }
 
 export function writeChange(
@@ -41,16 +44,19 @@ export function writeChange(
   });
 }
 
-export function makeChange<Outcome extends Logged>(
+export async function makeChange<Outcome extends Logged>(
   actor: Actor,
   subject: ChangeSubject,
   work: (scope: Scope) => Promise<Outcome>,
 ): Promise<Outcome> {
-  return database.runTransaction(async (transaction) => {
+  const committed = await database.runTransaction(async (transaction) => {
     const outcome = await work({ companyId: actor.companyId, transaction });
     if (outcome.summary !== null) writeChange(transaction, actor, subject, outcome.summary);
     return outcome;
   });
+
+  await Promise.all((committed.firstTries ?? []).map((firstTry) => firstTry()));
+  return committed;
 }
 
 /** For what was done outside Firestore, such as an e-mail or a new password. */

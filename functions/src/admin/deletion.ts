@@ -7,11 +7,10 @@ import { DELETION_PLANNERS } from './deletionPlans';
 import { requireUnused } from './references';
 
 export async function deleteSetUpItem({ kind, id }: SetUpItem, admin: User): Promise<void> {
-  const { tidyUp } = await makeChange(admin, kind, async (scope) => {
+  await makeChange(admin, kind, async (scope) => {
     const deletion = await DELETION_PLANNERS[kind](scope, id);
     await requireUnused(scope, deletion.what, [id, ...(deletion.alongWith ?? [])]);
     await deletion.erase();
-    return { tidyUp: deletion.tidyUp, summary: `Deleted ${deletion.what}` };
+    return { firstTries: deletion.addJobs?.(), summary: `Deleted ${deletion.what}` };
   });
-  await tidyUp?.();
 }

@@ -10,19 +10,14 @@ import { PHONE_NUMBERS, UNCLAIMED } from '#domain/model/phoneNumber';
 import { USERS } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { displayNumber } from '#domain/phoneDisplay';
-import { recentCalls } from '#domain/queries/calls';
-import { faxesOfExtension } from '#domain/queries/fax';
-import { disconnectUser } from '../calls/disconnectUser';
 import { refTo, requireRow } from '../core/database';
-import { markAllDeleted } from '../core/markDeleted';
-import { eraseAll } from '../media/purge';
-import { clearBox } from '../voicemail/clearBox';
 import type { Scope } from './changeLog';
 import { dropRulesOf } from './extensionWrites';
 import { requireColleague, requireCompanyGreeting } from './lookups';
 import { requireOwnNumber } from './numberRouting';
 import { refusePersonalBox } from './sharedBoxes';
-import { discardRecording } from './sounds';
+import { addJob, type FirstTry } from '../jobs/addJob';
+import { CLEAR_BOX, CLEAR_EXTENSION, DISCONNECT_HOLDER, REMOVE_FILE } from './cleanUps';
 
 interface DeletionPlan {
   /** Fits after "Deleted". */
@@ -31,8 +26,8 @@ interface DeletionPlan {
   alongWith?: string[];
   /** Runs in the transaction. */
   erase(): unknown;
-  /** Runs once the transaction has been committed. */
-  tidyUp?: () => Promise<unknown>;
+  /** Adds to the transaction whatever has to follow it. */
+  addJobs?: () => FirstTry[];
 }
 
 type Planner = (scope: Scope, id: string) => Promise<DeletionPlan>;
@@ -71,21 +66,19 @@ export const DELETION_PLANNERS: Record<SetUpItem['kind'], Planner> = {
         transaction.delete(refTo(voicemailBoxesOf(companyId), voicemailBoxId));
         if (holder) transaction.update(refTo(USERS, holder.id), { extensionId: null });
       },
-      async tidyUp() {
-        await Promise.all([
-          clearBox(companyId, voicemailBoxId),
-          markAllDeleted(faxesOfExtension(companyId, id)),
-          eraseAll(recentCalls(companyId, id)),
-        ]);
-        if (holder) await disconnectUser(holder);
-      },
+      addJobs: () => [
+        addJob(transaction, CLEAR_BOX, { companyId, boxId: voicemailBoxId }),
+        addJob(transaction, CLEAR_EXTENSION, { companyId, extensionId: id }),
+        ...(userId ? [addJob(transaction, DISCONNECT_HOLDER, { userId, extensionId: id })] : []),
+      ],
     };
   },
 
   async voicemailBox(scope, id) {
     const plan = await documentPlan(scope, 'voicemail box', voicemailBoxesOf, id);
     refusePersonalBox(plan.row);
-    return { ...plan, tidyUp: () => clearBox(scope.companyId, id) };
+    const { companyId, transaction } = scope;
+    return { ...plan, addJobs: () => [addJob(transaction, CLEAR_BOX, { companyId, boxId: id })] };
   },
 
   async number(scope, id) {
@@ -99,7 +92,7 @@ export const DELETION_PLANNERS: Record<SetUpItem['kind'], Planner> = {
   async greeting(scope, id) {
     await requireCompanyGreeting(scope, id);
     const plan = await documentPlan(scope, 'greeting', greetingsOf, id);
-    return { ...plan, tidyUp: () => discardRecording(plan.row) };
+    return { ...plan, addJobs: () => [addJob(scope.transaction, REMOVE_FILE, plan.row.mediaKey)] };
   },
 
   async music(scope, id) {
@@ -113,7 +106,7 @@ export const DELETION_PLANNERS: Record<SetUpItem['kind'], Planner> = {
         if (company.defaultMusicOnHoldId !== id) return;
         transaction.update(refTo(COMPANIES, companyId), { defaultMusicOnHoldId: null });
       },
-      tidyUp: () => discardRecording(plan.row),
+      addJobs: () => [addJob(transaction, REMOVE_FILE, plan.row.mediaKey)],
     };
   },
 };

@@ -11,7 +11,6 @@ import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { vacatedListing } from '#domain/people';
 import { allExtensionClaims } from '#domain/queries/admin';
 import { Refusal } from '#domain/refusal';
-import { disconnectUser } from '../calls/disconnectUser';
 import { findRow, findRows, refTo } from '../core/database';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { makeChange, type Logged, type Scope } from './changeLog';
@@ -26,6 +25,8 @@ import {
 } from './extensionWrites';
 import { companyOf, requireColleague, requireExtensions } from './lookups';
 import { mergeEdit } from './mergeEdit';
+import { addJob } from '../jobs/addJob';
+import { DISCONNECT_HOLDER } from './cleanUps';
 
 /** Every number of three to five digits. */
 const MOST_EXTENSIONS = 111_000;
@@ -59,10 +60,7 @@ function asEdited(extension: Extension, boxMemberIds: string[] = []): ExtensionI
   return { ...extension, listenerExtensionIds: boxMemberIds.filter((id) => id !== extension.id) };
 }
 
-async function writeExtension(
-  scope: Scope,
-  edited: Edited<ExtensionInput>,
-): Promise<Logged & { leaver: User | null }> {
+async function writeExtension(scope: Scope, edited: Edited<ExtensionInput>): Promise<Logged> {
   const { companyId, transaction } = scope;
   const before = await findRow(extensionsOf(companyId), edited.id, transaction);
   const box =
@@ -100,12 +98,13 @@ async function writeExtension(
 
   const what = `extension ${number} (${after.name})`;
   return {
-    leaver,
+    firstTries: leaverId
+      ? [addJob(transaction, DISCONNECT_HOLDER, { userId: leaverId, extensionId: id })]
+      : [],
     summary: editText(what, stored, asEdited(after, listeners), EXTENSION_EDIT.names),
   };
 }
 
 export async function saveExtension(input: Edited<ExtensionInput>, admin: User): Promise<void> {
-  const { leaver } = await makeChange(admin, 'extension', (scope) => writeExtension(scope, input));
-  if (leaver) await disconnectUser(leaver);
+  await makeChange(admin, 'extension', (scope) => writeExtension(scope, input));
 }

@@ -23,8 +23,8 @@ import { addExtension } from './extensionWrites';
 import { claimInvitation, trySendingInvitation, type Invitation } from './invitationMail';
 import { invitedUser, storeInvitedUser } from './invitations';
 import { companyOf } from './lookups';
+import { MOST_VALUES_IN_A_FILTER } from '#domain/collection';
 
-const MOST_VALUES_IN_A_FILTER = 30;
 const NAMES_IN_LOG = 3;
 
 function byEmail(users: User[]): Map<string, User> {

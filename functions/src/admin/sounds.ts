@@ -1,5 +1,7 @@
 // ─── Admin: saving company greetings and hold music ──────────────────────────
 
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Edited } from '#domain/admin/edit';
 import type { CompanyGreetingInput, HoldMusicInput } from '#domain/api/admin/sounds';
 import { companyScope, isInScope } from '#domain/mediaKeys';
@@ -9,12 +11,12 @@ import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { clipSchema } from '#domain/schemas/audio';
 import { findRow, refTo, requireRow } from '../core/database';
-import { logFailure } from '../core/log';
-import { removeObject } from '../media/objectStore';
 import { makeChange } from './changeLog';
 import { editText } from './changeText';
 import { GREETING_EDIT, HOLD_MUSIC_EDIT } from './editRules';
 import { mergeEdit } from './mergeEdit';
+import { addJob, type FirstTry } from '../jobs/addJob';
+import { REMOVE_FILE } from './cleanUps';
 
 function clipToKeep(companyId: string, offered: Clip | null, present: Clip | undefined): Clip {
   const clip = offered ?? present;
@@ -27,23 +29,16 @@ function clipToKeep(companyId: string, offered: Clip | null, present: Clip | und
   return clipSchema.parse(clip);
 }
 
-/** The change itself has been made, so a file that stays behind is only logged. */
-export async function discardRecording({ mediaKey }: Clip): Promise<void> {
-  await removeObject(mediaKey).catch((error) => {
-    logFailure('An unused recording was left in the store', error, { mediaKey });
-  });
-}
-
-async function discardIfReplaced(saved: { before?: Clip; after: Clip }): Promise<void> {
-  const { before, after } = saved;
-  if (before && before.mediaKey !== after.mediaKey) await discardRecording(before);
+function discardIfReplaced(transaction: Transaction, after: Clip, before?: Clip): FirstTry[] {
+  const isReplaced = before && before.mediaKey !== after.mediaKey;
+  return isReplaced ? [addJob(transaction, REMOVE_FILE, before.mediaKey)] : [];
 }
 
 export async function saveCompanyGreeting(
   input: Edited<CompanyGreetingInput>,
   admin: User,
 ): Promise<void> {
-  const saved = await makeChange(admin, 'greeting', async ({ companyId, transaction }) => {
+  await makeChange(admin, 'greeting', async ({ companyId, transaction }) => {
     const before = await findRow(greetingsOf(companyId), input.id, transaction);
     if (before && before.ownerId !== companyId) {
       throw new Refusal('permission-denied', 'Only its owner can change a personal greeting.');
@@ -54,17 +49,15 @@ export async function saveCompanyGreeting(
     transaction.set(refTo(greetingsOf(companyId), after.id), after);
     const names = { ...GREETING_EDIT.names, mediaKey: 'recording' };
     return {
-      before,
-      after,
+      firstTries: discardIfReplaced(transaction, after, before),
       summary: editText(`the greeting “${after.name}”`, before, after, names),
     };
   });
-  await discardIfReplaced(saved);
 }
 
 export async function saveHoldMusic(input: Edited<HoldMusicInput>, admin: User): Promise<void> {
   const { id } = input;
-  const saved = await makeChange(admin, 'music', async ({ companyId, transaction }) => {
+  await makeChange(admin, 'music', async ({ companyId, transaction }) => {
     const before = await findRow(musicOnHoldOf(companyId), id, transaction);
     const company = await requireRow('company', COMPANIES, companyId, transaction);
     const wasPlaying = company.defaultMusicOnHoldId === id;
@@ -85,7 +78,6 @@ export async function saveHoldMusic(input: Edited<HoldMusicInput>, admin: User):
       { ...after, playing },
       { name: 'name', mediaKey: 'recording', playing: playing ? 'now playing' : 'switched off' },
     );
-    return { before, after, summary };
+    return { firstTries: discardIfReplaced(transaction, after, before), summary };
   });
-  await discardIfReplaced(saved);
 }

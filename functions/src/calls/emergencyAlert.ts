@@ -2,7 +2,7 @@
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { COMPANIES, type Company } from '#domain/model/company';
+import { COMPANIES } from '#domain/model/company';
 import { extensionsOf } from '#domain/model/extension';
 import { SIP_ACCOUNT_ID, SIP_ACCOUNTS } from '#domain/model/sipAccount';
 import { USERS, type User } from '#domain/model/user';
@@ -10,14 +10,20 @@ import { displayNumber } from '#domain/phoneDisplay';
 import type { Alert } from '#domain/push';
 import { signedUpAdmins } from '#domain/queries/admin';
 import type { EmergencyNotification } from '#domain/switchContract/events';
-import { findRow, findRows } from '../core/database';
+import { findRow, findRows, requireRow } from '../core/database';
 import { sendMail } from '../core/mail';
-import { forgetAttempts, takeAttempt } from '../core/rateLimit';
-import { deliverOnce } from '../push/deliveries';
 import { findCall } from './store/storedCalls';
+import { startJobOnce } from '../jobs/addJob';
+import type { JobKind } from '../jobs/jobKind';
+import { sendAlert } from '../push/send';
 
 const ADMINS_ALERTED = 50;
-const MAIL_RETRY_MS = millisecondsInDay;
+
+interface EmergencyMail {
+  report: EmergencyNotification;
+  callerId: string;
+  adminId: string;
+}
 
 /** An outside leg has no account: then it is the user who put it through. */
 async function findCaller({ account, callId }: EmergencyNotification): Promise<User | undefined> {
@@ -27,11 +33,8 @@ async function findCaller({ account, callId }: EmergencyNotification): Promise<U
   return source?.userId ? findRow(USERS, source.userId) : undefined;
 }
 
-async function describe(
-  report: EmergencyNotification,
-  caller: User,
-  company: Company,
-): Promise<Alert> {
+async function describe(report: EmergencyNotification, caller: User): Promise<Alert> {
+  const company = await requireRow('company', COMPANIES, caller.companyId);
   const { id, country, timeZone, emergency } = company;
   const extension = caller.extensionId && (await findRow(extensionsOf(id), caller.extensionId));
   const who = caller.displayName + (extension ? ` (Ext. ${extension.number})` : '');
@@ -51,37 +54,36 @@ async function describe(
   };
 }
 
-async function mailOnce(
-  admin: User,
-  alert: Alert,
-  { legId, at }: EmergencyNotification,
-): Promise<void> {
-  const key = `emergencyMail:${legId}:${admin.id}`;
-  if (!(await takeAttempt({ key, attempts: 1, windowMs: 2 * MAIL_RETRY_MS }))) return;
-  try {
-    await sendMail({ to: admin.email, subject: alert.title, text: alert.body });
-  } catch (error) {
-    await forgetAttempts(key);
-    if (Date.now() - at < MAIL_RETRY_MS) throw error;
-  }
+async function mailAdmin({ report, callerId, adminId }: EmergencyMail): Promise<void> {
+  const [caller, admin] = await Promise.all([findRow(USERS, callerId), findRow(USERS, adminId)]);
+  if (!caller || !admin) return;
+
+  const { title, body } = await describe(report, caller);
+  await sendMail({ to: admin.email, subject: title, text: body });
 }
+
+export const MAIL_EMERGENCY: JobKind<EmergencyMail> = {
+  name: 'mailEmergency',
+  run: mailAdmin,
+  giveUpAfterMs: millisecondsInDay,
+};
 
 /** No admin can mute it. If it throws, the switch repeats the report, and nobody is told twice. */
 export async function alertAdminsOfEmergency(report: EmergencyNotification): Promise<void> {
   const caller = await findCaller(report);
-  const company = caller && (await findRow(COMPANIES, caller.companyId));
-  if (!caller || !company) return;
+  if (!caller) return;
 
   const [alert, admins] = await Promise.all([
-    describe(report, caller, company),
-    findRows(signedUpAdmins(company.id), ADMINS_ALERTED),
+    describe(report, caller),
+    findRows(signedUpAdmins(caller.companyId), ADMINS_ALERTED),
   ]);
-  const others = admins.filter(({ id }) => id !== caller.id);
-  const sendings = [
-    ...others.map(({ id }) => deliverOnce(id, alert, `emergency/${report.legId}`)),
-    ...admins.map((admin) => mailOnce(admin, alert, report)),
-  ];
-  // One failure must not end the request while the rest are still on their way.
-  await Promise.allSettled(sendings);
-  await Promise.all(sendings);
+  const { id: callerId } = caller;
+  const adminIds = admins.map(({ id }) => id);
+  const otherIds = adminIds.filter((id) => id !== callerId);
+  await Promise.all([
+    sendAlert(otherIds, null, alert, `emergency/${report.legId}`),
+    ...adminIds.map((adminId) =>
+      startJobOnce(MAIL_EMERGENCY, { report, callerId, adminId }, `${report.legId}/${adminId}`),
+    ),
+  ]);
 }

@@ -12,7 +12,8 @@ import { logFailure } from '../core/log';
 import { reconcileFaxCallsWithoutSwitch } from '../fax/reconciling';
 import { switchControl } from '../switch/switchControl';
 import { changeCall } from './changeCall';
-import { retryOwedEffects, runFollowUp } from './effects/owedEffects';
+import { runFollowUp } from '../jobs/runJobs';
+import { CALL_EFFECT } from './effects/effectJob';
 import { CALL_SERVICES } from './serviceCalls';
 import { callIn } from './store/storedCalls';
 import { takeEvent } from './takeEvent';
@@ -31,7 +32,7 @@ async function collectUndeliveredEvents(): Promise<void> {
     const collect = async (): Promise<void> => {
       const { followUp } = await takeEvent(event);
       await switchControl.removeUndeliveredEvent(name);
-      if (followUp) await runFollowUp(followUp);
+      if (followUp) await runFollowUp(CALL_EFFECT, followUp);
     };
     await tolerate('Collecting a kept event', collect, event.callId);
   }
@@ -76,5 +77,4 @@ export async function reconcile(): Promise<void> {
     return tolerate('Reconciling faxes', reconcileFaxCallsWithoutSwitch);
   });
   await tolerate('Clearing ended calls', clearEndedCalls);
-  await tolerate('Retrying call effects', retryOwedEffects);
 }

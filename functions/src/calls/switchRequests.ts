@@ -8,7 +8,8 @@ import { followUpSchema, SECRET_HEADER, switchEventSchema } from '#domain/switch
 import { ACKNOWLEDGED, type SwitchReply } from '#domain/switchContract/steps';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
-import { runFollowUp } from './effects/owedEffects';
+import { runFollowUp } from '../jobs/runJobs';
+import { CALL_EFFECT } from './effects/effectJob';
 import { takeEvent } from './takeEvent';
 
 interface Answer {
@@ -42,7 +43,7 @@ async function answerForm(form: URLSearchParams): Promise<Answer> {
 
   const ids = followUpSchema.safeParse(fields).data;
   if (!ids) return { status: 400, body: 'That is not a switch event.' };
-  const work = runFollowUp(ids.followUp).then(() => ACKNOWLEDGED);
+  const work = runFollowUp(CALL_EFFECT, ids.followUp).then(() => ACKNOWLEDGED);
   return answerWith(work, ids);
 }
 

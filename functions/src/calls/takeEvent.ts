@@ -25,13 +25,13 @@ function advanceStart(event: EventOf<'start'>): Promise<Committed<SwitchReply | 
 function mayLeaveEffects(
   event: SwitchEvent,
   reply: SwitchReply,
-  { owed, isChanged, call }: Committed<unknown>,
+  { effects, isChanged, call }: Committed<unknown>,
 ): boolean {
   // The switch repeats an event when the first reply, and so its follow-up, was lost.
   const isRepeat = !isChanged && call.legs.length > 0;
   // A command stores its wake-ups before the leg comes for its step.
   const isCommandedRing = event.type === 'commanded' && reply.do === 'ring';
-  return owed.length > 0 || isRepeat || isCommandedRing;
+  return effects.length > 0 || isRepeat || isCommandedRing;
 }
 
 /** It carries out no effect: whoever calls it must see to the reply's `followUp`. */

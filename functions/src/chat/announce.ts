@@ -19,7 +19,7 @@ import {
 import type { Alert } from '#domain/push';
 import { mutedEntriesOf } from '#domain/queries/chat';
 import { findRow, findRows } from '../core/database';
-import { sendAlert } from '../push/send';
+import { sendAlert, sendAlerts } from '../push/send';
 
 async function teamsAmong(companyId: string, mentions: Mention[]): Promise<Conversation[]> {
   const teamIds = mentions.filter(({ type }) => type === 'team').map(({ id }) => id);
@@ -47,10 +47,7 @@ export async function announceMessage(
     mentionedTeams: await teamsAmong(place.companyId, message.mentions),
     mutedBy: mutedEntries.map(({ userId }) => userId),
   });
-  // In turn and under one key, so that each person gets only the first push meant for them.
-  for (const { userIds, kind, alert } of audiences) {
-    await sendAlert(userIds, kind, alert, `message:${conversation.id}:${id}`);
-  }
+  await sendAlerts(audiences, `message:${conversation.id}:${id}`);
 }
 
 export async function announceAssignment(place: ConversationPlace, task: Task): Promise<void> {
@@ -64,5 +61,10 @@ export async function announceAssignment(place: ConversationPlace, task: Task): 
     body: task.title,
     target: { opens: 'conversation', conversationId: conversation.id },
   };
-  await sendAlert([assigneeId], 'mention', alert, `task:${conversation.id}:${task.id}`);
+  await sendAlert(
+    [assigneeId],
+    'mention',
+    alert,
+    `task:${conversation.id}:${task.id}:${assigneeId}`,
+  );
 }

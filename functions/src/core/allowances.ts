@@ -10,6 +10,7 @@ import type { Company } from '#domain/model/company';
 import { Refusal } from '#domain/refusal';
 import { database, toFirestoreQuery } from './database';
 import { rateWindowFor } from './rateLimit';
+import { windowEnd } from '#domain/model/rateWindow';
 
 /** What a piece of work takes from one of the day's allowances. */
 export interface Cost {
@@ -27,9 +28,9 @@ type Charge = Cost & { counter: DocumentReference };
 /** Increments take no lock, so uploads that start together do not queue behind each other. */
 async function adjust(charges: Charge[], sign: 1 | -1): Promise<void> {
   const batch = database.batch();
-  const endsAt = Date.now() + 2 * millisecondsInDay;
+  const end = windowEnd(Date.now() + 2 * millisecondsInDay);
   for (const { counter, amount = 1 } of charges) {
-    batch.set(counter, { used: FieldValue.increment(sign * amount), endsAt }, { merge: true });
+    batch.set(counter, { used: FieldValue.increment(sign * amount), ...end }, { merge: true });
   }
   await batch.commit();
 }

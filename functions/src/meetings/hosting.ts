@@ -15,7 +15,6 @@ import { Refusal } from '#domain/refusal';
 import { findRows, refTo, requireRow } from '../core/database';
 import { switchControl } from '../switch/switchControl';
 import { inBatches } from './inBatches';
-import { announceCancellation } from './invitations';
 import { sendAway } from './leaving';
 import { othersInRoom } from './seats';
 import { markEnded } from './state';
@@ -41,9 +40,9 @@ async function enforceOnAll(meeting: Meeting): Promise<void> {
 }
 
 export async function endMeeting(meeting: Meeting): Promise<void> {
-  const ended = await markEnded(meeting);
+  const announceCancellation = await markEnded(meeting);
   await enforceOnAll({ ...meeting, state: 'ended' });
-  if (ended?.cancelled) await announceCancellation(ended);
+  await announceCancellation?.();
 }
 
 export async function encryptMeeting(meeting: Meeting): Promise<void> {

@@ -15,7 +15,7 @@ import { Refusal } from '#domain/refusal';
 import { database, findRow, refTo } from '../core/database';
 import { settings } from '../core/settings';
 import { requireConferencing, requireHost } from './access';
-import { announcePlan } from './invitations';
+import { addPlanNotices } from './invitations';
 
 type Planned = Pick<
   Meeting,
@@ -96,16 +96,14 @@ export async function saveMeeting(
   const invitees = await findInvitees(plan.inviteeIds, caller);
   const meetings = meetingsOf(caller.companyId);
 
-  const change = await database.runTransaction(async (transaction) => {
+  const announce = await database.runTransaction(async (transaction) => {
     const before = await findRow(meetings, plan.meetingId, transaction);
     const planned = plannedFields(plan, caller, invitees, before);
     const after = before
       ? edited(before, caller, planned)
       : await newMeeting(transaction, plan.meetingId, caller, planned);
     transaction.set(refTo(meetings, after.id), after);
-    return { before, after };
+    return addPlanNotices(transaction, after, before);
   });
-
-  const isRepeat = change.after === change.before;
-  return { unsentMails: isRepeat ? 0 : await announcePlan(change.after, change.before) };
+  return { unsentMails: await announce() };
 }

@@ -9,6 +9,7 @@ import {
   type Meeting,
 } from '#domain/model/meeting';
 import { database, findRow, refTo } from '../core/database';
+import { addCancellationNotices, type Announce } from './invitations';
 
 type State = Meeting['state'];
 
@@ -22,10 +23,11 @@ export async function changeState(meeting: Meeting, from: State, to: State): Pro
   });
 }
 
-/** Frees the access code too. Undefined when the meeting had ended already. */
-export async function markEnded({ id, companyId }: Meeting): Promise<Meeting | undefined> {
+/** Frees the access code too. For a meeting that is still to come, gives its cancellation to send. */
+export async function markEnded(meeting: Meeting): Promise<Announce | undefined> {
+  const { id, companyId } = meeting;
   const meetings = meetingsOf(companyId);
-  const ended = await database.runTransaction(async (transaction) => {
+  const announce = await database.runTransaction(async (transaction) => {
     const before = await findRow(meetings, id, transaction);
     if (!before || before.state === 'ended') return undefined;
 
@@ -33,9 +35,8 @@ export async function markEnded({ id, companyId }: Meeting): Promise<Meeting | u
     const after: Meeting = { ...before, state: 'ended', cancelled, revision: before.revision + 1 };
     transaction.set(refTo(meetings, id), after);
     transaction.delete(refTo(MEETING_CODES, before.audioBridgeCode));
-    return after;
+    return cancelled ? addCancellationNotices(transaction, after) : undefined;
   });
-  if (ended)
-    await database.recursiveDelete(database.collection(signalsOf(placeOfMeeting(ended)).path));
-  return ended;
+  await database.recursiveDelete(database.collection(signalsOf(placeOfMeeting(meeting)).path));
+  return announce;
 }

@@ -3,7 +3,7 @@
 import { extensionsOf, type Extension } from '#domain/model/extension';
 import { recordAppPresence } from '../calls/sipAccounts';
 import { rowOf } from '../core/database';
-import { pagesOf } from './rows';
+import { pagesOf } from '../core/pages';
 
 export async function addAppPresence(companyId: string): Promise<void> {
   for await (const page of pagesOf({ from: extensionsOf(companyId) })) {

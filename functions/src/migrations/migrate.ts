@@ -7,8 +7,9 @@ import { COMPANIES, type Company } from '#domain/model/company';
 import { CURRENT_FORMAT, formatOf, FORMATS } from '#domain/storedFormat';
 import { findRow, refTo, rowOf } from '../core/database';
 import { logFailure } from '../core/log';
-import { pagesOf } from './rows';
+import { pagesOf } from '../core/pages';
 import { STEPS } from './steps';
+import { carryOverSharedWork } from './jobs';
 
 interface Progress {
   /** The format that every company is known to be in. */
@@ -69,6 +70,8 @@ export async function migrateEveryCompany(now: number): Promise<void> {
   const { startedAt, dueAt } =
     stored?.target === CURRENT_FORMAT ? stored : { startedAt: now, dueAt: now };
   if (finished >= CURRENT_FORMAT || now < dueAt) return;
+
+  if (finished < FORMATS.jobs) await carryOverSharedWork();
 
   const deployedAt = startedAt + DEPLOYMENT_MS;
   const isLastPass = now >= deployedAt;

@@ -7,7 +7,7 @@ import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { changesStartingWith } from '#domain/queries/admin';
 import { database, findRows, refTo } from '../core/database';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
-import { pagesOf } from './rows';
+import { pagesOf } from '../core/pages';
 
 const MOST_CHANGES_READ = 500;
 

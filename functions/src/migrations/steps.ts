@@ -5,6 +5,7 @@ import { addAppPresence } from './appPresence';
 import { linkQueueBoxes } from './queueBoxes';
 import { addSortKeys } from './sortKeys';
 import { unlistLeavers } from './unlistedLeavers';
+import { carryOverEmails } from './jobs';
 
 /** Runs while the company is in use, and more than once: it must leave migrated rows alone. */
 type Step = (companyId: string) => Promise<void>;
@@ -14,4 +15,5 @@ export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> 
   queueBoxes: linkQueueBoxes,
   unlistedLeavers: unlistLeavers,
   appPresence: addAppPresence,
+  jobs: carryOverEmails,
 };

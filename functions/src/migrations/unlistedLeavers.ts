@@ -5,7 +5,8 @@ import { directoryKeys, vacatedListing } from '#domain/people';
 import { changesStartingWith } from '#domain/queries/admin';
 import { spareExtensions } from '#domain/queries/directory';
 import { rowOf } from '../core/database';
-import { pagesOf, updateEach } from './rows';
+import { pagesOf } from '../core/pages';
+import { updateEach } from './rows';
 
 /** The change log is the only record of them: "Removed Jo Baird (jo@example.com)". */
 async function namesOfLeavers(companyId: string): Promise<Set<string>> {

@@ -5,7 +5,8 @@ import { ServiceFailure, statusError } from '../core/failures';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 import type { GorushNotification } from './notifications';
-import { dropDeadToken } from './registrations';
+import { deviceKeyOf, dropDeadToken } from './registrations';
+import { inGroupsOf } from '#domain/admin/groups';
 
 export interface Addressed {
   device: PushRegistration;
@@ -26,6 +27,9 @@ export interface Handover {
 
 /** gorush replies only once Apple and Google have, which can take seconds. */
 export const GATEWAY_TIMEOUT_MS = 10_000;
+
+/** gorush refuses a request that has more. */
+const NOTIFICATIONS_PER_REQUEST = 100;
 
 /** Apple's reasons, then FCM's. BadDeviceToken is left out: a wrong gateway setting also gives it. */
 const DEAD_TOKEN = /Unregistered|ExpiredToken|not.?registered|entity was not found/i;
@@ -63,15 +67,13 @@ async function takeFailure(
   return true;
 }
 
-/** Sends to one user's devices. gorush answers 200 even when it fails, and lists the failures. */
-export async function handToGateway(batch: Addressed[]): Promise<Handover> {
+/** gorush answers 200 even when it fails, and lists the failures. */
+async function handOverBatch(batch: Addressed[]): Promise<Handover> {
   const unreached: PushRegistration[] = [];
-  if (batch.length === 0) return { unreached, timedOut: false };
-
   let failures: Failure[];
   try {
     failures = await post(
-      batch.map(({ device, notification }) => ({ ...notification, notif_id: device.id })),
+      batch.map(({ device, notification }) => ({ ...notification, notif_id: deviceKeyOf(device) })),
     );
   } catch (error) {
     logFailure('The push gateway failed', new ServiceFailure('push', error));
@@ -80,9 +82,18 @@ export async function handToGateway(batch: Addressed[]): Promise<Handover> {
   }
 
   for (const addressed of batch) {
-    const { id } = addressed.device;
-    const failure = failures.find(({ notif_id }) => !notif_id || notif_id === id);
+    const key = deviceKeyOf(addressed.device);
+    const failure = failures.find(({ notif_id }) => !notif_id || notif_id === key);
     if (failure && (await takeFailure(addressed, failure))) unreached.push(addressed.device);
   }
   return { unreached, timedOut: false };
+}
+
+export async function handToGateway(addressed: Addressed[]): Promise<Handover> {
+  const batches = inGroupsOf(NOTIFICATIONS_PER_REQUEST, addressed);
+  const handovers = await Promise.all(batches.map(handOverBatch));
+  return {
+    unreached: handovers.flatMap(({ unreached }) => unreached),
+    timedOut: handovers.some(({ timedOut }) => timedOut),
+  };
 }

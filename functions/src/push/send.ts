@@ -1,29 +1,28 @@
 // ─── Push: what the rest of the server calls ─────────────────────────────────
 
-import { USERS, type NotificationKind } from '#domain/model/user';
-import type { Alert, PushRegistration, WakeUp } from '#domain/push';
-import { findRow } from '../core/database';
-import { deliverOnce } from './deliveries';
+import type { Alert, Audience, PushRegistration, WakeUp } from '#domain/push';
 import { handToGateway } from './gateway';
 import { wakeUpNotification } from './notifications';
+import { startJobOnce } from '../jobs/addJob';
+import { ALERT } from './alertJob';
 
 /**
- * Each user gets at most one alert for a `onceKey`, and none of a kind that they have muted.
- * A gateway that is down is no error: the alert goes out when it is back.
+ * Each user gets the alert of the first audience that they are in and have not muted. A second call
+ * with the same `onceKey` does nothing, whoever it names. A gateway that is down is no error: the
+ * alerts go out when it is back.
  */
-export async function sendAlert(
+export async function sendAlerts(audiences: Audience[], onceKey: string): Promise<void> {
+  if (audiences.every(({ userIds }) => userIds.length === 0)) return;
+  await startJobOnce(ALERT, { audiences }, onceKey);
+}
+
+export function sendAlert(
   userIds: string[],
-  kind: NotificationKind,
+  kind: Audience['kind'],
   alert: Alert,
   onceKey: string,
 ): Promise<void> {
-  await Promise.all(
-    [...new Set(userIds)].map(async (userId) => {
-      const user = await findRow(USERS, userId);
-      if (!user || user.preferences.mutedNotifications.includes(kind)) return;
-      await deliverOnce(userId, alert, onceKey);
-    }),
-  );
+  return sendAlerts([{ userIds, kind, alert }], onceKey);
 }
 
 /** Tries one user's devices once, and gives those that were not reached. */

@@ -14,6 +14,7 @@ import { findRow } from '../core/database';
 import { sendAlert } from '../push/send';
 import { memberUserIds } from './boxes';
 import { describeVoicemail } from './wording';
+import { emailVoicemail } from './email';
 
 type Known = 'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedAt';
 
@@ -29,11 +30,7 @@ async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemai
   if (!details.forwarded && isSilent(samples)) return undefined;
 
   const { id, companyId, boxId } = details;
-  const [clip, boxSettings] = await Promise.all([
-    storeClip(mediaKey(boxScope(companyId, boxId), SERVER, `${id}.wav`), samples),
-    findRow(boxSettingsOf(companyId), boxId),
-  ]);
-  const emailOwedTo = boxSettings?.emailUserIds ?? [];
+  const clip = await storeClip(mediaKey(boxScope(companyId, boxId), SERVER, `${id}.wav`), samples);
   const voicemail: Voicemail = {
     ...details,
     ...clip,
@@ -42,8 +39,6 @@ async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemai
     read: false,
     deleted: false,
     deletedAt: null,
-    emailOwedTo,
-    emailDueAt: emailOwedTo.length > 0 ? Date.now() : null,
   };
   await createOnce(voicemailsOf(companyId), voicemail);
   return voicemail;
@@ -62,10 +57,12 @@ export async function storeVoicemail(recording: Recording): Promise<Voicemail | 
   const voicemail = box && (stored ?? (await createVoicemail(recording)));
   if (!voicemail) return undefined;
 
-  const [userIds, alert] = await Promise.all([
+  const [userIds, alert, boxSettings] = await Promise.all([
     memberUserIds(box),
     describeVoicemail(voicemail, box),
+    findRow(boxSettingsOf(companyId), boxId),
   ]);
   await sendAlert(userIds, 'voicemail', alert, `voicemail/${id}`);
+  await emailVoicemail(voicemail, boxSettings?.emailUserIds ?? []);
   return voicemail;
 }

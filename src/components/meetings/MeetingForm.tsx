@@ -57,7 +57,7 @@ function InviteesField({ control }: { control: Control<PlanValues> }): ReactNode
 
 function reportSaved(unsentMails: number): void {
   if (unsentMails === 0) return showDone('Meeting saved');
-  const detail = `${countText(unsentMails, 'e-mail')} couldn’t be sent. Pass the invitation on yourself.`;
+  const detail = `${countText(unsentMails, 'e-mail')} couldn’t be sent yet. Dialfinch will keep trying for a day.`;
   showToast({ icon: 'alert', title: 'Meeting saved', detail });
 }
 

@@ -1,6 +1,5 @@
 // ─── Call store: the one atomic write that a change makes ────────────────────
 
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
@@ -14,16 +13,12 @@ import type { Collection, Identified } from '#domain/collection';
 import { USAGE } from '#domain/destinationPolicy';
 import { activeCallsOf, callLogsOf } from '#domain/model/call';
 import { callRecordsOf } from '#domain/model/callRecord';
-import {
-  CALLS,
-  OWED_EFFECTS,
-  queueTicketsOf,
-  queueTurnsOf,
-  type OwedEffect,
-} from '#domain/model/callState';
+import { CALLS, queueTicketsOf, queueTurnsOf } from '#domain/model/callState';
 import { extensionsOf } from '#domain/model/extension';
 import { database, refTo } from '../../core/database';
 import { pathTo, type DocumentReader } from './documentReader';
+import type { Job } from '#domain/model/job';
+import { addEffectJobs } from './effectWrites';
 
 interface Writer {
   batch: WriteBatch;
@@ -110,13 +105,13 @@ async function writeCall(
   await writeUsage(writing, usage);
 }
 
-/** Stores the call, all that is derived from it, and the effects that are now owed. */
+/** Stores the call, all that is derived from it, and its effects. Gives the jobs to try now. */
 export async function commitAdvance(
   reader: DocumentReader,
   before: Call,
   { call, effects, usage, writes, otherCalls }: Advance<unknown>,
   awaitsFollowUp: (effect: Effect) => boolean,
-): Promise<OwedEffect[]> {
+): Promise<Job<Effect>[]> {
   const batch = database.batch();
   const writer = { batch, reader };
   await writeCall(writer, { before, call }, usage);
@@ -125,16 +120,7 @@ export async function commitAdvance(
     await replaceUnchanged(writer, pathTo(collection, id), { ...row });
   }
 
-  const createdAt = Date.now();
-  const owed = effects.map((effect) => ({
-    id: randomUUID(),
-    effect,
-    createdAt,
-    triedAt: createdAt,
-    followUp: awaitsFollowUp(effect) ? call.id : null,
-  }));
-  for (const entry of owed) batch.create(refTo(OWED_EFFECTS, entry.id), entry);
-
+  const jobs = addEffectJobs(batch, call.id, effects, awaitsFollowUp);
   await batch.commit();
-  return owed;
+  return jobs;
 }

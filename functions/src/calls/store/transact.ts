@@ -2,36 +2,25 @@
 
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { GrpcStatus } from 'firebase-admin/firestore';
-
 import type { Advance } from '#domain/callFlow/engine/advance';
 import type { Effect } from '#domain/callFlow/flow/effects';
 import { newCall, type Call } from '#domain/callFlow/state/call';
-import { CALLS, type OwedEffect } from '#domain/model/callState';
+import { CALLS } from '#domain/model/callState';
 import { rowOf } from '../../core/database';
 import { commitAdvance } from './callWrites';
 import { DocumentReader, pathTo } from './documentReader';
 import { callIn } from './storedCalls';
+import { isConflict } from '../../core/conflicts';
+import type { Job } from '#domain/model/job';
 
 const MAX_ATTEMPTS = 20;
 const BACK_OFF_MS = 10;
 
-/** What a commit fails with when another change got in first. */
-const CONFLICTS: unknown[] = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-];
-
-export function isConflict(error: unknown): boolean {
-  return CONFLICTS.includes((Object(error) as { code?: unknown }).code);
-}
-
 export type Work<Result> = (reader: DocumentReader, call: Call) => Promise<Advance<Result>>;
 
 export interface Committed<Result> extends Advance<Result> {
-  owed: OwedEffect[];
+  /** The effects that were not left to a follow-up, and so are the caller's to try. */
+  jobs: Job<Effect>[];
   /** False when there was nothing to store, as when an event is repeated. */
   isChanged: boolean;
 }
@@ -63,8 +52,8 @@ async function attempt<Result>(
 
   const advance = await work(reader, before);
   const isChanged = isWorthStoring(before, advance);
-  const owed = isChanged ? await commitAdvance(reader, before, advance, awaitsFollowUp) : [];
-  return { ...advance, owed, isChanged };
+  const jobs = isChanged ? await commitAdvance(reader, before, advance, awaitsFollowUp) : [];
+  return { ...advance, jobs, isChanged };
 }
 
 /**

@@ -1,0 +1,28 @@
+// ─── Call store: a change’s effects, stored as jobs ──────────────────────────
+
+import type { WriteBatch } from 'firebase-admin/firestore';
+
+import type { Effect } from '#domain/callFlow/flow/effects';
+import type { Job } from '#domain/model/job';
+import { addJobForFollowUp, newJob, storeJob } from '../../jobs/addJob';
+import type { JobName } from '../../jobs/jobKind';
+import { leased } from '../../jobs/tryJob';
+
+export const CALL_EFFECT_NAME: JobName<Effect> = { name: 'callEffect' };
+
+/** Gives those that are not left to the call's follow-up, leased for their first try. */
+export function addEffectJobs(
+  batch: WriteBatch,
+  callId: string,
+  effects: Effect[],
+  awaitsFollowUp: (effect: Effect) => boolean,
+): Job<Effect>[] {
+  for (const effect of effects.filter(awaitsFollowUp)) {
+    addJobForFollowUp(batch, CALL_EFFECT_NAME, effect, callId);
+  }
+  const jobs = effects
+    .filter((effect) => !awaitsFollowUp(effect))
+    .map((effect) => leased(newJob(CALL_EFFECT_NAME, effect)));
+  for (const job of jobs) storeJob(batch, job);
+  return jobs;
+}

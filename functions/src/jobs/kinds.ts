@@ -1,0 +1,21 @@
+// ─── Jobs: every kind that the schedule can run ──────────────────────────────
+
+import { CLEAR_BOX, CLEAR_EXTENSION, DISCONNECT_HOLDER, REMOVE_FILE } from '../admin/cleanUps';
+import { CALL_EFFECT } from '../calls/effects/effectJob';
+import { MAIL_EMERGENCY } from '../calls/emergencyAlert';
+import { ANNOUNCE_MEETING } from '../meetings/invitations';
+import { ALERT } from '../push/alertJob';
+import { MAIL_VOICEMAIL } from '../voicemail/email';
+import type { JobKind } from './jobKind';
+
+export const JOB_KINDS: JobKind<unknown>[] = [
+  ALERT,
+  ANNOUNCE_MEETING,
+  CALL_EFFECT,
+  CLEAR_BOX,
+  CLEAR_EXTENSION,
+  DISCONNECT_HOLDER,
+  MAIL_EMERGENCY,
+  MAIL_VOICEMAIL,
+  REMOVE_FILE,
+];
