@@ -15,7 +15,7 @@ let office: Office;
 let ids: Record<string, string>;
 
 const navigator = () => require('#src/navigation/navigationRef').navigationRef;
-const currentRoute = () => navigator().getCurrentRoute();
+const currentRoute = () => navigator().current?.getCurrentRoute();
 
 /** The sources of the live tracks that the video views are drawing. */
 const pictures = () =>
@@ -133,4 +133,18 @@ test('a document shared to a killed app is attached to a new fax', async () => {
   await see('Lease.pdf');
   expect(currentRoute().name).toBe('NewFax');
   expect(handedOver.files).toEqual([]);
+});
+
+test('an invitation’s link starts the app on choosing a password', async () => {
+  await killApp();
+  await openLink(`${APP_URL}/password?code=unused`);
+
+  expect(await see('Choose a password')).toBeDefined();
+});
+
+test('a link in the app’s own scheme starts the app on its screen', async () => {
+  await killApp();
+  await openLink('dialfinch://new-fax');
+
+  await until(() => expect(currentRoute().name).toBe('NewFax'));
 });

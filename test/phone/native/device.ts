@@ -44,7 +44,7 @@ export function nativeModule<Members extends object>(members = {} as Members) {
   const isMethod = (name: string | symbol) => /^(?!then$)_?[a-z]/.test(String(name));
   return new Proxy(members, {
     get: (_, name) =>
-      Reflect.get(members, name) ?? (isMethod(name) ? async () => undefined : undefined),
+      name in members || !isMethod(name) ? Reflect.get(members, name) : async () => undefined,
   });
 }
 

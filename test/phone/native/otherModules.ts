@@ -2,6 +2,7 @@
 
 import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 
+import { expo as manifest } from '../../../app.json';
 import { device } from './device';
 
 /** What the system has handed to the app from other apps. */
@@ -32,6 +33,7 @@ export const otherModules = {
     getRecordingPermissionsAsync: granted,
     requestRecordingPermissionsAsync: granted,
   },
+  ExponentConstants: { executionEnvironment: 'bare', appOwnership: null, manifest },
   ExpoContactsNext: {
     ...permissions,
     Contact: class {
