@@ -26,6 +26,7 @@ const FIRST_PORTS = {
   pushBehindLink: 9011,
   sms: 13013,
   sso: 8091,
+  gotenberg: 3030,
   // Only on Asterisk, where nginx is at switchHttp.
   asteriskHttp: 8087,
   switchTls: 8443,

@@ -22,6 +22,7 @@ export const CEILINGS = {
     standard: 100,
     unit: 'new greetings and pieces of music a day for each person',
   },
+  faxPreviews: { standard: 200, unit: 'fax previews a day for each person' },
   meetingEdits: { standard: 15, unit: 'changes a day to one meeting' },
   meetingInvitations: { standard: 2000, unit: 'meeting invitations a day from each person' },
   supportRequests: { standard: 20, unit: 'support requests a day from each person' },

@@ -6,7 +6,7 @@ import { build } from 'esbuild';
 
 import { dependencies, name } from '#functions/package.json';
 import { overrides } from '../package.json';
-import { bundleFaxPrograms, INSTALL_BROWSER } from './faxPrograms';
+import { bundleFaxConverter } from './faxConverter';
 import { assembleIndexes } from './firestoreIndexes';
 import { assembleRules } from './firestoreRules';
 import { fromRoot } from './paths';
@@ -27,14 +27,13 @@ export async function bundleServer(region: string = ''): Promise<void> {
     // Firebase needs the region when it lists the functions, which is before it reads any setting.
     define: { 'process.env.EXPO_PUBLIC_FIREBASE_REGION': JSON.stringify(region) },
   });
-  await bundleFaxPrograms(FUNCTIONS_FOLDER);
+  await bundleFaxConverter(FUNCTIONS_FOLDER);
 
   const manifest = {
     name,
     private: true,
     main: 'index.js',
     engines: { node: '22' },
-    scripts: { 'gcp-build': INSTALL_BROWSER },
     dependencies: Object.fromEntries(INSTALLED_PACKAGES.map((one) => [one, dependencies[one]])),
     overrides: { 'pdf-lib': overrides['pdf-lib'] },
   };

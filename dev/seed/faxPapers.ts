@@ -3,8 +3,9 @@
 import { PageSizes, PDFDocument, StandardFonts, type PDFFont, type PDFPage } from 'pdf-lib';
 
 import { A4 } from '#functions/src/fax/conversion/paper';
-import { pdfSheets } from '#functions/src/fax/conversion/pdfSheets';
-import { joinSheets } from '#functions/src/fax/conversion/sheets';
+import { runConverter } from '#functions/src/fax/conversion/runConverter';
+import { wordToPdf } from '#functions/src/fax/gotenberg';
+import { FUNCTIONS_FOLDER } from '#scripts/serverBundle';
 
 interface Leaf {
   title: string;
@@ -96,5 +97,10 @@ export async function asFaxTiff({ letterhead, leaves }: Paper): Promise<Buffer> 
   const pdf = await PDFDocument.create();
   const bold = await pdf.embedFont(StandardFonts.HelveticaBold);
   for (const leaf of leaves) drawLeaf(pdf.addPage(PageSizes.A4), letterhead, leaf, bold);
-  return joinSheets(await pdfSheets(await pdf.save(), A4, leaves.length));
+
+  const { tiff } = await runConverter(
+    { files: [{ name: letterhead, bytes: await pdf.save() }], cover: null, paper: A4 },
+    { folder: FUNCTIONS_FOLDER, timeLimitMs: 60_000, wordToPdf },
+  );
+  return Buffer.from(tiff);
 }

@@ -3,6 +3,8 @@
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
+import which from 'which';
+
 import { SECRET_NAMES, type SettingValues } from '#functions/src/core/settings';
 import { EMULATOR_ENVIRONMENT, localUrl, LOOPBACK, PORTS } from '../addresses';
 
@@ -29,6 +31,9 @@ export function newLocalSettings(): SettingValues {
     SMS_GATEWAY_URL: localUrl('sms'),
     SMS_USERNAME: 'dialfinch',
     SMS_PASSWORD: newSecret(),
+    ...(which.sync('soffice', { nothrow: true }) && { GOTENBERG_URL: localUrl('gotenberg') }),
+    GOTENBERG_USERNAME: 'dialfinch',
+    GOTENBERG_PASSWORD: newSecret(),
   };
 }
 

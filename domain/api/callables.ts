@@ -7,6 +7,7 @@ const DEDICATED_CALLABLES = [
   'startCarrierCall',
   'switchToMobile',
   'sendFax',
+  'previewFax',
   'joinConference',
   'setMeetingE2ee',
 ] as const satisfies OperationName[];

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { MAX_COVER_NOTE_LENGTH, problemWithFiles, type FaxFileFacts } from '../fax/limits';
 import { e164Field, idField, lineField, paragraphsField } from '../schemas/fields';
-import type { Operations } from './operation';
+import { returns, type Operations } from './operation';
 
 export const coverNoteField = paragraphsField(MAX_COVER_NOTE_LENGTH);
 
@@ -26,20 +26,25 @@ const uploadedFile = z.object({
   sizeBytes: z.number().int().nonnegative(),
 });
 
+const faxContent = z.object({
+  to: e164Field,
+  coverNote: coverNoteField,
+  files: z.array(uploadedFile),
+});
+
 const oneFax = z.object({ faxId: idField });
 
 export const faxOperations = {
   /** The app chooses the id, so a repeated request sends nothing twice. */
   sendFax: {
     access: 'member',
-    input: z
-      .object({
-        faxId: z.uuid(),
-        to: e164Field,
-        coverNote: coverNoteField,
-        files: z.array(uploadedFile),
-      })
-      .superRefine(checkFaxContent),
+    input: faxContent.extend({ faxId: z.uuid() }).superRefine(checkFaxContent),
+  },
+  /** The pages that `sendFax` would make of the same content. */
+  previewFax: {
+    access: 'member',
+    input: faxContent.superRefine(checkFaxContent),
+    output: returns<{ pages: number; pdfBase64: string }>(),
   },
   /** Names the try that failed, so that a repeated request dials only once. */
   retryFax: { access: 'member', input: oneFax.extend({ failedAttemptId: idField.nullable() }) },

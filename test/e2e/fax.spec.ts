@@ -114,6 +114,36 @@ test('a fax refused after waiting offline keeps its draft, and goes once mended'
   expect(inkIn(photoPage, { top: 30, bottom: 55 })).toBe(0);
 });
 
+test('a fax is previewed before it goes, and Back returns to the form', async ({ openApp }) => {
+  test.slow();
+  const { robin } = await addFaxOffice();
+  const page = await openApp(robin, '/new-fax');
+  await button(page, 'Preview').click();
+  await expect(text(page, 'Enter a number.')).toBeVisible();
+
+  await recipientField(page).fill(RECEIVER);
+  await field(page, 'Cover note').fill('The signed order follows.');
+  await attach(page, 'Files or cloud', [
+    asPdf('Payslip.pdf', await lockedPdf()),
+    asPdf('Order.pdf', await pdfOf(1)),
+  ]);
+  await button(page, 'Preview').click();
+  await expect(text(page, '“Payslip.pdf” is locked with a password.')).toBeVisible(SENDING_TIME);
+
+  await button(page, 'Back').click();
+  await expect(field(page, 'Cover note')).toHaveValue('The signed order follows.');
+  await button(page, 'Remove Payslip.pdf').click();
+  await inspect(page, 'fax-before-preview');
+  await button(page, 'Preview').click();
+  await expect(previewPage(page, 'Page 1 of 2')).toBeVisible(SENDING_TIME);
+  await inspect(page, 'fax-preview');
+  expect(await faxesListedFor(robin)).toEqual([]);
+
+  await button(page, 'Send').click();
+  await expect(statusShown(page, 'Queued')).toBeVisible();
+  await expect.poll(() => faxesListedFor(robin), SENDING_TIME).toMatchObject([{ pages: 2 }]);
+});
+
 test('an unsent fax can be discarded', async ({ openApp }) => {
   const { robin } = await addFaxOffice();
   const page = await openApp(robin, '/messages?segment=fax');

@@ -7,7 +7,7 @@ import { fromRoot } from '#scripts/paths';
 import { addFaxOffice, findFax, sendFax } from '../support/fax/faxes';
 import { paragraph, wordDocument } from '../support/fax/wordDocument';
 
-test('it converts a Word file, with its fonts, and a HEIC photo', async () => {
+test('it converts a Word file and a HEIC photo', async () => {
   const { robin } = await addFaxOffice();
   const faxId = await sendFax(robin, TEST_NUMBERS.fax.e164, {
     'letter.docx': await wordDocument(paragraph('Zoë, 你好')),

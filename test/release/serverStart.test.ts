@@ -62,7 +62,7 @@ test('routing starts without the fax libraries', async () => {
     'require("./index.js") && Object.keys(require.cache).join()',
   ]);
   expect(loaded).toContain('/firebase-admin/');
-  expect(loaded).not.toMatch(/\/(sharp|pdf-lib|utif2|pdfium|puppeteer-core|heic-decode)\//);
+  expect(loaded).not.toMatch(/\/(sharp|pdf-lib|utif2|pdfium|fontkit|heic-decode)\//);
 });
 
 test('every missing setting is named', async () => {

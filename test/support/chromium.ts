@@ -1,6 +1,10 @@
 // ─── Test support: the system's Chromium, kept off the network ───────────────
 
-import { chromiumOnPath } from '#functions/src/fax/conversion/chromium';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const chromiumOnPath = () => NAMES.flatMap((name) => which.sync(name, { nothrow: true }) ?? [])[0];
 
 export function chromiumOptions(...extraArgs: string[]) {
   const executablePath = process.env.CHROMIUM_PATH ?? chromiumOnPath();

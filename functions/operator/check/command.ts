@@ -6,6 +6,7 @@ import { Command } from 'commander';
 
 import { settings } from '../../src/core/settings';
 import { authCheck, firestoreCheck } from './firebase';
+import { gotenbergCheck } from './gotenberg';
 import { mailCheck } from './mail';
 import { Fault, reasonOf, type Check } from './probe';
 import { pushCheck } from './push';
@@ -25,6 +26,7 @@ const CHECKS: Check[] = [
   mailCheck,
   pushCheck,
   smsCheck,
+  gotenbergCheck,
   controlCheck,
   modulesCheck,
   clockCheck,

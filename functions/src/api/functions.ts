@@ -10,6 +10,12 @@ type Callable = CallableFunction<unknown, Promise<unknown>>;
 
 const WARM: CallableOptions = { minInstances: 1 };
 const ROOMY: CallableOptions = { memory: '1GiB', timeoutSeconds: 120 };
+const CONVERTING: CallableOptions = {
+  // One 48-megapixel HEIC takes 700 MB to decode.
+  memory: '2GiB',
+  concurrency: 1,
+  timeoutSeconds: SEND_FAX_TIMEOUT_SEC,
+};
 
 function dedicated(name: DedicatedCallable, options: CallableOptions): Callable {
   return onCall(options, (request) => dispatch(name, request.data, request));
@@ -29,12 +35,8 @@ export const startCarrierCall = dedicated('startCarrierCall', WARM);
 export const switchToMobile = dedicated('switchToMobile', WARM);
 export const joinConference = dedicated('joinConference', WARM);
 export const setMeetingE2ee = dedicated('setMeetingE2ee', WARM);
-export const sendFax = dedicated('sendFax', {
-  // One 48-megapixel HEIC takes 700 MB to decode, and Chromium may follow it.
-  memory: '2GiB',
-  concurrency: 1,
-  timeoutSeconds: SEND_FAX_TIMEOUT_SEC,
-});
+export const sendFax = dedicated('sendFax', CONVERTING);
+export const previewFax = dedicated('previewFax', CONVERTING);
 
 export const performInCall = shared(['performInCall'], WARM);
 export const performHeavy = shared(['performHeavy'], { ...ROOMY, concurrency: 1 });

@@ -34,6 +34,9 @@ const METERS: Meters = {
   convertAudio: {
     costs: (_input, { id }) => [{ ceiling: 'audioConversions', per: id, countsBadInput: true }],
   },
+  previewFax: {
+    costs: (_input, { id }) => [{ ceiling: 'faxPreviews', per: id, countsBadInput: true }],
+  },
   invitePerson: { costs: (person) => invitationsTo([person]), hasFailed: ({ mailed }) => !mailed },
   resendInvitation: {
     costs: async ({ userId }, admin) => invitationsTo([await requireColleague(admin, userId)]),

@@ -1,6 +1,7 @@
 // ─── Core: which service failed, and why ─────────────────────────────────────
 
-export type Service = 'switch' | 'store' | 'mail' | 'push' | 'sms' | 'sso' | 'firestore' | 'auth';
+export type Service =
+  'switch' | 'store' | 'mail' | 'push' | 'sms' | 'gotenberg' | 'sso' | 'firestore' | 'auth';
 
 /** Names the service behind an error, however many callers wrap it before it is logged. */
 export class ServiceFailure extends Error {

@@ -38,7 +38,8 @@ const plainSettings = z.object({
   IOS_BUNDLE_ID: required.default('com.dialfinch.app'),
   SMS_GATEWAY_URL: secureAddress('http'),
   SMS_USERNAME: required,
-  CHROMIUM_PATH: z.string().optional(),
+  GOTENBERG_URL: secureAddress('http').optional(),
+  GOTENBERG_USERNAME: required.default('dialfinch'),
 });
 
 const secretSettings = z.object({
@@ -48,6 +49,7 @@ const secretSettings = z.object({
   MEDIA_SECRET_KEY: required,
   PUSH_GATEWAY_TOKEN: required,
   SMS_PASSWORD: required,
+  GOTENBERG_PASSWORD: z.string().default(''),
 });
 
 const settingsSchema = plainSettings.extend(secretSettings.shape);

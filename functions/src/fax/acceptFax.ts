@@ -1,8 +1,9 @@
 // ─── Fax: turns a request into pages that wait for the line ──────────────────
 
-import type { InputOf } from '#domain/api/catalogue';
+import type { InputOf, ResultOf } from '#domain/api/catalogue';
 import { faxPagesKey } from '#domain/fax/keys';
 import { FAX_FILE_TYPES, SEND_FAX_TIMEOUT_MS } from '#domain/fax/limits';
+import { MEGABYTE } from '#domain/mediaKeys';
 import { COMPANIES } from '#domain/model/company';
 import { faxesOf, newFax } from '#domain/model/fax';
 import type { User } from '#domain/model/user';
@@ -11,14 +12,14 @@ import { authoriseDestination, checkDestination } from '../calls/destinations';
 import { extensionIdOf } from '../core/caller';
 import { database, findRow, requireRow } from '../core/database';
 import { forgetAttempts, takeAttempt } from '../core/rateLimit';
-import { settings } from '../core/settings';
 import { putObject } from '../media/objectStore';
+import type { ConvertedFax } from './conversion/convert';
 import { paperFor } from './conversion/paper';
-import { programPath } from './conversion/programs';
 import { runConverter } from './conversion/runConverter';
 import { coverFor } from './coverDetails';
 import { queueAttempt } from './dialling';
-import { senderNumbersOf } from './senderNumbers';
+import { wordToPdf } from './gotenberg';
+import { senderNumbersOf, type SenderNumbers } from './senderNumbers';
 import { readUploads, removeUploads } from './uploads';
 
 type FaxRequest = InputOf<'sendFax'>;
@@ -26,29 +27,46 @@ type FaxRequest = InputOf<'sendFax'>;
 /** Leaves time to fetch the files and to store the pages. */
 const CONVERSION_LIMIT_MS = 0.8 * SEND_FAX_TIMEOUT_MS;
 
-async function prepareAndQueue(
-  { faxId, to, coverNote, files }: FaxRequest,
+/** A callable's reply holds 32 MB, and base64 adds a third. */
+const MAX_PREVIEW_BYTES = 20 * MEGABYTE;
+
+async function makePages(
+  { to, coverNote, files }: InputOf<'previewFax'>,
   user: User,
-): Promise<void> {
+): Promise<ConvertedFax & { numbers: SenderNumbers }> {
   const company = await requireRow('company', COMPANIES, user.companyId);
   checkDestination(company, to, 'to');
   const numbers = await senderNumbersOf(user);
 
-  const { tiff, pdf, pages } = await runConverter(
-    {
-      files: await readUploads(files, user),
-      cover: coverFor({ company, senderName: user.displayName, numbers, to, note: coverNote }),
-      paper: paperFor(to),
-    },
-    {
-      program: programPath('faxConverter'),
-      timeLimitMs: CONVERSION_LIMIT_MS,
-      chromiumPath: settings().CHROMIUM_PATH,
-    },
+  const order = {
+    files: await readUploads(files, user),
+    cover: coverFor({ company, senderName: user.displayName, numbers, to, note: coverNote }),
+    paper: paperFor(to),
+  };
+  const converter = { folder: __dirname, timeLimitMs: CONVERSION_LIMIT_MS, wordToPdf };
+  return { ...(await runConverter(order, converter)), numbers };
+}
+
+/** Keeps nothing: the pages go back in the reply, and the uploads are removed. */
+export async function previewFax(
+  request: InputOf<'previewFax'>,
+  user: User,
+): Promise<ResultOf<'previewFax'>> {
+  const { pdf, pages } = await makePages(request, user).finally(() =>
+    removeUploads(request.files, user),
   );
+  if (pdf.length > MAX_PREVIEW_BYTES) {
+    throw new Refusal('invalid-argument', 'This fax is too large to preview, but it can be sent.');
+  }
+  return { pages, pdfBase64: Buffer.from(pdf).toString('base64') };
+}
+
+async function prepareAndQueue(request: FaxRequest, user: User): Promise<void> {
+  const { faxId, to } = request;
+  const { tiff, pdf, pages, numbers } = await makePages(request, user);
   await authoriseDestination(user, to, 'to');
 
-  const identity = { id: faxId, companyId: company.id, extensionId: extensionIdOf(user) };
+  const identity = { id: faxId, companyId: user.companyId, extensionId: extensionIdOf(user) };
   const mediaKey = faxPagesKey(identity, 'pdf');
   await putObject(mediaKey, pdf, FAX_FILE_TYPES.pdf);
   await putObject(faxPagesKey(identity, 'tiff'), tiff, 'image/tiff');
@@ -63,7 +81,7 @@ async function prepareAndQueue(
     mediaKey,
   });
   await database.runTransaction(async (transaction) => {
-    const rival = await findRow(faxesOf(company.id), faxId, transaction);
+    const rival = await findRow(faxesOf(user.companyId), faxId, transaction);
     if (!rival) queueAttempt(transaction, fax, numbers.shown);
   });
 }

@@ -2,12 +2,13 @@
 
 import type { faxOperations } from '#domain/api/fax';
 import type { Handlers } from '../core/handlers';
-import { acceptFax } from './acceptFax';
+import { acceptFax, previewFax } from './acceptFax';
 import { cancelFax } from './cancelFax';
 import { forwardFax, markFax, retryFax } from './ownFaxes';
 
 export const faxHandlers: Handlers<typeof faxOperations> = {
   sendFax: acceptFax,
+  previewFax,
   retryFax,
   cancelFax,
   markFax,

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LEAST_ZOOM, MOST_ZOOM } from '#pdfViewer/messages';
-import { usePdfViewer } from '../../hooks/fax/usePdfViewer';
+import { usePdfViewer, type PagesSource } from '../../hooks/fax/usePdfViewer';
 import { CORNER, SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
 import { raisedOf, themedStyles } from '../../theme/usePalette';
@@ -15,8 +15,7 @@ import { Words } from '../ui/Words';
 import { PdfFrame } from './PdfFrame';
 
 interface FaxPreviewProps {
-  mediaKey: string;
-  pages: number;
+  source: PagesSource;
   /** The pages have the whole screen. */
   expanded: boolean;
   onExpand(expanded: boolean): void;
@@ -24,10 +23,10 @@ interface FaxPreviewProps {
 
 const ZOOM_STEP = 1.6;
 
-export function FaxPreview({ mediaKey, pages, expanded, onExpand }: FaxPreviewProps): ReactNode {
+export function FaxPreview({ source, expanded, onExpand }: FaxPreviewProps): ReactNode {
   const styles = useStyles();
-  const viewer = usePdfViewer(mediaKey);
-  const { frame, page, zoom, zoomTo } = viewer;
+  const viewer = usePdfViewer(source);
+  const { frame, page, pages, zoom, zoomTo } = viewer;
 
   return (
     <Stack grow>

@@ -8,6 +8,7 @@ import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { faxDraftSchema, type FaxDraft } from '../../services/fax/draft';
 import { queueFax } from '../../services/fax/faxActions';
+import type { UnsentFax } from '../../services/fax/uploadFax';
 import { useSubmission, type Submission } from '../form/useSubmission';
 import { useFaxes } from './useFaxes';
 
@@ -15,6 +16,10 @@ interface FaxForm {
   submission: Submission<FaxDraft, FaxDraft>;
   /** Why the draft that is being edited was not sent. */
   refusal: string | null;
+  /** The fax whose pages are shown in place of the form. */
+  previewed: UnsentFax | null;
+  openPreview(): void;
+  closePreview(): void;
 }
 
 const EMPTY_DRAFT: FaxDraft = { to: '', coverNote: '', files: [] };
@@ -27,11 +32,12 @@ export function useFaxForm(draftId: string | undefined): FaxForm {
   const [refused] = useState(() =>
     faxes.find(({ id, draft, error }) => id === draftId && draft && error),
   );
+  const [previewed, setPreviewed] = useState<FaxDraft | null>(null);
+  const author = extension && { userId: user.id, companyId: company.id, extensionId: extension.id };
 
   async function save(draft: FaxDraft): Promise<void> {
-    if (!extension) return;
+    if (!author) return;
     const faxId = refused?.id ?? randomUUID();
-    const author = { userId: user.id, companyId: company.id, extensionId: extension.id };
     await queueFax(faxId, { ...draft, author });
 
     const show = refused ? StackActions.popTo : StackActions.replace;
@@ -45,5 +51,11 @@ export function useFaxForm(draftId: string | undefined): FaxForm {
       : EMPTY_DRAFT,
     save,
   });
-  return { submission, refusal: refused?.error ?? null };
+  return {
+    submission,
+    refusal: refused?.error ?? null,
+    previewed: previewed && author ? { ...previewed, author } : null,
+    openPreview: submission.form.handleSubmit((draft) => setPreviewed(draft)),
+    closePreview: () => setPreviewed(null),
+  };
 }

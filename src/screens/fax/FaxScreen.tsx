@@ -16,6 +16,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { useFax } from '../../hooks/fax/useFax';
 import { useParams } from '../../navigation/useParams';
+import { downloadPdf } from '../../services/fax/downloadPdf';
 import { markFax, restoreFax } from '../../services/fax/faxActions';
 import type { ShownFax } from '../../services/fax/shownFax';
 import { showFailure } from '../../stores/toastStore';
@@ -44,8 +45,10 @@ function FaxDetail({ fax }: { fax: ShownFax }): ReactNode {
         {draft && <UnsentFaxContents draft={draft} />}
         {mediaKey !== null && (
           <FaxPreview
-            mediaKey={mediaKey}
-            pages={fax.pages}
+            source={{
+              key: mediaKey,
+              load: async () => ({ pages: fax.pages, pdfBase64: await downloadPdf(mediaKey) }),
+            }}
             expanded={expanded}
             onExpand={setExpanded}
           />

@@ -1,25 +1,42 @@
 // ─── Screen: New Fax ─────────────────────────────────────────────────────────
 
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { AttachmentsSection } from '../../components/fax/AttachmentsSection';
+import { DraftPreview } from '../../components/fax/DraftPreview';
 import { RecipientField } from '../../components/fax/RecipientField';
 import { FormScroller } from '../../components/form/FormScroller';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Page } from '../../components/page/Page';
+import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Pane } from '../../components/ui/Pane';
+import { Stack } from '../../components/ui/Stack';
 import { useAttachments } from '../../hooks/fax/useAttachments';
 import { useFaxForm } from '../../hooks/fax/useFaxForm';
 import { useLeaveGuard } from '../../hooks/form/useLeaveGuard';
 import { useParams } from '../../navigation/useParams';
 
 export function NewFaxScreen(): ReactNode {
-  const { submission, refusal } = useFaxForm(useParams<'NewFax'>().draftId);
+  const { draftId } = useParams<'NewFax'>();
+  const { submission, refusal, previewed, openPreview, closePreview } = useFaxForm(draftId);
   const { form, unsaved } = submission;
   const attachments = useAttachments(form);
-  useLeaveGuard(unsaved);
+  useLeaveGuard(unsaved && !previewed);
+  usePreventRemove(previewed !== null, closePreview);
+
+  function sendPreviewed(): void {
+    closePreview();
+    submission.submit();
+  }
+
+  if (previewed) {
+    return (
+      <DraftPreview fax={previewed} footer={<Button label="Send" onPress={sendPreviewed} />} />
+    );
+  }
 
   // Beside Send, where a long list of files cannot push it out of sight.
   const problem = attachments.error ?? (unsaved ? null : refusal);
@@ -30,7 +47,19 @@ export function NewFaxScreen(): ReactNode {
       footer={
         <>
           {problem !== null && <Notice tone="danger" text={problem} />}
-          <SubmitButton label="Send" submission={submission} />
+          <Stack across gap="row">
+            <Stack grow>
+              <Button
+                look="glass"
+                label="Preview"
+                disabled={submission.busy}
+                onPress={openPreview}
+              />
+            </Stack>
+            <Stack grow>
+              <SubmitButton label="Send" submission={submission} />
+            </Stack>
+          </Stack>
         </>
       }
     >

@@ -16,6 +16,7 @@ export const rows: AccessRows = {
     ...forOneself,
     input: () => ({ faxId: randomUUID(), to: BUSY, coverNote: 'Hello', files: [] }),
   },
+  previewFax: { ...forOneself, input: () => ({ to: BUSY, coverNote: 'Hello', files: [] }) },
   retryFax: {
     ...forTheRecipient,
     async input({ employee }) {

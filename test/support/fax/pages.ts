@@ -23,6 +23,37 @@ export async function inkMapsOf(pdf: Uint8Array): Promise<InkMap[]> {
   return maps;
 }
 
+export async function textOf(pdf: Uint8Array) {
+  const document = await (await PDFiumLibrary.init()).loadDocument(pdf);
+  return [...document.pages()].map((page) => page.getText().replaceAll('\r', '')).join('\n');
+}
+
+/** Each band of ink on a fax page, from the top, measured in dots. */
+export async function linesOn(tiff: Uint8Array, page = 0) {
+  const grey = sharp(tiff, { page }).toColourspace('b-w').raw();
+  const { data, info } = await grey.toBuffer({ resolveWithObject: true });
+  const bands: { left: number; right: number; top: number; bottom: number }[] = [];
+
+  for (let y = 0; y < info.height; y++) {
+    const row = data.subarray(y * info.width, (y + 1) * info.width);
+    const [left, right] = [row.indexOf(0), row.lastIndexOf(0) + 1];
+    if (left < 0) continue;
+    const band = bands.at(-1)?.bottom === y ? bands.pop()! : { left, right, top: y };
+    bands.push({
+      left: Math.min(left, band.left),
+      right: Math.max(right, band.right),
+      top: band.top,
+      bottom: y + 1,
+    });
+  }
+  return bands.map(({ left, right, top, bottom }) => ({
+    left,
+    top,
+    width: right - left,
+    height: bottom - top,
+  }));
+}
+
 /** The edges are percentages of the page. */
 export function inkIn(map: InkMap, { left = 0, right = 100, top = 0, bottom = 100 } = {}) {
   const cells = map.filter((_, at) => {

@@ -1,14 +1,13 @@
 // ─── Fax conversion: attachments and a cover into one fax ────────────────────
 
 import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '#domain/fax/limits';
-import { coverPdf, type Cover } from './coverPage';
+import { coverSheet, type Cover } from './coverPage';
 import type { Size } from './paper';
-import { pdfSheets } from './pdfSheets';
-import { openHeic, openPhoto, photoSheet } from './photoSheet';
+import { pdfSheets } from './pdf/pdfSheets';
+import { openHeic, openPhoto, photoSheets } from './photoSheets';
 import { joinSheets, type Sheet } from './sheets';
 import { tiffToPdf, type FaxPdf } from './tiffToPdf';
 import { UnusableFile } from './unusableFile';
-import { wordToPdf } from './wordToPdf';
 
 export interface ConversionOrder {
   files: { name: string; bytes: Uint8Array }[];
@@ -21,12 +20,22 @@ export interface ConvertedFax extends FaxPdf {
   tiff: Uint8Array;
 }
 
+/** What conversion needs from the server that started it. */
+export interface Host {
+  /** Hears which file is being worked on, so that a failure can be put down to it. */
+  onFile(name: string | null): Promise<void>;
+  wordToPdf(document: Uint8Array): Promise<Uint8Array>;
+}
+
 /** Office keeps a locked document in the same container as its old formats. */
 const OLD_OFFICE_TYPE = 'application/x-cfb';
 
-async function sheetsOf(bytes: Uint8Array, paper: Size, room: number): Promise<Sheet[]> {
-  if (room < 1) throw new UnusableFile('tooManyPages');
-
+async function sheetsOf(
+  bytes: Uint8Array,
+  paper: Size,
+  room: number,
+  host: Host,
+): Promise<Sheet[]> {
   const { fileTypeFromBuffer } = await import('file-type');
   switch ((await fileTypeFromBuffer(bytes))?.mime) {
     case FAX_FILE_TYPES.pdf:
@@ -35,14 +44,16 @@ async function sheetsOf(bytes: Uint8Array, paper: Size, room: number): Promise<S
       return pdfSheets(bytes, paper, room);
     case FAX_FILE_TYPES.jpeg:
     case FAX_FILE_TYPES.png:
-      return [await photoSheet(openPhoto(bytes), paper)];
+      return photoSheets(openPhoto(bytes), paper);
     case FAX_FILE_TYPES.heic:
     case FAX_FILE_TYPES.heif:
-      return [await photoSheet(await openHeic(bytes), paper)];
+      return photoSheets(await openHeic(bytes), paper);
     case FAX_FILE_TYPES.docx:
     // Some programs pack a document so that its kind shows only once it is opened.
-    case 'application/zip':
-      return pdfSheets(await wordToPdf(bytes, room), paper, room);
+    case 'application/zip': {
+      const { selfContained } = await import('./word/selfContained');
+      return pdfSheets(await host.wordToPdf(await selfContained(bytes)), paper, room);
+    }
     case OLD_OFFICE_TYPE:
       throw new UnusableFile('lockedOrOld');
     default:
@@ -50,24 +61,24 @@ async function sheetsOf(bytes: Uint8Array, paper: Size, room: number): Promise<S
   }
 }
 
-/** `onFile` hears which file is being worked on, so that a failure can be put down to it. */
 export async function convert(
   { files, cover, paper }: ConversionOrder,
-  onFile: (name: string | null) => Promise<void>,
+  host: Host,
 ): Promise<ConvertedFax> {
   const sheets: Sheet[] = [];
   const room = MAX_FAX_PAGES - (cover ? 1 : 0);
   for (const { name, bytes } of files) {
-    await onFile(name);
-    sheets.push(...(await sheetsOf(bytes, paper, room - sheets.length)));
+    await host.onFile(name);
+    const added = await sheetsOf(bytes, paper, room - sheets.length, host);
+    if (added.every(({ isBlank }) => isBlank)) throw new UnusableFile('blank');
+    if (sheets.push(...added) > room) throw new UnusableFile('tooManyPages');
   }
-
-  await onFile(null);
   if (cover) {
-    const page = await coverPdf(cover, sheets.length + 1);
-    sheets.unshift(...(await pdfSheets(page, paper, 1)));
+    await host.onFile('Cover page');
+    sheets.unshift(await coverSheet(cover, sheets.length + 1, paper));
   }
 
+  await host.onFile(null);
   const tiff = await joinSheets(sheets);
   return { tiff, ...(await tiffToPdf(tiff)) };
 }

@@ -1,7 +1,10 @@
 // ─── Fax conversion: the cover page ──────────────────────────────────────────
 
-import { fontsFor } from './fonts';
-import { typeset } from './typesetter';
+import sharp, { type Create, type OverlayOptions } from 'sharp';
+
+import { drawText, type TextBox } from './lettering';
+import type { Size } from './paper';
+import { toGrey, toSheet, type Sheet } from './sheets';
 
 export interface Cover {
   companyName: string;
@@ -9,51 +12,56 @@ export interface Cover {
   note: string;
 }
 
-const STYLE = `
-  body { box-sizing: border-box; width: 210mm; min-height: 297mm; padding: 24mm 22mm; }
-  body { font: 13pt/1.5 ${fontsFor('Arial')}; overflow-wrap: anywhere; }
-  h1 { margin: 0; font-size: 46pt; line-height: 1.2; }
-  h2 { margin: 0; font-size: 17pt; }
-  dl { display: grid; grid-template-columns: 32mm 1fr; gap: 3mm; margin: 9mm 0; padding: 8mm 0; }
-  dl { border-top: 3pt solid; border-bottom: 1pt solid; }
-  dt { font-weight: bold; }
-  dd { margin: 0; }
-  p { white-space: pre-wrap; unicode-bidi: plaintext; }`;
+// In dots, eight to the millimetre.
+const MARGIN = 180;
+const COMPANY_TOP = 320;
+const FACTS_TOP = 510;
+const VALUES_LEFT = 440;
+const ROW = 76;
 
-/** More lines than this would shrink the page until it could not be read. */
-const MAX_NOTE_LINES = 40;
+/** More lines than this would shrink the note until it could not be read. */
+const MAX_NOTE_LINES = 30;
 
 function withinLineLimit(note: string): string {
   const lines = note.replace(/\n{3,}/g, '\n\n').split('\n');
   return [...lines.slice(0, MAX_NOTE_LINES), lines.slice(MAX_NOTE_LINES).join(' ')].join('\n');
 }
 
-/** Always one page, as `totalPages` counts on it: a long note makes a taller one, shrunk to fit. */
-export function coverPdf(cover: Cover, totalPages: number): Promise<Uint8Array> {
-  const facts = [...cover.facts, ['Pages', `${totalPages}, including this one`]];
-  const parts = [
-    { into: 'body', tag: 'h1', text: 'Fax' },
-    { into: 'body', tag: 'h2', text: cover.companyName },
-    { into: 'body', tag: 'dl', text: '' },
-    ...facts.flatMap(([label, value]) => [
-      { into: 'dl', tag: 'dt', text: label },
-      { into: 'dl', tag: 'dd', text: value },
-    ]),
-    { into: 'body', tag: 'p', text: withinLineLimit(cover.note) },
-  ];
+function filled(background: string, size: Size): { create: Create } {
+  return { create: { ...size, channels: 3, background } };
+}
 
-  return typeset(async (page) => {
-    await page.addStyleTag({ content: STYLE });
-    const height = await page.evaluate(async (elements) => {
-      for (const { into, tag, text } of elements) {
-        const element = Object.assign(document.createElement(tag), { textContent: text });
-        document.querySelector(into)?.append(element);
-      }
-      // Measuring starts the fonts loading.
-      document.body.getBoundingClientRect();
-      await document.fonts.ready;
-      return document.body.offsetHeight;
-    }, parts);
-    await page.addStyleTag({ content: `@page { size: 210mm ${height + 2}px; margin: 0 }` });
-  });
+export async function coverSheet(cover: Cover, totalPages: number, paper: Size): Promise<Sheet> {
+  const facts: Cover['facts'] = [...cover.facts, ['Pages', `${totalPages}, including this one`]];
+  const factsEnd = FACTS_TOP + facts.length * ROW;
+  const noteTop = factsEnd + ROW;
+
+  function rule(top: number, height: number): OverlayOptions {
+    const width = paper.width - 2 * MARGIN;
+    return { input: filled('black', { width, height }), left: MARGIN, top };
+  }
+
+  async function text(
+    words: string,
+    top: number,
+    style: Partial<TextBox>,
+    left = MARGIN,
+  ): Promise<OverlayOptions> {
+    const box = { width: paper.width - MARGIN - left, height: ROW, fontSize: 36, ...style };
+    const { data, ...size } = await drawText(words, box);
+    return { input: Buffer.from(data), raw: { ...size, channels: 1 }, left, top };
+  }
+
+  const parts = await Promise.all([
+    text('Fax', MARGIN, { fontSize: 128, height: 128, bold: true }),
+    text(cover.companyName, COMPANY_TOP, { fontSize: 48, bold: true }),
+    rule(FACTS_TOP - ROW, 8),
+    ...facts.flatMap(([label, value], row) => [
+      text(label, FACTS_TOP + row * ROW, { bold: true }),
+      text(value, FACTS_TOP + row * ROW, {}, VALUES_LEFT),
+    ]),
+    rule(factsEnd, 3),
+    text(withinLineLimit(cover.note), noteTop, { height: paper.height - MARGIN - noteTop }),
+  ]);
+  return toSheet(await toGrey(sharp(filled('white', paper)).composite(parts).removeAlpha()), paper);
 }

@@ -1,36 +1,28 @@
 // ─── Fax conversion: the fonts that we bring, as a server has few ────────────
 
-/** Free fonts with the same letter widths as Word's usual ones, so that lines break alike. */
-export const OFFICE_FONTS = [
-  { npm: '@fontsource/carlito', family: 'Carlito', replaces: /calibri|aptos|candara/i },
-  { npm: '@fontsource/cousine', family: 'Cousine', replaces: /courier|consolas|mono/i },
-  {
-    npm: '@fontsource/tinos',
-    family: 'Tinos',
-    replaces: /times|cambria|georgia|garamond|palatino|antiqua/i,
-  },
-  { npm: '@fontsource/arimo', family: 'Arimo', replaces: /./ },
-] as const;
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 
-/** Tried in turn for letters that the chosen font lacks. */
-export const SCRIPT_FONTS = [
-  { npm: '@fontsource-variable/noto-sans', family: 'Noto Sans Variable' },
-  { npm: '@fontsource/arimo', family: 'Arimo' },
-  { npm: '@fontsource-variable/noto-sans-arabic', family: 'Noto Sans Arabic Variable' },
-  { npm: '@fontsource-variable/noto-sans-thai', family: 'Noto Sans Thai Variable' },
-  { npm: '@fontsource-variable/noto-sans-sc', family: 'Noto Sans SC Variable' },
-  { npm: '@fontsource-variable/noto-sans-kr', family: 'Noto Sans KR Variable' },
-] as const;
+import { openSync, type Font } from 'fontkit';
 
-export const FONT_STYLESHEETS: string[] = [
-  ...SCRIPT_FONTS.map(({ npm }) => `${npm}/index.css`),
-  ...OFFICE_FONTS.flatMap(({ npm }) =>
-    ['400', '700', '400-italic', '700-italic'].map((style) => `${npm}/${style}.css`),
-  ),
-];
+const FOLDER = join(__dirname, 'fonts');
+const INVISIBLE = /[\s\p{Control}\p{Default_Ignorable_Code_Point}]/gu;
 
-/** The CSS font list that stands for whichever font a document asks for. */
-export function fontsFor(asked: string): string {
-  const standIn = OFFICE_FONTS.filter(({ replaces }) => replaces.test(asked)).slice(0, 1);
-  return [...standIn, ...SCRIPT_FONTS].map(({ family }) => `'${family}'`).join(', ');
+const opened: Record<string, Font> = {};
+
+export function fontPath(file: string): string {
+  return join(FOLDER, file);
+}
+
+export function lettersOf(text: string): string[] {
+  return [...new Set(text.replace(INVISIBLE, ''))];
+}
+
+/** The file of a font that has every letter of `text`: the preferred one, if that does. */
+export function fontFor(text: string, preferred = 'Arimo_400Regular.ttf'): string | undefined {
+  const letters = lettersOf(text);
+  return [preferred, ...readdirSync(FOLDER)].find((file) => {
+    const font = (opened[file] ??= openSync(fontPath(file)) as Font);
+    return letters.every((letter) => font.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0));
+  });
 }

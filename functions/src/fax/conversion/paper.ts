@@ -1,7 +1,13 @@
 // ─── Fax conversion: the sheet that a fax machine prints ─────────────────────
 
+import { UnusableFile } from './unusableFile';
+
 /** Fine resolution, which every fax machine accepts. Its dots are not square. */
 export const DOTS_PER_INCH = { across: 204, down: 196 } as const;
+
+export const POINTS_PER_INCH = 72;
+/** About 5 mm, in dots: fax machines cannot print to the edge. */
+export const EDGE = 40;
 
 export interface Size {
   width: number;
@@ -26,14 +32,23 @@ export interface Fit extends Size {
   turned: boolean;
 }
 
-/** The largest size, in dots, at which an original keeps its proportions on the paper. */
-export function fitOn(paper: Size, original: Size): Fit {
+/** Length over width. A phone's screen is within it, and a scrolling screenshot is not. */
+const LONGEST_ON_ONE_SHEET = 2.5;
+const MOST_SHEETS_FROM_ONE = 40;
+
+/**
+ * The largest size, in dots, at which an original keeps its proportions on the paper. A long one
+ * runs on over several sheets instead of shrinking below the size that `unitsPerInch` gives it.
+ */
+export function fitOn(paper: Size, original: Size, unitsPerInch: number): Fit {
   const turned = original.width > original.height;
   const across = Math.min(original.width, original.height) * DOTS_PER_INCH.across;
   const down = Math.max(original.width, original.height) * DOTS_PER_INCH.down;
-  const scale = Math.min(paper.width / across, paper.height / down);
+  const leastScale = down > across * LONGEST_ON_ONE_SHEET ? 1 / unitsPerInch : 0;
+  const scale = Math.min(paper.width / across, Math.max(paper.height / down, leastScale));
 
   const width = Math.max(1, Math.round(across * scale));
   const height = Math.max(1, Math.round(down * scale));
+  if (height > paper.height * MOST_SHEETS_FROM_ONE) throw new UnusableFile('tooComplex');
   return turned ? { width: height, height: width, turned } : { width, height, turned };
 }

@@ -2,26 +2,27 @@
 
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { Refusal } from '#domain/refusal';
-import type { ConversionOrder, ConvertedFax } from './convert';
+import type { ConversionOrder, ConvertedFax, Host } from './convert';
 import type { ConverterNews } from './converterProcess';
-import { flawMessage } from './unusableFile';
+import { flawMessage, type UnusableFile } from './unusableFile';
 
 export interface Converter {
-  program: string;
+  /** Where the build put the converter's program and its fonts. */
+  folder: string;
   timeLimitMs: number;
-  chromiumPath: string | undefined;
+  /** Rejects with an UnusableFile. */
+  wordToPdf: Host['wordToPdf'];
 }
 
 const HEAP_LIMIT_MB = 384;
 
-function refusalFor({ fileName, flaw = 'tooComplex' }: ConverterNews): Refusal {
+function refusalFor({ fileName, flaw = 'tooComplex', detail }: ConverterNews): Refusal {
   return fileName
-    ? new Refusal('invalid-argument', flawMessage(flaw, fileName))
+    ? new Refusal('invalid-argument', flawMessage(flaw, fileName, detail))
     : new Refusal(
         'failed-precondition',
         'The pages could not be prepared. Try again, and tell the support desk if it keeps happening.',
@@ -34,25 +35,34 @@ function refusalFor({ fileName, flaw = 'tooComplex' }: ConverterNews): Refusal {
  */
 export async function runConverter(
   order: ConversionOrder,
-  { program, timeLimitMs, chromiumPath }: Converter,
+  { folder, timeLimitMs, wordToPdf }: Converter,
 ): Promise<ConvertedFax> {
-  const scratch = await mkdtemp(join(tmpdir(), 'fax-'));
-  try {
-    const converter = fork(program, {
-      env: { PATH: process.env.PATH, HOME: scratch, TMPDIR: scratch, CHROMIUM_PATH: chromiumPath },
-      execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`],
-      serialization: 'advanced',
-      timeout: timeLimitMs,
-      killSignal: 'SIGKILL',
-    });
-    const known: ConverterNews = {};
-    converter.on('message', (news: ConverterNews) => Object.assign(known, news));
-    converter.send(order, () => undefined);
-    await once(converter, 'close');
+  const converter = fork(join(folder, 'faxConverter.js'), {
+    env: {
+      FONTCONFIG_FILE: join(folder, 'fonts.conf'),
+      PANGOCAIRO_BACKEND: 'fontconfig',
+      XDG_CACHE_HOME: tmpdir(),
+    },
+    execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`],
+    serialization: 'advanced',
+    timeout: timeLimitMs,
+    killSignal: 'SIGKILL',
+  });
+  const known: ConverterNews = {};
+  const send = (message: object): boolean => converter.send(message, () => undefined);
 
-    if (!known.fax) throw refusalFor(known);
-    return known.fax;
-  } finally {
-    await rm(scratch, { recursive: true, force: true, maxRetries: 5 });
+  function giveUp({ flaw }: UnusableFile): void {
+    known.flaw = flaw;
+    converter.kill('SIGKILL');
   }
+
+  converter.on('message', ({ word, ...news }: ConverterNews) => {
+    Object.assign(known, news);
+    if (word) wordToPdf(word).then(send, giveUp);
+  });
+  send(order);
+  await once(converter, 'close');
+
+  if (!known.fax) throw refusalFor(known);
+  return known.fax;
 }

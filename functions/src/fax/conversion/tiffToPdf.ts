@@ -4,7 +4,7 @@ import { concatTransformationMatrix, drawObject, PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { decode as readDirectories, type IFD } from 'utif2';
 
-import { DOTS_PER_INCH } from './paper';
+import { DOTS_PER_INCH, POINTS_PER_INCH } from './paper';
 import { GROUP_4 } from './sheets';
 
 export interface FaxPdf {
@@ -12,7 +12,6 @@ export interface FaxPdf {
   pages: number;
 }
 
-const POINTS_PER_INCH = 72;
 const POINTS_PER_CENTIMETRE = POINTS_PER_INCH / 2.54;
 const CENTIMETRE_UNIT = 3;
 

@@ -1,17 +1,17 @@
-// ─── Fax conversion: a photo as a page ───────────────────────────────────────
+// ─── Fax conversion: a picture as pages ──────────────────────────────────────
 
 import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 
 import { evenOutLight } from './evenLight';
-import { fitOn, type Size } from './paper';
-import { toGrey, toSheet, type Sheet } from './sheets';
+import { EDGE, fitOn, type Size } from './paper';
+import { toGrey, toSheets, type Sheet } from './sheets';
 import { UnusableFile } from './unusableFile';
 
 /** Room for a 50-megapixel camera. */
 const MAX_PIXELS = 52_000_000;
-/** About 5 mm: fax machines cannot print to the edge, and a photo has no margin of its own. */
-const MARGIN = 40;
+/** Puts a phone's screenshot across the sheet, where its smallest writing can be read. */
+const PIXELS_PER_INCH = 140;
 
 function requireSaneSize({ width, height }: Size): void {
   if (width * height > MAX_PIXELS) throw new UnusableFile('tooComplex');
@@ -35,14 +35,14 @@ export async function openHeic(bytes: Uint8Array): Promise<Sharp> {
   }
 }
 
-export async function photoSheet(photo: Sharp, paper: Size): Promise<Sheet> {
+export async function photoSheets(photo: Sharp, paper: Size): Promise<Sheet[]> {
   const { autoOrient: uprightSize } = await photo.metadata();
   requireSaneSize(uprightSize);
 
-  const printable = { width: paper.width - 2 * MARGIN, height: paper.height - 2 * MARGIN };
-  const { width, height, turned } = fitOn(printable, uprightSize);
+  const printable = { width: paper.width - 2 * EDGE, height: paper.height - 2 * EDGE };
+  const { width, height, turned } = fitOn(printable, uprightSize, PIXELS_PER_INCH);
   const grey = await toGrey(
     photo.flatten({ background: 'white' }).resize(width, height, { fit: 'fill' }),
   );
-  return toSheet(await evenOutLight(grey), turned, paper);
+  return toSheets(await evenOutLight(grey), turned, paper);
 }
