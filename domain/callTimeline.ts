@@ -11,8 +11,9 @@ import { displayNumber } from './phoneDisplay';
 
 export interface TimelineStep {
   text: string;
-  /** Null for a row that was stored as words alone. */
-  event: CallEvent | null;
+  detail?: string;
+  /** A row that was stored as words alone has none. */
+  event?: CallEvent;
 }
 
 interface Context {
@@ -147,15 +148,34 @@ function textOf<Type extends CallEventType>(
   return typeof wording === 'function' ? wording(event, context) : wording;
 }
 
+/** What the events that make no step of their own add to the step before them. */
+function detailOf({ type }: CallEvent, { earlier, later }: Context): string | undefined {
+  switch (type) {
+    case 'queueReached': {
+      const left = later.findIndex((event) => event.type === 'queueLeft');
+      const rung = eventsOfType(duringStay(later).slice(0, left + 1), 'rung');
+      const names = rung.flatMap(({ people }) => people.map(({ name }) => name));
+      return names.length > 0 ? `Rang ${names.join(', ')}` : undefined;
+    }
+    case 'menuKey':
+    case 'noChoice':
+      return eventsOfType(earlier, 'menuReached').at(-1)?.menu.name;
+    case 'voicemailReached':
+      return later.some((event) => event.type === 'messageLeft') ? 'A message was left' : undefined;
+    default:
+      return undefined;
+  }
+}
+
 export function timelineOf(
   { events, path = [] }: { events?: CallEvent[]; path?: string[] },
   country: string,
 ): TimelineStep[] {
-  if (!events) return path.map((text) => ({ text, event: null }));
+  if (!events) return path.map((text) => ({ text }));
 
   return events.flatMap((event, index) => {
     const context = { country, earlier: events.slice(0, index), later: events.slice(index + 1) };
     const text = textOf(event.type, event, context);
-    return text ? [{ text, event }] : [];
+    return text ? [{ text, detail: detailOf(event, context), event }] : [];
   });
 }

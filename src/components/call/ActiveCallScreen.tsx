@@ -1,56 +1,31 @@
 // ─── Call: the Active Call screen ────────────────────────────────────────────
 
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
-import { useAction } from '../../hooks/data/useAction';
 import { useBackButton } from '../../hooks/overlays/useBackButton';
-import { moveToCarrier } from '../../services/calling/callCommands';
 import { isBeingScreened, isLive, type Call } from '../../services/calling/machine/call';
 import { isFailure } from '../../services/calling/machine/ending';
 import { setMinimised } from '../../stores/callStore';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
-import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
 import { CallControls } from './CallControls';
 import { CallFailure } from './CallFailure';
 import { CallNotice, hasNotice } from './CallNotice';
-import { CallerIdLine, CallStatus, ForwardedLine } from './CallStatus';
-import { OtherParties, WaitingCall } from './OtherParties';
+import { CallerIdLine, CallStatus, OriginLines } from './CallStatus';
+import { MoreButton } from './MoreButton';
+import { OtherParties } from './OtherParties';
 import { PartyHeading } from './PartyHeading';
 import { QualityPill } from './QualityPill';
 import { ScreeningChoices } from './ScreeningChoices';
+import { WaitingCall } from './WaitingCall';
 
 function minimise(): void {
   setMinimised(true);
-}
-
-function MoreButton({ call }: { call: Call }): ReactNode {
-  const [open, setOpen] = useState(false);
-  const { run, busy } = useAction(() => moveToCarrier(call));
-  const move: MenuItem = {
-    icon: 'cellular',
-    title: 'Move to carrier',
-    detail: 'Rings your mobile, and the call carries on there.',
-    run,
-  };
-
-  return (
-    <>
-      <RoundButton
-        icon="ellipsis-horizontal"
-        tone="ink"
-        label="More"
-        busy={busy}
-        onPress={() => setOpen(true)}
-      />
-      <MenuSheet open={open} title="This call" items={[move]} onClose={() => setOpen(false)} />
-    </>
-  );
 }
 
 function TopBar({ call }: { call: Call }): ReactNode {
@@ -62,9 +37,7 @@ function TopBar({ call }: { call: Call }): ReactNode {
       <RoundButton icon="chevron-down" tone="ink" label="Minimise" onPress={minimise} />
       {link && isLive(call) && <QualityPill link={link} />}
       <View style={styles.corner}>
-        {call.mode === 'voip' && call.phase === 'connected' && !isBeingScreened(call) && (
-          <MoreButton call={call} />
-        )}
+        {call.phase === 'connected' && !isBeingScreened(call) && <MoreButton call={call} />}
       </View>
     </Stack>
   );
@@ -93,15 +66,15 @@ export function ActiveCallScreen({ call, waiting }: { call: Call; waiting?: Call
         {!failed && (
           <Stack gap="xs">
             <CallStatus call={call} kind="bar" />
-            <ForwardedLine call={call} />
+            {!crowded && <OriginLines call={call} />}
             {!crowded && <CallerIdLine call={call} />}
           </Stack>
         )}
         <CallNotice call={call} />
         {isLive(call) && <OtherParties call={call} />}
-        {waiting && <WaitingCall call={waiting} />}
       </Scroller>
       <View style={styles.dock}>
+        {waiting && <WaitingCall call={waiting} />}
         <Dock key={call.id} call={call} />
       </View>
     </NavyStage>
@@ -117,5 +90,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: SPACE.gutter,
     paddingTop: 0,
+    gap: SPACE.gutter,
   },
 });

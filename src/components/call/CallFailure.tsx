@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { CALL_BACK_UNANSWERED } from '#domain/model/call';
 import type { CallMode } from '#domain/model/user';
 import { useBackButton } from '../../hooks/overlays/useBackButton';
-import type { Call, Ending } from '../../services/calling/machine/call';
+import type { Call, Ending, TakeOver } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { placeCall } from '../../services/calling/placeCall';
 import { afterPause } from '../../utils/postDial';
@@ -19,6 +19,7 @@ import { Words } from '../ui/Words';
 interface Explanation {
   title: string;
   advice: string;
+  redialLabel?: string;
   /** The data connection was at fault, so the mobile network may do better. */
   suggestsCarrier?: boolean;
 }
@@ -33,6 +34,11 @@ const FAILED: Explanation = {
 const EXPLANATIONS: Partial<Record<Ending, Explanation>> = {
   busy: { title: 'Line busy', advice: 'They’re on another call. Try again in a moment.' },
   noAnswer: { title: 'No answer', advice: 'Nobody picked up. Try again later.' },
+  leftOnHold: {
+    title: 'They hung up',
+    advice: 'They left the call while it was on hold.',
+    redialLabel: 'Call back',
+  },
   microphoneDenied: {
     title: 'Microphone blocked',
     advice: `Calls need the microphone. Allow it in your ${IS_BROWSER ? 'browser’s site' : 'phone’s'} settings, then try again.`,
@@ -53,12 +59,21 @@ const EXPLANATIONS: Partial<Record<Ending, Explanation>> = {
   },
 };
 
-function explain({ ending, server, pulled, connectedAt }: Call): Explanation {
+const GONE: Explanation = {
+  title: 'Couldn’t take the call',
+  advice: 'Somebody else has it, or the caller has hung up.',
+};
+
+const NOT_TAKEN_OVER: Record<TakeOver['from'], Explanation> = {
+  desk: { title: 'Couldn’t switch the call', advice: 'It carries on at your desk phone.' },
+  park: GONE,
+  teammate: GONE,
+};
+
+function explain({ ending, server, takeOver, connectedAt }: Call): Explanation {
   const known = ending && EXPLANATIONS[ending];
   if (known) return known;
-  if (pulled && connectedAt === null) {
-    return { title: 'Couldn’t switch the call', advice: 'It carries on at your desk phone.' };
-  }
+  if (takeOver && connectedAt === null) return NOT_TAKEN_OVER[takeOver.from];
   if (server?.notice === CALL_BACK_UNANSWERED) {
     return {
       title: server.notice,
@@ -70,10 +85,10 @@ function explain({ ending, server, pulled, connectedAt }: Call): Explanation {
 
 export function CallFailure({ call }: { call: Call }): ReactNode {
   const { id, number, postDial, mode, ending } = call;
-  const { title, advice, suggestsCarrier } = explain(call);
+  const { title, advice, redialLabel = 'Try again', suggestsCarrier } = explain(call);
   const needsSettings = ending === 'microphoneDenied' && !IS_BROWSER;
-  const isStillOnDesk = call.pulled && call.connectedAt === null;
-  const canRedial = number !== '' && !isStillOnDesk;
+  const isStillElsewhere = call.takeOver !== null && call.connectedAt === null;
+  const canRedial = number !== '' && !isStillElsewhere;
   const dismiss = useCallback(() => dispatch({ type: 'dismiss', id }), [id]);
   useBackButton(dismiss);
 
@@ -93,7 +108,7 @@ export function CallFailure({ call }: { call: Call }): ReactNode {
         </Words>
       </Stack>
       {needsSettings && <Button icon="settings" label="Open settings" onPress={openSettings} />}
-      {canRedial && <Button icon="call" label="Try again" onPress={() => redial(mode)} />}
+      {canRedial && <Button icon="call" label={redialLabel} onPress={() => redial(mode)} />}
       {canRedial && suggestsCarrier && (
         <Button
           look="glass"

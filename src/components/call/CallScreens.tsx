@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { frontCall, ringingCall } from '../../services/calling/machine/call';
+import { frontCall, isLive, ringingCall, waitingCall } from '../../services/calling/machine/call';
 import { useCallStore } from '../../stores/callStore';
 import { ActiveCallScreen } from './ActiveCallScreen';
 import { IncomingCallScreen } from './IncomingCallScreen';
@@ -12,10 +12,10 @@ export function CallScreens(): ReactNode {
   const { calls, minimised } = useCallStore();
   const ringing = ringingCall({ calls });
   const front = frontCall({ calls });
-  const conversations = calls.filter((call) => call.phase === 'connected');
+  const current = frontCall({ calls: calls.filter(isLive) });
 
-  if (ringing) return <IncomingCallScreen call={ringing} current={conversations[0]} />;
+  if (ringing) return <IncomingCallScreen call={ringing} current={current} />;
   if (!front) return null;
   if (minimised) return <MinimisedCall call={front} />;
-  return <ActiveCallScreen call={front} waiting={conversations.find((call) => call !== front)} />;
+  return <ActiveCallScreen call={front} waiting={waitingCall({ calls })} />;
 }

@@ -8,10 +8,12 @@ import { readDialString } from '#domain/dialling';
 import type { Extension } from '#domain/model/extension';
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
+import { useSharedLines, type SharedLine } from '../../hooks/calls/useSharedLines';
 import { useDirectory } from '../../hooks/directory/useDirectory';
 import { commandCall } from '../../services/calling/callCommands';
 import type { Call } from '../../services/calling/machine/call';
 import { failureMessage } from '../../utils/failure';
+import { keysText } from '../../utils/postDial';
 import { LiveList } from '../list/LiveList';
 import { SearchBox } from '../list/SearchBox';
 import { Gutters } from '../ui/Gutters';
@@ -35,6 +37,18 @@ const TRANSFER_WAYS: { value: Way; label: string }[] = [
   { value: 'transferToVoicemail', label: 'To voicemail' },
 ];
 
+/** Only a person can be asked first or added. */
+const LINES_OFFERED: Partial<Record<Way, SharedLine['kind'][]>> = {
+  transfer: ['queue', 'receptionist', 'voicemailBox'],
+  transferToVoicemail: ['voicemailBox'],
+};
+
+const LINE_ROWS = {
+  queue: { icon: 'people-outline', detail: 'Queue' },
+  receptionist: { icon: 'keypad-outline', detail: 'Menu' },
+  voicemailBox: { icon: 'recording-outline', detail: 'Shared voicemail box' },
+} as const;
+
 function describe({ number, doNotDisturb, liveCallIds }: Extension): string {
   if (doNotDisturb) return `Ext. ${number} · Do Not Disturb`;
   return liveCallIds.length > 0 ? `Ext. ${number} · On a call` : `Ext. ${number}`;
@@ -45,27 +59,42 @@ export function DestinationSheet({ call, purpose, onClose }: DestinationSheetPro
   const [way, setWay] = useState<Way>(purpose === 'add' ? 'addParty' : 'transfer');
   const [search, setSearch] = useState('');
   const directory = useDirectory(search);
-  // A toast would be hidden behind this sheet, so a refusal shows inside it.
-  const send = useMutation({
-    mutationFn: (to: string) => commandCall(call, { kind: way, to }),
-    onSuccess: onClose,
-  });
+  const lines = useSharedLines(search).filter(({ kind }) => LINES_OFFERED[way]?.includes(kind));
 
   const toVoicemail = way === 'transferToVoicemail';
   const typed = readDialString(search, company.country);
-  const outside = typed.kind === 'external' && !toVoicemail ? typed.e164 : null;
+  const outside = typed.kind === 'external' && !toVoicemail ? typed : null;
+  const pendingKeys = outside?.postDial ? { number: outside.e164, keys: outside.postDial } : null;
+  // The keys are sent from this phone, which a transfer made at once takes off the call.
+  const losesKeys = pendingKeys !== null && way === 'transfer';
   const colleagues = directory.rows.filter(
     ({ id, number }) => number !== call.number && (toVoicemail || id !== user.extensionId),
   );
+  // People come first. While there are more of them to page through, a search finds the lines.
+  const rows = directory.hasMore && !search ? colleagues : [...colleagues, ...lines];
 
-  function renderColleague(extension: Extension): ReactElement {
-    return (
+  // A toast would be hidden behind this sheet, so a refusal shows inside it.
+  const send = useMutation({
+    mutationFn: (command: CallCommand) => commandCall(call, command, pendingKeys),
+    onSuccess: onClose,
+  });
+
+  function renderRow(row: Extension | SharedLine): ReactElement {
+    const common = { title: row.name, disabled: send.isPending };
+    return 'kind' in row ? (
       <Row
-        title={extension.name}
-        detail={describe(extension)}
-        leading={<Monogram name={extension.name} size={40} />}
-        disabled={send.isPending}
-        onPress={() => send.mutate(extension.number)}
+        {...common}
+        {...LINE_ROWS[row.kind]}
+        onPress={() =>
+          send.mutate({ kind: 'transferToLine', to: { kind: row.kind, target: row.id } })
+        }
+      />
+    ) : (
+      <Row
+        {...common}
+        detail={describe(row)}
+        leading={<Monogram name={row.name} size={40} />}
+        onPress={() => send.mutate({ kind: way, to: row.number })}
       />
     );
   }
@@ -93,23 +122,24 @@ export function DestinationSheet({ call, purpose, onClose }: DestinationSheetPro
           onChange={setSearch}
         />
         {send.isError && <Notice tone="danger" text={failureMessage(send.error)} />}
-        {outside && (
+        {losesKeys && <Notice text="To reach an extension behind this number, choose Ask first." />}
+        {outside && !losesKeys && (
           <Row
             icon="call-outline"
-            title={displayNumber(outside, company.country)}
-            detail="Outside number"
+            title={displayNumber(outside.e164, company.country)}
+            detail={`Outside number${pendingKeys ? `, then ${keysText(pendingKeys.keys)}` : ''}`}
             disabled={send.isPending}
-            onPress={() => send.mutate(outside)}
+            onPress={() => send.mutate({ kind: way, to: outside.e164 })}
           />
         )}
       </Gutters>
       {!outside && (
-        <LiveList
-          list={{ ...directory, rows: colleagues }}
-          renderRow={renderColleague}
+        <LiveList<Extension | SharedLine>
+          list={{ ...directory, rows }}
+          renderRow={renderRow}
           empty={{
             icon: 'people-outline',
-            title: 'No colleague found',
+            title: 'Nobody found',
             hint: toVoicemail ? 'Try another name.' : 'Try another name, or type a full number.',
           }}
         />

@@ -3,44 +3,55 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import type { Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { SPACE } from '../../theme/metrics';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
+import { Gutters } from '../ui/Gutters';
 import { Notice } from '../ui/Notice';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
-import { CallerIdLine, ForwardedLine } from './CallStatus';
+import { CallerIdLine, OriginLines } from './CallStatus';
 import { PartyHeading } from './PartyHeading';
 import { Pulse } from './Pulse';
 import { HangUpButton } from './RoundControl';
 
 const BUTTON_SIZE = 72;
 
-function HoldWarning({ call }: { call: Call }): ReactNode {
+function AnswerWarning({ call }: { call: Call }): ReactNode {
   const name = usePartyName(call.number, call.name);
-  return <Notice icon="pause-circle" text={`Answering puts ${name} on hold.`} />;
+  return call.phase === 'connected' ? (
+    <Notice icon="pause-circle" text={`Answering puts ${name} on hold.`} />
+  ) : (
+    <Notice tone="warning" text={`Answering cancels your call to ${name}.`} />
+  );
 }
 
 export function IncomingCallScreen({ call, current }: { call: Call; current?: Call }): ReactNode {
   const { id, number, name } = call;
+  const short = useIsShortScreen();
 
   return (
     <NavyStage label="Incoming call">
       <Scroller centred>
-        <PartyHeading number={number} name={name} size={120} halo={<Pulse />} />
+        <PartyHeading number={number} name={name} size={short ? 76 : 120} halo={<Pulse />} />
         <Stack gap="xs">
           <Words kind="strong" tone="accent" centred>
             Incoming business call
           </Words>
-          <ForwardedLine call={call} />
+          <OriginLines call={call} />
           <CallerIdLine call={call} />
         </Stack>
-        {current && <HoldWarning call={current} />}
       </Scroller>
+      {current && (
+        <Gutters>
+          <AnswerWarning call={current} />
+        </Gutters>
+      )}
       <Stack across style={styles.choices}>
         <HangUpButton
           captioned

@@ -1,4 +1,4 @@
-// ─── Call: added people, someone being asked, and a second call ──────────────
+// ─── Call: added people, and someone being asked about a transfer ────────────
 
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,10 +9,8 @@ import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { useAction } from '../../hooks/data/useAction';
 import { commandCall } from '../../services/calling/callCommands';
 import type { Call } from '../../services/calling/machine/call';
-import { dispatch } from '../../services/calling/phone';
 import { Button } from '../ui/Button';
 import { Monogram } from '../ui/Monogram';
-import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { HangUpButton } from './RoundControl';
@@ -65,31 +63,6 @@ export function OtherParties({ call }: { call: Call }): ReactNode {
   return call.server?.others.map((party) => (
     <OtherParty key={party.id} call={call} party={party} />
   ));
-}
-
-export function WaitingCall({ call }: { call: Call }): ReactNode {
-  const { id } = call;
-  const name = usePartyName(call.number, call.name);
-  return (
-    <Row
-      title={name}
-      detail="On hold"
-      actions={
-        <>
-          <RoundButton
-            fill="brand"
-            icon="swap-vertical"
-            label={`Swap to ${name}`}
-            onPress={() => dispatch({ type: 'hold', id, held: false })}
-          />
-          <HangUpButton
-            label={`End the call with ${name}`}
-            onPress={() => dispatch({ type: 'hangUp', id })}
-          />
-        </>
-      }
-    />
-  );
 }
 
 const styles = StyleSheet.create({ wide: { flex: 1 } });

@@ -8,7 +8,7 @@ import type { CallLog } from '#domain/model/call';
 import { useRecentCalls } from '../../hooks/calls/useRecentCalls';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { placeCall } from '../../services/calling/placeCall';
-import { momentText } from '../../utils/timeText';
+import { lengthInUnits, momentText } from '../../utils/timeText';
 import { LiveList } from '../list/LiveList';
 import type { BlankProps } from '../ui/Blank';
 import { Glyph } from '../ui/Glyph';
@@ -17,7 +17,7 @@ import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { CallerMark } from './CallerMark';
-import { DIRECTIONS, lengthText } from './callLogLooks';
+import { DIRECTIONS, outcomeText } from './callLogLooks';
 
 const NO_CALLS: BlankProps = {
   icon: 'time-outline',
@@ -34,7 +34,7 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
   const navigation = useNavigation();
   const name = usePartyName(call.remoteE164, call.remoteName);
   const { label, icon, tone } = DIRECTIONS[call.direction];
-  const summary = `${momentText(call.startedAt)} · ${lengthText(call)}`;
+  const summary = `${momentText(call.startedAt)} · ${outcomeText(call) ?? lengthInUnits(call.durationSec)}`;
   const isWithheld = call.remoteE164 === '';
   const openDetail = (): void => navigation.navigate('CallDetail', { callLogId: call.id });
 

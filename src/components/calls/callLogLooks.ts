@@ -1,9 +1,9 @@
 // ─── Calls: how each kind of logged call is shown ────────────────────────────
 
 import type { CallLog } from '#domain/model/call';
+import type { CallOutcome } from '#domain/model/callRecord';
 import type { IconName } from '../../theme/iconName';
 import type { Tone } from '../../theme/palettes';
-import { lengthInUnits } from '../../utils/timeText';
 
 export const DIRECTIONS: Record<
   CallLog['direction'],
@@ -14,7 +14,22 @@ export const DIRECTIONS: Record<
   missed: { label: 'Missed', icon: 'close', tone: 'danger' },
 };
 
-export function lengthText({ direction, durationSec }: CallLog): string {
-  if (direction === 'missed') return 'Missed';
-  return direction === 'out' && durationSec === 0 ? 'No answer' : lengthInUnits(durationSec);
+/** An outgoing call that reached a person, a menu or a queue shows its length instead. */
+const OUTGOING: Partial<Record<CallOutcome, string>> = {
+  voicemail: 'Left a message',
+  missed: 'No answer',
+  noAnswer: 'No answer',
+  busy: 'Busy',
+  unreachable: 'Unreachable',
+  unknownNumber: 'No such number',
+  barred: 'Not allowed',
+  failed: 'Not connected',
+};
+
+/** Undefined for a call whose length says it all. */
+export function outcomeText({ direction, outcome, durationSec }: CallLog): string | undefined {
+  if (direction === 'missed') return outcome === 'voicemail' ? 'Voicemail' : 'Missed';
+  if (direction === 'in') return undefined;
+  // Older rows have no outcome.
+  return OUTGOING[outcome ?? (durationSec === 0 ? 'noAnswer' : 'answered')];
 }

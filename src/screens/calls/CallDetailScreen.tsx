@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 
 import { timelineOf } from '#domain/callTimeline';
 import type { CallLog } from '#domain/model/call';
+import { eventsOfType } from '#domain/model/callEvent';
 import { MAX_BLOCKED_NUMBERS } from '#domain/model/user';
 import { displayNumber } from '#domain/phoneDisplay';
 import { Refusal } from '#domain/refusal';
 import { PartyHeading } from '../../components/call/PartyHeading';
-import { DIRECTIONS, lengthText } from '../../components/calls/callLogLooks';
+import { DIRECTIONS, outcomeText } from '../../components/calls/callLogLooks';
 import { CallTimeline } from '../../components/calls/CallTimeline';
+import { CallVoicemail } from '../../components/calls/CallVoicemail';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -26,7 +28,7 @@ import { useParams } from '../../navigation/useParams';
 import { placeCall } from '../../services/calling/placeCall';
 import { blockingReceipt, setBlocked } from '../../services/session/preferences';
 import { showDone } from '../../stores/toastStore';
-import { momentText } from '../../utils/timeText';
+import { lengthInUnits, momentText } from '../../utils/timeText';
 
 const ACTION = { captioned: true, size: 56 };
 
@@ -69,17 +71,24 @@ function Actions({ number }: { number: string }): ReactNode {
 function Detail({ call }: { call: CallLog }): ReactNode {
   const { country } = useAccount().company;
   const { direction, remoteE164, callerIdUsed } = call;
+  const outcome = outcomeText(call);
   const steps = timelineOf(call, country);
+  const message = eventsOfType(call.events ?? [], 'messageLeft').at(-1);
 
   return (
     <Scroller>
       <PartyHeading number={remoteE164} name={call.remoteName} size={76} />
       {remoteE164 !== '' && <Actions number={remoteE164} />}
+      {message && <CallVoicemail message={message} />}
       <Pane>
         <Fact name="When" value={momentText(call.startedAt)} />
         {direction !== 'missed' && (
           <>
-            <Fact name="Duration" value={lengthText(call)} />
+            {outcome ? (
+              <Fact name="Outcome" value={outcome} />
+            ) : (
+              <Fact name="Duration" value={lengthInUnits(call.durationSec)} />
+            )}
             <Fact name="Mode" value={call.mode === 'voip' ? 'VoIP' : 'Carrier'} />
           </>
         )}

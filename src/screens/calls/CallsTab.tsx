@@ -2,16 +2,14 @@
 
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
-import { DeskCallCard } from '../../components/calls/DeskCallCard';
+import { CallsElsewhere } from '../../components/calls/CallsElsewhere';
 import { Dialpad } from '../../components/calls/Dialpad';
 import { LineBadge } from '../../components/calls/LineBadge';
 import { RecentCalls } from '../../components/calls/RecentCalls';
 import { TabPage } from '../../components/page/TabPage';
 import { Segments } from '../../components/ui/Segments';
 import type { TabParams } from '../../navigation/tabs';
-import { useCallStore } from '../../stores/callStore';
 
 const SEGMENTS = [
   { value: 'keypad', label: 'Dialpad' },
@@ -22,7 +20,6 @@ const SEGMENTS = [
 export function CallsTab(): ReactNode {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Calls'>>();
-  const deskCalls = useCallStore(useShallow((state) => state.deskCalls));
   const current = SEGMENTS.find(({ value }) => value === params?.segment)?.value ?? 'keypad';
 
   return (
@@ -39,9 +36,7 @@ export function CallsTab(): ReactNode {
               navigation.navigate('Tabs', { screen: 'Calls', params: { segment } })
             }
           />
-          {deskCalls.map((call) => (
-            <DeskCallCard key={call.id} call={call} />
-          ))}
+          <CallsElsewhere />
         </>
       }
     >

@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 
 import type { DeskLogin } from '#domain/api/calls';
-import { VOICEMAIL_CODE } from '#domain/switchContract/sipHeaders';
+import { FEATURE_CODES } from '#domain/featureCodes';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { Blank } from '../../components/ui/Blank';
@@ -35,6 +35,8 @@ const STATUS_ROWS = {
   },
   unknown: { icon: 'ellipsis-horizontal', title: 'Linked', detail: 'Checking its connection…' },
 } as const;
+
+const DESK_CODES = Object.values(FEATURE_CODES).flatMap(({ onDesk }) => onDesk ?? []);
 
 function LoginRow({ name, value }: { name: string; value: string }): ReactNode {
   const copy = useAction(() => setStringAsync(value).then(() => showDone(`${name} copied`)));
@@ -114,11 +116,14 @@ export function DeskPhoneScreen(): ReactNode {
             <LoginRow name="Password" value={login.password} />
           </Section>
         )}
-        <Row
-          icon="recording-outline"
-          title={`Dial ${VOICEMAIL_CODE} for voicemail`}
-          detail="The phone’s lamp shows a new message. If you have set a PIN, it’s asked for."
-        />
+        <Section
+          title="Codes to dial on it"
+          hint="Its lamp shows a new voicemail. If you have set a PIN, it’s asked for."
+        >
+          {DESK_CODES.map(({ dial, does }) => (
+            <Row key={dial} title={dial} detail={`${does}.`} />
+          ))}
+        </Section>
       </Scroller>
     </Page>
   );

@@ -2,22 +2,31 @@
 
 import type { CallCommand } from '#domain/api/callControl';
 import { unreachable } from '../../utils/failure';
-import { showToast } from '../../stores/toastStore';
 import { perform } from '../server';
-import type { Call } from './machine/call';
+import type { Call, HandOver } from './machine/call';
 import { dispatch } from './phone';
 import { requireVerifiedMobile } from './verifiedMobile';
 
-const HANDING_OVER: CallCommand['kind'][] = ['transfer', 'transferToVoicemail', 'completeTransfer'];
+const HAND_OVERS: Partial<Record<CallCommand['kind'], HandOver>> = {
+  transfer: 'transferred',
+  transferToVoicemail: 'transferred',
+  transferToLine: 'transferred',
+  completeTransfer: 'transferred',
+  park: 'parked',
+};
 
 /** Hold, resume and hanging up go through the call machine instead. */
-export async function commandCall({ id, switchCallId }: Call, command: CallCommand): Promise<void> {
+export async function commandCall(
+  { id, switchCallId }: Call,
+  command: CallCommand,
+  pendingKeys: Call['pendingKeys'] = null,
+): Promise<void> {
   if (!switchCallId) throw unreachable();
-  dispatch({ type: 'transferring', id, transferring: HANDING_OVER.includes(command.kind) });
+  dispatch({ type: 'commanded', id, handOver: HAND_OVERS[command.kind] ?? null, pendingKeys });
   try {
     await perform('controlCall', { callId: switchCallId, command });
   } catch (error) {
-    dispatch({ type: 'transferring', id, transferring: false });
+    dispatch({ type: 'commanded', id, handOver: null, pendingKeys: null });
     throw error;
   }
 }
@@ -25,9 +34,4 @@ export async function commandCall({ id, switchCallId }: Call, command: CallComma
 export async function moveToCarrier(call: Call): Promise<void> {
   if (!(await requireVerifiedMobile())) return;
   await commandCall(call, { kind: 'moveToCarrier' });
-  showToast({
-    icon: 'cellular',
-    title: 'Ringing your mobile',
-    detail: 'Answer it to carry on there. Until then, keep talking here.',
-  });
 }

@@ -4,8 +4,10 @@ import { randomUUID } from 'expo-crypto';
 
 import { readDialString } from '#domain/dialling';
 import type { ActiveCall } from '#domain/model/call';
+import type { TakeableCall } from '#domain/model/takeableCall';
 import type { CallMode } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
+import { SERVICE_CODES } from '#domain/switchContract/sipHeaders';
 import { useCallStore } from '../../stores/callStore';
 import { useNetworkStore } from '../../stores/networkStore';
 import { askUser } from '../../stores/questionStore';
@@ -91,10 +93,21 @@ export async function switchToMobile(deskCall: ActiveCall): Promise<void> {
   await perform('switchToMobile', { callId: providerCallId });
   dial({
     mode: 'voip',
-    pulled: true,
+    takeOver: { from: 'desk', code: SERVICE_CODES.pullCall },
     number: remoteE164,
     name: remoteName,
     switchCallId: providerCallId,
     server: deskCall,
+  });
+}
+
+/** Takes a parked call or a teammate's ringing one. If two people try, the switch gives it to one. */
+export async function takeCall(call: TakeableCall, from: 'park' | 'teammate'): Promise<void> {
+  await dial({
+    mode: 'voip',
+    takeOver: { from, code: call.code },
+    number: call.remoteE164,
+    name: call.remoteName,
+    switchCallId: call.callId,
   });
 }

@@ -7,17 +7,13 @@ import { showFailure } from '../../stores/toastStore';
 import { isPassingFailure } from '../../utils/failure';
 import { watchPages } from '../data/pagedListener';
 import { perform } from '../server';
-import type { Call } from './machine/call';
+import { isOnDesk, type Call } from './machine/call';
 import type { Effect } from './machine/events';
 import { dispatch } from './phone';
 
 /** Room for a busy queue's calls, which stay listed for a minute or two after they end. */
 const MOST_CALLS = 30;
-const HANG_UP = { tries: 15, pauseMs: 1000 };
-
-function isOnDesk({ device, state }: ActiveCall): boolean {
-  return device === 'desk' && (state === 'active' || state === 'held');
-}
+const HANG_UP = { tries: 15, pauseMs: 1000, timeout: 5000 };
 
 function follow(rows: ActiveCall[]): void {
   dispatch({ type: 'serverCallsChanged', rows });
@@ -59,10 +55,14 @@ async function setHold(id: string, callId: string, held: boolean): Promise<void>
 /** It is often asked for during a break in the network, so it waits for that to pass. */
 async function hangUp(callId: string, triesLeft: number = HANG_UP.tries): Promise<void> {
   try {
-    await perform('controlCall', { callId, command: { kind: 'hangUp' } });
+    const { timeout } = HANG_UP;
+    await perform('controlCall', { callId, command: { kind: 'hangUp' } }, { timeout });
+    dispatch({ type: 'hangUpTried', switchCallId: callId, done: true });
   } catch (error) {
     // Any other refusal means that the call is over already.
-    if (!isPassingFailure(error)) return;
+    const done = !isPassingFailure(error);
+    dispatch({ type: 'hangUpTried', switchCallId: callId, done });
+    if (done) return;
     if (triesLeft > 1) setTimeout(() => hangUp(callId, triesLeft - 1), HANG_UP.pauseMs);
     else showFailure(error);
   }

@@ -17,9 +17,13 @@ export type LinkQuality = 'good' | 'fair' | 'poor' | 'reconnecting';
  */
 export type Phase = 'dialling' | 'ringback' | 'ringing' | 'answering' | 'connected' | 'ended';
 
+/** The ways in which the user passes a call on, and so leaves it. */
+export type HandOver = 'transferred' | 'parked';
+
 export type Ending =
   | 'finished'
-  | 'transferred'
+  | HandOver
+  | 'leftOnHold'
   | 'busy'
   | 'noAnswer'
   | 'failed'
@@ -34,6 +38,18 @@ export interface Party {
   name: string | null;
 }
 
+/** A call that is already under way elsewhere, which dialling `code` brings here. */
+export interface TakeOver {
+  from: 'desk' | 'park' | 'teammate';
+  code: string;
+}
+
+/** The keys that follow an added or consulted party's number. */
+export interface PendingKeys {
+  number: string;
+  keys: string;
+}
+
 export interface Call extends Party {
   /** A UUID. For a call dialled here it is the `dialId`. */
   id: string;
@@ -43,15 +59,17 @@ export interface Call extends Party {
   phase: Phase;
   callerId: string | null;
   postDial: string | null;
-  /** It is being taken over from the desk phone. */
-  pulled: boolean;
+  pendingKeys: PendingKeys | null;
+  takeOver: TakeOver | null;
   /** A SIP session exists, or is being made. */
   hasLeg: boolean;
   connectedAt: number | null;
   muted: boolean;
   /** What the user last asked for, until the server shows it. */
   holdRequest: { held: boolean; sending: boolean } | null;
-  transferring: boolean;
+  handOver: HandOver | null;
+  /** A carrier call is ended by the server, and goes on until the server has been reached. */
+  hangUpRequest: 'sending' | 'failing' | null;
   link: LinkQuality | null;
   server: ActiveCall | null;
   ending: Ending | null;
@@ -85,12 +103,14 @@ export function newCall(details: Pick<Call, 'id' | 'direction' | 'phase'> & Part
     mode: 'voip',
     callerId: null,
     postDial: null,
-    pulled: false,
+    pendingKeys: null,
+    takeOver: null,
     hasLeg: false,
     connectedAt: null,
     muted: false,
     holdRequest: null,
-    transferring: false,
+    handOver: null,
+    hangUpRequest: null,
     link: null,
     server: null,
     ending: null,
@@ -117,6 +137,18 @@ export function ringingCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefi
 
 export function frontCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefined {
   return calls.find((call) => call.phase !== 'ringing');
+}
+
+/** The call behind the front one: on hold, or left by whoever was holding. */
+export function waitingCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefined {
+  const front = frontCall({ calls });
+  return calls.find(
+    (call) => call !== front && (call.phase === 'connected' || call.ending === 'leftOnHold'),
+  );
+}
+
+export function isOnDesk({ device, state }: ActiveCall): boolean {
+  return device === 'desk' && (state === 'active' || state === 'held');
 }
 
 export function consultedParty({ server }: Call): ActiveCall['others'][number] | undefined {

@@ -1,13 +1,16 @@
 // ─── Call machine: how calls end ─────────────────────────────────────────────
 
-import { isArriving, isLive, type Call, type Ending } from './call';
+import { HELD_PARTY_LEFT } from '#domain/model/call';
+import { frontCall, isArriving, isHeld, isLive, type Call, type Ending } from './call';
 import { findCall, type Turn } from './turn';
 
 const LINGER_MS = 1500;
 const LATE_ARRIVAL_MS = 15_000;
 
+const EXPECTED_ENDINGS: Ending[] = ['finished', 'transferred', 'parked'];
+
 export function isFailure(ending: Ending | null): boolean {
-  return ending !== null && ending !== 'finished' && ending !== 'transferred';
+  return ending !== null && !EXPECTED_ENDINGS.includes(ending);
 }
 
 export function forget(turn: Turn, id: string): void {
@@ -27,8 +30,8 @@ export function hangUpOnServer(turn: Turn, switchCallId: string | null): void {
 
 /** The switch rings on when the caller's socket closes, and a CANCEL cannot use a new one. */
 function cancelOnServer(turn: Turn, call: Call): void {
-  // A call that is being pulled still belongs to the desk phone.
-  const isRingingOut = (call.phase === 'dialling' || call.phase === 'ringback') && !call.pulled;
+  // A call that is being taken over carries on where it is.
+  const isRingingOut = (call.phase === 'dialling' || call.phase === 'ringback') && !call.takeOver;
   if (!isRingingOut || !call.hasLeg) return;
   if (call.switchCallId) hangUpOnServer(turn, call.switchCallId);
   else turn.uncancelled = [...turn.uncancelled, call.id];
@@ -40,10 +43,18 @@ function closeLeg(turn: Turn, call: Call): void {
   turn.effects.push({ do: 'closeLeg', id: call.id, as: isArriving(call) ? 'decline' : 'hangUp' });
 }
 
-/** The switch ends a transferred or a silent call just as it ends any other. */
-function reasonForHangUp({ transferring, link }: Call): Ending {
-  if (transferring) return 'transferred';
-  return link === 'reconnecting' ? 'lost' : 'finished';
+function wasLeftOnHold(turn: Turn, call: Call): boolean {
+  const { phase, server } = call;
+  const hasMoved = server?.movingTo !== undefined || server?.device === 'desk';
+  if (phase !== 'connected' || hasMoved) return false;
+  return isHeld(call) || call !== frontCall(turn) || server?.notice === HELD_PARTY_LEFT;
+}
+
+/** The switch ends a transferred, a silent or a held call just as it ends any other. */
+function reasonForHangUp(turn: Turn, call: Call): Ending {
+  if (call.handOver) return call.handOver;
+  if (call.link === 'reconnecting') return 'lost';
+  return wasLeftOnHold(turn, call) ? 'leftOnHold' : 'finished';
 }
 
 /** A failure stays on screen until it is dismissed; anything else leaves by itself. */
@@ -51,8 +62,8 @@ export function end(turn: Turn, call: Call, ending: Ending): void {
   closeLeg(turn, call);
   if (call.phase === 'ringing') return remove(turn, call.id);
 
+  call.ending = ending === 'finished' ? reasonForHangUp(turn, call) : ending;
   call.phase = 'ended';
-  call.ending = ending === 'finished' ? reasonForHangUp(call) : ending;
   if (isFailure(call.ending)) return;
   turn.effects.push({ do: 'wait', ms: LINGER_MS, next: { type: 'lingered', id: call.id } });
 }
@@ -65,14 +76,8 @@ export function endLeg(turn: Turn, call: Call, ending: Ending): void {
   end(turn, call, ending);
 }
 
-export function hangUp(turn: Turn, id: string): void {
-  const call = findCall(turn, id);
-  if (!call) {
-    // The system's call screen can decline a call that this code has yet to hear of.
-    if (!turn.departed.some((gone) => gone.id === id)) remove(turn, id, true);
-    return;
-  }
-
+/** Takes the call off the screen at once, and ends it by whatever means there are. */
+export function abandon(turn: Turn, call: Call): void {
   const byeWouldBeLost = call.phase === 'connected' && turn.line !== 'ready';
   if (isLive(call) && (call.mode === 'carrier' || byeWouldBeLost)) {
     hangUpOnServer(turn, call.switchCallId);
@@ -81,5 +86,25 @@ export function hangUp(turn: Turn, id: string): void {
   cancelOnServer(turn, call);
   const inviteIsDue = isLive(call) && call.direction === 'in' && !call.hasLeg;
   closeLeg(turn, call);
-  remove(turn, id, inviteIsDue && call.mode === 'voip');
+  remove(turn, call.id, inviteIsDue && call.mode === 'voip');
+}
+
+export function hangUp(turn: Turn, id: string): void {
+  const call = findCall(turn, id);
+  if (!call) {
+    // The system's call screen can decline a call that this code has yet to hear of.
+    if (!turn.departed.some((gone) => gone.id === id)) remove(turn, id, true);
+  } else if (call.mode === 'carrier' && isLive(call) && call.switchCallId) {
+    call.hangUpRequest = 'sending';
+    hangUpOnServer(turn, call.switchCallId);
+  } else {
+    abandon(turn, call);
+  }
+}
+
+export function takeHangUpResult(turn: Turn, switchCallId: string, done: boolean): void {
+  const call = turn.calls.find((each) => each.switchCallId === switchCallId && each.hangUpRequest);
+  if (!call) return;
+  if (done) remove(turn, call.id);
+  else call.hangUpRequest = 'failing';
 }

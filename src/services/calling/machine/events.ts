@@ -9,7 +9,7 @@ export interface Arrival extends Party {
 }
 
 export type Dialled = Pick<Call, 'id' | 'number' | 'mode'> &
-  Partial<Pick<Call, 'name' | 'callerId' | 'postDial' | 'pulled' | 'switchCallId' | 'server'>>;
+  Partial<Pick<Call, 'name' | 'callerId' | 'postDial' | 'takeOver' | 'switchCallId' | 'server'>>;
 
 /** These concern one call, and are dropped when it has gone. */
 export type CallEvent = { id: string } & (
@@ -22,7 +22,7 @@ export type CallEvent = { id: string } & (
   | { type: 'press'; keys: string }
   | { type: 'hold'; held: boolean }
   | { type: 'holdSettled'; held: boolean; done: boolean }
-  | { type: 'transferring'; transferring: boolean }
+  | ({ type: 'commanded' } & Pick<Call, 'handOver' | 'pendingKeys'>)
 );
 
 export type PhoneEvent =
@@ -35,6 +35,7 @@ export type PhoneEvent =
   | { type: 'callBackStarted'; id: string; switchCallId: string }
   | { type: 'serverCallsChanged'; rows: ActiveCall[] }
   | { type: 'hangUp'; id: string }
+  | { type: 'hangUpTried'; switchCallId: string; done: boolean }
   | { type: 'dismiss'; id: string }
   | { type: 'lingered'; id: string }
   | { type: 'forget'; id: string };

@@ -1,7 +1,7 @@
 // ─── Call machine: hold, resume and swap ─────────────────────────────────────
 
 import { isHeld, isHeldOnServer, type Call } from './call';
-import { hangUp } from './ending';
+import { abandon } from './ending';
 import type { Turn } from './turn';
 
 /** One command at a time for each call, so that quick swaps cannot overtake each other. */
@@ -22,7 +22,7 @@ export function bringToFront(turn: Turn, call: Call): void {
   for (const other of turn.calls) {
     if (other === call || other.phase === 'ringing') continue;
     if (other.phase === 'connected') requestHold(turn, other, true);
-    else hangUp(turn, other.id);
+    else abandon(turn, other);
   }
   turn.calls = [call, ...turn.calls.filter((other) => other !== call)];
 }

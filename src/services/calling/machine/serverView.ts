@@ -4,10 +4,19 @@ import type { ActiveCall } from '#domain/model/call';
 import { isLive, newCall, type Call } from './call';
 import { end, hangUpOnServer } from './ending';
 import { dropMetHoldRequest, sendWaitingHoldRequest } from './holding';
+import { sendPendingKeys } from './keys';
 import type { Turn } from './turn';
 
-function describes(row: ActiveCall, call: Call): boolean {
-  return row.dialId === call.id || row.providerCallId === call.switchCallId;
+/** A transfer can ring back while the call that made it is still on screen, so live ones come first. */
+function callOf(
+  { calls }: Turn,
+  { dialId, providerCallId, movedFrom }: ActiveCall,
+): Call | undefined {
+  const described = calls.filter(
+    ({ id, switchCallId }) =>
+      id === dialId || switchCallId === providerCallId || switchCallId === movedFrom,
+  );
+  return described.find(isLive) ?? described[0];
 }
 
 function isOnMobile({ device, state }: ActiveCall): boolean {
@@ -26,11 +35,14 @@ function follow(turn: Turn, call: Call, row: ActiveCall): void {
   call.name = row.remoteName;
   if (wasUnnamed) sendWaitingHoldRequest(turn, call);
   dropMetHoldRequest(call);
+  sendPendingKeys(turn, call);
 
   if (isOnMobile(row) && (call.mode === 'carrier' || call.connectedAt !== null)) {
     // After a move to the carrier, the app's own leg may have ended before this news came.
     Object.assign(call, { mode: 'carrier', phase: 'connected', ending: null, link: null });
     call.connectedAt ??= row.answeredAt;
+  } else if (row.callBackAccepted && call.mode === 'carrier' && call.phase === 'dialling') {
+    call.phase = 'ringback';
   }
 }
 
@@ -67,7 +79,7 @@ function ringsInVain({ phase, hasLeg, server }: Call, row: ActiveCall): boolean 
 
 export function followRingingRows(turn: Turn): void {
   for (const row of turn.ringingRows) {
-    const call = turn.calls.find((known) => describes(row, known));
+    const call = callOf(turn, row);
     if (call) follow(turn, call, row);
   }
 }
@@ -81,8 +93,10 @@ function finishCancelling(turn: Turn, { dialId, providerCallId, state }: ActiveC
 export function followServerCalls(turn: Turn, rows: ActiveCall[]): void {
   turn.ringingRows = rows.filter(({ state }) => state === 'ringing');
   for (const row of rows) {
+    // The call that a leg has moved out of ends without it.
+    if (rows.some(({ movedFrom }) => movedFrom === row.providerCallId)) continue;
     finishCancelling(turn, row);
-    const call = turn.calls.find((known) => describes(row, known)) ?? adopt(turn, row);
+    const call = callOf(turn, row) ?? adopt(turn, row);
     if (!call) continue;
     if (ringsInVain(call, row)) end(turn, call, 'finished');
     else if (row.state === 'ended') followEnd(turn, call, row);

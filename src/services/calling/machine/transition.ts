@@ -4,9 +4,10 @@ import { afterPause } from '../../../utils/postDial';
 import { answer, dropUnansweredLegs, takeInvite, wake } from './arriving';
 import { isLive, type Call, type LineStatus, type PhoneState } from './call';
 import { dial, noteCallBack, sendDueInvites } from './dialling';
-import { end, endLeg, forget, hangUp, remove } from './ending';
+import { end, endLeg, forget, hangUp, remove, takeHangUpResult } from './ending';
 import type { CallEvent, Effect, PhoneEvent } from './events';
 import { hold, settleHold } from './holding';
+import { press } from './keys';
 import { followRingingRows, followServerCalls } from './serverView';
 import { beginTurn, findCall, type Turn } from './turn';
 
@@ -28,14 +29,8 @@ function changeLine(turn: Turn, line: LineStatus): void {
 function connect(turn: Turn, call: Call, at: number): void {
   if (call.phase === 'connected') return;
   call.phase = 'connected';
-  call.connectedAt = (call.pulled ? call.server?.answeredAt : null) ?? at;
+  call.connectedAt = (call.takeOver?.from === 'desk' ? call.server?.answeredAt : null) ?? at;
   if (call.postDial) press(turn, call, afterPause(call.postDial));
-}
-
-function press(turn: Turn, { id, phase, hasLeg }: Call, keys: string): void {
-  // JsSIP would end the call over a key that it could not send.
-  const canSend = phase === 'connected' && hasLeg && turn.line === 'ready';
-  if (canSend) turn.effects.push({ do: 'sendKeys', id, keys });
 }
 
 function applyToCall(turn: Turn, call: Call, event: CallEvent): void {
@@ -62,8 +57,9 @@ function applyToCall(turn: Turn, call: Call, event: CallEvent): void {
       return hold(turn, call, event.held);
     case 'holdSettled':
       return settleHold(turn, call, event.held, event.done);
-    case 'transferring':
-      call.transferring = event.transferring;
+    case 'commanded':
+      call.handOver = event.handOver;
+      call.pendingKeys = event.pendingKeys;
   }
 }
 
@@ -87,6 +83,8 @@ function apply(turn: Turn, event: PhoneEvent): void {
       return followServerCalls(turn, event.rows);
     case 'hangUp':
       return hangUp(turn, event.id);
+    case 'hangUpTried':
+      return takeHangUpResult(turn, event.switchCallId, event.done);
     case 'dismiss':
       return remove(turn, event.id);
     case 'lingered':

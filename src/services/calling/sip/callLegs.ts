@@ -4,7 +4,7 @@ import type { RTCSession } from 'jssip/lib/RTCSession';
 import type { IncomingRTCSessionEvent } from 'jssip/lib/UA';
 
 import { callUuid } from '#domain/callUuid';
-import { CALL_HEADER, SERVICE_CODES, type DialIntent } from '#domain/switchContract/sipHeaders';
+import { CALL_HEADER, type DialIntent } from '#domain/switchContract/sipHeaders';
 import { capture, isCaptureDenied, release } from '../device/capture';
 import { isAudible, type Call, type Ending } from '../machine/call';
 import type { Effect, LegClosure } from '../machine/events';
@@ -65,17 +65,17 @@ async function withMicrophone(
   }
 }
 
-function intentOf({ id, callerId, pulled, switchCallId }: Call): DialIntent {
-  if (pulled && switchCallId) return { dialId: id, pullCallId: switchCallId };
+function intentOf({ id, callerId, takeOver, switchCallId }: Call): DialIntent {
+  if (takeOver && switchCallId) return { dialId: id, pullCallId: switchCallId };
   return callerId ? { dialId: id, callerId } : { dialId: id };
 }
 
 function invite(line: Line, call: Call): void {
-  const { id, number, pulled } = call;
+  const { id, number, takeOver } = call;
   const leg: Leg = {};
   legs.set(id, leg);
   void withMicrophone(id, leg, (microphone) => {
-    const session = line.dial(pulled ? SERVICE_CODES.pullCall : number, intentOf(call), microphone);
+    const session = line.dial(takeOver?.code ?? number, intentOf(call), microphone);
     attach(line, id, leg, session);
     session.on('progress', () => dispatch({ type: 'progress', id }));
   });

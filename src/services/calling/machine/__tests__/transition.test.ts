@@ -95,6 +95,11 @@ describe('two calls', () => {
 
 describe('a carrier call', () => {
   const onMobile = serverSays('a', { device: 'mobile' });
+  const hangUpTried = (done: boolean): PhoneEvent => ({
+    type: 'hangUpTried',
+    switchCallId: 'switch-a',
+    done,
+  });
 
   test.each([
     ['first', [bye('a'), onMobile]],
@@ -108,9 +113,26 @@ describe('a carrier call', () => {
     const phone = readyPhoneAfter(onMobile);
     expect(phone.call('a')).toMatchObject({ mode: 'carrier', connectedAt: 500 });
 
-    phone.send(hangUp('a'), onMobile);
+    phone.send(hangUp('a'), hangUpTried(true), onMobile);
     expect(phone.asked('hangUpOnServer')).toMatchObject([{ switchCallId: 'switch-a' }]);
     expect(phone.state.calls).toEqual([]);
+  });
+
+  test('keeps its screen while the hang-up cannot reach the server', () => {
+    const phone = readyPhoneAfter(onMobile, hangUp('a'), hangUpTried(false)).letTimePass();
+    expect(phone.call('a')).toMatchObject({ phase: 'connected', hangUpRequest: 'failing' });
+
+    phone.send(serverSays('a', { device: 'mobile', state: 'ended' }));
+    expect(phone.letTimePass().state.calls).toEqual([]);
+  });
+
+  test('rings out once the call-back has been accepted', () => {
+    const ringing = { device: 'mobile', state: 'ringing' } as const;
+    const phone = readyPhoneAfter(dial('a', { mode: 'carrier' }), serverSays('a', ringing));
+    expect(phone.call('a')?.phase).toBe('dialling');
+
+    phone.send(serverSays('a', { ...ringing, callBackAccepted: true }));
+    expect(phone.call('a')?.phase).toBe('ringback');
   });
 
   test('is stopped when the user hangs up before the server has replied', () => {
@@ -135,7 +157,7 @@ describe.each<[string, PhoneEvent]>([
   });
 
   test('carries on at the desk phone if it was being pulled', () => {
-    const pull = dial('a', { pulled: true, switchCallId: 'switch-a' });
+    const pull = dial('a', { takeOver: { from: 'desk', code: '*81' }, switchCallId: 'switch-a' });
     expect(readyPhoneAfter(pull, stop, serverSays('a')).asked('hangUpOnServer')).toEqual([]);
   });
 });

@@ -1,0 +1,109 @@
+// ─── Calls: live calls that one tap brings to this phone ─────────────────────
+
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { ActiveCall } from '#domain/model/call';
+import type { ParkedCall, RingingCall } from '#domain/model/takeableCall';
+import { useParkedCalls, useTeammatesCalls } from '../../hooks/calls/useTakeableCalls';
+import { usePartyName } from '../../hooks/contacts/usePartyName';
+import { useAction } from '../../hooks/data/useAction';
+import { switchToMobile, takeCall } from '../../services/calling/placeCall';
+import { useCallStore } from '../../stores/callStore';
+import { SPACE } from '../../theme/metrics';
+import { CallCard } from '../call/CallCard';
+import { Elapsed } from '../call/Elapsed';
+import { Button } from '../ui/Button';
+
+/** Further cards scroll, so that the dialpad and the log keep their room. */
+const MOST_OF_WINDOW = 0.28;
+
+function DeskCard({ call }: { call: ActiveCall }): ReactNode {
+  const name = usePartyName(call.remoteE164, call.remoteName);
+  const move = useAction(() => switchToMobile(call));
+  const isActive = call.state === 'active';
+  const state = isActive ? <Elapsed since={call.answeredAt ?? call.startedAt} /> : 'on hold';
+
+  return (
+    <CallCard
+      name={name}
+      status={<>Desk phone · {state}</>}
+      tone={isActive ? 'success' : 'warning'}
+    >
+      <Button
+        label="Switch to mobile"
+        disabled={!isActive}
+        busy={move.busy}
+        onPress={move.run}
+        style={styles.action}
+      />
+    </CallCard>
+  );
+}
+
+function ParkedCard({ call }: { call: ParkedCall }): ReactNode {
+  const name = usePartyName(call.remoteE164, call.remoteName);
+  const take = useAction(() => takeCall(call, 'park'));
+  const status = (
+    <>
+      <Elapsed since={call.since} /> · Parked on {call.code} by {call.parkedByName}
+    </>
+  );
+
+  return (
+    <CallCard name={name} status={status} tone="warning">
+      <Button
+        label="Take"
+        aria-label={`Take the call with ${name}`}
+        busy={take.busy}
+        onPress={take.run}
+        style={styles.action}
+      />
+    </CallCard>
+  );
+}
+
+function RingingCard({ call }: { call: RingingCall }): ReactNode {
+  const name = usePartyName(call.remoteE164, call.remoteName);
+  const take = useAction(() => takeCall(call, 'teammate'));
+
+  return (
+    <CallCard name={name} status={`Ringing ${call.extensionName}`} tone="success">
+      <Button
+        label="Pick up"
+        aria-label={`Pick up the call from ${name}`}
+        busy={take.busy}
+        onPress={take.run}
+        style={styles.action}
+      />
+    </CallCard>
+  );
+}
+
+export function CallsElsewhere(): ReactNode {
+  const onDesk = useCallStore(useShallow((state) => state.deskCalls));
+  const ringing = useTeammatesCalls();
+  const parked = useParkedCalls();
+  const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
+
+  if (onDesk.length + ringing.length + parked.length === 0) return null;
+  return (
+    <ScrollView style={{ maxHeight }} contentContainerStyle={styles.cards}>
+      {onDesk.map((call) => (
+        <DeskCard key={call.id} call={call} />
+      ))}
+      {ringing.map((call) => (
+        <RingingCard key={call.id} call={call} />
+      ))}
+      {parked.map((call) => (
+        <ParkedCard key={call.callId} call={call} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACE.sm },
+  action: { minWidth: 88, maxWidth: '48%', paddingVertical: SPACE.xs },
+});
