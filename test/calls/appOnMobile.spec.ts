@@ -47,15 +47,21 @@ test('acceptance 3: Carrier mode asks for a verified mobile, and then calls thro
   await expect(radio(page, 'Carrier')).toBeChecked();
 
   await dial(page, CUSTOMER_NUMBER);
+  await expect(callScreen(page)).toContainText('then press 1');
   const mobile = await acceptCallBack(await trunk.nextCall(mobileNumber));
   const customer = await trunk.nextCall(CUSTOMER_NUMBER);
+  await expect(callScreen(page)).not.toContainText('then press 1');
   expect([mobile.callerNumber, customer.callerNumber]).toEqual([direct, direct]);
   await customer.answer(TONES.low).hears(TONES.high);
   await expect(callScreen(page).getByRole('timer')).toBeVisible();
   await inspect(page, 'call-carrier');
 
+  await setAirplaneMode(page.context(), true);
   await button(page, 'Hang up').click();
+  await expect(callScreen(page)).toContainText('the call may still be on');
+  await setAirplaneMode(page.context(), false);
   await Promise.all([mobile.ended(), customer.ended()]);
+  await expect(callScreen(page)).toBeHidden();
   await expect.poll(() => callLogOf(employee)).toMatchObject([{ mode: 'carrier' }]);
 
   await dial(page, CUSTOMER_NUMBER);

@@ -3,7 +3,9 @@
 import type { Activity } from '#domain/callFlow/state/activity';
 import type { Call } from '#domain/callFlow/state/call';
 import { timelineOf } from '#domain/callTimeline';
+import type { Company } from '#domain/model/company';
 import { extensionsOf } from '#domain/model/extension';
+import { recordsOfCompany } from '#domain/queries/callRecords';
 import { liveCalls, openCalls, recentCalls } from '#domain/queries/calls';
 import type { Employee } from './company';
 import { eventually } from './eventually';
@@ -20,6 +22,9 @@ export async function callLogOf({ companyId, extensionId }: Employee) {
   const rows = await findRows(recentCalls(companyId, extensionId), MOST_ROWS);
   return rows.map((row) => ({ ...row, path: stepsOf(row) }));
 }
+
+/** Newest first. */
+export const callRecordsOf = ({ id }: Company) => findRows(recordsOfCompany(id), MOST_ROWS);
 
 /** Newest first, with those that have just ended. */
 export const activeCallsOf = ({ companyId, extensionId }: Employee) =>
