@@ -4,11 +4,12 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 
 import { emergencyNumbersOf } from './emergencyNumbers';
 import { extensionIn, plainText } from './pasted';
+import { keypadDigitsOf } from './search';
 import { publicServiceAt } from './serviceNumbers';
 
 /** `postDial` holds keys to send after answer; a comma in it is a pause. */
 export type DialString =
-  | { kind: 'external'; e164: string; postDial?: string }
+  | { kind: 'external'; e164: string; postDial?: string; isSpelled?: true }
   | { kind: 'extension'; number: string }
   | { kind: 'emergency'; number: string }
   /** A service's number that could be an extension's is read as one; only the server can tell. */
@@ -21,6 +22,13 @@ const LONGEST_LOCAL_NUMBER = 8;
 
 const LABEL =
   /^(?:tel(?:ephone)?|callto|phone|mob(?:ile)?|cell|fax|work|office|direct|[tmfdw](?=[.:]))[.:]*(?:no|number)?[.:]*(?:\/\/)?/;
+/** As in "(mobile)". Brackets that hold a digit are part of the number or its extension. */
+const TRAILING_NOTE =
+  /(?:[([]\p{L}[\p{L}.,/-]*[)\]]|[,\p{Pd}]?(?:mob(?:ile)?|cell|fax|work|office|direct|home))$/u;
+/** Three letters in a row, so that an O typed for a 0 is not dialled as a 6. */
+const SPELLED_NUMBER = /^\+?\d{3,}[a-z\d]*[a-z]{3}[a-z\d]*$/;
+/** North American freephone numbers are spelled without a plus, and may have letters to spare. */
+const AMERICAN_FREEPHONE = /^\+?(18(\d)\2\d{7})\d*$/;
 const EXTENSION_MARK = /^[,;(]?(?:ext(?:ension|n)?|x|#(?=\d))[.:=]?/;
 const POST_DIAL_START = /\(?(?:ext|x)|[,;pw#]/;
 const EXTENSION = /^\d{3,5}$/;
@@ -30,13 +38,14 @@ function invalid(reason: string): DialString {
   return { kind: 'invalid', reason };
 }
 
-/** Plain text without spaces, invisible marks, quotes, icons, escapes or a leading label. */
+/** Plain text without spaces, invisible marks, quotes, icons, escapes or a label. */
 function tidy(text: string): string {
   // The form decoder leaves a stray % alone, where decodeURIComponent would throw.
   const escaped = text.replace(/[+&]/g, encodeURIComponent);
   return plainText(new URLSearchParams(`text=${escaped}`).get('text') ?? '')
     .replace(/[\s\p{Cf}"'‘’“”<>]|^[☎📞📱📠]\uFE0F?/gu, '')
-    .replace(LABEL, '');
+    .replace(LABEL, '')
+    .replace(TRAILING_NOTE, '');
 }
 
 /** A tel: link may give its number's prefix as a parameter, among others that we do not need. */
@@ -64,6 +73,17 @@ function toE164(number: string, country: string): string | undefined {
   return lacksAreaCode ? undefined : parsed?.number;
 }
 
+/** Reads "1-800-EXAMPLE". Letters after a number that is already whole spell nothing. */
+function readSpelled(text: string, country: string): string | undefined {
+  const keys = text.replace(PUNCTUATION, '');
+  if (!SPELLED_NUMBER.test(keys) || toE164(keys.replace(/[a-z].*/, ''), country)) return undefined;
+  if (/ext(?:ension|n)?\d+$/.test(keys)) return undefined;
+
+  const digits = keys.replace(/[a-z]+/g, keypadDigitsOf).replace(AMERICAN_FREEPHONE, '+$1');
+  const e164 = toE164(digits, country);
+  return e164 && parsePhoneNumberFromString(e164)?.isValid() ? e164 : undefined;
+}
+
 export function readDialString(text: string, country: string): DialString {
   if (text.length > MAX_LENGTH) return invalid('That is too long to be a phone number.');
 
@@ -82,6 +102,9 @@ export function readDialString(text: string, country: string): DialString {
   if (EXTENSION.test(labelled) && !emergencyNumbers.includes(labelled)) {
     return { kind: 'extension', number: labelled };
   }
+
+  const spelled = readSpelled(tidied, country);
+  if (spelled) return { kind: 'external', e164: spelled, isSpelled: true };
 
   if (/\p{L}/u.test(number + postDial)) return invalid('A phone number cannot contain letters.');
   if (!/^\+?\d+$/.test(number) || !/^[\d*#,]*$/.test(postDial)) {

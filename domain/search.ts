@@ -15,6 +15,14 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ı: 'i',
 };
 
+const TWO_LETTER_SPELLINGS: Record<string, string> = {
+  ä: 'ae',
+  ö: 'oe',
+  ü: 'ue',
+  ø: 'oe',
+  å: 'aa',
+};
+
 const KEYPAD_LETTERS: Record<string, string> = {
   2: 'abc',
   3: 'def',
@@ -54,9 +62,29 @@ export function byName(a: { name: string }, b: { name: string }): number {
   return a.name.localeCompare(b.name);
 }
 
+/** The text's words in each way that people type them: Müller is also Mueller, and the reverse. */
+function spellingsOf(text: string): string[][] {
+  const lower = text.normalize().toLowerCase();
+  const spellings = [
+    lower,
+    lower.replace(/[äöüøå]/g, (letter) => TWO_LETTER_SPELLINGS[letter] ?? letter),
+    lower.replace(/([aou])e/g, '$1'),
+  ];
+  return [...new Set(spellings)].map(foldedWords);
+}
+
+/** From each word to the end with no spaces, since De Santis is also typed as one word. */
+function joinedFromEachWord(words: string[]): string[] {
+  return words.map((_, start) => words.slice(start).join(''));
+}
+
 export function matchesSearch(text: string, search: string): boolean {
-  const folded = foldText(text);
-  return foldedWords(search).every((word) => folded.includes(word));
+  const spellings = spellingsOf(text);
+  const [words, joined] = [spellings.flat(), spellings.flatMap(joinedFromEachWord)];
+  return foldedWords(search).every(
+    (typed) =>
+      words.some((word) => word.includes(typed)) || joined.some((run) => run.startsWith(typed)),
+  );
 }
 
 function prefixesOf(letters: string[]): string[] {
@@ -65,10 +93,12 @@ function prefixesOf(letters: string[]): string[] {
 
 /** Every short run of letters in the text, since Firestore matches only whole array items. */
 export function searchKeysFor(text: string): string[] {
-  const keys = foldedWords(text).flatMap((word) =>
-    [...word].flatMap((_, start, letters) => prefixesOf(letters.slice(start))),
-  );
-  return [...new Set(keys)];
+  const spellings = spellingsOf(text);
+  const withinWords = spellings
+    .flat()
+    .flatMap((word) => [...word].flatMap((_, start, letters) => prefixesOf(letters.slice(start))));
+  const acrossWords = spellings.flatMap(joinedFromEachWord).flatMap((run) => prefixesOf([...run]));
+  return [...new Set([...withinWords, ...acrossWords])];
 }
 
 /** The most selective key to look up. `matchesSearch` then checks the rest of the search. */
@@ -79,15 +109,19 @@ export function searchKeyOf(search: string): string | undefined {
 
 /** Whether everything that matches the search is among what the key looks up. */
 export function keyCovers(key: string, search: string): boolean {
-  return foldText(search).includes(key);
+  return foldedWords(search).some((word) => word.startsWith(key));
+}
+
+/** The keypad digits of a text's plain lower-case letters. */
+export function keypadDigitsOf(text: string): string {
+  return [...text].flatMap((letter) => DIGIT_OF_LETTER.get(letter) ?? []).join('');
 }
 
 /** The keypad digits that spell a name from the start of any of its words. */
 export function keypadKeysFor(name: string): string[] {
-  const keys = foldedWords(name).flatMap((_, start, words) => {
-    const letters = [...words.slice(start).join('')];
-    return prefixesOf(letters.flatMap((letter) => DIGIT_OF_LETTER.get(letter) ?? []));
-  });
+  const keys = joinedFromEachWord(foldedWords(name)).flatMap((run) =>
+    prefixesOf([...keypadDigitsOf(run)]),
+  );
   return [...new Set(keys)];
 }
 

@@ -10,6 +10,7 @@ export const FORMATS = {
   unlistedLeavers: 4,
   appPresence: 5,
   jobs: 6,
+  searchSpellings: 7,
 } as const;
 
 export const CURRENT_FORMAT: number = Math.max(...Object.values(FORMATS));

@@ -72,7 +72,24 @@ test.each([
 });
 
 test.each([
+  ['1-800-EXAMPLE', 'US', '+18003926753'],
+  ['1-800-EXAMPLE', 'GB', '+18003926753'],
+  ['(800) example', 'US', '+18003926753'],
+  ['1-888-EXAMPLES', 'CA', '+18883926753'],
+  ['0800 EXAMPLE', 'GB', '+448003926753'],
+])('%s in %s spells %s', (text, country, e164) => {
+  expect(readDialString(text, country)).toEqual({ kind: 'external', e164, isSpelled: true });
+});
+
+test.each(['(mobile)', '[Direct line]', '– work', 'home'])('a number may end in %s', (note) => {
+  const read = readDialString(`020 7946 0123 ${note}`, 'GB');
+  expect(read).toEqual({ kind: 'external', e164: '+442079460123' });
+});
+
+test.each([
   ['', 'Enter a number'],
+  ['020 7946 O123', 'letters'],
+  ['020 7946 0123 Tom', 'letters'],
   ['12', 'too few'],
   ['496 0123', 'area code'],
   ['020 7946 0123 / 020 7946 0124', 'too many'],

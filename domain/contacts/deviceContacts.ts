@@ -1,6 +1,7 @@
 // ─── Domain: the phone's own contacts, and finding them ──────────────────────
 
 import { readDialString } from '../dialling';
+import { plainText } from '../pasted';
 import { keypadKeyOf, keypadKeysFor, matchesSearch } from '../search';
 
 /** A contact as the address book holds it, with numbers written in any style. */
@@ -25,10 +26,10 @@ export interface DeviceContact {
   keypadKeys: string[];
 }
 
-const LOOKS_LIKE_A_NUMBER = /^[+(\s]*\d[\d\s().-]*$/;
+const LOOKS_LIKE_A_NUMBER = /^(?:tel:)?[+(\s]*\d[\d\s()./−\p{Pd}]*$/u;
 
 function digitsOf(text: string): string {
-  return text.replace(/\D/g, '');
+  return plainText(text).replace(/\(0\)|\D/g, '');
 }
 
 function storedForm(written: string, country: string): string | null {
@@ -56,7 +57,7 @@ function holdsDigits({ written, stored }: ContactNumber, typed: string): boolean
 }
 
 function numbersLike(contact: DeviceContact, typed: string): ContactNumber[] {
-  if (!LOOKS_LIKE_A_NUMBER.test(typed)) return [];
+  if (!LOOKS_LIKE_A_NUMBER.test(plainText(typed))) return [];
   return contact.numbers.filter((number) => holdsDigits(number, typed));
 }
 

@@ -122,3 +122,15 @@ test('the line registers from its stored login, and signing out revokes it', asy
   await tab(page, 'Calls').click();
   await expectReady(page);
 });
+
+test('a pasted number with words in it is shown as digits before it is dialled', async ({
+  openApp,
+}) => {
+  const page = await openApp((await addOffice()).employee);
+  const entry = field(page, 'Number to call');
+
+  await entry.fill('1-800-EXAMPLE');
+  await expect(entry).toHaveValue('+1 800 392 6753');
+  await entry.fill('020 7946 0123 (mobile)');
+  await expect(entry).toHaveValue('+44 20 7946 0123');
+});

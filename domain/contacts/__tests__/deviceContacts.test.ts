@@ -23,10 +23,17 @@ test('numbers are read as calls store them', () => {
   ]);
 });
 
-test.each(['renee', 'GAARD', 'oster ren', '07700 900', '+44 20 7946', '0555'])(
-  'a search for "%s" finds her',
-  (search) => expect(matchesContact(renee, search)).toBe(true),
-);
+test.each([
+  'renee',
+  'GAARD',
+  'oster ren',
+  '07700 900',
+  '+44 20 7946',
+  '0555',
+  '\u202A+44 7700 900123\u202C',
+  '07700\u2011900123',
+  '+44 (0)7700 900123',
+])('a search for "%s" finds her', (search) => expect(matchesContact(renee, search)).toBe(true));
 
 test.each(['renata', '07700 901', 'flat 7'])('a search for "%s" does not', (search) =>
   expect(matchesContact(renee, search)).toBe(false),

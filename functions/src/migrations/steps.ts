@@ -3,6 +3,7 @@
 import type { FORMATS } from '#domain/storedFormat';
 import { addAppPresence } from './appPresence';
 import { linkQueueBoxes } from './queueBoxes';
+import { renewSearchKeys } from './searchKeys';
 import { addSortKeys } from './sortKeys';
 import { unlistLeavers } from './unlistedLeavers';
 import { carryOverEmails } from './jobs';
@@ -16,4 +17,5 @@ export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> 
   unlistedLeavers: unlistLeavers,
   appPresence: addAppPresence,
   jobs: carryOverEmails,
+  searchSpellings: renewSearchKeys,
 };

@@ -19,13 +19,18 @@ import { DialHelp } from './DialHelp';
 import { DialKeys, KEYS_COLUMN } from './DialKeys';
 import { NumberEntry } from './NumberEntry';
 
-async function numberOnClipboard(country: string): Promise<string> {
-  const read = readDialString(await getStringAsync(), country);
-  if (read.kind === 'invalid') {
-    throw new Refusal('invalid-argument', 'There’s no phone number to paste. Copy one first.');
-  }
+/** What a pasted text will dial, with any words and labels gone. */
+function keysIn(text: string, country: string): string | undefined {
+  const read = readDialString(text, country);
+  if (read.kind === 'invalid') return undefined;
   if (read.kind !== 'external') return read.number;
   return read.e164 + afterPause(read.postDial);
+}
+
+async function numberOnClipboard(country: string): Promise<string> {
+  const keys = keysIn(await getStringAsync(), country);
+  if (keys) return keys;
+  throw new Refusal('invalid-argument', 'There’s no phone number to paste. Copy one first.');
 }
 
 export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): ReactNode {
@@ -34,6 +39,11 @@ export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): Rea
   const [typed, setTyped] = useState(initialNumber);
   const lastDialled = useRef('');
   const paste = useAction(async () => setTyped(await numberOnClipboard(country)));
+
+  function edit(text: string): void {
+    const isPastedWords = text.length > typed.length + 1 && /\p{L}{3}/u.test(text);
+    setTyped((isPastedWords && keysIn(text, country)) || text);
+  }
 
   async function dial(number: string): Promise<void> {
     // As on any phone, Dial with nothing typed brings back the last number.
@@ -47,7 +57,7 @@ export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): Rea
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <CallOptions />
       <Stack gap="hair" style={styles.display}>
-        <NumberEntry value={typed} onChange={setTyped} onSubmit={() => dial(typed)} />
+        <NumberEntry value={typed} onChange={edit} onSubmit={() => dial(typed)} />
         <DialHelp typed={typed} onDial={dial} />
       </Stack>
       <DialKeys dialling onKey={(key) => setTyped((before) => before + key)} />

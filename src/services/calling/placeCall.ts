@@ -6,6 +6,7 @@ import { readDialString } from '#domain/dialling';
 import type { ActiveCall } from '#domain/model/call';
 import type { TakeableCall } from '#domain/model/takeableCall';
 import type { CallMode } from '#domain/model/user';
+import { displayNumber } from '#domain/phoneDisplay';
 import { Refusal } from '#domain/refusal';
 import { SERVICE_CODES } from '#domain/switchContract/sipHeaders';
 import { useCallStore } from '../../stores/callStore';
@@ -61,6 +62,14 @@ async function callNumber(
   return true;
 }
 
+function confirmDigits(e164: string, country: string): Promise<boolean> {
+  return askUser({
+    title: `Call ${displayNumber(e164, country)}?`,
+    detail: 'That is what the letters spell on a keypad.',
+    confirmLabel: 'Call',
+  });
+}
+
 /** Takes a number as typed or stored, and shows its own errors. True once a call is under way. */
 export async function placeCall(typedNumber: string, mode?: CallMode): Promise<boolean> {
   try {
@@ -78,6 +87,7 @@ export async function placeCall(typedNumber: string, mode?: CallMode): Promise<b
       case 'service':
         return await callNumber(read.number, null, chosenMode);
       case 'external':
+        if (read.isSpelled && !(await confirmDigits(read.e164, company.country))) return false;
         return await callNumber(read.e164, read.postDial ?? null, chosenMode);
     }
   } catch (error) {
