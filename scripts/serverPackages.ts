@@ -4,9 +4,9 @@ import type { dependencies } from '#functions/package.json';
 
 /** Large, native or WebAssembly packages. A deployment installs them, and code loads them late. */
 export const INSTALLED_PACKAGES: (keyof typeof dependencies)[] = [
+  '@ffmpeg/core',
   '@embedpdf/pdfium',
   '@xmldom/xmldom',
-  'audio-decode',
   'file-type',
   'firebase-admin',
   'firebase-functions',
@@ -17,6 +17,7 @@ export const INSTALLED_PACKAGES: (keyof typeof dependencies)[] = [
   'jszip',
   'nodemailer',
   'pdf-lib',
+  'read-excel-file',
   'sharp',
   'utif2',
 ];

@@ -8,7 +8,7 @@ import type { clipSchema } from '../schemas/audio';
 export const CLIP_SAMPLE_RATE = 8000;
 export const CLIP_MIME = 'audio/wav';
 export const MAX_CLIP_MINUTES = 5;
-export const AUDIO_FORMATS_TEXT = 'M4A, MP3, WAV or WebM';
+export const AUDIO_FORMATS_TEXT = 'M4A, MP3, WAV, AMR or WebM';
 
 export type Clip = z.infer<typeof clipSchema>;
 

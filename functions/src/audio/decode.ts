@@ -1,95 +1,64 @@
-// ─── Audio: reading an uploaded file as one channel ──────────────────────────
+// ─── Audio: reading an uploaded file as one channel, at a telephone's rate ───
 
-import { Readable } from 'node:stream';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 
 import { secondsInMinute } from 'date-fns/constants';
 
-import { AUDIO_FORMATS_TEXT, MAX_CLIP_MINUTES } from '#domain/model/audio';
+import { AUDIO_FORMATS_TEXT, CLIP_SAMPLE_RATE, MAX_CLIP_MINUTES } from '#domain/model/audio';
 import { Refusal } from '#domain/refusal';
 
-export interface MonoAudio {
-  samples: Float32Array;
-  sampleRate: number;
-}
+/** Hours of audio fit in a few megabytes, so decoding stops just past the limit. */
+const TOO_LONG_SECONDS = MAX_CLIP_MINUTES * secondsInMinute + 1;
+const TIME_LIMIT_MS = 60_000;
 
-type Decoder = 'm4a' | 'mp3' | 'wav' | 'webm' | 'opus' | 'oga' | 'aac' | 'flac';
+const FFMPEG_ARGUMENTS = `-i in -vn -t ${TOO_LONG_SECONDS} -ac 1 -ar ${CLIP_SAMPLE_RATE} -f f32le out`;
 
-/** By what the bytes say, whatever the name does. Android and Safari label their M4A as MP4 or 3GP. */
-const DECODERS: Record<string, Decoder> = {
-  m4a: 'm4a',
-  mp4: 'm4a',
-  '3gp': 'm4a',
-  mp3: 'mp3',
-  wav: 'wav',
-  webm: 'webm',
-  opus: 'opus',
-  ogg: 'oga',
-  aac: 'aac',
-  flac: 'flac',
-};
+// This FFmpeg is WebAssembly, so it reaches no network and no real file. It is built for a web
+// worker and blocks while it runs, so it gets a thread of its own.
+const DECODER = `
+  const { readFileSync } = require('node:fs');
+  const { parentPort, workerData } = require('node:worker_threads');
+  const { script, wasm, bytes, commandLine } = workerData;
 
-const MAX_SECONDS = MAX_CLIP_MINUTES * secondsInMinute;
+  globalThis.self = { location: { href: '' } };
+  require(script)({ wasmBinary: readFileSync(wasm) }).then((ffmpeg) => {
+    ffmpeg.FS.writeFile('in', bytes);
+    const status = ffmpeg.exec(...commandLine);
+    parentPort.postMessage(status === 0 ? ffmpeg.FS.readFile('out') : new Uint8Array());
+  });`;
 
-/** Hours of audio fit in a few megabytes, so it is decoded a piece at a time and stopped early. */
-const PIECE_BYTES = 256 * 1024;
-
-function* piecesOf(bytes: Buffer): Generator<Uint8Array> {
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    yield new Uint8Array(bytes.subarray(start, start + PIECE_BYTES));
-  }
-}
-
-/** A phone writes an M4A's index last, so it decodes all at once: its header is asked first. */
-function statedSeconds(m4a: Buffer): number {
-  const header = m4a.subarray(m4a.lastIndexOf('mvhd') + 'mvhd'.length);
-  const isWide = header[0] === 1;
-  const ticksPerSecond = header.readUInt32BE(isWide ? 20 : 12);
-  return header.readInt32BE(isWide ? 28 : 16) / ticksPerSecond;
-}
-
-function mixed([first = new Float32Array(), ...others]: Float32Array[]): Float32Array {
-  return first.map((sample, index) =>
-    others.reduce((sum, channel) => sum + (channel[index] ?? 0), sample),
-  );
-}
-
-function joined(parts: Float32Array[]): Float32Array {
-  const whole = new Float32Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    whole.set(part, offset);
-    offset += part.length;
-  }
-  return whole;
-}
-
-async function decode(bytes: Buffer): Promise<MonoAudio | 'tooLong' | 'notAudio'> {
-  const { fileTypeFromBuffer } = await import('file-type');
-  const decoder = DECODERS[(await fileTypeFromBuffer(bytes))?.ext ?? ''];
-  if (!decoder) return 'notAudio';
-  if (decoder === 'm4a' && statedSeconds(bytes) > MAX_SECONDS + 1) return 'tooLong';
-
-  const { decodeChunked } = await import('audio-decode');
-  const parts: Float32Array[] = [];
-  let sampleRate = 0;
-  let seconds = 0;
-  for await (const piece of decodeChunked(Readable.from(piecesOf(bytes)), decoder)) {
-    const part = mixed(piece.channelData);
-    parts.push(part);
-    sampleRate = piece.sampleRate;
-    seconds += part.length / sampleRate;
-    if (Math.floor(seconds) > MAX_SECONDS) return 'tooLong';
-  }
-  return seconds > 0 ? { samples: joined(parts), sampleRate } : 'notAudio';
-}
-
-export async function decodeUpload(bytes: Buffer, fileName: string): Promise<MonoAudio> {
-  const audio = await decode(bytes).catch(() => 'notAudio' as const);
-  if (typeof audio !== 'string') return audio;
-
-  const reasons = {
-    tooLong: `is longer than ${MAX_CLIP_MINUTES} minutes.`,
-    notAudio: `is not audio, or is damaged. Use ${AUDIO_FORMATS_TEXT}.`,
+async function runFfmpeg(bytes: Buffer): Promise<Float32Array> {
+  const workerData = {
+    script: require.resolve('@ffmpeg/core'),
+    wasm: require.resolve('@ffmpeg/core/wasm'),
+    bytes,
+    commandLine: FFMPEG_ARGUMENTS.split(' '),
   };
-  throw new Refusal('invalid-argument', `“${fileName}” ${reasons[audio]}`);
+  const worker = new Worker(DECODER, { eval: true, execArgv: [], workerData });
+  try {
+    const [output] = await once(worker, 'message', { signal: AbortSignal.timeout(TIME_LIMIT_MS) });
+    return new Float32Array((output as Uint8Array).buffer);
+  } finally {
+    await worker.terminate();
+  }
+}
+
+export async function decodeUpload(bytes: Buffer, fileName: string): Promise<Float32Array> {
+  const refusal = (reason: string): Refusal =>
+    new Refusal('invalid-argument', `“${fileName}” ${reason}`);
+
+  // FFmpeg would read its samples in the wrong byte order, as loud noise.
+  if (bytes.toString('latin1', 0, 4) === 'RIFX') {
+    throw refusal(`is a big-endian WAV, which can’t be read. Use ${AUDIO_FORMATS_TEXT}.`);
+  }
+
+  const samples = await runFfmpeg(bytes);
+  if (samples.length === 0) {
+    throw refusal(`is not audio, or is damaged. Use ${AUDIO_FORMATS_TEXT}.`);
+  }
+  if (samples.length >= TOO_LONG_SECONDS * CLIP_SAMPLE_RATE) {
+    throw refusal(`is longer than ${MAX_CLIP_MINUTES} minutes.`);
+  }
+  return samples;
 }

@@ -1,8 +1,4 @@
-// ─── Audio: bringing any sound to a telephone's rate and loudness ────────────
-
-import { CLIP_SAMPLE_RATE } from '#domain/model/audio';
-import type { MonoAudio } from './decode';
-import { resample } from './resample';
+// ─── Audio: bringing any sound to a telephone's loudness ─────────────────────
 
 /** About 3 dB under what 16 bits hold. */
 const TARGET_PEAK = 23_000;
@@ -12,10 +8,9 @@ const SILENT_PEAK = 0.001;
 const QUIETEST_PEAK_RAISED_FULLY = 0.1;
 
 /** Undefined when there is nothing to hear. */
-export function toTelephoneAudio({ samples, sampleRate }: MonoAudio): Int16Array | undefined {
-  const resampled = resample(samples, sampleRate, CLIP_SAMPLE_RATE);
-  const peak = resampled.reduce((highest, sample) => Math.max(highest, Math.abs(sample)), 0);
+export function toTelephoneAudio(samples: Float32Array): Int16Array | undefined {
+  const peak = samples.reduce((highest, sample) => Math.max(highest, Math.abs(sample)), 0);
   if (!(peak > SILENT_PEAK)) return undefined;
   const gain = TARGET_PEAK / Math.max(peak, QUIETEST_PEAK_RAISED_FULLY);
-  return Int16Array.from(resampled, (sample) => sample * gain);
+  return Int16Array.from(samples, (sample) => sample * gain);
 }
