@@ -2,12 +2,14 @@
 
 import { z } from 'zod';
 
+import { MEGABYTE } from '../mediaKeys';
 import type { Company } from '../model/company';
 import { ROLES, type User } from '../model/user';
 import { emailField, extensionNumberField, nameField } from '../schemas/fields';
 import { emergencyClash, freeExtensionNumbers } from './extensionNumbers';
 
 export const MAX_IMPORT_ROWS = 5000;
+export const MAX_LIST_BYTES = 10 * MEGABYTE;
 export const IMPORT_BATCH_SIZE = 50;
 
 export const importRowSchema = z.object({

@@ -23,7 +23,7 @@ const IN_CALL: OperationName[] = [
 ];
 
 /** These keep a processor busy for seconds. */
-const HEAVY: OperationName[] = ['convertAudio', 'previewImport', 'importPeople'];
+const HEAVY: OperationName[] = ['convertAudio', 'readSpreadsheet', 'previewImport', 'importPeople'];
 
 export type DedicatedCallable = (typeof DEDICATED_CALLABLES)[number];
 export type SharedCallable = 'perform' | 'performInCall' | 'performHeavy';

@@ -145,6 +145,42 @@ test('an import names its bad rows, and a second one adds nobody', async ({ open
   await expect(heading(page, 'People')).toBeVisible();
 });
 
+test('the admin corrects a list’s columns, and a lost reply does not spoil the count', async ({
+  openApp,
+}) => {
+  const { admin } = await addOffice();
+  const list = `Nom;Poste;Service;Courriel\nÉmile Roux;204;Ventes;${someEmail()}`;
+  const page = await openApp(admin, '/admin/import');
+
+  await chooseFile(page, 'Choose a file', 'Équipe.csv', Buffer.from(list));
+  await expect(text(page, 'Under Columns')).toBeVisible();
+  await tab(page, 'Columns').click();
+  await expect(text(page, 'Nom, Poste, Service')).toBeVisible();
+  await button(page, /Full name/).click();
+  await page.getByRole('radio', { name: /Nom/ }).click();
+  await expect(text(page, '2 columns won’t be used')).toBeVisible();
+  await button(page, /Extension/).click();
+  await page
+    .getByRole('dialog', { name: 'Extension' })
+    .getByRole('radio', { name: /Poste/ })
+    .click();
+  await expect(text(page, '1 column won’t be used')).toBeVisible();
+  await inspect(page, 'admin-import-columns');
+
+  let isLost = false;
+  await page.route(/\/performHeavy$/, async (route) => {
+    if (isLost || !route.request().postData()?.includes('importPeople')) return route.fallback();
+    isLost = true;
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Add and invite 1 person').click();
+  await button(page, 'Carry on').click();
+  await expect(text(page, '1 person added')).toBeVisible();
+  await page.goto('/admin/people');
+  await expect(rowTitled(page, 'Émile Roux')).toContainText('Ext. 204');
+});
+
 test('an import of 5,000 shows its progress, and carries on after losing the connection', async ({
   openApp,
 }) => {

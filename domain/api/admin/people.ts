@@ -7,10 +7,12 @@ import {
   IMPORT_BATCH_SIZE,
   importRowSchema,
   MAX_IMPORT_ROWS,
+  MAX_LIST_BYTES,
   type BadRow,
   type ImportPlan,
   type ImportRow,
 } from '../../admin/importPlan';
+import type { Table } from '../../admin/listColumns';
 import type { Reference } from '../../admin/references';
 import { ROLES } from '../../model/user';
 import { MAX_BOX_MEMBERS } from '../../model/voicemail';
@@ -85,6 +87,11 @@ export const peopleOperations = {
     access: 'admin',
     input: z.object({}),
     output: returns<string | null>(),
+  },
+  readSpreadsheet: {
+    access: 'admin',
+    input: z.object({ base64: z.string().max(Math.ceil(MAX_LIST_BYTES / 3) * 4) }),
+    output: returns<Table>(),
   },
   previewImport: {
     access: 'admin',

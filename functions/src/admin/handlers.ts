@@ -19,6 +19,7 @@ import { saveReceptionist } from './receptionists';
 import { removePerson } from './removal';
 import { saveSharedBox } from './sharedBoxes';
 import { saveCompanyGreeting, saveHoldMusic } from './sounds';
+import { readSpreadsheet } from './spreadsheets';
 
 export const adminHandlers: Handlers<typeof adminOperations> = {
   invitePerson,
@@ -29,6 +30,7 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
   removePerson,
   saveExtension,
   suggestExtensionNumber: (_input, admin) => suggestExtensionNumber(admin),
+  readSpreadsheet: ({ base64 }) => readSpreadsheet(Buffer.from(base64, 'base64')),
   previewImport: ({ rows }, admin) => previewImport(rows, admin),
   importPeople: ({ rows }, admin) => importPeople(rows, admin),
 

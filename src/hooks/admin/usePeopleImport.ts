@@ -3,11 +3,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
+import type { Columns } from '#domain/admin/listColumns';
 import {
   importList,
-  pickAndPreviewList,
+  pickList,
+  previewList,
   startOf,
   type ImportProgress,
+  type PickedList,
   type PreviewedList,
 } from '../../services/admin/peopleImport';
 
@@ -19,6 +22,7 @@ export interface PeopleImport {
   importing: boolean;
   failure: unknown;
   chooseFile(): void;
+  chooseColumns(columns: Columns): void;
   /** Also carries on after a failure. */
   confirm(): void;
 }
@@ -39,9 +43,12 @@ export function usePeopleImport(): PeopleImport {
   });
 
   const preview = useMutation({
-    mutationFn: pickAndPreviewList,
-    onSuccess: (picked) => picked && setList(picked),
-    onError: () => setList(null),
+    // One at a time, so that an earlier choice of columns cannot be answered last.
+    scope: { id: 'importPreview' },
+    async mutationFn(changed?: PickedList) {
+      const picked = changed ?? (await pickList());
+      if (picked) setList(await previewList(picked));
+    },
   });
 
   return {
@@ -50,7 +57,9 @@ export function usePeopleImport(): PeopleImport {
     reading: preview.isPending,
     importing: run.isPending,
     failure: run.error ?? preview.error,
-    chooseFile: () => preview.mutate(),
+    chooseFile: () => preview.mutate(undefined),
+    chooseColumns: (columns) =>
+      list && preview.mutate({ ...list, headings: { ...list.headings, columns } }),
     confirm: () => list && run.mutate(list),
   };
 }

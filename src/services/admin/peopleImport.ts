@@ -1,26 +1,29 @@
 // ─── Service: previewing and importing a list of people ──────────────────────
 
+import { fromByteArray } from 'base64-js';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 
 import { inGroupsOf } from '#domain/admin/groups';
-import { IMPORT_BATCH_SIZE, type BadRow } from '#domain/admin/importPlan';
-import { readPeopleCsv } from '#domain/admin/peopleCsv';
+import { IMPORT_BATCH_SIZE, MAX_LIST_BYTES, type BadRow } from '#domain/admin/importPlan';
+import { findHeadings, type Headings, type Table } from '#domain/admin/listColumns';
+import { readPeople } from '#domain/admin/peopleList';
 import type { ImportOutcome, ImportPreview } from '#domain/api/admin/people';
-import { MEGABYTE } from '#domain/mediaKeys';
 import { Refusal } from '#domain/refusal';
 import { fileShelf } from '../media/fileShelf';
 import { perform } from '../server';
 
-export interface PreviewedList extends ImportPreview {
+export interface PickedList {
   fileName: string;
+  table: Table;
+  headings: Headings;
 }
+
+export type PreviewedList = PickedList & ImportPreview;
 
 export interface ImportProgress extends ImportOutcome {
   rowsDone: number;
   rowsInAll: number;
 }
-
-const LARGEST_FILE_BYTES = 10 * MEGABYTE;
 
 function inLineOrder(...lists: BadRow[][]): BadRow[] {
   return lists.flat().sort((one, other) => one.line - other.line);
@@ -28,22 +31,28 @@ function inLineOrder(...lists: BadRow[][]): BadRow[] {
 
 async function bytesOf({ uri, name }: DocumentPickerAsset): Promise<Uint8Array> {
   const blob = await fileShelf.open(uri, 'text/csv');
-  if (blob.size > LARGEST_FILE_BYTES) {
+  if (blob.size > MAX_LIST_BYTES) {
     throw new Refusal('invalid-argument', `“${name}” is too large to be a list of people.`);
   }
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-/** Changes nothing. Null when the admin chose no file. */
-export async function pickAndPreviewList(): Promise<PreviewedList | null> {
+/** Null when the admin chose no file. */
+export async function pickList(): Promise<PickedList | null> {
   // Any type is offered, since phones disagree about what a CSV file's is.
   const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!file) return null;
 
   const bytes = await bytesOf(file).finally(() => fileShelf.release(file.uri));
-  const { rows, bad } = readPeopleCsv(bytes);
+  const table = await perform('readSpreadsheet', { base64: fromByteArray(bytes) });
+  return { fileName: file.name, table, headings: findHeadings(table) };
+}
+
+/** Changes nothing. */
+export async function previewList(list: PickedList): Promise<PreviewedList> {
+  const { rows, bad } = readPeople(list.table, list.headings);
   const preview = await perform('previewImport', { rows });
-  return { ...preview, fileName: file.name, bad: inLineOrder(bad, preview.bad) };
+  return { ...list, ...preview, bad: inLineOrder(bad, preview.bad) };
 }
 
 export function startOf({ ready, unsent, bad }: PreviewedList): ImportProgress {
@@ -60,10 +69,14 @@ export async function importList(
   for (const rows of inGroupsOf(IMPORT_BATCH_SIZE, [...ready, ...unsent].slice(from.rowsDone))) {
     if (signal.aborted) return;
     const outcome = await perform('importPeople', { rows });
+    // After a lost reply the server finds these people already here, so its count would be 0.
+    const isAdded = ({ line }: { line: number }): boolean =>
+      !outcome.bad.some((row) => row.line === line);
+    const newcomers = ready.slice(progress.rowsDone, progress.rowsDone + rows.length);
     progress = {
       rowsInAll: progress.rowsInAll,
       rowsDone: progress.rowsDone + rows.length,
-      added: progress.added + outcome.added,
+      added: progress.added + newcomers.filter(isAdded).length,
       unsent: progress.unsent + outcome.unsent,
       bad: inLineOrder(progress.bad, outcome.bad),
     };

@@ -31,6 +31,11 @@ export const rows: AccessRows = {
     input: ({ employee }) => ({ ...employee.extension, number: '300', listenerExtensionIds: [] }),
   },
   suggestExtensionNumber: { ...forAdmins, outsider: 'allowed', input: () => ({}) },
+  readSpreadsheet: {
+    ...forAdmins,
+    outsider: 'allowed',
+    input: () => ({ base64: btoa('Name,Email') }),
+  },
   previewImport: { ...forAdmins, outsider: 'allowed', input: listedAgain },
   importPeople: { ...forAdmins, outsider: 'allowed', input: listedAgain },
 };

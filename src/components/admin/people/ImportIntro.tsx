@@ -20,8 +20,8 @@ const STEPS = [
     detail: `One row each, for up to ${countText(MAX_IMPORT_ROWS, 'person', 'people')}. Your staff list will probably do as it is.`,
   },
   {
-    title: 'Save it as “CSV UTF-8”',
-    detail: 'In Excel, under Save As. In Google Sheets or Numbers, any CSV will do.',
+    title: 'Choose the Excel or CSV file',
+    detail: 'An export from Microsoft 365, Google, 3CX or FreePBX works too.',
   },
   { title: 'Check it here', detail: 'Nobody is added or e-mailed until you confirm.' },
 ];

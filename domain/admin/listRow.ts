@@ -3,13 +3,16 @@
 import { MAX_NAME_LENGTH } from '../model/user';
 import { extensionIn, withoutInvisibleMarks } from '../pasted';
 import { foldedWords } from '../search';
-import type { Column, Columns } from './csvColumns';
+import type { Column, Columns } from './listColumns';
 import { importRowSchema, type BadRow, type ImportRow } from './importPlan';
 
 type CellOf = (column: Column) => string;
 
 /** What is left of an accent that an earlier program read in the wrong encoding. */
 const GARBLED = /\uFFFD|[ÃÂ][\u0080-\u00BF]|â€/;
+
+/** What a broken formula shows, in any language: #REF!, #N/A, #BEZUG!, Err:502. */
+const FORMULA_ERROR = /(?:^|\s)(#[¡¿]?\p{Lu}\S*|Err:\d+)/u;
 
 /** Spreadsheets keep a value as text by writing '101 or ="101". */
 function unwrapped(cell: string): string {
@@ -29,7 +32,7 @@ function saysMoreThan(name: string, part: string): boolean {
 function nameIn(cellOf: CellOf, columns: Columns): string {
   const full = cellOf('fullName');
   const [first, last] = [cellOf('firstName'), cellOf('lastName')];
-  if (columns.firstName.length === columns.lastName.length) {
+  if ('firstName' in columns === 'lastName' in columns) {
     return full.includes(first) && full.includes(last) ? full : `${first} ${last}`.trim();
   }
 
@@ -62,12 +65,16 @@ export function readRow(
   line: number,
   header: { columns: Columns; width: number },
 ): ImportRow | BadRow {
-  const cellOf: CellOf = (column) => unwrapped(cells[header.columns[column][0] ?? -1] ?? '');
+  const cellOf: CellOf = (column) => unwrapped(cells[header.columns[column] ?? -1] ?? '');
   const displayName = nameIn(cellOf, header.columns);
   const label = (displayName || cells.join(' ').trim()).slice(0, MAX_NAME_LENGTH);
 
   if (cells.slice(header.width).some((cell) => cell.trim())) {
     return { line, label, problem: 'It has more columns than there are headings.' };
+  }
+  const formulaError = FORMULA_ERROR.exec(displayName)?.[1];
+  if (formulaError) {
+    return { line, label, problem: `“${formulaError}” is a broken formula. Type the name.` };
   }
   if (GARBLED.test(displayName)) {
     return { line, label, problem: 'Some letters in the name are garbled. Type it again.' };
