@@ -11,6 +11,7 @@ export const FORMATS = {
   appPresence: 5,
   jobs: 6,
   searchSpellings: 7,
+  accountExtensions: 8,
 } as const;
 
 export const CURRENT_FORMAT: number = Math.max(...Object.values(FORMATS));

@@ -18,6 +18,8 @@ export interface SipAccount {
   kind: DeviceKind;
   companyId: string;
   userId: string;
+  /** Its user's, so that a call can fetch the two together. Missing until the company is migrated. */
+  extensionId?: string | null;
   /** The app installation that holds it; its push registration has the same id. */
   deviceId: string | null;
   /** The sign-in that an app's account ends with. Missing until that app next opens its line. */

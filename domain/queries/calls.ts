@@ -59,6 +59,26 @@ export function accountsOfUser(userId: string): Query<SipAccount> {
   return { from: SIP_ACCOUNTS, where: [['userId', '==', userId]] };
 }
 
+export function accountsOfExtension(companyId: string, extensionId: string): Query<SipAccount> {
+  return {
+    from: SIP_ACCOUNTS,
+    where: [
+      ['companyId', '==', companyId],
+      ['extensionId', '==', extensionId],
+    ],
+  };
+}
+
+export function usersHolding(companyId: string, extensionId: string): Query<User> {
+  return {
+    from: USERS,
+    where: [
+      ['companyId', '==', companyId],
+      ['extensionId', '==', extensionId],
+    ],
+  };
+}
+
 export function accountsByAge(kind: DeviceKind): Query<SipAccount> {
   return {
     from: SIP_ACCOUNTS,

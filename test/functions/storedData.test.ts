@@ -10,7 +10,7 @@ import { wellFormedMessage } from '#domain/chat/wellFormed';
 import type { Identified, Query } from '#domain/collection';
 import { faxPagesKey } from '#domain/fax/keys';
 import { latestChanges, peopleWithSearchKey } from '#domain/queries/admin';
-import { missedCalls } from '#domain/queries/calls';
+import { accountsOfExtension, missedCalls } from '#domain/queries/calls';
 import { inboxByActivity, newestMessages, tasksOpenFirst } from '#domain/queries/chat';
 import { extensionsWithSearchKey } from '#domain/queries/directory';
 import { unreadFaxes } from '#domain/queries/fax';
@@ -51,6 +51,7 @@ test.each<[string, Query<Identified>]>([
   ['cables', tasksOpenFirst(TEAM)],
   ['review', comingMeetings('old', 'jo')],
   ['phone', registrationsOfUser('jo')],
+  ['a0ld0ld0ld', accountsOfExtension('old', 'desk')],
   ['desk', extensionsWithSearchKey('old', searchKeyOf('Jo')!)],
   ['jo', peopleWithSearchKey('old', searchKeyOf('Jo')!)],
 ])('its list finds “%s”', async (id, query) => {

@@ -51,7 +51,8 @@ export class Office extends MemorySetup {
   addAccount(userId: string, kind: DeviceKind) {
     const id = kind[0] + String(this.rowsOf(SIP_ACCOUNTS).size).padStart(9, '0');
     const account = { id, kind, companyId, userId, deviceId: null, password: '', lastUsedAt: 0 };
-    return this.put(SIP_ACCOUNTS, account).id;
+    const { extensionId } = this.rowsOf(USERS).get(userId)!;
+    return this.put(SIP_ACCOUNTS, { ...account, extensionId }).id;
   }
 
   /** Someone with an extension, a box, a direct number, an app and a desk phone. */

@@ -3,7 +3,7 @@
 import { withOrigin } from '../../model/call';
 import type { Extension } from '../../model/extension';
 import type { DeviceKind } from '../../model/sipAccount';
-import { USERS, type User } from '../../model/user';
+import { type User } from '../../model/user';
 import { displayNumber } from '../../phoneDisplay';
 import { recordEvent } from '../flow/events';
 import { companyOf, type Flow } from '../flow/flow';
@@ -23,10 +23,6 @@ export interface RingTerms {
 }
 
 export interface Callee extends Dialler, RingTerms {}
-
-export async function holderOf({ setup }: Flow, { userId }: Extension): Promise<User | undefined> {
-  return userId ? setup.find(USERS, userId) : undefined;
-}
 
 export function hasBlocked({ preferences }: User, caller: Party): boolean {
   return preferences.blockedNumbers.includes(caller.number);

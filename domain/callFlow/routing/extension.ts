@@ -8,18 +8,11 @@ import { named, recordEvent } from '../flow/events';
 import { companyOf, findOwn, type Flow } from '../flow/flow';
 import { hangUp, visitOnce } from '../flow/legs';
 import { markRung } from '../flow/participants';
-import { devicesOf } from '../ringing/devices';
+import { devicesOf, holderOf } from '../ringing/devices';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
 import { isLive, legsOf } from '../state/selectors';
-import {
-  hasBlocked,
-  holderOf,
-  isCovering,
-  ringDevices,
-  type Callee,
-  type RingTerms,
-} from './callee';
+import { hasBlocked, isCovering, ringDevices, type Callee, type RingTerms } from './callee';
 import { destinationOfRule, forwardOutside } from './forwarding';
 import { giveUp, voicemailOf } from './voicemail';
 

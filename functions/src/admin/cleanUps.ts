@@ -12,6 +12,7 @@ import type { JobKind } from '../jobs/jobKind';
 import { eraseAll } from '../media/purge';
 import { clearBox } from '../voicemail/clearBox';
 import { removeObject } from '../media/objectStore';
+import { findAccounts, revokeAccounts } from '../calls/sipAccounts';
 
 export const CLEAR_BOX: JobKind<{ companyId: string; boxId: string }> = {
   name: 'clearBox',
@@ -34,8 +35,12 @@ export const DISCONNECT_HOLDER: JobKind<{ userId: string; extensionId: string }>
   giveUpAfterMs: millisecondsInWeek,
   async run({ userId, extensionId }) {
     const user = await findRow(USERS, userId);
-    // If they have been given an extension since, their phones are now that extension's.
-    if (user && !user.extensionId) await disconnectUser({ ...user, extensionId });
+    if (!user) return;
+    if (!user.extensionId) return disconnectUser({ ...user, extensionId });
+
+    // They have been given an extension since, and keep the phones that they have set up for it.
+    const accounts = await findAccounts(userId);
+    await revokeAccounts(accounts.filter((account) => account.extensionId !== user.extensionId));
   },
 };
 

@@ -19,7 +19,7 @@ import {
 
 /** A sign-in keeps its account. One too many displaces the device that was used longest ago. */
 export async function openLine(user: Caller, deviceId: string): Promise<AppLine> {
-  extensionIdOf(user);
+  const extensionId = extensionIdOf(user);
   const { signedInAt } = user;
 
   const { account, displaced } = await database.runTransaction(async (transaction) => {
@@ -38,7 +38,12 @@ export async function openLine(user: Caller, deviceId: string): Promise<AppLine>
       .slice(0, MAX_APP_DEVICES - 1);
     const surplus = apps.filter((app) => app !== own && !others.includes(app));
 
-    transaction.set(refTo(SIP_ACCOUNTS, own.id), { ...own, signedInAt, lastUsedAt: Date.now() });
+    transaction.set(refTo(SIP_ACCOUNTS, own.id), {
+      ...own,
+      extensionId,
+      signedInAt,
+      lastUsedAt: Date.now(),
+    });
     for (const { id } of surplus) transaction.delete(refTo(SIP_ACCOUNTS, id));
     return { account: own, displaced: surplus };
   });

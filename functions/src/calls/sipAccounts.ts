@@ -30,6 +30,7 @@ export function newAccount(user: User, kind: DeviceKind, deviceId: string | null
     kind,
     companyId: user.companyId,
     userId: user.id,
+    extensionId: user.extensionId,
     deviceId,
     password: randomBytes(PASSWORD_BYTES).toString('hex'),
     lastUsedAt: Date.now(),

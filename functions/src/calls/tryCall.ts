@@ -3,7 +3,7 @@
 import type { TrialCall } from '#domain/api/calls';
 import { runTrial } from '#domain/callFlow/engine/trial';
 import { eventsSeenBy } from '#domain/callFlow/records/callLog';
-import type { Collection } from '#domain/collection';
+import type { Collection, Query } from '#domain/collection';
 import type { CallEvent } from '#domain/model/callEvent';
 import { COMPANIES } from '#domain/model/company';
 import { USERS, type User } from '#domain/model/user';
@@ -17,9 +17,18 @@ class ReaderWithoutColleaguesBlocks extends DocumentReader {
   }
 
   override async find<Row>(collection: Collection<Row>, id: string): Promise<Row | undefined> {
-    if (collection.path !== USERS.path || id === this.ownId) return super.find(collection, id);
-    const user = await super.find(USERS, id);
-    return user && ({ ...user, preferences: { ...user.preferences, blockedNumbers: [] } } as Row);
+    const row = await super.find(collection, id);
+    return row && this.withoutBlocks(collection, row);
+  }
+
+  override async list<Row>(query: Query<Row>, limit: number): Promise<Row[]> {
+    return (await super.list(query, limit)).map((row) => this.withoutBlocks(query.from, row));
+  }
+
+  private withoutBlocks<Row>({ path }: Collection<Row>, row: Row): Row {
+    const user = row as User;
+    if (path !== USERS.path || user.id === this.ownId) return row;
+    return { ...row, preferences: { ...user.preferences, blockedNumbers: [] } };
   }
 }
 

@@ -7,6 +7,7 @@ import { renewSearchKeys } from './searchKeys';
 import { addSortKeys } from './sortKeys';
 import { unlistLeavers } from './unlistedLeavers';
 import { carryOverEmails } from './jobs';
+import { addAccountExtensions } from './accountExtensions';
 
 /** Runs while the company is in use, and more than once: it must leave migrated rows alone. */
 type Step = (companyId: string) => Promise<void>;
@@ -18,4 +19,5 @@ export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> 
   appPresence: addAppPresence,
   jobs: carryOverEmails,
   searchSpellings: renewSearchKeys,
+  accountExtensions: addAccountExtensions,
 };

@@ -4,11 +4,11 @@ import type { Queue } from '../../../model/callHandling';
 import { queueTurnsOf } from '../../../model/callState';
 import { extensionsOf, type Extension } from '../../../model/extension';
 import { findOwn, type Flow } from '../../flow/flow';
-import { devicesOf } from '../../ringing/devices';
+import { devicesOf, holderOf } from '../../ringing/devices';
 import type { QueueWait } from '../../state/activity';
 import type { Party, RingTarget } from '../../state/call';
 import { isLive, legsOf } from '../../state/selectors';
-import { hasBlocked, holderOf } from '../callee';
+import { hasBlocked } from '../callee';
 
 const SIMULTANEOUS_SECONDS = 30;
 const ROTATING_SECONDS = { shortest: 5, longest: 15 };
