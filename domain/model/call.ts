@@ -40,8 +40,8 @@ export interface CallOrigin {
   transferredBy?: string;
   /** The queue or menu that the caller came through. */
   via?: string;
-  /** The user sent the call on like this, and nobody took it. */
-  returnedFrom?: 'transfer' | 'park';
+  /** Where the user left the call, which nobody then took. */
+  returnedFrom?: 'transfer' | 'park' | 'hold';
 }
 
 export interface ActiveCall extends RemoteParty, CallOrigin {

@@ -9,13 +9,15 @@ export interface Redirect {
   commandId: string;
 }
 
-/** Rings a number through the trunk. Repeating one while its leg lives changes nothing. */
-export interface Origination extends Redirect {
-  callId: string;
-  number: string;
+/** A number to ring through the trunk, or a desk phone's account. */
+export type OriginationDetails = ({ number: string } | { account: string }) & {
   callerNumber: string;
+  callerName?: string;
   seconds: number;
-}
+};
+
+/** Repeating one while its leg lives changes nothing. */
+export type Origination = Redirect & OriginationDetails & { callId: string };
 
 export interface UndeliveredEvent {
   name: string;

@@ -77,6 +77,9 @@ const messageSchema = z.discriminatedUnion('type', [
     answererId: text,
     answererAccount: account,
     answererAt: count.default(0),
+    /** Set when a desk phone left by joining its two calls: who its peer is talking to now. */
+    joinedCallId: text,
+    joinedLegId: text,
     /** A recording or received fax that the hang-up finished. */
     recording: text,
     recordingFailed: flag,
@@ -91,6 +94,11 @@ const messageSchema = z.discriminatedUnion('type', [
     to: text,
     from: text,
     fromName: text,
+  }),
+  leg.extend({
+    /** A desk phone has held or resumed its peer with its own key. */
+    type: z.literal('held'),
+    isHeld: flag,
   }),
   leg.extend({
     /** The leg has dialled an emergency number, with the server's help or without; kept until taken. */

@@ -37,6 +37,8 @@ export interface RingStep {
   do: 'ring';
   /** SIP accounts, rung together. An app's account also rings if it registers meanwhile. */
   accounts: string[];
+  /** A letter for each account, from `ownerLetters`. When one declines, all with its letter stop. */
+  owners?: string;
   /** An E.164, emergency or service number to ring through the trunk. */
   number?: string;
   /** Empty for a withheld number, which phones are shown as "anonymous". */
@@ -56,13 +58,22 @@ export interface RingStep {
   confirm?: LocalSound[];
 }
 
+const LETTERS = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+/** One letter for each person, because a full queue's ring leaves little room in a reply. */
+export function ownerLetters(owners: unknown[]): string {
+  const people = [...new Set(owners)];
+  return owners.map((owner) => LETTERS[people.indexOf(owner)]).join('');
+}
+
 export type Action =
   | RingStep
   | { do: 'play'; sounds: Sound[] }
   | { do: 'gather'; sounds: Sound[]; maxDigits: number; seconds: number }
   | { do: 'record'; sounds: Sound[]; seconds: number }
-  | { do: 'bridge'; legId: string }
-  | { do: 'conference'; room: string; video: boolean }
+  /** With `awaitsAudio`, the other leg is taken only once this one's audio arrives. */
+  | { do: 'bridge'; legId: string; awaitsAudio?: true }
+  | { do: 'conference'; room: string; video: boolean; passesKeys?: true }
   | { do: 'music'; music: Music; seconds: number }
   | { do: 'wait'; seconds: number }
   | { do: 'sendFax'; url: string; stationId: string }

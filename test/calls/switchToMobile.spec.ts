@@ -1,8 +1,8 @@
 // ─── Call tests: pulling a desk call to the app's account ────────────────────
 
-import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import {
+  appLogin,
   command,
   CUSTOMER,
   expectCallOf,
@@ -18,14 +18,6 @@ import {
 import { callLogOf } from '../support/callRecords';
 import type { Employee } from '../support/company';
 import { expect } from '../support/telephony/fixtures';
-
-/** The scripted phone has no WebRTC, so the switch is told to take plain audio from it. */
-async function appLogin(employee: Employee) {
-  const { account, password } = await performAs(employee, 'openLine', { deviceId: 'phone' });
-  await switchControl.removeAccount(account);
-  await switchControl.putAccount({ id: account, kind: 'desk', companyId: '', password });
-  return { username: account, password };
-}
 
 for (const direction of ['in', 'out'] as const) {
   test(`an ${direction}bound desk call is pulled, and can then be held`, async ({

@@ -17,6 +17,8 @@ test.each([
   ['phoneNumbers/ID', COMPANY],
   ['companies/ID/callLogs/one', ['owner']],
   ['companies/ID/activeCalls/one', ['owner']],
+  ['companies/ID/parkedCalls/one', COMPANY],
+  ['companies/ID/ringingCalls/one', ['colleague']],
   ['companies/ID/extensionClaims/one', []],
   ['companies/ID/unknown/one', []],
   ['sipAccounts/ID', []],
@@ -32,9 +34,9 @@ test.each([
   ['mobileChecks/ID', []],
   ['accessCodes/ID', []],
 ])('%s is read by %j and written by no client', async (pattern, readers) => {
-  const { company, owner } = cast;
+  const { company, owner, colleague } = cast;
   const path = pattern.replace('ID', company.id);
-  const fields = { companyId: company.id, extensionId: owner.extensionId, userId: owner.id };
+  const fields = { companyId: company.id, extensionId: owner.extensionId, userId: owner.id, teammateIds: [colleague.extensionId] };
   await database.doc(path).set(fields, { merge: true });
 
   expect(await whoCanGet(path)).toEqual(readers);

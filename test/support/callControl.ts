@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import type { CallCommand } from '#domain/api/callControl';
 import type { ActiveCall } from '#domain/model/call';
 import { INTENT_HEADER, SERVICE_CODES } from '#domain/switchContract/sipHeaders';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from './api';
 import { addToneMusic, linkDesk } from './callHandling';
 import { activeCallsOf, presenceOf } from './callRecords';
@@ -80,6 +81,14 @@ export async function acceptCallBack(mobile: IncomingCall, tone: number) {
   await mobile.answer(tone).hearsSound();
   await mobile.press('1');
   return mobile;
+}
+
+/** The scripted phone has no WebRTC, so the switch is told to take plain audio from it. */
+export async function appLogin(employee: Employee) {
+  const { account, password } = await performAs(employee, 'openLine', { deviceId: 'phone' });
+  await switchControl.removeAccount(account);
+  await switchControl.putAccount({ id: account, kind: 'desk', companyId: '', password });
+  return { username: account, password };
 }
 
 export const pull = (app: Phone, callId: string, tone: number | null) =>

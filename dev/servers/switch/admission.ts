@@ -17,6 +17,12 @@ async function reportEnd({ server }: Exchange, leg: Leg, cause: number): Promise
 export function admit(exchange: Exchange, leg: Leg): Leg {
   exchange.legs.set(leg.id, leg);
   leg.on('transferred', (partner, target) => exchange.transfer(leg, partner, target));
+  if (leg.account.startsWith('d')) {
+    leg.on(
+      'held',
+      (isHeld) => void exchange.server.tell(leg, { type: 'held', isHeld }).catch(logFault),
+    );
+  }
   leg.once('ended', (cause) => {
     exchange.legs.delete(leg.id);
     reportEnd(exchange, leg, cause).catch(logFault);

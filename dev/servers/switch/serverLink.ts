@@ -23,7 +23,7 @@ const MOST_TRIES = 24;
 type Details<Type extends SwitchMessage['type']> = Partial<EventOf<Type>> & { type: Type };
 
 export type Request = Details<'start' | 'finished' | 'commanded'>;
-export type News = Details<'answered' | 'ended' | 'emergency'>;
+export type News = Details<'answered' | 'held' | 'ended' | 'emergency'>;
 
 function formOf(leg: Leg, details: Request | News): string {
   const fields = Object.entries({ ...details, callId: leg.callId, legId: leg.id, at: Date.now() });
@@ -45,7 +45,7 @@ export class ServerLink {
 
   /** The event stays on disk until the server has acknowledged or collected it. */
   async tell(leg: Leg, news: News): Promise<void> {
-    const name = `${leg.id}-${news.type}`;
+    const name = `${leg.id}-${news.type}${news.type === 'held' ? Date.now() : ''}`;
     const form = formOf(leg, news);
     this.undeliveredEvents.put(name, form);
 

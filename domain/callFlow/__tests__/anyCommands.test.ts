@@ -4,7 +4,8 @@ import fc from 'fast-check';
 
 import type { CallCommand } from '../../api/callControl';
 import { asRefusal } from '../ringing/outside';
-import { isLive } from '../state/selectors';
+import { membersOf } from '../state/members';
+import { findLeg, isLive, legsOf } from '../state/selectors';
 import { Office, type Worker } from './office';
 import { callIn, CUSTOMER, dialOut } from './pretendCall';
 import { PretendSwitch } from './pretendSwitch';
@@ -22,7 +23,7 @@ function anyCommand(exchange: PretendSwitch, worker: Worker, pick: Pick) {
     { kind: 'addParty', to },
     { kind: pick('completeTransfer', 'cancelTransfer') },
     { kind: 'dropParty', partyId: exchange.rowOf(worker)?.others[0]?.id ?? 'none' },
-    { kind: 'moveToCarrier' },
+    { kind: pick('moveToCarrier', 'moveToDesk', 'park') },
   );
 }
 
@@ -34,6 +35,13 @@ async function takeTurn(exchange: PretendSwitch, workers: Worker[], pick: Pick, 
     exchange.answerMobile() ?? exchange.finish(exchange.idsDoing('gather')[0], 'done', '1');
   const decline = () => exchange.finish(exchange.idsDoing('ring')[0], 'busy');
   const hangUp = () => exchange.hangUp(pick('nobody', ...exchange.channels.keys()));
+  const take = () => exchange.dialCode(`leg${turn}`, worker.app, pick('*71', '*8'));
+  function refer() {
+    const own = legsOf(exchange.call.call, worker.id).find((leg) => isLive(leg) && leg.device !== 'mobile');
+    // The switch gives the true account, which only matters for a leg that is not yet known.
+    const isKnown = own && findLeg(exchange.call.call, exchange.channels.get(own.id)?.partnerId ?? '');
+    if (isKnown) exchange.refer(own.id, worker[own.device as 'app'], pick('*70', ...DESTINATIONS));
+  }
 
   await pick<() => unknown>(
     command,
@@ -42,6 +50,7 @@ async function takeTurn(exchange: PretendSwitch, workers: Worker[], pick: Pick, 
     answer,
     answer,
     useMobile,
+    pick(take, take, refer),
     pick(decline, hangUp),
   )();
   while (exchange.pending.length > 0 && pick(true, true, true, false)) {
@@ -50,31 +59,28 @@ async function takeTurn(exchange: PretendSwitch, workers: Worker[], pick: Pick, 
 }
 
 function expectSound(exchange: PretendSwitch) {
-  const { legs, participants, invitation } = exchange.call.call;
-  const live = legs.filter(isLive);
+  const { call } = exchange.call;
+  const live = call.legs.filter(isLive);
   expect(live.map(({ id }) => id).sort()).toEqual([...exchange.channels.keys()].sort());
 
   const elsewhere = (['ring', 'gather', 'record', 'play'] as const).flatMap((action) =>
     exchange.idsDoing(action),
   );
   const inCall = live.filter(
-    ({ id }) => !elsewhere.includes(id) && !exchange.ringingMobiles.has(id),
+    ({ id, activity }) => !elsewhere.includes(id) && !exchange.ringingMobiles.has(id) && activity.kind !== 'parked',
   );
-  const isAside = (id: string) => id === invitation?.hostLegId || id === invitation?.guestLegId;
-  const present = inCall.filter(
-    ({ id, extensionId }) =>
-      id === invitation?.hostLegId ||
-      !participants.some(
-        (participant) => participant.extensionId === extensionId && participant.held,
-      ),
-  );
+  const present = membersOf(call).filter(({ leg, holding }) => inCall.includes(leg) && !holding);
 
   for (const leg of inCall) {
-    const circle = present.filter(({ id }) => id !== leg.id && isAside(id) === isAside(leg.id));
-    const company = circle.length > 0 ? circle.map(({ id }) => id) : ['music'];
-    expect(exchange.heardBy(leg.id).sort()).toEqual(present.includes(leg) ? company.sort() : []);
+    const own = present.find((member) => member.leg === leg);
+    const circle = present.filter((member) => member !== own && member.bridge === own?.bridge);
+    const company = circle.length > 0 ? circle.map(({ legId }) => legId) : ['music'];
+    expect(exchange.heardBy(leg.id).sort()).toEqual(own ? company.sort() : []);
     expect(live.length).toBeGreaterThan(1);
   }
+
+  const parked = live.filter(({ activity }) => activity.kind === 'parked');
+  expect(parked.map(({ id }) => exchange.heardBy(id))).toEqual(exchange.call.records.parkedCalls.map(() => ['music']));
 }
 
 test('everyone hears whom the call’s state says, and nobody is left behind', async () => {
@@ -83,6 +89,8 @@ test('everyone hears whom the call’s state says, and nobody is left behind', a
     const office = new Office();
     const workers = ['101', '102', '103'].map((number) => office.hire(number));
     for (const { user, extension } of workers) user.mobileNumber = `+447700900${extension.number}`;
+
+    office.addQueue(workers);
 
     const [{ e164, app }] = workers;
     const to = pick(null, CUSTOMER, '102');
@@ -100,7 +108,7 @@ test('everyone hears whom the call’s state says, and nobody is left behind', a
     for (const id of exchange.channels.keys()) exchange.hangUp(id);
     await exchange.settle();
     expect(exchange.call.call.endedAt).not.toBeNull();
-    expect(exchange.call.records).toMatchObject({ busyExtensionIds: [], payerIds: [] });
+    expect(exchange.call.records).toMatchObject({ busyExtensionIds: [], payerIds: [], parkedCalls: [], ringingCalls: [], callRecords: [expect.anything()] });
   });
-  await fc.assert(property, { unbiased: true });
+  await fc.assert(property, { unbiased: true, endOnFailure: true });
 }, 60_000);

@@ -30,7 +30,7 @@ class UnrulySwitch {
     private readonly pick: Pick,
   ) {}
 
-  async play(start: object) {
+  async play(start: object, takers: Worker[]) {
     let request: object | undefined = { type: 'start', ...start };
     while (request) {
       expect(this.seq).toBeLessThan(MAX_STEPS);
@@ -38,13 +38,30 @@ class UnrulySwitch {
       const step = (await this.deliver(event)) as Step;
       if (this.pick(false, true)) expect(await this.deliver(event)).toEqual(step);
       if (this.pick(false, false, true)) this.report(event);
-      request = this.carryOut(step);
+      request = (await this.pickUp(takers)) ? undefined : this.carryOut(step);
     }
 
     while (this.undelivered.length > 0) {
       const [event] = this.undelivered.splice(this.pick(...this.undelivered.keys()), 1);
       await this.deliver(event);
     }
+  }
+
+  /** Sometimes a teammate takes the ringing call, and the two talk. */
+  private async pickUp(takers: Worker[]) {
+    const [offer] = this.call.records.ringingCalls;
+    const taker = takers.find(({ id }) => offer?.teammateIds.includes(id));
+    if (!taker || this.pick(true, true, false)) return false;
+
+    const start = { type: 'start', legId: 'taker', seq: 1, account: taker.desk, to: offer.code };
+    const commanded = { type: 'commanded', commandId: 'c1', seq: ++this.seq };
+    await this.deliver(start);
+    expect(await this.deliver(commanded)).toEqual({ do: 'bridge', legId: 'taker' });
+
+    this.answeredBy = taker.desk;
+    this.call.pass(TALK_SECONDS);
+    this.report(start, commanded, { type: 'ended' }, { type: 'ended', legId: 'taker' });
+    return true;
   }
 
   private async deliver(event: object) {
@@ -149,7 +166,7 @@ test('a call ends once, with one right row for each extension concerned', async 
 
     const call = new PretendCall(office, pick(MONDAY_10AM, MONDAY_8PM));
     const exchange = new UnrulySwitch(call, pick);
-    await exchange.play({ account, to, from: CUSTOMER });
+    await exchange.play({ account, to, from: CUSTOMER }, workers);
 
     expectTidyEnd(call, exchange);
     expectOneRecord(call, exchange);

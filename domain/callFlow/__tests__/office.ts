@@ -66,14 +66,16 @@ export class Office extends MemorySetup {
       newExtension({ id, companyId, number, name, userId, voicemailBoxId: boxId }),
     );
     this.put(extensionClaimsOf(companyId), { id: number, extensionId: id });
+    const app = this.addAccount(userId, 'app');
+    extension.deskDeviceId = this.addAccount(userId, 'desk');
     return {
       id,
       user,
       extension,
       box: this.put(voicemailBoxesOf(companyId), personalBoxFor(extension)),
       e164: this.addNumber('extension', id, 'Direct line'),
-      app: this.addAccount(userId, 'app'),
-      desk: this.addAccount(userId, 'desk'),
+      app,
+      desk: extension.deskDeviceId,
     };
   }
 

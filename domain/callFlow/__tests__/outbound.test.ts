@@ -82,7 +82,7 @@ test('a user who takes a call to their own mobile is still known by their extens
   await call.answer('trunk', 'mobile');
 
   const step = await call.ask({ type: 'start', to: '103', referredBy: sam.desk }, 'mobile');
-  expect(step).toMatchObject({ callerNumber: '101', callerName: 'Robin Hale' });
+  expect(step).toMatchObject({ callerNumber: '101', callerName: 'Robin Hale from Person 102' });
   const samsRow = call.records.callLogs.find(({ extensionId }) => extensionId === sam.id);
   expect(JSON.stringify(samsRow?.events)).not.toContain('900777');
 });

@@ -63,7 +63,10 @@ export class PretendSwitch {
   heardBy(legId: string) {
     const { step, partnerId } = this.channels.get(legId)!;
     if (partnerId) return [partnerId];
-    if (step?.do === 'conference') return this.idsDoing('conference').filter((id) => id !== legId);
+    if (step?.do === 'conference') {
+      const isBeside = (id: string) => id !== legId && (this.channels.get(id)!.step as typeof step).room === step.room;
+      return this.idsDoing('conference').filter(isBeside);
+    }
     return step?.do === 'music' ? ['music'] : [];
   }
 
@@ -90,6 +93,20 @@ export class PretendSwitch {
     const [legId] = this.ringingMobiles;
     if (this.ringingMobiles.delete(legId)) this.ask(legId, { type: 'commanded', commandId: 'c' });
     return legId;
+  }
+
+  /** A phone dials a code that leads into this call. */
+  dialCode(legId: string, account: string, to: string) {
+    this.ask(legId, { type: 'start', account, to });
+  }
+
+  /** A desk phone's own transfer key, which works only between two legs. */
+  refer(legId: string, referredBy: string, to: string) {
+    const partnerId = this.channels.get(legId)?.partnerId;
+    if (!partnerId) return;
+    this.ask(partnerId, { type: 'start', account: TRUNK, referredBy, to });
+    this.channels.set(legId, {});
+    this.hangUp(legId);
   }
 
   finish(legId: string, outcome: string, digits = '') {
@@ -122,6 +139,7 @@ export class PretendSwitch {
   private carryOut(legId: string, channel: Channel, step: Step) {
     channel.step = step;
     if (step.do === 'hangUp') this.hangUp(legId);
+    if (step.do === 'play' && step.sounds.length === 0) this.finish(legId, 'done');
     if (step.do !== 'bridge') return;
     if (!this.channels.has(step.legId)) return this.finish(legId, 'failed');
 

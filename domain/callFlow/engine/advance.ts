@@ -2,8 +2,11 @@
 
 import type { SwitchEvent } from '../../switchContract/events';
 import { ACKNOWLEDGED, type SwitchReply } from '../../switchContract/steps';
+import { takeDeskHold } from '../features/hold';
 import { newFlow, type Flow, type Setup } from '../flow/flow';
+import type { Relay } from '../flow/otherCalls';
 import type { Call } from '../state/call';
+import { findLeg } from '../state/selectors';
 import { concludeChange } from './conclude';
 import { retakeEarlyNotifications, takeNotification } from './notifications';
 import { answerRequest } from './requests';
@@ -37,12 +40,16 @@ export function advanceCall(
   setup: Setup,
   before: Call,
   event: SwitchEvent,
-): Promise<Advance<SwitchReply | HandOver>> {
+): Promise<Advance<SwitchReply | HandOver | Relay>> {
   return applyChange(setup, before, event.at, async (flow) => {
+    const relayTo = findLeg(flow.call, event.legId)?.movedTo;
+    if (relayTo) return { relayTo };
+
     flow.call.lastSeenAt = Math.max(flow.call.lastSeenAt, event.at);
     if ('seq' in event) return answerRequest(flow, event);
 
-    await takeNotification(flow, event);
+    if (event.type === 'held') takeDeskHold(flow, event);
+    else await takeNotification(flow, event);
     return ACKNOWLEDGED;
   });
 }

@@ -1,9 +1,13 @@
 // ─── Call flow: the behaviour of every activity ──────────────────────────────
 
-import { CONTROL_BEHAVIOURS } from '../features/hooks';
+import { talking } from '../bridging/connect';
+import { enteringAccessCode } from '../features/accessNumber';
+import { callingBack } from '../features/callBack';
+import { takingOver } from '../features/moveToPhone';
+import { parked } from '../features/park';
 import type { Behaviour, Behaviours } from '../flow/flow';
 import { hangUp } from '../flow/legs';
-import { ringing } from '../ringing/ringAttempts';
+import { ringing } from '../ringing/unanswered';
 import { choosingName, spellingName } from '../routing/dialByName';
 import { enteringPin, hearingMessages } from '../routing/mailbox';
 import { queued } from '../routing/queue/queue';
@@ -13,7 +17,7 @@ import { hearingGreeting, leavingMessage } from '../routing/voicemail';
 import type { Activity } from '../state/activity';
 
 const BEHAVIOURS: Behaviours<Activity['kind']> = {
-  talking: { finished: () => hangUp() },
+  talking,
   announcing: { finished: (_flow, _leg, { then }) => then },
   ringing,
   givingName,
@@ -25,7 +29,12 @@ const BEHAVIOURS: Behaviours<Activity['kind']> = {
   spellingName,
   choosingName,
   queued,
-  ...CONTROL_BEHAVIOURS,
+  parked,
+  callingBack,
+  takingOver,
+  enteringAccessCode,
+  pulling: { finished: () => hangUp() },
+  leaving: { finished: () => hangUp() },
 };
 
 export function behaviourOf<Kind extends Activity['kind']>(kind: Kind): Behaviour<Kind> {

@@ -1,14 +1,16 @@
 // ─── Call flow: what follows from any change to a call ───────────────────────
 
 import { displayNumber } from '../../phoneDisplay';
-import { settleControl } from '../features/hooks';
+import { connectLegs } from '../bridging/connect';
+import { hasRedirectInFlight } from '../bridging/redirects';
+import { followDepartures } from '../features/departures';
 import { companyOf, type Flow } from '../flow/flow';
-import { callLogOf } from '../records/callLog';
-import type { Call, Participant } from '../state/call';
+import { callLogsFor } from '../records/callLog';
+import type { Call, Leg, Participant } from '../state/call';
 import { isLive } from '../state/selectors';
 
 async function alertIfMissed(flow: Flow, participant: Participant): Promise<void> {
-  const row = callLogOf(flow.call, participant);
+  const row = callLogsFor(flow.call, participant).at(-1);
   if (row?.direction !== 'missed' || !participant.alertIfMissed || !participant.userId) return;
 
   const { country } = await companyOf(flow);
@@ -17,6 +19,7 @@ async function alertIfMissed(flow: Flow, participant: Participant): Promise<void
     kind: 'alertMissedCall',
     userId: participant.userId,
     callLogId: row.id,
+    earlierAlerts: participant.missedAlerts++,
     alert: {
       title: 'Missed call',
       body: row.remoteName ?? displayNumber(row.remoteE164, country),
@@ -38,9 +41,16 @@ function awaitsAnswerer(call: Call): boolean {
   return call.legs.some((leg) => leg.rings.some((ring) => ring.answered && !ring.answererId));
 }
 
+/** Whatever has to wait is taken up when the last redirected leg asks for its step. */
+export async function followBridges(flow: Flow, requester?: Leg): Promise<void> {
+  if (hasRedirectInFlight(flow)) return;
+  await followDepartures(flow);
+  await connectLegs(flow, requester);
+}
+
 export async function concludeChange(flow: Flow): Promise<void> {
   const { call } = flow;
-  await settleControl(flow);
+  await followBridges(flow);
   forgetSpokenNames(flow);
   for (const participant of call.participants) await alertIfMissed(flow, participant);
 

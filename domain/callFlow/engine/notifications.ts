@@ -1,6 +1,8 @@
 // ─── Call flow: `answered` and `ended`, which come in any order ──────────────
 
 import type { EventOf } from '../../switchContract/events';
+import { bridgeAnswer } from '../bridging/bridges';
+import { followAttendedReferral } from '../features/deskTransfer';
 import { recordEvent } from '../flow/events';
 import type { Flow } from '../flow/flow';
 import { addLeg, endLeg } from '../flow/legs';
@@ -38,7 +40,6 @@ function addAnswerer(flow: Flow, answer: Answer): Leg | undefined {
     extensionId: target.extensionId,
     device: target.device,
     parentId: parent.id,
-    partnerId: parent.id,
     startedAt: answer.at,
     connectedAt: answer.at,
     // Late news corrects the log of a call that has ended, but does not reopen it.
@@ -54,11 +55,15 @@ function addAnswerer(flow: Flow, answer: Answer): Leg | undefined {
     at: answer.at,
   });
 
-  // A ring that was given up just as it was answered must not displace the leg's partner.
-  if (ring === parent.rings.at(-1) && (ring.isCurrent || !parent.partnerId)) {
-    parent.partnerId = answerer.id;
-    const participant = findParticipant(flow.call, parent.extensionId);
-    if (participant?.successor && !parent.seat) participant.successor = answerer.party;
+  // Their log names the person whom they were handed, not a colleague who asked first.
+  const participant = findParticipant(flow.call, target.extensionId);
+  if (participant?.direction === 'in' && parent.origin.transferredBy) {
+    participant.remote = parent.party;
+  }
+
+  // A ring that was given up just as it was answered connects nobody.
+  if (ring.isCurrent && isLive(parent)) bridgeAnswer(flow.call, parent, answerer);
+  if (ring === parent.rings.at(-1)) {
     behaviourOf(parent.activity.kind).answered?.(flow, parent, parent.activity, answerer);
   }
   return answerer;
@@ -87,6 +92,7 @@ async function takeEnding(flow: Flow, event: EventOf<'ended'>): Promise<boolean>
   takeAnswerer(flow, event);
   await takeRecording(flow, leg, event);
   if (isLive(leg)) {
+    if (event.joinedCallId) await followAttendedReferral(flow, leg, event);
     endLeg(flow, leg, event.at);
     behaviourOf(leg.activity.kind).ended?.(flow, leg, leg.activity, event);
   }

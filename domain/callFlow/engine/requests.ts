@@ -2,18 +2,18 @@
 
 import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
-import { followSipTransfer } from '../features/deskTransfer';
-import { placeAsker } from '../features/hooks';
 import type { Flow } from '../flow/flow';
 import { assignStep, hangUp } from '../flow/legs';
+import type { Relay } from '../flow/otherCalls';
 import { closeRing } from '../ringing/ringAttempts';
 import { proceed } from '../routing/proceed';
 import { takeRecording } from '../routing/recordings';
 import type { Leg } from '../state/call';
 import { findLeg, isLive } from '../state/selectors';
 import { behaviourOf } from './behaviours';
+import { followBridges } from './conclude';
 import type { HandOver } from './services';
-import { startLeg } from './start';
+import { startLeg, startReferredLeg } from './start';
 
 type Request = EventOf<'start' | 'finished' | 'commanded'>;
 
@@ -26,12 +26,12 @@ async function finishStep(flow: Flow, leg: Leg, event: EventOf<'finished'>): Pro
   return proceed(flow, leg, next);
 }
 
-async function decide(flow: Flow, event: Request): Promise<Step | HandOver> {
+async function decide(flow: Flow, event: Request): Promise<Step | HandOver | Relay> {
   const leg = findLeg(flow.call, event.legId);
   if (leg && event.type === 'finished') await takeRecording(flow, leg, event);
   if (leg && !isLive(leg)) return hangUp();
 
-  if (event.type === 'start' && event.referredBy) return followSipTransfer(flow, event);
+  if (event.type === 'start' && event.referredBy) return startReferredLeg(flow, event);
   if (!leg) return event.type === 'start' ? startLeg(flow, event) : hangUp();
 
   // A step that finishes while a command is on its way has been overtaken by that command.
@@ -39,19 +39,21 @@ async function decide(flow: Flow, event: Request): Promise<Step | HandOver> {
   return leg.step ?? hangUp();
 }
 
-export async function answerRequest(flow: Flow, event: Request): Promise<Step | HandOver> {
+export async function answerRequest(flow: Flow, event: Request): Promise<Step | HandOver | Relay> {
   const { call } = flow;
   const earlier = findLeg(call, event.legId)?.replies.find(({ seq }) => seq >= event.seq);
   if (earlier) return earlier.step;
 
   const decided = await decide(flow, event);
   const leg = findLeg(call, event.legId);
-  if (!leg || 'service' in decided) return decided;
+  if (!leg || !('do' in decided)) return decided;
 
   leg.redirecting = false;
-  const placed = leg.seat ? await placeAsker(flow, leg, decided) : decided;
+  assignStep(flow, leg, decided);
+  await followBridges(flow, leg);
+
+  const placed = (isLive(leg) && leg.step) || (decided.do === 'hangUp' ? decided : hangUp());
   const step = event.callId === call.id ? placed : { ...placed, callId: call.id };
-  assignStep(flow, leg, step);
   leg.replies = [...leg.replies, { seq: event.seq, step }].slice(-REPLIES_KEPT);
   return step;
 }

@@ -1,18 +1,21 @@
 // ─── Call flow: a new leg, from the carrier or from a company's own phone ────
 
+import { readFeatureCode } from '../../featureCodes';
 import { TRUNK, type EventOf } from '../../switchContract/events';
-import { SERVICE_CODES, VOICEMAIL_CODE } from '../../switchContract/sipHeaders';
 import type { Step } from '../../switchContract/steps';
 import { answerAccessNumber } from '../features/accessNumber';
-import { callOwnVoicemail } from '../features/ownVoicemail';
-import { pullCall } from '../features/pull';
+import { followBlindReferral } from '../features/deskTransfer';
+import { startFeature } from '../features/featureCodes';
 import type { Flow } from '../flow/flow';
 import { hangUp } from '../flow/legs';
+import type { Relay } from '../flow/otherCalls';
 import { findOwnNumber, readDialled } from '../ringing/dialledNumbers';
 import { identifyDialler } from '../ringing/dialler';
 import { admitCaller, findCalledNumber, readCaller, routeNumber } from '../routing/numbers';
 import { placeCall } from '../routing/placeCall';
 import { proceed } from '../routing/proceed';
+import { findLeg, findParticipant, isLive, legsOf } from '../state/selectors';
+import { takeNotification } from './notifications';
 import { SERVICE_OF_ROUTE, type HandOver } from './services';
 
 async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver> {
@@ -31,17 +34,20 @@ async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step
   return number.route === 'none' ? hangUp('unknownNumber') : proceed(flow, leg, next);
 }
 
-async function startFromDevice(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver> {
+async function startFromDevice(
+  flow: Flow,
+  event: EventOf<'start'>,
+): Promise<Step | HandOver | Relay> {
   const dialler = await identifyDialler(flow, event.account);
   if (!dialler) return hangUp('refused');
-  if (event.to === SERVICE_CODES.pullCall) return pullCall(flow, event, dialler);
 
   const { user, extension } = dialler;
   const arrival = { companyId: user.companyId, number: null, user, from: extension.number };
-  if (event.to === SERVICE_CODES.meeting) return { service: 'meeting', event, arrival };
+  const feature = readFeatureCode(event.to);
+  if (feature?.name === 'meeting') return { service: 'meeting', event, arrival };
 
   flow.call.companyId = user.companyId;
-  if (event.to === VOICEMAIL_CODE) return callOwnVoicemail(flow, event.legId, dialler);
+  if (feature) return startFeature(flow, feature.name, { ...feature, event, dialler });
 
   const dialled = await readDialled(flow, event.to);
   const number = dialled.kind === 'external' ? await findOwnNumber(flow, dialled.e164) : undefined;
@@ -50,6 +56,21 @@ async function startFromDevice(flow: Flow, event: EventOf<'start'>): Promise<Ste
   return placeCall(flow, event, dialler, dialled);
 }
 
-export function startLeg(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver> {
+export function startLeg(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver | Relay> {
   return event.account === TRUNK ? startFromTrunk(flow, event) : startFromDevice(flow, event);
+}
+
+/** A leg that a phone has sent on with its own transfer key starts again. */
+export async function startReferredLeg(flow: Flow, event: EventOf<'start'>): Promise<Step> {
+  const { callId, legId, account, at, referredBy, to } = event;
+  const referrer = await identifyDialler(flow, referredBy);
+  if (!referrer || !findParticipant(flow.call, referrer.extension.id)) return hangUp('refused');
+
+  // A leg that the referrer rang can be transferred before the news of its answer arrives.
+  const parentLegId = legsOf(flow.call, referrer.extension.id).at(-1)?.id;
+  if (parentLegId) {
+    await takeNotification(flow, { type: 'answered', callId, legId, account, at, parentLegId });
+  }
+  const leg = findLeg(flow.call, legId);
+  return leg && isLive(leg) ? followBlindReferral(flow, referrer, leg, to) : hangUp();
 }

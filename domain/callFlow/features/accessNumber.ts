@@ -1,4 +1,4 @@
-// ─── Call control: a carrier call through the access number ──────────────────
+// ─── Call features: a carrier call through the access number ─────────────────
 
 import { ACCESS_CODE_LENGTH, readAccessKeys } from '../../carrierAccess';
 import type { Step } from '../../switchContract/steps';

@@ -1,12 +1,11 @@
 // ─── Call control: ringing a user's own mobile ───────────────────────────────
 
 import { CALL_BACK_UNANSWERED } from '../../model/call';
+import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
-import { park } from '../bridging/arrangement';
-import { dismiss, isMember, membersOf, seat } from '../bridging/seats';
 import { originate } from '../flow/commands';
 import { recordEvent } from '../flow/events';
-import type { Behaviour, Flow } from '../flow/flow';
+import { newFlow, type Behaviour, type Flow } from '../flow/flow';
 import { addLeg, hangUp } from '../flow/legs';
 import { ensureParticipant, partyOf } from '../flow/participants';
 import { say } from '../flow/prompts';
@@ -16,12 +15,12 @@ import { findDialler, type Dialler } from '../ringing/dialler';
 import { charge } from '../ringing/outside';
 import { dial, type DialOrder } from '../routing/dial';
 import { dialAs } from '../routing/placeCall';
-import type { Leg, Participant } from '../state/call';
-import type { CarrierDial } from '../state/featureActivity';
+import type { Activity } from '../state/activity';
+import type { Device, Leg } from '../state/call';
 import { findParticipant } from '../state/selectors';
-import { notNow, requireFreeSeat, type Controller } from './controller';
+import { notNow } from './controller';
 
-const RING_SECONDS = 30;
+export const OWN_PHONE_RING_SECONDS = 30;
 /** A personal voicemail picks up too, but presses no key. */
 const ASK_FOR_KEY: Step = {
   do: 'gather',
@@ -29,36 +28,57 @@ const ASK_FOR_KEY: Step = {
   maxDigits: 1,
   seconds: 8,
 };
-const ASK_NOTHING: Step = { do: 'play', sounds: [] };
+export const ASK_NOTHING: Step = { do: 'play', sounds: [] };
 
-async function ringMobile(
+interface CarrierDial {
+  dialId: string;
+  to: string;
+  callerId: string | null;
+}
+
+/** Adds the leg of a phone that the server is about to ring for its user. */
+export function addOwnPhone(
+  flow: Flow,
+  { extension }: Dialler,
+  device: Device,
+  activity: Activity,
+): Leg {
+  const id = `${device}${flow.call.legs.length}-${flow.call.id}`;
+  const occupant = { party: partyOf(extension), extensionId: extension.id, device };
+  return addLeg(flow, { id, role: 'caller', ...occupant, activity });
+}
+
+export async function ringMobile(
   flow: Flow,
   dialler: Dialler,
-  carrierDial: CarrierDial | null,
+  activity: Activity,
+  callerId: string | null,
 ): Promise<Leg> {
-  const { user, extension } = dialler;
+  const { user } = dialler;
   const number = user.mobileNumber;
   if (!number) throw notNow('Verify your mobile number first.');
 
-  const callerNumber = await chooseCallerId(flow, dialler, carrierDial?.callerId);
+  const callerNumber = await chooseCallerId(flow, dialler, callerId);
   await charge(flow, user.id, number);
-  const leg = addLeg(flow, {
-    id: `mobile${flow.call.legs.length}-${flow.call.id}`,
-    role: 'caller',
-    party: partyOf(extension),
-    extensionId: extension.id,
-    device: 'mobile',
-    activity: { kind: 'callingBack', userId: user.id, dial: carrierDial },
-  });
+  const leg = addOwnPhone(flow, dialler, 'mobile', activity);
   const step = user.preferences.confirmCallBack ? ASK_FOR_KEY : ASK_NOTHING;
-  originate(flow, [leg, step], { number, callerNumber, seconds: RING_SECONDS });
+  originate(flow, [leg, step], { number, callerNumber, seconds: OWN_PHONE_RING_SECONDS });
   return leg;
+}
+
+export function isAccepted({ step }: Leg, { digits }: EventOf<'finished'>): boolean {
+  return step?.do !== 'gather' || digits === '1';
+}
+
+export function markCallBackUnanswered(flow: Flow, { extensionId }: Leg): void {
+  const participant = findParticipant(flow.call, extensionId);
+  if (participant) participant.notice = CALL_BACK_UNANSWERED;
+  recordEvent(flow, { type: 'callBackUnanswered' }, extensionId);
 }
 
 /** Throws what dialling would throw, and changes nothing. */
 async function rehearseDial(flow: Flow, leg: Leg, order: DialOrder): Promise<void> {
-  const call = structuredClone(flow.call);
-  const rehearsal: Flow = { ...flow, call, effects: [], usage: new Map(flow.usage) };
+  const rehearsal = { ...newFlow(flow.setup, flow.call, flow.at), usage: new Map(flow.usage) };
   await dial(rehearsal, structuredClone(leg), order);
 }
 
@@ -66,7 +86,7 @@ async function rehearseDial(flow: Flow, leg: Leg, order: DialOrder): Promise<voi
 export async function startCallBack(
   flow: Flow,
   dialler: Dialler,
-  { dialId, to, callerId }: CarrierDial & { dialId: string },
+  { dialId, to, callerId }: CarrierDial,
 ): Promise<void> {
   const { user, extension } = dialler;
   if (flow.call.legs.length > 0) return;
@@ -78,54 +98,21 @@ export async function startCallBack(
   ensureParticipant(flow, extension, { direction: 'out', remote: party, dialId });
   recordEvent(flow, { type: 'dialled', via: 'callBack' }, extension.id);
 
-  const leg = await ringMobile(flow, dialler, { to, callerId });
-  await rehearseDial(flow, leg, { dialler, dialled, callerId, otherwise: null });
-}
-
-/** The mobile's seat keeps the other party on the participant, even if the app's leg ends meanwhile. */
-export async function moveToCarrier(flow: Flow, controller: Controller): Promise<void> {
-  const own = requireFreeSeat(flow, controller.participant);
-  if (own.device === 'mobile') throw notNow('This call is on the carrier network already.');
-
-  const mobile = await ringMobile(flow, controller, null);
-  seat(mobile, { ...own.seat, placement: 'away', order: null });
-}
-
-function takeOver(flow: Flow, mobile: Leg, participant: Participant): Step {
-  if (!isMember(mobile)) return hangUp();
-  for (const member of membersOf(flow.call)) {
-    if (member !== mobile && member.extensionId === participant.extensionId) dismiss(flow, member);
-  }
-  mobile.connectedAt = flow.at;
-  // A phone holds the app's call by itself in order to answer the carrier's.
-  participant.held = false;
-  recordEvent(flow, { type: 'moved', device: 'mobile' }, participant.extensionId);
-  return park(mobile);
-}
-
-function noteUnanswered(flow: Flow, { extensionId }: Leg): void {
-  const participant = findParticipant(flow.call, extensionId);
-  if (participant) participant.notice = CALL_BACK_UNANSWERED;
-  recordEvent(flow, { type: 'callBackUnanswered' }, extensionId);
+  const activity: Activity = { kind: 'callingBack', userId: user.id, to, callerId };
+  const leg = await ringMobile(flow, dialler, activity, callerId);
+  await rehearseDial(flow, leg, { dialler, dialled, callerId });
 }
 
 export const callingBack: Behaviour<'callingBack'> = {
-  async finished(flow, leg, activity, { digits }) {
+  async finished(flow, leg, { userId, to, callerId }, event) {
     const participant = findParticipant(flow.call, leg.extensionId);
-    const dialler = await findDialler(flow, activity.userId);
-    const isAccepted = leg.step?.do !== 'gather' || digits === '1';
-    if (!participant || !dialler || !isAccepted) {
-      noteUnanswered(flow, leg);
+    const dialler = await findDialler(flow, userId);
+    if (!participant || !dialler || !isAccepted(leg, event)) {
+      markCallBackUnanswered(flow, leg);
       return hangUp();
     }
-    if (!activity.dial) return takeOver(flow, leg, participant);
-
-    const { to, callerId } = activity.dial;
-    return dialAs(flow, leg, participant, {
-      dialler,
-      dialled: await readDialled(flow, to),
-      callerId,
-    });
+    const dialled = await readDialled(flow, to);
+    return dialAs(flow, leg, participant, { dialler, dialled, callerId });
   },
-  ended: noteUnanswered,
+  ended: markCallBackUnanswered,
 };

@@ -1,39 +1,25 @@
-// ─── Call control: a user's command ──────────────────────────────────────────
+// ─── Call features: a user's command ─────────────────────────────────────────
 
 import type { CallCommand } from '../../api/callControl';
-import { isLeaving, seatWithPartner } from '../bridging/seats';
+import { updateMember } from '../bridging/bridges';
 import { dropLeg } from '../flow/commands';
 import type { Flow } from '../flow/flow';
 import type { Dialler } from '../ringing/dialler';
+import { findMember } from '../state/members';
 import { legsOf } from '../state/selectors';
-import { moveToCarrier } from './callBack';
-import { notNow, requireOwnPart, requireSteadyLeg, type Controller } from './controller';
-import { dropParty, invite } from './invitations';
-import {
-  attendedTransfer,
-  cancelTransfer,
-  completeTransfer,
-  refuseWhileAsking,
-  transfer,
-  transferToVoicemail,
-} from './transfers';
-
-function hold(flow: Flow, { participant }: Controller): void {
-  const own = requireSteadyLeg(flow, participant);
-  // A desk phone's own attended transfer leaves the other party in a call of their own.
-  const isOutOfReach = own.partnerId !== null && !seatWithPartner(flow.call, own);
-  if (isOutOfReach) throw notNow('This call can’t be put on hold. Mute it instead.');
-  participant.held = true;
-}
-
-function resume(flow: Flow, { participant }: Controller): void {
-  refuseWhileAsking(flow, requireSteadyLeg(flow, participant));
-  participant.held = false;
-}
+import { addParty, dropParty } from './addedParties';
+import { cancelTransfer, completeTransfer, startAttendedTransfer } from './attendedTransfer';
+import { transfer, transferToLine, transferToVoicemail } from './blindTransfer';
+import { requireOwnPart, type Controller } from './controller';
+import { hold, resume } from './hold';
+import { moveToCarrier, moveToDesk } from './moveToPhone';
+import { park } from './park';
 
 function endOwnLegs(flow: Flow, { participant }: Controller): void {
   for (const leg of legsOf(flow.call, participant.extensionId)) {
-    if (!isLeaving(leg)) dropLeg(flow, leg);
+    // The user means to end the call, so nobody on hold is to ring back.
+    if (findMember(flow.call, leg)) updateMember(flow.call, leg, { holding: false });
+    if (leg.activity.kind !== 'leaving') dropLeg(flow, leg);
   }
 }
 
@@ -55,18 +41,24 @@ export async function controlCall(
       return transfer(flow, controller, command.to);
     case 'transferToVoicemail':
       return transferToVoicemail(flow, controller, command.to);
+    case 'transferToLine':
+      return transferToLine(flow, controller, command.to);
+    case 'park':
+      return park(flow, controller);
     case 'attendedTransfer':
-      return attendedTransfer(flow, controller, command.to);
+      return startAttendedTransfer(flow, controller, command.to);
     case 'completeTransfer':
       return completeTransfer(flow, controller);
     case 'cancelTransfer':
       return cancelTransfer(flow, controller);
     case 'addParty':
-      return invite(flow, controller, 'added', command.to);
+      return addParty(flow, controller, command.to);
     case 'dropParty':
       return dropParty(flow, controller, command.partyId);
     case 'moveToCarrier':
       return moveToCarrier(flow, controller);
+    case 'moveToDesk':
+      return moveToDesk(flow, controller);
     case 'hangUp':
       return endOwnLegs(flow, controller);
   }

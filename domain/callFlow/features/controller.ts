@@ -1,12 +1,18 @@
-// ─── Call control: what a user must have to give a command ───────────────────
+// ─── Call features: what a user must have to give a command ──────────────────
 
 import { Refusal } from '../../refusal';
-import { hasOrdersInFlight } from '../bridging/orders';
-import { isLeaving, legInUse, seatWithPartner, type Member } from '../bridging/seats';
+import { hasRedirectInFlight } from '../bridging/redirects';
 import type { Flow } from '../flow/flow';
 import type { Dialler } from '../ringing/dialler';
 import type { Call, Leg, Participant, Party } from '../state/call';
-import { stateOf } from '../state/participantStatus';
+import {
+  companionsOf,
+  consultationOf,
+  findMember,
+  followsOwnSteps,
+  type Member,
+} from '../state/members';
+import { legInUse, stateOf } from '../state/participantStatus';
 import { findParticipant, isLive, legsOf } from '../state/selectors';
 
 /** A user, and their part in the call. */
@@ -30,25 +36,37 @@ export function requireOwnPart({ call }: Flow, { user, extension }: Dialler): Pa
 export function requireSteadyLeg(flow: Flow, participant: Participant): Leg {
   const { call } = flow;
   const leg = legInUse(call, participant);
-  if (stateOf(call, participant) === 'ended' || isLeaving(leg))
+  if (stateOf(call, participant) === 'ended' || leg?.activity.kind === 'leaving') {
     throw notNow('That call has ended.');
+  }
 
   const isBeingPulled = call.legs.some((each) => isLive(each) && each.activity.kind === 'pulling');
-  if (leg && !isBeingPulled && !hasOrdersInFlight(flow)) return leg;
+  if (leg && !isBeingPulled && !hasRedirectInFlight(flow)) return leg;
   throw new Refusal('unavailable', 'The call is still connecting. Try again in a moment.');
 }
 
 /** For a command that brings in or sends on a leg, of which a call takes one at a time. */
-export function requireFreeSeat(flow: Flow, participant: Participant): Member {
+export function requireTalking(flow: Flow, participant: Participant): Member {
   const { call } = flow;
-  const own = seatWithPartner(call, requireSteadyLeg(flow, participant));
-  if (!own) throw notNow('You can do that once you are talking to someone.');
-  if (call.invitation)
+  const own = findMember(call, requireSteadyLeg(flow, participant));
+  if (!own || companionsOf(call, own.leg).length === 0) {
+    throw notNow('You can do that once you are talking to someone.');
+  }
+  if (own.bridge.ringing || consultationOf(call)) {
     throw notNow('Someone is being brought into this call. Try again after that.');
+  }
   if (legsOf(call, participant.extensionId).filter(isLive).length > 1) {
-    throw notNow('This call is moving to your mobile. Answer it there first.');
+    throw notNow('This call is moving to your other phone. Answer it there first.');
   }
   return own;
+}
+
+export function requireOneToOne(flow: Flow, participant: Participant): { own: Member; far: Leg } {
+  const own = requireTalking(flow, participant);
+  const [far, ...more] = companionsOf(flow.call, own.leg);
+  if (!far || more.length > 0) throw notNow('You can do that only in a call between two people.');
+  if (followsOwnSteps(far.leg)) throw notNow('They are changing phones. Try again in a moment.');
+  return { own, far: far.leg };
 }
 
 export function refuseIfOnCall(call: Call, { number }: Party): void {

@@ -1,61 +1,99 @@
-// ─── Call flow: a leg that a phone has sent on with its own transfer key ─────
+// ─── Call features: transfers made with a desk phone’s own key ───────────────
 
-import type { Destination } from '../../model/callHandling';
-import { Refusal } from '../../refusal';
+import { readFeatureCode } from '../../featureCodes';
 import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
-import { takeNotification } from '../engine/notifications';
-import { named, recordEvent } from '../flow/events';
+import { ensureBridge, joinBridge, leaveBridge } from '../bridging/bridges';
+import { AWAIT_PEER } from '../bridging/connect';
+import { moveLeg } from '../bridging/moveLeg';
+import { dropLeg } from '../flow/commands';
+import { recordEvent } from '../flow/events';
 import type { Flow } from '../flow/flow';
-import { endLeg, hangUp, startAfresh } from '../flow/legs';
-import { readDialled } from '../ringing/dialledNumbers';
-import { identifyDialler } from '../ringing/dialler';
-import { asRefusal } from '../ringing/outside';
+import { endLeg } from '../flow/legs';
+import { editOtherCall, findOtherCall } from '../flow/otherCalls';
+import type { DeviceDialler } from '../ringing/dialler';
 import { closeRing } from '../ringing/ringAttempts';
-import { dial } from '../routing/dial';
-import { proceed } from '../routing/proceed';
 import type { Leg } from '../state/call';
-import { findLeg, findParticipant, isLive, legsOf } from '../state/selectors';
-import { followReferral } from './guests';
+import { peerOf } from '../state/members';
+import { colleagueOn, findLeg, isLive, legsOf } from '../state/selectors';
+import { orRingBack, sendToNumber } from './blindTransfer';
+import { parkLeg } from './park';
 
-/** A leg that the referrer rang can be transferred before the news of its answer arrives. */
-async function findTransferred(
-  flow: Flow,
-  { callId, legId, account, at }: EventOf<'start'>,
-  referrerLeg: Leg | undefined,
-): Promise<Leg | undefined> {
-  if (referrerLeg) {
-    const parentLegId = referrerLeg.id;
-    await takeNotification(flow, { type: 'answered', callId, legId, account, at, parentLegId });
-  }
-  return findLeg(flow.call, legId);
+function isPull(leg: Leg): boolean {
+  return isLive(leg) && leg.step?.do === 'bridge' && Boolean(leg.step.awaitsAudio);
 }
 
-/** The referrer's policy applies, whoever is on the leg. If it fails, the referrer is rung back. */
-export async function followSipTransfer(flow: Flow, event: EventOf<'start'>): Promise<Step> {
-  const dialler = await identifyDialler(flow, event.referredBy);
-  const participant = dialler && findParticipant(flow.call, dialler.extension.id);
-  if (!dialler || !participant) return hangUp('refused');
-
-  const { extension } = dialler;
-  const referrerLegs = legsOf(flow.call, extension.id);
-  const leg = await findTransferred(flow, event, referrerLegs.at(-1));
-  if (!leg || !isLive(leg)) return hangUp();
-
-  for (const own of referrerLegs) endLeg(flow, own);
+/** The phone has let go of `leg`, which asks where `to` leads. */
+export async function followBlindReferral(
+  flow: Flow,
+  referrer: DeviceDialler,
+  leg: Leg,
+  to: string,
+): Promise<Step> {
+  const { extension, device } = referrer;
+  const ownLegs = legsOf(flow.call, extension.id);
   closeRing(flow, leg, 'done');
-  startAfresh(leg);
-  leg.partnerId = null;
-  followReferral(flow.call, leg);
-  recordEvent(flow, { type: 'transferred', by: named(extension) });
 
-  const referrer: Destination = { kind: 'extension', target: extension.id };
-  const dialled = await readDialled(flow, event.to);
-  const order = { dialler, dialled, callerId: null, otherwise: referrer };
-  const next = await dial(flow, leg, order).catch(asRefusal);
-  if (!(next instanceof Refusal)) return proceed(flow, leg, next);
+  // The user's app has been told to take this leg, and nothing can stop it now.
+  if (device === 'desk' && ownLegs.some(isPull)) {
+    leg.activity = { kind: 'talking', ifUnconnected: extension.id };
+    return AWAIT_PEER;
+  }
 
-  participant.notice = next.message;
-  recordEvent(flow, { type: 'refused', code: next.code, message: next.message }, extension.id);
-  return proceed(flow, leg, referrer);
+  for (const own of ownLegs) {
+    leaveBridge(flow.call, own);
+    if (own.device === device) endLeg(flow, own);
+    else dropLeg(flow, own);
+  }
+  leg.connection = { kind: 'ownSteps' };
+
+  const feature = readFeatureCode(to);
+  const attempt =
+    feature?.name === 'park' || feature?.name === 'parkSlot'
+      ? parkLeg(flow, referrer, leg, Number(feature.argument) || undefined)
+      : sendToNumber(flow, referrer, leg, to);
+  return orRingBack(flow, referrer, leg, attempt);
+}
+
+/** One of the two calls that a desk phone has joined. */
+interface Side {
+  flow: Flow;
+  desk: Leg;
+  far: Leg;
+}
+
+async function mergeCalls(kept: Side, merged: Side): Promise<void> {
+  const { flow, desk, far } = kept;
+  const sender = colleagueOn(desk);
+  for (const side of [kept, merged]) {
+    leaveBridge(side.flow.call, side.desk);
+    endLeg(side.flow, side.desk);
+  }
+  if (sender) recordEvent(flow, { type: 'transferred', by: sender });
+
+  const arrival = { remote: far.party, origin: { transferredBy: sender?.name } };
+  const moved = await moveLeg(merged.flow, flow, merged.far, arrival);
+  recordEvent(flow, { type: 'answered', by: colleagueOn(moved), device: moved.device });
+  // The two hear each other already, but only a new step tells the switch whose leg this is now.
+  joinBridge(flow.call, ensureBridge(flow.call, far), moved);
+}
+
+/** `desk` has ended by joining its two calls. The first of them goes on, with both far legs. */
+export async function followAttendedReferral(
+  flow: Flow,
+  desk: Leg,
+  { joinedCallId, joinedLegId }: EventOf<'ended'>,
+): Promise<void> {
+  const far = peerOf(flow.call, desk);
+  const joined = await findOtherCall(flow, joinedCallId);
+  if (!far || !isLive(far) || !joined) return;
+
+  const otherFlow = editOtherCall(flow, joined);
+  const otherFar = findLeg(otherFlow.call, joinedLegId);
+  const otherDesk = otherFar && isLive(otherFar) && peerOf(otherFlow.call, otherFar);
+  if (!otherDesk || otherDesk.extensionId !== desk.extensionId) return;
+
+  const here = { flow, desk, far };
+  const there = { flow: otherFlow, desk: otherDesk, far: otherFar };
+  await (desk.startedAt <= otherDesk.startedAt ? mergeCalls(here, there) : mergeCalls(there, here));
 }

@@ -1,6 +1,6 @@
 // ─── Call flow: making the switch act when no leg has asked for a step ───────
 
-import type { Origination, Redirect } from '../../switchContract/commands';
+import type { OriginationDetails, Redirect } from '../../switchContract/commands';
 import type { Step } from '../../switchContract/steps';
 import type { Leg } from '../state/call';
 import { isLive } from '../state/selectors';
@@ -19,6 +19,10 @@ function issue(flow: Flow, [leg, step]: Order): Redirect {
 
 /** Two legs that are talking must be redirected together. Of racing orders, the last holds. */
 export function redirect(flow: Flow, first: Order, second?: Order): void {
+  const [[leg], [fellow] = []] = [first, second];
+  leg.lastRedirect = { at: flow.at, withLegId: fellow?.id ?? null };
+  if (fellow) fellow.lastRedirect = { at: flow.at, withLegId: leg.id };
+
   flow.effects.push({
     kind: 'redirect',
     callId: flow.call.id,
@@ -27,12 +31,8 @@ export function redirect(flow: Flow, first: Order, second?: Order): void {
   });
 }
 
-/** Rings an outside number as a leg that was just added, which takes its step on answering. */
-export function originate(
-  flow: Flow,
-  order: Order,
-  details: Pick<Origination, 'number' | 'callerNumber' | 'seconds'>,
-): void {
+/** Rings a number or a desk phone as a leg that was just added, which takes its step on answering. */
+export function originate(flow: Flow, order: Order, details: OriginationDetails): void {
   const origination = { ...issue(flow, order), ...details, callId: flow.call.id };
   flow.effects.push({ kind: 'originate', origination });
 }

@@ -12,7 +12,13 @@ type MessageDetails = Pick<
 /** Each is tried until it succeeds (a wake-up, until the ring ends), so it must be safe to repeat. */
 export type Effect =
   | { kind: 'wakeUp'; userIds: string[]; wakeUp: WakeUp }
-  | { kind: 'alertMissedCall'; userId: string; alert: Alert; callLogId: string }
+  | {
+      kind: 'alertMissedCall';
+      userId: string;
+      alert: Alert;
+      callLogId: string;
+      earlierAlerts?: number;
+    }
   /** One that was stored by 0.1.0 has no `callId`. */
   | { kind: 'storeVoicemail'; callId?: string; recording: string; details: MessageDetails }
   | { kind: 'markVoicemail'; companyId: string; voicemailId: string; marks: VoicemailMarks }

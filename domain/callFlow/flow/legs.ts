@@ -1,8 +1,10 @@
 // ─── Call flow: adding and ending legs ───────────────────────────────────────
 
+import type { CallOrigin } from '../../model/call';
 import type { Sound, Step } from '../../switchContract/steps';
 import type { Next } from '../state/activity';
-import type { Leg, Occupant, RecordingPurpose } from '../state/call';
+import { newLeg, type LegDetails } from '../state/blanks';
+import type { Leg, RecordingPurpose } from '../state/call';
 import { isLive } from '../state/selectors';
 import { recordEvent } from './events';
 import type { Flow } from './flow';
@@ -18,6 +20,10 @@ export const CAUSES = {
   refused: 21,
   unreachable: 27,
 } as const;
+
+/** A step that holds a leg is given again when this runs out. */
+export const HOLD_SECONDS = 3600;
+export const SILENCE: Step = { do: 'wait', seconds: HOLD_SECONDS };
 
 const MAX_HOPS = 10;
 
@@ -44,29 +50,8 @@ export function record(
   return { do: 'record', sounds, seconds };
 }
 
-export function addLeg(
-  { call, at }: Flow,
-  details: Occupant & Pick<Leg, 'id' | 'role'> & Partial<Leg>,
-): Leg {
-  const leg: Leg = {
-    parentId: null,
-    partnerId: null,
-    startedAt: at,
-    connectedAt: null,
-    endedAt: null,
-    activity: { kind: 'talking' },
-    step: null,
-    redirecting: false,
-    replies: [],
-    rings: [],
-    seat: null,
-    visitedIds: [],
-    rungIds: [],
-    boxId: null,
-    recordingFor: null,
-    spokenName: null,
-    ...details,
-  };
+export function addLeg({ call, at }: Flow, details: LegDetails): Leg {
+  const leg = newLeg(at, details);
   call.legs.push(leg);
   return leg;
 }
@@ -97,4 +82,12 @@ export function visitOnce(flow: Flow, leg: Leg, placeId: string): boolean {
 export function startAfresh(leg: Leg): void {
   leg.visitedIds = [];
   leg.boxId = null;
+}
+
+/** The same for a leg that has been talking, whose next ring is a new call to whoever gets it. */
+export function startAgain(leg: Leg, origin: CallOrigin = {}): void {
+  startAfresh(leg);
+  for (const ring of leg.rings) ring.isCurrent = false;
+  leg.origin = origin;
+  leg.returnTo = null;
 }

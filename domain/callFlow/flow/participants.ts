@@ -1,40 +1,26 @@
 // ─── Call flow: each extension's part in a call ──────────────────────────────
 
 import type { Extension } from '../../model/extension';
+import { newParticipant, type ParticipantDetails } from '../state/blanks';
 import type { Call, Leg, Participant, Party } from '../state/call';
-import { findParticipant } from '../state/selectors';
+import { findParticipant, legsOf } from '../state/selectors';
 import type { Flow } from './flow';
 
 export function partyOf({ number, name }: Extension): Party {
   return { number, name };
 }
 
-/** An extension has one participant however often the call returns to it, and so one log row. */
+/** An extension is one participant however often the call returns to it. */
 export function ensureParticipant(
   { call, at }: Flow,
-  extension: Extension,
-  details: Pick<Participant, 'direction' | 'remote'> & Partial<Participant>,
+  extension: Pick<Extension, 'id' | 'userId'>,
+  details: ParticipantDetails,
 ): Participant {
   const existing = findParticipant(call, extension.id);
   if (existing) return existing;
 
-  const participant: Participant = {
-    extensionId: extension.id,
-    userId: extension.userId,
-    dialId: null,
-    callerIdUsed: null,
-    startedAt: at,
-    others: [],
-    notice: null,
-    rungDevice: null,
-    held: false,
-    successor: null,
-    pullableUntil: 0,
-    viaQueue: false,
-    missed: false,
-    alertIfMissed: true,
-    ...details,
-  };
+  const holder = { extensionId: extension.id, userId: extension.userId };
+  const participant = newParticipant(at, { ...holder, ...details });
   call.participants.push(participant);
   return participant;
 }
@@ -53,6 +39,8 @@ export function markRung(
     viaQueue,
   });
   participant.viaQueue &&= viaQueue;
+  // A colleague may have rung first, about the caller whom they are now transferring.
+  if (legsOf(flow.call, extension.id).length === 0) participant.remote = leg.party;
   if (!leg.rungIds.includes(extension.id)) leg.rungIds.push(extension.id);
   return participant;
 }

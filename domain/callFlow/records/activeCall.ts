@@ -1,26 +1,36 @@
-// ─── Call records: the ActiveCall of a participant ──────────────────────────────────
+// ─── Call records: the ActiveCall of a participant ───────────────────────────
 
 import type { ActiveCall } from '../../model/call';
 import { hasEvent } from '../flow/events';
 import type { Call, Participant } from '../state/call';
-import { connectedLegs, isScreened, stateOf } from '../state/participantStatus';
+import {
+  connectedLegs,
+  isScreened,
+  legInUse,
+  legsRinging,
+  stateOf,
+} from '../state/participantStatus';
 import { isLive, legsOf } from '../state/selectors';
+import { partiesSeenBy } from './parties';
 import { recordIdOf } from './recordId';
 
-/** Undefined for a participant on which no phone has rung or dialled. */
+/** Undefined for a participant whose phone has not rung or dialled, or has moved to another call. */
 export function activeCallOf(call: Call, participant: Participant): ActiveCall | undefined {
   const connected = connectedLegs(call, participant);
-  const inUse = connected.findLast(isLive) ?? legsOf(call, participant.extensionId).at(-1);
+  const legs = legsOf(call, participant.extensionId);
+  const isRung = legsRinging(call, participant).length > 0;
+  const inUse = isRung ? undefined : (legInUse(call, participant) ?? legs.at(-1));
   const device = inUse?.device ?? participant.rungDevice;
-  if (!device) return undefined;
+  if (!device || inUse?.movedTo) return undefined;
 
-  const remote = participant.successor ?? participant.remote;
+  const { remote, others } = partiesSeenBy(call, participant);
+  const movingTo = legs.find((leg) => isLive(leg) && leg.activity.kind === 'takingOver')?.device;
   return {
     id: recordIdOf(call, participant),
     extensionId: participant.extensionId,
     providerCallId: call.id,
     dialId: participant.dialId,
-    direction: participant.direction,
+    direction: isRung ? 'in' : participant.direction,
     device,
     state: stateOf(call, participant),
     remoteE164: remote.number,
@@ -28,9 +38,12 @@ export function activeCallOf(call: Call, participant: Participant): ActiveCall |
     callerIdUsed: participant.callerIdUsed,
     startedAt: participant.startedAt,
     answeredAt: connected[0]?.connectedAt ?? null,
-    others: participant.others,
+    others,
     notice: participant.notice,
-    ...(participant.forwardedBy && { forwardedBy: participant.forwardedBy }),
+    ...participant.origin,
+    ...(participant.movedFrom && { movedFrom: participant.movedFrom }),
+    ...(movingTo && movingTo !== 'app' && { movingTo }),
+    ...(inUse?.deskHold?.isHeld && isLive(inUse) && { heldOnDesk: true }),
     ...(isScreened(call, participant) && { screened: true }),
     ...(device === 'mobile' && hasEvent(call, 'placed') && { callBackAccepted: true }),
   };

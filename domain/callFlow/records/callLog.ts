@@ -1,4 +1,4 @@
-// ─── Call records: the CallLog row of a participant ─────────────────────────────────
+// ─── Call records: the CallLog row of a participant ──────────────────────────
 
 import type { CallLog } from '../../model/call';
 import type { CallEvent } from '../../model/callEvent';
@@ -24,7 +24,7 @@ function outcomeFor(call: Call, { direction }: Participant, isMissed: boolean): 
 }
 
 /** Undefined while the participant's outcome is open, and for a queue call that another member took. */
-export function callLogOf(call: Call, participant: Participant): CallLog | undefined {
+function callLogOf(call: Call, participant: Participant): CallLog | undefined {
   const { extensionId } = participant;
   const isRung = call.legs.some(({ rungIds }) => rungIds.includes(extensionId));
   if (isRung || stateOf(call, participant) !== 'ended') return undefined;
@@ -46,4 +46,24 @@ export function callLogOf(call: Call, participant: Participant): CallLog | undef
     outcome: outcomeFor(call, participant, isMissed),
     events: eventsSeenBy(call, extensionId),
   };
+}
+
+/** Somebody who has talked on the call and then misses its return has a second row for that. */
+export function callLogsFor(call: Call, participant: Participant): CallLog[] {
+  const row = callLogOf(call, participant);
+  const { missed, lastRing } = participant;
+  if (!row) return [];
+  if (row.direction === 'missed' || !missed || !lastRing) return [row];
+
+  const missedReturn: CallLog = {
+    ...row,
+    id: `${row.id}-missed`,
+    direction: 'missed',
+    remoteE164: lastRing.caller.number,
+    remoteName: lastRing.caller.name,
+    startedAt: lastRing.at,
+    durationSec: 0,
+    outcome: outcomeFor(call, { ...participant, direction: 'in' }, true),
+  };
+  return [row, missedReturn];
 }

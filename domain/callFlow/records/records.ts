@@ -3,17 +3,21 @@
 import type { ActiveCall, CallLog } from '../../model/call';
 import type { CallRecord } from '../../model/callRecord';
 import type { QueueTicket, QueueTurn } from '../../model/callState';
+import type { ParkedCall, RingingCall } from '../../model/takeableCall';
 import type { Call, Leg } from '../state/call';
 import { currentRing, isLive } from '../state/selectors';
 import { activeCallOf } from './activeCall';
-import { callLogOf } from './callLog';
+import { callLogsFor } from './callLog';
 import { callRecordOf } from './callRecord';
+import { parkedCallsIn, ringingCallsIn } from './takeableCalls';
 
 export interface CallRecords {
   activeCalls: ActiveCall[];
   callLogs: CallLog[];
   /** None until the call has ended, and then one. */
   callRecords: CallRecord[];
+  parkedCalls: ParkedCall[];
+  ringingCalls: RingingCall[];
   tickets: QueueTicket[];
   turns: QueueTurn[];
   /** Extensions that show as on this call. */
@@ -38,8 +42,10 @@ export function recordsOf(call: Call): CallRecords {
   const busy = call.legs.filter(isLive).flatMap(({ extensionId }) => extensionId ?? []);
   return {
     activeCalls: call.participants.flatMap((participant) => activeCallOf(call, participant) ?? []),
-    callLogs: call.participants.flatMap((participant) => callLogOf(call, participant) ?? []),
+    callLogs: call.participants.flatMap((participant) => callLogsFor(call, participant)),
     callRecords: [callRecordOf(call) ?? []].flat(),
+    parkedCalls: parkedCallsIn(call),
+    ringingCalls: ringingCallsIn(call),
     tickets: call.legs.flatMap(ticketsOf),
     turns: call.legs.flatMap(turnsOf),
     busyExtensionIds: [...new Set(busy)],

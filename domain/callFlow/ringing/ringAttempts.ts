@@ -1,41 +1,19 @@
 // ─── Call flow: ringing phones, and what comes of it ─────────────────────────
 
-import type { RingFailure } from '../../model/callEvent';
+import { withOrigin, type CallOrigin } from '../../model/call';
+import { displayNumber } from '../../phoneDisplay';
 import { TRUNK, type EventOf } from '../../switchContract/events';
-import type { RingStep } from '../../switchContract/steps';
+import { ownerLetters, type RingStep } from '../../switchContract/steps';
 import { toneZoneOf } from '../../switchContract/toneZones';
 import { recordEvent } from '../flow/events';
-import { companyOf, type Behaviour, type Flow } from '../flow/flow';
+import { companyOf, type Flow } from '../flow/flow';
 import { holdMusicOf } from '../flow/holdMusic';
-import { hangUp } from '../flow/legs';
 import { markMissed } from '../flow/participants';
 import type { RingPlan } from '../state/activity';
-import type { Call, Leg, RingAttempt, RingTarget } from '../state/call';
+import type { Call, Leg, Party, RingAttempt, RingTarget } from '../state/call';
 import { colleagueOn, currentRing, findParticipant, ringingTargets } from '../state/selectors';
 
 type Outcome = EventOf<'finished'>['outcome'];
-
-interface Failure {
-  notice: string;
-  cause: RingFailure;
-}
-
-const UNREACHABLE: Failure = {
-  notice: 'That number could not be reached. Check it and try again.',
-  cause: 'unreachable',
-};
-
-const FAILURES: Partial<Record<Outcome, Failure>> = {
-  busy: {
-    notice: 'That number is busy. Try again in a moment.',
-    cause: 'busy',
-  },
-  timeout: { notice: 'No answer. Try again later.', cause: 'noAnswer' },
-};
-
-function failureOf(outcome: Outcome): Failure {
-  return FAILURES[outcome] ?? UNREACHABLE;
-}
 
 function usersOfApps(call: Call, targets: RingTarget[]): string[] {
   return targets
@@ -64,9 +42,33 @@ function recordNewlyRung(flow: Flow, targets: RingTarget[]): void {
   if (people.length > 0) recordEvent(flow, { type: 'rung', people });
 }
 
+function markPhonesRung(
+  { call, at }: Flow,
+  leg: Leg,
+  targets: RingTarget[],
+  origin: CallOrigin,
+): void {
+  for (const participant of call.participants) {
+    const own = targets.filter(({ extensionId }) => extensionId === participant.extensionId);
+    const foremost = own.find(({ device }) => device === 'app') ?? own[0];
+    if (!foremost) continue;
+
+    participant.rungDevice = foremost.device;
+    participant.origin = origin;
+    participant.lastRing = { at, caller: leg.party };
+    participant.alertIfMissed = true;
+  }
+}
+
+async function showOrigin(flow: Flow, caller: Party, origin: CallOrigin): Promise<Party> {
+  if (Object.keys(origin).length === 0) return caller;
+  const name = caller.name ?? displayNumber(caller.number, (await companyOf(flow)).country);
+  return { ...caller, name: withOrigin(name, origin) };
+}
+
 /** The caller sets the activity that deals with the outcome. */
 export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<RingStep> {
-  const { targets, number, shown, seconds } = plan;
+  const { targets, number, seconds, forwardedBy, teammateIds } = plan;
   leg.rings.push({
     targets,
     rungIds: [...leg.rungIds],
@@ -74,19 +76,20 @@ export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<R
     isCurrent: true,
     answered: false,
     answererId: null,
+    teammateIds,
   });
 
   recordNewlyRung(flow, targets);
-  for (const participant of flow.call.participants) {
-    const own = targets.filter(({ extensionId }) => extensionId === participant.extensionId);
-    const foremost = own.find(({ device }) => device === 'app') ?? own[0];
-    if (foremost) participant.rungDevice = foremost.device;
-  }
-  wakeApps(flow, plan);
+  const origin = { ...leg.origin, ...(forwardedBy && { forwardedBy }) };
+  markPhonesRung(flow, leg, targets, origin);
+  const shown = number ? plan.shown : await showOrigin(flow, plan.shown, origin);
+  wakeApps(flow, { ...plan, shown });
 
+  const devices = targets.filter(({ account }) => account !== TRUNK);
   return {
     do: 'ring',
-    accounts: targets.map(({ account }) => account).filter((account) => account !== TRUNK),
+    accounts: devices.map(({ account }) => account),
+    owners: ownerLetters(devices.map(({ extensionId }) => extensionId)),
     ...(number && { number }),
     callerNumber: shown.number,
     callerName: shown.name ?? '',
@@ -110,17 +113,3 @@ export function closeRing(flow: Flow, leg: Leg, outcome: Outcome): void {
   if (outcome === 'done') markAnswered(flow, leg, ring);
   else leg.rings = leg.rings.filter((other) => other !== ring);
 }
-
-export const ringing: Behaviour<'ringing'> = {
-  finished(flow, leg, { otherwise }, { outcome }) {
-    if (outcome === 'done') return hangUp();
-
-    const failure = failureOf(outcome);
-    recordEvent(flow, { type: 'ringFailed', reason: failure.cause });
-    if (otherwise) return otherwise;
-
-    const participant = findParticipant(flow.call, leg.extensionId);
-    if (participant) participant.notice = failure.notice;
-    return hangUp(failure.cause);
-  },
-};

@@ -7,6 +7,7 @@ import { say } from '../flow/prompts';
 import type { ExtensionRing } from '../state/activity';
 import type { Leg } from '../state/call';
 import { startRing } from './ringAttempts';
+import { whoMayPickUp } from './teammates';
 
 export async function ringExtension(
   flow: Flow,
@@ -17,7 +18,8 @@ export async function ringExtension(
   const devices = [...new Set(ring.targets.flatMap(({ device }) => device ?? []))];
   recordEvent(flow, { type: 'devicesRung', devices }, ring.targets[0]?.extensionId);
   leg.activity = { kind: 'ringing', otherwise: { kind: 'voicemailBox', target: ring.boxId } };
-  const step = await startRing(flow, leg, ring);
+  const teammateIds = await whoMayPickUp(flow, leg, ring.targets);
+  const step = await startRing(flow, leg, { ...ring, teammateIds });
   if (!asksForKey) return step;
 
   const introduction = leg.spokenName

@@ -1,12 +1,10 @@
 // ─── Call flow: ringing a person, for their own call or for a colleague's ────
 
-import { withOrigin } from '../../model/call';
 import type { Extension } from '../../model/extension';
 import type { DeviceKind } from '../../model/sipAccount';
-import { type User } from '../../model/user';
-import { displayNumber } from '../../phoneDisplay';
+import type { User } from '../../model/user';
 import { recordEvent } from '../flow/events';
-import { companyOf, type Flow } from '../flow/flow';
+import type { Flow } from '../flow/flow';
 import { markRung } from '../flow/participants';
 import { devicesOf } from '../ringing/devices';
 import type { Dialler } from '../ringing/dialler';
@@ -39,14 +37,11 @@ export function ringCallee(
   plan: RingPlan,
   asksForKey: boolean = false,
 ): Promise<Next> {
-  if (isCovering(callee)) markRung(flow, leg, callee.extension).forwardedBy = callee.owner.name;
-  return screenAndRing(flow, leg, callee.owner, plan, asksForKey);
-}
+  const { extension, owner } = callee;
+  if (!isCovering(callee)) return screenAndRing(flow, leg, owner, plan, asksForKey);
 
-async function callerShownTo(flow: Flow, callee: Callee, caller: Party): Promise<Party> {
-  if (!isCovering(callee)) return caller;
-  const name = caller.name ?? displayNumber(caller.number, (await companyOf(flow)).country);
-  return { ...caller, name: withOrigin(name, { forwardedBy: callee.owner.name }) };
+  markRung(flow, leg, extension);
+  return screenAndRing(flow, leg, owner, { ...plan, forwardedBy: owner.name }, asksForKey);
 }
 
 export async function ringDevices(
@@ -61,6 +56,5 @@ export async function ringDevices(
     recordEvent(flow, { type: 'noPhone' });
     return voicemailOf(callee.owner);
   }
-  const shown = await callerShownTo(flow, callee, leg.party);
-  return ringCallee(flow, leg, callee, { targets, shown, seconds: callee.seconds });
+  return ringCallee(flow, leg, callee, { targets, shown: leg.party, seconds: callee.seconds });
 }

@@ -19,12 +19,10 @@ export interface DialOrder {
   dialled: DialString;
   /** Null for the user's usual one. */
   callerId: string | null;
-  /** Where the leg goes if an outside number does not answer. */
-  otherwise: Next | null;
 }
 
 async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string): Promise<Next> {
-  const { dialler, otherwise } = order;
+  const { dialler } = order;
   // The company's own numbers are reached inside the switch, at no cost.
   const own = await findOwnNumber(flow, e164);
   if (own && destinationOfNumber(own)) return routeNumber(flow, leg, own);
@@ -36,13 +34,13 @@ async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string
     occupant: outsider(asOthersSee(dialler, { number: e164, name: null })),
   });
   recordEvent(flow, { type: 'numberRung', e164 }, dialler.extension.id);
-  leg.activity = { kind: 'ringing', otherwise };
+  leg.activity = { kind: 'ringing', otherwise: null };
   return startRing(flow, leg, plan);
 }
 
 /** Throws a Refusal, before it has changed anything, if the user may not call there. */
 export async function dial(flow: Flow, leg: Leg, order: DialOrder): Promise<Next> {
-  const { dialler, dialled, otherwise } = order;
+  const { dialler, dialled } = order;
   switch (dialled.kind) {
     case 'invalid':
       throw new Refusal('invalid-argument', dialled.reason);
@@ -53,13 +51,13 @@ export async function dial(flow: Flow, leg: Leg, order: DialOrder): Promise<Next
     case 'emergency': {
       const plan = await planEmergencyCall(flow, dialler, dialled.number);
       recordEvent(flow, { type: 'numberRung', e164: dialled.number });
-      leg.activity = { kind: 'ringing', otherwise };
+      leg.activity = { kind: 'ringing', otherwise: null };
       return { ...(await startRing(flow, leg, plan)), emergency: true };
     }
     case 'service': {
       const plan = await planServiceCall(flow, order, dialled.number);
       recordEvent(flow, { type: 'numberRung', e164: dialled.number });
-      leg.activity = { kind: 'ringing', otherwise };
+      leg.activity = { kind: 'ringing', otherwise: null };
       return startRing(flow, leg, plan);
     }
   }

@@ -9,6 +9,7 @@ import { companyOf, findOwn, type Flow } from '../flow/flow';
 import { hangUp, visitOnce } from '../flow/legs';
 import { markRung } from '../flow/participants';
 import { devicesOf, holderOf } from '../ringing/devices';
+import { teammatesOf } from '../ringing/teammates';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
 import { isLive, legsOf } from '../state/selectors';
@@ -87,6 +88,7 @@ export async function reachExtension(
     holderOf(flow, extension),
     // Asked for now, to save a round trip in the usual case.
     devicesOf(flow, extension),
+    teammatesOf(flow, extensionId),
   ]);
   if (!user) return voicemailOf(owner);
 

@@ -28,12 +28,12 @@ export async function dialAs(
   flow: Flow,
   leg: Leg,
   participant: Participant,
-  order: Omit<DialOrder, 'otherwise'>,
+  order: DialOrder,
 ): Promise<Step> {
   const to = asOthersSee(order.dialler, participant.remote);
   recordEvent(flow, { type: 'placed', by: named(order.dialler.extension), to });
 
-  const next = await dial(flow, leg, { ...order, otherwise: null }).catch(asRefusal);
+  const next = await dial(flow, leg, order).catch(asRefusal);
   if (next instanceof Refusal) {
     participant.notice = next.message;
     const { code, message } = next;

@@ -2,11 +2,11 @@
 
 import type { Destination } from '../../model/callHandling';
 import type { Step } from '../../switchContract/steps';
-import { bringHostBack } from '../features/guests';
 import type { Flow } from '../flow/flow';
 import { visitOnce } from '../flow/legs';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
+import { isAwaited, isDeadEnd, returnToCall } from './deadEnds';
 import { reachExtension } from './extension';
 import { reachQueue } from './queue/queue';
 import { reachReceptionist } from './receptionist';
@@ -27,8 +27,7 @@ async function enter(flow: Flow, leg: Leg, { kind, target }: Destination): Promi
 }
 
 export async function proceed(flow: Flow, leg: Leg, next: Next): Promise<Step> {
-  const wayBack = bringHostBack(flow, leg, next);
-  if (wayBack) return wayBack;
+  if (isDeadEnd(next) && isAwaited(flow.call, leg)) return returnToCall(flow, leg);
   if ('do' in next) return next;
 
   const step = await proceed(flow, leg, await enter(flow, leg, next));

@@ -59,6 +59,7 @@ export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promi
   if (!receptionist) return giveUp(leg);
 
   recordEvent(flow, { type: 'menuReached', menu: named(receptionist) });
+  leg.origin.via = receptionist.name;
   const closure = closureAt(receptionist, flow.at, timeZone);
   if (!closure) return offerMenu(flow, leg, receptionist, { misses: 0, apology: [] });
 

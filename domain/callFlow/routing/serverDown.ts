@@ -8,7 +8,7 @@ import { adminsOfCompany } from '../../queries/calls';
 import type { EventOf } from '../../switchContract/events';
 import { hasEvent, named, recordEvent } from '../flow/events';
 import { findOwn, type Flow, type Setup } from '../flow/flow';
-import { missRung, markRung } from '../flow/participants';
+import { markRung, missRung } from '../flow/participants';
 import type { Leg, Party } from '../state/call';
 import { findLeg } from '../state/selectors';
 import { defaultChoiceOf } from './menuChoices';

@@ -13,6 +13,10 @@ export interface RingPlan {
   /** The outside number behind the TRUNK target. */
   number?: string;
   shown: Party;
+  /** The name of the colleague whose rule sent the call to these phones. */
+  forwardedBy?: string;
+  /** Who else may pick the call up. */
+  teammateIds?: string[];
   seconds: number;
 }
 
@@ -33,7 +37,8 @@ export interface QueueWait {
 }
 
 export type Activity =
-  | { kind: 'talking' }
+  /** If the leg never reaches its peer, the extension `ifUnconnected` is rung instead. */
+  | { kind: 'talking'; ifUnconnected?: string }
   | { kind: 'announcing'; then: Next }
   /** With no `otherwise`, a failure ends the leg and tells its user why. */
   | { kind: 'ringing'; otherwise: Next | null }

@@ -1,11 +1,11 @@
 // ─── Call flow: everything that the server remembers about a call ────────────
 
-import type { ActiveCall } from '../../model/call';
-import type { CallEvent } from '../../model/callEvent';
+import type { ActiveCall, CallOrigin } from '../../model/call';
+import type { CallEvent, Named } from '../../model/callEvent';
 import type { EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
 import type { Activity } from './activity';
-import type { Invitation, Seat } from './seat';
+import type { Bridge, Connection } from './bridge';
 
 export type Device = ActiveCall['device'];
 
@@ -37,6 +37,8 @@ export interface RingAttempt {
   isCurrent: boolean;
   answered: boolean;
   answererId: string | null;
+  /** Who else may pick it up. */
+  teammateIds?: string[];
 }
 
 export type RecordingPurpose = { kind: 'spokenName' } | { kind: 'voicemail'; boxId: string };
@@ -44,11 +46,9 @@ export type RecordingPurpose = { kind: 'spokenName' } | { kind: 'voicemail'; box
 /** One channel on the switch. A phone that is merely rung becomes a leg when it answers. */
 export interface Leg extends Occupant {
   id: string;
-  role: 'caller' | 'callee' | ActiveCall['others'][number]['role'];
+  role: 'caller' | 'callee';
   /** The leg that rang this one. */
   parentId: string | null;
-  /** The leg that this one was last put through to. */
-  partnerId: string | null;
   startedAt: number;
   /** When talk time began. */
   connectedAt: number | null;
@@ -59,9 +59,15 @@ export interface Leg extends Occupant {
   step: Step | null;
   /** True from a command until the leg has asked for, and been given, its new step. */
   redirecting: boolean;
+  /** When that command was a redirect, and the leg that shared it. */
+  lastRedirect: { at: number; withLegId: string | null } | null;
   replies: { seq: number; step: Step }[];
   rings: RingAttempt[];
-  seat: Seat | null;
+  connection: Connection;
+  /** The switch's latest word on the desk phone's own hold key. */
+  deskHold: { isHeld: boolean; at: number } | null;
+  /** The call that the leg has gone on in. */
+  movedTo: string | null;
 
   /** Places that the leg has passed since a person last steered it; one met twice is a loop. */
   visitedIds: string[];
@@ -73,27 +79,24 @@ export interface Leg extends Occupant {
   recordingFor: RecordingPurpose | null;
   /** The switch's recording of a screened caller's name. */
   spokenName: string | null;
+  /** What the phones that it rings are told about it. */
+  origin: CallOrigin;
+  /** Who gets the call back if the transfer that is ringing goes unanswered. */
+  returnTo: Named | null;
 }
 
 /** One extension's part in a call. With its legs, it gives an ActiveCall and a CallLog row. */
 export interface Participant extends Pick<
   ActiveCall,
-  | 'extensionId'
-  | 'direction'
-  | 'dialId'
-  | 'callerIdUsed'
-  | 'startedAt'
-  | 'others'
-  | 'notice'
-  | 'forwardedBy'
+  'extensionId' | 'direction' | 'dialId' | 'callerIdUsed' | 'startedAt' | 'notice' | 'movedFrom'
 > {
   userId: string | null;
+  /** Whom the call log names. */
   remote: Party;
-  /** Who is there now, if `remote` has handed it on or left. The log still names `remote`. */
-  successor: Party | null;
+  origin: CallOrigin;
+  lastRing: { at: number; caller: Party } | null;
   /** The kind of phone that was last rung for it; null if none was. */
   rungDevice: Device | null;
-  held: boolean;
   /** Until when the user's app may take the call from their desk phone. */
   pullableUntil: number;
   /** Rung only as a queue's member: a call that another member takes is not logged here. */
@@ -101,6 +104,8 @@ export interface Participant extends Pick<
   missed: boolean;
   /** False once the missed-call push has gone out, or when none is wanted. */
   alertIfMissed: boolean;
+  /** A call that comes back can be missed again. */
+  missedAlerts: number;
 }
 
 export interface Call {
@@ -111,7 +116,7 @@ export interface Call {
   calledNumber: string | null;
   legs: Leg[];
   participants: Participant[];
-  invitation: Invitation | null;
+  bridges: Bridge[];
   events: CallEvent[];
   /** Whose cap on simultaneous calls this one counts against. */
   payerIds: string[];
@@ -132,7 +137,7 @@ export function newCall(id: string): Call {
     calledNumber: null,
     legs: [],
     participants: [],
-    invitation: null,
+    bridges: [],
     events: [],
     payerIds: [],
     recordings: [],

@@ -1,15 +1,21 @@
-// ─── Call control: what a leg can be doing at a user's command ───────────────
+// ─── Call flow: what a leg can be doing at a user’s command ──────────────────
 
-/** What a user dialled from their own mobile, and the business number to show. */
-export interface CarrierDial {
-  to: string;
-  callerId: string | null;
+import type { Named } from '../../model/callEvent';
+
+export interface Parked {
+  kind: 'parked';
+  slot: number;
+  since: number;
+  by: Named;
 }
 
 export type FeatureActivity =
-  | { kind: 'seated' }
-  | { kind: 'leaving'; afterLegId: string | null }
-  /** With no `dial`, the mobile takes over from the phone that its user is talking on. */
-  | { kind: 'callingBack'; userId: string; dial: CarrierDial | null }
+  /** Out of its bridge, and hung up as soon as that harms nobody. */
+  | { kind: 'leaving' }
+  /** A user's own mobile, which is to dial `to` showing the business number `callerId`. */
+  | { kind: 'callingBack'; userId: string; to: string; callerId: string | null }
+  /** A user's mobile or desk phone, rung to replace the phone that they are talking on. */
+  | { kind: 'takingOver' }
   | { kind: 'enteringAccessCode' }
-  | { kind: 'pulling'; deskLegId: string };
+  | { kind: 'pulling'; deskLegId: string }
+  | Parked;

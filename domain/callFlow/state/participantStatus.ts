@@ -1,7 +1,8 @@
-// ─── Call records: where a participant stands, judging by the call's legs ───────────
+// ─── Call flow: where a participant stands, judging by the call's legs ───────
 
 import type { ActiveCall } from '../../model/call';
 import type { Call, Leg, Participant } from './call';
+import { findMember, isTransferor } from './members';
 import { isLive, legsOf, ringingTargets } from './selectors';
 
 export type ConnectedLeg = Leg & { connectedAt: number };
@@ -13,7 +14,16 @@ export function connectedLegs(call: Call, participant: Participant): ConnectedLe
     .sort((a, b) => a.connectedAt - b.connectedAt);
 }
 
-function legsRinging(call: Call, participant: Participant): Leg[] {
+export function legInUse(call: Call, participant: Participant): Leg | undefined {
+  return connectedLegs(call, participant).findLast(isLive);
+}
+
+function isHolding(call: Call, leg: Leg): boolean {
+  const member = findMember(call, leg);
+  return Boolean(leg.deskHold?.isHeld || member?.holding || (member && isTransferor(member)));
+}
+
+export function legsRinging(call: Call, participant: Participant): Leg[] {
   return call.legs.filter((leg) =>
     ringingTargets(leg).some(({ extensionId }) => extensionId === participant.extensionId),
   );
@@ -25,7 +35,8 @@ export function isScreened(call: Call, participant: Participant): boolean {
 }
 
 export function stateOf(call: Call, participant: Participant): ActiveCall['state'] {
-  if (connectedLegs(call, participant).some(isLive)) return participant.held ? 'held' : 'active';
+  const inUse = legInUse(call, participant);
+  if (inUse) return isHolding(call, inUse) ? 'held' : 'active';
 
   const isDialling = legsOf(call, participant.extensionId).some(isLive);
   const isRung = legsRinging(call, participant).length > 0;

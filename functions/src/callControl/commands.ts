@@ -15,6 +15,7 @@ import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { changeCall } from '../calls/changeCall';
 import { extensionIdOf } from '../core/caller';
+import { switchControl } from '../switch/switchControl';
 
 type Command = (flow: Flow, dialler: Dialler) => void | Promise<void>;
 
@@ -47,6 +48,21 @@ export async function commandCall(callId: string, user: User, command: Command):
     'unavailable',
     'The phone system isn’t responding, so that hasn’t happened yet.',
   );
+}
+
+export function giveCommand(
+  user: User,
+  { callId, command }: InputOf<'controlCall'>,
+): Promise<void> {
+  return commandCall(callId, user, async (flow, dialler) => {
+    await controlCall(flow, dialler, command);
+
+    // The switch reports nothing of a phone that it cannot ring, so the move would never end.
+    const desk = command.kind === 'moveToDesk' && dialler.extension.deskDeviceId;
+    if (desk && !(await switchControl.isRegistered(desk))) {
+      throw new Refusal('failed-precondition', 'Your desk phone isn’t connected.');
+    }
+  });
 }
 
 export async function startCarrierCall(

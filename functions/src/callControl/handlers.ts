@@ -1,11 +1,10 @@
 // ─── Handlers: carrier calls and mid-call commands ───────────────────────────
 
 import type { callControlOperations } from '#domain/api/callControl';
-import { controlCall } from '#domain/callFlow/features/controlCall';
 import { allowPull } from '#domain/callFlow/features/pull';
 import type { Handlers } from '../core/handlers';
 import { issueAccessCodes } from './accessCodes';
-import { commandCall, startCarrierCall } from './commands';
+import { commandCall, giveCommand, startCarrierCall } from './commands';
 import { confirmMobileCode, removeMobileNumber, sendMobileCode } from './mobileNumber';
 
 export const callControlHandlers: Handlers<typeof callControlOperations> = {
@@ -15,6 +14,5 @@ export const callControlHandlers: Handlers<typeof callControlOperations> = {
   startCarrierCall: (request, caller) => startCarrierCall(caller, request),
   fetchCarrierAccess: ({ deviceId }, caller) => issueAccessCodes(caller, deviceId),
   switchToMobile: ({ callId }, caller) => commandCall(callId, caller, allowPull),
-  controlCall: ({ callId, command }, caller) =>
-    commandCall(callId, caller, (flow, dialler) => controlCall(flow, dialler, command)),
+  controlCall: (request, caller) => giveCommand(caller, request),
 };

@@ -4,6 +4,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { closeVanishedLegs } from '#domain/callFlow/engine/vanished';
 import { recordsOf } from '#domain/callFlow/records/records';
+import { callIn } from '#domain/callFlow/state/storedCall';
 import { activeCallsOf } from '#domain/model/call';
 import { CALLS, type StoredCall } from '#domain/model/callState';
 import { callsEndedBefore, openCalls } from '#domain/queries/calls';
@@ -15,7 +16,6 @@ import { changeCall } from './changeCall';
 import { runFollowUp } from '../jobs/runJobs';
 import { CALL_EFFECT } from './effects/effectJob';
 import { CALL_SERVICES } from './serviceCalls';
-import { callIn } from './store/storedCalls';
 import { takeEvent } from './takeEvent';
 
 const CALLS_PER_RUN = 2000;

@@ -32,6 +32,7 @@ export async function passToService(name: ServiceName, event: SwitchEvent): Prom
     case 'commanded':
       return service.next(event);
     case 'answered':
+    case 'held':
       return ACKNOWLEDGED;
     case 'ended':
       await service.ended(event);

@@ -23,10 +23,14 @@ export async function liveLegIds(): Promise<string[]> {
 }
 
 export async function originate(origination: Origination): Promise<void> {
+  const { callerName = '', callerNumber } = origination;
+  // Asterisk parses the caller ID, so the name must not look like any other part of it.
+  const name = callerName.replace(/["<>\\\p{Cc}]/gu, '');
+  const target = 'account' in origination ? origination.account : `${origination.number}@${TRUNK}`;
   const json = {
     channelId: origination.legId,
-    endpoint: `PJSIP/${origination.number}@${TRUNK}`,
-    callerId: `<${origination.callerNumber}>`,
+    endpoint: `PJSIP/${target}`,
+    callerId: `${name && `"${name}" `}<${callerNumber}>`,
     timeout: origination.seconds,
     context: COMMAND_CONTEXT,
     extension: origination.commandId,

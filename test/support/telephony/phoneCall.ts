@@ -44,6 +44,10 @@ export abstract class PhoneCall extends Listener {
     this.media.stop();
   }
 
+  get keysHeard() {
+    return [...this.media.keysReceived.values()].join('');
+  }
+
   async press(keys: string) {
     for (const key of keys) await this.media.press(key);
   }

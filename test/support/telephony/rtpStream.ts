@@ -38,8 +38,13 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void, inBandK
   let isOpen = true;
   let soundedKey = '';
 
+  /** By timestamp, which all the packets of one key share. */
+  const keysReceived = new Map<number, string>();
+
   socket.on('message', (packet) => {
-    if ((packet[1] & ~TOP_BIT) === PCMU) onFrame(packet.subarray(HEADER_BYTES));
+    const payloadType = packet[1] & ~TOP_BIT;
+    if (payloadType === PCMU) onFrame(packet.subarray(HEADER_BYTES));
+    if (payloadType === KEY_EVENT) keysReceived.set(packet.readUInt32BE(4), KEYS[packet[HEADER_BYTES]]);
   });
 
   const currentTimestamp = () => Math.floor((Date.now() - openedAt) / FRAME_MS) * FRAME_SAMPLES;
@@ -125,5 +130,5 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void, inBandK
   }
 
   const press = inBandKeys ? soundKey : signalKey;
-  return { describe, aimAt, play, press, transmit, onPacket, stop, close };
+  return { describe, aimAt, play, press, keysReceived, transmit, onPacket, stop, close };
 }

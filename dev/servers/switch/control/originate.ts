@@ -5,13 +5,15 @@ import { dialOut } from '../carrier/dialOut';
 import type { Exchange } from '../exchange';
 import { json, type HttpReply } from '../http';
 import { CAUSE } from '../legs/causes';
+import type { Leg } from '../legs/leg';
+import { OutgoingLeg } from '../legs/outgoingLeg';
 import { askForSteps, runOneStep } from '../steps/stepLoop';
 
 interface ChannelRequest {
   channelId: string;
-  /** PJSIP/number@trunk */
+  /** PJSIP/number@trunk, or PJSIP/account. */
   endpoint: string;
-  /** A number in angle brackets. */
+  /** A number in angle brackets, perhaps after a name in quotes. */
   callerId: string;
   timeout: number;
   extension: string;
@@ -23,13 +25,23 @@ function numberIn(text: string): string {
   return /\+?\d+/.exec(text)?.[0] ?? '';
 }
 
+function dialEndpoint(exchange: Exchange, { endpoint, callerId }: ChannelRequest): Leg | undefined {
+  const [, callerName, callerNumber = ''] = /^(?:"(.*)" )?<(.*)>$/.exec(callerId) ?? [];
+  if (endpoint.includes('@')) return dialOut(exchange, numberIn(endpoint), { callerNumber });
+
+  const account = endpoint.replace('PJSIP/', '');
+  const contact = exchange.devices.find(account);
+  return contact && new OutgoingLeg(account, contact, { callerNumber, callerName });
+}
+
 export function originate(exchange: Exchange, request: ChannelRequest): HttpReply {
   // Only Asterisk lights message lamps.
   if (request.endpoint.endsWith('@lamp')) return json({});
   if (exchange.legs.has(request.channelId)) return { status: 409 };
 
-  const callerNumber = numberIn(request.callerId);
-  const leg = dialOut(exchange, numberIn(request.endpoint), { callerNumber });
+  const leg = dialEndpoint(exchange, request);
+  if (!leg) return { status: 500 };
+
   leg.id = request.channelId;
   const { CALL_ID: callId, STEP: step } = request.variables;
   leg.callId = callId;

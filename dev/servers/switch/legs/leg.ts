@@ -15,6 +15,8 @@ export type TransferTarget = { number: string } | { sipCallId: string };
 interface LegEvents {
   answered: [];
   key: [];
+  /** The party has held or resumed its partner from its own phone. */
+  held: [isHeld: boolean];
   /** The party has asked, by SIP, for its partner to be sent elsewhere. */
   transferred: [partner: Leg, target: TransferTarget];
   ended: [cause: number];
@@ -46,6 +48,8 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   leavings: Leavings = {};
   steps?: Promise<void>;
   unreadKeys: string[] = [];
+  /** Who is sent the party's keys while it is in a conference. */
+  keyListeners?: Set<Leg>;
 
   /** What the party says in the current frame. */
   voice?: Samples;
@@ -98,6 +102,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
 
   rest(): void {
     this.hears = undefined;
+    this.keyListeners = undefined;
     this.whenLeftAlone = undefined;
     this.leavePartner();
   }
@@ -149,6 +154,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
 
   protected takeKey(key: string): void {
     if (this.partner) return this.partner.sendKey(key);
+    for (const other of this.keyListeners ?? []) if (other !== this) other.sendKey(key);
     this.unreadKeys.push(key);
     this.emit('key');
   }

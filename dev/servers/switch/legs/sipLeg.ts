@@ -88,7 +88,9 @@ export abstract class SipLeg extends Leg {
   }
 
   protected noteHold(description: string): void {
+    const wasHolding = this.isHolding;
     this.isHolding = ['sendonly', 'inactive'].includes(audioDirection(description));
+    if (this.isHolding !== wasHolding) this.emit('held', this.isHolding);
     this.lastHeardAt = Date.now();
   }
 

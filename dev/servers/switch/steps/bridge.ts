@@ -40,14 +40,20 @@ export async function talk({ exchange, leg, signal }: Turn, other: Leg): Promise
   return DONE;
 }
 
-export async function bridge(turn: Turn, { legId }: StepOf<'bridge'>): Promise<StepResult> {
+export async function bridge(
+  turn: Turn,
+  { legId, awaitsAudio }: StepOf<'bridge'>,
+): Promise<StepResult> {
   const { exchange, leg, signal } = turn;
   // A new leg must prove its audio before it takes a call away from another phone.
-  const isProven = Boolean(leg.answeredAt);
+  const isProven = !awaitsAudio || Boolean(leg.answeredAt);
   await leg.answer();
   const isAudible = await lookFor(() => isProven || leg.voice, signal, FIRST_AUDIO_SECONDS);
   signal.throwIfAborted();
 
   const other = exchange.legs.get(legId);
-  return isAudible && other && other !== leg ? talk(turn, other) : { outcome: 'failed' };
+  if (!isAudible || !other || other === leg) return { outcome: 'failed' };
+
+  other.callId = leg.callId;
+  return talk(turn, other);
 }

@@ -15,6 +15,8 @@ export async function conference(
   if (!room.admit(leg, step.video)) return { outcome: 'full' };
   exchange.rooms.set(step.room, room);
 
+  if (step.passesKeys) leg.keyListeners = room.members;
+
   await abortOf(signal);
   room.release(leg);
   if (room.members.size === 0) exchange.rooms.delete(step.room);

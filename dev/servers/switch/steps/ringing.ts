@@ -83,8 +83,17 @@ export class Ringing {
       if (failure === 'unavailable' && isApp(leg.account)) return;
       if (this.failure !== 'busy') this.failure = failure;
       this.hopes.delete(leg.account);
+      if (cause === CAUSE.declined) this.stopOtherPhonesOf(leg.account);
       this.finishIfHopeless();
     });
+  }
+
+  private stopOtherPhonesOf(decliner: string): void {
+    const { accounts, owners = '' } = this.step;
+    const owner = owners[accounts.indexOf(decliner)];
+    const own = accounts.filter((_account, place) => owner && owners[place] === owner);
+    for (const account of own) this.hopes.delete(account);
+    for (const leg of this.rung) if (own.includes(leg.account)) leg.hangUp(CAUSE.normal);
   }
 
   private async askToConfirm(leg: Leg, sounds: Sound[]): Promise<void> {

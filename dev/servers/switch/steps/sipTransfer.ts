@@ -5,6 +5,10 @@ import type { Leg, TransferTarget } from '../legs/leg';
 import { pair } from './bridge';
 import { startCall } from './stepLoop';
 
+function markJoined(deskLeg: Leg, { callId, id }: Leg): void {
+  deskLeg.leavings = { ...deskLeg.leavings, joinedCallId: callId, joinedLegId: id };
+}
+
 /** A blind transfer is a new call for the server to judge. An attended one just joins two calls. */
 export function sipTransfer(
   exchange: Exchange,
@@ -22,6 +26,8 @@ export function sipTransfer(
   );
   if (!consultation?.partner) return;
 
+  markJoined(referrer, consultation.partner);
+  markJoined(consultation, partner);
   pair(exchange, partner, consultation.partner);
   referrer.hangUp();
   consultation.hangUp();

@@ -76,6 +76,7 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
     offeredTo: null,
   };
   recordEvent(flow, { type: 'queueReached', queue: named(queue) });
+  leg.origin.via = queue.name;
   leg.activity = wait;
   leg.boxId ??= queue.overflowBoxId;
 

@@ -37,12 +37,18 @@ async function logLostRecording(callId: string): Promise<void> {
   logFailure('The switch could not write a recording: check its disk', error, { callId });
 }
 
+function alertMissedCall(effect: Extract<Effect, { kind: 'alertMissedCall' }>): Promise<unknown> {
+  const { userId, alert, callLogId, earlierAlerts } = effect;
+  const occasion = earlierAlerts ? `call/${callLogId}/${earlierAlerts}` : `call/${callLogId}`;
+  return sendAlert([userId], 'missedCall', alert, occasion);
+}
+
 export function carryOut(effect: Effect): Promise<unknown> {
   switch (effect.kind) {
     case 'wakeUp':
       return wakeApps(effect.userIds, effect.wakeUp);
     case 'alertMissedCall':
-      return sendAlert([effect.userId], 'missedCall', effect.alert, `call/${effect.callLogId}`);
+      return alertMissedCall(effect);
     case 'storeVoicemail':
       return fileMessage(effect);
     case 'markVoicemail':

@@ -15,6 +15,7 @@ import { activeCallsOf, callLogsOf } from '#domain/model/call';
 import { callRecordsOf } from '#domain/model/callRecord';
 import { CALLS, queueTicketsOf, queueTurnsOf } from '#domain/model/callState';
 import { extensionsOf } from '#domain/model/extension';
+import { parkedCallsOf, ringingCallsOf } from '#domain/model/takeableCall';
 import { database, refTo } from '../../core/database';
 import { pathTo, type DocumentReader } from './documentReader';
 import type { Job } from '#domain/model/job';
@@ -46,13 +47,19 @@ async function replaceUnchanged(
   else batch.create(ref, fields);
 }
 
+/** With exclusive ids, the whole batch fails if another call has taken one meanwhile. */
 function mirror<Row extends Identified>(
   batch: WriteBatch,
   collection: Collection<Row>,
   was: Row[],
   now: Row[],
+  ids?: 'exclusive',
 ): void {
-  for (const row of without(now, was)) batch.set(refTo(collection, row.id), row);
+  for (const row of without(now, was)) {
+    const isClaim = ids === 'exclusive' && !was.some(({ id }) => id === row.id);
+    if (isClaim) batch.create(refTo(collection, row.id), row);
+    else batch.set(refTo(collection, row.id), row);
+  }
   for (const { id } of was) {
     if (!now.some((row) => row.id === id)) batch.delete(refTo(collection, id));
   }
@@ -62,6 +69,8 @@ function writeRecords({ batch, call: { companyId }, was, now }: Writing): void {
   mirror(batch, activeCallsOf(companyId), was.activeCalls, now.activeCalls);
   mirror(batch, callLogsOf(companyId), was.callLogs, now.callLogs);
   mirror(batch, callRecordsOf(companyId), was.callRecords, now.callRecords);
+  mirror(batch, ringingCallsOf(companyId), was.ringingCalls, now.ringingCalls);
+  mirror(batch, parkedCallsOf(companyId), was.parkedCalls, now.parkedCalls, 'exclusive');
   mirror(batch, queueTicketsOf(companyId), was.tickets, now.tickets);
   // A queue's turn outlives the call that moved it on.
   mirror(batch, queueTurnsOf(companyId), [], without(now.turns, was.turns));

@@ -5,13 +5,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Advance } from '#domain/callFlow/engine/advance';
 import type { Effect } from '#domain/callFlow/flow/effects';
 import { newCall, type Call } from '#domain/callFlow/state/call';
+import { callIn } from '#domain/callFlow/state/storedCall';
 import { CALLS } from '#domain/model/callState';
+import type { Job } from '#domain/model/job';
+import { isConflict } from '../../core/conflicts';
 import { rowOf } from '../../core/database';
 import { commitAdvance } from './callWrites';
 import { DocumentReader, pathTo } from './documentReader';
-import { callIn } from './storedCalls';
-import { isConflict } from '../../core/conflicts';
-import type { Job } from '#domain/model/job';
 
 const MAX_ATTEMPTS = 20;
 const BACK_OFF_MS = 10;

@@ -1,0 +1,25 @@
+// ─── Call flow: changing a second call in the same commit ────────────────────
+
+import { CALLS } from '../../model/callState';
+import type { Call } from '../state/call';
+import { callIn } from '../state/storedCall';
+import { findOwn, type Flow } from './flow';
+
+/** Only a call of the same company. */
+export async function findOtherCall(flow: Flow, callId: string): Promise<Call | undefined> {
+  const stored = callId !== flow.call.id && (await findOwn(flow, () => CALLS, callId));
+  const call = stored ? callIn(stored) : undefined;
+  return call?.companyId === flow.call.companyId ? call : undefined;
+}
+
+/** Gives a flow in which to edit that call. */
+export function editOtherCall(flow: Flow, before: Call): Flow {
+  const call = structuredClone(before);
+  flow.otherCalls.push({ before, call });
+  return { ...flow, call };
+}
+
+/** In place of a reply: the event is for another call, and must be taken there. */
+export interface Relay {
+  relayTo: string;
+}
