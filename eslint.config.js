@@ -27,6 +27,17 @@ const SCHEMAS = {
   message: 'The dialpad loads the model, and must not wait for zod.',
 };
 const OUTSIDE_APP = ['dev', 'release', 'functions', 'test'];
+/** Each may import only from those after it. */
+const CALL_FLOW_LAYERS = [
+  'engine',
+  'records',
+  'features',
+  'bridging',
+  'routing',
+  'ringing',
+  'flow',
+  'state',
+];
 const TESTS = ['**/__tests__/**', 'test/**'];
 
 const boundary = (files, ...patterns) => ({
@@ -96,6 +107,13 @@ module.exports = defineConfig([
   },
   boundary(['domain/**'], folders(...OUTSIDE_APP, 'src'), PLATFORMS),
   boundary(['domain/{model,queries}/**'], folders(...OUTSIDE_APP, 'src'), PLATFORMS, SCHEMAS),
+  ...CALL_FLOW_LAYERS.map((layer, depth) =>
+    boundary(
+      [`domain/callFlow/${layer}/**`],
+      folders(...OUTSIDE_APP, 'src', ...CALL_FLOW_LAYERS.slice(0, depth)),
+      PLATFORMS,
+    ),
+  ),
   boundary(['functions/**'], folders('dev', 'release', 'test')),
   boundary(['index.ts', 'release/**'], folders('dev', 'functions', 'test')),
   boundary(

@@ -5,7 +5,19 @@ import { callRecordsOf } from '#domain/model/callRecord';
 import { parkedCalls, teammatesCalls } from '#domain/queries/takeableCalls';
 import { INTENT_HEADER } from '#domain/switchContract/sipHeaders';
 import { changeCall } from '#functions/src/calls/changeCall';
-import { appLogin, command, CUSTOMER, expectCallOf, expectOffTheCall, hearsOnly, MUSIC, OTHER, ROBIN, SUPPLIER, test } from '../support/callControl';
+import {
+  appLogin,
+  command,
+  CUSTOMER,
+  expectCallOf,
+  expectOffTheCall,
+  hearsOnly,
+  MUSIC,
+  OTHER,
+  ROBIN,
+  SUPPLIER,
+  test,
+} from '../support/callControl';
 import { addQueue } from '../support/callHandling';
 import { callLogOf } from '../support/callRecords';
 import { eventually } from '../support/eventually';
@@ -13,9 +25,13 @@ import { findRows } from '../support/server';
 import { expect } from '../support/telephony/fixtures';
 
 const parkedIn = ({ id }: { id: string }) => findRows(parkedCalls(id), 10);
-const firstParkedIn = (company: { id: string }) => eventually(async () => (await parkedIn(company))[0]);
+const firstParkedIn = (company: { id: string }) =>
+  eventually(async () => (await parkedIn(company))[0]);
 
-test('a call is parked in each way, taken, and rings back, and stays one call', async ({ office, deskPhone }) => {
+test('a call is parked in each way, taken, and rings back, and stays one call', async ({
+  office,
+  deskPhone,
+}) => {
   const { company, robin, sam, robinsDesk, samsDesk, talk } = office;
   const { customer, desk, number } = await talk('in');
 
@@ -31,7 +47,9 @@ test('a call is parked in each way, taken, and rings back, and stays one call', 
   expect(code).toBe('*75');
   await hearsOnly(customer, MUSIC);
   // The wait is cut short, as if it had run out.
-  await changeCall(callId, (flow) => redirect(flow, [flow.call.legs[0], { do: 'wait', seconds: 0 }]));
+  await changeCall(callId, (flow) =>
+    redirect(flow, [flow.call.legs[0], { do: 'wait', seconds: 0 }]),
+  );
   const returned = (await samsDesk.nextCall()).answer(OTHER);
   expect(returned.callerName).toContain('back from park');
   await customer.hears(OTHER);
@@ -53,27 +71,45 @@ test('a call is parked in each way, taken, and rings back, and stays one call', 
   expect(await parkedIn(company)).toEqual([]);
 });
 
-test('of two phones that pick up a teammate’s call, one gets it', async ({ office, trunk, deskPhone }) => {
+test('of two phones that pick up a teammate’s call, one gets it', async ({
+  office,
+  trunk,
+  deskPhone,
+}) => {
   const { company, robin, sam, robinsDesk, samsDesk, direct } = office;
   await addQueue(company, { memberExtensionIds: [robin.extensionId, sam.extensionId] });
   const samsApp = await deskPhone(await appLogin(sam));
   const customer = await trunk.call(direct, { tone: CUSTOMER });
   const ringing = await robinsDesk.nextCall();
-  expect(await findRows(teammatesCalls(company.id, sam.extensionId), 10)).toMatchObject([{ code: '*8101' }]);
+  expect(await findRows(teammatesCalls(company.id, sam.extensionId), 10)).toMatchObject([
+    { code: '*8101' },
+  ]);
 
-  const takers = await Promise.all([samsDesk.call('*8', { tone: OTHER }), samsApp.call('*8101', { tone: OTHER })]);
+  const takers = await Promise.all([
+    samsDesk.call('*8', { tone: OTHER }),
+    samsApp.call('*8101', { tone: OTHER }),
+  ]);
   await Promise.all([hearsOnly(customer, OTHER), ringing.ended()]);
   await expect.poll(() => takers.map(({ state }) => state).sort()).toEqual(['answered', 'ended']);
 
   await customer.hangUp();
   await expectOffTheCall(robin, sam);
-  expect([...(await callLogOf(robin)), ...(await callLogOf(sam))]).toMatchObject([{ direction: 'in' }, { direction: 'in' }]);
+  expect([...(await callLogOf(robin)), ...(await callLogOf(sam))]).toMatchObject([
+    { direction: 'in' },
+    { direction: 'in' },
+  ]);
 });
 
-test('declining stops a person’s other phone, and an app call moves to the desk', async ({ office, deskPhone }) => {
+test('declining stops a person’s other phone, and an app call moves to the desk', async ({
+  office,
+  deskPhone,
+}) => {
   const { robin, sam, robinsDesk, samsDesk, talk } = office;
   const { customer, number } = await talk('in');
-  const [robinsApp, samsApp] = [await deskPhone(await appLogin(robin)), await deskPhone(await appLogin(sam))];
+  const [robinsApp, samsApp] = [
+    await deskPhone(await appLogin(robin)),
+    await deskPhone(await appLogin(sam)),
+  ];
 
   await command(robin, { kind: 'transfer', to: '102' });
   const [inApp, onDesk] = await Promise.all([samsApp.nextCall(), samsDesk.nextCall()]);
@@ -94,7 +130,9 @@ test('declining stops a person’s other phone, and an app call moves to the des
   await expectCallOf(robin).toMatchObject({ device: 'desk', state: 'active' });
 });
 
-test('a desk phone’s own hold shows, and its attended transfer joins two calls', async ({ office }) => {
+test('a desk phone’s own hold shows, and its attended transfer joins two calls', async ({
+  office,
+}) => {
   const { robin, sam, robinsDesk, samsDesk, talk } = office;
   const { customer, desk, number } = await talk('in');
   await expectCallOf(robin).toMatchObject({ state: 'active' });

@@ -16,7 +16,6 @@ import {
   test,
 } from '../support/callControl';
 import { callLogOf } from '../support/callRecords';
-import type { Employee } from '../support/company';
 import { expect } from '../support/telephony/fixtures';
 
 for (const direction of ['in', 'out'] as const) {

@@ -36,7 +36,12 @@ test.each([
 ])('%s is read by %j and written by no client', async (pattern, readers) => {
   const { company, owner, colleague } = cast;
   const path = pattern.replace('ID', company.id);
-  const fields = { companyId: company.id, extensionId: owner.extensionId, userId: owner.id, teammateIds: [colleague.extensionId] };
+  const fields = {
+    companyId: company.id,
+    extensionId: owner.extensionId,
+    userId: owner.id,
+    teammateIds: [colleague.extensionId],
+  };
   await database.doc(path).set(fields, { merge: true });
 
   expect(await whoCanGet(path)).toEqual(readers);

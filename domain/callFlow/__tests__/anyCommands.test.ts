@@ -37,9 +37,12 @@ async function takeTurn(exchange: PretendSwitch, workers: Worker[], pick: Pick, 
   const hangUp = () => exchange.hangUp(pick('nobody', ...exchange.channels.keys()));
   const take = () => exchange.dialCode(`leg${turn}`, worker.app, pick('*71', '*8'));
   function refer() {
-    const own = legsOf(exchange.call.call, worker.id).find((leg) => isLive(leg) && leg.device !== 'mobile');
+    const own = legsOf(exchange.call.call, worker.id).find(
+      (leg) => isLive(leg) && leg.device !== 'mobile',
+    );
     // The switch gives the true account, which only matters for a leg that is not yet known.
-    const isKnown = own && findLeg(exchange.call.call, exchange.channels.get(own.id)?.partnerId ?? '');
+    const isKnown =
+      own && findLeg(exchange.call.call, exchange.channels.get(own.id)?.partnerId ?? '');
     if (isKnown) exchange.refer(own.id, worker[own.device as 'app'], pick('*70', ...DESTINATIONS));
   }
 
@@ -67,7 +70,8 @@ function expectSound(exchange: PretendSwitch) {
     exchange.idsDoing(action),
   );
   const inCall = live.filter(
-    ({ id, activity }) => !elsewhere.includes(id) && !exchange.ringingMobiles.has(id) && activity.kind !== 'parked',
+    ({ id, activity }) =>
+      !elsewhere.includes(id) && !exchange.ringingMobiles.has(id) && activity.kind !== 'parked',
   );
   const present = membersOf(call).filter(({ leg, holding }) => inCall.includes(leg) && !holding);
 
@@ -80,7 +84,9 @@ function expectSound(exchange: PretendSwitch) {
   }
 
   const parked = live.filter(({ activity }) => activity.kind === 'parked');
-  expect(parked.map(({ id }) => exchange.heardBy(id))).toEqual(exchange.call.records.parkedCalls.map(() => ['music']));
+  expect(parked.map(({ id }) => exchange.heardBy(id))).toEqual(
+    exchange.call.records.parkedCalls.map(() => ['music']),
+  );
 }
 
 test('everyone hears whom the call’s state says, and nobody is left behind', async () => {
@@ -108,7 +114,13 @@ test('everyone hears whom the call’s state says, and nobody is left behind', a
     for (const id of exchange.channels.keys()) exchange.hangUp(id);
     await exchange.settle();
     expect(exchange.call.call.endedAt).not.toBeNull();
-    expect(exchange.call.records).toMatchObject({ busyExtensionIds: [], payerIds: [], parkedCalls: [], ringingCalls: [], callRecords: [expect.anything()] });
+    expect(exchange.call.records).toMatchObject({
+      busyExtensionIds: [],
+      payerIds: [],
+      parkedCalls: [],
+      ringingCalls: [],
+      callRecords: [expect.anything()],
+    });
   });
   await fc.assert(property, { unbiased: true, endOnFailure: true });
 }, 60_000);

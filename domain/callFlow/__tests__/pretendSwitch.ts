@@ -64,7 +64,8 @@ export class PretendSwitch {
     const { step, partnerId } = this.channels.get(legId)!;
     if (partnerId) return [partnerId];
     if (step?.do === 'conference') {
-      const isBeside = (id: string) => id !== legId && (this.channels.get(id)!.step as typeof step).room === step.room;
+      const isBeside = (id: string) =>
+        id !== legId && (this.channels.get(id)!.step as typeof step).room === step.room;
       return this.idsDoing('conference').filter(isBeside);
     }
     return step?.do === 'music' ? ['music'] : [];

@@ -26,23 +26,32 @@ async function parkAsRobin() {
 }
 
 test('a ringing call is offered to those who share a queue or a box, and to nobody else', async () => {
-  expect(exchange.call.records.ringingCalls).toMatchObject([{ code: '*8101', teammateIds: [sam.id, toni.id] }]);
+  expect(exchange.call.records.ringingCalls).toMatchObject([
+    { code: '*8101', teammateIds: [sam.id, toni.id] },
+  ]);
   exchange.dialCode('stranger', office.hire('104').desk, '*8101');
   await exchange.settle();
   expect([...exchange.channels.keys()]).toEqual([customer]);
 });
 
-test.each(['*8', '*71'])('of two who dial %s, one gets the call and nobody has missed it', async (code) => {
-  if (code === '*71') await parkAsRobin();
-  exchange.dialCode('sam', sam.app, code);
-  exchange.dialCode('toni', toni.desk, code);
-  await exchange.settle();
+test.each(['*8', '*71'])(
+  'of two who dial %s, one gets the call and nobody has missed it',
+  async (code) => {
+    if (code === '*71') await parkAsRobin();
+    exchange.dialCode('sam', sam.app, code);
+    exchange.dialCode('toni', toni.desk, code);
+    await exchange.settle();
 
-  expect(exchange.heardBy(customer)).toEqual(['sam']);
-  expect(exchange.channels.has('toni')).toBe(false);
-  expect(exchange.rowOf(sam)).toMatchObject({ state: 'active', remoteE164: CUSTOMER });
-  expect(exchange.call.records).toMatchObject({ ringingCalls: [], parkedCalls: [], callLogs: [{ direction: 'in' }] });
-});
+    expect(exchange.heardBy(customer)).toEqual(['sam']);
+    expect(exchange.channels.has('toni')).toBe(false);
+    expect(exchange.rowOf(sam)).toMatchObject({ state: 'active', remoteE164: CUSTOMER });
+    expect(exchange.call.records).toMatchObject({
+      ringingCalls: [],
+      parkedCalls: [],
+      callLogs: [{ direction: 'in' }],
+    });
+  },
+);
 
 test('a taker who hangs up before they are joined does not cut the caller off', async () => {
   exchange.dialCode('sam', sam.app, '*8');

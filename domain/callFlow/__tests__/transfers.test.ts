@@ -38,15 +38,19 @@ async function failRing(outcome: string) {
   await exchange.settle();
 }
 
-const logOf = ({ id }: Worker) => exchange.call.records.callLogs.filter(({ extensionId }) => extensionId === id);
+const logOf = ({ id }: Worker) =>
+  exchange.call.records.callLogs.filter(({ extensionId }) => extensionId === id);
 
-const alertsOf = ({ user }: Worker) => exchange.call.effectsOf('alertMissedCall').filter(({ userId }) => userId === user.id);
+const alertsOf = ({ user }: Worker) =>
+  exchange.call.effectsOf('alertMissedCall').filter(({ userId }) => userId === user.id);
 
 describe('a blind transfer', () => {
   test('says who sent it, and returns to them if it is not answered', async () => {
     await exchange.command(robin, { kind: 'transfer', to: '102' });
     expect(exchange.rowOf(sam)).toMatchObject({ remoteName: 'Dana', transferredBy: 'Robin' });
-    expect(exchange.call.effectsOf('wakeUp')).toMatchObject([{ wakeUp: { callerName: 'Dana from Robin' } }]);
+    expect(exchange.call.effectsOf('wakeUp')).toMatchObject([
+      { wakeUp: { callerName: 'Dana from Robin' } },
+    ]);
 
     await failRing('timeout');
     expect(exchange.rowOf(robin)).toMatchObject({ state: 'ringing', returnedFrom: 'transfer' });
@@ -63,7 +67,10 @@ describe('a blind transfer', () => {
 
     await hangUp(customer);
     const [, missed] = logOf(robin);
-    expect(logOf(robin)).toMatchObject([{ direction: 'in' }, { direction: 'missed', remoteE164: CUSTOMER }]);
+    expect(logOf(robin)).toMatchObject([
+      { direction: 'in' },
+      { direction: 'missed', remoteE164: CUSTOMER },
+    ]);
     expect(alertsOf(robin)).toMatchObject([{ callLogId: missed.id }]);
   });
 
@@ -71,14 +78,17 @@ describe('a blind transfer', () => {
     const { id: target } = office.addQueue([sam]);
     await exchange.command(robin, { kind: 'transferToLine', to: { kind: 'queue', target } });
     expect(exchange.rowOf(sam)).toMatchObject({ via: 'Sales', transferredBy: 'Robin' });
-    expect(exchange.channels.get(customer)?.step).toMatchObject({ callerName: 'Sales: Dana from Robin' });
+    expect(exchange.channels.get(customer)?.step).toMatchObject({
+      callerName: 'Sales: Dana from Robin',
+    });
 
     await failRing('timeout');
     expect(exchange.rowOf(robin)?.state).toBe('ended');
   });
 
   test('reaches a shared box, but not one that has been deleted', async () => {
-    const send = (target: string) => exchange.command(robin, { kind: 'transferToLine', to: { kind: 'voicemailBox', target } });
+    const send = (target: string) =>
+      exchange.command(robin, { kind: 'transferToLine', to: { kind: 'voicemailBox', target } });
     await expect(send('gone')).rejects.toThrow('no longer exists');
     await send(SHARED_BOX_ID);
     expect(exchange.call.boxId).toBe(SHARED_BOX_ID);
@@ -88,16 +98,19 @@ describe('a blind transfer', () => {
 describe('an attended transfer', () => {
   beforeEach(() => exchange.command(robin, { kind: 'attendedTransfer', to: '102' }));
 
-  test.each([false, true])('that is cancelled for a blind one names the customer (answered: %s)', async (isAnswered) => {
-    if (isAnswered) await answer('sam');
-    await exchange.command(robin, { kind: 'cancelTransfer' });
-    await exchange.command(robin, { kind: 'transfer', to: '102' });
-    expect(exchange.rowOf(sam)).toMatchObject({ state: 'ringing', remoteName: 'Dana' });
+  test.each([false, true])(
+    'that is cancelled for a blind one names the customer (answered: %s)',
+    async (isAnswered) => {
+      if (isAnswered) await answer('sam');
+      await exchange.command(robin, { kind: 'cancelTransfer' });
+      await exchange.command(robin, { kind: 'transfer', to: '102' });
+      expect(exchange.rowOf(sam)).toMatchObject({ state: 'ringing', remoteName: 'Dana' });
 
-    await failRing('timeout');
-    expect(logOf(sam).at(-1)).toMatchObject({ direction: 'missed', remoteName: 'Dana' });
-    expect(alertsOf(sam)).toMatchObject([{ alert: { body: 'Dana' } }]);
-  });
+      await failRing('timeout');
+      expect(logOf(sam).at(-1)).toMatchObject({ direction: 'missed', remoteName: 'Dana' });
+      expect(alertsOf(sam)).toMatchObject([{ alert: { body: 'Dana' } }]);
+    },
+  );
 
   test.each([false, true])('is completed by hanging up (answered: %s)', async (isAnswered) => {
     if (isAnswered) await answer('sam');
@@ -105,7 +118,11 @@ describe('an attended transfer', () => {
     if (!isAnswered) await answer('sam');
 
     expect(exchange.heardBy(customer)).toEqual(['sam']);
-    expect(exchange.rowOf(sam)).toMatchObject({ remoteName: 'Dana', transferredBy: 'Robin', others: [] });
+    expect(exchange.rowOf(sam)).toMatchObject({
+      remoteName: 'Dana',
+      transferredBy: 'Robin',
+      others: [],
+    });
     expect(alertsOf(sam)).toEqual([]);
   });
 
@@ -148,16 +165,21 @@ describe('a desk phone', () => {
     expect(exchange.rowOf(sam)?.state).toBe('ringing');
   });
 
-  test.each([0, 1])('loses with a transfer that comes after a pull (event %d first)', async (first) => {
-    await (await beginPull())();
-    exchange.refer('robin', robin.desk, '102');
-    await exchange.deliver(first);
-    await exchange.deliver();
+  test.each([0, 1])(
+    'loses with a transfer that comes after a pull (event %d first)',
+    async (first) => {
+      await (
+        await beginPull()
+      )();
+      exchange.refer('robin', robin.desk, '102');
+      await exchange.deliver(first);
+      await exchange.deliver();
 
-    expect(exchange.channels.get(customer)?.step).toMatchObject({ do: 'wait' });
-    expect(exchange.rowOf(robin)).toMatchObject({ state: 'active', device: 'app' });
-    expect(exchange.rowOf(sam)).toBeUndefined();
-  });
+      expect(exchange.channels.get(customer)?.step).toMatchObject({ do: 'wait' });
+      expect(exchange.rowOf(robin)).toMatchObject({ state: 'active', device: 'app' });
+      expect(exchange.rowOf(sam)).toBeUndefined();
+    },
+  );
 
   test('shows as held by its own key, whatever order the news comes in', async () => {
     const { now } = exchange.call;

@@ -25,6 +25,7 @@ const ENDED: Partial<Record<Ending, string>> = {
 const RETURNED = {
   transfer: 'Nobody answered your transfer',
   park: 'Nobody took the call that you parked',
+  hold: 'Your desk phone left this call on hold',
 };
 
 function endedText({ ending, server }: Call): string {

@@ -44,7 +44,8 @@ export async function openRtpStream(onFrame: (pcmu: Uint8Array) => void, inBandK
   socket.on('message', (packet) => {
     const payloadType = packet[1] & ~TOP_BIT;
     if (payloadType === PCMU) onFrame(packet.subarray(HEADER_BYTES));
-    if (payloadType === KEY_EVENT) keysReceived.set(packet.readUInt32BE(4), KEYS[packet[HEADER_BYTES]]);
+    if (payloadType === KEY_EVENT)
+      keysReceived.set(packet.readUInt32BE(4), KEYS[packet[HEADER_BYTES]]);
   });
 
   const currentTimestamp = () => Math.floor((Date.now() - openedAt) / FRAME_MS) * FRAME_SAMPLES;
