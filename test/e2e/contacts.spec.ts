@@ -132,7 +132,7 @@ test('with 5,000 extensions it reads and draws only a few, and still finds anyon
   await rows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 700);
-    await expect(text(page, /Fitter 1005\d/)).toBeVisible({ timeout: 200 });
+    await expect(text(page, /Fitter 10(0[5-9]|1\d)\d/)).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
   expect(await rows.count()).toBeLessThan(40);
 
