@@ -1,8 +1,7 @@
 // ─── Asterisk test: the production build, with no stand-in inside it ─────────
 
-import { mkdtemp, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { BrowserContext } from '@playwright/test';
@@ -18,17 +17,18 @@ import { boxOf, leaveMessage } from '../support/voicemail';
 
 const BUILD_TIMEOUT_MS = 10 * 60_000;
 
-let site: string;
+/** Nothing that ships may hold the emulators' own project id, so it is put in as the page loads. */
+const BUILT_PROJECT_ID = 'demo-production';
 
-test.beforeAll(async () => {
+async function buildSite() {
   test.setTimeout(BUILD_TIMEOUT_MS);
-  site = await mkdtemp(join(tmpdir(), 'dialfinch-site-'));
+  const site = test.info().outputPath('site');
   await exportApp(fromRoot(), ['--platform', 'web', '--output-dir', site], {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'any',
-    EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: BUILT_PROJECT_ID,
   });
-});
-test.afterAll(() => rm(site, { recursive: true }));
+  return site;
+}
 
 /** Runs in the page, since Playwright cannot pass Firestore's streams on. */
 function divertFirestore(emulatorUrl: string) {
@@ -42,11 +42,15 @@ function divertFirestore(emulatorUrl: string) {
 }
 
 /** The browser, not the build, is told that Firebase is on this machine. */
-async function serveProductionBuild(context: BrowserContext) {
+async function serveProductionBuild(context: BrowserContext, site: string) {
   await context.grantPermissions(['local-network-access']);
-  await context.route(`${localUrl('app')}/**`, (route) => {
+  await context.route(`${localUrl('app')}/**`, async (route) => {
     const { pathname } = new URL(route.request().url());
-    return route.fulfill({ path: join(site, pathname === '/' ? 'index.html' : pathname) });
+    const path = join(site, pathname === '/' ? 'index.html' : pathname);
+    if (!path.endsWith('.js')) return route.fulfill({ path });
+
+    const body = (await readFile(path, 'utf8')).replaceAll(BUILT_PROJECT_ID, PROJECT_ID);
+    return route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' });
   });
   await context.route('https://identitytoolkit.googleapis.com/**', async (route) => {
     const url = route.request().url().replace('https:/', localUrl('auth'));
@@ -71,7 +75,8 @@ test('given only its settings, it signs in, places a call and plays a voicemail'
 }) => {
   const { employee, direct } = await addOffice();
   await leaveMessage(boxOf(employee));
-  const page = await openPhone(openApp, employee, serveProductionBuild);
+  const site = await buildSite();
+  const page = await openPhone(openApp, employee, (context) => serveProductionBuild(context, site));
 
   await dial(page, '07700 900456');
   const callee = await trunk.nextCall('+447700900456');
