@@ -315,6 +315,16 @@ service cloud.firestore {
       allow read: if resource.data.companyId != null && isMember(resource.data.companyId);
     }
 
+    // ─── Rules: customers, which everybody shares and only the server writes ─────
+
+    match /companies/{companyId}/customers/{customerId} {
+      allow read: if isMember(companyId);
+    }
+
+    match /companies/{companyId}/customerNumbers/{e164} {
+      allow read: if isMember(companyId);
+    }
+
     // ─── Rules: Fax, which only the server writes ────────────────────────────────
 
     match /companies/{companyId}/faxes/{id} {

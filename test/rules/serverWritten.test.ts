@@ -14,6 +14,8 @@ test.each([
   ['companies/ID/receptionists/one', COMPANY],
   ['companies/ID/queues/one', COMPANY],
   ['companies/ID/musicOnHold/one', COMPANY],
+  ['companies/ID/customers/one', COMPANY],
+  ['companies/ID/customerNumbers/+447700900123', COMPANY],
   ['phoneNumbers/ID', COMPANY],
   ['companies/ID/callLogs/one', ['owner']],
   ['companies/ID/activeCalls/one', ['owner']],

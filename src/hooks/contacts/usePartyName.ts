@@ -3,6 +3,7 @@
 import { displayNumber } from '#domain/phoneDisplay';
 import { extensionNumbered } from '#domain/queries/contacts';
 import { useAccount } from '../../context/AccountContext';
+import { useCustomerNumber } from '../customers/useCustomer';
 import { useLiveList } from '../data/useLiveList';
 import { useDeviceContacts } from './useDeviceContacts';
 import { useDirectLineHolder } from './useDirectLineHolder';
@@ -15,9 +16,10 @@ function useColleagueName(number: string | null): string | undefined {
   return (holder ?? rows[0])?.name;
 }
 
-/** The phone's name for it, else the one given, else a colleague's. Null for a stranger. */
+/** The phone's name for it, else a customer's, the one given or a colleague's. Null if none. */
 export function useKnownName(storedNumber: string, fallbackName?: string | null): string | null {
-  const atHand = useDeviceContacts().names.get(storedNumber) ?? fallbackName;
+  const customer = useCustomerNumber(storedNumber).row;
+  const atHand = useDeviceContacts().names.get(storedNumber) ?? customer?.name ?? fallbackName;
   const colleague = useColleagueName(atHand ? null : storedNumber);
   return atHand || colleague || null;
 }
