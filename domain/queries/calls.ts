@@ -3,7 +3,7 @@
 import type { Query } from '../collection';
 import { answeringRulesOf, type AnsweringRule } from '../model/answeringRule';
 import { activeCallsOf, callLogsOf, type ActiveCall, type CallLog } from '../model/call';
-import { CALLS, queueTicketsOf, type QueueTicket, type StoredCall } from '../model/callState';
+import { CALLS, type StoredCall } from '../model/callState';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
 import { SIP_ACCOUNTS, type DeviceKind, type SipAccount } from '../model/sipAccount';
 import { USERS, type User } from '../model/user';
@@ -117,14 +117,6 @@ export function accessNumbers(companyId: string): Query<PhoneNumber> {
       ['companyId', '==', companyId],
       ['route', '==', 'carrierAccess'],
     ],
-  };
-}
-
-export function ticketsInQueue(companyId: string, queueId: string): Query<QueueTicket> {
-  return {
-    from: queueTicketsOf(companyId),
-    where: [['queueId', '==', queueId]],
-    orderBy: [['joinedAt', 'asc']],
   };
 }
 

@@ -2,6 +2,7 @@
 
 import type { DeviceKind, SipAccount } from '../model/sipAccount';
 import type { SwitchMessage } from './events';
+import type { RingStep } from './steps';
 
 /** The leg drops what it is doing and sends `commanded` with this id (letters and digits). */
 export interface Redirect {
@@ -18,6 +19,21 @@ export type OriginationDetails = ({ number: string } | { account: string }) & {
 
 /** Repeating one while its leg lives changes nothing. */
 export type Origination = Redirect & OriginationDetails & { callId: string };
+
+/**
+ * A ring's whole list, of which the accounts from `firstPlace` on are new. It may come before the
+ * ring has begun, and does nothing once the ring is over.
+ */
+export interface RingAddition extends Pick<RingStep, 'accounts' | 'owners'> {
+  legId: string;
+  ringId: string;
+  firstPlace: number;
+}
+
+/** The channel variable that carries an addition. */
+export function additionVariable(ringId: string, firstPlace: number): string {
+  return `RING_${ringId}_${firstPlace}`;
+}
 
 export interface UndeliveredEvent {
   name: string;
@@ -46,6 +62,7 @@ export interface SwitchControl {
   originate(origination: Origination): Promise<void>;
   /** Two bridged legs must move together. False when a leg is gone. */
   redirect(first: Redirect, second?: Redirect): Promise<boolean>;
+  addToRing(addition: RingAddition): Promise<void>;
   hangUp(legId: string): Promise<void>;
   /** Ends every call and meeting leg of one device. */
   hangUpAccount(accountId: string): Promise<void>;

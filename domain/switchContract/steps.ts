@@ -39,6 +39,8 @@ export interface RingStep {
   accounts: string[];
   /** A letter for each account, from `ownerLetters`. When one declines, all with its letter stop. */
   owners?: string;
+  /** Lets the server add accounts while the ring lasts. See RingAddition. */
+  ringId?: string;
   /** An E.164, emergency or service number to ring through the trunk. */
   number?: string;
   /** Empty for a withheld number, which phones are shown as "anonymous". */
@@ -80,8 +82,12 @@ export type Action =
   | { do: 'receiveFax'; stationId: string }
   | { do: 'hangUp'; cause: number };
 
-/** With `callId`, the leg belongs to that call from here on. */
-export type Step = Action & { callId?: string };
+export type Step = Action & {
+  /** The leg belongs to this call from here on. */
+  callId?: string;
+  /** What is left of a wait in a queue. If no next step comes, the switch plays music and asks again for this long. */
+  queueSeconds?: number;
+};
 
 /** The reply to `answered`, `ended` and a follow-up, which lets the switch forget them. */
 export const ACKNOWLEDGED = { do: 'nothing' } as const;

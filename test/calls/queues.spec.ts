@@ -1,5 +1,6 @@
 // ─── Call test: both queue strategies, and both overflows ────────────────────
 
+import { performAs } from '../support/api';
 import { addQueue, addToneGreeting, addToneMusic, linkDesk } from '../support/callHandling';
 import { callersReach, callLogOf } from '../support/callRecords';
 import { addCompany, addEmployee } from '../support/company';
@@ -91,4 +92,66 @@ test('a rotating queue rings one member at a time, then forwards', async ({ trun
   const service = (await trunk.nextCall(ANSWERING_SERVICE)).answer(TONES.middle);
   expect(service.callerNumber).toBe(e164);
   await Promise.all([caller.hears(TONES.middle), service.hears(TONES.low)]);
+});
+
+test('several callers ring several agents at once', async ({ trunk, deskPhone }) => {
+  const { company, robin, sam, staffing } = await addTeam();
+  const desks = [await deskPhone(await linkDesk(robin)), await deskPhone(await linkDesk(sam))];
+  const { e164 } = await addQueue(company, { ...staffing, strategy: 'rotating' });
+
+  await Promise.all([FIRST, SECOND].map((from) => trunk.call(e164, { from })));
+  const rung = await Promise.all(desks.map((desk) => desk.nextCall()));
+  expect(rung.map(({ state }) => state)).toEqual(['ringing', 'ringing']);
+  expect(rung.map(({ callerNumber }) => callerNumber).sort()).toEqual([FIRST, SECOND]);
+});
+
+test('agents who come free join a ring that is under way', async ({ trunk, deskPhone }) => {
+  const { company, robin, sam, staffing } = await addTeam();
+  const kim = await addEmployee(company, '103');
+  const [robinsDesk, samsDesk, kimsDesk] = await Promise.all(
+    [robin, sam, kim].map(async (agent) => deskPhone(await linkDesk(agent))),
+  );
+  const memberExtensionIds = [...staffing.memberExtensionIds, kim.extensionId];
+  const { e164 } = await addQueue(company, { ...staffing, memberExtensionIds });
+  await performAs(kim, 'setCallHandling', { doNotDisturb: true });
+
+  const first = await trunk.call(e164, { from: FIRST });
+  const [lost, taken] = await Promise.all([robinsDesk.nextCall(), samsDesk.nextCall()]);
+  taken.answer();
+  await lost.ended();
+  const second = await trunk.call(e164, { from: SECOND, tone: TONES.low });
+  const ignored = await robinsDesk.nextCall();
+
+  await first.hangUp();
+  const joined = await samsDesk.nextCall();
+  await performAs(kim, 'setCallHandling', { doNotDisturb: false });
+  const last = await kimsDesk.nextCall();
+  expect([ignored.state, joined.state, last.callerNumber]).toEqual(['ringing', 'ringing', SECOND]);
+
+  last.answer(TONES.middle);
+  await Promise.all([second.hears(TONES.middle), last.hears(TONES.low)]);
+  await Promise.all([ignored.ended(), joined.ended()]);
+  await last.hangUp();
+  await second.ended();
+  await expect.poll(() => callLogOf(kim)).toMatchObject([{ direction: 'in', remoteE164: SECOND }]);
+});
+
+test('a caller hears their position, and overflows once nobody takes the queue', async ({
+  trunk,
+  deskPhone,
+}) => {
+  const { company, robin, staffing } = await addTeam();
+  const desk = await deskPhone(await linkDesk(robin));
+  const { e164 } = await addQueue(company, { ...staffing, maxWaitSec: 600 });
+  await trunk.call(e164, { from: FIRST });
+  (await desk.nextCall()).answer();
+
+  const waiting = await trunk.call(e164, { from: SECOND });
+  await waiting.hears(MUSIC);
+  await waiting.doesNotHear(MUSIC);
+  await waiting.hearsSound();
+  await waiting.hears(MUSIC);
+
+  await performAs(robin, 'setCallHandling', { takesQueueCalls: false });
+  await callersReach(e164, 'hearingGreeting');
 });

@@ -29,6 +29,8 @@ test.each([
   ['calls/ID', []],
   ['jobs/ID', []],
   ['destinationUsage/ID', []],
+  ['companies/ID/queueOffers/one', []],
+  ['companies/ID/queueRosters/one', []],
   ['companies/ID/queueTickets/one', []],
   ['companies/ID/queueTurns/one', []],
   ['rateWindows/ID', []],

@@ -2,7 +2,13 @@
 
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
+import {
+  AggregateQuery,
+  Firestore,
+  Query,
+  Transaction,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 
 type Method = (...given: unknown[]) => unknown;
 
@@ -47,6 +53,7 @@ export async function firestoreTraffic<Result>(work: () => Promise<Result>) {
   const undos = [
     wrap(Firestore.prototype, 'getAll', reading),
     wrap(Query.prototype, 'get', reading),
+    wrap(AggregateQuery.prototype, 'get', reading),
     wrap(Transaction.prototype, 'get', reading),
     wrap(Transaction.prototype, 'getAll', reading),
     wrap(

@@ -7,6 +7,7 @@ function passes<Row>(row: Row, [field, operator, value]: Filter<Row>) {
   if (operator === '==') return row[field] === value;
   if (operator === 'in') return (value as unknown[]).includes(row[field]);
   if (operator === 'array-contains') return (row[field] as unknown[]).includes(value);
+  if (operator === '<') return (row[field] as number) < (value as number);
   throw new Error(`The call flow is not expected to use ${operator}.`);
 }
 
@@ -33,11 +34,15 @@ export class MemorySetup implements Setup {
     const rows = [...this.rowsOf(from).values()].filter((row) =>
       where.every((filter) => passes(row, filter)),
     );
-    for (const [field, direction] of orderBy) {
+    for (const [field, direction] of [...orderBy].reverse()) {
       rows.sort((a, b) => Number(a[field] > b[field]) - Number(a[field] < b[field]));
       if (direction === 'desc') rows.reverse();
     }
     return rows.slice(0, limit);
+  }
+
+  async count<Row>(query: Query<Row>) {
+    return (await this.list(query, Infinity)).length;
   }
 
   async urlOf(mediaKey: string) {

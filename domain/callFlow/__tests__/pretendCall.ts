@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { timelineOf } from '../../callTimeline';
 import { USAGE } from '../../destinationPolicy';
-import { queueTicketsOf, queueTurnsOf } from '../../model/callState';
+import { queueTicketsOf, queueTurnsOf } from '../../model/queueState';
 import { switchEventSchema, TRUNK } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
 import { advanceCall, applyChange, type Advance, type Change } from '../engine/advance';

@@ -3,8 +3,10 @@
 import { MAX_QUEUE_MEMBERS } from '../../model/callHandling';
 import { SIP_ACCOUNTS } from '../../model/sipAccount';
 import { MAX_REPLY_BYTES } from '../../switchContract/steps';
-import { Office, SHARED_BOX_ID, type Worker } from './office';
-import { callIn, CUSTOMER, MONDAY_10AM, pathOf } from './pretendCall';
+import { sayNumber } from '../flow/prompts';
+import { reviewTickets, type Switchboard } from '../routing/queue/dispatch';
+import { COMPANY_ID, Office, SHARED_BOX_ID, type Worker } from './office';
+import { callIn, CUSTOMER, MONDAY_10AM, pathOf, type PretendCall } from './pretendCall';
 
 const LONGEST_SIGNED_URL = 700;
 
@@ -20,6 +22,34 @@ const ringing = (...members: Worker[]) => ({
   holdMusic: 'default',
   playsMusic: true,
 });
+
+/** Reviews the queues as the server does, and lets each redirected caller ask for their step. */
+async function review(...calls: PretendCall[]) {
+  const board: Switchboard = {
+    now: () => calls[0].now,
+    newSetup: () => office,
+    changeCall: (callId, change) => calls.find(({ id }) => id === callId)!.change(change),
+  };
+  await reviewTickets(
+    board,
+    COMPANY_ID,
+    calls.flatMap(({ records }) => records.tickets),
+  );
+  for (const call of calls.filter(({ call: { legs } }) => legs[0].redirecting)) {
+    await call.ask({ type: 'commanded', commandId: 'c1' });
+  }
+}
+
+async function callersOf(...numbers: string[]) {
+  const calls = [];
+  for (const [n, e164] of numbers.entries()) {
+    calls.push(await callIn(office, e164, { at: MONDAY_10AM + n }));
+  }
+  return calls;
+}
+
+const setBusy = (isBusy: boolean) =>
+  team.forEach(({ extension }) => (extension.liveCallIds = isBusy ? ['another'] : []));
 
 test('only members who are free and take queue calls are rung', async () => {
   team[0].extension.takesQueueCalls = false;
@@ -41,6 +71,7 @@ test.each(['simultaneous', 'rotating'] as const)(
 test.each([
   ['has left the company', () => (team[0].extension.userId = null)],
   ['has stopped taking queue calls', () => (team[0].extension.takesQueueCalls = false)],
+  ['is on Do Not Disturb', () => (team[0].extension.doNotDisturb = true)],
   ['has no phone', () => office.rowsOf(SIP_ACCOUNTS).clear()],
   ['has blocked the caller', () => (team[0].user.preferences.blockedNumbers = [CUSTOMER])],
 ])('nobody waits in a queue whose only member %s', async (_why, arrange) => {
@@ -54,10 +85,10 @@ test.each([
 test('a caller waits for a member who is busy, but not once that member has left', async () => {
   team[0].extension.liveCallIds = ['another'];
   const call = await callIn(office, office.addQueue([team[0]]).e164);
-  expect(await call.waitOut()).toMatchObject({ do: 'music' });
+  expect(call.step).toMatchObject({ do: 'music' });
 
   team[0].extension.userId = null;
-  await call.waitOut();
+  await review(call.pass(6));
   expect(call.path).toContain('waited 6 s → nobody to take the call → voicemail');
 });
 
@@ -88,15 +119,68 @@ test('a rotating queue takes turns, within a call and from one call to the next'
 });
 
 test('callers are served in the order that they came', async () => {
-  const { e164 } = office.addQueue(team);
+  const { e164 } = office.addQueue([team[0]]);
   const first = await callIn(office, e164);
   const second = await callIn(office, e164, { at: MONDAY_10AM + 1000 });
   const third = await callIn(office, e164, { at: MONDAY_10AM + 2000 });
   expect([first, second, third].map(({ step }) => step.do)).toEqual(['ring', 'music', 'music']);
 
   await first.hangUp();
-  expect(await third.waitOut()).toMatchObject({ do: 'music' });
-  expect(await second.waitOut()).toMatchObject({ do: 'ring' });
+  await review(third, second);
+  expect([second.step.do, third.step.do]).toEqual(['ring', 'music']);
+});
+
+test.each([
+  ['simultaneous', [[0, 3], [1], [2]]],
+  ['rotating', [[0], [1], [2]]],
+] as const)('a %s queue divides its free agents among its callers', async (strategy, shares) => {
+  const { e164 } = office.addQueue(team, { strategy });
+  setBusy(true);
+  const calls = await callersOf(e164, e164, e164);
+
+  setBusy(false);
+  await review(...calls);
+  expect(calls.map(({ step }) => step)).toMatchObject(
+    shares.map((places) => ringing(...places.map((place) => team[place]))),
+  );
+});
+
+test('an agent in two queues is offered the caller who has waited longest', async () => {
+  const [sales, support] = [office.addQueue([team[0]]), office.addQueue([team[0]])];
+  setBusy(true);
+  const calls = await callersOf(support.e164, sales.e164);
+
+  setBusy(false);
+  await review(...calls);
+  expect(calls.map(({ step }) => step.do)).toEqual(['ring', 'music']);
+});
+
+test('a caller hears their position after 5 s, and then every minute', async () => {
+  const { e164 } = office.addQueue(team, { maxWaitSec: 600 });
+  setBusy(true);
+  const [first, second] = await callersOf(e164, e164);
+  expect(second.step).toMatchObject({ do: 'music', seconds: 5, queueSeconds: 600 });
+  expect(await second.waitOut()).toMatchObject({
+    sounds: ['queue-thereare', 'digits/2', 'queue-callswaiting'],
+  });
+  expect(await second.waitOut()).toMatchObject({ do: 'music', seconds: 60 });
+
+  await first.hangUp();
+  expect(await second.waitOut()).toMatchObject({ sounds: ['queue-youarenext'] });
+});
+
+test.each([
+  [13, '13'],
+  [40, '40'],
+  [121, '1 hundred 20 1'],
+])('position %i is said as %s', (position, words) => {
+  expect(sayNumber(position)).toEqual(words.split(' ').map((word) => `digits/${word}`));
+});
+
+test('a caller who gives up leaves the length of their wait', async () => {
+  const call = await callIn(office, office.addQueue(team).e164);
+  await call.pass(9).hangUp();
+  expect(call.records.callRecords).toMatchObject([{ queueWaitSec: 9 }]);
 });
 
 test('a caller whom the switch has lost does not hold up the line', async () => {
@@ -109,13 +193,13 @@ test('a caller whom the switch has lost does not hold up the line', async () => 
 test('after a ring that fails at once, the caller hears music before the next', async () => {
   const call = await callIn(office, office.addQueue(team).e164);
   expect(await call.finish('unavailable')).toMatchObject({ do: 'music' });
-  expect(await call.waitOut()).toMatchObject({ do: 'ring' });
+  while (call.step.do !== 'ring') await call.waitOut();
+  expect(call.now - MONDAY_10AM).toBe(15_000);
 });
 
 test('the wait ends on time, and everyone who was rung has missed the call once', async () => {
   const call = await callIn(office, office.addQueue(team, { maxWaitSec: 40 }).e164);
-  await call.waitOut();
-  await call.waitOut();
+  while (call.step.queueSeconds) await call.waitOut();
   expect(call.path).toBe('Sales line → Sales queue, waited 40 s → voicemail for Enquiries');
   await call.hangUp();
   expect(call.effectsOf('alertMissedCall')).toHaveLength(team.length);

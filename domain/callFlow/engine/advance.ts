@@ -9,6 +9,7 @@ import type { Call } from '../state/call';
 import { findLeg } from '../state/selectors';
 import { concludeChange } from './conclude';
 import { retakeEarlyNotifications, takeNotification } from './notifications';
+import { followQueues } from './queueChanges';
 import { answerRequest } from './requests';
 import type { HandOver } from './services';
 
@@ -29,7 +30,12 @@ export async function applyChange<Result>(
   const result = await change(flow);
   await retakeEarlyNotifications(flow);
   await concludeChange(flow);
-  for (const { call } of flow.otherCalls) await concludeChange({ ...flow, call });
+  await followQueues(flow, before);
+  for (const other of flow.otherCalls) {
+    const otherFlow = { ...flow, call: other.call };
+    await concludeChange(otherFlow);
+    await followQueues(otherFlow, other.before);
+  }
 
   const { call, usage, writes, otherCalls } = flow;
   const effects = flow.effects.filter(({ kind }) => kind !== 'wakeUp' || call.endedAt === null);

@@ -2,7 +2,7 @@
 
 import type { Voicemail, VoicemailMarks } from '../../model/voicemail';
 import type { Alert, WakeUp } from '../../push';
-import type { Origination, Redirect } from '../../switchContract/commands';
+import type { Origination, Redirect, RingAddition } from '../../switchContract/commands';
 
 type MessageDetails = Pick<
   Voicemail,
@@ -25,5 +25,8 @@ export type Effect =
   | { kind: 'removeRecording'; recording: string }
   | { kind: 'logLostRecording'; callId: string }
   | { kind: 'redirect'; callId: string; first: Redirect; second: Redirect | null }
+  | { kind: 'addToRing'; addition: RingAddition }
+  /** Offers waiting callers to those of these queue agents who are free. */
+  | { kind: 'dispatch'; companyId: string; agentIds: string[] }
   | { kind: 'originate'; origination: Origination }
   | { kind: 'hangUp'; legId: string };

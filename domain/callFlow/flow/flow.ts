@@ -14,6 +14,7 @@ import type { Effect } from './effects';
 export interface Setup {
   find<Row>(collection: Collection<Row>, id: string): Promise<Row | undefined>;
   list<Row>(query: Query<Row>, limit: number): Promise<Row[]>;
+  count<Row>(query: Query<Row>): Promise<number>;
   urlOf(mediaKey: string, companyId: string): Promise<string>;
   /** The slow hash under which PINs and access codes are stored. */
   hashCode(code: string, salt: string): Promise<string>;

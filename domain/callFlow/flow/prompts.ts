@@ -34,6 +34,10 @@ export const PROMPTS = {
   'priv-callpending': 'I have a caller waiting, who introduces themselves as:',
   'priv-recordintro': 'At the tone, please say your name.',
   'privacy-unident': 'The party you are trying to reach does not accept unidentified calls.',
+  'queue-callswaiting': 'waiting to speak with a representative.',
+  'queue-thereare': 'You are currently caller number',
+  'queue-youarenext':
+    'Your call is now first in line, and will be answered by the next available representative.',
   'silence/3': '',
   'vm-delete': 'Press 7 to delete this message.',
   'vm-deleted': 'Message deleted.',
@@ -70,4 +74,11 @@ export function spell(text: string): LocalSound[] {
   return characters.map((character) =>
     /\d/.test(character) ? `digits/${character}` : `letters/${character}`,
   );
+}
+
+/** Says a number from 1 to 9,999 in words. Asterisk has one prompt for each up to 20, and each ten. */
+export function sayNumber(number: number): LocalSound[] {
+  if (number <= 20) return number > 0 ? [`digits/${number}`] : [];
+  if (number < 100) return [`digits/${number - (number % 10)}`, ...sayNumber(number % 10)];
+  return [...sayNumber(Math.floor(number / 100)), 'digits/hundred', ...sayNumber(number % 100)];
 }

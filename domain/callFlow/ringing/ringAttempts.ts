@@ -26,7 +26,7 @@ export function usersBeingRung(call: Call): string[] {
   return usersOfApps(call, call.legs.flatMap(ringingTargets));
 }
 
-function wakeApps(flow: Flow, { targets, shown }: RingPlan): void {
+function wakeApps(flow: Flow, targets: RingTarget[], shown: Party): void {
   const userIds = usersOfApps(flow.call, targets);
   if (userIds.length === 0) return;
 
@@ -66,9 +66,28 @@ async function showOrigin(flow: Flow, caller: Party, origin: CallOrigin): Promis
   return { ...caller, name: withOrigin(name, origin) };
 }
 
+/** Gives the caller as the phones show them. */
+async function alertTargets(flow: Flow, leg: Leg, plan: Omit<RingPlan, 'seconds'>): Promise<Party> {
+  const { targets, number, forwardedBy } = plan;
+  recordNewlyRung(flow, targets);
+  const origin = { ...leg.origin, ...(forwardedBy && { forwardedBy }) };
+  markPhonesRung(flow, leg, targets, origin);
+  const shown = number ? plan.shown : await showOrigin(flow, plan.shown, origin);
+  wakeApps(flow, targets, shown);
+  return shown;
+}
+
+function accountsOf(targets: RingTarget[]): Pick<RingStep, 'accounts' | 'owners'> {
+  const devices = targets.filter(({ account }) => account !== TRUNK);
+  return {
+    accounts: devices.map(({ account }) => account),
+    owners: ownerLetters(devices.map(({ extensionId }) => extensionId)),
+  };
+}
+
 /** The caller sets the activity that deals with the outcome. */
 export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<RingStep> {
-  const { targets, number, seconds, forwardedBy, teammateIds } = plan;
+  const { targets, number, seconds, teammateIds } = plan;
   leg.rings.push({
     targets,
     rungIds: [...leg.rungIds],
@@ -79,17 +98,10 @@ export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<R
     teammateIds,
   });
 
-  recordNewlyRung(flow, targets);
-  const origin = { ...leg.origin, ...(forwardedBy && { forwardedBy }) };
-  markPhonesRung(flow, leg, targets, origin);
-  const shown = number ? plan.shown : await showOrigin(flow, plan.shown, origin);
-  wakeApps(flow, { ...plan, shown });
-
-  const devices = targets.filter(({ account }) => account !== TRUNK);
+  const shown = await alertTargets(flow, leg, plan);
   return {
     do: 'ring',
-    accounts: devices.map(({ account }) => account),
-    owners: ownerLetters(devices.map(({ extensionId }) => extensionId)),
+    ...accountsOf(targets),
     ...(number && { number }),
     callerNumber: shown.number,
     callerName: shown.name ?? '',
@@ -97,6 +109,19 @@ export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<R
     tones: toneZoneOf((await companyOf(flow)).country),
     holdMusic: await holdMusicOf(flow),
   };
+}
+
+/** Rings more phones without disturbing those that ring already. Only a ring with a `ringId` can. */
+export async function addToRing(flow: Flow, leg: Leg, targets: RingTarget[]): Promise<void> {
+  const ring = currentRing(leg);
+  const ringId = leg.step?.do === 'ring' && leg.step.ringId;
+  if (!ring || !ringId) return;
+
+  const firstPlace = ring.targets.length;
+  ring.targets.push(...targets);
+  await alertTargets(flow, leg, { targets, shown: leg.party });
+  const addition = { legId: leg.id, ringId, firstPlace, ...accountsOf(ring.targets) };
+  flow.effects.push({ kind: 'addToRing', addition });
 }
 
 /** A call that anyone answered is missed by nobody, whatever was concluded before the news came. */

@@ -30,10 +30,14 @@ export interface QueueWait {
   queueId: string;
   /** Null while the queue's greeting plays. */
   joinedAt: number | null;
-  /** The caller loses their place if they are not heard from again by then. */
-  expiresAt: number;
-  /** The member whom a rotating queue rang last. */
-  offeredTo: string | null;
+  stepEndsAt: number;
+  positionHeardAt: number | null;
+  /** The agents whose phones are ringing. */
+  ringingIds: string[];
+  /** Agents who did not take a ring. Nobody else gets them meanwhile, or this caller would be overtaken. */
+  rests: { agentId: string; until: number }[];
+  /** The agent whom a rotating queue rang last. */
+  lastAgentId: string | null;
 }
 
 export type Activity =

@@ -20,6 +20,10 @@ export function legsOf(call: Call, extensionId: string): Leg[] {
   return call.legs.filter((leg) => leg.extensionId === extensionId);
 }
 
+export function extensionsOn({ legs }: Call): string[] {
+  return [...new Set(legs.filter(isLive).flatMap(({ extensionId }) => extensionId ?? []))];
+}
+
 export function findParticipant(call: Call, extensionId: string | null): Participant | undefined {
   return call.participants.find((participant) => participant.extensionId === extensionId);
 }

@@ -8,6 +8,7 @@ import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { identifyCaller } from '../core/caller';
 import { logFailure } from '../core/log';
+import { reviewQueuesOf, STAFFING_OPERATIONS } from '../queues/review';
 import { handlers } from './handlers';
 import { metered } from './metering';
 
@@ -40,7 +41,9 @@ async function run(name: string, input: unknown, request: CallableRequest): Prom
       field: issue?.path.join('.'),
     });
   }
-  return metered(name, parsed.data, caller, () => handler(parsed.data, caller));
+  const result = await metered(name, parsed.data, caller, () => handler(parsed.data, caller));
+  if (caller && STAFFING_OPERATIONS.has(name)) await reviewQueuesOf(caller.companyId);
+  return result;
 }
 
 export async function dispatch(

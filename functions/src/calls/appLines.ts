@@ -6,6 +6,7 @@ import type { User } from '#domain/model/user';
 import { extensionIdOf, requireStillSignedIn, type Caller } from '../core/caller';
 import { database, refTo } from '../core/database';
 import { settings } from '../core/settings';
+import { reviewQueuesOf } from '../queues/review';
 import { switchControl } from '../switch/switchControl';
 import { iceServersFor } from './iceServers';
 import {
@@ -22,31 +23,33 @@ export async function openLine(user: Caller, deviceId: string): Promise<AppLine>
   const extensionId = extensionIdOf(user);
   const { signedInAt } = user;
 
-  const { account, displaced } = await database.runTransaction(async (transaction) => {
-    const [accounts] = await Promise.all([
-      findAccounts(user.id, transaction),
-      requireStillSignedIn(user, transaction),
-    ]);
-    const apps = accounts.filter(({ kind }) => kind === 'app');
-    const own =
-      apps.find(
-        (app) => app.deviceId === deviceId && (app.signedInAt ?? signedInAt) === signedInAt,
-      ) ?? newAccount(user, 'app', deviceId);
-    const others = apps
-      .filter((app) => app.deviceId !== deviceId)
-      .sort((a, b) => b.lastUsedAt - a.lastUsedAt)
-      .slice(0, MAX_APP_DEVICES - 1);
-    const surplus = apps.filter((app) => app !== own && !others.includes(app));
+  const { account, displaced, isFirstPhone } = await database.runTransaction(
+    async (transaction) => {
+      const [accounts] = await Promise.all([
+        findAccounts(user.id, transaction),
+        requireStillSignedIn(user, transaction),
+      ]);
+      const apps = accounts.filter(({ kind }) => kind === 'app');
+      const own =
+        apps.find(
+          (app) => app.deviceId === deviceId && (app.signedInAt ?? signedInAt) === signedInAt,
+        ) ?? newAccount(user, 'app', deviceId);
+      const others = apps
+        .filter((app) => app.deviceId !== deviceId)
+        .sort((a, b) => b.lastUsedAt - a.lastUsedAt)
+        .slice(0, MAX_APP_DEVICES - 1);
+      const surplus = apps.filter((app) => app !== own && !others.includes(app));
 
-    transaction.set(refTo(SIP_ACCOUNTS, own.id), {
-      ...own,
-      extensionId,
-      signedInAt,
-      lastUsedAt: Date.now(),
-    });
-    for (const { id } of surplus) transaction.delete(refTo(SIP_ACCOUNTS, id));
-    return { account: own, displaced: surplus };
-  });
+      transaction.set(refTo(SIP_ACCOUNTS, own.id), {
+        ...own,
+        extensionId,
+        signedInAt,
+        lastUsedAt: Date.now(),
+      });
+      for (const { id } of surplus) transaction.delete(refTo(SIP_ACCOUNTS, id));
+      return { account: own, displaced: surplus, isFirstPhone: accounts.length === 0 };
+    },
+  );
 
   // Pushed every time, which mends a switch that has lost it.
   await Promise.all([
@@ -54,6 +57,7 @@ export async function openLine(user: Caller, deviceId: string): Promise<AppLine>
     removeFromSwitch(displaced),
     recordAppPresence(user.id),
   ]);
+  if (isFirstPhone) await reviewQueuesOf(user.companyId);
   return {
     ...loginOf(account),
     ...iceServersFor(account.id, Date.now(), settings()),

@@ -11,6 +11,7 @@ import { callsEndedBefore, openCalls } from '#domain/queries/calls';
 import { database, findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { reconcileFaxCallsWithoutSwitch } from '../fax/reconciling';
+import { reviewAllQueues } from '../queues/review';
 import { switchControl } from '../switch/switchControl';
 import { changeCall } from './changeCall';
 import { runFollowUp } from '../jobs/runJobs';
@@ -76,5 +77,6 @@ export async function reconcile(): Promise<void> {
     logFailure('Comparing calls with the switch failed', error);
     return tolerate('Reconciling faxes', reconcileFaxCallsWithoutSwitch);
   });
+  await tolerate('Reviewing queues', reviewAllQueues);
   await tolerate('Clearing ended calls', clearEndedCalls);
 }

@@ -1,6 +1,11 @@
 // ─── Switch: starting, moving and ending legs ────────────────────────────────
 
-import type { Origination, Redirect } from '#domain/switchContract/commands';
+import {
+  additionVariable,
+  type Origination,
+  type Redirect,
+  type RingAddition,
+} from '#domain/switchContract/commands';
 import { TRUNK } from '#domain/switchContract/events';
 import { ami } from './ami';
 import { ari, CONFLICT, NOT_FOUND } from './ari';
@@ -53,6 +58,16 @@ function redirectFields({ legId, commandId }: Redirect, prefix: string): Record<
 export async function redirect(first: Redirect, second?: Redirect): Promise<boolean> {
   const fields = { ...redirectFields(first, ''), ...(second && redirectFields(second, 'Extra')) };
   return (await ami('Redirect', fields)).succeeded;
+}
+
+export async function addToRing({
+  legId,
+  ringId,
+  firstPlace,
+  ...list
+}: RingAddition): Promise<void> {
+  const Variable = additionVariable(ringId, firstPlace);
+  await ami('Setvar', { Channel: legId, Variable, Value: JSON.stringify(list) });
 }
 
 export async function hangUp(legId: string): Promise<void> {

@@ -5,7 +5,7 @@ import { isRegistered, putAccount, removeAccount } from './accounts';
 import { conferenceSize, muteInConference } from './conferences';
 import { putEmergencyPlan, setMessageLamp } from './deskServices';
 import { undeliveredEvents, removeUndeliveredEvent } from './undeliveredEvents';
-import { hangUp, hangUpAccount, liveLegIds, originate, redirect } from './legs';
+import { addToRing, hangUp, hangUpAccount, liveLegIds, originate, redirect } from './legs';
 import { readRecording, removeRecording } from './recordings';
 import { readRestorePoint, writeRestorePoint } from './restorePoints';
 
@@ -20,6 +20,7 @@ export const switchControl: SwitchControl = {
   putEmergencyPlan,
   originate,
   redirect,
+  addToRing,
   hangUp,
   hangUpAccount,
   liveLegIds,

@@ -48,6 +48,12 @@ const ACTIONS: Record<string, (exchange: Exchange, fields: Fields) => Result> = 
     const account = /^PJSIP_DIAL_CONTACTS\((.+)\)$/.exec(Variable)?.[1] ?? '';
     return devices.find(account)?.uri.toString() ?? '';
   },
+  Setvar({ legs }, { Channel = '', Variable = '', Value = '' }) {
+    const leg = legs.get(Channel);
+    leg?.variables.set(Variable, Value);
+    leg?.emit('variableSet');
+    return Boolean(leg);
+  },
   ConfbridgeMute: (exchange, fields) => mute(exchange, fields, true),
   ConfbridgeUnmute: (exchange, fields) => mute(exchange, fields, false),
   ConfbridgeListRooms: ({ rooms }) =>

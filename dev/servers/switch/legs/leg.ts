@@ -15,6 +15,7 @@ export type TransferTarget = { number: string } | { sipCallId: string };
 interface LegEvents {
   answered: [];
   key: [];
+  variableSet: [];
   /** The party has held or resumed its partner from its own phone. */
   held: [isHeld: boolean];
   /** The party has asked, by SIP, for its partner to be sent elsewhere. */
@@ -48,6 +49,8 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   leavings: Leavings = {};
   steps?: Promise<void>;
   unreadKeys: string[] = [];
+  /** Set by the server. */
+  readonly variables = new Map<string, string>();
   /** Who is sent the party's keys while it is in a conference. */
   keyListeners?: Set<Leg>;
 

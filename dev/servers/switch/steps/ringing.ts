@@ -1,5 +1,6 @@
 // ─── Stand-in switch: several phones ringing until one takes the call ────────
 
+import { additionVariable } from '#domain/switchContract/commands';
 import { TRUNK } from '#domain/switchContract/events';
 import { CALL_HEADER } from '#domain/switchContract/sipHeaders';
 import type { RingStep, Sound } from '#domain/switchContract/steps';
@@ -36,25 +37,41 @@ export class Ringing {
 
   constructor(
     private readonly turn: Turn,
-    private readonly step: RingStep,
+    private step: RingStep,
     private readonly onResult: (result: RingResult) => void,
   ) {}
 
   begin(): void {
-    const { exchange, signal } = this.turn;
+    const { exchange, leg, signal } = this.turn;
     const { accounts, number, seconds } = this.step;
     this.timer = setTimeout(() => this.stopRinging(), seconds * 1000);
     signal.addEventListener('abort', () => this.finish('failed'));
     exchange.devices.on('arrived', this.ringWokenApp);
+    leg.on('variableSet', this.ringAddedAccounts);
 
-    for (const account of accounts) {
-      const contact = exchange.devices.find(account);
-      if (contact) this.ringDevice(account, contact);
-      if (isApp(account)) this.hopes.add(account);
-    }
+    this.ringAccounts(accounts);
+    this.ringAddedAccounts();
     if (number) this.watch(dialOut(exchange, number, this.step));
     this.finishIfHopeless();
   }
+
+  private ringAccounts(accounts: string[]): void {
+    for (const account of accounts) {
+      const contact = this.turn.exchange.devices.find(account);
+      if (contact) this.ringDevice(account, contact);
+      if (isApp(account)) this.hopes.add(account);
+    }
+  }
+
+  private readonly ringAddedAccounts = (): void => {
+    const { ringId, accounts } = this.step;
+    const longer = ringId && this.turn.leg.variables.get(additionVariable(ringId, accounts.length));
+    if (!longer) return;
+
+    this.step = { ...this.step, ...JSON.parse(longer) };
+    this.ringAccounts(this.step.accounts.slice(accounts.length));
+    this.ringAddedAccounts();
+  };
 
   private readonly ringWokenApp = (account: string, contact: Contact): void => {
     if (isApp(account) && this.hopes.has(account)) this.ringDevice(account, contact);
@@ -122,6 +139,7 @@ export class Ringing {
     this.isOver = true;
     clearTimeout(this.timer);
     this.turn.exchange.devices.off('arrived', this.ringWokenApp);
+    this.turn.leg.off('variableSet', this.ringAddedAccounts);
 
     const cause = typeof result === 'string' ? CAUSE.normal : CAUSE.answeredElsewhere;
     this.rung.filter((leg) => leg !== result).forEach((leg) => leg.hangUp(cause));

@@ -1,48 +1,60 @@
-// ─── Call flow: which of a queue's members to ring ───────────────────────────
+// ─── Queues: which agents take calls, and which are free ─────────────────────
 
 import type { Queue } from '../../../model/callHandling';
-import { queueTurnsOf } from '../../../model/callState';
 import { extensionsOf, type Extension } from '../../../model/extension';
+import { queueOffersOf } from '../../../model/queueState';
 import { findOwn, type Flow } from '../../flow/flow';
-import { devicesOf, holderOf } from '../../ringing/devices';
-import type { QueueWait } from '../../state/activity';
-import type { Party, RingTarget } from '../../state/call';
+import { devicesOf, holderOf, readAheadHolder } from '../../ringing/devices';
+import type { RingTarget } from '../../state/call';
+import { offersIn } from '../../state/queueing';
 import { isLive, legsOf } from '../../state/selectors';
-import { hasBlocked } from '../callee';
+import { accepts, type Candidate } from './match';
 
-const SIMULTANEOUS_SECONDS = 30;
-const ROTATING_SECONDS = { shortest: 5, longest: 15 };
-
-interface Member {
+export interface Agent extends Candidate {
   extension: Extension;
   devices: RingTarget[];
 }
 
-/** A rotating queue with a short wait moves on sooner, so that more members get a turn. */
-export function roundSeconds({ strategy, maxWaitSec, memberExtensionIds }: Queue): number {
-  if (strategy === 'simultaneous') return SIMULTANEOUS_SECONDS;
-  const share = Math.floor(maxWaitSec / memberExtensionIds.length);
-  return Math.min(ROTATING_SECONDS.longest, Math.max(ROTATING_SECONDS.shortest, share));
+function takesCalls({ takesQueueCalls, doNotDisturb }: Extension): boolean {
+  return takesQueueCalls && !doNotDisturb;
 }
 
-function isFree({ call }: Flow, { id, doNotDisturb, liveCallIds }: Extension): boolean {
-  return !doNotDisturb && liveCallIds.length === 0 && !legsOf(call, id).some(isLive);
+/** The flow's own call is judged by its state, which is newer than what is stored. */
+function isOnCall({ call }: Flow, { id, liveCallIds }: Extension): boolean {
+  return liveCallIds.some((callId) => callId !== call.id) || legsOf(call, id).some(isLive);
 }
 
-/** Undefined for one who has left the queue or the company, has no phone, or blocks the caller. */
-async function memberFor(
-  flow: Flow,
-  caller: Party,
-  extension: Extension,
-): Promise<Member | undefined> {
-  if (!extension.takesQueueCalls) return undefined;
+async function isReserved(flow: Flow, id: string): Promise<boolean> {
+  if (offersIn(flow.call).has(id)) return true;
+  const offer = await findOwn(flow, queueOffersOf, id);
+  return offer !== undefined && offer.callId !== flow.call.id && offer.expiresAt > flow.at;
+}
+
+/** Undefined for one who is not taking calls, has left the company, or has no phone. */
+async function agentAt(flow: Flow, extension: Extension): Promise<Agent | undefined> {
+  if (!takesCalls(extension)) return undefined;
   const [user, devices] = await Promise.all([
     holderOf(flow, extension),
     devicesOf(flow, extension),
   ]);
-  return user && !hasBlocked(user, caller) && devices.length > 0
-    ? { extension, devices }
-    : undefined;
+  if (!user || devices.length === 0) return undefined;
+  return { id: extension.id, blockedNumbers: user.preferences.blockedNumbers, extension, devices };
+}
+
+async function findFreeAgent(flow: Flow, id: string): Promise<Agent | undefined> {
+  readAheadHolder(flow, id);
+  // Read together, because an answer ends the offer and sets presence in one commit.
+  const [extension, reserved] = await Promise.all([
+    findOwn(flow, extensionsOf, id),
+    isReserved(flow, id),
+  ]);
+  if (!extension || reserved || isOnCall(flow, extension)) return undefined;
+  return agentAt(flow, extension);
+}
+
+export async function findFreeAgents(flow: Flow, ids: string[]): Promise<Agent[]> {
+  const agents = await Promise.all(ids.map((id) => findFreeAgent(flow, id)));
+  return agents.filter((agent) => agent !== undefined);
 }
 
 async function findExtensions(flow: Flow, ids: string[]): Promise<Extension[]> {
@@ -50,35 +62,22 @@ async function findExtensions(flow: Flow, ids: string[]): Promise<Extension[]> {
   return extensions.filter((extension) => extension !== undefined);
 }
 
-async function freeMembers(flow: Flow, caller: Party, ids: string[]): Promise<Member[]> {
-  const free = (await findExtensions(flow, ids)).filter((extension) => isFree(flow, extension));
-  const members = await Promise.all(free.map((extension) => memberFor(flow, caller, extension)));
-  return members.filter((member) => member !== undefined);
+/** Those who may be free, found with one read each. */
+export async function idleAmong(flow: Flow, ids: string[]): Promise<string[]> {
+  return (await findExtensions(flow, ids))
+    .filter((extension) => takesCalls(extension) && !isOnCall(flow, extension))
+    .map(({ id }) => id);
 }
 
 /** Whether anybody could take this caller, now or once they are free. */
-export async function isStaffedFor(flow: Flow, caller: Party, queue: Queue): Promise<boolean> {
+export async function isStaffedFor(
+  flow: Flow,
+  queue: Queue,
+  callerNumber: string,
+): Promise<boolean> {
   for (const extension of await findExtensions(flow, queue.memberExtensionIds)) {
-    if (await memberFor(flow, caller, extension)) return true;
+    const agent = await agentAt(flow, extension);
+    if (agent && accepts(agent, callerNumber)) return true;
   }
   return false;
-}
-
-/** A rotating queue goes on from whoever it rang last, for this caller or the one before. */
-export async function membersToRing(
-  flow: Flow,
-  caller: Party,
-  queue: Queue,
-  wait: QueueWait,
-): Promise<Member[]> {
-  const ids = queue.memberExtensionIds;
-  if (queue.strategy === 'simultaneous') return freeMembers(flow, caller, ids);
-
-  const lastId = wait.offeredTo ?? (await findOwn(flow, queueTurnsOf, queue.id))?.extensionId;
-  const start = ids.findIndex((id) => id === lastId) + 1;
-  const [next] = await freeMembers(flow, caller, [...ids.slice(start), ...ids.slice(0, start)]);
-  if (!next) return [];
-
-  wait.offeredTo = next.extension.id;
-  return [next];
 }

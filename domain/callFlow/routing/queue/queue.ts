@@ -1,70 +1,89 @@
-// ─── Call flow: waiting in a queue ───────────────────────────────────────────
+// ─── Queues: joining one, and what follows each step of the wait ─────────────
 
-import { queuesOf } from '../../../model/callHandling';
-import { ticketsInQueue } from '../../../queries/calls';
+import { millisecondsInSecond } from 'date-fns/constants';
+
+import { queuesOf, type Queue } from '../../../model/callHandling';
+import { queueTurnsOf } from '../../../model/queueState';
+import { ticketsWithoutRing } from '../../../queries/queues';
 import { named, recordEvent } from '../../flow/events';
 import { findOwn, type Behaviour, type Flow } from '../../flow/flow';
 import { holdMusicOf } from '../../flow/holdMusic';
 import { hangUp } from '../../flow/legs';
-import { markRung } from '../../flow/participants';
 import { say } from '../../flow/prompts';
-import { startRing } from '../../ringing/ringAttempts';
+import { readAhead } from '../../flow/readAhead';
 import type { Next, QueueWait } from '../../state/activity';
 import type { Leg } from '../../state/call';
+import { offersIn, ticketOf } from '../../state/queueing';
 import { greetingSounds } from '../greetings';
 import { giveUp } from '../voicemail';
-import { isStaffedFor, membersToRing, roundSeconds } from './agents';
-import { overflow } from './overflow';
+import { findFreeAgents, isStaffedFor, type Agent } from './agents';
+import { leaveQueue, recordWait } from './leave';
+import { match } from './match';
+import { requestDispatch } from './requestDispatch';
+import { holdCaller, ringAgents, secondsLeft, secondsUntil, type QueuedCaller } from './wait';
 
-/** Music between looks at the queue, while it is not the caller's turn or nobody is free. */
-const PAUSE_SECONDS = 3;
-const TICKET_GRACE_SECONDS = 15;
-const TICKETS_CONSIDERED = 20;
+/** How long an agent is left alone after a ring that they did not take. */
+const REST_SECONDS = { unanswered: 5, refused: 15 };
 
-async function isFirstInLine(flow: Flow, leg: Leg, queueId: string): Promise<boolean> {
-  const query = ticketsInQueue(flow.call.companyId, queueId);
-  const tickets = await flow.setup.list(query, TICKETS_CONSIDERED);
-  const first = tickets.find(({ id, expiresAt }) => id === leg.id || expiresAt > flow.at);
-  return !first || first.id === leg.id;
+async function isAloneInWaiting({ setup, call }: Flow, leg: Leg): Promise<boolean> {
+  const tickets = await setup.list(ticketsWithoutRing(call.companyId), 2);
+  return tickets.every(({ id }) => id === leg.id);
 }
 
-function recordWait(flow: Flow, { joinedAt }: QueueWait, at: number): void {
-  if (joinedAt === null) return;
-  const waitSec = Math.max(0, Math.round((at - joinedAt) / 1000));
-  recordEvent(flow, { type: 'queueLeft', waitSec, at });
+function readAheadLine(flow: Flow, leg: Leg, queueId: string): void {
+  readAhead(findOwn(flow, queueTurnsOf, queueId), holdMusicOf(flow), isAloneInWaiting(flow, leg));
 }
 
-/** `mayRing` is false straight after a ring that failed at once, so that it is not tried in a spin. */
-async function keepWaiting(flow: Flow, leg: Leg, wait: QueueWait, mayRing: boolean): Promise<Next> {
+/** A caller takes agents directly only when nobody else wants one. Otherwise a dispatch decides. */
+async function takeAgents(flow: Flow, { leg, queue }: QueuedCaller): Promise<Agent[]> {
+  const ticket = ticketOf(flow.call, leg);
+  if (!ticket || !(await isAloneInWaiting(flow, leg))) return [];
+
+  const [agents, turn] = await Promise.all([
+    findFreeAgents(flow, queue.memberExtensionIds),
+    findOwn(flow, queueTurnsOf, queue.id),
+  ]);
+  return match([{ ticket, queue, turn: turn?.extensionId }], agents, flow.at)[0]?.agents ?? [];
+}
+
+/** An agent who came free before this change is stored has not seen the caller's ticket. */
+function requestOtherAgents(flow: Flow, { memberExtensionIds }: Queue): void {
+  const offers = offersIn(flow.call);
+  const otherIds = memberExtensionIds.filter((id) => !offers.has(id));
+  requestDispatch(flow, otherIds);
+}
+
+async function seekAgents(flow: Flow, caller: QueuedCaller): Promise<Next> {
+  const { leg, wait, queue } = caller;
+  const agents = await takeAgents(flow, caller);
+  if (agents.length > 0) {
+    const ring = await ringAgents(flow, caller, agents);
+    if (queue.strategy === 'simultaneous') requestOtherAgents(flow, queue);
+    return ring;
+  }
+  if (!(await isStaffedFor(flow, queue, leg.party.number))) return leaveQueue(flow, leg, wait);
+
+  requestOtherAgents(flow, queue);
+  return holdCaller(flow, caller);
+}
+
+async function keepWaiting(
+  flow: Flow,
+  leg: Leg,
+  activity: QueueWait,
+  seeksAgents: boolean,
+): Promise<Next> {
+  if (seeksAgents) readAheadLine(flow, leg, activity.queueId);
+  const wait = Object.assign(activity, { joinedAt: activity.joinedAt ?? flow.at });
   const queue = await findOwn(flow, queuesOf, wait.queueId);
-  if (!queue) return giveUp(leg);
+  if (!queue || secondsLeft(flow, queue, wait.joinedAt) <= 0) return leaveQueue(flow, leg, wait);
 
-  wait.joinedAt ??= flow.at;
-  const secondsLeft = Math.round(queue.maxWaitSec - (flow.at - wait.joinedAt) / 1000);
-  if (secondsLeft <= 0) {
-    recordWait(flow, wait, flow.at);
-    return overflow(flow, leg, queue);
-  }
-
-  const isTurn = mayRing && (await isFirstInLine(flow, leg, queue.id));
-  const members = isTurn ? await membersToRing(flow, leg.party, queue, wait) : [];
-  if (isTurn && members.length === 0 && !(await isStaffedFor(flow, leg.party, queue))) {
-    if (flow.at > wait.joinedAt) recordWait(flow, wait, flow.at);
-    recordEvent(flow, { type: 'queueUnstaffed' });
-    return overflow(flow, leg, queue);
-  }
-
-  const seconds = Math.min(secondsLeft, members.length > 0 ? roundSeconds(queue) : PAUSE_SECONDS);
-  wait.expiresAt = flow.at + (seconds + TICKET_GRACE_SECONDS) * 1000;
-  if (members.length === 0) return { do: 'music', music: await holdMusicOf(flow), seconds };
-
-  for (const { extension } of members) markRung(flow, leg, extension, true);
-  const targets = members.flatMap(({ devices }) => devices);
-  const ring = await startRing(flow, leg, { targets, shown: leg.party, seconds });
-  return { ...ring, playsMusic: true };
+  const caller = { leg, wait, queue };
+  return seeksAgents ? seekAgents(flow, caller) : holdCaller(flow, caller);
 }
 
 export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise<Next> {
+  readAheadLine(flow, leg, queueId);
   const queue = await findOwn(flow, queuesOf, queueId);
   if (!queue) return giveUp(leg);
 
@@ -72,8 +91,11 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
     kind: 'queued',
     queueId,
     joinedAt: null,
-    expiresAt: 0,
-    offeredTo: null,
+    stepEndsAt: flow.at,
+    positionHeardAt: null,
+    ringingIds: [],
+    rests: [],
+    lastAgentId: null,
   };
   recordEvent(flow, { type: 'queueReached', queue: named(queue) });
   leg.origin.via = queue.name;
@@ -81,18 +103,30 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
   leg.boxId ??= queue.overflowBoxId;
 
   const sounds = await greetingSounds(flow, queue.greetingId, say('one-moment-please'));
-  return sounds ? { do: 'play', sounds } : keepWaiting(flow, leg, wait, true);
+  if (!sounds) return keepWaiting(flow, leg, wait, true);
+  return { do: 'play', sounds, queueSeconds: queue.maxWaitSec };
+}
+
+function restAgents({ at }: Flow, wait: QueueWait, seconds: number): void {
+  const until = at + seconds * millisecondsInSecond;
+  wait.rests.push(...wait.ringingIds.splice(0).map((agentId) => ({ agentId, until })));
+}
+
+/** True if any has ended. */
+function endRests(flow: Flow, wait: QueueWait): boolean {
+  const { length } = wait.rests;
+  wait.rests = wait.rests.filter(({ until }) => secondsUntil(flow, until) > 0);
+  return wait.rests.length < length;
 }
 
 export const queued: Behaviour<'queued'> = {
   finished(flow, leg, wait, { outcome }) {
     const wasRinging = leg.step?.do === 'ring';
     if (wasRinging && outcome === 'done') return hangUp();
-    return keepWaiting(flow, leg, wait, !wasRinging || outcome === 'timeout');
+
+    const hasRested = endRests(flow, wait);
+    restAgents(flow, wait, REST_SECONDS[outcome === 'timeout' ? 'unanswered' : 'refused']);
+    return keepWaiting(flow, leg, wait, wait.joinedAt === null || wasRinging || hasRested);
   },
-  answered: (flow, _leg, wait, answerer) => recordWait(flow, wait, answerer.startedAt),
-  ended(flow, leg, wait, { at }) {
-    const wasServed = leg.rings.some(({ isCurrent, answered }) => isCurrent && answered);
-    if (!wasServed) recordWait(flow, wait, at);
-  },
+  answered: (flow, _leg, wait, answerer) => recordWait(flow, wait.joinedAt, answerer.startedAt),
 };

@@ -2,10 +2,13 @@
 
 import { applyChange } from '#domain/callFlow/engine/advance';
 import type { Effect } from '#domain/callFlow/flow/effects';
+import { dispatch } from '#domain/callFlow/routing/queue/dispatch';
 import { withdrawMessage } from '#domain/callFlow/routing/recordings';
 import { ServiceFailure } from '../../core/failures';
 import { logFailure } from '../../core/log';
+import type { JobKind } from '../../jobs/jobKind';
 import { sendAlert } from '../../push/send';
+import { withSwitchboard } from '../../queues/switchboard';
 import { withTrueLengths } from '../../switch/recordings';
 import { switchControl } from '../../switch/switchControl';
 import { markVoicemail } from '../../voicemail/marks';
@@ -43,7 +46,8 @@ function alertMissedCall(effect: Extract<Effect, { kind: 'alertMissedCall' }>): 
   return sendAlert([userId], 'missedCall', alert, occasion);
 }
 
-export function carryOut(effect: Effect): Promise<unknown> {
+/** `effectJob` carries out the effects that this one leads to. */
+export function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<unknown> {
   switch (effect.kind) {
     case 'wakeUp':
       return wakeApps(effect.userIds, effect.wakeUp);
@@ -59,6 +63,12 @@ export function carryOut(effect: Effect): Promise<unknown> {
       return logLostRecording(effect.callId);
     case 'redirect':
       return switchControl.redirect(effect.first, effect.second ?? undefined);
+    case 'addToRing':
+      return switchControl.addToRing(effect.addition);
+    case 'dispatch':
+      return withSwitchboard(effectJob, (board) =>
+        dispatch(board, effect.companyId, effect.agentIds),
+      );
     case 'originate':
       return switchControl.originate(effect.origination);
     case 'hangUp':

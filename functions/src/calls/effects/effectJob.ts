@@ -36,6 +36,6 @@ export const CALL_EFFECT: JobKind<Effect> = {
   ...CALL_EFFECT_NAME,
   giveUpAfterMs: millisecondsInWeek,
   async run(effect, job) {
-    if (!(await isObsolete(job))) await carryOut(effect);
+    if (!(await isObsolete(job))) await carryOut(effect, CALL_EFFECT);
   },
 };

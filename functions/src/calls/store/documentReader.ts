@@ -4,7 +4,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Setup } from '#domain/callFlow/flow/flow';
 import type { Collection, Query } from '#domain/collection';
-import { database, findRows, rowOf } from '../../core/database';
+import { database, findRows, rowOf, toFirestoreQuery } from '../../core/database';
 import { rateWindowId } from '../../core/rateLimit';
 import { hashCode } from '../../core/secretCodes';
 import { urlForSwitch } from '../../media/objectStore';
@@ -49,6 +49,10 @@ export class DocumentReader implements Setup {
     const rows = this.lists.get(key) ?? findRows(query, limit);
     this.lists.set(key, rows);
     return rows as Promise<Row[]>;
+  }
+
+  async count<Row>(query: Query<Row>): Promise<number> {
+    return (await toFirestoreQuery(query).count().get()).data().count;
   }
 
   private async joinBatch(path: string): Promise<DocumentSnapshot> {

@@ -1,0 +1,30 @@
+// ─── Queues: leaving one ─────────────────────────────────────────────────────
+
+import { millisecondsInSecond } from 'date-fns/constants';
+
+import { queuesOf } from '../../../model/callHandling';
+import { recordEvent } from '../../flow/events';
+import { findOwn, type Flow } from '../../flow/flow';
+import type { Next } from '../../state/activity';
+import type { Leg } from '../../state/call';
+import type { JoinedWait } from '../../state/queueing';
+import { giveUp } from '../voicemail';
+import { overflow } from './overflow';
+import { secondsLeft } from './wait';
+
+export function recordWait(flow: Flow, joinedAt: number | null, at: number): void {
+  if (joinedAt === null) return;
+  const waitSec = Math.max(0, Math.round((at - joinedAt) / millisecondsInSecond));
+  recordEvent(flow, { type: 'queueLeft', waitSec, at });
+}
+
+/** For a caller whose time is up, or whose queue has no staff or has been deleted. */
+export async function leaveQueue(flow: Flow, leg: Leg, wait: JoinedWait): Promise<Next> {
+  const { queueId, joinedAt } = wait;
+  if (flow.at > joinedAt) recordWait(flow, joinedAt, flow.at);
+
+  const queue = await findOwn(flow, queuesOf, queueId);
+  if (!queue) return giveUp(leg);
+  if (secondsLeft(flow, queue, joinedAt) > 0) recordEvent(flow, { type: 'queueUnstaffed' });
+  return overflow(flow, leg, queue);
+}
