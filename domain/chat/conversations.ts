@@ -28,5 +28,5 @@ export function conversationTitle(conversation: Conversation, readerId: string):
 }
 
 export function firstNameOf(name: string): string {
-  return name.split(' ')[0] ?? name;
+  return name.split(/\s/)[0] ?? name;
 }

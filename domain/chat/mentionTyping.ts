@@ -2,8 +2,9 @@
 
 import type { Mention } from '../model/chat';
 import { matchesSearch } from '../search';
+import { handleOf } from './handles';
 import type { Span } from './links';
-import { SIGN } from './mentions';
+import { isTeamSign, SIGN, SPELLED_WORD, UNFINISHED_NAME } from './mentionSyntax';
 
 export interface TypedMention extends Span {
   sign: '@' | '#';
@@ -15,8 +16,22 @@ export interface MentionOption {
   mention: Mention;
 }
 
-/** Nothing yet, or up to two words: a space after the last word closes the list. */
-const UNFINISHED_NAME = /^(?:[\p{L}\p{N}\p{M}'’_-]+(?: [\p{L}\p{N}\p{M}'’_-]+)?)?$/u;
+export function mentionOption(type: Mention['type'], id: string, name: string): MentionOption {
+  return { name, mention: { type, id, handle: handleOf(name) } };
+}
+
+export function hasNamesake({ mention }: MentionOption, options: MentionOption[]): boolean {
+  const { type, id, handle } = mention;
+  return (
+    type === 'user' &&
+    options.some((other) => other.mention.handle === handle && other.mention.id !== id)
+  );
+}
+
+/** Tells namesakes apart, both in the list and in the message. */
+export function withExtension({ name, mention }: MentionOption, number: string): MentionOption {
+  return mentionOption(mention.type, mention.id, `${name} (ext. ${number})`);
+}
 
 export function mentionBeingTyped(text: string, cursor: number): TypedMention | null {
   const before = text.slice(0, cursor);
@@ -25,7 +40,7 @@ export function mentionBeingTyped(text: string, cursor: number): TypedMention | 
 
   const search = before.slice(sign.index + 1);
   if (!UNFINISHED_NAME.test(search)) return null;
-  return { sign: sign[0] === '#' ? '#' : '@', search, start: sign.index, end: before.length };
+  return { sign: isTeamSign(sign[0]) ? '#' : '@', search, start: sign.index, end: before.length };
 }
 
 /** Each person or team once, in the order given. */
@@ -38,7 +53,7 @@ export function optionsFor(typed: TypedMention, options: MentionOption[]): Menti
 }
 
 function spellingOf({ name, mention }: MentionOption): string {
-  const words = name.match(/[\p{L}\p{N}\p{M}]+(?:['’-][\p{L}\p{N}\p{M}]+)*/gu) ?? [];
+  const words = name.match(SPELLED_WORD) ?? [];
   return mention.type === 'team' ? words.join('-').toLowerCase() : words.join(' ');
 }
 

@@ -5,27 +5,34 @@ import { MAX_NAME_LENGTH } from '../model/user';
 import { firstNameOf, memberName } from './conversations';
 import { firstWordOf, handleOf } from './handles';
 import { linksIn, overlapsAny, type Span } from './links';
+import { isTeamSign, NAME_END, NAME_LIKE, SIGN } from './mentionSyntax';
 
 /** One way to read what follows a sign: "@Tom Ferreira said" may name "tom" or "tom-ferreira". */
 interface Reading extends Span {
   teamsOnly: boolean;
   handle: string;
+  /** Several words, not all capitalised, as when a tag runs on into a sentence. */
+  runsOn: boolean;
 }
 
-/** A sign inside a word or a path, as in "tom@work" or "/docs#sales", starts nothing. */
-export const SIGN = /(?<![\p{L}\p{N}_/&=@#])[@#]/gu;
-const NAME_LIKE = /^[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:(?: & |[ _'’&.-])[\p{L}\p{N}\p{M}]+)*/u;
-/** A hyphen joins, so "#sales-north" is never read as "#sales". */
-const WORD = /[\p{L}\p{N}\p{M}_-]+/gu;
+function runsOn(spelling: string): boolean {
+  const words = spelling.split(/\s/);
+  return words.length > 1 && words.some((word) => /^\p{Ll}/u.test(word));
+}
 
 /** Longest first. */
 function readingsAt(text: string, start: number): Reading[] {
   const following = text.slice(start + 1, start + 2 * MAX_NAME_LENGTH);
   const [words = ''] = NAME_LIKE.exec(following) ?? [];
-  return [...words.matchAll(WORD)].reverse().map((word) => {
-    const length = word.index + word[0].length;
-    const handle = handleOf(words.slice(0, length));
-    return { start, end: start + 1 + length, teamsOnly: text[start] === '#', handle };
+  return [...words.matchAll(NAME_END)].reverse().map((last) => {
+    const spelling = words.slice(0, last.index + last[0].length);
+    return {
+      start,
+      end: start + 1 + spelling.length,
+      teamsOnly: isTeamSign(text[start]),
+      handle: handleOf(spelling),
+      runsOn: runsOn(spelling),
+    };
   });
 }
 
@@ -37,38 +44,46 @@ function readingsIn(text: string): Reading[][] {
     .map((start) => readingsAt(text, start));
 }
 
-function meaningOf(reading: Reading, known: Mention[]): Mention | undefined {
-  return known.find(
-    ({ type, handle }) => handle === reading.handle && (type === 'team' || !reading.teamsOnly),
-  );
+/** A person's name may be written without its spaces, as Japanese and Chinese names are. */
+function names(reading: Reading, { type, handle }: Mention): boolean {
+  if (type === 'team') return handle === reading.handle;
+  return !reading.teamsOnly && [handle, handle.replaceAll('-', '')].includes(reading.handle);
 }
 
-/** Where two of `known` are spelled alike, the earlier one is meant. */
+/**
+ * The longest name wins, except that "#sales UK numbers" means Sales where there is such a team,
+ * and not Sales UK. Where two of `known` are spelled alike, the earlier one is meant.
+ */
 export function mentionSpans(text: string, known: Mention[]): (Span & { mention: Mention })[] {
   if (known.length === 0) return [];
   return readingsIn(text).flatMap((readings) => {
     const matches = readings.flatMap((reading) => {
-      const mention = meaningOf(reading, known);
-      return mention ? { start: reading.start, end: reading.end, mention } : [];
+      const mention = known.find((candidate) => names(reading, candidate));
+      return mention ? { ...reading, mention } : [];
     });
-    return matches.slice(0, 1);
+    const best =
+      matches.find((match) => match.mention.type === 'user' || !match.runsOn) ?? matches[0];
+    return best ? { start: best.start, end: best.end, mention: best.mention } : [];
   });
 }
 
+/** A name that several people share, typed without picking one of them, mentions them all. */
 export function mentionsIn(text: string, known: Mention[]): Mention[] {
-  const mentioned = new Set(mentionSpans(text, known).map(({ mention }) => mention));
-  return known.filter((mention) => mentioned.has(mention)).slice(0, MAX_MENTIONS);
+  const meant = mentionSpans(text, known).map(({ mention }) => mention);
+  const isNamesake = ({ type, handle }: Mention): boolean =>
+    type === 'user' && meant.some((other) => other.type === type && other.handle === handle);
+  const mentioned = known.filter((mention) => meant.includes(mention) || isNamesake(mention));
+  const distinct = new Map(
+    mentioned.map((mention) => [`${mention.id} ${mention.handle}`, mention]),
+  );
+  return [...distinct.values()].slice(0, MAX_MENTIONS);
 }
 
-/** What the name of any team that the text mentions must start with. */
+/** What the name of any team that the text mentions must start with, shortest first. */
 export function mentionedFirstWords(text: string): string[] {
-  return [
-    ...new Set(
-      readingsIn(text)
-        .flat()
-        .map(({ handle }) => firstWordOf(handle)),
-    ),
-  ];
+  const readings = readingsIn(text).flat();
+  const words = new Set(readings.map(({ handle }) => firstWordOf(handle)));
+  return [...words].sort((a, b) => a.length - b.length);
 }
 
 /** Each member by full name, and by first name where no other member shares it. */
@@ -84,4 +99,15 @@ export function memberMentions(conversation: Conversation): Mention[] {
   const isUnique = ({ handle }: Mention): boolean =>
     byFirstName.filter((other) => other.handle === handle).length === 1;
   return [...spelled((name) => name), ...byFirstName.filter(isUnique)];
+}
+
+/** Those picked from the list that the text still holds, and the members that it names. */
+export function mentionsTyped(
+  text: string,
+  picked: Mention[],
+  conversation: Conversation,
+): Mention[] {
+  // Spelling out a large team's names takes longer than sending does.
+  if (mentionedFirstWords(text).length === 0) return [];
+  return mentionsIn(text, [...picked, ...memberMentions(conversation)]);
 }

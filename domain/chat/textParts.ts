@@ -1,11 +1,9 @@
 // ─── Domain: splits a message into plain and tappable parts ──────────────────
 
-import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
-
-import { readDialString } from '../dialling';
 import type { Mention } from '../model/chat';
 import { linksIn, overlapsAny, type Span } from './links';
 import { mentionSpans } from './mentions';
+import { phoneNumbersIn } from './phoneLinks';
 
 export type TextTarget =
   | { kind: 'mention'; mention: Mention }
@@ -19,18 +17,6 @@ export interface TextPart {
 
 type Marked = Span & { target: TextTarget };
 
-function phoneNumbersIn(text: string, country: string): Marked[] {
-  const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  return findPhoneNumbersInText(text, { defaultCountry, extended: true }).flatMap((found) => {
-    const { startsAt: start, endsAt: end } = found;
-    const number = text.slice(start, end);
-    // An order number can be as long as a phone number, but seldom starts like one.
-    const isMeant = found.number.isValid() || /^\(?[+0]/.test(number);
-    if (!isMeant || readDialString(number, country).kind !== 'external') return [];
-    return { start, end, target: { kind: 'phone', number } };
-  });
-}
-
 function markedSpans(text: string, mentions: Mention[], country: string): Marked[] {
   const byPrecedence: Marked[] = [
     ...mentionSpans(text, mentions).map(({ mention, ...span }): Marked => ({
@@ -42,7 +28,11 @@ function markedSpans(text: string, mentions: Mention[], country: string): Marked
       end,
       target: { kind: 'link', href },
     })),
-    ...phoneNumbersIn(text, country),
+    ...phoneNumbersIn(text, country).map(({ start, end }): Marked => ({
+      start,
+      end,
+      target: { kind: 'phone', number: text.slice(start, end) },
+    })),
   ];
   const kept: Marked[] = [];
   for (const span of byPrecedence) if (!overlapsAny(span, kept)) kept.push(span);
