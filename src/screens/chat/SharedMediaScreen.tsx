@@ -1,9 +1,10 @@
 // ─── Screen: a shared photo or video, at full size ───────────────────────────
 
 import type { ReactNode } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { kindOfFile } from '#domain/chat/sharedFiles';
+import { StoredPhoto } from '../../components/chat/files/StoredPhoto';
 import { VideoPlayer } from '../../components/chat/files/VideoPlayer';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
@@ -14,10 +15,7 @@ import { useParams } from '../../navigation/useParams';
 import { shareMedia } from '../../services/media/shareMedia';
 import { failureMessage } from '../../utils/failure';
 
-const MOST_ZOOM = 4;
-
-function Media(): ReactNode {
-  const { mediaKey, name, mime } = useParams<'SharedMedia'>();
+function StoredVideo({ mediaKey }: { mediaKey: string }): ReactNode {
   const { url, failure, retry, renewIfOld } = useMediaUrl(mediaKey);
 
   if (!url || failure) {
@@ -33,18 +31,7 @@ function Media(): ReactNode {
       />
     );
   }
-  if (kindOfFile({ mime }) === 'video') return <VideoPlayer url={url} renewIfOld={renewIfOld} />;
-  return (
-    <ScrollView maximumZoomScale={MOST_ZOOM} contentContainerStyle={styles.fill}>
-      <Image
-        source={{ uri: url }}
-        aria-label={name}
-        resizeMode="contain"
-        onError={renewIfOld}
-        style={styles.fill}
-      />
-    </ScrollView>
-  );
+  return <VideoPlayer url={url} renewIfOld={renewIfOld} />;
 }
 
 export function SharedMediaScreen(): ReactNode {
@@ -63,7 +50,11 @@ export function SharedMediaScreen(): ReactNode {
       }
     >
       <View style={styles.fill}>
-        <Media />
+        {kindOfFile({ mime }) === 'video' ? (
+          <StoredVideo mediaKey={mediaKey} />
+        ) : (
+          <StoredPhoto mediaKey={mediaKey} name={name} />
+        )}
       </View>
     </Page>
   );

@@ -9,6 +9,9 @@ const MARGIN_SEC = 30;
 /** A URL from `getUrl` that is older than this may have expired, and another should be fetched. */
 export const URL_FRESH_MS = (DOWNLOAD_LIFE_SEC - MARGIN_SEC) * millisecondsInSecond;
 
+/** A transfer that shows no sign of life for this long is treated as failed. */
+export const STORE_PATIENCE_MS = 15 * millisecondsInSecond;
+
 export interface UploadOptions {
   signal?: AbortSignal;
   /** From 0 to 1. */
