@@ -25,6 +25,19 @@ export type FilterOperator = '==' | 'in' | 'array-contains' | '<' | '<=' | '>' |
 
 export type Filter<Row> = [field: keyof Row & string, operator: FilterOperator, value: unknown];
 
+/** What a filter compares a server timestamp with. A Date would not survive being stored as JSON. */
+export interface StoredTime {
+  instant: number;
+}
+
+export function isStoredTime(value: unknown): value is StoredTime {
+  return 'instant' in Object(value);
+}
+
+export function filterForFirestore<Row>([field, operator, value]: Filter<Row>): Filter<Row> {
+  return [field, operator, isStoredTime(value) ? new Date(value.instant) : value];
+}
+
 export type Ordering<Row> = [field: keyof Row & string, direction: 'asc' | 'desc'];
 
 /** Being plain data, a query is also its own cache key and the source of its index. */

@@ -12,6 +12,8 @@ export const FORMATS = {
   jobs: 6,
   searchSpellings: 7,
   accountExtensions: 8,
+  messageNumbers: 9,
+  teamHandles: 10,
 } as const;
 
 export const CURRENT_FORMAT: number = Math.max(...Object.values(FORMATS));

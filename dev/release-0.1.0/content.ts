@@ -5,7 +5,7 @@
 import type { CallLog } from '#domain/model/call';
 import type {
   Conversation,
-  InboxEntry,
+  Membership,
   Message,
   ReadMark,
   Task,
@@ -92,7 +92,7 @@ export const CONTENT = {
     unreadCount: 0,
     preview: null,
     activeAt: 1767000000000,
-  } satisfies InboxEntry,
+  } satisfies Membership & Record<string, unknown>,
   'companies/old/conversations/it/messages/plan': {
     id: 'plan',
     conversationId: 'it',

@@ -3,7 +3,8 @@
 import { z } from 'zod';
 
 import { handleOf } from '../chat/handles';
-import { MAX_TEAM_MEMBERS } from '../model/chat';
+import { MAX_SHARED_FILES, MAX_TEAM_MEMBERS } from '../model/chat';
+import { sharedFileSchema, taskDetailsSchema } from '../schemas/chat';
 import { idField, nameField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
@@ -15,6 +16,11 @@ const teamNameField = nameField.refine(
 );
 const peopleField = z.array(idField).max(MAX_TEAM_MEMBERS, TEAM_IS_FULL);
 const inConversation = z.object({ conversationId: idField });
+const aTask = inConversation.extend({ taskId: idField });
+const fileLabelField = z.string().max(500);
+const filesField = z
+  .array(sharedFileSchema.extend({ name: fileLabelField, mime: fileLabelField }))
+  .max(MAX_SHARED_FILES);
 
 export const chatOperations = {
   openDirectChat: {
@@ -32,8 +38,11 @@ export const chatOperations = {
   /** Removing oneself is leaving. */
   removeTeamMember: { access: 'member', input: inConversation.extend({ userId: idField }) },
   muteConversation: { access: 'member', input: inConversation.extend({ muted: z.boolean() }) },
-  setTaskDone: {
+  setTaskDone: { access: 'member', input: aTask.extend({ done: z.boolean() }) },
+  /** These two are for a task whose author has left. An author writes their own directly. */
+  editTask: {
     access: 'member',
-    input: inConversation.extend({ taskId: idField, done: z.boolean() }),
+    input: aTask.extend({ details: taskDetailsSchema, files: filesField }),
   },
+  deleteTask: { access: 'member', input: aTask },
 } satisfies Operations;

@@ -8,7 +8,8 @@ import { gistOf } from './previews';
 
 interface Circumstances {
   conversation: Conversation;
-  mentionedTeams: Conversation[];
+  /** Every team that the message mentions, and for an edit those that it did before. */
+  teams: Conversation[];
   mutedBy: string[];
 }
 
@@ -34,15 +35,12 @@ function outsiderAlert({ senderId }: Message, team: Conversation): Alert {
   };
 }
 
-/** In order of precedence: someone in several audiences gets the first that they accept. */
-export function audiencesFor(
-  message: Message,
-  { conversation, mentionedTeams, mutedBy }: Circumstances,
-): Audience[] {
+function mentionAudiences(message: Message, { conversation, teams }: Circumstances): Audience[] {
   const { senderId, mentions } = message;
   const readers = conversation.memberIds.filter((id) => id !== senderId);
   const isNamed = (userId: string): boolean =>
     mentions.some(({ type, id }) => type === 'user' && id === userId);
+  const mentionedTeams = teams.filter((team) => mentions.some(({ id }) => id === team.id));
 
   const named: Audience = {
     userIds: readers.filter(isNamed),
@@ -61,13 +59,45 @@ export function audiencesFor(
       kind: 'mention',
       alert: outsiderAlert(message, team),
     }));
+  return [named, ...teamsInside, ...teamsOutside];
+}
+
+function assigneeAudience(line: Message, taskId: string, conversation: Conversation): Audience {
+  return {
+    userIds: conversation.memberIds.filter((id) => id === line.assigneeId),
+    kind: 'mention',
+    alert: {
+      title: `${memberName(conversation, line.senderId)} gave you a task`,
+      body: line.text,
+      target: { opens: 'task', conversationId: conversation.id, taskId },
+    },
+  };
+}
+
+/** In order of precedence: someone in several audiences gets the first that they accept. */
+export function audiencesFor(message: Message, circumstances: Circumstances): Audience[] {
+  const { conversation, mutedBy } = circumstances;
+  if (message.taskId) return [assigneeAudience(message, message.taskId, conversation)];
+
   const everyone: Audience = {
-    userIds: readers.filter((id) => !mutedBy.includes(id)),
+    userIds: conversation.memberIds.filter(
+      (id) => id !== message.senderId && !mutedBy.includes(id),
+    ),
     kind: 'chat',
     alert: readerAlert(message, conversation),
   };
+  return [...mentionAudiences(message, circumstances), everyone];
+}
 
-  return [named, ...teamsInside, ...teamsOutside, everyone].filter(
-    ({ userIds }) => userIds.length > 0,
-  );
+/** Only those whom the edit mentions and the earlier wording did not. */
+export function audiencesForEdit(
+  before: Message,
+  after: Message,
+  circumstances: Circumstances,
+): Audience[] {
+  const told = mentionAudiences(before, circumstances).flatMap(({ userIds }) => userIds);
+  return mentionAudiences(after, circumstances).map((audience) => ({
+    ...audience,
+    userIds: audience.userIds.filter((id) => !told.includes(id)),
+  }));
 }

@@ -1,6 +1,6 @@
 // ─── Domain: a message in one line ───────────────────────────────────────────
 
-import type { Conversation, Message, SharedFile } from '../model/chat';
+import type { Conversation, SharedFile } from '../model/chat';
 import { firstNameOf, memberName } from './conversations';
 import { kindOfFile } from './sharedFiles';
 
@@ -27,12 +27,14 @@ export function gistOf({ text, files }: Content): string {
   ];
 }
 
-export function ownPreview(content: Content): string {
-  return `You: ${gistOf(content)}`;
+export function ownPreview(gist: string): string {
+  return `You: ${gist}`;
 }
 
-export function previewFor(readerId: string, conversation: Conversation, message: Message): string {
-  if (message.senderId === readerId) return ownPreview(message);
-  if (conversation.kind === 'direct') return gistOf(message);
-  return `${firstNameOf(memberName(conversation, message.senderId))}: ${gistOf(message)}`;
+export function previewFor(readerId: string, conversation: Conversation): string | null {
+  if (!conversation.newest) return null;
+  const { senderId, gist } = conversation.newest;
+  if (senderId === readerId) return ownPreview(gist);
+  if (conversation.kind === 'direct') return gist;
+  return `${firstNameOf(memberName(conversation, senderId))}: ${gist}`;
 }

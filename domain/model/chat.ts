@@ -11,7 +11,17 @@ export const MAX_SHARED_FILES = 10;
 export const MAX_TASK_TITLE_LENGTH = 200;
 export const MAX_TEAM_MEMBERS = 250;
 
-export interface Conversation {
+/** What the server notes on a conversation as it numbers its messages. Absent until it has. */
+export interface Tally {
+  /** The number of the last message to arrive. They count from 1, and none is used twice. */
+  lastNumber?: number;
+  deletedNumbers?: number[];
+  /** The latest `sentAt` among the messages that have been numbered. */
+  numberedUpTo?: number;
+  newest?: (Pick<Message, 'id' | 'senderId' | 'sentAt'> & { gist: string }) | null;
+}
+
+export interface Conversation extends Tally {
   id: string;
   companyId: string;
   kind: 'direct' | 'team';
@@ -19,6 +29,8 @@ export interface Conversation {
   memberIds: string[];
   /** By user id. Those who have left stay here, so that their messages keep a name. */
   memberNames: Record<string, string>;
+  /** When its newest message was sent, or somebody joined. */
+  activeAt?: number;
 }
 
 export const conversationsOf = companyCollection<Conversation>('conversations');
@@ -54,6 +66,11 @@ export interface Message extends WithFiles {
   mentions: Mention[];
   sentAt: number;
   editedAt: number | null;
+  /** Added by the server soon after the message arrives. */
+  number?: number;
+  /** On the line that the server adds when a task is given to somebody. The text is its title. */
+  taskId?: string;
+  assigneeId?: string;
 }
 
 export type TaskDetails = z.infer<typeof taskDetailsSchema>;
@@ -64,6 +81,8 @@ export interface Task extends WithFiles, TaskDetails {
   authorId: string;
   done: boolean;
   createdAt: number;
+  /** The last edit by another member, after its author had left. */
+  memberEdit?: { userId: string; at: number };
 }
 
 /** Its id is its owner's. `readAt` is the time of the newest message that they have seen. */
@@ -76,28 +95,27 @@ export interface ReadMark {
 export interface TypingMark {
   id: string;
   typedAt: number;
+  /** The id that the message being typed will have. */
+  messageId: string;
 }
 
-/** One member's row for one conversation, which the server keeps up to date. */
-export interface InboxEntry {
+/** One member's own standing in one conversation. Other people's messages do not change it. */
+export interface Membership {
   id: string;
   userId: string;
   conversationId: string;
-  kind: Conversation['kind'];
-  title: string;
   muted: boolean;
-  /** Earlier messages can be read, but never count as unread. */
-  joinedAt: number;
+  /** Their read mark, or when they joined: earlier messages never count as unread. */
   readAt: number;
-  unreadCount: number;
-  /** The newest message, in one line. Null while there is none. */
-  preview: string | null;
-  activeAt: number;
+  /** No message up to this number is unread. */
+  readNumber?: number;
+  /** Later ones that are not unread either, such as their own. */
+  alsoRead?: number[];
 }
 
-export const inboxOf = companyCollection<InboxEntry>('inbox');
+export const membershipsOf = companyCollection<Membership>('inbox');
 
-export function inboxEntryId(conversationId: string, userId: string): string {
+export function membershipId(conversationId: string, userId: string): string {
   return `${conversationId}.${userId}`;
 }
 

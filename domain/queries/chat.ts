@@ -1,9 +1,9 @@
 // ─── Queries: conversations, messages, marks and tasks ───────────────────────
 
-import type { Query } from '../collection';
+import type { Filter, Query } from '../collection';
 import {
   conversationsOf,
-  inboxOf,
+  membershipsOf,
   messagesOf,
   readMarksOf,
   tasksOf,
@@ -11,7 +11,7 @@ import {
   typingMarksOf,
   type Conversation,
   type ConversationPlace,
-  type InboxEntry,
+  type Membership,
   type Message,
   type ReadMark,
   type Task,
@@ -23,43 +23,31 @@ export function conversationsWithMember(companyId: string, userId: string): Quer
   return { from: conversationsOf(companyId), where: [['memberIds', 'array-contains', userId]] };
 }
 
-export function inboxByActivity(companyId: string, userId: string): Query<InboxEntry> {
+export function conversationsByActivity(companyId: string, userId: string): Query<Conversation> {
+  return { ...conversationsWithMember(companyId, userId), orderBy: [['activeAt', 'desc']] };
+}
+
+export function membershipsOfUser(companyId: string, userId: string): Query<Membership> {
   return {
-    from: inboxOf(companyId),
+    from: membershipsOf(companyId),
     where: [['userId', '==', userId]],
-    orderBy: [['activeAt', 'desc']],
+    orderBy: [['readAt', 'desc']],
   };
 }
 
-export function inboxWithUnread(companyId: string, userId: string): Query<InboxEntry> {
+function membersWhere(place: ConversationPlace, filter: Filter<Membership>): Query<Membership> {
   return {
-    from: inboxOf(companyId),
-    where: [
-      ['userId', '==', userId],
-      ['unreadCount', '>', 0],
-    ],
-    orderBy: [
-      ['muted', 'asc'],
-      ['unreadCount', 'desc'],
-    ],
+    from: membershipsOf(place.companyId),
+    where: [['conversationId', '==', place.conversationId], filter],
   };
 }
 
-export function inboxEntriesOf({
-  companyId,
-  conversationId,
-}: ConversationPlace): Query<InboxEntry> {
-  return { from: inboxOf(companyId), where: [['conversationId', '==', conversationId]] };
+export function membersWhoMuted(place: ConversationPlace): Query<Membership> {
+  return membersWhere(place, ['muted', '==', true]);
 }
 
-export function inboxEntryOf(place: ConversationPlace, userId: string): Query<InboxEntry> {
-  const { from, where = [] } = inboxEntriesOf(place);
-  return { from, where: [...where, ['userId', '==', userId]] };
-}
-
-export function mutedEntriesOf(place: ConversationPlace): Query<InboxEntry> {
-  const { from, where = [] } = inboxEntriesOf(place);
-  return { from, where: [...where, ['muted', '==', true]] };
+export function membersWhoReadAsFarAs(place: ConversationPlace, sentAt: number): Query<Membership> {
+  return membersWhere(place, ['readAt', '>=', sentAt]);
 }
 
 export function teamsByHandle(companyId: string): Query<TeamName> {
@@ -82,18 +70,30 @@ export function newestMessages(place: ConversationPlace): Query<Message> {
   return { from: messagesOf(place), orderBy: [['sentAt', 'desc']] };
 }
 
-/** `sentAt` is stored as a server timestamp, which is finer than the millisecond given here. */
-export function messagesAfter(place: ConversationPlace, instant: number): Query<Message> {
-  return { from: messagesOf(place), where: [['sentAt', '>=', new Date(instant + 1)]] };
+export function messagesFrom(place: ConversationPlace, instant: number): Query<Message> {
+  return {
+    from: messagesOf(place),
+    where: [['sentAt', '>=', { instant }]],
+    orderBy: [['sentAt', 'asc']],
+  };
 }
 
-export function ownMessagesAfter(
+export function messagesBefore(place: ConversationPlace, instant: number): Query<Message> {
+  return { ...newestMessages(place), where: [['sentAt', '<', { instant }]] };
+}
+
+/** Those sent after the millisecond `after`, up to the end of the millisecond `until`. */
+export function messagesBetween(
   place: ConversationPlace,
-  instant: number,
-  senderId: string,
+  after: number,
+  until: number,
 ): Query<Message> {
-  const { from, where = [] } = messagesAfter(place, instant);
-  return { from, where: [['senderId', '==', senderId], ...where] };
+  const { where = [], ...later } = messagesFrom(place, after + 1);
+  return { ...later, where: [...where, ['sentAt', '<', { instant: until + 1 }]] };
+}
+
+export function linesAboutTask(place: ConversationPlace, taskId: string): Query<Message> {
+  return { from: messagesOf(place), where: [['taskId', '==', taskId]] };
 }
 
 export function messagesWithFile(place: ConversationPlace, key: string): Query<Message> {

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { CallLayer } from '../components/call/CallLayer';
+import { FormerTeamSweeper } from '../components/chat/FormerTeamSweeper';
 import { FaxShareListener } from '../components/fax/FaxShareListener';
 import { QuestionLayer } from '../components/overlays/QuestionLayer';
 import { ToastLayer } from '../components/overlays/ToastLayer';
@@ -32,6 +33,7 @@ export function Overlays(): ReactNode {
         <AccountContext value={account}>
           <PushListener />
           <FaxShareListener />
+          <FormerTeamSweeper />
           <MeetingLayer />
           <CallLayer />
         </AccountContext>

@@ -10,7 +10,7 @@ export interface Draft {
   files: LocalFile[];
   /** Chosen from the list, which settles who is meant where two are spelled alike. */
   picked: Mention[];
-  /** A sent message that is being reworded. The new message waits behind it. */
+  /** An earlier message that is being reworded. The new message waits behind it. */
   edit: { messageId: string; text: string; hasFiles: boolean } | null;
 }
 

@@ -3,6 +3,7 @@
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
 import { addColleagues, addTeam, inboxShows, putMessage, storedMessages } from '../support/chat';
 import { bubble, CHAT_LIST, confirm, holdMessage, say, ticks } from '../support/chatScreen';
+import { addEmployee } from '../support/company';
 import { addPushDevice } from '../support/push';
 
 test('acceptance 11: a typed #sales shows as a team link, and its members get a mention push', async ({
@@ -32,12 +33,33 @@ test('acceptance 11: a typed #sales shows as a team link, and its members get a 
   await field(page, 'Message').pressSequentially('in #');
   await expect(page.getByRole('menuitem')).toHaveText([/Board/, /Sales/, /Studio/]);
   await page.getByRole('menuitem', { name: 'Board' }).click();
+  await expect(text(page, 'You’re not in #board, so members outside')).toBeVisible();
+  await inspect(page, 'chat-mention-notice');
   await button(page, 'Send').click();
   await expect(page.getByRole('link')).toHaveText([`@${cleo.displayName}`, '#board']);
 
   await page.getByRole('link', { name: '#board' }).click();
   await expect(text(page, 'You’re not in this team')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Board' })).toBeVisible();
+});
+
+test('two colleagues of one name are told apart, and each is alerted', async ({ openApp }) => {
+  const { company, ada, dev } = await addColleagues();
+  const namesake = await addEmployee(company, '105', { displayName: dev.displayName });
+  const sales = await addTeam('Sales', [ada, dev, namesake]);
+  const phones = await Promise.all([dev, namesake].map((person) => addPushDevice(person)));
+  const page = await openApp(ada, `/chat/${sales.id}`);
+
+  for (const number of ['105', '104']) {
+    await field(page, 'Message').pressSequentially('@dev');
+    await page.getByRole('menuitem', { name: `Ext. ${number}` }).click();
+  }
+  await button(page, 'Send').click();
+
+  await expect(page.getByRole('link')).toHaveText(['@Dev Patel ext 105', '@Dev Patel ext 104']);
+  for (const phone of phones) {
+    expect(await phone.latestAlert()).toMatchObject({ title: 'Ada Okafor mentioned you in Sales' });
+  }
 });
 
 test('two colleagues chat, with badges, typing, read ticks, an edit and a delete', async ({

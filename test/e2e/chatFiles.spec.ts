@@ -60,7 +60,12 @@ test('an upload is cancelled, fails and is retried, and a colleague opens the fi
   ]);
   expect(download.suggestedFilename()).toBe('Anchorage quote 2041.pdf');
   await inspect(adas, 'chat-files');
+  await adas.route(MEDIA_STORE, (route) => route.abort());
+  await adas.reload();
   await button(adas, 'View Lounge concept.png').click();
+  await expect(button(adas, 'Try again')).toBeVisible();
+  await adas.unroute(MEDIA_STORE);
+  await button(adas, 'Try again').click();
   await expect(adas.locator('img[alt="Lounge concept.png"]')).toHaveJSProperty(
     'naturalWidth',
     1200,

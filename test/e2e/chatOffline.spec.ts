@@ -4,12 +4,21 @@ import { directChatId } from '#domain/chat/conversations';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { performAs } from '../support/api';
 import { button, expect, field, inspect, test, text } from '../support/app';
-import { addColleagues, addTeam, inboxShows, putMessage, storedMessages } from '../support/chat';
+import {
+  addColleagues,
+  addTeam,
+  inboxShows,
+  mentionOf,
+  putMessage,
+  putTask,
+  storedMessages,
+} from '../support/chat';
 import {
   attach,
   bubble,
   bubbles,
   CHAT_LIST,
+  holdMessage,
   killAndReopen,
   NOT_SENT,
   say,
@@ -41,7 +50,7 @@ test('acceptance 12: a message sent in airplane mode shows as queued, and arrive
   await expect(ticks(adas, 'Landing at six', 'Read')).toBeVisible();
 });
 
-test('acceptance 12: queued messages and a photo outlive a restart offline, and go once, in order', async ({
+test('acceptance 12: queued messages, an edit and a photo outlive a restart offline, and go once, in order', async ({
   openApp,
 }) => {
   const { ada, ben } = await addColleagues();
@@ -53,10 +62,16 @@ test('acceptance 12: queued messages and a photo outlive a restart offline, and 
   await expect.poll(() => storedOnDevice(first)).toContain('senderId');
 
   await setAirplaneMode(first.context(), true);
-  await say(first, 'One moment, #sales');
+  await say(first, 'One momnet');
   await attach(first, 'Photos and videos', photo);
   await say(first, 'Like this');
   await say(first, 'Do they approve?');
+  await field(first, 'Message').fill('A draft');
+  await holdMessage(first, 'momnet');
+  await button(first, 'Edit').click();
+  await field(first, 'Message').fill('One moment, #sales');
+  await button(first, 'Save').click();
+  await expect(field(first, 'Message')).toHaveValue('A draft');
 
   const page = await killAndReopen(first, CHAT_LIST);
   await expect(text(page, 'Offline')).toBeVisible();
@@ -95,6 +110,7 @@ test('a lost acknowledgement and a retry give one message, one push and a right 
   });
   await say(first, 'Exactly once');
   await phone.latestAlert();
+  await inboxShows(ben, sales, { unreadCount: 1 });
   const delivered = await storedMessages(sales);
   expect(await storedOnDevice(first)).toContain(':queue:');
 
@@ -132,4 +148,41 @@ test('a refused write is kept for a retry, and the team’s messages leave the d
   await expect(bubble(page, 'Margins')).toBeVisible();
   await button(page, NOT_SENT).click();
   await expect(ticks(page, 'My notes from the visit', 'Sent')).toBeVisible();
+});
+
+test('offline, a former team is closed, and a chat says what it lacks', async ({ openApp }) => {
+  const { ada, ben, cleo } = await addColleagues();
+  const [board, sales] = [await addTeam('Board', [ben, ada]), await addTeam('Sales', [ben, ada])];
+  await addTeam('Studio', [ada, ben, cleo]);
+  await putMessage(board, { senderId: ben.id, text: 'Margins are confidential' });
+  await putTask(board, { authorId: ben.id, title: 'A confidential review' });
+  await putMessage(sales, { senderId: ben.id, text: 'Ask #board', mentions: [mentionOf(board)] });
+  const first = await openApp(ada, `/chat/${sales.id}`);
+  await first.getByRole('link', { name: '#board' }).click();
+  await expect(bubble(first, 'Margins')).toBeVisible();
+  await button(first, 'Tasks').click();
+  await expect.poll(() => storedOnDevice(first)).toContain('A confidential review');
+
+  await first.goto('about:blank');
+  await performAs(ben, 'removeTeamMember', { conversationId: board.id, userId: ada.id });
+  const page = await killAndReopen(first, CHAT_LIST);
+  await putMessage(sales, { senderId: ben.id, text: 'The van is late' });
+  await putMessage(sales, { senderId: ben.id, text: 'Come at ten' });
+  await expect(button(page, /Sales, 2 unread/)).toBeVisible();
+  await expect.poll(() => storedOnDevice(page)).not.toContain('confidential');
+  await setAirplaneMode(page.context(), true);
+
+  await button(page, /Studio/).click();
+  await expect(text(page, '3 members')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /Sales/).click();
+  await expect(text(page, 'Newer messages aren’t on this device yet')).toBeVisible();
+  await inspect(page, 'chat-missing');
+  await page.getByRole('link', { name: '#board' }).click();
+  await expect(text(page, 'You’re not in this team')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await setAirplaneMode(page.context(), false);
+  await expect(bubble(page, 'Come at ten')).toBeVisible();
+  await inboxShows(ada, sales, { unreadCount: 0 });
 });

@@ -4,7 +4,13 @@ import { placeOf } from '#domain/model/chat';
 import { tasksOpenFirst } from '#domain/queries/chat';
 import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, field, inspect, test, text } from '../support/app';
-import { addColleagues, addTeam, putMessage, putTask } from '../support/chat';
+import {
+  addColleagues,
+  addTeam,
+  putMessage,
+  putTask,
+  removeFromConversations,
+} from '../support/chat';
 import {
   attach,
   confirm,
@@ -40,8 +46,12 @@ test('a task made from a message carries a video, and a colleague ticks it off',
   await inspect(page, 'task-editor');
   await button(page, 'Add task').click();
 
-  const cleos = await openApp(cleo, `/chat/${sales.id}/tasks`);
-  await button(cleos, /please measure.*You.*1 Jun 2040/).click();
+  const cleos = await openApp(cleo, `/chat/${sales.id}`);
+  const line = button(cleos, /Ada Okafor gave you a task.*please measure/);
+  await expect(line).toBeVisible();
+  await inspect(cleos, 'task-line');
+  await line.click();
+  await expect(text(cleos, '1 Jun 2040')).toBeVisible();
   await expect(button(cleos, 'Mark as done')).toBeVisible();
   await expect(button(cleos, /Edit task|Delete task/)).toHaveCount(0);
   await inspect(cleos, 'task');
@@ -67,10 +77,13 @@ test('a task made from a message carries a video, and a colleague ticks it off',
   await expect(text(cleos, 'This task was deleted')).toBeVisible();
 });
 
-test('tasks added and ticked offline outlive a restart', async ({ openApp }) => {
+test('tasks added and ticked offline outlive a restart, and a leaver’s task can be edited', async ({
+  openApp,
+}) => {
   const { ada, ben } = await addColleagues();
   const sales = await addTeam('Sales', [ada, ben]);
   await putTask(sales, { authorId: ben.id, title: 'Book the van' });
+  await removeFromConversations(ben);
   const path = `/chat/${sales.id}/tasks`;
   const first = await openApp(ada, path);
   await expect.poll(() => storedOnDevice(first)).toContain('Book the van');
@@ -87,12 +100,16 @@ test('tasks added and ticked offline outlive a restart', async ({ openApp }) => 
   const page = await killAndReopen(first, path);
   await expect(button(page, /Order the oak.*Queued/)).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Book the van' })).toBeChecked();
+  await button(page, /Book the van/).click();
+  await button(page, 'Edit task').click();
+  await field(page, 'Title').fill('Book two vans');
+  await button(page, 'Save').click();
 
   await setAirplaneMode(page.context(), false);
   await expect
     .poll(() => findRows(tasksOpenFirst(placeOf(sales)), 5))
     .toMatchObject([
       { title: 'Order the oak', done: false },
-      { title: 'Book the van', done: true },
+      { title: 'Book two vans', done: true },
     ]);
 });

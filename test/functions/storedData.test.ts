@@ -11,7 +11,12 @@ import type { Identified, Query } from '#domain/collection';
 import { faxPagesKey } from '#domain/fax/keys';
 import { latestChanges, peopleWithSearchKey } from '#domain/queries/admin';
 import { accountsOfExtension, missedCalls } from '#domain/queries/calls';
-import { inboxByActivity, newestMessages, tasksOpenFirst } from '#domain/queries/chat';
+import {
+  conversationsByActivity,
+  membershipsOfUser,
+  newestMessages,
+  tasksOpenFirst,
+} from '#domain/queries/chat';
 import { extensionsWithSearchKey } from '#domain/queries/directory';
 import { unreadFaxes } from '#domain/queries/fax';
 import { comingMeetings } from '#domain/queries/meetings';
@@ -21,6 +26,7 @@ import { searchKeyOf } from '#domain/search';
 import { migrateCompany } from '#functions/src/migrations/migrate';
 import { performAs } from '../support/api';
 import { stepsOf } from '../support/callRecords';
+import { inboxEntry } from '../support/chat';
 import { checkPin } from '../support/pins';
 import { castForFile, isAllowed } from '../support/rules';
 import { auth, database, findRows } from '../support/server';
@@ -47,7 +53,8 @@ test.each<[string, Query<Identified>]>([
   ['call', missedCalls('old', 'desk')],
   ['enquiry', unreadInBoxes('old', ['box'])],
   ['order', unreadFaxes('old', 'desk')],
-  ['it.jo', inboxByActivity('old', 'jo')],
+  ['it', conversationsByActivity('old', 'jo')],
+  ['it.jo', membershipsOfUser('old', 'jo')],
   ['cables', tasksOpenFirst(TEAM)],
   ['review', comingMeetings('old', 'jo')],
   ['phone', registrationsOfUser('jo')],
@@ -61,6 +68,13 @@ test.each<[string, Query<Identified>]>([
 test('a message keeps its mention and its file', async () => {
   const [stored] = await findRows(newestMessages(TEAM), 1);
   expect(wellFormedMessage(stored)).toMatchObject({ ...MESSAGE, sentAt: MESSAGE.sentAt.getTime() });
+});
+
+test('a conversation has its preview and its unread count', async () => {
+  expect(await inboxEntry({ id: 'jo', companyId: 'old' }, { id: 'it' })).toMatchObject({
+    preview: 'Al: @Jo here is the plan',
+    unreadCount: 1,
+  });
 });
 
 test('stored files can still be fetched', async () => {

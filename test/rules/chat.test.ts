@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteDoc, doc, serverTimestamp, setDoc, where, type Firestore } from 'firebase/firestore';
 
 import { directChatId } from '#domain/chat/conversations';
-import { inboxEntryId, type Conversation } from '#domain/model/chat';
+import { membershipId, type Conversation } from '#domain/model/chat';
 import { performAs } from '../support/api';
 import { addTeam, putMessage, putTask } from '../support/chat';
 import { castForFile, isAllowed } from '../support/rules';
@@ -78,6 +78,11 @@ describe('reading', () => {
     expect(await whoCanList(inCompany('teamNames'))).toEqual([...MEMBERS, 'admin']);
   });
 
+  test('each lists only the conversations that they are in', async () => {
+    const owners = where('memberIds', 'array-contains', cast.owner.id);
+    expect(await whoCanList(inCompany('conversations'), owners)).toEqual(['owner']);
+  });
+
   test('an inbox is its owner’s alone', async () => {
     const owners = where('userId', '==', cast.owner.id);
     expect(await whoCanList(inCompany('inbox'), owners)).toEqual(['owner']);
@@ -103,8 +108,8 @@ describe('reading', () => {
   });
 });
 
-test('no client writes a conversation, a team’s name or an inbox entry', async () => {
-  const entry = `inbox/${inboxEntryId(team.id, cast.owner.id)}`;
+test('no client writes a conversation, a team’s name or a membership', async () => {
+  const entry = `inbox/${membershipId(team.id, cast.owner.id)}`;
   for (const path of [`conversations/${team.id}`, `teamNames/${team.id}`, entry].map(inCompany)) {
     expect(await whoCanUpdate(path, { memberIds: [cast.admin.id] })).toEqual([]);
     expect(await whoCanSet(`${path}-new`, { userId: cast.owner.id })).toEqual([]);
@@ -129,6 +134,8 @@ describe('messages and tasks', () => {
     ['messages', '4,001 characters', { text: 'a'.repeat(4001) }],
     ['messages', 'a time of their own', { sentAt: new Date(0) }],
     ['messages', 'another conversation’s id', { conversationId: 'other' }],
+    ['messages', 'a number of their own', { number: 1 }],
+    ['messages', 'the look of a task’s line', { taskId: 'task' }],
     ['messages', 'an unknown field', { pinned: true }],
     ['messages', '11 files', { attachmentKeys: Array(11).fill('key'), files: Array(11).fill({}) }],
     ['messages', '51 mentions', { mentions: Array(51).fill(MENTION) }],
@@ -175,6 +182,12 @@ describe('messages and tasks', () => {
     expect(await whoCanUpdate(inTeam(`tasks/${task.id}`), { done: true })).toEqual([]);
   });
 
+  test('nobody rewords a task’s line', async () => {
+    const line = await putMessage(team, { senderId: cast.owner.id, text: 'Quote', taskId: 'task' });
+    const edit = { text: 'Resign', editedAt: serverTimestamp() };
+    expect(await whoCanUpdate(inTeam(`messages/${line.id}`), edit)).toEqual([]);
+  });
+
   test.each(['messages', 'tasks'] as const)('only the author deletes %s', async (kind) => {
     let id = randomUUID();
     const deleters = await cast.whoCan(
@@ -192,7 +205,11 @@ test('marks are their owner’s, and a read mark moves neither back nor into the
   expect(await readUpTo(2000)).toEqual(['owner']);
   expect(await readUpTo(1000)).toEqual([]);
   expect(await readUpTo(Date.now() + 600_000)).toEqual([]);
-  expect(await whoCanSet(inTeam(`typingMarks/${id}`), { id, typedAt: serverTimestamp() })).toEqual([
-    'owner',
-  ]);
+  expect(
+    await whoCanSet(inTeam(`typingMarks/${id}`), {
+      id,
+      messageId: 'next',
+      typedAt: serverTimestamp(),
+    }),
+  ).toEqual(['owner']);
 });

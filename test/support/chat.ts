@@ -4,24 +4,28 @@ import './environment';
 
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
+import { storedMessage } from '#dev/seed/chatBuilders';
 import { handleOf } from '#domain/chat/handles';
+import { inboxEntryOf, type InboxEntry } from '#domain/chat/inbox';
 import { conversationScope } from '#domain/mediaKeys';
 import {
-  inboxEntryId,
-  inboxOf,
+  conversationsOf,
+  membershipId,
+  membershipsOf,
+  messagesOf,
   placeOf,
   type Conversation,
-  type InboxEntry,
   type Mention,
   type SharedFile,
 } from '#domain/model/chat';
 import { newestMessages } from '#domain/queries/chat';
 import { messageWritten } from '#functions/src/chat/functions';
 import { createTeam } from '#functions/src/chat/teams';
+import { putRowsWithoutTriggers } from './bulkRows';
 import { addCompany, addEmployee, type Person } from './company';
 import { eventually } from './eventually';
 import { uploadAs } from './media';
-import { findRow, findRows } from './server';
+import { database, findRows, refTo, rowOf } from './server';
 
 export * from '#dev/seed/chatBuilders';
 export { openDirectChat } from '#functions/src/chat/directChats';
@@ -41,14 +45,33 @@ export async function addColleagues() {
 export const addTeam = (name: string, [founder, ...others]: Person[], foundedAt?: number) =>
   createTeam(founder, { name, userIds: others.map(({ id }) => id) }, foundedAt);
 
+/** Stores messages that no trigger hears of, so that none has a number yet. */
+export const putUnheardMessages = (
+  conversation: Conversation,
+  messages: Parameters<typeof storedMessage>[1][],
+) =>
+  putRowsWithoutTriggers(
+    messagesOf(placeOf(conversation)),
+    messages.map((message) => storedMessage(conversation, message)),
+  );
+
 export const mentionOf = ({ id, name }: Conversation): Mention => ({
   type: 'team',
   id,
   handle: handleOf(name!),
 });
 
-export const inboxEntry = (person: Person, conversation: { id: string }) =>
-  findRow(inboxOf(person.companyId), inboxEntryId(conversation.id, person.id));
+/** The conversation's row in this person's list. */
+export async function inboxEntry(
+  { id: userId, companyId }: Pick<Person, 'id' | 'companyId'>,
+  { id }: { id: string },
+) {
+  const [conversation, membership] = await database.getAll(
+    refTo(conversationsOf(companyId), id),
+    refTo(membershipsOf(companyId), membershipId(id, userId)),
+  );
+  return membership.exists ? inboxEntryOf(rowOf(conversation), rowOf(membership)) : undefined;
+}
 
 /** Waits until the person's row for the conversation shows all of this. */
 export const inboxShows = (

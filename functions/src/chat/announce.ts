@@ -1,10 +1,9 @@
-// ─── Server: pushes for new messages and assigned tasks ──────────────────────
+// ─── Server: pushes for new messages, and for mentions added later ───────────
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { memberName } from '#domain/chat/conversations';
 import { mentionsIn } from '#domain/chat/mentions';
-import { audiencesFor } from '#domain/chat/messageAlerts';
+import { audiencesFor, audiencesForEdit } from '#domain/chat/messageAlerts';
 import { wellFormedMessage } from '#domain/chat/wellFormed';
 import {
   conversationsOf,
@@ -14,57 +13,50 @@ import {
   type ConversationPlace,
   type Mention,
   type Message,
-  type Task,
 } from '#domain/model/chat';
-import type { Alert } from '#domain/push';
-import { mutedEntriesOf } from '#domain/queries/chat';
+import { membersWhoMuted } from '#domain/queries/chat';
 import { findRow, findRows } from '../core/database';
-import { sendAlert, sendAlerts } from '../push/send';
+import { sendAlerts } from '../push/send';
 
 async function teamsAmong(companyId: string, mentions: Mention[]): Promise<Conversation[]> {
-  const teamIds = mentions.filter(({ type }) => type === 'team').map(({ id }) => id);
-  const found = await Promise.all(teamIds.map((id) => findRow(conversationsOf(companyId), id)));
+  const teamIds = new Set(mentions.filter(({ type }) => type === 'team').map(({ id }) => id));
+  const found = await Promise.all(
+    [...teamIds].map((id) => findRow(conversationsOf(companyId), id)),
+  );
   return found.flatMap((conversation) => (conversation?.kind === 'team' ? conversation : []));
 }
 
-/** A trigger can run late, so what has since been deleted or gone stale is not announced. */
+/** A mention that the text does not spell is none. */
+function asWritten(stored: Message): Message {
+  const message = wellFormedMessage(stored);
+  return { ...message, mentions: mentionsIn(message.text, message.mentions) };
+}
+
+/**
+ * With `before`, it is an edit. A trigger can run late, so what has since been deleted, reworded
+ * or gone stale is not announced.
+ */
 export async function announceMessage(
   place: ConversationPlace,
-  { id, sentAt }: Pick<Message, 'id' | 'sentAt'>,
+  { id, sentAt, editedAt, mentions }: Message,
+  before?: Message,
 ): Promise<void> {
-  if (Date.now() - sentAt > millisecondsInDay) return;
-  const [stored, conversation, mutedEntries] = await Promise.all([
+  if (Date.now() - (editedAt ?? sentAt) > millisecondsInDay) return;
+  const [stored, conversation, muters] = await Promise.all([
     findRow(messagesOf(place), id),
     findRow(conversationsOf(place.companyId), place.conversationId),
-    findRows(mutedEntriesOf(place), MAX_TEAM_MEMBERS),
+    before ? [] : findRows(membersWhoMuted(place), MAX_TEAM_MEMBERS),
   ]);
   if (!stored || !conversation) return;
 
-  const written = wellFormedMessage(stored);
-  const message = { ...written, mentions: mentionsIn(written.text, written.mentions) };
-  const audiences = audiencesFor(message, {
+  const message = asWritten({ ...stored, mentions });
+  const earlier = before && asWritten(before);
+  const circumstances = {
     conversation,
-    mentionedTeams: await teamsAmong(place.companyId, message.mentions),
-    mutedBy: mutedEntries.map(({ userId }) => userId),
-  });
-  await sendAlerts(audiences, `message:${conversation.id}:${id}`);
-}
-
-export async function announceAssignment(place: ConversationPlace, task: Task): Promise<void> {
-  const { assigneeId, authorId } = task;
-  if (!assigneeId || assigneeId === authorId) return;
-  const conversation = await findRow(conversationsOf(place.companyId), place.conversationId);
-  if (!conversation?.memberIds.includes(assigneeId)) return;
-
-  const alert: Alert = {
-    title: `${memberName(conversation, authorId)} gave you a task`,
-    body: task.title,
-    target: { opens: 'conversation', conversationId: conversation.id },
+    teams: await teamsAmong(place.companyId, [...message.mentions, ...(earlier?.mentions ?? [])]),
+    mutedBy: muters.map(({ userId }) => userId),
   };
-  await sendAlert(
-    [assigneeId],
-    'mention',
-    alert,
-    `task:${conversation.id}:${task.id}:${assigneeId}`,
-  );
+  const onceKey = `message:${conversation.id}:${id}`;
+  if (!earlier) return sendAlerts(audiencesFor(message, circumstances), onceKey);
+  await sendAlerts(audiencesForEdit(earlier, message, circumstances), `${onceKey}:${editedAt}`);
 }

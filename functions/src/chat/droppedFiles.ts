@@ -1,13 +1,15 @@
-// ─── Server: removes files that nothing shows any more ───────────────────────
+// ─── Server: hands files that were dropped to the sweep ──────────────────────
 
 import { withWellFormedFiles } from '#domain/chat/wellFormed';
 import { conversationScope, isInScope } from '#domain/mediaKeys';
 import type { ConversationPlace, WithFiles } from '#domain/model/chat';
-import { removeObject } from '../media/objectStore';
-import { isInUse } from '../media/usage';
+import { notePendingUpload } from '../media/pendingUploads';
 
-/** Merely naming another conversation's file gives no right to remove it. */
-export async function removeDroppedFiles(
+/**
+ * A task that shares a file may still be waiting on somebody's phone, so a dropped file gets the
+ * same grace as a new upload. Merely naming another conversation's file does nothing to it.
+ */
+export async function releaseDroppedFiles(
   place: ConversationPlace,
   before: WithFiles | undefined,
   after: WithFiles | undefined,
@@ -17,8 +19,5 @@ export async function removeDroppedFiles(
   const dropped = withWellFormedFiles(before).attachmentKeys.filter(
     (key) => isInScope(key, scope) && !after?.attachmentKeys.includes(key),
   );
-  for (const key of dropped) {
-    // A task made from a message shares its files.
-    if (!(await isInUse(key))) await removeObject(key);
-  }
+  for (const key of dropped) await notePendingUpload(key);
 }

@@ -3,11 +3,13 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
-import type { Message, Task } from '#domain/model/chat';
+import type { Message, ReadMark, Task } from '#domain/model/chat';
 import { rowOf } from '../core/database';
-import { announceAssignment, announceMessage } from './announce';
-import { removeDroppedFiles } from './droppedFiles';
-import { refreshInbox } from './inbox';
+import { announceMessage } from './announce';
+import { releaseDroppedFiles } from './droppedFiles';
+import { applyReadMark } from './readMarks';
+import { updateTally } from './tally';
+import { addLineIfGiven, removeTaskLines } from './taskLines';
 
 const CONVERSATION = 'companies/{companyId}/conversations/{conversationId}';
 
@@ -15,33 +17,46 @@ function rowIn<Row>(snapshot: DocumentSnapshot | undefined): Row | undefined {
   return snapshot?.exists ? rowOf<Row>(snapshot) : undefined;
 }
 
+/** False for what the server adds to a message, such as its number. */
+function isEdit(before: Message, after: Message): boolean {
+  return before.editedAt !== after.editedAt;
+}
+
 export const messageWritten = onDocumentWritten(
   { document: `${CONVERSATION}/messages/{messageId}`, retry: true },
   async ({ params: place, data }) => {
     const before = rowIn<Message>(data?.before);
     const after = rowIn<Message>(data?.after);
+    if (before && after && !isEdit(before, after)) return;
+
+    const deletedNumber = after ? undefined : before?.number;
     await Promise.all([
-      refreshInbox(place, { changedAt: data?.after.updateTime }),
-      after && !before && announceMessage(place, after),
-      removeDroppedFiles(place, before, after),
+      updateTally(place, before ? { reworded: true, deletedNumber } : { arrivedId: after?.id }),
+      after && announceMessage(place, after, before),
+      releaseDroppedFiles(place, before, after),
     ]);
   },
 );
 
 export const readMarkWritten = onDocumentWritten(
   { document: `${CONVERSATION}/readMarks/{userId}`, retry: true },
-  ({ params: { userId, ...place }, data }) =>
-    refreshInbox(place, { userId, changedAt: data?.after.updateTime }),
+  async ({ params: place, data }) => {
+    const mark = rowIn<ReadMark>(data?.after);
+    if (mark) await applyReadMark(place, mark);
+  },
 );
 
 export const taskWritten = onDocumentWritten(
   { document: `${CONVERSATION}/tasks/{taskId}`, retry: true },
-  async ({ params: place, data }) => {
+  async ({ params: { taskId, ...place }, data }) => {
     const before = rowIn<Task>(data?.before);
     const after = rowIn<Task>(data?.after);
+    const changedAt = data?.after.updateTime;
     await Promise.all([
-      after && after.assigneeId !== before?.assigneeId && announceAssignment(place, after),
-      removeDroppedFiles(place, before, after),
+      after && changedAt
+        ? addLineIfGiven(place, { before, after, changedAt })
+        : removeTaskLines(place, taskId),
+      releaseDroppedFiles(place, before, after),
     ]);
   },
 );

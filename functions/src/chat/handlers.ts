@@ -1,11 +1,12 @@
 // ─── Handlers: conversations, teams and tasks ────────────────────────────────
 
 import type { chatOperations } from '#domain/api/chat';
-import { inboxEntryId, inboxOf, placeOf, tasksOf } from '#domain/model/chat';
+import { membershipId, membershipsOf, placeOf, tasksOf } from '#domain/model/chat';
 import { refTo, requireRow } from '../core/database';
 import type { Handlers } from '../core/handlers';
 import { openDirectChat } from './directChats';
 import { requireMembership } from './membership';
+import { deleteTask, editTask } from './tasks';
 import { addTeamMembers, createTeam, removeTeamMember, renameTeam } from './teams';
 
 export const chatHandlers: Handlers<typeof chatOperations> = {
@@ -25,8 +26,8 @@ export const chatHandlers: Handlers<typeof chatOperations> = {
 
   async muteConversation({ conversationId, muted }, caller) {
     await requireMembership(caller, conversationId);
-    const entryId = inboxEntryId(conversationId, caller.id);
-    await refTo(inboxOf(caller.companyId), entryId).update({ muted });
+    const id = membershipId(conversationId, caller.id);
+    await refTo(membershipsOf(caller.companyId), id).update({ muted });
   },
 
   async setTaskDone({ conversationId, taskId, done }, caller) {
@@ -34,4 +35,7 @@ export const chatHandlers: Handlers<typeof chatOperations> = {
     await requireRow('task', tasks, taskId);
     await refTo(tasks, taskId).update({ done });
   },
+
+  editTask,
+  deleteTask,
 };

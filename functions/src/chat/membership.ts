@@ -3,12 +3,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { TEAM_IS_FULL } from '#domain/api/chat';
-import { conversationTitle } from '#domain/chat/conversations';
+import { allRead } from '#domain/chat/unread';
 import {
   conversationsOf,
-  inboxEntryId,
-  inboxOf,
   MAX_TEAM_MEMBERS,
+  membershipId,
+  membershipsOf,
   teamNamesOf,
   type Conversation,
 } from '#domain/model/chat';
@@ -37,7 +37,7 @@ export function requireColleagues(companyId: string, userIds: string[]): Promise
   return Promise.all([...new Set(userIds)].map((id) => requireColleague({ companyId }, id)));
 }
 
-/** Writes the conversation with these people in it, and gives each newcomer an inbox entry. */
+/** Writes the conversation with these people in it, and gives each newcomer a membership. */
 export function admit(
   transaction: Transaction,
   before: Conversation,
@@ -50,6 +50,7 @@ export function admit(
     ...before,
     memberIds: [...before.memberIds, ...Object.keys(names)],
     memberNames: { ...before.memberNames, ...names },
+    activeAt: now,
   };
   if (conversation.memberIds.length > MAX_TEAM_MEMBERS) {
     throw new Refusal('resource-exhausted', TEAM_IS_FULL);
@@ -58,22 +59,11 @@ export function admit(
   const { id: conversationId, companyId, kind } = conversation;
   transaction.set(refTo(conversationsOf(companyId), conversationId), conversation);
   // A direct chat's first message follows at once, and must count whatever the two clocks say.
-  const joinedAt = kind === 'direct' ? 0 : now;
+  const readAt = kind === 'direct' ? 0 : now;
   for (const { id: userId } of newcomers) {
-    const id = inboxEntryId(conversationId, userId);
-    transaction.set(refTo(inboxOf(companyId), id), {
-      id,
-      userId,
-      conversationId,
-      kind,
-      title: conversationTitle(conversation, userId),
-      muted: false,
-      joinedAt,
-      readAt: joinedAt,
-      unreadCount: 0,
-      preview: null,
-      activeAt: now,
-    });
+    const id = membershipId(conversationId, userId);
+    const membership = { id, userId, conversationId, muted: false, readAt, ...allRead(before) };
+    transaction.set(refTo(membershipsOf(companyId), id), membership);
   }
   return conversation;
 }
@@ -91,7 +81,7 @@ export async function dismiss(
     const stored = refTo(conversationsOf(companyId), id);
     const memberIds = conversation.memberIds.filter((memberId) => memberId !== userId);
     transaction.update(stored, { memberIds });
-    transaction.delete(refTo(inboxOf(companyId), inboxEntryId(id, userId)));
+    transaction.delete(refTo(membershipsOf(companyId), membershipId(id, userId)));
     if (memberIds.length > 0) return undefined;
 
     transaction.delete(refTo(teamNamesOf(companyId), id));

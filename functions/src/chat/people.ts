@@ -2,26 +2,21 @@
 
 import { FieldPath } from 'firebase-admin/firestore';
 
-import { conversationsOf, placeOf, type Conversation } from '#domain/model/chat';
+import { conversationsOf, type Conversation } from '#domain/model/chat';
 import type { User } from '#domain/model/user';
 import { conversationsWithMember } from '#domain/queries/chat';
-import { findRow, refTo, rowOf, toFirestoreQuery } from '../core/database';
-import { refreshInbox } from './inbox';
+import { findRow, refTo, rowOf } from '../core/database';
+import { pagesOf } from '../core/pages';
 import { dismiss } from './membership';
 
 type Member = Pick<User, 'id' | 'companyId'>;
-
-const PAGE_SIZE = 50;
 
 async function forEachConversationOf(
   { id, companyId }: Member,
   visit: (conversation: Conversation) => Promise<void>,
 ): Promise<void> {
-  const firstPage = toFirestoreQuery(conversationsWithMember(companyId, id)).limit(PAGE_SIZE);
-  let { docs } = await firstPage.get();
-  while (docs.length > 0) {
-    await Promise.all(docs.map((stored) => visit(rowOf<Conversation>(stored))));
-    ({ docs } = await firstPage.startAfter(docs.at(-1)).get());
+  for await (const page of pagesOf(conversationsWithMember(companyId, id))) {
+    await Promise.all(page.map((stored) => visit(rowOf<Conversation>(stored))));
   }
 }
 
@@ -29,7 +24,6 @@ export function renameInConversations(user: Member & Pick<User, 'displayName'>):
   return forEachConversationOf(user, async (conversation) => {
     const stored = refTo(conversationsOf(user.companyId), conversation.id);
     await stored.update(new FieldPath('memberNames', user.id), user.displayName);
-    if (conversation.kind === 'direct') await refreshInbox(placeOf(conversation));
   });
 }
 

@@ -10,7 +10,6 @@ import type { User } from '#domain/model/user';
 import { teamsWithHandle } from '#domain/queries/chat';
 import { Refusal } from '#domain/refusal';
 import { database, findRows, refTo } from '../core/database';
-import { refreshInbox } from './inbox';
 import { admit, dismiss, requireColleagues, requireMembership } from './membership';
 
 async function requireOwnTeam(
@@ -34,9 +33,8 @@ async function claimName(
   const teamName = teamNameFor(id, name);
   const [holder] = await findRows(teamsWithHandle(companyId, teamName.handle), 1, transaction);
   if (holder && holder.id !== id) {
-    throw new Refusal('already-exists', `There is already a team called ${holder.name}.`, {
-      field: 'name',
-    });
+    const reason = `There is already a team called ${holder.name}. Both would be #${holder.handle}.`;
+    throw new Refusal('already-exists', reason, { field: 'name' });
   }
   transaction.set(refTo(teamNamesOf(companyId), id), teamName);
 }
@@ -69,7 +67,6 @@ export async function renameTeam(caller: User, teamId: string, name: string): Pr
     await claimName(transaction, await requireOwnTeam(caller, teamId, transaction), name);
     transaction.update(refTo(conversationsOf(companyId), teamId), { name });
   });
-  await refreshInbox({ companyId, conversationId: teamId });
 }
 
 export async function addTeamMembers(
@@ -81,7 +78,6 @@ export async function addTeamMembers(
   await database.runTransaction(async (transaction) => {
     admit(transaction, await requireOwnTeam(caller, teamId, transaction), people, Date.now());
   });
-  await refreshInbox({ companyId: caller.companyId, conversationId: teamId });
 }
 
 export function removeTeamMember(caller: User, teamId: string, userId: string): Promise<void> {

@@ -13,7 +13,12 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-import { collectionName, type Collection, type Query } from '#domain/collection';
+import {
+  collectionName,
+  filterForFirestore,
+  type Collection,
+  type Query,
+} from '#domain/collection';
 import { Refusal } from '#domain/refusal';
 import { toRow } from '#domain/row';
 
@@ -56,7 +61,7 @@ export function toFirestoreQuery<Row>(query: Query<Row>): FirestoreQuery {
   let built: FirestoreQuery = query.everywhere
     ? database.collectionGroup(collectionName(query.from))
     : database.collection(query.from.path);
-  for (const filter of query.where ?? []) built = built.where(...filter);
+  for (const filter of query.where ?? []) built = built.where(...filterForFirestore(filter));
   for (const ordering of query.orderBy ?? []) built = built.orderBy(...ordering);
   return built;
 }

@@ -45,7 +45,7 @@ function lock({ key, uploadedAt }: PendingUpload): Promise<boolean> {
   });
 }
 
-/** A file in use is forgotten here: it goes when whatever holds it is deleted. */
+/** A file in use is forgotten here: it is noted again, or goes, when its holder is deleted. */
 async function settle(upload: PendingUpload): Promise<void> {
   if (!(await lock(upload))) return;
   if (!(await isInUse(upload.key))) await removeObject(upload.key);

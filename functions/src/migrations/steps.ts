@@ -2,9 +2,11 @@
 
 import type { FORMATS } from '#domain/storedFormat';
 import { addAppPresence } from './appPresence';
+import { numberMessages } from './messageNumbers';
 import { linkQueueBoxes } from './queueBoxes';
 import { renewSearchKeys } from './searchKeys';
 import { addSortKeys } from './sortKeys';
+import { respellTeamHandles } from './teamHandles';
 import { unlistLeavers } from './unlistedLeavers';
 import { carryOverEmails } from './jobs';
 import { addAccountExtensions } from './accountExtensions';
@@ -20,4 +22,6 @@ export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> 
   jobs: carryOverEmails,
   searchSpellings: renewSearchKeys,
   accountExtensions: addAccountExtensions,
+  messageNumbers: numberMessages,
+  teamHandles: respellTeamHandles,
 };

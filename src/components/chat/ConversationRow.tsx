@@ -6,8 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { gistOf } from '#domain/chat/previews';
 import { useDraft } from '../../hooks/chat/useDraft';
-import type { ShownEntry } from '../../services/chat/inboxChanges';
-import { unsentOf } from '../../services/data/unsent';
+import type { ShownEntry } from '../../services/chat/inboxEntries';
 import type { Draft } from '../../stores/draftStore';
 import { MOST_SCALE } from '../../theme/typography';
 import { briefMomentText } from '../../utils/timeText';
@@ -24,15 +23,15 @@ function secondLine(
   entry: ShownEntry,
   draft: Draft | null,
 ): { flag?: keyof typeof FLAG_TONES; gist: string } {
-  const { failedGist, queuedGist = '', preview, unreadCount } = entry;
+  const { failedGist, queuedGist, preview, unreadCount } = entry;
   if (failedGist !== undefined) return { flag: 'Not sent', gist: failedGist };
-  if (unsentOf(entry, 'queuedGist')) return { flag: 'Queued', gist: queuedGist };
+  if (queuedGist !== undefined) return { flag: 'Queued', gist: queuedGist };
   const drafted = draft && unreadCount === 0 && gistOf(draft);
   return drafted ? { flag: 'Draft', gist: drafted } : { gist: preview ?? 'No messages yet' };
 }
 
 export function ConversationRow({ entry }: { entry: ShownEntry }): ReactNode {
-  const { conversationId, kind, title, muted, unreadCount, activeAt } = entry;
+  const { id: conversationId, kind, title, muted, unreadCount, activeAt } = entry;
   const navigation = useNavigation();
   const { flag, gist } = secondLine(entry, useDraft(conversationId));
   const when = briefMomentText(activeAt);

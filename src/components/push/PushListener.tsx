@@ -14,6 +14,7 @@ const ICONS: Record<PushTarget['opens'], IconName> = {
   voicemail: 'recording',
   fax: 'print',
   conversation: 'chatbubble',
+  task: 'checkbox',
   directChat: 'at',
   meeting: 'videocam',
 };

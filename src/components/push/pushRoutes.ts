@@ -13,13 +13,16 @@ const ROUTES: Record<PushTarget['opens'], keyof StackParams> = {
   voicemail: 'Voicemail',
   fax: 'Fax',
   conversation: 'Conversation',
+  task: 'Task',
   directChat: 'ChatWith',
   meeting: 'Meeting',
 };
 
 export function isOnScreen({ opens, ...params }: PushTarget): boolean {
   const route = navigationRef.getCurrentRoute();
-  return route?.name === ROUTES[opens] && shallow<unknown>(route?.params, params);
+  return (
+    route?.name === ROUTES[opens] && shallow<unknown>(route.params, { ...route.params, ...params })
+  );
 }
 
 export function openTarget({ opens, ...params }: PushTarget): void {

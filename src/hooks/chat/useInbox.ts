@@ -1,11 +1,23 @@
-// ─── Hook: the user's conversations, most recent first ───────────────────────
+// ─── Hook: the conversation list, with its unread counts ─────────────────────
 
-import type { InboxEntry } from '#domain/model/chat';
-import { inboxByActivity } from '#domain/queries/chat';
-import { useAccount } from '../../context/AccountContext';
-import { useLiveList, type LiveRows } from '../data/useLiveList';
+import { useMemo } from 'react';
 
-export function useInbox(wanted: boolean = true): LiveRows<InboxEntry> {
-  const { company, user } = useAccount();
-  return useLiveList(wanted ? inboxByActivity(company.id, user.id) : null);
+import { inboxEntries, type ShownEntry } from '../../services/chat/inboxEntries';
+import type { LiveRows } from '../data/useLiveList';
+import { useConversations } from './useConversations';
+import { useMemberships } from './useMemberships';
+
+export function useInbox(): LiveRows<ShownEntry> {
+  const conversations = useConversations();
+  const memberships = useMemberships(conversations.rows.map(({ id }) => id));
+  return useMemo(() => {
+    const { failure, retry } = memberships.failure ? memberships : conversations;
+    return {
+      ...conversations,
+      rows: inboxEntries(conversations.rows, memberships.rows),
+      loading: conversations.loading || memberships.loading,
+      failure,
+      retry,
+    };
+  }, [conversations, memberships]);
 }

@@ -4,17 +4,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { readMarksOf } from '#domain/model/chat';
 import { useChat } from '../../context/ChatContext';
 import { markRead } from '../../services/chat/messaging';
 import type { ThreadRow } from '../../services/chat/thread';
 import { useIsCovered } from '../../stores/coverStore';
 import { showFailure } from '../../stores/toastStore';
-import { useLiveDocument } from '../data/useLiveDocument';
-import type { LiveRows } from '../data/useLiveList';
+import { useMembership } from './useMemberships';
 
 /** A mark is stored, sent and shown on every badge, and a new message should not wait for that. */
 const UNTIL_DRAWN_MS = 50;
+/** Scrolling through many messages writes a mark only where it pauses. */
+const UNTIL_AT_REST_MS = 700;
 
 function watchAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);
@@ -27,22 +27,23 @@ function useIsInSight(): boolean {
   return useIsFocused() && appState === 'active' && !covered;
 }
 
-/** The user's own newest message may carry an estimated time, so it is never the mark. */
-function seenUpTo({ rows, hasMore }: LiveRows<ThreadRow>, userId: string): number {
-  const newestReceived = rows.findLast(({ senderId }) => senderId !== userId);
-  return (newestReceived ?? (hasMore ? rows[0] : undefined))?.sentAt ?? 0;
-}
-
-export function useMarkRead(thread: LiveRows<ThreadRow>, atNewest: boolean): void {
+/** `furthestId` is the lowest row on the screen. */
+export function useMarkRead(rows: ThreadRow[], furthestId: string | undefined): void {
   const chat = useChat();
-  const looking = useIsInSight() && atNewest;
-  const marked = useLiveDocument(readMarksOf(chat.place), chat.userId).row?.readAt ?? 0;
-  const seen = seenUpTo(thread, chat.userId);
+  const looking = useIsInSight();
+  const marked = useMembership().row?.readAt ?? 0;
   const tried = useRef(0);
+  const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const seen = rows.slice(0, rows.findIndex(({ id }) => id === furthestId) + 1);
+  // The user's own message may carry an estimated time, so it is never the mark.
+  const { sentAt = 0, number } = seen.findLast(({ senderId }) => senderId !== chat.userId) ?? {};
+  const delayMs = seen.length === rows.length ? UNTIL_DRAWN_MS : UNTIL_AT_REST_MS;
 
   useEffect(() => {
-    if (!looking || seen <= Math.max(marked, tried.current)) return;
-    tried.current = seen;
-    setTimeout(() => markRead(chat, seen).catch(showFailure), UNTIL_DRAWN_MS);
-  }, [chat, looking, seen, marked]);
+    if (!looking || sentAt <= Math.max(marked, tried.current)) return;
+    tried.current = sentAt;
+    clearTimeout(waiting.current);
+    waiting.current = setTimeout(() => markRead(chat, sentAt, number).catch(showFailure), delayMs);
+  }, [chat, looking, sentAt, number, marked, delayMs]);
 }

@@ -1,19 +1,19 @@
 // ─── Hook: the people and teams that a typed mention may mean ────────────────
 
 import { memberName } from '#domain/chat/conversations';
-import { handleOf } from '#domain/chat/handles';
-import { optionsFor, type MentionOption, type TypedMention } from '#domain/chat/mentionTyping';
-import type { Mention, TeamName } from '#domain/model/chat';
+import {
+  mentionOption,
+  optionsFor,
+  type MentionOption,
+  type TypedMention,
+} from '#domain/chat/mentionTyping';
+import type { TeamName } from '#domain/model/chat';
 import { teamsByHandle, teamsWithSearchKey } from '#domain/queries/chat';
 import { useChat } from '../../context/ChatContext';
 import { useSearchedList } from '../data/useSearchedList';
 import { useDirectory } from '../directory/useDirectory';
 
 const MOST_OPTIONS = 20;
-
-function option(type: Mention['type'], id: string, name: string): MentionOption {
-  return { name, mention: { type, id, handle: handleOf(name) } };
-}
 
 function textOf({ name }: TeamName): string {
   return name;
@@ -30,9 +30,11 @@ export function useMentionOptions(typed: TypedMention): MentionOption[] {
   );
 
   const everyone = [
-    ...memberIds.map((id) => option('user', id, memberName(conversation, id))),
-    ...teams.rows.map(({ id, name }) => option('team', id, name)),
-    ...directory.rows.flatMap((row) => (row.userId ? option('user', row.userId, row.name) : [])),
+    ...memberIds.map((id) => mentionOption('user', id, memberName(conversation, id))),
+    ...teams.rows.map(({ id, name }) => mentionOption('team', id, name)),
+    ...directory.rows.flatMap((row) =>
+      row.userId ? mentionOption('user', row.userId, row.name) : [],
+    ),
   ];
   const others = everyone.filter(({ mention }) => mention.id !== userId);
   return optionsFor(typed, others).slice(0, MOST_OPTIONS);

@@ -1,16 +1,11 @@
 // ─── Hook: the rows of a conversation, oldest first ──────────────────────────
 
-import { useMemo } from 'react';
+import { use } from 'react';
 
-import { threadRows, type ThreadRow } from '../../services/chat/thread';
-import type { LiveRows } from '../data/useLiveList';
-import { useMessages } from './useMessages';
+import { ThreadContext, type Thread } from '../../context/ThreadContext';
 
-export function useThread(): LiveRows<ThreadRow> {
-  const messages = useMessages();
-  return useMemo(() => {
-    const rows = threadRows(messages.rows);
-    // A row's height depends on the one before it, so the oldest waits for the next page.
-    return { ...messages, rows: messages.hasMore ? rows.slice(1) : rows };
-  }, [messages]);
+export function useThread(): Thread {
+  const thread = use(ThreadContext);
+  if (!thread) throw new Error('useThread needs a ThreadProvider above it.');
+  return thread;
 }

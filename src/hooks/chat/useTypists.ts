@@ -54,15 +54,11 @@ function useOthersMarks(): TypingMark[] {
   return shown;
 }
 
-function hasBeenSent({ id, typedAt }: TypingMark, rows: ThreadRow[]): boolean {
-  return rows.some(({ senderId, sentAt }) => senderId === id && sentAt >= typedAt);
-}
-
 /** Their user ids. A message takes the place of its dots, before their mark has been removed. */
 export function useTypists(rows: ThreadRow[]): string[] {
   const marks = useOthersMarks();
   return useMemo(() => {
-    const unsent = marks.filter((mark) => !hasBeenSent(mark, rows));
+    const unsent = marks.filter(({ messageId }) => !rows.some(({ id }) => id === messageId));
     return unsent.length > 0 ? unsent.map(({ id }) => id) : NOBODY;
   }, [marks, rows]);
 }

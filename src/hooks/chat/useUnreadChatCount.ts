@@ -1,10 +1,10 @@
 // ─── Hook: the Chat badge ────────────────────────────────────────────────────
 
-import { useUnreadEntries } from './useUnreadEntries';
+import { useInbox } from './useInbox';
 
 /** A muted conversation shows its count only on its own row. */
 export function useUnreadChatCount(): number {
-  return useUnreadEntries()
-    .filter(({ muted }) => !muted)
+  return useInbox()
+    .rows.filter(({ muted }) => !muted)
     .reduce((total, { unreadCount }) => total + unreadCount, 0);
 }

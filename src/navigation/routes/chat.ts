@@ -18,7 +18,11 @@ export const chatRoutes = {
   NewChat: route('new-chat', () => NewChatScreen),
   NewTeam: route('new-team', () => NewTeamScreen),
   ChatWith: route<{ userId: string }>('chat-with/:userId', () => ChatWithScreen),
-  Conversation: route<InConversation>('chat/:conversationId', () => ConversationScreen),
+  /** With a `messageId`, it opens at that message. */
+  Conversation: route<InConversation & { messageId?: string }>(
+    'chat/:conversationId',
+    () => ConversationScreen,
+  ),
   ConversationDetails: route<InConversation>(
     'chat/:conversationId/details',
     () => ConversationDetailsScreen,

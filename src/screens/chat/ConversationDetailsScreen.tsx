@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { handleOf } from '#domain/chat/handles';
-import { inboxEntryId, inboxOf } from '#domain/model/chat';
 import { ChatGate } from '../../components/chat/ChatGate';
 import { ConversationAvatar } from '../../components/chat/ConversationAvatar';
 import { TeamMembers } from '../../components/chat/TeamMembers';
@@ -15,24 +14,22 @@ import { Stack } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Words } from '../../components/ui/Words';
 import { useChat } from '../../context/ChatContext';
-import { useInbox } from '../../hooks/chat/useInbox';
-import { useListedRow } from '../../hooks/chat/useListedRow';
+import { useMembership } from '../../hooks/chat/useMemberships';
 import { setMuted } from '../../services/chat/messaging';
 import { unsentOf } from '../../services/data/unsent';
 import { showFailure } from '../../stores/toastStore';
 import { countText } from '../../utils/countText';
 
 function MuteRow(): ReactNode {
-  const { place, userId } = useChat();
-  const entryId = inboxEntryId(place.conversationId, userId);
-  const { row: entry } = useListedRow(useInbox().rows, inboxOf(place.companyId), entryId);
+  const { place } = useChat();
+  const membership = useMembership().row;
   return (
     <SwitchRow
       icon="notifications-off-outline"
       title="Mute"
       detail="Notify me only when I’m mentioned"
-      on={entry?.muted ?? false}
-      unsent={unsentOf(entry, 'muted')}
+      on={membership?.muted ?? false}
+      unsent={unsentOf(membership, 'muted')}
       onChange={(muted) => setMuted(place.conversationId, muted).catch(showFailure)}
     />
   );

@@ -7,10 +7,12 @@ import { Composer } from '../../components/chat/composer/Composer';
 import { ConversationPage } from '../../components/chat/ConversationPage';
 import { MessageActions } from '../../components/chat/thread/MessageActions';
 import { MessageList } from '../../components/chat/thread/MessageList';
+import { ThreadProvider } from '../../components/chat/thread/ThreadProvider';
 import { Notice } from '../../components/ui/Notice';
 import { useChat } from '../../context/ChatContext';
 import { useDraft } from '../../hooks/chat/useDraft';
 import { useThread } from '../../hooks/chat/useThread';
+import { useParams } from '../../navigation/useParams';
 
 /** It alone watches the draft, so a keystroke redraws no message. */
 function Reply(): ReactNode {
@@ -42,9 +44,12 @@ function Thread(): ReactNode {
 }
 
 export function ConversationScreen(): ReactNode {
+  const { messageId } = useParams<'Conversation'>();
   return (
     <ChatGate>
-      <Thread />
+      <ThreadProvider key={messageId} messageId={messageId}>
+        <Thread />
+      </ThreadProvider>
     </ChatGate>
   );
 }

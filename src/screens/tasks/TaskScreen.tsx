@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { memberName } from '#domain/chat/conversations';
+import { mayChangeTask } from '#domain/chat/taskRights';
 import { ChatGate } from '../../components/chat/ChatGate';
 import { FilePreview } from '../../components/chat/files/FilePreview';
 import { RetryButton } from '../../components/chat/RetryButton';
@@ -68,7 +69,7 @@ function TaskPage(): ReactNode {
   });
 
   if (!task) return <MissingPage title="Task" status={status} empty={wasDeleted('task')} />;
-  const mayChange = task.authorId === chat.userId && !task.unsent;
+  const mayChange = mayChangeTask(chat.userId, task, chat.conversation) && !task.unsent;
 
   return (
     <Page

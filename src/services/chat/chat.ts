@@ -1,6 +1,6 @@
 // ─── Service: a conversation as one member has it open ───────────────────────
 
-import type { Conversation, ConversationPlace } from '#domain/model/chat';
+import type { Conversation, ConversationPlace, Mention } from '#domain/model/chat';
 
 /** Stored with every queued item, because the queue starts before the account has loaded. */
 export interface Envelope {
@@ -9,6 +9,11 @@ export interface Envelope {
   title: string;
   /** Set while a direct chat may not exist yet: the first thing sent creates it. */
   startsChatWith: string | null;
+}
+
+export interface Wording extends Envelope {
+  text: string;
+  mentions: Mention[];
 }
 
 export interface Chat extends Envelope {

@@ -20,7 +20,7 @@ interface Creation<Row> {
   files: LocalFile[];
   /** Already in the store, as when a task is made from a message. */
   keptFiles?: SharedFile[];
-  fields: { [Name in Exclude<keyof Row, keyof Common>]: Row[Name] | FieldValue };
+  fields: Omit<{ [Name in keyof Row]: Row[Name] | FieldValue }, keyof Common>;
 }
 
 async function create<Row extends Common>(

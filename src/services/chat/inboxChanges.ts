@@ -1,60 +1,41 @@
 // ─── Service: how unsent work shows in the conversation list ─────────────────
 
-import { partnerIn } from '#domain/chat/conversations';
-import { inboxEntryId, inboxOf, type InboxEntry } from '#domain/model/chat';
-import type { Filter } from '#domain/collection';
-import { waitForRow } from '../data/catchingUp';
-import { createRow, patchRow, type RowChange } from '../data/rowChanges';
+import { membershipId, membershipsOf, type Membership } from '#domain/model/chat';
+import { createRow, patchRow, type PatchOptions, type RowChange } from '../data/rowChanges';
 import type { ItemContext } from '../sendQueue/sender';
 import type { Envelope } from './chat';
 
-export interface ShownEntry extends InboxEntry {
+/** With what only this device knows, until the server has caught up. */
+export interface LocalMembership extends Membership {
   /** In one line, the last thing written that is on its way, and the last that has failed. */
   queuedGist?: string;
   failedGist?: string;
+  /** The conversation's title when that was written, and the time. */
+  written?: { title: string; at: number };
+  /** The user's last message, which the conversation's own preview does not show yet. */
+  sent?: { gist: string; at: number };
+  deletedIds?: string[];
 }
 
 type Address = Pick<Envelope, 'place' | 'userId'>;
 
-function entryIdOf({ place, userId }: Address): string {
-  return inboxEntryId(place.conversationId, userId);
-}
-
-export function patchEntry(
-  address: Address,
-  fields: Partial<ShownEntry>,
-  ...onlyIf: Filter<ShownEntry>[]
+export function patchMembership(
+  { place, userId }: Address,
+  fields: Partial<LocalMembership>,
+  options?: PatchOptions<LocalMembership>,
 ): RowChange {
-  const inbox = inboxOf(address.place.companyId);
-  return patchRow<ShownEntry>(inbox, entryIdOf(address), fields, { onlyIf });
+  const id = membershipId(place.conversationId, userId);
+  return patchRow<LocalMembership>(membershipsOf(place.companyId), id, fields, options);
 }
 
 export function flagEntry(envelope: Envelope, gist: string, item: ItemContext): RowChange[] {
   const { place, userId, title } = envelope;
   const { companyId, conversationId } = place;
+  const id = membershipId(conversationId, userId);
+  const flag = item.failure ? { failedGist: gist } : { queuedGist: gist };
   return [
-    // A chat begun offline has no entry, nor has a team that the user was removed from.
-    createRow(inboxOf(companyId), {
-      id: entryIdOf(envelope),
-      userId,
-      conversationId,
-      kind: partnerIn(conversationId, userId) ? 'direct' : 'team',
-      title,
-      muted: false,
-      unreadCount: 0,
-      preview: null,
-      activeAt: item.queuedAt,
-    }),
-    patchEntry(envelope, item.failure ? { failedGist: gist } : { queuedGist: gist }),
+    // A chat begun offline has no membership, nor has a team that the user was removed from.
+    createRow(membershipsOf(companyId), { id, userId, conversationId, muted: false, readAt: 0 }),
+    patchMembership(envelope, { ...flag, written: { title, at: item.queuedAt } }),
   ];
-}
-
-/** A trigger writes the entry, some time after the message or the mark that causes it. */
-export function waitForEntry(
-  address: Address,
-  isUpToDate: (entry: InboxEntry) => boolean,
-  signal: AbortSignal,
-): Promise<unknown> {
-  const inbox = inboxOf(address.place.companyId);
-  return waitForRow(inbox, entryIdOf(address), (entry) => !entry || isUpToDate(entry), signal);
 }

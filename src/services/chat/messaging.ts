@@ -1,23 +1,18 @@
 // ─── Service: sending, editing and deleting messages ─────────────────────────
 
-import { memberMentions, mentionedFirstWords, mentionsIn } from '#domain/chat/mentions';
+import { mentionsTyped } from '#domain/chat/mentions';
 import type { Mention } from '#domain/model/chat';
 import { asParagraphs } from '#domain/pasted';
 import { EMPTY_DRAFT, type Draft } from '../../stores/draftStore';
 import { queuedItems } from '../sendQueue/queueState';
-import { discardQueued, enqueue } from '../sendQueue/sendQueue';
-import { envelopeOf, type Chat, type Envelope } from './chat';
+import { discardQueued, enqueue, reviseQueued } from '../sendQueue/sendQueue';
+import { envelopeOf, type Chat, type Wording } from './chat';
 import { changeDraft, draftIn, restoreToDraft } from './drafts';
+import { finishTyping } from './typing';
 
-function wordingOf(
-  chat: Chat,
-  typed: string,
-  picked: Mention[],
-): Envelope & { text: string; mentions: Mention[] } {
+function wordingOf(chat: Chat, typed: string, picked: Mention[]): Wording {
   const text = asParagraphs(typed);
-  // Spelling out a large team's names takes longer than sending does.
-  const members = mentionedFirstWords(text).length > 0 ? memberMentions(chat.conversation) : [];
-  const mentions = mentionsIn(text, [...picked, ...members]);
+  const mentions = mentionsTyped(text, picked, chat.conversation);
   return { ...envelopeOf(chat), text, mentions };
 }
 
@@ -27,7 +22,7 @@ async function sendNewMessage(chat: Chat, draft: Draft): Promise<void> {
   const message = { ...wordingOf(chat, draft.text, draft.picked), files: draft.files };
   if (message.text === '' && message.files.length === 0) return;
 
-  const storing = enqueue('message', message, { lane, keepIfFailed: true });
+  const storing = enqueue('message', message, { lane, id: finishTyping(chat), keepIfFailed: true });
   changeDraft(lane, EMPTY_DRAFT);
   try {
     await storing;
@@ -43,14 +38,24 @@ export function sendText(chat: Chat, text: string): Promise<void> {
   return enqueue('message', message, { lane: chat.conversation.id, keepIfFailed: true });
 }
 
+/** A message that is still queued is reworded where it waits. */
+async function editMessage(messageId: string, wording: Wording): Promise<void> {
+  const queued = queuedItems('message').find(({ id }) => id === messageId);
+  if (queued) await reviseQueued(queued, { ...queued.payload, ...wording });
+  if (queued?.untried || queued?.failure) return;
+
+  // After any try, the server may have the earlier wording.
+  const placement = { lane: wording.place.conversationId, keepIfFailed: true };
+  await enqueue('messageEdit', { ...wording, messageId }, placement);
+}
+
 export async function sendDraft(chat: Chat): Promise<void> {
   const lane = chat.conversation.id;
   const draft = draftIn(lane);
   if (!draft.edit) return sendNewMessage(chat, draft);
 
   const { messageId, text } = draft.edit;
-  const edit = { ...wordingOf(chat, text, draft.picked), messageId };
-  await enqueue('messageEdit', edit, { lane, keepIfFailed: true });
+  await editMessage(messageId, wordingOf(chat, text, draft.picked));
   changeDraft(lane, { edit: null });
 }
 
@@ -72,8 +77,8 @@ export async function takeBack(messageId: string): Promise<void> {
 
 // These two have a lane of their own, so that they never wait behind an upload.
 
-export function markRead(chat: Chat, readAt: number): Promise<void> {
-  return enqueue('readMark', { ...envelopeOf(chat), readAt }, { lane: 'inbox' });
+export function markRead(chat: Chat, readAt: number, readNumber?: number): Promise<void> {
+  return enqueue('readMark', { ...envelopeOf(chat), readAt, readNumber }, { lane: 'inbox' });
 }
 
 export function setMuted(conversationId: string, muted: boolean): Promise<void> {

@@ -1,13 +1,23 @@
 // ─── Service: links typed team names as a message leaves ─────────────────────
 
 import { mentionedFirstWords, mentionsIn } from '#domain/chat/mentions';
-import type { Mention } from '#domain/model/chat';
+import { MOST_VALUES_IN_A_FILTER, type Query } from '#domain/collection';
+import type { Mention, TeamName } from '#domain/model/chat';
 import { teamsStartingWith } from '#domain/queries/chat';
 import { fetchRows } from '../data/queries';
 
-/** As many values as one Firestore `in` filter takes. */
-const MOST_WORDS = 30;
-const MOST_TEAMS = 200;
+export const MOST_TEAMS = 200;
+
+/** The teams that the text might mention. Null where it has no sign. */
+export function candidateTeams(companyId: string, text: string): Query<TeamName> | null {
+  const words = mentionedFirstWords(text).slice(0, MOST_VALUES_IN_A_FILTER);
+  return words.length > 0 ? teamsStartingWith(companyId, words) : null;
+}
+
+export function withTeamMentions(text: string, known: Mention[], teams: TeamName[]): Mention[] {
+  const typed = teams.map(({ id, handle }): Mention => ({ type: 'team', id, handle }));
+  return mentionsIn(text, [...known, ...typed]);
+}
 
 /** `known` holds the people named, and any team picked from the list. */
 export async function resolveMentions(
@@ -15,10 +25,6 @@ export async function resolveMentions(
   text: string,
   known: Mention[],
 ): Promise<Mention[]> {
-  const words = mentionedFirstWords(text).slice(0, MOST_WORDS);
-  if (words.length === 0) return [];
-
-  const teams = await fetchRows(teamsStartingWith(companyId, words), MOST_TEAMS);
-  const typed = teams.map(({ id, handle }): Mention => ({ type: 'team', id, handle }));
-  return mentionsIn(text, [...known, ...typed]);
+  const candidates = candidateTeams(companyId, text);
+  return candidates ? withTeamMentions(text, known, await fetchRows(candidates, MOST_TEAMS)) : [];
 }

@@ -2,8 +2,15 @@
 
 import { serverTimestamp } from 'firebase/firestore';
 
-import { gistOf, ownPreview } from '#domain/chat/previews';
-import { messagesOf, readMarksOf, type Mention, type Message } from '#domain/model/chat';
+import { gistOf } from '#domain/chat/previews';
+import {
+  membershipId,
+  membershipsOf,
+  messagesOf,
+  readMarksOf,
+  type Mention,
+  type Message,
+} from '#domain/model/chat';
 import { isPassingFailure } from '../../utils/failure';
 import { resolveMentions } from './resolveMentions';
 import { waitForRow } from '../data/catchingUp';
@@ -12,16 +19,13 @@ import { createRow, patchRow, removeRow } from '../data/rowChanges';
 import type { LocalFile } from '../media/localFiles';
 import type { OperationChanges } from '../sendQueue/operationChanges';
 import type { Sender } from '../sendQueue/sender';
-import type { Envelope } from './chat';
+import type { Envelope, Wording } from './chat';
 import { createOnce } from './createOnce';
-import { flagEntry, patchEntry, waitForEntry } from './inboxChanges';
+import { flagEntry, patchMembership } from './inboxChanges';
 import type { WithLocalFiles } from './thread';
-import { stopTyping } from './typing';
+import { clearFinishedTyping } from './typing';
 
-type Wording = Envelope & { text: string; mentions: Mention[] };
-
-async function mentionsOf({ place, text, mentions }: Wording): Promise<Mention[]> {
-  if (!/[@#]/.test(text)) return [];
+function mentionsOf({ place, text, mentions }: Wording): Promise<Mention[]> {
   return resolveMentions(place.companyId, text, mentions);
 }
 
@@ -32,7 +36,7 @@ const message: Sender<Wording & { files: LocalFile[] }> = {
     const fields = { senderId: userId, text, mentions, sentAt: serverTimestamp(), editedAt: null };
     await createOnce({ collection: messagesOf(place), envelope: payload, files, fields }, delivery);
     // Only now, since writes go out in order and the message would wait for this one.
-    stopTyping(payload);
+    clearFinishedTyping(payload);
   },
 
   changes(payload, item) {
@@ -51,31 +55,26 @@ const message: Sender<Wording & { files: LocalFile[] }> = {
         editedAt: null,
       }),
       ...flagEntry(payload, gistOf(payload), item),
-      patchEntry(payload, { preview: ownPreview(payload) }),
-      patchEntry(payload, { activeAt: queuedAt }, ['activeAt', '<', queuedAt]),
+      patchMembership(payload, { sent: { gist: gistOf(payload), at: queuedAt } }),
     ];
   },
 
-  async confirm(payload, { id, signal }) {
-    const messages = messagesOf(payload.place);
-    const deletion = waitForRow(messages, id, (row) => !row, signal);
-    const sent = await waitForRow(messages, id, () => true, signal);
-    if (!sent) return;
-    const preview = waitForEntry(payload, ({ activeAt }) => activeAt >= sent.sentAt, signal);
-    await Promise.race([preview, deletion]);
-  },
+  // The conversation's preview is written with the message's number.
+  confirm: ({ place }, { id, signal }) =>
+    waitForRow(messagesOf(place), id, (row) => !row || Boolean(row.number), signal),
 };
 
 const messageEdit: Sender<Wording & { messageId: string }> = {
   async send(edit) {
     const { place, messageId, text } = edit;
-    const changes = { text, mentions: await mentionsOf(edit), editedAt: serverTimestamp() };
-    try {
-      await changeDocument(messagesOf(place), messageId, changes);
-    } catch (error) {
-      // Deleted on another device, it leaves nothing to edit.
-      if (await fetchDocument(messagesOf(place), messageId)) throw error;
-    }
+    const messages = messagesOf(place);
+    const [stored, mentions] = await Promise.all([
+      fetchDocument(messages, messageId),
+      mentionsOf(edit),
+    ]);
+    // It was deleted on another device, or reworded before it went out.
+    if (!stored || (stored.text === text && stored.mentions.length === mentions.length)) return;
+    await changeDocument(messages, messageId, { text, mentions, editedAt: serverTimestamp() });
   },
 
   changes(edit, item) {
@@ -89,10 +88,17 @@ const messageEdit: Sender<Wording & { messageId: string }> = {
 
 const messageDeletion: Sender<Envelope & { messageId: string }> = {
   send: ({ place, messageId }) => removeDocument(messagesOf(place), messageId),
-  changes: ({ place, messageId }) => [removeRow(messagesOf(place), messageId)],
+  changes({ messageId, ...envelope }) {
+    const listEdit = { field: 'deletedIds', value: messageId, included: true };
+    return [
+      removeRow(messagesOf(envelope.place), messageId),
+      patchMembership(envelope, {}, { listEdit }),
+    ];
+  },
 };
 
-const readMark: Sender<Envelope & { readAt: number }> = {
+/** `readNumber` only lowers the count on this device, until the server has worked it out. */
+const readMark: Sender<Envelope & { readAt: number; readNumber?: number }> = {
   async send({ place, userId, readAt }) {
     try {
       await putDocument(readMarksOf(place), { id: userId, readAt });
@@ -103,15 +109,24 @@ const readMark: Sender<Envelope & { readAt: number }> = {
   },
 
   changes(mark) {
-    const { place, userId, readAt } = mark;
+    const { place, userId, readAt, readNumber = 0 } = mark;
     return [
       createRow(readMarksOf(place), { id: userId, readAt }),
       patchRow(readMarksOf(place), userId, { readAt }, { onlyIf: [['readAt', '<', readAt]] }),
-      patchEntry(mark, { unreadCount: 0 }, ['activeAt', '<=', readAt]),
+      patchMembership(mark, { readAt }, { onlyIf: [['readAt', '<', readAt]] }),
+      patchMembership(mark, { readNumber }, { onlyIf: [['readNumber', '<', readNumber]] }),
     ];
   },
 
-  confirm: (mark, { signal }) => waitForEntry(mark, ({ readAt }) => readAt >= mark.readAt, signal),
+  confirm({ place, userId, readAt }, { signal }) {
+    const id = membershipId(place.conversationId, userId);
+    return waitForRow(
+      membershipsOf(place.companyId),
+      id,
+      (row) => !row || row.readAt >= readAt,
+      signal,
+    );
+  },
 };
 
 export const chatSenders = { message, messageEdit, messageDeletion, readMark };
@@ -119,6 +134,6 @@ export const chatSenders = { message, messageEdit, messageDeletion, readMark };
 export const chatOperationChanges: OperationChanges = {
   muteConversation({ conversationId, muted }, { account: { user } }) {
     const place = { companyId: user.companyId, conversationId };
-    return [patchEntry({ place, userId: user.id }, { muted })];
+    return [patchMembership({ place, userId: user.id }, { muted })];
   },
 };

@@ -18,7 +18,7 @@ export interface WithLocalFiles {
 
 export interface ThreadMessage extends Pick<
   Message,
-  'id' | 'senderId' | 'text' | 'mentions' | 'sentAt'
+  'id' | 'senderId' | 'text' | 'mentions' | 'sentAt' | 'number' | 'taskId' | 'assigneeId'
 > {
   files: ShownFile[];
   edited: boolean;
@@ -41,13 +41,9 @@ export function idOfFile(file: ShownFile): string {
 }
 
 function asShown(message: Message & WithLocalFiles): ThreadMessage {
-  const { id, senderId, text, mentions, files, sentAt, editedAt } = wellFormedMessage(message);
+  const { files, editedAt, ...fields } = wellFormedMessage(message);
   return {
-    id,
-    senderId,
-    text,
-    mentions,
-    sentAt,
+    ...fields,
     files: [...files, ...(message.localFiles ?? [])],
     edited: editedAt !== null,
     unsent: unsentOf(message),
@@ -64,7 +60,9 @@ function inContext(message: ThreadMessage, previous: ThreadMessage | undefined):
     return { ...message, opensDay: true, opensRun: true };
   }
   const follows =
-    previous.senderId === message.senderId && message.sentAt - previous.sentAt < RUN_GAP_MS;
+    !previous.taskId &&
+    previous.senderId === message.senderId &&
+    message.sentAt - previous.sentAt < RUN_GAP_MS;
   return { ...message, opensDay: false, opensRun: !follows };
 }
 

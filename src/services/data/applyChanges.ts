@@ -1,6 +1,13 @@
 // ─── Service: a query's rows as they will be once the server has caught up ───
 
-import type { Filter, FilterOperator, Identified, Ordering, Query } from '#domain/collection';
+import {
+  isStoredTime,
+  type Filter,
+  type FilterOperator,
+  type Identified,
+  type Ordering,
+  type Query,
+} from '#domain/collection';
 import type { ListEdit, RowChange } from './rowChanges';
 import { listEntry, UNSENT_MARKS, type Unsent, type UnsentFields } from './unsent';
 
@@ -32,7 +39,9 @@ const OPERATORS: Record<FilterOperator, (held: unknown, wanted: unknown) => bool
 };
 
 function passes(row: Fields, filters: Filter<Fields>[] = []): boolean {
-  return filters.every(([field, operator, value]) => OPERATORS[operator](row[field], value));
+  return filters.every(([field, operator, value]) =>
+    OPERATORS[operator](row[field], isStoredTime(value) ? value.instant : value),
+  );
 }
 
 function inOrderOf(orderBy: Ordering<Fields>[] = []): (a: Fields, b: Fields) => number {

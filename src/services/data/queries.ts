@@ -10,7 +10,7 @@ import {
   type Query as FirestoreQuery,
 } from 'firebase/firestore';
 
-import type { Query } from '#domain/collection';
+import { filterForFirestore, type Query } from '#domain/collection';
 import { appServices } from '../../config/appServices';
 import { rowOf } from './documents';
 import { refusalFor } from './firestoreFailure';
@@ -18,7 +18,7 @@ import { refusalFor } from './firestoreFailure';
 export function toFirestoreQuery<Row>(query: Query<Row>): FirestoreQuery {
   return narrow(
     collection(appServices().backend.firestore, query.from.path),
-    ...(query.where ?? []).map((filter) => where(...filter)),
+    ...(query.where ?? []).map((filter) => where(...filterForFirestore(filter))),
     ...(query.orderBy ?? []).map((ordering) => orderBy(...ordering)),
   );
 }

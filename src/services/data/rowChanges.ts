@@ -9,7 +9,7 @@ export interface ListEdit {
   included: boolean;
 }
 
-interface PatchOptions<Row> {
+export interface PatchOptions<Row> {
   /** The patch applies only to a row that passes these filters. */
   onlyIf?: Filter<Row>[];
   /** The row as the user saw it, so that the patch can move it into a list that lacks it. */

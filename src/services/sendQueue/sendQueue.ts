@@ -137,7 +137,8 @@ async function send({ untried, ...item }: QueuedItem): Promise<void> {
     setHeldUp(lane, false);
     await forget(id);
   } catch (error) {
-    if (!signal.aborted) await settleFailure(item, error);
+    // It may have been revised while it was being sent.
+    if (!signal.aborted) await settleFailure(items().find((held) => held.id === id) ?? item, error);
   } finally {
     if (!signal.aborted) sending.delete(lane);
     sendNext();
@@ -185,6 +186,15 @@ export async function enqueue<Kind extends QueuedKind>(
 export async function retryQueued(itemId: string): Promise<void> {
   const item = items().find(({ id }) => id === itemId);
   if (item) await keep({ ...item, failure: null });
+  sendNext();
+}
+
+/** Changes what an item will send, in its place in the lane. A failed one is tried again. */
+export async function reviseQueued<Kind extends QueuedKind>(
+  item: QueuedItem<Kind>,
+  payload: PayloadOf<Kind>,
+): Promise<void> {
+  await keep({ ...item, payload, failure: null });
   sendNext();
 }
 

@@ -15,6 +15,7 @@ import { createRow, patchRow, removeRow, type RowChange } from '../data/rowChang
 import type { LocalFile } from '../media/localFiles';
 import type { OperationChanges } from '../sendQueue/operationChanges';
 import type { ItemContext, Sender } from '../sendQueue/sender';
+import { perform } from '../server';
 
 type SavedTask = Envelope & { details: TaskDetails; files: LocalFile[]; keptFiles: SharedFile[] };
 
@@ -49,13 +50,18 @@ const task: Sender<SavedTask> = {
   ],
 };
 
+// Only its author may write a task, so anyone else asks the server.
+
 const taskEdit: Sender<SavedTask & { taskId: string }> = {
   async send(edit, delivery) {
-    const tasks = tasksOf(edit.place);
-    if (await fetchDocument(tasks, edit.taskId)) {
+    const { place, taskId, details } = edit;
+    const stored = await fetchDocument(tasksOf(place), taskId);
+    if (stored) {
       const files = [...edit.keptFiles, ...(await uploadAll(edit, edit.files, delivery))];
       if (delivery.signal.aborted) return;
-      await changeDocument(tasks, edit.taskId, { ...edit.details, ...withFiles(files) });
+      await (stored.authorId === edit.userId
+        ? changeDocument(tasksOf(place), taskId, { ...details, ...withFiles(files) })
+        : perform('editTask', { conversationId: place.conversationId, taskId, details, files }));
     }
     await releaseFiles(edit, edit.files, delivery);
   },
@@ -67,7 +73,14 @@ const taskEdit: Sender<SavedTask & { taskId: string }> = {
 };
 
 const taskDeletion: Sender<Envelope & { taskId: string }> = {
-  send: ({ place, taskId }) => removeDocument(tasksOf(place), taskId),
+  async send({ place, userId, taskId }) {
+    const stored = await fetchDocument(tasksOf(place), taskId);
+    if (!stored) return;
+    await (stored.authorId === userId
+      ? removeDocument(tasksOf(place), taskId)
+      : perform('deleteTask', { conversationId: place.conversationId, taskId }));
+  },
+
   changes: ({ place, taskId }) => [removeRow(tasksOf(place), taskId)],
 };
 

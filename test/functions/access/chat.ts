@@ -13,6 +13,12 @@ async function inNewTeam<Rest>(scene: Scene, rest: Rest) {
   return { ...rest, conversationId: (await newTeam(scene)).id };
 }
 
+async function aboutNewTask<Rest>(scene: Scene, authorId: string, rest: Rest) {
+  const team = await newTeam(scene);
+  const task = await putTask(team, { authorId, title: 'Order samples' });
+  return { ...rest, conversationId: team.id, taskId: task.id };
+}
+
 export const rows: AccessRows = {
   openDirectChat: {
     ...forMembers,
@@ -38,10 +44,15 @@ export const rows: AccessRows = {
   muteConversation: { ...forTheTeam, input: (scene) => inNewTeam(scene, { muted: true }) },
   setTaskDone: {
     ...forTheTeam,
-    async input(scene) {
-      const team = await newTeam(scene);
-      const task = await putTask(team, { authorId: scene.admin.id, title: 'Order samples' });
-      return { conversationId: team.id, taskId: task.id, done: true };
-    },
+    input: (scene) => aboutNewTask(scene, scene.admin.id, { done: true }),
   },
+  editTask: {
+    ...forTheTeam,
+    input: (scene) =>
+      aboutNewTask(scene, 'leaver', {
+        details: { title: 'Order oak', assigneeId: null, due: null },
+        files: [],
+      }),
+  },
+  deleteTask: { ...forTheTeam, input: (scene) => aboutNewTask(scene, 'leaver', {}) },
 };

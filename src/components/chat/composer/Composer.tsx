@@ -24,6 +24,7 @@ import { Stack } from '../../ui/Stack';
 import { AttachMenu } from '../files/AttachMenu';
 import { FileTray } from '../files/FileTray';
 import { MentionMenu } from './MentionMenu';
+import { MentionNotice } from './MentionNotice';
 import { MessageBox } from './MessageBox';
 
 /** Nothing is cut off: what is over a limit stays in the box until the user has trimmed it. */
@@ -93,6 +94,7 @@ export function Composer({ draft }: { draft: Draft }): ReactNode {
           action={{ label: 'Cancel', run: () => changeDraft(conversationId, { edit: null }) }}
         />
       )}
+      <MentionNotice text={text} picked={draft.picked} />
       {excess !== null && <Notice tone="danger" text={excess} />}
       <FileTray files={files} onRemove={detach} />
       <Stack across gap="sm" style={styles.line}>

@@ -11,7 +11,7 @@ import { useReaders } from '../../../hooks/chat/useReaders';
 import { useBackButton } from '../../../hooks/overlays/useBackButton';
 import type { Chat } from '../../../services/chat/chat';
 import { changeDraft, draftIn } from '../../../services/chat/drafts';
-import { deleteMessage, takeBack } from '../../../services/chat/messaging';
+import { deleteMessage } from '../../../services/chat/messaging';
 import type { ThreadMessage } from '../../../services/chat/thread';
 import { confirmAndDiscard } from '../../../services/chat/unsent';
 import { discardQueued } from '../../../services/sendQueue/sendQueue';
@@ -36,11 +36,9 @@ async function copy({ text }: ThreadMessage): Promise<void> {
 
 async function startEditing({ conversation }: Chat, message: ThreadMessage): Promise<void> {
   const { id: messageId, text, files, mentions, unsent } = message;
-  if (message.onlyHere) return takeBack(messageId);
-
   const picked = [...mentions, ...draftIn(conversation.id).picked];
   changeDraft(conversation.id, { picked, edit: { messageId, text, hasFiles: files.length > 0 } });
-  if (unsent?.failure) await discardQueued(unsent.itemId);
+  if (unsent?.failure && !message.onlyHere) await discardQueued(unsent.itemId);
 }
 
 async function confirmAndDelete(

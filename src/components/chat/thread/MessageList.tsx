@@ -1,30 +1,34 @@
-// ─── Component: a conversation, from its newest message backwards ────────────
+// ─── Component: a conversation's messages, in a list that scrolls ────────────
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
+  useEffectEvent,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { View } from 'react-native';
 
 import { useChat } from '../../../context/ChatContext';
-import { useFirstUnreadId } from '../../../hooks/chat/useFirstUnreadId';
-import { useMarkRead } from '../../../hooks/chat/useMarkRead';
+import { useShowMessage } from '../../../context/ThreadContext';
+import { useMessages } from '../../../hooks/chat/useMessages';
 import { useReaders } from '../../../hooks/chat/useReaders';
 import { useThread } from '../../../hooks/chat/useThread';
+import { NEAR_NEWEST, useThreadScroll } from '../../../hooks/chat/useThreadScroll';
 import { useTypists } from '../../../hooks/chat/useTypists';
 import { useSteadyRows } from '../../../hooks/data/useSteadyRows';
 import type { ThreadRow } from '../../../services/chat/thread';
+import { unsentOf } from '../../../services/data/unsent';
 import { CORNER, SPACE } from '../../../theme/metrics';
 import { raisedOf, themedStyles } from '../../../theme/usePalette';
 import { Pending } from '../../list/Pending';
 import { RoundButton } from '../../ui/RoundButton';
 import { MessageRow } from './MessageRow';
+import { TaskLine } from './TaskLine';
+import { LaterMessagesButton, MissingMessagesNotice } from './ThreadEnd';
 import { ThreadStart } from './ThreadStart';
 import { TypingBubble } from './TypingBubble';
 
@@ -36,12 +40,9 @@ interface MessageListProps {
 
 type Item = ThreadRow | { id: 'typing'; typists: string[] };
 
-/** In screen heights. */
-const NEAR_NEWEST = 0.25;
-const NEAR_OLDEST = 0.5;
-
-const FROM_THE_NEWEST = {
-  startRenderingFromBottom: true,
+const HOLDING_ITS_PLACE = { startRenderingFromBottom: true };
+const FOLLOWING_THE_NEWEST = {
+  ...HOLDING_ITS_PLACE,
   autoscrollToBottomThreshold: NEAR_NEWEST,
   animateAutoScrollToBottom: false,
 };
@@ -55,101 +56,129 @@ function keyOf({ id }: Item): string {
   return id;
 }
 
-/** The dots are never recycled into a message, which would have to be built afresh. */
+/** One kind is never recycled into another, which would have to be built afresh. */
 function typeOf(item: Item): string {
-  return 'typists' in item ? 'dots' : 'message';
+  if ('typists' in item) return 'dots';
+  return item.taskId ? 'task' : 'message';
 }
 
-export function MessageList({ selectedId, onSelect }: MessageListProps): ReactNode {
+/** With `atOnce`, also for a message that was queued before the list was drawn. */
+function useOnSending(react: () => void, atOnce: boolean): void {
+  const times = useMessages().rows.map((message) => unsentOf(message, 'sentAt')?.queuedAt ?? 0);
+  const queuedAt = Math.max(0, ...times);
+  const handledUpTo = useRef(atOnce ? 0 : queuedAt);
+  const onSending = useEffectEvent(react);
+
+  useEffect(() => {
+    if (queuedAt <= handledUpTo.current) return;
+    handledUpTo.current = queuedAt;
+    onSending();
+  }, [queuedAt]);
+}
+
+function Messages({
+  selectedId,
+  onSelect,
+  typists,
+}: MessageListProps & { typists: string[] }): ReactNode {
   const styles = useStyles();
-  const { conversation } = useChat();
-  const thread = useThread();
-  const { hasMore, loadMore } = thread;
+  const { start, hasMore, loading, loadMore, loadLater, ...thread } = useThread();
   const rows = useSteadyRows(thread.rows);
   const list = useRef<FlashListRef<Item>>(null);
-  const [atNewest, setAtNewest] = useState(true);
-  const typists = useTypists(rows);
+  const { atNewest, ...following } = useThreadScroll();
   const readUpTo = useReaders()[0]?.readAt ?? 0;
-  const firstUnreadId = useFirstUnreadId(rows);
-  useMarkRead(thread, atNewest);
+  const showMessage = useShowMessage();
+  const opensAtEnd = !start && !loadLater;
+  const startIndex = rows.findIndex(({ id }) => id === start?.id);
 
   const items = useMemo<Item[]>(
-    () => (typists.length > 0 ? [...rows, { id: 'typing', typists }] : rows),
-    [rows, typists],
+    () => (typists.length > 0 && !loadLater ? [...rows, { id: 'typing', typists }] : rows),
+    [rows, typists, loadLater],
   );
 
-  const justQueuedId = rows.at(-1)?.unsent?.itemId;
-  useEffect(() => {
-    if (justQueuedId) list.current?.scrollToEnd({ animated: false });
-  }, [justQueuedId]);
-
-  // The list's own onStartReached also fires as it opens, which would read a second page.
-  const followScroll = useCallback(
-    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-      const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-      const screensAbove = contentOffset.y / layoutMeasurement.height;
-      const screensBelow = contentSize.height / layoutMeasurement.height - screensAbove - 1;
-      const leftNewest = screensBelow > NEAR_NEWEST;
-      setAtNewest(!leftNewest);
-      if (leftNewest && screensAbove < NEAR_OLDEST) loadMore();
-    },
-    [loadMore],
-  );
+  function goToNewest(): void {
+    if (loadLater) showMessage(null);
+    else list.current?.scrollToEnd({ animated: false });
+  }
+  useOnSending(goToNewest, opensAtEnd);
 
   const renderItem = useCallback(
     ({ item }: { item: Item }): ReactElement => {
       if ('typists' in item) return <TypingBubble userIds={item.typists} />;
+      const isStart = item.id === start?.id;
+      const opensUnread = isStart && start.isFirstUnread;
+      if (item.taskId)
+        return <TaskLine row={item} taskId={item.taskId} opensUnread={opensUnread} />;
       return (
         <MessageRow
           row={item}
           read={item.sentAt <= readUpTo}
-          opensUnread={item.id === firstUnreadId}
-          selected={item.id === selectedId}
+          opensUnread={opensUnread}
+          selected={selectedId ? item.id === selectedId : isStart && !opensUnread}
           onSelect={onSelect}
         />
       );
     },
-    [readUpTo, firstUnreadId, selectedId, onSelect],
+    [readUpTo, start, selectedId, onSelect],
   );
 
-  const start = useMemo(
-    () => <ThreadStart hasMore={hasMore} onMore={loadMore} />,
-    [hasMore, loadMore],
+  const header = useMemo(
+    () => <ThreadStart hasMore={hasMore || loading} onMore={loadMore} />,
+    [hasMore, loading, loadMore],
   );
 
   return (
-    <View style={styles.fill}>
-      {items.length === 0 ? (
-        <Pending
-          status={thread}
-          empty={{
-            icon: 'chatbubble-ellipses-outline',
-            title: 'Say hello',
-            hint: FIRST_STEPS[conversation.kind],
-          }}
-        />
-      ) : (
-        <FlashList
-          ref={list}
-          data={items}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          renderItem={renderItem}
-          ListHeaderComponent={start}
-          maintainVisibleContentPosition={FROM_THE_NEWEST}
-          onScroll={followScroll}
-          keyboardShouldPersistTaps="handled"
-        />
-      )}
-      {!atNewest && (
+    <>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListFooterComponent={LaterMessagesButton}
+        initialScrollIndex={opensAtEnd ? undefined : Math.max(0, startIndex)}
+        maintainVisibleContentPosition={atNewest ? FOLLOWING_THE_NEWEST : HOLDING_ITS_PLACE}
+        keyboardShouldPersistTaps="handled"
+        {...following}
+      />
+      {atNewest === false && (
         <RoundButton
           icon="chevron-down"
           label="Go to the newest message"
-          onPress={() => list.current?.scrollToEnd({ animated: false })}
+          onPress={goToNewest}
           style={styles.jump}
         />
       )}
-    </View>
+    </>
+  );
+}
+
+export function MessageList(props: MessageListProps): ReactNode {
+  const styles = useStyles();
+  const { conversation } = useChat();
+  const thread = useThread();
+  const typists = useTypists(thread.rows);
+
+  if (thread.rows.length === 0 && (thread.loading || typists.length === 0)) {
+    const hint = FIRST_STEPS[conversation.kind];
+    return (
+      <View style={styles.fill}>
+        <Pending
+          status={thread}
+          empty={{ icon: 'chatbubble-ellipses-outline', title: 'Say hello', hint }}
+        />
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={styles.fill}>
+        {/* A list opens exactly at a row only when it is new. */}
+        <Messages key={`${thread.turn} ${thread.start?.id}`} typists={typists} {...props} />
+      </View>
+      <MissingMessagesNotice />
+    </>
   );
 }
 
