@@ -250,20 +250,22 @@ service cloud.firestore {
         return task.assigneeId == null || task.assigneeId in conversation().memberNames;
       }
 
-      function writesOwnMark(userId, field) {
+      function writesOwnMark(userId, fields) {
         return takesPart()
           && userId == request.auth.uid
-          && hasExactly(request.resource.data, ['id', field])
+          && hasExactly(request.resource.data, fields)
           && request.resource.data.id == userId;
       }
 
       allow get: if mayRead();
+      allow list: if isMember(companyId) && request.auth.uid in resource.data.memberIds;
 
       match /messages/{id} {
         allow read: if mayRead();
         allow create: if takesPart() && belongsHere(id) && isNewMessage(request.resource.data);
         allow update: if takesPart()
           && resource.data.senderId == request.auth.uid
+          && !('taskId' in resource.data)
           && changesOnly(['text', 'mentions', 'editedAt'])
           && request.resource.data.editedAt == request.time
           && isMessageContent(request.resource.data);
@@ -286,7 +288,7 @@ service cloud.firestore {
 
       match /readMarks/{userId} {
         allow read: if mayRead();
-        allow create, update: if writesOwnMark(userId, 'readAt')
+        allow create, update: if writesOwnMark(userId, ['id', 'readAt'])
           && request.resource.data.readAt is int
           && request.resource.data.readAt <= request.time.toMillis()
           && (resource == null || request.resource.data.readAt >= resource.data.readAt);
@@ -294,7 +296,8 @@ service cloud.firestore {
 
       match /typingMarks/{userId} {
         allow read: if mayRead();
-        allow create, update: if writesOwnMark(userId, 'typedAt')
+        allow create, update: if writesOwnMark(userId, ['id', 'typedAt', 'messageId'])
+          && isText(request.resource.data.messageId, 1, 128)
           && request.resource.data.typedAt == request.time;
         allow delete: if takesPart() && userId == request.auth.uid;
       }
