@@ -58,7 +58,7 @@ const MOVED_TO: Record<CallDevice, string> = {
   mobile: 'moved to your mobile',
 };
 
-export function queueTitle(name: string): string {
+function queueTitle(name: string): string {
   return /\bqueue$/i.test(name) ? name : `${name} queue`;
 }
 

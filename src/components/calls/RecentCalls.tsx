@@ -34,7 +34,9 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
   const navigation = useNavigation();
   const name = usePartyName(call.remoteE164, call.remoteName);
   const { label, icon, tone } = DIRECTIONS[call.direction];
-  const summary = `${momentText(call.startedAt)} · ${outcomeText(call) ?? lengthInUnits(call.durationSec)}`;
+  // Spaces that do not break, so that a narrow row wraps before the outcome and not inside it.
+  const outcome = outcomeText(call)?.replace(/ /g, '\u00a0');
+  const summary = `${momentText(call.startedAt)} · ${outcome ?? lengthInUnits(call.durationSec)}`;
   const isWithheld = call.remoteE164 === '';
   const openDetail = (): void => navigation.navigate('CallDetail', { callLogId: call.id });
 
@@ -46,7 +48,7 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
       leading={<CallerMark name={name} number={call.remoteE164} size={42} />}
       detail={
         <Stack across gap="xs">
-          <Glyph name={icon} tone={tone} size={14} />
+          <Glyph name={icon} tone={outcome && call.direction === 'out' ? 'quiet' : tone} size={14} />
           <Words kind="hint" tone="quiet" style={styles.summary}>
             {summary}
           </Words>

@@ -29,7 +29,7 @@ const OUTGOING: Partial<Record<CallOutcome, string>> = {
 /** Undefined for a call whose length says it all. */
 export function outcomeText({ direction, outcome, durationSec }: CallLog): string | undefined {
   if (direction === 'missed') return outcome === 'voicemail' ? 'Voicemail' : 'Missed';
-  if (direction === 'in') return undefined;
+  if (direction === 'in') return durationSec === 0 ? 'A colleague took it' : undefined;
   // Older rows have no outcome.
   return OUTGOING[outcome ?? (durationSec === 0 ? 'noAnswer' : 'answered')];
 }
