@@ -1,7 +1,9 @@
 // ─── Call tests: callers who reach nobody still leave a record ───────────────
 
+import { callBack, PREMIUM_RATE } from '../support/callControl';
 import { addReceptionist, addRule } from '../support/callHandling';
 import { callersReach, callLogOf, callRecordsOf } from '../support/callRecords';
+import { someMobile } from '../support/company';
 import { addOffice } from '../support/phoneApp';
 import { expect, OUTSIDE_CALLER, test } from '../support/telephony/fixtures';
 
@@ -29,4 +31,16 @@ test('one gives up in a menu, and one says nothing after the tone', async ({ tru
       { ...caller, outcome: 'gaveUpInMenu', lineId: main.id, businessE164: main.e164 },
     ]);
   expect(await callLogOf(employee)).toMatchObject([{ outcome: 'missed' }]);
+});
+
+test('a barred carrier call is logged once, though nothing rang', async () => {
+  const { company, employee } = await addOffice({ mobileNumber: someMobile() });
+  const attempt = () => callBack(employee, PREMIUM_RATE, 'same-dial');
+  await expect(attempt()).rejects.toThrow('premium-rate');
+  await expect(attempt()).rejects.toThrow('premium-rate');
+
+  expect(await callLogOf(employee)).toMatchObject([{ mode: 'carrier', outcome: 'barred' }]);
+  expect(await callRecordsOf(company)).toMatchObject([
+    { direction: 'out', outcome: 'barred', outsideE164: PREMIUM_RATE },
+  ]);
 });

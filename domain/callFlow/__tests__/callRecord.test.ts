@@ -68,6 +68,7 @@ type Scene = ReturnType<typeof setScene>;
 type Story = [string, (scene: Scene) => Promise<PretendSwitch>, Partial<CallRecord>];
 
 const ROBIN = { id: 'ext-101', name: 'Robin Hale' };
+const SAM = { id: 'ext-102', name: 'Sam Reed' };
 const INCOMING = { kind: 'voice', direction: 'in', outsideE164: CUSTOMER } as const;
 const OUTGOING = { kind: 'voice', direction: 'out', placedBy: ROBIN } as const;
 
@@ -174,7 +175,29 @@ const STORIES: Story[] = [
       exchange.answer('sam');
       return exchange;
     },
-    { ...INCOMING, outcome: 'answered', answeredBy: ROBIN, participantIds: ['ext-101', 'ext-102'] },
+    { ...INCOMING, outcome: 'answered', answeredBy: ROBIN, participantIds: [ROBIN.id, SAM.id] },
+  ],
+  [
+    'parked and taken',
+    async ({ start, robin, sam, deliverInAnyOrder }) => {
+      const exchange = await start(TRUNK, robin.e164);
+      exchange.answer('robin');
+      await exchange.command(robin, { kind: 'park' });
+      exchange.dialCode('sam', sam.desk, '*71');
+      await deliverInAnyOrder(exchange);
+      return exchange;
+    },
+    { ...INCOMING, outcome: 'answered', answeredBy: ROBIN, participantIds: [ROBIN.id, SAM.id] },
+  ],
+  [
+    'picked up',
+    async ({ start, robin, sam, deliverInAnyOrder }) => {
+      const exchange = await start(TRUNK, robin.e164);
+      exchange.dialCode('sam', sam.desk, '*8');
+      await deliverInAnyOrder(exchange);
+      return exchange;
+    },
+    { ...INCOMING, outcome: 'answered', lineId: ROBIN.id, answeredBy: SAM },
   ],
 ];
 

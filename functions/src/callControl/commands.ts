@@ -7,6 +7,7 @@ import { v5 } from 'uuid';
 import type { InputOf } from '#domain/api/catalogue';
 import { startCallBack } from '#domain/callFlow/features/callBack';
 import { controlCall } from '#domain/callFlow/features/controlCall';
+import { logRefusedCallBack } from '#domain/callFlow/features/refusedCallBack';
 import type { Flow } from '#domain/callFlow/flow/flow';
 import type { Dialler } from '#domain/callFlow/ringing/dialler';
 import { asRefusal } from '#domain/callFlow/ringing/outside';
@@ -72,7 +73,15 @@ export async function startCarrierCall(
   // A repeated request leads to the same call, and so rings nothing twice.
   const callId = v5(`${user.id}/${request.dialId}`, CALL_BACK_NAMESPACE);
   const start: Command = (flow, dialler) => startCallBack(flow, dialler, request);
-  if (await runInTurn(callId, user, start)) return { callId };
+  const started = await runInTurn(callId, user, start).catch(asRefusal);
+  if (started instanceof Refusal) {
+    // Under an id of its own, or a repeat of the request would look like one that had succeeded.
+    await runInTurn(`refused-${callId}`, user, (flow, dialler) =>
+      logRefusedCallBack(flow, dialler, request.to, started),
+    );
+    throw started;
+  }
+  if (started) return { callId };
 
   // Otherwise the mobile would ring out of the blue when the switch came back.
   await runInTurn(callId, user, (flow, dialler) => controlCall(flow, dialler, { kind: 'hangUp' }));

@@ -48,7 +48,11 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
       leading={<CallerMark name={name} number={call.remoteE164} size={42} />}
       detail={
         <Stack across gap="xs">
-          <Glyph name={icon} tone={outcome && call.direction === 'out' ? 'quiet' : tone} size={14} />
+          <Glyph
+            name={icon}
+            tone={outcome && call.direction === 'out' ? 'quiet' : tone}
+            size={14}
+          />
           <Words kind="hint" tone="quiet" style={styles.summary}>
             {summary}
           </Words>
