@@ -71,6 +71,17 @@ test('a call is parked in each way, taken, and rings back, and stays one call', 
   expect(await parkedIn(company)).toEqual([]);
 });
 
+test('two calls that are parked at once get a code each', async ({ office, trunk }) => {
+  const { company, robin, sam, samsDesk, talk } = office;
+  await talk('in');
+  await samsDesk.call(SUPPLIER);
+  (await trunk.nextCall(SUPPLIER)).answer();
+  await expectCallOf(sam).toMatchObject({ state: 'active' });
+
+  await Promise.all([robin, sam].map((employee) => command(employee, { kind: 'park' })));
+  expect((await parkedIn(company)).map(({ code }) => code).sort()).toEqual(['*71', '*72']);
+});
+
 test('of two phones that pick up a teammate’s call, one gets it', async ({
   office,
   trunk,

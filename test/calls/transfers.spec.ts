@@ -13,7 +13,7 @@ import {
   SUPPLIER,
   test,
 } from '../support/callControl';
-import { callersReach, callLogOf } from '../support/callRecords';
+import { callersReach, callLogOf, presenceOf } from '../support/callRecords';
 import { expect } from '../support/telephony/fixtures';
 
 test('a blind transfer that is barred or fails does not lose the caller', async ({
@@ -99,4 +99,59 @@ test('a caller who gives up on hold leaves the other two talking', async ({ offi
   await supplier.hangUp();
   await desk.ended();
   await expectOffTheCall(robin);
+});
+
+for (const when of ['rings', 'talks']) {
+  test(`hanging up while the colleague who was asked ${when} completes the transfer`, async ({
+    office,
+  }) => {
+    const { robin, samsDesk, talk } = office;
+    const { customer, desk } = await talk('in');
+    await command(robin, { kind: 'attendedTransfer', to: '102' });
+    let sams = await samsDesk.nextCall();
+    if (when === 'talks') {
+      await sams.answer(OTHER).hears(ROBIN);
+      await expectCallOf(robin).toMatchObject({ others: [{ state: 'active' }] });
+      // It changes nothing, and returns once the two are in their conference.
+      await command(robin, { kind: 'hold' });
+    }
+
+    await desk.hangUp();
+    if (when === 'rings') sams = (await samsDesk.nextCall()).answer(OTHER);
+    await Promise.all([customer.hears(OTHER), sams.hears(CUSTOMER)]);
+  });
+}
+
+for (const direction of ['in', 'out'] as const) {
+  test(`a desk phone’s transfer of an ${direction}bound call, completed while it rings, returns if declined`, async ({
+    office,
+  }) => {
+    const { robin, sam, robinsDesk, samsDesk, talk } = office;
+    const { customer, desk, number } = await talk(direction);
+    const consultation = await robinsDesk.call('102');
+    await samsDesk.nextCall();
+    await expect.poll(() => consultation.status).toBeGreaterThanOrEqual(180);
+
+    await desk.transfer(consultation);
+    const transferred = await samsDesk.nextCall();
+    expect(transferred.callerNumber).toBe(number);
+    transferred.reject(603);
+    await (await robinsDesk.nextCall()).answer().hears(CUSTOMER);
+
+    await customer.hangUp();
+    for (const employee of [robin, sam]) await expect.poll(() => presenceOf(employee)).toEqual([]);
+  });
+}
+
+test('a desk phone that transfers during a server hold does not lose the caller', async ({
+  office,
+}) => {
+  const { robin, robinsDesk, talk } = office;
+  const { customer, desk } = await talk('in');
+  await command(robin, { kind: 'hold' });
+  await customer.hears(MUSIC);
+
+  await desk.transfer('102');
+  await desk.hangUp();
+  await (await robinsDesk.nextCall()).answer().hears(CUSTOMER);
 });

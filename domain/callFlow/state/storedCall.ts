@@ -13,6 +13,7 @@ function upgradeLeg(leg: Leg): Leg {
   const isInVoicemail = activity.kind === 'hearingGreeting' || activity.kind === 'leavingMessage';
   return {
     ...newLeg(leg.startedAt, leg),
+    rings: leg.rings.map((ring) => ({ ...ring, rungIds: [] })),
     activity: isInVoicemail ? activity : { kind: 'talking' },
     recordingFor: isInVoicemail && boxId ? { kind: 'voicemail', boxId } : null,
   };

@@ -21,6 +21,7 @@ export class OutgoingCall extends PhoneCall {
     const onProgress = (response: SipMessage, cancel: () => void) => {
       if (this.state !== 'ringing') return;
       follow(response);
+      this.earlyRemote = response.header('To');
       this.cancel = cancel;
       if (this.isAbandoned) cancel();
     };

@@ -16,6 +16,8 @@ export abstract class PhoneCall extends Listener {
   status = 0;
   /** The Reason header of the switch's BYE or CANCEL. */
   endReason = '';
+  /** The far end's address while it is still ringing. */
+  protected earlyRemote = '';
   protected media!: RtpStream;
   private direction: Direction = 'sendrecv';
   private relayedTo?: PhoneCall;
@@ -125,7 +127,7 @@ export abstract class PhoneCall extends Listener {
 
   private replacementUri() {
     const { callId, local, remote } = this.dialog;
-    const replaces = `${callId};to-tag=${tagIn(remote)};from-tag=${tagIn(local)}`;
+    const replaces = `${callId};to-tag=${tagIn(remote) ?? tagIn(this.earlyRemote)};from-tag=${tagIn(local)}`;
     return `${sipUri('transfer')}?Replaces=${encodeURIComponent(replaces)}`;
   }
 }

@@ -38,6 +38,7 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   sipCallId?: string;
   /** Set on a leg that called the switch. */
   caller?: { from: string; fromName: string };
+  dialled?: string;
   /** The same on the two legs of a call that leaves by the trunk and comes back in. */
   route = this.id;
   requestsAsked = 0;

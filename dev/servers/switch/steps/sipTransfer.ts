@@ -24,7 +24,12 @@ export function sipTransfer(
   const consultation = [...exchange.legs.values()].find(
     ({ sipCallId, account }) => sipCallId === target.sipCallId && account === referrer.account,
   );
-  if (!consultation?.partner) return;
+  if (!consultation) return;
+  // Completed before the second call was answered, it becomes a blind transfer.
+  if (!consultation.partner) {
+    consultation.hangUp();
+    return sipTransfer(exchange, referrer, partner, { number: consultation.dialled ?? '' });
+  }
 
   markJoined(referrer, consultation.partner);
   markJoined(consultation, partner);

@@ -85,5 +85,6 @@ export function startCall(
   leg: Leg,
   dialled: { to: string; intent?: string; referredBy?: string },
 ): void {
+  leg.dialled = dialled.to;
   askForSteps(exchange, leg, { type: 'start', account: leg.account, ...leg.caller, ...dialled });
 }
