@@ -12,6 +12,7 @@ interface Ceiling {
 
 export const CEILINGS = {
   numbers: { standard: 50, unit: 'phone numbers for a company' },
+  customers: { standard: 50_000, unit: 'customers for a company' },
   numberRequests: { standard: 10, unit: 'requests for numbers a day' },
   emergencyAddresses: { standard: 20, unit: 'changes a day to the emergency address' },
   invitations: { standard: 10_000, unit: 'invitations a day' },

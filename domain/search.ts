@@ -1,6 +1,6 @@
 // ─── Domain: finding people by any part of a name, or by keypad letters ──────
 
-const MAX_KEY_LENGTH = 8;
+export const MAX_KEY_LENGTH = 8;
 
 /** Letters that have no accent to strip, spelled as people type them on a plain keyboard. */
 const PLAIN_SPELLINGS: Record<string, string> = {
@@ -63,7 +63,7 @@ export function byName(a: { name: string }, b: { name: string }): number {
 }
 
 /** The text's words in each way that people type them: Müller is also Mueller, and the reverse. */
-function spellingsOf(text: string): string[][] {
+export function spellingsOf(text: string): string[][] {
   const lower = text.normalize().toLowerCase();
   const spellings = [
     lower,
@@ -87,7 +87,7 @@ export function matchesSearch(text: string, search: string): boolean {
   );
 }
 
-function prefixesOf(letters: string[]): string[] {
+export function prefixesOf(letters: string[]): string[] {
   return letters.slice(0, MAX_KEY_LENGTH).map((_, last) => letters.slice(0, last + 1).join(''));
 }
 

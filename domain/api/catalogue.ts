@@ -7,6 +7,7 @@ import { adminOperations } from './admin';
 import { callControlOperations } from './callControl';
 import { callsOperations } from './calls';
 import { chatOperations } from './chat';
+import { customersOperations } from './customers';
 import { faxOperations } from './fax';
 import { mediaOperations } from './media';
 import { meetingsOperations } from './meetings';
@@ -22,6 +23,7 @@ export const operations = {
   ...callControlOperations,
   ...callsOperations,
   ...chatOperations,
+  ...customersOperations,
   ...faxOperations,
   ...mediaOperations,
   ...meetingsOperations,

@@ -32,6 +32,13 @@ function digitsOf(text: string): string {
   return plainText(text).replace(/\(0\)|\D/g, '');
 }
 
+/** Part of a number, as E.164 would hold it. Undefined for text that is not part of a number. */
+export function significantDigits(typed: string): string | undefined {
+  if (!LOOKS_LIKE_A_NUMBER.test(plainText(typed))) return undefined;
+  const digits = digitsOf(typed);
+  return digits.replace(/^0+/, '') || digits;
+}
+
 function storedForm(written: string, country: string): string | null {
   const read = readDialString(written, country);
   if (read.kind === 'external') return read.e164;
@@ -50,15 +57,13 @@ export function toDeviceContact(card: ContactCard, country: string): DeviceConta
 }
 
 /** A number saved as +44 7700… is also found by 07700…, and the other way round. */
-function holdsDigits({ written, stored }: ContactNumber, typed: string): boolean {
-  const digits = digitsOf(typed);
-  const significant = digits.replace(/^0+/, '') || digits;
-  return digitsOf(written).includes(digits) || Boolean(stored?.includes(significant));
-}
-
 function numbersLike(contact: DeviceContact, typed: string): ContactNumber[] {
-  if (!LOOKS_LIKE_A_NUMBER.test(plainText(typed))) return [];
-  return contact.numbers.filter((number) => holdsDigits(number, typed));
+  const significant = significantDigits(typed);
+  if (!significant) return [];
+  return contact.numbers.filter(
+    ({ written, stored }) =>
+      digitsOf(written).includes(digitsOf(typed)) || stored?.includes(significant),
+  );
 }
 
 export function matchesContact(contact: DeviceContact, search: string): boolean {

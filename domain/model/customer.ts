@@ -3,6 +3,7 @@
 import { companyCollection } from '../collection';
 
 export const MAX_CUSTOMER_NUMBERS = 10;
+export const MAX_DETAIL_LENGTH = 300;
 
 /** What people type. Text that was left blank is empty. */
 export interface CustomerDetails {
@@ -18,7 +19,6 @@ export interface Customer extends CustomerDetails {
   id: string;
   sortKey: string;
   searchKeys: string[];
-  /** What finds them on the dialpad: their name in keypad letters, or the start of a number. */
   keypadKeys: string[];
 }
 

@@ -6,9 +6,11 @@ import type { Step } from '../../switchContract/steps';
 import { answerAccessNumber } from '../features/accessNumber';
 import { followBlindReferral } from '../features/deskTransfer';
 import { startFeature } from '../features/featureCodes';
+import { findCustomer, routeNamedCaller } from '../flow/customers';
 import type { Flow } from '../flow/flow';
 import { hangUp } from '../flow/legs';
 import type { Relay } from '../flow/otherCalls';
+import { readAhead } from '../flow/readAhead';
 import { findOwnNumber, readDialled } from '../ringing/dialledNumbers';
 import { identifyDialler } from '../ringing/dialler';
 import { admitCaller, findCalledNumber, readCaller, routeNumber } from '../routing/numbers';
@@ -31,7 +33,8 @@ async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step
   const leg = admitCaller(flow, event.legId, caller, number);
   if (number.route === 'carrierAccess') return answerAccessNumber(flow, leg);
   const next = routeNumber(flow, leg, number);
-  return number.route === 'none' ? hangUp('unknownNumber') : proceed(flow, leg, next);
+  if (number.route === 'none') return hangUp('unknownNumber');
+  return routeNamedCaller(flow, leg.party, (named) => proceed(named, leg, next));
 }
 
 async function startFromDevice(
@@ -50,6 +53,7 @@ async function startFromDevice(
   if (feature) return startFeature(flow, feature.name, { ...feature, event, dialler });
 
   const dialled = await readDialled(flow, event.to);
+  if (dialled.kind === 'external') readAhead(findCustomer(flow, dialled.e164));
   const number = dialled.kind === 'external' ? await findOwnNumber(flow, dialled.e164) : undefined;
   const service = number && SERVICE_OF_ROUTE[number.route];
   if (service) return { service, event, arrival: { ...arrival, number } };

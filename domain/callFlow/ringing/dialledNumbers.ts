@@ -5,6 +5,7 @@ import { extensionClaimsOf, extensionsOf, type Extension } from '../../model/ext
 import { PHONE_NUMBERS, type PhoneNumber } from '../../model/phoneNumber';
 import { Refusal } from '../../refusal';
 import { publicServiceAt } from '../../serviceNumbers';
+import { outsideParty } from '../flow/customers';
 import { companyOf, findOwn, type Flow } from '../flow/flow';
 import { partyOf } from '../flow/participants';
 import type { Party } from '../state/call';
@@ -50,7 +51,7 @@ export async function partyDialled(flow: Flow, dialled: DialString): Promise<Par
       return { number: dialled.number, name: service?.name ?? null };
     }
     case 'external':
-      return { number: dialled.e164, name: null };
+      return outsideParty(flow, dialled.e164);
     case 'extension': {
       const extension = await findExtension(flow, dialled.number);
       return extension ? partyOf(extension) : { number: dialled.number, name: null };

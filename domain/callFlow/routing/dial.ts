@@ -2,6 +2,7 @@
 
 import type { DialString } from '../../dialling';
 import { Refusal } from '../../refusal';
+import { outsideParty } from '../flow/customers';
 import { recordEvent } from '../flow/events';
 import type { Flow } from '../flow/flow';
 import { chooseCallerId } from '../ringing/callerIds';
@@ -23,15 +24,15 @@ export interface DialOrder {
 
 async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string): Promise<Next> {
   const { dialler } = order;
+  const [own, party] = await Promise.all([findOwnNumber(flow, e164), outsideParty(flow, e164)]);
   // The company's own numbers are reached inside the switch, at no cost.
-  const own = await findOwnNumber(flow, e164);
   if (own && destinationOfNumber(own)) return routeNumber(flow, leg, own);
 
   const plan = await planOutsideRing(flow, dialler.user.id, {
     number: e164,
     callerId: await chooseCallerId(flow, dialler, order.callerId),
     seconds: OUTSIDE_RING_SECONDS,
-    occupant: outsider(asOthersSee(dialler, { number: e164, name: null })),
+    occupant: outsider(asOthersSee(dialler, party)),
   });
   recordEvent(flow, { type: 'numberRung', e164 }, dialler.extension.id);
   leg.activity = { kind: 'ringing', otherwise: null };

@@ -3,6 +3,7 @@
 import type { Extension } from '../../model/extension';
 import { callsWith } from '../../queries/calls';
 import type { Step } from '../../switchContract/steps';
+import { findCustomer } from '../flow/customers';
 import { recordEvent } from '../flow/events';
 import type { Behaviour, Flow } from '../flow/flow';
 import { record } from '../flow/legs';
@@ -14,13 +15,14 @@ import type { Leg } from '../state/call';
 const NAME_SECONDS = 5;
 const CALLS_CONSIDERED = 10;
 
-/** Known callers are colleagues, and numbers that this extension has called or spoken to. */
-async function isKnown({ setup, call }: Flow, leg: Leg, extensionId: string): Promise<boolean> {
+/** Colleagues, customers, and numbers that this extension has called or spoken to. */
+async function isKnown(flow: Flow, leg: Leg, extensionId: string): Promise<boolean> {
   if (leg.extensionId) return true;
   if (!leg.party.number) return false;
+  if (await findCustomer(flow, leg.party.number)) return true;
 
-  const query = callsWith(call.companyId, extensionId, leg.party.number);
-  const earlier = await setup.list(query, CALLS_CONSIDERED);
+  const query = callsWith(flow.call.companyId, extensionId, leg.party.number);
+  const earlier = await flow.setup.list(query, CALLS_CONSIDERED);
   return earlier.some(({ direction, durationSec }) => direction === 'out' || durationSec > 0);
 }
 

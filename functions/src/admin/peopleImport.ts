@@ -1,6 +1,6 @@
 // ─── Admin: importing a list of people ───────────────────────────────────────
 
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { inGroupsOf } from '#domain/admin/groups';
 import {
@@ -10,12 +10,11 @@ import {
   type ReadyRow,
 } from '#domain/admin/importPlan';
 import type { ImportOutcome, ImportPreview } from '#domain/api/admin/people';
-import type { Collection } from '#domain/collection';
 import { extensionClaimsOf } from '#domain/model/extension';
 import { unsentInvitationsOf } from '#domain/model/invitation';
 import { USERS, type User } from '#domain/model/user';
 import { peopleByName, usersWithEmails } from '#domain/queries/admin';
-import { database, findRows, refTo, rowOf } from '../core/database';
+import { findRows, refTo, rowsWithIds } from '../core/database';
 import { MOST_MAIL_CONNECTIONS, withMailer, type SendMail } from '../core/mail';
 import { makeChange, type Scope } from './changeLog';
 import { takenExtensionNumbers } from './extensions';
@@ -52,18 +51,6 @@ async function colleaguesAndOthers(
   const colleagues = byEmail(await findRows(peopleByName(companyId), MAX_IMPORT_ROWS));
   const others = await usersNamedIn(rows.filter(({ email }) => !colleagues.has(email)));
   return new Map([...colleagues, ...others]);
-}
-
-async function rowsWithIds<Row>(
-  collection: Collection<Row>,
-  ids: string[],
-  reader: Pick<Firestore, 'getAll'> = database,
-): Promise<Row[]> {
-  if (ids.length === 0) return [];
-  const snapshots = await reader.getAll(
-    ...ids.map((id) => database.collection(collection.path).doc(id)),
-  );
-  return snapshots.filter(({ exists }) => exists).map((snapshot) => rowOf<Row>(snapshot));
 }
 
 /** Those whose invitation never left, and is not being sent by another request. */

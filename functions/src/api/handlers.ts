@@ -7,6 +7,7 @@ import { adminHandlers } from '../admin/handlers';
 import { callControlHandlers } from '../callControl/handlers';
 import { callsHandlers } from '../calls/handlers';
 import { chatHandlers } from '../chat/handlers';
+import { customersHandlers } from '../customers/handlers';
 import { faxHandlers } from '../fax/handlers';
 import { mediaHandlers } from '../media/handlers';
 import { meetingsHandlers } from '../meetings/handlers';
@@ -21,6 +22,7 @@ export const handlers: Handlers<typeof operations> = {
   ...callControlHandlers,
   ...callsHandlers,
   ...chatHandlers,
+  ...customersHandlers,
   ...faxHandlers,
   ...mediaHandlers,
   ...meetingsHandlers,

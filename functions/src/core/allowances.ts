@@ -77,13 +77,14 @@ export async function withinAllowances<Result>(
   }
 }
 
-/** For a ceiling on what a company holds at one time: refuses unless `held` may gain one more. */
+/** For a ceiling on what a company holds at one time: refuses unless `held` has room for more. */
 export async function requireRoom<Row>(
   company: Company,
   ceiling: CeilingName,
   held: Query<Row>,
   transaction: Transaction,
+  added: number = 1,
 ): Promise<void> {
   const { count } = (await transaction.get(toFirestoreQuery(held).count())).data();
-  if (count >= ceilingOf(company, ceiling)) throw overCeiling(company, ceiling);
+  if (count + added > ceilingOf(company, ceiling)) throw overCeiling(company, ceiling);
 }

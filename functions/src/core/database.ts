@@ -57,6 +57,19 @@ export async function requireRow<Row>(
   return row;
 }
 
+/** Those that exist, in one round trip. */
+export async function rowsWithIds<Row>(
+  collection: Collection<Row>,
+  ids: string[],
+  reader: Pick<Firestore, 'getAll'> = database,
+): Promise<Row[]> {
+  if (ids.length === 0) return [];
+  const snapshots = await reader.getAll(
+    ...ids.map((id) => database.collection(collection.path).doc(id)),
+  );
+  return snapshots.filter(({ exists }) => exists).map((snapshot) => rowOf<Row>(snapshot));
+}
+
 export function toFirestoreQuery<Row>(query: Query<Row>): FirestoreQuery {
   let built: FirestoreQuery = query.everywhere
     ? database.collectionGroup(collectionName(query.from))
