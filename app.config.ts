@@ -6,7 +6,7 @@ const microphonePermission = 'Dialfinch uses the microphone for calls, meetings 
 const cameraPermission = 'Dialfinch uses the camera for video meetings and photos that you send.';
 const photosPermission = 'Dialfinch attaches the photos and videos that you choose.';
 const contactsPermission =
-  'Dialfinch shows your contacts’ names on calls and lets you ring them from your business number. They never leave this phone.';
+  'Dialfinch shows your contacts’ names on calls and lets you ring them from your business number. None leaves this phone unless you copy it to Customers.';
 const savedPhotosPermission = 'Dialfinch saves the photos and videos that you choose to keep.';
 const localNetworkPermission =
   'Dialfinch connects calls and meetings directly when the other end is on the same network.';

@@ -4,7 +4,13 @@ import type { Customer, CustomerDetails, CustomerNumber } from '../model/custome
 import { keypadKeysFor, sortKeyOf } from '../search';
 import { customerSearchKeysFor } from './customerSearch';
 
-export function detailsOf({ name, organisation, numbers, email, detail }: CustomerDetails): CustomerDetails {
+export function detailsOf({
+  name,
+  organisation,
+  numbers,
+  email,
+  detail,
+}: CustomerDetails): CustomerDetails {
   return { name, organisation, numbers, email, detail };
 }
 

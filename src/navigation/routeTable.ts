@@ -12,6 +12,7 @@ import { SettingsTab } from '../screens/settings/SettingsTab';
 import { adminRoutes } from './routes/admin';
 import { callsRoutes } from './routes/calls';
 import { chatRoutes } from './routes/chat';
+import { customersRoutes } from './routes/customers';
 import { faxRoutes } from './routes/fax';
 import { meetingsRoutes } from './routes/meetings';
 import { myPhoneRoutes } from './routes/myPhone';
@@ -22,6 +23,7 @@ import type { TabParams } from './tabs';
 export const MEMBER_ROUTES = {
   ...callsRoutes,
   ...chatRoutes,
+  ...customersRoutes,
   ...faxRoutes,
   ...meetingsRoutes,
   ...myPhoneRoutes,

@@ -1,4 +1,4 @@
-// ─── Store: the phone's own contacts, which never leave it ───────────────────
+// ─── Store: the phone's own contacts, which are not uploaded ─────────────────
 
 import { create } from 'zustand';
 

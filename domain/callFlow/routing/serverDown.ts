@@ -6,6 +6,7 @@ import { extensionsOf } from '../../model/extension';
 import { voicemailBoxesOf } from '../../model/voicemail';
 import { adminsOfCompany } from '../../queries/calls';
 import type { EventOf } from '../../switchContract/events';
+import { nameCaller } from '../flow/customers';
 import { hasEvent, named, recordEvent } from '../flow/events';
 import { findOwn, type Flow, type Setup } from '../flow/flow';
 import { markRung, missRung } from '../flow/participants';
@@ -69,7 +70,10 @@ export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): 
 
   const known = findLeg(flow.call, event.legId);
   const leg = known ?? admitCaller(flow, event.legId, readCaller(event, number.country), number);
-  if (!known) recordNumberReached(flow, number);
+  if (!known) {
+    await nameCaller(flow, leg.party);
+    recordNumberReached(flow, number);
+  }
   recordEvent(flow, { type: 'serverDown' });
 
   leg.activity = { kind: 'leavingMessage' };

@@ -13,7 +13,11 @@ export function putCustomer(transaction: Transaction, companyId: string, custome
   }
 }
 
-export function removeCustomer(transaction: Transaction, companyId: string, { id, numbers }: Customer): void {
+export function removeCustomer(
+  transaction: Transaction,
+  companyId: string,
+  { id, numbers }: Customer,
+): void {
   transaction.delete(refTo(customersOf(companyId), id));
   for (const e164 of numbers) transaction.delete(refTo(customerNumbersOf(companyId), e164));
 }

@@ -48,7 +48,10 @@ async function requireNoOtherHolder(
   if (!taken) return;
 
   const message = `${displayNumber(taken.id, company.country)} is already saved for ${taken.name}.`;
-  throw new Refusal('already-exists', message, { holderId: taken.customerId, holderName: taken.name });
+  throw new Refusal('already-exists', message, {
+    holderId: taken.customerId,
+    holderName: taken.name,
+  });
 }
 
 function requireMergeFits({ numbers, detail }: CustomerDetails): void {
@@ -57,7 +60,10 @@ function requireMergeFits({ numbers, detail }: CustomerDetails): void {
     throw new Refusal('failed-precondition', message);
   }
   if (detail.length > MAX_DETAIL_LENGTH) {
-    throw new Refusal('failed-precondition', 'Together their details are too long. Shorten one first.');
+    throw new Refusal(
+      'failed-precondition',
+      'Together their details are too long. Shorten one first.',
+    );
   }
 }
 

@@ -4,11 +4,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { CallCommand } from '#domain/api/callControl';
+import { numbersMatching } from '#domain/customers/customerSearch';
+import { namedNumbers, type NamedNumber } from '#domain/customers/customerText';
 import { readDialString } from '#domain/dialling';
 import type { Extension } from '#domain/model/extension';
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useSharedLines, type SharedLine } from '../../hooks/calls/useSharedLines';
+import { useKnownName } from '../../hooks/contacts/usePartyName';
+import { useCustomers } from '../../hooks/customers/useCustomers';
 import { useDirectory } from '../../hooks/directory/useDirectory';
 import { commandCall } from '../../services/calling/callCommands';
 import type { Call } from '../../services/calling/machine/call';
@@ -24,6 +28,8 @@ import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
 
 type Way = Extract<CallCommand, { to: string }>['kind'];
+
+type Target = Extension | SharedLine | NamedNumber;
 
 interface DestinationSheetProps {
   call: Call;
@@ -70,8 +76,12 @@ export function DestinationSheet({ call, purpose, onClose }: DestinationSheetPro
   const colleagues = directory.rows.filter(
     ({ id, number }) => number !== call.number && (toVoicemail || id !== user.extensionId),
   );
+  const outsideName = useKnownName(outside?.e164 ?? '') ?? 'Outside number';
+  const customers = useCustomers(search.trim() && !toVoicemail ? search : null)
+    .rows.flatMap((each) => namedNumbers(each, numbersMatching(each, search), company.country))
+    .filter(({ number }) => number !== call.number);
   // People come first. While there are more of them to page through, a search finds the lines.
-  const rows = directory.hasMore && !search ? colleagues : [...colleagues, ...lines];
+  const rows = directory.hasMore && !search ? colleagues : [...colleagues, ...lines, ...customers];
 
   // A toast would be hidden behind this sheet, so a refusal shows inside it.
   const send = useMutation({
@@ -79,7 +89,7 @@ export function DestinationSheet({ call, purpose, onClose }: DestinationSheetPro
     onSuccess: onClose,
   });
 
-  function renderRow(row: Extension | SharedLine): ReactElement {
+  function renderRow(row: Target): ReactElement {
     const common = { title: row.name, disabled: send.isPending };
     return 'kind' in row ? (
       <Row
@@ -92,7 +102,7 @@ export function DestinationSheet({ call, purpose, onClose }: DestinationSheetPro
     ) : (
       <Row
         {...common}
-        detail={describe(row)}
+        detail={'detail' in row ? `Customer · ${row.detail}` : describe(row)}
         leading={<Monogram name={row.name} size={40} />}
         onPress={() => send.mutate({ kind: way, to: row.number })}
       />
@@ -127,14 +137,14 @@ export function DestinationSheet({ call, purpose, onClose }: DestinationSheetPro
           <Row
             icon="call-outline"
             title={displayNumber(outside.e164, company.country)}
-            detail={`Outside number${pendingKeys ? `, then ${keysText(pendingKeys.keys)}` : ''}`}
+            detail={`${outsideName}${pendingKeys ? `, then ${keysText(pendingKeys.keys)}` : ''}`}
             disabled={send.isPending}
             onPress={() => send.mutate({ kind: way, to: outside.e164 })}
           />
         )}
       </Gutters>
       {!outside && (
-        <LiveList<Extension | SharedLine>
+        <LiveList<Target>
           list={{ ...directory, rows }}
           renderRow={renderRow}
           empty={{

@@ -32,13 +32,13 @@ const WITHOUT_CONTACTS: Record<ContactAccess, BlankProps> = {
   unasked: {
     icon: 'phone-portrait-outline',
     title: 'Call your own contacts',
-    hint: 'Ring them from your business number, and see their names when they call. They never leave this phone.',
+    hint: 'Ring them from your business number, and see their names when they call. None leaves this phone unless you copy it to Customers.',
     action: { label: 'Allow access', run: request },
   },
   denied: {
     icon: 'lock-closed-outline',
     title: 'Contacts are switched off',
-    hint: 'Allow Dialfinch to read your contacts in Settings. They never leave this phone.',
+    hint: 'Allow Dialfinch to read your contacts in Settings. None leaves this phone unless you copy it to Customers.',
     action: { label: 'Open Settings', run: () => void Linking.openSettings() },
   },
   granted: {
@@ -49,7 +49,7 @@ const WITHOUT_CONTACTS: Record<ContactAccess, BlankProps> = {
   byPicking: {
     icon: 'person-add-outline',
     title: 'Bring your own contacts',
-    hint: 'A browser shares only the contacts that you choose. They never leave this device.',
+    hint: 'A browser shares only the contacts that you choose. None leaves this device unless you copy it to Customers.',
     action: { label: 'Choose contacts', run: request },
   },
   unsupported: {

@@ -1,8 +1,12 @@
 // ─── Component: the phone's own contacts, to call from the business number ───
 
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { DeviceContact } from '#domain/contacts/deviceContacts';
+import { numbersText } from '#domain/customers/customerText';
+import { MAX_CUSTOMER_NUMBERS } from '#domain/model/customer';
+import { Button } from '../ui/Button';
 import { Monogram } from '../ui/Monogram';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
@@ -11,19 +15,28 @@ import { Words } from '../ui/Words';
 import { DeviceContactList } from './DeviceContactList';
 import { NumberRow } from './NumberRow';
 
-function numbersText({ numbers: [first, ...others] }: DeviceContact): string | undefined {
-  return others.length > 0 ? `${first?.written} and ${others.length} more` : first?.written;
+function outsideNumbersOf({ numbers }: DeviceContact): string[] {
+  return numbers
+    .flatMap(({ stored }) => (stored?.startsWith('+') ? stored : []))
+    .slice(0, MAX_CUSTOMER_NUMBERS);
 }
 
 export function DeviceContacts({ search }: { search: string }): ReactNode {
+  const navigation = useNavigation();
   const [opened, setOpened] = useState<DeviceContact | null>(null);
   const close = (): void => setOpened(null);
+
+  function copyToCustomers(contact: DeviceContact): void {
+    close();
+    const number = outsideNumbersOf(contact).join(',');
+    navigation.navigate('CustomerEditor', { name: contact.name, number });
+  }
 
   function renderRow(contact: DeviceContact): ReactElement {
     return (
       <Row
         title={contact.name}
-        detail={numbersText(contact)}
+        detail={numbersText(contact.numbers.map(({ written }) => written))}
         leading={<Monogram name={contact.name} />}
         onPress={() => setOpened(contact)}
       />
@@ -44,6 +57,14 @@ export function DeviceContacts({ search }: { search: string }): ReactNode {
           {opened.numbers.map(({ written, label }, place) => (
             <NumberRow key={place} number={written} label={label || 'Phone'} onCalled={close} />
           ))}
+          {outsideNumbersOf(opened).length > 0 && (
+            <Button
+              look="glass"
+              icon="person-add-outline"
+              label="Copy to Customers"
+              onPress={() => copyToCustomers(opened)}
+            />
+          )}
         </Sheet>
       )}
     </>

@@ -14,6 +14,7 @@ import { lengthInUnits, momentText } from '../../utils/timeText';
 import { CallerMark } from '../calls/CallerMark';
 import { ClipPlayer } from '../audio/ClipPlayer';
 import { PlaybackOptions } from '../audio/PlaybackOptions';
+import { SaveCustomerButton } from '../customers/SaveCustomerButton';
 import { DeletedNotice } from '../messages/Restoring';
 import { Scroller } from '../page/Scroller';
 import { Fact } from '../ui/Fact';
@@ -60,6 +61,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
         <PlaybackOptions />
       </Pane>
       <VoicemailActions voicemail={voicemail} />
+      <SaveCustomerButton number={fromE164} name={fromName} />
       <Pane>
         <Fact name="Date" value={momentText(forwarded?.leftAt ?? receivedAt)} />
         {forwarded && <Fact name="Forwarded by" value={forwarded.by} />}

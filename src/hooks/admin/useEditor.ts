@@ -12,13 +12,15 @@ import type { Toast } from '../../stores/toastStore';
 import { useSubmission, type Submission } from '../form/useSubmission';
 import { useFinish } from './useFinish';
 
+type SaveOutcome = Toast | 'queued' | void;
+
 interface EditorOptions<Typed extends FieldValues, Valid> {
   schema: z.ZodType<Valid, Typed>;
   initial: NoInfer<Typed>;
   /** What is stored now, in the shape that is saved. Not given for something new. */
   stored?: Partial<NoInfer<Valid>> | null;
-  /** May give something to say in place of "Saved". */
-  save(values: Edited<NoInfer<Valid>>): Promise<Toast | void>;
+  /** May give something to say in place of "Saved". The send queue speaks for what it takes. */
+  save(values: Edited<NoInfer<Valid>>): Promise<SaveOutcome>;
 }
 
 interface Snapshot<Typed> {
@@ -45,7 +47,7 @@ export function useEditor<Typed extends FieldValues, Valid extends object>({
   const latest = JSON.stringify({ initial, stored });
   const shown = useRef(latest);
 
-  function saveEdit(values: Valid): Promise<Toast | void> {
+  function saveEdit(values: Valid): Promise<SaveOutcome> {
     const from = (JSON.parse(shown.current) as Snapshot<Typed>).stored;
     if (!from) return save(values);
     return askingAboutConflicts((overruled) => save({ ...values, edit: { from, overruled } }));
@@ -54,7 +56,10 @@ export function useEditor<Typed extends FieldValues, Valid extends object>({
   const submission = useSubmission({
     schema,
     initial,
-    save: async (values) => finish((await saveEdit(values)) ?? SAVED),
+    async save(values) {
+      const outcome = (await saveEdit(values)) ?? SAVED;
+      finish(outcome === 'queued' ? null : outcome);
+    },
   });
 
   // An untouched form follows what is stored, since it may have opened with the device's old copy.

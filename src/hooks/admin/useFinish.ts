@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { showToast, type Toast } from '../../stores/toastStore';
 
-export function useFinish(): (toast: Toast) => void {
+export function useFinish(): (toast: Toast | null) => void {
   const navigation = useNavigation();
   return (toast) => {
-    showToast(toast);
+    if (toast) showToast(toast);
     // The admin may have gone elsewhere while the server was at work.
     if (navigation.isFocused()) navigation.goBack();
   };

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 
 import type { Query } from '#domain/collection';
 import { numbersForKeys, type DeviceContact } from '#domain/contacts/deviceContacts';
+import type { NamedNumber } from '#domain/customers/customerText';
 import type { Extension } from '#domain/model/extension';
 import { isListed } from '#domain/people';
 import { displayNumber } from '#domain/phoneDisplay';
@@ -16,18 +17,10 @@ import { keypadKeyOf } from '#domain/search';
 import { sortedAsStored } from '#domain/storedFormat';
 import { useAccount } from '../../context/AccountContext';
 import { withoutRepeats } from '../../utils/withoutRepeats';
+import { useCustomerSuggestions } from '../customers/useCustomerSuggestions';
 import { useLiveList } from '../data/useLiveList';
 import { useSettled } from '../data/useSettled';
 import { useDeviceContacts } from './useDeviceContacts';
-
-export interface DialSuggestion {
-  id: string;
-  name: string;
-  /** What to dial. */
-  number: string;
-  /** The number as it is shown. */
-  detail: string;
-}
 
 const FEWEST_KEYS = 2;
 const MOST_SUGGESTIONS = 8;
@@ -54,7 +47,7 @@ function useMatchingExtensions(keys: string | null): Extension[] {
   }, [keys, firstPage.rows, spelled.rows, numbered.rows, user.extensionId]);
 }
 
-function suggestionsOf(contact: DeviceContact, keys: string): DialSuggestion[] {
+function suggestionsOf(contact: DeviceContact, keys: string): NamedNumber[] {
   return numbersForKeys(contact, keys).map(({ written }, place) => ({
     id: `${contact.id}:${place}`,
     name: contact.name,
@@ -63,11 +56,12 @@ function suggestionsOf(contact: DeviceContact, keys: string): DialSuggestion[] {
   }));
 }
 
-/** By keypad letters or by digits: colleagues first, then the phone's own contacts. */
-export function useDialSuggestions(digits: string): DialSuggestion[] {
+/** By keypad letters or by digits: colleagues first, then customers and the phone's own contacts. */
+export function useDialSuggestions(digits: string): NamedNumber[] {
   const { country } = useAccount().company;
   const keys = digits.length >= FEWEST_KEYS ? digits : null;
   const extensions = useMatchingExtensions(keys);
+  const customers = useCustomerSuggestions(keys, MOST_SUGGESTIONS);
   const { contacts } = useDeviceContacts();
 
   return useMemo(() => {
@@ -79,6 +73,6 @@ export function useDialSuggestions(digits: string): DialSuggestion[] {
       detail: displayNumber(number, country),
     }));
     const own = contacts.flatMap((contact) => suggestionsOf(contact, keys));
-    return [...colleagues, ...own].slice(0, MOST_SUGGESTIONS);
-  }, [keys, extensions, contacts, country]);
+    return [...colleagues, ...customers, ...own].slice(0, MOST_SUGGESTIONS);
+  }, [keys, extensions, customers, contacts, country]);
 }

@@ -16,7 +16,7 @@ import { Refusal } from '#domain/refusal';
 import '#domain/schemas/defaultWording';
 
 export interface SubmissionStatus {
-  submit(): void;
+  submit(): Promise<void>;
   busy: boolean;
   /** How many submissions have finished, well or not. */
   attempts: number;

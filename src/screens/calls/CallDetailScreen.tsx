@@ -13,6 +13,7 @@ import { PartyHeading } from '../../components/call/PartyHeading';
 import { DIRECTIONS, outcomeText } from '../../components/calls/callLogLooks';
 import { CallTimeline } from '../../components/calls/CallTimeline';
 import { CallVoicemail } from '../../components/calls/CallVoicemail';
+import { SaveCustomerButton } from '../../components/customers/SaveCustomerButton';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -79,6 +80,7 @@ function Detail({ call }: { call: CallLog }): ReactNode {
     <Scroller>
       <PartyHeading number={remoteE164} name={call.remoteName} size={76} />
       {remoteE164 !== '' && <Actions number={remoteE164} />}
+      <SaveCustomerButton number={remoteE164} name={call.remoteName} />
       {message && <CallVoicemail message={message} />}
       <Pane>
         <Fact name="When" value={momentText(call.startedAt)} />

@@ -4,26 +4,34 @@ import { useState, type ReactNode } from 'react';
 
 import { CompanyContacts } from '../../components/contacts/CompanyContacts';
 import { DeviceContacts } from '../../components/contacts/DeviceContacts';
+import { CustomerActions } from '../../components/customers/CustomerActions';
+import { CustomerContacts } from '../../components/customers/CustomerContacts';
+import { RefusedSaves } from '../../components/customers/RefusedSaves';
 import { SearchBox } from '../../components/list/SearchBox';
 import { TabPage } from '../../components/page/TabPage';
 import { Segments } from '../../components/ui/Segments';
 
 const GROUPS = [
   { value: 'company', label: 'Company' },
+  { value: 'customers', label: 'Customers' },
   { value: 'device', label: 'Device contacts' },
 ] as const;
 
 type Group = (typeof GROUPS)[number]['value'];
 
+const LISTS = { company: CompanyContacts, customers: CustomerContacts, device: DeviceContacts };
+
 export function ContactsTab(): ReactNode {
   const [group, setGroup] = useState<Group>('company');
   // One search each, so that the name of a personal contact never goes out in a directory query.
-  const [searches, setSearches] = useState<Record<Group, string>>({ company: '', device: '' });
-  const search = searches[group];
+  const [searches, setSearches] = useState<Partial<Record<Group, string>>>({});
+  const search = searches[group] ?? '';
+  const List = LISTS[group];
 
   return (
     <TabPage
       title="Contacts"
+      actions={group === 'customers' && <CustomerActions />}
       controls={
         <>
           <Segments<Group>
@@ -37,14 +45,11 @@ export function ContactsTab(): ReactNode {
             value={search}
             onChange={(typed) => setSearches({ ...searches, [group]: typed })}
           />
+          <RefusedSaves />
         </>
       }
     >
-      {group === 'company' ? (
-        <CompanyContacts search={search} />
-      ) : (
-        <DeviceContacts search={search} />
-      )}
+      <List search={search} />
     </TabPage>
   );
 }

@@ -3,6 +3,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { displayNumber } from '#domain/phoneDisplay';
+import { SaveCustomerButton } from '../../components/customers/SaveCustomerButton';
 import { FaxActions } from '../../components/fax/FaxActions';
 import { FaxPreview } from '../../components/fax/FaxPreview';
 import { FaxStatusCard } from '../../components/fax/FaxStatusCard';
@@ -37,6 +38,7 @@ function FaxDetail({ fax }: { fax: ShownFax }): ReactNode {
     <Page
       title={`${fax.direction === 'out' ? 'Fax to' : 'Fax from'} ${name ?? number}`}
       subtitle={name ? number : undefined}
+      actions={<SaveCustomerButton round number={fax.remoteE164} />}
       controls={fax.deleted && !expanded && <DeletedNotice onRestore={() => restoreFax(fax)} />}
       footer={!expanded && actions}
     >

@@ -1,6 +1,7 @@
 // ─── Send queue: how each kind of item goes out ──────────────────────────────
 
 import { chatSenders } from '../chat/senders';
+import { customerSenders } from '../customers/senders';
 import { faxSenders } from '../fax/senders';
 import { myPhoneSenders } from '../myPhone/senders';
 import { userSenders } from '../session/senders';
@@ -12,6 +13,7 @@ import type { Sender } from './sender';
 export const senders = {
   operation: operationSender,
   ...chatSenders,
+  ...customerSenders,
   ...faxSenders,
   ...myPhoneSenders,
   ...taskSenders,

@@ -56,7 +56,7 @@ export const messages: Area<{ voicemailId: string; faxId: string }> = {
     },
     async NewFax({ page, open, sheet, scrollTo, press }) {
       await open('Cover note');
-      await sheet('Choose from contacts', 'Device contacts');
+      await sheet('Choose from contacts', 'Contacts');
       const { bytes } = await quoteDocument();
       const names = ['Anchorage Hotel lounge, signed quotation.pdf', 'Terms.pdf'];
       await attach(

@@ -1,0 +1,45 @@
+// ─── Hook: the customers, searched by name, organisation or number ───────────
+
+import { useMemo } from 'react';
+
+import { customerSearchKeyOf, numbersMatching } from '#domain/customers/customerSearch';
+import type { Customer } from '#domain/model/customer';
+import { customersByName, customersWithSearchKey } from '#domain/queries/customers';
+import { byName } from '#domain/search';
+import { useAccount } from '../../context/AccountContext';
+import { withoutRepeats } from '../../utils/withoutRepeats';
+import { useLiveList, type LiveRows } from '../data/useLiveList';
+import { useSettled } from '../data/useSettled';
+
+export interface FoundCustomers extends LiveRows<Customer> {
+  /** A search reads one page, and the next only when asked. Null when there is no next. */
+  lookFurther: (() => void) | null;
+}
+
+function stay(): void {}
+
+/** A null search asks for nothing. */
+export function useCustomers(search: string | null): FoundCustomers {
+  const { company } = useAccount();
+  const atHand = useLiveList(search === null ? null : customersByName(company.id));
+  const wantedKey = search && atHand.hasMore ? customerSearchKeyOf(search) : undefined;
+  const key = useSettled(wantedKey);
+  const asked = useLiveList(key ? customersWithSearchKey(company.id, key) : null);
+
+  return useMemo(() => {
+    if (!search) return { ...atHand, lookFurther: null };
+
+    const rows = withoutRepeats([...asked.rows, ...atHand.rows])
+      .filter((customer) => numbersMatching(customer, search).length > 0)
+      .sort(byName);
+    if (!wantedKey) return { ...atHand, rows, lookFurther: null };
+    return {
+      ...asked,
+      rows,
+      loading: asked.loading || key !== wantedKey,
+      hasMore: false,
+      loadMore: stay,
+      lookFurther: asked.hasMore ? asked.loadMore : null,
+    };
+  }, [atHand, asked, search, key, wantedKey]);
+}

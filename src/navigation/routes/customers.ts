@@ -1,0 +1,9 @@
+// ─── Routes: customers ───────────────────────────────────────────────────────
+
+import type { CustomerEditorParams } from '../../components/customers/customerForm';
+import { CustomerEditorScreen } from '../../screens/customers/CustomerEditorScreen';
+import { route } from '../route';
+
+export const customersRoutes = {
+  CustomerEditor: route<CustomerEditorParams | undefined>('customer', () => CustomerEditorScreen),
+};
