@@ -93,6 +93,7 @@ const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
 
   numberReached: ({ label, e164 }, { country }) => label || displayNumber(e164, country),
   serviceReached: ({ route }) => SERVICES[route],
+  meetingJoined: 'joined the meeting',
   extensionReached: ({ extension, number }) => `${extension.name} (${number})`,
   blocked: 'blocked number',
   doNotDisturb: 'Do Not Disturb',

@@ -3,8 +3,8 @@
 import type { z } from 'zod';
 
 import type { Collection } from './collection';
-import type { pushTargetSchema, wakeUpSchema } from './schemas/push';
 import type { NotificationKind } from './model/user';
+import type { pushTargetSchema, wakeUpSchema } from './schemas/push';
 
 export type PushTarget = z.infer<typeof pushTargetSchema>;
 

@@ -4,8 +4,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
 
 import * as functions from '#functions/src/index';
-import { runScheduled } from './runScheduled';
 import type { StackContext, Stop } from './context';
+import { runScheduled } from './runScheduled';
 import { readSchedule } from './schedules';
 
 export function functionsDueAt(now: number): string[] {

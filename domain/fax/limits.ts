@@ -81,3 +81,10 @@ export function problemWithPages(
   const tooLong = firstOverLimit(files, ({ pages }) => pages ?? 1, room);
   return tooLong && tooManyPagesMessage(tooLong.name);
 }
+
+/** A page full of pictures at the slowest speed in common use. */
+const SLOWEST_PAGE_MS = 10 * 60_000;
+
+export function longestTransmissionMs(pages: number): number {
+  return (pages + 1) * SLOWEST_PAGE_MS;
+}

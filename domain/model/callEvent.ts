@@ -26,6 +26,7 @@ type Dialling =
 type Routing =
   | { type: 'numberReached'; e164: string; label: string }
   | { type: 'serviceReached'; route: ServiceRoute }
+  | { type: 'meetingJoined' }
   | { type: 'extensionReached'; extension: Named; number: string }
   | { type: 'blocked' }
   | { type: 'doNotDisturb' }

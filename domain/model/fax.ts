@@ -1,6 +1,6 @@
 // ─── Model: Fax ──────────────────────────────────────────────────────────────
 
-import { companyCollection, type Collection } from '../collection';
+import { companyCollection } from '../collection';
 
 export interface Fax {
   id: string;
@@ -15,7 +15,7 @@ export interface Fax {
   status: 'queued' | 'sending' | 'delivered' | 'failed' | 'received';
   /** Why it failed, or why a received one may lack pages. */
   error: string | null;
-  /** The FaxCall of the latest try at sending it, which alone may fail it. */
+  /** The latest try at sending it, which alone may fail it. */
   attemptId: string | null;
   /** The try that the user cancelled, which then counts as failed. */
   cancelledAttemptId?: string | null;
@@ -47,24 +47,3 @@ export function newFax(details: FaxIdentity & Pick<Fax, Essential> & Partial<Fax
     ...details,
   };
 }
-
-/** One phone call that carries a fax. No client can read it. */
-export interface FaxCall {
-  id: string;
-  fax: FaxIdentity;
-  direction: Fax['direction'];
-  legId: string;
-  remoteE164: string;
-  ownE164: string;
-  /**
-   * `live` from the answer on, and `missing` once the switch was seen without its leg, though its
-   * ending may be on the way.
-   */
-  state: 'waiting' | 'dialling' | 'live' | 'missing' | 'closed';
-  /** When it was queued, and then when it went live. */
-  since: number;
-  /** How many pages it can be expected to carry. */
-  mostPages: number;
-}
-
-export const FAX_CALLS: Collection<FaxCall> = { path: 'faxCalls' };

@@ -15,9 +15,17 @@ export interface Job<Payload = unknown> {
   followUp: string | null;
   /** Whether it leaves a receipt. */
   isOnceOnly: boolean;
+  isBackground?: true;
 }
 
 export const JOBS: Collection<Job> = { path: 'jobs' };
+
+/** A trigger makes the first try at each of these, so that no request does the work or waits. */
+export const BACKGROUND_JOBS: Collection<Job> = { path: 'jobs/background/jobs' };
+
+export function collectionOf({ isBackground }: Job): Collection<Job> {
+  return isBackground ? BACKGROUND_JOBS : JOBS;
+}
 
 /** Takes a finished job's place, so that the same job cannot be started again. */
 export interface JobReceipt extends Expiring {

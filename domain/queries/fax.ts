@@ -1,7 +1,7 @@
-// ─── Queries: faxes and their calls ──────────────────────────────────────────
+// ─── Queries: faxes and fax numbers ──────────────────────────────────────────
 
 import type { Query } from '../collection';
-import { FAX_CALLS, faxesOf, type Fax, type FaxCall } from '../model/fax';
+import { faxesOf, type Fax } from '../model/fax';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
 
 export function faxesOfExtension(companyId: string, extensionId: string): Query<Fax> {
@@ -30,16 +30,6 @@ export function deletedFaxes(companyId: string, extensionId: string): Query<Fax>
   };
 }
 
-export function faxesOnTheLine(companyId: string, extensionId: string): Query<Fax> {
-  return {
-    from: faxesOf(companyId),
-    where: [
-      ['extensionId', '==', extensionId],
-      ['status', '==', 'sending'],
-    ],
-  };
-}
-
 export function faxesDeletedBefore(instant: number): Query<Fax> {
   return { from: faxesOf('any'), everywhere: true, where: [['deletedAt', '<', instant]] };
 }
@@ -53,12 +43,4 @@ export function faxNumbersOf(companyId: string, extensionId: string): Query<Phon
       ['assignedTo', '==', extensionId],
     ],
   };
-}
-
-export function faxCallsIn(state: FaxCall['state']): Query<FaxCall> {
-  return { from: FAX_CALLS, where: [['state', '==', state]], orderBy: [['since', 'asc']] };
-}
-
-export function faxCallsBefore(instant: number): Query<FaxCall> {
-  return { from: FAX_CALLS, where: [['since', '<', instant]] };
 }

@@ -1,8 +1,8 @@
 // ─── Queries: push registrations and muted kinds ─────────────────────────────
 
 import type { Identified, Query } from '../collection';
-import { pushRegistrationsOf, type PushRegistration } from '../push';
 import { USERS, type NotificationKind } from '../model/user';
+import { pushRegistrationsOf, type PushRegistration } from '../push';
 
 type MutingUser = Identified & { 'preferences.mutedNotifications'?: never };
 

@@ -5,9 +5,10 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { millisecondsInHour } from 'date-fns/constants';
 import sharp from 'sharp';
 
-import { FAX_CALLS } from '#domain/model/fax';
+import { BACKGROUND_JOBS } from '#domain/model/job';
 import { performAs } from '../support/api';
 import { bringBack, takeDown, undoFaults } from '../support/asterisk/faults';
+import { eventually } from '../support/eventually';
 import { pdfOf } from '../support/fax/documents';
 import {
   addFaxOffice,
@@ -17,7 +18,7 @@ import {
   sendFax,
   settledFax,
 } from '../support/fax/faxes';
-import { refTo, runScheduled } from '../support/server';
+import { database, passMinute } from '../support/server';
 import { expect, test, type Phone } from '../support/telephony/fixtures';
 
 /** A modem keeps real time, however slow the machine: a short first page takes 20 to 30 s. */
@@ -45,6 +46,15 @@ async function startTwoPages(trunk: Phone) {
   return { sam, outbound, outcome: () => settledFax(robin, faxId) };
 }
 
+/** Gives the job that dials an attempt, once no try holds its lease. */
+function untilTried(attemptId: string | null) {
+  const jobs = database.collection(BACKGROUND_JOBS.path).where('payload.id', '==', attemptId);
+  return eventually(async () => {
+    const [job] = (await jobs.get()).docs;
+    return job.get('tries') > 0 && job.get('dueAt') < Date.now() && job.ref;
+  });
+}
+
 test.afterEach(undoFaults);
 
 test('a hang-up or a killed switch after page 1 of 2 fails the fax, and keeps that page', async ({
@@ -64,9 +74,8 @@ test('a hang-up or a killed switch after page 1 of 2 fails the fax, and keeps th
 
   await takeDown('switch');
   await bringBack('switch');
-  // The first pass allows for an ending that is still on its way.
-  await runScheduled('reconcileCalls');
-  await runScheduled('reconcileCalls');
+  await passMinute();
+  await newestFax(killed.sam);
   expect(await killed.outcome()).toMatchObject({
     status: 'failed',
     error: expect.stringContaining('The call was lost'),
@@ -88,13 +97,13 @@ test('with the switch down a fax fails after an hour, and its retry is dialled o
   const faxId = await sendFax(robin, faxNumber, { 'order.pdf': await pdfOf(1) });
 
   async function reconciledFax() {
-    await runScheduled('reconcileCalls');
+    await passMinute();
     return (await findFax(robin, faxId))!;
   }
 
   const { status, attemptId } = await reconciledFax();
   expect(status).toBe('queued');
-  await refTo(FAX_CALLS, attemptId!).update({ since: Date.now() - millisecondsInHour });
+  await (await untilTried(attemptId)).update({ createdAt: Date.now() - millisecondsInHour });
   expect(await reconciledFax()).toMatchObject({
     status: 'failed',
     error: 'The phone service could not send it within an hour.',
@@ -102,6 +111,7 @@ test('with the switch down a fax fails after an hour, and its retry is dialled o
   await performAs(robin, 'retryFax', { faxId, failedAttemptId: attemptId });
   expect(await reconciledFax()).toMatchObject({ status: 'queued' });
 
+  await untilTried((await reconciledFax()).attemptId);
   await bringBack('switch');
   expect(await reconciledFax()).toMatchObject({ status: 'sending' });
   const ringing = await trunk.nextCall(faxNumber);

@@ -2,8 +2,8 @@
 
 import '../support/environment';
 
-import { FAX_CALLS, faxesOf } from '#domain/model/fax';
-import { dialFax } from '#functions/src/fax/dialling';
+import { faxesOf } from '#domain/model/fax';
+import { dialAttempt } from '#functions/src/fax/dialJob';
 import { performAs } from '../support/api';
 import { button, tab, text } from '../support/app';
 import { pdfOf } from '../support/fax/documents';
@@ -21,7 +21,7 @@ import { inkIn, inkMapsOf } from '../support/fax/pages';
 import { asPdf, attach, previewPage, recipientField, statusShown } from '../support/fax/screens';
 import { getObject } from '../support/media';
 import { addPushDevice } from '../support/push';
-import { database, findRow } from '../support/server';
+import { database } from '../support/server';
 import { expect, test, TONES } from '../support/telephony/fixtures';
 
 test('acceptance 7: a 2-page PDF goes queued, sending, delivered, and arrives as sent', async ({
@@ -89,7 +89,7 @@ test('busy, no answer and a voice each fail plainly, and nothing repeated dials 
   expect(await phone.latestAlert()).toMatchObject({ title: 'Fax to 0161 496 0777 failed' });
 
   await performAs(robin, 'sendFax', request);
-  await dialFax({ ...(await findRow(FAX_CALLS, busy.attemptId!))!, state: 'waiting' });
+  await dialAttempt({ id: busy.attemptId!, fax: busy, ownE164: directNumber, queuedAt: 0 });
 
   (await retryTwice()).reject(480);
   expect((await settledFax(robin, faxId)).error).toBe('Nobody answered.');

@@ -10,6 +10,8 @@ import { CALLS } from '#domain/model/callState';
 import { extensionsOf } from '#domain/model/extension';
 import { switchEventSchema } from '#domain/switchContract/events';
 import { reconcile } from '#functions/src/calls/reconcile';
+import { JOB_KINDS } from '#functions/src/jobs/kinds';
+import { runDueJobs } from '#functions/src/jobs/runJobs';
 import { switchControl } from '#functions/src/switch/switchControl';
 import { activeCallsOf, callLogOf, presenceOf } from '../support/callRecords';
 import { addCompany, addDirectNumber, addEmployee } from '../support/company';
@@ -19,8 +21,6 @@ import { addPushDevice } from '../support/push';
 import { findRow, refTo, runScheduled } from '../support/server';
 import { appAccountOf, dialFrom, newLegIds, startLeg } from '../support/switchEvents';
 import { boxOf, messagesIn } from '../support/voicemail';
-import { JOB_KINDS } from '#functions/src/jobs/kinds';
-import { runDueJobs } from '#functions/src/jobs/runJobs';
 
 const CUSTOMER = '+447700900123';
 const HOUR_MS = 3_600_000;

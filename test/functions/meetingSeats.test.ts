@@ -1,13 +1,20 @@
 // ─── Tests: who gets into a meeting, and who stays ───────────────────────────
 
+import '../support/environment';
+
 import { randomUUID } from 'node:crypto';
 
 import { meetingsOperations } from '#domain/api/meetings';
 import { ROOM_SEATS } from '#domain/meetings/limits';
+import { callRecordsOf } from '#domain/model/callRecord';
 import { COMPANIES } from '#domain/model/company';
 import { attendeesOf, meetingsOf, placeOfMeeting } from '#domain/model/meeting';
+import { switchEventSchema } from '#domain/switchContract/events';
+import { takeEvent } from '#functions/src/calls/takeEvent';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import { addDirectNumber, addEmployee, someMobile } from '../support/company';
+import { firestoreTraffic } from '../support/firestoreTraffic';
 import {
   addMeeting,
   addMeetingCompany,
@@ -17,7 +24,8 @@ import {
   pretendDialIn,
   takeSeat,
 } from '../support/meetings';
-import { reconcileMeetings, refTo } from '../support/server';
+import { findRow, refTo, tidyMeetings } from '../support/server';
+import { newLegIds, switchClock } from '../support/switchEvents';
 
 const saying = (prompt: string) => ({ sounds: expect.arrayContaining([prompt]) });
 
@@ -102,7 +110,7 @@ test('a removed caller’s number, a removed colleague’s numbers and withheld 
 
   for (const from of [pest, 'anonymous', mobileNumber]) await call(from);
   await takeSeat(colleague, meeting);
-  const [pestsSeat, withheldSeat] = await attendees(meeting);
+  const [pestsSeat, withheldSeat] = (await attendees(meeting)).filter(({ way }) => way === 'phone');
   await remove(pestsSeat.id);
   await remove(colleague.id);
   expect(await attendees(meeting)).toEqual([withheldSeat]);
@@ -161,6 +169,43 @@ test('a caller gets three tries a call and ten in all, and another company’s c
   expect(await attendees(meeting)).toEqual([]);
 });
 
+test('a caller who joins just as the host encrypts is refused', async () => {
+  const { host, dialIn } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const { callId, legId } = await pretendDialIn(dialIn, someMobile());
+  jest.spyOn(switchControl, 'conferenceSize').mockImplementationOnce(async () => {
+    await performAs(host, 'setMeetingE2ee', { meetingId: meeting.id, on: true });
+    return 0;
+  });
+
+  const keyed = { type: 'finished', outcome: 'done', seq: 2, recording: '' } as const;
+  const digits = meeting.audioBridgeCode;
+  const step = await takeEvent({ ...keyed, callId, legId, digits, at: switchClock() });
+  expect(step).toMatchObject(saying('conf-locked'));
+  expect(await attendees(meeting)).toEqual([]);
+});
+
+test('joining a live meeting writes only the caller’s call and seat, and leaves a record', async () => {
+  const { company, host, dialIn } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  await (await pretendDialIn(dialIn, someMobile())).key(meeting.audioBridgeCode);
+  expect(await latest(meeting)).toMatchObject({ state: 'live' });
+
+  const ids = { ...newLegIds(), at: switchClock() };
+  const take = (fields: object) => takeEvent(switchEventSchema.parse({ ...ids, ...fields }));
+  const cost = await firestoreTraffic(async () => {
+    await take({ type: 'start', seq: 1, account: 'trunk', to: dialIn, from: someMobile() });
+    return take({ type: 'finished', seq: 2, outcome: 'done', digits: meeting.audioBridgeCode });
+  });
+  expect(cost.result).toEqual({ do: 'conference', room: meeting.roomName, video: false });
+  expect(cost).toMatchObject({ reads: 10, writes: 3 });
+
+  expect(await take({ type: 'ended' })).toEqual({ do: 'nothing' });
+  const record = await findRow(callRecordsOf(company.id), ids.callId);
+  expect(record).toMatchObject({ kind: 'meeting', outcome: 'answered', businessE164: dialIn });
+  expect(JSON.stringify(record)).not.toContain('7700900');
+});
+
 test('with the plan flag off, every operation and every dial-in is refused', async () => {
   const { company, host, guest, dialIn } = await addMeetingCompany();
   const meeting = await addMeeting(host);
@@ -187,7 +232,7 @@ test('with the plan flag off, every operation and every dial-in is refused', asy
 test('a seat that nobody used is cleared, and a forgotten meeting ends', async () => {
   const { host } = await addMeetingCompany();
   const meeting = await addMeeting(host);
-  const reconcile = () => reconcileMeetings(new Set(), Date.now());
+  const reconcile = () => tidyMeetings(new Set(), Date.now());
   await takeSeat(host, meeting);
   await reconcile();
   expect(await latest(meeting)).toMatchObject({ state: 'live' });

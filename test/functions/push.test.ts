@@ -13,10 +13,10 @@ import { devicesOf, forgetToken } from '#functions/src/push/registrations';
 import { sendAlert, sendAlerts, sendWakeUp } from '#functions/src/push/send';
 import { performAs } from '../support/api';
 import { addCompany, addPerson, type Person } from '../support/company';
+import { firestoreTraffic } from '../support/firestoreTraffic';
 import { duringOutage } from '../support/outage';
 import { addPushDevice } from '../support/push';
 import { runScheduled } from '../support/server';
-import { firestoreTraffic } from '../support/firestoreTraffic';
 
 jest.mock('#functions/src/core/log');
 

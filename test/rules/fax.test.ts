@@ -2,7 +2,8 @@
 
 import { where } from 'firebase/firestore';
 
-import { FAX_CALLS, faxesOf } from '#domain/model/fax';
+import { faxesOf } from '#domain/model/fax';
+import { BACKGROUND_JOBS } from '#domain/model/job';
 import { addFax } from '../support/fax/faxes';
 import { castForFile } from '../support/rules';
 
@@ -20,7 +21,7 @@ test('only the holder of its extension reads a fax', async () => {
   expect(await whoCanGet(`${faxes}/${id}`)).toEqual(['owner']);
   expect(await whoCanList(faxes, ofOwner)).toEqual(['owner']);
   expect(await whoCanList(faxes)).toEqual([]);
-  expect(await whoCanList(FAX_CALLS.path)).toEqual([]);
+  expect(await whoCanList(BACKGROUND_JOBS.path)).toEqual([]);
 });
 
 test('a member may wait for a fax that does not exist yet', async () => {

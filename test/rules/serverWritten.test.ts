@@ -28,6 +28,7 @@ test.each([
   ['ssoConnections/ID', []],
   ['calls/ID', []],
   ['jobs/ID', []],
+  ['switchChecks/ID', []],
   ['destinationUsage/ID', []],
   ['companies/ID/queueOffers/one', []],
   ['companies/ID/queueRosters/one', []],

@@ -13,7 +13,6 @@ import {
 } from '#domain/model/meeting';
 import { attendeesIn } from '#domain/queries/meetings';
 import { TRUNK } from '#domain/switchContract/events';
-import type { Step } from '#domain/switchContract/steps';
 import { performAs } from './api';
 import { addCompany, addEmployee, addNumber, type Person } from './company';
 import { database, findRow, findRows, refTo } from './server';
@@ -92,22 +91,10 @@ export function pretendSeats(meeting: Meeting) {
 
 export async function pretendDialIn(to: string, from: string) {
   const leg = await startLeg({ account: TRUNK, to, from });
-  let { callId } = leg.step as Step;
   let seq = 1;
-
-  async function key(digits: string) {
-    seq += 1;
-    const step = (await leg.send({
-      type: 'finished',
-      outcome: 'done',
-      callId: callId!,
-      seq,
-      digits,
-    })) as Step;
-    callId = step.callId ?? callId;
-    return step;
-  }
-  return { step: leg.step, key, end: () => leg.send({ type: 'ended', callId: callId! }) };
+  const key = (digits: string) =>
+    leg.send({ type: 'finished', outcome: 'done', seq: ++seq, digits });
+  return { ...leg, key };
 }
 
 export async function dialInto(

@@ -14,4 +14,4 @@ export async function passMinute() {
   await runScheduled('reconcileCalls');
   await runScheduled('retryJobs');
 }
-export { reconcileMeetings } from '#functions/src/meetings/reconciling';
+export { tidyMeetings } from '#functions/src/meetings/tidying';

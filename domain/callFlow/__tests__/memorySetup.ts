@@ -53,6 +53,14 @@ export class MemorySetup implements Setup {
     return salt + code;
   }
 
+  markOfNumber(_meeting: unknown, number: string) {
+    return `mark${number}`;
+  }
+
+  async conferenceSize() {
+    return 0;
+  }
+
   rateWindowId(key: string) {
     return key;
   }

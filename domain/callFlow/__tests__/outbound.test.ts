@@ -1,6 +1,6 @@
 // ─── Test: calls that a company's own phones make ────────────────────────────
 
-import { closeVanishedLegs } from '../engine/vanished';
+import { closeVanishedLegs, awaitsResult } from '../engine/vanished';
 import { dropLeg, redirect } from '../flow/commands';
 import { Office, type Worker } from './office';
 import { callIn, CUSTOMER, dialOut } from './pretendCall';
@@ -54,12 +54,17 @@ test('the company’s own number is reached without the carrier', async () => {
   expect(call.records.payerIds).toEqual([]);
 });
 
-test('fax and meeting calls are handed over, and leave no state behind', async () => {
-  const fax = await callIn(office, office.addNumber('fax', robin.id));
-  const meeting = await dialOut(office, robin.app, '*82');
-  expect(fax.step).toMatchObject({ service: 'fax', arrival: { from: CUSTOMER, user: null } });
-  expect(meeting.step).toMatchObject({ service: 'meeting', arrival: { user: robin.user } });
-  expect([...fax.call.legs, ...meeting.call.legs]).toEqual([]);
+test('a fax’s pages are filed once, even if they come after the call was closed', async () => {
+  const call = await callIn(office, office.addNumber('fax', robin.id));
+  expect(call.step).toMatchObject({ do: 'receiveFax' });
+  await call.change((flow) => closeVanishedLegs(flow, [call.id]));
+  expect(awaitsResult(call.call)).toBe(true);
+
+  await call.hangUp({ recording: 'pages' });
+  await call.hangUp({ recording: 'pages' });
+  expect(awaitsResult(call.call)).toBe(false);
+  expect(call.effects).toMatchObject([{ kind: 'fileFax', fax: { extensionId: robin.id } }]);
+  expect(call.records.callRecords).toMatchObject([{ kind: 'fax', outsideE164: CUSTOMER }]);
 });
 
 test('a callee can be transferred before the news of their answer arrives', async () => {
@@ -114,7 +119,8 @@ test('a call that the switch lost ends within a minute of its last sighting', as
   await call.pass(60).change((flow) => closeVanishedLegs(flow, []));
   expect(call.call.endedAt).toBeNull();
 
-  await call.pass(3600).change((flow) => closeVanishedLegs(flow, [call.id, 'callee']));
+  const checkedAt = call.now;
+  await call.pass(3600).change((flow) => closeVanishedLegs(flow, [call.id, 'callee'], checkedAt));
   expect(call.records).toMatchObject({ callLogs: [{ durationSec: 120 }], busyExtensionIds: [] });
   expect(call.call.endedAt).toBe(call.now);
 });

@@ -1,7 +1,5 @@
 // ─── Test: what the switch took while the server was down ────────────────────
 
-import type { EventOf } from '../../switchContract/events';
-import { addressFaxTakenWhileDown } from '../routing/serverDown';
 import { COMPANY_ID, Office, SHARED_BOX_ID, type Worker } from './office';
 import { callIn, CUSTOMER, MONDAY_10AM, PretendCall } from './pretendCall';
 
@@ -51,13 +49,17 @@ describe('a message', () => {
 });
 
 describe('a fax', () => {
-  const address = (to: string) =>
-    addressFaxTakenWhileDown(office, { to, from: CUSTOMER, fromName: '' } as EventOf<'ended'>);
+  async function address(to: string) {
+    const call = new PretendCall(office);
+    const taken = { serverDownSince: call.now, to, from: CUSTOMER, recording: 'pages' };
+    await call.hangUp({ callId: `fax-${call.id}`, ...taken });
+    return call.effectsOf('fileFax')[0]?.fax;
+  }
 
   test('goes to the extension that has the number, be it for faxes or for calls', async () => {
     for (const to of [office.addNumber('fax', robin.id), robin.e164]) {
-      const expected = { companyId: COMPANY_ID, extensionId: robin.id, from: CUSTOMER, to };
-      expect(await address(to)).toEqual(expected);
+      const expected = { companyId: COMPANY_ID, extensionId: robin.id, remoteE164: CUSTOMER };
+      expect(await address(to)).toMatchObject(expected);
     }
   });
 

@@ -11,7 +11,6 @@ import { concludeChange } from './conclude';
 import { retakeEarlyNotifications, takeNotification } from './notifications';
 import { followQueues } from './queueChanges';
 import { answerRequest } from './requests';
-import type { HandOver } from './services';
 
 export type Change<Result> = (flow: Flow) => Result | Promise<Result>;
 
@@ -37,16 +36,16 @@ export async function applyChange<Result>(
     await followQueues(otherFlow, other.before);
   }
 
-  const { call, usage, writes, otherCalls } = flow;
+  const { call, usage, writes, guards, otherCalls } = flow;
   const effects = flow.effects.filter(({ kind }) => kind !== 'wakeUp' || call.endedAt === null);
-  return { call, result, effects, usage, writes, otherCalls };
+  return { call, result, effects, usage, writes, guards, otherCalls };
 }
 
 export function advanceCall(
   setup: Setup,
   before: Call,
   event: SwitchEvent,
-): Promise<Advance<SwitchReply | HandOver | Relay>> {
+): Promise<Advance<SwitchReply | Relay>> {
   return applyChange(setup, before, event.at, async (flow) => {
     const relayTo = findLeg(flow.call, event.legId)?.movedTo;
     if (relayTo) return { relayTo };

@@ -8,7 +8,11 @@ import { parked } from '../features/park';
 import type { Behaviour, Behaviours } from '../flow/flow';
 import { hangUp } from '../flow/legs';
 import { ringing } from '../ringing/unanswered';
+import { enteringMeetingCode } from '../routing/conference/dialIn';
+import { inConference } from '../routing/conference/seats';
 import { choosingName, spellingName } from '../routing/dialByName';
+import { receivingFax } from '../routing/fax/receiving';
+import { sendingFax } from '../routing/fax/sending';
 import { enteringPin, hearingMessages } from '../routing/mailbox';
 import { queued } from '../routing/queue/queue';
 import { inMenu } from '../routing/receptionist';
@@ -28,6 +32,10 @@ const BEHAVIOURS: Behaviours<Activity['kind']> = {
   inMenu,
   spellingName,
   choosingName,
+  sendingFax,
+  receivingFax,
+  enteringMeetingCode,
+  inConference,
   queued,
   parked,
   callingBack,

@@ -80,6 +80,17 @@ function takeAnswerer(flow: Flow, ending: EventOf<'ended'>): void {
   if (legId) takeAnswer(flow, { callId, legId, parentLegId, account, at });
 }
 
+function takeResult(flow: Flow, leg: Leg, event: EventOf<'ended'>): void {
+  const behaviour = behaviourOf(leg.activity.kind);
+  if (!behaviour.takeResult) return;
+
+  const { callId, recording, faxError } = event;
+  behaviour.takeResult(flow, leg, leg.activity, event);
+  leg.activity = { kind: 'leaving' };
+  if (recording) flow.call.recordings.push(recording);
+  if (faxError) flow.effects.push({ kind: 'logFaxError', callId, faxError });
+}
+
 async function takeEnding(flow: Flow, event: EventOf<'ended'>): Promise<boolean> {
   const { answeredAt, serverDownSince } = event;
   if (serverDownSince) await admitTakenWhileDown({ ...flow, at: serverDownSince }, event);
@@ -90,11 +101,12 @@ async function takeEnding(flow: Flow, event: EventOf<'ended'>): Promise<boolean>
   if (!leg) return false;
 
   takeAnswerer(flow, event);
+  takeResult(flow, leg, event);
   await takeRecording(flow, leg, event);
   if (isLive(leg)) {
     if (event.joinedCallId) await followAttendedReferral(flow, leg, event);
     endLeg(flow, leg, event.at);
-    behaviourOf(leg.activity.kind).ended?.(flow, leg, leg.activity, event);
+    await behaviourOf(leg.activity.kind).ended?.(flow, leg, leg.activity, event);
   }
   return true;
 }

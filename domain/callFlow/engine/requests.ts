@@ -12,7 +12,6 @@ import type { Leg } from '../state/call';
 import { findLeg, isLive } from '../state/selectors';
 import { behaviourOf } from './behaviours';
 import { followBridges } from './conclude';
-import type { HandOver } from './services';
 import { startLeg, startReferredLeg } from './start';
 
 type Request = EventOf<'start' | 'finished' | 'commanded'>;
@@ -26,7 +25,7 @@ async function finishStep(flow: Flow, leg: Leg, event: EventOf<'finished'>): Pro
   return proceed(flow, leg, next);
 }
 
-async function decide(flow: Flow, event: Request): Promise<Step | HandOver | Relay> {
+async function decide(flow: Flow, event: Request): Promise<Step | Relay> {
   const leg = findLeg(flow.call, event.legId);
   if (leg && event.type === 'finished') await takeRecording(flow, leg, event);
   if (leg && !isLive(leg)) return hangUp();
@@ -36,10 +35,13 @@ async function decide(flow: Flow, event: Request): Promise<Step | HandOver | Rel
 
   // A step that finishes while a command is on its way has been overtaken by that command.
   if (event.type === 'finished' && !leg.redirecting) return finishStep(flow, leg, event);
+
+  const { commanded } = behaviourOf(leg.activity.kind);
+  if (event.type === 'commanded' && commanded) return commanded(flow, leg, leg.activity, event);
   return leg.step ?? hangUp();
 }
 
-export async function answerRequest(flow: Flow, event: Request): Promise<Step | HandOver | Relay> {
+export async function answerRequest(flow: Flow, event: Request): Promise<Step | Relay> {
   const { call } = flow;
   const earlier = findLeg(call, event.legId)?.replies.find(({ seq }) => seq >= event.seq);
   if (earlier) return earlier.step;

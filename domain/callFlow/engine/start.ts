@@ -1,6 +1,7 @@
 // ─── Call flow: a new leg, from the carrier or from a company's own phone ────
 
 import { readFeatureCode } from '../../featureCodes';
+import type { PhoneNumber } from '../../model/phoneNumber';
 import { TRUNK, type EventOf } from '../../switchContract/events';
 import type { Step } from '../../switchContract/steps';
 import { answerAccessNumber } from '../features/accessNumber';
@@ -13,54 +14,66 @@ import type { Relay } from '../flow/otherCalls';
 import { readAhead } from '../flow/readAhead';
 import { findOwnNumber, readDialled } from '../ringing/dialledNumbers';
 import { identifyDialler } from '../ringing/dialler';
-import { admitCaller, findCalledNumber, readCaller, routeNumber } from '../routing/numbers';
-import { placeCall } from '../routing/placeCall';
+import { answerDialIn } from '../routing/conference/dialIn';
+import { answerFax } from '../routing/fax/receiving';
+import {
+  admitCaller,
+  findCalledNumber,
+  readCaller,
+  recordNumberReached,
+  routeNumber,
+} from '../routing/numbers';
+import { admitDialler, placeCall } from '../routing/placeCall';
 import { proceed } from '../routing/proceed';
+import type { Leg } from '../state/call';
 import { findLeg, findParticipant, isLive, legsOf } from '../state/selectors';
 import { takeNotification } from './notifications';
-import { SERVICE_OF_ROUTE, type HandOver } from './services';
 
-async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver> {
+function isFaxOrDialIn({ route }: PhoneNumber): boolean {
+  return route === 'fax' || route === 'conference';
+}
+
+async function answerFaxOrDialIn(
+  flow: Flow,
+  leg: Leg,
+  number: PhoneNumber,
+  userId: string | null,
+): Promise<Step> {
+  recordNumberReached(flow, number);
+  return number.route === 'fax' ? answerFax(flow, leg, number) : answerDialIn(flow, leg, userId);
+}
+
+async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step> {
   const number = await findCalledNumber(flow.setup, event.to);
   if (!number) return hangUp('unknownNumber');
 
-  const { companyId } = number;
-  const caller = readCaller(event, number.country);
-  const service = SERVICE_OF_ROUTE[number.route];
-  if (service)
-    return { service, event, arrival: { companyId, number, user: null, from: caller.number } };
-
-  const leg = admitCaller(flow, event.legId, caller, number);
+  const leg = admitCaller(flow, event.legId, readCaller(event, number.country), number);
+  if (isFaxOrDialIn(number)) return answerFaxOrDialIn(flow, leg, number, null);
   if (number.route === 'carrierAccess') return answerAccessNumber(flow, leg);
   const next = routeNumber(flow, leg, number);
   if (number.route === 'none') return hangUp('unknownNumber');
   return routeNamedCaller(flow, leg.party, (named) => proceed(named, leg, next));
 }
 
-async function startFromDevice(
-  flow: Flow,
-  event: EventOf<'start'>,
-): Promise<Step | HandOver | Relay> {
+async function startFromDevice(flow: Flow, event: EventOf<'start'>): Promise<Step | Relay> {
   const dialler = await identifyDialler(flow, event.account);
   if (!dialler) return hangUp('refused');
 
-  const { user, extension } = dialler;
-  const arrival = { companyId: user.companyId, number: null, user, from: extension.number };
+  const { user } = dialler;
   const feature = readFeatureCode(event.to);
-  if (feature?.name === 'meeting') return { service: 'meeting', event, arrival };
-
   flow.call.companyId = user.companyId;
   if (feature) return startFeature(flow, feature.name, { ...feature, event, dialler });
 
   const dialled = await readDialled(flow, event.to);
   if (dialled.kind === 'external') readAhead(findCustomer(flow, dialled.e164));
   const number = dialled.kind === 'external' ? await findOwnNumber(flow, dialled.e164) : undefined;
-  const service = number && SERVICE_OF_ROUTE[number.route];
-  if (service) return { service, event, arrival: { ...arrival, number } };
+  if (number && isFaxOrDialIn(number)) {
+    return answerFaxOrDialIn(flow, admitDialler(flow, event.legId, dialler), number, user.id);
+  }
   return placeCall(flow, event, dialler, dialled);
 }
 
-export function startLeg(flow: Flow, event: EventOf<'start'>): Promise<Step | HandOver | Relay> {
+export function startLeg(flow: Flow, event: EventOf<'start'>): Promise<Step | Relay> {
   return event.account === TRUNK ? startFromTrunk(flow, event) : startFromDevice(flow, event);
 }
 

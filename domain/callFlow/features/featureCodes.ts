@@ -8,6 +8,7 @@ import type { Flow } from '../flow/flow';
 import { hangUp } from '../flow/legs';
 import type { Relay } from '../flow/otherCalls';
 import { readIntent } from '../ringing/dialler';
+import { joinMeeting } from './joinMeeting';
 import { callOwnVoicemail } from './ownVoicemail';
 import { findParkedCall, parkHeldCall, unpark } from './park';
 import { findRingingCall, pickUp } from './pickUp';
@@ -21,20 +22,21 @@ interface Feature {
   start(flow: Flow, code: CodeCall): Step | Promise<Step>;
 }
 
-const FEATURES: Partial<Record<FeatureName, Feature>> = {
+const FEATURES: Record<FeatureName, Feature> = {
   voicemail: { devices: ['app', 'desk'], start: callOwnVoicemail },
   park: { devices: ['desk'], start: parkHeldCall },
   parkSlot: { devices: ['app', 'desk'], findCall: findParkedCall, start: unpark },
   pickUp: { devices: ['app', 'desk'], findCall: findRingingCall, start: pickUp },
   // The app always names the call.
   pullCall: { devices: ['app'], findCall: async () => undefined, start: pullCall },
+  meeting: { devices: ['app'], start: joinMeeting },
 };
 
 /** An app that names the call that it joins starts there, which saves a relay. */
 export function callIdOf(event: SwitchEvent): string {
   if (event.type !== 'start' || event.referredBy) return event.callId;
   const name = readFeatureCode(event.to)?.name;
-  const joinsCall = name && FEATURES[name]?.findCall;
+  const joinsCall = name && FEATURES[name].findCall;
   return (joinsCall && readIntent(event.intent)?.pullCallId) || event.callId;
 }
 
@@ -44,7 +46,7 @@ export async function startFeature(
   code: CodeCall,
 ): Promise<Step | Relay> {
   const feature = FEATURES[name];
-  if (!feature?.devices.includes(code.dialler.device)) return hangUp('refused');
+  if (!feature.devices.includes(code.dialler.device)) return hangUp('refused');
 
   const isNewCall = flow.call.id === code.event.callId && flow.call.legs.length === 0;
   if (!feature.findCall || !isNewCall) return feature.start(flow, code);

@@ -1,5 +1,6 @@
 // ─── Call flow: work that follows once a change is stored ────────────────────
 
+import type { AttemptResult, FaxAttempt, IncomingFax } from '../../fax/transmission';
 import type { Voicemail, VoicemailMarks } from '../../model/voicemail';
 import type { Alert, WakeUp } from '../../push';
 import type { Origination, Redirect, RingAddition } from '../../switchContract/commands';
@@ -24,6 +25,11 @@ export type Effect =
   | { kind: 'markVoicemail'; companyId: string; voicemailId: string; marks: VoicemailMarks }
   | { kind: 'removeRecording'; recording: string }
   | { kind: 'logLostRecording'; callId: string }
+  | { kind: 'logFaxError'; callId: string; faxError: string }
+  | { kind: 'fileFax'; fax: IncomingFax }
+  | ({ kind: 'finishFax' } & AttemptResult)
+  | { kind: 'requeueFax'; attempt: FaxAttempt }
+  | { kind: 'startMeeting'; companyId: string; meetingId: string }
   | { kind: 'redirect'; callId: string; first: Redirect; second: Redirect | null }
   | { kind: 'addToRing'; addition: RingAddition }
   /** Offers waiting callers to those of these queue agents who are free. */

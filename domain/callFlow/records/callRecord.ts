@@ -70,7 +70,11 @@ function sidesOf(call: Call, first: Leg, { lineId }: Line): Sides {
   // Short numbers are extensions, except those that went to the carrier, such as 999.
   const wentOut = dialled && (isOutsideNumber(dialled) || hasEvent(call, 'numberRung'));
   if (!wentOut || lineId) return { direction: 'internal', outside: null, businessE164: null };
-  return { direction: 'out', outside: dialled, businessE164: dialler?.callerIdUsed ?? null };
+  return {
+    direction: 'out',
+    outside: dialled,
+    businessE164: dialler ? dialler.callerIdUsed : call.calledNumber,
+  };
 }
 
 function timesOf({ legs, events }: Call, first: Leg): Times {
@@ -110,8 +114,8 @@ export function callRecordOf(call: Call): CallRecord | undefined {
   const kind = kindOf(call);
   const line = lineOf(events);
   const { outside, ...sides } = sidesOf(call, first, line);
-  // Employees ring the access number and their own voicemail from their personal mobiles.
-  const shown = kind === 'service' ? null : outside;
+  // Employees ring the access number, voicemail and meetings from their personal mobiles.
+  const shown = kind === 'service' || kind === 'meeting' ? null : outside;
 
   return {
     id: call.id,

@@ -25,7 +25,8 @@ function outcomeAt(event: CallEvent): CallOutcome | undefined {
     case 'ringFailed':
       return event.reason;
     case 'serviceReached':
-      return event.route === 'none' ? 'missed' : 'answered';
+      return event.route === 'none' || event.route === 'conference' ? 'missed' : 'answered';
+    case 'meetingJoined':
     case 'boxOpened':
       return 'answered';
     case 'menuReached':

@@ -28,10 +28,13 @@ export async function findOwnNumber(flow: Flow, e164: string): Promise<PhoneNumb
   return number?.companyId === flow.call.companyId ? number : undefined;
 }
 
-export async function findExtension(flow: Flow, number: string): Promise<Extension | undefined> {
+export async function findExtensionId(flow: Flow, number: string): Promise<string | undefined> {
   if (!/^\d{3,5}$/.test(number)) return undefined;
-  const claim = await findOwn(flow, extensionClaimsOf, number);
-  return findOwn(flow, extensionsOf, claim?.extensionId);
+  return (await findOwn(flow, extensionClaimsOf, number))?.extensionId;
+}
+
+export async function findExtension(flow: Flow, number: string): Promise<Extension | undefined> {
+  return findOwn(flow, extensionsOf, await findExtensionId(flow, number));
 }
 
 export async function requireExtension(flow: Flow, number: string): Promise<Extension> {

@@ -1,7 +1,12 @@
 // ─── Call flow: who is dialling, and what their app asks for ─────────────────
 
 import { extensionsOf, type Extension } from '../../model/extension';
-import { SIP_ACCOUNTS, SIP_ACCOUNT_ID, type DeviceKind } from '../../model/sipAccount';
+import {
+  SIP_ACCOUNTS,
+  SIP_ACCOUNT_ID,
+  type DeviceKind,
+  type SipAccount,
+} from '../../model/sipAccount';
 import { USERS, type User } from '../../model/user';
 import { dialIntentSchema } from '../../schemas/dialIntent';
 import type { DialIntent } from '../../switchContract/sipHeaders';
@@ -30,13 +35,16 @@ export async function findDialler(
   return extension && { user, extension };
 }
 
+export async function findAccount({ setup }: Flow, id: string): Promise<SipAccount | undefined> {
+  return SIP_ACCOUNT_ID.test(id) ? setup.find(SIP_ACCOUNTS, id) : undefined;
+}
+
 /** Undefined for a revoked account too. */
 export async function identifyDialler(
   flow: Flow,
   accountId: string,
 ): Promise<DeviceDialler | undefined> {
-  if (!SIP_ACCOUNT_ID.test(accountId)) return undefined;
-  const account = await flow.setup.find(SIP_ACCOUNTS, accountId);
+  const account = await findAccount(flow, accountId);
   if (!account) return undefined;
 
   const dialler = await findDialler(flow, account.userId);

@@ -6,19 +6,23 @@ import { extensionsOf } from '../../model/extension';
 import { rulesOfExtension } from '../../queries/calls';
 import { named, recordEvent } from '../flow/events';
 import { companyOf, findOwn, type Flow } from '../flow/flow';
+import { holdTrackOf } from '../flow/holdMusic';
 import { hangUp, visitOnce } from '../flow/legs';
 import { markRung } from '../flow/participants';
-import { devicesOf, holderOf } from '../ringing/devices';
+import { readAhead } from '../flow/readAhead';
+import { holderOf, readAheadHolder } from '../ringing/devices';
 import { teammatesOf } from '../ringing/teammates';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
 import { isLive, legsOf } from '../state/selectors';
 import { hasBlocked, isCovering, ringDevices, type Callee, type RingTerms } from './callee';
-import { destinationOfRule, forwardOutside } from './forwarding';
+import { destinationOfRule, forwardOutside, readAheadForwarding } from './forwarding';
+import { isKnownCaller } from './screening';
 import { giveUp, voicemailOf } from './voicemail';
 
 async function sendOn(flow: Flow, leg: Leg, callee: Callee, rule: AnsweringRule): Promise<Next> {
   const voicemail = voicemailOf(callee.owner);
+  if (rule.targetE164) readAheadForwarding(flow, leg, callee);
   const destination = await destinationOfRule(flow, rule);
   if (!destination) {
     return rule.targetE164 ? forwardOutside(flow, leg, callee, rule.targetE164) : voicemail;
@@ -54,6 +58,21 @@ async function followRule(
   }
 }
 
+function rulesOf({ setup, call }: Flow, extensionId: string): Promise<AnsweringRule[]> {
+  return setup.list(rulesOfExtension(call.companyId, extensionId), MAX_RULES_PER_EXTENSION);
+}
+
+/** Everything that ringing it takes, unless it screens the call or sends it on. */
+export function readAheadExtension(flow: Flow, id: string): void {
+  readAheadHolder(flow, id);
+  readAhead(
+    findOwn(flow, extensionsOf, id),
+    rulesOf(flow, id),
+    teammatesOf(flow, id),
+    holdTrackOf(flow),
+  );
+}
+
 /**
  * With `forwarded`, a colleague's rule has sent the call here and it stays that colleague's call:
  * this extension's settings decide only whether and where its holder is rung.
@@ -64,10 +83,11 @@ export async function reachExtension(
   extensionId: string,
   forwarded?: RingTerms,
 ): Promise<Next> {
-  const { setup, call } = flow;
+  const { call } = flow;
+  readAheadExtension(flow, extensionId);
   const [extension, rules, { timeZone }] = await Promise.all([
     findOwn(flow, extensionsOf, extensionId),
-    setup.list(rulesOfExtension(call.companyId, extensionId), MAX_RULES_PER_EXTENSION),
+    rulesOf(flow, extensionId),
     companyOf(flow),
   ]);
   if (!extension) return giveUp(leg);
@@ -84,12 +104,8 @@ export async function reachExtension(
   const owner = forwarded?.owner ?? extension;
   // A colleague's call is logged here only if it comes to ring.
   const participant = forwarded ? undefined : markRung(flow, leg, extension);
-  const [user] = await Promise.all([
-    holderOf(flow, extension),
-    // Asked for now, to save a round trip in the usual case.
-    devicesOf(flow, extension),
-    teammatesOf(flow, extensionId),
-  ]);
+  if (owner.screeningOn) readAhead(isKnownCaller(flow, leg, owner.id));
+  const user = await holderOf(flow, extension);
   if (!user) return voicemailOf(owner);
 
   const isBlocked = hasBlocked(user, leg.party);

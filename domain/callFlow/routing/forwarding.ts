@@ -1,11 +1,13 @@
 // ─── Call flow: a rule that forwards to a colleague or an outside number ─────
 
+import { USAGE } from '../../destinationPolicy';
 import type { AnsweringRule } from '../../model/answeringRule';
 import type { Destination } from '../../model/callHandling';
 import { Refusal } from '../../refusal';
 import { recordEvent } from '../flow/events';
 import type { Flow } from '../flow/flow';
 import { partyOf } from '../flow/participants';
+import { readAhead } from '../flow/readAhead';
 import { chooseCallerId } from '../ringing/callerIds';
 import { findOwnNumber } from '../ringing/dialledNumbers';
 import { asRefusal, planOutsideRing, type OutsideRing } from '../ringing/outside';
@@ -69,6 +71,14 @@ export async function destinationOfRule(
   }
   if (!targetId) return undefined;
   return { kind: action === 'queue' ? 'queue' : 'extension', target: targetId };
+}
+
+export function readAheadForwarding(flow: Flow, leg: Leg, callee: Callee): void {
+  readAhead(
+    hasComeBack(flow, leg),
+    flow.setup.find(USAGE, callee.user.id),
+    flow.call.calledNumber ?? chooseCallerId(flow, callee, null),
+  );
 }
 
 export async function forwardOutside(

@@ -1,6 +1,7 @@
 // ─── Call flow: a call that arrives on a business number ─────────────────────
 
 import { internationalReading, nationalReadings, readCallerNumber } from '../../carrierNumbers';
+import { MOST_VALUES_IN_A_FILTER } from '../../collection';
 import type { ServiceRoute } from '../../model/callEvent';
 import type { Destination } from '../../model/callHandling';
 import { PHONE_NUMBERS, type NumberRoute, type PhoneNumber } from '../../model/phoneNumber';
@@ -15,10 +16,7 @@ import type { Next } from '../state/activity';
 import type { Leg, Party } from '../state/call';
 import { giveUp } from './voicemail';
 
-type ClaimedNumber = PhoneNumber & { companyId: string };
-
-/** The most values that Firestore takes for `in`. */
-const NUMBERS_PER_QUERY = 30;
+export type ClaimedNumber = PhoneNumber & { companyId: string };
 
 /** Undefined too if the same digits are a company's number in two countries. */
 async function findNationalNumber(setup: Setup, to: string): Promise<PhoneNumber | undefined> {
@@ -26,7 +24,10 @@ async function findNationalNumber(setup: Setup, to: string): Promise<PhoneNumber
   const lookups: Promise<PhoneNumber[]>[] = [];
   while (readings.length > 0) {
     lookups.push(
-      setup.list(numbersAmong(readings.splice(0, NUMBERS_PER_QUERY)), NUMBERS_PER_QUERY),
+      setup.list(
+        numbersAmong(readings.splice(0, MOST_VALUES_IN_A_FILTER)),
+        MOST_VALUES_IN_A_FILTER,
+      ),
     );
   }
   const claimed = (await Promise.all(lookups)).flat().filter(({ companyId }) => companyId);
@@ -38,8 +39,11 @@ export async function findCalledNumber(
   to: string,
 ): Promise<ClaimedNumber | undefined> {
   const e164 = internationalReading(to);
-  const international = e164 ? await setup.find(PHONE_NUMBERS, e164) : undefined;
-  const number = international ?? (await findNationalNumber(setup, to));
+  const [international, national] = await Promise.all([
+    e164 ? setup.find(PHONE_NUMBERS, e164) : undefined,
+    findNationalNumber(setup, to),
+  ]);
+  const number = international ?? national;
   return number?.companyId ? { ...number, companyId: number.companyId } : undefined;
 }
 

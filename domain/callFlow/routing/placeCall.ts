@@ -45,6 +45,11 @@ export async function dialAs(
   return proceed(flow, leg, next);
 }
 
+export function admitDialler(flow: Flow, id: string, { extension, device }: DeviceDialler): Leg {
+  const party = partyOf(extension);
+  return addLeg(flow, { id, role: 'caller', party, extensionId: extension.id, device });
+}
+
 export async function placeCall(
   flow: Flow,
   event: EventOf<'start'>,
@@ -61,13 +66,7 @@ export async function placeCall(
     remote,
     dialId: intent.dialId ?? null,
   });
-  const leg = addLeg(flow, {
-    id: event.legId,
-    role: 'caller',
-    party: partyOf(extension),
-    extensionId: extension.id,
-    device,
-  });
+  const leg = admitDialler(flow, event.legId, dialler);
   recordEvent(flow, { type: 'dialled', via: device }, extension.id);
 
   return dialAs(flow, leg, participant, { dialler, dialled, callerId: intent.callerId ?? null });

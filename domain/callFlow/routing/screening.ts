@@ -16,7 +16,7 @@ const NAME_SECONDS = 5;
 const CALLS_CONSIDERED = 10;
 
 /** Colleagues, customers, and numbers that this extension has called or spoken to. */
-async function isKnown(flow: Flow, leg: Leg, extensionId: string): Promise<boolean> {
+export async function isKnownCaller(flow: Flow, leg: Leg, extensionId: string): Promise<boolean> {
   if (leg.extensionId) return true;
   if (!leg.party.number) return false;
   if (await findCustomer(flow, leg.party.number)) return true;
@@ -35,7 +35,7 @@ export async function screenAndRing(
   alwaysAsksForKey: boolean = false,
 ): Promise<Step> {
   const ring = { ...plan, boxId: extension.voicemailBoxId };
-  const isScreened = extension.screeningOn && !(await isKnown(flow, leg, extension.id));
+  const isScreened = extension.screeningOn && !(await isKnownCaller(flow, leg, extension.id));
   if (!isScreened || leg.spokenName) {
     return ringExtension(flow, leg, ring, isScreened || alwaysAsksForKey);
   }

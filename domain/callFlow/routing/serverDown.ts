@@ -1,6 +1,6 @@
 // ─── Call flow: a caller whom the switch answered while the server was down ───
 
-import type { FaxAddress } from '../../fax/address';
+import { FAX_CALL_PREFIX } from '../../fax/transmission';
 import { queuesOf, receptionistsOf, type Destination } from '../../model/callHandling';
 import { extensionsOf } from '../../model/extension';
 import { voicemailBoxesOf } from '../../model/voicemail';
@@ -12,6 +12,7 @@ import { findOwn, type Flow, type Setup } from '../flow/flow';
 import { markRung, missRung } from '../flow/participants';
 import type { Leg, Party } from '../state/call';
 import { findLeg } from '../state/selectors';
+import { answerFax } from './fax/receiving';
 import { defaultChoiceOf } from './menuChoices';
 import {
   admitCaller,
@@ -19,6 +20,7 @@ import {
   findCalledNumber,
   readCaller,
   recordNumberReached,
+  type ClaimedNumber,
 } from './numbers';
 
 const WITHHELD: Party = { number: '', name: null };
@@ -57,10 +59,26 @@ async function firstAdmin(setup: Setup, companyId: string): Promise<Destination 
   return target ? { kind: 'extension', target } : undefined;
 }
 
+/** The switch takes a fax on any number, and the sender has been told that it arrived. */
+async function admitFax(flow: Flow, event: EventOf<'ended'>, number: ClaimedNumber): Promise<void> {
+  if (findLeg(flow.call, event.legId)) return;
+
+  const { companyId, route, country } = number;
+  const ownerId = route === 'fax' || route === 'extension' ? number.assignedTo : null;
+  const assignedTo = ownerId ?? (await firstAdmin(flow.setup, companyId))?.target ?? null;
+  const asFaxNumber = { ...number, route: 'fax', assignedTo } as const;
+
+  const leg = admitCaller(flow, event.legId, readCaller(event, country), number);
+  recordEvent(flow, { type: 'serverDown' });
+  recordNumberReached(flow, asFaxNumber);
+  answerFax(flow, leg, asFaxNumber);
+}
+
 /** Makes sure that the call has the caller's leg, and that the leg has a box for its message. */
 export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): Promise<void> {
   const number = await findCalledNumber(flow.setup, event.to);
   if (!number || hasEvent(flow.call, 'serverDown')) return;
+  if (event.callId.startsWith(FAX_CALL_PREFIX)) return admitFax(flow, event, number);
 
   // A message left there would show a colleague's personal mobile to whoever received it.
   if (number.route === 'carrierAccess') {
@@ -86,19 +104,4 @@ export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): 
   leg.recordingFor = box ? { kind: 'voicemail', boxId: box.id } : null;
   if (box) recordEvent(flow, { type: 'voicemailReached', box: named(box) });
   missRung(flow, leg);
-}
-
-/** The switch takes a fax on any number, and the sender has been told that it arrived. */
-export async function addressFaxTakenWhileDown(
-  setup: Setup,
-  event: EventOf<'ended'>,
-): Promise<FaxAddress | undefined> {
-  const number = await findCalledNumber(setup, event.to);
-  if (!number) return undefined;
-
-  const { companyId, route, assignedTo, country, e164: to } = number;
-  const ownerId = route === 'fax' || route === 'extension' ? assignedTo : null;
-  const extensionId = ownerId ?? (await firstAdmin(setup, companyId))?.target;
-  const from = readCaller(event, country).number;
-  return extensionId ? { companyId, extensionId, from, to } : undefined;
 }

@@ -1,5 +1,6 @@
 // ─── Call flow: what a leg can be in the middle of ───────────────────────────
 
+import type { FaxAttempt } from '../../fax/transmission';
 import type { Destination } from '../../model/callHandling';
 import type { Step } from '../../switchContract/steps';
 import type { Party, RingTarget } from './call';
@@ -56,6 +57,10 @@ export type Activity =
   | { kind: 'spellingName'; receptionistId: string; misses: number }
   | { kind: 'choosingName'; receptionistId: string; misses: number; key: string; page: number }
   | QueueWait
+  | { kind: 'sendingFax'; attempt: FaxAttempt; pages: number }
+  | { kind: 'receivingFax'; extensionId: string }
+  | { kind: 'enteringMeetingCode'; userId: string | null; misses: number }
+  | { kind: 'inConference'; meetingId: string; attendeeId: string }
   | FeatureActivity;
 
 export type ActivityOf<Kind extends Activity['kind']> = Extract<Activity, { kind: Kind }>;

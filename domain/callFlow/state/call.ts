@@ -112,7 +112,7 @@ export interface Call {
   id: string;
   /** Empty until the first leg is known. */
   companyId: string;
-  /** The business number that an outside caller rang. */
+  /** The business number that an outside caller rang, or that a fax is sent from. */
   calledNumber: string | null;
   legs: Leg[];
   participants: Participant[];

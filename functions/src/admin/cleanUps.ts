@@ -6,13 +6,13 @@ import { USERS } from '#domain/model/user';
 import { recentCalls } from '#domain/queries/calls';
 import { faxesOfExtension } from '#domain/queries/fax';
 import { disconnectUser } from '../calls/disconnectUser';
+import { findAccounts, revokeAccounts } from '../calls/sipAccounts';
 import { findRow } from '../core/database';
 import { markAllDeleted } from '../core/markDeleted';
 import type { JobKind } from '../jobs/jobKind';
+import { removeObject } from '../media/objectStore';
 import { eraseAll } from '../media/purge';
 import { clearBox } from '../voicemail/clearBox';
-import { removeObject } from '../media/objectStore';
-import { findAccounts, revokeAccounts } from '../calls/sipAccounts';
 
 export const CLEAR_BOX: JobKind<{ companyId: string; boxId: string }> = {
   name: 'clearBox',

@@ -11,13 +11,13 @@ import { USERS } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { displayNumber } from '#domain/phoneDisplay';
 import { refTo, requireRow } from '../core/database';
+import { addJob, type FirstTry } from '../jobs/addJob';
 import type { Scope } from './changeLog';
+import { CLEAR_BOX, CLEAR_EXTENSION, DISCONNECT_HOLDER, REMOVE_FILE } from './cleanUps';
 import { dropRulesOf } from './extensionWrites';
 import { requireColleague, requireCompanyGreeting } from './lookups';
 import { requireOwnNumber } from './numberRouting';
 import { refusePersonalBox } from './sharedBoxes';
-import { addJob, type FirstTry } from '../jobs/addJob';
-import { CLEAR_BOX, CLEAR_EXTENSION, DISCONNECT_HOLDER, REMOVE_FILE } from './cleanUps';
 
 interface DeletionPlan {
   /** Fits after "Deleted". */

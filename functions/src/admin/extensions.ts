@@ -12,9 +12,11 @@ import { vacatedListing } from '#domain/people';
 import { allExtensionClaims } from '#domain/queries/admin';
 import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
+import { addJob } from '../jobs/addJob';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { makeChange, type Logged, type Scope } from './changeLog';
 import { editText } from './changeText';
+import { DISCONNECT_HOLDER } from './cleanUps';
 import { EXTENSION_EDIT } from './editRules';
 import {
   addExtension,
@@ -25,8 +27,6 @@ import {
 } from './extensionWrites';
 import { companyOf, requireColleague, requireExtensions } from './lookups';
 import { mergeEdit } from './mergeEdit';
-import { addJob } from '../jobs/addJob';
-import { DISCONNECT_HOLDER } from './cleanUps';
 
 /** Every number of three to five digits. */
 const MOST_EXTENSIONS = 111_000;

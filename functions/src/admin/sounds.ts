@@ -11,12 +11,12 @@ import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { clipSchema } from '#domain/schemas/audio';
 import { findRow, refTo, requireRow } from '../core/database';
+import { addJob, type FirstTry } from '../jobs/addJob';
 import { makeChange } from './changeLog';
 import { editText } from './changeText';
+import { REMOVE_FILE } from './cleanUps';
 import { GREETING_EDIT, HOLD_MUSIC_EDIT } from './editRules';
 import { mergeEdit } from './mergeEdit';
-import { addJob, type FirstTry } from '../jobs/addJob';
-import { REMOVE_FILE } from './cleanUps';
 
 function clipToKeep(companyId: string, offered: Clip | null, present: Clip | undefined): Clip {
   const clip = offered ?? present;

@@ -12,10 +12,10 @@ import { signedUpAdmins } from '#domain/queries/admin';
 import type { EmergencyNotification } from '#domain/switchContract/events';
 import { findRow, findRows, requireRow } from '../core/database';
 import { sendMail } from '../core/mail';
-import { findCall } from './store/storedCalls';
 import { startJobOnce } from '../jobs/addJob';
 import type { JobKind } from '../jobs/jobKind';
 import { sendAlert } from '../push/send';
+import { findCall } from './store/storedCalls';
 
 const ADMINS_ALERTED = 50;
 

@@ -1,27 +1,27 @@
 // ─── Calls: putting right whatever one delivery left undone ──────────────────
 
-import { millisecondsInMinute } from 'date-fns/constants';
-
-import { closeVanishedLegs } from '#domain/callFlow/engine/vanished';
-import { recordsOf } from '#domain/callFlow/records/records';
+import { applyChange, type Change } from '#domain/callFlow/engine/advance';
+import { abandonIfOverdue, closeVanishedLegs } from '#domain/callFlow/engine/vanished';
+import type { Call } from '#domain/callFlow/state/call';
 import { callIn } from '#domain/callFlow/state/storedCall';
-import { activeCallsOf } from '#domain/model/call';
-import { CALLS, type StoredCall } from '#domain/model/callState';
-import { callsEndedBefore, openCalls } from '#domain/queries/calls';
-import { database, findRows, refTo } from '../core/database';
+import { SWITCH_CHECKS } from '#domain/model/callState';
+import { openCalls } from '#domain/queries/calls';
+import { findRow, refTo, rowOf } from '../core/database';
+import { inBatches } from '../core/inBatches';
 import { logFailure } from '../core/log';
-import { reconcileFaxCallsWithoutSwitch } from '../fax/reconciling';
+import { pagesOf } from '../core/pages';
+import { runFollowUp } from '../jobs/runJobs';
+import { tidyMeetings } from '../meetings/tidying';
 import { reviewAllQueues } from '../queues/review';
 import { switchControl } from '../switch/switchControl';
 import { changeCall } from './changeCall';
-import { runFollowUp } from '../jobs/runJobs';
 import { CALL_EFFECT } from './effects/effectJob';
-import { CALL_SERVICES } from './serviceCalls';
+import { DocumentReader } from './store/documentReader';
+import { clearEndedCalls } from './store/endedCalls';
+import { isWorthStoring } from './store/transact';
 import { takeEvent } from './takeEvent';
 
-const CALLS_PER_RUN = 2000;
-/** Longer than the switch goes on repeating an event, and than an app needs to read a notice. */
-const ENDED_CALL_LIFE_MS = 3 * millisecondsInMinute;
+const LAST_CHECK_ID = 'last';
 
 /** One failure must not stop the rest. */
 async function tolerate(what: string, work: () => Promise<unknown>, id = ''): Promise<void> {
@@ -35,48 +35,47 @@ async function collectUndeliveredEvents(): Promise<void> {
       await switchControl.removeUndeliveredEvent(name);
       if (followUp) await runFollowUp(CALL_EFFECT, followUp);
     };
-    await tolerate('Collecting a kept event', collect, event.callId);
+    await tolerate('Collecting an undelivered event', collect, event.callId);
   }
 }
 
-async function compareWithSwitch(): Promise<void> {
-  // Calls are read first: a leg that starts after this is not mistaken for one that has vanished.
-  const calls = (await findRows(openCalls(), CALLS_PER_RUN)).map(callIn);
+async function findOpenCalls(): Promise<Call[]> {
+  const calls: Call[] = [];
+  for await (const page of pagesOf(openCalls())) {
+    calls.push(...page.map((document) => callIn(rowOf(document))));
+  }
+  return calls;
+}
+
+/** Tries the check on the copy in hand first, so that a healthy call costs nothing more. */
+async function checkEach(calls: Call[], checkOf: (call: Call) => Change<void>): Promise<void> {
+  await inBatches('Checking a call', calls, async (call) => {
+    const check = checkOf(call);
+    const trial = await applyChange(new DocumentReader(), call, Date.now(), check);
+    if (isWorthStoring(call, trial)) await changeCall(call.id, check);
+  });
+}
+
+async function compareWithSwitch(calls: Call[]): Promise<void> {
+  const lastCheck = await findRow(SWITCH_CHECKS, LAST_CHECK_ID);
   const askedAt = Date.now();
   const liveLegIds = new Set(await switchControl.liveLegIds());
   // Any leg that ended properly before that has left its own account of it.
   await collectUndeliveredEvents();
 
-  for (const { id, legs } of calls) {
+  await checkEach(calls, ({ legs }) => {
     const vanishedIds = legs.map((leg) => leg.id).filter((legId) => !liveLegIds.has(legId));
-    const close = (): Promise<unknown> =>
-      changeCall(id, (flow) => closeVanishedLegs(flow, vanishedIds));
-    await tolerate('Checking a call', close, id);
-  }
-  for (const [name, service] of Object.entries(CALL_SERVICES)) {
-    await tolerate('Reconciling a service', () => service.reconcile(liveLegIds, askedAt), name);
-  }
-}
-
-async function clearCall(stored: StoredCall): Promise<void> {
-  const call = callIn(stored);
-  const batch = database.batch().delete(refTo(CALLS, call.id));
-  for (const { id } of recordsOf(call).activeCalls) {
-    batch.delete(refTo(activeCallsOf(call.companyId), id));
-  }
-  await batch.commit();
-}
-
-async function clearEndedCalls(): Promise<void> {
-  const ended = await findRows(callsEndedBefore(Date.now() - ENDED_CALL_LIFE_MS), CALLS_PER_RUN);
-  await Promise.all(ended.map(clearCall));
+    return (flow) => closeVanishedLegs(flow, vanishedIds, lastCheck?.at);
+  });
+  if (calls.length > 0) await refTo(SWITCH_CHECKS, LAST_CHECK_ID).set({ at: askedAt });
+  await tolerate('Tidying meetings', () => tidyMeetings(liveLegIds, askedAt));
 }
 
 export async function reconcile(): Promise<void> {
-  await compareWithSwitch().catch((error: unknown) => {
-    logFailure('Comparing calls with the switch failed', error);
-    return tolerate('Reconciling faxes', reconcileFaxCallsWithoutSwitch);
-  });
+  // Calls are read first: a leg that starts after this is not mistaken for one that has vanished.
+  const calls = await findOpenCalls();
+  await tolerate('Comparing calls with the switch', () => compareWithSwitch(calls));
+  await checkEach(calls, () => abandonIfOverdue);
   await tolerate('Reviewing queues', reviewAllQueues);
   await tolerate('Clearing ended calls', clearEndedCalls);
 }

@@ -7,10 +7,10 @@ import { ceilingOf, overCeiling, type CeilingName } from '#domain/ceilings';
 import type { Query } from '#domain/collection';
 import { localTimeOf } from '#domain/localTime';
 import type { Company } from '#domain/model/company';
+import { windowEnd } from '#domain/model/rateWindow';
 import { Refusal } from '#domain/refusal';
 import { database, toFirestoreQuery } from './database';
 import { rateWindowFor } from './rateLimit';
-import { windowEnd } from '#domain/model/rateWindow';
 
 /** What a piece of work takes from one of the day's allowances. */
 export interface Cost {

@@ -4,9 +4,11 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { InputOf } from '#domain/api/catalogue';
 import { failedBecause, isUnderWay, wasCancelled } from '#domain/fax/outcome';
-import { FAX_CALLS, faxesOf, newFax, type Fax, type FaxCall } from '#domain/model/fax';
+import { callIdOfAttempt } from '#domain/fax/transmission';
+import { faxesOf, newFax, type Fax } from '#domain/model/fax';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
+import { findCall } from '../calls/store/storedCalls';
 import { extensionIdOf } from '../core/caller';
 import { database, findRow, refTo } from '../core/database';
 import { switchControl } from '../switch/switchControl';
@@ -30,12 +32,12 @@ function discardedFax(id: string, user: User): Fax {
   });
 }
 
-/** Gives the call to hang up, if it may be on the line. */
+/** Gives the id of the leg to hang up, if it may be on the line. */
 async function markCancelled(
   faxId: string,
   user: User,
   transaction: Transaction,
-): Promise<FaxCall | undefined> {
+): Promise<string | undefined> {
   const faxes = faxesOf(user.companyId);
   const fax = await findRow(faxes, faxId, transaction);
   if (!fax) {
@@ -49,23 +51,23 @@ async function markCancelled(
     throw new Refusal('failed-precondition', 'It’s too late to cancel: the fax was delivered.');
   }
 
-  const call = fax.attemptId ? await findRow(FAX_CALLS, fax.attemptId, transaction) : undefined;
+  if (!fax.attemptId) return undefined;
+  const callId = callIdOfAttempt(fax.attemptId);
   // A repeat, since the switch could not be reached the first time.
-  if (wasCancelled(fax)) return fax.error === AFTER_THE_ANSWER ? call : undefined;
-  if (!call || !isUnderWay(fax)) return undefined;
+  if (wasCancelled(fax)) return fax.error === AFTER_THE_ANSWER ? callId : undefined;
+  if (!isUnderWay(fax)) return undefined;
 
-  const wasAnswered = call.state !== 'waiting' && call.state !== 'dialling';
-  transaction.update(refTo(FAX_CALLS, call.id), { state: 'closed' });
+  const leg = (await findCall(callId, transaction))?.legs[0];
   transaction.update(refTo(faxes, faxId), {
-    ...failedBecause(wasAnswered ? AFTER_THE_ANSWER : BEFORE_THE_ANSWER),
-    cancelledAttemptId: call.id,
+    ...failedBecause(leg?.connectedAt ? AFTER_THE_ANSWER : BEFORE_THE_ANSWER),
+    cancelledAttemptId: fax.attemptId,
   });
-  return call.state === 'waiting' ? undefined : call;
+  return leg?.id;
 }
 
 export async function cancelFax({ faxId }: InputOf<'cancelFax'>, user: User): Promise<void> {
-  const call = await database.runTransaction((transaction) =>
+  const legId = await database.runTransaction((transaction) =>
     markCancelled(faxId, user, transaction),
   );
-  if (call) await switchControl.hangUp(call.legId);
+  if (legId) await switchControl.hangUp(legId);
 }

@@ -1,41 +1,20 @@
-// ─── Fax: answering one, and filing its pages ────────────────────────────────
+// ─── Fax: filing the pages of one that came in ───────────────────────────────
 
-import { randomUUID } from 'node:crypto';
-
-import type { FaxAddress } from '#domain/fax/address';
 import { faxPagesKey } from '#domain/fax/keys';
-import { FAX_FILE_TYPES, MAX_FAX_PAGES } from '#domain/fax/limits';
+import { FAX_FILE_TYPES } from '#domain/fax/limits';
 import { failedBecause, type FaxOutcome } from '#domain/fax/outcome';
-import { FAX_CALLS, faxesOf, newFax, type Fax, type FaxCall } from '#domain/model/fax';
-import type { EventOf } from '#domain/switchContract/events';
+import type { IncomingFax } from '#domain/fax/transmission';
+import { faxesOf, newFax, type Fax } from '#domain/model/fax';
 import { createOnce } from '../core/createOnce';
-import { refTo, requireRow } from '../core/database';
 import { logFailure } from '../core/log';
+import type { JobKind } from '../jobs/jobKind';
 import { putObject } from '../media/objectStore';
 import { switchControl } from '../switch/switchControl';
 import { announceFax } from './announce';
+import { FILE_FAX_NAME } from './jobNames';
 
 const CUT_OFF = 'The call was cut off, so pages may be missing.';
 const UNREADABLE = 'The pages could not be read. Ask the sender to fax them again.';
-
-/** A repeat gives the call that was opened before. */
-export async function openIncomingCall(
-  legId: string,
-  { companyId, extensionId, from, to }: FaxAddress,
-): Promise<FaxCall> {
-  const call: FaxCall = {
-    id: legId,
-    fax: { id: randomUUID(), companyId, extensionId },
-    direction: 'in',
-    legId,
-    remoteE164: from,
-    ownE164: to,
-    state: 'live',
-    since: Date.now(),
-    mostPages: MAX_FAX_PAGES,
-  };
-  return (await createOnce(FAX_CALLS, call)) ? call : requireRow('fax', FAX_CALLS, legId);
-}
 
 /** Puts a fax in its extension's list with a push, unless it is there already. */
 export async function deliverToExtension(fax: Fax): Promise<void> {
@@ -45,9 +24,8 @@ export async function deliverToExtension(fax: Fax): Promise<void> {
 
 /** Undefined when no page came through, as when a person rings the fax number. */
 async function storePages(
-  { fax }: FaxCall,
+  fax: IncomingFax,
   tiff: Uint8Array,
-  { faxPages, faxStatus }: EventOf<'ended'>,
 ): Promise<(FaxOutcome & Partial<Fax>) | undefined> {
   const { tiffToPdf } = await import('./conversion/tiffToPdf');
   const converted = await tiffToPdf(tiff).catch((error: unknown) =>
@@ -57,10 +35,10 @@ async function storePages(
   if (converted?.pages) {
     const mediaKey = faxPagesKey(fax, 'pdf');
     await putObject(mediaKey, converted.pdf, FAX_FILE_TYPES.pdf);
-    const error = faxStatus === 'success' ? null : CUT_OFF;
+    const error = fax.isComplete ? null : CUT_OFF;
     return { status: 'received', error, mediaKey, pages: converted.pages };
   }
-  if (faxPages === 0) return undefined;
+  if (fax.pages === 0) return undefined;
 
   // The operator may yet be able to rescue it.
   await putObject(faxPagesKey(fax, 'tiff'), tiff, 'image/tiff');
@@ -68,20 +46,20 @@ async function storePages(
 }
 
 /** Rejects while the media store is down. The switch's copy goes only once the fax is filed. */
-export async function fileIncomingFax(call: FaxCall, ending: EventOf<'ended'>): Promise<void> {
-  const { recording, at: createdAt } = ending;
-  const tiff = recording ? await switchControl.readRecording(recording) : undefined;
+export async function fileIncomingFax(fax: IncomingFax): Promise<void> {
+  const tiff = await switchControl.readRecording(fax.recording);
+  if (!tiff) return;
 
-  if (tiff) {
-    const stored = await storePages(call, tiff, ending);
-    const arrival = {
-      ...call.fax,
-      direction: 'in',
-      remoteE164: call.remoteE164,
-      createdAt,
-    } as const;
-    if (stored) await deliverToExtension(newFax({ ...arrival, ...stored }));
-    await switchControl.removeRecording(recording);
-  }
-  await refTo(FAX_CALLS, call.id).update({ state: 'closed' });
+  const { id, companyId, extensionId, remoteE164, createdAt } = fax;
+  const arrival = { id, companyId, extensionId, remoteE164, createdAt };
+  const stored = await storePages(fax, tiff);
+  if (stored) await deliverToExtension(newFax({ ...arrival, direction: 'in', ...stored }));
+  await switchControl.removeRecording(fax.recording);
 }
+
+export const FILE_FAX: JobKind<IncomingFax> = {
+  ...FILE_FAX_NAME,
+  run: fileIncomingFax,
+  // The sender has been told that it arrived.
+  giveUpAfterMs: Infinity,
+};

@@ -5,7 +5,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { JOBS, type Job } from '#domain/model/job';
+import { collectionOf, JOBS, type Job } from '#domain/model/job';
 import { createOnce } from '../core/createOnce';
 import { refTo } from '../core/database';
 import type { JobKind, JobName, Unfinished } from './jobKind';
@@ -41,7 +41,7 @@ export function newJob<Payload>(
 }
 
 export function storeJob(writer: Writer, job: Job): void {
-  writer.create(refTo(JOBS, job.id), job);
+  writer.create(refTo(collectionOf(job), job.id), job);
 }
 
 /** Stores a job whose first try is the caller's to make. */
@@ -63,6 +63,14 @@ export function addJobForFollowUp<Payload>(
   followUp: string,
 ): void {
   storeJob(writer, { ...newJob(kind, payload), followUp, dueAt: Date.now() + FOLLOW_UP_GRACE_MS });
+}
+
+export function addBackgroundJob<Payload>(
+  writer: Writer,
+  kind: JobName<Payload>,
+  payload: Payload,
+): void {
+  storeJob(writer, { ...newJob(kind, payload), isBackground: true });
 }
 
 /** Stores a job and tries it, unless one of its kind has had this `onceKey` in the last week. */

@@ -3,6 +3,8 @@
 import { CLEAR_BOX, CLEAR_EXTENSION, DISCONNECT_HOLDER, REMOVE_FILE } from '../admin/cleanUps';
 import { CALL_EFFECT } from '../calls/effects/effectJob';
 import { MAIL_EMERGENCY } from '../calls/emergencyAlert';
+import { DIAL_FAX } from '../fax/dialJob';
+import { FILE_FAX } from '../fax/receiving';
 import { ANNOUNCE_MEETING } from '../meetings/invitations';
 import { ALERT } from '../push/alertJob';
 import { MAIL_VOICEMAIL } from '../voicemail/email';
@@ -14,7 +16,9 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   CALL_EFFECT,
   CLEAR_BOX,
   CLEAR_EXTENSION,
+  DIAL_FAX,
   DISCONNECT_HOLDER,
+  FILE_FAX,
   MAIL_EMERGENCY,
   MAIL_VOICEMAIL,
   REMOVE_FILE,

@@ -31,17 +31,17 @@ async function claim(snapshot: QueryDocumentSnapshot): Promise<Job | undefined> 
   }
 }
 
+export async function claimAndTry(kinds: Kinds, snapshot: QueryDocumentSnapshot): Promise<void> {
+  const job = await claim(snapshot);
+  // A kind that only a newer deployment knows waits out its lease.
+  const kind = kinds.find(({ name }) => name === job?.kind);
+  if (job && kind) await tryJob(kind, job);
+}
+
 /** Gives how many it found. */
 async function tryEach(kinds: Kinds, query: Query<Job>, limit: number): Promise<number> {
   const { docs } = await toFirestoreQuery(query).limit(limit).get();
-  await Promise.all(
-    docs.map(async (snapshot) => {
-      const job = await claim(snapshot);
-      // A kind that only a newer deployment knows waits out its lease.
-      const kind = kinds.find(({ name }) => name === job?.kind);
-      if (job && kind) await tryJob(kind, job);
-    }),
-  );
+  await Promise.all(docs.map((snapshot) => claimAndTry(kinds, snapshot)));
   return docs.length;
 }
 

@@ -2,7 +2,7 @@
 
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 
-import { JOB_RECEIPTS, JOBS, type Job } from '#domain/model/job';
+import { collectionOf, JOB_RECEIPTS, type Job } from '#domain/model/job';
 import { refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import type { JobKind, Unfinished } from './jobKind';
@@ -37,9 +37,9 @@ function storeOutcome(job: Job, unfinished: Unfinished<unknown> | undefined): Pr
   const { id, kind, isOnceOnly } = job;
   if (unfinished) {
     const { left, pauseMs = backOffMs(job) } = unfinished;
-    return refTo(JOBS, id).set({ ...job, payload: left, dueAt: Date.now() + pauseMs });
+    return refTo(collectionOf(job), id).set({ ...job, payload: left, dueAt: Date.now() + pauseMs });
   }
-  if (!isOnceOnly) return refTo(JOBS, id).delete();
+  if (!isOnceOnly) return refTo(collectionOf(job), id).delete();
   return refTo(JOB_RECEIPTS, id).set({ kind, expireAt: new Date(Date.now() + millisecondsInWeek) });
 }
 

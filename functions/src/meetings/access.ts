@@ -1,18 +1,14 @@
 // ─── Meetings: finding one that the caller may use ───────────────────────────
 
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import { CLOSURES } from '#domain/meetings/admission';
+import { meetingWithCode, wrongCodeLimit } from '#domain/meetings/codes';
 import { readMeetingReference } from '#domain/meetings/joining';
 import { COMPANIES } from '#domain/model/company';
-import { MEETING_CODES, meetingsOf, type Meeting } from '#domain/model/meeting';
-import type { RateLimit } from '#domain/model/rateWindow';
+import { meetingsOf, type Meeting } from '#domain/model/meeting';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { findRow, requireRow } from '../core/database';
 import { hasAttemptLeft, takeAttempt } from '../core/rateLimit';
-
-const WRONG_CODES = { attempts: 10, windowMs: 15 * millisecondsInMinute };
 
 export async function hasConferencing(companyId: string): Promise<boolean> {
   return (await findRow(COMPANIES, companyId))?.conferencing ?? false;
@@ -39,18 +35,15 @@ export async function requireHostedMeeting(meetingId: string, caller: User): Pro
   return meeting;
 }
 
-/** Only wrong codes are counted. Once they are used up, a right one is not looked at either. */
-export async function tryCode(
+async function tryCode(
   companyId: string,
   guesser: string,
   code: string,
 ): Promise<Meeting | 'wrong' | 'lockedOut'> {
-  const limit: RateLimit = { ...WRONG_CODES, key: `meetingCode:${companyId}:${guesser}` };
+  const limit = wrongCodeLimit(companyId, guesser);
   if (!(await hasAttemptLeft(limit))) return 'lockedOut';
 
-  const claim = /^\d+$/.test(code) ? await findRow(MEETING_CODES, code) : undefined;
-  const isOurs = claim?.companyId === companyId;
-  const meeting = isOurs && (await findRow(meetingsOf(companyId), claim.meetingId));
+  const meeting = await meetingWithCode(findRow, companyId, code);
   if (meeting) return meeting;
 
   await takeAttempt(limit);

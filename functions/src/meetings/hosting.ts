@@ -13,8 +13,8 @@ import {
 import { attendeesIn } from '#domain/queries/meetings';
 import { Refusal } from '#domain/refusal';
 import { findRows, refTo, requireRow } from '../core/database';
+import { inBatches } from '../core/inBatches';
 import { switchControl } from '../switch/switchControl';
-import { inBatches } from './inBatches';
 import { sendAway } from './leaving';
 import { othersInRoom } from './seats';
 import { markEnded } from './state';

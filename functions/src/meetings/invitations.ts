@@ -8,12 +8,12 @@ import { meetingsOf, placeOfMeeting, type Meeting, type MeetingPlace } from '#do
 import { USERS } from '#domain/model/user';
 import { dialInNumbers } from '#domain/queries/meetings';
 import { findRow, findRows, requireRow } from '../core/database';
+import { inBatches } from '../core/inBatches';
 import { withMailer } from '../core/mail';
-import { sendAlert } from '../push/send';
-import { inBatches } from './inBatches';
-import { invitationMail, type Announcement, type News } from './invitationMail';
 import { addJob } from '../jobs/addJob';
 import type { JobKind, Unfinished } from '../jobs/jobKind';
+import { sendAlert } from '../push/send';
+import { invitationMail, type Announcement, type News } from './invitationMail';
 
 const MOST_DIAL_IN_NUMBERS = 5;
 

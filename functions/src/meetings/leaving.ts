@@ -1,13 +1,7 @@
 // ─── Meetings: giving up a seat, or being sent away ──────────────────────────
 
 import type { Closure } from '#domain/meetings/admission';
-import {
-  attendeesOf,
-  meetingsOf,
-  presencesOf,
-  type Attendee,
-  type MeetingPlace,
-} from '#domain/model/meeting';
+import { attendeesOf, presencesOf, type Attendee, type MeetingPlace } from '#domain/model/meeting';
 import { attendancesOf } from '#domain/queries/meetings';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { switchControl } from '../switch/switchControl';
@@ -23,22 +17,6 @@ export async function vacate(attendee: Attendee): Promise<void> {
     transaction.delete(refTo(attendees, attendee.id));
     transaction.delete(refTo(presencesOf(attendee), attendee.id));
   });
-}
-
-/** Somebody in the video room keeps their seat when encryption takes them off the switch. */
-export async function releaseLeg(
-  place: MeetingPlace,
-  attendeeId: string,
-  legId: string,
-): Promise<void> {
-  const attendee = await findRow(attendeesOf(place), attendeeId);
-  if (attendee?.legId !== legId) return;
-
-  const meeting =
-    attendee.way === 'video'
-      ? await findRow(meetingsOf(place.companyId), place.meetingId)
-      : undefined;
-  if (!meeting?.e2eeOn) await vacate(attendee);
 }
 
 /** A caller is told why. The seat goes last, so that a failure here is found and tried again. */

@@ -1,7 +1,5 @@
 // ─── Meetings: removing somebody for the rest of the meeting ─────────────────
 
-import { createHmac } from 'node:crypto';
-
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { attendeesOf, meetingsOf, placeOfMeeting, type Meeting } from '#domain/model/meeting';
@@ -9,18 +7,11 @@ import { USERS } from '#domain/model/user';
 import { directNumbers } from '#domain/queries/directory';
 import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
-import { settings } from '../core/settings';
 import { everybodyIn } from './hosting';
 import { sendAway } from './leaving';
+import { markOfNumber } from './numberMark';
 
 const MOST_DIRECT_NUMBERS = 50;
-
-/** Colleagues can read a mark, so it takes a secret to make, and differs between meetings. */
-export function markOfNumber({ roomName }: Meeting, number: string): string {
-  return createHmac('sha256', settings().SWITCH_SECRET)
-    .update(`${roomName} ${number.replace(/\D/g, '')}`)
-    .digest('base64url');
-}
 
 async function knownNumbersOf(userId: string): Promise<string[]> {
   const user = await findRow(USERS, userId);

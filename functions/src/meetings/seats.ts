@@ -37,7 +37,7 @@ interface JoinRequest {
   asksToUnmute: boolean;
 }
 
-export async function isConferenceFull({ roomName }: Meeting): Promise<boolean> {
+async function isConferenceFull({ roomName }: Meeting): Promise<boolean> {
   return (await switchControl.conferenceSize(roomName)) >= CONFERENCE_SEATS;
 }
 

@@ -7,6 +7,7 @@ import {
   placeOfMeeting,
   signalsOf,
   type Meeting,
+  type MeetingPlace,
 } from '#domain/model/meeting';
 import { database, findRow, refTo } from '../core/database';
 import { addCancellationNotices, type Announce } from './invitations';
@@ -14,13 +15,21 @@ import { addCancellationNotices, type Announce } from './invitations';
 type State = Meeting['state'];
 
 /** Does nothing unless the meeting is still in the state `from`. */
-export async function changeState(meeting: Meeting, from: State, to: State): Promise<void> {
+export async function changeState(
+  meeting: Pick<Meeting, 'id' | 'companyId' | 'state'>,
+  from: State,
+  to: State,
+): Promise<void> {
   if (meeting.state !== from) return;
   const meetings = meetingsOf(meeting.companyId);
   await database.runTransaction(async (transaction) => {
     const latest = await findRow(meetings, meeting.id, transaction);
     if (latest?.state === from) transaction.update(refTo(meetings, meeting.id), { state: to });
   });
+}
+
+export function startMeeting({ companyId, meetingId: id }: MeetingPlace): Promise<void> {
+  return changeState({ companyId, id, state: 'scheduled' }, 'scheduled', 'live');
 }
 
 /** Frees the access code too. For a meeting that is still to come, gives its cancellation to send. */

@@ -14,6 +14,7 @@ import { newJob, storeJob } from '../jobs/addJob';
 import { ALERT } from '../push/alertJob';
 import { deviceKeyOf } from '../push/registrations';
 import { emailVoicemail } from '../voicemail/email';
+import { carryOverFaxCalls } from './faxCalls';
 import { updateEach } from './rows';
 
 interface StoredEffect {
@@ -33,7 +34,7 @@ const CALL_EFFECTS: Collection<StoredEffect> = { path: 'callEffects' };
 const PUSH_DELIVERIES: Collection<PushDelivery> = { path: 'pushDeliveries' };
 
 /** Empties the collection. A row and its job change places in one write. */
-export async function replaceWithJobs<Row>(
+async function replaceWithJobs<Row>(
   from: Collection<Row>,
   jobFor: (row: Row) => Job | undefined,
 ): Promise<void> {
@@ -61,6 +62,7 @@ function alertJob({ userId, alert, createdAt, deviceIds }: PushDelivery): Job | 
 
 /** For the collections that all companies share. */
 export async function carryOverSharedWork(): Promise<void> {
+  await carryOverFaxCalls();
   await replaceWithJobs(CALL_EFFECTS, effectJob);
   await replaceWithJobs(PUSH_DELIVERIES, alertJob);
   await updateEach({ from: RATE_WINDOWS }, ({ endsAt, expireAt }) =>

@@ -8,8 +8,8 @@ import { CURRENT_FORMAT, formatOf, FORMATS } from '#domain/storedFormat';
 import { findRow, refTo, rowOf } from '../core/database';
 import { logFailure } from '../core/log';
 import { pagesOf } from '../core/pages';
-import { STEPS } from './steps';
 import { carryOverSharedWork } from './jobs';
+import { STEPS } from './steps';
 
 interface Progress {
   /** The format that every company is known to be in. */

@@ -6,8 +6,8 @@ import { queuesOf } from '#domain/model/callHandling';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { changesStartingWith } from '#domain/queries/admin';
 import { database, findRows, refTo } from '../core/database';
-import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import { pagesOf } from '../core/pages';
+import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 
 const MOST_CHANGES_READ = 500;
 

@@ -1,15 +1,15 @@
 // ─── Migrations: the step that leads to each format ──────────────────────────
 
 import type { FORMATS } from '#domain/storedFormat';
+import { addAccountExtensions } from './accountExtensions';
 import { addAppPresence } from './appPresence';
+import { carryOverEmails } from './jobs';
 import { numberMessages } from './messageNumbers';
 import { linkQueueBoxes } from './queueBoxes';
 import { renewSearchKeys } from './searchKeys';
 import { addSortKeys } from './sortKeys';
 import { respellTeamHandles } from './teamHandles';
 import { unlistLeavers } from './unlistedLeavers';
-import { carryOverEmails } from './jobs';
-import { addAccountExtensions } from './accountExtensions';
 
 /** Runs while the company is in use, and more than once: it must leave migrated rows alone. */
 type Step = (companyId: string) => Promise<void>;

@@ -1,12 +1,12 @@
 // ─── Push: the gorush client ─────────────────────────────────────────────────
 
+import { inGroupsOf } from '#domain/admin/groups';
 import type { PushRegistration } from '#domain/push';
 import { ServiceFailure, statusError } from '../core/failures';
 import { logFailure } from '../core/log';
 import { settings } from '../core/settings';
 import type { GorushNotification } from './notifications';
 import { deviceKeyOf, dropDeadToken } from './registrations';
-import { inGroupsOf } from '#domain/admin/groups';
 
 export interface Addressed {
   device: PushRegistration;

@@ -1,5 +1,7 @@
 // ─── Push: the devices that a user is reached on ─────────────────────────────
 
+import { inGroupsOf } from '#domain/admin/groups';
+import { MOST_VALUES_IN_A_FILTER } from '#domain/collection';
 import { pushRegistrationsOf, type PushRegistration } from '#domain/push';
 import {
   registrationsOfUser,
@@ -8,8 +10,6 @@ import {
 } from '#domain/queries/push';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { eraseAll } from '../media/purge';
-import { inGroupsOf } from '#domain/admin/groups';
-import { MOST_VALUES_IN_A_FILTER } from '#domain/collection';
 
 const MOST_DEVICES = 10;
 

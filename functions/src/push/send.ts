@@ -1,10 +1,10 @@
 // ─── Push: what the rest of the server calls ─────────────────────────────────
 
 import type { Alert, Audience, PushRegistration, WakeUp } from '#domain/push';
-import { handToGateway } from './gateway';
-import { wakeUpNotification } from './notifications';
 import { startJobOnce } from '../jobs/addJob';
 import { ALERT } from './alertJob';
+import { handToGateway } from './gateway';
+import { wakeUpNotification } from './notifications';
 
 /**
  * Each user gets the alert of the first audience that they are in and have not muted. A second call

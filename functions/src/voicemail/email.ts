@@ -15,10 +15,10 @@ import {
 import { findRow, refTo } from '../core/database';
 import { sendMail } from '../core/mail';
 import { settings } from '../core/settings';
-import { getObject } from '../media/objectStore';
-import { describeVoicemail } from './wording';
 import { startJobOnce } from '../jobs/addJob';
 import type { JobKind } from '../jobs/jobKind';
+import { getObject } from '../media/objectStore';
+import { describeVoicemail } from './wording';
 
 interface Forwarding {
   companyId: string;

@@ -13,8 +13,8 @@ import { createOnce } from '../core/createOnce';
 import { findRow } from '../core/database';
 import { sendAlert } from '../push/send';
 import { memberUserIds } from './boxes';
-import { describeVoicemail } from './wording';
 import { emailVoicemail } from './email';
+import { describeVoicemail } from './wording';
 
 type Known = 'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedAt';
 

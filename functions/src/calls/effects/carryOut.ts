@@ -6,7 +6,11 @@ import { dispatch } from '#domain/callFlow/routing/queue/dispatch';
 import { withdrawMessage } from '#domain/callFlow/routing/recordings';
 import { ServiceFailure } from '../../core/failures';
 import { logFailure } from '../../core/log';
+import { requeueAttempt } from '../../fax/dialling';
+import { finishAttempt } from '../../fax/finishing';
+import { fileIncomingFax } from '../../fax/receiving';
 import type { JobKind } from '../../jobs/jobKind';
+import { startMeeting } from '../../meetings/state';
 import { sendAlert } from '../../push/send';
 import { withSwitchboard } from '../../queues/switchboard';
 import { withTrueLengths } from '../../switch/recordings';
@@ -46,6 +50,11 @@ function alertMissedCall(effect: Extract<Effect, { kind: 'alertMissedCall' }>): 
   return sendAlert([userId], 'missedCall', alert, occasion);
 }
 
+/** The modem's own words, for an operator whose trunk spoils faxes. */
+async function logFaxError(callId: string, code: string): Promise<void> {
+  logFailure('A fax failed', { code }, { callId });
+}
+
 /** `effectJob` carries out the effects that this one leads to. */
 export function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<unknown> {
   switch (effect.kind) {
@@ -61,6 +70,16 @@ export function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<un
       return switchControl.removeRecording(effect.recording);
     case 'logLostRecording':
       return logLostRecording(effect.callId);
+    case 'logFaxError':
+      return logFaxError(effect.callId, effect.faxError);
+    case 'fileFax':
+      return fileIncomingFax(effect.fax);
+    case 'finishFax':
+      return finishAttempt(effect);
+    case 'requeueFax':
+      return requeueAttempt(effect.attempt);
+    case 'startMeeting':
+      return startMeeting(effect);
     case 'redirect':
       return switchControl.redirect(effect.first, effect.second ?? undefined);
     case 'addToRing':

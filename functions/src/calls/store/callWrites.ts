@@ -15,12 +15,13 @@ import { activeCallsOf, callLogsOf } from '#domain/model/call';
 import { callRecordsOf } from '#domain/model/callRecord';
 import { CALLS } from '#domain/model/callState';
 import { extensionsOf } from '#domain/model/extension';
+import type { Job } from '#domain/model/job';
 import { queueTicketsOf, queueTurnsOf } from '#domain/model/queueState';
 import { parkedCallsOf, ringingCallsOf } from '#domain/model/takeableCall';
-import { database, refTo } from '../../core/database';
+import { refTo } from '../../core/database';
 import { pathTo, type DocumentReader } from './documentReader';
-import type { Job } from '#domain/model/job';
 import { addEffectJobs } from './effectWrites';
+import { commitGuarded } from './guardedCommit';
 
 interface Writer {
   batch: WriteBatch;
@@ -49,6 +50,11 @@ async function replaceUnchanged(
 }
 
 /** With exclusive ids, the whole batch fails if another call has taken one meanwhile. */
+async function removeUnchanged({ batch, reader }: Writer, path: string): Promise<void> {
+  const { ref, updateTime } = await reader.snapshotAt(path);
+  if (updateTime) batch.delete(ref, { lastUpdateTime: updateTime });
+}
+
 function mirror<Row extends Identified>(
   batch: WriteBatch,
   collection: Collection<Row>,
@@ -116,21 +122,21 @@ async function writeCall(
 }
 
 /** Stores the call, all that is derived from it, and its effects. Gives the jobs to try now. */
-export async function commitAdvance(
+export function commitAdvance(
   reader: DocumentReader,
   before: Call,
-  { call, effects, usage, writes, otherCalls }: Advance<unknown>,
+  { call, effects, usage, writes, guards, otherCalls }: Advance<unknown>,
   awaitsFollowUp: (effect: Effect) => boolean,
 ): Promise<Job<Effect>[]> {
-  const batch = database.batch();
-  const writer = { batch, reader };
-  await writeCall(writer, { before, call }, usage);
-  for (const other of otherCalls) await writeCall(writer, other, new Map());
-  for (const { collection, id, row } of writes) {
-    await replaceUnchanged(writer, pathTo(collection, id), { ...row });
-  }
+  return commitGuarded(reader, guards, async (batch) => {
+    const writer = { batch, reader };
+    await writeCall(writer, { before, call }, usage);
+    for (const other of otherCalls) await writeCall(writer, other, new Map());
+    for (const { collection, id, row } of writes) {
+      if (row) await replaceUnchanged(writer, pathTo(collection, id), { ...row });
+      else await removeUnchanged(writer, pathTo(collection, id));
+    }
 
-  const jobs = addEffectJobs(batch, call.id, effects, awaitsFollowUp);
-  await batch.commit();
-  return jobs;
+    return addEffectJobs(batch, call.id, effects, awaitsFollowUp);
+  });
 }

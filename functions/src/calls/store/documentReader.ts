@@ -8,6 +8,8 @@ import { database, findRows, rowOf, toFirestoreQuery } from '../../core/database
 import { rateWindowId } from '../../core/rateLimit';
 import { hashCode } from '../../core/secretCodes';
 import { urlForSwitch } from '../../media/objectStore';
+import { markOfNumber } from '../../meetings/numberMark';
+import { switchControl } from '../../switch/switchControl';
 
 interface Batch {
   paths: string[];
@@ -24,12 +26,14 @@ export class DocumentReader implements Setup {
   private readonly lists = new Map<string, Promise<unknown[]>>();
   private batch: Batch | undefined;
 
-  /** What the call flow itself asked for, as opposed to what was fetched ahead. */
-  readonly usedPaths = new Set<string>();
-
   readonly urlOf = urlForSwitch;
   readonly hashCode = hashCode;
   readonly rateWindowId = rateWindowId;
+  readonly markOfNumber = markOfNumber;
+
+  conferenceSize(room: string): Promise<number> {
+    return switchControl.conferenceSize(room);
+  }
 
   snapshotAt(path: string): Promise<DocumentSnapshot> {
     const snapshot = this.documents.get(path) ?? this.joinBatch(path);
@@ -38,9 +42,7 @@ export class DocumentReader implements Setup {
   }
 
   async find<Row>(collection: Collection<Row>, id: string): Promise<Row | undefined> {
-    const path = pathTo(collection, id);
-    this.usedPaths.add(path);
-    const snapshot = await this.snapshotAt(path);
+    const snapshot = await this.snapshotAt(pathTo(collection, id));
     return snapshot.exists ? rowOf<Row>(snapshot) : undefined;
   }
 

@@ -4,7 +4,8 @@ import type { WriteBatch } from 'firebase-admin/firestore';
 
 import type { Effect } from '#domain/callFlow/flow/effects';
 import type { Job } from '#domain/model/job';
-import { addJobForFollowUp, newJob, storeJob } from '../../jobs/addJob';
+import { FILE_FAX_NAME } from '../../fax/jobNames';
+import { addBackgroundJob, addJobForFollowUp, newJob, storeJob } from '../../jobs/addJob';
 import type { JobName } from '../../jobs/jobKind';
 import { leased } from '../../jobs/tryJob';
 
@@ -17,12 +18,13 @@ export function addEffectJobs(
   effects: Effect[],
   awaitsFollowUp: (effect: Effect) => boolean,
 ): Job<Effect>[] {
-  for (const effect of effects.filter(awaitsFollowUp)) {
-    addJobForFollowUp(batch, CALL_EFFECT_NAME, effect, callId);
+  const jobs: Job<Effect>[] = [];
+  for (const effect of effects) {
+    // Converting the pages would hold up every other call on this instance.
+    if (effect.kind === 'fileFax') addBackgroundJob(batch, FILE_FAX_NAME, effect.fax);
+    else if (awaitsFollowUp(effect)) addJobForFollowUp(batch, CALL_EFFECT_NAME, effect, callId);
+    else jobs.push(leased(newJob(CALL_EFFECT_NAME, effect)));
   }
-  const jobs = effects
-    .filter((effect) => !awaitsFollowUp(effect))
-    .map((effect) => leased(newJob(CALL_EFFECT_NAME, effect)));
   for (const job of jobs) storeJob(batch, job);
   return jobs;
 }

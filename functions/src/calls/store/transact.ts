@@ -26,14 +26,14 @@ export interface Committed<Result> extends Advance<Result> {
 }
 
 interface Options {
-  /** Documents to fetch in the same round trip as the call. */
-  likelyPaths?: string[];
+  /** Starts reads that need not wait for the call's own. */
+  readAhead?: (reader: DocumentReader) => void;
   /** Which effects are left to the switch's follow-up. By default, all of them. */
   awaitsFollowUp?: (effect: Effect) => boolean;
 }
 
-/** A call with no leg and no report was refused at the door, or belongs to a service. */
-function isWorthStoring(before: Call, { call, effects }: Advance<unknown>): boolean {
+/** A call with no leg and no notification was refused at the door. */
+export function isWorthStoring(before: Call, { call, effects }: Advance<unknown>): boolean {
   const exists = call.legs.length > 0 || call.earlyNotifications.length > 0;
   return exists && (effects.length > 0 || JSON.stringify(call) !== JSON.stringify(before));
 }
@@ -41,13 +41,11 @@ function isWorthStoring(before: Call, { call, effects }: Advance<unknown>): bool
 async function attempt<Result>(
   callId: string,
   work: Work<Result>,
-  { likelyPaths = [], awaitsFollowUp = () => true }: Options,
+  { readAhead, awaitsFollowUp = () => true }: Options,
 ): Promise<Committed<Result>> {
   const reader = new DocumentReader();
-  const [stored] = await Promise.all([
-    reader.snapshotAt(pathTo(CALLS, callId)),
-    ...likelyPaths.map((path) => reader.snapshotAt(path)),
-  ]);
+  readAhead?.(reader);
+  const stored = await reader.snapshotAt(pathTo(CALLS, callId));
   const before = stored.exists ? callIn(rowOf(stored)) : newCall(callId);
 
   const advance = await work(reader, before);

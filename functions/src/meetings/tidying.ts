@@ -1,4 +1,4 @@
-// ─── Meetings: clearing up after lost events and vanished phones ─────────────
+// ─── Meetings: clearing unused seats, and ending forgotten meetings ──────────
 
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
@@ -10,9 +10,9 @@ import {
   meetingsDueToEndBefore,
 } from '#domain/queries/meetings';
 import { findRow, findRows } from '../core/database';
+import { inBatches } from '../core/inBatches';
 import { hasConferencing } from './access';
 import { enforce } from './hosting';
-import { inBatches } from './inBatches';
 import { sendAway, vacate } from './leaving';
 import { changeState, markEnded } from './state';
 
@@ -68,10 +68,8 @@ async function restIfEmpty(meeting: Meeting, at: number): Promise<void> {
   else if (meeting.endsAt < at - OVERTIME_MS) await markEnded(meeting);
 }
 
-export async function reconcileMeetings(
-  liveLegIds: ReadonlySet<string>,
-  at: number,
-): Promise<void> {
+/** `liveLegIds` are the legs that the switch had at `at`. */
+export async function tidyMeetings(liveLegIds: ReadonlySet<string>, at: number): Promise<void> {
   await checkAttendees({ liveLegIds, at });
   const meetings = [
     ...(await findRows(meetingsDueToEndBefore(at - OVERTIME_MS), ROWS_PER_RUN)),

@@ -1,7 +1,7 @@
-// ─── Meetings: doing one thing for a crowd, a few at a time ──────────────────
+// ─── Core: doing one thing for a crowd, a few at a time ──────────────────────
 
 import { inGroupsOf } from '#domain/admin/groups';
-import { logFailure } from '../core/log';
+import { logFailure } from './log';
 
 const BATCH_SIZE = 25;
 
