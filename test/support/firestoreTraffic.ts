@@ -2,13 +2,7 @@
 
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import {
-  AggregateQuery,
-  Firestore,
-  Query,
-  Transaction,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import { Firestore, getFirestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
 
 type Method = (...given: unknown[]) => unknown;
 
@@ -53,7 +47,8 @@ export async function firestoreTraffic<Result>(work: () => Promise<Result>) {
   const undos = [
     wrap(Firestore.prototype, 'getAll', reading),
     wrap(Query.prototype, 'get', reading),
-    wrap(AggregateQuery.prototype, 'get', reading),
+    // firebase-admin exports AggregateQuery only as a type.
+    wrap(Object.getPrototypeOf(getFirestore().collection('any').count()), 'get', reading),
     wrap(Transaction.prototype, 'get', reading),
     wrap(Transaction.prototype, 'getAll', reading),
     wrap(
