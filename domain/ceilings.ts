@@ -27,6 +27,7 @@ export const CEILINGS = {
   meetingEdits: { standard: 15, unit: 'changes a day to one meeting' },
   meetingInvitations: { standard: 2000, unit: 'meeting invitations a day from each person' },
   supportRequests: { standard: 20, unit: 'support requests a day from each person' },
+  testCalls: { standard: 30, unit: 'test calls a day for each person' },
   premiumRateCalls: { standard: 50, unit: 'calls a day to premium-rate and personal numbers' },
   // An admin chooses these two in the destination policy, up to the ceiling.
   maxDailyUses: { standard: 2000, unit: 'outside calls, faxes and texts a day for each person' },

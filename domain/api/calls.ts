@@ -53,6 +53,8 @@ export type TrialCall = z.infer<typeof trialCallSchema>;
 export const callsOperations = {
   openLine: { access: 'member', input: deviceSchema, output: returns<AppLine>() },
   closeLine: { access: 'member', input: deviceSchema },
+  /** Rings only this device, after a wait, whatever its user's rules say. */
+  startTestCall: { access: 'member', input: deviceSchema, output: returns<{ callId: string }>() },
   /** The password is given only this once. Linking again replaces the earlier phone. */
   linkDeskPhone: { access: 'member', input: z.object({}), output: returns<DeskLogin>() },
   unlinkDeskPhone: { access: 'member', input: z.object({}) },

@@ -10,8 +10,8 @@ export interface Redirect {
   commandId: string;
 }
 
-/** A number to ring through the trunk, or a desk phone's account. */
-export type OriginationDetails = ({ number: string } | { account: string }) & {
+/** A number to ring through the trunk, a desk phone's account, or the switch's own echo. */
+export type OriginationDetails = ({ number: string } | { account: string } | { echo: true }) & {
   callerNumber: string;
   callerName?: string;
   seconds: number;

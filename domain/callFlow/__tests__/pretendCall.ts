@@ -10,7 +10,7 @@ import type { Step } from '../../switchContract/steps';
 import { advanceCall, applyChange, type Advance, type Change } from '../engine/advance';
 import type { Effect } from '../flow/effects';
 import { recordsOf } from '../records/records';
-import { newCall } from '../state/call';
+import { newCall, type Call } from '../state/call';
 import { COMPANY_ID, type Office } from './office';
 
 export const CUSTOMER = '+447700900123';
@@ -24,8 +24,7 @@ export const pathOf = (source: Parameters<typeof timelineOf>[0] = {}) =>
     .join(' → ');
 
 export class PretendCall {
-  readonly id: string = randomUUID();
-  call = newCall(this.id);
+  call: Call;
   effects: Effect[] = [];
   /** The first leg's latest step. */
   step!: Step;
@@ -34,7 +33,10 @@ export class PretendCall {
   constructor(
     private readonly office: Office,
     public now = MONDAY_10AM,
-  ) {}
+    readonly id: string = randomUUID(),
+  ) {
+    this.call = newCall(id);
+  }
 
   get records() {
     return recordsOf(this.call);

@@ -5,6 +5,7 @@ import { enteringAccessCode } from '../features/accessNumber';
 import { callingBack } from '../features/callBack';
 import { takingOver } from '../features/moveToPhone';
 import { parked } from '../features/park';
+import { testCalling } from '../features/testCall';
 import type { Behaviour, Behaviours } from '../flow/flow';
 import { hangUp } from '../flow/legs';
 import { ringing } from '../ringing/unanswered';
@@ -40,6 +41,7 @@ const BEHAVIOURS: Behaviours<Activity['kind']> = {
   parked,
   callingBack,
   takingOver,
+  testCalling,
   enteringAccessCode,
   pulling: { finished: () => hangUp() },
   leaving: { finished: () => hangUp() },

@@ -12,7 +12,8 @@ type MessageDetails = Pick<
 
 /** Each is tried until it succeeds (a wake-up, until the ring ends), so it must be safe to repeat. */
 export type Effect =
-  | { kind: 'wakeUp'; userIds: string[]; wakeUp: WakeUp }
+  /** With `deviceId`, the users' other devices sleep on. */
+  | { kind: 'wakeUp'; userIds: string[]; deviceId?: string; wakeUp: WakeUp }
   | {
       kind: 'alertMissedCall';
       userId: string;

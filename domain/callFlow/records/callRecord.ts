@@ -2,6 +2,7 @@
 
 import { eventsOfType, type CallEvent, type ServiceRoute } from '../../model/callEvent';
 import type { CallRecord } from '../../model/callRecord';
+import { isTestCall } from '../../testCall';
 import { hasEvent } from '../flow/events';
 import type { Call, Leg, Party } from '../state/call';
 import { colleagueOn, findParticipant } from '../state/selectors';
@@ -105,11 +106,11 @@ function lastQueueOf(
   return { queueId: queue.id, queueName: queue.name, queueWaitSec };
 }
 
-/** Undefined until the call has ended, and for a call that reached no company. */
+/** Undefined until the call has ended, and for a test call or one that reached no company. */
 export function callRecordOf(call: Call): CallRecord | undefined {
   const { events } = call;
   const [first] = call.legs;
-  if (!first || !call.companyId || call.endedAt === null) return undefined;
+  if (!first || !call.companyId || call.endedAt === null || isTestCall(call.id)) return undefined;
 
   const kind = kindOf(call);
   const line = lineOf(events);

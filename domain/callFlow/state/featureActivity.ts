@@ -18,4 +18,6 @@ export type FeatureActivity =
   | { kind: 'takingOver' }
   | { kind: 'enteringAccessCode' }
   | { kind: 'pulling'; deskLegId: string }
+  /** The switch's echo, on its way to ring one app. */
+  | { kind: 'testCalling'; accountId: string; userId: string; extensionId: string }
   | Parked;

@@ -31,6 +31,7 @@ const METERS: Meters = {
   requestNumber: { costs: () => [{ ceiling: 'numberRequests' }] },
   saveEmergencyRegistration: { costs: () => [{ ceiling: 'emergencyAddresses' }] },
   sendSupportRequest: { costs: (_input, { id }) => [{ ceiling: 'supportRequests', per: id }] },
+  startTestCall: { costs: (_input, { id }) => [{ ceiling: 'testCalls', per: id }] },
   convertAudio: {
     costs: (_input, { id }) => [{ ceiling: 'audioConversions', per: id, countsBadInput: true }],
   },

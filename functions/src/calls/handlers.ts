@@ -4,11 +4,13 @@ import type { callsOperations } from '#domain/api/calls';
 import type { Handlers } from '../core/handlers';
 import { closeLine, openLine } from './appLines';
 import { deskPhoneStatus, linkDeskPhone, unlinkDeskPhone } from './deskPhones';
+import { startTestCall } from './testCall';
 import { tryCall } from './tryCall';
 
 export const callsHandlers: Handlers<typeof callsOperations> = {
   openLine: ({ deviceId }, caller) => openLine(caller, deviceId),
   closeLine: ({ deviceId }, caller) => closeLine(caller, deviceId),
+  startTestCall: ({ deviceId }, caller) => startTestCall(caller, deviceId),
   linkDeskPhone: (_input, caller) => linkDeskPhone(caller),
   unlinkDeskPhone: (_input, caller) => unlinkDeskPhone(caller),
   deskPhoneStatus: async (_input, caller) => ({ status: await deskPhoneStatus(caller) }),

@@ -11,6 +11,7 @@ import { ami } from './ami';
 import { ari, CONFLICT, NOT_FOUND } from './ari';
 
 const COMMAND_CONTEXT = 'command';
+const ECHO = 'Local/s@echo';
 
 interface Channel {
   id: string;
@@ -20,21 +21,27 @@ interface Channel {
 /** The dialplan's own helper channels are not legs. */
 export async function liveLegs(): Promise<Channel[]> {
   const channels = JSON.parse(String(await ari('GET', ['channels']))) as Channel[];
-  return channels.filter(({ name }) => !name.startsWith('Local/'));
+  return channels.filter(({ name }) => !name.startsWith('Local/') || name.startsWith(ECHO));
 }
 
 export async function liveLegIds(): Promise<string[]> {
   return (await liveLegs()).map(({ id }) => id);
 }
 
+function endpointOf(origination: Origination): string {
+  // Without /n, Asterisk could take the channel out of the call once it is bridged.
+  if ('echo' in origination) return `${ECHO}/n`;
+  return `PJSIP/${'account' in origination ? origination.account : `${origination.number}@${TRUNK}`}`;
+}
+
 export async function originate(origination: Origination): Promise<void> {
   const { callerName = '', callerNumber } = origination;
   // Asterisk parses the caller ID, so the name must not look like any other part of it.
   const name = callerName.replace(/["<>\\\p{Cc}]/gu, '');
-  const target = 'account' in origination ? origination.account : `${origination.number}@${TRUNK}`;
   const json = {
     channelId: origination.legId,
-    endpoint: `PJSIP/${target}`,
+    endpoint: endpointOf(origination),
+    ...('echo' in origination && { formats: 'slin16' }),
     callerId: `${name && `"${name}" `}<${callerNumber}>`,
     timeout: origination.seconds,
     context: COMMAND_CONTEXT,

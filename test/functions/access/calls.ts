@@ -6,6 +6,12 @@ import { ruleFor } from '../../support/callHandlingRows';
 export const rows: AccessRows = {
   openLine: { ...forOneself, input: () => ({ deviceId: 'phone' }) },
   closeLine: { ...forOneself, input: () => ({ deviceId: 'phone' }) },
+  startTestCall: {
+    ...forMembers,
+    employee: 'failed-precondition',
+    outsider: 'failed-precondition',
+    input: () => ({ deviceId: 'has-no-line' }),
+  },
   linkDeskPhone: { ...forOneself, input: () => ({}) },
   deskPhoneStatus: { ...forOneself, input: () => ({}) },
   unlinkDeskPhone: { ...forOneself, input: () => ({}) },

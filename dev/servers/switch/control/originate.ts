@@ -5,13 +5,14 @@ import { dialOut } from '../carrier/dialOut';
 import type { Exchange } from '../exchange';
 import { json, type HttpReply } from '../http';
 import { CAUSE } from '../legs/causes';
+import { newEchoLeg } from '../legs/echoLeg';
 import type { Leg } from '../legs/leg';
 import { OutgoingLeg } from '../legs/outgoingLeg';
 import { askForSteps, runOneStep } from '../steps/stepLoop';
 
 interface ChannelRequest {
   channelId: string;
-  /** PJSIP/number@trunk, or PJSIP/account. */
+  /** PJSIP/number@trunk, PJSIP/account, or the echo's Local channel. */
   endpoint: string;
   /** A number in angle brackets, perhaps after a name in quotes. */
   callerId: string;
@@ -27,6 +28,7 @@ function numberIn(text: string): string {
 
 function dialEndpoint(exchange: Exchange, { endpoint, callerId }: ChannelRequest): Leg | undefined {
   const [, callerName, callerNumber = ''] = /^(?:"(.*)" )?<(.*)>$/.exec(callerId) ?? [];
+  if (endpoint.includes('@echo')) return newEchoLeg();
   if (endpoint.includes('@')) return dialOut(exchange, numberIn(endpoint), { callerNumber });
 
   const account = endpoint.replace('PJSIP/', '');

@@ -59,7 +59,7 @@ async function logFaxError(callId: string, code: string): Promise<void> {
 export function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<unknown> {
   switch (effect.kind) {
     case 'wakeUp':
-      return wakeApps(effect.userIds, effect.wakeUp);
+      return wakeApps(effect.userIds, effect.wakeUp, effect.deviceId);
     case 'alertMissedCall':
       return alertMissedCall(effect);
     case 'storeVoicemail':

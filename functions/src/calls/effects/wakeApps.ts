@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { millisecondsInSecond } from 'date-fns/constants';
 
+import { usersRungByTest } from '#domain/callFlow/features/testCall';
 import { usersBeingRung } from '#domain/callFlow/ringing/ringAttempts';
 import type { WakeUp } from '#domain/push';
 import { FOLLOW_UP_SECONDS } from '#domain/switchContract/steps';
@@ -21,12 +22,13 @@ const KEEP_TRYING_MS =
 
 async function stillRung({ callId }: WakeUp): Promise<string[]> {
   const call = await findCall(callId);
-  return call ? usersBeingRung(call) : [];
+  return call ? [...usersBeingRung(call), ...usersRungByTest(call)] : [];
 }
 
-async function wakeUser(userId: string, wakeUp: WakeUp): Promise<void> {
+async function wakeUser(userId: string, wakeUp: WakeUp, deviceId?: string): Promise<void> {
   const deadline = Date.now() + KEEP_TRYING_MS;
-  let asleep = await sendWakeUp(await devicesOf(userId), wakeUp);
+  const devices = (await devicesOf(userId)).filter(({ id }) => !deviceId || id === deviceId);
+  let asleep = await sendWakeUp(devices, wakeUp);
 
   for (let pause = FIRST_PAUSE_MS; asleep.length > 0 && Date.now() < deadline; pause *= 2) {
     await delay(Math.min(pause, LONGEST_PAUSE_MS));
@@ -36,13 +38,19 @@ async function wakeUser(userId: string, wakeUp: WakeUp): Promise<void> {
 }
 
 /** Tries each device until the gateway takes its push, or its user is no longer being rung. */
-export async function wakeApps(userIds: string[], wakeUp: WakeUp): Promise<void> {
+export async function wakeApps(
+  userIds: string[],
+  wakeUp: WakeUp,
+  deviceId?: string,
+): Promise<void> {
   const rungIds = await stillRung(wakeUp);
   const wanted = userIds.filter((userId) => rungIds.includes(userId));
   // Caught one by one, or the first failure would end the follow-up with the others unfinished.
   await Promise.all(
     wanted.map((userId) =>
-      wakeUser(userId, wakeUp).catch((error) => logFailure('A wake-up failed', error, { userId })),
+      wakeUser(userId, wakeUp, deviceId).catch((error) =>
+        logFailure('A wake-up failed', error, { userId }),
+      ),
     ),
   );
 }
