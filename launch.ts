@@ -6,7 +6,9 @@ import { App } from './App';
 import { provideServices, type AppServices } from './src/config/appServices';
 import { startCalling } from './src/services/calling/startCalling';
 import { watchConnectivity } from './src/services/connectivity';
+import { watchPermissions } from './src/services/permissions/permissions';
 import { startPush } from './src/services/push/startPush';
+import { watchTestCalls } from './src/services/ringCheck/testCall';
 import { watchSession } from './src/services/session/session';
 
 /** The watchers start outside React, because a call can wake the app with no screen at all. */
@@ -14,7 +16,9 @@ export function launch(services: AppServices): void {
   provideServices(services);
   watchConnectivity();
   watchSession();
+  watchPermissions();
   startPush();
+  watchTestCalls();
   startCalling();
   registerRootComponent(App);
 }

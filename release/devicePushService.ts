@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { ALERT_CHANNEL } from '#domain/push';
 import { pushTargetSchema } from '#domain/schemas/push';
+import { permissionIn } from '#src/services/permissions/permission';
 import { newPushHub } from '#src/services/push/pushHub';
 import type { PushService, ReceivedPush } from '#src/services/push/pushService';
 import { useSessionStore } from '#src/stores/sessionStore';
@@ -40,16 +41,16 @@ useSessionStore.subscribe(({ phase }) => {
   if (phase === 'signedOut') void Notifications.dismissAllNotificationsAsync();
 });
 
+async function ensureAlertChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(ALERT_CHANNEL, {
+    name: 'Messages and missed calls',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 export const devicePushService: PushService = {
   async register() {
-    // Android asks for permission only once there is a channel.
-    await Notifications.setNotificationChannelAsync(ALERT_CHANNEL, {
-      name: 'Messages and missed calls',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
-
+    await ensureAlertChannel();
     // Calls must ring even where alerts are denied, so the tokens are wanted either way.
     const [{ data: token }, voipToken] = await Promise.all([
       Notifications.getDevicePushTokenAsync(),
@@ -65,6 +66,12 @@ export const devicePushService: PushService = {
   },
 
   async getPermission() {
-    return (await Notifications.getPermissionsAsync()).status;
+    return permissionIn(await Notifications.getPermissionsAsync());
+  },
+
+  async requestPermission() {
+    // Android asks only once there is a channel.
+    await ensureAlertChannel();
+    await Notifications.requestPermissionsAsync();
   },
 };

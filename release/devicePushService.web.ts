@@ -7,4 +7,5 @@ export const devicePushService: PushService = {
   register: async () => null,
   onReceive: () => () => undefined,
   getPermission: async () => 'unavailable',
+  requestPermission: async () => undefined,
 };

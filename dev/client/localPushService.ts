@@ -40,6 +40,10 @@ export const localPushService: LocalPushService = {
   },
 
   getPermission: async () => localPushService.permission,
+
+  async requestPermission() {
+    if (localPushService.permission === 'undetermined') localPushService.permission = 'granted';
+  },
 };
 
 // Tests and the debugger's console fire pushes and change the permission through this.

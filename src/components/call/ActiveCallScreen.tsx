@@ -5,7 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { useBackButton } from '../../hooks/overlays/useBackButton';
-import { isBeingScreened, isLive, type Call } from '../../services/calling/machine/call';
+import {
+  isBeingScreened,
+  isConversation,
+  isLive,
+  type Call,
+} from '../../services/calling/machine/call';
 import { isFailure } from '../../services/calling/machine/ending';
 import { setMinimised } from '../../stores/callStore';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
@@ -37,7 +42,7 @@ function TopBar({ call }: { call: Call }): ReactNode {
       <RoundButton icon="chevron-down" tone="ink" label="Minimise" onPress={minimise} />
       {link && isLive(call) && <QualityPill link={link} />}
       <View style={styles.corner}>
-        {call.phase === 'connected' && !isBeingScreened(call) && <MoreButton call={call} />}
+        {isConversation(call) && !isBeingScreened(call) && <MoreButton call={call} />}
       </View>
     </Stack>
   );

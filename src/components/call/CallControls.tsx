@@ -4,7 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
-import { consultedParty, isHeld, isLive, type Call } from '../../services/calling/machine/call';
+import {
+  consultedParty,
+  isConversation,
+  isHeld,
+  isLive,
+  type Call,
+} from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { SPACE } from '../../theme/metrics';
 import { Stack } from '../ui/Stack';
@@ -21,7 +27,7 @@ export function CallControls({ call }: { call: Call }): ReactNode {
 
   const held = isHeld(call);
   const connected = call.phase === 'connected';
-  const canCommand = connected && call.switchCallId !== null && !consultedParty(call);
+  const canCommand = isConversation(call) && call.switchCallId !== null && !consultedParty(call);
   const isOneToOne = !call.server?.others.length;
 
   return (

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { CALL_BACK_UNANSWERED } from '#domain/model/call';
 import type { CallMode } from '#domain/model/user';
+import { isTestCall } from '#domain/testCall';
 import { useBackButton } from '../../hooks/overlays/useBackButton';
 import type { Call, Ending, TakeOver } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
@@ -88,7 +89,7 @@ export function CallFailure({ call }: { call: Call }): ReactNode {
   const { title, advice, redialLabel = 'Try again', suggestsCarrier } = explain(call);
   const needsSettings = ending === 'microphoneDenied' && !IS_BROWSER;
   const isStillElsewhere = call.takeOver !== null && call.connectedAt === null;
-  const canRedial = number !== '' && !isStillElsewhere;
+  const canRedial = number !== '' && !isStillElsewhere && !isTestCall(call.switchCallId);
   const dismiss = useCallback(() => dispatch({ type: 'dismiss', id }), [id]);
   useBackButton(dismiss);
 

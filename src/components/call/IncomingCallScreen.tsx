@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
-import type { Call } from '../../services/calling/machine/call';
+import { isConversation, type Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { SPACE } from '../../theme/metrics';
 import { NavyStage } from '../overlays/NavyStage';
@@ -24,7 +24,7 @@ const BUTTON_SIZE = 72;
 
 function AnswerWarning({ call }: { call: Call }): ReactNode {
   const name = usePartyName(call.number, call.name);
-  return call.phase === 'connected' ? (
+  return isConversation(call) ? (
     <Notice icon="pause-circle" text={`Answering puts ${name} on hold.`} />
   ) : (
     <Notice tone="warning" text={`Answering cancels your call to ${name}.`} />

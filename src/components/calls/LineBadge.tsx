@@ -1,18 +1,23 @@
 // ─── Calls: the user's extension, and whether it can take calls ──────────────
 
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Extension } from '#domain/model/extension';
 import { useAccount } from '../../context/AccountContext';
 import { unsentOf } from '../../services/data/unsent';
+import { deviceChecks } from '../../services/ringCheck/checks';
 import { useCallStore } from '../../stores/callStore';
 import { useIsOnline } from '../../stores/networkStore';
+import { useReadinessStore, type Readiness } from '../../stores/readinessStore';
+import type { IconName } from '../../theme/iconName';
 import { CORNER, SPACE } from '../../theme/metrics';
+import type { Tone } from '../../theme/palettes';
 import { MOST_SCALE } from '../../theme/typography';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
-import { Stack } from '../ui/Stack';
+import { Tap } from '../ui/Tap';
 import { Words } from '../ui/Words';
 
 const CONNECTING = {
@@ -33,22 +38,36 @@ const LOOKS = {
   ready: { text: 'Ready for calls', tone: 'success', icon: 'checkmark-circle' },
 } as const;
 
-type Look = (typeof LOOKS)[keyof typeof LOOKS] | typeof UNDISTURBED | typeof UNSENT;
+interface Look {
+  text: string;
+  tone: Tone;
+  icon: IconName;
+}
 
-function connectedLook(extension: Extension | null | undefined): Look {
+function connectedLook(extension: Extension | null | undefined, readiness: Readiness): Look {
   if (unsentOf(extension, 'doNotDisturb')) return UNSENT;
-  return extension?.doNotDisturb ? UNDISTURBED : LOOKS.ready;
+  if (extension?.doNotDisturb) return UNDISTURBED;
+
+  const warning = deviceChecks(readiness).find(({ verdict }) => verdict === 'fail')?.warning;
+  return warning ? { text: warning, tone: 'warning', icon: 'warning' } : LOOKS.ready;
 }
 
 export function LineBadge(): ReactNode {
   const styles = useStyles();
+  const { navigate } = useNavigation();
   const { extension } = useAccount();
+  const readiness = useReadinessStore();
   const line = useCallStore((state) => state.line);
   const look = useIsOnline() ? LOOKS[line] : DOWN;
-  const { text, tone, icon } = look === LOOKS.ready ? connectedLook(extension) : look;
+  const { text, tone, icon } = look === LOOKS.ready ? connectedLook(extension, readiness) : look;
 
   return (
-    <Stack across gap="sm" accessible role="status" aria-live="polite" style={styles.badge}>
+    <Tap
+      aria-live="polite"
+      accessibilityHint="Checks whether your phone will ring"
+      onPress={() => navigate('RingCheck')}
+      style={styles.badge}
+    >
       <Glyph name={icon} tone={tone} size={22} />
       <View>
         <Words kind="label" maxFontSizeMultiplier={MOST_SCALE.frame}>
@@ -58,13 +77,16 @@ export function LineBadge(): ReactNode {
           {text}
         </Words>
       </View>
-    </Stack>
+    </Tap>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   badge: {
     ...bevelOf(palette),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
     paddingVertical: SPACE.xs,
     paddingLeft: SPACE.row,
     paddingRight: SPACE.gutter,

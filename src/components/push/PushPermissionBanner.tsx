@@ -1,20 +1,24 @@
-// ─── Component: says so when notifications are denied ────────────────────────
+// ─── Component: says so when notifications are not allowed ───────────────────
 
-import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { usePushPermission } from '../../hooks/push/usePushPermission';
+import { useAction } from '../../hooks/data/useAction';
+import { obtainPermission } from '../../services/permissions/permissions';
+import { useReadinessStore } from '../../stores/readinessStore';
 import { Notice } from '../ui/Notice';
 
 export function PushPermissionBanner(): ReactNode {
-  if (usePushPermission() !== 'denied') return null;
+  const permission = useReadinessStore(({ notifications }) => notifications);
+  const { run } = useAction(() => obtainPermission('notifications'));
+
+  if (permission !== 'denied' && permission !== 'undetermined') return null;
   return (
     <Notice
       tone="warning"
       icon="notifications-off"
       text="Notifications are turned off, so you won’t hear about missed calls or new messages."
-      action={Platform.OS === 'web' ? undefined : { label: 'Turn on', run: openSettings }}
+      action={Platform.OS === 'web' ? undefined : { label: 'Turn on', run }}
     />
   );
 }

@@ -9,6 +9,7 @@ import { LineBadge } from '../../components/calls/LineBadge';
 import { RecentCalls } from '../../components/calls/RecentCalls';
 import { TabPage } from '../../components/page/TabPage';
 import { Segments } from '../../components/ui/Segments';
+import { useFirstPermissionRequest } from '../../hooks/ringCheck/useFirstPermissionRequest';
 import type { TabParams } from '../../navigation/tabs';
 
 const SEGMENTS = [
@@ -21,6 +22,7 @@ export function CallsTab(): ReactNode {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Calls'>>();
   const current = SEGMENTS.find(({ value }) => value === params?.segment)?.value ?? 'keypad';
+  useFirstPermissionRequest();
 
   return (
     <TabPage

@@ -11,9 +11,9 @@ import type { RowProps } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAccount } from '../../context/AccountContext';
-import { usePushPermission } from '../../hooks/push/usePushPermission';
 import { listEntry, unsentOf } from '../../services/data/unsent';
 import { setNotificationMuted } from '../../services/session/preferences';
+import { useReadinessStore } from '../../stores/readinessStore';
 import { showFailure } from '../../stores/toastStore';
 
 const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'>> = {
@@ -28,7 +28,7 @@ const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'
 export function NotificationsScreen(): ReactNode {
   const { user } = useAccount();
   const muted = user.preferences.mutedNotifications;
-  const unavailable = usePushPermission() === 'unavailable';
+  const unavailable = useReadinessStore(({ notifications }) => notifications === 'unavailable');
 
   return (
     <Page title="Notifications">

@@ -53,6 +53,12 @@ export function SettingsTab(): ReactNode {
             detail="Answering rules, voicemail, desk phone"
             onPress={() => navigate('MyPhone')}
           />
+          <LinkRow
+            icon="pulse-outline"
+            title="Will my phone ring?"
+            detail="Check this device, and get a test call"
+            onPress={() => navigate('RingCheck')}
+          />
           <DoNotDisturbRow />
           {user.role === 'admin' && (
             <LinkRow

@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { pushRegistrationsOf, type PushRegistration } from '#domain/push';
 import { appServices } from '../../config/appServices';
 import { useNetworkStore } from '../../stores/networkStore';
+import { useReadinessStore } from '../../stores/readinessStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { withDeadline } from '../../utils/deadline';
 import { unreachable } from '../../utils/failure';
@@ -20,11 +21,14 @@ const HOLDER_KEY = 'pushHolder';
 const ATTEMPT_DEADLINE_MS = 30_000;
 const RETRY_MS = 30_000;
 
+let working = Promise.resolve();
+let retry: ReturnType<typeof setTimeout> | undefined;
+
 async function storedHolder(): Promise<Holder | null> {
   return JSON.parse((await AsyncStorage.getItem(HOLDER_KEY)) ?? 'null');
 }
 
-/** Someone without an extension gets no pushes, so is not yet asked for permission. */
+/** Someone without an extension gets no pushes. */
 function userToReach(): string | undefined {
   const { account } = useSessionStore.getState();
   return account?.extension ? account.user.id : undefined;
@@ -50,6 +54,10 @@ async function register(userId: string): Promise<void> {
   await AsyncStorage.setItem(HOLDER_KEY, JSON.stringify({ userId, token } satisfies Holder));
   const registration = { ...tokens, id: await deviceId(), userId, refreshedAt: Date.now() };
   await putDocument<PushRegistration>(pushRegistrationsOf(userId), registration);
+  // An iPhone is woken only through its PushKit token.
+  useReadinessStore.setState({
+    canBeWoken: tokens.platform !== 'ios' || tokens.voipToken !== null,
+  });
 }
 
 async function unregister(): Promise<void> {
@@ -65,28 +73,30 @@ async function reconcile(): Promise<void> {
   if (userId) await register(userId);
 }
 
+async function attempt(): Promise<void> {
+  clearTimeout(retry);
+  retry = undefined;
+  await withDeadline(reconcile(), ATTEMPT_DEADLINE_MS, unreachable()).catch(() => {
+    useReadinessStore.setState({ canBeWoken: userToReach() ? false : null });
+    retry = setTimeout(refreshPushRegistration, RETRY_MS);
+  });
+}
+
+/** Never fails: the outcome is `canBeWoken`. */
+export function refreshPushRegistration(): Promise<void> {
+  working = working.then(attempt);
+  return working;
+}
+
 export function watchPushRegistration(): void {
-  let working = Promise.resolve();
-  let retry: ReturnType<typeof setTimeout> | undefined;
-
-  async function attempt(): Promise<void> {
-    clearTimeout(retry);
-    retry = undefined;
-    await withDeadline(reconcile(), ATTEMPT_DEADLINE_MS, unreachable()).catch(() => {
-      retry = setTimeout(refresh, RETRY_MS);
-    });
-  }
-
-  function refresh(): void {
-    working = working.then(attempt);
-  }
-
   beforeSignOut(unregister);
   useSessionStore.subscribe((now, before) => {
     const sameExtension = now.account?.extension?.id === before.account?.extension?.id;
-    if (now.phase !== before.phase || !sameExtension) refresh();
+    if (now.phase === before.phase && sameExtension) return;
+    useReadinessStore.setState({ canBeWoken: null });
+    void refreshPushRegistration();
   });
   useNetworkStore.subscribe(({ online }) => {
-    if (online && retry) refresh();
+    if (online && retry) void refreshPushRegistration();
   });
 }

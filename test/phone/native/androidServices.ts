@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { device, host } from './device';
+import { systemSettings } from './permissions';
 
 const TASK_EVENT = 'TaskManager.executeTask';
 const HOST_GRACE_MS = 2000;
@@ -49,6 +50,8 @@ export const callService = {
     (callNotification.shown = { id, name, ringing }),
   dismiss: () => (callNotification.shown = undefined),
   coverLockScreen: (covers: boolean) => (callNotification.coversLockScreen = covers),
-  canUseFullScreenIntent: () => true,
-  isBatteryRestricted: () => false,
+  canUseFullScreenIntent: () => systemSettings.allowsFullScreen,
+  isBatteryRestricted: () => systemSettings.restrictsBattery,
+  openFullScreenIntentPage: () => systemSettings.shown.push('full-screen page'),
+  openBatteryPage: () => systemSettings.shown.push('battery page'),
 };

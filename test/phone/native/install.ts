@@ -7,6 +7,7 @@ import { mediaStreams } from './mediaStreams';
 import { expoFetch, fileReader, networking, webSockets } from './network';
 import { otherModules } from './otherModules';
 import { peerConnections } from './peerConnections';
+import { systemSettings } from './permissions';
 import { asyncStorage, secureStore } from './storage';
 
 /** The app needs these to be there, and no test looks at what they do. */
@@ -36,6 +37,7 @@ function reactNativeModules() {
     FileReaderModule: fileReader,
     [isIos ? 'LinkingManager' : 'IntentAndroid']: nativeModule({
       openURL: async (url: string) => device.openedAddresses.push(url),
+      openSettings: async () => systemSettings.shown.push('app settings'),
     }),
     Networking: networking(),
     PermissionsAndroid: {

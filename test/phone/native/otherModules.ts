@@ -4,6 +4,7 @@ import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 
 import { expo as manifest } from '../../../app.json';
 import { device } from './device';
+import { askFor, permissionOf } from './permissions';
 
 /** What the system has handed to the app from other apps. */
 export const handedOver = { link: null as string | null, files: [] as object[] };
@@ -30,8 +31,8 @@ export const otherModules = {
   ExpoAudio: {
     AudioPlayer: class extends Player {},
     AudioRecorder: class extends Player {},
-    getRecordingPermissionsAsync: granted,
-    requestRecordingPermissionsAsync: granted,
+    getRecordingPermissionsAsync: () => permissionOf('microphone'),
+    requestRecordingPermissionsAsync: () => askFor('microphone'),
   },
   ExponentConstants: { executionEnvironment: 'bare', appOwnership: null, manifest },
   ExpoContactsNext: {
@@ -51,7 +52,10 @@ export const otherModules = {
     clearInitialURL: () => (handedOver.link = null),
   },
   ExpoNotificationChannelManager: {},
-  ExpoNotificationPermissionsModule: permissions,
+  ExpoNotificationPermissionsModule: {
+    getPermissionsAsync: () => permissionOf('notifications'),
+    requestPermissionsAsync: () => askFor('notifications'),
+  },
   ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
   ExpoPushTokenManager: { getDevicePushTokenAsync: async () => device.pushToken },
   ExpoSharing: {

@@ -15,7 +15,8 @@ export interface SystemCall {
 /** What the user did on the lock screen, a headset or a car's controls. */
 export type SystemAction = { id: string } & (
   | { type: 'answer' }
-  | { type: 'hangUp' }
+  /** With `isRefusal`, the system itself would not let the call ring. */
+  | { type: 'hangUp'; isRefusal?: true }
   | { type: 'hold'; held: boolean }
   | { type: 'mute'; muted: boolean }
   | { type: 'press'; keys: string }

@@ -113,7 +113,7 @@ export const systemCalls: SystemCalls = {
       acted: hear,
       created: catchUp,
       displayed: rename,
-      refused: hangUp,
+      refused: (id) => emit({ type: 'hangUp', id, isRefusal: true }),
       routeChanged: followRoute,
       reset: () => [...shown.keys()].forEach(hangUp),
     });

@@ -2,6 +2,7 @@
 
 import type { ActiveCall } from '#domain/model/call';
 import type { CallMode } from '#domain/model/user';
+import { isTestCall } from '#domain/testCall';
 
 export const MAX_LIVE_CALLS = 2;
 
@@ -125,6 +126,11 @@ export function isLive(call: Call): boolean {
 /** Picked up, but only to hear who is calling: the caller is still waiting. */
 export function isBeingScreened({ phase, server }: Call): boolean {
   return (phase === 'answering' || phase === 'connected') && Boolean(server?.screened);
+}
+
+/** Somebody is on the line, who can be held or passed on. A test call has only an echo. */
+export function isConversation({ phase, switchCallId }: Call): boolean {
+  return phase === 'connected' && !isTestCall(switchCallId);
 }
 
 export function isArriving({ phase }: Call): boolean {

@@ -1,6 +1,6 @@
 // ─── Call machine: hold, resume and swap ─────────────────────────────────────
 
-import { isHeld, isHeldOnServer, type Call } from './call';
+import { isConversation, isHeld, isHeldOnServer, type Call } from './call';
 import { abandon } from './ending';
 import type { Turn } from './turn';
 
@@ -17,18 +17,18 @@ function requestHold(turn: Turn, call: Call, held: boolean): void {
   else send(turn, call, held);
 }
 
-/** The others make way: a conversation is held, and a call that never connected is given up. */
+/** The others make way: a conversation is held, and any other call is given up. */
 export function bringToFront(turn: Turn, call: Call): void {
   for (const other of turn.calls) {
     if (other === call || other.phase === 'ringing') continue;
-    if (other.phase === 'connected') requestHold(turn, other, true);
+    if (isConversation(other)) requestHold(turn, other, true);
     else abandon(turn, other);
   }
   turn.calls = [call, ...turn.calls.filter((other) => other !== call)];
 }
 
 export function hold(turn: Turn, call: Call, held: boolean): void {
-  if (call.phase !== 'connected') return;
+  if (!isConversation(call)) return;
   if (!held) bringToFront(turn, call);
   requestHold(turn, call, held);
 }

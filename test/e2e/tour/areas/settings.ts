@@ -16,6 +16,8 @@ export const settings: Area<{ extensionId: string }> = {
       await sheet(/^Appearance/, 'Appearance');
     },
     Devices: ({ open }) => open('This device'),
+    RingCheck: ({ open }) => open('Connected to the phone system.'),
+    Permissions: ({ open }) => open('Before your first call'),
     SupportDesk: ({ open }) => open('What happened?'),
     Notifications: ({ open }) => open('Tell me about'),
     async MyPhone({ open, scrollTo }) {

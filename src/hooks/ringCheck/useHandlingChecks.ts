@@ -1,0 +1,62 @@
+// ─── Hook: whether the user’s own settings let a call through now ────────────
+
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { millisecondsInSecond } from 'date-fns/constants';
+
+import { pickAnsweringRule } from '#domain/answeringRules';
+import type { RuleAction } from '#domain/model/answeringRule';
+import { useAccount } from '../../context/AccountContext';
+import { failed, passed, type Check, type Finding } from '../../services/ringCheck/checks';
+import { useSecondsSince } from '../calls/useSecondsSince';
+import { useAnsweringRules } from '../myPhone/useAnsweringRules';
+import { useCallHandling } from '../myPhone/useCallHandling';
+
+const DIVERSIONS: Record<RuleAction, string | null> = {
+  ring_all: null,
+  ring_app: null,
+  ring_desk: 'rings only your desk phone',
+  forward: 'forwards your calls',
+  queue: 'sends your calls to a queue',
+  voicemail: 'sends your calls to voicemail',
+};
+
+function useDoNotDisturbFinding(): Finding {
+  const { on, unsent, onChange } = useCallHandling('doNotDisturb');
+  if (unsent) return { verdict: 'checking', detail: 'Your change hasn’t been sent yet.' };
+  if (!on) return passed('Off.');
+  return failed('On, so real calls go to voicemail.', {
+    label: 'Turn off Do Not Disturb',
+    run: () => onChange(false),
+  });
+}
+
+function useRulesFinding(extensionId: string): Finding {
+  const { navigate } = useNavigation();
+  const { timeZone } = useAccount().company;
+  const { rows, loading, failure, retry } = useAnsweringRules(extensionId);
+  const [openedAt] = useState(Date.now);
+  const now = openedAt + useSecondsSince(openedAt) * millisecondsInSecond;
+
+  if (failure) {
+    const remedy = { label: 'Try again', run: retry };
+    return { verdict: 'note', detail: 'They couldn’t be loaded.', remedy };
+  }
+  if (loading) return { verdict: 'checking', detail: 'Checking…' };
+
+  const rule = pickAnsweringRule(rows, now, timeZone);
+  const diversion = rule && DIVERSIONS[rule.action];
+  if (!diversion) return passed('They let calls ring the app right now.');
+  return failed(`Right now, “${rule.name}” ${diversion}.`, {
+    label: 'Open answering rules',
+    run: () => navigate('AnsweringRules', { extensionId }),
+  });
+}
+
+export function useHandlingChecks(extensionId: string): Check[] {
+  return [
+    { title: 'Do Not Disturb', ...useDoNotDisturbFinding() },
+    { title: 'Answering rules', ...useRulesFinding(extensionId) },
+  ];
+}

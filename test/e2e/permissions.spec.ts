@@ -1,0 +1,31 @@
+// ─── Browser tests: asking for the microphone after the first sign-in ────────
+
+import { button, expect, inspect, test, text } from '../support/app';
+import { addCompany, addEmployee } from '../support/company';
+
+test('a browser is asked once, and the pill follows what it later decides', async ({ openApp }) => {
+  const employee = await addEmployee(await addCompany(), '101');
+  // Chromium cannot be made to show its question here, so its answer is played.
+  const page = await openApp(employee, '/', (context) =>
+    context.addInitScript(() => {
+      const status = { state: 'prompt' } as PermissionStatus;
+      navigator.permissions.query = async () => status;
+    }),
+  );
+
+  await expect(text(page, 'So that callers hear you')).toBeVisible();
+  await inspect(page, 'first-permissions');
+  await button(page, 'Not now').click();
+  await expect(button(page, /Ready for calls/)).toBeVisible();
+  await page.reload();
+  await expect(button(page, /Ready for calls/)).toBeVisible();
+
+  await page.evaluate(async () => {
+    const status = await navigator.permissions.query({ name: 'microphone' });
+    Object.assign(status, { state: 'denied' }).onchange!(new Event('change'));
+  });
+  await inspect(page, 'calls-warning');
+  await button(page, /Microphone off/).click();
+  await expect(text(page, 'Allow it from the icon beside this page’s address.')).toBeVisible();
+  await inspect(page, 'ring-check-blocked');
+});
