@@ -3,6 +3,8 @@
 import { button, expect, inspect, test, text } from '../support/app';
 import { addCompany, addEmployee } from '../support/company';
 
+declare const localPushService: { permission: string };
+
 test('a browser is asked once, and the pill follows what it later decides', async ({ openApp }) => {
   const employee = await addEmployee(await addCompany(), '101');
   // Chromium cannot be made to show its question here, so its answer is played.
@@ -21,11 +23,14 @@ test('a browser is asked once, and the pill follows what it later decides', asyn
   await expect(button(page, /Ready for calls/)).toBeVisible();
 
   await page.evaluate(async () => {
+    localPushService.permission = 'unavailable';
     const status = await navigator.permissions.query({ name: 'microphone' });
     Object.assign(status, { state: 'denied' }).onchange!(new Event('change'));
   });
   await inspect(page, 'calls-warning');
   await button(page, /Microphone off/).click();
   await expect(text(page, 'Allow it from the icon beside this page’s address.')).toBeVisible();
+  await expect(text(page, 'A browser gets no pushes')).toBeVisible();
+  await expect(text(page, 'Wake-up push')).toBeHidden();
   await inspect(page, 'ring-check-blocked');
 });

@@ -14,7 +14,8 @@ import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { CheckRow } from './CheckRow';
 
-const ECHO_HINT = 'Answer and speak, and you’ll hear your own voice played back.';
+const ECHO_HINT =
+  'Answer to hear your own voice played back. The test ignores Do Not Disturb and your rules.';
 
 function RingMeButton({ disabled }: { disabled?: boolean }): ReactNode {
   const request = useAction(requestTestCall);

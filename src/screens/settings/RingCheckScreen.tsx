@@ -16,29 +16,35 @@ import { useCallStore } from '../../stores/callStore';
 import { useIsOnline } from '../../stores/networkStore';
 import { useReadinessStore } from '../../stores/readinessStore';
 
-function rowsOf(checks: Check[]): ReactNode {
-  return checks.map((check) => <CheckRow key={check.title} {...check} />);
+function CheckSection({ title, checks }: { title: string; checks: Check[] }): ReactNode {
+  if (checks.length === 0) return null;
+  return (
+    <Section title={title}>
+      {checks.map((check) => (
+        <CheckRow key={check.title} {...check} />
+      ))}
+    </Section>
+  );
 }
 
 function Checks({ extensionId }: { extensionId: string }): ReactNode {
   const line = useCallStore((state) => state.line);
-  const isOnline = useIsOnline();
-  const readiness = useReadinessStore();
-  const handling = useHandlingChecks(extensionId);
+  const checks = [
+    { title: 'Phone line', ...lineFinding(line, useIsOnline()) },
+    ...deviceChecks(useReadinessStore()),
+    ...useHandlingChecks(extensionId),
+  ];
+  const failures = checks.filter(({ verdict }) => verdict === 'fail');
+  const others = checks.filter(({ verdict }) => verdict !== 'fail');
 
   // The server may have dropped the token since the app started.
   useEffect(() => void refreshPushRegistration(), []);
 
   return (
     <>
+      <CheckSection title="Needs attention" checks={failures} />
       <TestCallPanel />
-      <Section title="This device">
-        <CheckRow title="Phone line" {...lineFinding(line, isOnline)} />
-        {rowsOf(deviceChecks(readiness))}
-      </Section>
-      <Section title="Your settings" hint="These can stop real calls. A test call ignores them.">
-        {rowsOf(handling)}
-      </Section>
+      <CheckSection title={failures.length > 0 ? 'Other checks' : 'Checks'} checks={others} />
     </>
   );
 }

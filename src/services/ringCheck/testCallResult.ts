@@ -17,12 +17,13 @@ const RESULTS = {
   silent: {
     verdict: 'fail',
     title: 'It didn’t ring',
-    detail: 'Mend anything marked below and try again. If it still won’t, tell your support desk.',
+    detail:
+      'Mend whatever needs attention and try again. If it still won’t, tell your support desk.',
   },
   failed: {
     verdict: 'fail',
     title: 'It rang, but the call failed',
-    detail: 'Check the microphone and the line below, or try another network.',
+    detail: 'Check the microphone and the phone line, or try another network.',
   },
   unwoken: {
     verdict: 'fail',
