@@ -13,7 +13,7 @@ const LONGEST_MINUTES = 24 * 60;
 
 export interface Admission {
   e2eeOn: boolean;
-  hasDirectCamera: boolean;
+  lacksCameraLine: boolean;
   /** For direct connections. */
   iceServers: IceServer[];
 }
@@ -59,8 +59,6 @@ export const meetingsOperations = {
       way: z.enum(['video', 'audio']),
       /** The app is reconnecting by itself, so it must not take the seat from another device. */
       isRejoin: z.boolean().default(false),
-      /** Missing from 0.1.0's app, which would never get out of a mute on the switch. */
-      asksToUnmute: z.boolean().default(false),
     }),
     output: returns<Admission>(),
   },

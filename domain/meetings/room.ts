@@ -1,7 +1,7 @@
 // ─── Meetings: whose camera is on, and who is heard ──────────────────────────
 
 import type { Attendee, Presence } from '../model/meeting';
-import { ENCRYPTED_CAMERAS } from './limits';
+import { ENCRYPTED_CAMERAS, SWITCH_CAMERAS } from './limits';
 
 export function nextTurn(presences: Presence[], field: 'cameraTurn' | 'speakingTurn'): number {
   return Math.max(0, ...presences.map((presence) => presence[field] ?? 0)) + 1;
@@ -24,6 +24,6 @@ export function activeSpeaker(presences: Presence[]): string | undefined {
   return presences.find(({ id, micOn }) => id === latestId && micOn)?.id;
 }
 
-export function switchMayMute({ way, asksToUnmute = false }: Attendee): boolean {
-  return way === 'phone' || asksToUnmute;
+export function isCameraLineFree(room: Attendee[]): boolean {
+  return room.filter(({ lacksCameraLine }) => !lacksCameraLine).length < SWITCH_CAMERAS;
 }

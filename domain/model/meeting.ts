@@ -60,10 +60,8 @@ export interface Attendee extends MeetingPlace {
   mutedByHostAt: number | null;
   /** Stands for an outside caller's number, which it does not give away. */
   numberMark?: string;
-  /** Its app has the server lift a host's mute, so the switch can enforce one. */
-  asksToUnmute?: boolean;
-  /** The switch had no line left for this camera, so it goes straight to the others. */
-  hasDirectCamera?: boolean;
+  /** The switch had no line left for this camera, so nobody sees it unless the meeting is encrypted. */
+  lacksCameraLine?: boolean;
 }
 
 /** Written by its owner, while in the video room. */

@@ -22,6 +22,7 @@ import {
   latest,
   planOf,
   pretendDialIn,
+  pretendSeats,
   takeSeat,
 } from '../support/meetings';
 import { findRow, refTo, tidyMeetings } from '../support/server';
@@ -44,15 +45,27 @@ test('of those who race for the video room’s last seat, one gets it and the re
   expect(race.filter(({ status }) => status === 'rejected')).toMatchObject([offered, offered]);
 
   expect(race.filter(({ status }) => status === 'fulfilled')).toMatchObject([
-    { value: { hasDirectCamera: true } },
+    { value: { lacksCameraLine: true } },
   ]);
-  expect(await takeSeat(people[0], meeting)).toMatchObject({ hasDirectCamera: false });
+  expect(await takeSeat(people[0], meeting)).toMatchObject({ lacksCameraLine: false });
   await takeSeat(host, meeting, 'audio');
   expect(await attendees(meeting)).toHaveLength(ROOM_SEATS + 1);
   await expect(
     performAs(host, 'setMeetingE2ee', { meetingId: meeting.id, on: true }),
   ).rejects.toThrow('shut you out');
 }, 120_000);
+
+test('the 16th seat has no camera line, until its holder comes back to a free one', async () => {
+  const { host } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const others = pretendSeats(meeting);
+
+  await others.fill(ROOM_SEATS - 1);
+  expect(await takeSeat(host, meeting)).toMatchObject({ lacksCameraLine: true });
+  expect(await takeSeat(host, meeting)).toMatchObject({ lacksCameraLine: true });
+  await others.fill(ROOM_SEATS - 2);
+  expect(await takeSeat(host, meeting)).toMatchObject({ lacksCameraLine: false });
+});
 
 test('only the host encrypts, for good, and that closes the audio conference', async () => {
   const { host, guest, dialIn } = await addMeetingCompany();

@@ -2,7 +2,6 @@
 
 import { closureFor, CLOSURES } from '#domain/meetings/admission';
 import { CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
-import { switchMayMute } from '#domain/meetings/room';
 import {
   attendeesOf,
   meetingsOf,
@@ -64,7 +63,7 @@ export async function muteAttendee(
 ): Promise<void> {
   const attendees = attendeesOf(placeOfMeeting(meeting));
   const attendee = await requireRow('participant', attendees, attendeeId);
-  if (attendee.legId && !meeting.e2eeOn && switchMayMute(attendee)) {
+  if (attendee.legId && !meeting.e2eeOn) {
     await switchControl.muteInConference(meeting.roomName, attendee.legId, muted);
   }
   await refTo(attendees, attendeeId).update({ mutedByHostAt: muted ? Date.now() : null });

@@ -4,12 +4,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Admission } from '#domain/api/meetings';
 import { closureFor, CLOSURES } from '#domain/meetings/admission';
-import {
-  CONFERENCE_FULL,
-  CONFERENCE_SEATS,
-  ROOM_SEATS,
-  SWITCH_CAMERAS,
-} from '#domain/meetings/limits';
+import { CONFERENCE_FULL, CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
+import { isCameraLineFree } from '#domain/meetings/room';
 import {
   attendeesOf,
   meetingsOf,
@@ -34,7 +30,6 @@ interface JoinRequest {
   visitId: string;
   way: Way;
   isRejoin: boolean;
-  asksToUnmute: boolean;
 }
 
 async function isConferenceFull({ roomName }: Meeting): Promise<boolean> {
@@ -63,35 +58,36 @@ async function claimTile(
   userId: string,
   meeting: Meeting,
   transaction: Transaction,
-): Promise<{ isDirect: boolean }> {
+): Promise<{ hasCameraLine: boolean }> {
   // Encryption makes a whole room rejoin at once, and reading every seat would make them queue.
   const own = await findRow(attendeesOf(placeOfMeeting(meeting)), userId, transaction);
-  if (own?.way === 'video') return { isDirect: own.hasDirectCamera ?? false };
+  if (own?.way === 'video' && !own.lacksCameraLine) return { hasCameraLine: true };
 
   const others = await othersInRoom(userId, meeting, transaction);
   if (others.length >= ROOM_SEATS) {
     const message = `The video room is full: it holds ${ROOM_SEATS} people.`;
     throw new Refusal('resource-exhausted', message, { offersAudio: !meeting.e2eeOn });
   }
-  return { isDirect: others.filter((other) => !other.hasDirectCamera).length >= SWITCH_CAMERAS };
+  return { hasCameraLine: isCameraLineFree(others) };
 }
 
-function seat(attendee: Attendee): Promise<{ meeting: Meeting; hasDirectCamera: boolean }> {
+function seat(attendee: Attendee): Promise<{ meeting: Meeting; lacksCameraLine: boolean }> {
   const { id, companyId, meetingId, way } = attendee;
   return database.runTransaction(async (transaction) => {
     const meeting = await requireRow('meeting', meetingsOf(companyId), meetingId, transaction);
     const closure = closureFor(meeting, attendee);
     if (closure) throw new Refusal('failed-precondition', CLOSURES[closure], { closure });
 
-    const hasDirectCamera = way === 'video' && (await claimTile(id, meeting, transaction)).isDirect;
-    transaction.set(refTo(attendeesOf(attendee), id), { ...attendee, hasDirectCamera });
+    const lacksCameraLine =
+      way === 'video' && !(await claimTile(id, meeting, transaction)).hasCameraLine;
+    transaction.set(refTo(attendeesOf(attendee), id), { ...attendee, lacksCameraLine });
     if (way !== 'video') transaction.delete(refTo(presencesOf(attendee), id));
-    return { meeting, hasDirectCamera };
+    return { meeting, lacksCameraLine };
   });
 }
 
 export async function joinConference(
-  { meetingId, visitId, way, isRejoin, asksToUnmute }: JoinRequest,
+  { meetingId, visitId, way, isRejoin }: JoinRequest,
   caller: Caller,
 ): Promise<Admission> {
   const found = await requireMeeting(meetingId, caller);
@@ -109,7 +105,7 @@ export async function joinConference(
     throw new Refusal('resource-exhausted', CONFERENCE_FULL);
   }
 
-  const { meeting, hasDirectCamera } = await seat({
+  const { meeting, lacksCameraLine } = await seat({
     ...place,
     id: caller.id,
     userId: caller.id,
@@ -121,11 +117,10 @@ export async function joinConference(
     joinedAt: Date.now(),
     signedInAt: caller.signedInAt,
     mutedByHostAt: isRejoin && earlier ? earlier.mutedByHostAt : null,
-    asksToUnmute,
   });
   if (earlierLegId && !meeting.e2eeOn) await switchControl.hangUp(earlierLegId);
   await changeState(meeting, 'scheduled', 'live');
 
   const { iceServers } = iceServersFor(extensionId, Date.now(), settings());
-  return { e2eeOn: meeting.e2eeOn, hasDirectCamera, iceServers };
+  return { e2eeOn: meeting.e2eeOn, lacksCameraLine, iceServers };
 }

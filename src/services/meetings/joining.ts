@@ -30,7 +30,7 @@ const DISCONNECTED: Partial<Visit> = {
 async function takeSeat(visit: Visit): Promise<Admission | undefined> {
   const { id, meeting, way, joinedAt } = visit;
   const isRejoin = joinedAt !== null;
-  const request = { meetingId: meeting.id, visitId: id, way, isRejoin, asksToUnmute: true };
+  const request = { meetingId: meeting.id, visitId: id, way, isRejoin };
   const admission = await perform('joinConference', request, { timeout: ANSWER_WITHIN_MS });
   if (visitNow(id)) return admission;
 

@@ -3,10 +3,10 @@
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
 import type { Admission } from '#domain/api/meetings';
+import { isCameraLineFree } from '#domain/meetings/room';
 import { SERVICE_CODES } from '#domain/switchContract/sipHeaders';
-import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
+import { changeVisit, followVisit, ownSeat, visitNow, type Visit } from '../../stores/meetingStore';
 import { startSession } from '../calling/sip/sipClient';
-import { carryDirectCamera } from './direct/directCamera';
 import { feedPicture } from './pictureFeed';
 import { remotePicture } from './remotePicture';
 import { feedSound, isHeard } from './soundFeed';
@@ -53,8 +53,14 @@ function addCameraLine({ connection }: RTCSession, microphone: MediaStream): voi
   }
 }
 
+/** A line comes only with a new leg, which the visit dials as soon as this one ends. */
+function canGainCameraLine(visit: Visit): boolean {
+  const isWaiting = visit.camera && ownSeat(visit)?.lacksCameraLine;
+  return Boolean(isWaiting) && isCameraLineFree(visit.attendees);
+}
+
 /** Returns the function that stops it. */
-function obeyVisit(id: string, session: RTCSession): () => void {
+function obeyVisit(id: string, session: RTCSession, { lacksCameraLine }: Admission): () => void {
   function hangUp(): void {
     if (!session.isEnded()) session.terminate();
   }
@@ -64,7 +70,7 @@ function obeyVisit(id: string, session: RTCSession): () => void {
     // JsSIP turns the microphone on at every new offer, unless it knows of the mute.
     if (isHeard(visit)) session.unmute({ audio: true });
     else session.mute({ audio: true });
-    if (visit.meeting.e2eeOn) hangUp();
+    if (visit.meeting.e2eeOn || (lacksCameraLine && canGainCameraLine(visit))) hangUp();
   }
 
   return followVisit(id, { changed, over: hangUp });
@@ -77,7 +83,7 @@ export async function runSwitchLink(id: string, admission: Admission): Promise<v
   if (!microphone || visit.meeting.e2eeOn) return;
 
   const isInRoom = visit.way === 'video';
-  const hasCameraLine = isInRoom && !admission.hasDirectCamera;
+  const hasCameraLine = isInRoom && !admission.lacksCameraLine;
   const stops: (() => void)[] = [];
   await new Promise((ended) => {
     const session = startSession(
@@ -98,11 +104,10 @@ export async function runSwitchLink(id: string, admission: Admission): Promise<v
     if (isInRoom) {
       offerOnlyVp8(session);
       showPictures(id, session);
-      stops.push(carryDirectCamera(visit, admission));
     } else {
       declineVideo(session);
     }
-    stops.push(obeyVisit(id, session));
+    stops.push(obeyVisit(id, session, admission));
   });
   stops.forEach((stop) => stop());
 }

@@ -18,6 +18,7 @@ import { RoundButton } from '../../ui/RoundButton';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { ConferenceFacts, JoiningDetails } from '../JoiningDetails';
+import { CameraLimitNotice } from './CameraLimitNotice';
 import { CONTROL_SIZE, DeviceControls } from './DeviceControls';
 import { DeviceNotices } from './DeviceNotices';
 import { EncryptionBanner } from './EncryptionBanner';
@@ -28,12 +29,13 @@ import { StageFrame } from './StageFrame';
 import { TileGrid } from './TileGrid';
 
 function RoomNotices({ visit }: { visit: Visit }): ReactNode {
-  const { id, meeting, link, paused } = visit;
+  const { id, meeting, way, link, paused } = visit;
   const isOnCall = useIsOnCall();
   const resume = { label: 'Resume', run: () => changeVisit(id, { paused: false }) };
   return (
     <>
       {meeting.e2eeOn && <EncryptionBanner visit={visit} />}
+      {way === 'video' && !meeting.e2eeOn && <CameraLimitNotice visit={visit} />}
       {(link === 'poor' || link === 'reconnecting') && (
         <Stack centred>
           <QualityPill link={link} />

@@ -1,6 +1,6 @@
 // ─── Meeting room: what each tile shows ──────────────────────────────────────
 
-import { activeSpeaker, switchMayMute } from '#domain/meetings/room';
+import { activeSpeaker } from '#domain/meetings/room';
 import type { Attendee } from '#domain/model/meeting';
 import { isHeard } from '../../../services/meetings/soundFeed';
 import type { Visit } from '../../../stores/meetingStore';
@@ -15,7 +15,7 @@ export interface Face {
 }
 
 export function isMuted({ presences }: Visit, attendee: Attendee): boolean {
-  if (attendee.mutedByHostAt !== null && switchMayMute(attendee)) return true;
+  if (attendee.mutedByHostAt !== null) return true;
   return presences?.find(({ id }) => id === attendee.id)?.micOn === false;
 }
 

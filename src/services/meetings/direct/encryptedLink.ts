@@ -47,10 +47,8 @@ export async function runEncryptedLink(id: string, { iceServers }: Admission): P
   const mesh = new Mesh(visit, {
     media: {
       microphone: visit.microphone,
-      sendsPicture: true,
       configuration: { iceServers, certificates: [certificate] },
     },
-    reaches: () => true,
     aligned: publish,
   });
   await untilUnseated(id);

@@ -1,4 +1,4 @@
-// ─── Direct connections: one to each of some people in the room ──────────────
+// ─── Direct connections: one to each of the others in the room ───────────────
 
 import { randomUUID } from 'expo-crypto';
 import { shallow } from 'zustand/shallow';
@@ -17,9 +17,8 @@ const MOST_SIGNALS = 500;
 
 interface MeshSetup {
   media: PeerMedia;
-  reaches(peer: Attendee): boolean;
   /** Given an entry for each person to be reached. */
-  aligned?(links: (PeerLink | undefined)[]): void;
+  aligned(links: (PeerLink | undefined)[]): void;
 }
 
 export class Mesh {
@@ -69,15 +68,15 @@ export class Mesh {
     const visit = visitNow(this.visitId);
     if (!visit) return;
 
-    const peers = visit.attendees
-      .filter(({ id }) => id !== visit.userId && !visit.meeting.removedIds.includes(id))
-      .filter(this.setup.reaches);
+    const peers = visit.attendees.filter(
+      ({ id }) => id !== visit.userId && !visit.meeting.removedIds.includes(id),
+    );
     for (const peerId of this.links.keys()) {
       if (!peers.some(({ id }) => id === peerId)) this.drop(peerId);
     }
     peers.forEach((peer) => this.reach(visit, peer));
     this.showPictures(visit);
-    this.setup.aligned?.(peers.map(({ id }) => this.links.get(id)?.link));
+    this.setup.aligned(peers.map(({ id }) => this.links.get(id)?.link));
   }
 
   /** Of each pair the lower id offers, so that two offers never cross. */

@@ -16,9 +16,7 @@ const CONNECT_WITHIN_MS = 12_000;
 const RECOVER_WITHIN_MS = 2000;
 
 export interface PeerMedia {
-  /** Null for a link that carries only a picture. */
-  microphone: MediaStream | null;
-  sendsPicture: boolean;
+  microphone: MediaStream;
   configuration: RTCConfiguration;
 }
 
@@ -51,7 +49,7 @@ export class PeerLink {
     // A copy, because react-native-webrtc rewrites the certificates in what it is given.
     // With one transport, the security code covers the pictures as well as the sound.
     this.connection = new RTCPeerConnection({ ...setup.configuration, bundlePolicy: 'max-bundle' });
-    this.stops = setup.microphone ? [playRemoteAudio(this.connection)] : [];
+    this.stops = [playRemoteAudio(this.connection)];
 
     this.connection.addEventListener('connectionstatechange', () =>
       this.inTurn(() => this.noteState()),
@@ -77,7 +75,7 @@ export class PeerLink {
   }
 
   offer(): void {
-    if (this.setup.microphone) this.connection.addTransceiver('audio');
+    this.connection.addTransceiver('audio');
     this.connection.addTransceiver('video');
     this.inTurn(() => this.describeOwnSide());
   }
@@ -113,14 +111,14 @@ export class PeerLink {
     if (type === 'offer') await this.describeOwnSide();
     if (this.isClosed) return;
 
-    const { visitId, microphone, sendsPicture } = this.setup;
-    if (microphone) this.stops.push(feedSound(visitId, this.connection));
-    if (sendsPicture) this.stops.push(feedPicture(visitId, this.connection, 'direct'));
+    const { visitId } = this.setup;
+    this.stops.push(feedSound(visitId, this.connection));
+    this.stops.push(feedPicture(visitId, this.connection, 'direct'));
   }
 
   private async describeOwnSide(): Promise<void> {
     for (const line of this.connection.getTransceivers()) line.direction = 'sendrecv';
-    const voice = this.setup.microphone?.getAudioTracks()[0] ?? null;
+    const voice = this.setup.microphone.getAudioTracks()[0] ?? null;
     await ownLine(this.connection, 'audio')?.sender.replaceTrack(voice);
     await this.connection.setLocalDescription();
     this.sdp = this.connection.localDescription?.sdp;
