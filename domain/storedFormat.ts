@@ -14,6 +14,7 @@ export const FORMATS = {
   accountExtensions: 8,
   messageNumbers: 9,
   teamHandles: 10,
+  chatIndexes: 11,
 } as const;
 
 export const CURRENT_FORMAT: number = Math.max(...Object.values(FORMATS));

@@ -28,9 +28,12 @@ function isMessageContent(message) {
     && hasFewFiles(message);
 }
 
+// The last two fields are optional. Each of the others is read, which fails if it is missing.
 function isNewMessage(message) {
-  return hasExactly(message, ['id', 'conversationId', 'senderId', 'text', 'mentions',
-      'attachmentKeys', 'files', 'sentAt', 'editedAt'])
+  return message.keys().hasOnly(['id', 'conversationId', 'senderId', 'text', 'mentions',
+      'attachmentKeys', 'files', 'sentAt', 'editedAt', 'replyToId', 'forwarded'])
+    && message.get('replyToId', 'none').matches('[A-Za-z0-9][A-Za-z0-9_.-]{0,127}')
+    && message.get('forwarded', true) == true
     && message.senderId == request.auth.uid
     && message.sentAt == request.time
     && message.editedAt == null
@@ -104,6 +107,22 @@ match /companies/{companyId}/conversations/{conversationId} {
       && request.resource.data.editedAt == request.time
       && isMessageContent(request.resource.data);
     allow delete: if takesPart() && isOwnOrGone('senderId');
+  }
+
+  // Its id is the message's and then its author's. The server copies it on to the message.
+  match /reactions/{id} {
+    function isOwnReaction(reaction) {
+      return hasExactly(reaction, ['id', 'messageId', 'userId', 'emoji'])
+        && reaction.id == id
+        && reaction.userId == request.auth.uid
+        && reaction.messageId.matches('[A-Za-z0-9][A-Za-z0-9_.-]{0,127}')
+        && id == reaction.messageId + '.' + request.auth.uid
+        && reaction.emoji in ['👍', '❤️', '😂', '😮', '🙏', '✅'];
+    }
+
+    allow read: if mayRead();
+    allow create, update: if takesPart() && isOwnReaction(request.resource.data);
+    allow delete: if takesPart() && id.replace('^.*[.]', '') == request.auth.uid;
   }
 
   match /tasks/{id} {

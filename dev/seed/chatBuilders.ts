@@ -2,16 +2,20 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 
 import { withFiles } from '#domain/chat/sharedFiles';
 import {
   messagesOf,
   placeOf,
+  reactionId,
+  reactionsOf,
   readMarksOf,
   tasksOf,
   type Conversation,
   type Message,
+  type Reaction,
+  type ReactionEmoji,
   type Task,
 } from '#domain/model/chat';
 import { database, refTo, requireRow } from '#functions/src/core/database';
@@ -78,4 +82,15 @@ export async function putReadMark(
   readAt: number,
 ): Promise<void> {
   await refTo(readMarksOf(placeOf(conversation)), userId).set({ id: userId, readAt });
+}
+
+export async function putReaction(
+  conversation: Destination,
+  messageId: string,
+  userId: string,
+  emoji: ReactionEmoji,
+): Promise<DocumentReference<Reaction>> {
+  const stored = refTo(reactionsOf(placeOf(conversation)), reactionId(messageId, userId));
+  await stored.set({ id: stored.id, messageId, userId, emoji });
+  return stored;
 }

@@ -39,18 +39,23 @@ const QUOTE_LINES = [
   'Total before VAT: £20,230',
 ];
 
-export async function loungePicture(): Promise<MadeFile> {
+async function lounge(name: string, hue: number): Promise<MadeFile> {
   const { data, info } = await sharp(Buffer.from(LOUNGE))
+    .modulate({ hue })
     .png()
     .toBuffer({ resolveWithObject: true });
   return {
-    name: 'Lounge concept.png',
+    name,
     mime: 'image/png',
     width: info.width,
     height: info.height,
     bytes: data,
   };
 }
+
+export const loungePicture = (): Promise<MadeFile> => lounge('Lounge concept.png', 0);
+export const plumLounge = (): Promise<MadeFile> => lounge('Lounge in plum.png', 110);
+export const oliveLounge = (): Promise<MadeFile> => lounge('Lounge in olive.png', -90);
 
 export async function quoteDocument(): Promise<MadeFile> {
   const pdf = await PDFDocument.create();

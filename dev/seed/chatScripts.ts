@@ -1,9 +1,19 @@
 // ─── Seed: what the sample company has been saying ───────────────────────────
 
+import type { ReactionEmoji } from '#domain/model/chat';
 import type { CastName } from './cast';
-import { loungePicture, quoteDocument, type MadeFile } from './chatFiles';
+import { loungePicture, oliveLounge, plumLounge, quoteDocument, type MadeFile } from './chatFiles';
 
-export type Line = [minutesAgo: number, by: CastName, text: string, file?: () => Promise<MadeFile>];
+export interface Extras {
+  files?: (() => Promise<MadeFile>)[];
+  /** A file in speech/. */
+  voiceNote?: string;
+  /** The place of the line that it replies to. */
+  answers?: number;
+  reactions?: [CastName, ReactionEmoji][];
+}
+
+export type Line = [minutesAgo: number, by: CastName, text: string, extras?: Extras];
 
 export interface Chore {
   title: string;
@@ -31,11 +41,24 @@ export const SCRIPTS: Script[] = [
     lines: [
       [DAY + 95, 'tom', 'The Anchorage want to go ahead with the lounge 🎉'],
       [DAY + 93, 'amara', 'Brilliant. Well done, Tom! Did they keep the oak?'],
-      [DAY + 90, 'tom', 'They did. Here’s what I sent them.', quoteDocument],
+      [DAY + 90, 'tom', 'They did. Here’s what I sent them.', { files: [quoteDocument] }],
       [DAY + 40, 'callum', 'I’ll ask #fitting which week they can do.'],
-      [48, 'priya', 'Zoë’s concept for the lounge. They love the teal.', loungePicture],
+      [
+        48,
+        'priya',
+        'Zoë’s concept for the lounge. They love the teal.',
+        {
+          files: [loungePicture, plumLounge, oliveLounge],
+          reactions: [
+            ['tom', '❤️'],
+            ['amara', '❤️'],
+            ['callum', '👍'],
+          ],
+        },
+      ],
+      [40, 'tom', '', { voiceNote: 'colleague' }],
       [14, 'tom', '@Amara Whitlock can you sign off 5% for paying up front?'],
-      [12, 'tom', 'Their buyer is on 020 7946 0900 until four.'],
+      [12, 'tom', 'Their buyer is on 020 7946 0900 until four.', { answers: 2 }],
     ],
     chores: [
       { title: 'Chase the Marlowe House deposit', by: 'amara', assignee: 'callum', dueInDays: -1 },
@@ -94,7 +117,7 @@ export const SCRIPTS: Script[] = [
     members: ['tom', 'zoe'],
     lines: [
       [180, 'tom', 'Could I have the lounge drawing for this afternoon?'],
-      [20, 'zoe', '', loungePicture],
+      [20, 'zoe', '', { files: [loungePicture] }],
     ],
   },
 ];

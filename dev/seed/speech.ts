@@ -8,6 +8,10 @@ import { storeConverted } from '#functions/src/audio/conversions';
 import { fromRoot } from '#scripts/paths';
 
 /** `name` is a file in speech/. */
+export function readSpoken(name: string): Promise<Buffer> {
+  return readFile(fromRoot('dev/seed/speech', `${name}.opus`));
+}
+
 export async function storeSpoken(scope: MediaScope, name: string): Promise<Clip> {
-  return storeConverted(await readFile(fromRoot('dev/seed/speech', `${name}.opus`)), name, scope);
+  return storeConverted(await readSpoken(name), name, scope);
 }

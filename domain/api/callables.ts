@@ -23,7 +23,14 @@ const IN_CALL: OperationName[] = [
 ];
 
 /** These keep a processor busy for seconds. */
-const HEAVY: OperationName[] = ['convertAudio', 'readSpreadsheet', 'previewImport', 'importPeople'];
+const HEAVY: OperationName[] = [
+  'convertAudio',
+  'convertVoiceNote',
+  'copyFile',
+  'readSpreadsheet',
+  'previewImport',
+  'importPeople',
+];
 
 export type DedicatedCallable = (typeof DEDICATED_CALLABLES)[number];
 export type SharedCallable = 'perform' | 'performInCall' | 'performHeavy';

@@ -23,6 +23,10 @@ export function memberName(
   return typeof name === 'string' ? name : 'A colleague';
 }
 
+export function nameFor(readerId: string, conversation: Conversation, userId: string): string {
+  return userId === readerId ? 'You' : memberName(conversation, userId);
+}
+
 export function conversationTitle(conversation: Conversation, readerId: string): string {
   return conversation.name ?? memberName(conversation, partnerIn(conversation.id, readerId) ?? '');
 }

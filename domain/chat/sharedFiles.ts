@@ -1,18 +1,45 @@
 // ─── Domain: files in messages and tasks ─────────────────────────────────────
 
 import { MAX_UPLOAD_BYTES, MEGABYTE } from '../mediaKeys';
-import { MAX_SHARED_FILES, type SharedFile, type WithFiles } from '../model/chat';
+import { MAX_SHARED_FILES, type FileGroup, type SharedFile, type WithFiles } from '../model/chat';
 
 type FileFacts = Pick<SharedFile, 'name' | 'mime' | 'sizeBytes'>;
 
-export type FileKind = 'photo' | 'video' | 'document';
+export type FileKind = 'photo' | 'video' | 'voice' | 'document';
 
 const COMPRESS_ABOVE_BYTES = 50 * MEGABYTE;
 const MOST_BYTES = MAX_UPLOAD_BYTES.conversation;
+const MOST_IN_A_ROW = 3;
 
-export function kindOfFile({ mime }: Pick<SharedFile, 'mime'>): FileKind {
+const GROUPS = {
+  photo: 'pictures',
+  video: 'pictures',
+  document: 'documents',
+  voice: null,
+} as const;
+
+export function kindOfFile({
+  mime,
+  durationSec,
+}: Pick<SharedFile, 'mime' | 'durationSec'>): FileKind {
+  if (durationSec !== undefined) return 'voice';
   if (/^image\/(jpeg|png|gif|webp|hei[cf])$/.test(mime)) return 'photo';
   return mime.startsWith('video/') ? 'video' : 'document';
+}
+
+/** Where it is listed among a conversation's photos and files. */
+export function groupOfFile(file: Pick<SharedFile, 'mime' | 'durationSec'>): FileGroup | null {
+  return GROUPS[kindOfFile(file)];
+}
+
+/** Rows that are nearly equal, so that none has a gap: three pictures are one above two. */
+export function gridRows<Picture>(pictures: Picture[]): Picture[][] {
+  const { length } = pictures;
+  const rowCount = length === MOST_IN_A_ROW ? 2 : Math.ceil(length / MOST_IN_A_ROW);
+  const startOf = (row: number): number => Math.floor((row * length) / rowCount);
+  return Array.from({ length: rowCount }, (_, row) =>
+    pictures.slice(startOf(row), startOf(row + 1)),
+  );
 }
 
 export function needsCompression(file: FileFacts): boolean {

@@ -10,6 +10,12 @@ export const MAX_MENTIONS = 50;
 export const MAX_SHARED_FILES = 10;
 export const MAX_TASK_TITLE_LENGTH = 200;
 export const MAX_TEAM_MEMBERS = 250;
+export const MAX_SEARCHED_CONVERSATIONS = 300;
+
+/** The rules list them too. */
+export const REACTION_EMOJI = ['👍', '❤️', '😂', '😮', '🙏', '✅'] as const;
+
+export type ReactionEmoji = (typeof REACTION_EMOJI)[number];
 
 /** What the server notes on a conversation as it numbers its messages. Absent until it has. */
 export interface Tally {
@@ -31,6 +37,8 @@ export interface Conversation extends Tally {
   memberNames: Record<string, string>;
   /** When its newest message was sent, or somebody joined. */
   activeAt?: number;
+  /** Those who have an open task here, so that My tasks reads only such conversations. */
+  assigneeIds?: string[];
 }
 
 export const conversationsOf = companyCollection<Conversation>('conversations');
@@ -58,7 +66,20 @@ export interface WithFiles {
   files: SharedFile[];
 }
 
-export interface Message extends WithFiles {
+export type FileGroup = 'pictures' | 'documents';
+
+/** What the server files a message under, in the write that numbers it. */
+export interface MessageIndex {
+  searchKeys?: string[];
+  fileGroups?: FileGroup[];
+}
+
+export interface Quote {
+  senderId: string;
+  gist: string;
+}
+
+export interface Message extends WithFiles, MessageIndex {
   id: string;
   conversationId: string;
   senderId: string;
@@ -71,6 +92,24 @@ export interface Message extends WithFiles {
   /** On the line that the server adds when a task is given to somebody. The text is its title. */
   taskId?: string;
   assigneeId?: string;
+  forwarded?: true;
+  replyToId?: string;
+  /** The server keeps it true to the message replied to. Null once that has been deleted. */
+  quote?: Quote | null;
+  /** The server's copy of each Reaction, by its author's id. Null while one is being taken back. */
+  reactions?: Record<string, ReactionEmoji | null>;
+}
+
+/** A person has at most one on a message. */
+export interface Reaction {
+  id: string;
+  messageId: string;
+  userId: string;
+  emoji: ReactionEmoji;
+}
+
+export function reactionId(messageId: string, userId: string): string {
+  return `${messageId}.${userId}`;
 }
 
 export type TaskDetails = z.infer<typeof taskDetailsSchema>;
@@ -135,6 +174,7 @@ function conversationCollection<Row>(name: string): (place: ConversationPlace) =
 }
 
 export const messagesOf = conversationCollection<Message>('messages');
+export const reactionsOf = conversationCollection<Reaction>('reactions');
 export const tasksOf = conversationCollection<Task>('tasks');
 export const readMarksOf = conversationCollection<ReadMark>('readMarks');
 export const typingMarksOf = conversationCollection<TypingMark>('typingMarks');

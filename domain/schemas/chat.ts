@@ -19,6 +19,12 @@ export const sharedFileSchema = z.object({
   sizeBytes: z.number().nonnegative(),
   width: z.number().nullable(),
   height: z.number().nullable(),
+  /** Only a voice note has these two. */
+  durationSec: z.number().nonnegative().optional(),
+  waveform: z
+    .string()
+    .regex(/^\d{0,64}$/)
+    .optional(),
 });
 
 export const taskDetailsSchema = z.object({

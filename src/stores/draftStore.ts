@@ -10,11 +10,18 @@ export interface Draft {
   files: LocalFile[];
   /** Chosen from the list, which settles who is meant where two are spelled alike. */
   picked: Mention[];
+  replyToId?: string;
   /** An earlier message that is being reworded. The new message waits behind it. */
   edit: { messageId: string; text: string; hasFiles: boolean } | null;
 }
 
-export const EMPTY_DRAFT: Draft = { text: '', files: [], picked: [], edit: null };
+export const EMPTY_DRAFT: Draft = {
+  text: '',
+  files: [],
+  picked: [],
+  replyToId: undefined,
+  edit: null,
+};
 
 interface DraftState {
   /** Whose they are. Null until they have been read from the device. */

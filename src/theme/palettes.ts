@@ -30,6 +30,9 @@ export const FILLS = {
 
 export type Fill = keyof typeof FILLS;
 
+/** Marks the words that a search found, on any ground. */
+export const HIGHLIGHTER = { backgroundColor: '#FFE08A', color: '#1A2840' } as const;
+
 export const AVATAR_FILLS = [
   '#C2410C',
   '#7C3AED',

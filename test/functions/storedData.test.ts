@@ -1,5 +1,6 @@
 // ─── Functions test: what release 0.1.0 stored still opens ───────────────────
 
+import { messagesSharing } from '#domain/queries/chatContent';
 import '../support/environment';
 
 import { doc, setDoc } from 'firebase/firestore';
@@ -56,6 +57,7 @@ test.each<[string, Query<Identified>]>([
   ['it', conversationsByActivity('old', 'jo')],
   ['it.jo', membershipsOfUser('old', 'jo')],
   ['cables', tasksOpenFirst(TEAM)],
+  ['plan', messagesSharing(TEAM, 'pictures')],
   ['review', comingMeetings('old', 'jo')],
   ['phone', registrationsOfUser('jo')],
   ['a0ld0ld0ld', accountsOfExtension('old', 'desk')],
@@ -75,6 +77,13 @@ test('a conversation has its preview and its unread count', async () => {
     preview: 'Al: @Jo here is the plan',
     unreadCount: 1,
   });
+});
+
+test('a search finds the message, and My tasks finds the task', async () => {
+  const search = { words: 'plan', conversationIds: ['it'], before: null };
+  expect((await performAs(JO, 'searchMessages', search)).found).toMatchObject([{ id: 'plan' }]);
+  const team = await database.doc('companies/old/conversations/it').get();
+  expect(team.get('assigneeIds')).toEqual(['jo']);
 });
 
 test('stored files can still be fetched', async () => {

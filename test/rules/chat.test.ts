@@ -213,3 +213,24 @@ test('marks are their owner’s, and a read mark moves neither back nor into the
     }),
   ).toEqual(['owner']);
 });
+
+test('even the fullest message can be a forwarded reply, but what the server adds is the server’s', async () => {
+  const allows = (changes: object) => isAllowed(create(cast.clients.owner, 'messages', changes));
+  expect(await allows({ ...FULLEST, replyToId: randomUUID(), forwarded: true })).toBe(true);
+  expect(
+    await allows({
+      files: [{ ...FILE, durationSec: 9, waveform: '0954' }],
+      attachmentKeys: [FILE.key],
+    }),
+  ).toBe(true);
+  for (const changes of [
+    { replyToId: BULK },
+    { replyToId: '../other/messages/secret' },
+    { forwarded: BULK },
+    { quote: { senderId: cast.colleague.id, gist: 'I resign' } },
+    { reactions: { [cast.colleague.id]: '👍' } },
+    { searchKeys: ['oak'] },
+  ]) {
+    expect(await allows(changes)).toBe(false);
+  }
+});

@@ -4,7 +4,7 @@ import './environment';
 
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { storedMessage } from '#dev/seed/chatBuilders';
+import { putMessages, storedMessage } from '#dev/seed/chatBuilders';
 import { handleOf } from '#domain/chat/handles';
 import { inboxEntryOf, type InboxEntry } from '#domain/chat/inbox';
 import { conversationScope } from '#domain/mediaKeys';
@@ -114,4 +114,16 @@ export function rerunMessageTrigger(
   const absent = { exists: false };
   const data = { before: absent, after: absent, ...change };
   return messageWritten.run({ params: placeOf(conversation), data } as never);
+}
+
+/** Sends these a second apart, ending a minute ago, and waits until a search can find them. */
+export async function putHistory(conversation: Conversation, sender: Person, texts: string[]) {
+  const start = Date.now() - (60 + texts.length) * 1000;
+  await putMessages(
+    conversation,
+    texts.map((text, at) => ({ senderId: sender.id, text, sentAt: start + at * 1000 })),
+  );
+  await eventually(async () =>
+    (await storedMessages(conversation)).every(({ searchKeys }) => searchKeys),
+  );
 }

@@ -1,18 +1,23 @@
 // ─── Seed: conversations, teams and tasks ────────────────────────────────────
 
+import { randomUUID } from 'node:crypto';
+
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 
 import { handleOf } from '#domain/chat/handles';
 import { memberMentions, mentionsIn } from '#domain/chat/mentions';
-import type { Conversation, Mention } from '#domain/model/chat';
+import { conversationScope, mediaKey } from '#domain/mediaKeys';
+import type { Conversation, Mention, SharedFile } from '#domain/model/chat';
+import { storeVoiceNote } from '#functions/src/audio/voiceNotes';
 import { openDirectChat } from '#functions/src/chat/directChats';
 import { createTeam } from '#functions/src/chat/teams';
-import { putMessages, putReadMark, putTask } from '../chatBuilders';
+import { putMessages, putReaction, putReadMark, putTask } from '../chatBuilders';
 import { putSharedFile } from '../chatFiles';
-import { SCRIPTS, type Chore, type Line, type Script } from '../chatScripts';
+import { SCRIPTS, type Chore, type Extras, type Line, type Script } from '../chatScripts';
 import type { Sample } from '../company';
+import { readSpoken } from '../speech';
 
 type People = Sample['people'];
 
@@ -30,6 +35,20 @@ function open({ team, members }: Script, people: People): Promise<Conversation> 
   return createTeam(user, { name: team, userIds }, Date.now() - millisecondsInWeek);
 }
 
+function share(
+  conversation: Conversation,
+  senderId: string,
+  { files = [], voiceNote }: Extras,
+): Promise<SharedFile[]> {
+  const shared = files.map(async (make) => putSharedFile(conversation, senderId, await make()));
+  if (voiceNote) {
+    const scope = conversationScope(conversation.companyId, conversation.id);
+    const key = mediaKey(scope, senderId, `${randomUUID()}.wav`);
+    shared.push(readSpoken(voiceNote).then((recording) => storeVoiceNote(key, recording)));
+  }
+  return Promise.all(shared);
+}
+
 async function say(
   conversation: Conversation,
   lines: Line[],
@@ -37,18 +56,26 @@ async function say(
   teams: Mention[],
 ): Promise<void> {
   const known = [...memberMentions(conversation), ...teams];
-  const messages = lines.map(async ([minutes, by, text, makeFile]) => {
+  const idOf = (line: number): string => `${conversation.id}-${line}`;
+  const messages = lines.map(async ([minutes, by, text, extras = {}], line) => {
     const senderId = people[by].user.id;
-    const files = makeFile ? [await putSharedFile(conversation, senderId, await makeFile())] : [];
     return {
+      id: idOf(line),
+      ...(extras.answers !== undefined && { replyToId: idOf(extras.answers) }),
       senderId,
       text,
-      files,
+      files: await share(conversation, senderId, extras),
       mentions: mentionsIn(text, known),
       sentAt: minutesAgo(minutes),
     };
   });
   await putMessages(conversation, await Promise.all(messages));
+
+  for (const [line, [, , , extras]] of lines.entries()) {
+    for (const [by, emoji] of extras?.reactions ?? []) {
+      await putReaction(conversation, idOf(line), people[by].user.id, emoji);
+    }
+  }
 }
 
 async function assign(conversation: Conversation, chore: Chore, people: People): Promise<void> {

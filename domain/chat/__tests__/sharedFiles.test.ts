@@ -3,7 +3,7 @@
 import { MEGABYTE } from '../../mediaKeys';
 import type { Message } from '../../model/chat';
 import { gistOf, shortened } from '../previews';
-import { admitFiles, needsCompression } from '../sharedFiles';
+import { admitFiles, gridRows, needsCompression } from '../sharedFiles';
 import { wellFormedMessage } from '../wellFormed';
 
 const video = (sizeBytes: number) => ({ name: 'tour.mp4', mime: 'video/mp4', sizeBytes });
@@ -42,4 +42,14 @@ test('lists of the wrong shape are read as empty', () => {
     files: [],
     attachmentKeys: [],
   });
+});
+
+test.each([
+  ['', []],
+  ['ab', ['ab']],
+  ['abc', ['a', 'bc']],
+  ['abcd', ['ab', 'cd']],
+  ['abcdefghij', ['ab', 'cde', 'fg', 'hij']],
+])('the pictures “%s” make a grid with no gap', (pictures, rows) => {
+  expect(gridRows([...pictures]).map((row) => row.join(''))).toEqual(rows);
 });

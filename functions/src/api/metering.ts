@@ -8,7 +8,7 @@ import type { User } from '#domain/model/user';
 import { requireColleague } from '../admin/lookups';
 import { withinAllowances, type Cost } from '../core/allowances';
 import { requireRow } from '../core/database';
-import { megabytesAddedBy } from '../media/userUrls';
+import { megabytesAddedBy, type Upload } from '../media/userUrls';
 
 interface Meter<Input, Result> {
   costs(input: Input, caller: User): Cost[] | Promise<Cost[]>;
@@ -24,6 +24,14 @@ function invitationsTo(people: { email: string }[]): Cost[] {
   return [
     { ceiling: 'invitations', amount: people.length },
     ...people.map(({ email }): Cost => ({ ceiling: 'invitationsToOneAddress', per: email })),
+  ];
+}
+
+async function costsOfUpload(file: Upload, caller: User): Promise<Cost[]> {
+  const amount = await megabytesAddedBy(file);
+  return [
+    { ceiling: 'uploadMegabytes', per: caller.id, amount },
+    { ceiling: 'companyUploadMegabytes', amount },
   ];
 }
 
@@ -60,14 +68,10 @@ const METERS: Meters = {
       { ceiling: 'meetingInvitations', per: id, amount: inviteeIds.length + 1 },
     ],
   },
-  signUpload: {
-    async costs(file, caller) {
-      const amount = await megabytesAddedBy(file);
-      return [
-        { ceiling: 'uploadMegabytes', per: caller.id, amount },
-        { ceiling: 'companyUploadMegabytes', amount },
-      ];
-    },
+  signUpload: { costs: costsOfUpload },
+  copyFile: { costs: costsOfUpload },
+  convertVoiceNote: {
+    costs: (_input, { id }) => [{ ceiling: 'voiceNotes', per: id, countsBadInput: true }],
   },
 };
 

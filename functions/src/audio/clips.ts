@@ -11,11 +11,15 @@ export function samplesOf(wav: Uint8Array): Int16Array {
   return Int16Array.from(new WaveFile(wav).getSamples(true));
 }
 
-export async function storeClip(mediaKey: string, samples: Int16Array): Promise<Clip> {
+export async function storeClip(
+  mediaKey: string,
+  samples: Int16Array,
+  sampleRate: number = CLIP_SAMPLE_RATE,
+): Promise<Clip> {
   const wav = new WaveFile();
-  wav.fromScratch(1, CLIP_SAMPLE_RATE, '16', samples);
+  wav.fromScratch(1, sampleRate, '16', samples);
   await putObject(mediaKey, wav.toBuffer(), CLIP_MIME);
 
-  const durationSec = Math.max(1, Math.round(samples.length / CLIP_SAMPLE_RATE));
+  const durationSec = Math.max(1, Math.round(samples.length / sampleRate));
   return { mediaKey, durationSec, waveform: waveformOf(samples) };
 }

@@ -12,8 +12,6 @@ import { Refusal } from '#domain/refusal';
 const TOO_LONG_SECONDS = MAX_CLIP_MINUTES * secondsInMinute + 1;
 const TIME_LIMIT_MS = 60_000;
 
-const FFMPEG_ARGUMENTS = `-i in -vn -t ${TOO_LONG_SECONDS} -ac 1 -ar ${CLIP_SAMPLE_RATE} -f f32le out`;
-
 // This FFmpeg is WebAssembly, so it reaches no network and no real file. It is built for a web
 // worker and blocks while it runs, so it gets a thread of its own.
 const DECODER = `
@@ -28,12 +26,12 @@ const DECODER = `
     parentPort.postMessage(status === 0 ? ffmpeg.FS.readFile('out') : new Uint8Array());
   });`;
 
-async function runFfmpeg(bytes: Buffer): Promise<Float32Array> {
+async function runFfmpeg(bytes: Buffer, sampleRate: number): Promise<Float32Array> {
   const workerData = {
     script: require.resolve('@ffmpeg/core'),
     wasm: require.resolve('@ffmpeg/core/wasm'),
     bytes,
-    commandLine: FFMPEG_ARGUMENTS.split(' '),
+    commandLine: `-i in -vn -t ${TOO_LONG_SECONDS} -ac 1 -ar ${sampleRate} -f f32le out`.split(' '),
   };
   const worker = new Worker(DECODER, { eval: true, execArgv: [], workerData });
   try {
@@ -44,7 +42,11 @@ async function runFfmpeg(bytes: Buffer): Promise<Float32Array> {
   }
 }
 
-export async function decodeUpload(bytes: Buffer, fileName: string): Promise<Float32Array> {
+export async function decodeUpload(
+  bytes: Buffer,
+  fileName: string,
+  sampleRate: number = CLIP_SAMPLE_RATE,
+): Promise<Float32Array> {
   const refusal = (reason: string): Refusal =>
     new Refusal('invalid-argument', `“${fileName}” ${reason}`);
 
@@ -53,7 +55,7 @@ export async function decodeUpload(bytes: Buffer, fileName: string): Promise<Flo
     throw refusal(`is a big-endian WAV, which can’t be read. Use ${AUDIO_FORMATS_TEXT}.`);
   }
 
-  const samples = await runFfmpeg(bytes);
+  const samples = await runFfmpeg(bytes, sampleRate);
   if (samples.length === 0) {
     throw refusal(`is not audio, or is damaged. Use ${AUDIO_FORMATS_TEXT}.`);
   }

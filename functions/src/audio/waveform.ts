@@ -10,9 +10,9 @@ export function loudnessOf(samples: Int16Array): number {
   return Math.sqrt(energy / Math.max(1, samples.length));
 }
 
-export function waveformOf(samples: Int16Array): number[] {
-  const edge = (bar: number): number => Math.floor((bar * samples.length) / BARS);
-  const levels = Array.from({ length: BARS }, (_, bar) =>
+export function waveformOf(samples: Int16Array, bars: number = BARS): number[] {
+  const edge = (bar: number): number => Math.floor((bar * samples.length) / bars);
+  const levels = Array.from({ length: bars }, (_, bar) =>
     loudnessOf(samples.subarray(edge(bar), edge(bar + 1))),
   );
   const fullBar = Math.max(QUIETEST_FULL_BAR, ...levels);

@@ -3,10 +3,16 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
-import type { Message, ReadMark, Task } from '#domain/model/chat';
+import type { Message, Reaction, ReadMark, Task } from '#domain/model/chat';
+import { reactionsTo } from '#domain/queries/chatContent';
 import { rowOf } from '../core/database';
+import { eraseAll } from '../media/purge';
 import { announceMessage } from './announce';
+import { noteAssignees } from './assignees';
 import { releaseDroppedFiles } from './droppedFiles';
+import { keepIndexed } from './indexing';
+import { rewriteQuotes, writeQuotes } from './quotes';
+import { copyReaction } from './reactions';
 import { applyReadMark } from './readMarks';
 import { updateTally } from './tally';
 import { addLineIfGiven, removeTaskLines } from './taskLines';
@@ -27,6 +33,7 @@ export const messageWritten = onDocumentWritten(
   async ({ params: place, data }) => {
     const before = rowIn<Message>(data?.before);
     const after = rowIn<Message>(data?.after);
+    if (before && after) await keepIndexed(place, after);
     if (before && after && !isEdit(before, after)) return;
 
     const deletedNumber = after ? undefined : before?.number;
@@ -34,7 +41,18 @@ export const messageWritten = onDocumentWritten(
       updateTally(place, before ? { reworded: true, deletedNumber } : { arrivedId: after?.id }),
       after && announceMessage(place, after, before),
       releaseDroppedFiles(place, before, after),
+      before && rewriteQuotes(place, before.id),
+      !before && after?.replyToId && writeQuotes(place, after.replyToId, [after.id]),
+      before && !after && eraseAll(reactionsTo(place, before.id)),
     ]);
+  },
+);
+
+export const reactionWritten = onDocumentWritten(
+  { document: `${CONVERSATION}/reactions/{reactionId}`, retry: true },
+  async ({ params: place, data }) => {
+    const reaction = rowIn<Reaction>(data?.after) ?? rowIn<Reaction>(data?.before);
+    if (reaction) await copyReaction(place, reaction);
   },
 );
 
@@ -56,6 +74,7 @@ export const taskWritten = onDocumentWritten(
       after && changedAt
         ? addLineIfGiven(place, { before, after, changedAt })
         : removeTaskLines(place, taskId),
+      noteAssignees(place, [before, after]),
       releaseDroppedFiles(place, before, after),
     ]);
   },

@@ -6,6 +6,7 @@ import { refTo, requireRow } from '../core/database';
 import type { Handlers } from '../core/handlers';
 import { openDirectChat } from './directChats';
 import { requireMembership } from './membership';
+import { searchMessages } from './search';
 import { deleteTask, editTask } from './tasks';
 import { addTeamMembers, createTeam, removeTeamMember, renameTeam } from './teams';
 
@@ -29,6 +30,8 @@ export const chatHandlers: Handlers<typeof chatOperations> = {
     const id = membershipId(conversationId, caller.id);
     await refTo(membershipsOf(caller.companyId), id).update({ muted });
   },
+
+  searchMessages,
 
   async setTaskDone({ conversationId, taskId, done }, caller) {
     const tasks = tasksOf(placeOf(await requireMembership(caller, conversationId)));

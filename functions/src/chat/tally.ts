@@ -2,6 +2,7 @@
 
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
+import { indexOfMessage } from '#domain/chat/messageIndex';
 import { tallyAfter, type News } from '#domain/chat/numbering';
 import { readNumbersWith } from '#domain/chat/unread';
 import { wellFormedMessage } from '#domain/chat/wellFormed';
@@ -87,7 +88,10 @@ async function attempt(place: ConversationPlace, occasion: Occasion): Promise<bo
   // Firestore skips a write that changes nothing, which would let an older preview overtake it.
   const fields = { ...tally, ...(newest && { activeAt: newest.sentAt }), talliedAt: Date.now() };
   batch.update(stored.ref, fields, { lastUpdateTime: stored.updateTime });
-  for (const { id, number } of numbered) batch.update(refTo(messagesOf(place), id), { number });
+  for (const message of numbered) {
+    const { id, number } = message;
+    batch.update(refTo(messagesOf(place), id), { number, ...indexOfMessage(message) });
+  }
   for (const member of members) {
     const read = readNumbersWith(conversation, rowOf<Membership>(member), numbered);
     batch.update(member.ref, read, { lastUpdateTime: member.updateTime });

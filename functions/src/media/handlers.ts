@@ -2,15 +2,18 @@
 
 import type { mediaOperations } from '#domain/api/media';
 import { convertUpload, discardClip } from '../audio/conversions';
+import { convertVoiceNote } from '../audio/voiceNotes';
 import type { Handlers } from '../core/handlers';
 import { forgetToken } from '../push/registrations';
 import { requireWritable } from './access';
+import { copyFile } from './copies';
 import { removeObject } from './objectStore';
 import { notePendingUpload } from './pendingUploads';
 import { signDownload, signUpload } from './userUrls';
 
 export const mediaHandlers: Handlers<typeof mediaOperations> = {
   signUpload,
+  copyFile,
   signDownload: async ({ key }, caller) => ({ url: await signDownload(key, caller) }),
 
   async removeUpload({ key }, caller) {
@@ -24,6 +27,7 @@ export const mediaHandlers: Handlers<typeof mediaOperations> = {
     return clip;
   },
 
+  convertVoiceNote,
   discardClip: ({ key }, caller) => discardClip(key, caller),
   forgetPushToken: ({ token }) => forgetToken(token),
 };

@@ -15,6 +15,11 @@ const REQUEST_LIFE_SEC = 5 * secondsInMinute;
 const REQUEST_TIMEOUT_MS = 30_000;
 const NOT_FOUND = 404;
 
+export function storeUnavailable(error: unknown, key: string): Refusal {
+  const message = 'Files cannot be reached just now. Try again in a minute.';
+  return serviceUnavailable('store', error, message, { key });
+}
+
 /** The reply's body; undefined when there is no such object. */
 async function askStore(key: string, request: StoreRequest): Promise<Buffer | undefined> {
   const url = await signedUrl(key, { method: request.method, lifeSec: REQUEST_LIFE_SEC });
@@ -25,8 +30,7 @@ async function askStore(key: string, request: StoreRequest): Promise<Buffer | un
     if (reply.status === NOT_FOUND && request.method !== 'PUT') return undefined;
     throw statusError(reply.status);
   } catch (error) {
-    const message = 'Files cannot be reached just now. Try again in a minute.';
-    throw serviceUnavailable('store', error, message, { key });
+    throw storeUnavailable(error, key);
   }
 }
 

@@ -21,7 +21,7 @@ const HARMLESS_TYPE = /^((image|audio|video)\/[a-z0-9.-]+|application\/pdf)$/;
 /** Not octet-stream, which some stores take as leave to guess the type from the bytes. */
 const OPAQUE_TYPE = 'application/x-binary';
 
-type Upload = Pick<Attachment, 'key' | 'mime' | 'sizeBytes'>;
+export type Upload = Pick<Attachment, 'key' | 'mime' | 'sizeBytes'>;
 
 /** At least one, so that the number of files is bounded too. */
 function megabytesOf({ sizeBytes }: Upload): number {

@@ -4,6 +4,7 @@ import type { FORMATS } from '#domain/storedFormat';
 import { addAccountExtensions } from './accountExtensions';
 import { addAppPresence } from './appPresence';
 import { carryOverEmails } from './jobs';
+import { indexChats } from './chatIndexes';
 import { numberMessages } from './messageNumbers';
 import { linkQueueBoxes } from './queueBoxes';
 import { renewSearchKeys } from './searchKeys';
@@ -24,4 +25,5 @@ export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> 
   accountExtensions: addAccountExtensions,
   messageNumbers: numberMessages,
   teamHandles: respellTeamHandles,
+  chatIndexes: indexChats,
 };

@@ -14,12 +14,9 @@ import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { Waveform } from './Waveform';
 
-const WARNING_SEC = 10;
-
 export function Recorder({ hint, ...outcome }: RecordingOutcome & { hint: string }): ReactNode {
-  const { elapsedSec, levels, finish } = useRecording(outcome);
-  const leftSec = Math.ceil(MAX_RECORDING_SEC - elapsedSec);
-  const nearlyOver = leftSec <= WARNING_SEC;
+  const { elapsedSec, stopsInSec, levels, finish } = useRecording(outcome);
+  const nearlyOver = stopsInSec !== null;
 
   return (
     <Pane>
@@ -31,7 +28,9 @@ export function Recorder({ hint, ...outcome }: RecordingOutcome & { hint: string
           {durationText(elapsedSec)}
         </Words>
         <Words kind="hint" tone={nearlyOver ? 'danger' : 'quiet'}>
-          {nearlyOver ? `Stopping in ${leftSec} s` : `of up to ${durationText(MAX_RECORDING_SEC)}`}
+          {nearlyOver
+            ? `Stopping in ${stopsInSec} s`
+            : `of up to ${durationText(MAX_RECORDING_SEC)}`}
         </Words>
       </Stack>
       <Waveform levels={levels} filled={1} height={48} />

@@ -9,16 +9,18 @@ import { GlyphButton } from '../ui/GlyphButton';
 interface SearchBoxProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange(value: string): void;
 }
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode {
+export function SearchBox({ label, value, autoFocus, onChange }: SearchBoxProps): ReactNode {
   return (
     <TextBox
       role="searchbox"
       aria-label={label}
       placeholder={useIsCramped() ? 'Search' : label}
       value={value}
+      autoFocus={autoFocus}
       onChangeText={onChange}
       autoCapitalize="none"
       autoCorrect={false}

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { memberName } from '#domain/chat/conversations';
+import { nameFor } from '#domain/chat/conversations';
 import { useChat } from '../../context/ChatContext';
 import type { ShownTask } from '../../hooks/tasks/useTasks';
 import { confirmAndDiscard } from '../../services/chat/unsent';
@@ -51,10 +51,7 @@ function Tags({ task }: { task: ShownTask }): ReactNode {
   return (
     <Stack across style={styles.tags}>
       {assigneeId !== null && (
-        <Tag
-          icon="person-outline"
-          text={assigneeId === userId ? 'You' : memberName(conversation, assigneeId)}
-        />
+        <Tag icon="person-outline" text={nameFor(userId, conversation, assigneeId)} />
       )}
       {due && (
         <Tag icon="calendar-outline" text={due.text} tone={due.overdue ? 'danger' : 'quiet'} />

@@ -24,7 +24,14 @@ interface Meter {
   levels: number[];
 }
 
+interface Recording extends Meter {
+  /** Null until the time limit is near. */
+  stopsInSec: number | null;
+  finish(): Promise<void>;
+}
+
 export const MAX_RECORDING_SEC = 120;
+const WARNING_SEC = 10;
 
 export const MICROPHONE_DENIED = new Refusal(
   'permission-denied',
@@ -52,7 +59,7 @@ async function letGo(recorder: AudioRecorder): Promise<void> {
   await returnAudio();
 }
 
-export function useRecording(outcome: RecordingOutcome): Meter & { finish(): void } {
+export function useRecording(outcome: RecordingOutcome): Recording {
   const recorder = useAudioRecorder(OPTIONS);
   const [meter, setMeter] = useState(NO_READINGS);
   const live = useRef(false);
@@ -61,8 +68,10 @@ export function useRecording(outcome: RecordingOutcome): Meter & { finish(): voi
     if (!live.current) return;
     live.current = false;
     try {
+      const durationSec = Math.round(recorder.getStatus().durationMillis / 1000);
       await recorder.stop();
-      outcome.onRecorded(await moveToShelf({ uri: recorder.uri ?? '', name: 'Your recording' }));
+      const file = await moveToShelf({ uri: recorder.uri ?? '', name: 'Your recording' });
+      outcome.onRecorded({ ...file, durationSec });
     } catch (error) {
       outcome.onFailure(error);
     }
@@ -94,5 +103,6 @@ export function useRecording(outcome: RecordingOutcome): Meter & { finish(): voi
     };
   }, [recorder]);
 
-  return { ...meter, finish };
+  const leftSec = Math.ceil(MAX_RECORDING_SEC - meter.elapsedSec);
+  return { ...meter, stopsInSec: leftSec <= WARNING_SEC ? leftSec : null, finish };
 }

@@ -60,6 +60,16 @@ function Details(): ReactNode {
             title="Tasks"
             onPress={() => navigation.navigate('Tasks', params)}
           />
+          <LinkRow
+            icon="images-outline"
+            title="Photos and files"
+            onPress={() => navigation.navigate('SharedFiles', params)}
+          />
+          <LinkRow
+            icon="search"
+            title="Search this chat"
+            onPress={() => navigation.navigate('ChatSearch', params)}
+          />
           {!startsChatWith && <MuteRow />}
           {isTeam && (
             <LinkRow

@@ -15,19 +15,30 @@ import { useThread } from '../../hooks/chat/useThread';
 import { useParams } from '../../navigation/useParams';
 
 /** It alone watches the draft, so a keystroke redraws no message. */
-function Reply(): ReactNode {
+function Reply({ hidden }: { hidden: boolean }): ReactNode {
   const { conversation, title } = useChat();
   const draft = useDraft(conversation.id);
   if (conversation.kind === 'direct' && conversation.memberIds.length < 2) {
     return <Notice text={`${title} has left the company.`} />;
   }
-  return draft && <Composer draft={draft} />;
+  return draft && <Composer draft={draft} hidden={hidden} />;
 }
 
 /** A message can be deleted while it is selected. */
-function Selection({ id, onClose }: { id: string; onClose(): void }): ReactNode {
-  const message = useThread().rows.find((row) => row.id === id);
-  return message ? <MessageActions message={message} onClose={onClose} /> : <Reply />;
+function Footer({
+  selectedId,
+  onClose,
+}: {
+  selectedId: string | null;
+  onClose(): void;
+}): ReactNode {
+  const message = useThread().rows.find((row) => row.id === selectedId);
+  return (
+    <>
+      {message && <MessageActions key={message.id} message={message} onClose={onClose} />}
+      <Reply hidden={message !== undefined} />
+    </>
+  );
 }
 
 function Thread(): ReactNode {
@@ -35,9 +46,7 @@ function Thread(): ReactNode {
   const deselect = (): void => setSelectedId(null);
 
   return (
-    <ConversationPage
-      footer={selectedId ? <Selection id={selectedId} onClose={deselect} /> : <Reply />}
-    >
+    <ConversationPage footer={<Footer selectedId={selectedId} onClose={deselect} />}>
       <MessageList selectedId={selectedId} onSelect={setSelectedId} />
     </ConversationPage>
   );

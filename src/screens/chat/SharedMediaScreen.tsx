@@ -1,18 +1,20 @@
-// ─── Screen: a shared photo or video, at full size ───────────────────────────
+// ─── Screen: shared photos and videos, at full size ──────────────────────────
 
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
 import { kindOfFile } from '#domain/chat/sharedFiles';
+import { Pager } from '../../components/chat/files/Pager';
 import { StoredPhoto } from '../../components/chat/files/StoredPhoto';
 import { VideoPlayer } from '../../components/chat/files/VideoPlayer';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { RoundButton } from '../../components/ui/RoundButton';
+import { Stack } from '../../components/ui/Stack';
 import { useAction } from '../../hooks/data/useAction';
 import { useMediaUrl } from '../../hooks/media/useMediaUrl';
 import { useParams } from '../../navigation/useParams';
 import { shareMedia } from '../../services/media/shareMedia';
+import { albumStore, type AlbumFile } from '../../stores/albumStore';
 import { failureMessage } from '../../utils/failure';
 
 function StoredVideo({ mediaKey }: { mediaKey: string }): ReactNode {
@@ -34,12 +36,27 @@ function StoredVideo({ mediaKey }: { mediaKey: string }): ReactNode {
   return <VideoPlayer url={url} renewIfOld={renewIfOld} />;
 }
 
-export function SharedMediaScreen(): ReactNode {
-  const { mediaKey, name, mime } = useParams<'SharedMedia'>();
-  const share = useAction(() => shareMedia(mediaKey, { name, mime }));
+/** A video plays as soon as it is drawn, so only the current one is. */
+function pageFor(file: AlbumFile, isCurrent: boolean): ReactNode {
+  if (kindOfFile(file) === 'video') return isCurrent && <StoredVideo mediaKey={file.key} />;
+  return <StoredPhoto mediaKey={file.key} name={file.name} />;
+}
+
+/** A file that was opened by its link is shown alone. */
+function albumAround(opened: AlbumFile): AlbumFile[] {
+  const { files } = albumStore.getState();
+  return files.some(({ key }) => key === opened.key) ? files : [opened];
+}
+
+function Viewer({ opened }: { opened: AlbumFile }): ReactNode {
+  const [album] = useState(() => albumAround(opened));
+  const [current, setCurrent] = useState(album.findIndex(({ key }) => key === opened.key));
+  const { key, name, mime } = album[current] ?? opened;
+  const share = useAction(() => shareMedia(key, { name, mime }));
   return (
     <Page
       title={name}
+      subtitle={album.length > 1 ? `${current + 1} of ${album.length}` : undefined}
       actions={
         <RoundButton
           icon="share-outline"
@@ -49,15 +66,16 @@ export function SharedMediaScreen(): ReactNode {
         />
       }
     >
-      <View style={styles.fill}>
-        {kindOfFile({ mime }) === 'video' ? (
-          <StoredVideo mediaKey={mediaKey} />
-        ) : (
-          <StoredPhoto mediaKey={mediaKey} name={name} />
-        )}
-      </View>
+      {album.length > 1 ? (
+        <Pager items={album} current={current} onTurn={setCurrent} renderPage={pageFor} />
+      ) : (
+        <Stack grow>{pageFor(opened, true)}</Stack>
+      )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+export function SharedMediaScreen(): ReactNode {
+  const { mediaKey, name, mime } = useParams<'SharedMedia'>();
+  return <Viewer key={mediaKey} opened={{ key: mediaKey, name, mime }} />;
+}

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { memberName } from '#domain/chat/conversations';
 import { mayChangeTask } from '#domain/chat/taskRights';
 import { ChatGate } from '../../components/chat/ChatGate';
-import { FilePreview } from '../../components/chat/files/FilePreview';
+import { Attachments } from '../../components/chat/files/Attachments';
 import { RetryButton } from '../../components/chat/RetryButton';
 import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { Page } from '../../components/page/Page';
@@ -23,7 +23,6 @@ import { useChat } from '../../context/ChatContext';
 import { useAction } from '../../hooks/data/useAction';
 import { useTask, type ShownTask } from '../../hooks/tasks/useTasks';
 import { useParams } from '../../navigation/useParams';
-import { idOfFile } from '../../services/chat/thread';
 import { deleteTask, setTaskDone } from '../../services/tasks/taskChanges';
 import { askUser } from '../../stores/questionStore';
 import { momentText } from '../../utils/timeText';
@@ -99,9 +98,7 @@ function TaskPage(): ReactNode {
         {task.files.length > 0 && (
           <Section title="Attachments">
             <Pane>
-              {task.files.map((file) => (
-                <FilePreview key={idOfFile(file)} file={file} wide />
-              ))}
+              <Attachments files={task.files} />
             </Pane>
           </Section>
         )}

@@ -1,6 +1,12 @@
 // ─── Service: a conversation as one member has it open ───────────────────────
 
-import type { Conversation, ConversationPlace, Mention } from '#domain/model/chat';
+import { conversationTitle } from '#domain/chat/conversations';
+import {
+  placeOf,
+  type Conversation,
+  type ConversationPlace,
+  type Mention,
+} from '#domain/model/chat';
 
 /** Stored with every queued item, because the queue starts before the account has loaded. */
 export interface Envelope {
@@ -22,4 +28,9 @@ export interface Chat extends Envelope {
 
 export function envelopeOf({ place, userId, title, startsChatWith }: Chat): Envelope {
   return { place, userId, title, startsChatWith };
+}
+
+export function envelopeFor(userId: string, conversation: Conversation): Envelope {
+  const title = conversationTitle(conversation, userId);
+  return { place: placeOf(conversation), userId, title, startsChatWith: null };
 }

@@ -10,7 +10,7 @@ import type { LocalFile } from '../media/localFiles';
 import type { Delivery } from '../sendQueue/sender';
 import { perform } from '../server';
 import type { Envelope } from './chat';
-import { releaseFiles, uploadAll } from './uploads';
+import { copyAll, releaseFiles, uploadAll } from './uploads';
 
 type Common = Identified & WithFiles & { conversationId: string };
 
@@ -20,17 +20,24 @@ interface Creation<Row> {
   files: LocalFile[];
   /** Already in the store, as when a task is made from a message. */
   keptFiles?: SharedFile[];
+  /** In another conversation, from which they are copied. */
+  forwardedFiles?: SharedFile[];
   fields: Omit<{ [Name in keyof Row]: Row[Name] | FieldValue }, keyof Common>;
 }
 
 async function create<Row extends Common>(
-  { collection, envelope, files, keptFiles = [], fields }: Creation<Row>,
+  { collection, envelope, files, keptFiles = [], forwardedFiles, fields }: Creation<Row>,
   delivery: Delivery,
 ): Promise<void> {
   const { id, signal } = delivery;
   const { startsChatWith, place } = envelope;
   if (startsChatWith) await perform('openDirectChat', { userId: startsChatWith });
-  const shared = withFiles([...keptFiles, ...(await uploadAll(envelope, files, delivery))]);
+  const copies = forwardedFiles ? await copyAll(envelope, forwardedFiles, id) : [];
+  const shared = withFiles([
+    ...keptFiles,
+    ...copies,
+    ...(await uploadAll(envelope, files, delivery)),
+  ]);
   if (signal.aborted) return;
 
   const row = { ...fields, ...shared, id, conversationId: place.conversationId };

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { EMPTY_DRAFT, useDraftStore, type Draft } from '../../stores/draftStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import type { LocalFile } from '../media/localFiles';
 import { storedUnder, userStorageKey } from '../userStorage';
 
 useSessionStore.subscribe(({ userId }, before) => {
@@ -31,7 +32,7 @@ export function changeDraft(conversationId: string, changes: Partial<Draft>): vo
   useDraftStore.setState({ drafts: { ...drafts, [conversationId]: draft } });
 
   const key = prefixFor(userId) + conversationId;
-  const isEmpty = draft.text === '' && draft.files.length === 0 && !draft.edit;
+  const isEmpty = draft.text === '' && draft.files.length === 0 && !draft.edit && !draft.replyToId;
   const saving = isEmpty
     ? AsyncStorage.removeItem(key)
     : AsyncStorage.setItem(key, JSON.stringify(draft));
@@ -45,12 +46,17 @@ export function typeIntoDraft(conversationId: string, text: string): void {
   changeDraft(conversationId, edit ? { edit: { ...edit, text } } : { text });
 }
 
+export function attachToDraft(conversationId: string, added: LocalFile[]): void {
+  changeDraft(conversationId, { files: [...draftIn(conversationId).files, ...added] });
+}
+
 /** Puts something that did not go out in front of whatever has been typed since. */
 export function restoreToDraft(conversationId: string, restored: Omit<Draft, 'edit'>): void {
-  const { text, files, picked } = draftIn(conversationId);
+  const { text, files, picked, replyToId } = draftIn(conversationId);
   changeDraft(conversationId, {
     text: [restored.text, text].filter(Boolean).join('\n'),
     files: [...restored.files, ...files],
     picked: [...restored.picked, ...picked],
+    replyToId: replyToId ?? restored.replyToId,
   });
 }

@@ -1,7 +1,7 @@
 // ─── Service: sending, editing and deleting messages ─────────────────────────
 
 import { mentionsTyped } from '#domain/chat/mentions';
-import type { Mention } from '#domain/model/chat';
+import type { Mention, ReactionEmoji } from '#domain/model/chat';
 import { asParagraphs } from '#domain/pasted';
 import { EMPTY_DRAFT, type Draft } from '../../stores/draftStore';
 import { queuedItems } from '../sendQueue/queueState';
@@ -19,7 +19,8 @@ function wordingOf(chat: Chat, typed: string, picked: Mention[]): Wording {
 /** The composer clears at once, so a second tap sends nothing and further typing is safe. */
 async function sendNewMessage(chat: Chat, draft: Draft): Promise<void> {
   const lane = chat.conversation.id;
-  const message = { ...wordingOf(chat, draft.text, draft.picked), files: draft.files };
+  const { text, picked, files, replyToId } = draft;
+  const message = { ...wordingOf(chat, text, picked), files, replyToId };
   if (message.text === '' && message.files.length === 0) return;
 
   const storing = enqueue('message', message, { lane, id: finishTyping(chat), keepIfFailed: true });
@@ -70,12 +71,22 @@ export function deleteMessage(chat: Chat, messageId: string): Promise<void> {
 export async function takeBack(messageId: string): Promise<void> {
   const item = queuedItems('message').find(({ id }) => id === messageId);
   if (!item) return;
-  const { place, text, files, mentions } = item.payload;
-  restoreToDraft(place.conversationId, { text, files, picked: mentions });
+  const { place, text, files, mentions, replyToId } = item.payload;
+  restoreToDraft(place.conversationId, { text, files, picked: mentions, replyToId });
   await discardQueued(messageId);
 }
 
-// These two have a lane of their own, so that they never wait behind an upload.
+// These have lanes of their own, so that they never wait behind an upload.
+
+/** Null takes the user's reaction back. */
+export function reactTo(chat: Chat, messageId: string, emoji: ReactionEmoji | null): Promise<void> {
+  const receipt = { waiting: 'Reaction not sent yet' };
+  return enqueue(
+    'reaction',
+    { ...envelopeOf(chat), messageId, emoji },
+    { lane: 'reactions', receipt },
+  );
+}
 
 export function markRead(chat: Chat, readAt: number, readNumber?: number): Promise<void> {
   return enqueue('readMark', { ...envelopeOf(chat), readAt, readNumber }, { lane: 'inbox' });

@@ -10,8 +10,10 @@ import {
   readMarksOf,
   type Mention,
   type Message,
+  type SharedFile,
 } from '#domain/model/chat';
 import { isPassingFailure } from '../../utils/failure';
+import { reaction } from './reactionSender';
 import { resolveMentions } from './resolveMentions';
 import { waitForRow } from '../data/catchingUp';
 import { changeDocument, fetchDocument, putDocument, removeDocument } from '../data/documents';
@@ -29,19 +31,46 @@ function mentionsOf({ place, text, mentions }: Wording): Promise<Mention[]> {
   return resolveMentions(place.companyId, text, mentions);
 }
 
-const message: Sender<Wording & { files: LocalFile[] }> = {
+interface NewMessage extends Wording {
+  files: LocalFile[];
+  replyToId?: string;
+  /** Set on a forwarded message, even one without files. */
+  forwardedFiles?: SharedFile[];
+}
+
+/** Firestore refuses a field that is undefined. */
+function originOf({
+  replyToId,
+  forwardedFiles,
+}: NewMessage): Pick<Message, 'replyToId' | 'forwarded'> {
+  return { ...(replyToId && { replyToId }), ...(forwardedFiles && { forwarded: true }) };
+}
+
+const message: Sender<NewMessage> = {
   async send(payload, delivery) {
-    const { place, userId, text, files } = payload;
-    const mentions = await mentionsOf(payload);
-    const fields = { senderId: userId, text, mentions, sentAt: serverTimestamp(), editedAt: null };
-    await createOnce({ collection: messagesOf(place), envelope: payload, files, fields }, delivery);
+    const { place, userId, text, files, forwardedFiles } = payload;
+    // Passing on somebody's words must not alert again those whom they named.
+    const mentions = forwardedFiles ? [] : await mentionsOf(payload);
+    const fields = {
+      ...originOf(payload),
+      senderId: userId,
+      text,
+      mentions,
+      sentAt: serverTimestamp(),
+      editedAt: null,
+    };
+    await createOnce(
+      { collection: messagesOf(place), envelope: payload, files, forwardedFiles, fields },
+      delivery,
+    );
     // Only now, since writes go out in order and the message would wait for this one.
     clearFinishedTyping(payload);
   },
 
   changes(payload, item) {
-    const { place, userId, text, mentions, files } = payload;
+    const { place, userId, text, mentions, files, forwardedFiles } = payload;
     const { id, queuedAt } = item;
+    const gist = gistOf({ text, files: forwardedFiles ?? files });
     return [
       createRow<Message & WithLocalFiles>(messagesOf(place), {
         id,
@@ -49,13 +78,14 @@ const message: Sender<Wording & { files: LocalFile[] }> = {
         senderId: userId,
         text,
         mentions,
-        files: [],
+        ...originOf(payload),
+        files: forwardedFiles ?? [],
         localFiles: files,
         sentAt: queuedAt,
         editedAt: null,
       }),
-      ...flagEntry(payload, gistOf(payload), item),
-      patchMembership(payload, { sent: { gist: gistOf(payload), at: queuedAt } }),
+      ...flagEntry(payload, gist, item),
+      patchMembership(payload, { sent: { gist, at: queuedAt } }),
     ];
   },
 
@@ -129,7 +159,7 @@ const readMark: Sender<Envelope & { readAt: number; readNumber?: number }> = {
   },
 };
 
-export const chatSenders = { message, messageEdit, messageDeletion, readMark };
+export const chatSenders = { message, messageEdit, messageDeletion, reaction, readMark };
 
 export const chatOperationChanges: OperationChanges = {
   muteConversation({ conversationId, muted }, { account: { user } }) {

@@ -3,6 +3,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { quoteOf } from '#domain/chat/previews';
 import { wellFormedMessage } from '#domain/chat/wellFormed';
 import type { Message, SharedFile } from '#domain/model/chat';
 import { unsentOf, type Unsent } from '../data/unsent';
@@ -16,10 +17,7 @@ export interface WithLocalFiles {
   localFiles?: LocalFile[];
 }
 
-export interface ThreadMessage extends Pick<
-  Message,
-  'id' | 'senderId' | 'text' | 'mentions' | 'sentAt' | 'number' | 'taskId' | 'assigneeId'
-> {
+export interface ThreadMessage extends Omit<Message, 'files' | 'editedAt'> {
   files: ShownFile[];
   edited: boolean;
   /** The message itself, or an edit of it, while that waits or has failed. */
@@ -46,9 +44,15 @@ function asShown(message: Message & WithLocalFiles): ThreadMessage {
     ...fields,
     files: [...files, ...(message.localFiles ?? [])],
     edited: editedAt !== null,
-    unsent: unsentOf(message),
+    unsent: unsentOf(message, 'text'),
     onlyHere: unsentOf(message, 'sentAt') !== null,
   };
+}
+
+/** An original that is at hand is newer than the server's quote of it. */
+function withLiveQuote(message: ThreadMessage, all: ThreadMessage[]): ThreadMessage {
+  const original = message.replyToId && all.find(({ id }) => id === message.replyToId);
+  return original ? { ...message, quote: quoteOf(original) } : message;
 }
 
 function queuedAtOf({ onlyHere, unsent }: ThreadMessage): number {
@@ -74,6 +78,6 @@ export function threadRows(messages: Message[]): ThreadRow[] {
       .reverse()
       // Unsent messages go last, whatever the device's clock says.
       .sort((a, b) => queuedAtOf(a) - queuedAtOf(b))
-      .map((message, index, all) => inContext(message, all[index - 1]))
+      .map((message, index, all) => inContext(withLiveQuote(message, all), all[index - 1]))
   );
 }

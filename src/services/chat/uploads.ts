@@ -2,13 +2,14 @@
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { needsCompression } from '#domain/chat/sharedFiles';
+import { kindOfFile, needsCompression } from '#domain/chat/sharedFiles';
 import { conversationScope, mediaKey } from '#domain/mediaKeys';
 import type { SharedFile } from '#domain/model/chat';
 import { UPLOAD_GRACE_DAYS } from '#domain/model/pendingUpload';
 import { appServices } from '../../config/appServices';
 import { discardFiles, uploadFile, uriOfFile, type LocalFile } from '../media/localFiles';
 import type { Delivery } from '../sendQueue/sender';
+import { perform } from '../server';
 import type { Envelope } from './chat';
 
 const SURELY_KEPT_MS = (UPLOAD_GRACE_DAYS / 2) * millisecondsInDay;
@@ -36,6 +37,10 @@ async function uploadAsIs(key: string, file: LocalFile, delivery: Delivery): Pro
 }
 
 async function upload(key: string, file: LocalFile, delivery: Delivery): Promise<SharedFile> {
+  if (kindOfFile(file) === 'voice') {
+    await uploadFile(key, file, delivery);
+    return perform('convertVoiceNote', { key });
+  }
   if (!needsCompression(file)) return uploadAsIs(key, file, delivery);
 
   const copy = await compressedCopy(file, partOf(delivery, 0, 2));
@@ -47,18 +52,38 @@ async function upload(key: string, file: LocalFile, delivery: Delivery): Promise
   }
 }
 
+/** It keeps the ending of `name`, by which a phone's player tells a file's type. */
+function keyFor({ place, userId }: Envelope, id: string, name: string): string {
+  const [ending = ''] = /\.\w{1,8}$/.exec(name) ?? [];
+  return mediaKey(conversationScope(place.companyId, place.conversationId), userId, id + ending);
+}
+
+/** A key says who may read its file, so a forwarded file needs a copy under a new one. */
+export async function copyAll(
+  envelope: Envelope,
+  files: SharedFile[],
+  messageId: string,
+): Promise<SharedFile[]> {
+  const copies: SharedFile[] = [];
+  for (const [index, file] of files.entries()) {
+    const { key: fromKey, mime, sizeBytes } = file;
+    const key = keyFor(envelope, `${messageId}-${index}`, fromKey);
+    await perform('copyFile', { fromKey, key, mime, sizeBytes });
+    copies.push({ ...file, key });
+  }
+  return copies;
+}
+
 export async function uploadAll(
-  { place, userId }: Envelope,
+  envelope: Envelope,
   files: LocalFile[],
   delivery: Delivery,
 ): Promise<SharedFile[]> {
-  const scope = conversationScope(place.companyId, place.conversationId);
   const uploaded: SharedFile[] = [];
   try {
     for (const [index, file] of files.entries()) {
-      // A phone's player tells a video's type by its ending.
-      const ending = needsCompression(file) ? '.mp4' : /\.\w{1,8}$/.exec(file.name)?.[0];
-      const key = mediaKey(scope, userId, `${delivery.id}-${index}${ending ?? ''}`);
+      const name = needsCompression(file) ? 'compressed.mp4' : file.name;
+      const key = keyFor(envelope, `${delivery.id}-${index}`, name);
       uploaded.push(await upload(key, file, partOf(delivery, index, files.length)));
     }
     return uploaded;

@@ -16,6 +16,8 @@ export interface LocalFile {
   /** Of a photo or a video, where the picker knew. */
   width: number | null;
   height: number | null;
+  /** Of a recording made in the app. */
+  durationSec?: number;
 }
 
 export interface FileSource {

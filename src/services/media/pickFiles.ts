@@ -9,11 +9,10 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
 
-import { askUser } from '../../stores/questionStore';
 import { isAudioTaken } from '../audio/audioSession';
 import { moveToShelf, type LocalFile } from './localFiles';
+import { offerSettings } from './offerSettings';
 
 interface MediaChoice {
   /** Offers videos as well as photos. */
@@ -57,12 +56,7 @@ export async function captureWithCamera(choice: MediaChoice = {}): Promise<Local
   const videos = choice.videos && !isAudioTaken();
   if (granted) return keepAssets(await launchCameraAsync(optionsFor({ videos })));
 
-  const agreed = await askUser({
-    title: 'The camera is turned off',
-    detail: 'Allow Dialfinch to use the camera in your phone’s settings.',
-    confirmLabel: 'Open settings',
-  });
-  if (agreed) await openSettings();
+  await offerSettings('camera');
   return [];
 }
 

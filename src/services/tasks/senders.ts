@@ -4,7 +4,13 @@ import { serverTimestamp } from 'firebase/firestore';
 
 import { gistOf } from '#domain/chat/previews';
 import { withFiles } from '#domain/chat/sharedFiles';
-import { tasksOf, type SharedFile, type Task, type TaskDetails } from '#domain/model/chat';
+import {
+  conversationsOf,
+  tasksOf,
+  type SharedFile,
+  type Task,
+  type TaskDetails,
+} from '#domain/model/chat';
 import type { Envelope } from '../chat/chat';
 import { createOnce } from '../chat/createOnce';
 import { flagEntry } from '../chat/inboxChanges';
@@ -24,7 +30,15 @@ function fieldsOf({ details, keptFiles, files }: SavedTask): Partial<Task & With
 }
 
 function flagConversation(saved: SavedTask, item: ItemContext): RowChange[] {
-  return flagEntry(saved, gistOf({ text: saved.details.title, files: [] }), item);
+  const { place, details } = saved;
+  const flags = flagEntry(saved, gistOf({ text: details.title, files: [] }), item);
+  if (!details.assigneeId) return flags;
+
+  const listEdit = { field: 'assigneeIds', value: details.assigneeId, included: true };
+  return [
+    ...flags,
+    patchRow(conversationsOf(place.companyId), place.conversationId, {}, { listEdit }),
+  ];
 }
 
 const task: Sender<SavedTask> = {

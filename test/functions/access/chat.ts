@@ -42,6 +42,16 @@ export const rows: AccessRows = {
     input: (scene) => inNewTeam(scene, { userId: scene.employee.id }),
   },
   muteConversation: { ...forTheTeam, input: (scene) => inNewTeam(scene, { muted: true }) },
+  // An outsider is answered, with nothing: see chatSearch.test.ts.
+  searchMessages: {
+    ...forMembers,
+    outsider: 'allowed',
+    input: async (scene) => ({
+      words: 'oak',
+      conversationIds: [(await newTeam(scene)).id],
+      before: null,
+    }),
+  },
   setTaskDone: {
     ...forTheTeam,
     input: (scene) => aboutNewTask(scene, scene.admin.id, { done: true }),

@@ -28,6 +28,19 @@ export const rows: AccessRows = {
   signDownload: { ...forTheOwner, input: ownUpload },
   removeUpload: { ...forTheOwner, input: ownUpload },
   convertAudio: { ...forTheOwner, input: ownUpload },
+  convertVoiceNote: { ...forTheOwner, input: ownUpload },
+  copyFile: {
+    ...forTheOwner,
+    async input(scene) {
+      const { key } = await ownUpload(scene);
+      return {
+        fromKey: key,
+        key: `${key}-copy`,
+        mime: 'audio/wav',
+        sizeBytes: toneWav(440).length,
+      };
+    },
+  },
   discardClip: {
     ...forTheOwner,
     async input(scene) {

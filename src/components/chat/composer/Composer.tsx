@@ -1,7 +1,7 @@
 // ─── Component: where a message is written ───────────────────────────────────
 
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import {
   completeMention,
@@ -11,7 +11,7 @@ import {
 } from '#domain/chat/mentionTyping';
 import { MAX_MESSAGE_LENGTH, MAX_SHARED_FILES } from '#domain/model/chat';
 import { useChat } from '../../../context/ChatContext';
-import { changeDraft, draftIn, typeIntoDraft } from '../../../services/chat/drafts';
+import { attachToDraft, changeDraft, draftIn, typeIntoDraft } from '../../../services/chat/drafts';
 import { sendDraft } from '../../../services/chat/messaging';
 import { announceTyping, stopTyping } from '../../../services/chat/typing';
 import { discardFiles, type LocalFile } from '../../../services/media/localFiles';
@@ -23,9 +23,11 @@ import { RoundButton } from '../../ui/RoundButton';
 import { Stack } from '../../ui/Stack';
 import { AttachMenu } from '../files/AttachMenu';
 import { FileTray } from '../files/FileTray';
+import { ComposerLine } from './ComposerLine';
 import { MentionMenu } from './MentionMenu';
 import { MentionNotice } from './MentionNotice';
 import { MessageBox } from './MessageBox';
+import { ReplyBar } from './ReplyBar';
 
 /** Nothing is cut off: what is over a limit stays in the box until the user has trimmed it. */
 function excessIn(text: string, files: LocalFile[]): string | null {
@@ -36,7 +38,8 @@ function excessIn(text: string, files: LocalFile[]): string | null {
   return files.length > MAX_SHARED_FILES ? `A message holds ${MAX_SHARED_FILES} files.` : null;
 }
 
-export function Composer({ draft }: { draft: Draft }): ReactNode {
+/** While `hidden` it stays mounted, so that a voice note being recorded is not lost. */
+export function Composer({ draft, hidden }: { draft: Draft; hidden: boolean }): ReactNode {
   const chat = useChat();
   const { place, userId } = chat;
   const { conversationId } = place;
@@ -45,7 +48,7 @@ export function Composer({ draft }: { draft: Draft }): ReactNode {
   /** Counted from the end, which typing leaves unchanged. */
   const [afterCursor, setAfterCursor] = useState(0);
 
-  const { edit } = draft;
+  const { edit, replyToId } = draft;
   const { text } = edit ?? draft;
   const files = edit ? [] : draft.files;
   const excess = excessIn(text, files);
@@ -71,10 +74,6 @@ export function Composer({ draft }: { draft: Draft }): ReactNode {
     box.current?.focus();
   }
 
-  function attach(added: LocalFile[]): void {
-    changeDraft(conversationId, { files: [...draftIn(conversationId).files, ...added] });
-  }
-
   function detach(file: LocalFile): void {
     changeDraft(conversationId, { files: files.filter((other) => other !== file) });
     void discardFiles([file]);
@@ -84,8 +83,8 @@ export function Composer({ draft }: { draft: Draft }): ReactNode {
     if (canSend) sendDraft(chat).catch(showFailure);
   }
 
-  return (
-    <Stack gap="sm">
+  const aboveTheLine = (
+    <>
       {typed && <MentionMenu typed={typed} onPick={(option) => mention(typed, option)} />}
       {edit && (
         <Notice
@@ -96,33 +95,40 @@ export function Composer({ draft }: { draft: Draft }): ReactNode {
       )}
       <MentionNotice text={text} picked={draft.picked} />
       {excess !== null && <Notice tone="danger" text={excess} />}
+      {!edit && replyToId !== undefined && <ReplyBar originalId={replyToId} />}
       <FileTray files={files} onRemove={detach} />
-      <Stack across gap="sm" style={styles.line}>
+    </>
+  );
+  const sendButton = (edit !== null || text.trim() !== '' || files.length > 0) && (
+    <RoundButton
+      fill="brand"
+      icon={edit ? 'checkmark' : 'arrow-up'}
+      label={edit ? 'Save' : 'Send'}
+      disabled={!canSend}
+      onPress={send}
+    />
+  );
+
+  return (
+    <Stack gap="sm">
+      {!hidden && aboveTheLine}
+      <ComposerLine hidden={hidden} sendButton={sendButton}>
         {!edit && <RoundButton icon="add" label="Attach" onPress={() => setAttaching(true)} />}
         <MessageBox
           ref={box}
           value={text}
-          autoFocus={edit !== null}
+          autoFocus={edit !== null || replyToId !== undefined}
           onChange={type}
           onCursor={followCursor}
           onSend={send}
         />
-        <RoundButton
-          fill="brand"
-          icon={edit ? 'checkmark' : 'arrow-up'}
-          label={edit ? 'Save' : 'Send'}
-          disabled={!canSend}
-          onPress={send}
-        />
-      </Stack>
+      </ComposerLine>
       <AttachMenu
         open={attaching}
         heldCount={files.length}
         onClose={() => setAttaching(false)}
-        onAttach={attach}
+        onAttach={(added) => attachToDraft(conversationId, added)}
       />
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ line: { alignItems: 'flex-end' } });

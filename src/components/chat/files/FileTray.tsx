@@ -7,6 +7,7 @@ import { idOfFile, type ShownFile } from '../../../services/chat/thread';
 import { CORNER, SPACE } from '../../../theme/metrics';
 import { bevelOf, themedStyles } from '../../../theme/usePalette';
 import { sizeText } from '../../../utils/sizeText';
+import { lengthInUnits } from '../../../utils/timeText';
 import { GlyphButton } from '../../ui/GlyphButton';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
@@ -34,7 +35,7 @@ export function FileTray<File extends ShownFile>({
               {file.name}
             </Words>
             <Words kind="caption" tone="quiet">
-              {sizeText(file.sizeBytes)}
+              {file.durationSec ? lengthInUnits(file.durationSec) : sizeText(file.sizeBytes)}
             </Words>
           </Stack>
           <GlyphButton

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { kindOfFile } from '#domain/chat/sharedFiles';
+import { groupOfFile, kindOfFile } from '#domain/chat/sharedFiles';
 import { useFileUri } from '../../../hooks/chat/useFileUri';
 import type { ShownFile } from '../../../services/chat/thread';
 import { CORNER } from '../../../theme/metrics';
@@ -15,6 +15,7 @@ import { VideoStill } from './VideoStill';
 const ICONS = {
   photo: 'image-outline',
   video: 'play',
+  voice: 'mic',
   document: 'document-text-outline',
 } as const;
 
@@ -53,7 +54,7 @@ export function Thumbnail({
   return (
     <View aria-hidden style={[useStyles().frame, style]}>
       <Glyph name={ICONS[kind]} />
-      {kind !== 'document' && <Picture file={file} />}
+      {groupOfFile(file) === 'pictures' && <Picture file={file} />}
     </View>
   );
 }

@@ -2,8 +2,8 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { firstNameOf, memberName } from '#domain/chat/conversations';
 import { useChat } from '../../../context/ChatContext';
@@ -11,23 +11,31 @@ import { useReaders } from '../../../hooks/chat/useReaders';
 import { useBackButton } from '../../../hooks/overlays/useBackButton';
 import type { Chat } from '../../../services/chat/chat';
 import { changeDraft, draftIn } from '../../../services/chat/drafts';
-import { deleteMessage } from '../../../services/chat/messaging';
+import { forwardMessage } from '../../../services/chat/forwarding';
+import { deleteMessage, reactTo } from '../../../services/chat/messaging';
 import type { ThreadMessage } from '../../../services/chat/thread';
 import { confirmAndDiscard } from '../../../services/chat/unsent';
 import { discardQueued } from '../../../services/sendQueue/sendQueue';
 import { askUser } from '../../../stores/questionStore';
 import { showDone, showFailure } from '../../../stores/toastStore';
+import { useIsCramped } from '../../../theme/useIsCramped';
 import { momentText } from '../../../utils/timeText';
 import { RoundButton, type RoundButtonProps } from '../../ui/RoundButton';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
+import { ForwardSheet } from './ForwardSheet';
+import { ReactionPicker } from './ReactionPicker';
 
 type MessageAction = Pick<RoundButtonProps, 'icon' | 'label' | 'tone'> & {
   offered: boolean;
+  /** It asks something more, so the bar stays. */
+  staysOpen?: boolean;
   run(): Promise<void>;
 };
 
 const MOST_READERS_NAMED = 3;
+const MOST_IN_A_NARROW_ROW = 4;
+const NARROW_WINDOW = 385;
 
 async function copy({ text }: ThreadMessage): Promise<void> {
   await setStringAsync(text);
@@ -80,9 +88,25 @@ export function MessageActions({
   const standing = useStanding(message);
   const own = message.senderId === chat.userId;
   const origin = { conversationId: chat.conversation.id, messageId: message.id };
+  const [forwarding, setForwarding] = useState(false);
+  const cramped = useIsCramped();
+  const narrow = useWindowDimensions().width < NARROW_WINDOW || cramped;
   useBackButton(onClose);
 
   const actions: MessageAction[] = [
+    {
+      label: 'Reply',
+      icon: 'arrow-undo-outline',
+      offered: !message.onlyHere,
+      run: async () => changeDraft(chat.conversation.id, { replyToId: message.id, edit: null }),
+    },
+    {
+      label: 'Forward',
+      icon: 'arrow-redo-outline',
+      offered: !message.onlyHere,
+      staysOpen: true,
+      run: async () => setForwarding(true),
+    },
     { label: 'Copy', icon: 'copy-outline', offered: message.text !== '', run: () => copy(message) },
     {
       label: 'Create task',
@@ -90,7 +114,12 @@ export function MessageActions({
       offered: message.unsent === null,
       run: async () => navigation.navigate('TaskEditor', origin),
     },
-    { label: 'Edit', icon: 'create-outline', offered: own, run: () => startEditing(chat, message) },
+    {
+      label: 'Edit',
+      icon: 'create-outline',
+      offered: own && !message.forwarded,
+      run: () => startEditing(chat, message),
+    },
     {
       label: 'Delete',
       icon: 'trash-outline',
@@ -99,6 +128,8 @@ export function MessageActions({
       run: () => confirmAndDelete(chat, message),
     },
   ];
+  const inTwoRows =
+    narrow && actions.filter(({ offered }) => offered).length > MOST_IN_A_NARROW_ROW;
 
   function choose(run: MessageAction['run']): void {
     onClose();
@@ -118,17 +149,28 @@ export function MessageActions({
         </Stack>
         <RoundButton icon="close" label="Close" onPress={onClose} />
       </Stack>
-      <Stack across gap="xs" style={styles.buttons}>
+      {!message.onlyHere && (
+        <ReactionPicker
+          chosen={message.reactions?.[chat.userId]}
+          onChoose={(emoji) => choose(() => reactTo(chat, message.id, emoji))}
+        />
+      )}
+      {forwarding && (
+        <ForwardSheet
+          onClose={onClose}
+          onForward={(destinations) => choose(() => forwardMessage(message, destinations))}
+        />
+      )}
+      <Stack across gap="sm" style={styles.buttons}>
         {actions.map(
-          ({ offered, run, ...button }) =>
+          ({ offered, staysOpen, run, ...button }) =>
             offered && (
               <RoundButton
                 key={button.label}
                 {...button}
                 captioned
-                size={50}
-                onPress={() => choose(run)}
-                style={styles.button}
+                onPress={staysOpen ? run : () => choose(run)}
+                style={inTwoRows ? styles.third : styles.button}
               />
             ),
         )}
@@ -138,6 +180,7 @@ export function MessageActions({
 }
 
 const styles = StyleSheet.create({
-  buttons: { alignItems: 'flex-start', justifyContent: 'space-evenly' },
-  button: { flexShrink: 1, minWidth: 60 },
+  buttons: { alignItems: 'flex-start', justifyContent: 'center', flexWrap: 'wrap', columnGap: 0 },
+  button: { flex: 1 },
+  third: { width: '33%' },
 });

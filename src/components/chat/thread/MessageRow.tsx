@@ -4,21 +4,26 @@ import { memo, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
 import { memberName } from '#domain/chat/conversations';
+import { groupReactions } from '#domain/chat/reactions';
 import { useChat } from '../../../context/ChatContext';
 import { takeBack } from '../../../services/chat/messaging';
-import { idOfFile, type ThreadRow } from '../../../services/chat/thread';
+import type { ThreadRow } from '../../../services/chat/thread';
 import { retryQueued } from '../../../services/sendQueue/sendQueue';
 import { showFailure } from '../../../stores/toastStore';
 import { SPACE } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/usePalette';
+import { Glyph } from '../../ui/Glyph';
+import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
-import { FilePreview } from '../files/FilePreview';
+import { Attachments } from '../files/Attachments';
 import { UploadProgress } from '../files/UploadProgress';
 import { RetryButton } from '../RetryButton';
 import { Bubble } from './Bubble';
 import { DayPill, UnreadLine } from './Dividers';
 import { MessageStamp } from './MessageStamp';
 import { MessageText } from './MessageText';
+import { QuoteBlock } from './QuoteBlock';
+import { ReactionCounts } from './ReactionCounts';
 
 interface MessageRowProps {
   row: ThreadRow;
@@ -40,12 +45,16 @@ function MessageRowContent({
 }: MessageRowProps): ReactNode {
   const styles = useStyles();
   const { conversation, userId } = useChat();
-  const { unsent, files } = row;
+  const { unsent, files, replyToId } = row;
+  const reactions = groupReactions(row.reactions);
   const own = row.senderId === userId;
   const tone = own ? 'ink' : 'onFill';
   const inTeam = conversation.kind === 'team';
   const speaker = inTeam && !own && row.opensRun ? memberName(conversation, row.senderId) : null;
   const select = (): void => onSelect(row.id);
+  // A screen reader takes a bubble as one item, unless that would hide buttons inside it.
+  const hasButtons = files.length > 0 || replyToId !== undefined;
+  const showsActions = { accessibilityActions: SHOW_ACTIONS, onAccessibilityAction: select };
 
   function press(): void {
     if (unsent?.failure) retryQueued(unsent.itemId).catch(showFailure);
@@ -59,9 +68,8 @@ function MessageRowContent({
       {opensUnread && <UnreadLine />}
       <Pressable
         role="article"
-        accessible={files.length === 0}
-        accessibilityActions={SHOW_ACTIONS}
-        onAccessibilityAction={select}
+        accessible={!hasButtons}
+        {...showsActions}
         onLongPress={select}
         onPress={press}
         style={({ pressed }) => [
@@ -75,19 +83,31 @@ function MessageRowContent({
               {speaker}
             </Words>
           )}
-          {files.map((file) => (
-            <FilePreview key={idOfFile(file)} file={file} tone={tone} onLongPress={select} />
-          ))}
-          <View style={styles.words}>
+          {row.forwarded && (
+            <Stack across gap="xs">
+              <Glyph name="arrow-redo" tone={tone} size={14} />
+              <Words kind="caption" tone={tone}>
+                Forwarded
+              </Words>
+            </Stack>
+          )}
+          {replyToId !== undefined && (
+            <QuoteBlock originalId={replyToId} quote={row.quote} onLongPress={select} />
+          )}
+          {files.length > 0 && (
+            <Attachments files={files} tone={tone} onLongPress={select} style={styles.files} />
+          )}
+          <View accessible={hasButtons} {...showsActions} style={styles.words}>
             {row.text !== '' && <MessageText text={row.text} mentions={row.mentions} own={own} />}
             <MessageStamp message={row} own={own} read={read} />
           </View>
-          {unsent && row.onlyHere && files.length > 0 && (
+          {unsent && files.some((file) => 'id' in file) && (
             <UploadProgress unsent={unsent} onCancel={() => takeBack(row.id).catch(showFailure)} />
           )}
           {unsent && <RetryButton unsent={unsent} />}
         </Bubble>
       </Pressable>
+      {reactions.length > 0 && <ReactionCounts key={row.id} groups={reactions} own={own} />}
     </View>
   );
 }
@@ -97,5 +117,6 @@ export const MessageRow = memo(MessageRowContent);
 const useStyles = themedStyles(({ marked }) => ({
   apart: { marginTop: SPACE.sm },
   marked: { backgroundColor: marked },
+  files: { width: 260, minWidth: '100%', maxWidth: '100%', marginTop: SPACE.xs },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: SPACE.row },
 }));

@@ -9,6 +9,7 @@ import { textParts, type TextTarget } from '#domain/chat/textParts';
 import type { Mention } from '#domain/model/chat';
 import { useAccount } from '../../../context/AccountContext';
 import { useChat } from '../../../context/ChatContext';
+import { useParams } from '../../../navigation/useParams';
 import { placeCall } from '../../../services/calling/placeCall';
 import { meetingIdAt } from '../../../services/meetings/links';
 import { askUser } from '../../../stores/questionStore';
@@ -16,6 +17,7 @@ import { showFailure } from '../../../stores/toastStore';
 import { FACE } from '../../../theme/typography';
 import { usePalette } from '../../../theme/usePalette';
 import { Words } from '../../ui/Words';
+import { Highlighted } from '../search/Highlighted';
 
 interface MessageTextProps {
   text: string;
@@ -38,6 +40,7 @@ export function MessageText({ text, mentions, own }: MessageTextProps): ReactNod
   const { conversation, userId } = useChat();
   const navigation = useNavigation();
   const { accent } = usePalette();
+  const { search } = useParams<'Conversation'>();
   const parts = useMemo(() => textParts(text, mentions, country), [text, mentions, country]);
 
   function openMention({ type, id }: Mention): void {
@@ -75,10 +78,10 @@ export function MessageText({ text, mentions, own }: MessageTextProps): ReactNod
               own && { color: accent },
             ]}
           >
-            {words}
+            <Highlighted text={words} search={search} />
           </Text>
         ) : (
-          words
+          <Highlighted key={place} text={words} search={search} />
         ),
       )}
     </Words>

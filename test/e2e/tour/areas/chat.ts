@@ -34,7 +34,7 @@ export const chat: Area<Record<'conversationId' | 'teamId' | 'taskId' | 'userId'
       await field(page, 'Message').fill('@');
       await see(page.getByRole('menu'));
       await field(page, 'Message').clear();
-      await press(/^View /, button(page, 'Save or share'));
+      await press('View Lounge in olive.png', button(page, 'Save or share'));
     },
     async ChatWith({ page, open, see }, { userId }) {
       await open('the forecast', { userId });
@@ -48,6 +48,17 @@ export const chat: Area<Record<'conversationId' | 'teamId' | 'taskId' | 'userId'
       await button(page, 'Send').click();
       await press('Play Site tour.mp4', page.locator('video[controls]'));
     },
+    async ChatSearch({ page, open, see }) {
+      await open('Find a message');
+      await page.getByRole('searchbox').fill('anchorage');
+      await see('go ahead with the lounge');
+    },
+    async SharedFiles({ page, open, see }, { conversationId }) {
+      await open(button(page, 'View Lounge in plum.png'), { conversationId });
+      await tab(page, 'Files').click();
+      await see('Anchorage quote 2041.pdf');
+    },
+    MyTasks: ({ open }) => open('Approve the Anchorage discount'),
     NewChat: ({ open }) => open(NAMES.idris),
     NewTeam: ({ open }) => open('Only members'),
     async ConversationDetails({ open, scrollTo, sheet }, { teamId }) {
