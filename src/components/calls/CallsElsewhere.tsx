@@ -2,15 +2,13 @@
 
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { ActiveCall } from '#domain/model/call';
 import type { ParkedCall, RingingCall } from '#domain/model/takeableCall';
-import { useParkedCalls, useTeammatesCalls } from '../../hooks/calls/useTakeableCalls';
+import { useCallsElsewhere } from '../../hooks/calls/useCallsElsewhere';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { useAction } from '../../hooks/data/useAction';
 import { switchToMobile, takeCall } from '../../services/calling/placeCall';
-import { useCallStore } from '../../stores/callStore';
 import { SPACE } from '../../theme/metrics';
 import { CallCard } from '../call/CallCard';
 import { Elapsed } from '../call/Elapsed';
@@ -82,12 +80,10 @@ function RingingCard({ call }: { call: RingingCall }): ReactNode {
 }
 
 export function CallsElsewhere(): ReactNode {
-  const onDesk = useCallStore(useShallow((state) => state.deskCalls));
-  const ringing = useTeammatesCalls();
-  const parked = useParkedCalls();
+  const { onDesk, ringing, parked, count } = useCallsElsewhere();
   const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
 
-  if (onDesk.length + ringing.length + parked.length === 0) return null;
+  if (count === 0) return null;
   return (
     <ScrollView style={{ maxHeight }} contentContainerStyle={styles.cards}>
       {onDesk.map((call) => (

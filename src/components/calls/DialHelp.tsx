@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useAccount } from '../../context/AccountContext';
+import { useCallsElsewhere } from '../../hooks/calls/useCallsElsewhere';
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { useDialSuggestions } from '../../hooks/contacts/useDialSuggestions';
 import { useAction } from '../../hooks/data/useAction';
@@ -29,10 +30,10 @@ function Suggestions({ typed, onDial }: DialHelpProps): ReactNode {
   const styles = useStyles();
   const suggestions = useDialSuggestions(/^\+?(\d+)$/.exec(typed)?.[1] ?? '');
   const short = useIsShortScreen();
-  const hasDeskCall = useCallStore(({ deskCalls }) => deskCalls.length > 0);
+  const hasCallCard = useCallsElsewhere().count > 0;
 
-  // The empty strip keeps the number from jumping, unless a desk call's card needs its room.
-  if (suggestions.length === 0 && short && hasDeskCall) return null;
+  // The empty strip keeps the number from jumping, unless a live call's card needs its room.
+  if (suggestions.length === 0 && short && hasCallCard) return null;
   return (
     <ScrollView
       horizontal
