@@ -19,6 +19,7 @@ export class IncomingLeg extends SipLeg {
     private readonly request: Core.IncomingInviteRequest,
   ) {
     super(account, endpoint);
+    this.sipCallId = request.message.callId;
     const { from, to } = request.message;
     const number = (from.uri.user ?? '').replace(WITHHELD, '');
     this.caller = { from: number, fromName: number ? from.displayName : '' };
