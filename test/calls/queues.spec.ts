@@ -105,6 +105,17 @@ test('several callers ring several agents at once', async ({ trunk, deskPhone })
   expect(rung.map(({ callerNumber }) => callerNumber).sort()).toEqual([FIRST, SECOND]);
 });
 
+test('a declined call moves on without waiting out its 15 s', async ({ trunk, deskPhone }) => {
+  const { company, robin, sam, staffing } = await addTeam();
+  const robinsDesk = await deskPhone(await linkDesk(robin));
+  const samsDesk = await deskPhone(await linkDesk(sam));
+  const { e164 } = await addQueue(company, { ...staffing, strategy: 'rotating', maxWaitSec: 30 });
+
+  await trunk.call(e164, { from: FIRST });
+  (await robinsDesk.nextCall()).reject(603);
+  expect((await samsDesk.nextCall(undefined, 10_000)).callerNumber).toBe(FIRST);
+});
+
 test('agents who come free join a ring that is under way', async ({ trunk, deskPhone }) => {
   const { company, robin, sam, staffing } = await addTeam();
   const kim = await addEmployee(company, '103');

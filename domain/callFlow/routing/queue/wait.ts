@@ -71,8 +71,7 @@ export async function ringAgents(flow: Flow, caller: QueuedCaller, agents: Agent
   const ring = await startRing(flow, leg, { targets, shown: leg.party, seconds });
 
   if (queue.strategy === 'rotating') wait.lastAgentId = agents[0]?.id ?? null;
-  else ring.ringId = flow.at.toString(36);
-  const step = inLine(flow, caller, { ...ring, playsMusic: true });
+  const step = inLine(flow, caller, { ...ring, playsMusic: true, ringId: flow.at.toString(36) });
   // Every phone of the largest queue leaves no room for the longest of names.
   const fits = new TextEncoder().encode(JSON.stringify(step)).length < MAX_REPLY_BYTES;
   return fits ? step : { ...step, callerName: '' };
