@@ -2,15 +2,11 @@
 
 import { z } from 'zod';
 
-import { MEGABYTE } from '../mediaKeys';
+import type { BadRow } from '../import/listRows';
 import type { Company } from '../model/company';
 import { ROLES, type User } from '../model/user';
 import { emailField, extensionNumberField, nameField } from '../schemas/fields';
 import { emergencyClash, freeExtensionNumbers } from './extensionNumbers';
-
-export const MAX_IMPORT_ROWS = 5000;
-export const MAX_LIST_BYTES = 10 * MEGABYTE;
-export const IMPORT_BATCH_SIZE = 50;
 
 export const importRowSchema = z.object({
   /** As the spreadsheet numbers it. */
@@ -22,13 +18,6 @@ export const importRowSchema = z.object({
   extensionNumber: extensionNumberField.nullable(),
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
-
-export interface BadRow {
-  line: number;
-  /** Enough of the row to recognise it by. */
-  label: string;
-  problem: string;
-}
 
 export type ReadyRow = ImportRow & { extensionNumber: string };
 

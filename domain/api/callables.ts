@@ -30,6 +30,9 @@ const HEAVY: OperationName[] = [
   'readSpreadsheet',
   'previewImport',
   'importPeople',
+  'previewCustomerImport',
+  'importCustomers',
+  'exportCustomers',
 ];
 
 export type DedicatedCallable = (typeof DEDICATED_CALLABLES)[number];

@@ -3,17 +3,12 @@
 import { z } from 'zod';
 
 import { editable } from '../../admin/edit';
-import {
-  IMPORT_BATCH_SIZE,
-  importRowSchema,
-  MAX_IMPORT_ROWS,
-  MAX_LIST_BYTES,
-  type BadRow,
-  type ImportPlan,
-  type ImportRow,
-} from '../../admin/importPlan';
-import type { Table } from '../../admin/listColumns';
+import { importRowSchema, type ImportPlan, type ImportRow } from '../../admin/importPlan';
 import type { Reference } from '../../admin/references';
+import type { Table } from '../../import/listColumns';
+import { IMPORT_BATCH_SIZE, MAX_IMPORT_ROWS, MAX_LIST_BYTES } from '../../import/listFormat';
+import { LIST_KINDS } from '../../import/listKinds';
+import type { BadRow } from '../../import/listRows';
 import { ROLES } from '../../model/user';
 import { MAX_BOX_MEMBERS } from '../../model/voicemail';
 import { emailField, extensionNumberField, idField, nameField } from '../../schemas/fields';
@@ -90,7 +85,10 @@ export const peopleOperations = {
   },
   readSpreadsheet: {
     access: 'admin',
-    input: z.object({ base64: z.string().max(Math.ceil(MAX_LIST_BYTES / 3) * 4) }),
+    input: z.object({
+      kind: z.enum(LIST_KINDS).default('people'),
+      base64: z.string().max(Math.ceil(MAX_LIST_BYTES / 3) * 4),
+    }),
     output: returns<Table>(),
   },
   previewImport: {

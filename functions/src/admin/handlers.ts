@@ -2,7 +2,9 @@
 
 import type { adminOperations } from '#domain/api/admin';
 import { signOutEverywhere } from '../account/signOut';
+import { LIST_FORMATS } from '#domain/import/listKinds';
 import type { Handlers } from '../core/handlers';
+import { readSpreadsheet } from '../import/spreadsheets';
 import { saveCompanyDetails, saveDestinationPolicy, saveSupportDesk } from './company';
 import { listDeadEnds } from './deadEnds';
 import { deleteSetUpItem } from './deletion';
@@ -19,7 +21,6 @@ import { saveReceptionist } from './receptionists';
 import { removePerson } from './removal';
 import { saveSharedBox } from './sharedBoxes';
 import { saveCompanyGreeting, saveHoldMusic } from './sounds';
-import { readSpreadsheet } from './spreadsheets';
 
 export const adminHandlers: Handlers<typeof adminOperations> = {
   invitePerson,
@@ -30,7 +31,8 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
   removePerson,
   saveExtension,
   suggestExtensionNumber: (_input, admin) => suggestExtensionNumber(admin),
-  readSpreadsheet: ({ base64 }) => readSpreadsheet(Buffer.from(base64, 'base64')),
+  readSpreadsheet: ({ kind, base64 }) =>
+    readSpreadsheet(Buffer.from(base64, 'base64'), LIST_FORMATS[kind]),
   previewImport: ({ rows }, admin) => previewImport(rows, admin),
   importPeople: ({ rows }, admin) => importPeople(rows, admin),
 

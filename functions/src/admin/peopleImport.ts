@@ -3,13 +3,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { inGroupsOf } from '#domain/admin/groups';
-import {
-  MAX_IMPORT_ROWS,
-  planImport,
-  type ImportRow,
-  type ReadyRow,
-} from '#domain/admin/importPlan';
+import { planImport, type ImportRow, type ReadyRow } from '#domain/admin/importPlan';
 import type { ImportOutcome, ImportPreview } from '#domain/api/admin/people';
+import { MAX_IMPORT_ROWS } from '#domain/import/listFormat';
 import { extensionClaimsOf } from '#domain/model/extension';
 import { unsentInvitationsOf } from '#domain/model/invitation';
 import { USERS, type User } from '#domain/model/user';

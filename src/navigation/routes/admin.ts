@@ -29,6 +29,7 @@ import { CompanyGreetingScreen } from '../../screens/admin/sounds/CompanyGreetin
 import { CompanyGreetingsScreen } from '../../screens/admin/sounds/CompanyGreetingsScreen';
 import { HoldMusicScreen } from '../../screens/admin/sounds/HoldMusicScreen';
 import { TrackScreen } from '../../screens/admin/sounds/TrackScreen';
+import { CustomerImportScreen } from '../../screens/customers/CustomerImportScreen';
 import { route } from '../route';
 
 /** With no id, an editor adds something new. */
@@ -40,6 +41,7 @@ export const adminRoutes = {
   AdminInvite: route('admin/invite', () => InviteScreen),
   AdminPerson: route<{ id: string }>('admin/people/:id', () => PersonScreen),
   AdminRemoval: route<{ id: string }>('admin/people/:id/remove', () => RemovalScreen),
+  AdminCustomerImport: route('admin/import-customers', () => CustomerImportScreen),
   AdminImport: route('admin/import', () => ImportScreen),
   AdminExtensions: route('admin/extensions', () => ExtensionsScreen),
   AdminExtension: route<Editor>('admin/extension', () => ExtensionScreen),

@@ -1,4 +1,4 @@
-// ─── Service: hands a stored file to the phone's share sheet ─────────────────
+// ─── Service: hands a file to the phone's share sheet ────────────────────────
 
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -30,4 +30,14 @@ export async function shareMedia(
     });
   }
   await shareAsync(copy.uri, { mimeType: mime });
+}
+
+export async function shareText(
+  text: string,
+  { name, mime }: Pick<LocalFile, 'name' | 'mime'>,
+): Promise<void> {
+  const file = new File(scratchFolder(), safeName(name));
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: mime });
 }

@@ -1,4 +1,4 @@
-// ─── Service: saves a stored file to the browser's downloads ─────────────────
+// ─── Service: saves a file to the browser's downloads ────────────────────────
 
 import { Refusal } from '#domain/refusal';
 import { appServices } from '../../config/appServices';
@@ -6,6 +6,14 @@ import { unreachable } from '../../utils/failure';
 import type { LocalFile } from './localFiles';
 
 const DOWNLOAD_START_MS = 60_000;
+
+function download(content: BlobPart, name: string): void {
+  // A browser takes our name for it only from our own origin, where it must never open as a page.
+  const bytes = new Blob([content], { type: 'application/octet-stream' });
+  const href = URL.createObjectURL(bytes);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+}
 
 export async function shareMedia(
   key: string,
@@ -16,9 +24,12 @@ export async function shareMedia(
   });
   if (!response.ok) throw new Refusal('not-found', 'That file no longer exists.');
 
-  // A browser takes our name for it only from our own origin, where it must never open as a page.
-  const bytes = new Blob([await response.blob()], { type: 'application/octet-stream' });
-  const href = URL.createObjectURL(bytes);
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+  download(await response.blob(), name);
+}
+
+export async function shareText(
+  text: string,
+  { name }: Pick<LocalFile, 'name' | 'mime'>,
+): Promise<void> {
+  download(text, name);
 }

@@ -2,35 +2,40 @@
 
 import type { ReactNode } from 'react';
 
-import { ImportIntro } from '../../../components/admin/people/ImportIntro';
-import { ImportPreviewPage } from '../../../components/admin/people/ImportPreviewPage';
-import { ImportProgressPage } from '../../../components/admin/people/ImportProgressPage';
-import { Page } from '../../../components/page/Page';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { usePeopleImport } from '../../../hooks/admin/usePeopleImport';
-import { failureMessage } from '../../../utils/failure';
+import { MAX_IMPORT_ROWS } from '#domain/import/listFormat';
+import { ImportPages, type ImportWording } from '../../../components/import/ImportPages';
+import { previewPeople } from '../../../services/import/previewPeople';
+import { countText } from '../../../utils/countText';
+
+const WORDING: ImportWording = {
+  title: 'Import people',
+  steps: [
+    {
+      title: 'List names and e-mail addresses',
+      detail: `One row each, for up to ${countText(MAX_IMPORT_ROWS, 'person', 'people')}. Your staff list will probably do as it is.`,
+    },
+    {
+      title: 'Choose the Excel or CSV file',
+      detail: 'An export from Microsoft 365, Google, 3CX or FreePBX works too.',
+    },
+    { title: 'Check it here', detail: 'Nobody is added or e-mailed until you confirm.' },
+  ],
+  example: [
+    ['Name', 'E-mail', 'Ext.'],
+    ['Sam Okoro', 'sam@example.com', '201'],
+    ['Jo Baird', 'jo@example.com', ''],
+  ],
+  exampleWidths: [5, 9, 2],
+  exampleHint:
+    'Anyone without an extension gets the next free one. To add admins, write “admin” in a Role column.',
+  addedText: (count) => `${countText(count, 'person', 'people')} added`,
+  whatNext: {
+    icon: 'mail-outline',
+    title: 'Each person gets an e-mail',
+    hint: 'They choose a password, and their phone is ready. Until then they show as pending.',
+  },
+};
 
 export function ImportScreen(): ReactNode {
-  const { list, progress, ...stage } = usePeopleImport();
-  if (progress) return <ImportProgressPage {...stage} progress={progress} />;
-  if (list) return <ImportPreviewPage {...stage} list={list} />;
-  return (
-    <Page
-      title="Import people"
-      footer={
-        <>
-          {stage.failure !== null && <Notice tone="danger" text={failureMessage(stage.failure)} />}
-          <Button
-            icon="document-outline"
-            label="Choose a file"
-            busy={stage.reading}
-            onPress={stage.chooseFile}
-          />
-        </>
-      }
-    >
-      <ImportIntro />
-    </Page>
-  );
+  return <ImportPages kind="people" previewList={previewPeople} wording={WORDING} />;
 }

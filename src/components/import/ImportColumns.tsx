@@ -1,33 +1,25 @@
-// ─── Admin: which column of a list is taken for what ─────────────────────────
+// ─── Import: which column of a list is taken for what ────────────────────────
 
 import { useMemo, type ReactNode } from 'react';
 
-import { describeColumns, type Column, type Columns } from '#domain/admin/listColumns';
-import type { PreviewedList } from '../../../services/admin/peopleImport';
-import { Scroller } from '../../page/Scroller';
-import { ChoiceRow } from '../../ui/ChoiceRow';
-import { Pane } from '../../ui/Pane';
-import { Section } from '../../ui/Section';
-import { Stack } from '../../ui/Stack';
-import { Words } from '../../ui/Words';
+import { describeColumns, type Columns } from '#domain/import/listColumns';
+import type { PreviewedList } from '../../services/import/listImport';
+import { Scroller } from '../page/Scroller';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Pane } from '../ui/Pane';
+import { Section } from '../ui/Section';
+import { Stack } from '../ui/Stack';
+import { Words } from '../ui/Words';
 
 interface ImportColumnsProps {
   list: PreviewedList;
   onChange(columns: Columns): void;
 }
 
-const TITLES: [Column, string][] = [
-  ['fullName', 'Full name'],
-  ['firstName', 'First name'],
-  ['lastName', 'Last name'],
-  ['email', 'E-mail'],
-  ['extension', 'Extension'],
-  ['role', 'Role'],
-];
 const LONGEST_EXAMPLE = 40;
 
 export function ImportColumns({
-  list: { table, headings },
+  list: { format, table, headings },
   onChange,
 }: ImportColumnsProps): ReactNode {
   const described = useMemo(() => describeColumns(table, headings), [table, headings]);
@@ -42,7 +34,7 @@ export function ImportColumns({
     { value: null, label: 'No column' },
   ];
 
-  function choose(column: Column, place: number | null): void {
+  function choose(column: string, place: number | null): void {
     const others = taken.filter(([other, used]) => other !== column && used !== place);
     onChange(Object.fromEntries(place === null ? others : [...others, [column, place]]));
   }
@@ -50,7 +42,7 @@ export function ImportColumns({
   return (
     <Scroller>
       <Stack gap="sm">
-        {TITLES.map(([column, title]) => (
+        {Object.entries(format.columns).map(([column, { title }]) => (
           <ChoiceRow<number | null>
             key={column}
             title={title}

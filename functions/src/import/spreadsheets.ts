@@ -1,10 +1,10 @@
-// ─── Admin: the cells of a list of people, from a workbook or a text file ────
+// ─── Import: the cells of a list, from a workbook or a text file ─────────────
 
 import Papa from 'papaparse';
 
-import { MAX_IMPORT_ROWS } from '#domain/admin/importPlan';
-import { findHeadings, type Table } from '#domain/admin/listColumns';
-import { TOO_MANY_ROWS } from '#domain/admin/peopleList';
+import { findHeadings, type Table } from '#domain/import/listColumns';
+import { MAX_IMPORT_ROWS, type ListFormat } from '#domain/import/listFormat';
+import { TOO_MANY_ROWS } from '#domain/import/listRows';
 import { Refusal } from '#domain/refusal';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -24,19 +24,23 @@ function refuseUnreadable(): never {
 }
 
 /** The reading in which most columns are recognised: a title or a cover sheet cannot mislead that. */
-function likeliest<Reading extends { data: Table }>(readings: Reading[]): Reading {
-  const score = ({ data }: Reading): number => Object.keys(findHeadings(data).columns).length;
+function likeliest<Reading extends { data: Table }>(
+  readings: Reading[],
+  format: ListFormat,
+): Reading {
+  const score = ({ data }: Reading): number =>
+    Object.keys(findHeadings(data, format).columns).length;
   const [best] = readings.toSorted((one, other) => score(other) - score(one));
-  return best && score(best) > 0 ? best : refuse('That file has no names or e-mail addresses.');
+  return best && score(best) > 0 ? best : refuse(`That file has no names or ${format.keysText}.`);
 }
 
-async function readWorkbook(bytes: Buffer): Promise<Table> {
+async function readWorkbook(bytes: Buffer, format: ListFormat): Promise<Table> {
   const { default: readSheets } = await import('read-excel-file/node');
   const sheets = await readSheets(bytes).catch(refuseUnreadable);
   const readings = sheets.map(({ data }) => ({
     data: data.map((cells) => cells.map((cell) => String(cell ?? ''))),
   }));
-  return likeliest(readings).data;
+  return likeliest(readings, format).data;
 }
 
 function textOf(bytes: Buffer): string {
@@ -48,10 +52,10 @@ function textOf(bytes: Buffer): string {
   }
 }
 
-function readText(bytes: Buffer): Table {
+function readText(bytes: Buffer, format: ListFormat): Table {
   const text = textOf(bytes).replace(/\r+\n?/g, (ends) => (ends.endsWith('\n') ? '\n' : ends));
   const readings = DELIMITERS.map((delimiter) => Papa.parse<string[]>(text, { delimiter }));
-  const { data, errors } = likeliest(readings);
+  const { data, errors } = likeliest(readings, format);
   const [brokenQuote] = errors;
   if (!brokenQuote) return data;
 
@@ -59,9 +63,9 @@ function readText(bytes: Buffer): Table {
   return refuse(`Row ${line} has a stray quotation mark. Remove it and try again.`);
 }
 
-export async function readSpreadsheet(bytes: Buffer): Promise<Table> {
+export async function readSpreadsheet(bytes: Buffer, format: ListFormat): Promise<Table> {
   const isWorkbook = bytes.toString('hex', 0, 4) === ZIP_MARK;
-  const table = isWorkbook ? await readWorkbook(bytes) : readText(bytes);
+  const table = isWorkbook ? await readWorkbook(bytes, format) : readText(bytes, format);
   const lines = table.findLastIndex((cells) => cells.some((cell) => cell.trim())) + 1;
   return lines > MOST_LINES ? refuse(TOO_MANY_ROWS) : table.slice(0, lines);
 }

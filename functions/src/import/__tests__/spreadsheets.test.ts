@@ -3,14 +3,14 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { findHeadings } from '#domain/admin/listColumns';
-import { readPeople } from '#domain/admin/peopleList';
+import { findHeadings } from '#domain/import/listColumns';
+import { PEOPLE_LIST, readPeople } from '#domain/admin/peopleList';
 import { workbook } from '#test/support/workbook';
 import { readSpreadsheet } from '../spreadsheets';
 
 async function read(file: string | Buffer) {
-  const table = await readSpreadsheet(Buffer.from(file));
-  return readPeople(table, findHeadings(table));
+  const table = await readSpreadsheet(Buffer.from(file), PEOPLE_LIST);
+  return readPeople(table, findHeadings(table, PEOPLE_LIST));
 }
 
 const ZOE = { displayName: 'Zoë Lind', email: 'zoe@alder.example', extensionNumber: '1201' };
@@ -138,8 +138,8 @@ test.each(['#REF!', '#N/A', 'Zoë #BEZUG!', 'Err:502'])('%s is not a name', asyn
 });
 
 test('a list with no headings loses no row, and is read by the columns that the admin chose', async () => {
-  const table = await readSpreadsheet(Buffer.from('Zoë Lind,zoe@alder.example,1201'));
-  expect(findHeadings(table)).toEqual({ line: 0, columns: { email: 1 } });
+  const table = await readSpreadsheet(Buffer.from('Zoë Lind,zoe@alder.example,1201'), PEOPLE_LIST);
+  expect(findHeadings(table, PEOPLE_LIST)).toEqual({ line: 0, columns: { email: 1 } });
 
   const columns = { fullName: 0, email: 1, extension: 2 };
   expect(readPeople(table, { line: 0, columns }).rows).toMatchObject([ZOE]);

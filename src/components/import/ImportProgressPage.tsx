@@ -1,30 +1,31 @@
-// ─── Admin: an import under way, and how it ended ────────────────────────────
+// ─── Import: an import under way, and how it ended ───────────────────────────
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { PeopleImport } from '../../../hooks/admin/usePeopleImport';
-import type { ImportProgress } from '../../../services/admin/peopleImport';
-import { askUser } from '../../../stores/questionStore';
-import { countText } from '../../../utils/countText';
-import { failureMessage } from '../../../utils/failure';
-import { Page } from '../../page/Page';
-import type { BlankProps } from '../../ui/Blank';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
-import { Pane } from '../../ui/Pane';
-import { ProgressBar } from '../../ui/ProgressBar';
-import { Words } from '../../ui/Words';
+import type { ListImport } from '../../hooks/import/useListImport';
+import type { ImportProgress } from '../../services/import/listImport';
+import { askUser } from '../../stores/questionStore';
+import { countText } from '../../utils/countText';
+import { failureMessage } from '../../utils/failure';
+import { Page } from '../page/Page';
+import type { BlankProps } from '../ui/Blank';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Pane } from '../ui/Pane';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Words } from '../ui/Words';
 import { ImportRows, listedAsBad } from './ImportRows';
 
-type ImportProgressProps = Pick<PeopleImport, 'importing' | 'failure' | 'confirm'> & {
-  progress: ImportProgress;
-};
+export interface ProgressWording {
+  title: string;
+  addedText(count: number): string;
+  whatNext: BlankProps;
+}
 
-const WHAT_NEXT: BlankProps = {
-  icon: 'mail-outline',
-  title: 'Each person gets an e-mail',
-  hint: 'They choose a password, and their phone is ready. Until then they show as pending.',
+type ImportProgressProps = Pick<ListImport, 'importing' | 'failure' | 'confirm'> & {
+  progress: ImportProgress;
+  wording: ProgressWording;
 };
 
 function useStopQuestion(importing: boolean): void {
@@ -43,6 +44,7 @@ function useStopQuestion(importing: boolean): void {
 
 export function ImportProgressPage({
   progress,
+  wording,
   importing,
   failure,
   confirm,
@@ -56,7 +58,7 @@ export function ImportProgressPage({
     <Pane>
       <Words kind="heading" aria-live="polite">
         {finished
-          ? `${countText(added, 'person', 'people')} added`
+          ? wording.addedText(added)
           : `${rowsDone.toLocaleString()} of ${rowsInAll.toLocaleString()} done`}
       </Words>
       <ProgressBar label="Import" done={rowsDone} total={rowsInAll} />
@@ -75,7 +77,7 @@ export function ImportProgressPage({
 
   return (
     <Page
-      title="Import people"
+      title={wording.title}
       controls={summary}
       footer={
         <>
@@ -98,7 +100,7 @@ export function ImportProgressPage({
         </>
       }
     >
-      <ImportRows rows={finished ? bad.map(listedAsBad) : []} empty={WHAT_NEXT} />
+      <ImportRows rows={finished ? bad.map(listedAsBad) : []} empty={wording.whatNext} />
     </Page>
   );
 }

@@ -1,20 +1,27 @@
-// ─── Hook: the stages of importing a list of people ──────────────────────────
+// ─── Hook: the stages of importing a list ────────────────────────────────────
 
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import type { Columns } from '#domain/admin/listColumns';
+import type { Columns } from '#domain/import/listColumns';
+import type { ListKind } from '#domain/import/listKinds';
 import {
   importList,
   pickList,
-  previewList,
   startOf,
   type ImportProgress,
+  type ListPreview,
   type PickedList,
   type PreviewedList,
-} from '../../services/admin/peopleImport';
+} from '../../services/import/listImport';
 
-export interface PeopleImport {
+export interface Importer {
+  kind: ListKind;
+  /** Changes nothing. */
+  previewList(list: PickedList): Promise<ListPreview>;
+}
+
+export interface ListImport {
   list: PreviewedList | null;
   /** Null until the admin has confirmed. */
   progress: ImportProgress | null;
@@ -27,7 +34,7 @@ export interface PeopleImport {
   confirm(): void;
 }
 
-export function usePeopleImport(): PeopleImport {
+export function useListImport({ kind, previewList }: Importer): ListImport {
   const [list, setList] = useState<PreviewedList | null>(null);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const stopper = useRef<AbortController>(null);
@@ -46,8 +53,8 @@ export function usePeopleImport(): PeopleImport {
     // One at a time, so that an earlier choice of columns cannot be answered last.
     scope: { id: 'importPreview' },
     async mutationFn(changed?: PickedList) {
-      const picked = changed ?? (await pickList());
-      if (picked) setList(await previewList(picked));
+      const picked = changed ?? (await pickList(kind));
+      if (picked) setList({ ...picked, ...(await previewList(picked)) });
     },
   });
 
