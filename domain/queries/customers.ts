@@ -3,6 +3,11 @@
 import type { Query } from '../collection';
 import { customersOf, type Customer } from '../model/customer';
 
+/** An order that renaming cannot change, for paging through them all. */
+export function customersById(companyId: string): Query<Customer> {
+  return { from: customersOf(companyId), orderBy: [['id', 'asc']] };
+}
+
 export function customersByName(companyId: string): Query<Customer> {
   return { from: customersOf(companyId), orderBy: [['sortKey', 'asc']] };
 }

@@ -1,10 +1,9 @@
 // ─── Customers: every one of them, a page at a time ──────────────────────────
 
-import { FieldPath } from 'firebase-admin/firestore';
-
 import type { CustomerPage } from '#domain/api/customers';
-import { customersOf, type CustomerDetails } from '#domain/model/customer';
+import type { CustomerDetails } from '#domain/model/customer';
 import type { User } from '#domain/model/user';
+import { customersById } from '#domain/queries/customers';
 import { customerSchema } from '#domain/schemas/customer';
 import { logChange } from '../admin/changeLog';
 import { toFirestoreQuery } from '../core/database';
@@ -13,9 +12,8 @@ const PAGE_SIZE = 2000;
 
 export async function exportCustomers(afterId: string | null, admin: User): Promise<CustomerPage> {
   // The search keys are most of each document, so they are left behind.
-  const firstPage = toFirestoreQuery({ from: customersOf(admin.companyId) })
+  const firstPage = toFirestoreQuery(customersById(admin.companyId))
     .select(...Object.keys(customerSchema.shape))
-    .orderBy(FieldPath.documentId())
     .limit(PAGE_SIZE);
   const { docs } = await (afterId ? firstPage.startAfter(afterId) : firstPage).get();
   if (!afterId && docs.length > 0) await logChange(admin, 'company', 'Exported the customers');

@@ -13,7 +13,7 @@ import { keypadKeyOf } from '#domain/search';
 import { useAccount } from '../../context/AccountContext';
 import { withoutRepeats } from '../../utils/withoutRepeats';
 import { useLiveList } from '../data/useLiveList';
-import { useSettled } from '../data/useSettled';
+import { THUMB_PAUSE_MS, useSettled } from '../data/useSettled';
 
 /** The keys 0 and 1 have no letters. */
 const SPELLS_LETTERS = /^[2-9]+$/;
@@ -22,7 +22,7 @@ const SPELLS_LETTERS = /^[2-9]+$/;
 export function useCustomerSuggestions(keys: string | null, most: number): NamedNumber[] {
   const { id, country } = useAccount().company;
   const firstPage = useLiveList(keys ? customersByName(id) : null);
-  const asked = useSettled(keys && firstPage.hasMore ? keys : '');
+  const asked = useSettled(keys && firstPage.hasMore ? keys : '', THUMB_PAUSE_MS);
   const numberKey = customerSearchKeyOf(asked);
   const numbered = useLiveList(numberKey ? customersWithSearchKey(id, numberKey) : null, most);
   const spelled = useLiveList(

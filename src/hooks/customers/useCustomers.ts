@@ -9,7 +9,7 @@ import { byName } from '#domain/search';
 import { useAccount } from '../../context/AccountContext';
 import { withoutRepeats } from '../../utils/withoutRepeats';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
-import { useSettled } from '../data/useSettled';
+import { THUMB_PAUSE_MS, useSettled } from '../data/useSettled';
 
 export interface FoundCustomers extends LiveRows<Customer> {
   /** A search reads one page, and the next only when asked. Null when there is no next. */
@@ -23,7 +23,7 @@ export function useCustomers(search: string | null): FoundCustomers {
   const { company } = useAccount();
   const atHand = useLiveList(search === null ? null : customersByName(company.id));
   const wantedKey = search && atHand.hasMore ? customerSearchKeyOf(search) : undefined;
-  const key = useSettled(wantedKey);
+  const key = useSettled(wantedKey, THUMB_PAUSE_MS);
   const asked = useLiveList(key ? customersWithSearchKey(company.id, key) : null);
 
   return useMemo(() => {

@@ -1,18 +1,26 @@
 // ─── Tour: the dialpad, a call, Recent and contacts ──────────────────────────
 
 import { seed as seedCalls } from '#dev/seed/areas/calls';
+import { seed as seedCustomers } from '#dev/seed/areas/customers';
 import { TEST_NUMBERS } from '#dev/testNumbers';
 import { button, expect, field } from '../../../support/app';
 import { callLogOf } from '../../../support/callRecords';
+import { addCustomer } from '../../../support/customers';
 import { callScreen, dial } from '../../../support/phoneApp';
 import type { Area } from '../guide';
 import { NAMES } from '../wordyCompany';
 
-export const calls: Area<{ callLogId: string }> = {
+export const calls: Area<{ callLogId: string; customerId: string }> = {
   async seed(sample) {
     await seedCalls(sample);
+    await seedCustomers(sample);
+    const { id: customerId } = await addCustomer(sample.company, {
+      name: 'Annunziata Featherstonehaugh-Cholmondeley',
+      organisation: 'North Riding Agricultural Machinery Cooperative',
+      numbers: ['+447700900871', '+12025550143'],
+    });
     const log = await callLogOf(sample.staff.amara);
-    return { callLogId: log.find(({ direction }) => direction === 'in')!.id };
+    return { customerId, callLogId: log.find(({ direction }) => direction === 'in')!.id };
   },
 
   stops: {
@@ -37,11 +45,17 @@ export const calls: Area<{ callLogId: string }> = {
       await expect(callScreen(page)).toBeHidden();
       await segment('Recent', 'Marlowe Joinery');
     },
-    CallDetail: ({ open }, call) => open('How it was handled', call),
+    CallDetail: ({ open }, { callLogId }) => open('How it was handled', { callLogId }),
     async Contacts({ openTab, sheet, segment }) {
       await openTab(NAMES.idris);
       await sheet(/^Idris/, NAMES.idris);
+      await segment('Customers', 'Annunziata');
       await segment('Device contacts', 'no address book');
     },
+    async CustomerEditor({ open, sheet }, { customerId }) {
+      await open('Edit customer', { customerId });
+      await sheet('Merge with another', 'Merge with');
+    },
+    AdminCustomerImport: ({ open }) => open('For example'),
   },
 };
