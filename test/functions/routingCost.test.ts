@@ -12,6 +12,7 @@ import { takeEvent } from '#functions/src/calls/takeEvent';
 import { addReceptionist, addRule } from '../support/callHandling';
 import { setupRoundTrips } from '../support/callSetups';
 import { addCompany, addDirectNumber, addEmployee } from '../support/company';
+import { addCustomer } from '../support/customers';
 import { firestoreTraffic } from '../support/firestoreTraffic';
 import { database, refTo } from '../support/server';
 import { appAccountOf, newLegIds, switchClock } from '../support/switchEvents';
@@ -78,4 +79,11 @@ test('no call waits for more than four round trips, or five if a colleague’s i
   const { single, chained } = await setupRoundTrips();
   expect(Object.entries(single).filter(([, count]) => count > 4)).toEqual([]);
   expect(chained).toEqual({ extensionToColleague: 5, extensionToOutside: 5 });
+});
+
+test('naming a customer adds no round trip', async () => {
+  const company = await addCompany();
+  await addCustomer(company, { numbers: [CUSTOMER] });
+  const { single } = await setupRoundTrips(company);
+  expect(Object.entries(single).filter(([, count]) => count > 4)).toEqual([]);
 });

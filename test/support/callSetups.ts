@@ -4,8 +4,10 @@ import './environment';
 
 import assert from 'node:assert';
 
+import type { Company } from '#domain/model/company';
 import { switchEventSchema } from '#domain/switchContract/events';
 import { takeEvent } from '#functions/src/calls/takeEvent';
+import { customerNameOf } from '#functions/src/customers/names';
 import { addQueue, addRule, addToneMusic, changeExtension } from './callHandling';
 import { addCompany, addDirectNumber, addEmployee } from './company';
 import { firestoreTraffic } from './firestoreTraffic';
@@ -23,8 +25,9 @@ async function roundTripsBefore(firstStep: string, start: object) {
 }
 
 /** Firestore round trips in a row, with the commit, in a new company that has its own hold music. */
-export async function setupRoundTrips() {
-  const company = await addCompany();
+export async function setupRoundTrips(withCustomers?: Company) {
+  const company = withCustomers ?? (await addCompany());
+  const isKnown = await customerNameOf(company.id, CUSTOMER);
   const [robin, sam, covered, away, screening] = await Promise.all(
     ['101', '102', '103', '104', '105'].map(async (number) => {
       const employee = await addEmployee(company, number);
@@ -58,7 +61,7 @@ export async function setupRoundTrips() {
       nationalForm: await callIn(robin.e164.replace('+44', '0')),
       forwardedToColleague: await callIn(covered.e164),
       forwardedOutside: await callIn(away.e164),
-      screened: await callIn(screening.e164, 'record'),
+      screened: await callIn(screening.e164, isKnown ? 'ring' : 'record'),
       outgoing: await dial('07700900123'),
       outgoingWithCallerId: await dial(CUSTOMER, { callerId: queue.e164 }),
       extension: await dial('102'),
