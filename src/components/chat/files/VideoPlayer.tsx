@@ -14,7 +14,12 @@ interface VideoProps extends Pick<MediaUrl, 'renewIfOld'> {
   url: string;
 }
 
-function Playback({ url, renewIfOld, autoplay }: VideoProps & { autoplay: boolean }): ReactNode {
+interface PlaybackProps extends VideoProps {
+  autoplay: boolean;
+  onRetry(): void;
+}
+
+function Playback({ url, renewIfOld, autoplay, onRetry }: PlaybackProps): ReactNode {
   const player = useVideoPlayer(url, (created) => {
     created.timeUpdateEventInterval = 1;
   });
@@ -41,8 +46,9 @@ function Playback({ url, renewIfOld, autoplay }: VideoProps & { autoplay: boolea
     return (
       <Blank
         icon="videocam-off-outline"
-        title="This video can’t be played here"
-        hint="Save it, and open it in another player."
+        title="This video didn’t play"
+        hint="Try again, or save it and open it in another player."
+        action={{ label: 'Try again', run: onRetry }}
       />
     );
   }
@@ -61,9 +67,13 @@ function Playback({ url, renewIfOld, autoplay }: VideoProps & { autoplay: boolea
 export function VideoPlayer(video: VideoProps): ReactNode {
   const isInCall = useSyncExternalStore(watchAudio, isAudioTaken);
   const [wasInterrupted, setWasInterrupted] = useState(false);
+  const [tries, setTries] = useState(0);
   if (isInCall && !wasInterrupted) setWasInterrupted(true);
 
-  if (!isInCall) return <Playback {...video} autoplay={!wasInterrupted} />;
+  if (!isInCall) {
+    const retry = (): void => setTries(tries + 1);
+    return <Playback key={tries} {...video} autoplay={!wasInterrupted} onRetry={retry} />;
+  }
   return (
     <Blank
       icon="call-outline"

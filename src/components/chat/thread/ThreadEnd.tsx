@@ -29,7 +29,7 @@ export function MissingMessagesNotice(): ReactNode {
   );
   if (isComplete) return null;
   return (
-    <Gutters>
+    <Gutters below>
       <Notice
         icon="cloud-offline-outline"
         text="Newer messages aren’t on this device yet. They will load when you’re back online."
