@@ -1,20 +1,15 @@
 // ─── Call store: changing a call in an optimistic transaction ────────────────
 
-import { setTimeout as delay } from 'node:timers/promises';
-
 import type { Advance } from '#domain/callFlow/engine/advance';
 import type { Effect } from '#domain/callFlow/flow/effects';
 import { newCall, type Call } from '#domain/callFlow/state/call';
 import { callIn } from '#domain/callFlow/state/storedCall';
 import { CALLS } from '#domain/model/callState';
 import type { Job } from '#domain/model/job';
-import { isConflict } from '../../core/conflicts';
+import { redoOnConflict } from '../../core/conflicts';
 import { rowOf } from '../../core/database';
 import { commitAdvance } from './callWrites';
 import { DocumentReader, pathTo } from './documentReader';
-
-const MAX_ATTEMPTS = 20;
-const BACK_OFF_MS = 10;
 
 export type Work<Result> = (reader: DocumentReader, call: Call) => Promise<Advance<Result>>;
 
@@ -58,17 +53,10 @@ async function attempt<Result>(
  * Both legs of a call report at the same instant. Locking transactions would make one of them wait
  * out a back-off of a second or more; here the loser just reads again and redoes its work.
  */
-export async function transact<Result>(
+export function transact<Result>(
   callId: string,
   work: Work<Result>,
   options: Options = {},
 ): Promise<Committed<Result>> {
-  for (let tries = 1; ; tries++) {
-    try {
-      return await attempt(callId, work, options);
-    } catch (error) {
-      if (!isConflict(error) || tries === MAX_ATTEMPTS) throw error;
-      await delay(Math.random() * BACK_OFF_MS * tries);
-    }
-  }
+  return redoOnConflict(() => attempt(callId, work, options));
 }
