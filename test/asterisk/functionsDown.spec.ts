@@ -8,7 +8,7 @@ import { bringBack, takeDown, undoFaults } from '../support/asterisk/faults';
 import { nextMessageFile, untilWrittenTo } from '../support/asterisk/spool';
 import { callLogOf } from '../support/callRecords';
 import { pdfOf } from '../support/fax/documents';
-import { addFaxOffice, faxesListedFor, findFax, sendFax } from '../support/fax/faxes';
+import { addFaxOffice, faxesListedFor, sendFax, settledFax } from '../support/fax/faxes';
 import { downloadAs, pitchOf } from '../support/media';
 import { addPushDevice } from '../support/push';
 import { runScheduled } from '../support/server';
@@ -90,7 +90,8 @@ test('a fax that starts meanwhile is received, and filed later', async ({ trunk 
   await expect.poll(() => switchControl.undeliveredEvents()).toHaveLength(2);
 
   await catchUp();
-  expect(await findFax(robin, faxId)).toMatchObject({ status: 'delivered' });
+  expect(await settledFax(robin, faxId)).toMatchObject({ status: 'delivered' });
+  await device.latestAlert();
   expect(await faxesListedFor(sam)).toMatchObject([
     { status: 'received', remoteE164: directNumber, pages: 1, error: null },
   ]);
