@@ -26,7 +26,7 @@ import {
   takeSeat,
 } from '../support/meetings';
 import { findRow, refTo, tidyMeetings } from '../support/server';
-import { newLegIds, switchClock } from '../support/switchEvents';
+import { appAccountOf, dialFrom, newLegIds, switchClock } from '../support/switchEvents';
 
 const saying = (prompt: string) => ({ sounds: expect.arrayContaining([prompt]) });
 
@@ -217,6 +217,22 @@ test('joining a live meeting writes only the caller’s call and seat, and leave
   const record = await findRow(callRecordsOf(company.id), ids.callId);
   expect(record).toMatchObject({ kind: 'meeting', outcome: 'answered', businessE164: dialIn });
   expect(JSON.stringify(record)).not.toContain('7700900');
+});
+
+test('an app gets in on its own seat, with one leg, and gives the seat up by hanging up', async () => {
+  const { host } = await addMeetingCompany();
+  const [meeting, account] = await Promise.all([addMeeting(host), appAccountOf(host)]);
+  const dial = () => dialFrom(account, '*82', { meetingId: meeting.id });
+  expect((await dial()).step).toMatchObject({ do: 'hangUp' });
+
+  await takeSeat(host, meeting);
+  const { step, legId, end } = await dial();
+  expect(step).toEqual({ do: 'conference', room: meeting.roomName, video: true });
+  expect((await dial()).step).toMatchObject({ do: 'hangUp' });
+  expect(await attendees(meeting)).toMatchObject([{ legId }]);
+
+  await end();
+  expect(await attendees(meeting)).toEqual([]);
 });
 
 test('with the plan flag off, every operation and every dial-in is refused', async () => {
