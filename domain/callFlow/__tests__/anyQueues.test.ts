@@ -29,6 +29,7 @@ const anyMove = fc.record({
   ),
   pick,
   deliveries: fc.array(pick, { maxLength: 8 }),
+  isFollowedByLull: fc.boolean(),
 });
 const anyDay = fc.record({
   queues: fc.array(anyQueue, { minLength: 1, maxLength: 3 }),
@@ -77,10 +78,12 @@ async function play({ queues, blockers, moves, order }: Day, { always, atRest }:
     isSimultaneous: (caller) => dialledBy(caller).line.strategy === 'simultaneous',
   };
 
-  for (const { kind, pick: n, deliveries } of [
-    ...moves,
-    { kind: 'wait', pick: 0, deliveries: [] },
-  ]) {
+  async function lull() {
+    await centre.deliverAll(order);
+    atRest?.(scene);
+  }
+
+  for (const { kind, pick: n, deliveries, isFollowedByLull } of moves) {
     const rung = choose(
       centre.callers.filter(({ ringing }) => ringing.length > 0),
       n,
@@ -99,12 +102,13 @@ async function play({ queues, blockers, moves, order }: Day, { always, atRest }:
       centre.arrive(call.line.e164, call.from);
     }
     if (kind === 'wait') {
-      await centre.deliverAll(order);
-      atRest?.(scene);
+      await lull();
       centre.wait();
     }
     for (const delivery of deliveries) await centre.deliver(delivery);
+    if (isFollowedByLull) await lull();
   }
+  await lull();
 }
 
 const onAnyDay = (checks: () => Checks) =>
