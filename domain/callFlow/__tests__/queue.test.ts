@@ -155,6 +155,15 @@ test('an agent in two queues is offered the caller who has waited longest', asyn
   expect(calls.map(({ step }) => step.do)).toEqual(['ring', 'music']);
 });
 
+test('an agent who is added just as a ring ends is rung next, without a rest', async () => {
+  team[1].extension.liveCallIds = ['another'];
+  const call = await callIn(office, office.addQueue(team.slice(0, 2)).e164);
+  setBusy(false);
+  await review(call.pass(10));
+  expect(call.effectsOf('addToRing')).toMatchObject([{ addition: { firstPlace: 2 } }]);
+  expect(await call.finish('busy')).toMatchObject(ringing(team[1]));
+});
+
 test('a caller hears their position after 5 s, and then every minute', async () => {
   const { e164 } = office.addQueue(team, { maxWaitSec: 600 });
   setBusy(true);

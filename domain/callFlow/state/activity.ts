@@ -33,8 +33,8 @@ export interface QueueWait {
   joinedAt: number | null;
   stepEndsAt: number;
   positionHeardAt: number | null;
-  /** The agents whose phones are ringing. */
-  ringingIds: string[];
+  /** The agents whose phones are ringing. `addedAt` is null for those whom the ring began with. */
+  ringing: { agentId: string; addedAt: number | null }[];
   /** Agents who did not take a ring. Nobody else gets them meanwhile, or this caller would be overtaken. */
   rests: { agentId: string; until: number }[];
   /** The agent whom a rotating queue rang last. */

@@ -31,7 +31,7 @@ export function ticketOf({ id: callId, companyId }: Call, leg: Leg): QueueTicket
     queueId: wait.queueId,
     waitingSince: wait.joinedAt,
     callerNumber: leg.party.number,
-    ringEndsAt: wait.ringingIds.length > 0 ? wait.stepEndsAt : null,
+    ringEndsAt: wait.ringing.length > 0 ? wait.stepEndsAt : null,
     lastAgentId: wait.lastAgentId,
   };
 }
@@ -56,8 +56,9 @@ export function offersIn({ id: callId, legs }: Call): Map<string, QueueOffer> {
     if (!wait) continue;
 
     const expiresAt = wait.stepEndsAt + REPLY_DEADLINE_SECONDS * millisecondsInSecond;
-    const restingIds = wait.rests.map(({ agentId }) => agentId);
-    for (const id of [...wait.ringingIds, ...restingIds]) offers.set(id, { callId, expiresAt });
+    for (const { agentId } of [...wait.ringing, ...wait.rests]) {
+      offers.set(agentId, { callId, expiresAt });
+    }
   }
   return offers;
 }

@@ -4,7 +4,7 @@ import type { Queue } from '../../../model/callHandling';
 import type { QueueTicket } from '../../../model/queueState';
 
 /** An agent who would have less time than this to pick up is left for the next ring. */
-const SHORTEST_RING_MS = 2000;
+export const SHORTEST_RING_MS = 2000;
 
 export interface Candidate {
   id: string;

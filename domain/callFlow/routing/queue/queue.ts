@@ -18,7 +18,7 @@ import { greetingSounds } from '../greetings';
 import { giveUp } from '../voicemail';
 import { findFreeAgents, isStaffedFor, type Agent } from './agents';
 import { leaveQueue, recordWait } from './leave';
-import { match } from './match';
+import { match, SHORTEST_RING_MS } from './match';
 import { requestDispatch } from './requestDispatch';
 import { holdCaller, ringAgents, secondsLeft, secondsUntil, type QueuedCaller } from './wait';
 
@@ -93,7 +93,7 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
     joinedAt: null,
     stepEndsAt: flow.at,
     positionHeardAt: null,
-    ringingIds: [],
+    ringing: [],
     rests: [],
     lastAgentId: null,
   };
@@ -109,7 +109,10 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
 
 function restAgents({ at }: Flow, wait: QueueWait, seconds: number): void {
   const until = at + seconds * millisecondsInSecond;
-  wait.rests.push(...wait.ringingIds.splice(0).map((agentId) => ({ agentId, until })));
+  for (const { agentId, addedAt } of wait.ringing.splice(0)) {
+    // One who was added just as the ring ended had no chance to take it.
+    if (addedAt === null || at - addedAt >= SHORTEST_RING_MS) wait.rests.push({ agentId, until });
+  }
 }
 
 /** True if any has ended. */

@@ -57,8 +57,9 @@ function inLine<Kind extends Action>(
 
 /** Gives their phones. */
 function reserve(flow: Flow, { leg, wait }: QueuedCaller, agents: Agent[]): RingTarget[] {
+  const addedAt = wait.ringing.length > 0 ? flow.at : null;
   for (const { id, extension } of agents) {
-    wait.ringingIds.push(id);
+    wait.ringing.push({ agentId: id, addedAt });
     markRung(flow, leg, extension, true);
   }
   return agents.flatMap(({ devices }) => devices);
