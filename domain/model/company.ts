@@ -20,8 +20,11 @@ export interface Company extends Versioned {
   country: string;
   timeZone: string;
   defaultMusicOnHoldId: string | null;
-  /** The paid plan flag. Only the operator's command writes it. */
+  /** The paid plan's flags. Only the operator's command writes them, and absent means off. */
   conferencing: boolean;
+  texting?: boolean;
+  recording?: boolean;
+  transcripts?: boolean;
   /** Those that the operator's command has set. The rest are at their standard values. */
   ceilings?: Partial<Record<CeilingName, number>>;
   destinationPolicy: DestinationPolicy;

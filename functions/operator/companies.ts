@@ -10,6 +10,7 @@ import { timeZoneField } from '#domain/admin/timeZone';
 import type { InvitationInput } from '#domain/api/admin/people';
 import { COMPANIES, newCompany, type Company } from '#domain/model/company';
 import type { User } from '#domain/model/user';
+import { PLAN_FEATURE_NAMES, PLAN_FEATURES, type PlanFeature } from '#domain/plan';
 import { usersWithEmail } from '#domain/queries/account';
 import { companiesByName } from '#domain/queries/admin';
 import { emailField, nameField } from '#domain/schemas/fields';
@@ -29,6 +30,9 @@ interface AdminOptions {
 }
 
 type CompanyOptions = AdminOptions & Pick<Company, 'name' | 'country' | 'timeZone'>;
+
+const PLAN_STATES = ['on', 'off'] as const;
+type PlanState = (typeof PLAN_STATES)[number];
 
 const MOST_LISTED = 10_000;
 
@@ -82,21 +86,24 @@ async function inviteAdmin(companyId: string, options: AdminOptions): Promise<vo
   return mailAdmin(user, company);
 }
 
-async function setConferencing(companyId: string, state: 'on' | 'off'): Promise<void> {
+async function setPlan(companyId: string, feature: PlanFeature, state: PlanState): Promise<void> {
   const { name } = await companyWithId(companyId);
-  const conferencing = state === 'on';
-  await changeCompany(operatorAt(companyId), { conferencing }, (before) =>
-    before.conferencing === conferencing ? null : `Turned meetings and conferences ${state}`,
+  const isOn = state === 'on';
+  const summary = `Turned ${PLAN_FEATURE_NAMES[feature].toLowerCase()} ${state}`;
+  await changeCompany(operatorAt(companyId), { [feature]: isOn }, (before) =>
+    Boolean(before[feature]) === isOn ? null : summary,
   );
-  console.log(`Conferencing is ${state} for ${name}.`);
+  console.log(`${summary} for ${name}.`);
 }
 
 async function listCompanies(): Promise<void> {
   const companies = await findRows(companiesByName(), MOST_LISTED);
-  const rows = companies.sort(byName).map(({ id, name, country, timeZone, conferencing }) => {
-    return [id, name, country, timeZone, conferencing ? 'on' : 'off'];
+  const rows = companies.sort(byName).map((company) => {
+    const plan = PLAN_FEATURES.map((feature) => (company[feature] ? 'on' : 'off'));
+    return [company.id, company.name, company.country, company.timeZone, ...plan];
   });
-  const headings = ['ID', 'NAME', 'COUNTRY', 'TIME ZONE', 'CONFERENCING'];
+  const features = PLAN_FEATURES.map((feature) => feature.toUpperCase());
+  const headings = ['ID', 'NAME', 'COUNTRY', 'TIME ZONE', ...features];
   printTable(headings, rows, "No companies yet. Add one with 'create-company'.");
 }
 
@@ -122,11 +129,19 @@ export function addCompanyCommands(program: Command): void {
     .action(inviteAdmin);
 
   program
-    .command('set-conferencing')
-    .description('turn a company’s meetings and audio conferences on or off')
+    .command('set-plan')
+    .description('turn one of a company’s paid features on or off')
     .argument('<company-id>')
-    .addArgument(new Argument('<state>').choices(['on', 'off']))
-    .action(setConferencing);
+    .addArgument(new Argument('<feature>').choices(PLAN_FEATURES))
+    .addArgument(new Argument('<state>').choices(PLAN_STATES))
+    .action(setPlan);
+
+  program
+    .command('set-conferencing')
+    .description('short for set-plan with the feature conferencing')
+    .argument('<company-id>')
+    .addArgument(new Argument('<state>').choices(PLAN_STATES))
+    .action((companyId: string, state: PlanState) => setPlan(companyId, 'conferencing', state));
 
   program.command('companies').description('list the companies').action(listCompanies);
 }

@@ -51,6 +51,7 @@ test.each([
 
   expect(await whoCanGet(path)).toEqual(readers);
   expect(await whoCanUpdate(path, { conferencing: true })).toEqual([]);
+  expect(await whoCanUpdate(path, { texting: true })).toEqual([]);
   expect(await whoCanUpdate(path, { 'ceilings.numbers': 1000 })).toEqual([]);
   expect(await whoCanSet(`${path}-new`, fields)).toEqual([]);
   expect(await whoCanDelete(path)).toEqual([]);

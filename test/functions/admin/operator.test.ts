@@ -25,8 +25,9 @@ test('creates a company, invites its admin, and sets its plan', async () => {
   expect(await findRow(COMPANIES, companyId)).toMatchObject({ country: 'GB', conferencing: false });
 
   await runOperator('set-conferencing', companyId, 'on');
+  await runOperator('set-plan', companyId, 'texting', 'on');
   expect((await runOperator('companies')).output).toMatch(
-    new RegExp(`${companyId} +Birch .* on$`, 'm'),
+    new RegExp(`${companyId} +Birch .* on +off +off +on$`, 'm'),
   );
 });
 

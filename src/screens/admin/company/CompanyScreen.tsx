@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 
 import { zoneCity } from '#domain/admin/timeZone';
 import { companyDetailsInput } from '#domain/api/admin/company';
+import { PLAN_FEATURE_NAMES, PLAN_FEATURES } from '#domain/plan';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { COUNTRIES, timeZonesSeenFrom } from '../../../components/admin/pickers/geography';
 import { OptionList } from '../../../components/admin/pickers/OptionList';
@@ -19,7 +20,8 @@ import { useEditor } from '../../../hooks/admin/useEditor';
 import { perform } from '../../../services/server';
 
 export function CompanyScreen(): ReactNode {
-  const { name, timeZone, country, conferencing } = useAccount().company;
+  const { company } = useAccount();
+  const { name, timeZone, country } = company;
   const editor = useEditor({
     schema: companyDetailsInput,
     initial: { name, timeZone },
@@ -48,7 +50,13 @@ export function CompanyScreen(): ReactNode {
             name="Country"
             value={COUNTRIES.find(({ id }) => id === country)?.name ?? country}
           />
-          <Fact name="Meetings" value={conferencing ? 'Included' : 'Not included'} />
+          {PLAN_FEATURES.map((feature) => (
+            <Fact
+              key={feature}
+              name={PLAN_FEATURE_NAMES[feature]}
+              value={company[feature] ? 'Included' : 'Not included'}
+            />
+          ))}
         </Pane>
       </Section>
     </EditorPage>
