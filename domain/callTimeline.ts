@@ -115,6 +115,7 @@ const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
   queueReached: queueText,
   queueLeft: null,
   queueUnstaffed: 'nobody to take the call',
+  ringBackRequested: 'asked to be rung back',
 
   rung: null,
   devicesRung: devicesText,

@@ -2,7 +2,7 @@
 
 import { companyCollection } from '../collection';
 import type { CallDevice, CallEvent } from './callEvent';
-import type { CallOutcome } from './callRecord';
+import type { CallOutcome, Returned } from './callRecord';
 import type { CallMode } from './user';
 
 interface RemoteParty {
@@ -23,6 +23,7 @@ export interface CallLog extends RemoteParty {
   events?: CallEvent[];
   /** What older rows have in place of those two: "Main number", "menu 2", "voicemail". */
   path?: string[];
+  returned?: Returned | null;
 }
 
 export const callLogsOf = companyCollection<CallLog>('callLogs');

@@ -50,7 +50,8 @@ type Queueing =
   | { type: 'queueReached'; queue: Named }
   /** Late news may repeat it for one stay in a queue, and the last one stands. */
   | { type: 'queueLeft'; waitSec: number }
-  | { type: 'queueUnstaffed' };
+  | { type: 'queueUnstaffed' }
+  | { type: 'ringBackRequested' };
 
 type Ringing =
   /** Each person is named once in a call, however often they are rung. */

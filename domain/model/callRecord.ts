@@ -20,6 +20,12 @@ export type CallOutcome =
   | 'barred'
   | 'failed';
 
+/** The first real conversation with a missed caller after their call: who had it, and when. */
+export interface Returned {
+  by: Named;
+  at: number;
+}
+
 /** Its id is the call's. It is written when the call ends, and late news corrects it. */
 export interface CallRecord {
   id: string;
@@ -61,6 +67,7 @@ export interface CallRecord {
 
   /** Without those that tell of one person's own settings. */
   events: CallEvent[];
+  returned?: Returned | null;
 }
 
 export const callRecordsOf = companyCollection<CallRecord>('callRecords');

@@ -25,6 +25,10 @@ export const TARGET_OF_ROUTE: Partial<Record<NumberRoute, Destination['kind']>> 
   fax: 'extension',
 };
 
+export function leadsToPeople(route: NumberRoute): boolean {
+  return TARGET_OF_ROUTE[route] === route;
+}
+
 export interface PhoneNumber {
   /** The number itself, so that two companies cannot hold it and a call finds it in one read. */
   id: string;
@@ -37,6 +41,8 @@ export interface PhoneNumber {
   route: NumberRoute;
   /** The extension, receptionist or queue that `route` names. For fax, the receiving extension. */
   assignedTo: string | null;
+  /** How soon a missed caller is to be rung back. A queue's own deadline comes first. */
+  ringBackMinutes?: number | null;
 }
 
 export function destinationOf({

@@ -2,6 +2,8 @@
 
 import { companyCollection } from '../collection';
 import type { Clip } from './audio';
+import type { Named } from './callEvent';
+import type { Returned } from './callRecord';
 import type { User } from './user';
 
 export const MAX_BOX_MEMBERS = 50;
@@ -50,6 +52,9 @@ export interface Voicemail extends Clip {
   deletedAt: number | null;
   /** On a copy: the colleague's name, and when the caller left the original. */
   forwarded: { by: string; leftAt: number } | null;
+  returned?: Returned | null;
+  /** Who has played it, in that order. */
+  listeners?: Named[];
   /** Stored only by the first release: who had yet to get it by e-mail, and when to try next. */
   emailOwedTo?: string[];
   emailDueAt?: number | null;

@@ -5,6 +5,9 @@ import { z } from 'zod';
 import { MAX_HOLIDAYS, MAX_OPENING_PERIODS, MAX_QUEUE_MEMBERS } from '../model/callHandling';
 import { e164Field, idField, nameField, scheduleField } from './fields';
 
+/** How soon a missed caller is to be rung back, in minutes of opening hours. */
+export const ringBackMinutesField = z.number().int().min(5).max(2400).nullish();
+
 /** A place inside the company. It is never an outside number, so no caller can dial out. */
 export const destinationSchema = z.object({
   kind: z.enum(['extension', 'queue', 'voicemailBox', 'receptionist']),
@@ -42,4 +45,7 @@ export const queueSchema = z.object({
   /** Also takes the message when forwarding is refused or fails. */
   overflowBoxId: idField,
   overflowE164: e164Field.nullable(),
+  /** Waiting callers may press a key to hang up and be rung back. */
+  offersRingBack: z.boolean().nullish(),
+  ringBackMinutes: ringBackMinutesField,
 });

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { editable } from '../../admin/edit';
 import { NUMBER_ROUTES, NUMBER_TYPES, TARGET_OF_ROUTE } from '../../model/phoneNumber';
 import { MAX_NAME_LENGTH } from '../../model/user';
+import { ringBackMinutesField } from '../../schemas/callHandling';
 import { e164Field, idField, lineField, paragraphsField } from '../../schemas/fields';
 import { returns, type Operations } from '../operation';
 
@@ -14,6 +15,7 @@ export const numberInput = z
     label: lineField(MAX_NAME_LENGTH),
     route: z.enum(NUMBER_ROUTES),
     assignedTo: idField.nullable(),
+    ringBackMinutes: ringBackMinutesField,
   })
   .refine(({ route, assignedTo }) => !TARGET_OF_ROUTE[route] || assignedTo !== null, {
     path: ['assignedTo'],

@@ -13,9 +13,12 @@ export const PROMPTS = {
   'conf-locked': 'This conference is locked.',
   'conf-lockednow': 'The conference is now locked.',
   'confbridge-conf-end': 'The conference has ended.',
-  // Asterisk has no such prompt, so this one ships in switch/sounds.
+  // Asterisk has no such prompts, so these ship in switch/sounds.
   'dialfinch/closed':
     'Thank you for calling. We are closed at the moment. If you know the extension you want, enter it now.',
+  'dialfinch/ring-back-offer': 'If you would like us to ring you back instead, press 1 now.',
+  'dialfinch/ring-back-promise':
+    'Thank you. We will ring you back on the number that you are calling from.',
   'digits/star': 'star',
   'dir-firstlast': 'letters of your party’s first or last name.',
   'dir-multi1': 'Press',

@@ -15,7 +15,9 @@ export function editText<Row>(
   if (!before) return `Added ${what}`;
 
   const fields = Object.keys(names) as (keyof Row)[];
-  const changed = fields.filter((field) => !isDeepStrictEqual(before[field], after[field]));
+  const changed = fields.filter(
+    (field) => !isDeepStrictEqual(before[field] ?? null, after[field] ?? null),
+  );
   const changedNames = new Set(changed.map((field) => names[field]));
   return changed.length > 0 ? `Changed ${what}: ${[...changedNames].join(', ')}` : null;
 }

@@ -51,7 +51,12 @@ export const ANSWERING_RULE_EDIT: EditRules<AnsweringRule> = {
 };
 
 export const NUMBER_EDIT: EditRules<NumberInput> = {
-  names: { label: 'name', route: 'where it goes', assignedTo: 'where it goes' },
+  names: {
+    label: 'name',
+    route: 'where it goes',
+    assignedTo: 'where it goes',
+    ringBackMinutes: 'time to ring back',
+  },
   quoted: ['label'],
 };
 
@@ -83,6 +88,8 @@ export const QUEUE_EDIT: EditRules<QueueInput> = {
     overflowAction: 'unanswered calls',
     overflowE164: 'unanswered calls',
     overflowBoxId: 'where messages go',
+    offersRingBack: 'the offer to ring back',
+    ringBackMinutes: 'time to ring back',
   },
   lists: { memberExtensionIds: String },
   quoted: ['name'],

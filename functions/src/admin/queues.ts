@@ -2,7 +2,7 @@
 
 import type { Edited } from '#domain/admin/edit';
 import type { QueueInput } from '#domain/api/admin/callHandling';
-import { queuesOf, type Queue } from '#domain/model/callHandling';
+import { NO_RING_BACK_TERMS, queuesOf, type Queue } from '#domain/model/callHandling';
 import type { User } from '#domain/model/user';
 import { queuesByName } from '#domain/queries/admin';
 import { checkDestination } from '../calls/destinations';
@@ -27,8 +27,9 @@ export async function saveQueue(edited: Edited<QueueInput>, admin: User): Promis
   const all = queuesByName(companyId);
 
   await makeChange(admin, 'queue', async (scope) => {
-    const before = await findRow(queuesOf(companyId), edited.id, scope.transaction);
-    const input = mergeEdit(edited, before, QUEUE_EDIT);
+    const stored = await findRow(queuesOf(companyId), edited.id, scope.transaction);
+    const before = stored && { ...NO_RING_BACK_TERMS, ...stored };
+    const input = mergeEdit({ ...NO_RING_BACK_TERMS, ...edited }, before, QUEUE_EDIT);
     const overflowE164 = input.overflowAction === 'forward' ? input.overflowE164 : null;
     if (overflowE164) checkDestination(await companyOf(admin), overflowE164, 'overflowE164');
 

@@ -10,6 +10,8 @@ const WORDING: Record<string, string> = {
   'conf-lockednow': 'This conference is now closed to callers.',
   'confbridge-conf-end': 'The conference is over.',
   'dialfinch/closed': 'We are closed at the moment. If you know the extension, key it in now.',
+  'dialfinch/ring-back-offer': 'To be rung back instead, press 1 now.',
+  'dialfinch/ring-back-promise': 'We will ring you back on this number.',
   'dir-firstlast': 'letters of the first name or the surname.',
   'dir-multi1': 'Press',
   'dir-multi2': 'for',

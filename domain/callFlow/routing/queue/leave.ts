@@ -5,7 +5,8 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { queuesOf } from '../../../model/callHandling';
 import { recordEvent } from '../../flow/events';
 import { findOwn, type Flow } from '../../flow/flow';
-import type { Next } from '../../state/activity';
+import { sayGoodbye } from '../../flow/legs';
+import type { Next, QueueWait } from '../../state/activity';
 import type { Leg } from '../../state/call';
 import type { JoinedWait } from '../../state/queueing';
 import { giveUp } from '../voicemail';
@@ -16,6 +17,12 @@ export function recordWait(flow: Flow, joinedAt: number | null, at: number): voi
   if (joinedAt === null) return;
   const waitSec = Math.max(0, Math.round((at - joinedAt) / millisecondsInSecond));
   recordEvent(flow, { type: 'queueLeft', waitSec, at });
+}
+
+export function leaveToBeRungBack(flow: Flow, leg: Leg, { joinedAt }: QueueWait): Next {
+  recordWait(flow, joinedAt, flow.at);
+  recordEvent(flow, { type: 'ringBackRequested' });
+  return sayGoodbye(leg, 'dialfinch/ring-back-promise');
 }
 
 /** For a caller whose time is up, or whose queue has no staff or has been deleted. */

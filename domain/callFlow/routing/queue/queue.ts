@@ -17,13 +17,14 @@ import { offersIn, ticketOf } from '../../state/queueing';
 import { greetingSounds } from '../greetings';
 import { giveUp } from '../voicemail';
 import { findFreeAgents, isStaffedFor, type Agent } from './agents';
-import { leaveQueue, recordWait } from './leave';
 import { match, SHORTEST_RING_MS } from './match';
+import { leaveQueue, leaveToBeRungBack, recordWait } from './leave';
 import { requestDispatch } from './requestDispatch';
 import { holdCaller, ringAgents, secondsLeft, secondsUntil, type QueuedCaller } from './wait';
 
 /** How long an agent is left alone after a ring that they did not take. */
 const REST_SECONDS = { unanswered: 5, refused: 15 };
+const RING_BACK_KEY = '1';
 
 async function isAloneInWaiting({ setup, call }: Flow, leg: Leg): Promise<boolean> {
   const tickets = await setup.list(ticketsWithoutRing(call.companyId), 2);
@@ -123,7 +124,10 @@ function endRests(flow: Flow, wait: QueueWait): boolean {
 }
 
 export const queued: Behaviour<'queued'> = {
-  finished(flow, leg, wait, { outcome }) {
+  finished(flow, leg, wait, { outcome, digits }) {
+    const wasOffered = leg.step?.do === 'gather';
+    if (wasOffered && digits === RING_BACK_KEY) return leaveToBeRungBack(flow, leg, wait);
+
     const wasRinging = leg.step?.do === 'ring';
     if (wasRinging && outcome === 'done') return hangUp();
 

@@ -24,6 +24,9 @@ const ROTATING_SECONDS = { shortest: 5, longest: 15 };
 /** When a caller first hears their position, how often after that, and how long it takes to say. */
 const POSITION_SECONDS = { first: 5, every: 60, spoken: 8 };
 
+/** How long the offer of a call back takes to say, and then waits for its key. */
+const OFFER_SECONDS = { spoken: 4, key: 3 };
+
 export interface QueuedCaller {
   leg: Leg;
   wait: JoinedWait;
@@ -49,8 +52,8 @@ function inLine<Kind extends Action>(
   flow: Flow,
   { wait, queue }: QueuedCaller,
   action: Kind,
+  seconds: number,
 ): Kind & { queueSeconds: number } {
-  const seconds = 'seconds' in action ? action.seconds : POSITION_SECONDS.spoken;
   wait.stepEndsAt = flow.at + seconds * millisecondsInSecond;
   return { ...action, queueSeconds: secondsLeft(flow, queue, wait.joinedAt) };
 }
@@ -72,7 +75,8 @@ export async function ringAgents(flow: Flow, caller: QueuedCaller, agents: Agent
   const ring = await startRing(flow, leg, { targets, shown: leg.party, seconds });
 
   if (queue.strategy === 'rotating') wait.lastAgentId = agents[0]?.id ?? null;
-  const step = inLine(flow, caller, { ...ring, playsMusic: true, ringId: flow.at.toString(36) });
+  const ringId = flow.at.toString(36);
+  const step = inLine(flow, caller, { ...ring, playsMusic: true, ringId }, ring.seconds);
   // Every phone of the largest queue leaves no room for the longest of names.
   const fits = new TextEncoder().encode(JSON.stringify(step)).length < MAX_REPLY_BYTES;
   return fits ? step : { ...step, callerName: '' };
@@ -96,18 +100,39 @@ function secondsUntilPosition(flow: Flow, { joinedAt, positionHeardAt }: JoinedW
   return secondsUntil(flow, positionHeardAt) + POSITION_SECONDS.every;
 }
 
+/** Only the outside caller who began the call, and only if they have shown a number. */
+function mayAskForRingBack({ call }: Flow, { leg, queue }: QueuedCaller): boolean {
+  const isOutsideCaller = leg === call.legs[0] && leg.party.number.startsWith('+');
+  return isOutsideCaller && Boolean(queue.offersRingBack);
+}
+
+function announcementSeconds(flow: Flow, caller: QueuedCaller): number {
+  const offer = mayAskForRingBack(flow, caller) ? OFFER_SECONDS.spoken + OFFER_SECONDS.key : 0;
+  return POSITION_SECONDS.spoken + offer;
+}
+
+/** The offer shares the position's step, so that it costs no request of its own. */
+async function announcement(flow: Flow, caller: QueuedCaller): Promise<Action> {
+  const position = await positionSounds(flow, caller.wait);
+  if (!mayAskForRingBack(flow, caller)) return { do: 'play', sounds: position };
+
+  const sounds = [...position, ...say('dialfinch/ring-back-offer')];
+  return { do: 'gather', sounds, maxDigits: 1, seconds: OFFER_SECONDS.key };
+}
+
 /** Their position if it is due. Otherwise music until it is, or an agent's rest or the wait ends. */
 export async function holdCaller(flow: Flow, caller: QueuedCaller): Promise<Step> {
   const { wait, queue } = caller;
   const left = secondsLeft(flow, queue, wait.joinedAt);
   const due = Math.max(0, secondsUntilPosition(flow, wait));
-  const untilPosition = due + POSITION_SECONDS.spoken < left ? due : Infinity;
+  const spoken = announcementSeconds(flow, caller);
+  const untilPosition = due + spoken < left ? due : Infinity;
 
   if (untilPosition === 0) {
     wait.positionHeardAt = flow.at;
-    return inLine(flow, caller, { do: 'play', sounds: await positionSounds(flow, wait) });
+    return inLine(flow, caller, await announcement(flow, caller), spoken);
   }
   const untilRested = wait.rests.map(({ until }) => secondsUntil(flow, until));
   const seconds = Math.min(left, untilPosition, ...untilRested);
-  return inLine(flow, caller, { do: 'music', music: await holdMusicOf(flow), seconds });
+  return inLine(flow, caller, { do: 'music', music: await holdMusicOf(flow), seconds }, seconds);
 }

@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { NumberInput } from '#domain/api/admin/numbers';
+import { leadsToPeople } from '#domain/model/phoneNumber';
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../../context/AccountContext';
 import { ChoiceField } from '../../form/ChoiceField';
@@ -12,6 +13,7 @@ import { TextField } from '../../form/TextField';
 import { Pane } from '../../ui/Pane';
 import { Words } from '../../ui/Words';
 import { PlaceField } from '../pickers/PlaceField';
+import { RingBackDeadlineField } from '../pickers/RingBackDeadlineField';
 import { ROUTE_CHOICES } from './routeChoices';
 
 export function NumberFields({
@@ -64,6 +66,7 @@ export function NumberFields({
       {route === 'queue' && <PlaceField {...target} kind={route} label="Which queue" />}
       {route === 'extension' && <ExtensionField {...target} label="Who it rings" />}
       {route === 'fax' && <ExtensionField {...target} label="Who gets the faxes" />}
+      {leadsToPeople(route) && <RingBackDeadlineField control={control} name="ringBackMinutes" />}
     </>
   );
 }

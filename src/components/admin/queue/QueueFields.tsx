@@ -7,11 +7,13 @@ import type { QueueInput } from '#domain/api/admin/callHandling';
 import { countText } from '../../../utils/countText';
 import { ChoiceField, PillsField } from '../../form/ChoiceField';
 import { ExtensionsField } from '../../form/ExtensionField';
+import { SwitchField } from '../../form/SwitchField';
 import { PhoneField, TextField } from '../../form/TextField';
 import type { Choice } from '../../ui/ChoiceSheet';
 import { Section } from '../../ui/Section';
 import { GreetingField } from '../pickers/GreetingField';
 import { PlaceField } from '../pickers/PlaceField';
+import { RingBackDeadlineField } from '../pickers/RingBackDeadlineField';
 import type { TypedQueue } from './queueForm';
 
 interface QueueFieldsProps {
@@ -99,6 +101,16 @@ export function QueueFields({ control, isNew }: QueueFieldsProps): ReactNode {
         label={forwards ? 'If that fails, messages go to' : 'Messages go to'}
         none={isNew ? 'A new voicemail box for this team' : undefined}
       />
+
+      <Section title="Ringing back">
+        <SwitchField
+          control={control}
+          name="offersRingBack"
+          label="Offer to ring callers back"
+          hint="After hearing their place in line, they can press 1 to stop waiting. They then show under Missed."
+        />
+      </Section>
+      <RingBackDeadlineField control={control} name="ringBackMinutes" />
     </>
   );
 }

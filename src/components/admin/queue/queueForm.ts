@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import { queueFields, type QueueInput } from '#domain/api/admin/callHandling';
+import { NO_RING_BACK_TERMS } from '#domain/model/callHandling';
 import { typedNumber } from '#domain/typedNumber';
 
 export type TypedQueue = Omit<QueueInput, 'overflowE164'> & { overflowE164: string };
@@ -16,6 +17,7 @@ export const BLANK_QUEUE: Omit<TypedQueue, 'id'> = {
   overflowAction: 'voicemail',
   overflowBoxId: null,
   overflowE164: '',
+  ...NO_RING_BACK_TERMS,
 };
 
 /** The forwarding number is checked only while its field shows. */

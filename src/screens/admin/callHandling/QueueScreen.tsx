@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { queuesOf, type Queue } from '#domain/model/callHandling';
+import { NO_RING_BACK_TERMS, queuesOf, type Queue } from '#domain/model/callHandling';
 import { displayNumber } from '#domain/phoneDisplay';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { QueueFields } from '../../../components/admin/queue/QueueFields';
@@ -43,7 +43,7 @@ export function QueueScreen(): ReactNode {
   const { company } = useAccount();
   return (
     <Stored title="Queue" collection={queuesOf(company.id)} id={id}>
-      {(queue) => <QueueEditor queue={queue} />}
+      {(queue) => <QueueEditor queue={queue && { ...NO_RING_BACK_TERMS, ...queue }} />}
     </Stored>
   );
 }

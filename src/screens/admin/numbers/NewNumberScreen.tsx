@@ -27,6 +27,7 @@ export function NewNumberScreen(): ReactNode {
       label: isFirst ? 'Main number' : '',
       route: extensionId ? 'extension' : 'none',
       assignedTo,
+      ringBackMinutes: null,
     },
     stored: UNCLAIMED,
     async save(values) {
