@@ -8,6 +8,7 @@ import { WaveFile } from 'wavefile';
 
 import { conversationScope, mediaKey } from '#domain/mediaKeys';
 import { messagesOf, placeOf, type Conversation } from '#domain/model/chat';
+import { mediaHandlers } from '#functions/src/media/handlers';
 import { fromRoot } from '#scripts/paths';
 import { performAs } from '../support/api';
 import { addColleagues, addTeam, putMessage, putReaction, shareFile } from '../support/chat';
@@ -79,6 +80,17 @@ test('a forwarded file follows the access of its new conversation', async () => 
 
   await performAs(ada, 'removeUpload', { key: fromKey });
   expect(String(await downloadAs(cleo, key))).toBe('Oak, 14 square metres');
+});
+
+test('with the store down a forward fails, and so holds up no later message', async () => {
+  const { ada, team } = await teamWithMessage();
+  const { key, mime, sizeBytes } = await shareFile(ada, team);
+  const copy = { fromKey: key, key: `${key}-copy`, mime, sizeBytes };
+  const store = jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue(new Response('', { status: 503 }));
+  const copying = mediaHandlers.copyFile(copy, ada).finally(() => store.mockRestore());
+  await expect(copying).rejects.toMatchObject({ code: 'failed-precondition' });
 });
 
 test.each(['chrome.webm', 'safari.mp4', 'iphone.m4a', 'android.m4a'])(

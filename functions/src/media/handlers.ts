@@ -1,6 +1,7 @@
 // ─── Handlers: signed media URLs, audio conversion and push tokens ───────────
 
 import type { mediaOperations } from '#domain/api/media';
+import { Refusal } from '#domain/refusal';
 import { convertUpload, discardClip } from '../audio/conversions';
 import { convertVoiceNote } from '../audio/voiceNotes';
 import type { Handlers } from '../core/handlers';
@@ -11,9 +12,15 @@ import { removeObject } from './objectStore';
 import { notePendingUpload } from './pendingUploads';
 import { signDownload, signUpload } from './userUrls';
 
+/** The app's queue waits out an `unavailable`, so a store that is down would hold up later texts. */
+function failTheMessage(error: unknown): never {
+  const isPassing = error instanceof Refusal && error.code === 'unavailable';
+  throw isPassing ? new Refusal('failed-precondition', error.message) : error;
+}
+
 export const mediaHandlers: Handlers<typeof mediaOperations> = {
   signUpload,
-  copyFile,
+  copyFile: (copy, caller) => copyFile(copy, caller).catch(failTheMessage),
   signDownload: async ({ key }, caller) => ({ url: await signDownload(key, caller) }),
 
   async removeUpload({ key }, caller) {
@@ -27,7 +34,7 @@ export const mediaHandlers: Handlers<typeof mediaOperations> = {
     return clip;
   },
 
-  convertVoiceNote,
+  convertVoiceNote: (upload, caller) => convertVoiceNote(upload, caller).catch(failTheMessage),
   discardClip: ({ key }, caller) => discardClip(key, caller),
   forgetPushToken: ({ token }) => forgetToken(token),
 };

@@ -8,6 +8,7 @@ import { StoredPhoto } from '../../components/chat/files/StoredPhoto';
 import { VideoPlayer } from '../../components/chat/files/VideoPlayer';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
+import { Blank } from '../../components/ui/Blank';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Stack } from '../../components/ui/Stack';
 import { useAction } from '../../hooks/data/useAction';
@@ -77,5 +78,16 @@ function Viewer({ opened }: { opened: AlbumFile }): ReactNode {
 
 export function SharedMediaScreen(): ReactNode {
   const { mediaKey, name, mime } = useParams<'SharedMedia'>();
+  if (!mediaKey || !name || !mime) {
+    return (
+      <Page title="Attachment">
+        <Blank
+          icon="link-outline"
+          title="This link is incomplete"
+          hint="Open the photo or video from its conversation."
+        />
+      </Page>
+    );
+  }
   return <Viewer key={mediaKey} opened={{ key: mediaKey, name, mime }} />;
 }

@@ -15,6 +15,7 @@ import { VOICE_NOTE } from '#domain/chat/voiceNotes';
 import { useRecording } from '../../../hooks/audio/useRecording';
 import { whenACallStarts } from '../../../services/audio/audioSession';
 import type { LocalFile } from '../../../services/media/localFiles';
+import { usePlaybackStore } from '../../../stores/playbackStore';
 import { CORNER, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
 import { MOST_SCALE } from '../../../theme/typography';
 import { bevelOf, themedStyles } from '../../../theme/usePalette';
@@ -50,6 +51,8 @@ function useFinishOnLeaving(finish: () => Promise<void>): void {
   useEffect(() => {
     const stops = [
       whenACallStarts(() => void onLeaving()),
+      // Playing a clip takes the microphone away.
+      usePlaybackStore.subscribe(({ phase }) => phase === 'loading' && void onLeaving()),
       navigation.addListener('blur', () => void onLeaving()),
       navigation.addListener('beforeRemove', (event) => {
         event.preventDefault();
