@@ -158,6 +158,7 @@ test('offline, a former team is closed, and a chat says what it lacks', async ({
   await putTask(board, { authorId: ben.id, title: 'A confidential review' });
   await putMessage(sales, { senderId: ben.id, text: 'Ask #board', mentions: [mentionOf(board)] });
   const first = await openApp(ada, `/chat/${sales.id}`);
+  await inboxShows(ada, sales, { unreadCount: 0, preview: 'Ben: Ask #board' });
   await first.getByRole('link', { name: '#board' }).click();
   await expect(bubble(first, 'Margins')).toBeVisible();
   await button(first, 'Tasks').click();
