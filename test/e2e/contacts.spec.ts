@@ -78,7 +78,7 @@ test('colleagues show their presence, are found by name or number, and lead to a
   await expect(text(page, 'This browser has no address book')).toBeVisible();
 });
 
-test('device contacts are searched, name their numbers, and never leave the device', async ({
+test('device contacts are searched, name their numbers, and leave the device only when copied', async ({
   openApp,
 }) => {
   const { ada, ben } = await addColleagues();
@@ -109,6 +109,13 @@ test('device contacts are searched, name their numbers, and never leave the devi
   await expect(text(page, 'Renée Østergaard')).toBeVisible();
   await expect(text(page, ben.displayName)).toBeVisible();
   expect(sent.join()).not.toMatch(/stergaar|marlowe/i);
+
+  await tab(page, 'Contacts').click();
+  await tab(page, 'Device contacts').click();
+  await button(page, /^Renée.*1 more/).click();
+  await button(page, 'Copy to Customers').click();
+  await expect(field(page, 'Name')).toHaveValue('Renée Østergaard');
+  await expect(field(page, 'Number 2')).toHaveValue('020 7946 0555');
 });
 
 test('with 5,000 extensions it reads and draws only a few, and still finds anyone', async ({

@@ -3,16 +3,25 @@
 import { useState, type ReactNode } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
+import { useIsStranger } from '../../hooks/customers/useIsStranger';
 import { useAction } from '../../hooks/data/useAction';
+import { navigationRef } from '../../navigation/navigationRef';
 import { commandCall, moveToCarrier } from '../../services/calling/callCommands';
 import type { Call } from '../../services/calling/machine/call';
+import { setMinimised } from '../../stores/callStore';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { RoundButton } from '../ui/RoundButton';
+
+function saveAsCustomer({ number }: Call): void {
+  setMinimised(true);
+  navigationRef.navigate('CustomerEditor', { number });
+}
 
 export function MoreButton({ call }: { call: Call }): ReactNode {
   const [open, setOpen] = useState(false);
   const { run, busy } = useAction((command: () => Promise<void>) => command());
   const hasDeskPhone = Boolean(useAccount().extension?.deskDeviceId);
+  const isStranger = useIsStranger(call.number);
 
   const items: MenuItem[] = [];
   if (!call.server?.others.length) {
@@ -37,6 +46,14 @@ export function MoreButton({ call }: { call: Call }): ReactNode {
       title: 'Move to carrier',
       detail: 'Rings your mobile, and the call carries on there.',
       run: () => run(() => moveToCarrier(call)),
+    });
+  }
+  if (isStranger) {
+    items.push({
+      icon: 'person-add',
+      title: 'Save as customer',
+      detail: 'The call carries on while you type.',
+      run: () => saveAsCustomer(call),
     });
   }
 

@@ -11,7 +11,6 @@ import { CustomerRow } from './CustomerRow';
 
 interface CustomerPickerProps {
   title: string;
-  searchLabel: string;
   exceptId?: string;
   onPick(customer: Customer): void;
   onClose(): void;
@@ -21,7 +20,6 @@ interface CustomerPickerProps {
 
 export function CustomerPicker({
   title,
-  searchLabel,
   exceptId,
   onPick,
   onClose,
@@ -38,7 +36,7 @@ export function CustomerPicker({
     <Sheet tall open title={title} onClose={onClose}>
       <Gutters>
         {children}
-        <SearchBox label={searchLabel} value={search} onChange={setSearch} />
+        <SearchBox label="Search by name or number" value={search} onChange={setSearch} />
       </Gutters>
       <CustomerList
         search={search}

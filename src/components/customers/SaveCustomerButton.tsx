@@ -3,11 +3,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { useDirectLineHolder } from '../../hooks/contacts/useDirectLineHolder';
-import { useCustomerNumber } from '../../hooks/customers/useCustomer';
-import { useIsConnected } from '../../stores/networkStore';
+import { useIsStranger } from '../../hooks/customers/useIsStranger';
 import { Button } from '../ui/Button';
 import { RoundButton } from '../ui/RoundButton';
+import { Words } from '../ui/Words';
 import { CustomerPicker } from './CustomerPicker';
 
 interface SaveCustomerButtonProps {
@@ -23,11 +22,8 @@ interface SaveCustomerButtonProps {
 export function SaveCustomerButton({ number, name, round }: SaveCustomerButtonProps): ReactNode {
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
-  const e164 = number.startsWith('+') ? number : null;
-  const customer = useCustomerNumber(e164);
-  const colleague = useDirectLineHolder(e164);
-  const awaitsAnswer = useIsConnected() && customer.loading;
-  if (!e164 || customer.row || colleague || awaitsAnswer) return null;
+  const isStranger = useIsStranger(number);
+  if (!isStranger) return null;
 
   function addNew(): void {
     setChoosing(false);
@@ -45,11 +41,11 @@ export function SaveCustomerButton({ number, name, round }: SaveCustomerButtonPr
       {choosing && (
         <CustomerPicker
           title="Save as customer"
-          searchLabel="Or add to an existing one"
           onPick={({ id }) => navigation.navigate('CustomerEditor', { customerId: id, number })}
           onClose={() => setChoosing(false)}
         >
           <Button icon="add" label="New customer" onPress={addNew} />
+          <Words kind="section">Or add to an existing one</Words>
         </CustomerPicker>
       )}
     </>

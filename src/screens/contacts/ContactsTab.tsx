@@ -1,6 +1,7 @@
 // ─── Screen: the Contacts tab ────────────────────────────────────────────────
 
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { CompanyContacts } from '../../components/contacts/CompanyContacts';
 import { DeviceContacts } from '../../components/contacts/DeviceContacts';
@@ -9,19 +10,28 @@ import { CustomerContacts } from '../../components/customers/CustomerContacts';
 import { RefusedSaves } from '../../components/customers/RefusedSaves';
 import { SearchBox } from '../../components/list/SearchBox';
 import { TabPage } from '../../components/page/TabPage';
-import { Segments } from '../../components/ui/Segments';
-
-const GROUPS = [
-  { value: 'company', label: 'Company' },
-  { value: 'customers', label: 'Customers' },
-  { value: 'device', label: 'Device contacts' },
-] as const;
-
-type Group = (typeof GROUPS)[number]['value'];
+import { Segments, type Segment } from '../../components/ui/Segments';
+import { useIsCramped } from '../../theme/useIsCramped';
 
 const LISTS = { company: CompanyContacts, customers: CustomerContacts, device: DeviceContacts };
 
+type Group = keyof typeof LISTS;
+
+/** In a narrower window the three pills would take two lines. */
+const FULL_LABELS_WIDTH = 360;
+
+function useGroups(): Segment<Group>[] {
+  const isNarrow = useWindowDimensions().width < FULL_LABELS_WIDTH;
+  const cramped = useIsCramped();
+  return [
+    { value: 'company', label: 'Company' },
+    { value: 'customers', label: 'Customers' },
+    { value: 'device', label: isNarrow || cramped ? 'Device' : 'Device contacts' },
+  ];
+}
+
 export function ContactsTab(): ReactNode {
+  const groups = useGroups();
   const [group, setGroup] = useState<Group>('company');
   // One search each, so that the name of a personal contact never goes out in a directory query.
   const [searches, setSearches] = useState<Partial<Record<Group, string>>>({});
@@ -36,7 +46,7 @@ export function ContactsTab(): ReactNode {
         <>
           <Segments<Group>
             label="Contact group"
-            segments={GROUPS}
+            segments={groups}
             value={group}
             onChange={setGroup}
           />

@@ -85,7 +85,6 @@ function Editor({ customer }: { customer: Customer | null }): ReactNode {
       {picking && (
         <CustomerPicker
           title="Merge with"
-          searchLabel="Search by name or number"
           exceptId={id}
           onPick={mergeWith}
           onClose={() => setPicking(false)}

@@ -62,6 +62,6 @@ export async function resolveRefusedSave({ id, input }: RefusedSave): Promise<vo
 }
 
 export function deleteCustomer({ id, name, numbers }: Customer): Promise<void> {
-  const receipt = { done: `${name} deleted`, waiting: `${name} isn’t deleted yet` };
+  const receipt = { done: 'Customer deleted', waiting: `${name} isn’t deleted yet` };
   return enqueue('customerDeletion', { id, numbers }, { lane: LANE, receipt });
 }
