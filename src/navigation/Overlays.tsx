@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { CallLayer } from '../components/call/CallLayer';
 import { FormerTeamSweeper } from '../components/chat/FormerTeamSweeper';
 import { FaxShareListener } from '../components/fax/FaxShareListener';
+import { NoteLayer } from '../components/history/NoteLayer';
 import { QuestionLayer } from '../components/overlays/QuestionLayer';
 import { ToastLayer } from '../components/overlays/ToastLayer';
 import { Guarded } from '../components/page/Guarded';
@@ -36,6 +37,11 @@ export function Overlays(): ReactNode {
           <FormerTeamSweeper />
           <MeetingLayer />
           <CallLayer />
+        </AccountContext>
+      )}
+      {account && (
+        <AccountContext value={account}>
+          <NoteLayer />
         </AccountContext>
       )}
       <QuestionLayer />

@@ -11,9 +11,14 @@ export function clockText(at: number): string {
   return CLOCK.format(at);
 }
 
+/** Never "Today", for words that are stored. */
+export function dateText(at: number, now: number = Date.now()): string {
+  return format(at, isSameYear(at, now) ? 'EEE d MMM' : 'd MMM yyyy');
+}
+
 export function dayText(at: number, now: number = Date.now()): string {
   const named = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' }[differenceInCalendarDays(at, now)];
-  return named ?? format(at, isSameYear(at, now) ? 'EEE d MMM' : 'd MMM yyyy');
+  return named ?? dateText(at, now);
 }
 
 export function momentText(at: number, now: number = Date.now()): string {

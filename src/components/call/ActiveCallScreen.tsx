@@ -14,6 +14,7 @@ import {
 import { isFailure } from '../../services/calling/machine/ending';
 import { setMinimised } from '../../stores/callStore';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { NoteButton } from '../history/NoteButton';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
 import { RoundButton } from '../ui/RoundButton';
@@ -77,6 +78,9 @@ export function ActiveCallScreen({ call, waiting }: { call: Call; waiting?: Call
         )}
         <CallNotice call={call} />
         {isLive(call) && <OtherParties call={call} />}
+        {isConversation(call) && !isBeingScreened(call) && (
+          <NoteButton look="link" number={call.number} name={call.name} />
+        )}
       </Scroller>
       <View style={styles.dock}>
         {waiting && <WaitingCall call={waiting} />}

@@ -8,6 +8,7 @@ import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { isConversation, type Call } from '../../services/calling/machine/call';
 import { dispatch } from '../../services/calling/phone';
 import { SPACE } from '../../theme/metrics';
+import { CallerBrief } from '../history/CallerBrief';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
 import { Gutters } from '../ui/Gutters';
@@ -46,6 +47,7 @@ export function IncomingCallScreen({ call, current }: { call: Call; current?: Ca
           <OriginLines call={call} />
           <CallerIdLine call={call} />
         </Stack>
+        {number.startsWith('+') && <CallerBrief number={number} />}
       </Scroller>
       {current && (
         <Gutters>

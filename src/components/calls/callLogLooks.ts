@@ -15,7 +15,7 @@ export const DIRECTIONS: Record<
 };
 
 /** An outgoing call that reached a person, a menu or a queue shows its length instead. */
-const OUTGOING: Partial<Record<CallOutcome, string>> = {
+export const OUTGOING: Partial<Record<CallOutcome, string>> = {
   voicemail: 'Left a message',
   missed: 'No answer',
   noAnswer: 'No answer',

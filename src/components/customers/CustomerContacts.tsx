@@ -31,7 +31,7 @@ export function CustomerContacts({ search }: { search: string }): ReactNode {
             onPress={() => (others.length > 0 ? setCalling(customer) : placeCall(number))}
           />
         }
-        onPress={() => navigation.navigate('CustomerEditor', { customerId: customer.id })}
+        onPress={() => navigation.navigate('History', { number })}
       />
     );
   }

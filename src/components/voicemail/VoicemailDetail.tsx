@@ -15,6 +15,7 @@ import { CallerMark } from '../calls/CallerMark';
 import { ClipPlayer } from '../audio/ClipPlayer';
 import { PlaybackOptions } from '../audio/PlaybackOptions';
 import { SaveCustomerButton } from '../customers/SaveCustomerButton';
+import { FollowUp } from '../history/FollowUp';
 import { DeletedNotice } from '../messages/Restoring';
 import { Scroller } from '../page/Scroller';
 import { Fact } from '../ui/Fact';
@@ -62,6 +63,12 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
       </Pane>
       <VoicemailActions voicemail={voicemail} />
       <SaveCustomerButton number={fromE164} name={fromName} />
+      <FollowUp
+        kind="voicemail"
+        number={fromE164}
+        name={fromName}
+        at={forwarded?.leftAt ?? receivedAt}
+      />
       <Pane>
         <Fact name="Date" value={momentText(forwarded?.leftAt ?? receivedAt)} />
         {forwarded && <Fact name="Forwarded by" value={forwarded.by} />}

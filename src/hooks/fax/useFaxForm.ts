@@ -25,7 +25,7 @@ interface FaxForm {
 const EMPTY_DRAFT: FaxDraft = { to: '', coverNote: '', files: [] };
 
 /** With the id of a refused fax, it edits that one. */
-export function useFaxForm(draftId: string | undefined): FaxForm {
+export function useFaxForm(draftId: string | undefined, to?: string): FaxForm {
   const navigation = useNavigation();
   const { user, company, extension } = useAccount();
   const faxes = useFaxes().rows;
@@ -48,7 +48,7 @@ export function useFaxForm(draftId: string | undefined): FaxForm {
     schema: faxDraftSchema(company.country),
     initial: refused?.draft
       ? { ...refused.draft, to: displayNumber(refused.draft.to, company.country) }
-      : EMPTY_DRAFT,
+      : { ...EMPTY_DRAFT, to: to ? displayNumber(to, company.country) : '' },
     save,
   });
   return {

@@ -39,8 +39,8 @@ export const chatRoutes = {
     'chat/:conversationId/tasks/:taskId',
     () => TaskScreen,
   ),
-  /** With a `messageId`, a new task starts from that message. */
-  TaskEditor: route<InConversation & { taskId?: string; messageId?: string }>(
+  /** A new task starts from the message with `messageId`, or with `title`. */
+  TaskEditor: route<InConversation & { taskId?: string; messageId?: string; title?: string }>(
     'chat/:conversationId/edit-task',
     () => TaskEditorScreen,
   ),

@@ -14,6 +14,7 @@ import { DIRECTIONS, outcomeText } from '../../components/calls/callLogLooks';
 import { CallTimeline } from '../../components/calls/CallTimeline';
 import { CallVoicemail } from '../../components/calls/CallVoicemail';
 import { SaveCustomerButton } from '../../components/customers/SaveCustomerButton';
+import { FollowUp } from '../../components/history/FollowUp';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -82,6 +83,7 @@ function Detail({ call }: { call: CallLog }): ReactNode {
       {remoteE164 !== '' && <Actions number={remoteE164} />}
       <SaveCustomerButton number={remoteE164} name={call.remoteName} />
       {message && <CallVoicemail message={message} />}
+      <FollowUp kind="call" number={remoteE164} name={call.remoteName} at={call.startedAt} />
       <Pane>
         <Fact name="When" value={momentText(call.startedAt)} />
         {direction !== 'missed' && (

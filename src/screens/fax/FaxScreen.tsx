@@ -9,6 +9,7 @@ import { FaxPreview } from '../../components/fax/FaxPreview';
 import { FaxStatusCard } from '../../components/fax/FaxStatusCard';
 import { UnsentFaxActions } from '../../components/fax/UnsentFaxActions';
 import { UnsentFaxContents } from '../../components/fax/UnsentFaxContents';
+import { HistoryButton } from '../../components/history/HistoryButton';
 import { DeletedNotice } from '../../components/messages/Restoring';
 import { MissingPage, wasDeleted } from '../../components/page/MissingPage';
 import { Page } from '../../components/page/Page';
@@ -38,7 +39,13 @@ function FaxDetail({ fax }: { fax: ShownFax }): ReactNode {
     <Page
       title={`${fax.direction === 'out' ? 'Fax to' : 'Fax from'} ${name ?? number}`}
       subtitle={name ? number : undefined}
-      actions={<SaveCustomerButton round number={fax.remoteE164} />}
+      crowded
+      actions={
+        <>
+          <SaveCustomerButton round number={fax.remoteE164} />
+          <HistoryButton round number={fax.remoteE164} />
+        </>
+      }
       controls={fax.deleted && !expanded && <DeletedNotice onRestore={() => restoreFax(fax)} />}
       footer={!expanded && actions}
     >

@@ -20,8 +20,8 @@ import { useLeaveGuard } from '../../hooks/form/useLeaveGuard';
 import { useParams } from '../../navigation/useParams';
 
 export function NewFaxScreen(): ReactNode {
-  const { draftId } = useParams<'NewFax'>();
-  const { submission, refusal, previewed, openPreview, closePreview } = useFaxForm(draftId);
+  const { draftId, to } = useParams<'NewFax'>();
+  const { submission, refusal, previewed, openPreview, closePreview } = useFaxForm(draftId, to);
   const { form, unsaved } = submission;
   const attachments = useAttachments(form);
   useLeaveGuard(unsaved && !previewed);

@@ -42,9 +42,10 @@ function TaskFromMessage({ messageId }: { messageId: string }): ReactNode {
 }
 
 function Editor(): ReactNode {
-  const { taskId, messageId } = useParams<'TaskEditor'>();
+  const { taskId, messageId, title = '' } = useParams<'TaskEditor'>();
   if (taskId) return <ExistingTask taskId={taskId} />;
-  return messageId ? <TaskFromMessage messageId={messageId} /> : <TaskForm initial={BLANK} />;
+  if (messageId) return <TaskFromMessage messageId={messageId} />;
+  return <TaskForm initial={{ ...BLANK, title }} />;
 }
 
 export function TaskEditorScreen(): ReactNode {

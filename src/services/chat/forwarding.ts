@@ -1,18 +1,19 @@
 // ─── Service: forwarding a message to other conversations ────────────────────
 
 import { directChatId } from '#domain/chat/conversations';
+import type { User } from '#domain/model/user';
 import { forwardingReceipt } from '../sendQueue/receipts';
 import { enqueue } from '../sendQueue/sendQueue';
 import type { Envelope } from './chat';
 import type { ThreadMessage } from './thread';
 
 export function toColleague(
-  { place, userId }: Envelope,
+  { id: userId, companyId }: User,
   colleagueId: string,
   name: string,
 ): Envelope {
   const conversationId = directChatId(userId, colleagueId);
-  return { place: { ...place, conversationId }, userId, title: name, startsChatWith: colleagueId };
+  return { place: { companyId, conversationId }, userId, title: name, startsChatWith: colleagueId };
 }
 
 /** The copy has files of its own, and names neither its author nor where it came from. */

@@ -4,6 +4,7 @@ import { chatSenders } from '../chat/senders';
 import { customerSenders } from '../customers/senders';
 import { faxSenders } from '../fax/senders';
 import { myPhoneSenders } from '../myPhone/senders';
+import { noteSenders } from '../notes/senders';
 import { userSenders } from '../session/senders';
 import { taskSenders } from '../tasks/senders';
 import { operationSender } from './operationSender';
@@ -16,6 +17,7 @@ export const senders = {
   ...customerSenders,
   ...faxSenders,
   ...myPhoneSenders,
+  ...noteSenders,
   ...taskSenders,
   ...userSenders,
 } satisfies Record<string, Sender>;

@@ -52,6 +52,10 @@ export const calls: Area<{ callLogId: string; customerId: string }> = {
       await segment('Customers', 'Annunziata');
       await segment('Device contacts', 'no address book');
     },
+    async History({ open, sheet }) {
+      await open('Outgoing call', { number: TEST_NUMBERS.tone.e164 });
+      await sheet('Add a note', 'Note about Marlowe Joinery');
+    },
     async CustomerEditor({ open, sheet }, { customerId }) {
       await open('Edit customer', { customerId });
       await sheet('Merge with another', 'Merge with');

@@ -17,6 +17,7 @@ test('however far each box has loaded, the result is the start of the true list'
             .map((receivedAt) => ({ receivedAt })),
           hasMore: times.length >= loaded,
         })),
+        ({ receivedAt }) => receivedAt,
       );
       const whole = newestFirst(boxes.flatMap(({ times }) => times));
       const shown = rows.map(({ receivedAt }) => receivedAt);
