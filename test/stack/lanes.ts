@@ -8,10 +8,18 @@ import type { LanePlan } from './lane';
 /** The Firestore emulator lives for minutes here, too short for Java's full compiler to pay. */
 const QUICK_JAVA = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
+/** The emulator starts a process for each trigger under way, which a bulk write makes dozens of. */
+const MOST_AT_ONCE = { instance: '5', emulator: '10' };
+
 function forkLane(index: number, plan: LanePlan) {
   return fork(require.resolve('./lane.ts'), [JSON.stringify(plan)], {
-    // Playwright gives its workers the same number, so each finds its own lane.
-    env: { JAVA_TOOL_OPTIONS: QUICK_JAVA, ...process.env, TEST_PARALLEL_INDEX: String(index) },
+    env: {
+      JAVA_TOOL_OPTIONS: QUICK_JAVA,
+      FUNCTIONS_EMULATOR_PARALLEL: MOST_AT_ONCE[plan.functions],
+      ...process.env,
+      // Playwright gives its workers the same number, so each finds its own lane.
+      TEST_PARALLEL_INDEX: String(index),
+    },
   });
 }
 
