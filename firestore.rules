@@ -504,6 +504,20 @@ service cloud.firestore {
         && isRegistration(request.resource.data, userId, deviceId);
     }
 
+    // ─── Rules: reports, which only admins read and only the server writes ───────
+
+    match /companies/{companyId}/monthTotals/{id} {
+      allow read: if isAdmin(companyId);
+    }
+
+    match /companies/{companyId}/subjectTotals/{id} {
+      allow read: if isAdmin(companyId);
+    }
+
+    match /companies/{companyId}/talliedCalls/{id} {
+      allow read: if isAdmin(companyId);
+    }
+
     // ─── Rules: how much a list may hold ─────────────────────────────────────────
 
     // Joining fails on an item that is a map, so nothing can hide inside one.

@@ -94,6 +94,7 @@ const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
   numberReached: ({ label, e164 }, { country }) => label || displayNumber(e164, country),
   serviceReached: ({ route }) => SERVICES[route],
   meetingJoined: 'joined the meeting',
+  faxed: ({ pages }) => `${pages} ${pages === 1 ? 'page' : 'pages'} got through`,
   extensionReached: ({ extension, number }) => `${extension.name} (${number})`,
   blocked: 'blocked number',
   doNotDisturb: 'Do Not Disturb',

@@ -12,6 +12,7 @@ import { faxOperations } from './fax';
 import { mediaOperations } from './media';
 import { meetingsOperations } from './meetings';
 import { myPhoneOperations } from './myPhone';
+import { reportsOperations } from './reports';
 import { ssoOperations } from './sso';
 import { supportOperations } from './support';
 import { voicemailOperations } from './voicemail';
@@ -28,6 +29,7 @@ export const operations = {
   ...mediaOperations,
   ...meetingsOperations,
   ...myPhoneOperations,
+  ...reportsOperations,
   ...ssoOperations,
   ...supportOperations,
   ...voicemailOperations,

@@ -27,6 +27,7 @@ type Routing =
   | { type: 'numberReached'; e164: string; label: string }
   | { type: 'serviceReached'; route: ServiceRoute }
   | { type: 'meetingJoined' }
+  | { type: 'faxed'; pages: number }
   | { type: 'extensionReached'; extension: Named; number: string }
   | { type: 'blocked' }
   | { type: 'doNotDisturb' }

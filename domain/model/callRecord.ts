@@ -64,6 +64,12 @@ export interface CallRecord {
   queueWaitSec: number | null;
   /** While anybody who answered was on it, hold included. */
   talkSec: number;
+  /** Everybody in the company who spoke, with their own time on the call. */
+  speakers?: (Named & { talkSec: number })[];
+  /** Seconds on the carrier's lines, by destination. */
+  carrierSec?: Partial<Record<string, number>>;
+  /** Whoever writes or changes a record sets this to false, and the reports then count it anew. */
+  isTallied: boolean;
 
   /** Without those that tell of one person's own settings. */
   events: CallEvent[];

@@ -45,6 +45,8 @@ export interface User {
   /** When the invitation was last sent; null once the person has signed in. */
   invitedAt: number | null;
   preferences: Preferences;
+  /** Counts only while they are an admin. */
+  getsWeeklyReport?: boolean;
   searchKeys: string[];
   /** Missing until the company's data has been migrated. */
   sortKey?: string;

@@ -8,6 +8,7 @@ import { checkCommand } from './check/command';
 import { addCompanyCommands } from './companies';
 import { addNumberCommands } from './numbers';
 import { ssoCommand } from './sso';
+import { addUsageCommand } from './usage';
 
 function inOneLine(error: Error): string {
   if (!(error instanceof ZodError)) return error.message.replace(/\s*\n\s*/g, ' ');
@@ -21,6 +22,7 @@ const program = new Command('npm run operator --')
 addCompanyCommands(program);
 addCeilingCommands(program);
 addNumberCommands(program);
+addUsageCommand(program);
 program.addCommand(ssoCommand.copyInheritedSettings(program));
 program.addCommand(checkCommand.copyInheritedSettings(program));
 

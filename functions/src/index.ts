@@ -11,5 +11,6 @@ export * from './fax/functions';
 export * from './jobs/functions';
 export * from './media/functions';
 export * from './migrations/functions';
+export * from './reports/functions';
 export * from './sso/functions';
 export * from './voicemail/functions';

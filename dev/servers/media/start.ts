@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { localUrl, PORTS } from '../../addresses';
 import type { StackContext, Stop } from '../../stack/context';
 import { serve } from '../../stack/httpServer';
+import { listObjects } from './listing';
 import { deleteObject, receiveObject, sendObject, type Verb } from './objects';
 import { isProperlySigned } from './signature';
 
@@ -33,9 +34,14 @@ export function start(
       return void response.writeHead(403).end('AccessDenied');
     }
 
+    const path = join(dataFolder, 'media', url.pathname);
+    if (url.searchParams.has('list-type')) {
+      return void response.end(await listObjects(path, url.searchParams));
+    }
+
     const disposition = url.searchParams.get('response-content-disposition');
     if (disposition) response.setHeader('content-disposition', disposition);
-    await verb(join(dataFolder, 'media', url.pathname), request, response);
+    await verb(path, request, response);
   }
 
   const server = createServer((request, response) => {

@@ -5,8 +5,10 @@ import type { CallRecord } from '../../model/callRecord';
 import { isTestCall } from '../../testCall';
 import { hasEvent } from '../flow/events';
 import type { Call, Leg, Party } from '../state/call';
-import { colleagueOn, findParticipant } from '../state/selectors';
+import { connectedLegs } from '../state/participantStatus';
+import { colleagueOn, findParticipant, isOutsideNumber } from '../state/selectors';
 import { eventsSeenBy } from './callLog';
+import { carrierSecondsOf } from './carrierUse';
 import { answersIn, outcomeOf } from './outcome';
 import { talkSeconds } from './talkTime';
 
@@ -53,10 +55,6 @@ function lineOf(events: CallEvent[]): Line {
     default:
       return { lineKind: null, lineId: null, lineName: null };
   }
-}
-
-function isOutsideNumber({ number }: Party): boolean {
-  return number === '' || number.startsWith('+');
 }
 
 function sidesOf(call: Call, first: Leg, { lineId }: Line): Sides {
@@ -106,6 +104,14 @@ function lastQueueOf(
   return { queueId: queue.id, queueName: queue.name, queueWaitSec };
 }
 
+function speakersOn(call: Call): CallRecord['speakers'] {
+  return call.participants.flatMap((participant) => {
+    const legs = connectedLegs(call, participant);
+    const speaker = legs[0] && colleagueOn(legs[0]);
+    return speaker ? { ...speaker, talkSec: talkSeconds(legs) } : [];
+  });
+}
+
 /** Undefined until the call has ended, and for a test call or one that reached no company. */
 export function callRecordOf(call: Call): CallRecord | undefined {
   const { events } = call;
@@ -133,6 +139,9 @@ export function callRecordOf(call: Call): CallRecord | undefined {
     answeredBy: answersIn(events).find(({ by }) => by)?.by ?? null,
     participantIds: call.participants.map(({ extensionId }) => extensionId),
     ...timesOf(call, first),
+    speakers: speakersOn(call),
+    carrierSec: carrierSecondsOf(call),
+    isTallied: false,
     events: eventsSeenBy(call, null),
   };
 }

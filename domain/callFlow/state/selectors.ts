@@ -1,7 +1,7 @@
 // ─── Call flow: finding things in a call ─────────────────────────────────────
 
 import type { Named } from '../../model/callEvent';
-import type { Call, Leg, Occupant, Participant, RingAttempt, RingTarget } from './call';
+import type { Call, Leg, Occupant, Participant, Party, RingAttempt, RingTarget } from './call';
 
 export function findLeg(call: Call, legId: string | null): Leg | undefined {
   return call.legs.find((leg) => leg.id === legId);
@@ -14,6 +14,10 @@ export function isLive(leg: Leg): boolean {
 /** Null for somebody outside the company. */
 export function colleagueOn({ extensionId, party }: Occupant): Named | null {
   return extensionId ? { id: extensionId, name: party.name ?? party.number } : null;
+}
+
+export function isOutsideNumber({ number }: Party): boolean {
+  return number === '' || number.startsWith('+');
 }
 
 export function legsOf(call: Call, extensionId: string): Leg[] {

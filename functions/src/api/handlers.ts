@@ -12,6 +12,7 @@ import { faxHandlers } from '../fax/handlers';
 import { mediaHandlers } from '../media/handlers';
 import { meetingsHandlers } from '../meetings/handlers';
 import { myPhoneHandlers } from '../myPhone/handlers';
+import { reportsHandlers } from '../reports/handlers';
 import { ssoHandlers } from '../sso/handlers';
 import { supportHandlers } from '../support/handlers';
 import { voicemailHandlers } from '../voicemail/handlers';
@@ -27,6 +28,7 @@ export const handlers: Handlers<typeof operations> = {
   ...mediaHandlers,
   ...meetingsHandlers,
   ...myPhoneHandlers,
+  ...reportsHandlers,
   ...ssoHandlers,
   ...supportHandlers,
   ...voicemailHandlers,

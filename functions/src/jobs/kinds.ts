@@ -7,6 +7,7 @@ import { DIAL_FAX } from '../fax/dialJob';
 import { FILE_FAX } from '../fax/receiving';
 import { ANNOUNCE_MEETING } from '../meetings/invitations';
 import { ALERT } from '../push/alertJob';
+import { MAIL_WEEKLY_REPORT } from '../reports/weeklyMail';
 import { MAIL_VOICEMAIL } from '../voicemail/email';
 import type { JobKind } from './jobKind';
 
@@ -21,5 +22,6 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   FILE_FAX,
   MAIL_EMERGENCY,
   MAIL_VOICEMAIL,
+  MAIL_WEEKLY_REPORT,
   REMOVE_FILE,
 ];

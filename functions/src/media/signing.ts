@@ -1,7 +1,7 @@
 // ─── Media: signed S3 URLs ───────────────────────────────────────────────────
 
 import { AwsV4Signer } from 'aws4fetch';
-import { millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 
 import { parseMediaKey } from '#domain/mediaKeys';
 import { Refusal } from '#domain/refusal';
@@ -25,9 +25,7 @@ function signingTime(stableSec: number): string {
   return start.toISOString().replace(/[:-]|\.\d{3}/g, '');
 }
 
-export async function signedUrl(key: string, grant: Grant): Promise<string> {
-  if (!parseMediaKey(key)) throw new Refusal('invalid-argument', 'That file’s key is not valid.');
-
+async function sign(key: string, grant: Grant): Promise<string> {
   const { method, lifeSec, stableSec = 1, headers, parameters } = grant;
   const { MEDIA_BUCKET_URL, MEDIA_REGION, MEDIA_ACCESS_KEY, MEDIA_SECRET_KEY } = settings();
   const query = new URLSearchParams({ ...parameters, 'X-Amz-Expires': `${lifeSec + stableSec}` });
@@ -46,4 +44,19 @@ export async function signedUrl(key: string, grant: Grant): Promise<string> {
     cache: signingKeys,
   }).sign();
   return url.href;
+}
+
+export async function signedUrl(key: string, grant: Grant): Promise<string> {
+  if (!parseMediaKey(key)) throw new Refusal('invalid-argument', 'That file’s key is not valid.');
+  return sign(key, grant);
+}
+
+/** One page of ListObjectsV2 over a company's files. */
+export function signedListUrl(companyId: string, continuation?: string): Promise<string> {
+  const parameters = {
+    'list-type': '2',
+    prefix: `${companyId}/`,
+    ...(continuation && { 'continuation-token': continuation }),
+  };
+  return sign('', { method: 'GET', lifeSec: secondsInMinute, parameters });
 }

@@ -3,6 +3,7 @@
 import { longestTransmissionMs, MAX_FAX_PAGES } from '../../../fax/limits';
 import type { PhoneNumber } from '../../../model/phoneNumber';
 import type { Step } from '../../../switchContract/steps';
+import { recordEvent } from '../../flow/events';
 import type { Behaviour, Flow } from '../../flow/flow';
 import { hangUp } from '../../flow/legs';
 import type { Leg } from '../../state/call';
@@ -18,8 +19,10 @@ export function answerFax(flow: Flow, leg: Leg, { assignedTo, e164 }: PhoneNumbe
 export const receivingFax: Behaviour<'receivingFax'> = {
   finished: () => hangUp(),
 
-  takeResult({ call, effects }, leg, { extensionId }, { recording, at, faxPages, faxStatus }) {
+  takeResult(flow, leg, { extensionId }, { recording, at, faxPages, faxStatus }) {
     if (!recording) return;
+    const { call, effects } = flow;
+    if (faxPages > 0) recordEvent(flow, { type: 'faxed', pages: faxPages });
     const fax = {
       id: call.id,
       companyId: call.companyId,

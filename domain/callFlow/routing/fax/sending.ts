@@ -100,6 +100,7 @@ export const sendingFax: Behaviour<'sendingFax'> = {
     if (leg.connectedAt === null) {
       recordEvent(flow, { type: 'ringFailed', reason: ringFailureOf(ending.cause) });
     }
+    if (ending.faxPages > 0) recordEvent(flow, { type: 'faxed', pages: ending.faxPages });
     const mayBeOutage = ending.faxError === PAGES_NOT_FETCHED;
     flow.effects.push({
       kind: 'finishFax',
