@@ -25,6 +25,7 @@ const FIRST_PORTS = {
   push: 8090,
   pushBehindLink: 9011,
   sms: 13013,
+  handsets: 13014,
   sso: 8091,
   gotenberg: 3030,
   // Only on Asterisk, where nginx is at switchHttp.

@@ -8,7 +8,7 @@ function isPreferences(preferences) {
     && preferences.confirmCallBack is bool
     && listFits(preferences.blockedNumbers, 500, 10000)
     && preferences.mutedNotifications.size() <= 20
-    && preferences.mutedNotifications.hasOnly(['missedCall', 'voicemail', 'fax', 'chat', 'mention', 'meeting']);
+    && preferences.mutedNotifications.hasOnly(['missedCall', 'voicemail', 'fax', 'text', 'chat', 'mention', 'meeting']);
 }
 
 match /users/{userId} {

@@ -13,7 +13,7 @@ import type { LanePlan } from './stack/lane';
 import { withLanes } from './stack/lanes';
 import { STACK_FOLDER } from './support/folders';
 
-const GATEWAY_TESTS = 'test/functions/(media|uploadSweep|sms|mobileNumber).test.ts';
+const GATEWAY_TESTS = 'test/functions/(media|uploadSweep|sms|textDelivery|mobileNumber).test.ts';
 
 /** Calls carry real-time audio, so each lane gets a core. */
 const LANES = Number(process.env.LANES ?? Math.min(availableParallelism(), 4));

@@ -6,7 +6,7 @@ import { writeFile } from 'node:fs/promises';
 import which from 'which';
 
 import { SECRET_NAMES, type SettingValues } from '#functions/src/core/settings';
-import { EMULATOR_ENVIRONMENT, localUrl, LOOPBACK, PORTS } from '../addresses';
+import { EMULATOR_ENVIRONMENT, functionUrl, localUrl, LOOPBACK, PORTS } from '../addresses';
 
 function newSecret(): string {
   return randomBytes(24).toString('hex');
@@ -31,6 +31,8 @@ export function newLocalSettings(): SettingValues {
     SMS_GATEWAY_URL: localUrl('sms'),
     SMS_USERNAME: 'dialfinch',
     SMS_PASSWORD: newSecret(),
+    SMS_EVENTS_URL: functionUrl('smsEvents'),
+    SMS_EVENTS_SECRET: newSecret(),
     ...(which.sync('soffice', { nothrow: true }) && { GOTENBERG_URL: localUrl('gotenberg') }),
     GOTENBERG_USERNAME: 'dialfinch',
     GOTENBERG_PASSWORD: newSecret(),

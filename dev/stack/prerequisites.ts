@@ -17,7 +17,6 @@ const ADVICE = {
   weed: 'SeaweedFS is missing: install it and put `weed` on PATH.',
   bearerbox: 'Kannel is missing: install it and put `bearerbox` on PATH.',
   smsbox: 'Kannel is missing: install it and put `smsbox` on PATH.',
-  fakesmsc: 'Kannel’s test programs are missing: install them and put `fakesmsc` on PATH.',
 };
 
 export function requireProgram(name: keyof typeof ADVICE): string {

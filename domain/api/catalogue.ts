@@ -15,6 +15,7 @@ import { myPhoneOperations } from './myPhone';
 import { reportsOperations } from './reports';
 import { ssoOperations } from './sso';
 import { supportOperations } from './support';
+import { textsOperations } from './texts';
 import { voicemailOperations } from './voicemail';
 import type { OutputOf } from './operation';
 
@@ -32,6 +33,7 @@ export const operations = {
   ...reportsOperations,
   ...ssoOperations,
   ...supportOperations,
+  ...textsOperations,
   ...voicemailOperations,
 };
 

@@ -43,6 +43,8 @@ export interface PhoneNumber {
   assignedTo: string | null;
   /** How soon a missed caller is to be rung back. A queue's own deadline comes first. */
   ringBackMinutes?: number | null;
+  /** What a missed mobile caller is texted. Absent or null, they are not. */
+  missedCallText?: string | null;
 }
 
 export function destinationOf({

@@ -16,6 +16,7 @@ export const NOTIFICATION_KINDS = [
   'missedCall',
   'voicemail',
   'fax',
+  'text',
   'chat',
   'mention',
   'meeting',

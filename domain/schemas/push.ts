@@ -9,6 +9,7 @@ export const pushTargetSchema = z.discriminatedUnion('opens', [
   z.object({ opens: z.literal('call'), callLogId: idField }),
   z.object({ opens: z.literal('voicemail'), voicemailId: idField }),
   z.object({ opens: z.literal('fax'), faxId: idField }),
+  z.object({ opens: z.literal('texts'), number: z.string(), from: z.string() }),
   z.object({ opens: z.literal('conversation'), conversationId: idField }),
   z.object({ opens: z.literal('task'), conversationId: idField, taskId: idField }),
   z.object({ opens: z.literal('directChat'), userId: idField }),

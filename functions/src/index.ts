@@ -13,4 +13,5 @@ export * from './media/functions';
 export * from './migrations/functions';
 export * from './reports/functions';
 export * from './sso/functions';
+export * from './texts/functions';
 export * from './voicemail/functions';

@@ -20,7 +20,7 @@ import { TABS, type TabName } from './tabs';
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const { voicemail, fax, chat } = useUnreadCounts();
+  const { voicemail, fax, chat, texts } = useUnreadCounts();
 
   return (
     <View
@@ -33,7 +33,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): Re
         {state.routes.map(({ key, name, params }, index) => {
           const { icon, activeIcon } = TABS[name as TabName];
           const active = index === state.index;
-          const unread = name === 'Messages' ? voicemail + fax + chat : 0;
+          const unread = name === 'Messages' ? voicemail + fax + chat + texts : 0;
           return (
             <Tap
               key={key}

@@ -17,6 +17,7 @@ import { faxRoutes } from './routes/fax';
 import { meetingsRoutes } from './routes/meetings';
 import { myPhoneRoutes } from './routes/myPhone';
 import { settingsRoutes } from './routes/settings';
+import { textsRoutes } from './routes/texts';
 import { voicemailRoutes } from './routes/voicemail';
 import type { TabParams } from './tabs';
 
@@ -28,6 +29,7 @@ export const MEMBER_ROUTES = {
   ...meetingsRoutes,
   ...myPhoneRoutes,
   ...settingsRoutes,
+  ...textsRoutes,
   ...voicemailRoutes,
 };
 

@@ -2,7 +2,7 @@
 
 import type { IconName } from '../theme/iconName';
 
-export type MessageSegment = 'voicemail' | 'fax' | 'chat';
+export type MessageSegment = 'voicemail' | 'fax' | 'chat' | 'texts';
 
 export type TabParams = {
   Calls: { segment?: 'keypad' | 'recent' | 'missed'; number?: string } | undefined;

@@ -39,8 +39,8 @@ export const forAnyone = { ...forOneself, signedOut: 'allowed', removed: 'allowe
 
 export async function addScene() {
   const [company, otherCompany] = await Promise.all([
-    addCompany({ conferencing: true }),
-    addCompany({ conferencing: true }),
+    addCompany({ texting: true, conferencing: true }),
+    addCompany({ texting: true, conferencing: true }),
   ]);
   const [admin, employee, removed, outsider] = await Promise.all([
     addEmployee(company, '101', { role: 'admin' }),

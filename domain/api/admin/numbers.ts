@@ -7,6 +7,7 @@ import { NUMBER_ROUTES, NUMBER_TYPES, TARGET_OF_ROUTE } from '../../model/phoneN
 import { MAX_NAME_LENGTH } from '../../model/user';
 import { ringBackMinutesField } from '../../schemas/callHandling';
 import { e164Field, idField, lineField, paragraphsField } from '../../schemas/fields';
+import { textBodyField } from '../../schemas/text';
 import { returns, type Operations } from '../operation';
 
 export const numberInput = z
@@ -16,6 +17,7 @@ export const numberInput = z
     route: z.enum(NUMBER_ROUTES),
     assignedTo: idField.nullable(),
     ringBackMinutes: ringBackMinutesField,
+    missedCallText: textBodyField.nullish(),
   })
   .refine(({ route, assignedTo }) => !TARGET_OF_ROUTE[route] || assignedTo !== null, {
     path: ['assignedTo'],

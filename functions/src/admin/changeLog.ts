@@ -7,6 +7,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { changesOf, type ChangeSubject } from '#domain/model/change';
 import { database, refTo } from '../core/database';
 import type { FirstTry } from '../jobs/addJob';
+import { refreshTextLines } from '../texts/lines';
 
 /** An admin, or the operator, who has no id. */
 export interface Actor {
@@ -55,6 +56,7 @@ export async function makeChange<Outcome extends Logged>(
     return outcome;
   });
 
+  await refreshTextLines(actor.companyId);
   await Promise.all((committed.firstTries ?? []).map((firstTry) => firstTry()));
   return committed;
 }

@@ -56,6 +56,7 @@ export const NUMBER_EDIT: EditRules<NumberInput> = {
     route: 'where it goes',
     assignedTo: 'where it goes',
     ringBackMinutes: 'time to ring back',
+    missedCallText: 'the text to missed callers',
   },
   quoted: ['label'],
 };

@@ -57,7 +57,7 @@ export async function saveNumber(edited: Edited<NumberInput>, admin: User): Prom
     const isNew = before.companyId === null;
     const wasGivenBack = isNew && edited.edit?.from.companyId === companyId;
     const input = mergeEdit(edited, wasGivenBack ? undefined : before, NUMBER_EDIT);
-    const { label, route, ringBackMinutes = null } = input;
+    const { label, route, ringBackMinutes = null, missedCallText = null } = input;
     const target = destinationOf(input);
     const assignedTo = target?.target ?? null;
 
@@ -79,7 +79,15 @@ export async function saveNumber(edited: Edited<NumberInput>, admin: User): Prom
       transaction.update(refTo(receptionistsOf(companyId), receptionist.id), { numberId: e164 });
     }
     if (request) transaction.delete(refTo(NUMBER_REQUESTS, request.id));
-    const after = { ...before, companyId, label, route, assignedTo, ringBackMinutes };
+    const after = {
+      ...before,
+      companyId,
+      label,
+      route,
+      assignedTo,
+      ringBackMinutes,
+      missedCallText,
+    };
     if (company.emergency?.e164 === e164 && !mayRegisterForEmergency(after)) {
       const message =
         'The emergency services call back on this number, so a person must answer it. Choose another in “Emergency calls” first.';

@@ -15,6 +15,7 @@ import { myPhoneHandlers } from '../myPhone/handlers';
 import { reportsHandlers } from '../reports/handlers';
 import { ssoHandlers } from '../sso/handlers';
 import { supportHandlers } from '../support/handlers';
+import { textsHandlers } from '../texts/handlers';
 import { voicemailHandlers } from '../voicemail/handlers';
 
 export const handlers: Handlers<typeof operations> = {
@@ -31,5 +32,6 @@ export const handlers: Handlers<typeof operations> = {
   ...reportsHandlers,
   ...ssoHandlers,
   ...supportHandlers,
+  ...textsHandlers,
   ...voicemailHandlers,
 };

@@ -1,12 +1,11 @@
 // ─── Calls: the HTTP requests that the switch makes ──────────────────────────
 
-import { createHash, timingSafeEqual } from 'node:crypto';
-
 import type { Request } from 'firebase-functions/https';
 
 import { followUpSchema, SECRET_HEADER, switchEventSchema } from '#domain/switchContract/events';
 import { ACKNOWLEDGED, type SwitchReply } from '#domain/switchContract/steps';
 import { logFailure } from '../core/log';
+import { isSameSecret } from '../core/secretCodes';
 import { settings } from '../core/settings';
 import { runFollowUp } from '../jobs/runJobs';
 import { CALL_EFFECT } from './effects/effectJob';
@@ -15,12 +14,6 @@ import { takeEvent } from './takeEvent';
 interface Answer {
   status: number;
   body: string | object;
-}
-
-/** Digests have one length, so the comparison takes the same time whatever was sent. */
-function isSecret(offered: string): boolean {
-  const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
-  return timingSafeEqual(digest(offered), digest(settings().SWITCH_SECRET));
 }
 
 async function answerWith(
@@ -48,7 +41,7 @@ async function answerForm(form: URLSearchParams): Promise<Answer> {
 }
 
 export async function answerSwitch(request: Request): Promise<Answer> {
-  if (!isSecret(request.get(SECRET_HEADER) ?? '')) {
+  if (!isSameSecret(settings().SWITCH_SECRET, request.get(SECRET_HEADER) ?? '')) {
     return { status: 401, body: 'The switch secret is missing or wrong.' };
   }
   if (request.method !== 'POST') return { status: 405, body: 'Use POST.' };

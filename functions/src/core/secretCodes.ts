@@ -1,6 +1,6 @@
 // ─── Core: short secret codes, which are stored only as slow hashes ──────────
 
-import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
+import { createHash, randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
 const SALT_BYTES = 16;
@@ -22,4 +22,10 @@ export async function hashCode(code: string, salt: string): Promise<string> {
 
 export function isSameHash(first: string, second: string): boolean {
   return timingSafeEqual(Buffer.from(first, 'hex'), Buffer.from(second, 'hex'));
+}
+
+/** Digests have one length, so the comparison takes the same time whatever was sent. */
+export function isSameSecret(secret: string, offered: string): boolean {
+  const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
+  return timingSafeEqual(digest(offered), digest(secret));
 }

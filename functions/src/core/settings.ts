@@ -7,6 +7,7 @@ import { mailServerAddress, readSettings, secureAddress } from '#domain/settings
 const HOST_AND_PORT = /^([\w.-]+|\[[\da-f:]+\])(:\d+)?$/i;
 
 const required = z.string().min(1);
+const longSecret = z.string().regex(/^[a-z\d]{24,}$/i, 'must be 24 or more letters and digits');
 
 /** One malformed address would make every app's WebRTC refuse the whole list. */
 function iceAddresses(scheme: 'stun' | 'turn'): z.ZodType<string[], string> {
@@ -38,17 +39,19 @@ const plainSettings = z.object({
   IOS_BUNDLE_ID: required.default('com.dialfinch.app'),
   SMS_GATEWAY_URL: secureAddress('http'),
   SMS_USERNAME: required,
+  SMS_EVENTS_URL: secureAddress('http').optional(),
   GOTENBERG_URL: secureAddress('http').optional(),
   GOTENBERG_USERNAME: required.default('dialfinch'),
 });
 
 const secretSettings = z.object({
   SMTP_URL: mailServerAddress,
-  SWITCH_SECRET: z.string().regex(/^[a-z\d]{24,}$/i, 'must be 24 or more letters and digits'),
+  SWITCH_SECRET: longSecret,
   TURN_SECRET: required,
   MEDIA_SECRET_KEY: required,
   PUSH_GATEWAY_TOKEN: required,
   SMS_PASSWORD: required,
+  SMS_EVENTS_SECRET: longSecret.optional(),
   GOTENBERG_PASSWORD: z.string().default(''),
 });
 

@@ -8,6 +8,8 @@ import { FILE_FAX } from '../fax/receiving';
 import { ANNOUNCE_MEETING } from '../meetings/invitations';
 import { ALERT } from '../push/alertJob';
 import { MAIL_WEEKLY_REPORT } from '../reports/weeklyMail';
+import { HAND_OVER_TEXT } from '../texts/handOver';
+import { REFRESH_TEXT_LINES } from '../texts/lines';
 import { MAIL_VOICEMAIL } from '../voicemail/email';
 import type { JobKind } from './jobKind';
 
@@ -20,8 +22,10 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   DIAL_FAX,
   DISCONNECT_HOLDER,
   FILE_FAX,
+  HAND_OVER_TEXT,
   MAIL_EMERGENCY,
   MAIL_VOICEMAIL,
   MAIL_WEEKLY_REPORT,
+  REFRESH_TEXT_LINES,
   REMOVE_FILE,
 ];

@@ -12,25 +12,31 @@ import { Stack } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Words } from '../ui/Words';
 
-export function RetryButton({ unsent }: { unsent: Unsent }): ReactNode {
-  if (!unsent.failure) return null;
+interface RetryPromptProps {
+  headline: string;
+  reason: string;
+  onRetry(): Promise<void>;
+}
+
+export function RetryPrompt({ headline, reason, onRetry }: RetryPromptProps): ReactNode {
   return (
-    <Tap
-      aria-live="polite"
-      onPress={() => retryQueued(unsent.itemId).catch(showFailure)}
-      style={styles.button}
-    >
+    <Tap aria-live="polite" onPress={() => onRetry().catch(showFailure)} style={styles.button}>
       <Glyph name="alert-circle" tone="danger" />
       <Stack gap="hair" style={styles.words}>
         <Words kind="label" tone="danger">
-          Not sent – tap to retry
+          {`${headline} – tap to retry`}
         </Words>
         <Words kind="caption" tone="quiet">
-          {unsent.failure}
+          {reason}
         </Words>
       </Stack>
     </Tap>
   );
+}
+
+export function RetryButton({ unsent: { failure, itemId } }: { unsent: Unsent }): ReactNode {
+  if (!failure) return null;
+  return <RetryPrompt headline="Not sent" reason={failure} onRetry={() => retryQueued(itemId)} />;
 }
 
 const styles = StyleSheet.create({

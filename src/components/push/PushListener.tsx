@@ -13,6 +13,7 @@ const ICONS: Record<PushTarget['opens'], IconName> = {
   call: 'call',
   voicemail: 'recording',
   fax: 'print',
+  texts: 'chatbox',
   conversation: 'chatbubble',
   task: 'checkbox',
   directChat: 'at',

@@ -12,6 +12,7 @@ const ROUTES: Record<PushTarget['opens'], keyof StackParams> = {
   call: 'CallDetail',
   voicemail: 'Voicemail',
   fax: 'Fax',
+  texts: 'TextThread',
   conversation: 'Conversation',
   task: 'Task',
   directChat: 'ChatWith',

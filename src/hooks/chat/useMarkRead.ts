@@ -1,31 +1,18 @@
 // ─── Hook: marks messages read while the user can see them ───────────────────
 
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef } from 'react';
 
 import { useChat } from '../../context/ChatContext';
 import { markRead } from '../../services/chat/messaging';
 import type { ThreadRow } from '../../services/chat/thread';
-import { useIsCovered } from '../../stores/coverStore';
 import { showFailure } from '../../stores/toastStore';
+import { useIsInSight } from '../overlays/useIsInSight';
 import { useMembership } from './useMemberships';
 
 /** A mark is stored, sent and shown on every badge, and a new message should not wait for that. */
 const UNTIL_DRAWN_MS = 50;
 /** Scrolling through many messages writes a mark only where it pauses. */
 const UNTIL_AT_REST_MS = 700;
-
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-function useIsInSight(): boolean {
-  const appState = useSyncExternalStore(watchAppState, () => AppState.currentState);
-  const covered = useIsCovered();
-  return useIsFocused() && appState === 'active' && !covered;
-}
 
 /** `furthestId` is the lowest row on the screen. */
 export function useMarkRead(rows: ThreadRow[], furthestId: string | undefined): void {

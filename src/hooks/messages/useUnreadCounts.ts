@@ -3,6 +3,7 @@
 import type { MessageSegment } from '../../navigation/tabs';
 import { useUnreadChatCount } from '../chat/useUnreadChatCount';
 import { useUnreadFaxCount } from '../fax/useUnreadFaxCount';
+import { useUnreadTextCount } from '../texts/useTexts';
 import { useUnreadVoicemailCount } from '../voicemail/useUnreadVoicemailCount';
 
 export function useUnreadCounts(): Record<MessageSegment, number> {
@@ -10,5 +11,6 @@ export function useUnreadCounts(): Record<MessageSegment, number> {
     voicemail: useUnreadVoicemailCount(),
     fax: useUnreadFaxCount(),
     chat: useUnreadChatCount(),
+    texts: useUnreadTextCount(),
   };
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { AttachmentsSection } from '../../components/fax/AttachmentsSection';
 import { DraftPreview } from '../../components/fax/DraftPreview';
-import { RecipientField } from '../../components/fax/RecipientField';
+import { RecipientField } from '../../components/contacts/RecipientField';
 import { FormScroller } from '../../components/form/FormScroller';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
@@ -65,7 +65,7 @@ export function NewFaxScreen(): ReactNode {
     >
       <FormScroller attempts={submission.attempts}>
         <Pane>
-          <RecipientField form={form} />
+          <RecipientField control={form.control} name="to" label="Recipient’s fax number" />
           <TextField
             control={form.control}
             name="coverNote"

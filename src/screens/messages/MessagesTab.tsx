@@ -6,9 +6,11 @@ import type { ReactNode } from 'react';
 import { ConversationList } from '../../components/chat/ConversationList';
 import { FaxList } from '../../components/fax/FaxList';
 import { TabPage } from '../../components/page/TabPage';
+import { TextThreadList } from '../../components/texts/TextThreadList';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Segments } from '../../components/ui/Segments';
 import { VoicemailList } from '../../components/voicemail/VoicemailList';
+import { useAccount } from '../../context/AccountContext';
 import { useUnreadCounts } from '../../hooks/messages/useUnreadCounts';
 import type { MessageSegment, TabParams } from '../../navigation/tabs';
 
@@ -24,15 +26,23 @@ const SEGMENTS = {
     List: ConversationList,
     action: { label: 'New chat', icon: 'add', link: '/new-chat' },
   },
+  texts: {
+    label: 'Texts',
+    List: TextThreadList,
+    action: { label: 'New text', icon: 'add', link: '/new-text' },
+  },
 } as const;
 
 export function MessagesTab(): ReactNode {
   const navigation = useNavigation();
   const openLink = useLinkTo();
+  const { texting } = useAccount().company;
   const unread = useUnreadCounts();
   const { params } = useRoute<RouteProp<TabParams, 'Messages'>>();
 
-  const names = Object.keys(SEGMENTS) as MessageSegment[];
+  const names = (Object.keys(SEGMENTS) as MessageSegment[]).filter(
+    (name) => name !== 'texts' || texting,
+  );
   const current = names.find((name) => name === params?.segment) ?? 'voicemail';
   const { List, action } = SEGMENTS[current];
 
@@ -41,7 +51,7 @@ export function MessagesTab(): ReactNode {
       title="Messages"
       actions={
         <>
-          {current !== 'chat' && (
+          {(current === 'voicemail' || current === 'fax') && (
             <RoundButton
               icon="trash-outline"
               label="Recently deleted"

@@ -20,13 +20,15 @@ const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'
   missedCall: { icon: 'call-outline', title: 'Missed calls' },
   voicemail: { icon: 'recording-outline', title: 'Voicemail', detail: 'In shared boxes too' },
   fax: { icon: 'print-outline', title: 'Faxes' },
+  text: { icon: 'chatbox-outline', title: 'Texts', detail: 'To any number that you answer' },
   chat: { icon: 'chatbubble-outline', title: 'Chat messages' },
   mention: { icon: 'at-outline', title: 'Mentions', detail: 'Of you or one of your teams' },
   meeting: { icon: 'videocam-outline', title: 'Meeting invitations' },
 };
 
 export function NotificationsScreen(): ReactNode {
-  const { user } = useAccount();
+  const { user, company } = useAccount();
+  const kinds = NOTIFICATION_KINDS.filter((kind) => kind !== 'text' || company.texting);
   const muted = user.preferences.mutedNotifications;
   const unavailable = useReadinessStore(({ notifications }) => notifications === 'unavailable');
 
@@ -36,7 +38,7 @@ export function NotificationsScreen(): ReactNode {
         <PushPermissionBanner />
         {unavailable && <Notice text="Notifications go to your phone, not to this browser." />}
         <Section title="Tell me about" hint="These apply on all your phones.">
-          {NOTIFICATION_KINDS.map((kind) => (
+          {kinds.map((kind) => (
             <SwitchRow
               key={kind}
               {...KINDS[kind]}

@@ -7,6 +7,7 @@ import { faxOperationChanges } from '../fax/senders';
 import { myPhoneOperationChanges } from '../myPhone/senders';
 import { perform } from '../server';
 import { taskOperationChanges } from '../tasks/senders';
+import { textOperationChanges } from '../texts/senders';
 import { voicemailOperationChanges } from '../voicemail/senders';
 import type { OperationChanges } from './operationChanges';
 import type { Sender } from './sender';
@@ -25,6 +26,7 @@ const CHANGES: OperationChanges = {
   ...faxOperationChanges,
   ...myPhoneOperationChanges,
   ...taskOperationChanges,
+  ...textOperationChanges,
   ...voicemailOperationChanges,
 };
 

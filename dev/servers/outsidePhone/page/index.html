@@ -59,6 +59,16 @@
           >
         </div>
       </form>
+
+      <form id="texts" class="pane" autocomplete="off" data-for="caller mobile">
+        <div id="text-log" role="log" aria-label="Texts"></div>
+        <label>Text to<input id="text-to" type="tel" value="020 7946 0101" /></label>
+        <div class="row">
+          <label>Your text<input id="text-body" required /></label>
+          <button>Text</button>
+        </div>
+        <p id="text-status" aria-live="polite"></p>
+      </form>
     </main>
 
     <dialog id="call" aria-labelledby="call-stage">

@@ -6,6 +6,7 @@ import { element, field, newButton, onSubmit } from './dom';
 import { connect } from './line';
 import { applyLook } from './look';
 import { shown } from './numbers';
+import { sendText, watchTexts } from './texts';
 
 const { fax, ...voiceLines } = COMPANY_NUMBERS;
 
@@ -22,6 +23,8 @@ element('roles').addEventListener('change', connect);
 element('fax').addEventListener('click', () => sendSampleFax(field('to').value));
 onSubmit('line', connect);
 onSubmit('dial', () => dial(field('to').value));
+onSubmit('texts', sendText);
 
 applyLook();
+watchTexts();
 connect();

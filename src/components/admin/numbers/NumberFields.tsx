@@ -14,6 +14,7 @@ import { Pane } from '../../ui/Pane';
 import { Words } from '../../ui/Words';
 import { PlaceField } from '../pickers/PlaceField';
 import { RingBackDeadlineField } from '../pickers/RingBackDeadlineField';
+import { MissedCallTextField } from './MissedCallTextField';
 import { ROUTE_CHOICES } from './routeChoices';
 
 export function NumberFields({
@@ -67,6 +68,7 @@ export function NumberFields({
       {route === 'extension' && <ExtensionField {...target} label="Who it rings" />}
       {route === 'fax' && <ExtensionField {...target} label="Who gets the faxes" />}
       {leadsToPeople(route) && <RingBackDeadlineField control={control} name="ringBackMinutes" />}
+      {leadsToPeople(route) && company.texting && <MissedCallTextField control={control} />}
     </>
   );
 }

@@ -8,15 +8,22 @@ import { TextBox } from '../../form/TextBox';
 import { platformInput } from './platformInput';
 
 interface MessageBoxProps {
-  ref: Ref<TextInput>;
+  ref?: Ref<TextInput>;
   value: string;
-  autoFocus: boolean;
+  label?: string;
+  autoFocus?: boolean;
   onChange(text: string): void;
-  onCursor(position: number): void;
+  onCursor?(position: number): void;
   onSend(): void;
 }
 
-export function MessageBox({ onChange, onCursor, onSend, ...input }: MessageBoxProps): ReactNode {
+export function MessageBox({
+  label = 'Message',
+  onChange,
+  onCursor,
+  onSend,
+  ...input
+}: MessageBoxProps): ReactNode {
   const { style, ...behaviour } = platformInput(onSend);
 
   return (
@@ -24,10 +31,10 @@ export function MessageBox({ onChange, onCursor, onSend, ...input }: MessageBoxP
       {...input}
       {...behaviour}
       multiline
-      aria-label="Message"
-      placeholder="Message"
+      aria-label={label}
+      placeholder={label}
       onChangeText={onChange}
-      onSelectionChange={({ nativeEvent }) => onCursor(nativeEvent.selection.end)}
+      onSelectionChange={({ nativeEvent }) => onCursor?.(nativeEvent.selection.end)}
       boxStyle={styles.box}
       style={[styles.input, style]}
     />

@@ -41,7 +41,7 @@ interface MessageListProps {
 type Item = ThreadRow | { id: 'typing'; typists: string[] };
 
 const HOLDING_ITS_PLACE = { startRenderingFromBottom: true };
-const FOLLOWING_THE_NEWEST = {
+export const FOLLOWING_THE_NEWEST = {
   ...HOLDING_ITS_PLACE,
   autoscrollToBottomThreshold: NEAR_NEWEST,
   animateAutoScrollToBottom: false,

@@ -18,14 +18,29 @@ interface MessageStampProps {
 const TICKS = {
   Sending: { name: 'time-outline', tone: 'quiet' },
   Sent: { name: 'checkmark', tone: 'quiet' },
+  Delivered: { name: 'checkmark-done', tone: 'quiet' },
   Read: { name: 'checkmark-done', tone: 'accent' },
 } as const;
 
-function Ticks({ stage }: { stage: keyof typeof TICKS }): ReactNode {
+export interface StampProps {
+  own: boolean;
+  words: string;
+  /** Shown on the user's own side only. */
+  stage?: keyof typeof TICKS;
+}
+
+export function Stamp({ own, words, stage }: StampProps): ReactNode {
   return (
-    <View role="img" aria-label={stage}>
-      <Glyph {...TICKS[stage]} size={16} />
-    </View>
+    <Stack across gap="xs" style={styles.stamp}>
+      <Words kind="caption" tone={own ? 'quiet' : 'onFill'} style={styles.words}>
+        {words}
+      </Words>
+      {own && stage && (
+        <View role="img" aria-label={stage}>
+          <Glyph {...TICKS[stage]} size={16} />
+        </View>
+      )}
+    </Stack>
   );
 }
 
@@ -34,15 +49,17 @@ export function MessageStamp({ message, own, read }: MessageStampProps): ReactNo
   if (unsent?.failure) return null;
 
   const arrived = read ? 'Read' : 'Sent';
+  const time = unsent?.state === 'waiting' ? 'Queued' : clockText(sentAt);
   return (
-    <Stack across gap="xs" style={styles.stamp}>
-      <Words kind="caption" tone={own ? 'quiet' : 'onFill'}>
-        {edited && 'Edited · '}
-        {unsent?.state === 'waiting' ? 'Queued' : clockText(sentAt)}
-      </Words>
-      {own && <Ticks stage={unsent ? 'Sending' : arrived} />}
-    </Stack>
+    <Stamp
+      own={own}
+      words={edited ? `Edited · ${time}` : time}
+      stage={unsent ? 'Sending' : arrived}
+    />
   );
 }
 
-const styles = StyleSheet.create({ stamp: { marginLeft: 'auto', minHeight: 18 } });
+const styles = StyleSheet.create({
+  stamp: { marginLeft: 'auto', minHeight: 18, maxWidth: '100%' },
+  words: { flexShrink: 1 },
+});

@@ -28,6 +28,7 @@ export function NewNumberScreen(): ReactNode {
       route: extensionId ? 'extension' : 'none',
       assignedTo,
       ringBackMinutes: null,
+      missedCallText: null,
     },
     stored: UNCLAIMED,
     async save(values) {

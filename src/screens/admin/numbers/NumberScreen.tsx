@@ -17,10 +17,18 @@ const DELETION_WARNING =
   'It goes back to your phone service, and another company may take it. To keep it unused, send its calls to “Nowhere yet”.';
 
 function NumberEditor({ number }: { number: PhoneNumber }): ReactNode {
-  const { e164, label, route, assignedTo, type, ringBackMinutes = null } = number;
+  const {
+    e164,
+    label,
+    route,
+    assignedTo,
+    type,
+    ringBackMinutes = null,
+    missedCallText = null,
+  } = number;
   const editor = useEditor({
     schema: numberInput,
-    initial: { e164, label, route, assignedTo, ringBackMinutes },
+    initial: { e164, label, route, assignedTo, ringBackMinutes, missedCallText },
     stored: number,
     save: (values) => perform('saveNumber', values),
   });

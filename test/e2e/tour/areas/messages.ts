@@ -1,7 +1,9 @@
-// ─── Tour: voicemail and fax ─────────────────────────────────────────────────
+// ─── Tour: voicemail, fax and texts ──────────────────────────────────────────
 
+import { putThread } from '#dev/seed/areas/texts';
 import { seed as seedVoicemail } from '#dev/seed/areas/voicemail';
 import { quoteDocument } from '#dev/seed/chatFiles';
+import { refreshTextLines } from '#functions/src/texts/lines';
 import { performAs } from '../../../support/api';
 import { addFax } from '../../../support/fax/faxes';
 import { asPdf, attach } from '../../../support/fax/screens';
@@ -10,6 +12,7 @@ import type { Area } from '../guide';
 import { NAMES } from '../wordyCompany';
 
 const CALLER = 'Marguerite Okonkwo-Vandersteen';
+const TEXTER = '+447700900318';
 
 export const messages: Area<{ voicemailId: string; faxId: string }> = {
   async seed(sample) {
@@ -25,6 +28,13 @@ export const messages: Area<{ voicemailId: string; faxId: string }> = {
       status: 'failed',
       error: 'The line was busy.',
     });
+    await refreshTextLines(amara.companyId);
+    const ends = { businessE164: sample.people.amara.directNumber, outsideNumber: TEXTER };
+    await putThread(amara.companyId, ends, [
+      [1500, 'automatic', 'Sorry we missed your call.'],
+      [30, tom, 'The linen samples are in. Shall I bring them on Thursday?'],
+      [20, 'customer', 'Yes please, before noon.'],
+    ]);
     return { voicemailId: voicemail.id, faxId: fax.id };
   },
 
@@ -34,6 +44,13 @@ export const messages: Area<{ voicemailId: string; faxId: string }> = {
       await sheet(/^Showing/, 'Show voicemail from');
       await segment('Fax', 'Failed');
       await segment('Chat', 'No conversations yet');
+      await segment('Texts', 'Yes please');
+    },
+    async TextThread({ open }) {
+      await open('The linen samples', { number: TEXTER });
+    },
+    async NewText({ open }) {
+      await open('Their mobile number');
     },
     async Voicemail({ open, sheet }, { voicemailId }) {
       await open('Length', { voicemailId });
