@@ -15,6 +15,8 @@ export const FORMATS = {
   messageNumbers: 9,
   teamHandles: 10,
   chatIndexes: 11,
+  partyKeys: 12,
+  lastContacts: 13,
 } as const;
 
 export const CURRENT_FORMAT: number = Math.max(...Object.values(FORMATS));

@@ -1,6 +1,7 @@
 // ─── Model: CallLog and ActiveCall ───────────────────────────────────────────
 
 import { companyCollection } from '../collection';
+import type { Searchable } from '../history/partySearch';
 import type { CallDevice, CallEvent } from './callEvent';
 import type { CallOutcome, Returned } from './callRecord';
 import type { CallMode } from './user';
@@ -11,7 +12,7 @@ interface RemoteParty {
   remoteName: string | null;
 }
 
-export interface CallLog extends RemoteParty {
+export interface CallLog extends RemoteParty, Searchable {
   id: string;
   extensionId: string;
   direction: 'in' | 'out' | 'missed';

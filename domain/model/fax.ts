@@ -1,8 +1,9 @@
 // ─── Model: Fax ──────────────────────────────────────────────────────────────
 
 import { companyCollection } from '../collection';
+import { partyKeysFor, type Searchable } from '../history/partySearch';
 
-export interface Fax {
+export interface Fax extends Searchable {
   id: string;
   companyId: string;
   extensionId: string;
@@ -45,5 +46,6 @@ export function newFax(details: FaxIdentity & Pick<Fax, Essential> & Partial<Fax
     deleted: false,
     deletedAt: null,
     ...details,
+    searchKeys: partyKeysFor(details.remoteE164),
   };
 }

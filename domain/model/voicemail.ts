@@ -1,6 +1,7 @@
 // ─── Model: VoicemailBox and Voicemail ───────────────────────────────────────
 
 import { companyCollection } from '../collection';
+import type { Searchable } from '../history/partySearch';
 import type { Clip } from './audio';
 import type { Named } from './callEvent';
 import type { Returned } from './callRecord';
@@ -39,7 +40,7 @@ export interface BoxSettings {
 
 export const boxSettingsOf = companyCollection<BoxSettings>('voicemailSettings');
 
-export interface Voicemail extends Clip {
+export interface Voicemail extends Clip, Searchable {
   id: string;
   companyId: string;
   boxId: string;

@@ -11,22 +11,8 @@ import { recentCalls } from './calls';
 import { faxesOfExtension } from './fax';
 import { voicemailsInBoxes } from './voicemail';
 
-/** Neither end is included. */
-export type NumberRange = [after: string, before: string];
-
 function narrowed<Row>(query: Query<Row>, ...filters: Filter<Row>[]): Query<Row> {
   return { ...query, where: [...(query.where ?? []), ...filters] };
-}
-
-function byNumber<Row>(
-  query: Query<Row>,
-  field: keyof Row & string,
-  [after, before]: NumberRange,
-): Query<Row> {
-  return {
-    ...narrowed(query, [field, '>', after], [field, '<', before]),
-    orderBy: [[field, 'asc']],
-  };
 }
 
 export function callLogsWith(
@@ -37,12 +23,12 @@ export function callLogsWith(
   return narrowed(recentCalls(companyId, extensionId), ['remoteE164', 'in', numbers]);
 }
 
-export function callLogsInRange(
+export function callLogsWithKey(
   companyId: string,
   extensionId: string,
-  range: NumberRange,
+  key: string,
 ): Query<CallLog> {
-  return byNumber(recentCalls(companyId, extensionId), 'remoteE164', range);
+  return narrowed(recentCalls(companyId, extensionId), ['searchKeys', 'array-contains', key]);
 }
 
 export function voicemailsFrom(
@@ -53,24 +39,20 @@ export function voicemailsFrom(
   return narrowed(voicemailsInBoxes(companyId, boxIds), ['fromE164', 'in', numbers]);
 }
 
-export function voicemailsInRange(
+export function voicemailsWithKey(
   companyId: string,
   boxIds: string[],
-  range: NumberRange,
+  key: string,
 ): Query<Voicemail> {
-  return byNumber(voicemailsInBoxes(companyId, boxIds), 'fromE164', range);
+  return narrowed(voicemailsInBoxes(companyId, boxIds), ['searchKeys', 'array-contains', key]);
 }
 
 export function faxesWith(companyId: string, extensionId: string, numbers: string[]): Query<Fax> {
   return narrowed(faxesOfExtension(companyId, extensionId), ['remoteE164', 'in', numbers]);
 }
 
-export function faxesInRange(
-  companyId: string,
-  extensionId: string,
-  range: NumberRange,
-): Query<Fax> {
-  return byNumber(faxesOfExtension(companyId, extensionId), 'remoteE164', range);
+export function faxesWithKey(companyId: string, extensionId: string, key: string): Query<Fax> {
+  return narrowed(faxesOfExtension(companyId, extensionId), ['searchKeys', 'array-contains', key]);
 }
 
 /** Only admins may run this one. Others ask for their queues' and boxes' records. */

@@ -20,6 +20,7 @@ import {
 } from '#domain/queries/chat';
 import { extensionsWithSearchKey } from '#domain/queries/directory';
 import { unreadFaxes } from '#domain/queries/fax';
+import { callLogsWithKey, faxesWithKey, voicemailsWithKey } from '#domain/queries/history';
 import { comingMeetings } from '#domain/queries/meetings';
 import { registrationsOfUser } from '#domain/queries/push';
 import { unreadInBoxes } from '#domain/queries/voicemail';
@@ -34,8 +35,12 @@ import { auth, database, findRows } from '../support/server';
 
 const JO = { email: 'jo@old.test', password: 'chosen in 0.1.0' };
 const TEAM = { companyId: 'old', conversationId: 'it' };
+const CALL = CONTENT['companies/old/callLogs/call'];
+const VOICEMAIL = CONTENT['companies/old/voicemails/enquiry'];
 const FAX = CONTENT['companies/old/faxes/order'];
 const MESSAGE = CONTENT['companies/old/conversations/it/messages/plan'];
+
+const endOf = (number: string) => number.slice(-4);
 
 const { cast } = castForFile();
 
@@ -54,6 +59,9 @@ test.each<[string, Query<Identified>]>([
   ['call', missedCalls('old', 'desk')],
   ['enquiry', unreadInBoxes('old', ['box'])],
   ['order', unreadFaxes('old', 'desk')],
+  ['call', callLogsWithKey('old', 'desk', endOf(CALL.remoteE164))],
+  ['enquiry', voicemailsWithKey('old', ['box'], endOf(VOICEMAIL.fromE164))],
+  ['order', faxesWithKey('old', 'desk', endOf(FAX.remoteE164))],
   ['it', conversationsByActivity('old', 'jo')],
   ['it.jo', membershipsOfUser('old', 'jo')],
   ['cables', tasksOpenFirst(TEAM)],
@@ -88,8 +96,7 @@ test('a search finds the message, and My tasks finds the task', async () => {
 
 test('stored files can still be fetched', async () => {
   expect(faxPagesKey(FAX, 'pdf')).toBe(FAX.mediaKey);
-  const voicemail = CONTENT['companies/old/voicemails/enquiry'];
-  for (const key of [voicemail.mediaKey, FAX.mediaKey, ...MESSAGE.attachmentKeys]) {
+  for (const key of [VOICEMAIL.mediaKey, FAX.mediaKey, ...MESSAGE.attachmentKeys]) {
     expect((await performAs(JO, 'signDownload', { key })).url).toContain(`/${key}?`);
   }
 });

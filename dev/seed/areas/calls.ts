@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { named } from '#domain/callFlow/flow/events';
+import { partyKeysFor } from '#domain/history/partySearch';
 import { callLogsOf, type CallLog } from '#domain/model/call';
 import type { CallEvent, Named } from '#domain/model/callEvent';
 import { database, refTo } from '#functions/src/core/database';
@@ -156,6 +157,7 @@ export async function seed({ company, people }: Sample): Promise<void> {
         id,
         extensionId: person.extension.id,
         mode: 'voip',
+        searchKeys: partyKeysFor(remote.remoteE164, remote.remoteName),
         startedAt,
         durationSec,
       });

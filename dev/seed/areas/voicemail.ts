@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { partyKeysFor } from '#domain/history/partySearch';
 import { boxScope, extensionScope } from '#domain/mediaKeys';
 import { greetingsOf } from '#domain/model/audio';
 import { voicemailBoxesOf, voicemailsOf } from '#domain/model/voicemail';
@@ -43,6 +44,7 @@ async function fillBox(companyId: string, boxId: string, messages: Message[]): P
       deleted: false,
       deletedAt: null,
       forwarded: null,
+      searchKeys: partyKeysFor(CALLERS[speech].fromE164, CALLERS[speech].fromName),
     });
   }
 }

@@ -3,6 +3,7 @@
 import type { FORMATS } from '#domain/storedFormat';
 import { addAccountExtensions } from './accountExtensions';
 import { addAppPresence } from './appPresence';
+import { addLastContacts, addPartyKeys } from './history';
 import { carryOverEmails } from './jobs';
 import { indexChats } from './chatIndexes';
 import { numberMessages } from './messageNumbers';
@@ -26,4 +27,6 @@ export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> 
   messageNumbers: numberMessages,
   teamHandles: respellTeamHandles,
   chatIndexes: indexChats,
+  partyKeys: addPartyKeys,
+  lastContacts: addLastContacts,
 };

@@ -1,5 +1,6 @@
 // ─── Voicemail: putting a recording into a box ───────────────────────────────
 
+import { partyKeysFor } from '#domain/history/partySearch';
 import { boxScope, mediaKey, SERVER } from '#domain/mediaKeys';
 import {
   boxSettingsOf,
@@ -36,6 +37,7 @@ async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemai
     ...clip,
     fromName: details.fromName || null,
     forwarded: details.forwarded ?? null,
+    searchKeys: partyKeysFor(details.fromE164, details.fromName),
     read: false,
     deleted: false,
     deletedAt: null,

@@ -4,12 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { searchedCalls } from '#domain/history/searchedLists';
 import type { CallLog } from '#domain/model/call';
+import { useAccount } from '../../context/AccountContext';
 import { useRecentCalls } from '../../hooks/calls/useRecentCalls';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { placeCall } from '../../services/calling/placeCall';
 import { lengthInUnits, momentText } from '../../utils/timeText';
-import { LiveList } from '../list/LiveList';
+import { PartyList } from '../list/PartyList';
 import type { BlankProps } from '../ui/Blank';
 import { Glyph } from '../ui/Glyph';
 import { RoundButton } from '../ui/RoundButton';
@@ -72,7 +74,8 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
 
 export function RecentCalls({ missedOnly }: { missedOnly: boolean }): ReactNode {
   return (
-    <LiveList
+    <PartyList
+      searched={searchedCalls(useAccount().user)}
       list={useRecentCalls(missedOnly)}
       renderRow={(call) => <CallLogRow call={call} />}
       empty={missedOnly ? NONE_MISSED : NO_CALLS}

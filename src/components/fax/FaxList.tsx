@@ -4,10 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { searchedFaxes } from '#domain/history/searchedLists';
+import { useAccount } from '../../context/AccountContext';
 import { useFaxes } from '../../hooks/fax/useFaxes';
 import { useOwnFaxNumber } from '../../hooks/fax/useOwnFaxNumber';
 import { SPACE } from '../../theme/metrics';
-import { LiveList } from '../list/LiveList';
+import { PartyList } from '../list/PartyList';
 import { Words } from '../ui/Words';
 import { FaxRow } from './FaxRow';
 
@@ -19,7 +21,8 @@ export function FaxList(): ReactNode {
     : 'To receive faxes, ask your admin for a fax number.';
 
   return (
-    <LiveList
+    <PartyList
+      searched={searchedFaxes(useAccount().user)}
       list={useFaxes()}
       renderRow={(fax) => <FaxRow fax={fax} />}
       ListHeaderComponent={

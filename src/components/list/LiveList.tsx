@@ -11,7 +11,9 @@ import { SPACE } from '../../theme/metrics';
 import { Waiting, type BlankProps } from '../ui/Blank';
 import { Pending } from './Pending';
 
-interface LiveListProps<Row> extends Partial<Omit<FlashListProps<Row>, 'data' | 'renderItem'>> {
+export interface LiveListProps<Row> extends Partial<
+  Omit<FlashListProps<Row>, 'data' | 'renderItem'>
+> {
   list: LiveRows<Row>;
   renderRow(row: Row, index: number): ReactElement;
   empty: BlankProps;

@@ -3,14 +3,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { searchedVoicemails } from '#domain/history/searchedLists';
+import { useAccount } from '../../context/AccountContext';
 import { useMyBoxes } from '../../hooks/voicemail/useMyBoxes';
 import { useVoicemails } from '../../hooks/voicemail/useVoicemails';
-import { LiveList } from '../list/LiveList';
+import { PartyList } from '../list/PartyList';
 import { BoxFilter } from './BoxFilter';
 import { VoicemailRow } from './VoicemailRow';
 
 export function VoicemailList(): ReactNode {
   const navigation = useNavigation();
+  const { company } = useAccount();
   const boxes = useMyBoxes().rows;
   const sharedBoxes = boxes.filter(({ kind }) => kind === 'shared');
   const [wantedBoxId, setWantedBoxId] = useState<string>();
@@ -19,29 +22,30 @@ export function VoicemailList(): ReactNode {
   const voicemails = useVoicemails({ boxId });
 
   return (
-    <>
-      {sharedBoxes.length > 0 && (
-        <BoxFilter boxes={boxes} boxId={boxId} onChange={setWantedBoxId} />
+    <PartyList
+      searched={searchedVoicemails(company.id, boxId ? [boxId] : boxes.map(({ id }) => id))}
+      filter={
+        sharedBoxes.length > 0 && (
+          <BoxFilter boxes={boxes} boxId={boxId} onChange={setWantedBoxId} />
+        )
+      }
+      list={voicemails}
+      renderRow={(voicemail) => (
+        <VoicemailRow
+          voicemail={voicemail}
+          boxName={sharedBoxes.find(({ id }) => id === voicemail.boxId)?.name}
+          onOpen={() => navigation.navigate('Voicemail', { voicemailId: voicemail.id })}
+        />
       )}
-      <LiveList
-        list={voicemails}
-        renderRow={(voicemail) => (
-          <VoicemailRow
-            voicemail={voicemail}
-            boxName={sharedBoxes.find(({ id }) => id === voicemail.boxId)?.name}
-            onOpen={() => navigation.navigate('Voicemail', { voicemailId: voicemail.id })}
-          />
-        )}
-        empty={{
-          icon: 'recording-outline',
-          title: 'No voicemail',
-          hint: 'When a caller leaves a message, it will be here.',
-          action: {
-            label: 'Set up voicemail',
-            run: () => navigation.navigate('VoicemailSettings'),
-          },
-        }}
-      />
-    </>
+      empty={{
+        icon: 'recording-outline',
+        title: 'No voicemail',
+        hint: 'When a caller leaves a message, it will be here.',
+        action: {
+          label: 'Set up voicemail',
+          run: () => navigation.navigate('VoicemailSettings'),
+        },
+      }}
+    />
   );
 }

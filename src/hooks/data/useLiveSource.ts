@@ -25,6 +25,16 @@ export interface LiveSource<Value> extends LiveStatus {
   loadMore(): void;
 }
 
+/** For what is put together from several sources. */
+export function statusOfAll(parts: LiveStatus[]): LiveStatus {
+  const failed = parts.filter(({ failure }) => failure);
+  return {
+    loading: parts.some(({ loading }) => loading),
+    failure: failed[0]?.failure,
+    retry: () => failed.forEach((part) => part.retry()),
+  };
+}
+
 /** `request` is plain data, compared by value; null asks for nothing. `connect` must be stable. */
 export function useLiveSource<Request, Value>(
   request: Request | null,

@@ -9,6 +9,7 @@ import { useAccount } from '../../context/AccountContext';
 import { mergePages } from '../../services/data/mergePages';
 import { useIsConnected } from '../../stores/networkStore';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
+import { statusOfAll } from '../data/useLiveSource';
 import { useMergedList } from '../data/useMergedList';
 import { useMyBoxes } from '../voicemail/useMyBoxes';
 
@@ -55,17 +56,13 @@ export function useHistory(numbers: string[]): LiveRows<HistoryEntry> {
     useEntries('record', queries),
   ];
   const { rows, hasMore } = mergePages(lists, ({ at }) => at);
-  const parts = [...lines, ...lists];
-  const failed = parts.filter(({ failure }) => failure);
-  const loading = parts.some((part) => part.loading);
+  const status = statusOfAll([...lines, ...lists]);
 
   return {
+    ...status,
     // Shown all at once, so that no row moves under a finger.
-    rows: connected && loading ? [] : eachCallOnce(rows, extensionId),
+    rows: connected && status.loading ? [] : eachCallOnce(rows, extensionId),
     hasMore,
-    loading,
-    failure: failed[0]?.failure,
-    retry: () => failed.forEach((part) => part.retry()),
     loadMore: () => lists.forEach((list) => list.loadMore()),
   };
 }

@@ -11,7 +11,8 @@ import { recordsOf, type CallRecords } from '#domain/callFlow/records/records';
 import type { Call } from '#domain/callFlow/state/call';
 import type { Collection, Identified } from '#domain/collection';
 import { USAGE } from '#domain/destinationPolicy';
-import { activeCallsOf, callLogsOf } from '#domain/model/call';
+import { partyKeysFor } from '#domain/history/partySearch';
+import { activeCallsOf, callLogsOf, type CallLog } from '#domain/model/call';
 import { callRecordsOf } from '#domain/model/callRecord';
 import { CALLS } from '#domain/model/callState';
 import { extensionsOf } from '#domain/model/extension';
@@ -72,9 +73,13 @@ function mirror<Row extends Identified>(
   }
 }
 
+function searchable(row: CallLog): CallLog {
+  return { ...row, searchKeys: partyKeysFor(row.remoteE164, row.remoteName) };
+}
+
 function writeRecords({ batch, call: { companyId }, was, now }: Writing): void {
   mirror(batch, activeCallsOf(companyId), was.activeCalls, now.activeCalls);
-  mirror(batch, callLogsOf(companyId), was.callLogs, now.callLogs);
+  mirror(batch, callLogsOf(companyId), was.callLogs.map(searchable), now.callLogs.map(searchable));
   mirror(batch, callRecordsOf(companyId), was.callRecords, now.callRecords);
   mirror(batch, ringingCallsOf(companyId), was.ringingCalls, now.ringingCalls);
   mirror(batch, parkedCallsOf(companyId), was.parkedCalls, now.parkedCalls, 'exclusive');

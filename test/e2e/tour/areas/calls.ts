@@ -2,6 +2,7 @@
 
 import { seed as seedCalls } from '#dev/seed/areas/calls';
 import { seed as seedCustomers } from '#dev/seed/areas/customers';
+import { seed as seedHistory } from '#dev/seed/areas/history';
 import { TEST_NUMBERS } from '#dev/testNumbers';
 import { button, expect, field } from '../../../support/app';
 import { callLogOf } from '../../../support/callRecords';
@@ -14,6 +15,7 @@ export const calls: Area<{ callLogId: string; customerId: string }> = {
   async seed(sample) {
     await seedCalls(sample);
     await seedCustomers(sample);
+    await seedHistory(sample);
     const { id: customerId } = await addCustomer(sample.company, {
       name: 'Annunziata Featherstonehaugh-Cholmondeley',
       organisation: 'North Riding Agricultural Machinery Cooperative',
@@ -53,7 +55,7 @@ export const calls: Area<{ callLogId: string; customerId: string }> = {
       await segment('Device contacts', 'no address book');
     },
     async History({ open, sheet }) {
-      await open('Outgoing call', { number: TEST_NUMBERS.tone.e164 });
+      await open('Last spoke to', { number: TEST_NUMBERS.tone.e164 });
       await sheet('Add a note', 'Note about Marlowe Joinery');
     },
     async CustomerEditor({ open, sheet }, { customerId }) {
