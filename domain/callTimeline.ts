@@ -133,6 +133,9 @@ const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
   pickedUp: ({ by }) => `picked up by ${by.name}`,
   returned: ({ to }) => `returned to ${to.name}`,
   moved: ({ device }) => MOVED_TO[device],
+  recordingStarted: () => 'recording started',
+  recordingPaused: ({ by }) => `recording paused by ${by.name}`,
+  recordingResumed: ({ by }) => `recording resumed by ${by.name}`,
 
   voicemailReached: ({ box }) => `voicemail for ${box.name}`,
   messageLeft: null,

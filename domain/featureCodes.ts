@@ -1,5 +1,7 @@
 // ─── Domain: the codes that a company’s own phones can dial ──────────────────
 
+import type { PlanFeature } from './plan';
+
 export const PARK_SLOTS = 99;
 
 const PARK_PREFIX = '*7';
@@ -9,7 +11,7 @@ interface FeatureCode {
   /** The digits that may follow it. By default, none. */
   argument?: RegExp;
   /** How the desk phone screen lists it. A code without this is for the app alone. */
-  onDesk?: { dial: string; does: string };
+  onDesk?: { dial: string; does: string; needs?: PlanFeature };
 }
 
 const CODES = {
@@ -29,6 +31,22 @@ const CODES = {
     onDesk: {
       dial: '*8',
       does: 'Picks up a teammate’s ringing call. Add their extension to choose',
+    },
+  },
+  record: {
+    code: '*91',
+    onDesk: {
+      dial: '*91',
+      does: 'Starts or resumes recording the call that you hold',
+      needs: 'recording',
+    },
+  },
+  pauseRecording: {
+    code: '*92',
+    onDesk: {
+      dial: '*92',
+      does: 'Pauses the recording of the call that you hold',
+      needs: 'recording',
     },
   },
   pullCall: { code: '*81' },

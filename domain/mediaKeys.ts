@@ -2,7 +2,7 @@
 
 import { ID_PATTERN } from './collection';
 
-const SCOPE_KINDS = ['conversation', 'box', 'extension', 'company'] as const;
+const SCOPE_KINDS = ['conversation', 'box', 'extension', 'company', 'recording'] as const;
 
 export type ScopeKind = (typeof SCOPE_KINDS)[number];
 
@@ -24,12 +24,13 @@ export const SERVER = 'server';
 
 export const MEGABYTE = 1024 * 1024;
 
-/** Only the server writes to a box. */
+/** Only the server writes to a box or a recording. */
 export const MAX_UPLOAD_BYTES: Record<ScopeKind, number> = {
   conversation: 200 * MEGABYTE,
   extension: 20 * MEGABYTE,
   company: 20 * MEGABYTE,
   box: 0,
+  recording: 0,
 };
 
 export function conversationScope(companyId: string, id: string): MediaScope {
@@ -42,6 +43,10 @@ export function boxScope(companyId: string, id: string): MediaScope {
 
 export function extensionScope(companyId: string, id: string): MediaScope {
   return { companyId, kind: 'extension', id };
+}
+
+export function recordingScope(companyId: string, callId: string): MediaScope {
+  return { companyId, kind: 'recording', id: callId };
 }
 
 export function companyScope(companyId: string): MediaScope {

@@ -1,6 +1,7 @@
 // ─── Release: the MediaStore, over URLs that the server signs ────────────────
 
 import type { UploadTicket } from '#domain/api/media';
+import { parseMediaKey } from '#domain/mediaKeys';
 import { Refusal } from '#domain/refusal';
 import { appServices } from '#src/config/appServices';
 import {
@@ -49,8 +50,11 @@ export const signedUrlMediaStore: MediaStore = {
     }
   },
 
-  async getUrl(key) {
-    const { url } = await perform('signDownload', { key });
+  async getUrl(key, purpose = 'listen') {
+    const scope = parseMediaKey(key)?.scope;
+    const { url } = await (scope?.kind === 'recording'
+      ? perform('openRecording', { callId: scope.id, purpose })
+      : perform('signDownload', { key }));
     return appServices().reach(url);
   },
 

@@ -15,8 +15,8 @@ export const localMediaStore: MediaStore = {
     await fileShelf.put(pathOf(key), blob);
   },
 
-  async getUrl(key) {
-    return (await fileShelf.uriOf(pathOf(key))) ?? signedUrlMediaStore.getUrl(key);
+  async getUrl(key, purpose) {
+    return (await fileShelf.uriOf(pathOf(key))) ?? signedUrlMediaStore.getUrl(key, purpose);
   },
 
   async remove(key) {

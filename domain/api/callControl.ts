@@ -39,6 +39,9 @@ const callCommandSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('moveToCarrier') }),
   /** The same for the user's desk phone. */
   z.object({ kind: z.literal('moveToDesk') }),
+  /** Starts or resumes. ActiveCall.recording says when either of these has taken effect. */
+  z.object({ kind: z.literal('record') }),
+  z.object({ kind: z.literal('pauseRecording') }),
   z.object({ kind: z.literal('hangUp') }),
 ]);
 export type CallCommand = z.infer<typeof callCommandSchema>;

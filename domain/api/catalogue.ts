@@ -12,6 +12,7 @@ import { faxOperations } from './fax';
 import { mediaOperations } from './media';
 import { meetingsOperations } from './meetings';
 import { myPhoneOperations } from './myPhone';
+import { recordingsOperations } from './recordings';
 import { reportsOperations } from './reports';
 import { ssoOperations } from './sso';
 import { supportOperations } from './support';
@@ -30,6 +31,7 @@ export const operations = {
   ...mediaOperations,
   ...meetingsOperations,
   ...myPhoneOperations,
+  ...recordingsOperations,
   ...reportsOperations,
   ...ssoOperations,
   ...supportOperations,

@@ -4,6 +4,7 @@ import { companyCollection } from '../collection';
 import type { Searchable } from '../history/partySearch';
 import type { CallDevice, CallEvent } from './callEvent';
 import type { CallOutcome, Returned } from './callRecord';
+import type { RecordingStatus } from './callRecording';
 import type { CallMode } from './user';
 
 interface RemoteParty {
@@ -73,6 +74,8 @@ export interface ActiveCall extends RemoteParty, CallOrigin {
   screened?: true;
   /** The user has taken the call on their mobile, and the number has been dialled. */
   callBackAccepted?: true;
+  /** Absent for a call that cannot be recorded. */
+  recording?: RecordingStatus;
 }
 
 /** The caller's name for a screen with only one line: a desk phone's, or the lock screen. */

@@ -73,6 +73,9 @@ type Control =
   | { type: 'pickedUp'; by: Named }
   /** An unanswered transfer, or a call left parked, rings the person who sent it. */
   | { type: 'returned'; to: Named }
+  | { type: 'recordingStarted'; callId: string }
+  | { type: 'recordingPaused'; by: Named }
+  | { type: 'recordingResumed'; by: Named }
   | { type: 'moved'; device: CallDevice };
 
 type Messages =

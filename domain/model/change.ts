@@ -11,6 +11,7 @@ export type ChangeSubject =
   | 'voicemailBox'
   | 'receptionist'
   | 'queue'
+  | 'recording'
   | 'greeting'
   | 'music';
 

@@ -6,6 +6,7 @@ import type { CeilingName } from '../ceilings';
 import type { Collection } from '../collection';
 import type { destinationPolicySchema } from '../schemas/company';
 import { CURRENT_FORMAT, type Versioned } from '../storedFormat';
+import type { RecordingPolicy } from './callRecording';
 
 export type DestinationPolicy = z.infer<typeof destinationPolicySchema>;
 
@@ -32,6 +33,8 @@ export interface Company extends Versioned {
   supportDesk: { phone: string | null; extensionId?: string | null; email: string | null };
   /** The caller ID of its emergency calls, and the address that the carrier holds for it. */
   emergency?: EmergencyRegistration;
+  /** Absent until an admin first sets up call recording. */
+  recordingPolicy?: RecordingPolicy;
 }
 
 export const COMPANIES: Collection<Company> = { path: 'companies' };

@@ -50,6 +50,11 @@ export interface EmergencyPlan {
 /** The last account restored, in the order of `accountsByAge`, or that none is left to restore. */
 export type RestorePoint = [lastUsedAt: number, id: string] | 'complete';
 
+export interface FileStream {
+  sizeBytes: number;
+  chunks: AsyncIterable<Uint8Array>;
+}
+
 export interface SwitchControl {
   putAccount(account: Pick<SipAccount, 'id' | 'kind' | 'companyId' | 'password'>): Promise<void>;
   removeAccount(accountId: string): Promise<void>;
@@ -71,6 +76,8 @@ export interface SwitchControl {
   muteInConference(room: string, legId: string, muted: boolean): Promise<void>;
   /** A recording's WAV or a received fax's TIFF; undefined when there is none. */
   readRecording(name: string): Promise<Uint8Array | undefined>;
+  /** The samples of a step's `recordTo`; undefined when there are none. */
+  streamRecording(name: string, timeoutMs: number): Promise<FileStream | undefined>;
   removeRecording(name: string): Promise<void>;
   /** What the server never acknowledged, and the endings of legs that died while recording. */
   undeliveredEvents(): Promise<UndeliveredEvent[]>;

@@ -87,6 +87,11 @@ export type Step = Action & {
   callId?: string;
   /** What is left of a wait in a queue. If no next step comes, the switch plays music and asks again for this long. */
   queueSeconds?: number;
+  /**
+   * Until its next request, what the leg says and hears while bridged is added to the recording of
+   * this name, as bare 16-bit samples at 8 kHz.
+   */
+  recordTo?: string;
 };
 
 /** The reply to `answered`, `ended` and a follow-up, which lets the switch forget them. */

@@ -11,6 +11,7 @@ export * from './fax/functions';
 export * from './jobs/functions';
 export * from './media/functions';
 export * from './migrations/functions';
+export * from './recordings/functions';
 export * from './reports/functions';
 export * from './sso/functions';
 export * from './texts/functions';

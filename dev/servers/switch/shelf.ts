@@ -1,6 +1,14 @@
 // ─── Stand-in switch: a folder of named files that outlive a restart ─────────
 
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 
 export class Shelf {
@@ -30,6 +38,10 @@ export class Shelf {
 
   put(name: string, content: string | Uint8Array): void {
     writeFileSync(this.pathOf(name), content);
+  }
+
+  append(name: string, content: Int16Array): void {
+    appendFileSync(this.pathOf(name), new Uint8Array(content.buffer));
   }
 
   remove(name: string): void {

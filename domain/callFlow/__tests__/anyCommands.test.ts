@@ -4,7 +4,8 @@ import fc from 'fast-check';
 
 import type { CallCommand } from '../../api/callControl';
 import { asRefusal } from '../ringing/outside';
-import { membersOf } from '../state/members';
+import { membersOf, personOn } from '../state/members';
+import { recordedMember } from '../state/recorder';
 import { findLeg, isLive, legsOf } from '../state/selectors';
 import { Office, type Worker } from './office';
 import { callIn, CUSTOMER, dialOut } from './pretendCall';
@@ -19,6 +20,7 @@ function anyCommand(exchange: PretendSwitch, worker: Worker, pick: Pick) {
   const to = pick(...DESTINATIONS);
   return pick<CallCommand>(
     { kind: pick('hold', 'resume') },
+    { kind: pick('record', 'record', 'pauseRecording') },
     { kind: pick('attendedTransfer', 'attendedTransfer', 'transfer'), to },
     { kind: 'addParty', to },
     { kind: pick('completeTransfer', 'cancelTransfer') },
@@ -56,9 +58,28 @@ async function takeTurn(exchange: PretendSwitch, workers: Worker[], pick: Pick, 
     pick(take, take, refer),
     pick(decline, hangUp),
   )();
+  for (const id of exchange.idsHearingNotice())
+    if (pick(true, true, false)) exchange.finish(id, 'done');
   while (exchange.pending.length > 0 && pick(true, true, true, false)) {
     await exchange.deliver(pick(...exchange.pending.keys()));
+    expectNothingPrivateKept(exchange);
   }
+}
+
+/** This holds at every moment, and not only once the call has come to rest. */
+function expectNothingPrivateKept(exchange: PretendSwitch) {
+  const { call, records } = exchange.call;
+  const people = exchange.recordedIds().map((id) => personOn(findLeg(call, id)!));
+  expect(call.recorder?.announcedTo ?? []).toEqual(expect.arrayContaining(people));
+  if (records.activeCalls.some(({ recording }) => recording === 'paused'))
+    expect(people).toEqual([]);
+}
+
+function expectConversationKept(exchange: PretendSwitch) {
+  const { call } = exchange.call;
+  const customerId = call.recorder?.state === 'on' && recordedMember(call)?.legId;
+  const others = customerId ? exchange.heardBy(customerId).filter((id) => id !== 'music') : [];
+  expect(exchange.recordedIds()).toEqual(others.length > 0 ? [customerId, ...others] : []);
 }
 
 function expectSound(exchange: PretendSwitch) {
@@ -78,7 +99,11 @@ function expectSound(exchange: PretendSwitch) {
   for (const leg of inCall) {
     const own = present.find((member) => member.leg === leg);
     const circle = present.filter((member) => member !== own && member.bridge === own?.bridge);
-    const company = circle.length > 0 ? circle.map(({ legId }) => legId) : ['music'];
+    const awaitsNotice = own?.bridge.members.some(({ legId }) =>
+      exchange.idsHearingNotice().includes(legId),
+    );
+    const company =
+      circle.length > 0 || awaitsNotice ? circle.map(({ legId }) => legId) : ['music'];
     expect(exchange.heardBy(leg.id).sort()).toEqual(own ? company.sort() : []);
     expect(live.length).toBeGreaterThan(1);
   }
@@ -97,6 +122,8 @@ test('everyone hears whom the call’s state says, and nobody is left behind', a
     for (const { user, extension } of workers) user.mobileNumber = `+447700900${extension.number}`;
 
     office.addQueue(workers);
+    const mode = pick('off', 'onRequest', 'always');
+    if (mode !== 'off') office.record({ kind: 'extension', id: workers[0].id, mode });
 
     const [{ e164, app }] = workers;
     const to = pick(null, CUSTOMER, '102');
@@ -110,6 +137,8 @@ test('everyone hears whom the call’s state says, and nobody is left behind', a
       if (exchange.pending.length > 0) continue;
       await exchange.settle();
       expectSound(exchange);
+      expectNothingPrivateKept(exchange);
+      expectConversationKept(exchange);
     }
     for (const id of exchange.channels.keys()) exchange.hangUp(id);
     await exchange.settle();

@@ -10,6 +10,7 @@ import {
   type AutoReceptionist,
   type Queue,
 } from '../../model/callHandling';
+import type { RecordingPolicy } from '../../model/callRecording';
 import { COMPANIES, newCompany } from '../../model/company';
 import { extensionClaimsOf, extensionsOf } from '../../model/extension';
 import { PHONE_NUMBERS, type NumberRoute } from '../../model/phoneNumber';
@@ -90,6 +91,13 @@ export class Office extends MemorySetup {
   addMusic(name: string) {
     const track = { id: 'track', mediaKey: mediaKey(companyScope(companyId), SERVER, name) };
     this.company.defaultMusicOnHoldId = this.put(musicOnHoldOf(companyId), track as MusicOnHold).id;
+  }
+
+  record(...targets: RecordingPolicy['targets']) {
+    Object.assign(this.company, {
+      recording: true,
+      recordingPolicy: { retentionDays: 90, targets },
+    });
   }
 
   addQueue(members: { id: string }[], details: Partial<Queue> = {}) {

@@ -22,6 +22,8 @@ export class PretendSwitch {
   readonly pending: (() => Promise<unknown>)[] = [];
   /** Originated legs that nobody has picked up. */
   readonly ringingMobiles = new Set<string>();
+  /** Legs whose last step has a `recordTo`, even if another leg has taken them since. */
+  private readonly recording = new Set<string>();
   private effectsDone = 0;
 
   constructor(readonly call: PretendCall) {
@@ -69,6 +71,20 @@ export class PretendSwitch {
       return this.idsDoing('conference').filter(isBeside);
     }
     return step?.do === 'music' ? ['music'] : [];
+  }
+
+  /** The legs whose voices are being kept. */
+  recordedIds() {
+    const talking = [...this.recording].filter(
+      (id) => this.channels.has(id) && this.heardBy(id).length > 0,
+    );
+    return talking.flatMap((id) => [id, ...this.heardBy(id)]);
+  }
+
+  idsHearingNotice() {
+    return this.idsDoing('play').filter((id) =>
+      JSON.stringify(this.channels.get(id)).includes('recording-notice'),
+    );
   }
 
   idsDoing(action: Step['do']) {
@@ -130,6 +146,7 @@ export class PretendSwitch {
   private ask(legId: string, request: object) {
     const channel: Channel = {};
     this.channels.set(legId, channel);
+    this.recording.delete(legId);
     const send = this.call.prepareRequest(request, legId);
     this.pending.push(async () => {
       const step = await send();
@@ -139,6 +156,7 @@ export class PretendSwitch {
 
   private carryOut(legId: string, channel: Channel, step: Step) {
     channel.step = step;
+    if (step.recordTo) this.recording.add(legId);
     if (step.do === 'hangUp') this.hangUp(legId);
     if (step.do === 'play' && step.sounds.length === 0) this.finish(legId, 'done');
     if (step.do !== 'bridge') return;

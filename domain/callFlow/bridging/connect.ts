@@ -5,8 +5,11 @@ import { dropLeg, redirect, type Order } from '../flow/commands';
 import type { Behaviour, Flow } from '../flow/flow';
 import { holdMusicOf } from '../flow/holdMusic';
 import { assignStep, hangUp, HOLD_SECONDS, SILENCE, startAgain } from '../flow/legs';
+import { say } from '../flow/prompts';
+import { startKeeping } from '../flow/recorder';
 import type { Leg } from '../state/call';
-import { companionsOf } from '../state/members';
+import { companionsOf, personOn } from '../state/members';
+import { isRecorded, recordedMember } from '../state/recorder';
 import { planConnections, type Move } from './planner';
 
 /** The peer's own step takes this leg out of its wait. If the wait runs out, the peer has gone. */
@@ -20,6 +23,8 @@ async function stepFor(flow: Flow, { leg, to }: Move, takesPeer: boolean): Promi
       const room = `call-${flow.call.id}-${to.bridgeId}`;
       return { do: 'conference', room, video: false, passesKeys: true };
     }
+    case 'announcement':
+      return { do: 'play', sounds: say('dialfinch/recording-notice') };
     case 'music':
       return { do: 'music', music: await holdMusicOf(flow), seconds: HOLD_SECONDS };
     case 'silence':
@@ -32,12 +37,18 @@ async function stepFor(flow: Flow, { leg, to }: Move, takesPeer: boolean): Promi
 /** `requester` is waiting for a reply, which carries its step in place of a redirect. */
 export async function connectLegs(flow: Flow, requester?: Leg): Promise<void> {
   const { moves, hangUps } = planConnections(flow.call, flow.at, requester);
-  const taker = moves.find(({ leg, to }) => to.kind === 'direct' && leg !== requester) ?? moves[0];
+  const customer = recordedMember(flow.call)?.leg;
+  const takers = moves.filter(({ leg, to }) => to.kind === 'direct' && leg !== requester);
+  // A leg can be taken before it has read its step, which is what starts or stops a recording.
+  const taker = takers.find(({ leg }) => leg === customer) ?? takers[0] ?? moves[0];
   const together: Order[] = [];
 
   for (const move of moves) {
     const { leg, to } = move;
-    const step = await stepFor(flow, move, move === taker);
+    const step = {
+      ...(await stepFor(flow, move, move === taker)),
+      ...(leg === customer && isRecorded(to) && { recordTo: startKeeping(flow, leg) }),
+    };
     const isHalfOfPair = to.kind === 'direct' || leg.connection.kind === 'direct';
     leg.connection = to;
     if (to.kind !== 'ownSteps' && leg.activity.kind !== 'talking') {
@@ -58,6 +69,11 @@ export const talking: Behaviour<'talking'> = {
   finished(flow, leg, { ifUnconnected }, { outcome }) {
     const { connection, step } = leg;
     if (step && (connection.kind === 'music' || connection.kind === 'silence')) return step;
+    if (connection.kind === 'announcement') {
+      flow.call.recorder?.announcedTo.push(personOn(leg));
+      leg.connection = { kind: 'silence' };
+      return SILENCE;
+    }
 
     const wasUnconnected = outcome === 'failed' || step?.do === 'wait';
     if (!wasUnconnected || !ifUnconnected) return hangUp();

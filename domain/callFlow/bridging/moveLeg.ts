@@ -4,6 +4,7 @@ import { USAGE } from '../../destinationPolicy';
 import type { Flow } from '../flow/flow';
 import { addLeg, endLeg } from '../flow/legs';
 import { ensureParticipant } from '../flow/participants';
+import { carryRecorder } from '../flow/recorder';
 import type { Leg, Participant } from '../state/call';
 import { findParticipant } from '../state/selectors';
 import { leaveBridge } from './bridges';
@@ -28,6 +29,7 @@ export async function moveLeg(
   endLeg(from, leg);
   leg.movedTo = to.call.id;
   await movePayers(from, to);
+  carryRecorder(from.call, to.call);
 
   const { id, party, extensionId, device, replies } = leg;
   const { userId = null, dialId = null } = findParticipant(from.call, extensionId) ?? {};

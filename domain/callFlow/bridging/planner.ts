@@ -3,6 +3,7 @@
 import type { Connection } from '../state/bridge';
 import type { Call, Leg } from '../state/call';
 import { followsOwnSteps, membersOf, peerOf, personOn, type Member } from '../state/members';
+import { awaitsAnnouncement, legToRecord } from '../state/recorder';
 import { isLive } from '../state/selectors';
 import { hasLostRedirect } from './redirects';
 
@@ -32,18 +33,28 @@ function findAbandoned(members: Member[]): Leg[] {
   return isUnhosted && members.some(({ addedBy }) => addedBy) ? legs : [];
 }
 
-function wantedConnection(members: Member[], { leg, bridge, holding }: Member): Connection {
+function recordedIfAny(call: Call, ...legs: Leg[]): { isRecorded?: true } {
+  return legs.some((leg) => leg === legToRecord(call)) ? { isRecorded: true } : {};
+}
+
+function wantedConnection(call: Call, members: Member[], member: Member): Connection {
+  const { leg, bridge, holding } = member;
   if (followsOwnSteps(leg)) return { kind: 'ownSteps' };
   if (holding) return { kind: 'silence' };
 
-  const peer = members.find(
+  const present = members.filter(
     (other) =>
       other.bridge === bridge && other.leg !== leg && !other.holding && !followsOwnSteps(other.leg),
   );
-  if (!peer) return { kind: 'music' };
+  if (present.length === 0) return { kind: 'music' };
+  if (awaitsAnnouncement(call, member)) return { kind: 'announcement' };
+
+  const peer = present.find((other) => !awaitsAnnouncement(call, other));
+  if (!peer) return { kind: 'silence' };
   // A direct pair lets a desk phone use its own keys. A conference outlasts anyone who leaves.
-  if (members.length === 2) return { kind: 'direct', peerId: peer.legId };
-  return { kind: 'conference', bridgeId: bridge.id };
+  return members.length === 2
+    ? { kind: 'direct', peerId: peer.legId, ...recordedIfAny(call, leg, peer.leg) }
+    : { kind: 'conference', bridgeId: bridge.id, ...recordedIfAny(call, leg) };
 }
 
 function isSame(first: Connection, second: Connection): boolean {
@@ -56,7 +67,7 @@ export function planConnections(call: Call, at: number, requester?: Leg): Plan {
   const abandoned = findAbandoned(members);
   const moves = members
     .filter(({ leg }) => !abandoned.includes(leg))
-    .map((member) => ({ leg: member.leg, to: wantedConnection(members, member) }))
+    .map((member) => ({ leg: member.leg, to: wantedConnection(call, members, member) }))
     .filter(({ leg, to }) => !isSame(leg.connection, to) || hasLostRedirect(call, at, leg));
 
   // Hanging up half of a pair would end both, so a dismissed leg stays until its peer has moved.

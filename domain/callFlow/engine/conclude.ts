@@ -5,6 +5,7 @@ import { connectLegs } from '../bridging/connect';
 import { hasRedirectInFlight } from '../bridging/redirects';
 import { followDepartures } from '../features/departures';
 import { companyOf, type Flow } from '../flow/flow';
+import { fileRecording, followRecordingPolicy } from '../flow/recorder';
 import { callLogsFor } from '../records/callLog';
 import type { Call, Leg, Participant } from '../state/call';
 import { isLive } from '../state/selectors';
@@ -45,6 +46,7 @@ function awaitsAnswerer(call: Call): boolean {
 export async function followBridges(flow: Flow, requester?: Leg): Promise<void> {
   if (hasRedirectInFlight(flow)) return;
   await followDepartures(flow);
+  await followRecordingPolicy(flow);
   await connectLegs(flow, requester);
 }
 
@@ -56,4 +58,5 @@ export async function concludeChange(flow: Flow): Promise<void> {
 
   const isOver = !call.legs.some(isLive) && !awaitsAnswerer(call);
   call.endedAt = isOver ? (call.endedAt ?? flow.at) : null;
+  if (isOver) fileRecording(flow);
 }

@@ -14,6 +14,7 @@ import { requireOwnPart, type Controller } from './controller';
 import { hold, resume } from './hold';
 import { moveToCarrier, moveToDesk } from './moveToPhone';
 import { park } from './park';
+import { setRecording } from './recording';
 
 function endOwnLegs(flow: Flow, { participant }: Controller): void {
   for (const leg of legsOf(flow.call, participant.extensionId)) {
@@ -59,6 +60,10 @@ export async function controlCall(
       return moveToCarrier(flow, controller);
     case 'moveToDesk':
       return moveToDesk(flow, controller);
+    case 'record':
+      return setRecording(flow, dialler, 'on');
+    case 'pauseRecording':
+      return setRecording(flow, dialler, 'paused');
     case 'hangUp':
       return endOwnLegs(flow, controller);
   }

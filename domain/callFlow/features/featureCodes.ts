@@ -13,6 +13,7 @@ import { callOwnVoicemail } from './ownVoicemail';
 import { findParkedCall, parkHeldCall, unpark } from './park';
 import { findRingingCall, pickUp } from './pickUp';
 import { pullCall } from './pull';
+import { setRecordingFromDesk } from './recording';
 import { nothingToTake, type CodeCall } from './takeCall';
 
 interface Feature {
@@ -27,6 +28,11 @@ const FEATURES: Record<FeatureName, Feature> = {
   park: { devices: ['desk'], start: parkHeldCall },
   parkSlot: { devices: ['app', 'desk'], findCall: findParkedCall, start: unpark },
   pickUp: { devices: ['app', 'desk'], findCall: findRingingCall, start: pickUp },
+  record: { devices: ['desk'], start: (flow, code) => setRecordingFromDesk(flow, code, 'on') },
+  pauseRecording: {
+    devices: ['desk'],
+    start: (flow, code) => setRecordingFromDesk(flow, code, 'paused'),
+  },
   // The app always names the call.
   pullCall: { devices: ['app'], findCall: async () => undefined, start: pullCall },
   meeting: { devices: ['app'], start: joinMeeting },

@@ -9,14 +9,14 @@ import { named, recordEvent } from '../flow/events';
 import { findOwn, type Behaviour, type Flow } from '../flow/flow';
 import { holdMusicOf } from '../flow/holdMusic';
 import { addLeg, announce, assignStep, hangUp } from '../flow/legs';
-import { editOtherCall, findOtherCall } from '../flow/otherCalls';
+import { editDeskCall } from '../flow/otherCalls';
 import { partyOf } from '../flow/participants';
 import { say, spell } from '../flow/prompts';
 import type { Dialler } from '../ringing/dialler';
 import { asRefusal, outsider } from '../ringing/outside';
 import { returnToSender } from '../ringing/unanswered';
 import type { Leg } from '../state/call';
-import { findParticipant, isLive, legsOf } from '../state/selectors';
+import { findParticipant, isLive } from '../state/selectors';
 import { notNow, requireOneToOne, type Controller } from './controller';
 import { isOnCall, nothingToTake, takeCall, type CodeCall } from './takeCall';
 
@@ -51,14 +51,9 @@ export async function park(flow: Flow, controller: Controller): Promise<void> {
 /** The code is dialled as a second call, so that the desk phone can be told where the first went. */
 export async function parkHeldCall(flow: Flow, { event, dialler }: CodeCall): Promise<Step> {
   const { extension } = dialler;
-  const calls = await Promise.all(extension.liveCallIds.map((id) => findOtherCall(flow, id)));
-  const held = calls.findLast(
-    (call) =>
-      call && legsOf(call, extension.id).some((leg) => isLive(leg) && leg.device === 'desk'),
-  );
-  if (!held) return nothingToTake();
+  const heldFlow = await editDeskCall(flow, extension);
+  if (!heldFlow) return nothingToTake();
 
-  const heldFlow = editOtherCall(flow, held);
   const participant = findParticipant(heldFlow.call, extension.id);
   if (participant) await park(heldFlow, { ...dialler, participant }).catch(asRefusal);
   const { activity } = heldFlow.call.legs.find((leg) => leg.activity.kind === 'parked') ?? {};

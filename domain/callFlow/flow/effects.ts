@@ -1,6 +1,7 @@
 // ─── Call flow: work that follows once a change is stored ────────────────────
 
 import type { AttemptResult, FaxAttempt, IncomingFax } from '../../fax/transmission';
+import type { FinishedRecording } from '../../model/callRecording';
 import type { Voicemail, VoicemailMarks } from '../../model/voicemail';
 import type { Alert, WakeUp } from '../../push';
 import type { Origination, Redirect, RingAddition } from '../../switchContract/commands';
@@ -27,6 +28,7 @@ export type Effect =
   | { kind: 'removeRecording'; recording: string }
   | { kind: 'logLostRecording'; callId: string }
   | { kind: 'logFaxError'; callId: string; faxError: string }
+  | { kind: 'fileRecording'; recording: FinishedRecording }
   | { kind: 'fileFax'; fax: IncomingFax }
   | ({ kind: 'finishFax' } & AttemptResult)
   | { kind: 'requeueFax'; attempt: FaxAttempt }

@@ -1,7 +1,9 @@
 // ─── Call flow: changing a second call in the same commit ────────────────────
 
 import { CALLS } from '../../model/callState';
+import type { Extension } from '../../model/extension';
 import type { Call } from '../state/call';
+import { isLive, legsOf } from '../state/selectors';
 import { callIn } from '../state/storedCall';
 import { findOwn, type Flow } from './flow';
 
@@ -17,6 +19,16 @@ export function editOtherCall(flow: Flow, before: Call): Flow {
   const call = structuredClone(before);
   flow.otherCalls.push({ before, call });
   return { ...flow, call };
+}
+
+/** The same for the call that a desk phone has put on hold in order to dial a code. */
+export async function editDeskCall(flow: Flow, extension: Extension): Promise<Flow | undefined> {
+  const calls = await Promise.all(extension.liveCallIds.map((id) => findOtherCall(flow, id)));
+  const held = calls.findLast(
+    (call) =>
+      call && legsOf(call, extension.id).some((leg) => isLive(leg) && leg.device === 'desk'),
+  );
+  return held && editOtherCall(flow, held);
 }
 
 /** In place of a reply: the event is for another call, and must be taken there. */

@@ -19,6 +19,7 @@ export const PROMPTS = {
   'dialfinch/ring-back-offer': 'If you would like us to ring you back instead, press 1 now.',
   'dialfinch/ring-back-promise':
     'Thank you. We will ring you back on the number that you are calling from.',
+  'dialfinch/recording-notice': 'This call is being recorded.',
   'digits/star': 'star',
   'dir-firstlast': 'letters of your party’s first or last name.',
   'dir-multi1': 'Press',

@@ -10,6 +10,7 @@ import {
   legsRinging,
   stateOf,
 } from '../state/participantStatus';
+import { recordingStatusOf } from '../state/recorder';
 import { isLive, legsOf } from '../state/selectors';
 import { partiesSeenBy } from './parties';
 import { recordIdOf } from './recordId';
@@ -25,6 +26,7 @@ export function activeCallOf(call: Call, participant: Participant): ActiveCall |
 
   const { remote, others } = partiesSeenBy(call, participant);
   const movingTo = legs.find((leg) => isLive(leg) && leg.activity.kind === 'takingOver')?.device;
+  const recording = legInUse(call, participant) && recordingStatusOf(call);
   return {
     id: recordIdOf(call, participant),
     extensionId: participant.extensionId,
@@ -44,6 +46,7 @@ export function activeCallOf(call: Call, participant: Participant): ActiveCall |
     ...(participant.movedFrom && { movedFrom: participant.movedFrom }),
     ...(movingTo && movingTo !== 'app' && { movingTo }),
     ...(inUse?.deskHold?.isHeld && isLive(inUse) && { heldOnDesk: true }),
+    ...(recording && { recording }),
     ...(isScreened(call, participant) && { screened: true }),
     ...(device === 'mobile' && hasEvent(call, 'placed') && { callBackAccepted: true }),
   };

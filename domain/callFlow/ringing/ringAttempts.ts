@@ -9,6 +9,7 @@ import { recordEvent } from '../flow/events';
 import { companyOf, type Flow } from '../flow/flow';
 import { holdMusicOf } from '../flow/holdMusic';
 import { markMissed } from '../flow/participants';
+import { prepareRecorder } from '../flow/recorder';
 import type { RingPlan } from '../state/activity';
 import type { Call, Leg, Party, RingAttempt, RingTarget } from '../state/call';
 import { colleagueOn, currentRing, findParticipant, ringingTargets } from '../state/selectors';
@@ -99,6 +100,7 @@ export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<R
   });
 
   const shown = await alertTargets(flow, leg, plan);
+  await prepareRecorder(flow);
   return {
     do: 'ring',
     ...accountsOf(targets),

@@ -13,6 +13,7 @@ export async function planEmergencyCall(
   dialler: Dialler,
   number: string,
 ): Promise<RingPlan> {
+  flow.call.isEmergency = true;
   return planOutsideRing(flow, null, {
     number,
     callerId: await chooseEmergencyCallerId(flow, dialler),

@@ -35,7 +35,10 @@ export interface Bridge {
 /** Where a leg is on the switch, or is on its way to while it is `redirecting`. */
 export type Connection =
   | { kind: 'ownSteps' }
-  | { kind: 'direct'; peerId: string }
-  | { kind: 'conference'; bridgeId: string }
+  /** Both of a recorded pair are marked, since they can only be moved together. */
+  | { kind: 'direct'; peerId: string; isRecorded?: true }
+  | { kind: 'conference'; bridgeId: string; isRecorded?: true }
+  /** Being told that the call is recorded. */
+  | { kind: 'announcement' }
   | { kind: 'music' }
   | { kind: 'silence' };

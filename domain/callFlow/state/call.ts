@@ -108,6 +108,15 @@ export interface Participant extends Pick<
   missedAlerts: number;
 }
 
+export interface Recorder {
+  state: 'unavailable' | 'available' | 'on' | 'paused';
+  /** Who has heard the announcement to its end, by `personOn`. */
+  announcedTo: string[];
+  /** Set when sound is first kept. */
+  started: { at: number; outsideE164: string } | null;
+  isFiled: boolean;
+}
+
 export interface Call {
   id: string;
   /** Empty until the first leg is known. */
@@ -124,6 +133,9 @@ export interface Call {
   recordings: string[];
   /** Notifications that came before the leg that they speak of. */
   earlyNotifications: EventOf<'answered' | 'ended'>[];
+  /** Only in a company that records calls. */
+  recorder?: Recorder;
+  isEmergency?: true;
   commandCount: number;
   /** When the switch last showed that it had the call. */
   lastSeenAt: number;

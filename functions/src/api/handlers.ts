@@ -8,6 +8,7 @@ import { callControlHandlers } from '../callControl/handlers';
 import { callsHandlers } from '../calls/handlers';
 import { chatHandlers } from '../chat/handlers';
 import { customersHandlers } from '../customers/handlers';
+import { recordingsHandlers } from '../recordings/handlers';
 import { faxHandlers } from '../fax/handlers';
 import { mediaHandlers } from '../media/handlers';
 import { meetingsHandlers } from '../meetings/handlers';
@@ -25,6 +26,7 @@ export const handlers: Handlers<typeof operations> = {
   ...callsHandlers,
   ...chatHandlers,
   ...customersHandlers,
+  ...recordingsHandlers,
   ...faxHandlers,
   ...mediaHandlers,
   ...meetingsHandlers,

@@ -7,6 +7,7 @@ import { DIAL_FAX } from '../fax/dialJob';
 import { FILE_FAX } from '../fax/receiving';
 import { ANNOUNCE_MEETING } from '../meetings/invitations';
 import { ALERT } from '../push/alertJob';
+import { FILE_RECORDING } from '../recordings/filing';
 import { MAIL_WEEKLY_REPORT } from '../reports/weeklyMail';
 import { HAND_OVER_TEXT } from '../texts/handOver';
 import { REFRESH_TEXT_LINES } from '../texts/lines';
@@ -22,6 +23,7 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   DIAL_FAX,
   DISCONNECT_HOLDER,
   FILE_FAX,
+  FILE_RECORDING,
   HAND_OVER_TEXT,
   MAIL_EMERGENCY,
   MAIL_VOICEMAIL,

@@ -24,6 +24,9 @@ async function belongsTo(user: User, { companyId, kind, id }: MediaScope): Promi
       return true;
     case 'extension':
       return user.extensionId === id;
+    // Only `openRecording` gives these out, so that an admin's listening is always logged.
+    case 'recording':
+      return false;
     case 'box':
       return isBoxMember(await findRow(voicemailBoxesOf(companyId), id), user);
     case 'conversation': {

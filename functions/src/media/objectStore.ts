@@ -1,15 +1,18 @@
 // ─── Media: the server's own access to the store ─────────────────────────────
 
+import { ReadableStream } from 'node:stream/web';
+
 import { secondsInDay, secondsInMinute } from 'date-fns/constants';
 
 import { parseMediaKey } from '#domain/mediaKeys';
 import { Refusal } from '#domain/refusal';
+import type { FileStream } from '#domain/switchContract/commands';
 import { statusError } from '../core/failures';
 import { serviceUnavailable } from '../core/log';
 import { forgetAttachment } from './attachments';
 import { signedUrl } from './signing';
 
-type StoreRequest = RequestInit & { method: 'GET' | 'PUT' | 'DELETE' };
+type StoreRequest = RequestInit & { method: 'GET' | 'PUT' | 'DELETE'; duplex?: 'half' };
 
 const REQUEST_LIFE_SEC = 5 * secondsInMinute;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -24,7 +27,7 @@ export function storeUnavailable(error: unknown, key: string): Refusal {
 async function askStore(key: string, request: StoreRequest): Promise<Buffer | undefined> {
   const url = await signedUrl(key, { method: request.method, lifeSec: REQUEST_LIFE_SEC });
   try {
-    const reply = await fetch(url, { ...request, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+    const reply = await fetch(url, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS), ...request });
     const body = Buffer.from(await reply.arrayBuffer());
     if (reply.ok) return body;
     if (reply.status === NOT_FOUND && request.method !== 'PUT') return undefined;
@@ -38,6 +41,24 @@ export async function putObject(key: string, bytes: Uint8Array, mime: string): P
   // Without a max-age the switch downloads a greeting again for every caller.
   const headers = { 'content-type': mime, 'cache-control': `private, max-age=${secondsInDay}` };
   await askStore(key, { method: 'PUT', headers, body: new Uint8Array(bytes) });
+}
+
+export async function putStream(
+  key: string,
+  { sizeBytes, chunks }: FileStream,
+  mime: string,
+  timeoutMs: number,
+): Promise<void> {
+  await askStore(key, {
+    method: 'PUT',
+    headers: { 'content-type': mime, 'content-length': String(sizeBytes) },
+    body: ReadableStream.from(chunks) as BodyInit,
+    duplex: 'half',
+    signal: AbortSignal.timeout(timeoutMs),
+    // Without these two, fetch keeps a copy of the whole body in case it is redirected.
+    redirect: 'error',
+    window: null,
+  });
 }
 
 export async function getObject(key: string): Promise<Buffer> {

@@ -54,12 +54,17 @@ export async function signUpload(file: Upload, user: User): Promise<UploadTicket
   return { url, headers };
 }
 
-export async function signDownload(key: string, user: User): Promise<string> {
-  await requireReadable(user, key);
+/** A player goes on reading a long file for as long as it plays, which is `playingSec`. */
+export function downloadUrl(key: string, playingSec: number = 0): Promise<string> {
   return signedUrl(key, {
     method: 'GET',
-    lifeSec: DOWNLOAD_LIFE_SEC,
+    lifeSec: DOWNLOAD_LIFE_SEC + playingSec,
     stableSec: DOWNLOAD_STABLE_SEC,
     parameters: { 'response-content-disposition': 'attachment' },
   });
+}
+
+export async function signDownload(key: string, user: User): Promise<string> {
+  await requireReadable(user, key);
+  return downloadUrl(key);
 }

@@ -1,8 +1,9 @@
 // ─── Switch: Asterisk's REST interface ───────────────────────────────────────
 
+import type { FileStream } from '#domain/switchContract/commands';
 import { ServiceFailure, statusError } from '../core/failures';
 import { settings } from '../core/settings';
-import { CONTROL_USER, requestSwitch } from './switchRequest';
+import { CONTROL_USER, fetchFromSwitch, requestSwitch } from './switchRequest';
 
 export const NOT_FOUND = 404;
 export const CONFLICT = 409;
@@ -14,17 +15,25 @@ interface AriOptions {
   timeoutMs?: number;
 }
 
+function login(): Record<string, string> {
+  return { authorization: `Basic ${btoa(`${CONTROL_USER}:${settings().SWITCH_SECRET}`)}` };
+}
+
+function addressOf(path: string[]): string {
+  return `/ari/${path.map(encodeURIComponent).join('/')}`;
+}
+
 export async function ari(
   method: 'GET' | 'PUT' | 'POST' | 'DELETE',
   path: string[],
   { json, tolerate, timeoutMs }: AriOptions = {},
 ): Promise<Buffer | undefined> {
   const headers = {
-    authorization: `Basic ${btoa(`${CONTROL_USER}:${settings().SWITCH_SECRET}`)}`,
+    ...login(),
     ...(json && { 'content-type': 'application/json' }),
   };
   const { status, body } = await requestSwitch(
-    `/ari/${path.map(encodeURIComponent).join('/')}`,
+    addressOf(path),
     { method, headers, body: json && JSON.stringify(json) },
     timeoutMs,
   );
@@ -32,4 +41,21 @@ export async function ari(
   if (status === tolerate) return undefined;
   if (status >= 300) throw new ServiceFailure('switch', statusError(status));
   return body;
+}
+
+/** For a file that is too large to hold in memory. Undefined when there is none. */
+export async function ariStream(
+  path: string[],
+  timeoutMs: number,
+): Promise<FileStream | undefined> {
+  const { ok, status, headers, body } = await fetchFromSwitch(
+    addressOf(path),
+    { headers: login() },
+    timeoutMs,
+  );
+  if (status === NOT_FOUND) return undefined;
+
+  const length = headers.get('content-length');
+  if (!ok || !body || length === null) throw new ServiceFailure('switch', statusError(status));
+  return { sizeBytes: Number(length), chunks: body };
 }

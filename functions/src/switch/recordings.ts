@@ -1,16 +1,19 @@
 // ─── Switch: recordings and faxes that it holds for the server ───────────────
 
-import { ari, NOT_FOUND } from './ari';
+import type { FileStream } from '#domain/switchContract/commands';
+import { WAV_HEADER_BYTES, writeWavLengths } from '../audio/wavHeader';
+import { ari, ariStream, NOT_FOUND } from './ari';
 
 const RECORDINGS = ['recordings', 'stored'];
 const DOWNLOAD_TIMEOUT_MS = 45_000;
-const WAV_HEADER_BYTES = 44;
-/** Where the header says how many bytes follow: for the whole file, and for the samples. */
-const WAV_LENGTH_OFFSETS = [4, 40];
 
 export function readRecording(name: string): Promise<Uint8Array | undefined> {
   const options = { tolerate: NOT_FOUND, timeoutMs: DOWNLOAD_TIMEOUT_MS };
   return ari('GET', [...RECORDINGS, name, 'file'], options);
+}
+
+export function streamRecording(name: string, timeoutMs: number): Promise<FileStream | undefined> {
+  return ariStream([...RECORDINGS, name, 'file'], timeoutMs);
 }
 
 export async function removeRecording(name: string): Promise<void> {
@@ -24,9 +27,5 @@ export async function removeRecording(name: string): Promise<void> {
 export function withTrueLengths(wav: Uint8Array): Uint8Array | undefined {
   const mended = Buffer.from(wav);
   if (wav.length < WAV_HEADER_BYTES || mended.toString('latin1', 0, 4) !== 'RIFF') return undefined;
-
-  for (const offset of WAV_LENGTH_OFFSETS) {
-    mended.writeUInt32LE(wav.length - offset - Uint32Array.BYTES_PER_ELEMENT, offset);
-  }
-  return mended;
+  return writeWavLengths(mended, wav.length);
 }

@@ -6,7 +6,7 @@ import { conferenceSize, muteInConference } from './conferences';
 import { putEmergencyPlan, setMessageLamp } from './deskServices';
 import { undeliveredEvents, removeUndeliveredEvent } from './undeliveredEvents';
 import { addToRing, hangUp, hangUpAccount, liveLegIds, originate, redirect } from './legs';
-import { readRecording, removeRecording } from './recordings';
+import { readRecording, removeRecording, streamRecording } from './recordings';
 import { readRestorePoint, writeRestorePoint } from './restorePoints';
 
 /** Each throws an `unavailable` Refusal while the switch is down. */
@@ -27,6 +27,7 @@ export const switchControl: SwitchControl = {
   conferenceSize,
   muteInConference,
   readRecording,
+  streamRecording,
   removeRecording,
   undeliveredEvents,
   removeUndeliveredEvent,

@@ -1,6 +1,5 @@
 // ─── Switch: one request to its control port ─────────────────────────────────
 
-import type { Refusal } from '#domain/refusal';
 import { statusError } from '../core/failures';
 import { serviceUnavailable } from '../core/log';
 import { settings } from '../core/settings';
@@ -17,27 +16,30 @@ export interface SwitchResponse {
   body: Buffer;
 }
 
-function unavailable(error: unknown): Refusal {
+function failAsUnavailable(error: unknown): never {
   const message = 'The phone service cannot be reached. Try again in a moment.';
-  return serviceUnavailable('switch', error, message);
+  throw serviceUnavailable('switch', error, message);
+}
+
+/** The body is left unread, and the time limit covers reading it too. */
+export async function fetchFromSwitch(
+  path: string,
+  request: RequestInit,
+  timeoutMs: number = TIMEOUT_MS,
+): Promise<Response> {
+  const url = `${settings().SWITCH_CONTROL_URL.replace(/\/$/, '')}${path}`;
+  const signal = AbortSignal.timeout(timeoutMs);
+  const response = await fetch(url, { ...request, signal }).catch(failAsUnavailable);
+  if (GATEWAY_FAILURES.includes(response.status)) failAsUnavailable(statusError(response.status));
+  return response;
 }
 
 export async function requestSwitch(
   path: string,
   request: RequestInit,
-  timeoutMs: number = TIMEOUT_MS,
+  timeoutMs?: number,
 ): Promise<SwitchResponse> {
-  const url = `${settings().SWITCH_CONTROL_URL.replace(/\/$/, '')}${path}`;
-
-  async function exchange(): Promise<SwitchResponse> {
-    const response = await fetch(url, { ...request, signal: AbortSignal.timeout(timeoutMs) });
-    const body = Buffer.from(await response.arrayBuffer());
-    return { status: response.status, headers: response.headers, body };
-  }
-
-  const response = await exchange().catch((error: unknown) => {
-    throw unavailable(error);
-  });
-  if (GATEWAY_FAILURES.includes(response.status)) throw unavailable(statusError(response.status));
-  return response;
+  const response = await fetchFromSwitch(path, request, timeoutMs);
+  const body = Buffer.from(await response.arrayBuffer().catch(failAsUnavailable));
+  return { status: response.status, headers: response.headers, body };
 }

@@ -17,6 +17,7 @@ import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { NoteButton } from '../history/NoteButton';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
+import { RecordingControl } from '../recording/RecordingControl';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
 import { CallControls } from './CallControls';
@@ -68,10 +69,15 @@ export function ActiveCallScreen({ call, waiting }: { call: Call; waiting?: Call
     <NavyStage label="Call">
       {!failed && <TopBar call={call} />}
       <Scroller centred>
-        <PartyHeading number={call.number} name={call.name} size={pictureSize(short, crowded)} />
+        <PartyHeading
+          number={call.number}
+          name={call.name}
+          size={pictureSize(short, crowded || Boolean(call.server?.recording))}
+        />
         {!failed && (
           <Stack gap="xs">
             <CallStatus call={call} kind="bar" />
+            {isLive(call) && call.server && <RecordingControl call={call.server} />}
             {!crowded && <OriginLines call={call} />}
             {!crowded && <CallerIdLine call={call} />}
           </Stack>

@@ -1,6 +1,6 @@
 // ─── Calls: live calls that one tap brings to this phone ─────────────────────
 
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ActiveCall } from '#domain/model/call';
@@ -12,6 +12,7 @@ import { switchToMobile, takeCall } from '../../services/calling/placeCall';
 import { SPACE } from '../../theme/metrics';
 import { CallCard } from '../call/CallCard';
 import { Elapsed } from '../call/Elapsed';
+import { RecordingControl } from '../recording/RecordingControl';
 import { Button } from '../ui/Button';
 
 /** Further cards scroll, so that the dialpad and the log keep their room. */
@@ -87,7 +88,10 @@ export function CallsElsewhere(): ReactNode {
   return (
     <ScrollView style={{ maxHeight }} contentContainerStyle={styles.cards}>
       {onDesk.map((call) => (
-        <DeskCard key={call.id} call={call} />
+        <Fragment key={call.id}>
+          <DeskCard call={call} />
+          <RecordingControl call={call} />
+        </Fragment>
       ))}
       {ringing.map((call) => (
         <RingingCard key={call.id} call={call} />

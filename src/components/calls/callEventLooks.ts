@@ -27,7 +27,8 @@ const LOOKS: (Look & { types: CallEventType[] })[] = [
   { icon: 'person-add', tone: 'accent', types: ['consulted', 'partyAdded'] },
   { icon: 'swap-horizontal', tone: 'accent', types: ['moved'] },
   { icon: 'recording', tone: 'accent', types: ['voicemailReached', 'boxOpened'] },
-  { icon: 'pause', tone: 'warning', types: ['parked'] },
+  { icon: 'radio-button-on', tone: 'accent', types: ['recordingStarted', 'recordingResumed'] },
+  { icon: 'pause', tone: 'warning', types: ['parked', 'recordingPaused'] },
   { icon: 'arrow-undo', tone: 'warning', types: ['returned'] },
   { icon: 'checkmark', tone: 'success', types: ['answered', 'unparked', 'pickedUp'] },
   {

@@ -12,6 +12,7 @@ import { ChangesScreen } from '../../screens/admin/company/ChangesScreen';
 import { CompanyScreen } from '../../screens/admin/company/CompanyScreen';
 import { DestinationsScreen } from '../../screens/admin/company/DestinationsScreen';
 import { AdminEmergencyScreen } from '../../screens/admin/company/EmergencyScreen';
+import { RecordingScreen } from '../../screens/admin/company/RecordingScreen';
 import { AdminSupportDeskScreen } from '../../screens/admin/company/SupportDeskScreen';
 import { FreeNumbersScreen } from '../../screens/admin/numbers/FreeNumbersScreen';
 import { NewNumberScreen } from '../../screens/admin/numbers/NewNumberScreen';
@@ -67,6 +68,7 @@ export const adminRoutes = {
   AdminCompany: route('admin/company', () => CompanyScreen),
   AdminDestinations: route('admin/destinations', () => DestinationsScreen),
   AdminEmergency: route('admin/emergency-calls', () => AdminEmergencyScreen),
+  AdminRecording: route('admin/call-recording', () => RecordingScreen),
   AdminSupportDesk: route('admin/support-desk', () => AdminSupportDeskScreen),
   AdminChanges: route('admin/changes', () => ChangesScreen),
 };

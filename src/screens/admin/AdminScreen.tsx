@@ -3,6 +3,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { PlanFeature } from '#domain/plan';
 import { Checklist } from '../../components/admin/Checklist';
 import { DeadEnds } from '../../components/admin/DeadEnds';
 import { EmergencyWarning } from '../../components/admin/EmergencyWarning';
@@ -20,6 +21,7 @@ interface Door {
   icon: IconName;
   title: string;
   detail: string;
+  needs?: PlanFeature;
 }
 
 const SECTIONS: Record<string, Door[]> = {
@@ -103,6 +105,13 @@ const SECTIONS: Record<string, Door[]> = {
       detail: 'The number and address that desk phones give',
     },
     {
+      to: 'AdminRecording',
+      icon: SUBJECT_ICONS.recording,
+      title: 'Call recording',
+      detail: 'Which calls are recorded, and for how long',
+      needs: 'recording',
+    },
+    {
       to: 'AdminSupportDesk',
       icon: SUBJECT_ICONS.supportDesk,
       title: 'Support desk',
@@ -128,9 +137,16 @@ export function AdminScreen(): ReactNode {
         <Checklist />
         {Object.entries(SECTIONS).map(([title, doors]) => (
           <Section key={title} title={title}>
-            {doors.map(({ to, ...door }) => (
-              <LinkRow key={to} {...door} onPress={() => dispatch(CommonActions.navigate(to))} />
-            ))}
+            {doors.map(
+              ({ to, needs, ...door }) =>
+                (!needs || company[needs]) && (
+                  <LinkRow
+                    key={to}
+                    {...door}
+                    onPress={() => dispatch(CommonActions.navigate(to))}
+                  />
+                ),
+            )}
           </Section>
         ))}
       </Scroller>

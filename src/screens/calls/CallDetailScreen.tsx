@@ -18,6 +18,7 @@ import { FollowUp } from '../../components/history/FollowUp';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
+import { CallRecordingCard } from '../../components/recording/CallRecordingCard';
 import { Fact } from '../../components/ui/Fact';
 import { Pane } from '../../components/ui/Pane';
 import { RoundButton } from '../../components/ui/RoundButton';
@@ -76,12 +77,14 @@ function Detail({ call }: { call: CallLog }): ReactNode {
   const outcome = outcomeText(call);
   const steps = timelineOf(call, country);
   const message = eventsOfType(call.events ?? [], 'messageLeft').at(-1);
+  const [recorded] = eventsOfType(call.events ?? [], 'recordingStarted');
 
   return (
     <Scroller>
       <PartyHeading number={remoteE164} name={call.remoteName} size={76} />
       {remoteE164 !== '' && <Actions number={remoteE164} />}
       <SaveCustomerButton number={remoteE164} name={call.remoteName} />
+      {recorded && <CallRecordingCard callId={recorded.callId} />}
       {message && <CallVoicemail message={message} />}
       <FollowUp kind="call" number={remoteE164} name={call.remoteName} at={call.startedAt} />
       <Pane>

@@ -13,6 +13,7 @@ import { RoundButton } from '../../components/ui/RoundButton';
 import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { Words } from '../../components/ui/Words';
+import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { useDeskPhoneStatus } from '../../hooks/myPhone/useDeskPhoneStatus';
 import { perform } from '../../services/server';
@@ -56,6 +57,7 @@ function LoginRow({ name, value }: { name: string; value: string }): ReactNode {
 }
 
 export function DeskPhoneScreen(): ReactNode {
+  const { company } = useAccount();
   const status = useDeskPhoneStatus();
   const [login, setLogin] = useState<DeskLogin | null>(null);
 
@@ -120,7 +122,7 @@ export function DeskPhoneScreen(): ReactNode {
           title="Codes to dial on it"
           hint="Its lamp shows a new voicemail. If you have set a PIN, it’s asked for."
         >
-          {DESK_CODES.map(({ dial, does }) => (
+          {DESK_CODES.filter(({ needs }) => !needs || company[needs]).map(({ dial, does }) => (
             <Row key={dial} title={dial} detail={`${does}.`} />
           ))}
         </Section>

@@ -21,6 +21,7 @@ export interface UploadOptions {
 export interface MediaStore {
   /** On a phone the blob is an expo-file-system File, which streams from disk. */
   put(key: string, blob: Blob, options?: UploadOptions): Promise<void>;
-  getUrl(key: string): Promise<string>;
+  /** The purpose matters only for a call recording, where an admin's is logged. */
+  getUrl(key: string, purpose?: 'listen' | 'download'): Promise<string>;
   remove(key: string): Promise<void>;
 }

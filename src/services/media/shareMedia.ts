@@ -20,7 +20,7 @@ export async function shareMedia(
   key: string,
   { name, mime }: Pick<LocalFile, 'name' | 'mime'>,
 ): Promise<void> {
-  const url = await appServices().mediaStore.getUrl(key);
+  const url = await appServices().mediaStore.getUrl(key, 'download');
   const copy = new File(scratchFolder(), safeName(name));
   if (url.startsWith('file:')) {
     await new File(url).copy(copy, { overwrite: true });

@@ -19,7 +19,7 @@ export async function shareMedia(
   key: string,
   { name }: Pick<LocalFile, 'name' | 'mime'>,
 ): Promise<void> {
-  const response = await fetch(await appServices().mediaStore.getUrl(key)).catch(() => {
+  const response = await fetch(await appServices().mediaStore.getUrl(key, 'download')).catch(() => {
     throw unreachable();
   });
   if (!response.ok) throw new Refusal('not-found', 'That file no longer exists.');

@@ -21,6 +21,7 @@ export async function addWordyCompany(): Promise<WordyCompany> {
   const company = await addCompany({
     name: 'Harbour Lane Interiors & Architectural Salvage',
     conferencing: true,
+    recording: true,
     texting: true,
     supportDesk: { phone: '+443069990999', email: 'helpdesk@alder.example' },
   });

@@ -32,8 +32,10 @@ const ROUTES: Record<string, Handler> = {
     return leg ? NO_CONTENT : NOT_FOUND;
   },
 
-  'GET recordings/stored/(.+)/file': ({ recordings }, name) =>
-    recordings.has(name) ? { status: 200, body: recordings.read(name) } : NOT_FOUND,
+  'GET recordings/stored/(.+)/file'({ recordings }, name) {
+    const body = recordings.read(name);
+    return body ? { status: 200, headers: { 'Content-Length': body.length }, body } : NOT_FOUND;
+  },
   'DELETE recordings/stored/(.+)'({ recordings }, name) {
     recordings.remove(name);
     return NO_CONTENT;

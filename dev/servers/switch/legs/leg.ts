@@ -5,6 +5,7 @@ import { EventEmitter, setMaxListeners } from 'node:events';
 import type { EventOf } from '#domain/switchContract/events';
 import type { Music } from '#domain/switchContract/steps';
 import { SILENCE, type AudioSource, type Samples } from '../audio/frames';
+import { mixOf } from '../audio/mix';
 import { logFault } from '../faults';
 import type { VideoLines } from '../media/videoLines';
 import { CAUSE } from './causes';
@@ -58,6 +59,8 @@ export abstract class Leg extends EventEmitter<LegEvents> {
   /** What the party says in the current frame. */
   voice?: Samples;
   hears?: AudioSource;
+  /** Takes each frame of a conversation that is being recorded. */
+  recordFrame?: (frame: Samples) => void;
   /** Whether the party has put the call on hold from its own phone. */
   isHolding = false;
   hasStoppedSending = false;
@@ -98,10 +101,19 @@ export abstract class Leg extends EventEmitter<LegEvents> {
     // Between two parties Asterisk only relays packets, so one's dead line is dead for the other.
     if (this.partner?.hasStoppedSending) return;
     try {
-      if (this.answeredAt || this.hasEarlyMedia) this.deliver(this.hears?.() ?? SILENCE);
+      if (!this.answeredAt && !this.hasEarlyMedia) return;
+      const heard = this.hears?.() ?? SILENCE;
+      this.deliver(heard);
+      this.recordIfBridged(heard);
     } catch (error) {
       this.fail(error);
     }
+  }
+
+  private recordIfBridged(heard: Samples): void {
+    if (!this.recordFrame || !(this.partner || this.keyListeners)) return;
+    const said = this.partner?.isHolding ? undefined : this.voice;
+    this.recordFrame(mixOf([heard, said ?? SILENCE])(undefined));
   }
 
   rest(): void {

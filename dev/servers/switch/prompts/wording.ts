@@ -12,6 +12,7 @@ const WORDING: Record<string, string> = {
   'dialfinch/closed': 'We are closed at the moment. If you know the extension, key it in now.',
   'dialfinch/ring-back-offer': 'To be rung back instead, press 1 now.',
   'dialfinch/ring-back-promise': 'We will ring you back on this number.',
+  'dialfinch/recording-notice': 'This call is being recorded.',
   'dir-firstlast': 'letters of the first name or the surname.',
   'dir-multi1': 'Press',
   'dir-multi2': 'for',

@@ -51,6 +51,7 @@ async function followSteps(turn: Turn, firstRequest: Request): Promise<void> {
   let request = firstRequest;
 
   while (!signal.aborted) {
+    leg.recordFrame = undefined;
     const step = await exchange.server.ask(leg, request).catch(async (error: unknown) => {
       await play(turn, { sounds: APOLOGY });
       throw error;
@@ -58,6 +59,8 @@ async function followSteps(turn: Turn, firstRequest: Request): Promise<void> {
     signal.throwIfAborted();
     leg.callId = step.callId ?? leg.callId;
     leg.leavings = {};
+    const { recordTo } = step;
+    if (recordTo) leg.recordFrame = (frame) => exchange.recordings.append(recordTo, frame);
 
     request = { type: 'finished', ...(await perform(turn, step)) };
     signal.throwIfAborted();

@@ -13,6 +13,7 @@ import type { JobKind } from '../../jobs/jobKind';
 import { startMeeting } from '../../meetings/state';
 import { sendAlert } from '../../push/send';
 import { withSwitchboard } from '../../queues/switchboard';
+import { fileRecording } from '../../recordings/filing';
 import { withTrueLengths } from '../../switch/recordings';
 import { switchControl } from '../../switch/switchControl';
 import { markVoicemail } from '../../voicemail/marks';
@@ -72,6 +73,8 @@ export function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<un
       return logLostRecording(effect.callId);
     case 'logFaxError':
       return logFaxError(effect.callId, effect.faxError);
+    case 'fileRecording':
+      return fileRecording(effect.recording);
     case 'fileFax':
       return fileIncomingFax(effect.fax);
     case 'finishFax':

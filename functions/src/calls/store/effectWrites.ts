@@ -8,6 +8,7 @@ import { FILE_FAX_NAME } from '../../fax/jobNames';
 import { addBackgroundJob, addJobForFollowUp, newJob, storeJob } from '../../jobs/addJob';
 import type { JobName } from '../../jobs/jobKind';
 import { leased } from '../../jobs/tryJob';
+import { FILE_RECORDING_NAME } from '../../recordings/jobNames';
 
 export const CALL_EFFECT_NAME: JobName<Effect> = { name: 'callEffect' };
 
@@ -20,8 +21,10 @@ export function addEffectJobs(
 ): Job<Effect>[] {
   const jobs: Job<Effect>[] = [];
   for (const effect of effects) {
-    // Converting the pages would hold up every other call on this instance.
+    // Converting pages or moving a recording would hold up every other call on this instance.
     if (effect.kind === 'fileFax') addBackgroundJob(batch, FILE_FAX_NAME, effect.fax);
+    else if (effect.kind === 'fileRecording')
+      addBackgroundJob(batch, FILE_RECORDING_NAME, effect.recording);
     else if (awaitsFollowUp(effect)) addJobForFollowUp(batch, CALL_EFFECT_NAME, effect, callId);
     else jobs.push(leased(newJob(CALL_EFFECT_NAME, effect)));
   }

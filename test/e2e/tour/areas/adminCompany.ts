@@ -30,6 +30,7 @@ export const adminCompany: Area<{ tom: Employee; ownNumber: string; freeNumber: 
       await open('Get your phones ringing');
       await scrollTo('Incoming calls');
     },
+    AdminRecording: ({ open }) => open('Keep recordings for'),
     AdminPeople: ({ open }) => open(INVITED),
     async AdminInvite({ page, open, press }) {
       await open('Their work e-mail');

@@ -1,0 +1,84 @@
+// ─── Call flow: starting a call’s recording, and filing it ───────────────────
+
+import { eventsOfType } from '../../model/callEvent';
+import { recordingModeOf, type RecordingTarget } from '../../model/callRecording';
+import { isTestCall } from '../../testCall';
+import type { Call, Leg } from '../state/call';
+import { recordedMember, recordingNameOf } from '../state/recorder';
+import { recordEvent } from './events';
+import { companyOf, type Flow } from './flow';
+
+/** Called with each ring, which reads the company anyway, so that other companies pay nothing. */
+export async function prepareRecorder(flow: Flow): Promise<void> {
+  const { recording, recordingPolicy } = await companyOf(flow);
+  if (!recording || !recordingPolicy?.targets.length || isTestCall(flow.call.id)) return;
+  flow.call.recorder ??= { state: 'unavailable', announcedTo: [], started: null, isFiled: false };
+}
+
+function targetsIn({ calledNumber, participants, events, legs }: Call): RecordingTarget[] {
+  const targets = (kind: RecordingTarget['kind'], ids: (string | null)[]): RecordingTarget[] =>
+    ids.flatMap((id) => (id ? { kind, id } : []));
+
+  const numbers = [calledNumber, ...participants.map(({ callerIdUsed }) => callerIdUsed)];
+  const queueIds = eventsOfType(events, 'queueReached').map(({ queue }) => queue.id);
+  const extensionIds = legs.map(({ extensionId }) => extensionId);
+  return [
+    ...targets('number', numbers),
+    ...targets('queue', queueIds),
+    ...targets('extension', extensionIds),
+  ];
+}
+
+/** Of the call's line, queues and people, the one that records most decides. */
+export async function followRecordingPolicy(flow: Flow): Promise<void> {
+  const { call } = flow;
+  const { recorder } = call;
+  const isUndecided = recorder?.state === 'unavailable' || recorder?.state === 'available';
+  if (!isUndecided || !recordedMember(call)) return;
+
+  const { recording, recordingPolicy } = await companyOf(flow);
+  if (!recording || !recordingPolicy) return;
+
+  const modes = targetsIn(call).map((target) => recordingModeOf(recordingPolicy, target));
+  if (modes.includes('always')) recorder.state = 'on';
+  else if (modes.includes('onRequest')) recorder.state = 'available';
+}
+
+/** Gives the name for the `recordTo` of the customer's step. */
+export function startKeeping(flow: Flow, customer: Leg): string {
+  const { call, at } = flow;
+  if (call.recorder && !call.recorder.started) {
+    call.recorder.started = { at, outsideE164: customer.party.number };
+    recordEvent(flow, { type: 'recordingStarted', callId: call.id });
+  }
+  return recordingNameOf(call);
+}
+
+/** For a leg that moves between calls. A pause in either of them stands. */
+export function carryRecorder(from: Call, to: Call): void {
+  if (from.isEmergency) to.isEmergency = true;
+  const state = from.recorder?.state;
+  if (to.recorder && to.recorder.state !== 'paused' && (state === 'on' || state === 'paused')) {
+    to.recorder.state = state;
+  }
+}
+
+export function fileRecording({ call, effects }: Flow): void {
+  const { id, companyId, recorder, legs, participants } = call;
+  if (!recorder?.started || recorder.isFiled) return;
+
+  recorder.isFiled = true;
+  const { at: startedAt, outsideE164 } = recorder.started;
+  const listenerIds = participants
+    .filter(({ extensionId }) => recorder.announcedTo.includes(extensionId))
+    .flatMap(({ userId }) => userId ?? []);
+  effects.push({
+    kind: 'fileRecording',
+    recording: {
+      companyId,
+      nameOnSwitch: recordingNameOf(call),
+      legIds: legs.filter(({ extensionId }) => !extensionId).map((leg) => leg.id),
+      details: { id, startedAt, outsideE164, listenerIds },
+    },
+  });
+}

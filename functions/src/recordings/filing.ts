@@ -1,0 +1,71 @@
+// ─── Recordings: from the switch to the media store ──────────────────────────
+
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { mediaKey, recordingScope, SERVER } from '#domain/mediaKeys';
+import { CLIP_MIME, CLIP_SAMPLE_RATE } from '#domain/model/audio';
+import { callRecordingsOf, type FinishedRecording } from '#domain/model/callRecording';
+import type { FileStream } from '#domain/switchContract/commands';
+import { WaveformSampler } from '../audio/waveform';
+import { WAV_HEADER_BYTES, wavHeaderFor } from '../audio/wavHeader';
+import { createOnce } from '../core/createOnce';
+import { ServiceFailure } from '../core/failures';
+import type { JobKind } from '../jobs/jobKind';
+import { putStream } from '../media/objectStore';
+import { switchControl } from '../switch/switchControl';
+import { FILE_RECORDING_NAME } from './jobNames';
+
+/** Within a job's lease. Two hours of sound are 115 MB. */
+const TRANSFER_TIMEOUT_MS = 100_000;
+const HANG_UP_WAITS_MS = [0, 200, 500, 1500, 3000];
+const BYTES_PER_SECOND = CLIP_SAMPLE_RATE * Int16Array.BYTES_PER_ELEMENT;
+
+/** A call can end a moment before the switch has hung up its customer and closed the file. */
+async function untilHungUp(legIds: string[]): Promise<void> {
+  for (const waitMs of HANG_UP_WAITS_MS) {
+    await delay(waitMs);
+    if (!(await switchControl.liveLegIds()).some((id) => legIds.includes(id))) return;
+  }
+  throw new ServiceFailure('switch', { code: 'STILL_RECORDING' });
+}
+
+async function store(
+  { companyId, details }: FinishedRecording,
+  samples: FileStream,
+): Promise<void> {
+  const sampler = new WaveformSampler(samples.sizeBytes);
+  async function* asWav(): AsyncGenerator<Uint8Array> {
+    yield wavHeaderFor(samples.sizeBytes);
+    for await (const chunk of samples.chunks) {
+      sampler.take(chunk);
+      yield chunk;
+    }
+  }
+
+  const key = mediaKey(recordingScope(companyId, details.id), SERVER, 'call.wav');
+  const sizeBytes = WAV_HEADER_BYTES + samples.sizeBytes;
+  await putStream(key, { sizeBytes, chunks: asWav() }, CLIP_MIME, TRANSFER_TIMEOUT_MS);
+  await createOnce(callRecordingsOf(companyId), {
+    ...details,
+    mediaKey: key,
+    sizeBytes,
+    durationSec: Math.ceil(samples.sizeBytes / BYTES_PER_SECOND),
+    waveform: sampler.waveform(),
+  });
+}
+
+/** The switch keeps its copy until the store has one. With no copy left, the work was done before. */
+export async function fileRecording(recording: FinishedRecording): Promise<void> {
+  await untilHungUp(recording.legIds);
+  const samples = await switchControl.streamRecording(recording.nameOnSwitch, TRANSFER_TIMEOUT_MS);
+  if (!samples) return;
+
+  if (samples.sizeBytes > 0) await store(recording, samples);
+  await switchControl.removeRecording(recording.nameOnSwitch);
+}
+
+export const FILE_RECORDING: JobKind<FinishedRecording> = {
+  ...FILE_RECORDING_NAME,
+  giveUpAfterMs: Infinity,
+  run: fileRecording,
+};
