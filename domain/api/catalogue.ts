@@ -14,6 +14,7 @@ import { meetingsOperations } from './meetings';
 import { myPhoneOperations } from './myPhone';
 import { recordingsOperations } from './recordings';
 import { reportsOperations } from './reports';
+import { ringBackOperations } from './ringBacks';
 import { ssoOperations } from './sso';
 import { supportOperations } from './support';
 import { textsOperations } from './texts';
@@ -33,6 +34,7 @@ export const operations = {
   ...myPhoneOperations,
   ...recordingsOperations,
   ...reportsOperations,
+  ...ringBackOperations,
   ...ssoOperations,
   ...supportOperations,
   ...textsOperations,

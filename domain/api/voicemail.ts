@@ -13,6 +13,8 @@ export const voicemailOperations = {
       voicemailId: idField,
       read: z.boolean().optional(),
       deleted: z.boolean().optional(),
+      /** The user played it, and did not merely mark it read. */
+      heard: z.boolean().optional(),
     }),
   },
   forwardVoicemail: {

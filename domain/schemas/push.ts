@@ -2,11 +2,12 @@
 
 import { z } from 'zod';
 
-import { idField } from './fields';
+import { e164Field, idField } from './fields';
 
 /** What opens when the push is tapped. */
 export const pushTargetSchema = z.discriminatedUnion('opens', [
   z.object({ opens: z.literal('call'), callLogId: idField }),
+  z.object({ opens: z.literal('ringBack'), number: e164Field }),
   z.object({ opens: z.literal('voicemail'), voicemailId: idField }),
   z.object({ opens: z.literal('fax'), faxId: idField }),
   z.object({ opens: z.literal('texts'), number: z.string(), from: z.string() }),

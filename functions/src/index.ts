@@ -13,6 +13,7 @@ export * from './media/functions';
 export * from './migrations/functions';
 export * from './recordings/functions';
 export * from './reports/functions';
+export * from './ringBacks/functions';
 export * from './sso/functions';
 export * from './texts/functions';
 export * from './voicemail/functions';

@@ -11,6 +11,7 @@ import { concludeChange } from './conclude';
 import { retakeEarlyNotifications, takeNotification } from './notifications';
 import { followQueues } from './queueChanges';
 import { answerRequest } from './requests';
+import { followRingBacks } from './ringBackChanges';
 
 export type Change<Result> = (flow: Flow) => Result | Promise<Result>;
 
@@ -29,11 +30,12 @@ export async function applyChange<Result>(
   const result = await change(flow);
   await retakeEarlyNotifications(flow);
   await concludeChange(flow);
-  await followQueues(flow, before);
+  await Promise.all([followQueues(flow, before), followRingBacks(flow, before)]);
   for (const other of flow.otherCalls) {
     const otherFlow = { ...flow, call: other.call };
     await concludeChange(otherFlow);
     await followQueues(otherFlow, other.before);
+    await followRingBacks(otherFlow, other.before);
   }
 
   const { call, usage, writes, guards, otherCalls } = flow;

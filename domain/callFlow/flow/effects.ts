@@ -2,6 +2,7 @@
 
 import type { AttemptResult, FaxAttempt, IncomingFax } from '../../fax/transmission';
 import type { FinishedRecording } from '../../model/callRecording';
+import type { Named } from '../../model/callEvent';
 import type { Voicemail, VoicemailMarks } from '../../model/voicemail';
 import type { Alert, WakeUp } from '../../push';
 import type { Origination, Redirect, RingAddition } from '../../switchContract/commands';
@@ -24,7 +25,7 @@ export type Effect =
     }
   /** One that was stored by 0.1.0 has no `callId`. */
   | { kind: 'storeVoicemail'; callId?: string; recording: string; details: MessageDetails }
-  | { kind: 'markVoicemail'; companyId: string; voicemailId: string; marks: VoicemailMarks }
+  | { kind: 'markVoicemail'; companyId: string; voicemailId: string; marks: VoicemailMarks; listener?: Named }
   | { kind: 'removeRecording'; recording: string }
   | { kind: 'logLostRecording'; callId: string }
   | { kind: 'logFaxError'; callId: string; faxError: string }
@@ -37,5 +38,6 @@ export type Effect =
   | { kind: 'addToRing'; addition: RingAddition }
   /** Offers waiting callers to those of these queue agents who are free. */
   | { kind: 'dispatch'; companyId: string; agentIds: string[] }
+  | { kind: 'updateRingBack'; companyId: string; callId: string }
   | { kind: 'originate'; origination: Origination }
   | { kind: 'hangUp'; legId: string };

@@ -10,6 +10,7 @@ import { asOthersSee, findOwnNumber, requireExtension } from '../ringing/dialled
 import type { Dialler } from '../ringing/dialler';
 import { OUTSIDE_RING_SECONDS, outsider, planOutsideRing } from '../ringing/outside';
 import { startRing } from '../ringing/ringAttempts';
+import { callerIdForRingBack, findOpenRingBack, refuseSecondRinger } from '../ringing/ringBack';
 import { planEmergencyCall, planServiceCall } from '../ringing/shortNumbers';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
@@ -24,13 +25,15 @@ export interface DialOrder {
 
 async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string): Promise<Next> {
   const { dialler } = order;
-  const [own, party] = await Promise.all([findOwnNumber(flow, e164), outsideParty(flow, e164)]);
+  const [own, party, ringBack] = await Promise.all([findOwnNumber(flow, e164), outsideParty(flow, e164), findOpenRingBack(flow, e164)]);
   // The company's own numbers are reached inside the switch, at no cost.
   if (own && destinationOfNumber(own)) return routeNumber(flow, leg, own);
 
+  if (ringBack) await refuseSecondRinger(flow, ringBack, dialler);
+  const theyDialled = ringBack && (await callerIdForRingBack(flow, ringBack, dialler));
   const plan = await planOutsideRing(flow, dialler.user.id, {
     number: e164,
-    callerId: await chooseCallerId(flow, dialler, order.callerId),
+    callerId: await chooseCallerId(flow, dialler, theyDialled ?? order.callerId),
     seconds: OUTSIDE_RING_SECONDS,
     occupant: outsider(asOthersSee(dialler, party)),
   });

@@ -1,6 +1,7 @@
 // ─── Call flow: opening a voicemail box by its PIN, from any phone ───────────
 
 import { boxScope, isInScope } from '../../mediaKeys';
+import type { Named } from '../../model/callEvent';
 import {
   PIN_DIGITS,
   voicemailsOf,
@@ -16,6 +17,7 @@ import { forgetRung } from '../flow/participants';
 import { say, spell } from '../flow/prompts';
 import type { ActivityOf } from '../state/activity';
 import type { Leg } from '../state/call';
+import { colleagueOn } from '../state/selectors';
 import { checkBoxPin } from './boxPin';
 
 const TRIES_PER_CALL = 3;
@@ -24,6 +26,8 @@ const MESSAGES_OFFERED = 50;
 const KEYS = { repeat: '5', delete: '7' };
 /** A message's length is stored to the nearest second. */
 const ROUNDING_MS = 500;
+/** A PIN does not say whose it is. */
+const PIN_LISTENER: Named = { id: 'pin', name: 'Someone with the PIN' };
 
 type Playlist = Pick<ActivityOf<'hearingMessages'>, 'boxId' | 'voicemailIds'>;
 
@@ -84,15 +88,15 @@ async function playCurrent(flow: Flow, leg: Leg, playlist: Playlist): Promise<St
   return { do: 'gather', sounds, maxDigits: 1, seconds: KEY_SECONDS };
 }
 
-function markCurrent({ call, effects }: Flow, playlist: Playlist, marks: VoicemailMarks): void {
+function markCurrent({ call, effects }: Flow, playlist: Playlist, marks: VoicemailMarks, listener?: Named): void {
   const [voicemailId] = playlist.voicemailIds;
   if (!voicemailId) return;
-  effects.push({ kind: 'markVoicemail', companyId: call.companyId, voicemailId, marks });
+  effects.push({ kind: 'markVoicemail', companyId: call.companyId, voicemailId, marks, ...(listener && { listener }) });
 }
 
-function markIfHeard(flow: Flow, activity: ActivityOf<'hearingMessages'>, stoppedAt: number): void {
+function markIfHeard(flow: Flow, leg: Leg, activity: ActivityOf<'hearingMessages'>, stoppedAt: number): void {
   const isHeard = activity.endsAt && stoppedAt >= activity.endsAt - ROUNDING_MS;
-  if (isHeard) markCurrent(flow, activity, { read: true });
+  if (isHeard) markCurrent(flow, activity, { read: true }, colleagueOn(leg) ?? PIN_LISTENER);
 }
 
 /** Plays a box's messages to a caller who has shown that they may hear them. */
@@ -128,11 +132,11 @@ export const hearingMessages: Behaviour<'hearingMessages'> = {
     }
     // With no key, the sounds stopped before the wait for one: early, if they could not be played.
     const stoppedAt = digits ? flow.at : flow.at - KEY_SECONDS * 1000;
-    if (!clipSkipped) markIfHeard(flow, activity, stoppedAt);
+    if (!clipSkipped) markIfHeard(flow, leg, activity, stoppedAt);
 
     const wasIntroduced = !digits && !activity.endsAt;
     if (wasIntroduced || digits === KEYS.repeat) return playCurrent(flow, leg, activity);
     return introduceNext(flow, leg, withoutCurrent(activity));
   },
-  ended: (flow, _leg, activity, { at }) => markIfHeard(flow, activity, at),
+  ended: (flow, leg, activity, { at }) => markIfHeard(flow, leg, activity, at),
 };

@@ -1,7 +1,8 @@
 // ─── Call flow: the auto-receptionist ────────────────────────────────────────
 
-import { localTimeOf, scheduleCovers } from '../../localTime';
+import { localTimeOf } from '../../localTime';
 import { receptionistsOf, type AutoReceptionist } from '../../model/callHandling';
+import { closureAt } from '../../openingHours';
 import type { Sound, Step } from '../../switchContract/steps';
 import { named, recordEvent } from '../flow/events';
 import { companyOf, findOwn, type Behaviour, type Flow } from '../flow/flow';
@@ -20,19 +21,6 @@ const LONGEST_EXTENSION = 5;
 const KEY_SECONDS = 2;
 
 type Visit = Omit<ActivityOf<'inMenu'>, 'kind'>;
-
-/** Why the company is closed at that instant; undefined while it is open. */
-function closureAt(
-  { openingHours, holidays }: Pick<AutoReceptionist, 'openingHours' | 'holidays'>,
-  at: number,
-  timeZone: string,
-): 'holiday' | 'hours' | undefined {
-  const now = localTimeOf(at, timeZone);
-  if (holidays.includes(now.date)) return 'holiday';
-  const isOpen =
-    openingHours.length === 0 || openingHours.some((hours) => scheduleCovers(hours, now));
-  return isOpen ? undefined : 'hours';
-}
 
 function listen(leg: Leg, visit: Visit, sounds: Sound[]): Step {
   leg.activity = { kind: 'inMenu', ...visit };
@@ -60,7 +48,7 @@ export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promi
 
   recordEvent(flow, { type: 'menuReached', menu: named(receptionist) });
   leg.origin.via = receptionist.name;
-  const closure = closureAt(receptionist, flow.at, timeZone);
+  const closure = closureAt(receptionist, localTimeOf(flow.at, timeZone));
   if (!closure) return offerMenu(flow, leg, receptionist, { misses: 0, apology: [] });
 
   recordEvent(flow, { type: 'closed', reason: closure });

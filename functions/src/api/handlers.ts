@@ -14,6 +14,7 @@ import { mediaHandlers } from '../media/handlers';
 import { meetingsHandlers } from '../meetings/handlers';
 import { myPhoneHandlers } from '../myPhone/handlers';
 import { reportsHandlers } from '../reports/handlers';
+import { ringBackHandlers } from '../ringBacks/handlers';
 import { ssoHandlers } from '../sso/handlers';
 import { supportHandlers } from '../support/handlers';
 import { textsHandlers } from '../texts/handlers';
@@ -32,6 +33,7 @@ export const handlers: Handlers<typeof operations> = {
   ...meetingsHandlers,
   ...myPhoneHandlers,
   ...reportsHandlers,
+  ...ringBackHandlers,
   ...ssoHandlers,
   ...supportHandlers,
   ...textsHandlers,

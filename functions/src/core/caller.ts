@@ -6,6 +6,7 @@ import type { CallableRequest } from 'firebase-functions/https';
 
 import type { Access } from '#domain/api/operation';
 import { isCompanyProvider } from '#domain/model/ssoConnection';
+import type { Named } from '#domain/model/callEvent';
 import { USERS, type User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { signOutCauseOf } from '#domain/signIns';
@@ -61,4 +62,9 @@ export function extensionIdOf(caller: User): string {
     throw new Refusal('failed-precondition', 'Ask your admin to assign an extension');
   }
   return caller.extensionId;
+}
+
+/** As calls name people: by their extension, which an admin need not have. */
+export function asColleague({ id, extensionId, displayName }: User): Named {
+  return { id: extensionId ?? id, name: displayName };
 }

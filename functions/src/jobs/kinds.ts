@@ -9,6 +9,7 @@ import { ANNOUNCE_MEETING } from '../meetings/invitations';
 import { ALERT } from '../push/alertJob';
 import { FILE_RECORDING } from '../recordings/filing';
 import { MAIL_WEEKLY_REPORT } from '../reports/weeklyMail';
+import { REVIEW_RING_BACKS } from '../ringBacks/review';
 import { HAND_OVER_TEXT } from '../texts/handOver';
 import { REFRESH_TEXT_LINES } from '../texts/lines';
 import { MAIL_VOICEMAIL } from '../voicemail/email';
@@ -30,4 +31,5 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   MAIL_WEEKLY_REPORT,
   REFRESH_TEXT_LINES,
   REMOVE_FILE,
+  REVIEW_RING_BACKS,
 ];

@@ -1,6 +1,7 @@
 // ─── Handlers: voicemail ─────────────────────────────────────────────────────
 
 import type { voicemailOperations } from '#domain/api/voicemail';
+import { asColleague } from '../core/caller';
 import type { Handlers } from '../core/handlers';
 import { requireOwnBox, requireOwnVoicemail } from './boxes';
 import { setEmailForwarding } from './email';
@@ -13,9 +14,9 @@ export const voicemailHandlers: Handlers<typeof voicemailOperations> = {
   forwardVoicemail,
   chooseGreeting: ({ greetingId }, caller) => chooseGreeting(greetingId, caller),
 
-  async markVoicemail({ voicemailId, ...marks }, caller) {
+  async markVoicemail({ voicemailId, heard, ...marks }, caller) {
     await requireOwnVoicemail(caller, voicemailId);
-    await markVoicemail(caller.companyId, voicemailId, marks);
+    await markVoicemail(caller.companyId, voicemailId, marks, heard ? asColleague(caller) : undefined);
   },
 
   async setVoicemailPin({ boxId, pin }, caller) {

@@ -10,6 +10,7 @@ import type { StackParams } from '../../navigation/route';
 /** A target's other fields are its route's parameters. */
 const ROUTES: Record<PushTarget['opens'], keyof StackParams> = {
   call: 'CallDetail',
+  ringBack: 'RingBack',
   voicemail: 'Voicemail',
   fax: 'Fax',
   texts: 'TextThread',

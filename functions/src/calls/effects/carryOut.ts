@@ -14,6 +14,7 @@ import { startMeeting } from '../../meetings/state';
 import { sendAlert } from '../../push/send';
 import { withSwitchboard } from '../../queues/switchboard';
 import { fileRecording } from '../../recordings/filing';
+import { followCall } from '../../ringBacks/followCall';
 import { withTrueLengths } from '../../switch/recordings';
 import { switchControl } from '../../switch/switchControl';
 import { markVoicemail } from '../../voicemail/marks';
@@ -37,6 +38,8 @@ async function fileMessage({
       applyChange(reader, call, Date.now(), (flow) => withdrawMessage(flow, details.id)),
     );
   }
+  // The call may have been returned while its message was waiting to be stored.
+  if (callId) await followCall(details.companyId, callId);
   await switchControl.removeRecording(recording);
 }
 
@@ -66,7 +69,7 @@ export function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<un
     case 'storeVoicemail':
       return fileMessage(effect);
     case 'markVoicemail':
-      return markVoicemail(effect.companyId, effect.voicemailId, effect.marks);
+      return markVoicemail(effect.companyId, effect.voicemailId, effect.marks, effect.listener);
     case 'removeRecording':
       return switchControl.removeRecording(effect.recording);
     case 'logLostRecording':
@@ -91,6 +94,8 @@ export function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<un
       return withSwitchboard(effectJob, (board) =>
         dispatch(board, effect.companyId, effect.agentIds),
       );
+    case 'updateRingBack':
+      return followCall(effect.companyId, effect.callId);
     case 'originate':
       return switchControl.originate(effect.origination);
     case 'hangUp':
