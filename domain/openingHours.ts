@@ -1,6 +1,6 @@
 // ─── Domain: when a company is open, and time counted only then ──────────────
 
-import { millisecondsInMinute, millisecondsInYear, minutesInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import { localTimeOf, scheduleCovers, type LocalTime } from './localTime';
 import type { AutoReceptionist } from './model/callHandling';
@@ -9,6 +9,7 @@ export type Calendar = Pick<AutoReceptionist, 'openingHours' | 'holidays'>;
 
 /** Clocks change only on the hour or half hour of UTC. */
 const STEADY_CLOCK_MS = 30 * millisecondsInMinute;
+const LOOK_AHEAD_MS = 366 * millisecondsInDay;
 
 /** Why the company is closed then; undefined while it is open. */
 export function closureAt(
@@ -47,7 +48,7 @@ export function addOpenMinutes(
 ): number {
   let at = from;
   let leftMs = minutes * millisecondsInMinute;
-  while (leftMs > 0 && at < from + millisecondsInYear) {
+  while (leftMs > 0 && at < from + LOOK_AHEAD_MS) {
     const local = localTimeOf(at, timeZone);
     const isOpen = calendars.length === 0 || calendars.some((each) => !closureAt(each, local));
     const stretchMs = Math.min(nextEdge(calendars, at, local) - at, isOpen ? leftMs : Infinity);

@@ -77,5 +77,8 @@ export interface RingBack extends Handling, Expiring {
 export const RING_BACKS: Collection<RingBack> = { path: 'ringBacks', ttlField: 'expireAt' };
 export const ringBacksOf = companyCollection<RingBack>(RING_BACKS.path);
 
-export const LEDGERS: Collection<RingBackLedger> = { path: 'ringBackLedgers', ttlField: 'expireAt' };
+export const LEDGERS: Collection<RingBackLedger> = {
+  path: 'ringBackLedgers',
+  ttlField: 'expireAt',
+};
 export const ringBackLedgersOf = companyCollection<RingBackLedger>(LEDGERS.path);

@@ -19,11 +19,17 @@ async function minutesAllowed(
     queueId ? setup.find(queuesOf(companyId), queueId) : undefined,
     businessE164 ? setup.find(PHONE_NUMBERS, businessE164) : undefined,
   ]);
-  return queue?.ringBackMinutes ?? (number?.companyId === companyId ? number.ringBackMinutes : null);
+  return (
+    queue?.ringBackMinutes ?? (number?.companyId === companyId ? number.ringBackMinutes : null)
+  );
 }
 
 /** The hours of the receptionist that took the call; failing that, of any that has hours. */
-async function calendarsFor(setup: SetupReader, companyId: string, { menuId }: Miss): Promise<Calendar[]> {
+async function calendarsFor(
+  setup: SetupReader,
+  companyId: string,
+  { menuId }: Miss,
+): Promise<Calendar[]> {
   const all = await setup.list({ from: receptionistsOf(companyId) }, MAX_CALL_HANDLERS);
   const own = all.filter(({ id }) => id === menuId);
   const hasHours = ({ openingHours }: Calendar): boolean => openingHours.length > 0;
@@ -34,11 +40,20 @@ async function deadlineOf(setup: SetupReader, companyId: string, miss: Miss): Pr
   const minutes = await minutesAllowed(setup, companyId, miss);
   const company = minutes && (await setup.find(COMPANIES, companyId));
   if (!company) return Infinity;
-  return addOpenMinutes(miss.at, minutes, await calendarsFor(setup, companyId, miss), company.timeZone);
+  return addOpenMinutes(
+    miss.at,
+    minutes,
+    await calendarsFor(setup, companyId, miss),
+    company.timeZone,
+  );
 }
 
 /** The earliest deadline of the lines that the caller tried, by today's settings. */
-export async function dueAtOf(setup: SetupReader, companyId: string, misses: Miss[]): Promise<number | null> {
+export async function dueAtOf(
+  setup: SetupReader,
+  companyId: string,
+  misses: Miss[],
+): Promise<number | null> {
   const routeOf = ({ businessE164, lines }: Miss): string => JSON.stringify([businessE164, lines]);
   const firstByRoute = new Map([...misses].reverse().map((miss) => [routeOf(miss), miss]));
   const deadlines = [...firstByRoute.values()].map((miss) => deadlineOf(setup, companyId, miss));

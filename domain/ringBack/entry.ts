@@ -4,6 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { answerersOf } from '../answerers';
 import { extensionsOf } from '../model/extension';
+import { destinationOf, PHONE_NUMBERS } from '../model/phoneNumber';
 import {
   KEPT_AFTER_CLOSING_DAYS,
   type Handling,
@@ -24,6 +25,18 @@ function shownOf(misses: Miss[]): Miss[] {
   const messages = misses.filter(({ message }) => message).slice(-MISSES_SHOWN);
   const shown = new Set([...messages, ...misses.slice(-MISSES_SHOWN)]);
   return misses.filter((miss) => shown.has(miss)).reverse();
+}
+
+/** If the lines have gone, as a leaver's does, it falls to whoever answers the number now. */
+async function sharersOf(setup: SetupReader, companyId: string, misses: Miss[]): Promise<string[]> {
+  const find = setup.find.bind(setup);
+  const ids = await answerersOf(find, companyId, ...misses.flatMap(({ lines }) => lines));
+  const dialled = misses.at(-1)?.businessE164;
+  if (ids.length > 0 || !dialled) return ids;
+
+  const number = await find(PHONE_NUMBERS, dialled);
+  const line = number && destinationOf(number);
+  return line ? answerersOf(find, companyId, line) : [];
 }
 
 /** Somebody who has left, or given up the extension, is no longer its assignee. */
@@ -49,7 +62,7 @@ export async function entryOf(
   if (!first || !last) return undefined;
 
   const [answererIds, dueAt, handling] = await Promise.all([
-    answerersOf(setup.find.bind(setup), companyId, ...misses.flatMap(({ lines }) => lines)),
+    sharersOf(setup, companyId, misses),
     closing ? null : dueAtOf(setup, companyId, misses),
     closing ? UNHANDLED : stillHandled(setup, companyId, handledSoFar),
   ]);
@@ -69,6 +82,8 @@ export async function entryOf(
     ...handling,
     closing,
     closedAt: closing?.at ?? null,
-    ...(closing && { expireAt: new Date(closing.at + KEPT_AFTER_CLOSING_DAYS * millisecondsInDay) }),
+    ...(closing && {
+      expireAt: new Date(closing.at + KEPT_AFTER_CLOSING_DAYS * millisecondsInDay),
+    }),
   };
 }

@@ -30,7 +30,12 @@ function replacing<Fact extends Miss | RealConversation>(
 }
 
 /** Everything is cut at one instant, so no miss outlives what closed it. */
-function trimmed({ misses, conversations, machineCallIds, dismissals }: RingBackLedger): RingBackLedger {
+function trimmed({
+  misses,
+  conversations,
+  machineCallIds,
+  dismissals,
+}: RingBackLedger): RingBackLedger {
   const since = Math.max(misses.at(-MOST_KEPT)?.at ?? 0, conversations.at(-MOST_KEPT)?.at ?? 0);
   return {
     misses: misses.filter(({ at }) => at >= since),
@@ -53,7 +58,8 @@ export function withCall(ledger: RingBackLedger, record: CallRecord): RingBackLe
 export function closingOf(ledger: RingBackLedger, miss: Miss): Closing | undefined {
   const closings: Closing[] = [
     ...ledger.conversations.filter(
-      ({ at, callId }) => at >= miss.at && callId !== miss.callId && !ledger.machineCallIds.includes(callId),
+      ({ at, callId }) =>
+        at >= miss.at && callId !== miss.callId && !ledger.machineCallIds.includes(callId),
     ),
     ...ledger.dismissals.filter(({ through }) => through >= miss.at),
   ];

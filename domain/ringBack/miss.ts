@@ -8,7 +8,8 @@ import { missedAtOf } from './conversation';
 
 function howOf({ outcome, events }: CallRecord): Miss['how'] {
   if (eventsOfType(events, 'ringBackRequested').length > 0) return 'asked';
-  const isTelling = outcome === 'voicemail' || outcome === 'gaveUpInQueue' || outcome === 'gaveUpInMenu';
+  const isTelling =
+    outcome === 'voicemail' || outcome === 'gaveUpInQueue' || outcome === 'gaveUpInMenu';
   return isTelling ? outcome : 'missed';
 }
 

@@ -13,6 +13,7 @@ import { Glyph } from '../components/ui/Glyph';
 import { Tap } from '../components/ui/Tap';
 import { Words } from '../components/ui/Words';
 import { useUnreadCounts } from '../hooks/messages/useUnreadCounts';
+import { useOpenRingBacks } from '../hooks/ringBack/useRingBacks';
 import { CORNER, LIFT, SPACE } from '../theme/metrics';
 import { bevelOf, themedStyles } from '../theme/usePalette';
 import { TABS, type TabName } from './tabs';
@@ -21,6 +22,10 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): Re
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const { voicemail, fax, chat, texts } = useUnreadCounts();
+  const badges: Partial<Record<TabName, { count: number; counted?: string }>> = {
+    Calls: { count: useOpenRingBacks().rows.length, counted: 'to ring back' },
+    Messages: { count: voicemail + fax + chat + texts },
+  };
 
   return (
     <View
@@ -33,12 +38,12 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): Re
         {state.routes.map(({ key, name, params }, index) => {
           const { icon, activeIcon } = TABS[name as TabName];
           const active = index === state.index;
-          const unread = name === 'Messages' ? voicemail + fax + chat + texts : 0;
+          const { count = 0, counted } = badges[name as TabName] ?? {};
           return (
             <Tap
               key={key}
               role="tab"
-              aria-label={labelWithCount(name, unread)}
+              aria-label={labelWithCount(name, count, counted)}
               aria-selected={active}
               onPress={() => navigation.navigate(name, params)}
               style={styles.tab}
@@ -50,7 +55,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): Re
                   tone={active ? 'onFill' : 'quiet'}
                   size={21}
                 />
-                <CountBadge count={unread} style={styles.badge} />
+                <CountBadge count={count} style={styles.badge} />
               </View>
               <Words kind="tag" tone={active ? 'ink' : 'quiet'} maxFontSizeMultiplier={1.1}>
                 {name}

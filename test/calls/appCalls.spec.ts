@@ -97,6 +97,8 @@ test('calls are answered, declined and missed, and each shows in Recent', async 
   await expect(incomingScreen(page)).toBeHidden({ timeout: 10_000 });
 
   await tab(page, 'Missed').click();
+  await button(page, 'Showing: To ring back').click();
+  await text(page, 'My missed calls').click();
   await expect(button(page, /^Details of the call/)).toHaveCount(2);
   await button(page, /^Withheld\. Missed/).click();
   await expect(text(page, 'Missed call')).toBeVisible();

@@ -15,3 +15,4 @@ export async function passMinute() {
   await runScheduled('retryJobs');
 }
 export { tidyMeetings } from '#functions/src/meetings/tidying';
+export { followCall } from '#functions/src/ringBacks/followCall';

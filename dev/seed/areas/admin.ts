@@ -48,6 +48,8 @@ async function addSalesQueue({ people }: Sample, overflowBoxId: string): Promise
       overflowAction: 'voicemail',
       overflowBoxId,
       overflowE164: null,
+      offersRingBack: true,
+      ringBackMinutes: 30,
     },
     amara.user,
   );

@@ -6,6 +6,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { named } from '#domain/callFlow/flow/events';
 import { partyKeysFor } from '#domain/history/partySearch';
+import { recordIdOf } from '#domain/callFlow/records/recordId';
 import { callLogsOf, type CallLog } from '#domain/model/call';
 import type { CallEvent, Named } from '#domain/model/callEvent';
 import { database, refTo } from '#functions/src/core/database';
@@ -146,7 +147,7 @@ export async function seed({ company, people }: Sample): Promise<void> {
   for (const [name, entries] of Object.entries(LOGS)) {
     const person = people[name as CastName];
     for (const [handle, remoteName, minutesAgo, durationSec] of entries) {
-      const id = randomUUID();
+      const id = recordIdOf({ id: randomUUID() }, { extensionId: person.extension.id });
       const remote = REMOTES[remoteName];
       const startedAt = subMinutes(Date.now(), minutesAgo).getTime();
       const handling = handle({ person, remote, talked: durationSec > 0, minutesAgo, salesTeam });

@@ -9,6 +9,7 @@ import { readAhead } from '../flow/readAhead';
 import { chooseCallerId } from '../ringing/callerIds';
 import { findExtensionId, readDialled } from '../ringing/dialledNumbers';
 import { findAccount, findDialler, readIntent } from '../ringing/dialler';
+import { findOpenRingBack } from '../ringing/ringBack';
 import { readAheadExtension } from '../routing/extension';
 import { findCalledNumber } from '../routing/numbers';
 import { newCall } from '../state/call';
@@ -25,14 +26,18 @@ async function readForOwnNumber(flow: Flow, to: string): Promise<void> {
 }
 
 async function readForOutside(flow: Flow, event: EventOf<'start'>, userId: string): Promise<void> {
-  const [dialler, { kind }] = await Promise.all([
+  const [dialler, dialled] = await Promise.all([
     findDialler(flow, userId),
     readDialled(flow, event.to),
   ]);
-  if (!dialler || kind !== 'external') return;
+  if (!dialler || dialled.kind !== 'external') return;
 
   const callerId = readIntent(event.intent)?.callerId;
-  readAhead(flow.setup.find(USAGE, userId), chooseCallerId(flow, dialler, callerId));
+  readAhead(
+    flow.setup.find(USAGE, userId),
+    chooseCallerId(flow, dialler, callerId),
+    findOpenRingBack(flow, dialled.e164),
+  );
 }
 
 /** The SIP account names its user, extension and company, so none of them waits for another. */

@@ -12,7 +12,9 @@ import { colleagueOn, isLive } from '../state/selectors';
 /** When one change moves the caller between two calls, the call that has them now wins. */
 function store({ writes }: Flow, row: RingBack): void {
   const collection = ringBacksOf(row.companyId);
-  const earlier = writes.find((each) => each.collection.path === collection.path && each.id === row.id);
+  const earlier = writes.find(
+    (each) => each.collection.path === collection.path && each.id === row.id,
+  );
   if (!earlier) writes.push({ collection, id: row.id, row });
   else if (row.liveCall) earlier.row = row;
 }
@@ -44,7 +46,8 @@ function requestFollowUp({ call, effects }: Flow, before: Call): void {
     (record) => conversationIn(record) ?? (missedAtOf(record) && !wasTurnedAway(call)),
   );
   const isChanged =
-    JSON.stringify([was.callRecords, was.callLogs]) !== JSON.stringify([now.callRecords, now.callLogs]);
+    JSON.stringify([was.callRecords, was.callLogs]) !==
+    JSON.stringify([now.callRecords, now.callLogs]);
   if (matters && isChanged) {
     effects.push({ kind: 'updateRingBack', companyId: call.companyId, callId: call.id });
   }

@@ -25,7 +25,13 @@ export type Effect =
     }
   /** One that was stored by 0.1.0 has no `callId`. */
   | { kind: 'storeVoicemail'; callId?: string; recording: string; details: MessageDetails }
-  | { kind: 'markVoicemail'; companyId: string; voicemailId: string; marks: VoicemailMarks; listener?: Named }
+  | {
+      kind: 'markVoicemail';
+      companyId: string;
+      voicemailId: string;
+      marks: VoicemailMarks;
+      listener?: Named;
+    }
   | { kind: 'removeRecording'; recording: string }
   | { kind: 'logLostRecording'; callId: string }
   | { kind: 'logFaxError'; callId: string; faxError: string }

@@ -3,6 +3,9 @@
 import type { Call, Participant } from '../state/call';
 
 /** The id of the participant's ActiveCall, and of its CallLog row. */
-export function recordIdOf(call: Pick<Call, 'id'>, participant: Pick<Participant, 'extensionId'>): string {
+export function recordIdOf(
+  call: Pick<Call, 'id'>,
+  participant: Pick<Participant, 'extensionId'>,
+): string {
   return `${call.id}-${participant.extensionId}`;
 }

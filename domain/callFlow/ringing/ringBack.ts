@@ -22,7 +22,10 @@ export function numbersEngagedBy(call: Call): string[] {
   return [...numbers].filter((number) => number.startsWith('+'));
 }
 
-export async function findOpenRingBack({ setup, call }: Flow, e164: string): Promise<RingBack | undefined> {
+export async function findOpenRingBack(
+  { setup, call }: Flow,
+  e164: string,
+): Promise<RingBack | undefined> {
   const entry = await setup.find(ringBacksOf(call.companyId), e164);
   return entry?.isOpen ? entry : undefined;
 }
@@ -35,7 +38,11 @@ export async function isOnAnotherCall(flow: Flow, { id, liveCall }: RingBack): P
   return other !== undefined && numbersEngagedBy(other).includes(id);
 }
 
-export async function refuseSecondRinger(flow: Flow, entry: RingBack, { extension }: Dialler): Promise<void> {
+export async function refuseSecondRinger(
+  flow: Flow,
+  entry: RingBack,
+  { extension }: Dialler,
+): Promise<void> {
   const ringer = entry.liveCall?.by;
   if (!ringer || ringer.id === extension.id || !(await isOnAnotherCall(flow, entry))) return;
   throw new Refusal('failed-precondition', `${ringer.name} is on the phone to them now.`);

@@ -25,7 +25,11 @@ export interface DialOrder {
 
 async function dialExternal(flow: Flow, leg: Leg, order: DialOrder, e164: string): Promise<Next> {
   const { dialler } = order;
-  const [own, party, ringBack] = await Promise.all([findOwnNumber(flow, e164), outsideParty(flow, e164), findOpenRingBack(flow, e164)]);
+  const [own, party, ringBack] = await Promise.all([
+    findOwnNumber(flow, e164),
+    outsideParty(flow, e164),
+    findOpenRingBack(flow, e164),
+  ]);
   // The company's own numbers are reached inside the switch, at no cost.
   if (own && destinationOfNumber(own)) return routeNumber(flow, leg, own);
 

@@ -88,13 +88,29 @@ async function playCurrent(flow: Flow, leg: Leg, playlist: Playlist): Promise<St
   return { do: 'gather', sounds, maxDigits: 1, seconds: KEY_SECONDS };
 }
 
-function markCurrent({ call, effects }: Flow, playlist: Playlist, marks: VoicemailMarks, listener?: Named): void {
+function markCurrent(
+  { call, effects }: Flow,
+  playlist: Playlist,
+  marks: VoicemailMarks,
+  listener?: Named,
+): void {
   const [voicemailId] = playlist.voicemailIds;
   if (!voicemailId) return;
-  effects.push({ kind: 'markVoicemail', companyId: call.companyId, voicemailId, marks, ...(listener && { listener }) });
+  effects.push({
+    kind: 'markVoicemail',
+    companyId: call.companyId,
+    voicemailId,
+    marks,
+    ...(listener && { listener }),
+  });
 }
 
-function markIfHeard(flow: Flow, leg: Leg, activity: ActivityOf<'hearingMessages'>, stoppedAt: number): void {
+function markIfHeard(
+  flow: Flow,
+  leg: Leg,
+  activity: ActivityOf<'hearingMessages'>,
+  stoppedAt: number,
+): void {
   const isHeard = activity.endsAt && stoppedAt >= activity.endsAt - ROUNDING_MS;
   if (isHeard) markCurrent(flow, activity, { read: true }, colleagueOn(leg) ?? PIN_LISTENER);
 }

@@ -15,7 +15,10 @@ import { reviseRingBack } from './revise';
 
 const ADMINS_ALERTED = 50;
 
-export async function alertAbout({ id, companyId, misses: [latest] }: RingBack, title: string): Promise<Alert> {
+export async function alertAbout(
+  { id, companyId, misses: [latest] }: RingBack,
+  title: string,
+): Promise<Alert> {
   const [{ country }, customer] = await Promise.all([
     requireRow('company', COMPANIES, companyId),
     customerNameOf(companyId, id),
@@ -35,11 +38,18 @@ async function alertAdmins([first, ...others]: RingBack[]): Promise<void> {
     findRows(signedUpAdmins(companyId), ADMINS_ALERTED),
   ]);
   const adminIds = admins.map((admin) => admin.id);
-  await sendAlert(adminIds, null, alert, `overdue/${companyId}/${id}/${waitingSince}/${others.length}`);
+  await sendAlert(
+    adminIds,
+    null,
+    alert,
+    `overdue/${companyId}/${id}/${waitingSince}/${others.length}`,
+  );
 
   for (const alerted of [first, ...others]) {
     await reviseRingBack(companyId, alerted.id, ({ entry }) =>
-      entry?.waitingSince === alerted.waitingSince ? { entry: { ...entry, adminsAlerted: true } } : {},
+      entry?.waitingSince === alerted.waitingSince
+        ? { entry: { ...entry, adminsAlerted: true } }
+        : {},
     );
   }
 }
@@ -49,7 +59,8 @@ export async function alertAdminsOfOverdue(now: number): Promise<void> {
     const entries = page.map((snapshot) => rowOf<RingBack>(snapshot));
     for (const companyId of new Set(entries.map((entry) => entry.companyId))) {
       await alertAdmins(entries.filter((entry) => entry.companyId === companyId)).catch(
-        (error: unknown) => logFailure('Alerting admins of overdue callers failed', error, { companyId }),
+        (error: unknown) =>
+          logFailure('Alerting admins of overdue callers failed', error, { companyId }),
       );
     }
   }

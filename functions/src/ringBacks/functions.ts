@@ -4,4 +4,6 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { alertAdminsOfOverdue } from './alerts';
 
-export const alertOverdueRingBacks = onSchedule('every 1 minutes', () => alertAdminsOfOverdue(Date.now()));
+export const alertOverdueRingBacks = onSchedule('every 1 minutes', () =>
+  alertAdminsOfOverdue(Date.now()),
+);

@@ -23,8 +23,10 @@ function notNow(message: string): Refusal {
 /** An entry that the user may not see gets the same answer as one that does not exist. */
 function edit(user: User, number: string, change: Edit): Promise<RingBack | undefined> {
   return reviseRingBack(user.companyId, number, ({ entry, ledger }) => {
-    const isShared = user.role === 'admin' || entry?.readerIds.some((id) => id === user.extensionId);
-    if (!entry || !isShared) throw new Refusal('not-found', 'That caller is no longer on your list.');
+    const isShared =
+      user.role === 'admin' || entry?.readerIds.some((id) => id === user.extensionId);
+    if (!entry || !isShared)
+      throw new Refusal('not-found', 'That caller is no longer on your list.');
     return change(entry, ledger);
   });
 }
@@ -45,7 +47,8 @@ export const ringBackHandlers: Handlers<typeof ringBackOperations> = {
     await edit(caller, number, (entry) => {
       requireOpen(entry);
       const holder = (entry.liveCall ?? claimAt(entry, Date.now()))?.by;
-      if (holder && holder.id !== by.id) throw notNow(`${holder.name} has already claimed this caller.`);
+      if (holder && holder.id !== by.id)
+        throw notNow(`${holder.name} has already claimed this caller.`);
       return { entry: { ...entry, claim: { by, at: Date.now(), dialled: false } } };
     });
   },
@@ -66,9 +69,15 @@ export const ringBackHandlers: Handlers<typeof ringBackOperations> = {
   async closeRingBack({ number, reason, lastMissedAt }, caller) {
     await edit(caller, number, (entry, ledger) => {
       if (!entry.isOpen) return {};
-      if (entry.lastMissedAt > lastMissedAt) throw notNow('They have just rung again, so it is still open.');
+      if (entry.lastMissedAt > lastMissedAt)
+        throw notNow('They have just rung again, so it is still open.');
 
-      const dismissal = { by: asColleague(caller), at: Date.now(), reason, through: entry.lastMissedAt };
+      const dismissal = {
+        by: asColleague(caller),
+        at: Date.now(),
+        reason,
+        through: entry.lastMissedAt,
+      };
       return { ledger: { ...ledger, dismissals: [...ledger.dismissals, dismissal] } };
     });
   },
@@ -77,7 +86,10 @@ export const ringBackHandlers: Handlers<typeof ringBackOperations> = {
     await edit(caller, number, (entry, before) => {
       if (!entry.closing) return {};
       if (!mayReopen(entry, caller)) {
-        throw new Refusal('permission-denied', 'Only the person who rang or closed it can reopen it.');
+        throw new Refusal(
+          'permission-denied',
+          'Only the person who rang or closed it can reopen it.',
+        );
       }
       const ledger = withoutClosing(before, entry.closing);
       const { closing: later } = standingOf(ledger);

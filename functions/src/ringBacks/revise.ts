@@ -45,12 +45,16 @@ async function markReturns(
   });
   const calls = await Promise.all(
     changed.map(async ({ callId }) => ({
-      returned: returnOf(after, callId),
+      callId,
       rows: await rowsOfCall(transaction, companyId, callId),
     })),
   );
-  for (const { returned, rows } of calls) {
-    for (const row of rows) transaction.update(row, { returned });
+  for (const { callId, rows } of calls) {
+    const returned = returnOf(after, callId);
+    const [record, ...others] = rows;
+    // Reports count returned calls, so they tally the record again.
+    if (record) transaction.update(record, { returned, isTallied: false });
+    for (const row of others) transaction.update(row, { returned });
   }
 }
 

@@ -8,7 +8,7 @@ import { callRecordsOf } from '#domain/model/callRecord';
 import { voicemailsOf } from '#domain/model/voicemail';
 import { findRow, refTo } from '../core/database';
 
-/** Its record, everybody's row of it and its voicemail, as far as they exist. */
+/** Its record first, then everybody's row of it and its voicemail, as far as they exist. */
 export async function rowsOfCall(
   transaction: Transaction,
   companyId: string,

@@ -16,7 +16,12 @@ export const voicemailHandlers: Handlers<typeof voicemailOperations> = {
 
   async markVoicemail({ voicemailId, heard, ...marks }, caller) {
     await requireOwnVoicemail(caller, voicemailId);
-    await markVoicemail(caller.companyId, voicemailId, marks, heard ? asColleague(caller) : undefined);
+    await markVoicemail(
+      caller.companyId,
+      voicemailId,
+      marks,
+      heard ? asColleague(caller) : undefined,
+    );
   },
 
   async setVoicemailPin({ boxId, pin }, caller) {

@@ -5,7 +5,12 @@ import { voicemailsOf, type VoicemailMarks } from '#domain/model/voicemail';
 import { database, findRow, refTo } from '../core/database';
 
 /** Deleting twice keeps the first date, so a repeat does not put off the purge. */
-export function markVoicemail(companyId: string, id: string, marks: VoicemailMarks, listener?: Named): Promise<void> {
+export function markVoicemail(
+  companyId: string,
+  id: string,
+  marks: VoicemailMarks,
+  listener?: Named,
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const voicemail = await findRow(voicemailsOf(companyId), id, transaction);
     if (!voicemail) return;

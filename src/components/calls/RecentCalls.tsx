@@ -12,6 +12,8 @@ import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { placeCall } from '../../services/calling/placeCall';
 import { lengthInUnits, momentText } from '../../utils/timeText';
 import { PartyList } from '../list/PartyList';
+import { ReturnedNote } from '../ringBack/ReturnedNote';
+import { returnedText } from '../ringBack/ringBackText';
 import type { BlankProps } from '../ui/Blank';
 import { Glyph } from '../ui/Glyph';
 import { RoundButton } from '../ui/RoundButton';
@@ -40,25 +42,29 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
   const outcome = outcomeText(call)?.replace(/ /g, '\u00a0');
   const summary = `${momentText(call.startedAt)} · ${outcome ?? lengthInUnits(call.durationSec)}`;
   const isWithheld = call.remoteE164 === '';
+  const returned = call.returned ? `. ${returnedText(call.returned)}` : '';
   const openDetail = (): void => navigation.navigate('CallDetail', { callLogId: call.id });
 
   return (
     <Row
-      aria-label={`${isWithheld ? name : `Call ${name}`}. ${label}, ${summary}`}
+      aria-label={`${isWithheld ? name : `Call ${name}`}. ${label}, ${summary}${returned}`}
       title={name}
-      tone={call.direction === 'missed' ? 'danger' : undefined}
+      tone={call.direction === 'missed' && !returned ? 'danger' : undefined}
       leading={<CallerMark name={name} number={call.remoteE164} size={42} />}
       detail={
-        <Stack across gap="xs">
-          <Glyph
-            name={icon}
-            tone={outcome && call.direction === 'out' ? 'quiet' : tone}
-            size={14}
-          />
-          <Words kind="hint" tone="quiet" style={styles.summary}>
-            {summary}
-          </Words>
-        </Stack>
+        <>
+          <Stack across gap="xs">
+            <Glyph
+              name={icon}
+              tone={returned || (outcome && call.direction === 'out') ? 'quiet' : tone}
+              size={14}
+            />
+            <Words kind="hint" tone="quiet" style={styles.summary}>
+              {summary}
+            </Words>
+          </Stack>
+          <ReturnedNote returned={call.returned} />
+        </>
       }
       onPress={isWithheld ? openDetail : () => placeCall(call.remoteE164)}
       actions={

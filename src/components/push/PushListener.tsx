@@ -17,6 +17,7 @@ const ICONS: Record<PushTarget['opens'], IconName> = {
   conversation: 'chatbubble',
   task: 'checkbox',
   directChat: 'at',
+  ringBack: 'call',
   meeting: 'videocam',
 };
 

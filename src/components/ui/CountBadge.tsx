@@ -16,8 +16,12 @@ interface CountBadgeProps {
 
 const MOST_SHOWN = 99;
 
-export function labelWithCount(label: string, count: number = 0): string {
-  return count > 0 ? `${label}, ${count} unread` : label;
+export function labelWithCount(
+  label: string,
+  count: number = 0,
+  counted: string = 'unread',
+): string {
+  return count > 0 ? `${label}, ${count} ${counted}` : label;
 }
 
 export function CountBadge({ count, fill = 'danger', style }: CountBadgeProps): ReactNode {

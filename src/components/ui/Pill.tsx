@@ -14,13 +14,14 @@ interface PillProps extends TapProps {
   label: string;
   chosen: boolean;
   count?: number;
+  counted?: string;
 }
 
-export function Pill({ label, chosen, count = 0, style, ...tap }: PillProps): ReactNode {
+export function Pill({ label, chosen, count = 0, style, counted, ...tap }: PillProps): ReactNode {
   const styles = useStyles();
   return (
     <Tap
-      aria-label={labelWithCount(label, count)}
+      aria-label={labelWithCount(label, count, counted)}
       {...tap}
       style={[styles.pill, chosen ? styles.chosen : styles.resting, style]}
     >

@@ -10,6 +10,8 @@ export interface Segment<Value> {
   value: Value;
   label: string;
   count?: number;
+  /** What a screen reader calls the count, if not "unread". */
+  counted?: string;
 }
 
 interface SegmentsProps<Value> {
@@ -45,6 +47,7 @@ export function Segments<Value extends string | number>({
             {...(as === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             label={segment.label}
             count={segment.count}
+            counted={segment.counted}
             chosen={chosen}
             onPress={() => onChange(segment.value)}
           />

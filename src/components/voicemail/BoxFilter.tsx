@@ -1,16 +1,11 @@
 // ─── Component: narrows the list to one box ──────────────────────────────────
 
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { VoicemailBox } from '#domain/model/voicemail';
 import { boxLabel } from '../../hooks/voicemail/useMyBoxes';
-import { SPACE } from '../../theme/metrics';
-import { MOST_SCALE } from '../../theme/typography';
-import { ChoiceSheet, type Choice } from '../ui/ChoiceSheet';
-import { Glyph } from '../ui/Glyph';
-import { Tap } from '../ui/Tap';
-import { Words } from '../ui/Words';
+import { ListFilter } from '../list/ListFilter';
+import type { Choice } from '../ui/ChoiceSheet';
 
 interface BoxFilterProps {
   boxes: VoicemailBox[];
@@ -31,46 +26,12 @@ function choiceOf(box: VoicemailBox): Choice<string> {
 }
 
 export function BoxFilter({ boxes, boxId, onChange }: BoxFilterProps): ReactNode {
-  const [open, setOpen] = useState(false);
-  const choices = [ALL_BOXES, ...boxes.map(choiceOf)];
-  const { label } = choices.find(({ value }) => value === boxId) ?? ALL_BOXES;
-
   return (
-    <>
-      <Tap aria-label={`Showing: ${label}`} onPress={() => setOpen(true)} style={styles.opener}>
-        <Words
-          kind="strong"
-          tone="accent"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MOST_SCALE.frame}
-          style={styles.label}
-        >
-          {label}
-        </Words>
-        <Glyph name="chevron-down" size={16} />
-      </Tap>
-      <ChoiceSheet
-        open={open}
-        title="Show voicemail from"
-        choices={choices}
-        value={boxId}
-        onChange={onChange}
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <ListFilter<string | undefined>
+      title="Show voicemail from"
+      choices={[ALL_BOXES, ...boxes.map(choiceOf)]}
+      value={boxId}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  opener: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    marginHorizontal: SPACE.lg,
-    marginTop: SPACE.xs,
-    // The list brings its own gutter.
-    marginBottom: -SPACE.md,
-    zIndex: 1,
-  },
-  label: { flexShrink: 1 },
-});

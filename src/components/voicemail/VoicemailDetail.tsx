@@ -1,15 +1,14 @@
 // ─── Component: who left a message, its player and its facts ─────────────────
 
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Voicemail } from '#domain/model/voicemail';
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useKnownName } from '../../hooks/contacts/usePartyName';
 import { boxLabel, useMyBoxes } from '../../hooks/voicemail/useMyBoxes';
-import { markVoicemail, restoreVoicemail } from '../../services/voicemail/actions';
-import { usePlaybackStore } from '../../stores/playbackStore';
-import { showFailure } from '../../stores/toastStore';
+import { useReadOnceHeard } from '../../hooks/voicemail/useReadOnceHeard';
+import { restoreVoicemail } from '../../services/voicemail/actions';
 import { lengthInUnits, momentText } from '../../utils/timeText';
 import { CallerMark } from '../calls/CallerMark';
 import { ClipPlayer } from '../audio/ClipPlayer';
@@ -18,23 +17,13 @@ import { SaveCustomerButton } from '../customers/SaveCustomerButton';
 import { FollowUp } from '../history/FollowUp';
 import { DeletedNotice } from '../messages/Restoring';
 import { Scroller } from '../page/Scroller';
+import { ReturnedNote } from '../ringBack/ReturnedNote';
 import { Fact } from '../ui/Fact';
 import { Pane } from '../ui/Pane';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
+import { Listeners } from './Listeners';
 import { VoicemailActions } from './VoicemailActions';
-
-/** A message counts as read once it is heard, not when it is merely opened. */
-function useReadOnceHeard(voicemail: Voicemail): void {
-  const { mediaKey, read } = voicemail;
-  const heard = usePlaybackStore((state) => state.mediaKey === mediaKey && state.heard);
-  const markRead = useEffectEvent(() => {
-    if (!read) markVoicemail(voicemail, { read: true }).catch(showFailure);
-  });
-  useEffect(() => {
-    if (heard) markRead();
-  }, [heard]);
-}
 
 export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactNode {
   const { boxId, fromE164, fromName, receivedAt, durationSec, forwarded } = voicemail;
@@ -56,6 +45,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
             {number}
           </Words>
         )}
+        <ReturnedNote returned={voicemail.returned} centred />
       </Stack>
       <Pane>
         <ClipPlayer clip={voicemail} adjustable />
@@ -73,6 +63,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
         <Fact name="Date" value={momentText(forwarded?.leftAt ?? receivedAt)} />
         {forwarded && <Fact name="Forwarded by" value={forwarded.by} />}
         {box && <Fact name="Box" value={boxLabel(box)} />}
+        {box?.kind === 'shared' && <Listeners voicemail={voicemail} />}
         <Fact name="Length" value={lengthInUnits(durationSec)} />
       </Pane>
     </Scroller>

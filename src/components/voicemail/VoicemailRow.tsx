@@ -14,10 +14,12 @@ import { CORNER, SPACE } from '../../theme/metrics';
 import { lengthInUnits, momentText } from '../../utils/timeText';
 import { CallerMark } from '../calls/CallerMark';
 import { RestoreButton } from '../messages/Restoring';
+import { returnedText } from '../ringBack/ringBackText';
 import { FillLayer } from '../ui/FillLayer';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
 import { Words } from '../ui/Words';
+import { listenerNames } from './Listeners';
 
 interface VoicemailRowProps {
   voicemail: Voicemail;
@@ -45,6 +47,8 @@ export function VoicemailRow({ voicemail, boxName, onOpen }: VoicemailRowProps):
   const lines = [
     `${momentText(receivedAt)} · ${lengthInUnits(durationSec)}`,
     forwarded ? `Forwarded by ${forwarded.by}` : boxName,
+    boxName && voicemail.listeners?.length && `Heard by ${listenerNames(voicemail)}`,
+    voicemail.returned && returnedText(voicemail.returned),
   ].filter(Boolean);
 
   return (

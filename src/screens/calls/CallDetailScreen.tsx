@@ -19,6 +19,7 @@ import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { CallRecordingCard } from '../../components/recording/CallRecordingCard';
+import { ReturnedNote } from '../../components/ringBack/ReturnedNote';
 import { Fact } from '../../components/ui/Fact';
 import { Pane } from '../../components/ui/Pane';
 import { RoundButton } from '../../components/ui/RoundButton';
@@ -82,6 +83,7 @@ function Detail({ call }: { call: CallLog }): ReactNode {
   return (
     <Scroller>
       <PartyHeading number={remoteE164} name={call.remoteName} size={76} />
+      <ReturnedNote returned={call.returned} centred />
       {remoteE164 !== '' && <Actions number={remoteE164} />}
       <SaveCustomerButton number={remoteE164} name={call.remoteName} />
       {recorded && <CallRecordingCard callId={recorded.callId} />}

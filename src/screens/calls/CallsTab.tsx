@@ -8,7 +8,9 @@ import { Dialpad } from '../../components/calls/Dialpad';
 import { LineBadge } from '../../components/calls/LineBadge';
 import { RecentCalls } from '../../components/calls/RecentCalls';
 import { TabPage } from '../../components/page/TabPage';
+import { MissedCalls } from '../../components/ringBack/MissedCalls';
 import { Segments } from '../../components/ui/Segments';
+import { useOpenRingBacks } from '../../hooks/ringBack/useRingBacks';
 import { useFirstPermissionRequest } from '../../hooks/ringCheck/useFirstPermissionRequest';
 import type { TabParams } from '../../navigation/tabs';
 
@@ -22,6 +24,7 @@ export function CallsTab(): ReactNode {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Calls'>>();
   const current = SEGMENTS.find(({ value }) => value === params?.segment)?.value ?? 'keypad';
+  const waiting = { count: useOpenRingBacks().rows.length, counted: 'to ring back' };
   useFirstPermissionRequest();
 
   return (
@@ -32,7 +35,9 @@ export function CallsTab(): ReactNode {
         <>
           <Segments
             label="Calls"
-            segments={SEGMENTS}
+            segments={SEGMENTS.map((each) =>
+              each.value === 'missed' ? { ...each, ...waiting } : each,
+            )}
             value={current}
             onChange={(segment) =>
               navigation.navigate('Tabs', { screen: 'Calls', params: { segment } })
@@ -42,11 +47,9 @@ export function CallsTab(): ReactNode {
         </>
       }
     >
-      {current === 'keypad' ? (
-        <Dialpad key={params?.number} initialNumber={params?.number} />
-      ) : (
-        <RecentCalls key={current} missedOnly={current === 'missed'} />
-      )}
+      {current === 'keypad' && <Dialpad key={params?.number} initialNumber={params?.number} />}
+      {current === 'recent' && <RecentCalls missedOnly={false} />}
+      {current === 'missed' && <MissedCalls />}
     </TabPage>
   );
 }

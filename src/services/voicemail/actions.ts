@@ -12,7 +12,7 @@ const lane = 'voicemail';
 
 export function markVoicemail(
   row: Voicemail,
-  marks: VoicemailMarks,
+  marks: VoicemailMarks & { heard?: true },
   receipt?: Receipt,
 ): Promise<void> {
   const input = { voicemailId: row.id, ...marks };

@@ -5,7 +5,7 @@ import { createRow, patchRow } from '../data/rowChanges';
 import type { OperationChanges } from '../sendQueue/operationChanges';
 
 export const voicemailOperationChanges: OperationChanges = {
-  markVoicemail: ({ voicemailId, ...marks }, { account }) => [
+  markVoicemail: ({ voicemailId, heard: _heard, ...marks }, { account }) => [
     patchRow(voicemailsOf(account.company.id), voicemailId, marks),
   ],
 

@@ -3,6 +3,7 @@
 import { seed as seedCalls } from '#dev/seed/areas/calls';
 import { seed as seedCustomers } from '#dev/seed/areas/customers';
 import { seed as seedHistory } from '#dev/seed/areas/history';
+import { seed as seedRingBacks } from '#dev/seed/areas/ringBacks';
 import { TEST_NUMBERS } from '#dev/testNumbers';
 import { button, expect, field } from '../../../support/app';
 import { callLogOf } from '../../../support/callRecords';
@@ -16,6 +17,7 @@ export const calls: Area<{ callLogId: string; customerId: string }> = {
     await seedCalls(sample);
     await seedCustomers(sample);
     await seedHistory(sample);
+    await seedRingBacks(sample);
     const { id: customerId } = await addCustomer(sample.company, {
       name: 'Annunziata Featherstonehaugh-Cholmondeley',
       organisation: 'North Riding Agricultural Machinery Cooperative',
@@ -46,6 +48,11 @@ export const calls: Area<{ callLogId: string; customerId: string }> = {
       await button(page, 'Close').click();
       await expect(callScreen(page)).toBeHidden();
       await segment('Recent', 'Marlowe Joinery');
+      await segment('Missed', 'Left a message');
+    },
+    async RingBack({ open, sheet }) {
+      await open('Left a message', { number: TEST_NUMBERS.echo.e164 });
+      await sheet('Close it', 'Why is no call needed?');
     },
     CallDetail: ({ open }, { callLogId }) => open('How it was handled', { callLogId }),
     async Contacts({ openTab, sheet, segment }) {
