@@ -4,6 +4,7 @@ import type { CallLog } from '../model/call';
 import type { CallRecord } from '../model/callRecord';
 import type { Fax } from '../model/fax';
 import type { Note } from '../model/history';
+import type { TextMessage } from '../model/text';
 import type { Voicemail } from '../model/voicemail';
 
 export interface HistoryRows {
@@ -13,6 +14,7 @@ export interface HistoryRows {
   record: CallRecord;
   voicemail: Voicemail;
   fax: Fax;
+  text: TextMessage;
   note: Note;
 }
 
@@ -27,6 +29,7 @@ const TIMES: { [Kind in EntryKind]: (row: HistoryRows[Kind]) => number } = {
   record: ({ startedAt }) => startedAt,
   voicemail: ({ receivedAt }) => receivedAt,
   fax: ({ createdAt }) => createdAt,
+  text: ({ at }) => at,
   note: ({ writtenAt }) => writtenAt,
 };
 

@@ -11,6 +11,7 @@ import {
   recordsWith,
   voicemailsFrom,
 } from '../queries/history';
+import { textsWith } from '../queries/texts';
 import type { HistoryRows } from './entries';
 
 /** What decides which rows a person may read. */
@@ -21,23 +22,24 @@ export interface Reader {
   queueIds: string[];
   boxIds: string[];
   sharedBoxIds: string[];
+  textLineIds: string[];
 }
 
 export type HistoryQueries = { [Kind in keyof HistoryRows]: Query<HistoryRows[Kind]>[] };
 
-/** The rules may read ten documents for a query: the user's, and one for each queue or box. */
+/** The rules may read ten documents for a query: the user's, and one for each line. */
 const MOST_LINES_A_QUERY = 9;
 /** Of the 60 that opening a timeline may read. The rest are the customer and the user's queues. */
 const ROWS_ON_OPENING = 44;
 
-/** Queues or boxes, in groups that one query can ask for together with so many numbers. */
+/** Queues, boxes or text lines, in groups that one query can ask for together with so many numbers. */
 export function lineGroups(lineIds: string[], numberCount: number = 1): string[][] {
   const fitting = Math.floor(MOST_VALUES_IN_A_FILTER / numberCount);
   return inGroupsOf(Math.min(MOST_LINES_A_QUERY, fitting), lineIds);
 }
 
 export function historyQueries(reader: Reader, numbers: string[]): HistoryQueries {
-  const { companyId, extensionId, isAdmin, queueIds, boxIds, sharedBoxIds } = reader;
+  const { companyId, extensionId, isAdmin, queueIds, boxIds, sharedBoxIds, textLineIds } = reader;
 
   function across<Row>(
     lineIds: string[],
@@ -53,6 +55,7 @@ export function historyQueries(reader: Reader, numbers: string[]): HistoryQuerie
       : [...across(queueIds, queueRecordsWith), ...across(sharedBoxIds, boxRecordsWith)],
     voicemail: across(boxIds, voicemailsFrom),
     fax: extensionId ? [faxesWith(companyId, extensionId, numbers)] : [],
+    text: across(textLineIds, textsWith),
     note: [notesAbout(companyId, numbers)],
   };
 }

@@ -48,13 +48,13 @@ export function threadsWith(
 export function textsWith(
   companyId: string,
   lineIds: string[],
-  outsideNumber: string,
+  outsideNumbers: string[],
 ): Query<TextMessage> {
   return {
     from: textsOf(companyId),
     where: [
       ['businessE164', 'in', lineIds],
-      ['outsideNumber', '==', outsideNumber],
+      ['outsideNumber', 'in', outsideNumbers],
     ],
     orderBy: [['at', 'desc']],
   };

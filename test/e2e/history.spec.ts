@@ -88,7 +88,7 @@ test('a caller is known while ringing, noted during the call, and found again', 
 
   await test.step('one timeline covers both her numbers, and the note can be changed', async () => {
     await button(page, 'History and notes').click();
-    await expect(text(page, /^You · /)).toBeVisible();
+    await expect(text(page, 'Last spoke to')).toBeVisible();
     await expect(text(page, 'Note by Lee Former')).toBeVisible();
     await inspect(page, 'history');
 

@@ -43,7 +43,7 @@ export async function addTextingOffice() {
     draft,
     stored,
     /** Newest first. */
-    texts: (outside = mobile) => findRows(textsWith(company.id, [sales.e164], outside), 20),
+    texts: (outside = mobile) => findRows(textsWith(company.id, [sales.e164], [outside]), 20),
     async send(body?: string) {
       const input = draft(body);
       await performAs(tom, 'sendText', input);

@@ -7,14 +7,17 @@ import type { HistoryEntry } from '#domain/history/entries';
 import type { CallLog } from '#domain/model/call';
 import type { CallRecord } from '#domain/model/callRecord';
 import type { Fax } from '#domain/model/fax';
+import type { TextMessage } from '#domain/model/text';
 import type { Voicemail } from '#domain/model/voicemail';
 import { countText } from '../../utils/countText';
 import { lengthInUnits, momentText } from '../../utils/timeText';
 import { DIRECTIONS, outcomeText } from '../calls/callLogLooks';
 import { statusLookOf } from '../fax/statusLooks';
+import { STATUS_LOOKS } from '../texts/statusLooks';
 import { LinkRow } from '../ui/LinkRow';
 import { Row } from '../ui/Row';
-import { recordOutcome, recordTitle } from './historyText';
+import { Words } from '../ui/Words';
+import { recordOutcome, recordTitle, textTitle } from './historyText';
 import { NoteRow } from './NoteRow';
 
 function summary(at: number, ...facts: (string | false | null | undefined)[]): string {
@@ -87,6 +90,28 @@ function FaxEntry({ fax }: { fax: Fax }): ReactNode {
   );
 }
 
+function TextEntry({ text }: { text: TextMessage }): ReactNode {
+  const navigation = useNavigation();
+  const { at, body, direction, status, outsideNumber, businessE164 } = text;
+  return (
+    <LinkRow
+      icon="chatbox-outline"
+      title={textTitle(text)}
+      detail={
+        <>
+          <Words numberOfLines={4}>{body}</Words>
+          <Words kind="hint" tone={status === 'failed' ? 'danger' : 'quiet'}>
+            {summary(at, direction === 'out' && STATUS_LOOKS[status].words)}
+          </Words>
+        </>
+      }
+      onPress={() =>
+        navigation.navigate('TextThread', { number: outsideNumber, from: businessE164 })
+      }
+    />
+  );
+}
+
 export function EntryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   switch (entry.kind) {
     case 'call':
@@ -97,6 +122,8 @@ export function EntryRow({ entry }: { entry: HistoryEntry }): ReactNode {
       return <VoicemailEntry voicemail={entry.row} />;
     case 'fax':
       return <FaxEntry fax={entry.row} />;
+    case 'text':
+      return <TextEntry text={entry.row} />;
     case 'note':
       return <NoteRow note={entry.row} />;
   }

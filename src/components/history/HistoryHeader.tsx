@@ -7,6 +7,7 @@ import type { Customer } from '#domain/model/customer';
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';
 import { useLastContact } from '../../hooks/history/useLatest';
+import { useTextLines } from '../../hooks/texts/useTextLines';
 import { placeCall } from '../../services/calling/placeCall';
 import { PartyHeading } from '../call/PartyHeading';
 import { SaveCustomerButton } from '../customers/SaveCustomerButton';
@@ -62,6 +63,7 @@ export function HistoryHeader({ number, numbers, customer }: HistoryHeaderProps)
   const navigation = useNavigation();
   const { user, company } = useAccount();
   const lastContact = useLastContact(numbers);
+  const canText = useTextLines().rows.length > 0;
   const otherNumbers = numbers.filter((other) => other !== number);
   const facts = Object.entries({
     'Last spoke to': lastContact ? lastContactText(lastContact, user.extensionId) : '',
@@ -86,6 +88,14 @@ export function HistoryHeader({ number, numbers, customer }: HistoryHeaderProps)
             numbers={numbers}
             onPick={placeCall}
           />
+          {canText && (
+            <ReachButton
+              icon="chatbox-outline"
+              label="Text"
+              numbers={numbers}
+              onPick={(to) => navigation.navigate('TextThread', { number: to })}
+            />
+          )}
           <ReachButton
             icon="print-outline"
             label="Fax"

@@ -2,6 +2,7 @@
 
 import type { CallOutcome, CallRecord } from '#domain/model/callRecord';
 import type { LastContact } from '#domain/model/history';
+import type { TextMessage } from '#domain/model/text';
 import { lengthInUnits, momentText } from '../../utils/timeText';
 import { OUTGOING } from '../calls/callLogLooks';
 
@@ -13,6 +14,11 @@ const UNANSWERED: Partial<Record<CallOutcome, string>> = {
 
 export function lastContactText({ by, at }: LastContact, ownExtensionId: string | null): string {
   return `${by.id === ownExtensionId ? 'You' : by.name} · ${momentText(at)}`;
+}
+
+export function textTitle({ direction, sender }: TextMessage): string {
+  if (direction === 'in') return 'Incoming text';
+  return sender ? `Text by ${sender.name}` : 'Automatic text';
 }
 
 export function recordTitle({ direction, placedBy, answeredBy, outcome }: CallRecord): string {

@@ -6,9 +6,11 @@ import type { ThreadEnds } from '#domain/model/text';
 import { displayNumber } from '#domain/phoneDisplay';
 import { takesReplies } from '#domain/texts/thread';
 import { useAccount } from '../../context/AccountContext';
+import { useCustomerNumber } from '../../hooks/customers/useCustomer';
 import { lineLabel, useTextLines } from '../../hooks/texts/useTextLines';
 import { placeCall } from '../../services/calling/placeCall';
 import { SaveCustomerButton } from '../customers/SaveCustomerButton';
+import { HistoryButton } from '../history/HistoryButton';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { RoundButton } from '../ui/RoundButton';
 
@@ -23,6 +25,7 @@ export function ThreadActions({
 }: ThreadActionsProps): ReactNode {
   const { country } = useAccount().company;
   const lines = useTextLines().rows;
+  const customer = useCustomerNumber(outsideNumber).row;
   const [choosing, setChoosing] = useState(false);
   if (!takesReplies(outsideNumber)) return null;
 
@@ -30,6 +33,7 @@ export function ThreadActions({
     <>
       <RoundButton icon="call-outline" label="Call" onPress={() => placeCall(outsideNumber)} />
       <SaveCustomerButton round number={outsideNumber} />
+      {customer && <HistoryButton round number={outsideNumber} />}
       {lines.length > 1 && (
         <RoundButton
           icon="swap-horizontal"

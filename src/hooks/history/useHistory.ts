@@ -11,6 +11,7 @@ import { useIsConnected } from '../../stores/networkStore';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 import { statusOfAll } from '../data/useLiveSource';
 import { useMergedList } from '../data/useMergedList';
+import { useTextLines } from '../texts/useTextLines';
 import { useMyBoxes } from '../voicemail/useMyBoxes';
 
 const MOST_QUEUES = 100;
@@ -32,6 +33,7 @@ export function useHistory(numbers: string[]): LiveRows<HistoryEntry> {
   const connected = useIsConnected();
   const isAdmin = role === 'admin';
   const boxes = useMyBoxes();
+  const textLines = useTextLines();
   const queues = useLiveList(
     extensionId && !isAdmin ? queuesOfExtension(companyId, extensionId) : null,
     MOST_QUEUES,
@@ -43,8 +45,9 @@ export function useHistory(numbers: string[]): LiveRows<HistoryEntry> {
     queueIds: queues.rows.map(({ id }) => id),
     boxIds: boxes.rows.map(({ id }) => id),
     sharedBoxIds: boxes.rows.filter(({ kind }) => kind === 'shared').map(({ id }) => id),
+    textLineIds: textLines.rows.map(({ id }) => id),
   };
-  const lines = [boxes, queues];
+  const lines = [boxes, queues, textLines];
   const awaitsLines = connected && lines.some(({ loading }) => loading);
   const queries = awaitsLines ? null : historyQueries(reader, numbers);
 
@@ -52,6 +55,7 @@ export function useHistory(numbers: string[]): LiveRows<HistoryEntry> {
     useEntries('note', queries),
     useEntries('voicemail', queries),
     useEntries('fax', queries),
+    useEntries('text', queries),
     useEntries('call', queries),
     useEntries('record', queries),
   ];

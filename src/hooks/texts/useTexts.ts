@@ -50,7 +50,7 @@ export function useUnreadTextCount(): number {
 
 /** Newest first. */
 export function useThreadTexts({ businessE164, outsideNumber }: ThreadEnds): LiveRows<TextMessage> {
-  return useLiveList(textsWith(useAccount().company.id, [businessE164], outsideNumber));
+  return useLiveList(textsWith(useAccount().company.id, [businessE164], [outsideNumber]));
 }
 
 export function useHasStoppedTexts(outsideNumber: string): boolean {
