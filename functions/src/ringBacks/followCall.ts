@@ -3,9 +3,10 @@
 import { callRecordsOf } from '#domain/model/callRecord';
 import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
 import { usersWithMobile } from '#domain/queries/calls';
-import { missedAtOf, outsideNumberOf } from '#domain/ringBack/conversation';
+import { conversationIn, missedAtOf, outsideNumberOf } from '#domain/ringBack/conversation';
 import { withCall } from '#domain/ringBack/ledger';
 import { findRow, findRows } from '../core/database';
+import { recordContact } from '../history/lastContacts';
 import { reviseRingBack } from './revise';
 
 /** Employees ring in from their own mobiles, which their colleagues are not to be shown. */
@@ -22,6 +23,9 @@ export async function followCall(companyId: string, callId: string): Promise<voi
   const record = await findRow(callRecordsOf(companyId), callId);
   const e164 = record && outsideNumberOf(record);
   if (!e164 || (missedAtOf(record) && (await isCompanysOwn(companyId, e164)))) return;
+
+  const conversation = conversationIn(record);
+  if (conversation) await recordContact(companyId, { ...conversation, number: e164 });
 
   await reviseRingBack(companyId, e164, async ({ ledger }, transaction) => {
     // Read again under the lock, or a slow try could undo what later news has said.

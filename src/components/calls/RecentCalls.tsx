@@ -1,7 +1,7 @@
 // ─── Calls: the call log ─────────────────────────────────────────────────────
 
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { searchedCalls } from '#domain/history/searchedLists';
@@ -11,6 +11,7 @@ import { useRecentCalls } from '../../hooks/calls/useRecentCalls';
 import { usePartyName } from '../../hooks/contacts/usePartyName';
 import { placeCall } from '../../services/calling/placeCall';
 import { lengthInUnits, momentText } from '../../utils/timeText';
+import { LiveList } from '../list/LiveList';
 import { PartyList } from '../list/PartyList';
 import { ReturnedNote } from '../ringBack/ReturnedNote';
 import { returnedText } from '../ringBack/ringBackText';
@@ -79,13 +80,15 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
 }
 
 export function RecentCalls({ missedOnly }: { missedOnly: boolean }): ReactNode {
-  return (
-    <PartyList
-      searched={searchedCalls(useAccount().user)}
-      list={useRecentCalls(missedOnly)}
-      renderRow={(call) => <CallLogRow call={call} />}
-      empty={missedOnly ? NONE_MISSED : NO_CALLS}
-    />
+  const { user } = useAccount();
+  const calls = {
+    list: useRecentCalls(missedOnly),
+    renderRow: (call: CallLog): ReactElement => <CallLogRow call={call} />,
+  };
+  return missedOnly ? (
+    <LiveList {...calls} empty={NONE_MISSED} />
+  ) : (
+    <PartyList {...calls} searched={searchedCalls(user)} empty={NO_CALLS} />
   );
 }
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { HistoryEntry } from '#domain/history/entries';
 import type { CallLog } from '#domain/model/call';
-import type { CallRecord } from '#domain/model/callRecord';
+import type { CallRecord, Returned } from '#domain/model/callRecord';
 import type { Fax } from '#domain/model/fax';
 import type { TextMessage } from '#domain/model/text';
 import type { Voicemail } from '#domain/model/voicemail';
@@ -13,6 +13,7 @@ import { countText } from '../../utils/countText';
 import { lengthInUnits, momentText } from '../../utils/timeText';
 import { DIRECTIONS, outcomeText } from '../calls/callLogLooks';
 import { statusLookOf } from '../fax/statusLooks';
+import { ReturnedNote } from '../ringBack/ReturnedNote';
 import { STATUS_LOOKS } from '../texts/statusLooks';
 import { LinkRow } from '../ui/LinkRow';
 import { Row } from '../ui/Row';
@@ -24,15 +25,31 @@ function summary(at: number, ...facts: (string | false | null | undefined)[]): s
   return [momentText(at), ...facts].filter(Boolean).join(' · ');
 }
 
+function CallSummary({ text, returned }: { text: string; returned?: Returned | null }): ReactNode {
+  return (
+    <>
+      <Words kind="hint" tone="quiet">
+        {text}
+      </Words>
+      <ReturnedNote returned={returned} />
+    </>
+  );
+}
+
 function CallEntry({ call }: { call: CallLog }): ReactNode {
   const navigation = useNavigation();
   const { label, icon } = DIRECTIONS[call.direction];
   return (
     <LinkRow
       icon={icon}
-      tone={call.direction === 'missed' ? 'danger' : undefined}
+      tone={call.direction === 'missed' && !call.returned ? 'danger' : undefined}
       title={`${label} call`}
-      detail={summary(call.startedAt, outcomeText(call) ?? lengthInUnits(call.durationSec))}
+      detail={
+        <CallSummary
+          text={summary(call.startedAt, outcomeText(call) ?? lengthInUnits(call.durationSec))}
+          returned={call.returned}
+        />
+      }
       onPress={() => navigation.navigate('CallDetail', { callLogId: call.id })}
     />
   );
@@ -44,13 +61,18 @@ function RecordEntry({ record }: { record: CallRecord }): ReactNode {
   return (
     <Row
       icon={isMissed ? DIRECTIONS.missed.icon : 'people-outline'}
-      tone={isMissed ? 'danger' : undefined}
+      tone={isMissed && !record.returned ? 'danger' : undefined}
       title={recordTitle(record)}
-      detail={summary(
-        record.startedAt,
-        recordOutcome(record),
-        isIncoming && (record.queueName ?? record.lineName),
-      )}
+      detail={
+        <CallSummary
+          text={summary(
+            record.startedAt,
+            recordOutcome(record),
+            isIncoming && (record.queueName ?? record.lineName),
+          )}
+          returned={record.returned}
+        />
+      }
     />
   );
 }

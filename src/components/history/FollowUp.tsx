@@ -43,7 +43,7 @@ function TaskButton({ kind, number, name, at }: FollowUpProps): ReactNode {
       <Button
         look="glass"
         icon="checkbox-outline"
-        label="Make a task"
+        label="Add a task"
         onPress={() => setChoosing(true)}
       />
       {choosing && (

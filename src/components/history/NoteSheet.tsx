@@ -25,6 +25,14 @@ const DELETION: Question = {
   destructive: true,
 };
 
+const DISCARDING: Question = {
+  title: 'Discard what you typed?',
+  detail: 'It hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep writing',
+  destructive: true,
+};
+
 export function NoteSheet({ subject, open }: { subject: NoteSubject; open: boolean }): ReactNode {
   const { user } = useAccount();
   const { number, name, note } = subject;
@@ -48,6 +56,10 @@ export function NoteSheet({ subject, open }: { subject: NoteSubject; open: boole
   const save = useAction(async () => {
     await saveNote(user, subject, text);
     finish();
+  });
+
+  const cancel = useAction(async () => {
+    if (!isChanged || (await askUser(DISCARDING))) finish();
   });
 
   const remove = useAction(async (unwanted: Note) => {
@@ -83,11 +95,10 @@ export function NoteSheet({ subject, open }: { subject: NoteSubject; open: boole
         busy={save.busy}
         onPress={save.run}
       />
-      {isChanged && (
-        <Button look="link" label={note ? 'Discard changes' : 'Discard'} onPress={finish} />
-      )}
-      {note && !isChanged && (
+      {note && !isChanged ? (
         <Button look="caution" label="Delete note" onPress={() => remove.run(note)} />
+      ) : (
+        <Button look="link" label="Cancel" onPress={cancel.run} />
       )}
     </Sheet>
   );

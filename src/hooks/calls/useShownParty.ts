@@ -15,6 +15,7 @@ export function useShownParty(number: string, name: string | null): ShownParty {
   const shownNumber = displayPartyNumber(number, name, useAccount().company.country);
   const knownName = useKnownName(number, name);
   const organisation = useCustomerNumber(number).row?.organisation;
-  const subtitle = organisation ? `${organisation} · ${shownNumber}` : shownNumber;
+  const unbroken = shownNumber.replace(/ /g, '\u00a0');
+  const subtitle = organisation ? `${organisation} · ${unbroken}` : shownNumber;
   return { title: knownName ?? shownNumber, subtitle: knownName && subtitle };
 }
