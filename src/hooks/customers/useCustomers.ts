@@ -23,7 +23,8 @@ export function useCustomers(search: string | null): FoundCustomers {
   const { company } = useAccount();
   const atHand = useLiveList(search === null ? null : customersByName(company.id));
   const wantedKey = search && atHand.hasMore ? customerSearchKeyOf(search) : undefined;
-  const key = useSettled(wantedKey, THUMB_PAUSE_MS);
+  // The text settles, not its key: a space changes no key, and would pass for a pause.
+  const key = customerSearchKeyOf(useSettled(search && wantedKey ? search : '', THUMB_PAUSE_MS));
   const asked = useLiveList(key ? customersWithSearchKey(company.id, key) : null);
 
   return useMemo(() => {
