@@ -13,7 +13,7 @@ export interface Figure {
   valueIn(counts: Counts): number | null;
   /** Puts the value in proportion. */
   remarkOn?(counts: Counts): string | undefined;
-  better?: 'higher' | 'lower';
+  isBetterLow?: true;
 }
 
 function count(counter: Counter, definition: string, more?: Partial<Figure>): Figure {
@@ -35,7 +35,7 @@ const ANSWERED = count('answered', 'A person picked up.', {
   remarkOn: ({ answered, incoming }) => percent('of calls in', answered, incoming),
 });
 const MISSED = count('missed', 'Nobody picked up, even if they left a message.', {
-  better: 'lower',
+  isBetterLow: true,
 });
 const RUNG_BACK = count('rungBack', 'You have spoken since, whoever rang.', {
   remarkOn: ({ rungBack, missed }) => percent('of missed', rungBack, missed),
@@ -53,7 +53,7 @@ const RING_BACK_TIME: Figure = {
   counter: 'rungBack',
   valueIn: ({ ringBackSec, rungBack }) => average(ringBackSec, rungBack),
   remarkOn: (counts) => percent('within an hour', counts.rungBackInAnHour, counts.rungBack),
-  better: 'lower',
+  isBetterLow: true,
 };
 
 export const WAIT: Figure = {
@@ -62,7 +62,7 @@ export const WAIT: Figure = {
   unit: 'seconds',
   counter: 'answered',
   valueIn: ({ waitSec, answered }) => average(waitSec, answered),
-  better: 'lower',
+  isBetterLow: true,
 };
 
 const TALK: Figure = {

@@ -20,7 +20,7 @@ const TARIFFS: Partial<Record<NonNullable<NumberType>, string>> = {
 
 const FIXED_DESTINATIONS: Record<string, string> = {
   incoming: 'Incoming',
-  ownMobile: 'To employees’ own mobiles',
+  ownMobile: 'To employees’ mobiles and forwards',
   other: 'To short and other numbers',
 };
 

@@ -7,6 +7,7 @@ import { MOST_SCALE } from '../../theme/typography';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
 import { CountBadge, labelWithCount } from './CountBadge';
 import { FillLayer } from './FillLayer';
+import { Glyph } from './Glyph';
 import { Tap, type TapProps } from './Tap';
 import { Words } from './Words';
 
@@ -15,21 +16,44 @@ interface PillProps extends TapProps {
   chosen: boolean;
   count?: number;
   counted?: string;
+  /** As a filter: it shows an arrow, and a long label is cut short. */
+  opensChoices?: boolean;
 }
 
-export function Pill({ label, chosen, count = 0, style, counted, ...tap }: PillProps): ReactNode {
+export function Pill({
+  label,
+  chosen,
+  count = 0,
+  counted,
+  opensChoices,
+  style,
+  ...tap
+}: PillProps): ReactNode {
   const styles = useStyles();
+  const tone = chosen ? 'onFill' : 'ink';
   return (
     <Tap
       aria-label={labelWithCount(label, count, counted)}
       {...tap}
-      style={[styles.pill, chosen ? styles.chosen : styles.resting, style]}
+      style={[
+        styles.pill,
+        chosen ? styles.chosen : styles.resting,
+        opensChoices && styles.shrinks,
+        style,
+      ]}
     >
       {chosen && <FillLayer corner={CORNER.round} />}
-      <Words kind="label" tone={chosen ? 'onFill' : 'ink'} maxFontSizeMultiplier={MOST_SCALE.frame}>
+      <Words
+        kind="label"
+        tone={tone}
+        numberOfLines={opensChoices ? 1 : undefined}
+        style={opensChoices && styles.shrinks}
+        maxFontSizeMultiplier={MOST_SCALE.frame}
+      >
         {label}
       </Words>
       <CountBadge count={count} />
+      {opensChoices && <Glyph name="chevron-down" tone={tone} size={14} />}
     </Tap>
   );
 }
@@ -44,5 +68,6 @@ const useStyles = themedStyles((palette) => ({
   },
   // The padding makes up for the missing rim, so that choosing a pill does not resize it.
   chosen: { boxShadow: LIFT.button, paddingHorizontal: SPACE.gutter + 1.5 },
+  shrinks: { flexShrink: 1 },
   resting: { ...bevelOf(palette), paddingHorizontal: SPACE.gutter },
 }));

@@ -1,5 +1,6 @@
 // ─── Routes: admin ───────────────────────────────────────────────────────────
 
+import type { CallFilter } from '#domain/reports/tags';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
 import { BoxesScreen } from '../../screens/admin/callHandling/BoxesScreen';
 import { BoxScreen } from '../../screens/admin/callHandling/BoxScreen';
@@ -26,6 +27,11 @@ import { InviteScreen } from '../../screens/admin/people/InviteScreen';
 import { PeopleScreen } from '../../screens/admin/people/PeopleScreen';
 import { PersonScreen } from '../../screens/admin/people/PersonScreen';
 import { RemovalScreen } from '../../screens/admin/people/RemovalScreen';
+import { CallRecordScreen } from '../../screens/admin/reports/CallRecordScreen';
+import { CompanyCallsScreen } from '../../screens/admin/reports/CompanyCallsScreen';
+import { ReportsScreen } from '../../screens/admin/reports/ReportsScreen';
+import { SubjectReportScreen } from '../../screens/admin/reports/SubjectReportScreen';
+import { UsageScreen } from '../../screens/admin/reports/UsageScreen';
 import { CompanyGreetingScreen } from '../../screens/admin/sounds/CompanyGreetingScreen';
 import { CompanyGreetingsScreen } from '../../screens/admin/sounds/CompanyGreetingsScreen';
 import { HoldMusicScreen } from '../../screens/admin/sounds/HoldMusicScreen';
@@ -36,8 +42,20 @@ import { route } from '../route';
 /** With no id, an editor adds something new. */
 type Editor = { id?: string } | undefined;
 
+/** With no period, a report shows the current one. */
+type Report = { period?: string };
+type CallLog = Report & Partial<Record<keyof CallFilter | 'name', string>>;
+
 export const adminRoutes = {
   Admin: route('admin', () => AdminScreen),
+  AdminReports: route<Report | undefined>('admin/reports', () => ReportsScreen),
+  AdminSubjectReport: route<Report & { subject: string; name?: string }>(
+    'admin/reports/:subject',
+    () => SubjectReportScreen,
+  ),
+  AdminCallLog: route<CallLog | undefined>('admin/calls', () => CompanyCallsScreen),
+  AdminCall: route<{ callId: string }>('admin/calls/:callId', () => CallRecordScreen),
+  AdminUsage: route<Report | undefined>('admin/usage', () => UsageScreen),
   AdminPeople: route('admin/people', () => PeopleScreen),
   AdminInvite: route('admin/invite', () => InviteScreen),
   AdminPerson: route<{ id: string }>('admin/people/:id', () => PersonScreen),

@@ -25,6 +25,14 @@ interface Door {
 }
 
 const SECTIONS: Record<string, Door[]> = {
+  'How it’s going': [
+    {
+      to: 'AdminReports',
+      icon: 'bar-chart-outline',
+      title: 'Reports',
+      detail: 'Who called, who got through, and usage',
+    },
+  ],
   'Your team': [
     {
       to: 'AdminPeople',

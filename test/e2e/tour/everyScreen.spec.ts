@@ -11,11 +11,12 @@ import { calls } from './areas/calls';
 import { chat } from './areas/chat';
 import { meetings } from './areas/meetings';
 import { messages } from './areas/messages';
+import { reports } from './areas/reports';
 import { settings } from './areas/settings';
 import { guideTo, type Area } from './guide';
 import { addWordyCompany } from './wordyCompany';
 
-const AREAS = { calls, messages, chat, meetings, settings, adminCompany, adminCalls };
+const AREAS = { calls, messages, chat, meetings, settings, reports, adminCompany, adminCalls };
 
 test('the tour stops at every route', () => {
   const stops = Object.values(AREAS).flatMap((area) => Object.keys(area.stops));
