@@ -4,7 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import type { ConfigPlugin } from 'expo/config-plugins';
 
 /** The paths that the server e-mails. The rest, such as the web's own sign-in, stay in a browser. */
-const LINKED_PATHS = ['/meeting/', '/password', '/voicemail/'];
+const LINKED_PATHS = ['/admin/reports', '/meeting/', '/password', '/voicemail/'];
 
 /** The files in /.well-known by which the web build vouches for the apps, where their signers are set. */
 export function wellKnownFiles(

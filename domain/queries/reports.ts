@@ -11,6 +11,7 @@ import {
   type SubjectTotals,
   type TalliedCall,
 } from '../model/report';
+import { textsOf, type TextMessage, type TextStatus } from '../model/text';
 import { USERS, type User } from '../model/user';
 import { monthOf } from '../reports/periods';
 
@@ -66,6 +67,29 @@ export function callsTagged(
 
 export function earliestTalliedCalls(companyId: string): Query<TalliedCall> {
   return { from: talliedCallsOf(companyId), orderBy: [['date', 'asc']] };
+}
+
+/** Ordered by `parts` too, since Firestore sums only a field that is in the index. */
+export function textsCarried(
+  companyId: string,
+  direction: TextMessage['direction'],
+  from: number,
+  before: number,
+): Query<TextMessage> {
+  const statuses: TextStatus[] = ['unconfirmed', 'sent', 'delivered'];
+  return {
+    from: textsOf(companyId),
+    where: [
+      ['direction', '==', direction],
+      ['status', 'in', statuses],
+      ['at', '>=', from],
+      ['at', '<', before],
+    ],
+    orderBy: [
+      ['at', 'asc'],
+      ['parts', 'asc'],
+    ],
+  };
 }
 
 export function weeklyReportReaders(): Query<User> {

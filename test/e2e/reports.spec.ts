@@ -51,8 +51,8 @@ test('an admin reads a scripted day, opens the calls behind it and exports them'
     'Average wait 10 s',
     'Talk time 3 min 30 s',
     'Calls out 1',
-    'Sales 1 of 2 answered · 1 gave up · 8 s wait · 30 s talking',
-    'Robin Hale 1 answered · 1 out · 6 s wait · 2 min 20 s talking',
+    'Sales 1 of 2 answered, 1 gave up 8 s wait, 30 s talking',
+    'Robin Hale 1 answered, 1 out 6 s wait, 2 min 20 s talking',
   ]) {
     await expect(row(page, words)).toBeVisible();
   }

@@ -1,21 +1,23 @@
 // ─── Functions test: counting calls, usage and the Monday e-mail ─────────────
 
+import { localTimeOf } from '#domain/localTime';
 import { companyScope, mediaKey, MEGABYTE, SERVER } from '#domain/mediaKeys';
 import { callRecordsOf } from '#domain/model/callRecord';
 import { COMPANIES, type Company } from '#domain/model/company';
 import { monthTotalsOf } from '#domain/model/report';
+import { textsOf } from '#domain/model/text';
 import { USERS } from '#domain/model/user';
 import { SCRIPTED_DATE } from '#domain/reports/__tests__/scriptedDay';
-import { addOffice, runOperator } from '../support/admin';
-import { mailsTo } from '../support/mail';
-import { addScriptedDay, tallyCalls } from '../support/reports';
-import { findRow, refTo } from '../support/server';
-import { localTimeOf } from '#domain/localTime';
 import { monthOf } from '#domain/reports/periods';
 import { putObject, removeObject } from '#functions/src/media/objectStore';
 import { measureStorageOf } from '#functions/src/reports/storage';
 import { tallyNewRecords } from '#functions/src/reports/tally';
 import { startWeeklyReports } from '#functions/src/reports/weeklyMail';
+import { addOffice, runOperator } from '../support/admin';
+import { putRows } from '../support/bulkRows';
+import { mailsTo } from '../support/mail';
+import { addScriptedDay, tallyCalls } from '../support/reports';
+import { findRow, refTo } from '../support/server';
 
 const daysOf = async ({ id }: Company) => (await findRow(monthTotalsOf(id), '2026-01'))!.days;
 
@@ -65,11 +67,27 @@ test('the admin and the operator see the same usage', async () => {
   });
   await tallyNewRecords();
 
+  const texts = [
+    ['out', 'delivered', '2026-01-31T23:59Z'],
+    ['out', 'failed', '2026-01-05T12:00Z'],
+    ['out', 'sent', '2025-12-31T23:59Z'],
+    ['in', 'delivered', '2026-01-01T00:00Z'],
+  ].map(([direction, status, at], id) => ({
+    id: `${id}`,
+    direction,
+    status,
+    at: Date.parse(at),
+    parts: id + 2,
+  }));
+  await putRows(textsOf(company.id), texts);
+
   const usage = await act('readUsage', { month: '2026-01' });
   expect(usage).toEqual([
     { name: 'Incoming', amount: 3, unit: 'minutes' },
     { name: 'To United Kingdom, landline', amount: 2, unit: 'minutes' },
     { name: 'Faxes received', amount: 3, unit: 'pages' },
+    { name: 'Texts sent', amount: 2, unit: 'texts' },
+    { name: 'Texts received', amount: 5, unit: 'texts' },
   ]);
   expect(await act('readUsage', { month: '2026-02' })).toEqual([]);
   await expect(act('readUsage', { month: '2026-13' })).rejects.toThrow('Give a month');

@@ -12,6 +12,7 @@ import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/LinkRow';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
+import { Words } from '../ui/Words';
 import { valueText } from './figureText';
 
 interface BreakdownsProps {
@@ -22,21 +23,29 @@ interface BreakdownsProps {
 const LOOKS = {
   line: { icon: SUBJECT_ICONS.number, more: 'More lines' },
   queue: { icon: SUBJECT_ICONS.queue, more: 'More queues' },
-  person: { icon: SUBJECT_ICONS.person, more: 'More people' },
-};
+  person: { icon: 'person-outline', more: 'More people' },
+} as const;
 
-function summaryOf({ kind, counts }: Share): string {
+function Summary({ kind, counts }: Pick<Share, 'kind' | 'counts'>): ReactNode {
   const { incoming = 0, answered = 0, gaveUp = 0, outgoing = 0, talkSec = 0 } = counts;
   const outOf = kind === 'person' ? '' : ` of ${incoming.toLocaleString()}`;
-  return [
+  const calls = [
     `${answered.toLocaleString()}${outOf} answered`,
-    gaveUp > 0 && `${gaveUp.toLocaleString()} gave up`,
-    outgoing > 0 && `${outgoing.toLocaleString()} out`,
+    gaveUp > 0 && `${gaveUp.toLocaleString()}\u00a0gave\u00a0up`,
+    outgoing > 0 && `${outgoing.toLocaleString()}\u00a0out`,
+  ];
+  const times = [
     answered > 0 && `${valueText(WAIT, counts)}\u00a0wait`,
     talkSec > 0 && `${lengthInUnits(talkSec)}\u00a0talking`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return (
+    <>
+      <Words kind="hint">{calls.filter(Boolean).join(', ')}</Words>
+      <Words kind="caption" tone="quiet">
+        {times.filter(Boolean).join(', ')}
+      </Words>
+    </>
+  );
 }
 
 function Breakdown({ kind, period, onOpen }: BreakdownsProps & { kind: SubjectKind }): ReactNode {
@@ -55,7 +64,7 @@ function Breakdown({ kind, period, onOpen }: BreakdownsProps & { kind: SubjectKi
           key={row.id}
           icon={LOOKS[kind].icon}
           title={row.name}
-          detail={summaryOf(row)}
+          detail={<Summary kind={kind} counts={row.counts} />}
           onPress={() => onOpen(row)}
         />
       ))}

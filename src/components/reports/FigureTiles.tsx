@@ -64,8 +64,8 @@ export function FigureTiles({ figures, onOpen, ...compared }: FigureTilesProps):
             <Words kind={figure.unit === 'calls' ? 'title' : 'heading'} tone="accent">
               {valueText(figure, compared.counts)}
             </Words>
-            {remark !== undefined && <Words kind="label">{remark}</Words>}
             <Change figure={figure} {...compared} />
+            {remark !== undefined && <Words kind="label">{remark}</Words>}
             <Words kind="caption" tone="quiet" style={styles.definition}>
               {figure.definition}
             </Words>

@@ -30,7 +30,13 @@ const SECTIONS: Record<string, Door[]> = {
       to: 'AdminReports',
       icon: 'bar-chart-outline',
       title: 'Reports',
-      detail: 'Who called, who got through, and usage',
+      detail: 'Who called, and who got through',
+    },
+    {
+      to: 'AdminCallLog',
+      icon: 'list-outline',
+      title: 'Call log',
+      detail: 'Every call in the company',
     },
   ],
   'Your team': [
@@ -99,6 +105,12 @@ const SECTIONS: Record<string, Door[]> = {
       icon: SUBJECT_ICONS.company,
       title: 'Company details',
       detail: 'Name and time zone',
+    },
+    {
+      to: 'AdminUsage',
+      icon: 'speedometer-outline',
+      title: 'Usage',
+      detail: 'What you used in each month',
     },
     {
       to: 'AdminDestinations',

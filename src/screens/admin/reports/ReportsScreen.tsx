@@ -1,6 +1,5 @@
 // ─── Screen: how the phones are doing ────────────────────────────────────────
 
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Page } from '../../../components/page/Page';
@@ -8,8 +7,6 @@ import { Scroller } from '../../../components/page/Scroller';
 import { CompanyFigures } from '../../../components/reports/CompanyFigures';
 import { ExportButton } from '../../../components/reports/ExportButton';
 import { PeriodStepper, SpanPicker } from '../../../components/reports/PeriodPicker';
-import { LinkRow } from '../../../components/ui/LinkRow';
-import { Section } from '../../../components/ui/Section';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useAccount } from '../../../context/AccountContext';
 import { useAction } from '../../../hooks/data/useAction';
@@ -34,7 +31,6 @@ function WeeklyMailSwitch(): ReactNode {
 }
 
 export function ReportsScreen(): ReactNode {
-  const navigation = useNavigation();
   const choice = usePeriod(useParams<'AdminReports'>().period);
   const { period } = choice;
   return (
@@ -43,21 +39,7 @@ export function ReportsScreen(): ReactNode {
         <SpanPicker {...choice} />
         <PeriodStepper {...choice} />
         <CompanyFigures {...choice} />
-        <Section title="Also here">
-          <LinkRow
-            icon="list-outline"
-            title="Call log"
-            detail="Every call in the company, with filters"
-            onPress={() => navigation.navigate('AdminCallLog', { period: period.key })}
-          />
-          <LinkRow
-            icon="speedometer-outline"
-            title="Usage"
-            detail="Minutes, fax pages, texts and storage by month"
-            onPress={() => navigation.navigate('AdminUsage')}
-          />
-          <WeeklyMailSwitch />
-        </Section>
+        <WeeklyMailSwitch />
       </Scroller>
     </Page>
   );

@@ -8,8 +8,12 @@ import { tallyCalls } from '../../../support/reports';
 import type { Area } from '../guide';
 
 const QUEUE = { id: 'sales', name: 'Sales and trade enquiries, north of England' };
-const WEEK = { period: 'week_2026-01-12' };
-const QUEUE_IN_WEEK = { ...WEEK, subject: `queue_${QUEUE.id}`, name: QUEUE.name };
+const MONTH = { period: 'month_2026-01-01' };
+const QUEUE_ON_MONDAY = {
+  period: 'day_2026-01-12',
+  subject: `queue_${QUEUE.id}`,
+  name: QUEUE.name,
+};
 
 export const reports: Area<{ callId: string }> = {
   async seed({ company, staff, people: { tom } }) {
@@ -36,16 +40,16 @@ export const reports: Area<{ callId: string }> = {
 
   stops: {
     async AdminReports({ open, scrollTo }) {
-      await open('Against', WEEK);
+      await open('Figures count from', MONTH);
       await scrollTo('Calls in by day');
       await scrollTo('By line');
     },
-    AdminSubjectReport: ({ open }) => open('Picked up while in this queue', QUEUE_IN_WEEK),
+    AdminSubjectReport: ({ open }) => open('Picked up while in this queue', QUEUE_ON_MONDAY),
     async AdminCallLog({ open, sheet }) {
-      await open('Answered by', QUEUE_IN_WEEK);
+      await open('Answered by', QUEUE_ON_MONDAY);
       await sheet(/^Show:/, 'Show');
     },
     AdminCall: ({ open }, { callId }) => open('How it was handled', { callId }),
-    AdminUsage: ({ open }) => open('Incoming', { period: 'month_2026-01-01' }),
+    AdminUsage: ({ open }) => open('Incoming', MONTH),
   },
 };
