@@ -1,6 +1,6 @@
 // ─── Seed: made-up call records, with an office’s rhythm ─────────────────────
 
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
 import { millisecondsInSecond, secondsInHour, secondsInMinute } from 'date-fns/constants';
 
@@ -8,6 +8,7 @@ import { outcomeOf } from '#domain/callFlow/records/outcome';
 import { instantOf } from '#domain/localTime';
 import { eventsOfType, type CallEvent, type Named } from '#domain/model/callEvent';
 import type { CallRecord } from '#domain/model/callRecord';
+import { missedRecord } from './outsideCalls';
 
 export interface Switchboard {
   timeZone: string;
@@ -93,25 +94,18 @@ function recordOf(
   const waitSec = script.at(-1)?.at || 5;
   const talkSec = answer ? between(1, 4) * between(25, 140) : 0;
 
-  return {
-    id: randomUUID(),
-    kind: 'voice',
+  return missedRecord(outsideE164, startedAt, {
     direction: placedBy ? 'out' : 'in',
     outcome: outcomeOf(script),
-    outsideE164,
-    outsideName: null,
     businessE164,
     lineKind: (menu && 'receptionist') ?? (extension && 'extension') ?? null,
     lineId: (menu ?? extension)?.id ?? null,
     lineName: (menu ?? extension)?.name ?? null,
     queueId: queue?.id ?? null,
     queueName: queue?.name ?? null,
-    boxId: null,
-    voicemailId: null,
     placedBy,
     answeredBy: answer?.by ?? null,
     participantIds: colleague ? [colleague.id] : [],
-    startedAt,
     answeredAt: answer ? after(answer.at) : null,
     endedAt: after(waitSec + talkSec),
     waitSec,
@@ -121,9 +115,8 @@ function recordOf(
     carrierSec: placedBy
       ? { [outsideE164.startsWith('+447') ? 'GB/mobile' : 'GB/landline']: talkSec }
       : { incoming: waitSec + talkSec },
-    isTallied: false,
     events: script.map((event) => ({ ...event, at: after(event.at) })),
-  };
+  });
 }
 
 /** One call on that date. Most missed ones come with the call that returned them. */

@@ -4,15 +4,17 @@ import { callRecordsOf } from '#domain/model/callRecord';
 import type { Company } from '#domain/model/company';
 import { scriptedDay } from '#domain/reports/__tests__/scriptedDay';
 import { putRows } from './bulkRows';
-import { refTo, runScheduled } from './server';
+import { followCall, runScheduled } from './server';
 
 export const tallyCalls = () => runScheduled('tallyCalls');
 
-/** `markRungBack` is the late news that the caller who left the queue was rung back. */
+/** `markRungBack` lets the server learn that the caller who left the queue was rung back. */
 export async function addScriptedDay(company: Company) {
-  const { records, returned } = await scriptedDay();
+  const { records } = await scriptedDay();
   await putRows(callRecordsOf(company.id), Object.values(records));
-  const markRungBack = () =>
-    refTo(callRecordsOf(company.id), records.leftQueue.id).update({ returned, isTallied: false });
+  const markRungBack = async () => {
+    await followCall(company.id, records.leftQueue.id);
+    await followCall(company.id, records.ringBack.id);
+  };
   return { records, markRungBack };
 }

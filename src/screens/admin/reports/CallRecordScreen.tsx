@@ -14,6 +14,7 @@ import { HistoryButton } from '../../../components/history/HistoryButton';
 import { Pending } from '../../../components/list/Pending';
 import { Page } from '../../../components/page/Page';
 import { Scroller } from '../../../components/page/Scroller';
+import { CallRecordingCard } from '../../../components/recording/CallRecordingCard';
 import { Fact } from '../../../components/ui/Fact';
 import { Pane } from '../../../components/ui/Pane';
 import { Section } from '../../../components/ui/Section';
@@ -38,6 +39,7 @@ function Detail({ call }: { call: CallRecord }): ReactNode {
           <HistoryButton number={outsideE164} />
         </>
       )}
+      <CallRecordingCard callId={call.id} />
       <Pane tabIndex={0}>
         <Fact name="When" value={onCompanyClock(call.startedAt)} />
         <Fact name="Outcome" value={handlingText(call)} />
