@@ -32,16 +32,15 @@ function ringBack({ returned, endedAt }: CallRecord): Counts {
 }
 
 function handling(record: CallRecord): Counts {
-  const { direction, outcome, waitSec, events } = record;
+  const { direction, outcome, waitSec } = record;
   if (direction !== 'in') return direction === 'out' ? { outgoing: 1 } : { internal: 1 };
   if (outcome === 'answered') return { incoming: 1, answered: 1, waitSec };
 
-  const hungUp = outcome === 'gaveUpInQueue' || outcome === 'gaveUpInMenu';
   return {
     incoming: 1,
     missed: 1,
     voicemail: Number(outcome === 'voicemail'),
-    gaveUp: Number(hungUp && eventsOfType(events, 'ringBackRequested').length === 0),
+    gaveUp: Number(outcome === 'gaveUpInQueue' || outcome === 'gaveUpInMenu'),
     ...ringBack(record),
   };
 }

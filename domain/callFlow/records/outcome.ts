@@ -39,6 +39,7 @@ function outcomeAt(event: CallEvent): CallOutcome | undefined {
     case 'closed':
     case 'noChoice':
     case 'queueUnstaffed':
+    case 'ringBackRequested':
     case 'forwardedOutside':
     case 'forwardingLoop':
     case 'serverDown':

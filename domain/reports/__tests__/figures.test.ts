@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import { callIn } from '../../callFlow/__tests__/pretendCall';
 import { PretendSwitch } from '../../callFlow/__tests__/pretendSwitch';
+import { outcomeOf } from '../../callFlow/records/outcome';
 import type { CallRecord } from '../../model/callRecord';
 import type { TalliedCall } from '../../model/report';
 import { comparedRange, periodAround, periodWithKey } from '../periods';
@@ -104,6 +105,18 @@ test('a caller who is answered, sent to a queue and gives up is lost only by the
     missed: 1,
     gaveUp: 1,
   });
+});
+
+test('a caller who asks to be rung back has not given up', async () => {
+  const { leftQueue } = (await scriptedDay()).records;
+  const events = [
+    ...leftQueue.events,
+    { type: 'ringBackRequested', at: leftQueue.endedAt } as const,
+  ];
+  const { counts, shares } = tallied({ ...leftQueue, events, outcome: outcomeOf(events) });
+
+  expect(counts).toEqual({ calls: 1, incoming: 1, missed: 1, notRungBack: 1 });
+  expect(shares.map((share) => share.counts.gaveUp)).toEqual([undefined, undefined]);
 });
 
 test('correcting records, in any order, gives the totals of their last versions', async () => {
