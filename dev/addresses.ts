@@ -40,7 +40,9 @@ const LANE_WIDTH = 200;
 function currentLane(): number {
   const pagePort = globalThis.location?.port;
   if (pagePort) return Math.floor((Number(pagePort) - FIRST_PORTS.app) / LANE_WIDTH);
-  return Number(process.env.TEST_PARALLEL_INDEX ?? 0);
+
+  // Playwright numbers its workers from 0, and Jest from 1.
+  return Number(process.env.TEST_PARALLEL_INDEX ?? Number(process.env.JEST_WORKER_ID ?? 1) - 1);
 }
 
 /** Tests run several stacks side by side, each in a lane of ports. Development uses lane 0. */

@@ -25,9 +25,9 @@ async function run(tool: string, ...toolArgs: string[]): Promise<number> {
   return code ?? 1;
 }
 
-const runJest = (servers: LanePlan['servers'], ...selection: string[]) =>
-  withLanes(1, { servers, functions: 'emulator' }, () =>
-    run('jest', '--maxWorkers=2', '--silent', ...selection),
+const runJest = (servers: LanePlan['servers'], lanes: number, ...selection: string[]) =>
+  withLanes(lanes, { servers, functions: 'emulator' }, () =>
+    run('jest', `--maxWorkers=${lanes}`, '--silent', ...selection),
   );
 
 function runPlaywright(servers: LanePlan['servers'], lanes: number, ...selection: string[]) {
@@ -49,8 +49,8 @@ function keepStack() {
 }
 
 const MODES: Record<string, () => Promise<number>> = {
-  jest: () => runJest('standIns'),
-  gateways: () => runJest('gateways', GATEWAY_TESTS),
+  jest: () => runJest('standIns', LANES),
+  gateways: () => runJest('gateways', 1, GATEWAY_TESTS),
   e2e: () => runPlaywright('standIns', LANES, '--project=app', '--project=calls'),
   asterisk: () => runPlaywright('asterisk', LANES, '--project=calls', '--project=asterisk'),
   bench: () => runPlaywright('asterisk', 1, '--config=bench'),

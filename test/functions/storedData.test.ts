@@ -138,6 +138,8 @@ test.each([
   'users/jo/pushRegistrations/phone',
   'companies/old/answeringRules/office',
 ] as const)('the rules let its owner write %s back', async (path) => {
-  const writing = setDoc(doc(cast.clientOf('jo'), path), SET_UP[path], { merge: true });
+  // Less what the server has since rewritten.
+  const { searchKeys, ...stored } = { searchKeys: [], ...SET_UP[path] };
+  const writing = setDoc(doc(cast.clientOf('jo'), path), stored, { merge: true });
   expect(await isAllowed(writing)).toBe(true);
 });

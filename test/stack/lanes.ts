@@ -17,7 +17,7 @@ function forkLane(index: number, plan: LanePlan) {
       JAVA_TOOL_OPTIONS: QUICK_JAVA,
       FUNCTIONS_EMULATOR_PARALLEL: MOST_AT_ONCE[plan.functions],
       ...process.env,
-      // Playwright gives its workers the same number, so each finds its own lane.
+      // A test worker finds its own lane by the same number.
       TEST_PARALLEL_INDEX: String(index),
     },
   });

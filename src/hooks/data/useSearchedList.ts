@@ -3,7 +3,7 @@
 import { useMemo, useState } from 'react';
 
 import type { Identified, Query } from '#domain/collection';
-import { keyCovers, matchesSearch, searchKeyOf } from '#domain/search';
+import { foldText, keyCovers, matchesSearch, searchKeyOf } from '#domain/search';
 import { withoutRepeats } from '../../utils/withoutRepeats';
 import { useLiveList, type LiveRows } from './useLiveList';
 import { useSettled } from './useSettled';
@@ -30,7 +30,7 @@ function useAnswer<Row extends Identified>(
   search: string,
 ): Candidates<Row> | null {
   function queryFor(key: string | undefined): Query<Row> | null {
-    return key && withKey && keyCovers(key, search) ? withKey(key) : null;
+    return key && withKey && foldText(search).includes(key) ? withKey(key) : null;
   }
 
   const bestKey = searchKeyOf(search);
@@ -39,7 +39,8 @@ function useAnswer<Row extends Identified>(
 
   const answered = queryFor(answeredKey);
   const list = useLiveList(answered);
-  const isComplete = answered !== null && !list.hasMore && !list.failure;
+  const isCovered = answered !== null && keyCovers(answeredKey ?? '', search);
+  const isComplete = isCovered && !list.hasMore && !list.failure;
 
   const askedKey = isComplete ? answeredKey : settledKey;
   const asked = queryFor(askedKey);
