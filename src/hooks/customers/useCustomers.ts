@@ -16,6 +16,9 @@ export interface FoundCustomers extends LiveRows<Customer> {
   lookFurther: (() => void) | null;
 }
 
+/** Many customers share the start of a number, so every digit typed would fetch a full page. */
+const NUMBER_PAGE_SIZE = 5;
+
 function stay(): void {}
 
 /** A null search asks for nothing. */
@@ -25,7 +28,8 @@ export function useCustomers(search: string | null): FoundCustomers {
   const wantedKey = search && atHand.hasMore ? customerSearchKeyOf(search) : undefined;
   // The text settles, not its key: a space changes no key, and would pass for a pause.
   const key = customerSearchKeyOf(useSettled(search && wantedKey ? search : '', THUMB_PAUSE_MS));
-  const asked = useLiveList(key ? customersWithSearchKey(company.id, key) : null);
+  const pageSize = key && /^\d+$/.test(key) ? NUMBER_PAGE_SIZE : undefined;
+  const asked = useLiveList(key ? customersWithSearchKey(company.id, key) : null, pageSize);
 
   return useMemo(() => {
     if (!search) return { ...atHand, lookFurther: null };
