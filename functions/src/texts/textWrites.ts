@@ -10,6 +10,7 @@ import {
   type TextStatus,
 } from '#domain/model/text';
 import { isProgress, threadAfter } from '#domain/texts/thread';
+import { redoOnConflict } from '../core/conflicts';
 import { database, findRow, refTo } from '../core/database';
 
 export interface TextAttempt {
@@ -47,14 +48,23 @@ export async function replaceText(
   if (thread?.last.id === text.id) transaction.update(refTo(threads, thread.id), { last: text });
 }
 
+/** The gateway's reply and its first report come together, and with locks would block each other. */
 export function noteOutcome(
   { companyId, textId, attempt }: TextAttempt,
   { status, failure }: Outcome,
 ): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const text = await findRow(textsOf(companyId), textId, transaction);
+  return redoOnConflict(async () => {
+    const stored = await refTo(textsOf(companyId), textId).get();
+    const text = stored.data();
     if (!text || !isProgress(text, status, attempt)) return;
+    const thread = await refTo(textThreadsOf(companyId), threadIdOf(text)).get();
+
     const changes = { status, failure: failure ?? null, handover: 'done' } as const;
-    await replaceText(transaction, companyId, { ...text, ...changes });
+    const batch = database.batch().update(stored.ref, changes, { lastUpdateTime: stored.updateTime });
+    if (thread.data()?.last.id === textId) {
+      const last = { ...text, ...changes };
+      batch.update(thread.ref, { last }, { lastUpdateTime: thread.updateTime });
+    }
+    await batch.commit();
   });
 }
