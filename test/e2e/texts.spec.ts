@@ -2,7 +2,7 @@
 
 import { localUrl } from '#dev/addresses';
 import { displayNumber } from '#domain/phoneDisplay';
-import { button, expect, field, inspect, row, tab, test, text } from '../support/app';
+import { button, expect, field, row, tab, test, text } from '../support/app';
 import { addNumber } from '../support/company';
 import { addCustomer } from '../support/customers';
 import { textFromOutside, textsTo } from '../support/sms';
@@ -54,7 +54,6 @@ test('a text is read, answered offline, stopped and retried', async ({ openApp, 
     await customerTexts('Stop');
     await expect(text(page, 'stop texting them')).toBeVisible();
     await expect(field(page, 'Text')).toBeHidden();
-    await inspect(page, 'texts-stopped');
     await customerTexts('START');
     await expect(field(page, 'Text')).toBeVisible();
     await button(page, 'Back').click();
@@ -69,7 +68,6 @@ test('a text is read, answered offline, stopped and retried', async ({ openApp, 
     await field(page, 'Text').fill('Your quote is ready');
     await button(page, 'Send').click();
     await expect(row(page, 'Not delivered – tap to retry')).toBeVisible();
-    await inspect(page, 'texts-failed');
     await row(page, 'Not delivered – tap to retry').click();
     await expect.poll(() => textsTo(landline)).toHaveLength(2);
   });

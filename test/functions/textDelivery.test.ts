@@ -8,7 +8,7 @@ import { addTextingOffice } from '../support/texts';
 
 const BODIES = {
   short: 'Café & co: £5 + 10% = €6?',
-  long: 'The quote covers doors, handles and fitting. '.repeat(8).trim(),
+  long: 'A quote covers doors, handles and fitting. '.repeat(8).trim(),
   'non-Latin': 'Дякую, 谢谢 🌿',
   'long non-Latin': 'Καλημέρα, η παραγγελία σας είναι έτοιμη 🎉 '.repeat(4).trim(),
 };

@@ -4,18 +4,19 @@ import '../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
+import { missedRecord } from '#dev/seed/outsideCalls';
 import { eventsAddress, postIncoming } from '#dev/servers/sms/events';
 import { textLinesOf, textsOf, textThreadsOf, threadIdOf } from '#domain/model/text';
 import { outgoingText } from '#domain/texts/thread';
 import { changeCompany } from '#functions/src/admin/company';
 import { HAND_OVER_TEXT } from '#functions/src/texts/handOver';
-import { textMissedCaller } from '#functions/src/texts/missedCaller';
 import { sendText } from '#functions/src/texts/sending';
 import { noteOutcome } from '#functions/src/texts/textWrites';
 import { performAs } from '../support/api';
 import { addCustomer } from '../support/customers';
 import { duringOutage } from '../support/outage';
 import { addPushDevice } from '../support/push';
+import { addCallRecord } from '../support/ringBacks';
 import { findRow, refTo, settings } from '../support/server';
 import { textsTo } from '../support/sms';
 import { addTextingOffice } from '../support/texts';
@@ -173,8 +174,8 @@ test('a line follows who answers its number today, and the plan', async () => {
 
 test('a missed mobile caller is texted once a day, and only when the number says so', async () => {
   const { company, sales, priya, mobile, texts } = office;
-  const miss = (outsideE164: string) =>
-    textMissedCaller({ companyId: company.id, businessE164: sales.e164, outsideE164 });
+  const miss = (caller: string) =>
+    addCallRecord(company.id, missedRecord(caller, Date.now(), { businessE164: sales.e164 }));
   await miss(mobile);
   expect(await texts()).toEqual([]);
 

@@ -7,6 +7,7 @@ import { conversationIn, missedAtOf, outsideNumberOf } from '#domain/ringBack/co
 import { withCall } from '#domain/ringBack/ledger';
 import { findRow, findRows } from '../core/database';
 import { recordContact } from '../history/lastContacts';
+import { textMissedCaller } from '../texts/missedCaller';
 import { reviseRingBack } from './revise';
 
 /** Employees ring in from their own mobiles, which their colleagues are not to be shown. */
@@ -27,9 +28,14 @@ export async function followCall(companyId: string, callId: string): Promise<voi
   const conversation = conversationIn(record);
   if (conversation) await recordContact(companyId, { ...conversation, number: e164 });
 
-  await reviseRingBack(companyId, e164, async ({ ledger }, transaction) => {
+  const entry = await reviseRingBack(companyId, e164, async ({ ledger }, transaction) => {
     // Read again under the lock, or a slow try could undo what later news has said.
     const latest = await findRow(callRecordsOf(companyId), callId, transaction);
     return latest ? { ledger: withCall(ledger, latest), rewrittenCallId: callId } : {};
   });
+
+  const { businessE164 } = record;
+  if (entry?.isOpen && missedAtOf(record) && businessE164) {
+    await textMissedCaller({ companyId, businessE164, outsideE164: e164 });
+  }
 }

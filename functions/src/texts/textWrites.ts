@@ -60,7 +60,9 @@ export function noteOutcome(
     const thread = await refTo(textThreadsOf(companyId), threadIdOf(text)).get();
 
     const changes = { status, failure: failure ?? null, handover: 'done' } as const;
-    const batch = database.batch().update(stored.ref, changes, { lastUpdateTime: stored.updateTime });
+    const batch = database
+      .batch()
+      .update(stored.ref, changes, { lastUpdateTime: stored.updateTime });
     if (thread.data()?.last.id === textId) {
       const last = { ...text, ...changes };
       batch.update(thread.ref, { last }, { lastUpdateTime: thread.updateTime });

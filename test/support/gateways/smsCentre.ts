@@ -54,7 +54,7 @@ export async function connectSmsCentre(port: number, onText: (text: SentText) =>
     lastReference += 1;
     return text.match(/.{1,153}/g)!.map((part, index) => {
       const header = Buffer.from([5, 0, 3, lastReference, parts, index + 1]);
-      return `udh-text ${escaped(header)} ${escaped(Buffer.from(part))}`;
+      return `udh-text ${escaped(header)} ${part}`;
     });
   }
 
