@@ -26,13 +26,18 @@ export function ThreadActions({
   const { country } = useAccount().company;
   const lines = useTextLines().rows;
   const customer = useCustomerNumber(outsideNumber).row;
+  const isCustomer = useCustomerNumber(outsideNumber).row !== null;
   const [choosing, setChoosing] = useState(false);
   if (!takesReplies(outsideNumber)) return null;
 
   return (
     <>
       <RoundButton icon="call-outline" label="Call" onPress={() => placeCall(outsideNumber)} />
-      <SaveCustomerButton round number={outsideNumber} />
+      {isCustomer ? (
+        <HistoryButton round number={outsideNumber} />
+      ) : (
+        <SaveCustomerButton round number={outsideNumber} />
+      )}
       {customer && <HistoryButton round number={outsideNumber} />}
       {lines.length > 1 && (
         <RoundButton
