@@ -6,11 +6,14 @@ import { switchControl } from '#functions/src/switch/switchControl';
 import { callRobin, seatRobin } from '../support/asterisk/deskCall';
 import { bringBack, takeDown, undoFaults } from '../support/asterisk/faults';
 import { nextMessageFile, untilWrittenTo } from '../support/asterisk/spool';
+import { expectCallOf } from '../support/callControl';
 import { callLogOf } from '../support/callRecords';
 import { pdfOf } from '../support/fax/documents';
 import { addFaxOffice, faxesListedFor, sendFax, settledFax } from '../support/fax/faxes';
 import { downloadAs, pitchOf } from '../support/media';
 import { addPushDevice } from '../support/push';
+import { tonesRecorded } from '../support/recordedTones';
+import { recordCallsOf } from '../support/recordings';
 import { runScheduled } from '../support/server';
 import { expect, OUTSIDE_CALLER, test, TONES } from '../support/telephony/fixtures';
 import { boxOf, messagesIn } from '../support/voicemail';
@@ -113,4 +116,22 @@ test('a desk phone reaches 999 with Functions up or down', async ({ trunk, deskP
   await expect.poll(callerIdShownTo999).toBe(direct);
   await takeDown('functions');
   expect(await callerIdShownTo999()).toBe(SITE_EMERGENCY_CALLER_ID);
+});
+
+test('a call goes on being recorded, and its recording arrives later', async ({ trunk, deskPhone }) => {
+  const { robin, direct, desk } = await seatRobin(deskPhone);
+  await recordCallsOf(robin.companyId, { kind: 'number', id: direct, mode: 'always' });
+  const caller = await trunk.call(direct, { tone: TONES.low });
+  const answered = (await desk.nextCall()).answer(TONES.middle);
+  await expectCallOf(robin).toMatchObject({ recording: 'on' });
+  await answered.hears(TONES.low);
+
+  await takeDown('functions');
+  caller.say(TONES.high);
+  await answered.hears(TONES.high);
+  await caller.hangUp();
+  await answered.ended();
+
+  await catchUp();
+  expect(await tonesRecorded(robin, Object.values(TONES))).toEqual([TONES.low, TONES.middle, TONES.high]);
 });

@@ -9,8 +9,7 @@ import type { FileStream } from '#domain/switchContract/commands';
 import { WaveformSampler } from '../audio/waveform';
 import { WAV_HEADER_BYTES, wavHeaderFor } from '../audio/wavHeader';
 import { createOnce } from '../core/createOnce';
-import { ServiceFailure } from '../core/failures';
-import type { JobKind } from '../jobs/jobKind';
+import type { JobKind, Unfinished } from '../jobs/jobKind';
 import { putStream } from '../media/objectStore';
 import { switchControl } from '../switch/switchControl';
 import { FILE_RECORDING_NAME } from './jobNames';
@@ -21,12 +20,12 @@ const HANG_UP_WAITS_MS = [0, 200, 500, 1500, 3000];
 const BYTES_PER_SECOND = CLIP_SAMPLE_RATE * Int16Array.BYTES_PER_ELEMENT;
 
 /** A call can end a moment before the switch has hung up its customer and closed the file. */
-async function untilHungUp(legIds: string[]): Promise<void> {
+async function haveHungUp(legIds: string[]): Promise<boolean> {
   for (const waitMs of HANG_UP_WAITS_MS) {
     await delay(waitMs);
-    if (!(await switchControl.liveLegIds()).some((id) => legIds.includes(id))) return;
+    if (!(await switchControl.liveLegIds()).some((id) => legIds.includes(id))) return true;
   }
-  throw new ServiceFailure('switch', { code: 'STILL_RECORDING' });
+  return false;
 }
 
 async function store(
@@ -55,8 +54,9 @@ async function store(
 }
 
 /** The switch keeps its copy until the store has one. With no copy left, the work was done before. */
-export async function fileRecording(recording: FinishedRecording): Promise<void> {
-  await untilHungUp(recording.legIds);
+export async function fileRecording(recording: FinishedRecording): Promise<Unfinished<FinishedRecording> | void> {
+  if (!(await haveHungUp(recording.legIds))) return { left: recording };
+
   const samples = await switchControl.streamRecording(recording.nameOnSwitch, TRANSFER_TIMEOUT_MS);
   if (!samples) return;
 

@@ -33,6 +33,8 @@ export function sipTransfer(
 
   markJoined(referrer, consultation.partner);
   markJoined(consultation, partner);
+  // Asterisk goes on recording, but keeps the newcomer out of it by playing the announcement.
+  for (const leg of [partner, consultation.partner]) leg.recordFrame = undefined;
   pair(exchange, partner, consultation.partner);
   referrer.hangUp();
   consultation.hangUp();
