@@ -76,6 +76,8 @@ export interface ActiveCall extends RemoteParty, CallOrigin {
   callBackAccepted?: true;
   /** Absent for a call that cannot be recorded. */
   recording?: RecordingStatus;
+  /** Somebody has yet to hear that the call is recorded, and would miss any keys sent meanwhile. */
+  announcementDue?: true;
 }
 
 /** The caller's name for a screen with only one line: a desk phone's, or the lock screen. */

@@ -15,6 +15,8 @@ import {
 import { recordCallsOf } from '../support/recordings';
 import { expect, test, TONES } from '../support/telephony/fixtures';
 
+const FRAMES_TO_PLAY = 100;
+
 test('an admin records a call, plays it and deletes it', async ({ openApp, trunk }) => {
   const { company, employee, direct } = await addOffice({ role: 'admin' });
   await recordCallsOf(company.id);
@@ -31,7 +33,8 @@ test('an admin records a call, plays it and deletes it', async ({ openApp, trunk
   const customer = (await trunk.nextCall(CUSTOMER_NUMBER)).answer(TONES.low);
   await button(page, 'Start recording').click();
   await expect(page.getByText('Recording', { exact: true })).toBeVisible();
-  await customer.hears(APP_TONE);
+  const startedAt = Date.now();
+  await expect.poll(() => customer.framesOf(APP_TONE, startedAt)).toBeGreaterThan(FRAMES_TO_PLAY);
   await inspect(page, 'recording-on');
   await button(page, 'Pause recording').click();
   await expect(text(page, 'Recording paused')).toBeVisible();
@@ -43,6 +46,9 @@ test('an admin records a call, plays it and deletes it', async ({ openApp, trunk
   await expect(button(page, 'Pause recording')).toBeVisible();
   await inspect(page, 'recording-player');
 
+  await page.goto(`/history/${encodeURIComponent(CUSTOMER_NUMBER)}`);
+  await expect(button(page, 'Play recording')).toBeVisible();
+  await inspect(page, 'recording-history');
   await button(page, 'Delete recording').click();
   await button(page, 'Delete').click();
   await expect(text(page, 'Recording deleted')).toBeVisible();

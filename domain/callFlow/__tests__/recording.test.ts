@@ -113,3 +113,25 @@ test('whoever takes a transfer hears the announcement first', async () => {
   await hearNotices(exchange, 'sam');
   expect(exchange.recordedIds()).toEqual([customer, 'sam']);
 });
+
+test('a person’s setting applies once they take the call, and not while they are consulted', async () => {
+  const { office, robin, sam } = openOffice();
+  office.record({ kind: 'extension', id: sam.id, mode: 'always' });
+  const exchange = await answered(await callIn(office, robin.e164));
+  await exchange.command(robin, { kind: 'attendedTransfer', to: '102' });
+  exchange.answer('asked');
+  await exchange.command(robin, { kind: 'cancelTransfer' });
+  expect(exchange.rowOf(robin)).not.toHaveProperty('recording');
+
+  await exchange.command(robin, { kind: 'transfer', to: '102' });
+  exchange.answer('sam');
+  await exchange.settle();
+  await hearNotices(exchange, exchange.call.id, 'sam');
+});
+
+test('the app learns of the announcement while the number is still ringing', async () => {
+  const { office, robin } = openOffice();
+  office.record({ kind: 'extension', id: robin.id, mode: 'always' });
+  const { records } = await dialOut(office, robin.app, CUSTOMER);
+  expect(records.activeCalls).toMatchObject([{ state: 'ringing', announcementDue: true }]);
+});

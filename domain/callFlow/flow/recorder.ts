@@ -4,7 +4,9 @@ import { eventsOfType } from '../../model/callEvent';
 import { recordingModeOf, type RecordingTarget } from '../../model/callRecording';
 import { isTestCall } from '../../testCall';
 import type { Call, Leg } from '../state/call';
-import { recordedMember, recordingNameOf } from '../state/recorder';
+import { findMember, isConsulted } from '../state/members';
+import { recordingNameOf } from '../state/recorder';
+import { isLive } from '../state/selectors';
 import { recordEvent } from './events';
 import { companyOf, type Flow } from './flow';
 
@@ -15,13 +17,20 @@ export async function prepareRecorder(flow: Flow): Promise<void> {
   flow.call.recorder ??= { state: 'unavailable', announcedTo: [], started: null, isFiled: false };
 }
 
-function targetsIn({ calledNumber, participants, events, legs }: Call): RecordingTarget[] {
+/** Not a colleague who is only being consulted, and may never speak to the customer. */
+function takesPart(call: Call, leg: Leg): boolean {
+  const member = findMember(call, leg);
+  return member ? !isConsulted(member) : isLive(leg) && leg.activity.kind !== 'leaving';
+}
+
+function targetsIn(call: Call): RecordingTarget[] {
+  const { calledNumber, participants, events, legs } = call;
   const targets = (kind: RecordingTarget['kind'], ids: (string | null)[]): RecordingTarget[] =>
     ids.flatMap((id) => (id ? { kind, id } : []));
 
   const numbers = [calledNumber, ...participants.map(({ callerIdUsed }) => callerIdUsed)];
   const queueIds = eventsOfType(events, 'queueReached').map(({ queue }) => queue.id);
-  const extensionIds = legs.map(({ extensionId }) => extensionId);
+  const extensionIds = legs.filter((leg) => takesPart(call, leg)).map((leg) => leg.extensionId);
   return [
     ...targets('number', numbers),
     ...targets('queue', queueIds),
@@ -34,7 +43,7 @@ export async function followRecordingPolicy(flow: Flow): Promise<void> {
   const { call } = flow;
   const { recorder } = call;
   const isUndecided = recorder?.state === 'unavailable' || recorder?.state === 'available';
-  if (!isUndecided || !recordedMember(call)) return;
+  if (!isUndecided) return;
 
   const { recording, recordingPolicy } = await companyOf(flow);
   if (!recording || !recordingPolicy) return;

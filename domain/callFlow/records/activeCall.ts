@@ -10,7 +10,7 @@ import {
   legsRinging,
   stateOf,
 } from '../state/participantStatus';
-import { recordingStatusOf } from '../state/recorder';
+import { isAnnouncementDue, recordingStatusOf } from '../state/recorder';
 import { isLive, legsOf } from '../state/selectors';
 import { partiesSeenBy } from './parties';
 import { recordIdOf } from './recordId';
@@ -47,6 +47,7 @@ export function activeCallOf(call: Call, participant: Participant): ActiveCall |
     ...(movingTo && movingTo !== 'app' && { movingTo }),
     ...(inUse?.deskHold?.isHeld && isLive(inUse) && { heldOnDesk: true }),
     ...(recording && { recording }),
+    ...(isAnnouncementDue(call) && { announcementDue: true }),
     ...(isScreened(call, participant) && { screened: true }),
     ...(device === 'mobile' && hasEvent(call, 'placed') && { callBackAccepted: true }),
   };

@@ -4,7 +4,7 @@ import type { RecordingStatus } from '../../model/callRecording';
 import type { Connection } from './bridge';
 import type { Call, Leg } from './call';
 import { membersOf, personOn, type Member } from './members';
-import { isLive } from './selectors';
+import { isLive, ringingTargets } from './selectors';
 
 export function recordingNameOf({ id }: Call): string {
   return `call-${id.replaceAll('.', '-')}`;
@@ -64,4 +64,13 @@ export function recordingStatusOf(call: Call): RecordingStatus | undefined {
 
   const isAnnouncing = membersOf(call).some(({ leg }) => leg.connection.kind === 'announcement');
   return isAnnouncing ? 'announcing' : 'standby';
+}
+
+/** It is playing, or will as soon as the outside number that is ringing answers. */
+export function isAnnouncementDue(call: Call): boolean {
+  if (call.recorder?.state !== 'on') return false;
+  return (
+    membersOf(call).some(({ leg }) => leg.connection.kind === 'announcement') ||
+    call.legs.flatMap(ringingTargets).some(({ party }) => party.number.startsWith('+'))
+  );
 }

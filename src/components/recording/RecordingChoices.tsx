@@ -16,7 +16,6 @@ import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { perform } from '../../services/server';
 import { askUser } from '../../stores/questionStore';
-import { showDone } from '../../stores/toastStore';
 import { SUBJECT_ICONS } from '../admin/subjectIcons';
 import { ChoiceRow } from '../ui/ChoiceRow';
 
@@ -55,10 +54,7 @@ export function RecordingModeRow({
   ...target
 }: RecordingTarget & { name: string }): ReactNode {
   const mode = recordingModeOf(usePolicy(), target);
-  const save = useAction(async (chosen: RecordingMode) => {
-    await perform('setRecordingMode', { ...target, mode: chosen });
-    showDone('Saved');
-  });
+  const save = useAction((chosen: RecordingMode) => perform('setRecordingMode', { ...target, mode: chosen }));
 
   return (
     <ChoiceRow
@@ -82,9 +78,7 @@ export function RetentionRow(): ReactNode {
         confirmLabel: 'Shorten',
         destructive: true,
       }));
-    if (!agreed) return;
-    await perform('setRecordingRetention', { days });
-    showDone('Saved');
+    if (agreed) await perform('setRecordingRetention', { days });
   });
 
   return (

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryEntry } from '#domain/history/entries';
+import { EntryRecording } from '../../components/history/EntryRecording';
 import { EntryRow } from '../../components/history/EntryRow';
 import { HistoryHeader, type HistoryHeaderProps } from '../../components/history/HistoryHeader';
 import { NoteButton } from '../../components/history/NoteButton';
@@ -57,6 +58,7 @@ function Timeline(party: HistoryHeaderProps): ReactNode {
       renderItem={({ item }) => (
         <View style={styles.entry}>
           <EntryRow entry={item} />
+          <EntryRecording entry={item} />
         </View>
       )}
       ListHeaderComponent={<HistoryHeader {...party} />}
@@ -96,5 +98,5 @@ export function HistoryScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { padding: SPACE.gutter },
   header: { paddingBottom: SPACE.gutter },
-  entry: { paddingBottom: SPACE.row },
+  entry: { gap: SPACE.xs, paddingBottom: SPACE.row },
 });

@@ -1,13 +1,12 @@
 // ─── Call machine: the one transition function ───────────────────────────────
 
-import { afterPause } from '../../../utils/postDial';
 import { answer, dropUnansweredLegs, takeInvite, wake } from './arriving';
 import { isLive, type Call, type LineStatus, type PhoneState } from './call';
 import { dial, noteCallBack, sendDueInvites } from './dialling';
 import { end, endLeg, forget, hangUp, remove, takeHangUpResult } from './ending';
 import type { CallEvent, Effect, PhoneEvent } from './events';
 import { hold, settleHold } from './holding';
-import { press } from './keys';
+import { press, sendPostDial } from './keys';
 import { followRingingRows, followServerCalls } from './serverView';
 import { beginTurn, findCall, type Turn } from './turn';
 
@@ -30,7 +29,7 @@ function connect(turn: Turn, call: Call, at: number): void {
   if (call.phase === 'connected') return;
   call.phase = 'connected';
   call.connectedAt = (call.takeOver?.from === 'desk' ? call.server?.answeredAt : null) ?? at;
-  if (call.postDial) press(turn, call, afterPause(call.postDial));
+  sendPostDial(turn, call);
 }
 
 function applyToCall(turn: Turn, call: Call, event: CallEvent): void {

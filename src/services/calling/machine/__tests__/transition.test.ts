@@ -45,6 +45,15 @@ describe('dialling', () => {
     expect(phone.send(connect('a')).asked('sendKeys')).toMatchObject([{ keys: ',45#' }]);
   });
 
+  test('holds post-dial keys back until a recording’s announcement has played', () => {
+    const phone = readyPhoneAfter(dial('a', { postDial: '45#' }));
+    const row = { remoteE164: phone.call('a')!.number, state: 'active' } as const;
+    phone.send(serverSays('a', { ...row, state: 'ringing', announcementDue: true }));
+    phone.send(connect('a')).send(serverSays('a', { ...row, announcementDue: true }));
+    expect(phone.asked('sendKeys')).toEqual([]);
+    expect(phone.send(serverSays('a', row)).asked('sendKeys')).toMatchObject([{ keys: ',45#' }]);
+  });
+
   test('keeps a refused call on screen with the server’s reason', () => {
     const phone = readyPhoneAfter(
       dial('a'),
