@@ -118,7 +118,10 @@ test('a desk phone reaches 999 with Functions up or down', async ({ trunk, deskP
   expect(await callerIdShownTo999()).toBe(SITE_EMERGENCY_CALLER_ID);
 });
 
-test('a call goes on being recorded, and its recording arrives later', async ({ trunk, deskPhone }) => {
+test('a call goes on being recorded, and its recording arrives later', async ({
+  trunk,
+  deskPhone,
+}) => {
   const { robin, direct, desk } = await seatRobin(deskPhone);
   await recordCallsOf(robin.companyId, { kind: 'number', id: direct, mode: 'always' });
   const caller = await trunk.call(direct, { tone: TONES.low });
@@ -133,5 +136,9 @@ test('a call goes on being recorded, and its recording arrives later', async ({ 
   await answered.ended();
 
   await catchUp();
-  expect(await tonesRecorded(robin, Object.values(TONES))).toEqual([TONES.low, TONES.middle, TONES.high]);
+  expect(await tonesRecorded(robin, Object.values(TONES))).toEqual([
+    TONES.low,
+    TONES.middle,
+    TONES.high,
+  ]);
 });

@@ -18,7 +18,9 @@ const STRAY_FRAMES = 1;
 export async function tonesRecorded(listener: Employee, tones: number[]) {
   const from = callRecordingsOf(listener.companyId);
   const { id: callId } = await eventually(async () => (await findRows({ from }, 1))[0], 20_000);
-  await eventually(async () => !(await switchControl.readRecording(`call-${callId.replaceAll('.', '-')}`)));
+  await eventually(
+    async () => !(await switchControl.readRecording(`call-${callId.replaceAll('.', '-')}`)),
+  );
 
   const { url } = await performAs(listener, 'openRecording', { callId, purpose: 'listen' });
   const samples = samplesOf(new Uint8Array(await (await fetch(url)).arrayBuffer()));

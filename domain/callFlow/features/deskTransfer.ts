@@ -76,6 +76,8 @@ async function mergeCalls(kept: Side, merged: Side): Promise<void> {
   recordEvent(flow, { type: 'answered', by: colleagueOn(moved), device: moved.device });
   // The two hear each other already, but only a new step tells the switch whose leg this is now.
   joinBridge(flow.call, ensureBridge(flow.call, far), moved);
+  // They are a pair on the switch, so they must be redirected together, wherever each goes next.
+  moved.connection = { kind: 'direct', peerId: desk.id };
 }
 
 /** `desk` has ended by joining its two calls. The first of them goes on, with both far legs. */

@@ -54,7 +54,9 @@ async function store(
 }
 
 /** The switch keeps its copy until the store has one. With no copy left, the work was done before. */
-export async function fileRecording(recording: FinishedRecording): Promise<Unfinished<FinishedRecording> | void> {
+export async function fileRecording(
+  recording: FinishedRecording,
+): Promise<Unfinished<FinishedRecording> | void> {
   if (!(await haveHungUp(recording.legIds))) return { left: recording };
 
   const samples = await switchControl.streamRecording(recording.nameOnSwitch, TRANSFER_TIMEOUT_MS);

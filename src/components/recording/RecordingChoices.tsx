@@ -54,7 +54,9 @@ export function RecordingModeRow({
   ...target
 }: RecordingTarget & { name: string }): ReactNode {
   const mode = recordingModeOf(usePolicy(), target);
-  const save = useAction((chosen: RecordingMode) => perform('setRecordingMode', { ...target, mode: chosen }));
+  const save = useAction((chosen: RecordingMode) =>
+    perform('setRecordingMode', { ...target, mode: chosen }),
+  );
 
   return (
     <ChoiceRow

@@ -25,7 +25,9 @@ export function sendPendingKeys(turn: Turn, call: Call): void {
   const { pendingKeys, server } = call;
   if (!pendingKeys || !server || server.announcementDue || !canSendKeys(turn, call)) return;
 
-  const party = [...server.others, server].find(({ remoteE164 }) => remoteE164 === pendingKeys.number);
+  const party = [...server.others, server].find(
+    ({ remoteE164 }) => remoteE164 === pendingKeys.number,
+  );
   if (party?.state !== 'active') return;
   call.pendingKeys = null;
   press(turn, call, afterPause(pendingKeys.keys));
