@@ -7,6 +7,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { changesOf, type ChangeSubject } from '#domain/model/change';
 import { database, refTo } from '../core/database';
 import type { FirstTry } from '../jobs/addJob';
+import { addRingBackReview } from '../ringBacks/review';
 import { refreshTextLines } from '../texts/lines';
 
 /** An admin, or the operator, who has no id. */
@@ -53,6 +54,7 @@ export async function makeChange<Outcome extends Logged>(
   const committed = await database.runTransaction(async (transaction) => {
     const outcome = await work({ companyId: actor.companyId, transaction });
     if (outcome.summary !== null) writeChange(transaction, actor, subject, outcome.summary);
+    await addRingBackReview(transaction, actor.companyId);
     return outcome;
   });
 

@@ -9,7 +9,6 @@ import { Refusal } from '#domain/refusal';
 import { identifyCaller } from '../core/caller';
 import { logFailure } from '../core/log';
 import { reviewQueuesOf, STAFFING_OPERATIONS } from '../queues/review';
-import { LINE_OPERATIONS, reviewRingBacksOf } from '../ringBacks/review';
 import { handlers } from './handlers';
 import { metered } from './metering';
 
@@ -44,7 +43,6 @@ async function run(name: string, input: unknown, request: CallableRequest): Prom
   }
   const result = await metered(name, parsed.data, caller, () => handler(parsed.data, caller));
   if (caller && STAFFING_OPERATIONS.has(name)) await reviewQueuesOf(caller.companyId);
-  if (caller && LINE_OPERATIONS.has(name)) await reviewRingBacksOf(caller.companyId);
   return result;
 }
 

@@ -1,29 +1,14 @@
 // ─── Ringing back: keeping entries in step with staff, hours and deadlines ───
 
 import { millisecondsInWeek } from 'date-fns/constants';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import type { OperationName } from '#domain/api/catalogue';
 import { ringBacksOf } from '#domain/model/ringBack';
-import { database, findRows } from '../core/database';
-import { logFailure } from '../core/log';
+import { findRows } from '../core/database';
 import { pagesOf } from '../core/pages';
 import { addBackgroundJob } from '../jobs/addJob';
 import type { JobKind } from '../jobs/jobKind';
 import { reviseRingBack } from './revise';
-
-/** These can change who answers a line, its deadline or its hours. */
-export const LINE_OPERATIONS: ReadonlySet<string> = new Set<OperationName>([
-  'deleteSetUpItem',
-  'invitePerson',
-  'removePerson',
-  'saveCompanyDetails',
-  'saveExtension',
-  'saveNumber',
-  'savePerson',
-  'saveQueue',
-  'saveReceptionist',
-  'saveSharedBox',
-]);
 
 export const REVIEW_RING_BACKS: JobKind<{ companyId: string }> = {
   name: 'reviewRingBacks',
@@ -35,17 +20,11 @@ export const REVIEW_RING_BACKS: JobKind<{ companyId: string }> = {
   },
 };
 
-async function addReview(companyId: string): Promise<void> {
+/** Stored with every change to a company's set-up. */
+export async function addRingBackReview(
+  transaction: Transaction,
+  companyId: string,
+): Promise<void> {
   const [anyEntry] = await findRows({ from: ringBacksOf(companyId) }, 1);
-  if (!anyEntry) return;
-  const batch = database.batch();
-  addBackgroundJob(batch, REVIEW_RING_BACKS, { companyId });
-  await batch.commit();
-}
-
-/** It never rejects, because the change that it follows stands. */
-export function reviewRingBacksOf(companyId: string): Promise<void> {
-  return addReview(companyId).catch((error: unknown) =>
-    logFailure('Reviewing callers to ring back failed', error, { companyId }),
-  );
+  if (anyEntry) addBackgroundJob(transaction, REVIEW_RING_BACKS, { companyId });
 }

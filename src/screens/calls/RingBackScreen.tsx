@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { KEPT_AFTER_CLOSING_DAYS, type RingBack } from '#domain/model/ringBack';
 import { PartyHeading } from '../../components/call/PartyHeading';
 import { SaveCustomerButton } from '../../components/customers/SaveCustomerButton';
+import { HistoryButton } from '../../components/history/HistoryButton';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -52,6 +53,7 @@ function Detail({ entry }: { entry: RingBack }): ReactNode {
           <MissCard key={miss.callId} miss={miss} />
         ))}
       </Section>
+      <HistoryButton number={number} />
       <SaveCustomerButton number={number} name={name} />
     </Scroller>
   );
