@@ -37,7 +37,9 @@ test('a queue’s caller presses 1, and one desk phone rings them back', async (
   await untilOffered(sales);
   await caller.hearsSound();
   await caller.press('1');
-  await caller.ended(15_000);
+  await callersReach(sales, 'announcing');
+  await caller.hearsSound();
+  await caller.hangUp();
   await expect
     .poll(() => waitingCallersOf(company))
     .toMatchObject([{ id: CUSTOMER_NUMBER, misses: [{ how: 'asked', lineName: 'Sales' }] }]);
@@ -87,10 +89,8 @@ test('two tries make one entry, which a call back closes and its ringer can reop
   await tab(page, 'Missed').click();
   await expect(text(page, 'Assigned to Sam Okafor')).toBeVisible();
   await expect(row(page, 'Left a message')).toContainText('2 calls');
-  await inspect(page, 'ring-back-list');
   await row(page, 'Left a message').click();
   await expect(button(page, 'Play')).toBeVisible();
-  await inspect(page, 'ring-back-open');
 
   await button(page, 'Ring back').click();
   const customer = await trunk.nextCall(CUSTOMER_NUMBER);
@@ -102,13 +102,13 @@ test('two tries make one entry, which a call back closes and its ringer can reop
 
   await page.goBack();
   await expect(text(page, 'Dealt with')).toBeVisible();
-  await inspect(page, 'ring-back-done');
   await tab(page, 'Recent').click();
   await expect(row(page, 'Returned by Robin Hale')).toHaveCount(2);
-  await inspect(page, 'ring-back-recent');
 
   await tab(page, 'Missed').click();
   await row(page, 'Left a message').click();
+  await expect(button(page, 'Reopen: it was a machine')).toBeVisible();
+  await inspect(page, 'ring-back-returned');
   await button(page, 'Reopen: it was a machine').click();
   await expect(text(page, 'Assigned to you')).toBeVisible();
   await button(page, 'Close it').click();

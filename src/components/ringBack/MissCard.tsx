@@ -55,7 +55,10 @@ function Message({ voicemailId, boxId }: NonNullable<Miss['message']>): ReactNod
 export function MissCard({ miss }: { miss: Miss }): ReactNode {
   const { how, at, lineName, businessE164, message } = miss;
   const { country } = useAccount().company;
-  const line = [lineName, businessE164 && displayNumber(businessE164, country)].filter(Boolean);
+  const line = [
+    lineName && `For ${lineName}`,
+    businessE164 && displayNumber(businessE164, country),
+  ].filter(Boolean);
 
   return (
     <Pane>

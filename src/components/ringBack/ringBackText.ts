@@ -44,7 +44,7 @@ export function triesText({ misses, tries }: RingBack): string {
   const telling = misses.find(({ how }) => how === 'asked' || how === 'voicemail') ?? misses[0];
   const lines = new Set(misses.flatMap(({ lineName }) => lineName ?? []));
   return [
-    [...lines].join(', '),
+    lines.size > 0 && `For ${[...lines].join(', ')}`,
     telling && HOW_MISSED[telling.how],
     tries > 1 && `${tries}\u00a0calls`,
   ]

@@ -65,6 +65,7 @@ export const adminCalls: Area<Record<Item, string>> = {
     async AdminQueue({ open, scrollTo }, { queue }) {
       await open(NAMES.tom, { id: queue });
       await scrollTo('Ring them');
+      await scrollTo('Offer to ring callers back');
     },
     AdminBoxes: ({ open }) => open('Heard by'),
     AdminBox: ({ open }, { box }) => open(NAMES.tom, { id: box }),
