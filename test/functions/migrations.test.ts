@@ -10,6 +10,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { queuesOf } from '#domain/model/callHandling';
 import { COMPANIES, type Company } from '#domain/model/company';
 import { extensionsOf } from '#domain/model/extension';
+import { lastContactsOf } from '#domain/model/history';
 import { USERS } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { peopleByName } from '#domain/queries/admin';
@@ -25,6 +26,7 @@ import {
 import { updateEach } from '#functions/src/migrations/rows';
 import { queueRow } from '../support/callHandlingRows';
 import { addCompany, addEmployee } from '../support/company';
+import { putCallLogs } from '../support/history';
 import { database, findRow, findRows, refTo } from '../support/server';
 import { appAccountOf } from '../support/switchEvents';
 
@@ -145,4 +147,25 @@ test('presence is worked out from the apps that people already have', async () =
   await migrateCompany(company);
   const migrated = await Promise.all(ids.map((id) => findRow(extensions, id)));
   expect(migrated).toMatchObject([{ hasApp: true }, { hasApp: false }]);
+});
+
+test('the last contact with a number is its latest stored call in which somebody talked', async () => {
+  const company = await addOldCompany();
+  const zoe = await addOldEmployee(company, '101', 'Zoe Adams');
+  const emile = await addOldEmployee(company, '102', 'Émile Roux');
+  const remoteE164 = '+447700900123';
+  await putCallLogs(zoe, [
+    { remoteE164, startedAt: 10 },
+    { remoteE164, startedAt: 30 },
+    { remoteE164: '102', startedAt: 50 },
+  ]);
+  await putCallLogs(emile, [
+    { remoteE164, startedAt: 20 },
+    { remoteE164, startedAt: 40, durationSec: 0 },
+  ]);
+
+  await migrateCompany(company);
+  expect(await findRows({ from: lastContactsOf(company.id) }, 9)).toMatchObject([
+    { number: remoteE164, by: { name: 'Zoe Adams' }, at: 30 },
+  ]);
 });

@@ -44,7 +44,7 @@ const noteSave: Sender<SavedNote> = {
 
   changes: ({ companyId, note }) => [
     note.edited
-      ? patchRow(notesOf(companyId), note.id, { text: note.text, edited: true })
+      ? patchRow(notesOf(companyId), note.id, { text: note.text, edited: true }, { before: note })
       : createRow(notesOf(companyId), note),
   ],
 };
