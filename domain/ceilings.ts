@@ -24,6 +24,7 @@ export const CEILINGS = {
     unit: 'new greetings and pieces of music a day for each person',
   },
   voiceNotes: { standard: 500, unit: 'voice notes a day for each person' },
+  transcriptMinutes: { standard: 2000, unit: 'minutes of transcribed voicemail a day' },
   faxPreviews: { standard: 200, unit: 'fax previews a day for each person' },
   meetingEdits: { standard: 15, unit: 'changes a day to one meeting' },
   meetingInvitations: { standard: 2000, unit: 'meeting invitations a day from each person' },

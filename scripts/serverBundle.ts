@@ -11,6 +11,7 @@ import { assembleIndexes } from './firestoreIndexes';
 import { assembleRules } from './firestoreRules';
 import { fromRoot } from './paths';
 import { INSTALLED_PACKAGES } from './serverPackages';
+import { bundleTranscriber } from './transcriber';
 
 export const FUNCTIONS_FOLDER = fromRoot('functions/dist');
 
@@ -28,6 +29,7 @@ export async function bundleServer(region: string = ''): Promise<void> {
     define: { 'process.env.EXPO_PUBLIC_FIREBASE_REGION': JSON.stringify(region) },
   });
   await bundleFaxConverter(FUNCTIONS_FOLDER);
+  await bundleTranscriber(FUNCTIONS_FOLDER);
 
   const manifest = {
     name,

@@ -16,6 +16,7 @@ export const INSTALLED_PACKAGES: (keyof typeof dependencies)[] = [
   'ical-generator',
   'jszip',
   'nodemailer',
+  'onnxruntime-web',
   'pdf-lib',
   'read-excel-file',
   'sharp',

@@ -29,6 +29,7 @@ export async function seedCompany(): Promise<Sample> {
     id: SAMPLE_COMPANY_ID,
     name: 'Harbour Lane Interiors',
     conferencing: true,
+    transcripts: true,
     recording: true,
     supportDesk: { phone: '+443069990999', email: emailOf('helpdesk') },
   });

@@ -14,6 +14,7 @@ import {
   voicemailsWithKey,
 } from '../queries/history';
 import { lineGroups } from './sources';
+import { voicemailWords } from './voicemailKeys';
 
 export interface SearchedList<Row> {
   withKey(key: string): Query<Row>[];
@@ -49,7 +50,7 @@ export function searchedVoicemails(companyId: string, boxIds: string[]): Searche
       lineGroups(boxIds, numbers.length).map((group) => voicemailsFrom(companyId, group, numbers)),
     factsOf: (voicemail) => ({
       number: voicemail.fromE164,
-      text: voicemail.fromName ?? '',
+      text: voicemailWords(voicemail),
       at: voicemail.receivedAt,
     }),
   };

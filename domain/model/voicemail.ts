@@ -54,6 +54,8 @@ export interface Voicemail extends Clip, Searchable {
   /** On a copy: the colleague's name, and when the caller left the original. */
   forwarded: { by: string; leftAt: number } | null;
   returned?: Returned | null;
+  /** Automatic, and added some seconds after the message. Absent when no words were made out. */
+  transcript?: string;
   /** Who has played it, in that order. */
   listeners?: Named[];
   /** Stored only by the first release: who had yet to get it by e-mail, and when to try next. */

@@ -16,4 +16,5 @@ export * from './reports/functions';
 export * from './ringBacks/functions';
 export * from './sso/functions';
 export * from './texts/functions';
+export * from './transcripts/functions';
 export * from './voicemail/functions';

@@ -16,6 +16,8 @@ import { findRow } from '../support/server';
 import { addSharedBox, boxOf, leaveMessage, messagesIn } from '../support/voicemail';
 
 const LONG_NAME = 'Featherstonehaugh & Cholmondeley Architectural Salvage Limited';
+const TRANSCRIPT =
+  'Hello, it is Eleanor, about the velvet curtains for the front room. Please ring 0113 496 0777 before five.';
 
 const row = (page: Page, start: string) => button(page, new RegExp(`^${start}`));
 const hoursAgo = (hours: number) => subHours(Date.now(), hours).getTime();
@@ -33,7 +35,11 @@ async function twoColleagues() {
 test('messages from every box are listed, played, forwarded and deleted', async ({ openApp }) => {
   const [robin, sam] = await twoColleagues();
   const sales = await addSharedBox('Sales', [robin, sam]);
-  await leaveMessage(boxOf(robin), { fromName: 'Eleanor Hartley', wav: toneWav(700, 200) });
+  await leaveMessage(boxOf(robin), {
+    fromName: 'Eleanor Hartley',
+    wav: toneWav(700, 200),
+    transcript: TRANSCRIPT,
+  });
   await leaveMessage(sales, { fromName: LONG_NAME, receivedAt: hoursAgo(3) });
   await leaveMessage(boxOf(robin), { receivedAt: hoursAgo(26) });
   await leaveMessage(boxOf(robin), { fromE164: '', receivedAt: hoursAgo(90) });
@@ -44,8 +50,19 @@ test('messages from every box are listed, played, forwarded and deleted', async 
   await expect(button(page, /^Call back/)).toHaveCount(3);
   await inspect(page, 'voicemail-list');
 
-  await test.step('playing marks it read, and the waveform seeks', async () => {
+  await test.step('a transcript is searched, and a number in it asks before it is called', async () => {
+    const search = page.getByLabel(/^Search by/);
+    await search.fill('curtain');
+    await expect(row(page, 'Withheld')).toBeHidden();
+    await expect(row(page, 'Eleanor Hartley')).toContainText('Hello, it is Eleanor');
+    await search.clear();
     await row(page, 'Eleanor Hartley, unread').click();
+    await page.getByRole('link', { name: '0113 496 0777' }).click();
+    await expect(page.getByText('Check it against the recording.')).toBeVisible();
+    await button(page, 'Cancel').click();
+  });
+
+  await test.step('playing marks it read, and the waveform seeks', async () => {
     const position = page.getByRole('slider');
     await page.getByRole('radio', { name: '1.5×' }).click();
     await button(page, 'Play').click();
@@ -54,6 +71,7 @@ test('messages from every box are listed, played, forwarded and deleted', async 
     await position.click();
     await expect(position).toHaveAttribute('aria-valuenow', /^(9[89]|10[01])$/);
     await expect(button(page, 'Mark unread')).toBeVisible();
+    await page.getByText('English only.').scrollIntoViewIfNeeded();
     await inspect(page, 'voicemail-detail');
   });
 

@@ -36,6 +36,7 @@ test.each([
   ['companies/ID/queueTurns/one', []],
   ['rateWindows/ID', []],
   ['pendingUploads/ID', []],
+  ['transcriptRequests/ID', []],
   ['mobileChecks/ID', []],
   ['accessCodes/ID', []],
 ])('%s is read by %j and written by no client', async (pattern, readers) => {

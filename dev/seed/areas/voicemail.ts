@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { partyKeysFor } from '#domain/history/partySearch';
+import { voicemailKeysFor } from '#domain/history/voicemailKeys';
 import { boxScope, extensionScope } from '#domain/mediaKeys';
 import { greetingsOf } from '#domain/model/audio';
 import { voicemailBoxesOf, voicemailsOf } from '#domain/model/voicemail';
@@ -21,6 +21,18 @@ const CALLERS = {
   enquiry: { fromE164: '', fromName: null },
 };
 
+/** The recordings' scripts stand in for their transcripts, so that seeding runs no model. */
+const SCRIPTS: Record<keyof typeof CALLERS, string> = {
+  fabric:
+    'Hello, it’s Eleanor Hartley. The green velvet samples came this morning, and we love them. Could you call me back about the curtains? Thank you.',
+  delivery:
+    'Hello, this is Pennine Freight. Your delivery is due on Thursday morning. To change it, please ring 0113 496 0482.',
+  colleague:
+    'Hi, it’s me. I’m at the Canal Street flat, and the alcove is narrower than on the plan. Call me before you order the shelves.',
+  enquiry:
+    'Good afternoon. I saw your work at the Canal House Hotel, and I would like a quote for our dining room. I will try again tomorrow.',
+};
+
 type Message = [speech: keyof typeof CALLERS, minutesAgo: number, state: 'read' | 'unread'];
 
 const MOST_BOXES = 50;
@@ -33,8 +45,9 @@ export function sampleVoicemailId(boxId: string, minutesAgo: number): string {
 async function fillBox(companyId: string, boxId: string, messages: Message[]): Promise<void> {
   for (const [speech, minutesAgo, state] of messages) {
     const id = sampleVoicemailId(boxId, minutesAgo);
+    const spoken = { ...CALLERS[speech], transcript: SCRIPTS[speech] };
     await refTo(voicemailsOf(companyId), id).set({
-      ...CALLERS[speech],
+      ...spoken,
       ...(await storeSpoken(boxScope(companyId, boxId), speech)),
       id,
       companyId,
@@ -44,7 +57,7 @@ async function fillBox(companyId: string, boxId: string, messages: Message[]): P
       deleted: false,
       deletedAt: null,
       forwarded: null,
-      searchKeys: partyKeysFor(CALLERS[speech].fromE164, CALLERS[speech].fromName),
+      searchKeys: voicemailKeysFor(spoken),
     });
   }
 }

@@ -33,6 +33,7 @@ export async function forwardVoicemail(
       by: caller.displayName,
       leftAt: original.forwarded?.leftAt ?? original.receivedAt,
     },
+    ...(original.transcript && { transcript: original.transcript }),
     wav: await getObject(original.mediaKey),
   });
 }

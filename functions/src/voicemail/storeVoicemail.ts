@@ -1,6 +1,6 @@
 // ─── Voicemail: putting a recording into a box ───────────────────────────────
 
-import { partyKeysFor } from '#domain/history/partySearch';
+import { voicemailKeysFor } from '#domain/history/voicemailKeys';
 import { boxScope, mediaKey, SERVER } from '#domain/mediaKeys';
 import {
   boxSettingsOf,
@@ -13,11 +13,12 @@ import { isSilent } from '../audio/silence';
 import { createOnce } from '../core/createOnce';
 import { findRow } from '../core/database';
 import { sendAlert } from '../push/send';
+import { requestTranscript } from '../transcripts/requestTranscript';
 import { memberUserIds } from './boxes';
 import { emailVoicemail } from './email';
 import { describeVoicemail } from './wording';
 
-type Known = 'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedAt';
+type Known = 'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedAt' | 'transcript';
 
 /** The `id` must be the same on every try. */
 export interface Recording extends Pick<Voicemail, Known> {
@@ -37,7 +38,7 @@ async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemai
     ...clip,
     fromName: details.fromName || null,
     forwarded: details.forwarded ?? null,
-    searchKeys: partyKeysFor(details.fromE164, details.fromName),
+    searchKeys: voicemailKeysFor(details),
     read: false,
     deleted: false,
     deletedAt: null,
@@ -66,5 +67,6 @@ export async function storeVoicemail(recording: Recording): Promise<Voicemail | 
   ]);
   await sendAlert(userIds, 'voicemail', alert, `voicemail/${id}`);
   await emailVoicemail(voicemail, boxSettings?.emailUserIds ?? []);
+  await requestTranscript(voicemail);
   return voicemail;
 }

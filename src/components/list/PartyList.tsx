@@ -15,6 +15,7 @@ import { SearchBox } from './SearchBox';
 
 interface PartyListProps<Row> extends LiveListProps<Row> {
   searched: SearchedList<Row>;
+  searchLabel?: string;
   /** Between the search box and the rows. */
   filter?: ReactNode;
 }
@@ -53,6 +54,7 @@ function ResultsEnd({ found }: { found: FoundRows<unknown> }): ReactNode {
 
 export function PartyList<Row extends Identified>({
   searched,
+  searchLabel = 'Search by name or number',
   filter,
   ...whole
 }: PartyListProps<Row>): ReactNode {
@@ -64,7 +66,7 @@ export function PartyList<Row extends Identified>({
     <>
       {(typed !== '' || whole.list.rows.length > 0) && (
         <Gutters>
-          <SearchBox label="Search by name or number" value={typed} onChange={setTyped} />
+          <SearchBox label={searchLabel} value={typed} onChange={setTyped} />
         </Gutters>
       )}
       {filter}

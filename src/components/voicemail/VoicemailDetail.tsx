@@ -23,6 +23,7 @@ import { Pane } from '../ui/Pane';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { Listeners } from './Listeners';
+import { Transcript } from './Transcript';
 import { VoicemailActions } from './VoicemailActions';
 
 export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactNode {
@@ -52,6 +53,7 @@ export function VoicemailDetail({ voicemail }: { voicemail: Voicemail }): ReactN
         <PlaybackOptions />
       </Pane>
       <VoicemailActions voicemail={voicemail} />
+      {voicemail.transcript !== undefined && <Transcript text={voicemail.transcript} />}
       <SaveCustomerButton number={fromE164} name={fromName} />
       <FollowUp
         kind="voicemail"

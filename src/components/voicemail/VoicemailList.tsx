@@ -24,6 +24,7 @@ export function VoicemailList(): ReactNode {
   return (
     <PartyList
       searched={searchedVoicemails(company.id, boxId ? [boxId] : boxes.map(({ id }) => id))}
+      searchLabel={company.transcripts ? 'Search by caller or words' : undefined}
       filter={
         sharedBoxes.length > 0 && (
           <BoxFilter boxes={boxes} boxId={boxId} onChange={setWantedBoxId} />

@@ -28,6 +28,9 @@ interface VoicemailRowProps {
   onOpen(): void;
 }
 
+/** More than the widest row shows, and all that a screen reader should say of each message. */
+const FIRST_LINE_WORDS = 25;
+
 function NewTag(): ReactNode {
   return (
     <View style={styles.tag}>
@@ -41,6 +44,7 @@ function NewTag(): ReactNode {
 
 export function VoicemailRow({ voicemail, boxName, onOpen }: VoicemailRowProps): ReactNode {
   const { fromE164, fromName, receivedAt, durationSec, read, forwarded } = voicemail;
+  const firstLine = voicemail.transcript?.split(' ', FIRST_LINE_WORDS).join(' ');
   const { company } = useAccount();
   const name = useKnownName(fromE164, fromName);
   const caller = name ?? displayNumber(fromE164, company.country);
@@ -53,9 +57,22 @@ export function VoicemailRow({ voicemail, boxName, onOpen }: VoicemailRowProps):
 
   return (
     <Row
-      aria-label={[caller, read ? 'read' : 'unread', ...lines].join(', ')}
+      aria-label={[caller, read ? 'read' : 'unread', ...lines, firstLine]
+        .filter(Boolean)
+        .join(', ')}
       title={caller}
-      detail={lines.join('\n')}
+      detail={
+        <>
+          {firstLine !== undefined && (
+            <Words kind="hint" numberOfLines={1}>
+              {firstLine}
+            </Words>
+          )}
+          <Words kind="hint" tone="quiet">
+            {lines.join('\n')}
+          </Words>
+        </>
+      }
       highlighted={!read}
       leading={
         <View>
