@@ -18,7 +18,12 @@ interface PillProps extends TapProps {
   counted?: string;
   /** As a filter: it shows an arrow, and a long label is cut short. */
   opensChoices?: boolean;
+  /** For a crowded row: it needs less room, and shares what is left over. */
+  snug?: boolean;
 }
+
+/** A chosen pill has no rim, and padding makes up for it so that choosing does not resize it. */
+const RIM_WIDTH = 1.5;
 
 export function Pill({
   label,
@@ -26,10 +31,12 @@ export function Pill({
   count = 0,
   counted,
   opensChoices,
+  snug,
   style,
   ...tap
 }: PillProps): ReactNode {
   const styles = useStyles();
+  const paddingHorizontal = (snug ? SPACE.sm : SPACE.gutter) + (chosen ? RIM_WIDTH : 0);
   const tone = chosen ? 'onFill' : 'ink';
   return (
     <Tap
@@ -38,6 +45,8 @@ export function Pill({
       style={[
         styles.pill,
         chosen ? styles.chosen : styles.resting,
+        { paddingHorizontal },
+        snug && styles.snug,
         opensChoices && styles.shrinks,
         style,
       ]}
@@ -66,8 +75,8 @@ const useStyles = themedStyles((palette) => ({
     gap: 6,
     borderRadius: CORNER.round,
   },
-  // The padding makes up for the missing rim, so that choosing a pill does not resize it.
-  chosen: { boxShadow: LIFT.button, paddingHorizontal: SPACE.gutter + 1.5 },
+  chosen: { boxShadow: LIFT.button },
   shrinks: { flexShrink: 1 },
-  resting: { ...bevelOf(palette), paddingHorizontal: SPACE.gutter },
+  resting: bevelOf(palette),
+  snug: { flexGrow: 1, maxWidth: '50%', gap: SPACE.xs },
 }));

@@ -23,6 +23,8 @@ interface SegmentsProps<Value> {
   as?: 'tab' | 'radio';
 }
 
+const MOST_ROOMY_TABS = 3;
+
 export function Segments<Value extends string | number>({
   label,
   segments,
@@ -30,10 +32,11 @@ export function Segments<Value extends string | number>({
   onChange,
   as = 'tab',
 }: SegmentsProps<Value>): ReactNode {
+  const snug = as === 'tab' && segments.length > MOST_ROOMY_TABS;
   return (
     <Stack
       across
-      gap="sm"
+      gap={snug ? 'xs' : 'sm'}
       role={as === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
       style={styles.wrap}
@@ -49,6 +52,7 @@ export function Segments<Value extends string | number>({
             count={segment.count}
             counted={segment.counted}
             chosen={chosen}
+            snug={snug}
             onPress={() => onChange(segment.value)}
           />
         );
