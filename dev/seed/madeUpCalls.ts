@@ -135,7 +135,10 @@ export function madeUpCall(board: Switchboard, date: string): CallRecord[] {
     return [recordOf(board, number, startedAt, outgoing({ id, name }, number, isAnswered))];
   }
   const route = chance() < 0.65 ? throughMenu : direct;
-  const call = recordOf(board, number, startedAt, route(board, isAnswered));
+  const call = recordOf(board, number, startedAt, [
+    { at: 0, type: 'numberReached', e164: board.businessE164, label: 'Main number' },
+    ...route(board, isAnswered),
+  ]);
   if (isAnswered || chance() < 0.2) return [call];
 
   const by = anyOf(board.agents);

@@ -2,11 +2,12 @@
 
 import fc from 'fast-check';
 
-import { callIn } from '../../callFlow/__tests__/pretendCall';
+import { callIn, dialOut } from '../../callFlow/__tests__/pretendCall';
 import { PretendSwitch } from '../../callFlow/__tests__/pretendSwitch';
 import { outcomeOf } from '../../callFlow/records/outcome';
 import type { CallRecord } from '../../model/callRecord';
 import type { TalliedCall } from '../../model/report';
+import { TRUNK } from '../../switchContract/events';
 import { comparedRange, periodAround, periodWithKey } from '../periods';
 import { countsIn, missedByHourIn } from '../ranges';
 import { COUNTERS, tagOf } from '../tags';
@@ -117,6 +118,18 @@ test('a caller who asks to be rung back has not given up', async () => {
 
   expect(counts).toEqual({ calls: 1, incoming: 1, missed: 1, notRungBack: 1 });
   expect(shares.map((share) => share.counts.gaveUp)).toEqual([undefined, undefined]);
+});
+
+test('a forwarded call uses two of the carrier’s lines, and a call to a colleague none', async () => {
+  const { office, robin, sam } = openOffice();
+  office.addRule(robin, { action: 'forward', targetE164: '+447700900777' });
+  const forwarded = await callIn(office, robin.e164);
+  await forwarded.pass(10).answer(TRUNK);
+  const internal = await dialOut(office, robin.app, '102');
+  await internal.answer(sam.app);
+
+  expect((await ended(forwarded.pass(60))).carrierSec).toEqual({ incoming: 70, ownMobile: 60 });
+  expect((await ended(internal.pass(60))).carrierSec).toEqual({});
 });
 
 test('correcting records, in any order, gives the totals of their last versions', async () => {

@@ -26,6 +26,7 @@ import { lengthInUnits } from '../../../utils/timeText';
 function Detail({ call }: { call: CallRecord }): ReactNode {
   const { country, timeZone } = useAccount().company;
   const { direction, outsideE164, businessE164, returned, talkSec } = call;
+  const steps = timelineOf(call, country);
   const onCompanyClock = (at: number): string => {
     const { date, time } = localTimeOf(at, timeZone);
     return `${dateText(date)}, ${time}`;
@@ -57,9 +58,11 @@ function Detail({ call }: { call: CallRecord }): ReactNode {
           />
         )}
       </Pane>
-      <Section title="How it was handled">
-        <CallTimeline steps={timelineOf(call, country)} />
-      </Section>
+      {steps.length > 0 && (
+        <Section title="How it was handled">
+          <CallTimeline steps={steps} />
+        </Section>
+      )}
     </Scroller>
   );
 }
