@@ -14,7 +14,7 @@ import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { lastContactsWith, recordsWith } from '#domain/queries/history';
 import { recordContact } from '#functions/src/history/lastContacts';
 import { putRows } from '../support/bulkRows';
-import { castForFile } from '../support/rules';
+import { castForFile, isAllowed } from '../support/rules';
 import { database, findRow } from '../support/server';
 
 const { cast, whoCanGet, whoCanList, whoCanSet, whoCanUpdate, whoCanDelete } = castForFile();
