@@ -17,6 +17,8 @@ const GATEWAY_TESTS = 'test/functions/(media|uploadSweep|sms|textDelivery|mobile
 
 /** Calls carry real-time audio, so each lane gets a core. */
 const LANES = Number(process.env.LANES ?? Math.min(availableParallelism(), 4));
+/** Each of Jest's lanes runs some thirty function processes. */
+const MOST_JEST_LANES = 3;
 
 const [mode, ...args] = process.argv.slice(2);
 
@@ -49,7 +51,7 @@ function keepStack() {
 }
 
 const MODES: Record<string, () => Promise<number>> = {
-  jest: () => runJest('standIns', LANES),
+  jest: () => runJest('standIns', Math.min(LANES, MOST_JEST_LANES)),
   gateways: () => runJest('gateways', 1, GATEWAY_TESTS),
   e2e: () => runPlaywright('standIns', LANES, '--project=app', '--project=calls'),
   asterisk: () => runPlaywright('asterisk', LANES, '--project=calls', '--project=asterisk'),
