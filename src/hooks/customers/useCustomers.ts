@@ -16,8 +16,8 @@ export interface FoundCustomers extends LiveRows<Customer> {
   lookFurther: (() => void) | null;
 }
 
-/** Many customers share the start of a number, so every digit typed would fetch a full page. */
-const NUMBER_PAGE_SIZE = 5;
+/** Small, since every pause in the typing fetches a page, and a number has many pauses. */
+const PAGE_SIZES = { name: 10, number: 5 };
 
 function stay(): void {}
 
@@ -28,7 +28,7 @@ export function useCustomers(search: string | null): FoundCustomers {
   const wantedKey = search && atHand.hasMore ? customerSearchKeyOf(search) : undefined;
   // The text settles, not its key: a space changes no key, and would pass for a pause.
   const key = customerSearchKeyOf(useSettled(search && wantedKey ? search : '', THUMB_PAUSE_MS));
-  const pageSize = key && /^\d+$/.test(key) ? NUMBER_PAGE_SIZE : undefined;
+  const pageSize = key && /^\d+$/.test(key) ? PAGE_SIZES.number : PAGE_SIZES.name;
   const asked = useLiveList(key ? customersWithSearchKey(company.id, key) : null, pageSize);
 
   return useMemo(() => {
