@@ -76,11 +76,12 @@ test('an admin reads a scripted day, opens the calls behind it and exports them'
   await back(page);
 
   const missedByHour = page.getByRole('img', { name: 'by hour. Most: 12:00–12:59, 2 missed.' });
+  // Forced, since the chart takes taps on a layer above its bars.
   await missedByHour
     .locator(`rect[fill="${DAY.danger}"]`)
     .filter({ visible: true })
     .first()
-    .click();
+    .click({ force: true });
   await expect(loggedCalls(page)).toHaveCount(2);
   await back(page);
   await button(page, 'Show missed by hour as a list').click();
