@@ -29,7 +29,7 @@ async function run(tool: string, ...toolArgs: string[]): Promise<number> {
 
 const runJest = (servers: LanePlan['servers'], lanes: number, ...selection: string[]) =>
   withLanes(lanes, { servers, functions: 'emulator' }, () =>
-    run('jest', `--maxWorkers=${lanes}`, '--silent', ...selection),
+    run('jest', `--maxWorkers=${lanes}`, '--silent', '--forceExit', ...selection),
   );
 
 function runPlaywright(servers: LanePlan['servers'], lanes: number, ...selection: string[]) {

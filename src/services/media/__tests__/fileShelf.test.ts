@@ -7,6 +7,7 @@ import { fileShelf } from '../fileShelf';
 import { uriOfFile } from '../localFiles';
 import { pickDocuments } from '../pickFiles';
 
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-document-picker');
 jest.mock('../shelfOwner', () => ({ shelfOwner: () => 'robin' }));
 
