@@ -10,10 +10,11 @@ import { newExtension } from '#domain/people';
 import { displayNumber } from '#domain/phoneDisplay';
 import { performAs } from '../support/api';
 import { button, expect, field, inspect, tab, test, text } from '../support/app';
+import { putRows } from '../support/bulkRows';
 import { addColleagues } from '../support/chat';
 import { addDirectNumber, type Employee } from '../support/company';
 import { countingReads, documentsRead } from '../support/documentReads';
-import { database, refTo } from '../support/server';
+import { refTo } from '../support/server';
 import { boxOf, leaveMessage } from '../support/voicemail';
 
 /** Desktop Chromium lacks the Contact Picker API that it has on Android. */
@@ -122,17 +123,14 @@ test('with 5,000 extensions it reads and draws only a few, and still finds anyon
   openApp,
 }) => {
   const { company, ada } = await addColleagues();
-  const batch = database.batch();
-  for (let number = 10_000; number < 15_000; number += 1) {
+  const fitters = Array.from({ length: 5000 }, (_, index) => {
+    const number = 10_000 + index;
     const id = randomUUID();
     const name = number === 14_999 ? 'Zofia Wróblewska' : `Fitter ${number}`;
     const details = { id, companyId: company.id, name, userId: null, voicemailBoxId: id };
-    batch.set(
-      refTo(extensionsOf(company.id), id),
-      newExtension({ ...details, number: `${number}` }),
-    );
-  }
-  await batch.commit();
+    return newExtension({ ...details, number: `${number}` });
+  });
+  await putRows(extensionsOf(company.id), fitters);
   const page = await openApp(ada, '/contacts', countingReads);
   const rows = button(page, /Ext\. /);
 

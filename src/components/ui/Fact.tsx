@@ -23,5 +23,5 @@ export function Fact({ name, value }: { name: string; value: string }): ReactNod
 const styles = StyleSheet.create({
   // A value too long to sit beside its name goes under it.
   line: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.hair },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: '100%' },
 });
