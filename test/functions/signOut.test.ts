@@ -1,15 +1,16 @@
 // ─── Functions test: what ends with a sign-in, and what the log says ─────────
 
+import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 import { ACCESS_CODES } from '#domain/model/mobileCodes';
 import { USERS } from '#domain/model/user';
 import { signInsByLastSeen } from '#domain/queries/account';
-import { accountsOfUser } from '#domain/queries/calls';
+import { accountsOfUser, rulesOfExtension } from '#domain/queries/calls';
 import { registrationsOfUser } from '#domain/queries/push';
 import { addOffice } from '../support/admin';
 import { performAs, refreshIdToken, signInIdOf } from '../support/api';
-import { linkDesk } from '../support/callHandling';
+import { addRule, linkDesk } from '../support/callHandling';
 import type { Person } from '../support/company';
 import { eventually } from '../support/eventually';
 import { addPushDevice } from '../support/push';
@@ -72,6 +73,33 @@ test('an admin signs someone out everywhere, which leaves their password and des
   expect(await findRows(accountsOfUser(tom.id), 10)).toMatchObject([{ kind: 'desk' }]);
   expect(await (await addDevice(tom)).state()).toBe('signed in');
   expect(await changeLog()).toEqual(['Signed Tom Ferreira out everywhere']);
+});
+
+test('it also removes their mobile, so that no forward or call-back rings it', async () => {
+  const { tom, act, changeLog } = await addOffice();
+  const [mobileNumber, home] = ['+447700900456', '+442079460123'];
+  await refTo(USERS, tom.id).update({ mobileNumber, 'preferences.callMode': 'carrier' });
+  await addRule(tom, { action: 'forward', targetE164: mobileNumber });
+  await addRule(tom, { action: 'forward', targetE164: home });
+
+  await act('signOutEverywhere', { userId: tom.id });
+
+  expect(await findRow(USERS, tom.id)).toMatchObject({
+    mobileNumber: null,
+    preferences: { callMode: 'voip' },
+  });
+  const rules = await findRows(rulesOfExtension(tom.companyId, tom.extensionId), 10);
+  expect(rules.map(({ action, targetE164 }) => [action, targetE164]).sort()).toEqual([
+    ['forward', home],
+    ['ring_app', null],
+  ]);
+  const { login } = await addDevice(tom);
+  await expect(
+    performAs(login, 'startCarrierCall', { dialId: randomUUID(), to: home, callerId: null }),
+  ).rejects.toThrow('Verify your mobile number first.');
+  expect(await changeLog()).toEqual([
+    'Signed Tom Ferreira out everywhere, and removed their mobile number',
+  ]);
 });
 
 test.each(['the next sign-in', 'the schedule'])(

@@ -3,11 +3,13 @@
 import { signInsOf, type SignOutEverywhereCause } from '#domain/model/signIn';
 import type { User } from '#domain/model/user';
 import { endAllUntil, endOne } from '#domain/signIns';
-import { logChange } from '../admin/changeLog';
+import { makeChange } from '../admin/changeLog';
 import { requireColleague } from '../admin/lookups';
 import { revokeRefreshTokens } from '../admin/signInAccounts';
+import { forgetMobileCodes } from '../callControl/mobileNumber';
 import { findRow } from '../core/database';
 import { endSignIns } from './endSignIns';
+import { disownMobile } from './lostMobile';
 
 /** Firebase cannot revoke one refresh token alone, but every token that it yields is refused. */
 export async function signOutDevice(userId: string, signInId: string): Promise<void> {
@@ -28,5 +30,12 @@ export async function signOutEverywhere(userId: string, admin: User): Promise<vo
   const { displayName } = await requireColleague(admin, userId);
   await revokeRefreshTokens(userId);
   await endEverySignIn(userId, 'admin');
-  await logChange(admin, 'person', `Signed ${displayName} out everywhere`);
+
+  // Only now, so that the lost phone cannot verify its number again.
+  await forgetMobileCodes(userId);
+  await makeChange(admin, 'person', async (scope) => {
+    const signedOut = `Signed ${displayName} out everywhere`;
+    const hadMobile = await disownMobile(scope, userId);
+    return { summary: hadMobile ? `${signedOut}, and removed their mobile number` : signedOut };
+  });
 }

@@ -19,6 +19,8 @@ const RESEND_SECONDS = 30;
 const ONE_AT_A_TIME = { attempts: 1, windowMs: RESEND_SECONDS * 1000 };
 const HOURLY_TEXTS = { attempts: 5, windowMs: millisecondsInHour };
 
+export const NO_MOBILE = { mobileNumber: null, 'preferences.callMode': 'voip' } as const;
+
 async function limitTexts(user: User, mobileNumber: string): Promise<void> {
   if (!(await takeAttempt({ key: `mobileCode:${user.id}:${mobileNumber}`, ...ONE_AT_A_TIME }))) {
     const message = `Wait ${RESEND_SECONDS} seconds before asking for another code.`;
@@ -93,6 +95,6 @@ export async function confirmMobileCode(user: User, code: string): Promise<void>
 }
 
 export async function removeMobileNumber({ id }: User): Promise<void> {
-  await refTo(USERS, id).update({ mobileNumber: null, 'preferences.callMode': 'voip' });
+  await refTo(USERS, id).update(NO_MOBILE);
   await forgetMobileCodes(id);
 }

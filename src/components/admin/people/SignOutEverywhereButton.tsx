@@ -9,12 +9,21 @@ import { askUser } from '../../../stores/questionStore';
 import { showDone } from '../../../stores/toastStore';
 import { Button } from '../../ui/Button';
 
+function consequencesFor({ mobileNumber }: User): string {
+  const sentences = [
+    'Their apps hang up, stop ringing and show nothing until they sign in again.',
+    mobileNumber &&
+      'Their verified mobile number is removed, and their rules that forward to it ring the app instead.',
+    'Their password and desk phone stay as they are.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
 export function SignOutEverywhereButton({ user }: { user: User }): ReactNode {
   const signOut = useAction(async () => {
     const agreed = await askUser({
       title: `Sign ${user.displayName} out everywhere?`,
-      detail:
-        'Their apps hang up, stop ringing and show nothing until they sign in again. Their password and desk phone stay as they are.',
+      detail: consequencesFor(user),
       confirmLabel: 'Sign them out',
       destructive: true,
     });
