@@ -1,20 +1,28 @@
 // ─── Functions test: what ends with a sign-in, and what the log says ─────────
 
+import '../support/environment';
+
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
+import { JOBS, type Job } from '#domain/model/job';
 import { ACCESS_CODES } from '#domain/model/mobileCodes';
 import { USERS } from '#domain/model/user';
 import { signInsByLastSeen } from '#domain/queries/account';
 import { accountsOfUser, rulesOfExtension } from '#domain/queries/calls';
 import { registrationsOfUser } from '#domain/queries/push';
+import { endEverySignIn } from '#functions/src/account/signOut';
+import { JOB_KINDS } from '#functions/src/jobs/kinds';
+import { switchControl } from '#functions/src/switch/switchControl';
 import { addOffice } from '../support/admin';
 import { performAs, refreshIdToken, signInIdOf } from '../support/api';
 import { addRule, linkDesk } from '../support/callHandling';
 import type { Person } from '../support/company';
 import { eventually } from '../support/eventually';
 import { addPushDevice } from '../support/push';
-import { auth, findRow, findRows, refTo, runScheduled } from '../support/server';
+import { auth, database, findRow, findRows, refTo, runScheduled } from '../support/server';
+
+afterEach(() => jest.restoreAllMocks());
 
 /** Another sign-in of this person's, with a line and pushes. */
 async function addDevice(person: Person) {
@@ -101,6 +109,31 @@ test('it also removes their mobile, so that no forward or call-back rings it', a
     'Signed Tom Ferreira out everywhere, and removed their mobile number',
   ]);
 });
+
+test.each(['hangUpAccount', 'removeAccount'] as const)(
+  'a job repeats the %s that the switch could not take',
+  async (command) => {
+    const { tom } = await addOffice();
+    const lost = await addDevice(tom);
+    const [account] = await findRows(accountsOfUser(tom.id), 1);
+    const jobsOfTom = database.collection(JOBS.path).where('payload.userId', '==', tom.id);
+    let job!: Job;
+    // Read while it is leased, since another test's schedule may take it afterwards.
+    const send = jest.spyOn(switchControl, command).mockImplementation(async () => {
+      job ??= (await jobsOfTom.get()).docs[0].data() as Job;
+      throw new Error('The switch is down');
+    });
+
+    await endEverySignIn(tom.id, 'admin');
+    expect(await lost.state()).toBe('admin');
+
+    const { run } = JOB_KINDS.find(({ name }) => name === job.kind)!;
+    await expect(run(job.payload, job)).rejects.toThrow('The switch is down');
+    send.mockClear().mockResolvedValue();
+    await run(job.payload, job);
+    expect(send.mock.calls).toEqual([[account.id]]);
+  },
+);
 
 test.each(['the next sign-in', 'the schedule'])(
   'a reset in Firebase itself is followed by %s',

@@ -4,34 +4,27 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { ACCESS_CODES } from '#domain/model/mobileCodes';
 import { MAX_SIGN_INS, signInsOf, type EndedSignIns } from '#domain/model/signIn';
-import { SIP_ACCOUNTS, type SipAccount } from '#domain/model/sipAccount';
+import { SIP_ACCOUNTS } from '#domain/model/sipAccount';
 import { USERS } from '#domain/model/user';
 import { pushRegistrationsOf } from '#domain/push';
 import { signInsByLastSeen } from '#domain/queries/account';
 import { hasEnded } from '#domain/signIns';
-import { findAccounts, recordAppPresence, removeFromSwitch } from '../calls/sipAccounts';
+import { findAccounts } from '../calls/sipAccounts';
 import { database, findRow, findRows, refTo, requireRow } from '../core/database';
-import { logFailure } from '../core/log';
-import { dropFromMeetings } from '../meetings/leaving';
-import { switchControl } from '../switch/switchControl';
+import { addJob, type FirstTry } from '../jobs/addJob';
+import { DISCONNECT_SIGN_INS } from './disconnectJob';
 
 /** From what has been ended so far, and the user's known sign-ins, to what is ended now. */
 type Ending = (before: EndedSignIns | undefined, known: number[]) => EndedSignIns;
 
-interface Outcome {
-  ended: EndedSignIns;
-  revokedAccounts: SipAccount[];
-  /** False when the user turned out to have none of the sign-ins that were meant. */
-  endedAny: boolean;
-}
-
 const MOST_TIDIED = 10 * MAX_SIGN_INS;
 
+/** Undefined when the user turned out to have none of the sign-ins that were meant. */
 async function writeEnding(
   userId: string,
   ending: Ending,
   transaction: Transaction,
-): Promise<Outcome> {
+): Promise<FirstTry | undefined> {
   const [user, signIns, accounts, accessCodes, registrations] = await Promise.all([
     requireRow('person', USERS, userId, transaction),
     findRows(signInsByLastSeen(userId), MOST_TIDIED, transaction),
@@ -63,28 +56,17 @@ async function writeEnding(
     const codes = accessCodes.codes.filter(({ deviceId }) => deviceIds.has(deviceId));
     transaction.set(refTo(ACCESS_CODES, userId), { codes });
   }
-  return { ended, revokedAccounts, endedAny: gone.size > 0 };
-}
+  if (gone.size === 0) return undefined;
 
-async function disconnect(userId: string, { ended, revokedAccounts }: Outcome): Promise<void> {
-  const results = await Promise.allSettled([
-    ...revokedAccounts.map(({ id }) => switchControl.hangUpAccount(id)),
-    removeFromSwitch(revokedAccounts),
-    recordAppPresence(userId),
-    dropFromMeetings(
-      userId,
-      ({ way, signedInAt, joinedAt }) => way !== 'phone' && hasEnded(ended, signedInAt ?? joinedAt),
-    ),
-  ]);
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) logFailure('Disconnecting a signed-out device failed', failure.reason, { userId });
+  const accountIds = revokedAccounts.map(({ id }) => id);
+  return addJob(transaction, DISCONNECT_SIGN_INS, { userId, ended, accountIds });
 }
 
 /** Access ends in one commit, even while the switch is down. False if nothing was signed in. */
 export async function endSignIns(userId: string, ending: Ending): Promise<boolean> {
-  const outcome = await database.runTransaction((transaction) =>
+  const disconnect = await database.runTransaction((transaction) =>
     writeEnding(userId, ending, transaction),
   );
-  if (outcome.endedAny) await disconnect(userId, outcome);
-  return outcome.endedAny;
+  await disconnect?.();
+  return disconnect !== undefined;
 }

@@ -1,5 +1,6 @@
 // ─── Jobs: every kind that the schedule can run ──────────────────────────────
 
+import { DISCONNECT_SIGN_INS } from '../account/disconnectJob';
 import { CLEAR_BOX, CLEAR_EXTENSION, DISCONNECT_HOLDER, REMOVE_FILE } from '../admin/cleanUps';
 import { CALL_EFFECT } from '../calls/effects/effectJob';
 import { MAIL_EMERGENCY } from '../calls/emergencyAlert';
@@ -23,6 +24,7 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   CLEAR_EXTENSION,
   DIAL_FAX,
   DISCONNECT_HOLDER,
+  DISCONNECT_SIGN_INS,
   FILE_FAX,
   FILE_RECORDING,
   HAND_OVER_TEXT,
