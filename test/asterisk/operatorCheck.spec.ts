@@ -53,6 +53,7 @@ test('it passes on the test stack, and sends nobody anything', async ({ trunk: _
   expect(failures).toEqual({});
   expect(output).toMatch(/^ok +Trunk +sip:.* answers/m);
   expect(output).toMatch(/^ok +TURN +Each address grants/m);
+  expect(output).toMatch(/^ok +SMS events +It accepts the secret/m);
   expect(sent()).toEqual(before);
 });
 
@@ -64,6 +65,7 @@ test('it names each service whose setting is wrong, and a silent carrier', async
     SMTP_URL: `${settings().SMTP_URL}?requireTLS=true`,
     PUSH_GATEWAY_TOKEN: 'wrong',
     SMS_PASSWORD: 'wrong',
+    SMS_EVENTS_SECRET: 'wrong'.repeat(5),
     GOTENBERG_PASSWORD: 'wrong',
     SWITCH_SOCKET_URL: `${settings().SWITCH_SOCKET_URL}-wrong`,
     SWITCH_SIP_HOST: new URL(working.APP_URL).host,
@@ -75,6 +77,7 @@ test('it names each service whose setting is wrong, and a silent carrier', async
     Mail: naming('STARTTLS'),
     'Push gateway': naming('PUSH_GATEWAY_TOKEN'),
     'SMS gateway': naming('SMS_PASSWORD'),
+    'SMS events': naming('SMS_EVENTS_SECRET'),
     'Word converter': naming('GOTENBERG_PASSWORD'),
     'Switch socket': naming('SWITCH_SOCKET_URL'),
     'Switch SIP port': naming('SWITCH_SIP_HOST'),

@@ -11,7 +11,7 @@ import { mailCheck } from './mail';
 import { Fault, reasonOf, type Check } from './probe';
 import { pushCheck } from './push';
 import { stunCheck, turnCheck } from './relay';
-import { smsCheck } from './sms';
+import { smsCheck, smsEventsCheck } from './sms';
 import { storeCheck } from './store';
 import { clockCheck, controlCheck, eventsCheck, modulesCheck } from './switch';
 import { sipCheck, socketCheck } from './switchPorts';
@@ -26,6 +26,7 @@ const CHECKS: Check[] = [
   mailCheck,
   pushCheck,
   smsCheck,
+  smsEventsCheck,
   gotenbergCheck,
   controlCheck,
   modulesCheck,

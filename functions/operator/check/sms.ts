@@ -1,6 +1,7 @@
 // ─── Check: Kannel ───────────────────────────────────────────────────────────
 
 import { settings } from '../../src/core/settings';
+import { gatewayAuthorization } from '../../src/texts/reports';
 import { insist, knock, pathAt, type Check } from './probe';
 
 export const smsCheck: Check = {
@@ -14,5 +15,24 @@ export const smsCheck: Check = {
     insist(status !== 403, 'Set SMS_USERNAME and SMS_PASSWORD to those of its sendsms-user.');
     insist(status === 400, `${smsCheck.advice} (${status})`);
     return 'It accepts the login.';
+  },
+};
+
+export const smsEventsCheck: Check = {
+  service: 'SMS events',
+  advice: 'Check that SMS_EVENTS_URL is the address of the function smsEvents.',
+  async run() {
+    const { SMS_EVENTS_URL: url, SMS_EVENTS_SECRET: secret } = settings();
+    if (!url) return 'SMS_EVENTS_URL is not set, so a text’s status ends at Sent.';
+    const secretAdvice = 'Set SMS_EVENTS_SECRET to the one that Functions were deployed with.';
+    insist(secret, secretAdvice);
+
+    // The function checks the login before it finds that this is neither a text nor a report.
+    const { status } = await knock(url, {
+      headers: { authorization: gatewayAuthorization(secret) },
+    });
+    insist(status !== 403, secretAdvice);
+    insist(status === 400, `${smsEventsCheck.advice} (${status})`);
+    return 'It accepts the secret.';
   },
 };

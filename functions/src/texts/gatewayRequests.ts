@@ -9,7 +9,7 @@ import { idField } from '#domain/schemas/fields';
 import { isSameSecret } from '../core/secretCodes';
 import { settings } from '../core/settings';
 import { receiveText } from './receiving';
-import { GATEWAY_LOGIN, REPORTED_OUTCOMES } from './reports';
+import { gatewayAuthorization, REPORTED_OUTCOMES } from './reports';
 import { noteOutcome } from './textWrites';
 
 const UCS2_CODING = '2';
@@ -26,8 +26,8 @@ const arrivalQuery = z.object({ id: idField, time: wholeNumber, coding: z.string
 
 function isFromGateway(request: Request): boolean {
   const secret = settings().SMS_EVENTS_SECRET;
-  const login = `Basic ${btoa(`${GATEWAY_LOGIN}:${secret}`)}`;
-  return secret !== undefined && isSameSecret(login, request.get('authorization') ?? '');
+  const offered = request.get('authorization') ?? '';
+  return secret !== undefined && isSameSecret(gatewayAuthorization(secret), offered);
 }
 
 /** Gives the HTTP status. */

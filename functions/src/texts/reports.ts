@@ -4,7 +4,11 @@ import { settings } from '../core/settings';
 import type { Outcome, TextAttempt } from './textWrites';
 
 /** With SMS_EVENTS_SECRET as its password. */
-export const GATEWAY_LOGIN = 'kannel';
+const GATEWAY_LOGIN = 'kannel';
+
+export function gatewayAuthorization(secret: string): string {
+  return `Basic ${btoa(`${GATEWAY_LOGIN}:${secret}`)}`;
+}
 
 /** By Kannel's type of report. Each is also one bit of `dlr-mask`. */
 export const REPORTED_OUTCOMES: ReadonlyMap<number, Outcome> = new Map([
