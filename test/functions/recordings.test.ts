@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { millisecondsInDay } from 'date-fns/constants';
+import { write } from 'firebase-functions/logger';
 
 import { callRecordingsOf } from '#domain/model/callRecording';
 import { latestChanges } from '#domain/queries/admin';
@@ -19,7 +20,8 @@ import { SAMPLE_RATE, toneSamples } from '../support/telephony/tones';
 
 const SECOND = toneSamples(600, SAMPLE_RATE);
 
-afterEach(() => jest.restoreAllMocks());
+jest.mock('firebase-functions/logger', () => ({ write: jest.fn() }));
+afterEach(() => jest.restoreAllMocks().clearAllMocks());
 
 async function addFinishedCall(seconds: number) {
   const company = await addCompany({ recording: true });
@@ -56,6 +58,29 @@ test('a recording stays on the switch until the store has all of it', async () =
   expect([...samplesOf(await getObject(mediaKey))]).toEqual([...SECOND, ...SECOND, ...SECOND]);
   expect([durationSec, Math.min(...waveform)]).toEqual([3, 1]);
   expect(removeFromSwitch).toHaveBeenCalledWith('call');
+});
+
+test.each(['missing', 'empty'])(
+  'a file that is %s on the switch is logged as lost',
+  async (how) => {
+    const { callId, file, stored } = await addFinishedCall(0);
+    if (how === 'missing') jest.mocked(switchControl.streamRecording).mockResolvedValue(undefined);
+    await file();
+
+    expect(await stored()).toBeUndefined();
+    expect(jest.mocked(write).mock.calls).toMatchObject([
+      [{ severity: 'ERROR', service: 'switch', code: 'RECORDING_FAILED', callId }],
+    ]);
+  },
+);
+
+test('one that has been filed before is not taken for lost', async () => {
+  const { file } = await addFinishedCall(1);
+  await file();
+  jest.mocked(switchControl.streamRecording).mockResolvedValue(undefined);
+  await file();
+
+  expect(write).not.toHaveBeenCalled();
 });
 
 test('an admin’s listening, downloading and deleting are logged, with no way round it', async () => {

@@ -9,10 +9,12 @@ import type { FileStream } from '#domain/switchContract/commands';
 import { WaveformSampler } from '../audio/waveform';
 import { WAV_HEADER_BYTES, wavHeaderFor } from '../audio/wavHeader';
 import { createOnce } from '../core/createOnce';
+import { findRow } from '../core/database';
 import type { JobKind, Unfinished } from '../jobs/jobKind';
 import { putStream } from '../media/objectStore';
 import { switchControl } from '../switch/switchControl';
 import { FILE_RECORDING_NAME } from './jobNames';
+import { logLostRecording } from './lost';
 
 /** Within a job's lease. Two hours of sound are 115 MB. */
 const TRANSFER_TIMEOUT_MS = 100_000;
@@ -53,17 +55,18 @@ async function store(
   });
 }
 
-/** The switch keeps its copy until the store has one. With no copy left, the work was done before. */
+/** The switch keeps its copy until the store has one. If neither has any sound, it was lost. */
 export async function fileRecording(
   recording: FinishedRecording,
 ): Promise<Unfinished<FinishedRecording> | void> {
   if (!(await haveHungUp(recording.legIds))) return { left: recording };
 
-  const samples = await switchControl.streamRecording(recording.nameOnSwitch, TRANSFER_TIMEOUT_MS);
-  if (!samples) return;
+  const { companyId, nameOnSwitch, details } = recording;
+  const samples = await switchControl.streamRecording(nameOnSwitch, TRANSFER_TIMEOUT_MS);
+  if (samples?.sizeBytes) await store(recording, samples);
+  else if (!(await findRow(callRecordingsOf(companyId), details.id))) logLostRecording(details.id);
 
-  if (samples.sizeBytes > 0) await store(recording, samples);
-  await switchControl.removeRecording(recording.nameOnSwitch);
+  if (samples) await switchControl.removeRecording(nameOnSwitch);
 }
 
 export const FILE_RECORDING: JobKind<FinishedRecording> = {

@@ -71,8 +71,21 @@ function Card({ recording }: { recording: CallRecording }): ReactNode {
   );
 }
 
-/** Nothing unless the call has a recording that the user may hear. */
-export function CallRecordingCard({ callId }: { callId: string }): ReactNode {
-  const { row } = useCallRecording(callId);
-  return row && <Card recording={row} />;
+interface CallRecordingCardProps {
+  callId: string;
+  /** The screen says that recording started, so a missing recording needs a word. */
+  expected?: boolean;
+}
+
+/** Shows nothing of a recording that the user may not hear. */
+export function CallRecordingCard({ callId, expected }: CallRecordingCardProps): ReactNode {
+  const { row, loading, failure } = useCallRecording(callId);
+  if (row) return <Card recording={row} />;
+  if (!expected || loading || failure) return null;
+
+  return (
+    <Words kind="hint" tone="quiet" centred>
+      No recording of this call is stored.
+    </Words>
+  );
 }

@@ -86,7 +86,7 @@ function Detail({ call }: { call: CallLog }): ReactNode {
       <ReturnedNote returned={call.returned} centred />
       {remoteE164 !== '' && <Actions number={remoteE164} />}
       <SaveCustomerButton number={remoteE164} name={call.remoteName} />
-      {recorded && <CallRecordingCard callId={recorded.callId} />}
+      {recorded && <CallRecordingCard callId={recorded.callId} expected />}
       {message && <CallVoicemail message={message} />}
       <FollowUp kind="call" number={remoteE164} name={call.remoteName} at={call.startedAt} />
       <Pane>

@@ -4,7 +4,6 @@ import { applyChange } from '#domain/callFlow/engine/advance';
 import type { Effect } from '#domain/callFlow/flow/effects';
 import { dispatch } from '#domain/callFlow/routing/queue/dispatch';
 import { withdrawMessage } from '#domain/callFlow/routing/recordings';
-import { ServiceFailure } from '../../core/failures';
 import { logFailure } from '../../core/log';
 import { requeueAttempt } from '../../fax/dialling';
 import { finishAttempt } from '../../fax/finishing';
@@ -14,6 +13,7 @@ import { startMeeting } from '../../meetings/state';
 import { sendAlert } from '../../push/send';
 import { withSwitchboard } from '../../queues/switchboard';
 import { fileRecording } from '../../recordings/filing';
+import { logLostRecording } from '../../recordings/lost';
 import { followCall } from '../../ringBacks/followCall';
 import { withTrueLengths } from '../../switch/recordings';
 import { switchControl } from '../../switch/switchControl';
@@ -43,11 +43,6 @@ async function fileMessage({
   await switchControl.removeRecording(recording);
 }
 
-async function logLostRecording(callId: string): Promise<void> {
-  const error = new ServiceFailure('switch', { code: 'RECORDING_FAILED' });
-  logFailure('The switch could not write a recording: check its disk', error, { callId });
-}
-
 function alertMissedCall(effect: Extract<Effect, { kind: 'alertMissedCall' }>): Promise<unknown> {
   const { userId, alert, callLogId, earlierAlerts } = effect;
   const occasion = earlierAlerts ? `call/${callLogId}/${earlierAlerts}` : `call/${callLogId}`;
@@ -60,7 +55,7 @@ async function logFaxError(callId: string, code: string): Promise<void> {
 }
 
 /** `effectJob` carries out the effects that this one leads to. */
-export function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<unknown> {
+export async function carryOut(effect: Effect, effectJob: JobKind<Effect>): Promise<unknown> {
   switch (effect.kind) {
     case 'wakeUp':
       return wakeApps(effect.userIds, effect.wakeUp, effect.deviceId);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { timelineOf } from '#domain/callTimeline';
 import { localTimeOf } from '#domain/localTime';
+import { eventsOfType } from '#domain/model/callEvent';
 import { callRecordsOf, type CallRecord } from '#domain/model/callRecord';
 import { displayNumber } from '#domain/phoneDisplay';
 import { handlingText, kindText } from '#domain/reports/callText';
@@ -27,6 +28,9 @@ function Detail({ call }: { call: CallRecord }): ReactNode {
   const { country, timeZone } = useAccount().company;
   const { direction, outsideE164, businessE164, returned, talkSec } = call;
   const steps = timelineOf(call, country);
+  const wasRecorded = eventsOfType(call.events, 'recordingStarted').some(
+    ({ callId }) => callId === call.id,
+  );
   const onCompanyClock = (at: number): string => {
     const { date, time } = localTimeOf(at, timeZone);
     return `${dateText(date)}, ${time}`;
@@ -40,7 +44,7 @@ function Detail({ call }: { call: CallRecord }): ReactNode {
           <HistoryButton number={outsideE164} />
         </>
       )}
-      <CallRecordingCard callId={call.id} />
+      <CallRecordingCard callId={call.id} expected={wasRecorded} />
       <Pane tabIndex={0}>
         <Fact name="When" value={onCompanyClock(call.startedAt)} />
         <Fact name="Outcome" value={handlingText(call)} />
