@@ -27,6 +27,17 @@ export function peopleByName(companyId: string): Query<User> {
   };
 }
 
+/** A list, since the rules refuse to say that somebody else's document is missing. */
+export function personInCompany(companyId: string, userId: string): Query<User> {
+  return {
+    from: USERS,
+    where: [
+      ['companyId', '==', companyId],
+      ['authId', '==', userId],
+    ],
+  };
+}
+
 export function peopleWithSearchKey(companyId: string, key: string): Query<User> {
   return {
     ...peopleByName(companyId),

@@ -45,16 +45,25 @@ export const putCallRecords = (companyId: string, records: Partial<CallRecord>[]
     })),
   );
 
-/** Their author has since left the company. */
-export const putNotes = (companyId: string, notes: Pick<Note, 'number' | 'text' | 'writtenAt'>[]) =>
+/** Unless one is given, their author has since left the company. */
+export const putNotes = (
+  companyId: string,
+  notes: (Pick<Note, 'number' | 'text' | 'writtenAt'> & Partial<Note>)[],
+) =>
   putRows(
     notesOf(companyId),
     notes.map((note) => ({
-      ...note,
       id: randomUUID(),
       authorId: 'gone',
       authorName: 'Lee Former',
+      ...note,
       writtenAt: new Date(note.writtenAt),
       edited: false,
     })),
   );
+
+export async function addNote(companyId: string, fields: Partial<Note> = {}) {
+  const note = { id: randomUUID(), number: '+447700900123', text: 'Rude', writtenAt: hoursAgo(1) };
+  await putNotes(companyId, [{ ...note, ...fields }]);
+  return note.id;
+}

@@ -77,6 +77,7 @@ export const peopleOperations = {
   listDependents: { access: 'admin', input: somebody, output: returns<Reference[]>() },
   /** Also withdraws an invitation. */
   removePerson: { access: 'admin', input: removalInput },
+  deleteLeaversNote: { access: 'admin', input: z.object({ noteId: idField }) },
   saveExtension: { access: 'admin', input: editable(extensionInput) },
   suggestExtensionNumber: {
     access: 'admin',

@@ -12,6 +12,7 @@ import { saveEmergencyRegistration } from './emergency';
 import { saveExtension, suggestExtensionNumber } from './extensions';
 import { listDependents } from './handOver';
 import { invitePerson, resendInvitation } from './invitations';
+import { deleteLeaversNote } from './leaversNotes';
 import { requestNumber } from './numberRequests';
 import { listFreeNumbers, saveNumber } from './numbers';
 import { savePerson } from './people';
@@ -29,6 +30,7 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
   signOutEverywhere: ({ userId }, admin) => signOutEverywhere(userId, admin),
   listDependents: ({ userId }, admin) => listDependents(userId, admin),
   removePerson,
+  deleteLeaversNote: ({ noteId }, admin) => deleteLeaversNote(noteId, admin),
   saveExtension,
   suggestExtensionNumber: (_input, admin) => suggestExtensionNumber(admin),
   readSpreadsheet: ({ kind, base64 }) =>

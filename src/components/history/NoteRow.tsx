@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { Note } from '#domain/model/history';
 import { useAccount } from '../../context/AccountContext';
+import { useHasLeft } from '../../hooks/admin/useHasLeft';
 import { unsentOf } from '../../services/data/unsent';
 import { retryQueued } from '../../services/sendQueue/sendQueue';
 import { openNote, useNoteDraft } from '../../stores/noteStore';
@@ -13,9 +14,11 @@ import { Glyph } from '../ui/Glyph';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
 import { Words } from '../ui/Words';
+import { DeleteLeaversNoteButton } from './DeleteLeaversNoteButton';
 
 export function NoteRow({ note }: { note: Note }): ReactNode {
   const isOwn = useAccount().user.id === note.authorId;
+  const authorHasLeft = useHasLeft(note.authorId);
   const subject = { number: note.number, name: null, note };
   const draft = useNoteDraft(subject);
   const unsent = unsentOf(note);
@@ -42,12 +45,16 @@ export function NoteRow({ note }: { note: Note }): ReactNode {
       trailing={isOwn && <Glyph name="pencil" tone="quiet" size={18} />}
       onPress={isOwn ? () => openNote(subject) : undefined}
       actions={
-        unsent?.state === 'failed' && (
-          <RoundButton
-            icon="refresh"
-            label="Retry"
-            onPress={() => retryQueued(unsent.itemId).catch(showFailure)}
-          />
+        authorHasLeft ? (
+          <DeleteLeaversNoteButton note={note} />
+        ) : (
+          unsent?.state === 'failed' && (
+            <RoundButton
+              icon="refresh"
+              label="Retry"
+              onPress={() => retryQueued(unsent.itemId).catch(showFailure)}
+            />
+          )
         )
       }
     />

@@ -1,6 +1,7 @@
 // ─── Access rows: an admin's work on people and extensions ───────────────────
 
 import { forAdmins, type AccessRows, type Scene } from '../../support/access';
+import { addNote } from '../../support/history';
 
 const describedAgain = ({ employee }: Scene) =>
   ({
@@ -25,6 +26,11 @@ export const rows: AccessRows = {
   listDependents: { ...forAdmins, outsider: 'not-found', input: theEmployee },
   signOutEverywhere: { ...forAdmins, outsider: 'not-found', input: theEmployee },
   removePerson: { ...forAdmins, outsider: 'not-found', input: theEmployee },
+  deleteLeaversNote: {
+    ...forAdmins,
+    outsider: 'not-found',
+    input: async ({ company }) => ({ noteId: await addNote(company.id) }),
+  },
   saveExtension: {
     ...forAdmins,
     outsider: 'not-found',
