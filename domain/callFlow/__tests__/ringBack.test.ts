@@ -80,6 +80,10 @@ test('the call goes out from the number that they dialled, if the user may show 
   await giveUp(await callIn(office, e164));
   const viaQueue = await dialOut(office, sam.app, CUSTOMER, { callerId: sam.e164 });
   expect(viaQueue.step).toMatchObject({ callerNumber: e164 });
+  expect(viaQueue.records.activeCalls).toMatchObject([{ callerIdUsed: e164 }]);
+  await viaQueue.hangUp();
+  expect(viaQueue.records.callLogs).toMatchObject([{ callerIdUsed: e164 }]);
+  expect(viaQueue.records.callRecords).toMatchObject([{ businessE164: e164 }]);
 
   await giveUp(await callIn(office, robin.e164));
   expect((await dialOut(office, sam.desk, CUSTOMER)).step).toMatchObject({

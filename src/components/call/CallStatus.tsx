@@ -85,7 +85,10 @@ export function OriginLines({ call }: { call: Call }): ReactNode {
 
 export function CallerIdLine({ call }: { call: Call }): ReactNode {
   const { country } = useAccount().company;
-  const { direction, callerIdUsed } = call.server ?? { ...call, callerIdUsed: call.callerId };
+  // Only the server knows, since ringing back can replace the number that the user picked.
+  if (!call.server) return null;
+
+  const { direction, callerIdUsed } = call.server;
   // A colleague sees the extension instead.
   if (!callerIdUsed || (direction === 'out' && !call.number.startsWith('+'))) return null;
 
