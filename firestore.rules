@@ -10,7 +10,7 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
 
-    // As hasEnded in domain/signIns.ts. A sign-in that was made under 0.1.0 has no claim of ours.
+    // As hasEnded in domain/signIns.ts. A sign-in that was made before 0.2.0 has no claim of ours.
     function isAmong(ended) {
       let signedInAt = request.auth.token.get('signedInAt', request.auth.token.auth_time * 1000);
       return signedInAt >= ended.from && signedInAt <= ended.until && !(signedInAt in ended.except);

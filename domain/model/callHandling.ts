@@ -29,7 +29,7 @@ export const receptionistsOf = companyCollection<AutoReceptionist>('receptionist
 
 export type Queue = z.infer<typeof queueSchema>;
 
-/** A queue saved by 0.1.0 has neither field. */
+/** A queue saved before 0.2.0 has neither field. */
 export const NO_RING_BACK_TERMS = { offersRingBack: false, ringBackMinutes: null };
 
 export const queuesOf = companyCollection<Queue>('queues');

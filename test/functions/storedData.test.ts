@@ -1,4 +1,4 @@
-// ─── Functions test: what release 0.1.0 stored still opens ───────────────────
+// ─── Functions test: what was stored before 0.2.0 still opens ────────────────
 
 import { messagesSharing } from '#domain/queries/chatContent';
 import '../support/environment';

@@ -69,7 +69,7 @@ test('after 30 days, only what a message, a task, a greeting or hold music holds
   expect((await pendingUploadFor(sent.key).get()).exists).toBe(false);
 });
 
-test('a file as release 0.1.0 stored it is left alone', async () => {
+test('a file that was stored before 0.2.0 is left alone', async () => {
   const key = mediaKey(conversationScope(ada.companyId, team.id), ada.id, randomUUID());
   await putObject(key, BYTES, 'image/png');
   await recordAttachment({ key, mime: 'image/png', sizeBytes: BYTES.length, ownerId: ada.id });

@@ -111,7 +111,7 @@ describe('a call to a killed app', () => {
     await expectAnsweredThenHangUp();
   });
 
-  test('is answered after its INVITE, with a login that release 0.1.0 stored', async () => {
+  test('is answered after its INVITE, with a login that was stored before 0.2.0', async () => {
     const { userId, ...login } = JSON.parse(device.keychain.get('sipLogin')!.value);
     device.keychain.clear();
     device.storage.set(`user:${userId}:line`, JSON.stringify(login));

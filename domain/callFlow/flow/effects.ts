@@ -23,7 +23,7 @@ export type Effect =
       callLogId: string;
       earlierAlerts?: number;
     }
-  /** One that was stored by 0.1.0 has no `callId`. */
+  /** One that was stored before 0.2.0 has no `callId`. */
   | { kind: 'storeVoicemail'; callId?: string; recording: string; details: MessageDetails }
   | {
       kind: 'markVoicemail';

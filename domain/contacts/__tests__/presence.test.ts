@@ -12,7 +12,7 @@ test.each([
   ['has only a desk phone', { deskDeviceId: 'desk' }, 'available'],
   ['is talking on a forwarded mobile', { liveCallIds: ['call'] }, 'onCall'],
   ['wants quiet', { hasApp: true, doNotDisturb: true }, 'doNotDisturb'],
-  ['was stored by release 0.1.0', { hasApp: undefined }, undefined],
+  ['was stored before 0.2.0', { hasApp: undefined }, undefined],
   ['has left', { userId: null }, undefined],
 ])('someone who %s', (_who, details, presence) => {
   expect(presenceOf({ ...invited, ...details })).toBe(presence);

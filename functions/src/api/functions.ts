@@ -40,5 +40,5 @@ export const previewFax = dedicated('previewFax', CONVERTING);
 
 export const performInCall = shared(['performInCall'], WARM);
 export const performHeavy = shared(['performHeavy'], { ...ROOMY, concurrency: 1 });
-/** Phones that still run 0.1.0 send it the other two's operations as well. */
+/** Apps from before 0.2.0 send it the other two's operations as well. */
 export const perform = shared(['perform', 'performInCall', 'performHeavy'], { ...WARM, ...ROOMY });

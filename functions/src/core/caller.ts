@@ -44,7 +44,7 @@ export async function identifyCaller(
   if (!session) throw new Refusal('unauthenticated', 'Sign in to continue.');
 
   const { uid, token } = session;
-  // A sign-in that was made under 0.1.0 has no claim of ours.
+  // A sign-in that was made before 0.2.0 has no claim of ours.
   const signedInAt: number = token.signedInAt ?? token.auth_time * millisecondsInSecond;
   const user = asCaller(await findRow(USERS, uid), signedInAt);
   const provider = token.firebase.sign_in_provider;

@@ -10,7 +10,7 @@ export function storeLogin(userId: string, login: AppLine): Promise<void> {
   return keepSecret('sipLogin', userId, login);
 }
 
-/** Release 0.1.0 kept it in ordinary storage. */
+/** Before 0.2.0 it was kept in ordinary storage. */
 async function moveToKeychain(userId: string): Promise<void> {
   const key = userStorageKey(userId, 'line');
   const json = await AsyncStorage.getItem(key);

@@ -1,4 +1,4 @@
-// ─── Test: items that release 0.1.0 left in a queue ──────────────────────────
+// ─── Test: items that were queued before 0.2.0 ───────────────────────────────
 
 import { changeDocument } from '../../data/documents';
 import { perform } from '../../server';
