@@ -3,18 +3,22 @@
 import type { CallOutcome } from '../model/callRecord';
 import type { CallSummary } from '../model/report';
 
-export const OUTCOME_NAMES: Record<CallOutcome, string> = {
-  answered: 'Answered',
-  voicemail: 'Left a message',
-  gaveUpInQueue: 'Gave up in a queue',
-  gaveUpInMenu: 'Gave up in a menu',
-  missed: 'Missed',
+export const UNCONNECTED_NAMES = {
   noAnswer: 'No answer',
   busy: 'Busy',
   unreachable: 'Unreachable',
   unknownNumber: 'No such number',
   barred: 'Not allowed',
   failed: 'Not connected',
+};
+
+export const OUTCOME_NAMES: Record<CallOutcome, string> = {
+  answered: 'Answered',
+  voicemail: 'Left a message',
+  gaveUpInQueue: 'Gave up in a queue',
+  gaveUpInMenu: 'Gave up in a menu',
+  missed: 'Missed',
+  ...UNCONNECTED_NAMES,
 };
 
 const DIRECTION_NAMES = { in: 'Incoming', out: 'Outgoing', internal: 'Internal' };

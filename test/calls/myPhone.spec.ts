@@ -64,7 +64,7 @@ test('acceptance 8: with "weekdays 9–17 ring the app, else voicemail", a call 
   const logged = await eventually(
     async () => (await findRows(recentCalls(company.id, employee.extensionId), 1))[0],
   );
-  expect(logged.path.join(' → ')).toMatch(/Otherwise.* → voicemail/);
+  expect(stepsOf(logged).join(' → ')).toMatch(/Otherwise.* → voicemail/);
   expect(sleepingPhone.wakeUps()).toEqual([]);
 });
 

@@ -2,6 +2,7 @@
 
 import type { CallLog } from '#domain/model/call';
 import type { CallOutcome } from '#domain/model/callRecord';
+import { UNCONNECTED_NAMES } from '#domain/reports/callText';
 import type { IconName } from '../../theme/iconName';
 import type { Tone } from '../../theme/palettes';
 
@@ -18,12 +19,7 @@ export const DIRECTIONS: Record<
 export const OUTGOING: Partial<Record<CallOutcome, string>> = {
   voicemail: 'Left a message',
   missed: 'No answer',
-  noAnswer: 'No answer',
-  busy: 'Busy',
-  unreachable: 'Unreachable',
-  unknownNumber: 'No such number',
-  barred: 'Not allowed',
-  failed: 'Not connected',
+  ...UNCONNECTED_NAMES,
 };
 
 /** Undefined for a call whose length says it all. */
