@@ -6,6 +6,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { ALL_DAY } from '#domain/localTime';
 import { recentCalls, rulesOfExtension } from '#domain/queries/calls';
 import { button, inspect, row, text } from '../support/app';
+import { stepsOf } from '../support/callRecords';
 import { addCompany, addDirectNumber, addEmployee } from '../support/company';
 import { eventually } from '../support/eventually';
 import { addOffice, incomingScreen, toggle } from '../support/phoneApp';
