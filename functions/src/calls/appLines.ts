@@ -23,7 +23,7 @@ export async function openLine(user: Caller, deviceId: string): Promise<AppLine>
   const extensionId = extensionIdOf(user);
   const { signedInAt } = user;
 
-  const { account, displaced, isFirstPhone } = await database.runTransaction(
+  const { account, displaced, isNew, isFirstPhone } = await database.runTransaction(
     async (transaction) => {
       const [accounts] = await Promise.all([
         findAccounts(user.id, transaction),
@@ -47,13 +47,19 @@ export async function openLine(user: Caller, deviceId: string): Promise<AppLine>
         lastUsedAt: Date.now(),
       });
       for (const { id } of surplus) transaction.delete(refTo(SIP_ACCOUNTS, id));
-      return { account: own, displaced: surplus, isFirstPhone: accounts.length === 0 };
+      return {
+        account: own,
+        displaced: surplus,
+        isNew: !apps.includes(own),
+        isFirstPhone: accounts.length === 0,
+      };
     },
   );
 
-  // Pushed every time, which mends a switch that has lost it.
+  // This mends a switch that has lost the account. Sending one that it has would restart a ring.
+  const isOnSwitch = !isNew && (await switchControl.isRegistered(account.id));
   await Promise.all([
-    switchControl.putAccount(account),
+    isOnSwitch || switchControl.putAccount(account),
     removeFromSwitch(displaced),
     recordAppPresence(user.id),
   ]);

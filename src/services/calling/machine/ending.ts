@@ -6,6 +6,7 @@ import { findCall, type Turn } from './turn';
 
 const LINGER_MS = 1500;
 const LATE_ARRIVAL_MS = 15_000;
+const NEW_LEG_MS = 1000;
 
 const EXPECTED_ENDINGS: Ending[] = ['finished', 'transferred', 'parked'];
 
@@ -73,7 +74,10 @@ export function endLeg(turn: Turn, call: Call, ending: Ending): void {
   call.hasLeg = false;
   // The call has moved to the carrier network, and goes on there.
   if (call.mode === 'carrier') return;
-  end(turn, call, ending);
+  if (call.phase !== 'answering' || ending !== 'finished') return end(turn, call, ending);
+
+  // The switch may have cancelled this leg only to ring again, and the answer stands for that.
+  turn.effects.push({ do: 'wait', ms: NEW_LEG_MS, next: { type: 'legOverdue', id: call.id } });
 }
 
 /** Takes the call off the screen at once, and ends it by whatever means there are. */

@@ -105,6 +105,21 @@ describe.each([
   });
 });
 
+describe('an answer that crosses the switch’s CANCEL', () => {
+  const crossed = () =>
+    readyPhoneAfter(invite('a'), answer('a'), { type: 'legEnded', id: 'a', ending: 'finished' });
+
+  test('takes the call if it rings again at once', () => {
+    const phone = crossed().send(invite('a'));
+    expect(phone.asked('accept')).toHaveLength(2);
+    expect(phone.send(connect('a')).letTimePass().call('a')?.phase).toBe('connected');
+  });
+
+  test('ends if it does not', () => {
+    expect(crossed().letTimePass().call('a')?.ending).toBe('finished');
+  });
+});
+
 test('a push to a signed-out app stops ringing', () => {
   expect(phoneAfter(push('a'), line('closed')).state.calls).toEqual([]);
   expect(phoneAfter(line('closed'), push('a'), answer('a')).state.calls).toEqual([]);
