@@ -16,8 +16,13 @@ import { addNumber, type Employee } from './company';
 import { addToneClip } from './media';
 import { refTo } from './server';
 
+let lastLink: Promise<unknown> = Promise.resolve();
+
+/** One at a time: the emulator locks a whole collection for a query, so several would deadlock. */
 export async function linkDesk(employee: Employee) {
-  const { account, password } = await performAs(employee, 'linkDeskPhone', {});
+  const link = lastLink.then(() => performAs(employee, 'linkDeskPhone', {}));
+  lastLink = link.catch(() => undefined);
+  const { account, password } = await link;
   return { username: account, password };
 }
 
