@@ -1,11 +1,12 @@
 // ─── Command: npm test, each test:* script, and bench ────────────────────────
 
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { dirname } from 'node:path';
 
+import { RESULTS_FILE } from '../bench/support/resultsFile';
 import { exportApp } from '#scripts/expoCli';
 import { fromRoot } from '#scripts/paths';
 import { bundleServer } from '#scripts/serverBundle';
@@ -35,10 +36,28 @@ const runJest = (servers: LanePlan['servers'], lanes: number, ...selection: stri
 function runPlaywright(servers: LanePlan['servers'], lanes: number, ...selection: string[]) {
   // Call tests that open no page, and a second run on the same app, can do without this.
   const bundling = process.env.SKIP_APP_BUNDLE ?? exportApp(fromRoot('dev'), ['--platform', 'web']);
+  process.env.SKIP_APP_BUNDLE = '1';
   return withLanes(lanes, { servers, functions: 'instance' }, async () => {
     await bundling;
     return run('playwright', 'test', ...selection, `--workers=${lanes}`);
   });
+}
+
+/** Timings have the machine to themselves. Counts need no quiet, and fill emulators of their own. */
+async function runBenchmarks() {
+  // These emulators live long enough for Java's full compiler to pay.
+  process.env.JAVA_TOOL_OPTIONS = '';
+  if (args.length === 0) rmSync(RESULTS_FILE, { force: true });
+
+  let worstCode = 0;
+  for (const [project, lanes] of Object.entries({ timings: 1, counts: LANES })) {
+    const selection = ['--config=bench', `--project=${project}`];
+    const isChosen =
+      spawnSync('playwright', ['test', ...selection, '--list', ...args]).status === 0;
+    if (!isChosen && args.length > 0) continue;
+    worstCode = Math.max(worstCode, await runPlaywright('asterisk', lanes, ...selection));
+  }
+  return worstCode;
 }
 
 function keepStack() {
@@ -55,7 +74,7 @@ const MODES: Record<string, () => Promise<number>> = {
   gateways: () => runJest('gateways', 1, GATEWAY_TESTS),
   e2e: () => runPlaywright('standIns', LANES, '--project=app', '--project=calls'),
   asterisk: () => runPlaywright('asterisk', LANES, '--project=calls', '--project=asterisk'),
-  bench: () => runPlaywright('asterisk', 1, '--config=bench'),
+  bench: runBenchmarks,
   stack: keepStack,
 };
 
