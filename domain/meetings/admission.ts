@@ -1,6 +1,6 @@
 // ─── Meetings: who may be in one ─────────────────────────────────────────────
 
-import type { Meeting, Way } from '../model/meeting';
+import type { Meeting, MeetingOutline, Way } from '../model/meeting';
 
 export const CLOSURES = {
   notOnPlan: 'Your company’s plan doesn’t include meetings.',
@@ -13,7 +13,7 @@ export type Closure = keyof typeof CLOSURES;
 
 /** Why the meeting is closed to this person, if it is. */
 export function closureFor(
-  meeting: Meeting,
+  meeting: MeetingOutline,
   { userId, way }: { userId: string | null; way: Way },
 ): Closure | undefined {
   if (meeting.state === 'ended') return 'ended';

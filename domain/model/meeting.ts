@@ -30,6 +30,12 @@ export interface Meeting {
   revision: number;
 }
 
+/** What the room needs of a meeting, and all that a guest is told of it. */
+export type MeetingOutline = Pick<
+  Meeting,
+  'id' | 'companyId' | 'hostId' | 'hostName' | 'title' | 'state' | 'e2eeOn' | 'removedIds'
+>;
+
 export interface Invitee {
   id: string;
   name: string;
@@ -45,10 +51,12 @@ export type Way = 'video' | 'audio' | 'phone';
 
 /** Written by the server, one each, so that joins never queue for a document. */
 export interface Attendee extends MeetingPlace {
-  /** The user's id, or the leg's for a dial-in caller. */
+  /** The user's or the guest's id, or the leg's for a dial-in caller. */
   id: string;
   userId: string | null;
   name: string;
+  /** They have no account, and typed that name themselves. */
+  isGuest?: boolean;
   way: Way;
   /** Chosen by the app when its user joins, so that a second device replaces the first. */
   visitId: string | null;
@@ -108,6 +116,6 @@ export const attendeesOf = meetingCollection<Attendee>('attendees');
 export const presencesOf = meetingCollection<Presence>('presences');
 export const signalsOf = meetingCollection<Signal>('signals');
 
-export function placeOfMeeting({ id, companyId }: Meeting): MeetingPlace {
+export function placeOfMeeting({ id, companyId }: MeetingOutline): MeetingPlace {
   return { companyId, meetingId: id };
 }

@@ -2,7 +2,7 @@
 
 import { create } from 'zustand';
 
-import type { Attendee, Meeting, Presence } from '#domain/model/meeting';
+import type { Attendee, Meeting, MeetingOutline, Presence } from '#domain/model/meeting';
 import type { LinkQuality } from '../services/calling/machine/call';
 
 export type DeviceTrouble = 'denied' | 'missing';
@@ -11,8 +11,11 @@ export type Route = 'switch' | 'direct';
 /** One stay in a meeting, from its preview to leaving, through any number of reconnections. */
 export interface Visit {
   id: string;
+  /** Who this device is in the meeting. The room never asks the session, since a guest has none. */
   userId: string;
-  meeting: Meeting;
+  name: string;
+  isGuest: boolean;
+  meeting: Meeting | MeetingOutline;
   way: 'video' | 'audio';
   /** Null during the preview. */
   joinedAt: number | null;
@@ -45,6 +48,11 @@ export const useMeetingStore = create<{ visit: Visit | null }>(() => ({ visit: n
 export function visitNow(id: string): Visit | undefined {
   const { visit } = useMeetingStore.getState();
   return visit?.id === id ? visit : undefined;
+}
+
+/** Undefined for a guest, who has only its outline. */
+export function wholeMeeting({ meeting }: Visit): Meeting | undefined {
+  return 'audioBridgeCode' in meeting ? meeting : undefined;
 }
 
 export function ownSeat({ id, attendees }: Visit): Attendee | undefined {

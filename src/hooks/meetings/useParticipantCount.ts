@@ -2,7 +2,7 @@
 
 import { useQuery } from '@tanstack/react-query';
 
-import type { Meeting } from '#domain/model/meeting';
+import type { MeetingOutline } from '#domain/model/meeting';
 import { perform } from '../../services/server';
 
 const POLL_MS = 4000;
@@ -10,7 +10,7 @@ const POLL_MS = 4000;
 const EXTRA_MS_PER_PERSON = 26;
 
 /** Only the switch knows, so this asks again while it is on screen. Undefined when unknown. */
-export function useParticipantCount({ id, state }: Meeting): number | undefined {
+export function useParticipantCount({ id, state }: MeetingOutline): number | undefined {
   const { data, isError } = useQuery({
     queryKey: ['participantCount', id],
     queryFn: () => perform('countParticipants', { meetingId: id }),

@@ -29,9 +29,12 @@ function requireFreeDevice(): void {
 }
 
 function newVisit(meeting: Meeting, way: Visit['way']): Visit {
+  const { user } = currentAccount();
   return {
     id: randomUUID(),
-    userId: currentAccount().user.id,
+    userId: user.id,
+    name: user.displayName,
+    isGuest: false,
     meeting,
     way,
     joinedAt: null,

@@ -3,7 +3,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useAccount } from '../../../context/AccountContext';
 import { useParticipantCount } from '../../../hooks/meetings/useParticipantCount';
 import { join, offersAudio } from '../../../services/meetings/joining';
 import { leave } from '../../../services/meetings/leaving';
@@ -26,7 +25,6 @@ function companyText(count: number | undefined): string {
 
 export function PreviewScreen({ visit }: { visit: Visit }): ReactNode {
   const { id, meeting, way } = visit;
-  const { user } = useAccount();
   const count = useParticipantCount(meeting);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (chosen: Visit['way']) => join(id, chosen),
@@ -40,7 +38,7 @@ export function PreviewScreen({ visit }: { visit: Visit }): ReactNode {
       subtitle={companyText(count)}
       back={{ icon: 'close', label: 'Close', onPress: () => leave(id) }}
     >
-      <Tile face={ownFace(visit, user.displayName)} />
+      <Tile face={ownFace(visit, visit.name)} />
       <DeviceNotices visit={visit} />
       {meeting.e2eeOn && (
         <Notice tone="success" icon="lock-closed" text="You’ll join with end-to-end encryption." />

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useParticipantCount } from '../../../hooks/meetings/useParticipantCount';
 import { useIsOnCall } from '../../../stores/callStore';
-import { changeVisit, type Visit } from '../../../stores/meetingStore';
+import { changeVisit, wholeMeeting, type Visit } from '../../../stores/meetingStore';
 import { COLUMN, TOUCH_TARGET } from '../../../theme/metrics';
 import { countText } from '../../../utils/countText';
 import { AudioRouteControl } from '../../call/AudioRouteControl';
@@ -55,6 +55,7 @@ function RoomNotices({ visit }: { visit: Visit }): ReactNode {
 
 export function RoomScreen({ visit, since }: { visit: Visit; since: number }): ReactNode {
   const { id, meeting, userId, way, link } = visit;
+  const whole = wholeMeeting(visit);
   const count = useParticipantCount(meeting);
   const people = Math.max(1, count ?? 0, visit.attendees.length);
   const [sheet, setSheet] = useState<'people' | 'options' | null>(null);
@@ -108,7 +109,7 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
             title="Audio conference"
             hint="You hear everybody in the meeting, whether in the app or on a phone."
           />
-          <ConferenceFacts meeting={meeting} />
+          {whole && <ConferenceFacts meeting={whole} />}
         </Scroller>
       )}
       <Stack across gap="xs" style={COLUMN}>
@@ -126,8 +127,8 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
         <ParticipantList visit={visit} />
       </Sheet>
       <Sheet open={sheet === 'options'} title="Meeting options" onClose={close}>
-        {meeting.hostId === userId && <EncryptionToggle meeting={meeting} onAnswered={close} />}
-        <JoiningDetails meeting={meeting} />
+        {whole?.hostId === userId && <EncryptionToggle meeting={whole} onAnswered={close} />}
+        {whole && <JoiningDetails meeting={whole} />}
       </Sheet>
     </StageFrame>
   );
