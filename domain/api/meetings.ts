@@ -45,8 +45,13 @@ export const meetingsOperations = {
     input: meetingPlanSchema,
     output: returns<{ unsentMails: number }>(),
   },
-  /** Cancels a meeting that is still to come. */
+  /** Sends everybody away. A meeting that has yet to start, or that repeats, still stands. */
   endMeeting: { access: 'member', input: oneMeeting },
+  cancelMeeting: {
+    access: 'member',
+    input: oneMeeting,
+    output: returns<{ unsentMails: number }>(),
+  },
   findMeeting: {
     access: 'member',
     input: meetingLookupSchema,

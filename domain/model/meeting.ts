@@ -21,6 +21,8 @@ export interface Meeting {
   link: string;
   state: 'scheduled' | 'live' | 'ended';
   cancelled: boolean;
+  /** When everybody was last sent away. A meeting that repeats, or was tried early, sits again. */
+  sittingEndedAt?: number;
   invitees: Invitee[];
   /** Whose Meetings tab lists it: the host and the invitees. */
   memberIds: string[];

@@ -36,8 +36,8 @@ test('invitees hear once of a plan, of its change and of its cancelling', async 
   await expect(addMeeting(guest, edit)).rejects.toThrow('Only the host');
   expect((await addMeeting(host, edit)).audioBridgeCode).toBe(meeting.audioBridgeCode);
 
-  await performAs(host, 'endMeeting', { meetingId: meeting.id });
-  await performAs(host, 'endMeeting', { meetingId: meeting.id });
+  await performAs(host, 'cancelMeeting', { meetingId: meeting.id });
+  await performAs(host, 'cancelMeeting', { meetingId: meeting.id });
   expect(await latest(meeting)).toMatchObject({ state: 'ended', cancelled: true });
   expect(subjectsFor(guest)).toEqual([
     'Invitation: Budget',

@@ -6,6 +6,7 @@ import { CALL_EFFECT } from '../calls/effects/effectJob';
 import { MAIL_EMERGENCY } from '../calls/emergencyAlert';
 import { DIAL_FAX } from '../fax/dialJob';
 import { FILE_FAX } from '../fax/receiving';
+import { CLEAR_SITTING } from '../meetings/clearSitting';
 import { ANNOUNCE_MEETING } from '../meetings/invitations';
 import { ALERT } from '../push/alertJob';
 import { FILE_RECORDING } from '../recordings/filing';
@@ -22,6 +23,7 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   CALL_EFFECT,
   CLEAR_BOX,
   CLEAR_EXTENSION,
+  CLEAR_SITTING,
   DIAL_FAX,
   DISCONNECT_HOLDER,
   DISCONNECT_SIGN_INS,

@@ -4,7 +4,8 @@ import type { meetingsOperations } from '#domain/api/meetings';
 import { placeOfMeeting } from '#domain/model/meeting';
 import type { Handlers } from '../core/handlers';
 import { findMeeting, requireHost, requireHostedMeeting, requireMeeting } from './access';
-import { encryptMeeting, endMeeting, muteAttendee } from './hosting';
+import { endSitting } from './ending';
+import { encryptMeeting, muteAttendee } from './hosting';
 import { leaveMeeting } from './leaving';
 import { saveMeeting } from './planning';
 import { removeAttendee } from './removing';
@@ -24,7 +25,11 @@ export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
     return { count: await countParticipants(await requireMeeting(meetingId, caller)) };
   },
   async endMeeting({ meetingId }, caller) {
-    await endMeeting(await requireHostedMeeting(meetingId, caller));
+    await endSitting(await requireHostedMeeting(meetingId, caller), 'ended');
+  },
+  async cancelMeeting({ meetingId }, caller) {
+    const meeting = await requireHostedMeeting(meetingId, caller);
+    return { unsentMails: await endSitting(meeting, 'cancelled') };
   },
   async setMeetingE2ee({ meetingId }, caller) {
     await encryptMeeting(await requireHostedMeeting(meetingId, caller));

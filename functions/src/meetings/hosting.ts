@@ -16,7 +16,6 @@ import { inBatches } from '../core/inBatches';
 import { switchControl } from '../switch/switchControl';
 import { sendAway } from './leaving';
 import { othersInRoom } from './seats';
-import { markEnded } from './state';
 
 /** Allows for seats that are taken but not yet dialled, or not yet cleared. */
 const MOST_ATTENDEES = 2 * CONFERENCE_SEATS;
@@ -27,21 +26,16 @@ export function everybodyIn({ companyId, id }: Meeting): Promise<Attendee[]> {
 
 /** Takes an attendee out of the meeting, or just off the switch, if they may no longer be there. */
 export async function enforce(meeting: Meeting, attendee: Attendee): Promise<void> {
-  const closure = closureFor(meeting, attendee);
+  const isLeftOver = attendee.joinedAt < (meeting.sittingEndedAt ?? 0);
+  const closure = isLeftOver ? 'ended' : closureFor(meeting, attendee);
   if (closure) await sendAway(attendee, closure);
   else if (meeting.e2eeOn && attendee.legId) await switchControl.hangUp(attendee.legId);
 }
 
 /** Whoever this misses is caught by the reconciler. */
-async function enforceOnAll(meeting: Meeting): Promise<void> {
+export async function enforceOnAll(meeting: Meeting): Promise<void> {
   const attendees = await everybodyIn(meeting);
   await inBatches('Clearing a conference', attendees, (attendee) => enforce(meeting, attendee));
-}
-
-export async function endMeeting(meeting: Meeting): Promise<void> {
-  const announceCancellation = await markEnded(meeting);
-  await enforceOnAll({ ...meeting, state: 'ended' });
-  await announceCancellation?.();
 }
 
 export async function encryptMeeting(meeting: Meeting): Promise<void> {

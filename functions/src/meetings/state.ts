@@ -1,16 +1,7 @@
-// ─── Meetings: moving between scheduled, live and ended ──────────────────────
+// ─── Meetings: moving between scheduled and live ─────────────────────────────
 
-import { isStillToCome } from '#domain/meetings/admission';
-import {
-  MEETING_CODES,
-  meetingsOf,
-  placeOfMeeting,
-  signalsOf,
-  type Meeting,
-  type MeetingPlace,
-} from '#domain/model/meeting';
+import { meetingsOf, type Meeting, type MeetingPlace } from '#domain/model/meeting';
 import { database, findRow, refTo } from '../core/database';
-import { addCancellationNotices, type Announce } from './invitations';
 
 type State = Meeting['state'];
 
@@ -30,22 +21,4 @@ export async function changeState(
 
 export function startMeeting({ companyId, meetingId: id }: MeetingPlace): Promise<void> {
   return changeState({ companyId, id, state: 'scheduled' }, 'scheduled', 'live');
-}
-
-/** Frees the access code too. For a meeting that is still to come, gives its cancellation to send. */
-export async function markEnded(meeting: Meeting): Promise<Announce | undefined> {
-  const { id, companyId } = meeting;
-  const meetings = meetingsOf(companyId);
-  const announce = await database.runTransaction(async (transaction) => {
-    const before = await findRow(meetings, id, transaction);
-    if (!before || before.state === 'ended') return undefined;
-
-    const cancelled = isStillToCome(before, Date.now());
-    const after: Meeting = { ...before, state: 'ended', cancelled, revision: before.revision + 1 };
-    transaction.set(refTo(meetings, id), after);
-    transaction.delete(refTo(MEETING_CODES, before.audioBridgeCode));
-    return cancelled ? addCancellationNotices(transaction, after) : undefined;
-  });
-  await database.recursiveDelete(database.collection(signalsOf(placeOfMeeting(meeting)).path));
-  return announce;
 }

@@ -12,9 +12,10 @@ import {
 import { findRow, findRows } from '../core/database';
 import { inBatches } from '../core/inBatches';
 import { hasConferencing } from './access';
+import { endSitting } from './ending';
 import { enforce } from './hosting';
 import { sendAway, vacate } from './leaving';
-import { changeState, markEnded } from './state';
+import { changeState } from './state';
 
 const ROWS_PER_RUN = 20_000;
 /** How long an app has to dial after taking a seat, and how long it may go unheard when encrypted. */
@@ -65,7 +66,7 @@ async function restIfEmpty(meeting: Meeting, at: number): Promise<void> {
   const [somebody] = await findRows(attendeesIn(meeting.companyId, meeting.id), 1);
   if (somebody) return;
   if (meeting.state === 'live') await changeState(meeting, 'live', 'scheduled');
-  else if (meeting.endsAt < at - OVERTIME_MS) await markEnded(meeting);
+  else if (meeting.endsAt < at - OVERTIME_MS) await endSitting(meeting, 'ended');
 }
 
 /** `liveLegIds` are the legs that the switch had at `at`. */

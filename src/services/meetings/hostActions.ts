@@ -31,8 +31,9 @@ const ENCRYPTING: Question = {
 };
 
 export async function closeMeeting(meeting: Meeting): Promise<void> {
-  const question = isStillToCome(meeting, Date.now()) ? CANCELLING : ENDING;
-  if (await askUser(question)) await perform('endMeeting', { meetingId: meeting.id });
+  const isToCome = isStillToCome(meeting, Date.now());
+  if (!(await askUser(isToCome ? CANCELLING : ENDING))) return;
+  await perform(isToCome ? 'cancelMeeting' : 'endMeeting', { meetingId: meeting.id });
 }
 
 export async function encryptMeeting({ id }: Meeting): Promise<void> {

@@ -16,7 +16,10 @@ export function watchMeeting({ id, userId, meeting }: Visit): void {
   function next(latest: Meeting | null): void {
     // Encryption closes the audio conference, and its people move to the room if they fit.
     const closure = latest && closureFor(latest, { userId, way: 'video' });
-    if (!latest || closure) leaveBecause(id, CLOSURES[closure ?? 'ended']);
+    const isSittingOver =
+      Boolean(visitNow(id)?.joinedAt) &&
+      latest?.sittingEndedAt !== visitNow(id)?.meeting.sittingEndedAt;
+    if (!latest || closure || isSittingOver) leaveBecause(id, CLOSURES[closure ?? 'ended']);
     else changeVisit(id, { meeting: latest, ...(latest.e2eeOn && { way: 'video' }) });
   }
 

@@ -23,6 +23,7 @@ export const rows: AccessRows = {
     input: async (scene) => planOf({ ...(await oneMeeting(scene)), title: 'Renamed' }),
   },
   endMeeting: { ...inOneCompany, input: oneMeeting },
+  cancelMeeting: { ...inOneCompany, input: oneMeeting },
   findMeeting: {
     ...inOneCompany,
     input: async ({ employee }) => ({ reference: (await addMeeting(employee)).audioBridgeCode }),
