@@ -2,6 +2,14 @@
 
 import { companyCollection } from '../collection';
 
+export interface Away {
+  until: number;
+  /** The extension that takes the calls; null for voicemail. */
+  coverId: string | null;
+  /** Played in place of the usual voicemail greeting. */
+  greetingId: string | null;
+}
+
 export interface Extension {
   id: string;
   companyId: string;
@@ -14,10 +22,17 @@ export interface Extension {
   /** Whether the holder is signed in to an app. Absent until the company is migrated. */
   hasApp?: boolean;
   screeningOn: boolean;
+  /** This and `away` stay stored after they end, so read them through `domain/status`. */
   doNotDisturb: boolean;
+  /** Without one, Do Not Disturb lasts until it is turned off. */
+  doNotDisturbUntil?: number | null;
+  away?: Away | null;
   takesQueueCalls: boolean;
   /** Presence: on a call while this is not empty. */
   liveCallIds: string[];
+  /** Those of `liveCallIds` that are a seat in a meeting. */
+  meetingCallIds?: string[];
+  ringingCallIds?: string[];
   searchKeys: string[];
   keypadKeys: string[];
   /** Missing until the company's data has been migrated. */

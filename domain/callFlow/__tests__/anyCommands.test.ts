@@ -144,7 +144,7 @@ test('everyone hears whom the call’s state says, and nobody is left behind', a
     await exchange.settle();
     expect(exchange.call.call.endedAt).not.toBeNull();
     expect(exchange.call.records).toMatchObject({
-      busyExtensionIds: [],
+      presence: { liveCallIds: [], meetingCallIds: [], ringingCallIds: [] },
       payerIds: [],
       parkedCalls: [],
       ringingCalls: [],

@@ -117,7 +117,11 @@ function expectTidyEnd(call: PretendCall, exchange: UnrulySwitch) {
   const { activeCalls, callLogs } = call.records;
   expect([...exchange.endings]).toEqual([expect.any(Number)]);
   expect(activeCalls.filter(({ state }) => state !== 'ended')).toEqual([]);
-  expect(call.records).toMatchObject({ tickets: [], busyExtensionIds: [], payerIds: [] });
+  expect(call.records).toMatchObject({
+    tickets: [],
+    presence: { liveCallIds: [], meetingCallIds: [], ringingCallIds: [] },
+    payerIds: [],
+  });
   expect(call.call.earlyNotifications).toEqual([]);
 
   const handled = [...call.effectsOf('storeVoicemail'), ...call.effectsOf('removeRecording')];

@@ -172,7 +172,7 @@ export class CallCentre implements Switchboard {
 
   private commit({ call, writes, effects }: Advance<unknown>) {
     const { office } = this;
-    const { tickets, turns, busyExtensionIds } = recordsOf(call);
+    const { tickets, turns, presence } = recordsOf(call);
     this.calls.set(call.id, call);
     office.rowsOf(queueTicketsOf(COMPANY_ID)).delete(call.id);
     for (const ticket of tickets) office.put(queueTicketsOf(COMPANY_ID), ticket);
@@ -180,7 +180,7 @@ export class CallCentre implements Switchboard {
     for (const { collection, id, row } of writes) office.rowsOf(collection).set(id, row);
     for (const extension of office.rowsOf(extensionsOf(COMPANY_ID)).values()) {
       extension.liveCallIds = extension.liveCallIds.filter((id) => id !== call.id);
-      if (busyExtensionIds.includes(extension.id)) extension.liveCallIds.push(call.id);
+      if (presence.liveCallIds.includes(extension.id)) extension.liveCallIds.push(call.id);
     }
     const caller = this.callers.find(({ id }) => id === call.id)!;
     for (const effect of effects) this.carryOut(caller, effect);

@@ -121,6 +121,9 @@ test('a call that the switch lost ends within a minute of its last sighting', as
 
   const checkedAt = call.now;
   await call.pass(3600).change((flow) => closeVanishedLegs(flow, [call.id, 'callee'], checkedAt));
-  expect(call.records).toMatchObject({ callLogs: [{ durationSec: 120 }], busyExtensionIds: [] });
+  expect(call.records).toMatchObject({
+    callLogs: [{ durationSec: 120 }],
+    presence: { liveCallIds: [] },
+  });
   expect(call.call.endedAt).toBe(call.now);
 });

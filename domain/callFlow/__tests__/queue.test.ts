@@ -95,7 +95,7 @@ test('a caller waits for a member who is busy, but not once that member has left
 test('only the member who answers gets a row, with the wait in its path', async () => {
   const call = await callIn(office, office.addQueue(team).e164);
   await call.pass(14).answer(team[1].app);
-  expect(call.records).toMatchObject({ tickets: [], busyExtensionIds: [team[1].id] });
+  expect(call.records).toMatchObject({ tickets: [], presence: { liveCallIds: [team[1].id] } });
 
   await call.pass(60).hangUp();
   await call.hangUp({ legId: 'callee' });

@@ -46,13 +46,13 @@ test.each(['timeout', 'busy'])('a ring that ends as %s is no missed call', async
 test('an answered one shows its user as on a call, and is then forgotten', async () => {
   await call.waitOut();
   await call.answer(robin.app);
-  expect(call.records.busyExtensionIds).toEqual([robin.id]);
+  expect(call.records.presence.liveCallIds).toEqual([robin.id]);
   expect(call.effects.map(({ kind }) => kind)).toEqual(['originate', 'wakeUp']);
 
   await call.hangUp({ legId: 'callee' });
   await call.finish();
   expect(call.call.endedAt).not.toBeNull();
-  expect(call.records).toMatchObject({ ...NO_RECORDS, busyExtensionIds: [] });
+  expect(call.records).toMatchObject({ ...NO_RECORDS, presence: { liveCallIds: [] } });
 });
 
 test('a device that signs out during the wait is left alone', async () => {

@@ -6,10 +6,11 @@ import type { QueueTicket, QueueTurn } from '../../model/queueState';
 import type { ParkedCall, RingingCall } from '../../model/takeableCall';
 import type { Call } from '../state/call';
 import { ticketsIn, turnsIn } from '../state/queueing';
-import { extensionsOn, isLive } from '../state/selectors';
+import { isLive } from '../state/selectors';
 import { activeCallOf } from './activeCall';
 import { callLogsFor } from './callLog';
 import { callRecordOf } from './callRecord';
+import { presenceIn, type CallPresence } from './presence';
 import { parkedCallsIn, ringingCallsIn } from './takeableCalls';
 
 export interface CallRecords {
@@ -21,8 +22,7 @@ export interface CallRecords {
   ringingCalls: RingingCall[];
   tickets: QueueTicket[];
   turns: QueueTurn[];
-  /** Extensions that show as on this call. */
-  busyExtensionIds: string[];
+  presence: CallPresence;
   /** Payers whose cap on simultaneous calls it still counts against. */
   payerIds: string[];
 }
@@ -36,7 +36,7 @@ export function recordsOf(call: Call): CallRecords {
     ringingCalls: ringingCallsIn(call),
     tickets: ticketsIn(call),
     turns: turnsIn(call),
-    busyExtensionIds: extensionsOn(call),
+    presence: presenceIn(call),
     payerIds: call.legs.some(isLive) ? call.payerIds : [],
   };
 }

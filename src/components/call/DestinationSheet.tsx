@@ -18,6 +18,7 @@ import { commandCall } from '../../services/calling/callCommands';
 import type { Call } from '../../services/calling/machine/call';
 import { failureMessage } from '../../utils/failure';
 import { keysText } from '../../utils/postDial';
+import { PresenceLine } from '../contacts/Presence';
 import { LiveList } from '../list/LiveList';
 import { SearchBox } from '../list/SearchBox';
 import { Gutters } from '../ui/Gutters';
@@ -54,11 +55,6 @@ const LINE_ROWS = {
   receptionist: { icon: 'keypad-outline', detail: 'Menu' },
   voicemailBox: { icon: 'recording-outline', detail: 'Shared voicemail box' },
 } as const;
-
-function describe({ number, doNotDisturb, liveCallIds }: Extension): string {
-  if (doNotDisturb) return `Ext. ${number} · Do Not Disturb`;
-  return liveCallIds.length > 0 ? `Ext. ${number} · On a call` : `Ext. ${number}`;
-}
 
 export function DestinationSheet({ call, purpose, onClose }: DestinationSheetProps): ReactNode {
   const { company, user } = useAccount();
@@ -102,7 +98,7 @@ export function DestinationSheet({ call, purpose, onClose }: DestinationSheetPro
     ) : (
       <Row
         {...common}
-        detail={'detail' in row ? `Customer · ${row.detail}` : describe(row)}
+        detail={'detail' in row ? `Customer · ${row.detail}` : <PresenceLine extension={row} />}
         leading={<Monogram name={row.name} size={40} />}
         onPress={() => send.mutate({ kind: way, to: row.number })}
       />

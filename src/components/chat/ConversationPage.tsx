@@ -8,7 +8,7 @@ import { useChat } from '../../context/ChatContext';
 import { useColleague } from '../../hooks/contacts/useColleague';
 import { placeCall } from '../../services/calling/placeCall';
 import { countText } from '../../utils/countText';
-import { presenceLookOf } from '../contacts/presenceLooks';
+import { usePresenceLook } from '../contacts/presenceLooks';
 import { MeetButton } from '../meetings/MeetButton';
 import { Page, type PageProps } from '../page/Page';
 import { RoundButton } from '../ui/RoundButton';
@@ -17,6 +17,7 @@ export function ConversationPage(content: Pick<PageProps, 'footer' | 'children'>
   const { conversation, userId, title } = useChat();
   const navigation = useNavigation();
   const partner = useColleague(partnerIn(conversation.id, userId));
+  const presence = usePresenceLook(partner);
   const isTeam = conversation.kind === 'team';
   const params = { conversationId: conversation.id };
 
@@ -25,11 +26,7 @@ export function ConversationPage(content: Pick<PageProps, 'footer' | 'children'>
       {...content}
       crowded
       title={title}
-      subtitle={
-        isTeam
-          ? countText(conversation.memberIds.length, 'member')
-          : partner && presenceLookOf(partner)?.text
-      }
+      subtitle={isTeam ? countText(conversation.memberIds.length, 'member') : presence?.text}
       actions={
         <>
           {partner && (

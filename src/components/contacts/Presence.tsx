@@ -10,7 +10,7 @@ import { themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
 import { Monogram } from '../ui/Monogram';
 import { Words } from '../ui/Words';
-import { presenceLookOf } from './presenceLooks';
+import { usePresenceLook } from './presenceLooks';
 
 export function PresenceAvatar({
   extension,
@@ -20,7 +20,7 @@ export function PresenceAvatar({
   size?: number;
 }): ReactNode {
   const styles = useStyles();
-  const mark = presenceLookOf(extension)?.mark;
+  const mark = usePresenceLook(extension)?.mark;
   return (
     <View>
       <Monogram name={extension.name} size={size} />
@@ -34,7 +34,7 @@ export function PresenceAvatar({
 }
 
 export function PresenceLine({ extension }: { extension: Extension }): ReactNode {
-  const look = presenceLookOf(extension);
+  const look = usePresenceLook(extension);
   return (
     <Words kind="hint" tone="quiet">
       Ext. {extension.number}

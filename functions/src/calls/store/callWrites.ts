@@ -7,6 +7,7 @@ import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import type { Advance } from '#domain/callFlow/engine/advance';
 import type { Effect } from '#domain/callFlow/flow/effects';
 import type { OtherCall } from '#domain/callFlow/flow/flow';
+import { PRESENCE_LISTS } from '#domain/callFlow/records/presence';
 import { recordsOf, type CallRecords } from '#domain/callFlow/records/records';
 import type { Call } from '#domain/callFlow/state/call';
 import type { Collection, Identified } from '#domain/collection';
@@ -90,16 +91,21 @@ function writeRecords({ batch, call: { companyId }, was, now }: Writing): void {
 
 async function writePresence({ batch, reader, call, was, now }: Writing): Promise<void> {
   const extensions = extensionsOf(call.companyId);
-  const update = async (id: string, liveCallIds: FieldValue): Promise<void> => {
-    // An extension can be deleted in the middle of a call.
-    if (await reader.find(extensions, id)) batch.update(refTo(extensions, id), { liveCallIds });
-  };
-  const joined = without(now.busyExtensionIds, was.busyExtensionIds);
-  const left = without(was.busyExtensionIds, now.busyExtensionIds);
-  await Promise.all([
-    ...joined.map((id) => update(id, FieldValue.arrayUnion(call.id))),
-    ...left.map((id) => update(id, FieldValue.arrayRemove(call.id))),
-  ]);
+  const changes = new Map<string, Record<string, FieldValue>>();
+  for (const list of PRESENCE_LISTS) {
+    for (const id of without(now.presence[list], was.presence[list])) {
+      changes.set(id, { ...changes.get(id), [list]: FieldValue.arrayUnion(call.id) });
+    }
+    for (const id of without(was.presence[list], now.presence[list])) {
+      changes.set(id, { ...changes.get(id), [list]: FieldValue.arrayRemove(call.id) });
+    }
+  }
+  await Promise.all(
+    [...changes].map(async ([id, lists]) => {
+      // An extension can be deleted in the middle of a call.
+      if (await reader.find(extensions, id)) batch.update(refTo(extensions, id), lists);
+    }),
+  );
 }
 
 async function writeUsage(writing: Writing, spent: Advance<unknown>['usage']): Promise<void> {

@@ -1,0 +1,10 @@
+// ─── Hook: a colleague's presence, kept true as their status ends ────────────
+
+import { presenceOf, type Presence } from '#domain/contacts/presence';
+import type { Extension } from '#domain/model/extension';
+import { useNowAcross } from '../data/useNowAcross';
+
+export function usePresence(extension: Extension | null | undefined): Presence | undefined {
+  const now = useNowAcross(extension?.away?.until, extension?.doNotDisturbUntil);
+  return extension ? presenceOf(extension, now) : undefined;
+}
