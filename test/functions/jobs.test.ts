@@ -15,7 +15,7 @@ import { findAccounts } from '#functions/src/calls/sipAccounts';
 import { newJob, startJobOnce } from '#functions/src/jobs/addJob';
 import { JOB_KINDS } from '#functions/src/jobs/kinds';
 import { tryJob } from '#functions/src/jobs/tryJob';
-import { endMeeting } from '#functions/src/meetings/hosting';
+import { endSitting } from '#functions/src/meetings/ending';
 import { saveMeeting } from '#functions/src/meetings/planning';
 import { carryOverEmails, carryOverSharedWork } from '#functions/src/migrations/jobs';
 import { addCompany, addEmployee } from '../support/company';
@@ -100,7 +100,7 @@ test('a meeting’s invitation and cancellation each wait out the mail server, a
   await latestMailTo(guest.email);
 
   const meeting = await latest({ id: plan.meetingId, companyId: host.companyId });
-  await duringOutage('SMTP_URL', () => endMeeting(meeting));
+  expect(await duringOutage('SMTP_URL', () => endSitting(meeting, 'cancelled'))).toBe(2);
   await Promise.all([runScheduled('retryJobs'), runScheduled('retryJobs')]);
   await eventually(() => mailsTo(guest.email)[1]);
 
