@@ -35,7 +35,15 @@ export interface Meeting {
 /** What the room needs of a meeting, and all that a guest is told of it. */
 export type MeetingOutline = Pick<
   Meeting,
-  'id' | 'companyId' | 'hostId' | 'hostName' | 'title' | 'state' | 'e2eeOn' | 'removedIds'
+  | 'id'
+  | 'companyId'
+  | 'hostId'
+  | 'hostName'
+  | 'title'
+  | 'state'
+  | 'e2eeOn'
+  | 'removedIds'
+  | 'sittingEndedAt'
 >;
 
 export interface Invitee {
