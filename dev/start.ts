@@ -6,7 +6,7 @@ import { fromRoot } from '#scripts/paths';
 import { bundleServer } from '#scripts/serverBundle';
 import { EMULATOR_ENVIRONMENT } from './addresses';
 import { startEmulators } from './stack/emulators';
-import { startExpo } from './stack/expoServer';
+import { bundleFirstPage, startExpo } from './stack/expoServer';
 import { findLanAddress, openToLan } from './stack/lan';
 import { FOR_EVER, runWithStack } from './stack/stack';
 import { standIns } from './stack/standIns';
@@ -32,7 +32,8 @@ void runWithStack(options, async ({ context, start }) => {
   // The Admin SDK reads its environment as it loads, so its users are imported after this.
   Object.assign(process.env, context.settings, EMULATOR_ENVIRONMENT);
   const { seedOnce, welcomeText } = await import('./seed/seed');
-  await Promise.all([seedOnce(), warmUpFunctions()]);
+  console.log('Bundling the app, which takes a minute or two the first time…');
+  await Promise.all([bundleFirstPage(), seedOnce(), warmUpFunctions()]);
   await start((await import('./stack/scheduler')).startScheduler);
 
   console.log(welcomeText(context));

@@ -1,5 +1,7 @@
 // ─── Dev stack: Expo's development server ────────────────────────────────────
 
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { join } from 'node:path';
 
 import { EXPO_CLI, OFFLINE_EXPO } from '#scripts/expoCli';
@@ -36,3 +38,13 @@ export const startExpo: StartPart = ({ dataFolder, lanAddress, report }) =>
     readyWhen: /Waiting on|Logs for your project/,
     onLine: (line) => /error|failed/i.test(line) && report(line),
   });
+
+/** Expo bundles the app only when a browser first asks for it, so this asks first. */
+export async function bundleFirstPage(): Promise<void> {
+  const page = await (await fetch(localUrl('app'))).text();
+  for (const [, script] of page.matchAll(/<script src="(\/[^"]+)"/g)) {
+    // Unlike fetch, this waits however long a slow machine takes.
+    const [bundle] = await once(get(localUrl('app') + script), 'response');
+    bundle.resume();
+  }
+}
