@@ -1,8 +1,8 @@
 // ─── Command: npm test, each test:* script, and bench ────────────────────────
 
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { dirname } from 'node:path';
 
@@ -43,19 +43,29 @@ function runPlaywright(servers: LanePlan['servers'], lanes: number, ...selection
   });
 }
 
+function countNamedIn(folder: string) {
+  const isNamed = (file: string) =>
+    args.length === 0 || args.some((name) => `${folder}/${file}`.includes(name.split(':')[0]));
+  return readdirSync(fromRoot(folder)).filter((file) => file.endsWith('.bench.ts') && isNamed(file))
+    .length;
+}
+
 /** Timings have the machine to themselves. Counts need no quiet, and fill emulators of their own. */
 async function runBenchmarks() {
   // These emulators live long enough for Java's full compiler to pay.
   process.env.JAVA_TOOL_OPTIONS = '';
   if (args.length === 0) rmSync(RESULTS_FILE, { force: true });
 
+  const stages = [
+    { project: 'timings', lanes: Math.min(1, countNamedIn('bench')) },
+    { project: 'counts', lanes: Math.min(LANES, countNamedIn('bench/counts')) },
+  ].filter(({ lanes }) => lanes > 0);
+  if (stages.length === 0) throw new Error(`No benchmark is called ${args.join(' or ')}.`);
+
   let worstCode = 0;
-  for (const [project, lanes] of Object.entries({ timings: 1, counts: LANES })) {
-    const selection = ['--config=bench', `--project=${project}`];
-    const isChosen =
-      spawnSync('playwright', ['test', ...selection, '--list', ...args]).status === 0;
-    if (!isChosen && args.length > 0) continue;
-    worstCode = Math.max(worstCode, await runPlaywright('asterisk', lanes, ...selection));
+  for (const { project, lanes } of stages) {
+    const code = await runPlaywright('asterisk', lanes, '--config=bench', `--project=${project}`);
+    worstCode = Math.max(worstCode, code);
   }
   return worstCode;
 }
