@@ -24,6 +24,7 @@ export interface AttemptResult {
 
 /** Pages that are still on the switch. */
 export interface IncomingFax extends FaxIdentity {
+  switchId?: string;
   recording: string;
   remoteE164: string;
   createdAt: number;

@@ -57,6 +57,7 @@ export const callRecordingsOf = companyCollection<CallRecording>('callRecordings
 /** A recording that is still on the switch. */
 export interface FinishedRecording {
   companyId: string;
+  switchId?: string;
   nameOnSwitch: string;
   /** The file is whole once these have left the switch. */
   legIds: string[];

@@ -35,6 +35,10 @@ export interface Company extends Versioned {
   emergency?: EmergencyRegistration;
   /** Absent until an admin first sets up call recording. */
   recordingPolicy?: RecordingPolicy;
+  /** Its home switch, then any standby. Only the operator's command writes it; see `switchIdsOf`. */
+  switchIds?: string[];
+  /** When those, or their states, last changed. Apps then ask which switch serves them. */
+  switchesChangedAt?: number;
 }
 
 export const COMPANIES: Collection<Company> = { path: 'companies' };

@@ -55,8 +55,13 @@ export interface FileStream {
   chunks: AsyncIterable<Uint8Array>;
 }
 
+export interface SwitchAccount extends Pick<SipAccount, 'id' | 'kind' | 'companyId' | 'password'> {
+  /** Its company has a second switch, where the phone may be registered instead. */
+  isLinked?: boolean;
+}
+
 export interface SwitchControl {
-  putAccount(account: Pick<SipAccount, 'id' | 'kind' | 'companyId' | 'password'>): Promise<void>;
+  putAccount(account: SwitchAccount): Promise<void>;
   removeAccount(accountId: string): Promise<void>;
   /** Kept beside the accounts, so it is undefined once they are lost, or their settings are old. */
   readRestorePoint(kind: DeviceKind): Promise<RestorePoint | undefined>;

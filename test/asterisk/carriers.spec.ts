@@ -2,7 +2,7 @@
 
 import '../support/environment';
 
-import { ami } from '#functions/src/switch/ami';
+import { ami } from '../support/controlPort';
 import { performAs } from '../support/api';
 import { CARRIER_ADDRESS } from '../support/asterisk/configuration';
 import { callRobin, seatRobin } from '../support/asterisk/deskCall';

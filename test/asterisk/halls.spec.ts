@@ -1,6 +1,6 @@
 // ─── Asterisk test: a crowd that is spread over several bridges ──────────────
 
-import { ami } from '#functions/src/switch/ami';
+import { ami } from '../support/controlPort';
 import { switchControl } from '#functions/src/switch/switchControl';
 import { performAs } from '../support/api';
 import { addMeeting, addMeetingCompany, attendees, dialInto } from '../support/meetings';

@@ -5,7 +5,7 @@ import './environment';
 import { randomUUID } from 'node:crypto';
 
 import type { Step } from '#domain/switchContract/steps';
-import { ari } from '#functions/src/switch/ari';
+import { ari } from './controlPort';
 import { switchControl } from '#functions/src/switch/switchControl';
 import { waitUntil } from './telephony/listener';
 import type { Phone } from './telephony/phone';

@@ -12,8 +12,7 @@ type MessageDetails = Pick<
   'id' | 'companyId' | 'boxId' | 'fromE164' | 'fromName' | 'receivedAt'
 >;
 
-/** Each is tried until it succeeds (a wake-up, until the ring ends), so it must be safe to repeat. */
-export type Effect =
+type Work =
   /** With `deviceId`, the users' other devices sleep on. */
   | { kind: 'wakeUp'; userIds: string[]; deviceId?: string; wakeUp: WakeUp }
   | {
@@ -47,3 +46,9 @@ export type Effect =
   | { kind: 'updateRingBack'; companyId: string; callId: string }
   | { kind: 'originate'; origination: Origination }
   | { kind: 'hangUp'; legId: string };
+
+/**
+ * Each is tried until it succeeds (a wake-up, until the ring ends), so it must be safe to repeat.
+ * It is given its call's `switchId` as it is stored.
+ */
+export type Effect = Work & { switchId?: string };

@@ -23,7 +23,7 @@ export interface Setup {
   rateWindowId(key: string): string;
   /** Stands for a caller's number in one meeting, and does not give it away. */
   markOfNumber(meeting: Meeting, number: string): string;
-  conferenceSize(room: string): Promise<number>;
+  conferenceSize(room: string, switchId?: string): Promise<number>;
 }
 
 export interface RowAddress {

@@ -121,6 +121,8 @@ export interface Call {
   id: string;
   /** Empty until the first leg is known. */
   companyId: string;
+  /** The switch that has all its legs. Absent from a call that was stored before there were several. */
+  switchId?: string;
   /** The business number that an outside caller rang, or that a fax is sent from. */
   calledNumber: string | null;
   legs: Leg[];

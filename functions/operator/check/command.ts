@@ -4,7 +4,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Command } from 'commander';
 
+import type { Switch } from '#domain/model/switch';
 import { settings } from '../../src/core/settings';
+import { firstSwitch, listSwitches } from '../../src/switch/directory';
+import { checksOf } from './everySwitch';
 import { authCheck, firestoreCheck } from './firebase';
 import { gotenbergCheck } from './gotenberg';
 import { mailCheck } from './mail';
@@ -13,12 +16,9 @@ import { pushCheck } from './push';
 import { stunCheck, turnCheck } from './relay';
 import { smsCheck, smsEventsCheck } from './sms';
 import { storeCheck } from './store';
-import { clockCheck, controlCheck, eventsCheck, modulesCheck } from './switch';
-import { sipCheck, socketCheck } from './switchPorts';
-import { trunkCheck } from './trunk';
 import { webAppCheck } from './webApp';
 
-const CHECKS: Check[] = [
+const checksWith = (switches: Switch[]): Check[] => [
   firestoreCheck,
   authCheck,
   webAppCheck,
@@ -28,13 +28,7 @@ const CHECKS: Check[] = [
   smsCheck,
   smsEventsCheck,
   gotenbergCheck,
-  controlCheck,
-  modulesCheck,
-  clockCheck,
-  eventsCheck,
-  socketCheck,
-  sipCheck,
-  trunkCheck,
+  ...switches.flatMap((each) => checksOf(each, switches)),
   stunCheck,
   turnCheck,
 ];
@@ -74,11 +68,14 @@ function verdictOf(check: Check): Promise<Verdict> {
 async function checkDeployment(): Promise<void> {
   // A setting that is missing or malformed is named here, before any is tried.
   settings();
+  // Firestore's own check says why the list could not be read.
+  const switches = await Promise.race([listSwitches(), timeOut()]).catch(() => [firstSwitch()]);
+  const checks = checksWith(switches);
   const verdicts = await Promise.all(
-    CHECKS.map(async (check) => ({ ...check, ...(await verdictOf(check)) })),
+    checks.map(async (check) => ({ ...check, ...(await verdictOf(check)) })),
   );
 
-  const width = Math.max(...CHECKS.map(({ service }) => service.length));
+  const width = Math.max(...checks.map(({ service }) => service.length));
   const lines = verdicts.map(
     ({ passed, service, text }) =>
       `${passed ? 'ok  ' : 'FAIL'}  ${service.padEnd(width)}  ${text}\n`,

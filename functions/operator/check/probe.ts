@@ -1,5 +1,6 @@
 // ─── Check: what the checks of all services share ────────────────────────────
 
+import type { Switch } from '#domain/model/switch';
 import { describeFailure } from '../../src/core/failures';
 
 export interface Check {
@@ -10,6 +11,11 @@ export interface Check {
   run(): Promise<string>;
   /** What to change when `run` fails with anything other than a Fault. */
   advice: string;
+}
+
+/** One that is made of every switch. */
+export interface SwitchCheck extends Pick<Check, 'service' | 'advice'> {
+  run(target: Switch, others: Switch[]): Promise<string>;
 }
 
 /** A failure whose message says what to change. */

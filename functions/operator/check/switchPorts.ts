@@ -9,17 +9,16 @@ import { urlToHttpOptions } from 'node:url';
 
 import { WebSocket } from 'ws';
 
-import { settings } from '../../src/core/settings';
-import type { Check } from './probe';
+import type { SwitchCheck } from './probe';
 
 const SIP_PORT = 5060;
 const SIP_TLS_PORT = 5061;
 
-export const socketCheck: Check = {
+export const socketCheck: SwitchCheck = {
   service: 'Switch socket',
   advice: 'Check SWITCH_SOCKET_URL, and that the proxy passes WebSockets to /ws.',
-  async run() {
-    const socket = new WebSocket(settings().SWITCH_SOCKET_URL, 'sip');
+  async run({ socketUrl }) {
+    const socket = new WebSocket(socketUrl, 'sip');
     await once(socket, 'open');
     socket.close();
     return 'An app can connect.';
@@ -49,11 +48,11 @@ async function shakeHands(host: string, port: number): Promise<void> {
   await once(socket, 'secureConnect').finally(() => socket.destroy());
 }
 
-export const sipCheck: Check = {
+export const sipCheck: SwitchCheck = {
   service: 'Switch SIP port',
   advice: 'Check SWITCH_SIP_HOST, local/transports.conf, the certificate and the firewall.',
-  async run() {
-    const address = urlToHttpOptions(new URL(`sip://${settings().SWITCH_SIP_HOST}`));
+  async run({ sipHost }) {
+    const address = urlToHttpOptions(new URL(`sip://${sipHost}`));
     const port = Number(address.port ?? SIP_PORT);
     const usesTls = port === SIP_TLS_PORT;
     await (usesTls ? shakeHands : askOverUdp)(String(address.hostname), port);

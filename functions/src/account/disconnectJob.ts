@@ -7,7 +7,8 @@ import { hasEnded } from '#domain/signIns';
 import { recordAppPresence } from '../calls/sipAccounts';
 import type { JobKind } from '../jobs/jobKind';
 import { dropFromMeetings } from '../meetings/leaving';
-import { switchControl } from '../switch/switchControl';
+import { listSwitches } from '../switch/directory';
+import { controlOf } from '../switch/switchControl';
 
 interface Disconnection {
   userId: string;
@@ -19,9 +20,11 @@ export const DISCONNECT_SIGN_INS: JobKind<Disconnection> = {
   name: 'disconnectSignIns',
   giveUpAfterMs: millisecondsInWeek,
   async run({ userId, ended, accountIds }) {
+    const controls = (await listSwitches()).map(({ id }) => controlOf(id));
     const results = await Promise.allSettled([
-      ...accountIds.map((id) => switchControl.hangUpAccount(id)),
-      ...accountIds.map((id) => switchControl.removeAccount(id)),
+      ...controls.flatMap((control) =>
+        accountIds.flatMap((id) => [control.hangUpAccount(id), control.removeAccount(id)]),
+      ),
       recordAppPresence(userId),
       dropFromMeetings(
         userId,

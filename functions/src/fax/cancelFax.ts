@@ -11,7 +11,7 @@ import { Refusal } from '#domain/refusal';
 import { findCall } from '../calls/store/storedCalls';
 import { extensionIdOf } from '../core/caller';
 import { database, findRow, refTo } from '../core/database';
-import { switchControl } from '../switch/switchControl';
+import { controlOf } from '../switch/switchControl';
 
 const BEFORE_THE_ANSWER = 'You cancelled it before any page was sent.';
 const AFTER_THE_ANSWER = 'You cancelled it during the call. Some pages may have arrived.';
@@ -69,5 +69,6 @@ export async function cancelFax({ faxId }: InputOf<'cancelFax'>, user: User): Pr
   const legId = await database.runTransaction((transaction) =>
     markCancelled(faxId, user, transaction),
   );
-  if (legId) await switchControl.hangUp(legId);
+  // A fax's call has the id of its one leg.
+  if (legId) await controlOf((await findCall(legId))?.switchId).hangUp(legId);
 }

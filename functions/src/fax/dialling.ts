@@ -11,7 +11,8 @@ import { faxesOf, type Fax } from '#domain/model/fax';
 import { database, findRow, refTo } from '../core/database';
 import { addBackgroundJob, newJob, storeJob } from '../jobs/addJob';
 import { getObject } from '../media/objectStore';
-import { switchControl } from '../switch/switchControl';
+import { switchesOf } from '../switch/directory';
+import { controlOf } from '../switch/switchControl';
 import { DIAL_FAX_NAME } from './jobNames';
 
 function markQueued(transaction: Transaction, fax: Fax, attemptId: string): void {
@@ -45,6 +46,7 @@ export function requeueAttempt(attempt: FaxAttempt): Promise<void> {
 
 /** The switch fetches the pages only after the answer, too late to spare the recipient the call. */
 export async function areServicesUp({ fax }: FaxAttempt): Promise<boolean> {
-  const checks = [getObject(faxPagesKey(fax, 'tiff')), switchControl.liveLegIds()];
+  const [serving] = await switchesOf(fax.companyId);
+  const checks = [getObject(faxPagesKey(fax, 'tiff')), controlOf(serving.id).liveLegIds()];
   return (await Promise.allSettled(checks)).every(({ status }) => status === 'fulfilled');
 }

@@ -9,7 +9,7 @@ import { createOnce } from '../core/createOnce';
 import { logFailure } from '../core/log';
 import type { JobKind } from '../jobs/jobKind';
 import { putObject } from '../media/objectStore';
-import { switchControl } from '../switch/switchControl';
+import { controlOf } from '../switch/switchControl';
 import { announceFax } from './announce';
 import { FILE_FAX_NAME } from './jobNames';
 
@@ -47,14 +47,14 @@ async function storePages(
 
 /** Rejects while the media store is down. The switch's copy goes only once the fax is filed. */
 export async function fileIncomingFax(fax: IncomingFax): Promise<void> {
-  const tiff = await switchControl.readRecording(fax.recording);
+  const tiff = await controlOf(fax.switchId).readRecording(fax.recording);
   if (!tiff) return;
 
   const { id, companyId, extensionId, remoteE164, createdAt } = fax;
   const arrival = { id, companyId, extensionId, remoteE164, createdAt };
   const stored = await storePages(fax, tiff);
   if (stored) await deliverToExtension(newFax({ ...arrival, direction: 'in', ...stored }));
-  await switchControl.removeRecording(fax.recording);
+  await controlOf(fax.switchId).removeRecording(fax.recording);
 }
 
 export const FILE_FAX: JobKind<IncomingFax> = {

@@ -13,7 +13,7 @@ import { attendeesIn } from '#domain/queries/meetings';
 import { Refusal } from '#domain/refusal';
 import { findRows, refTo, requireRow } from '../core/database';
 import { inBatches } from '../core/inBatches';
-import { switchControl } from '../switch/switchControl';
+import { controlOfLeg } from '../switch/switchControl';
 import { sendAway } from './leaving';
 import { othersInRoom } from './seats';
 
@@ -29,7 +29,8 @@ export async function enforce(meeting: Meeting, attendee: Attendee): Promise<voi
   const isLeftOver = attendee.joinedAt < (meeting.sittingEndedAt ?? 0);
   const closure = isLeftOver ? 'ended' : closureFor(meeting, attendee);
   if (closure) await sendAway(attendee, closure);
-  else if (meeting.e2eeOn && attendee.legId) await switchControl.hangUp(attendee.legId);
+  else if (meeting.e2eeOn && attendee.legId)
+    await controlOfLeg(attendee.legId).hangUp(attendee.legId);
 }
 
 /** Whoever this misses is caught by the reconciler. */
@@ -58,7 +59,7 @@ export async function muteAttendee(
   const attendees = attendeesOf(placeOfMeeting(meeting));
   const attendee = await requireRow('participant', attendees, attendeeId);
   if (attendee.legId && !meeting.e2eeOn) {
-    await switchControl.muteInConference(meeting.roomName, attendee.legId, muted);
+    await controlOfLeg(attendee.legId).muteInConference(meeting.roomName, attendee.legId, muted);
   }
   await refTo(attendees, attendeeId).update({ mutedByHostAt: muted ? Date.now() : null });
 }

@@ -4,7 +4,7 @@ import type { Closure } from '#domain/meetings/admission';
 import { attendeesOf, presencesOf, type Attendee, type MeetingPlace } from '#domain/model/meeting';
 import { attendancesOf } from '#domain/queries/meetings';
 import { database, findRow, findRows, refTo } from '../core/database';
-import { switchControl } from '../switch/switchControl';
+import { controlOfLeg } from '../switch/switchControl';
 
 const MOST_ATTENDANCES = 100;
 
@@ -22,8 +22,8 @@ export async function vacate(attendee: Attendee): Promise<void> {
 /** A caller is told why. The seat goes last, so that a failure here is found and tried again. */
 export async function sendAway(attendee: Attendee, why: Closure): Promise<void> {
   const { legId, way } = attendee;
-  if (legId && way === 'phone') await switchControl.redirect({ legId, commandId: why });
-  else if (legId) await switchControl.hangUp(legId);
+  if (legId && way === 'phone') await controlOfLeg(legId).redirect({ legId, commandId: why });
+  else if (legId) await controlOfLeg(legId).hangUp(legId);
   await vacate(attendee);
 }
 

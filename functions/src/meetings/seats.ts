@@ -21,7 +21,7 @@ import { iceServersFor } from '../calls/iceServers';
 import { extensionIdOf, type Caller } from '../core/caller';
 import { database, findRow, findRows, refTo, requireRow } from '../core/database';
 import { settings } from '../core/settings';
-import { switchControl } from '../switch/switchControl';
+import { controlOfLeg, roomSize } from '../switch/switchControl';
 import { requireMeeting } from './access';
 import { changeState } from './state';
 
@@ -32,8 +32,8 @@ interface JoinRequest {
   isRejoin: boolean;
 }
 
-async function isConferenceFull({ roomName }: Meeting): Promise<boolean> {
-  return (await switchControl.conferenceSize(roomName)) >= CONFERENCE_SEATS;
+async function isConferenceFull(meeting: Meeting): Promise<boolean> {
+  return (await roomSize(meeting)) >= CONFERENCE_SEATS;
 }
 
 function peopleInRoom({ companyId, id }: Meeting, transaction?: Transaction): Promise<Attendee[]> {
@@ -51,7 +51,7 @@ export async function othersInRoom(
 export async function countParticipants(meeting: Meeting): Promise<number> {
   if (meeting.state !== 'live') return 0;
   if (meeting.e2eeOn) return (await peopleInRoom(meeting)).length;
-  return switchControl.conferenceSize(meeting.roomName);
+  return roomSize(meeting);
 }
 
 async function claimTile(
@@ -118,7 +118,7 @@ export async function joinConference(
     signedInAt: caller.signedInAt,
     mutedByHostAt: isRejoin && earlier ? earlier.mutedByHostAt : null,
   });
-  if (earlierLegId && !meeting.e2eeOn) await switchControl.hangUp(earlierLegId);
+  if (earlierLegId && !meeting.e2eeOn) await controlOfLeg(earlierLegId).hangUp(earlierLegId);
   await changeState(meeting, 'scheduled', 'live');
 
   const { iceServers } = iceServersFor(extensionId, Date.now(), settings());

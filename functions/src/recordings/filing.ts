@@ -12,7 +12,7 @@ import { createOnce } from '../core/createOnce';
 import { findRow } from '../core/database';
 import type { JobKind, Unfinished } from '../jobs/jobKind';
 import { putStream } from '../media/objectStore';
-import { switchControl } from '../switch/switchControl';
+import { controlOf } from '../switch/switchControl';
 import { FILE_RECORDING_NAME } from './jobNames';
 import { logLostRecording } from './lost';
 
@@ -22,10 +22,10 @@ const HANG_UP_WAITS_MS = [0, 200, 500, 1500, 3000];
 const BYTES_PER_SECOND = CLIP_SAMPLE_RATE * Int16Array.BYTES_PER_ELEMENT;
 
 /** A call can end a moment before the switch has hung up its customer and closed the file. */
-async function haveHungUp(legIds: string[]): Promise<boolean> {
+async function haveHungUp({ switchId, legIds }: FinishedRecording): Promise<boolean> {
   for (const waitMs of HANG_UP_WAITS_MS) {
     await delay(waitMs);
-    if (!(await switchControl.liveLegIds()).some((id) => legIds.includes(id))) return true;
+    if (!(await controlOf(switchId).liveLegIds()).some((id) => legIds.includes(id))) return true;
   }
   return false;
 }
@@ -59,14 +59,14 @@ async function store(
 export async function fileRecording(
   recording: FinishedRecording,
 ): Promise<Unfinished<FinishedRecording> | void> {
-  if (!(await haveHungUp(recording.legIds))) return { left: recording };
+  if (!(await haveHungUp(recording))) return { left: recording };
 
-  const { companyId, nameOnSwitch, details } = recording;
-  const samples = await switchControl.streamRecording(nameOnSwitch, TRANSFER_TIMEOUT_MS);
+  const { companyId, switchId, nameOnSwitch, details } = recording;
+  const samples = await controlOf(switchId).streamRecording(nameOnSwitch, TRANSFER_TIMEOUT_MS);
   if (samples?.sizeBytes) await store(recording, samples);
   else if (!(await findRow(callRecordingsOf(companyId), details.id))) logLostRecording(details.id);
 
-  if (samples) await switchControl.removeRecording(nameOnSwitch);
+  if (samples) await controlOf(switchId).removeRecording(nameOnSwitch);
 }
 
 export const FILE_RECORDING: JobKind<FinishedRecording> = {

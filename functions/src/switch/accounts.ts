@@ -4,7 +4,7 @@ import { hash } from 'node:crypto';
 
 import { SWITCH_CAMERAS } from '#domain/meetings/limits';
 import type { DeviceKind } from '#domain/model/sipAccount';
-import type { SwitchControl } from '#domain/switchContract/commands';
+import type { SwitchAccount } from '#domain/switchContract/commands';
 import { meetingEndpointOf } from '#domain/switchContract/endpoints';
 import { VOICEMAIL_CODE } from '#domain/switchContract/sipHeaders';
 import { ami } from './ami';
@@ -72,37 +72,45 @@ export const SETTINGS_VERSION: string = hash(
   JSON.stringify([EVERY_ENDPOINT, OPTIONS_BY_KIND, IN_MEETINGS]),
 );
 
-export async function putObject(type: string, id: string, options: Options): Promise<void> {
+export async function putObject(
+  controlUrl: string,
+  type: string,
+  id: string,
+  options: Options,
+): Promise<void> {
   const fields = Object.entries(options).map(([attribute, value]) => ({ attribute, value }));
-  await ari('PUT', [...PJSIP_OBJECTS, type, id], { json: { fields } });
+  await ari(controlUrl, 'PUT', [...PJSIP_OBJECTS, type, id], { json: { fields } });
 }
 
-export async function removeObject(type: string, id: string): Promise<void> {
-  await ari('DELETE', [...PJSIP_OBJECTS, type, id], { tolerate: NOT_FOUND });
+export async function removeObject(controlUrl: string, type: string, id: string): Promise<void> {
+  await ari(controlUrl, 'DELETE', [...PJSIP_OBJECTS, type, id], { tolerate: NOT_FOUND });
 }
 
-export const putAccount: SwitchControl['putAccount'] = async (account) => {
+export async function putAccount(controlUrl: string, account: SwitchAccount): Promise<void> {
   const { id, kind, companyId, password } = account;
   const { aor, endpoint } = OPTIONS_BY_KIND[kind];
   const lamp: Options = kind === 'desk' ? { mailboxes: `${id}@desk` } : {};
   await Promise.all([
-    putObject('auth', id, { username: id, password }),
-    putObject('aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor }),
+    putObject(controlUrl, 'auth', id, { username: id, password }),
+    putObject(controlUrl, 'aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor }),
   ]);
   const options = { ...EVERY_ENDPOINT, ...endpoint, ...lamp, auth: id, accountcode: companyId };
   await Promise.all([
-    putObject('endpoint', id, { ...options, aors: id }),
-    kind === 'app' && putObject('endpoint', meetingEndpointOf(id), { ...options, ...IN_MEETINGS }),
+    putObject(controlUrl, 'endpoint', id, { ...options, aors: id }),
+    kind === 'app' &&
+      putObject(controlUrl, 'endpoint', meetingEndpointOf(id), { ...options, ...IN_MEETINGS }),
   ]);
-};
+}
 
-export async function removeAccount(accountId: string): Promise<void> {
-  await removeObject('endpoint', meetingEndpointOf(accountId));
-  for (const type of ['endpoint', 'aor', 'auth']) await removeObject(type, accountId);
+export async function removeAccount(controlUrl: string, accountId: string): Promise<void> {
+  await removeObject(controlUrl, 'endpoint', meetingEndpointOf(accountId));
+  for (const type of ['endpoint', 'aor', 'auth']) await removeObject(controlUrl, type, accountId);
 }
 
 /** Not from ARI's endpoint state, which stays "offline" once Asterisk has restarted. */
-export async function isRegistered(accountId: string): Promise<boolean> {
-  const { value } = await ami('Getvar', { Variable: `PJSIP_DIAL_CONTACTS(${accountId})` });
+export async function isRegistered(controlUrl: string, accountId: string): Promise<boolean> {
+  const { value } = await ami(controlUrl, 'Getvar', {
+    Variable: `PJSIP_DIAL_CONTACTS(${accountId})`,
+  });
   return Boolean(value);
 }

@@ -13,8 +13,8 @@ export interface AmiReply {
   rows: Fields[];
 }
 
-function post(fields: Fields, cookie: string = ''): Promise<SwitchResponse> {
-  return requestSwitch('/rawman', {
+function post(controlUrl: string, fields: Fields, cookie: string = ''): Promise<SwitchResponse> {
+  return requestSwitch(controlUrl, '/rawman', {
     method: 'POST',
     headers: { cookie, 'content-type': 'application/x-www-form-urlencoded' },
     body: new URLSearchParams(fields).toString(),
@@ -31,8 +31,12 @@ function readReply({ body }: SwitchResponse): AmiReply {
   return { succeeded: verdict?.Response === 'Success', value: verdict?.Value, rows };
 }
 
-export async function ami(action: string, fields: Fields = {}): Promise<AmiReply> {
-  const login = await post({
+export async function ami(
+  controlUrl: string,
+  action: string,
+  fields: Fields = {},
+): Promise<AmiReply> {
+  const login = await post(controlUrl, {
     Action: 'Login',
     Username: CONTROL_USER,
     Secret: settings().SWITCH_SECRET,
@@ -41,8 +45,8 @@ export async function ami(action: string, fields: Fields = {}): Promise<AmiReply
   if (!readReply(login).succeeded) throw new ServiceFailure('switch', { code: 'LoginRefused' });
 
   const cookie = login.headers.get('set-cookie')?.split(';')[0];
-  const reply = readReply(await post({ Action: action, ...fields }, cookie));
+  const reply = readReply(await post(controlUrl, { Action: action, ...fields }, cookie));
   // The action is done, and a session that is left open expires by itself.
-  await post({ Action: 'Logoff' }, cookie).catch(() => undefined);
+  await post(controlUrl, { Action: 'Logoff' }, cookie).catch(() => undefined);
   return reply;
 }

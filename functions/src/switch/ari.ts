@@ -24,6 +24,7 @@ function addressOf(path: string[]): string {
 }
 
 export async function ari(
+  controlUrl: string,
   method: 'GET' | 'PUT' | 'POST' | 'DELETE',
   path: string[],
   { json, tolerate, timeoutMs }: AriOptions = {},
@@ -33,6 +34,7 @@ export async function ari(
     ...(json && { 'content-type': 'application/json' }),
   };
   const { status, body } = await requestSwitch(
+    controlUrl,
     addressOf(path),
     { method, headers, body: json && JSON.stringify(json) },
     timeoutMs,
@@ -45,10 +47,12 @@ export async function ari(
 
 /** For a file that is too large to hold in memory. Undefined when there is none. */
 export async function ariStream(
+  controlUrl: string,
   path: string[],
   timeoutMs: number,
 ): Promise<FileStream | undefined> {
   const { ok, status, headers, body } = await fetchFromSwitch(
+    controlUrl,
     addressOf(path),
     { headers: login() },
     timeoutMs,

@@ -9,24 +9,29 @@ interface Bridge {
 }
 
 /** A room and its halls. In the room only the halls' links are marked; in a hall, only people. */
-async function bridgesOf(room: string): Promise<Bridge[]> {
-  const { rows } = await ami('ConfbridgeListRooms');
+async function bridgesOf(controlUrl: string, room: string): Promise<Bridge[]> {
+  const { rows } = await ami(controlUrl, 'ConfbridgeListRooms');
   return rows.flatMap(({ Conference: name = '', Parties, Marked = '0' }) => {
     if (name === room) return { name, people: Number(Parties) - Number(Marked) };
     return name.startsWith(`${room}+`) ? { name, people: Number(Marked) } : [];
   });
 }
 
-export async function conferenceSize(room: string): Promise<number> {
-  return (await bridgesOf(room)).reduce((sum, { people }) => sum + people, 0);
+export async function conferenceSize(controlUrl: string, room: string): Promise<number> {
+  return (await bridgesOf(controlUrl, room)).reduce((sum, { people }) => sum + people, 0);
 }
 
-export async function muteInConference(room: string, legId: string, muted: boolean): Promise<void> {
-  const leg = (await liveLegs()).find(({ id }) => id === legId);
+export async function muteInConference(
+  controlUrl: string,
+  room: string,
+  legId: string,
+  muted: boolean,
+): Promise<void> {
+  const leg = (await liveLegs(controlUrl)).find(({ id }) => id === legId);
   if (!leg) return;
 
   const action = muted ? 'ConfbridgeMute' : 'ConfbridgeUnmute';
-  for (const { name } of await bridgesOf(room)) {
-    if ((await ami(action, { Conference: name, Channel: leg.name })).succeeded) return;
+  for (const { name } of await bridgesOf(controlUrl, room)) {
+    if ((await ami(controlUrl, action, { Conference: name, Channel: leg.name })).succeeded) return;
   }
 }

@@ -19,13 +19,13 @@ interface Channel {
 }
 
 /** The dialplan's own helper channels are not legs. */
-export async function liveLegs(): Promise<Channel[]> {
-  const channels = JSON.parse(String(await ari('GET', ['channels']))) as Channel[];
+export async function liveLegs(controlUrl: string): Promise<Channel[]> {
+  const channels = JSON.parse(String(await ari(controlUrl, 'GET', ['channels']))) as Channel[];
   return channels.filter(({ name }) => !name.startsWith('Local/') || name.startsWith(ECHO));
 }
 
-export async function liveLegIds(): Promise<string[]> {
-  return (await liveLegs()).map(({ id }) => id);
+export async function liveLegIds(controlUrl: string): Promise<string[]> {
+  return (await liveLegs(controlUrl)).map(({ id }) => id);
 }
 
 function endpointOf(origination: Origination): string {
@@ -34,7 +34,7 @@ function endpointOf(origination: Origination): string {
   return `PJSIP/${'account' in origination ? origination.account : `${origination.number}@${TRUNK}`}`;
 }
 
-export async function originate(origination: Origination): Promise<void> {
+export async function originate(controlUrl: string, origination: Origination): Promise<void> {
   const { callerName = '', callerNumber } = origination;
   // Asterisk parses the caller ID, so the name must not look like any other part of it.
   const name = callerName.replace(/["<>\\\p{Cc}]/gu, '');
@@ -50,7 +50,7 @@ export async function originate(origination: Origination): Promise<void> {
     // A leg that nobody answers never reaches the dialplan, so it gets its handler here.
     variables: { CALL_ID: origination.callId, 'CHANNEL(hangup_handler_push)': 'notify,ended,1' },
   };
-  await ari('POST', ['channels'], { json, tolerate: CONFLICT });
+  await ari(controlUrl, 'POST', ['channels'], { json, tolerate: CONFLICT });
 }
 
 function redirectFields({ legId, commandId }: Redirect, prefix: string): Record<string, string> {
@@ -62,27 +62,31 @@ function redirectFields({ legId, commandId }: Redirect, prefix: string): Record<
   };
 }
 
-export async function redirect(first: Redirect, second?: Redirect): Promise<boolean> {
+export async function redirect(
+  controlUrl: string,
+  first: Redirect,
+  second?: Redirect,
+): Promise<boolean> {
   const fields = { ...redirectFields(first, ''), ...(second && redirectFields(second, 'Extra')) };
-  return (await ami('Redirect', fields)).succeeded;
+  return (await ami(controlUrl, 'Redirect', fields)).succeeded;
 }
 
-export async function addToRing({
-  legId,
-  ringId,
-  firstPlace,
-  ...list
-}: RingAddition): Promise<void> {
+export async function addToRing(
+  controlUrl: string,
+  { legId, ringId, firstPlace, ...list }: RingAddition,
+): Promise<void> {
   const Variable = additionVariable(ringId, firstPlace);
-  await ami('Setvar', { Channel: legId, Variable, Value: JSON.stringify(list) });
+  await ami(controlUrl, 'Setvar', { Channel: legId, Variable, Value: JSON.stringify(list) });
 }
 
-export async function hangUp(legId: string): Promise<void> {
-  await ari('DELETE', ['channels', legId], { tolerate: NOT_FOUND });
+export async function hangUp(controlUrl: string, legId: string): Promise<void> {
+  await ari(controlUrl, 'DELETE', ['channels', legId], { tolerate: NOT_FOUND });
 }
 
 /** Asterisk names a channel after its endpoint, and both of an account's begin with its id. */
-export async function hangUpAccount(accountId: string): Promise<void> {
-  const legs = (await liveLegs()).filter(({ name }) => name.startsWith(`PJSIP/${accountId}-`));
-  await Promise.all(legs.map(({ id }) => hangUp(id)));
+export async function hangUpAccount(controlUrl: string, accountId: string): Promise<void> {
+  const legs = (await liveLegs(controlUrl)).filter(({ name }) =>
+    name.startsWith(`PJSIP/${accountId}-`),
+  );
+  await Promise.all(legs.map(({ id }) => hangUp(controlUrl, id)));
 }

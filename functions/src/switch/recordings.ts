@@ -7,17 +7,21 @@ import { ari, ariStream, NOT_FOUND } from './ari';
 const RECORDINGS = ['recordings', 'stored'];
 const DOWNLOAD_TIMEOUT_MS = 45_000;
 
-export function readRecording(name: string): Promise<Uint8Array | undefined> {
+export function readRecording(controlUrl: string, name: string): Promise<Uint8Array | undefined> {
   const options = { tolerate: NOT_FOUND, timeoutMs: DOWNLOAD_TIMEOUT_MS };
-  return ari('GET', [...RECORDINGS, name, 'file'], options);
+  return ari(controlUrl, 'GET', [...RECORDINGS, name, 'file'], options);
 }
 
-export function streamRecording(name: string, timeoutMs: number): Promise<FileStream | undefined> {
-  return ariStream([...RECORDINGS, name, 'file'], timeoutMs);
+export function streamRecording(
+  controlUrl: string,
+  name: string,
+  timeoutMs: number,
+): Promise<FileStream | undefined> {
+  return ariStream(controlUrl, [...RECORDINGS, name, 'file'], timeoutMs);
 }
 
-export async function removeRecording(name: string): Promise<void> {
-  await ari('DELETE', [...RECORDINGS, name], { tolerate: NOT_FOUND });
+export async function removeRecording(controlUrl: string, name: string): Promise<void> {
+  await ari(controlUrl, 'DELETE', [...RECORDINGS, name], { tolerate: NOT_FOUND });
 }
 
 /**

@@ -12,14 +12,21 @@ interface Note {
   point: RestorePoint;
 }
 
-export async function readRestorePoint(kind: DeviceKind): Promise<RestorePoint | undefined> {
-  const { rows } = await ami('DBGetTree', { Family: FAMILY });
+export async function readRestorePoint(
+  controlUrl: string,
+  kind: DeviceKind,
+): Promise<RestorePoint | undefined> {
+  const { rows } = await ami(controlUrl, 'DBGetTree', { Family: FAMILY });
   const text = rows.find(({ Key }) => Key === `/${FAMILY}/${kind}`)?.Val;
   const note: Note | undefined = text && JSON.parse(text);
   return note?.version === SETTINGS_VERSION ? note.point : undefined;
 }
 
-export async function writeRestorePoint(kind: DeviceKind, point: RestorePoint): Promise<void> {
+export async function writeRestorePoint(
+  controlUrl: string,
+  kind: DeviceKind,
+  point: RestorePoint,
+): Promise<void> {
   const note: Note = { version: SETTINGS_VERSION, point };
-  await ami('DBPut', { Family: FAMILY, Key: kind, Val: JSON.stringify(note) });
+  await ami(controlUrl, 'DBPut', { Family: FAMILY, Key: kind, Val: JSON.stringify(note) });
 }

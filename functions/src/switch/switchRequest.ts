@@ -2,7 +2,6 @@
 
 import { statusError } from '../core/failures';
 import { serviceUnavailable } from '../core/log';
-import { settings } from '../core/settings';
 
 /** The ARI and AMI user in switch/; its password is SWITCH_SECRET. */
 export const CONTROL_USER = 'server';
@@ -23,11 +22,12 @@ function failAsUnavailable(error: unknown): never {
 
 /** The body is left unread, and the time limit covers reading it too. */
 export async function fetchFromSwitch(
+  controlUrl: string,
   path: string,
   request: RequestInit,
   timeoutMs: number = TIMEOUT_MS,
 ): Promise<Response> {
-  const url = `${settings().SWITCH_CONTROL_URL.replace(/\/$/, '')}${path}`;
+  const url = `${controlUrl.replace(/\/$/, '')}${path}`;
   const signal = AbortSignal.timeout(timeoutMs);
   const response = await fetch(url, { ...request, signal }).catch(failAsUnavailable);
   if (GATEWAY_FAILURES.includes(response.status)) failAsUnavailable(statusError(response.status));
@@ -35,11 +35,12 @@ export async function fetchFromSwitch(
 }
 
 export async function requestSwitch(
+  controlUrl: string,
   path: string,
   request: RequestInit,
   timeoutMs?: number,
 ): Promise<SwitchResponse> {
-  const response = await fetchFromSwitch(path, request, timeoutMs);
+  const response = await fetchFromSwitch(controlUrl, path, request, timeoutMs);
   const body = Buffer.from(await response.arrayBuffer().catch(failAsUnavailable));
   return { status: response.status, headers: response.headers, body };
 }

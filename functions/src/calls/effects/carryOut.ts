@@ -16,7 +16,7 @@ import { fileRecording } from '../../recordings/filing';
 import { logLostRecording } from '../../recordings/lost';
 import { followCall } from '../../ringBacks/followCall';
 import { withTrueLengths } from '../../switch/recordings';
-import { switchControl } from '../../switch/switchControl';
+import { controlOf } from '../../switch/switchControl';
 import { markVoicemail } from '../../voicemail/marks';
 import { storeVoicemail } from '../../voicemail/storeVoicemail';
 import { transact } from '../store/transact';
@@ -25,10 +25,11 @@ import { wakeApps } from './wakeApps';
 /** The switch keeps its copy until the box has one. With no copy left, the work was done before. */
 async function fileMessage({
   callId,
+  switchId,
   recording,
   details,
 }: Extract<Effect, { kind: 'storeVoicemail' }>): Promise<void> {
-  const file = await switchControl.readRecording(recording);
+  const file = await controlOf(switchId).readRecording(recording);
   if (!file) return;
 
   const wav = withTrueLengths(file);
@@ -40,7 +41,7 @@ async function fileMessage({
   }
   // The call may have been returned while its message was waiting to be stored.
   if (callId) await followCall(details.companyId, callId);
-  await switchControl.removeRecording(recording);
+  await controlOf(switchId).removeRecording(recording);
 }
 
 function alertMissedCall(effect: Extract<Effect, { kind: 'alertMissedCall' }>): Promise<unknown> {
@@ -66,7 +67,7 @@ export async function carryOut(effect: Effect, effectJob: JobKind<Effect>): Prom
     case 'markVoicemail':
       return markVoicemail(effect.companyId, effect.voicemailId, effect.marks, effect.listener);
     case 'removeRecording':
-      return switchControl.removeRecording(effect.recording);
+      return controlOf(effect.switchId).removeRecording(effect.recording);
     case 'logLostRecording':
       return logLostRecording(effect.callId);
     case 'logFaxError':
@@ -82,9 +83,9 @@ export async function carryOut(effect: Effect, effectJob: JobKind<Effect>): Prom
     case 'startMeeting':
       return startMeeting(effect);
     case 'redirect':
-      return switchControl.redirect(effect.first, effect.second ?? undefined);
+      return controlOf(effect.switchId).redirect(effect.first, effect.second ?? undefined);
     case 'addToRing':
-      return switchControl.addToRing(effect.addition);
+      return controlOf(effect.switchId).addToRing(effect.addition);
     case 'dispatch':
       return withSwitchboard(effectJob, (board) =>
         dispatch(board, effect.companyId, effect.agentIds),
@@ -92,8 +93,8 @@ export async function carryOut(effect: Effect, effectJob: JobKind<Effect>): Prom
     case 'updateRingBack':
       return followCall(effect.companyId, effect.callId);
     case 'originate':
-      return switchControl.originate(effect.origination);
+      return controlOf(effect.switchId).originate(effect.origination);
     case 'hangUp':
-      return switchControl.hangUp(effect.legId);
+      return controlOf(effect.switchId).hangUp(effect.legId);
   }
 }

@@ -148,6 +148,6 @@ export function commitAdvance(
       else await removeUnchanged(writer, pathTo(collection, id));
     }
 
-    return addEffectJobs(batch, call.id, effects, awaitsFollowUp);
+    return addEffectJobs(batch, call, effects, awaitsFollowUp);
   });
 }

@@ -9,7 +9,7 @@ import { rateWindowId } from '../../core/rateLimit';
 import { hashCode } from '../../core/secretCodes';
 import { urlForSwitch } from '../../media/objectStore';
 import { markOfNumber } from '../../meetings/numberMark';
-import { switchControl } from '../../switch/switchControl';
+import { controlOf } from '../../switch/switchControl';
 
 interface Batch {
   paths: string[];
@@ -31,8 +31,8 @@ export class DocumentReader implements Setup {
   readonly rateWindowId = rateWindowId;
   readonly markOfNumber = markOfNumber;
 
-  conferenceSize(room: string): Promise<number> {
-    return switchControl.conferenceSize(room);
+  conferenceSize(room: string, switchId?: string): Promise<number> {
+    return controlOf(switchId).conferenceSize(room);
   }
 
   snapshotAt(path: string): Promise<DocumentSnapshot> {
