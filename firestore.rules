@@ -445,11 +445,17 @@ service cloud.firestore {
         && get(/databases/$(database)/documents/companies/$(companyId)).data.conferencing;
     }
 
+    function isTurn(turn) {
+      return turn == null || turn is int;
+    }
+
     function isPresence(presence) {
-      return presence.keys().hasOnly(['id', 'micOn', 'cameraTurn', 'speakingTurn', 'hasPoorLink', 'seenAt'])
+      return presence.keys().hasOnly(['id', 'micOn', 'cameraTurn', 'speakingTurn', 'screenTurn', 'handTurn', 'hasPoorLink', 'seenAt'])
         && presence.id == request.auth.uid
         && presence.micOn is bool
-        && (presence.cameraTurn == null || presence.cameraTurn is int)
+        && isTurn(presence.cameraTurn)
+        && isTurn(presence.get('screenTurn', null))
+        && isTurn(presence.get('handTurn', null))
         && presence.speakingTurn is int
         && presence.get('hasPoorLink', false) is bool
         && presence.seenAt == request.time;
@@ -487,6 +493,33 @@ service cloud.firestore {
       match /presences/{id} {
         allow read: if isWelcome();
         allow create, update: if isInVideoRoom() && id == request.auth.uid && isPresence(request.resource.data);
+      }
+
+      match /roomMessages/{id} {
+        function seat() {
+          return get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)/attendees/$(request.auth.uid)).data;
+        }
+
+        function isOwnMessage(message) {
+          return hasExactly(message, ['id', 'authorId', 'authorName', 'isGuest', 'text', 'sentAt'])
+            && message.id == id
+            && message.authorId == request.auth.uid
+            && message.authorName == seat().name
+            && message.isGuest == seat().get('isGuest', false)
+            && isText(message.text, 1, 1000)
+            && message.sentAt == request.time;
+        }
+
+        function storesMessages(meeting) {
+          return !meeting.e2eeOn && seat().joinedAt > meeting.get('sittingEndedAt', 0);
+        }
+
+        // A guest reads nothing that was written before they came in.
+        allow read: if isWelcome()
+          && (!seat().get('isGuest', false) || resource.data.sentAt >= timestamp.value(seat().joinedAt));
+        allow create: if isWelcome()
+          && isOwnMessage(request.resource.data)
+          && storesMessages(get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)).data);
       }
 
       match /signals/{id} {

@@ -26,3 +26,24 @@ export function pictureLimit(people: number, isDirect: boolean, isLinkPoor: bool
   const rung = LADDER.find((each) => people <= (isDirect ? each.mostDirect : each.mostPeople));
   return rung && !isLinkPoor ? rung : SMALLEST;
 }
+
+const SHARPEST_SCREEN: PictureLimit = {
+  lines: 1200,
+  framesPerSecond: 10,
+  bitsPerSecond: 1_500_000,
+};
+const SLOWEST_SCREEN: PictureLimit = {
+  ...SHARPEST_SCREEN,
+  framesPerSecond: 2,
+  bitsPerSecond: 250_000,
+};
+
+/** Text must stay legible, so a shared screen gives up frames and never pixels. */
+export function screenLimit(people: number, isDirect: boolean, isLinkPoor: boolean): PictureLimit {
+  const copies = isDirect ? Math.max(1, people - 1) : 1;
+  const bitsPerSecond = Math.round(SHARPEST_SCREEN.bitsPerSecond / copies);
+  if (isLinkPoor || bitsPerSecond <= SLOWEST_SCREEN.bitsPerSecond) return SLOWEST_SCREEN;
+
+  const framesPerSecond = Math.ceil(SHARPEST_SCREEN.framesPerSecond / copies);
+  return { ...SHARPEST_SCREEN, framesPerSecond, bitsPerSecond };
+}

@@ -90,9 +90,23 @@ export interface Presence {
   cameraTurn: number | null;
   /** The highest is the active speaker. Turns are counted, since phones' clocks disagree. */
   speakingTurn: number;
+  /** Set while a screen is sent in the camera's place. Only the lowest turn goes on sharing. */
+  screenTurn?: number | null;
+  /** Set while a hand is raised. The lowest has waited longest. */
+  handTurn?: number | null;
   /** Asks the others for small pictures. */
   hasPoorLink?: boolean;
   seenAt: number;
+}
+
+/** Written by its author, and deleted with the sitting. An encrypted meeting stores none. */
+export interface RoomMessage {
+  id: string;
+  authorId: string;
+  authorName: string;
+  isGuest: boolean;
+  text: string;
+  sentAt: number;
 }
 
 /** One side of a direct connection, written by its sender. */
@@ -124,6 +138,7 @@ function meetingCollection<Row>(name: string): (place: MeetingPlace) => Collecti
 
 export const attendeesOf = meetingCollection<Attendee>('attendees');
 export const presencesOf = meetingCollection<Presence>('presences');
+export const roomMessagesOf = meetingCollection<RoomMessage>('roomMessages');
 export const signalsOf = meetingCollection<Signal>('signals');
 
 export function placeOfMeeting({ id, companyId }: MeetingOutline): MeetingPlace {

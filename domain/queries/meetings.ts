@@ -5,10 +5,12 @@ import {
   attendeesOf,
   meetingsOf,
   presencesOf,
+  roomMessagesOf,
   signalsOf,
   type Attendee,
   type Meeting,
   type Presence,
+  type RoomMessage,
   type Signal,
 } from '../model/meeting';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
@@ -74,6 +76,11 @@ export function videoAttendees(companyId: string, meetingId: string): Query<Atte
   return { from: attendeesOf({ companyId, meetingId }), where: [['way', '==', 'video']] };
 }
 
+/** Those who dialled in, or joined from the app with audio only. */
+export function callersIn(companyId: string, meetingId: string): Query<Attendee> {
+  return { ...attendeesIn(companyId, meetingId), where: [['way', 'in', ['audio', 'phone']]] };
+}
+
 export function attendeesSince(latestJoin: number): Query<Attendee> {
   return { ...ALL_ATTENDEES, where: [['joinedAt', '<', latestJoin]] };
 }
@@ -84,6 +91,26 @@ export function attendancesOf(userId: string): Query<Attendee> {
 
 export function presencesIn(companyId: string, meetingId: string): Query<Presence> {
   return { from: presencesOf({ companyId, meetingId }) };
+}
+
+export function roomMessagesSince(
+  companyId: string,
+  meetingId: string,
+  instant: number,
+): Query<RoomMessage> {
+  return {
+    from: roomMessagesOf({ companyId, meetingId }),
+    where: [['sentAt', '>=', { instant }]],
+    orderBy: [['sentAt', 'desc']],
+  };
+}
+
+export function roomMessagesUntil(
+  companyId: string,
+  meetingId: string,
+  instant: number,
+): Query<RoomMessage> {
+  return { from: roomMessagesOf({ companyId, meetingId }), where: [['sentAt', '<=', { instant }]] };
 }
 
 export function signalsTo(

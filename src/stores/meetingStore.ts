@@ -25,11 +25,16 @@ export interface Visit {
   /** A phone call has the microphone and the speaker, and the camera rests. */
   paused: boolean;
   camera: MediaStream | null;
+  /** While it is shared, it is sent in the camera's place. */
+  screen: MediaStream | null;
+  handRaised: boolean;
   facing: 'user' | 'environment';
   microphoneTrouble: DeviceTrouble | null;
   cameraTrouble: DeviceTrouble | null;
   /** Those in the video room. */
   attendees: Attendee[];
+  /** The first few of those who only have the sound. */
+  callers: Attendee[];
   /** Null until the server has answered. */
   presences: Presence[] | null;
   /** Other people's video, by their leg's id. */

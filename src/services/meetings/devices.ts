@@ -53,19 +53,21 @@ export function flipCamera(visit: Visit): Promise<void> {
   return openCamera({ ...visit, facing: visit.facing === 'user' ? 'environment' : 'user' });
 }
 
-/** A call's screen hides the room, so its user would not know that they were still being seen. */
-export function restCameraWhilePaused(id: string): void {
-  let wasPaused = false;
+/**
+ * Closes the camera while its user cannot see its picture, and opens it again afterwards. A call's
+ * screen hides the room, and a shared screen takes the camera's place.
+ */
+export function restCameraWhenUnseen(id: string): void {
   let wasOn = false;
 
   function changed(visit: Visit): void {
-    if (visit.paused === wasPaused) return;
-    wasPaused = visit.paused;
-    if (visit.paused) {
-      wasOn = visit.camera !== null;
+    const isResting = visit.paused || visit.screen !== null;
+    if (isResting && visit.camera) {
+      wasOn = true;
       closeCamera(visit);
-    } else if (wasOn && visit.way === 'video') {
-      void openCamera(visit);
+    } else if (!isResting && wasOn) {
+      wasOn = false;
+      if (visit.way === 'video') void openCamera(visit);
     }
   }
 

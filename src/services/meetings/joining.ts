@@ -6,12 +6,14 @@ import { changeVisit, visitNow, type Visit } from '../../stores/meetingStore';
 import { showToast } from '../../stores/toastStore';
 import { perform } from '../server';
 import { shareDeviceAudio } from './deviceAudio';
-import { closeCamera, openMicrophone, restCameraWhilePaused } from './devices';
+import { closeCamera, openMicrophone, restCameraWhenUnseen } from './devices';
 import { runEncryptedLink } from './direct/encryptedLink';
 import { obeyHostMute } from './hostMute';
 import { giveUpSeat, leaveBecause } from './leaving';
+import { followMessages } from './messages';
 import { sharePresence } from './presence';
 import { watchRoom } from './roomWatch';
+import { stopSharingWhenOverruled } from './screenShare';
 import { runSwitchLink } from './switchLink';
 
 const ANSWER_WITHIN_MS = 20_000;
@@ -89,9 +91,11 @@ export async function join(id: string, way: Visit['way']): Promise<void> {
   if (way === 'audio') closeCamera(visit);
   changeVisit(id, { way, joinedAt: Date.now(), cameraTrouble: null });
   shareDeviceAudio(id);
-  restCameraWhilePaused(id);
+  restCameraWhenUnseen(id);
   watchRoom(visit);
   obeyHostMute(visit);
+  stopSharingWhenOverruled(id);
   sharePresence(id);
+  followMessages(id);
   void stayConnected(id, admission);
 }

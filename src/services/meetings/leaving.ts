@@ -17,6 +17,7 @@ export async function leave(id: string): Promise<void> {
   useMeetingStore.setState({ visit: null });
   if (visit.microphone) release(visit.microphone);
   if (visit.camera) release(visit.camera);
+  if (visit.screen) release(visit.screen);
   if (visit.joinedAt !== null) await giveUpSeat(visit.meeting.id, id);
 }
 

@@ -1,8 +1,8 @@
-// ─── Meetings: the camera on a connection ────────────────────────────────────
+// ─── Meetings: the camera or shared screen on a connection ───────────────────
 
 import { shallow } from 'zustand/shallow';
 
-import { pictureLimit, type PictureLimit } from '#domain/meetings/picture';
+import { pictureLimit, screenLimit, type PictureLimit } from '#domain/meetings/picture';
 import { followVisit, visitNow, type Route, type Visit } from '../../stores/meetingStore';
 import { ownLine } from './ownLine';
 
@@ -12,20 +12,20 @@ import { ownLine } from './ownLine';
  */
 const MEASURE_FOR_MS = 5000;
 
-interface Picture {
+interface Picture extends PictureLimit {
   track: MediaStreamTrack | null;
-  limit: PictureLimit;
   mayShrink: boolean;
 }
 
-function limitFor({ attendees, presences, link }: Visit, route: Route): PictureLimit {
-  if (route === 'direct') return pictureLimit(attendees.length, true, false);
+function limitFor({ attendees, presences, link, screen }: Visit, route: Route): PictureLimit {
+  const limitOf = screen ? screenLimit : pictureLimit;
+  if (route === 'direct') return limitOf(attendees.length, true, false);
   // The switch forwards a picture as it comes, and hides a viewer's losses from its sender.
   const isAnyLinkPoor = link === 'poor' || (presences ?? []).some((each) => each.hasPoorLink);
-  return pictureLimit(attendees.length, false, isAnyLinkPoor);
+  return limitOf(attendees.length, false, isAnyLinkPoor);
 }
 
-async function send(sender: RTCRtpSender, { track, limit, mayShrink }: Picture): Promise<void> {
+async function send(sender: RTCRtpSender, { track, mayShrink, ...limit }: Picture): Promise<void> {
   if (track) {
     const { width = limit.lines, height = limit.lines } = track.getSettings();
     const parameters = sender.getParameters();
@@ -56,12 +56,13 @@ export function feedPicture(id: string, connection: RTCPeerConnection, route: Ro
     const sender = ownLine(connection, 'video')?.sender;
     if (!visit || !sender || connection.connectionState !== 'connected') return;
 
-    const track = visit.camera?.getVideoTracks()[0] ?? null;
+    const track = (visit.screen ?? visit.camera)?.getVideoTracks()[0] ?? null;
     if (track !== sent?.track) {
       clearTimeout(measuring);
       measuring = setTimeout(finishMeasuring, MEASURE_FOR_MS);
     }
-    const picture = { track, limit: limitFor(visit, route), mayShrink: measuring === undefined };
+    const mayShrink = measuring === undefined && !visit.screen;
+    const picture = { ...limitFor(visit, route), track, mayShrink };
     if (shallow(picture, sent)) return;
 
     sent = picture;

@@ -10,7 +10,7 @@ import { useNetworkStore } from '../../stores/networkStore';
 import { putDocument } from '../data/documents';
 import { isHeard, microphoneLevel } from './soundFeed';
 
-/** The server clears the seat of an encrypted device that it has not heard from for a minute. */
+/** The server clears the seat of an encrypted device that it has stopped hearing from. */
 const HEARTBEAT_MS = 20_000;
 const LISTEN_EVERY_MS = 400;
 const SPEECH_LEVEL = 0.04;
@@ -32,17 +32,25 @@ export function sharePresence(id: string): void {
     putDocument(presencesOf(placeOfMeeting(meeting)), presence).catch(() => undefined);
   }
 
+  function turnFor(field: 'cameraTurn' | 'screenTurn' | 'handTurn', room: Presence[]): number {
+    return own[field] ?? nextTurn(room, field);
+  }
+
   function changed(visit: Visit): void {
     const seat = ownSeat(visit);
-    // Somebody else may have had this camera's turn by the time the seat is won back.
-    if (!seat) own = { ...own, cameraTurn: null };
+    // Somebody else may have had this camera's or screen's turn by the time the seat is won back.
+    if (!seat) own = { ...own, cameraTurn: null, screenTurn: null };
     if (!seat || !visit.presences) return;
 
     if (visit.link === 'poor') poorUntil = Date.now() + POOR_FOR_MS;
-    const cameraTurn = visit.camera
-      ? (own.cameraTurn ?? nextTurn(visit.presences, 'cameraTurn'))
-      : null;
-    const next = { ...own, micOn: isHeard(visit), cameraTurn, hasPoorLink: Date.now() < poorUntil };
+    const next = {
+      ...own,
+      micOn: isHeard(visit),
+      cameraTurn: visit.camera ? turnFor('cameraTurn', visit.presences) : null,
+      screenTurn: visit.screen ? turnFor('screenTurn', visit.presences) : null,
+      handTurn: visit.handRaised ? turnFor('handTurn', visit.presences) : null,
+      hasPoorLink: Date.now() < poorUntil,
+    };
     if (shallow(own, next) && seat.joinedAt === seatedAt) return;
 
     own = next;

@@ -1,10 +1,10 @@
 // ─── Meetings: following the server's word on a meeting ──────────────────────
 
 import { closureFor, CLOSURES } from '#domain/meetings/admission';
-import { ENCRYPTED_CAMERAS, ROOM_SEATS } from '#domain/meetings/limits';
+import { CALLER_TILES, ENCRYPTED_CAMERAS, ROOM_SEATS } from '#domain/meetings/limits';
 import { surplusCameras } from '#domain/meetings/room';
 import { meetingsOf, type Meeting, type Presence } from '#domain/model/meeting';
-import { presencesIn, videoAttendees } from '#domain/queries/meetings';
+import { callersIn, presencesIn, videoAttendees } from '#domain/queries/meetings';
 import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
 import { showToast } from '../../stores/toastStore';
 import { watchDocument } from '../data/documents';
@@ -47,6 +47,10 @@ export function watchRoom({ id, meeting }: Visit): void {
   const stops = [
     watchPages(videoAttendees(meeting.companyId, meeting.id), ROOM_SEATS, {
       next: ({ rows }) => changeVisit(id, { attendees: rows }),
+      fail,
+    }).stop,
+    watchPages(callersIn(meeting.companyId, meeting.id), CALLER_TILES, {
+      next: ({ rows }) => changeVisit(id, { callers: rows }),
       fail,
     }).stop,
     watchPages(presencesIn(meeting.companyId, meeting.id), ROOM_SEATS, {

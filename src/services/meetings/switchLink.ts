@@ -3,10 +3,10 @@
 import type { RTCSession } from 'jssip/lib/RTCSession';
 
 import type { Admission } from '#domain/api/meetings';
-import { isCameraLineFree } from '#domain/meetings/room';
 import { SERVICE_CODES } from '#domain/switchContract/sipHeaders';
-import { changeVisit, followVisit, ownSeat, visitNow, type Visit } from '../../stores/meetingStore';
+import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
 import { startSession } from '../calling/sip/sipClient';
+import { canGainCameraLine, mustLendCameraLine, untilLineIsTaken } from './cameraLines';
 import { feedPicture } from './pictureFeed';
 import { remotePicture } from './remotePicture';
 import { feedSound, isHeard } from './soundFeed';
@@ -53,12 +53,6 @@ function addCameraLine({ connection }: RTCSession, microphone: MediaStream): voi
   }
 }
 
-/** A line comes only with a new leg, which the visit dials as soon as this one ends. */
-function canGainCameraLine(visit: Visit): boolean {
-  const isWaiting = visit.camera && ownSeat(visit)?.lacksCameraLine;
-  return Boolean(isWaiting) && isCameraLineFree(visit.attendees);
-}
-
 /** Returns the function that stops it. */
 function obeyVisit(id: string, session: RTCSession, { lacksCameraLine }: Admission): () => void {
   function hangUp(): void {
@@ -70,7 +64,9 @@ function obeyVisit(id: string, session: RTCSession, { lacksCameraLine }: Admissi
     // JsSIP turns the microphone on at every new offer, unless it knows of the mute.
     if (isHeard(visit)) session.unmute({ audio: true });
     else session.mute({ audio: true });
-    if (visit.meeting.e2eeOn || (lacksCameraLine && canGainCameraLine(visit))) hangUp();
+    // A line comes or goes only with a new leg, which the visit dials once this one has ended.
+    const mustRedial = lacksCameraLine ? canGainCameraLine(visit) : mustLendCameraLine(visit);
+    if (visit.meeting.e2eeOn || mustRedial) hangUp();
   }
 
   return followVisit(id, { changed, over: hangUp });
@@ -110,4 +106,7 @@ export async function runSwitchLink(id: string, admission: Admission): Promise<v
     stops.push(obeyVisit(id, session, admission));
   });
   stops.forEach((stop) => stop());
+
+  const latest = visitNow(id);
+  if (latest && mustLendCameraLine(latest)) await untilLineIsTaken(id);
 }

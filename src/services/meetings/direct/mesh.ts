@@ -110,6 +110,7 @@ export class Mesh {
     const link = new PeerLink({
       ...this.setup.media,
       visitId: this.visitId,
+      peer,
       attemptId,
       changed: () => this.align(),
       // A refused signal leaves the link down, and so is tried again.

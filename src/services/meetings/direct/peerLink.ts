@@ -1,11 +1,12 @@
 // ─── Direct connections: one attempt to reach one person ─────────────────────
 
-import type { Signal } from '#domain/model/meeting';
+import type { Attendee, Signal } from '#domain/model/meeting';
 import { playRemoteAudio } from '../../calling/device/webrtc';
 import { ownLine } from '../ownLine';
 import { feedPicture } from '../pictureFeed';
 import { remotePicture } from '../remotePicture';
 import { feedSound } from '../soundFeed';
+import { carryMessages } from './messageChannel';
 import { fingerprintsIn, type Fingerprints } from './securityCode';
 
 /** Candidates come in bursts, and a burst goes in one write. */
@@ -22,6 +23,7 @@ export interface PeerMedia {
 
 interface PeerSetup extends PeerMedia {
   visitId: string;
+  peer: Attendee;
   attemptId: string;
   send(side: Pick<Signal, 'attemptId' | 'sdp' | 'candidates'>): void;
   changed(): void;
@@ -49,7 +51,7 @@ export class PeerLink {
     // A copy, because react-native-webrtc rewrites the certificates in what it is given.
     // With one transport, the security code covers the pictures as well as the sound.
     this.connection = new RTCPeerConnection({ ...setup.configuration, bundlePolicy: 'max-bundle' });
-    this.stops = [playRemoteAudio(this.connection)];
+    this.stops = [playRemoteAudio(this.connection), carryMessages(this.connection, setup.peer)];
 
     this.connection.addEventListener('connectionstatechange', () =>
       this.inTurn(() => this.noteState()),
