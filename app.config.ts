@@ -37,6 +37,7 @@ const PLUGINS: ExpoConfig['plugins'] = [
   './plugins/withConnectionService.ts',
   '@config-plugins/react-native-callkeep',
   ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
+  './plugins/withScreenSharing.ts',
   './plugins/withRoomyStorage.ts',
   './plugins/withAppLinks.ts',
   // Self-managed calls came with Android 8. iOS 27 ends at launch an app that has no scenes.

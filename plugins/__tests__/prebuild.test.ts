@@ -111,6 +111,7 @@ describe('Android', () => {
       'BLUETOOTH',
       'CAMERA',
       'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PROJECTION',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'READ_CONTACTS',
@@ -120,6 +121,16 @@ describe('Android', () => {
       'WAKE_LOCK',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('sharing a screen has its foreground service, with an icon', () => {
+    expect(read('android/app/src/main/java/com/dialfinch/app/MainApplication.kt')).toMatch(
+      /super\.onCreate.*enableMediaProjectionService = true.*loadReactNative\(this/s,
+    );
+    expect(read('android/app/src/main/res/values/screen_sharing.xml')).toContain(
+      '<drawable name="ic_notification">@drawable/notification_icon</drawable>',
+    );
+    expect(read('android/app/src/main/res/drawable-mdpi/notification_icon.png')).toContain('PNG');
   });
 
   test('only the system can reach the calling services, which bear the app’s name', async () => {

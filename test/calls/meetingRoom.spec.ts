@@ -137,6 +137,7 @@ test('the room’s controls work, a lost connection mends itself, and the host e
     await expect(tile(amara, 'Tom').locator('video')).toHaveCount(0);
     await toggle(tom, 'Camera').click();
     await expectToSee(amara, 'Tom', 'lime');
+    await button(tom, 'Meeting options').click();
     await button(tom, 'Flip').click();
   });
 

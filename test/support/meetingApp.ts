@@ -48,9 +48,13 @@ export async function joinFromPage(page: Page, how = 'Join meeting') {
   await expect(room(page).getByRole('timer')).toBeVisible();
 }
 
+export async function switchInOptions(page: Page, name: string) {
+  await button(page, 'Meeting options').click();
+  await toggle(page, name).click();
+}
+
 export async function encrypt(host: Page) {
-  await button(host, 'Meeting options').click();
-  await toggle(host, 'Encrypt end-to-end').click();
+  await switchInOptions(host, 'Encrypt end-to-end');
   await button(host, 'Encrypt').click();
 }
 

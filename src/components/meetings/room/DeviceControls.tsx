@@ -1,4 +1,4 @@
-// ─── Meeting room: mute, camera and flip ─────────────────────────────────────
+// ─── Meeting room: mute, camera and flip ────────────────────────────────────
 
 import type { ReactNode } from 'react';
 
@@ -10,9 +10,8 @@ import { RoundControl } from '../../call/RoundControl';
 export const CONTROL_SIZE = 50;
 
 export function DeviceControls({ visit }: { visit: Visit }): ReactNode {
-  const { id, micOn, camera, way } = visit;
+  const { id, micOn, camera, screen, way } = visit;
   const open = useAction(openCamera);
-  const flip = useAction(flipCamera);
 
   return (
     <>
@@ -24,24 +23,30 @@ export function DeviceControls({ visit }: { visit: Visit }): ReactNode {
         onPress={() => changeVisit(id, { micOn: !micOn })}
       />
       {way === 'video' && (
-        <>
-          <RoundControl
-            size={CONTROL_SIZE}
-            icon={camera ? 'videocam' : 'videocam-off'}
-            label="Camera"
-            on={camera !== null}
-            busy={open.busy || flip.busy}
-            onPress={() => (camera ? closeCamera(visit) : open.run(visit))}
-          />
-          <RoundControl
-            size={CONTROL_SIZE}
-            icon="camera-reverse"
-            label="Flip"
-            disabled={!camera}
-            onPress={() => flip.run(visit)}
-          />
-        </>
+        <RoundControl
+          size={CONTROL_SIZE}
+          icon={camera ? 'videocam' : 'videocam-off'}
+          label="Camera"
+          on={camera !== null}
+          busy={open.busy}
+          disabled={screen !== null}
+          onPress={() => (camera ? closeCamera(visit) : open.run(visit))}
+        />
       )}
     </>
+  );
+}
+
+export function FlipControl({ visit, onUsed }: { visit: Visit; onUsed?: () => void }): ReactNode {
+  const { run, busy } = useAction(() => flipCamera(visit).then(onUsed));
+  return (
+    <RoundControl
+      size={CONTROL_SIZE}
+      icon="camera-reverse"
+      label="Flip"
+      busy={busy}
+      disabled={!visit.camera}
+      onPress={run}
+    />
   );
 }

@@ -17,7 +17,7 @@ import { otherFaces } from './faces';
 import { VideoPicture } from './VideoPicture';
 
 export function MinimisedMeeting({ visit, since }: { visit: Visit; since: number }): ReactNode {
-  const { id, meeting, camera } = visit;
+  const { id, meeting, camera, screen } = visit;
   const onCamera = otherFaces(visit).filter((face) => face.picture);
   const picture = (onCamera.find((face) => face.state === 'speaking') ?? onCamera[0])?.picture;
 
@@ -32,13 +32,14 @@ export function MinimisedMeeting({ visit, since }: { visit: Visit; since: number
     >
       <View style={styles.window}>
         {picture ? (
-          <VideoPicture stream={picture} mirrored={false} />
+          <VideoPicture stream={picture} />
         ) : (
           <Monogram name={meeting.title} icon="people" size={48} />
         )}
       </View>
       <Stack across gap="xs">
         {camera && <Glyph name="videocam" tone="success" size={13} />}
+        {screen && <Glyph name="easel" tone="success" size={13} />}
         {!isHeard(visit) && <Glyph name="mic-off" tone="danger" size={13} />}
         <Words kind="tag" allowFontScaling={false}>
           <Elapsed since={since} />

@@ -2,6 +2,7 @@
 
 import type { ReactNode } from 'react';
 
+import { raisedHands } from '#domain/meetings/room';
 import type { Attendee, Way } from '#domain/model/meeting';
 import { useAction } from '../../../hooks/data/useAction';
 import { useAttendees } from '../../../hooks/meetings/useAttendees';
@@ -52,7 +53,15 @@ function ParticipantRow({ visit, attendee }: { visit: Visit; attendee: Attendee 
   const { hostId } = visit.meeting;
   const isOwn = attendee.id === visit.userId;
   const muted = isMuted(visit, attendee);
-  const facts = [attendee.id === hostId && 'Host', WAYS[attendee.way], muted && 'Muted'];
+  const hands = raisedHands(visit.presences ?? []);
+  const place = hands.indexOf(attendee.id) + 1;
+  const facts = [
+    attendee.id === hostId && 'Host',
+    attendee.isGuest && 'Guest',
+    WAYS[attendee.way],
+    muted && 'Muted',
+    place > 0 && (hands.length > 1 ? `Hand up, ${place} of ${hands.length}` : 'Hand up'),
+  ];
 
   return (
     <Row

@@ -12,7 +12,7 @@ import { failureMessage } from '../../../utils/failure';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
-import { DeviceControls } from './DeviceControls';
+import { DeviceControls, FlipControl } from './DeviceControls';
 import { DeviceNotices } from './DeviceNotices';
 import { ownFace } from './faces';
 import { StageFrame } from './StageFrame';
@@ -38,7 +38,7 @@ export function PreviewScreen({ visit }: { visit: Visit }): ReactNode {
       subtitle={companyText(count)}
       back={{ icon: 'close', label: 'Close', onPress: () => leave(id) }}
     >
-      <Tile face={ownFace(visit, visit.name)} />
+      <Tile face={ownFace(visit)} />
       <DeviceNotices visit={visit} />
       {meeting.e2eeOn && (
         <Notice tone="success" icon="lock-closed" text="You’ll join with end-to-end encryption." />
@@ -46,6 +46,7 @@ export function PreviewScreen({ visit }: { visit: Visit }): ReactNode {
       {error && <Notice tone="danger" text={failureMessage(error)} />}
       <Stack across>
         <DeviceControls visit={visit} />
+        {way === 'video' && <FlipControl visit={visit} />}
       </Stack>
       <Button
         look={isFull ? 'glass' : undefined}

@@ -1,16 +1,14 @@
 // ─── Meeting room: the screen ────────────────────────────────────────────────
 
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useParticipantCount } from '../../../hooks/meetings/useParticipantCount';
-import { useIsOnCall } from '../../../stores/callStore';
 import { changeVisit, wholeMeeting, type Visit } from '../../../stores/meetingStore';
-import { COLUMN, TOUCH_TARGET } from '../../../theme/metrics';
+import { TOUCH_TARGET } from '../../../theme/metrics';
 import { countText } from '../../../utils/countText';
 import { AudioRouteControl } from '../../call/AudioRouteControl';
 import { Elapsed } from '../../call/Elapsed';
-import { QualityPill } from '../../call/QualityPill';
-import { RoundControl } from '../../call/RoundControl';
 import { Scroller } from '../../page/Scroller';
 import { Blank } from '../../ui/Blank';
 import { Notice } from '../../ui/Notice';
@@ -18,48 +16,22 @@ import { RoundButton } from '../../ui/RoundButton';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { ConferenceFacts, JoiningDetails } from '../JoiningDetails';
-import { CameraLimitNotice } from './CameraLimitNotice';
-import { CONTROL_SIZE, DeviceControls } from './DeviceControls';
-import { DeviceNotices } from './DeviceNotices';
-import { EncryptionBanner } from './EncryptionBanner';
 import { EncryptionToggle } from './EncryptionToggle';
-import { LeaveControl } from './LeaveControl';
 import { ParticipantList } from './ParticipantList';
+import { RoomChat } from './RoomChat';
+import { MoreControls, RoomControls } from './RoomControls';
+import { RoomNotices } from './RoomNotices';
+import { RoomPanel } from './RoomPanel';
 import { StageFrame } from './StageFrame';
-import { TileGrid } from './TileGrid';
-
-function RoomNotices({ visit }: { visit: Visit }): ReactNode {
-  const { id, meeting, way, link, paused } = visit;
-  const isOnCall = useIsOnCall();
-  const resume = { label: 'Resume', run: () => changeVisit(id, { paused: false }) };
-  return (
-    <>
-      {meeting.e2eeOn && <EncryptionBanner visit={visit} />}
-      {way === 'video' && !meeting.e2eeOn && <CameraLimitNotice visit={visit} />}
-      {(link === 'poor' || link === 'reconnecting') && (
-        <Stack centred>
-          <QualityPill link={link} />
-        </Stack>
-      )}
-      {paused && (
-        <Notice
-          icon="pause"
-          text="The meeting is on hold for your call."
-          action={isOnCall ? undefined : resume}
-        />
-      )}
-      <DeviceNotices visit={visit} />
-    </>
-  );
-}
+import { VideoStage } from './VideoStage';
 
 export function RoomScreen({ visit, since }: { visit: Visit; since: number }): ReactNode {
   const { id, meeting, userId, way, link } = visit;
   const whole = wholeMeeting(visit);
   const count = useParticipantCount(meeting);
-  const people = Math.max(1, count ?? 0, visit.attendees.length);
-  const [sheet, setSheet] = useState<'people' | 'options' | null>(null);
-  const close = (): void => setSheet(null);
+  const people = Math.max(1, count ?? 0, visit.attendees.length + visit.callers.length);
+  const [panel, setPanel] = useState<'people' | 'chat' | 'options' | null>(null);
+  const close = (): void => setPanel(null);
 
   return (
     <StageFrame
@@ -87,49 +59,53 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
             icon="ellipsis-horizontal"
             tone="ink"
             label="Meeting options"
-            onPress={() => setSheet('options')}
+            onPress={() => setPanel('options')}
           />
         </>
       }
     >
-      <RoomNotices visit={visit} />
-      {way === 'video' && count === 1 && people === 1 && (
-        <Notice
-          icon="person-add"
-          text="Nobody else is here yet."
-          action={{ label: 'Invite', run: () => setSheet('options') }}
-        />
-      )}
-      {way === 'video' ? (
-        <TileGrid visit={visit} />
-      ) : (
-        <Scroller centred>
-          <Blank
-            icon="people"
-            title="Audio conference"
-            hint="You hear everybody in the meeting, whether in the app or on a phone."
-          />
-          {whole && <ConferenceFacts meeting={whole} />}
-        </Scroller>
-      )}
-      <Stack across gap="xs" style={COLUMN}>
-        <DeviceControls visit={visit} />
-        <RoundControl
-          size={CONTROL_SIZE}
-          icon="people"
-          label="People"
-          onPress={() => setSheet('people')}
-        />
-        <LeaveControl visit={visit} />
+      <Stack grow style={styles.body}>
+        <Stack grow>
+          <RoomNotices visit={visit} />
+          {way === 'video' && count === 1 && people === 1 && (
+            <Notice
+              icon="person-add"
+              text="Nobody else is here yet."
+              action={{ label: 'Invite', run: () => setPanel('options') }}
+            />
+          )}
+          {way === 'video' ? (
+            <VideoStage visit={visit} people={people} />
+          ) : (
+            <Scroller centred>
+              <Blank
+                icon="people"
+                title="Audio conference"
+                hint="You hear everybody in the meeting, whether in the app or on a phone."
+              />
+              {whole && <ConferenceFacts meeting={whole} />}
+            </Scroller>
+          )}
+        </Stack>
+        <RoomPanel open={panel === 'people'} title="Participants" onClose={close}>
+          <ParticipantList visit={visit} />
+        </RoomPanel>
+        <RoomPanel open={panel === 'chat'} title="Meeting chat" onClose={close}>
+          <RoomChat visit={visit} />
+        </RoomPanel>
       </Stack>
+      <RoomControls
+        visit={visit}
+        onPanel={(chosen) => setPanel(chosen === panel ? null : chosen)}
+      />
 
-      <Sheet tall open={sheet === 'people'} title="Participants" onClose={close}>
-        <ParticipantList visit={visit} />
-      </Sheet>
-      <Sheet open={sheet === 'options'} title="Meeting options" onClose={close}>
+      <Sheet open={panel === 'options'} title="Meeting options" onClose={close}>
+        {way === 'video' && <MoreControls visit={visit} onUsed={close} />}
         {whole?.hostId === userId && <EncryptionToggle meeting={whole} onAnswered={close} />}
         {whole && <JoiningDetails meeting={whole} />}
       </Sheet>
     </StageFrame>
   );
 }
+
+const styles = StyleSheet.create({ body: { flexDirection: 'row' } });

@@ -30,21 +30,23 @@ interface TileProps {
 }
 
 export function Tile({ face, width = Infinity, height = Infinity }: TileProps): ReactNode {
-  const { name, isOwn, picture, mirrored, state } = face;
+  const { name, shortName, icon, isOwn, isGuest, handRaised, picture, mirrored, state } = face;
   const shownName = isOwn ? 'You' : name;
   const isNarrow = width < NARROW_WIDTH;
   const corners = { borderRadius: isNarrow ? CORNER.control : CORNER.card };
+  const facts = [shownName, isGuest && 'guest', state, handRaised && 'hand raised'];
   const sign = state && <Glyph {...SIGNS[state]} size={13} />;
 
   return (
     <View
       accessible
       role="img"
-      aria-label={state ? `${shownName}, ${state}` : shownName}
+      aria-label={facts.filter(Boolean).join(', ')}
       style={[styles.tile, corners, isNarrow && styles.narrowTile]}
     >
       <Monogram
         name={name}
+        icon={icon}
         size={Math.min(LARGEST_MONOGRAM, Math.min(width, height) * MONOGRAM_SHARE)}
       />
       {picture && <VideoPicture stream={picture} mirrored={mirrored} />}
@@ -52,10 +54,22 @@ export function Tile({ face, width = Infinity, height = Infinity }: TileProps): 
         <Stack across gap="xs" style={styles.pill}>
           {!isNarrow && sign}
           <Words kind="tag" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-            {isNarrow ? shownName.split(' ')[0] : shownName}
+            {isNarrow ? (shortName ?? shownName.split(' ')[0]) : shownName}
           </Words>
         </Stack>
-        {isNarrow && sign && <View style={styles.badge}>{sign}</View>}
+        <Stack across gap="hair" style={styles.marks}>
+          {handRaised && (
+            <View style={styles.badge}>
+              <Glyph name="hand-left" tone="warning" size={isNarrow ? 13 : 20} />
+            </View>
+          )}
+          {isNarrow && sign && <View style={styles.badge}>{sign}</View>}
+          {isGuest && (
+            <Words kind="tag" tone="warning" maxFontSizeMultiplier={1.4} style={styles.pill}>
+              Guest
+            </Words>
+          )}
+        </Stack>
       </View>
       <View
         style={[
@@ -95,5 +109,6 @@ const styles = StyleSheet.create({
     backgroundColor: NAVY.raised,
   },
   badge: { padding: SPACE.xs, borderRadius: CORNER.round, backgroundColor: NAVY.raised },
+  marks: { flexWrap: 'wrap', maxWidth: '100%' },
   name: { flexShrink: 1 },
 });

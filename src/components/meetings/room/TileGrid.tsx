@@ -4,14 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gridFor } from '#domain/meetings/grid';
-import { useAccount } from '../../../context/AccountContext';
-import type { Visit } from '../../../stores/meetingStore';
 import { SPACE } from '../../../theme/metrics';
-import { otherFaces, ownFace } from './faces';
+import type { Face } from './faces';
 import { Tile } from './Tile';
 
-export function TileGrid({ visit }: { visit: Visit }): ReactNode {
-  const faces = [...otherFaces(visit), ownFace(visit, useAccount().user.displayName)];
+export function TileGrid({ faces }: { faces: Face[] }): ReactNode {
   const [stage, setStage] = useState({ width: 0, height: 0 });
 
   const { columns, rows } = gridFor(faces.length, stage.width, stage.height);

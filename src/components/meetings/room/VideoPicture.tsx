@@ -7,13 +7,14 @@ import { RTCView, type MediaStream } from 'react-native-webrtc';
 
 import type { PictureProps } from './picture';
 
-export function VideoPicture({ stream, mirrored }: PictureProps): ReactNode {
+export function VideoPicture({ stream, mirrored, fit = 'cover', onSize }: PictureProps): ReactNode {
   useKeepAwake();
   return (
     <RTCView
       streamURL={(stream as unknown as MediaStream).toURL()}
       mirror={mirrored}
-      objectFit="cover"
+      objectFit={fit}
+      onDimensionsChange={onSize && (({ nativeEvent }) => onSize(nativeEvent))}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -9,17 +9,26 @@ const FILL: CSSProperties = {
   inset: 0,
   width: '100%',
   height: '100%',
-  objectFit: 'cover',
 };
 const MIRRORED: CSSProperties = { ...FILL, transform: 'scaleX(-1)' };
 
-export function VideoPicture({ stream, mirrored }: PictureProps): ReactNode {
+export function VideoPicture({ stream, mirrored, fit = 'cover', onSize }: PictureProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (video.current) video.current.srcObject = stream;
   }, [stream]);
 
   return (
-    <video ref={video} autoPlay muted playsInline aria-hidden style={mirrored ? MIRRORED : FILL} />
+    <video
+      ref={video}
+      autoPlay
+      muted
+      playsInline
+      aria-hidden
+      onResize={({ currentTarget: { videoWidth, videoHeight } }) =>
+        onSize?.({ width: videoWidth, height: videoHeight })
+      }
+      style={{ ...(mirrored ? MIRRORED : FILL), objectFit: fit }}
+    />
   );
 }
