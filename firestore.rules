@@ -440,9 +440,17 @@ service cloud.firestore {
 
     // ─── Rules: meetings, who is in them, and their signals ──────────────────────
 
+    function hasConferencing(companyId) {
+      return get(/databases/$(database)/documents/companies/$(companyId)).data.conferencing;
+    }
+
     function mayMeet(companyId) {
-      return isMember(companyId)
-        && get(/databases/$(database)/documents/companies/$(companyId)).data.conferencing;
+      return isMember(companyId) && hasConferencing(companyId);
+    }
+
+    // Only the server makes custom tokens, and only for guests. No other rule accepts one.
+    function hasGuestSignIn() {
+      return request.auth != null && request.auth.token.firebase.sign_in_provider == 'custom';
     }
 
     function isTurn(turn) {
@@ -472,9 +480,20 @@ service cloud.firestore {
     }
 
     match /companies/{companyId}/meetings/{meetingId} {
+      function storedMeeting() {
+        return get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)).data;
+      }
+
+      // As requireAdmitted in functions/src/core/guestCaller.ts.
+      function isAdmittedGuest() {
+        let guest = get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)/guests/$(request.auth.uid)).data;
+        return guest.state == 'admitted' && guest.askedAt > storedMeeting().get('sittingEndedAt', 0);
+      }
+
       function isWelcome() {
-        return mayMeet(companyId) && !(request.auth.uid in
-          get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)).data.removedIds);
+        return (hasGuestSignIn() ? isAdmittedGuest() : isMember(companyId))
+          && hasConferencing(companyId)
+          && !(request.auth.uid in storedMeeting().removedIds);
       }
 
       function isInVideoRoom() {
@@ -485,6 +504,11 @@ service cloud.firestore {
       // Any colleague who has the link may open it. Only those invited can find it without.
       allow get: if mayMeet(companyId);
       allow list: if mayMeet(companyId) && request.auth.uid in resource.data.memberIds;
+
+      match /guests/{id} {
+        allow get: if hasGuestSignIn() && id == request.auth.uid;
+        allow read: if !hasGuestSignIn() && isWelcome();
+      }
 
       match /attendees/{id} {
         allow read: if isWelcome();

@@ -20,6 +20,7 @@ const IN_CALL: OperationName[] = [
   'leaveMeeting',
   'muteAttendee',
   'removeAttendee',
+  'answerGuests',
 ];
 
 /** These keep a processor busy for seconds. */

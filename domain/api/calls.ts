@@ -51,7 +51,7 @@ export const trialCallSchema = z.object({
 export type TrialCall = z.infer<typeof trialCallSchema>;
 
 export const callsOperations = {
-  openLine: { access: 'member', input: deviceSchema, output: returns<AppLine>() },
+  openLine: { access: 'memberOrGuest', input: deviceSchema, output: returns<AppLine>() },
   closeLine: { access: 'member', input: deviceSchema },
   /** Rings only this device, after a wait, whatever its user's rules say. */
   startTestCall: { access: 'member', input: deviceSchema, output: returns<{ callId: string }>() },

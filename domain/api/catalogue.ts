@@ -9,6 +9,7 @@ import { callsOperations } from './calls';
 import { chatOperations } from './chat';
 import { customersOperations } from './customers';
 import { faxOperations } from './fax';
+import { guestsOperations } from './guests';
 import { mediaOperations } from './media';
 import { meetingsOperations } from './meetings';
 import { myPhoneOperations } from './myPhone';
@@ -29,6 +30,7 @@ export const operations = {
   ...chatOperations,
   ...customersOperations,
   ...faxOperations,
+  ...guestsOperations,
   ...mediaOperations,
   ...meetingsOperations,
   ...myPhoneOperations,

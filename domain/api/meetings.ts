@@ -59,7 +59,7 @@ export const meetingsOperations = {
   },
   /** A full video room refuses with the detail `offersAudio`. */
   joinConference: {
-    access: 'member',
+    access: 'memberOrGuest',
     input: oneVisit.extend({
       way: z.enum(['video', 'audio']),
       /** The app is reconnecting by itself, so it must not take the seat from another device. */
@@ -67,13 +67,17 @@ export const meetingsOperations = {
     }),
     output: returns<Admission>(),
   },
-  leaveMeeting: { access: 'member', input: oneVisit },
-  countParticipants: { access: 'member', input: oneMeeting, output: returns<{ count: number }>() },
+  leaveMeeting: { access: 'memberOrGuest', input: oneVisit },
+  countParticipants: {
+    access: 'memberOrGuest',
+    input: oneMeeting,
+    output: returns<{ count: number }>(),
+  },
   setMeetingE2ee: {
     access: 'member',
     input: oneMeeting.extend({ on: z.literal(true, 'Encryption can’t be turned off.') }),
   },
   /** The host's, except that anybody may unmute themselves. */
-  muteAttendee: { access: 'member', input: oneAttendee.extend({ muted: z.boolean() }) },
+  muteAttendee: { access: 'memberOrGuest', input: oneAttendee.extend({ muted: z.boolean() }) },
   removeAttendee: { access: 'member', input: oneAttendee },
 } satisfies Operations;

@@ -2,7 +2,8 @@
 
 import type { z } from 'zod';
 
-export type Access = 'public' | 'member' | 'admin';
+/** `memberOrGuest` also takes a guest who has been admitted to a meeting. */
+export type Access = 'public' | 'memberOrGuest' | 'member' | 'admin';
 
 /** One thing that the app may ask of the server. Forms validate with the same `input`. */
 export interface Operation {

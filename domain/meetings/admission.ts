@@ -1,11 +1,12 @@
 // ─── Meetings: who may be in one ─────────────────────────────────────────────
 
-import type { Meeting, MeetingOutline, Way } from '../model/meeting';
+import type { Attendee, Meeting, MeetingOutline, Way } from '../model/meeting';
 
 export const CLOSURES = {
   notOnPlan: 'Your company’s plan doesn’t include meetings.',
   ended: 'This meeting has ended.',
   removed: 'The host removed you from this meeting.',
+  locked: 'The host has locked this meeting, so nobody else can join.',
   encrypted: 'This meeting is end-to-end encrypted, so its audio conference is closed.',
 } as const;
 
@@ -24,4 +25,15 @@ export function closureFor(
 /** Ending such a meeting cancels it. */
 export function isStillToCome({ state, listedAt }: Meeting, now: number): boolean {
   return state === 'scheduled' && listedAt > now;
+}
+
+/** A lock stops only those who arrive after it, so it sends nobody away. */
+export function isLockedAgainst({ lockedInIds, hostId }: Meeting, userId: string | null): boolean {
+  if (!lockedInIds || userId === hostId) return false;
+  return !lockedInIds.some((id) => id === userId);
+}
+
+/** What a dial-in caller is known by from one call to the next. */
+export function callerKeyOf({ id, userId, numberMark }: Attendee): string {
+  return userId ?? numberMark ?? id;
 }

@@ -28,6 +28,8 @@ export interface Meeting {
   memberIds: string[];
   /** The ids of removed users, and the marks of the numbers that may no longer dial in. */
   removedIds: string[];
+  /** While it is locked: the colleagues who were in it then, and so may come back. */
+  lockedInIds?: string[] | null;
   /** Counts edits, so that a calendar replaces its older copy. */
   revision: number;
 }
@@ -130,7 +132,7 @@ export const MEETING_CODES: Collection<MeetingCode> = { path: 'meetingCodes' };
 
 export const meetingsOf = companyCollection<Meeting>('meetings');
 
-function meetingCollection<Row>(name: string): (place: MeetingPlace) => Collection<Row> {
+export function meetingCollection<Row>(name: string): (place: MeetingPlace) => Collection<Row> {
   return ({ companyId, meetingId }) => ({
     path: `${meetingsOf(companyId).path}/${meetingId}/${name}`,
   });
@@ -140,6 +142,8 @@ export const attendeesOf = meetingCollection<Attendee>('attendees');
 export const presencesOf = meetingCollection<Presence>('presences');
 export const roomMessagesOf = meetingCollection<RoomMessage>('roomMessages');
 export const signalsOf = meetingCollection<Signal>('signals');
+/** Server only. Outlasts a seat, so that a muted caller who dials again is still muted. */
+export const mutedCallersOf = meetingCollection<{ id: string }>('mutedCallers');
 
 export function placeOfMeeting({ id, companyId }: MeetingOutline): MeetingPlace {
   return { companyId, meetingId: id };

@@ -24,6 +24,8 @@ export interface SipAccount {
   deviceId: string | null;
   /** The sign-in that an app's account ends with. Missing until that app next opens its line. */
   signedInAt?: number;
+  /** A guest's account, which can dial this meeting and nothing else. It has no User. */
+  guestOfMeetingId?: string;
   password: string;
   lastUsedAt: number;
 }

@@ -55,7 +55,10 @@ export interface FileStream {
   chunks: AsyncIterable<Uint8Array>;
 }
 
-export interface SwitchAccount extends Pick<SipAccount, 'id' | 'kind' | 'companyId' | 'password'> {
+export interface SwitchAccount extends Pick<
+  SipAccount,
+  'id' | 'kind' | 'companyId' | 'password' | 'guestOfMeetingId'
+> {
   /** Its company has a second switch, where the phone may be registered instead. */
   isLinked?: boolean;
 }

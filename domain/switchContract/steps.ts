@@ -75,7 +75,7 @@ export type Action =
   | { do: 'record'; sounds: Sound[]; seconds: number }
   /** With `awaitsAudio`, the other leg is taken only once this one's audio arrives. */
   | { do: 'bridge'; legId: string; awaitsAudio?: true }
-  | { do: 'conference'; room: string; video: boolean; passesKeys?: true }
+  | { do: 'conference'; room: string; video: boolean; muted?: true; passesKeys?: true }
   | { do: 'music'; music: Music; seconds: number }
   | { do: 'wait'; seconds: number }
   | { do: 'sendFax'; url: string; stationId: string }

@@ -10,6 +10,7 @@ export * from './chat/functions';
 export * from './fax/functions';
 export * from './jobs/functions';
 export * from './media/functions';
+export * from './meetings/guests/functions';
 export * from './migrations/functions';
 export * from './recordings/functions';
 export * from './reports/functions';

@@ -3,33 +3,40 @@
 import { readdirSync } from 'node:fs';
 
 import { operations, type OperationName } from '#domain/api/catalogue';
-import { addScene, dataOf, type AccessRow, type Scene } from '../support/access';
-import { performAs } from '../support/api';
-import type { Person } from '../support/company';
+import { addGuests, addScene, dataOf, type AccessRow, type Scene } from '../support/access';
+import { performAs, type Login } from '../support/api';
 
 /** Each file in access/ exports the `rows` of one area. */
 const table = readdirSync(`${__dirname}/access`).flatMap((file) =>
   Object.entries(jest.requireActual(`./access/${file}`).rows),
 ) as [OperationName, AccessRow<OperationName>][];
 
-const outcomeOf = (caller: Person | null, name: OperationName, input: unknown) =>
+const outcomeOf = (caller: Login | null, name: OperationName, input: unknown) =>
   performAs(caller, name, input as never).then(
     () => 'allowed',
     ({ code }) => code,
   );
 
 let scene: Scene;
+let guests: Awaited<ReturnType<typeof addGuests>>;
 beforeAll(async () => {
   scene = await addScene();
+  guests = await addGuests(scene);
 });
 
 test('every operation has exactly one row', () => {
   expect(table.map(([name]) => name).sort()).toEqual(Object.keys(operations).sort());
 });
 
-describe('signed out, removed or from another company, a caller changes nothing', () => {
-  test.each(table)('%s', async (name, { input, signedOut, removed, outsider }) => {
+describe('signed out, removed, a guest or from another company, a caller changes nothing', () => {
+  test.each(table)('%s', async (name, row) => {
+    const { input, signedOut, removed, outsider, admittedGuest } = row;
     const request = await input(scene);
+    const inGuestsMeeting =
+      'meetingId' in Object(request)
+        ? { ...Object(request), meetingId: guests.meetingId }
+        : request;
+    const tryAdmittedGuest = () => outcomeOf(guests.admitted, name, inGuestsMeeting);
     const before = await dataOf(scene.company);
 
     expect({
@@ -37,8 +44,20 @@ describe('signed out, removed or from another company, a caller changes nothing'
       removed: await outcomeOf(scene.removed, name, request),
       lostPhone: await outcomeOf(scene.lostPhone, name, request),
       outsider: await outcomeOf(scene.outsider, name, request),
-    }).toEqual({ signedOut, removed, lostPhone: signedOut, outsider });
+      waitingGuest: await outcomeOf(guests.waiting, name, inGuestsMeeting),
+      removedGuest: await outcomeOf(guests.removed, name, inGuestsMeeting),
+    }).toEqual({
+      signedOut,
+      removed,
+      lostPhone: signedOut,
+      outsider,
+      waitingGuest: removed,
+      removedGuest: removed,
+    });
+    if (!admittedGuest) expect(await tryAdmittedGuest()).toBe(removed);
     expect(await dataOf(scene.company)).toEqual(before);
+    // What an admitted guest may do changes their meeting, so it comes last.
+    if (admittedGuest) expect(await tryAdmittedGuest()).toBe(admittedGuest);
   });
 });
 

@@ -110,7 +110,7 @@ test('a removed person stays out, and an old visit cannot give up a newer one’
   await expect(takeSeat(guest, meeting)).rejects.toThrow('The host removed you');
 });
 
-test('a removed caller’s number, a removed colleague’s numbers and withheld ones are refused', async () => {
+test('a removed caller’s number and a removed colleague’s numbers are refused, and others wait', async () => {
   const { company, host, dialIn } = await addMeetingCompany();
   const [mobileNumber, pest] = [someMobile(), someMobile()];
   const colleague = await addEmployee(company, '103', { mobileNumber });
@@ -131,8 +131,8 @@ test('a removed caller’s number, a removed colleague’s numbers and withheld 
   for (const from of [pest, mobileNumber, direct.e164]) {
     expect(await call(from)).toMatchObject(saying('conf-kicked'));
   }
-  expect(await call('anonymous')).toMatchObject(saying('privacy-unident'));
-  expect(await call(someMobile())).toMatchObject({ do: 'conference' });
+  expect(await call('anonymous')).toMatchObject(saying('one-moment-please'));
+  expect(await call(someMobile())).toMatchObject(saying('one-moment-please'));
   expect(await call(pest, another)).toMatchObject({ do: 'conference' });
   expect(JSON.stringify([pestsSeat, await latest(meeting)])).not.toContain('7700900');
 });
@@ -211,7 +211,7 @@ test('joining a live meeting writes only the caller’s call and seat, and leave
     return take({ type: 'finished', seq: 2, outcome: 'done', digits: meeting.audioBridgeCode });
   });
   expect(cost.result).toEqual({ do: 'conference', room: meeting.roomName, video: false });
-  expect(cost).toMatchObject({ reads: 10, writes: 3 });
+  expect(cost).toMatchObject({ reads: 11, writes: 3 });
 
   expect(await take({ type: 'ended' })).toEqual({ do: 'nothing' });
   const record = await findRow(callRecordsOf(company.id), ids.callId);

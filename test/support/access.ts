@@ -6,6 +6,8 @@ import { companyNumbers, peopleByName } from '#domain/queries/admin';
 import type { RefusalCode } from '#domain/refusal';
 import { idTokenOf, performAs, signInIdOf } from './api';
 import { addCompany, addDirectNumber, addEmployee } from './company';
+import { addGuest } from './guests';
+import { addMeeting } from './meetings';
 import { refTo, toFirestoreQuery } from './server';
 
 type Outcome = 'allowed' | RefusalCode;
@@ -16,7 +18,10 @@ export interface AccessRow<Name extends OperationName> {
   /** A valid request. Where it names anything, it names things in `scene.company`. */
   input: (scene: Scene) => InputOf<Name> | Promise<InputOf<Name>>;
   signedOut: Outcome;
+  /** Also what a meeting's waiting or removed guest gets. */
   removed: Outcome;
+  /** In their own meeting. Left out, it is the same as `removed`. */
+  admittedGuest?: Outcome;
   employee: Outcome;
   /** Another company's admin. When allowed, they must have acted only on their own company. */
   outsider: Outcome;
@@ -56,6 +61,16 @@ export async function addScene() {
   const lostPhone = { ...admin };
   await performAs(admin, 'signOutDevice', { signInId: await signInIdOf(lostPhone) });
   return { company, admin, employee, removed, lostPhone, outsider, number };
+}
+
+export async function addGuests({ admin }: Scene) {
+  const meeting = await addMeeting(admin);
+  return {
+    meetingId: meeting.id,
+    waiting: await addGuest(admin, meeting, 'waiting'),
+    admitted: await addGuest(admin, meeting, 'admitted'),
+    removed: await addGuest(admin, meeting, 'removed'),
+  };
 }
 
 /** The company's document, people and numbers, and everything filed directly under it. */

@@ -5,15 +5,19 @@ import { callableData, callableFor } from '#domain/api/callables';
 import type { InputOf, OperationName, ResultOf } from '#domain/api/catalogue';
 import { Refusal } from '#domain/refusal';
 
-type Login = { email: string; password: string };
+/** A user's, or a meeting guest's custom token. */
+export type Login = { email: string; password: string } | { token: string };
 
 const tokens = new WeakMap<Login, { idToken: string; refreshToken: string }>();
 
 export async function idTokenOf(login: Login) {
   if (!tokens.has(login)) {
-    const path = 'identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=test';
-    const { email, password } = login;
-    const reply = await post(`${localUrl('auth')}/${path}`, { email, password });
+    const [method, body] =
+      'token' in login
+        ? ['CustomToken', { token: login.token }]
+        : ['Password', { email: login.email, password: login.password }];
+    const path = `identitytoolkit.googleapis.com/v1/accounts:signInWith${method}?key=test`;
+    const reply = await post(`${localUrl('auth')}/${path}`, body);
     if (reply.error) throw new Error(reply.error.message);
     tokens.set(login, reply);
   }

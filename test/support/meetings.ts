@@ -13,7 +13,7 @@ import {
 } from '#domain/model/meeting';
 import { attendeesIn } from '#domain/queries/meetings';
 import { TRUNK } from '#domain/switchContract/events';
-import { performAs } from './api';
+import { performAs, type Login } from './api';
 import { addCompany, addEmployee, addNumber, type Person } from './company';
 import { database, findRow, findRows, refTo } from './server';
 import { startLeg } from './switchEvents';
@@ -48,7 +48,7 @@ export async function addMeetingCompany() {
 }
 
 export const takeSeat = (
-  person: Person,
+  person: Login,
   meeting: Meeting,
   way: 'video' | 'audio' = 'video',
   visitId = randomUUID(),

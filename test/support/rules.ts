@@ -18,6 +18,8 @@ import {
 } from 'firebase/firestore';
 
 import { PROJECT_ID } from '#dev/addresses';
+import { guestsOf, type Guest } from '#domain/model/guest';
+import { meetingsOf, type Meeting, type MeetingPlace } from '#domain/model/meeting';
 import { USERS } from '#domain/model/user';
 import { endOne } from '#domain/signIns';
 import { addCompany, addEmployee } from './company';
@@ -30,14 +32,32 @@ type Reset = () => Promise<unknown>;
 
 const LOST_SIGN_IN = 1000;
 
+/** Makes the cast's three guests this meeting's too. Each one's id is `guest-` and their state. */
+export function addCastGuests(place: MeetingPlace) {
+  return Promise.all(
+    ['waiting', 'admitted', 'removed'].map((state) =>
+      refTo(guestsOf(place), `guest-${state}`).set({
+        ...place,
+        name: state,
+        via: 'link',
+        state,
+        askedAt: Date.now(),
+      } as Guest),
+    ),
+  );
+}
+
 /**
  * A company with an owner, a colleague and an admin, and another company's admin. The owner and the
- * admin each have a sign-in that has been ended, too.
+ * admin each have a sign-in that has been ended, too. One of its meetings has three guests.
  */
 async function assembleCast() {
   setLogLevel('silent');
   const environment = await initializeTestEnvironment({ projectId: PROJECT_ID });
-  const [company, otherCompany] = await Promise.all([addCompany(), addCompany()]);
+  const [company, otherCompany] = await Promise.all([
+    addCompany({ conferencing: true }),
+    addCompany(),
+  ]);
   const [owner, colleague, admin, outsider] = await Promise.all([
     addEmployee(company, '101'),
     addEmployee(company, '102'),
@@ -47,6 +67,10 @@ async function assembleCast() {
 
   const endedSignIns = endOne(undefined, LOST_SIGN_IN, []);
   await Promise.all([owner, admin].map(({ id }) => refTo(USERS, id).update({ endedSignIns })));
+
+  const place = { companyId: company.id, meetingId: 'with-guests' };
+  await refTo<Partial<Meeting>>(meetingsOf(company.id), place.meetingId).set({ removedIds: [] });
+  await addCastGuests(place);
 
   const clientOf = (
     userId: string,
@@ -67,6 +91,9 @@ async function assembleCast() {
     outsider: clientOf(outsider.id),
     ownersLostPhone: clientOf(owner.id, 'password', { signedInAt: LOST_SIGN_IN }),
     adminsLostPhone: clientOf(admin.id, 'password', { signedInAt: LOST_SIGN_IN }),
+    waitingGuest: clientOf('guest-waiting', 'custom', { guestOf: place }),
+    admittedGuest: clientOf('guest-admitted', 'custom', { guestOf: place }),
+    removedGuest: clientOf('guest-removed', 'custom', { guestOf: place }),
     signedOut: environment.unauthenticatedContext().firestore() as unknown as Firestore,
   };
 

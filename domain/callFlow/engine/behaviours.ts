@@ -9,6 +9,7 @@ import { testCalling } from '../features/testCall';
 import type { Behaviour, Behaviours } from '../flow/flow';
 import { hangUp } from '../flow/legs';
 import { ringing } from '../ringing/unanswered';
+import { awaitingAdmission } from '../routing/conference/admitCaller';
 import { enteringMeetingCode } from '../routing/conference/dialIn';
 import { inConference } from '../routing/conference/seats';
 import { choosingName, spellingName } from '../routing/dialByName';
@@ -36,6 +37,7 @@ const BEHAVIOURS: Behaviours<Activity['kind']> = {
   sendingFax,
   receivingFax,
   enteringMeetingCode,
+  awaitingAdmission,
   inConference,
   queued,
   parked,

@@ -7,6 +7,7 @@ import type { Step } from '../../switchContract/steps';
 import { answerAccessNumber } from '../features/accessNumber';
 import { followBlindReferral } from '../features/deskTransfer';
 import { startFeature } from '../features/featureCodes';
+import { joinAsGuest } from '../features/joinMeeting';
 import { findCustomer, routeNamedCaller } from '../flow/customers';
 import type { Flow } from '../flow/flow';
 import { hangUp } from '../flow/legs';
@@ -57,7 +58,7 @@ async function startFromTrunk(flow: Flow, event: EventOf<'start'>): Promise<Step
 
 async function startFromDevice(flow: Flow, event: EventOf<'start'>): Promise<Step | Relay> {
   const dialler = await identifyDialler(flow, event.account);
-  if (!dialler) return hangUp('refused');
+  if (!dialler) return joinAsGuest(flow, event);
 
   const { user } = dialler;
   const feature = readFeatureCode(event.to);

@@ -1,10 +1,12 @@
 // ─── Call features: an app dials the meeting that it has a seat in ───────────
 
+import type { EventOf } from '../../switchContract/events';
+import { SERVICE_CODES } from '../../switchContract/sipHeaders';
 import type { Step } from '../../switchContract/steps';
 import { recordEvent } from '../flow/events';
 import type { Flow } from '../flow/flow';
-import { hangUp } from '../flow/legs';
-import { readIntent } from '../ringing/dialler';
+import { addLeg, hangUp } from '../flow/legs';
+import { findAccount, readIntent } from '../ringing/dialler';
 import { connectToSeat } from '../routing/conference/seats';
 import { admitDialler } from '../routing/placeCall';
 import type { CodeCall } from './takeCall';
@@ -15,4 +17,22 @@ export async function joinMeeting(flow: Flow, { event, dialler }: CodeCall): Pro
 
   recordEvent(flow, { type: 'serviceReached', route: 'conference' });
   return connectToSeat(flow, admitDialler(flow, event.legId, dialler), meetingId, dialler.user.id);
+}
+
+/** For an account that has no user. Only a guest's gets anywhere, and only into its own meeting. */
+export async function joinAsGuest(flow: Flow, event: EventOf<'start'>): Promise<Step> {
+  const account = await findAccount(flow, event.account);
+  if (!account?.guestOfMeetingId || event.to !== SERVICE_CODES.meeting) return hangUp('refused');
+
+  flow.call.companyId = account.companyId;
+  const party = { number: '', name: 'Guest' };
+  const leg = addLeg(flow, {
+    id: event.legId,
+    role: 'caller',
+    party,
+    extensionId: null,
+    device: null,
+  });
+  recordEvent(flow, { type: 'serviceReached', route: 'conference' });
+  return connectToSeat(flow, leg, account.guestOfMeetingId, account.userId);
 }

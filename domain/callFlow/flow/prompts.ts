@@ -37,7 +37,6 @@ export const PROMPTS = {
   'pm-invalid-option': 'That option is invalid. Please try again.',
   'priv-callpending': 'I have a caller waiting, who introduces themselves as:',
   'priv-recordintro': 'At the tone, please say your name.',
-  'privacy-unident': 'The party you are trying to reach does not accept unidentified calls.',
   'queue-callswaiting': 'waiting to speak with a representative.',
   'queue-thereare': 'You are currently caller number',
   'queue-youarenext':

@@ -60,6 +60,7 @@ export type Activity =
   | { kind: 'sendingFax'; attempt: FaxAttempt; pages: number }
   | { kind: 'receivingFax'; extensionId: string }
   | { kind: 'enteringMeetingCode'; userId: string | null; misses: number }
+  | { kind: 'awaitingAdmission'; meetingId: string; userId: string | null }
   | { kind: 'inConference'; meetingId: string; attendeeId: string }
   | FeatureActivity;
 

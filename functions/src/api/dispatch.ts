@@ -4,15 +4,17 @@ import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 
 import { operations } from '#domain/api/catalogue';
 import type { Operations } from '#domain/api/operation';
+import type { Guest } from '#domain/model/guest';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { identifyCaller } from '../core/caller';
+import { identifyGuest } from '../core/guestCaller';
 import { logFailure } from '../core/log';
 import { reviewQueuesOf, STAFFING_OPERATIONS } from '../queues/review';
 import { handlers } from './handlers';
 import { metered } from './metering';
 
-type AnyHandler = (input: unknown, caller: User | undefined) => Promise<unknown>;
+type AnyHandler = (input: unknown, caller: User | Guest | undefined) => Promise<unknown>;
 
 const declared = new Map(Object.entries(operations as Operations));
 const handlerOf = new Map(Object.entries(handlers) as [string, AnyHandler][]);
@@ -32,7 +34,9 @@ async function run(name: string, input: unknown, request: CallableRequest): Prom
   if (!operation || !handler) throw unknownOperation();
 
   const { access } = operation;
-  const caller = access === 'public' ? undefined : await identifyCaller(request.auth, access);
+  const guest = access === 'memberOrGuest' ? await identifyGuest(request.auth) : undefined;
+  const caller =
+    access === 'public' || guest ? undefined : await identifyCaller(request.auth, access);
 
   const parsed = operation.input.safeParse(input);
   if (!parsed.success) {
@@ -41,7 +45,9 @@ async function run(name: string, input: unknown, request: CallableRequest): Prom
       field: issue?.path.join('.'),
     });
   }
-  const result = await metered(name, parsed.data, caller, () => handler(parsed.data, caller));
+  const result = await metered(name, parsed.data, caller, () =>
+    handler(parsed.data, guest ?? caller),
+  );
   if (caller && STAFFING_OPERATIONS.has(name)) await reviewQueuesOf(caller.companyId);
   return result;
 }

@@ -11,6 +11,7 @@ import { customersHandlers } from '../customers/handlers';
 import { recordingsHandlers } from '../recordings/handlers';
 import { faxHandlers } from '../fax/handlers';
 import { mediaHandlers } from '../media/handlers';
+import { guestsHandlers } from '../meetings/guests/handlers';
 import { meetingsHandlers } from '../meetings/handlers';
 import { myPhoneHandlers } from '../myPhone/handlers';
 import { reportsHandlers } from '../reports/handlers';
@@ -29,6 +30,7 @@ export const handlers: Handlers<typeof operations> = {
   ...customersHandlers,
   ...recordingsHandlers,
   ...faxHandlers,
+  ...guestsHandlers,
   ...mediaHandlers,
   ...meetingsHandlers,
   ...myPhoneHandlers,

@@ -1,7 +1,7 @@
 // ─── Calls: the SIP account of each installed app ────────────────────────────
 
 import type { AppLine } from '#domain/api/calls';
-import { MAX_APP_DEVICES, SIP_ACCOUNTS } from '#domain/model/sipAccount';
+import { MAX_APP_DEVICES, SIP_ACCOUNTS, type SipAccount } from '#domain/model/sipAccount';
 import type { User } from '#domain/model/user';
 import { extensionIdOf, requireStillSignedIn, type Caller } from '../core/caller';
 import { database, refTo } from '../core/database';
@@ -17,6 +17,18 @@ import {
   removeFromSwitch,
   revokeAccounts,
 } from './sipAccounts';
+
+/** Makes sure that the switch has a stored account, and gives what its device needs to use it. */
+export async function connectAccount(account: SipAccount, isNew: boolean): Promise<AppLine> {
+  // This mends a switch that has lost the account. Sending one that it has would restart a ring.
+  const isOnSwitch = !isNew && (await switchControl.isRegistered(account.id));
+  if (!isOnSwitch) await switchControl.putAccount(account);
+  return {
+    ...loginOf(account),
+    ...iceServersFor(account.id, Date.now(), settings()),
+    socketUrl: settings().SWITCH_SOCKET_URL,
+  };
+}
 
 /** A sign-in keeps its account. One too many displaces the device that was used longest ago. */
 export async function openLine(user: Caller, deviceId: string): Promise<AppLine> {
@@ -56,19 +68,13 @@ export async function openLine(user: Caller, deviceId: string): Promise<AppLine>
     },
   );
 
-  // This mends a switch that has lost the account. Sending one that it has would restart a ring.
-  const isOnSwitch = !isNew && (await switchControl.isRegistered(account.id));
-  await Promise.all([
-    isOnSwitch || switchControl.putAccount(account),
+  const [line] = await Promise.all([
+    connectAccount(account, isNew),
     removeFromSwitch(displaced),
     recordAppPresence(user.id),
   ]);
   if (isFirstPhone) await reviewQueuesOf(user.companyId);
-  return {
-    ...loginOf(account),
-    ...iceServersFor(account.id, Date.now(), settings()),
-    socketUrl: settings().SWITCH_SOCKET_URL,
-  };
+  return line;
 }
 
 export async function closeLine(user: User, deviceId: string): Promise<void> {

@@ -23,7 +23,11 @@ const RANDOM_ID_LENGTH = 9;
 /** As hex this is 24 characters, which every desk phone's form accepts. */
 const PASSWORD_BYTES = 12;
 
-export function newAccount(user: User, kind: DeviceKind, deviceId: string | null): SipAccount {
+export function newAccount(
+  user: Pick<User, 'id' | 'companyId' | 'extensionId'>,
+  kind: DeviceKind,
+  deviceId: string | null,
+): SipAccount {
   const letters = Array.from({ length: RANDOM_ID_LENGTH }, () => randomInt(36).toString(36));
   return {
     id: kind.charAt(0) + letters.join(''),

@@ -3,12 +3,19 @@
 import type { z } from 'zod';
 
 import type { Operation, Operations, OutputOf } from '#domain/api/operation';
+import type { Guest } from '#domain/model/guest';
 import type { Caller } from './caller';
+
+type CallerFor<Given> = Given extends 'public'
+  ? undefined
+  : Given extends 'memberOrGuest'
+    ? Caller | Guest
+    : Caller;
 
 /** Runs after access and input have been checked. It refuses by throwing a Refusal. */
 export type Handler<Declared extends Operation> = (
   input: z.output<Declared['input']>,
-  caller: Declared['access'] extends 'public' ? undefined : Caller,
+  caller: CallerFor<Declared['access']>,
 ) => Promise<OutputOf<Declared>>;
 
 export type Handlers<Declared extends Operations> = {

@@ -7,6 +7,7 @@ import { MAIL_EMERGENCY } from '../calls/emergencyAlert';
 import { DIAL_FAX } from '../fax/dialJob';
 import { FILE_FAX } from '../fax/receiving';
 import { CLEAR_SITTING } from '../meetings/clearSitting';
+import { SIGN_OUT_GUEST } from '../meetings/guests/dismissing';
 import { ANNOUNCE_MEETING } from '../meetings/invitations';
 import { ALERT } from '../push/alertJob';
 import { FILE_RECORDING } from '../recordings/filing';
@@ -36,4 +37,5 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   REFRESH_TEXT_LINES,
   REMOVE_FILE,
   REVIEW_RING_BACKS,
+  SIGN_OUT_GUEST,
 ];

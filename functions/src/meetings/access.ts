@@ -1,30 +1,47 @@
 // ─── Meetings: finding one that the caller may use ───────────────────────────
 
-import { CLOSURES } from '#domain/meetings/admission';
+import { closureFor, CLOSURES, isLockedAgainst, type Closure } from '#domain/meetings/admission';
 import { meetingWithCode, wrongCodeLimit } from '#domain/meetings/codes';
 import { readMeetingReference } from '#domain/meetings/joining';
 import { COMPANIES } from '#domain/model/company';
+import type { Guest } from '#domain/model/guest';
 import { meetingsOf, type Meeting } from '#domain/model/meeting';
 import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { findRow, requireRow } from '../core/database';
+import { isGuest } from '../core/guestCaller';
 import { hasAttemptLeft, takeAttempt } from '../core/rateLimit';
 
 export async function hasConferencing(companyId: string): Promise<boolean> {
   return (await findRow(COMPANIES, companyId))?.conferencing ?? false;
 }
 
-export async function requireConferencing({ companyId }: User): Promise<void> {
+export async function requireConferencing({ companyId }: User | Guest): Promise<void> {
   if (!(await hasConferencing(companyId)))
     throw new Refusal('permission-denied', CLOSURES.notOnPlan);
 }
 
-export async function requireMeeting(meetingId: string, caller: User): Promise<Meeting> {
+export async function requireMeeting(meetingId: string, caller: User | Guest): Promise<Meeting> {
+  if (isGuest(caller) && caller.meetingId !== meetingId)
+    throw new Refusal('permission-denied', 'You aren’t a guest of that meeting.');
   await requireConferencing(caller);
   return requireRow('meeting', meetingsOf(caller.companyId), meetingId);
 }
 
-export function requireHost(meeting: Meeting, caller: User): void {
+export function closedBecause(closure: Closure): Refusal {
+  return new Refusal('failed-precondition', CLOSURES[closure], { closure });
+}
+
+/** One that this colleague could join now. */
+export async function requireOpenMeeting(meetingId: string, caller: User): Promise<Meeting> {
+  const meeting = await requireMeeting(meetingId, caller);
+  const closure = closureFor(meeting, { userId: caller.id, way: 'video' });
+  if (closure) throw closedBecause(closure);
+  if (isLockedAgainst(meeting, caller.id)) throw closedBecause('locked');
+  return meeting;
+}
+
+export function requireHost(meeting: Meeting, caller: User | Guest): void {
   if (meeting.hostId !== caller.id)
     throw new Refusal('permission-denied', 'Only the host can do that.');
 }

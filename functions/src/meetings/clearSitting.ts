@@ -2,15 +2,19 @@
 
 import { millisecondsInWeek } from 'date-fns/constants';
 
-import { signalsOf, type MeetingPlace } from '#domain/model/meeting';
+import { mutedCallersOf, signalsOf, type MeetingPlace } from '#domain/model/meeting';
 import { database } from '../core/database';
 import { inBatches } from '../core/inBatches';
 import type { JobKind } from '../jobs/jobKind';
+import { dismissGuestsOfSitting } from './guests/dismissing';
 
 /** A retry may come during the next sitting, which began after `endedAt`. */
 type CleanUp = (place: MeetingPlace, endedAt: number) => Promise<unknown>;
 
 const CLEAN_UPS: Record<string, CleanUp> = {
+  guests: dismissGuestsOfSitting,
+  mutedCallers: (place) =>
+    database.recursiveDelete(database.collection(mutedCallersOf(place).path)),
   signals: (place) => database.recursiveDelete(database.collection(signalsOf(place).path)),
 };
 

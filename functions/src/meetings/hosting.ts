@@ -15,6 +15,7 @@ import { findRows, refTo, requireRow } from '../core/database';
 import { inBatches } from '../core/inBatches';
 import { controlOfLeg } from '../switch/switchControl';
 import { sendAway } from './leaving';
+import { rememberMute } from './mutedCallers';
 import { othersInRoom } from './seats';
 
 /** Allows for seats that are taken but not yet dialled, or not yet cleared. */
@@ -62,4 +63,5 @@ export async function muteAttendee(
     await controlOfLeg(attendee.legId).muteInConference(meeting.roomName, attendee.legId, muted);
   }
   await refTo(attendees, attendeeId).update({ mutedByHostAt: muted ? Date.now() : null });
+  await rememberMute(attendee, muted);
 }

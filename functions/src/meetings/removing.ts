@@ -2,11 +2,13 @@
 
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { guestsOf } from '#domain/model/guest';
 import { attendeesOf, meetingsOf, placeOfMeeting, type Meeting } from '#domain/model/meeting';
 import { USERS } from '#domain/model/user';
 import { directNumbers } from '#domain/queries/directory';
 import { Refusal } from '#domain/refusal';
 import { findRow, findRows, refTo } from '../core/database';
+import { dismissGuest } from './guests/dismissing';
 import { everybodyIn } from './hosting';
 import { sendAway } from './leaving';
 import { markOfNumber } from './numberMark';
@@ -26,7 +28,7 @@ async function bar({ companyId, id }: Meeting, ids: string[]): Promise<void> {
 }
 
 /** They may be there more than once: in the app, on a desk phone and on their mobile. */
-async function removeColleague(meeting: Meeting, userId: string): Promise<void> {
+async function removePerson(meeting: Meeting, userId: string): Promise<void> {
   const numbers = await knownNumbersOf(userId);
   const ids = [userId, ...numbers.map((number) => markOfNumber(meeting, number))];
   await bar(meeting, ids);
@@ -40,11 +42,20 @@ export async function removeAttendee(meeting: Meeting, attendeeId: string): Prom
   if (attendeeId === meeting.hostId) {
     throw new Refusal('invalid-argument', 'The host can’t be removed.');
   }
-  const attendee = await findRow(attendeesOf(placeOfMeeting(meeting)), attendeeId);
+  const place = placeOfMeeting(meeting);
+  const [attendee, guest] = await Promise.all([
+    findRow(attendeesOf(place), attendeeId),
+    findRow(guestsOf(place), attendeeId),
+  ]);
+  // A guest who has just dropped out has no seat, but could come straight back.
+  if (guest?.via === 'link') {
+    await Promise.all([dismissGuest(guest, 'removed'), removePerson(meeting, guest.id)]);
+    return;
+  }
   if (!attendee) return;
 
   const { userId, numberMark } = attendee;
-  if (userId && userId !== meeting.hostId) return removeColleague(meeting, userId);
+  if (userId && userId !== meeting.hostId) return removePerson(meeting, userId);
   // Others who have called from the same switchboard stay.
   if (numberMark) await bar(meeting, [numberMark]);
   await sendAway(attendee, 'removed');

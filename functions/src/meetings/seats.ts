@@ -3,9 +3,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Admission } from '#domain/api/meetings';
-import { closureFor, CLOSURES } from '#domain/meetings/admission';
+import { closureFor, isLockedAgainst } from '#domain/meetings/admission';
 import { CONFERENCE_FULL, CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
 import { isCameraLineFree } from '#domain/meetings/room';
+import type { Guest } from '#domain/model/guest';
 import {
   attendeesOf,
   meetingsOf,
@@ -20,9 +21,10 @@ import { Refusal } from '#domain/refusal';
 import { iceServersFor } from '../calls/iceServers';
 import { extensionIdOf, type Caller } from '../core/caller';
 import { database, findRow, findRows, refTo, requireRow } from '../core/database';
+import { isGuest, requireAdmitted } from '../core/guestCaller';
 import { settings } from '../core/settings';
 import { controlOfLeg, roomSize } from '../switch/switchControl';
-import { requireMeeting } from './access';
+import { closedBecause, requireMeeting } from './access';
 import { changeState } from './state';
 
 interface JoinRequest {
@@ -76,7 +78,9 @@ function seat(attendee: Attendee): Promise<{ meeting: Meeting; lacksCameraLine: 
   return database.runTransaction(async (transaction) => {
     const meeting = await requireRow('meeting', meetingsOf(companyId), meetingId, transaction);
     const closure = closureFor(meeting, attendee);
-    if (closure) throw new Refusal('failed-precondition', CLOSURES[closure], { closure });
+    if (closure) throw closedBecause(closure);
+    if (attendee.isGuest) await requireAdmitted(attendee, id, transaction);
+    else if (isLockedAgainst(meeting, id)) throw closedBecause('locked');
 
     const lacksCameraLine =
       way === 'video' && !(await claimTile(id, meeting, transaction)).hasCameraLine;
@@ -88,10 +92,10 @@ function seat(attendee: Attendee): Promise<{ meeting: Meeting; lacksCameraLine: 
 
 export async function joinConference(
   { meetingId, visitId, way, isRejoin }: JoinRequest,
-  caller: Caller,
+  caller: Caller | Guest,
 ): Promise<Admission> {
   const found = await requireMeeting(meetingId, caller);
-  const extensionId = extensionIdOf(caller);
+  const relayUser = isGuest(caller) ? caller.id : extensionIdOf(caller);
   const place = placeOfMeeting(found);
 
   const earlier = await findRow(attendeesOf(place), caller.id);
@@ -109,18 +113,19 @@ export async function joinConference(
     ...place,
     id: caller.id,
     userId: caller.id,
-    name: caller.displayName,
+    ...(isGuest(caller)
+      ? { name: caller.name, isGuest: true }
+      : { name: caller.displayName, signedInAt: caller.signedInAt }),
     way,
     visitId,
     // Encrypting hangs that leg up; it stays on record, so that a failure is tried again.
     legId: found.e2eeOn ? (earlierLegId ?? null) : null,
     joinedAt: Date.now(),
-    signedInAt: caller.signedInAt,
     mutedByHostAt: isRejoin && earlier ? earlier.mutedByHostAt : null,
   });
   if (earlierLegId && !meeting.e2eeOn) await controlOfLeg(earlierLegId).hangUp(earlierLegId);
   await changeState(meeting, 'scheduled', 'live');
 
-  const { iceServers } = iceServersFor(extensionId, Date.now(), settings());
+  const { iceServers } = iceServersFor(relayUser, Date.now(), settings());
   return { e2eeOn: meeting.e2eeOn, lacksCameraLine, iceServers };
 }

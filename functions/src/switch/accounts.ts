@@ -66,6 +66,9 @@ const IN_MEETINGS: Options = {
   timers_sess_expires: '90',
 };
 
+/** The switch places an emergency call without the server, so it must refuse a guest's itself. */
+const FOR_GUESTS: Options = { context: 'from-guest', allow_transfer: 'no' };
+
 /** Changes with the settings above, so that an upgrade sends every account to the switch again. */
 export const SETTINGS_VERSION: string = hash(
   'sha1',
@@ -94,7 +97,15 @@ export async function putAccount(controlUrl: string, account: SwitchAccount): Pr
     putObject(controlUrl, 'auth', id, { username: id, password }),
     putObject(controlUrl, 'aor', id, { max_contacts: '1', remove_existing: 'yes', ...aor }),
   ]);
-  const options = { ...EVERY_ENDPOINT, ...endpoint, ...lamp, auth: id, accountcode: companyId };
+  const limits = account.guestOfMeetingId ? FOR_GUESTS : {};
+  const options = {
+    ...EVERY_ENDPOINT,
+    ...endpoint,
+    ...lamp,
+    ...limits,
+    auth: id,
+    accountcode: companyId,
+  };
   await Promise.all([
     putObject(controlUrl, 'endpoint', id, { ...options, aors: id }),
     kind === 'app' &&

@@ -4,7 +4,7 @@ import { forAdmins, forMembers, forOneself, type AccessRows } from '../../suppor
 import { ruleFor } from '../../support/callHandlingRows';
 
 export const rows: AccessRows = {
-  openLine: { ...forOneself, input: () => ({ deviceId: 'phone' }) },
+  openLine: { ...forOneself, admittedGuest: 'allowed', input: () => ({ deviceId: 'phone' }) },
   closeLine: { ...forOneself, input: () => ({ deviceId: 'phone' }) },
   startTestCall: {
     ...forMembers,

@@ -7,6 +7,8 @@ import { addMeeting, planOf, takeSeat } from '../../support/meetings';
 
 const inOneCompany = { ...forMembers, outsider: 'not-found' } as const;
 
+const forGuestsToo = { ...inOneCompany, admittedGuest: 'allowed' } as const;
+
 const oneMeeting = async ({ employee }: Scene) => ({ meetingId: (await addMeeting(employee)).id });
 
 const oneVisit = async (scene: Scene) => ({ ...(await oneMeeting(scene)), visitId: randomUUID() });
@@ -29,11 +31,11 @@ export const rows: AccessRows = {
     input: async ({ employee }) => ({ reference: (await addMeeting(employee)).audioBridgeCode }),
   },
   joinConference: {
-    ...inOneCompany,
+    ...forGuestsToo,
     input: async (scene) => ({ ...(await oneVisit(scene)), way: 'video' }),
   },
-  leaveMeeting: { ...inOneCompany, input: oneVisit },
-  countParticipants: { ...inOneCompany, input: oneMeeting },
+  leaveMeeting: { ...forGuestsToo, input: oneVisit },
+  countParticipants: { ...forGuestsToo, input: oneMeeting },
   setMeetingE2ee: {
     ...inOneCompany,
     input: async (scene) => ({ ...(await oneMeeting(scene)), on: true }),

@@ -29,7 +29,6 @@ const WORDING: Record<string, string> = {
   'pm-invalid-option': 'That is not one of the choices. Try again.',
   'priv-callpending': 'There is a call for you from',
   'priv-recordintro': 'Say your name after the beep.',
-  'privacy-unident': 'Calls from a withheld number are not taken.',
   'queue-callswaiting': 'in the queue.',
   'queue-thereare': 'You are number',
   'queue-youarenext': 'You are next in the queue.',

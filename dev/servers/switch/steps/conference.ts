@@ -15,6 +15,7 @@ export async function conference(
   if (!room.admit(leg, step.video)) return { outcome: 'full' };
   exchange.rooms.set(step.room, room);
 
+  if (step.muted) room.setMuted(leg, true);
   if (step.passesKeys) leg.keyListeners = room.members;
 
   await abortOf(signal);

@@ -16,6 +16,9 @@ import type { Prompt } from '../../flow/prompts';
 import type { ActivityOf } from '../../state/activity';
 import type { Leg } from '../../state/call';
 
+/** The command that makes a waiting caller's leg look for its answer. */
+export const WAIT_IS_OVER = 'waitIsOver';
+
 /** By the closure that was given as the command. */
 const PARTING_WORDS: Partial<Record<string, Prompt>> = {
   removed: 'conf-kicked',
@@ -30,7 +33,12 @@ export function enterConference(flow: Flow, leg: Leg, meeting: Meeting, seat: At
   leg.connectedAt ??= flow.at;
   leg.activity = { kind: 'inConference', meetingId: meeting.id, attendeeId: seat.id };
   recordEvent(flow, { type: 'meetingJoined' });
-  return { do: 'conference', room: meeting.roomName, video: seat.way === 'video' };
+  return {
+    do: 'conference',
+    room: meeting.roomName,
+    video: seat.way === 'video',
+    ...(seat.mutedByHostAt !== null && { muted: true }),
+  };
 }
 
 /** An app gets in only on the seat that `joinConference` gave it, and only with one leg. */
@@ -74,9 +82,12 @@ export const inConference: Behaviour<'inConference'> = {
     await releaseSeat(flow, leg, activity);
     return outcome === 'full' ? sayGoodbye(leg, 'conf-full') : hangUp();
   },
-  // Whoever sends a caller away clears the seat too.
-  commanded: (_flow, leg, _activity, { commandId }) =>
-    sayGoodbye(leg, PARTING_WORDS[commandId] ?? 'confbridge-conf-end'),
+  commanded(_flow, leg, _activity, { commandId }) {
+    // The leg found its admission by itself, just before this command came.
+    if (commandId === WAIT_IS_OVER && leg.step) return leg.step;
+    // Whoever sends a caller away clears the seat too.
+    return sayGoodbye(leg, PARTING_WORDS[commandId] ?? 'confbridge-conf-end');
+  },
   ended: releaseSeat,
   lost: releaseSeat,
 };
