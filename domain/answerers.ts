@@ -3,6 +3,7 @@
 import type { Collection } from './collection';
 import { queuesOf, receptionistsOf, type Destination } from './model/callHandling';
 import { extensionsOf } from './model/extension';
+import { rotasOf } from './model/rota';
 import { voicemailBoxesOf } from './model/voicemail';
 
 export type FindRow = <Row>(collection: Collection<Row>, id: string) => Promise<Row | undefined>;
@@ -39,6 +40,11 @@ export async function answerersOf(
         return behindMenu(target);
       case 'queue':
         return (await find(queuesOf(companyId), target))?.memberExtensionIds ?? [];
+      case 'rota':
+        return (await find(rotasOf(companyId), target))?.memberExtensionIds ?? [];
+      case 'number':
+      case 'directory':
+        return [];
       case 'voicemailBox':
         return (await find(voicemailBoxesOf(companyId), target))?.memberExtensionIds ?? [];
     }

@@ -40,6 +40,12 @@ const SERVICES = {
   carrierAccess: 'carrier access',
 };
 
+const CLOSED_REASONS = {
+  closure: 'closed for now',
+  holiday: 'closed for a holiday',
+  hours: 'outside opening hours',
+};
+
 const RING_FAILURES = {
   busy: 'busy or declined',
   noAnswer: 'no answer',
@@ -58,8 +64,8 @@ const MOVED_TO: Record<CallDevice, string> = {
   mobile: 'moved to your mobile',
 };
 
-function queueTitle(name: string): string {
-  return /\bqueue$/i.test(name) ? name : `${name} queue`;
+function titleOf(name: string, noun: 'queue' | 'rota'): string {
+  return new RegExp(`\\b${noun}$`, 'i').test(name) ? name : `${name} ${noun}`;
 }
 
 /** The events of one stay in a queue, given all that came after the caller reached it. */
@@ -70,7 +76,7 @@ function duringStay(later: CallEvent[]): CallEvent[] {
 
 function queueText({ queue }: CallEventOf<'queueReached'>, { later }: Context): string {
   const left = eventsOfType(duringStay(later), 'queueLeft').at(-1);
-  return queueTitle(queue.name) + (left ? `, waited ${left.waitSec} s` : '');
+  return titleOf(queue.name, 'queue') + (left ? `, waited ${left.waitSec} s` : '');
 }
 
 function devicesText({ devices }: CallEventOf<'devicesRung'>): string {
@@ -79,10 +85,15 @@ function devicesText({ devices }: CallEventOf<'devicesRung'>): string {
   return devices.includes('app') ? 'rang the app' : 'rang the desk phone';
 }
 
+function onCallText({ person, isBackup, onMobile }: CallEventOf<'onCallRung'>): string {
+  return `rang ${person.name}${onMobile ? '’s mobile' : ''} (${isBackup ? 'backup' : 'on call'})`;
+}
+
 function answerText({ by, device }: CallEventOf<'answered'>, { earlier }: Context): string {
   if (!by || !device) return 'answered';
-  const place = eventsOfType(earlier, 'extensionReached', 'queueReached').at(-1);
-  return place?.type === 'queueReached' ? `answered by ${by.name}` : ANSWERED_ON[device];
+  const place = eventsOfType(earlier, 'extensionReached', 'queueReached', 'rotaReached').at(-1);
+  const isForTeam = place && place.type !== 'extensionReached';
+  return isForTeam ? `answered by ${by.name}` : ANSWERED_ON[device];
 }
 
 const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
@@ -107,7 +118,7 @@ const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
   serverDown: 'the phone service was unreachable',
 
   menuReached: null,
-  closed: ({ reason }) => (reason === 'holiday' ? 'closed for a holiday' : 'outside opening hours'),
+  closed: ({ reason }) => CLOSED_REASONS[reason],
   menuKey: ({ key }) => `menu ${key}`,
   extensionKeyed: ({ number }) => `dialled ${number}`,
   dialledByName: 'dial by name',
@@ -117,6 +128,10 @@ const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
   queueLeft: null,
   queueUnstaffed: 'nobody to take the call',
   ringBackRequested: 'asked to be rung back',
+
+  rotaReached: ({ rota }) => titleOf(rota.name, 'rota'),
+  onCallRung: onCallText,
+  onCallSkipped: ({ person }) => `${person.name} could not be rung`,
 
   rung: null,
   devicesRung: devicesText,

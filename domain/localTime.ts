@@ -1,6 +1,7 @@
 // ─── Domain: an instant on a company's own clock and calendar ────────────────
 
 import { tz, TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -34,6 +35,10 @@ export function localTimeOf(at: Date | number, timeZone: string): LocalTime {
 
 export function instantOf({ date, time }: Omit<LocalTime, 'day'>, timeZone: string): number {
   return parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime();
+}
+
+export function daysAfter(date: string, days: number): string {
+  return lightFormat(addDays(parseISO(date), days), 'yyyy-MM-dd');
 }
 
 /** Goes by the wall clock, so an hour that a clock change repeats is covered both times. */

@@ -5,7 +5,7 @@ match /companies/{companyId} {
 
   match /{collection}/{id} {
     allow read: if isMember(companyId)
-      && collection in ['extensions', 'voicemailBoxes', 'receptionists', 'queues', 'musicOnHold'];
+      && collection in ['extensions', 'voicemailBoxes', 'receptionists', 'queues', 'rotas', 'musicOnHold'];
   }
 }
 

@@ -24,7 +24,7 @@ function flag(
 }
 
 /** What customers dial comes first. */
-export function deadEndsIn({ spares, boxes, queues, ...entrances }: SetUp): DeadEnd[] {
+export function deadEndsIn({ spares, boxes, queues, rotas, ...entrances }: SetUp): DeadEnd[] {
   const spareIds = new Set<string | null>(spares.map(({ id }) => id));
   const hasNobody = ({ memberExtensionIds }: Pick<VoicemailBox, 'memberExtensionIds'>): boolean =>
     memberExtensionIds.every((id) => spareIds.has(id));
@@ -35,6 +35,10 @@ export function deadEndsIn({ spares, boxes, queues, ...entrances }: SetUp): Dead
   const emptyQueues = queues.filter(hasNobody);
   const unheardQueues = queues.filter(
     (queue) => !hasNobody(queue) && unheardBoxIds.has(queue.overflowBoxId),
+  );
+  const emptyRotas = rotas.filter(hasNobody);
+  const shortRotas = rotas.filter(({ memberExtensionIds }) =>
+    memberExtensionIds.some((id) => spareIds.has(id)),
   );
   const emptyMenus = entrances.receptionists.filter(
     ({ menu, whenNoChoice }) => menu.length === 0 && !whenNoChoice,
@@ -50,13 +54,16 @@ export function deadEndsIn({ spares, boxes, queues, ...entrances }: SetUp): Dead
   const unroutedNumbers = numbers.filter(({ route }) => route === 'none');
   const voiceNumbers = numbers.filter(({ route }) => route !== 'fax');
 
-  const deadIds = [...unheardBoxes, ...unheardSpares, ...emptyQueues].map(({ id }) => id);
+  const deadIds = [...unheardBoxes, ...unheardSpares, ...emptyQueues, ...emptyRotas].map(
+    ({ id }) => id,
+  );
   const waysIn = referencesTo(deadIds, {
     ...entrances,
     numbers: voiceNumbers,
     rules: [],
     boxes: [],
     queues: [],
+    rotas: [],
   });
 
   return [
@@ -68,6 +75,7 @@ export function deadEndsIn({ spares, boxes, queues, ...entrances }: SetUp): Dead
     ...flag('number', 'calls to it don’t connect', unroutedNumbers),
     ...flag('receptionist', 'nobody answers callers who press nothing', emptyMenus),
     ...flag('queue', 'nobody answers its calls', emptyQueues),
+    ...flag('rota', 'somebody on it has left', shortRotas),
     ...flag('queue', 'nobody hears its messages', unheardQueues),
     ...flag(
       'voicemailBox',

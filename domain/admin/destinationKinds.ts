@@ -1,8 +1,9 @@
 // ─── Admin: the kinds of place that a call can be sent to ────────────────────
 
 import type { Collection } from '../collection';
-import { queuesOf, receptionistsOf, type Destination } from '../model/callHandling';
+import { queuesOf, receptionistsOf, type Place } from '../model/callHandling';
 import { extensionsOf } from '../model/extension';
+import { rotasOf } from '../model/rota';
 import { voicemailBoxesOf } from '../model/voicemail';
 
 export interface Named {
@@ -20,9 +21,10 @@ interface DestinationKind {
   collectionOf(companyId: string): Collection<Named>;
 }
 
-export const DESTINATION_KINDS: Record<Destination['kind'], DestinationKind> = {
+export const DESTINATION_KINDS: Record<Place['kind'], DestinationKind> = {
   extension: { noun: 'extension', collectionOf: extensionsOf },
   queue: { noun: 'queue', collectionOf: queuesOf },
   voicemailBox: { noun: 'voicemail box', collectionOf: voicemailBoxesOf },
   receptionist: { noun: 'receptionist', collectionOf: receptionistsOf },
+  rota: { noun: 'rota', collectionOf: rotasOf },
 };

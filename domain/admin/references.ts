@@ -3,9 +3,15 @@
 import { z } from 'zod';
 
 import type { AnsweringRule } from '../model/answeringRule';
-import type { AutoReceptionist, Queue } from '../model/callHandling';
+import {
+  settingsOfQueue,
+  type AutoReceptionist,
+  type LineHours,
+  type Queue,
+} from '../model/callHandling';
 import type { Company } from '../model/company';
 import type { PhoneNumber } from '../model/phoneNumber';
+import type { Rota } from '../model/rota';
 import type { VoicemailBox } from '../model/voicemail';
 import { displayNumber } from '../phoneDisplay';
 
@@ -18,6 +24,8 @@ export const referenceSchema = z.object({
     'voicemailBox',
     'receptionist',
     'queue',
+    'rota',
+    'closure',
     'supportDesk',
     'emergency',
   ]),
@@ -37,10 +45,18 @@ export interface Referrers {
   boxes: VoicemailBox[];
   receptionists: AutoReceptionist[];
   queues: Queue[];
+  rotas: Rota[];
 }
 
 type Link = [target: string | null | undefined, use: string];
 type Holder = Omit<Reference, 'uses'> & { links: Link[] };
+
+function closedLinks({ closedGreetingId, whenClosed }: LineHours): Link[] {
+  return [
+    [closedGreetingId, 'its closed greeting'],
+    [whenClosed?.target, 'calls while closed'],
+  ];
+}
 
 function receptionistHolder(receptionist: AutoReceptionist): Holder {
   return {
@@ -50,15 +66,15 @@ function receptionistHolder(receptionist: AutoReceptionist): Holder {
     links: [
       [receptionist.numberId, 'the number it answers'],
       [receptionist.greetingId, 'its welcome greeting'],
-      [receptionist.closedGreetingId, 'its closed greeting'],
       ...receptionist.menu.map(({ target, digit }): Link => [target, `menu key ${digit}`]),
       [receptionist.whenNoChoice?.target, 'callers who press nothing'],
-      [receptionist.whenClosed?.target, 'calls while closed'],
+      ...closedLinks(receptionist),
     ],
   };
 }
 
-function queueHolder(queue: Queue): Holder {
+function queueHolder(stored: Queue): Holder {
+  const queue = settingsOfQueue(stored);
   return {
     kind: 'queue',
     id: queue.id,
@@ -67,9 +83,15 @@ function queueHolder(queue: Queue): Holder {
       ...queue.memberExtensionIds.map((id): Link => [id, 'answering its calls']),
       [queue.greetingId, 'its greeting'],
       [queue.overflowBoxId, 'its voicemail'],
-      [queue.overflowE164, 'forwarding unanswered calls'],
+      [queue.overflowTo?.target, 'forwarding unanswered calls'],
+      ...closedLinks(queue),
     ],
   };
+}
+
+function rotaHolder({ id, name, memberExtensionIds, boxId }: Rota): Holder {
+  const members = memberExtensionIds.map((member): Link => [member, 'being on call']);
+  return { kind: 'rota', id, name, links: [...members, [boxId, 'its voicemail']] };
 }
 
 /** A personal box is edited with its extension, which is its first member. */
@@ -124,6 +146,10 @@ function emergencyHolder({ id, emergency }: Company): Holder {
   };
 }
 
+function closureHolder({ id, closure }: Company): Holder {
+  return { kind: 'closure', id, name: 'Close now', links: [[closure?.greetingId, 'its message']] };
+}
+
 /** `ids` go together, as an extension and its box do, so links among them do not count. */
 export function referencesTo(ids: string[], referrers: Referrers): Reference[] {
   const isGoing = (id: Link[0]): boolean => ids.some((going) => going === id);
@@ -131,10 +157,12 @@ export function referencesTo(ids: string[], referrers: Referrers): Reference[] {
     ...referrers.numbers.map(numberHolder),
     ...referrers.receptionists.map(receptionistHolder),
     ...referrers.queues.map(queueHolder),
+    ...referrers.rotas.map(rotaHolder),
     ...referrers.boxes.map(boxHolder),
     ...referrers.rules.map(ruleHolder),
     supportDeskHolder(referrers.company),
     emergencyHolder(referrers.company),
+    closureHolder(referrers.company),
   ];
 
   return holders

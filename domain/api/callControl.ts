@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { CarrierAccess } from '../carrierAccess';
 import { codeIn } from '../pasted';
-import { destinationSchema } from '../schemas/callHandling';
+import { placeSchema } from '../schemas/callHandling';
 import { e164Field, extensionNumberField, idField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
@@ -25,7 +25,7 @@ const callCommandSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('transfer'), to: destinationField }),
   z.object({ kind: z.literal('transferToVoicemail'), to: extensionNumberField }),
   /** To a queue, a menu or a shared box, by its id. */
-  z.object({ kind: z.literal('transferToLine'), to: destinationSchema }),
+  z.object({ kind: z.literal('transferToLine'), to: placeSchema }),
   /** Ends the user's own leg, as a transfer does. The call then has a ParkedCall row. */
   z.object({ kind: z.literal('park') }),
   /** Holds the remote party and rings `to`, who shows in ActiveCall.others as `consulted`. */

@@ -1,6 +1,7 @@
 // ─── Model: the things that can happen to a call ─────────────────────────────
 
 import type { RefusalCode } from '../refusal';
+import type { ClosedReason } from './calendar';
 import type { NumberRoute } from './phoneNumber';
 
 /** An extension, queue, menu or voicemail box, by the name that it had at the time. */
@@ -41,7 +42,7 @@ type Routing =
 
 type Menu =
   | { type: 'menuReached'; menu: Named }
-  | { type: 'closed'; reason: 'holiday' | 'hours' }
+  | { type: 'closed'; reason: ClosedReason }
   | { type: 'menuKey'; key: string }
   | { type: 'extensionKeyed'; number: string }
   | { type: 'dialledByName' }
@@ -53,6 +54,11 @@ type Queueing =
   | { type: 'queueLeft'; waitSec: number }
   | { type: 'queueUnstaffed' }
   | { type: 'ringBackRequested' };
+
+type OnCall =
+  | { type: 'rotaReached'; rota: Named }
+  | { type: 'onCallRung'; person: Named; isBackup: boolean; onMobile: boolean }
+  | { type: 'onCallSkipped'; person: Named };
 
 type Ringing =
   /** Each person is named once in a call, however often they are rung. */
@@ -85,7 +91,8 @@ type Messages =
   | { type: 'boxOpened' }
   | { type: 'wrongPin' };
 
-export type CallEventDetails = Dialling | Routing | Menu | Queueing | Ringing | Control | Messages;
+export type CallEventDetails =
+  Dialling | Routing | Menu | Queueing | OnCall | Ringing | Control | Messages;
 
 export type CallEvent = CallEventDetails & {
   at: number;

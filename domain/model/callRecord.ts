@@ -2,7 +2,7 @@
 
 import { companyCollection } from '../collection';
 import type { CallEvent, Named } from './callEvent';
-import type { Destination } from './callHandling';
+import type { Place } from './callHandling';
 
 export type CallOutcome =
   /** A person picked up, whatever happened afterwards. Also a call that a service took. */
@@ -40,7 +40,7 @@ export interface CallRecord {
   /** The company's number that the outside party dialled, or was shown. */
   businessE164: string | null;
   /** Whom the caller was ringing: the first extension, queue, menu or box that it reached. */
-  lineKind: Destination['kind'] | null;
+  lineKind: Place['kind'] | null;
   lineId: string | null;
   lineName: string | null;
   /** The last queue and the last voicemail box that it reached. Their members may read it. */

@@ -11,6 +11,7 @@ export type ChangeSubject =
   | 'voicemailBox'
   | 'receptionist'
   | 'queue'
+  | 'rota'
   | 'recording'
   | 'greeting'
   | 'music';

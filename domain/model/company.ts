@@ -6,6 +6,7 @@ import type { CeilingName } from '../ceilings';
 import type { Collection } from '../collection';
 import type { destinationPolicySchema } from '../schemas/company';
 import { CURRENT_FORMAT, type Versioned } from '../storedFormat';
+import type { Calendar, Closure } from './calendar';
 import type { RecordingPolicy } from './callRecording';
 
 export type DestinationPolicy = z.infer<typeof destinationPolicySchema>;
@@ -39,6 +40,10 @@ export interface Company extends Versioned {
   switchIds?: string[];
   /** When those, or their states, last changed. Apps then ask which switch serves them. */
   switchesChangedAt?: number;
+  /** Absent, the company is always open. */
+  calendar?: Calendar;
+  /** The latest one. */
+  closure?: Closure;
 }
 
 export const COMPANIES: Collection<Company> = { path: 'companies' };

@@ -1,7 +1,7 @@
 // ─── Model: PhoneNumber ──────────────────────────────────────────────────────
 
 import type { Collection } from '../collection';
-import type { Destination } from './callHandling';
+import type { Place } from './callHandling';
 
 export const NUMBER_TYPES = ['local', 'freephone', 'nongeographic'] as const;
 export type NumberType = (typeof NUMBER_TYPES)[number];
@@ -18,7 +18,7 @@ export const NUMBER_ROUTES = [
 export type NumberRoute = (typeof NUMBER_ROUTES)[number];
 
 /** What `assignedTo` names, for the routes that need it. */
-export const TARGET_OF_ROUTE: Partial<Record<NumberRoute, Destination['kind']>> = {
+export const TARGET_OF_ROUTE: Partial<Record<NumberRoute, Place['kind']>> = {
   extension: 'extension',
   receptionist: 'receptionist',
   queue: 'queue',
@@ -50,7 +50,7 @@ export interface PhoneNumber {
 export function destinationOf({
   route,
   assignedTo,
-}: Pick<PhoneNumber, 'route' | 'assignedTo'>): Destination | null {
+}: Pick<PhoneNumber, 'route' | 'assignedTo'>): Place | null {
   const kind = TARGET_OF_ROUTE[route];
   return kind && assignedTo ? { kind, target: assignedTo } : null;
 }

@@ -3,7 +3,7 @@
 import { companyCollection, type Collection, type Expiring } from '../collection';
 import type { RealConversation } from '../ringBack/conversation';
 import type { Named } from './callEvent';
-import type { Destination } from './callHandling';
+import type { Place } from './callHandling';
 
 export const CLOSING_REASONS = ['dealtWith', 'unreachable', 'wrongNumber', 'unwanted'] as const;
 export type ClosingReason = (typeof CLOSING_REASONS)[number];
@@ -20,7 +20,7 @@ export interface Miss {
   businessE164: string | null;
   lineName: string | null;
   /** Whoever answers these shares the entry. */
-  lines: Destination[];
+  lines: Place[];
   /** The receptionist that it came through, whose opening hours count. */
   menuId: string | null;
   message: { voicemailId: string; boxId: string } | null;

@@ -22,6 +22,8 @@ export interface VoicemailBox {
   greetingId: string | null;
   /** The queue that it was made for. Whoever joins or leaves that queue joins or leaves the box. */
   queueId?: string | null;
+  /** The same, for a rota. */
+  rotaId?: string | null;
 }
 
 export const voicemailBoxesOf = companyCollection<VoicemailBox>('voicemailBoxes');

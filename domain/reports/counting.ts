@@ -12,6 +12,8 @@ const ONWARD_STEPS: CallEvent['type'][] = [
   'queueReached',
   'extensionReached',
   'menuReached',
+  'rotaReached',
+  'dialledByName',
   'voicemailReached',
   'forwardedOutside',
   'ringBackRequested',

@@ -1,51 +1,56 @@
 // ─── Ringing back: when a missed caller becomes overdue ──────────────────────
 
 import type { Setup } from '../callFlow/flow/flow';
-import { MAX_CALL_HANDLERS, queuesOf, receptionistsOf } from '../model/callHandling';
-import { COMPANIES } from '../model/company';
+import {
+  MAX_CALL_HANDLERS,
+  queuesOf,
+  receptionistsOf,
+  settingsOfQueue,
+  type Queue,
+} from '../model/callHandling';
+import { COMPANIES, type Company } from '../model/company';
 import { PHONE_NUMBERS } from '../model/phoneNumber';
 import type { Miss } from '../model/ringBack';
-import { addOpenMinutes, type Calendar } from '../openingHours';
+import { addOpenMinutes, calendarOf, type CalendarInForce } from '../openingHours';
 
 export type SetupReader = Pick<Setup, 'find' | 'list'>;
 
-async function minutesAllowed(
-  setup: SetupReader,
-  companyId: string,
-  { lines, businessE164 }: Miss,
-): Promise<number | null | undefined> {
-  const queueId = lines.findLast(({ kind }) => kind === 'queue')?.target;
-  const [queue, number] = await Promise.all([
-    queueId ? setup.find(queuesOf(companyId), queueId) : undefined,
-    businessE164 ? setup.find(PHONE_NUMBERS, businessE164) : undefined,
-  ]);
-  return (
-    queue?.ringBackMinutes ?? (number?.companyId === companyId ? number.ringBackMinutes : null)
-  );
+function hasHours({ openingHours }: CalendarInForce): boolean {
+  return openingHours.length > 0;
 }
 
-/** The hours of the receptionist that took the call; failing that, of any that has hours. */
+/** The queue's own hours; failing those, its receptionist's, the company's, or any receptionist's. */
 async function calendarsFor(
   setup: SetupReader,
-  companyId: string,
+  company: Company,
   { menuId }: Miss,
-): Promise<Calendar[]> {
-  const all = await setup.list({ from: receptionistsOf(companyId) }, MAX_CALL_HANDLERS);
-  const own = all.filter(({ id }) => id === menuId);
-  const hasHours = ({ openingHours }: Calendar): boolean => openingHours.length > 0;
-  return own.some(hasHours) || !all.some(hasHours) ? own : all.filter(hasHours);
+  queue: Queue | undefined,
+): Promise<CalendarInForce[]> {
+  const line = queue && settingsOfQueue(queue);
+  if (line && !line.followsCompanyHours) return [calendarOf(company, line)];
+
+  const menus = await setup.list({ from: receptionistsOf(company.id) }, MAX_CALL_HANDLERS);
+  const menu = menus.find(({ id }) => id === menuId);
+  const nearest = [calendarOf(company, menu), calendarOf(company)].find(hasHours);
+  if (nearest) return [nearest];
+
+  const others = menus.map((other) => calendarOf(company, other)).filter(hasHours);
+  return others.length > 0 ? others : [calendarOf(company, menu)];
 }
 
 async function deadlineOf(setup: SetupReader, companyId: string, miss: Miss): Promise<number> {
-  const minutes = await minutesAllowed(setup, companyId, miss);
+  const queueId = miss.lines.findLast(({ kind }) => kind === 'queue')?.target;
+  const [queue, number] = await Promise.all([
+    queueId ? setup.find(queuesOf(companyId), queueId) : undefined,
+    miss.businessE164 ? setup.find(PHONE_NUMBERS, miss.businessE164) : undefined,
+  ]);
+  const minutes =
+    queue?.ringBackMinutes ?? (number?.companyId === companyId ? number.ringBackMinutes : null);
   const company = minutes && (await setup.find(COMPANIES, companyId));
   if (!company) return Infinity;
-  return addOpenMinutes(
-    miss.at,
-    minutes,
-    await calendarsFor(setup, companyId, miss),
-    company.timeZone,
-  );
+
+  const calendars = await calendarsFor(setup, company, miss, queue);
+  return addOpenMinutes(miss.at, minutes, calendars, company.timeZone);
 }
 
 /** The earliest deadline of the lines that the caller tried, by today's settings. */

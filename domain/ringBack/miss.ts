@@ -1,7 +1,7 @@
 // ─── Ringing back: what is kept of a missed call ─────────────────────────────
 
 import { eventsOfType } from '../model/callEvent';
-import type { Destination } from '../model/callHandling';
+import type { Place } from '../model/callHandling';
 import type { CallRecord } from '../model/callRecord';
 import type { Miss } from '../model/ringBack';
 import { missedAtOf } from './conversation';
@@ -14,8 +14,14 @@ function howOf({ outcome, events }: CallRecord): Miss['how'] {
 }
 
 /** A menu counts only for a caller who got no further. */
-function linesReached({ events }: CallRecord): (Destination & { name: string })[] {
-  const reached = eventsOfType(events, 'extensionReached', 'queueReached', 'voicemailReached');
+function linesReached({ events }: CallRecord): (Place & { name: string })[] {
+  const reached = eventsOfType(
+    events,
+    'extensionReached',
+    'queueReached',
+    'rotaReached',
+    'voicemailReached',
+  );
   const lastMenu = eventsOfType(events, 'menuReached').slice(-1);
 
   return (reached.length > 0 ? reached : lastMenu).map((event) => {
@@ -24,6 +30,8 @@ function linesReached({ events }: CallRecord): (Destination & { name: string })[
         return { kind: 'extension', target: event.extension.id, name: event.extension.name };
       case 'queueReached':
         return { kind: 'queue', target: event.queue.id, name: event.queue.name };
+      case 'rotaReached':
+        return { kind: 'rota', target: event.rota.id, name: event.rota.name };
       case 'voicemailReached':
         return { kind: 'voicemailBox', target: event.box.id, name: event.box.name };
       case 'menuReached':

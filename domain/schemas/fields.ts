@@ -35,6 +35,8 @@ export function paragraphsField(longest: number): z.ZodString {
 
 export const nameField = lineField(MAX_NAME_LENGTH).min(1, 'Enter a name.');
 
+export const dateField = z.iso.date('Choose a date.');
+
 export const clockTimeField = z
   .string()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time, like 09:00.');

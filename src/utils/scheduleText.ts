@@ -32,3 +32,7 @@ export function scheduleText(schedule: Schedule): string {
   const overnight = end <= start && end !== '00:00';
   return `${daysText(days)}, ${start}–${end}${overnight ? ' the next day' : ''}`;
 }
+
+export function openingHoursText(openingHours: Schedule[] = []): string {
+  return openingHours.map(scheduleText).join('; ') || 'Open at all hours';
+}

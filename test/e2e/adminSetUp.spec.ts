@@ -7,6 +7,7 @@ import {
   back,
   choose,
   chooseFile,
+  chooseNumber,
   confirm,
   opener,
   pickIn,
@@ -18,7 +19,7 @@ import {
 import { button, expect, field, inspect, test, text } from '../support/app';
 import { addNumber } from '../support/company';
 import { toneWav } from '../support/media';
-import { radio, shown, toggle } from '../support/phoneApp';
+import { shown, toggle } from '../support/phoneApp';
 import { findRow } from '../support/server';
 
 test('a receptionist gets other keys, opening hours and a holiday', async ({ openApp }) => {
@@ -35,7 +36,7 @@ test('a receptionist gets other keys, opening hours and a holiday', async ({ ope
   await toggle(page, 'Open at all hours').click();
   await field(page, 'Until').fill('17:30');
   await button(page, 'Add a holiday').click();
-  await field(page, 'Date').fill('2027-12-24');
+  await field(page, 'First day').fill('2027-12-24');
   await save(page, 'Add');
   await opener(page, 'Calls while closed').click();
   await page.getByRole('tab', { name: 'Person’s voicemail' }).click();
@@ -78,13 +79,12 @@ test('a number is sent to a queue that forwards, and falls back on a shared box'
 
   await rowTitled(page, 'Queues').click();
   await rowTitled(page, 'Sales').click();
-  await radio(page, 'Forward the call').click();
-  await choose(page, 'If that fails, messages go to', 'Enquiries');
-  await field(page, 'Forward to').fill('0909 879 0123');
+  await chooseNumber(page, 'Then', '0909 879 0123');
+  await choose(page, 'Messages go to', 'Enquiries');
   await button(page, 'Save').click();
   await expect(text(page, 'does not allow premium-rate')).toBeVisible();
   await inspect(page, 'admin-overflow');
-  await field(page, 'Forward to').fill('(020) 7946 0555');
+  await chooseNumber(page, 'Then', '(020) 7946 0555');
   await save(page);
   await back(page);
 

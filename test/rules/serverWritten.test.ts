@@ -13,6 +13,7 @@ test.each([
   ['companies/ID/voicemailBoxes/one', COMPANY],
   ['companies/ID/receptionists/one', COMPANY],
   ['companies/ID/queues/one', COMPANY],
+  ['companies/ID/rotas/one', COMPANY],
   ['companies/ID/musicOnHold/one', COMPANY],
   ['companies/ID/customers/one', COMPANY],
   ['companies/ID/customerNumbers/+447700900123', COMPANY],

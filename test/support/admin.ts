@@ -32,12 +32,20 @@ export async function addOffice() {
   return { company, admin, tom, act, changeLog };
 }
 
+/** What an editor that opened with `from` sends. */
+export const edited = <Values extends object>(from: Values, changes: Partial<Values>) => ({
+  ...from,
+  ...changes,
+  edit: { from: { ...from }, overruled: [] },
+});
+
 /** The server takes the company from the caller, whatever a request says. */
 const ANY_COMPANY = 'any';
 
 export const queueOf = (members: Employee[], details: Partial<QueueInput> = {}): QueueInput => ({
   ...queueRow(ANY_COMPANY, { overflowBoxId: 'unused' }),
   memberExtensionIds: members.map(({ extensionId }) => extensionId),
+  overflowTo: null,
   overflowBoxId: null,
   ...details,
 });

@@ -2,7 +2,7 @@
 
 import type { Page } from '@playwright/test';
 
-import { button, expect } from './app';
+import { button, expect, field, tab } from './app';
 import { chooseFiles } from './fileChooser';
 
 export const sheet = (page: Page, title: string) => page.getByRole('dialog', { name: title });
@@ -29,6 +29,14 @@ export async function pickIn(page: Page, title: string, option: string) {
 export async function choose(page: Page, label: string, option: string) {
   await opener(page, label).click();
   await pickIn(page, label, option);
+}
+
+export async function chooseNumber(page: Page, label: string, typed: string) {
+  await opener(page, label).click();
+  await tab(page, 'Outside number').click();
+  await field(page, 'Phone number').fill(typed);
+  await button(page, 'Use this number').click();
+  await expect(sheet(page, label)).toBeHidden();
 }
 
 export async function tickAll(page: Page, title: string, names: string[]) {

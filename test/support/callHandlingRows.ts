@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { AnsweringRule } from '#domain/model/answeringRule';
 import type { AutoReceptionist, Queue } from '#domain/model/callHandling';
+import type { RotaSettings } from '#domain/model/rota';
 
 export const ALWAYS = { days: [1, 2, 3, 4, 5, 6, 7], start: '00:00', end: '00:00' };
 export const OFFICE_HOURS = { days: [1, 2, 3, 4, 5], start: '09:00', end: '17:00' };
@@ -36,7 +37,6 @@ export const queueRow = (
   strategy: 'simultaneous',
   maxWaitSec: 60,
   overflowAction: 'voicemail',
-  overflowE164: null,
   ...details,
 });
 
@@ -56,5 +56,18 @@ export const receptionistRow = (
   closedGreetingId: null,
   whenClosed: null,
   whenNoChoice: null,
+  ...details,
+});
+
+/** Its first turn begins on Monday 5 January 2026, at 09:00. */
+export const rotaWith = (details: Partial<RotaSettings>): RotaSettings => ({
+  id: randomUUID(),
+  name: 'Engineers',
+  turnExtensionIds: [],
+  startsOn: '2026-01-05',
+  handOverTime: '09:00',
+  swaps: [],
+  backupExtensionIds: [],
+  ringSeconds: 20,
   ...details,
 });

@@ -20,6 +20,7 @@ import { emailOf } from '../cast';
 import type { Sample } from '../company';
 import { storeHoldTune } from '../holdTune';
 import { storeSpoken } from '../speech';
+import { addWorkshop } from '../workshop';
 
 type SampleNumber = Omit<NumberInput, 'e164'> & { type: NumberType };
 
@@ -45,9 +46,9 @@ async function addSalesQueue({ people }: Sample, overflowBoxId: string): Promise
       memberExtensionIds: [amara, tom, priya].map(({ extension }) => extension.id),
       strategy: 'simultaneous',
       maxWaitSec: 60,
-      overflowAction: 'voicemail',
+      overflowTo: null,
       overflowBoxId,
-      overflowE164: null,
+      followsCompanyHours: false,
       offersRingBack: true,
       ringBackMinutes: 30,
     },
@@ -56,8 +57,8 @@ async function addSalesQueue({ people }: Sample, overflowBoxId: string): Promise
   return id;
 }
 
-async function addMainMenu({ people }: Sample, salesId: string, boxId: string): Promise<string> {
-  const { amara, tom } = people;
+async function addMainMenu(sample: Sample, salesId: string, boxId: string): Promise<string> {
+  const { amara, tom } = sample.people;
   const id = randomUUID();
   const kind = 'receptionist';
   const year = new Date().getFullYear();
@@ -71,12 +72,13 @@ async function addMainMenu({ people }: Sample, salesId: string, boxId: string): 
         { digit: '1', kind: 'queue', target: salesId },
         { digit: '2', kind: 'extension', target: amara.extension.id },
         { digit: '3', kind: 'extension', target: tom.extension.id },
+        { digit: '4', kind: 'queue', target: await addWorkshop(sample) },
       ],
       dialByName: true,
       whenNoChoice: { kind: 'voicemailBox', target: boxId },
-      // Open at all hours, so that the menu can be tried in the evening too.
+      // Open at all hours, as Sales is, so that both can be tried in the evening too.
       openingHours: [],
-      holidays: [`${year}-12-25`, `${year}-12-26`],
+      holidays: [`${year}-12-25/${year}-12-26`],
       closedGreetingId: await addGreeting(amara.user, 'closed', { kind, name: 'We’re closed' }),
       whenClosed: { kind: 'voicemailBox', target: boxId },
     },

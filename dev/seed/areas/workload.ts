@@ -4,8 +4,9 @@ import { subDays } from 'date-fns/subDays';
 
 import { named } from '#domain/callFlow/flow/events';
 import { localTimeOf } from '#domain/localTime';
-import { queuesOf, receptionistsOf } from '#domain/model/callHandling';
+import { receptionistsOf } from '#domain/model/callHandling';
 import { callRecordsOf } from '#domain/model/callRecord';
+import { queuesByName } from '#domain/queries/admin';
 import { database, findRows, refTo } from '#functions/src/core/database';
 import { measureStorageOf } from '#functions/src/reports/storage';
 import { tallyNewRecords } from '#functions/src/reports/tally';
@@ -24,7 +25,7 @@ async function switchboardOf({ company, people }: Sample): Promise<Switchboard> 
     timeZone: company.timeZone,
     businessE164: COMPANY_NUMBERS.main.e164,
     menu: named(menu),
-    queues: (await findRows({ from: queuesOf(company.id) }, 1)).map(named),
+    queues: (await findRows(queuesByName(company.id), 1)).map(named),
     agents: [people.amara, people.tom, people.priya].map(({ extension }) => named(extension)),
     people: Object.values(people).map(({ extension: { id, name, number } }) => ({
       id,

@@ -1,4 +1,4 @@
-// ─── API: receptionists, queues and shared voicemail boxes ───────────────────
+// ─── API: receptionists, queues, rotas and shared voicemail boxes ────────────
 
 import { z } from 'zod';
 
@@ -8,6 +8,7 @@ import { MAX_QUEUE_MEMBERS } from '../../model/callHandling';
 import { MAX_BOX_MEMBERS } from '../../model/voicemail';
 import { queueSchema, receptionistSchema } from '../../schemas/callHandling';
 import { idField, nameField } from '../../schemas/fields';
+import { rotaSchema } from '../../schemas/rota';
 import { returns, type Operations } from '../operation';
 
 function membersField(most: number): z.ZodType<string[], string[]> {
@@ -36,17 +37,12 @@ const numberConsent = z.object({
 });
 export type NumberConsent = z.infer<typeof numberConsent>;
 
-export const queueFields = queueSchema.omit({ companyId: true }).extend({
+export const queueInput = queueSchema.omit({ companyId: true }).extend({
   memberExtensionIds: membersField(MAX_QUEUE_MEMBERS),
   /** Null makes a shared box for the queue's members. */
   overflowBoxId: idField.nullable(),
 });
-export type QueueInput = z.infer<typeof queueFields>;
-
-export const queueInput = queueFields.refine(
-  ({ overflowAction, overflowE164 }) => overflowAction !== 'forward' || overflowE164 !== null,
-  { path: ['overflowE164'], error: 'Enter the number to forward to.' },
-);
+export type QueueInput = z.infer<typeof queueInput>;
 
 export const sharedBoxInput = z.object({
   id: idField,
@@ -59,6 +55,7 @@ export type SharedBoxInput = z.infer<typeof sharedBoxInput>;
 export const callHandlingOperations = {
   saveReceptionist: { access: 'admin', input: editable(receptionistInput.and(numberConsent)) },
   saveQueue: { access: 'admin', input: editable(queueInput) },
+  saveRota: { access: 'admin', input: editable(rotaSchema) },
   saveSharedBox: { access: 'admin', input: editable(sharedBoxInput) },
   listDeadEnds: { access: 'admin', input: z.object({}), output: returns<DeadEnd[]>() },
 } satisfies Operations;

@@ -8,7 +8,15 @@ import type { Operations } from '../operation';
 const setUpItemSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('number'), id: e164Field }),
   z.object({
-    kind: z.enum(['extension', 'voicemailBox', 'receptionist', 'queue', 'greeting', 'music']),
+    kind: z.enum([
+      'extension',
+      'voicemailBox',
+      'receptionist',
+      'queue',
+      'rota',
+      'greeting',
+      'music',
+    ]),
     id: idField,
   }),
 ]);

@@ -1,6 +1,6 @@
 // ─── Test support: a company that the call flow can route calls in ───────────
 
-import { queueRow, receptionistRow, ruleFor } from '#test/support/callHandlingRows';
+import { queueRow, receptionistRow, rotaWith, ruleFor } from '#test/support/callHandlingRows';
 import { companyScope, mediaKey, SERVER } from '../../mediaKeys';
 import { answeringRulesOf, type AnsweringRule } from '../../model/answeringRule';
 import { musicOnHoldOf, type MusicOnHold } from '../../model/audio';
@@ -14,6 +14,7 @@ import type { RecordingPolicy } from '../../model/callRecording';
 import { COMPANIES, newCompany } from '../../model/company';
 import { extensionClaimsOf, extensionsOf } from '../../model/extension';
 import { PHONE_NUMBERS, type NumberRoute } from '../../model/phoneNumber';
+import { membersOfRota, rotasOf, type RotaSettings } from '../../model/rota';
 import { SIP_ACCOUNTS, type DeviceKind } from '../../model/sipAccount';
 import { USERS } from '../../model/user';
 import { voicemailBoxesOf } from '../../model/voicemail';
@@ -109,6 +110,14 @@ export class Office extends MemorySetup {
     });
     this.put(queuesOf(companyId), row);
     return { id: row.id, e164: this.addNumber('queue', row.id, 'Sales line') };
+  }
+
+  /** Gives the destination that leads to it. */
+  addRota(details: Partial<RotaSettings>) {
+    const rota = rotaWith(details);
+    const memberExtensionIds = membersOfRota(rota);
+    this.put(rotasOf(companyId), { ...rota, companyId, memberExtensionIds, boxId: SHARED_BOX_ID });
+    return { kind: 'rota', target: rota.id } as const;
   }
 
   addReceptionist(details: Partial<AutoReceptionist> = {}) {

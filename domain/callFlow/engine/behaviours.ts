@@ -10,6 +10,7 @@ import type { Behaviour, Behaviours } from '../flow/flow';
 import { hangUp } from '../flow/legs';
 import { ringing } from '../ringing/unanswered';
 import { awaitingAdmission } from '../routing/conference/admitCaller';
+import { hearingClosed } from '../routing/closed';
 import { enteringMeetingCode } from '../routing/conference/dialIn';
 import { inConference } from '../routing/conference/seats';
 import { choosingName, spellingName } from '../routing/dialByName';
@@ -18,6 +19,7 @@ import { sendingFax } from '../routing/fax/sending';
 import { enteringPin, hearingMessages } from '../routing/mailbox';
 import { queued } from '../routing/queue/queue';
 import { inMenu } from '../routing/receptionist';
+import { ringingRota } from '../routing/rota';
 import { givingName } from '../routing/screening';
 import { hearingGreeting, leavingMessage } from '../routing/voicemail';
 import type { Activity } from '../state/activity';
@@ -32,6 +34,8 @@ const BEHAVIOURS: Behaviours<Activity['kind']> = {
   enteringPin,
   hearingMessages,
   inMenu,
+  hearingClosed,
+  ringingRota,
   spellingName,
   choosingName,
   sendingFax,

@@ -15,14 +15,16 @@ async function alertIfMissed(flow: Flow, participant: Participant): Promise<void
   if (row?.direction !== 'missed' || !participant.alertIfMissed || !participant.userId) return;
 
   const { country } = await companyOf(flow);
+  const { onCallFor } = participant;
   participant.alertIfMissed = false;
   flow.effects.push({
     kind: 'alertMissedCall',
     userId: participant.userId,
     callLogId: row.id,
     earlierAlerts: participant.missedAlerts++,
+    ...(onCallFor && { isOnCall: true }),
     alert: {
-      title: 'Missed call',
+      title: onCallFor ? `Nobody answered for ${onCallFor}` : 'Missed call',
       body: row.remoteName ?? displayNumber(row.remoteE164, country),
       target: { opens: 'call', callLogId: row.id },
     },

@@ -32,13 +32,18 @@ async function firstMove(flow: Flow, leg: Leg, to: string): Promise<Next> {
   return routeNumber(flow, leg, number);
 }
 
+/** A closed line takes only an extension, so a menu key is kept for the menu that may follow. */
+function takes({ kind }: Activity, key: string = ''): boolean {
+  return kind === 'hearingClosed' ? /^\d{2,}$/.test(key) : TAKES_KEYS.includes(kind);
+}
+
 /** What the switch would report next; undefined once the call has reached its end. */
 function nextEvent(call: Call, seq: number, keys: string[]): EventOf<'finished'> | undefined {
   const [leg] = call.legs;
   if (!leg?.step || !isLive(leg) || leg.activity.kind === 'hearingGreeting') return undefined;
 
   const { step } = leg;
-  const digits = (TAKES_KEYS.includes(leg.activity.kind) && keys.shift()) || '';
+  const digits = (takes(leg.activity, keys[0]) && keys.shift()) || '';
   const timesOut = step.do === 'ring' || (step.do === 'gather' && !digits);
   return {
     type: 'finished',

@@ -1,10 +1,9 @@
 // ─── Call features: sending a call on without asking first ───────────────────
 
+import { DESTINATION_KINDS } from '../../admin/destinationKinds';
 import type { CallOrigin } from '../../model/call';
 import type { Named } from '../../model/callEvent';
-import { queuesOf, receptionistsOf, type Destination } from '../../model/callHandling';
-import { extensionsOf } from '../../model/extension';
-import { voicemailBoxesOf } from '../../model/voicemail';
+import type { Place } from '../../model/callHandling';
 import { Refusal } from '../../refusal';
 import type { Step } from '../../switchContract/steps';
 import { dismiss, ensureBridge, updateMember } from '../bridging/bridges';
@@ -31,13 +30,6 @@ interface Route {
   party: Party;
   start(leg: Leg): Next | Promise<Next>;
 }
-
-const LINES = {
-  queue: queuesOf,
-  receptionist: receptionistsOf,
-  voicemailBox: voicemailBoxesOf,
-  extension: extensionsOf,
-};
 
 async function routeTo(flow: Flow, dialler: Dialler, to: string): Promise<Route> {
   const { dialled, party } = await requireDialled(flow, to);
@@ -118,12 +110,8 @@ export async function transferToVoicemail(
   await transferAlong(flow, controller, route);
 }
 
-export async function transferToLine(
-  flow: Flow,
-  controller: Controller,
-  to: Destination,
-): Promise<void> {
-  const line = await findOwn<{ name: string }>(flow, LINES[to.kind], to.target);
+export async function transferToLine(flow: Flow, controller: Controller, to: Place): Promise<void> {
+  const line = await findOwn(flow, DESTINATION_KINDS[to.kind].collectionOf, to.target);
   if (!line) throw notNow('That line no longer exists. Choose another.');
   await transferAlong(flow, controller, {
     party: { number: '', name: line.name },

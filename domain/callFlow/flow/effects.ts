@@ -21,9 +21,16 @@ type Work =
       alert: Alert;
       callLogId: string;
       earlierAlerts?: number;
+      isOnCall?: boolean;
     }
   /** One that was stored before 0.2.0 has no `callId`. */
-  | { kind: 'storeVoicemail'; callId?: string; recording: string; details: MessageDetails }
+  | {
+      kind: 'storeVoicemail';
+      callId?: string;
+      recording: string;
+      details: MessageDetails;
+      onCallUserIds?: string[];
+    }
   | {
       kind: 'markVoicemail';
       companyId: string;

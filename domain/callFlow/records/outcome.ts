@@ -36,6 +36,7 @@ function outcomeAt(event: CallEvent): CallOutcome | undefined {
     case 'numberReached':
     case 'extensionReached':
     case 'voicemailReached':
+    case 'rotaReached':
     case 'closed':
     case 'noChoice':
     case 'queueUnstaffed':

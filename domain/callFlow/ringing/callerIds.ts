@@ -42,6 +42,13 @@ export async function chooseCallerId(
   );
 }
 
+/** For a call that a menu, a queue or a rota sends out. */
+export async function companyCallerId({ setup, call }: Flow): Promise<string> {
+  const [number] = await setup.list(sharedNumbers(call.companyId), 1);
+  if (number) return number.e164;
+  throw new Refusal('failed-precondition', 'The company has no shared number to call from.');
+}
+
 /** Empty when the company has nothing fit to show, and then the switch shows its own number. */
 export async function chooseEmergencyCallerId(flow: Flow, dialler: Dialler): Promise<string> {
   const { emergency } = await companyOf(flow);

@@ -31,8 +31,10 @@ const FAILURES: Partial<Record<Outcome, Failure>> = {
   timeout: { notice: 'No answer. Try again later.', cause: 'noAnswer' },
 };
 
-function failureOf(outcome: Outcome): Failure {
-  return FAILURES[outcome] ?? UNREACHABLE;
+export function recordRingFailure(flow: Flow, outcome: Outcome): Failure {
+  const failure = FAILURES[outcome] ?? UNREACHABLE;
+  recordEvent(flow, { type: 'ringFailed', reason: failure.cause });
+  return failure;
 }
 
 export function returnToSender(
@@ -51,8 +53,7 @@ export const ringing: Behaviour<'ringing'> = {
   finished(flow, leg, { otherwise }, { outcome }) {
     if (outcome === 'done') return hangUp();
 
-    const failure = failureOf(outcome);
-    recordEvent(flow, { type: 'ringFailed', reason: failure.cause });
+    const failure = recordRingFailure(flow, outcome);
     const wasSentToVoicemail = outcome === 'busy' && leg.step?.do === 'ring' && leg.step.confirm;
     if (leg.returnTo && !wasSentToVoicemail) {
       return returnToSender(flow, leg, leg.returnTo, 'transfer');

@@ -21,7 +21,8 @@ const MAX_MATCHES = 5 * PAGE_SIZE;
 const LETTERS_SPELLED_PER_WORD = 4;
 
 interface Search {
-  receptionistId: string;
+  /** The menu that chooses for a caller who finds nobody. */
+  receptionistId: string | null;
   misses: number;
 }
 
@@ -96,12 +97,17 @@ async function lookUp(flow: Flow, leg: Leg, search: Search, digits: string): Pro
 export async function openDirectory(
   flow: Flow,
   leg: Leg,
-  receptionistId: string,
+  receptionistId: string | null,
   typedAhead: string,
 ): Promise<Next> {
   recordEvent(flow, { type: 'dialledByName' });
   const search = { receptionistId, misses: 0 };
   return typedAhead ? lookUp(flow, leg, search, typedAhead) : askForName(leg, search);
+}
+
+export function reachDirectory(flow: Flow, leg: Leg): Promise<Next> {
+  const { activity } = leg;
+  return openDirectory(flow, leg, activity.kind === 'inMenu' ? activity.receptionistId : null, '');
 }
 
 export const spellingName: Behaviour<'spellingName'> = {

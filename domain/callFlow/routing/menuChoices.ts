@@ -1,13 +1,13 @@
 // ─── Call flow: a menu's choices, spoken or taken for the caller ─────────────
 
+import { DESTINATION_KINDS } from '../../admin/destinationKinds';
 import {
-  queuesOf,
+  DIRECTORY,
   receptionistsOf,
   type AutoReceptionist,
   type Destination,
 } from '../../model/callHandling';
 import { extensionsOf } from '../../model/extension';
-import { voicemailBoxesOf } from '../../model/voicemail';
 import { foldedWords } from '../../search';
 import type { LocalSound } from '../../switchContract/steps';
 import { recordEvent } from '../flow/events';
@@ -22,12 +22,6 @@ export const MAX_MISSES = 2;
 
 const LETTERS_SPELLED = 8;
 
-const NAMED_PLACES = {
-  queue: queuesOf,
-  receptionist: receptionistsOf,
-  voicemailBox: voicemailBoxesOf,
-};
-
 function inKeyOrder({ menu }: AutoReceptionist): AutoReceptionist['menu'] {
   return [...menu].sort((a, b) => a.digit.localeCompare(b.digit));
 }
@@ -37,7 +31,11 @@ export function defaultChoiceOf(receptionist: AutoReceptionist): Destination | u
   return receptionist.whenNoChoice ?? inKeyOrder(receptionist)[0];
 }
 
-export async function chooseForCaller(flow: Flow, leg: Leg, receptionistId: string): Promise<Next> {
+export async function chooseForCaller(
+  flow: Flow,
+  leg: Leg,
+  receptionistId: string | null,
+): Promise<Next> {
   recordEvent(flow, { type: 'noChoice' });
   const receptionist = await findOwn(flow, receptionistsOf, receptionistId);
   return (receptionist && defaultChoiceOf(receptionist)) ?? giveUp(leg);
@@ -55,7 +53,11 @@ async function sayDestination(flow: Flow, { kind, target }: Destination): Promis
   if (kind === 'extension') {
     return sayExtension((await findOwn(flow, extensionsOf, target))?.number ?? '');
   }
-  const place = await findOwn<{ name: string }>(flow, NAMED_PLACES[kind], target);
+  if (kind === 'directory') return spell('names');
+  // The number may be somebody's own mobile, so it is not read out.
+  if (kind === 'number') return spell('other');
+
+  const place = await findOwn(flow, DESTINATION_KINDS[kind].collectionOf, target);
   const [firstWord = ''] = foldedWords(place?.name ?? '');
   return spell(firstWord.slice(0, LETTERS_SPELLED));
 }
@@ -67,6 +69,8 @@ export async function stockMenu(flow: Flow, receptionist: AutoReceptionist): Pro
       offerKey(spell(option.digit), await sayDestination(flow, option)),
     ),
   );
-  const directory = receptionist.dialByName ? offerKey(say('digits/star'), spell('names')) : [];
+  const directory = receptionist.dialByName
+    ? offerKey(say('digits/star'), await sayDestination(flow, DIRECTORY))
+    : [];
   return [...say('vm-enter-num-to-call'), ...options.flat(), ...directory];
 }

@@ -7,18 +7,24 @@ import { visitOnce } from '../flow/legs';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
 import { isAwaited, isDeadEnd, returnToCall } from './deadEnds';
+import { reachDirectory } from './dialByName';
 import { reachExtension } from './extension';
+import { reachOutsideNumber } from './outsideNumber';
 import { reachQueue } from './queue/queue';
 import { reachReceptionist } from './receptionist';
+import { reachRota } from './rota';
 import { giveUp, reachVoicemail } from './voicemail';
 
-type Entrance = (flow: Flow, leg: Leg, id: string) => Promise<Next>;
+type Entrance = (flow: Flow, leg: Leg, target: string) => Promise<Next>;
 
 const ENTRANCES: Record<Destination['kind'], Entrance> = {
   extension: reachExtension,
   queue: reachQueue,
   receptionist: reachReceptionist,
   voicemailBox: reachVoicemail,
+  rota: reachRota,
+  number: reachOutsideNumber,
+  directory: reachDirectory,
 };
 
 async function enter(flow: Flow, leg: Leg, { kind, target }: Destination): Promise<Next> {

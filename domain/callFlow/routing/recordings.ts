@@ -26,7 +26,10 @@ function keepRecording(flow: Flow, leg: Leg, recording: string): void {
       fromName: leg.party.name,
       receivedAt: at,
     };
-    effects.push({ kind: 'storeVoicemail', callId: call.id, recording, details });
+    const onCallUserIds = call.participants.flatMap(
+      ({ onCallFor, userId }) => (onCallFor && userId) || [],
+    );
+    effects.push({ kind: 'storeVoicemail', callId: call.id, recording, details, onCallUserIds });
     recordEvent(flow, { type: 'messageLeft', voicemailId: details.id, boxId: details.boxId });
   } else {
     effects.push({ kind: 'removeRecording', recording });

@@ -1,19 +1,17 @@
 // ─── Call flow: a caller whom the switch answered while the server was down ───
 
 import { FAX_CALL_PREFIX } from '../../fax/transmission';
-import { queuesOf, receptionistsOf, type Destination } from '../../model/callHandling';
-import { extensionsOf } from '../../model/extension';
+import type { Destination } from '../../model/callHandling';
 import { voicemailBoxesOf } from '../../model/voicemail';
-import { adminsOfCompany } from '../../queries/calls';
 import type { EventOf } from '../../switchContract/events';
 import { nameCaller } from '../flow/customers';
 import { hasEvent, named, recordEvent } from '../flow/events';
-import { findOwn, type Flow, type Setup } from '../flow/flow';
+import { findOwn, type Flow } from '../flow/flow';
 import { markRung, missRung } from '../flow/participants';
 import type { Leg, Party } from '../state/call';
 import { findLeg } from '../state/selectors';
 import { answerFax } from './fax/receiving';
-import { defaultChoiceOf } from './menuChoices';
+import { boxBehind, firstAdmin } from './messageBox';
 import {
   admitCaller,
   destinationOfNumber,
@@ -24,39 +22,16 @@ import {
 } from './numbers';
 
 const WITHHELD: Party = { number: '', name: null };
-const DEEPEST_MENU = 5;
-const ADMINS_CONSIDERED = 10;
 
-async function boxBehind(
+/** A person whose box it is has missed the call. */
+async function chooseBox(
   flow: Flow,
   leg: Leg,
-  destination: Destination | undefined,
-  depth = 0,
-): Promise<string | undefined> {
-  switch (destination?.kind) {
-    case undefined:
-      return undefined;
-    case 'voicemailBox':
-      return destination.target;
-    case 'queue':
-      return (await findOwn(flow, queuesOf, destination.target))?.overflowBoxId;
-    case 'extension': {
-      const extension = await findOwn(flow, extensionsOf, destination.target);
-      if (extension) markRung(flow, leg, extension);
-      return extension?.voicemailBoxId;
-    }
-    case 'receptionist': {
-      const receptionist = await findOwn(flow, receptionistsOf, destination.target);
-      if (!receptionist || depth >= DEEPEST_MENU) return undefined;
-      return boxBehind(flow, leg, defaultChoiceOf(receptionist), depth + 1);
-    }
-  }
-}
-
-async function firstAdmin(setup: Setup, companyId: string): Promise<Destination | undefined> {
-  const admins = await setup.list(adminsOfCompany(companyId), ADMINS_CONSIDERED);
-  const target = admins.find(({ extensionId }) => extensionId)?.extensionId;
-  return target ? { kind: 'extension', target } : undefined;
+  line: Destination | undefined,
+): Promise<string | null> {
+  const { boxId = null, extension } = await boxBehind(flow, line);
+  if (extension) markRung(flow, leg, extension);
+  return boxId;
 }
 
 /** The switch takes a fax on any number, and the sender has been told that it arrived. */
@@ -95,10 +70,10 @@ export async function admitTakenWhileDown(flow: Flow, event: EventOf<'ended'>): 
   recordEvent(flow, { type: 'serverDown' });
 
   leg.activity = { kind: 'leavingMessage' };
-  leg.boxId ??= (await boxBehind(flow, leg, destinationOfNumber(number))) ?? null;
+  leg.boxId ??= await chooseBox(flow, leg, destinationOfNumber(number));
   if (event.recording && !leg.boxId) {
     const admin = await firstAdmin(flow.setup, number.companyId);
-    leg.boxId = (await boxBehind(flow, leg, admin)) ?? null;
+    leg.boxId = await chooseBox(flow, leg, admin);
   }
   const box = await findOwn(flow, voicemailBoxesOf, leg.boxId);
   leg.recordingFor = box ? { kind: 'voicemail', boxId: box.id } : null;

@@ -2,6 +2,7 @@
 
 import type { FaxAttempt } from '../../fax/transmission';
 import type { Destination } from '../../model/callHandling';
+import type { Rota } from '../../model/rota';
 import type { Step } from '../../switchContract/steps';
 import type { Party, RingTarget } from './call';
 import type { FeatureActivity } from './featureActivity';
@@ -41,6 +42,19 @@ export interface QueueWait {
   lastAgentId: string | null;
 }
 
+export interface RotaRing {
+  extensionId: string;
+  isBackup: boolean;
+  onMobile: boolean;
+}
+
+export interface RotaSearch {
+  kind: 'ringingRota';
+  /** As it was when the call reached it, so that neither an edit nor a hand-over loses the caller. */
+  rota: Pick<Rota, 'id' | 'name' | 'boxId' | 'ringSeconds'>;
+  ringsLeft: RotaRing[];
+}
+
 export type Activity =
   /** If the leg never reaches its peer, the extension `ifUnconnected` is rung instead. */
   | { kind: 'talking'; ifUnconnected?: string }
@@ -53,10 +67,19 @@ export type Activity =
   | { kind: 'enteringPin'; boxId: string; misses: number }
   /** The first of `voicemailIds` is being introduced or, once it has an `endsAt`, played. */
   | { kind: 'hearingMessages'; boxId: string; voicemailIds: string[]; endsAt: number | null }
-  | { kind: 'inMenu'; receptionistId: string; closed: boolean; misses: number }
-  | { kind: 'spellingName'; receptionistId: string; misses: number }
-  | { kind: 'choosingName'; receptionistId: string; misses: number; key: string; page: number }
+  | { kind: 'inMenu'; receptionistId: string; misses: number }
+  /** With no `then`, the caller is told to try later. */
+  | { kind: 'hearingClosed'; then: Destination | null }
+  | { kind: 'spellingName'; receptionistId: string | null; misses: number }
+  | {
+      kind: 'choosingName';
+      receptionistId: string | null;
+      misses: number;
+      key: string;
+      page: number;
+    }
   | QueueWait
+  | RotaSearch
   | { kind: 'sendingFax'; attempt: FaxAttempt; pages: number }
   | { kind: 'receivingFax'; extensionId: string }
   | { kind: 'enteringMeetingCode'; userId: string | null; misses: number }

@@ -99,8 +99,10 @@ export interface Participant extends Pick<
   rungDevice: Device | null;
   /** Until when the user's app may take the call from their desk phone. */
   pullableUntil: number;
-  /** Rung only as a queue's member: a call that another member takes is not logged here. */
+  /** Rung only for a queue or a rota: a call that another member takes is not logged here. */
   viaQueue: boolean;
+  /** The name of the rota that wanted them. Nothing silences the alerts of such a call. */
+  onCallFor?: string;
   missed: boolean;
   /** False once the missed-call push has gone out, or when none is wanted. */
   alertIfMissed: boolean;

@@ -15,10 +15,10 @@ import { extensionNumbered } from './extensionWrites';
 import { mergeEdit } from './mergeEdit';
 
 interface Revision extends Logged {
-  changes: Partial<Company>;
+  changes?: Partial<Company>;
 }
 
-async function reviseCompany(
+export async function reviseCompany(
   actor: Actor,
   revise: (before: Company, scope: Scope) => Revision | Promise<Revision>,
 ): Promise<void> {
@@ -26,7 +26,7 @@ async function reviseCompany(
     const { companyId, transaction } = scope;
     const before = await requireRow('company', COMPANIES, companyId, transaction);
     const revision = await revise(before, scope);
-    transaction.update(refTo(COMPANIES, companyId), revision.changes);
+    if (revision.changes) transaction.update(refTo(COMPANIES, companyId), revision.changes);
     return revision;
   });
 }

@@ -11,6 +11,7 @@ import {
   sharedBoxesByName,
 } from '#domain/queries/admin';
 import { spareExtensions } from '#domain/queries/directory';
+import { rotasByName } from '#domain/queries/rotas';
 import { findRow, findRows } from '../core/database';
 import { companyOf } from './lookups';
 
@@ -19,17 +20,18 @@ const MOST_CHECKED = 10_000;
 
 export async function listDeadEnds(admin: User): Promise<DeadEnd[]> {
   const { companyId } = admin;
-  const [company, spares, numbers, sharedBoxes, receptionists, queues] = await Promise.all([
+  const [company, spares, numbers, sharedBoxes, receptionists, queues, rotas] = await Promise.all([
     companyOf(admin),
     findRows(spareExtensions(companyId), MOST_CHECKED),
     findRows(companyNumbers(companyId), MOST_CHECKED),
     findRows(sharedBoxesByName(companyId), MOST_CHECKED),
     findRows(receptionistsByName(companyId), MAX_CALL_HANDLERS),
     findRows(queuesByName(companyId), MAX_CALL_HANDLERS),
+    findRows(rotasByName(companyId), MAX_CALL_HANDLERS),
   ]);
   const spareBoxes = await Promise.all(
     spares.map(({ voicemailBoxId }) => findRow(voicemailBoxesOf(companyId), voicemailBoxId)),
   );
   const boxes = [...sharedBoxes, ...spareBoxes.filter((box) => box !== undefined)];
-  return deadEndsIn({ company, spares, numbers, boxes, receptionists, queues });
+  return deadEndsIn({ company, spares, numbers, boxes, receptionists, queues, rotas });
 }

@@ -7,6 +7,7 @@ import { queuesOf, receptionistsOf } from '#domain/model/callHandling';
 import { COMPANIES } from '#domain/model/company';
 import { extensionClaimsOf, extensionsOf } from '#domain/model/extension';
 import { PHONE_NUMBERS, UNCLAIMED } from '#domain/model/phoneNumber';
+import { rotasOf } from '#domain/model/rota';
 import { USERS } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { displayNumber } from '#domain/phoneDisplay';
@@ -49,6 +50,7 @@ async function documentPlan<Row extends { name: string }>(
 
 export const DELETION_PLANNERS: Record<SetUpItem['kind'], Planner> = {
   queue: (scope, id) => documentPlan(scope, 'queue', queuesOf, id),
+  rota: (scope, id) => documentPlan(scope, 'rota', rotasOf, id),
   receptionist: (scope, id) => documentPlan(scope, 'receptionist', receptionistsOf, id),
 
   async extension(scope, id) {

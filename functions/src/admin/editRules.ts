@@ -13,7 +13,11 @@ import type { NumberInput } from '#domain/api/admin/numbers';
 import { extensionInput, type ExtensionInput, type PersonInput } from '#domain/api/admin/people';
 import type { CompanyGreetingInput, HoldMusicInput } from '#domain/api/admin/sounds';
 import type { AnsweringRule } from '#domain/model/answeringRule';
+import type { Calendar } from '#domain/model/calendar';
 import type { DestinationPolicy, EmergencyRegistration } from '#domain/model/company';
+import type { RotaSettings } from '#domain/model/rota';
+import { calendarSchema } from '#domain/schemas/calendar';
+import { rotaSchema } from '#domain/schemas/rota';
 import type { EditRules } from './mergeEdit';
 
 export const PERSON_EDIT: EditRules<PersonInput> = {
@@ -61,6 +65,19 @@ export const NUMBER_EDIT: EditRules<NumberInput> = {
   quoted: ['label'],
 };
 
+export const CALENDAR_EDIT: EditRules<Calendar> = {
+  names: { openingHours: 'opening hours', holidays: 'holidays' },
+  lists: { holidays: String },
+  schema: calendarSchema,
+};
+
+const LINE_HOURS_NAMES = {
+  followsCompanyHours: 'opening hours',
+  ...CALENDAR_EDIT.names,
+  closedGreetingId: 'greeting when closed',
+  whenClosed: 'calls while closed',
+};
+
 export const RECEPTIONIST_EDIT: EditRules<ReceptionistInput> = {
   names: {
     name: 'name',
@@ -69,10 +86,7 @@ export const RECEPTIONIST_EDIT: EditRules<ReceptionistInput> = {
     menu: 'menu',
     dialByName: 'dial by name',
     whenNoChoice: 'callers who press nothing',
-    openingHours: 'opening hours',
-    holidays: 'holidays',
-    closedGreetingId: 'greeting when closed',
-    whenClosed: 'calls while closed',
+    ...LINE_HOURS_NAMES,
   },
   lists: { menu: ({ digit }) => `key ${digit}`, holidays: String },
   quoted: ['name', 'numberId'],
@@ -86,15 +100,30 @@ export const QUEUE_EDIT: EditRules<QueueInput> = {
     memberExtensionIds: 'who answers',
     strategy: 'how it rings',
     maxWaitSec: 'longest wait',
-    overflowAction: 'unanswered calls',
-    overflowE164: 'unanswered calls',
+    overflowTo: 'unanswered calls',
     overflowBoxId: 'where messages go',
     offersRingBack: 'the offer to ring back',
     ringBackMinutes: 'time to ring back',
+    ...LINE_HOURS_NAMES,
   },
-  lists: { memberExtensionIds: String },
+  lists: { memberExtensionIds: String, holidays: String },
   quoted: ['name'],
   schema: queueInput,
+};
+
+export const ROTA_EDIT: EditRules<RotaSettings> = {
+  names: {
+    name: 'name',
+    turnExtensionIds: 'the turns',
+    startsOn: 'the turns',
+    handOverTime: 'hand-over time',
+    swaps: 'swaps',
+    backupExtensionIds: 'backups',
+    ringSeconds: 'how long it rings',
+  },
+  lists: { swaps: ({ midweek }) => `in the week of ${midweek}` },
+  quoted: ['name', 'handOverTime'],
+  schema: rotaSchema,
 };
 
 export const SHARED_BOX_EDIT: EditRules<SharedBoxInput> = {

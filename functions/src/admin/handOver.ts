@@ -2,10 +2,16 @@
 
 import { referencesTo, type Reference, type Referrers } from '#domain/admin/references';
 import { answeringRulesOf } from '#domain/model/answeringRule';
-import { queuesOf, receptionistsOf, type Destination } from '#domain/model/callHandling';
+import {
+  queuesOf,
+  receptionistsOf,
+  settingsOfQueue,
+  type Destination,
+} from '#domain/model/callHandling';
 import { COMPANIES } from '#domain/model/company';
 import { extensionsOf, type Extension } from '#domain/model/extension';
 import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
+import { rotasOf } from '#domain/model/rota';
 import type { User } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { Refusal } from '#domain/refusal';
@@ -75,10 +81,23 @@ export function handOver(
       whenNoChoice: whenNoChoice && redirect(whenNoChoice),
     });
   }
-  for (const { id, memberExtensionIds, overflowBoxId } of referrers.queues.filter(depends)) {
+  for (const queue of referrers.queues.filter(depends)) {
+    const { id, memberExtensionIds, overflowBoxId, overflowTo, whenClosed } =
+      settingsOfQueue(queue);
     transaction.update(refTo(queuesOf(companyId), id), {
       memberExtensionIds: replaceAll(memberExtensionIds),
       overflowBoxId: replace(overflowBoxId),
+      overflowTo: overflowTo && redirect(overflowTo),
+      whenClosed: whenClosed && redirect(whenClosed),
+    });
+  }
+  for (const rota of referrers.rotas.filter(depends)) {
+    transaction.update(refTo(rotasOf(companyId), rota.id), {
+      // A successor who has a turn already gets both, so that nobody else's week moves.
+      turnExtensionIds: rota.turnExtensionIds.map(replace),
+      swaps: rota.swaps.map((swap) => ({ ...swap, extensionId: replace(swap.extensionId) })),
+      backupExtensionIds: replaceAll(rota.backupExtensionIds),
+      memberExtensionIds: replaceAll(rota.memberExtensionIds),
     });
   }
   for (const { id, memberExtensionIds } of referrers.boxes.filter(depends)) {

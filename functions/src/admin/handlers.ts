@@ -15,11 +15,13 @@ import { invitePerson, resendInvitation } from './invitations';
 import { deleteLeaversNote } from './leaversNotes';
 import { requestNumber } from './numberRequests';
 import { listFreeNumbers, saveNumber } from './numbers';
+import { closeNow, reopenNow, saveOpeningHours } from './openingHours';
 import { savePerson } from './people';
 import { importPeople, previewImport } from './peopleImport';
 import { saveQueue } from './queues';
 import { saveReceptionist } from './receptionists';
 import { removePerson } from './removal';
+import { saveRota } from './rotas';
 import { saveSharedBox } from './sharedBoxes';
 import { saveCompanyGreeting, saveHoldMusic } from './sounds';
 
@@ -44,11 +46,16 @@ export const adminHandlers: Handlers<typeof adminOperations> = {
 
   saveReceptionist,
   saveQueue,
+  saveRota,
   saveSharedBox,
   saveCompanyGreeting,
   saveHoldMusic,
   deleteSetUpItem,
   listDeadEnds: (_input, admin) => listDeadEnds(admin),
+
+  saveOpeningHours,
+  closeNow,
+  reopenNow: (_input, admin) => reopenNow(admin),
 
   saveCompanyDetails,
   saveDestinationPolicy,

@@ -4,7 +4,7 @@ import { DESTINATION_KINDS, type Named } from '#domain/admin/destinationKinds';
 import { ADDRESS_USED_ELSEWHERE } from '#domain/admin/importPlan';
 import type { Query } from '#domain/collection';
 import { greetingsOf } from '#domain/model/audio';
-import { MAX_CALL_HANDLERS, type Destination } from '#domain/model/callHandling';
+import { MAX_CALL_HANDLERS, type Place } from '#domain/model/callHandling';
 import { COMPANIES, type Company } from '#domain/model/company';
 import { USERS, type User } from '#domain/model/user';
 import { usersWithEmail } from '#domain/queries/account';
@@ -44,7 +44,7 @@ export async function requireFreeAddress(
 /** Reading it in the transaction also stops it being deleted at the same moment. */
 export function requireDestination(
   { companyId, transaction }: Scope,
-  { kind, target }: Destination,
+  { kind, target }: Place,
 ): Promise<Named> {
   const { noun, collectionOf } = DESTINATION_KINDS[kind];
   return requireRow(noun, collectionOf(companyId), target, transaction);

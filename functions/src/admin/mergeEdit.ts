@@ -13,7 +13,9 @@ export interface EditRules<Values> {
   names: FieldNames<Values>;
   /** Lists that merge item by item, each with what tells its items apart. */
   lists?: {
-    [Field in keyof Values]?: Values[Field] extends (infer Item)[] ? (item: Item) => string : never;
+    [Field in keyof Values]?: Values[Field] extends (infer Item)[] | undefined
+      ? (item: Item) => string
+      : never;
   };
   /** Fields whose stored value means something to an admin, so that a refusal quotes it. */
   quoted?: (keyof Values)[];

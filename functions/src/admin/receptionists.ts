@@ -3,7 +3,12 @@
 import type { Edited } from '#domain/admin/edit';
 import { routeText } from '#domain/admin/routeText';
 import type { NumberConsent, ReceptionistInput } from '#domain/api/admin/callHandling';
-import { isEverClosed, receptionistsOf, type AutoReceptionist } from '#domain/model/callHandling';
+import {
+  hasClosedHours,
+  RECEPTIONIST_DEFAULTS,
+  receptionistsOf,
+  type AutoReceptionist,
+} from '#domain/model/callHandling';
 import { destinationOf, PHONE_NUMBERS, type PhoneNumber } from '#domain/model/phoneNumber';
 import type { User } from '#domain/model/user';
 import { displayNumber } from '#domain/phoneDisplay';
@@ -13,21 +18,16 @@ import { findRow, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
 import { editText } from './changeText';
 import { RECEPTIONIST_EDIT } from './editRules';
+import { calendarToStore, checkWaysOn, requireReachable } from './lines';
 import { requireCompanyGreeting, requireDestination, requireRoomFor } from './lookups';
 import { mergeEdit } from './mergeEdit';
 import { detachFromReceptionist, requireOwnNumber } from './numberRouting';
 import { findNamed, requireFreeName } from './uniqueNames';
 
 async function checkLinks(scope: Scope, input: ReceptionistInput): Promise<void> {
-  for (const field of ['whenClosed', 'whenNoChoice'] as const) {
-    if (input[field]?.target !== input.id) continue;
-    const message = 'Callers would go round in circles. Choose somewhere else.';
-    throw new Refusal('invalid-argument', message, { field });
-  }
-
-  const destinations = [...input.menu, input.whenClosed, input.whenNoChoice];
+  await checkWaysOn(scope, input, ['whenClosed', 'whenNoChoice']);
   await Promise.all([
-    ...destinations.map((destination) => destination && requireDestination(scope, destination)),
+    ...input.menu.map((choice) => requireReachable(scope, choice)),
     requireCompanyGreeting(scope, input.greetingId),
     requireCompanyGreeting(scope, input.closedGreetingId),
   ]);
@@ -62,7 +62,7 @@ async function moveToNumber(
 
 /** Settings that the editor hides must not hold up the deletion of what they name. */
 function withoutHiddenSettings(input: ReceptionistInput): ReceptionistInput {
-  return isEverClosed(input) ? input : { ...input, closedGreetingId: null, whenClosed: null };
+  return hasClosedHours(input) ? input : { ...input, closedGreetingId: null, whenClosed: null };
 }
 
 export async function saveReceptionist(
@@ -73,14 +73,16 @@ export async function saveReceptionist(
   const all = receptionistsByName(companyId);
 
   await makeChange(admin, 'receptionist', async (scope) => {
-    const before = await findRow(receptionistsOf(companyId), edited.id, scope.transaction);
-    const input = withoutHiddenSettings(mergeEdit(edited, before, RECEPTIONIST_EDIT));
+    const stored = await findRow(receptionistsOf(companyId), edited.id, scope.transaction);
+    const before = stored && { ...RECEPTIONIST_DEFAULTS, ...stored };
+    const merged = mergeEdit({ ...RECEPTIONIST_DEFAULTS, ...edited }, before, RECEPTIONIST_EDIT);
+    const input = withoutHiddenSettings(merged);
     if (!before) await requireRoomFor('receptionists', all);
     if (input.name !== before?.name)
       requireFreeName('receptionist', input, await findNamed(scope, all));
     await checkLinks(scope, input);
 
-    const after = { ...input, companyId, holidays: [...new Set(input.holidays)].sort() };
+    const after = { ...input, companyId, ...calendarToStore(input) };
     await moveToNumber(scope, after, before?.numberId ?? null, takeOverNumber);
     scope.transaction.set(refTo(receptionistsOf(companyId), after.id), after);
 

@@ -3,6 +3,7 @@
 import { referencesTo, type Referrers } from '#domain/admin/references';
 import type { Query } from '#domain/collection';
 import type { AnsweringRule } from '#domain/model/answeringRule';
+import { unlessEnded } from '#domain/model/calendar';
 import { MAX_CALL_HANDLERS } from '#domain/model/callHandling';
 import { extensionsOf } from '#domain/model/extension';
 import {
@@ -13,6 +14,7 @@ import {
   rulesForwardingTo,
   rulesTargeting,
 } from '#domain/queries/admin';
+import { rotasByName } from '#domain/queries/rotas';
 import { boxesOfExtension } from '#domain/queries/voicemail';
 import { Refusal } from '#domain/refusal';
 import { findRow, findRows } from '../core/database';
@@ -38,7 +40,7 @@ export async function findReferrers(scope: Scope, ids: string[]): Promise<Referr
     return { ...rule, ownerName: owner?.name ?? 'A deleted extension' };
   }
 
-  const [company, rules, numbers, boxes, receptionists, queues] = await Promise.all([
+  const [stored, rules, numbers, boxes, receptionists, queues, rotas] = await Promise.all([
     companyOf(scope),
     findBy(rulesTargeting, rulesForwardingTo).then((found) =>
       Promise.all(found.map(withOwnerName)),
@@ -47,8 +49,10 @@ export async function findReferrers(scope: Scope, ids: string[]): Promise<Referr
     findBy(boxesOfExtension, boxesGreetingWith),
     findRows(receptionistsByName(companyId), MAX_CALL_HANDLERS, transaction),
     findRows(queuesByName(companyId), MAX_CALL_HANDLERS, transaction),
+    findRows(rotasByName(companyId), MAX_CALL_HANDLERS, transaction),
   ]);
-  return { company, rules, numbers, boxes, receptionists, queues };
+  const company = { ...stored, closure: unlessEnded(stored.closure, Date.now()) };
+  return { company, rules, numbers, boxes, receptionists, queues, rotas };
 }
 
 export async function requireUnused(scope: Scope, what: string, ids: string[]): Promise<void> {

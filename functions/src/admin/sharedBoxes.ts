@@ -15,6 +15,8 @@ import { requireCompanyGreeting, requireExtensions } from './lookups';
 import { mergeEdit } from './mergeEdit';
 import { findNamed, requireFreeName } from './uniqueNames';
 
+export type MadeFor = Pick<VoicemailBox, 'queueId' | 'rotaId'>;
+
 export function refusePersonalBox(box: VoicemailBox | undefined): void {
   if (box?.kind !== 'personal') return;
   throw new Refusal('failed-precondition', 'A personal voicemail box goes with its extension.');
@@ -29,9 +31,9 @@ export async function boxesThatMayClash(scope: Scope, name: string): Promise<Voi
 export function writeSharedBox(
   { companyId, transaction }: Scope,
   input: SharedBoxInput,
-  queueId: string | null,
+  { queueId = null, rotaId = null }: MadeFor = {},
 ): VoicemailBox {
-  const box: VoicemailBox = { ...input, companyId, queueId, kind: 'shared' };
+  const box: VoicemailBox = { ...input, companyId, queueId, rotaId, kind: 'shared' };
   transaction.set(refTo(voicemailBoxesOf(companyId), box.id), box);
   return box;
 }
@@ -48,7 +50,7 @@ export async function saveSharedBox(edited: Edited<SharedBoxInput>, admin: User)
     await requireCompanyGreeting(scope, input.greetingId);
 
     if (before) cancelPinIfAnyoneLeaves(scope.transaction, before, input.memberExtensionIds);
-    const after = writeSharedBox(scope, input, before?.queueId ?? null);
+    const after = writeSharedBox(scope, input, before);
     const what = `the voicemail box “${after.name}”`;
     return { summary: editText(what, before, after, SHARED_BOX_EDIT.names) };
   });

@@ -12,7 +12,7 @@ import { samplesOf, storeClip } from '../audio/clips';
 import { isSilent } from '../audio/silence';
 import { createOnce } from '../core/createOnce';
 import { findRow } from '../core/database';
-import { sendAlert } from '../push/send';
+import { sendAlerts } from '../push/send';
 import { requestTranscript } from '../transcripts/requestTranscript';
 import { memberUserIds } from './boxes';
 import { emailVoicemail } from './email';
@@ -50,8 +50,12 @@ async function createVoicemail({ wav, ...details }: Recording): Promise<Voicemai
 /**
  * Safe to repeat. It rejects while the media store is down, so keep the recording until it resolves.
  * Undefined means that there is nothing to keep: no message was left, or the box has gone.
+ * Those who were on call for it are alerted whatever they have muted.
  */
-export async function storeVoicemail(recording: Recording): Promise<Voicemail | undefined> {
+export async function storeVoicemail(
+  recording: Recording,
+  onCallUserIds: string[] = [],
+): Promise<Voicemail | undefined> {
   const { id, companyId, boxId } = recording;
   const [box, stored] = await Promise.all([
     findRow(voicemailBoxesOf(companyId), boxId),
@@ -65,7 +69,12 @@ export async function storeVoicemail(recording: Recording): Promise<Voicemail | 
     describeVoicemail(voicemail, box),
     findRow(boxSettingsOf(companyId), boxId),
   ]);
-  await sendAlert(userIds, 'voicemail', alert, `voicemail/${id}`);
+  const onCall = {
+    userIds: userIds.filter((userId) => onCallUserIds.includes(userId)),
+    kind: null,
+    alert,
+  };
+  await sendAlerts([onCall, { userIds, kind: 'voicemail', alert }], `voicemail/${id}`);
   await emailVoicemail(voicemail, boxSettings?.emailUserIds ?? []);
   await requestTranscript(voicemail);
   return voicemail;

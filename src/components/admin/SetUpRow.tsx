@@ -21,6 +21,8 @@ const KIND_NAMES: Record<Reference['kind'], string> = {
   voicemailBox: 'Voicemail box',
   receptionist: 'Receptionist',
   queue: 'Queue',
+  rota: 'On-call rota',
+  closure: 'Company setting',
   supportDesk: 'Company setting',
   emergency: 'Company setting',
 };
@@ -31,6 +33,7 @@ const EDITORS = {
   voicemailBox: 'AdminBox',
   receptionist: 'AdminReceptionist',
   queue: 'AdminQueue',
+  rota: 'AdminRota',
 } as const;
 
 export function SetUpRow({ item, remark, onOpen }: SetUpRowProps): ReactNode {
@@ -42,6 +45,7 @@ export function SetUpRow({ item, remark, onOpen }: SetUpRowProps): ReactNode {
     if (kind === 'rule') navigate('RuleEditor', { extensionId, ruleId: id });
     else if (kind === 'supportDesk') navigate('AdminSupportDesk');
     else if (kind === 'emergency') navigate('AdminEmergency');
+    else if (kind === 'closure') navigate('AdminCloseNow');
     else dispatch(StackActions.push(EDITORS[kind], { id }));
   }
 

@@ -24,6 +24,11 @@ export const EXPLANATIONS = {
     title: 'No queues yet',
     hint: 'A queue rings a whole team, like Sales. Callers hear music until someone is free.',
   },
+  rota: {
+    icon: SUBJECT_ICONS.rota,
+    title: 'No rotas yet',
+    hint: 'A rota says who is on call each week. Send a menu key, closed hours or a queue’s overflow to it.',
+  },
   voicemailBox: {
     icon: SUBJECT_ICONS.voicemailBox,
     title: 'No shared boxes yet',

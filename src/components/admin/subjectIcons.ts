@@ -3,7 +3,10 @@
 import type { ChangeSubject } from '#domain/model/change';
 import type { IconName } from '../../theme/iconName';
 
-export const SUBJECT_ICONS: Record<ChangeSubject | 'supportDesk' | 'emergency', IconName> = {
+export const SUBJECT_ICONS: Record<
+  ChangeSubject | 'supportDesk' | 'emergency' | 'closure',
+  IconName
+> = {
   company: 'business-outline',
   person: 'people-outline',
   extension: 'keypad-outline',
@@ -12,6 +15,8 @@ export const SUBJECT_ICONS: Record<ChangeSubject | 'supportDesk' | 'emergency', 
   voicemailBox: 'recording-outline',
   receptionist: 'headset-outline',
   queue: 'hourglass-outline',
+  rota: 'calendar-outline',
+  closure: 'moon-outline',
   recording: 'radio-button-on-outline',
   greeting: 'mic-outline',
   music: 'musical-notes-outline',

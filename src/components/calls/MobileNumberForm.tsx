@@ -63,7 +63,8 @@ export function MobileNumberForm({ earlier, onSent }: MobileNumberFormProps): Re
         </Stack>
         <Words tone="quiet">
           When data is poor, Dialfinch rings your mobile and connects you over the mobile network.
-          Colleagues and the people you call never see this number.
+          It also rings it for any on-call rota that you’re on. Colleagues and the people you call
+          never see this number.
         </Words>
       </Pane>
       {user.mobileNumber && <VerifiedNumber number={user.mobileNumber} />}

@@ -14,7 +14,7 @@ const PLAIN: Look = { icon: 'arrow-down', tone: 'accent' };
 const LOOKS: (Look & { types: CallEventType[] })[] = [
   { icon: 'call', tone: 'accent', types: ['dialled', 'numberReached'] },
   { icon: 'person', tone: 'accent', types: ['extensionReached', 'screened'] },
-  { icon: 'people', tone: 'accent', types: ['queueReached'] },
+  { icon: 'people', tone: 'accent', types: ['queueReached', 'rotaReached'] },
   {
     icon: 'keypad',
     tone: 'accent',
@@ -22,7 +22,7 @@ const LOOKS: (Look & { types: CallEventType[] })[] = [
   },
   { icon: 'moon', tone: 'accent', types: ['closed', 'doNotDisturb'] },
   { icon: 'options', tone: 'accent', types: ['ruleApplied'] },
-  { icon: 'notifications', tone: 'accent', types: ['devicesRung', 'numberRung'] },
+  { icon: 'notifications', tone: 'accent', types: ['devicesRung', 'numberRung', 'onCallRung'] },
   { icon: 'arrow-redo', tone: 'accent', types: ['forwarded', 'forwardedOutside', 'transferred'] },
   { icon: 'person-add', tone: 'accent', types: ['consulted', 'partyAdded'] },
   { icon: 'swap-horizontal', tone: 'accent', types: ['moved'] },
@@ -34,7 +34,14 @@ const LOOKS: (Look & { types: CallEventType[] })[] = [
   {
     icon: 'close',
     tone: 'danger',
-    types: ['ringFailed', 'noPhone', 'queueUnstaffed', 'callBackUnanswered', 'wrongPin'],
+    types: [
+      'ringFailed',
+      'noPhone',
+      'onCallSkipped',
+      'queueUnstaffed',
+      'callBackUnanswered',
+      'wrongPin',
+    ],
   },
   { icon: 'ban', tone: 'danger', types: ['refused', 'forwardingRefused', 'blocked'] },
   { icon: 'alert', tone: 'danger', types: ['serverDown', 'messageLost', 'forwardingLoop'] },

@@ -6,10 +6,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { Extension } from '#domain/model/extension';
 import { useExtension } from '../../hooks/directory/useExtension';
 import { DirectorySheet } from '../directory/DirectorySheet';
+import { ExtensionRow } from '../directory/ExtensionRow';
 import { Button } from '../ui/Button';
-import { Monogram } from '../ui/Monogram';
-import { RoundButton } from '../ui/RoundButton';
-import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Labelled, type Binding } from './Labelled';
 import { Opener } from './Opener';
@@ -48,45 +46,37 @@ export function ExtensionField<Values extends FieldValues, Valid>({
   );
 }
 
-function ChosenRow({
-  extensionId,
-  onRemove,
-}: {
-  extensionId: string;
-  onRemove(): void;
-}): ReactNode {
-  const { row, loading } = useExtension(extensionId);
-  const name = row?.name ?? (loading ? 'Loading…' : 'Deleted extension');
-  return (
-    <Row
-      title={name}
-      detail={row && `Ext. ${row.number}`}
-      leading={<Monogram name={row?.name ?? ''} size={40} />}
-      actions={
-        <RoundButton icon="remove" tone="danger" label={`Remove ${name}`} onPress={onRemove} />
-      }
-    />
-  );
-}
-
 export function ExtensionsField<Values extends FieldValues, Valid>({
   control,
   name,
   label,
   hint,
   isOffered,
-}: ExtensionFieldProps<Values, Valid>): ReactNode {
+  ordered,
+}: ExtensionFieldProps<Values, Valid> & { ordered?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
   const ids: string[] = field.value;
 
   const toggle = (id: string): void => field.onChange(toggled(ids, id));
+  const without = (place: number): string[] => ids.filter((_id, other) => other !== place);
+
+  function moveUp(id: string, place: number): void {
+    const others = without(place);
+    field.onChange([...others.slice(0, place - 1), id, ...others.slice(place - 1)]);
+  }
 
   return (
     <Labelled label={label} hint={hint} error={fieldState.error?.message}>
       <Stack gap="sm">
-        {ids.map((id) => (
-          <ChosenRow key={id} extensionId={id} onRemove={() => toggle(id)} />
+        {ids.map((id, place) => (
+          <ExtensionRow
+            // Whoever takes over a leaver's turn may be listed twice.
+            key={ids.indexOf(id) === place ? id : place}
+            extensionId={id}
+            onMoveUp={ordered && place > 0 ? () => moveUp(id, place) : undefined}
+            onRemove={() => field.onChange(without(place))}
+          />
         ))}
         <Button
           look="glass"

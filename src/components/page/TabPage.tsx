@@ -8,18 +8,21 @@ import { SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
+import { ClosureBar } from './ClosureBar';
 import { OfflineBar } from './OfflineBar';
 import { Sky } from './Sky';
 
 interface TabPageProps {
   title: string;
   actions?: ReactNode;
+  /** Status strips of this tab's own. */
+  bars?: ReactNode;
   /** Segments or a search box, which stay put while the content scrolls. */
   controls?: ReactNode;
   children: ReactNode;
 }
 
-export function TabPage({ title, actions, controls, children }: TabPageProps): ReactNode {
+export function TabPage({ title, actions, bars, controls, children }: TabPageProps): ReactNode {
   return (
     <Sky footroom={useBottomTabBarHeight()}>
       <Stack across gap="sm" style={styles.bar}>
@@ -35,6 +38,8 @@ export function TabPage({ title, actions, controls, children }: TabPageProps): R
         {actions}
       </Stack>
       <OfflineBar />
+      <ClosureBar />
+      {bars}
       {controls && (
         <Stack gap="row" style={styles.controls}>
           {controls}

@@ -4,6 +4,7 @@ import type { Greeting, MusicOnHold } from '#domain/model/audio';
 import type { AutoReceptionist, Queue } from '#domain/model/callHandling';
 import type { Change } from '#domain/model/change';
 import type { PhoneNumber } from '#domain/model/phoneNumber';
+import type { Rota } from '#domain/model/rota';
 import type { VoicemailBox } from '#domain/model/voicemail';
 import { displayNumber } from '#domain/phoneDisplay';
 import {
@@ -14,6 +15,7 @@ import {
   receptionistsByName,
   sharedBoxesByName,
 } from '#domain/queries/admin';
+import { rotasByName } from '#domain/queries/rotas';
 import { greetingsOwnedBy } from '#domain/queries/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
@@ -38,6 +40,10 @@ export function useReceptionists(search: string = ''): LiveRows<AutoReceptionist
 
 export function useQueues(search: string = ''): LiveRows<Queue> {
   return useNamedList(queuesByName(useAccount().company.id), search);
+}
+
+export function useRotas(search: string = ''): LiveRows<Rota> {
+  return useNamedList(rotasByName(useAccount().company.id), search);
 }
 
 export function useSharedBoxes(search: string = ''): LiveRows<VoicemailBox> {

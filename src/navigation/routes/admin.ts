@@ -8,11 +8,15 @@ import { QueueScreen } from '../../screens/admin/callHandling/QueueScreen';
 import { QueuesScreen } from '../../screens/admin/callHandling/QueuesScreen';
 import { ReceptionistScreen } from '../../screens/admin/callHandling/ReceptionistScreen';
 import { ReceptionistsScreen } from '../../screens/admin/callHandling/ReceptionistsScreen';
+import { RotaScreen } from '../../screens/admin/callHandling/RotaScreen';
+import { RotasScreen } from '../../screens/admin/callHandling/RotasScreen';
 import { TryCallScreen } from '../../screens/admin/callHandling/TryCallScreen';
 import { ChangesScreen } from '../../screens/admin/company/ChangesScreen';
+import { CloseNowScreen } from '../../screens/admin/company/CloseNowScreen';
 import { CompanyScreen } from '../../screens/admin/company/CompanyScreen';
 import { DestinationsScreen } from '../../screens/admin/company/DestinationsScreen';
 import { AdminEmergencyScreen } from '../../screens/admin/company/EmergencyScreen';
+import { OpeningHoursScreen } from '../../screens/admin/company/OpeningHoursScreen';
 import { RecordingScreen } from '../../screens/admin/company/RecordingScreen';
 import { AdminSupportDeskScreen } from '../../screens/admin/company/SupportDeskScreen';
 import { FreeNumbersScreen } from '../../screens/admin/numbers/FreeNumbersScreen';
@@ -76,6 +80,10 @@ export const adminRoutes = {
   AdminReceptionist: route<Editor>('admin/receptionist', () => ReceptionistScreen),
   AdminQueues: route('admin/queues', () => QueuesScreen),
   AdminQueue: route<Editor>('admin/queue', () => QueueScreen),
+  AdminRotas: route('admin/rotas', () => RotasScreen),
+  AdminRota: route<Editor>('admin/rota', () => RotaScreen),
+  AdminOpeningHours: route('admin/opening-hours', () => OpeningHoursScreen),
+  AdminCloseNow: route('admin/close-now', () => CloseNowScreen),
   AdminBoxes: route('admin/voicemail-boxes', () => BoxesScreen),
   AdminBox: route<Editor>('admin/voicemail-box', () => BoxScreen),
   AdminGreetings: route('admin/greetings', () => CompanyGreetingsScreen),

@@ -4,6 +4,7 @@ import { AnsweringRulesScreen } from '../../screens/myPhone/AnsweringRulesScreen
 import { BlockedNumbersScreen } from '../../screens/myPhone/BlockedNumbersScreen';
 import { DeskPhoneScreen } from '../../screens/myPhone/DeskPhoneScreen';
 import { MyPhoneScreen } from '../../screens/myPhone/MyPhoneScreen';
+import { OnCallScreen } from '../../screens/myPhone/OnCallScreen';
 import { RuleEditorScreen } from '../../screens/myPhone/RuleEditorScreen';
 import { route } from '../route';
 
@@ -14,6 +15,7 @@ export const myPhoneRoutes = {
     'rules/:extensionId/edit',
     () => RuleEditorScreen,
   ),
+  OnCall: route('my-phone/on-call', () => OnCallScreen),
   BlockedNumbers: route('my-phone/blocked', () => BlockedNumbersScreen),
   DeskPhone: route('my-phone/desk', () => DeskPhoneScreen),
 };

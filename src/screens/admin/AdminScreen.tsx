@@ -7,6 +7,7 @@ import type { PlanFeature } from '#domain/plan';
 import { Checklist } from '../../components/admin/Checklist';
 import { DeadEnds } from '../../components/admin/DeadEnds';
 import { EmergencyWarning } from '../../components/admin/EmergencyWarning';
+import { CloseNowRow } from '../../components/admin/hours/CloseNowRow';
 import { SUBJECT_ICONS } from '../../components/admin/subjectIcons';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -61,16 +62,28 @@ const SECTIONS: Record<string, Door[]> = {
       detail: 'What customers dial, and where it goes',
     },
     {
+      to: 'AdminOpeningHours',
+      icon: 'storefront-outline',
+      title: 'Opening hours',
+      detail: 'When you’re open, and your holidays',
+    },
+    {
       to: 'AdminReceptionists',
       icon: SUBJECT_ICONS.receptionist,
       title: 'Receptionists',
-      detail: '“Press 1” menus and opening hours',
+      detail: 'A welcome, and a “Press 1” menu',
     },
     {
       to: 'AdminQueues',
       icon: SUBJECT_ICONS.queue,
       title: 'Queues',
       detail: 'Ring a whole team while callers hold',
+    },
+    {
+      to: 'AdminRotas',
+      icon: SUBJECT_ICONS.rota,
+      title: 'On-call rotas',
+      detail: 'Who takes urgent calls each week',
     },
     {
       to: 'AdminBoxes',
@@ -155,6 +168,7 @@ export function AdminScreen(): ReactNode {
         <EmergencyWarning />
         <DeadEnds />
         <Checklist />
+        <CloseNowRow />
         {Object.entries(SECTIONS).map(([title, doors]) => (
           <Section key={title} title={title}>
             {doors.map(

@@ -9,6 +9,7 @@ import { LineBadge } from '../../components/calls/LineBadge';
 import { RecentCalls } from '../../components/calls/RecentCalls';
 import { TabPage } from '../../components/page/TabPage';
 import { MissedCalls } from '../../components/ringBack/MissedCalls';
+import { OnCallBars } from '../../components/rota/OnCallBars';
 import { Segments } from '../../components/ui/Segments';
 import { useOpenRingBacks } from '../../hooks/ringBack/useRingBacks';
 import { useFirstPermissionRequest } from '../../hooks/ringCheck/useFirstPermissionRequest';
@@ -31,6 +32,7 @@ export function CallsTab(): ReactNode {
     <TabPage
       title="Calls"
       actions={<LineBadge />}
+      bars={<OnCallBars />}
       controls={
         <>
           <Segments

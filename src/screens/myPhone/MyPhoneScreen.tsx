@@ -13,6 +13,7 @@ import { LinkRow } from '../../components/ui/LinkRow';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAccount } from '../../context/AccountContext';
+import { useMyRotas } from '../../hooks/cover/useMyRotas';
 import { useCallHandling } from '../../hooks/myPhone/useCallHandling';
 import { useQueues } from '../../hooks/myPhone/useQueues';
 import { countText } from '../../utils/countText';
@@ -22,6 +23,7 @@ function IncomingSection({ extension }: { extension: Extension }): ReactNode {
   const blocked = useAccount().user.preferences.blockedNumbers.length;
   const screening = useCallHandling('screeningOn');
   const queueCalls = useCallHandling('takesQueueCalls');
+  const rotas = useMyRotas().rows;
   const ownQueues = useQueues().rows.filter((queue) =>
     queue.memberExtensionIds.includes(extension.id),
   );
@@ -47,6 +49,14 @@ function IncomingSection({ extension }: { extension: Extension }): ReactNode {
           title="Take queue calls"
           detail={ownQueues.map(({ name }) => name).join(', ')}
           {...queueCalls}
+        />
+      )}
+      {rotas.length > 0 && (
+        <LinkRow
+          icon="calendar-outline"
+          title="On call"
+          detail={rotas.map(({ name }) => name).join(', ')}
+          onPress={() => navigate('OnCall')}
         />
       )}
       <LinkRow

@@ -9,6 +9,7 @@ import { adminCalls } from './areas/adminCalls';
 import { adminCompany } from './areas/adminCompany';
 import { calls } from './areas/calls';
 import { chat } from './areas/chat';
+import { cover } from './areas/cover';
 import { meetings } from './areas/meetings';
 import { messages } from './areas/messages';
 import { reports } from './areas/reports';
@@ -16,7 +17,17 @@ import { settings } from './areas/settings';
 import { guideTo, type Area } from './guide';
 import { addWordyCompany } from './wordyCompany';
 
-const AREAS = { calls, messages, chat, meetings, settings, reports, adminCompany, adminCalls };
+const AREAS = {
+  calls,
+  messages,
+  chat,
+  meetings,
+  settings,
+  reports,
+  adminCompany,
+  adminCalls,
+  cover,
+};
 
 test('the tour stops at every route', () => {
   const stops = Object.values(AREAS).flatMap((area) => Object.keys(area.stops));

@@ -2,9 +2,12 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { companyScope } from '#domain/mediaKeys';
 import { forAdmins, type AccessRows, type Scene } from '../../support/access';
 import { menuLeadingTo, queueOf } from '../../support/admin';
+import { OFFICE_HOURS, rotaWith } from '../../support/callHandlingRows';
 import { addDirectNumber } from '../../support/company';
 import { addToneClip } from '../../support/media';
 
@@ -29,6 +32,10 @@ export const rows: AccessRows = {
     input: ({ number, employee }) => menuLeadingTo(employee, { numberId: number.id }),
   },
   saveQueue: { ...namingOurs, input: ({ employee }) => queueOf([employee]) },
+  saveRota: {
+    ...namingOurs,
+    input: ({ employee }) => rotaWith({ turnExtensionIds: [employee.extensionId] }),
+  },
   saveSharedBox: {
     ...namingOurs,
     input: ({ employee }) => ({
@@ -48,6 +55,16 @@ export const rows: AccessRows = {
     outsider: 'permission-denied',
     input: async (scene) => ({ ...(await ourSound(scene)), playing: true }),
   },
+
+  saveOpeningHours: {
+    ...onOwnCompany,
+    input: () => ({ openingHours: [OFFICE_HOURS], holidays: [] }),
+  },
+  closeNow: {
+    ...onOwnCompany,
+    input: () => ({ until: Date.now() + millisecondsInHour, greetingId: null }),
+  },
+  reopenNow: { ...onOwnCompany, input: () => ({}) },
 
   saveCompanyDetails: {
     ...onOwnCompany,

@@ -70,7 +70,7 @@ test('saving a queue twice makes one voicemail box and one log entry', async () 
 
 test('a queue cannot overflow to a number that the company bars', async () => {
   const { act, tom } = await addOffice();
-  const queue = queueOf([tom], { overflowAction: 'forward', overflowE164: '+449098790123' });
+  const queue = queueOf([tom], { overflowTo: { kind: 'number', target: '+449098790123' } });
   await expect(act('saveQueue', queue)).rejects.toThrow('Premium-rate numbers');
 });
 

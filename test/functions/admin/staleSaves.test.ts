@@ -4,17 +4,10 @@ import { answeringRulesOf } from '#domain/model/answeringRule';
 import { queuesOf, receptionistsOf } from '#domain/model/callHandling';
 import { COMPANIES } from '#domain/model/company';
 import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
-import { addOffice, menuLeadingTo, queueOf } from '../../support/admin';
+import { addOffice, edited, menuLeadingTo, queueOf } from '../../support/admin';
 import { ruleFor } from '../../support/callHandlingRows';
 import { addDirectNumber, addEmployee } from '../../support/company';
 import { findRow } from '../../support/server';
-
-/** What an editor that opened with `from` sends. */
-const edited = <Values extends object>(from: Values, changes: Partial<Values>) => ({
-  ...from,
-  ...changes,
-  edit: { from: { ...from }, overruled: [] },
-});
 
 test('queue members, holidays and countries add up', async () => {
   const { company, admin, tom, act } = await addOffice();

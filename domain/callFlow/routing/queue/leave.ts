@@ -2,7 +2,12 @@
 
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import { queuesOf } from '../../../model/callHandling';
+import {
+  queuesOf,
+  settingsOfQueue,
+  type Destination,
+  type Queue,
+} from '../../../model/callHandling';
 import { recordEvent } from '../../flow/events';
 import { findOwn, type Flow } from '../../flow/flow';
 import { sayGoodbye } from '../../flow/legs';
@@ -10,8 +15,11 @@ import type { Next, QueueWait } from '../../state/activity';
 import type { Leg } from '../../state/call';
 import type { JoinedWait } from '../../state/queueing';
 import { giveUp } from '../voicemail';
-import { overflow } from './overflow';
 import { secondsLeft } from './wait';
+
+export function voicemailOfQueue({ overflowBoxId }: Queue): Destination {
+  return { kind: 'voicemailBox', target: overflowBoxId };
+}
 
 export function recordWait(flow: Flow, joinedAt: number | null, at: number): void {
   if (joinedAt === null) return;
@@ -33,5 +41,5 @@ export async function leaveQueue(flow: Flow, leg: Leg, wait: JoinedWait): Promis
   const queue = await findOwn(flow, queuesOf, queueId);
   if (!queue) return giveUp(leg);
   if (secondsLeft(flow, queue, joinedAt) > 0) recordEvent(flow, { type: 'queueUnstaffed' });
-  return overflow(flow, leg, queue);
+  return settingsOfQueue(queue).overflowTo ?? voicemailOfQueue(queue);
 }

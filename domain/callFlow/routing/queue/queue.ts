@@ -2,7 +2,7 @@
 
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import { queuesOf, type Queue } from '../../../model/callHandling';
+import { queuesOf, settingsOfQueue, type Queue } from '../../../model/callHandling';
 import { queueTurnsOf } from '../../../model/queueState';
 import { ticketsWithoutRing } from '../../../queries/queues';
 import { named, recordEvent } from '../../flow/events';
@@ -14,11 +14,12 @@ import { readAhead } from '../../flow/readAhead';
 import type { Next, QueueWait } from '../../state/activity';
 import type { Leg } from '../../state/call';
 import { offersIn, ticketOf } from '../../state/queueing';
+import { findClosing, turnAway } from '../closed';
 import { greetingSounds } from '../greetings';
 import { giveUp } from '../voicemail';
 import { findFreeAgents, isStaffedFor, type Agent } from './agents';
 import { match, SHORTEST_RING_MS } from './match';
-import { leaveQueue, leaveToBeRungBack, recordWait } from './leave';
+import { leaveQueue, leaveToBeRungBack, recordWait, voicemailOfQueue } from './leave';
 import { requestDispatch } from './requestDispatch';
 import { holdCaller, ringAgents, secondsLeft, secondsUntil, type QueuedCaller } from './wait';
 
@@ -88,6 +89,13 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
   const queue = await findOwn(flow, queuesOf, queueId);
   if (!queue) return giveUp(leg);
 
+  const hours = settingsOfQueue(queue);
+  const closing = await findClosing(flow, leg, hours);
+  recordEvent(flow, { type: 'queueReached', queue: named(queue) });
+  leg.origin.via = queue.name;
+  leg.boxId ??= queue.overflowBoxId;
+  if (closing) return turnAway(flow, leg, closing, hours.whenClosed ?? voicemailOfQueue(queue));
+
   const wait: QueueWait = {
     kind: 'queued',
     queueId,
@@ -98,10 +106,7 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
     rests: [],
     lastAgentId: null,
   };
-  recordEvent(flow, { type: 'queueReached', queue: named(queue) });
-  leg.origin.via = queue.name;
   leg.activity = wait;
-  leg.boxId ??= queue.overflowBoxId;
 
   const sounds = await greetingSounds(flow, queue.greetingId, say('one-moment-please'));
   if (!sounds) return keepWaiting(flow, leg, wait, true);

@@ -28,12 +28,13 @@ async function fileMessage({
   switchId,
   recording,
   details,
+  onCallUserIds,
 }: Extract<Effect, { kind: 'storeVoicemail' }>): Promise<void> {
   const file = await controlOf(switchId).readRecording(recording);
   if (!file) return;
 
   const wav = withTrueLengths(file);
-  const voicemail = wav && (await storeVoicemail({ ...details, wav }));
+  const voicemail = wav && (await storeVoicemail({ ...details, wav }, onCallUserIds));
   if (!voicemail && callId) {
     await transact(callId, (reader, call) =>
       applyChange(reader, call, Date.now(), (flow) => withdrawMessage(flow, details.id)),
@@ -45,9 +46,9 @@ async function fileMessage({
 }
 
 function alertMissedCall(effect: Extract<Effect, { kind: 'alertMissedCall' }>): Promise<unknown> {
-  const { userId, alert, callLogId, earlierAlerts } = effect;
+  const { userId, alert, callLogId, earlierAlerts, isOnCall } = effect;
   const occasion = earlierAlerts ? `call/${callLogId}/${earlierAlerts}` : `call/${callLogId}`;
-  return sendAlert([userId], 'missedCall', alert, occasion);
+  return sendAlert([userId], isOnCall ? null : 'missedCall', alert, occasion);
 }
 
 /** The modem's own words, for an operator whose trunk spoils faxes. */

@@ -1,18 +1,20 @@
-// ─── Admin: choosing where in the company a call goes ────────────────────────
+// ─── Admin: choosing where a call goes ───────────────────────────────────────
 
 import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { isSpare, type Named } from '#domain/admin/destinationKinds';
-import type { Destination } from '#domain/model/callHandling';
+import { DIRECTORY, type Destination } from '#domain/model/callHandling';
 import { useDestination } from '../../../hooks/admin/usePlaces';
 import { SPACE } from '../../../theme/metrics';
 import { useIsWide } from '../../../theme/useIsWide';
 import { DirectoryPicker } from '../../directory/DirectorySheet';
 import type { Binding } from '../../form/Labelled';
 import { Gutters } from '../../ui/Gutters';
+import { OptionRow } from '../../ui/OptionRow';
 import { Segments, type Segment } from '../../ui/Segments';
+import { OutsideNumberForm } from './OutsideNumberForm';
 import { PickerField, type Optional } from './PickerField';
 import { PlaceList } from './PlaceField';
 
@@ -29,9 +31,12 @@ interface DestinationPickerProps {
 const SHELVES: Segment<Shelf>[] = [
   { value: 'extension', label: 'Person' },
   { value: 'queue', label: 'Team queue' },
+  { value: 'rota', label: 'On-call rota' },
+  { value: 'number', label: 'Outside number' },
   { value: 'voicemailBox', label: 'Shared voicemail' },
   { value: 'personalBox', label: 'Person’s voicemail' },
-  { value: 'receptionist', label: 'Another menu' },
+  { value: 'receptionist', label: 'Menu' },
+  { value: 'directory', label: 'Directory' },
 ];
 
 const WHAT_HAPPENS: Record<Destination['kind'], string> = {
@@ -39,6 +44,9 @@ const WHAT_HAPPENS: Record<Destination['kind'], string> = {
   queue: 'rings the team',
   voicemailBox: 'takes a message',
   receptionist: 'plays that menu',
+  rota: 'rings whoever is on call',
+  number: 'rings that outside number',
+  directory: 'finds a person by name',
 };
 
 export function whatHappensAt({ kind }: Destination, place: Named | null): string {
@@ -61,38 +69,62 @@ function Strip({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function DestinationPicker({
+function ShelfContent({
   chosen,
   onPick,
   shelf,
-  onShelf,
-}: DestinationPickerProps): ReactNode {
+}: Omit<DestinationPickerProps, 'onShelf'>): ReactNode {
+  const chosenHere = chosen?.kind === shelf ? chosen.target : null;
+  switch (shelf) {
+    case 'extension':
+      return <DirectoryPicker onPick={({ id }) => onPick({ kind: 'extension', target: id })} />;
+    case 'personalBox':
+      return (
+        <DirectoryPicker
+          onPick={({ voicemailBoxId }) => onPick({ kind: 'voicemailBox', target: voicemailBoxId })}
+        />
+      );
+    case 'number':
+      return (
+        <OutsideNumberForm
+          chosen={chosenHere}
+          onPick={(target) => onPick({ kind: shelf, target })}
+        />
+      );
+    case 'directory':
+      return (
+        <Gutters>
+          <OptionRow
+            title="Find people by name"
+            detail="Callers spell a first or last name on their keypad."
+            chosen={chosenHere !== null}
+            onPress={() => onPick(DIRECTORY)}
+          />
+        </Gutters>
+      );
+    default:
+      return (
+        <PlaceList
+          kind={shelf}
+          chosen={chosenHere}
+          onPick={(target) => onPick({ kind: shelf, target })}
+        />
+      );
+  }
+}
+
+export function DestinationPicker({ onShelf, ...content }: DestinationPickerProps): ReactNode {
   return (
     <>
       <Strip>
         <Segments<Shelf>
           label="Send callers to"
           segments={SHELVES}
-          value={shelf}
+          value={content.shelf}
           onChange={onShelf}
         />
       </Strip>
-      {shelf === 'extension' && (
-        <DirectoryPicker onPick={({ id }) => onPick({ kind: 'extension', target: id })} />
-      )}
-      {shelf === 'personalBox' && (
-        <DirectoryPicker
-          onPick={({ voicemailBoxId }) => onPick({ kind: 'voicemailBox', target: voicemailBoxId })}
-        />
-      )}
-      {shelf !== 'extension' && shelf !== 'personalBox' && (
-        <PlaceList
-          key={shelf}
-          kind={shelf}
-          chosen={chosen?.target ?? null}
-          onPick={(target) => onPick({ kind: shelf, target })}
-        />
-      )}
+      <ShelfContent key={content.shelf} {...content} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-// ─── Admin: choosing a queue, a shared box or a receptionist ─────────────────
+// ─── Admin: choosing a queue, a shared box, a receptionist or a rota ─────────
 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -24,6 +24,7 @@ const EDITORS: Record<PlaceKind, AdminDoor> = {
   queue: 'AdminQueue',
   voicemailBox: 'AdminBox',
   receptionist: 'AdminReceptionist',
+  rota: 'AdminRota',
 };
 
 export function PlaceList({ kind, chosen, onPick }: PlaceListProps): ReactNode {

@@ -4,20 +4,20 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
 import type { QueueInput } from '#domain/api/admin/callHandling';
-import { countText } from '../../../utils/countText';
 import { ChoiceField, PillsField } from '../../form/ChoiceField';
 import { ExtensionsField } from '../../form/ExtensionField';
 import { SwitchField } from '../../form/SwitchField';
-import { PhoneField, TextField } from '../../form/TextField';
-import type { Choice } from '../../ui/ChoiceSheet';
+import { TextField } from '../../form/TextField';
 import { Section } from '../../ui/Section';
+import { LineHoursFields } from '../hours/LineHoursFields';
+import { DestinationField } from '../pickers/DestinationField';
 import { GreetingField } from '../pickers/GreetingField';
+import { lengthChoices } from '../pickers/lengthChoices';
 import { PlaceField } from '../pickers/PlaceField';
 import { RingBackDeadlineField } from '../pickers/RingBackDeadlineField';
-import type { TypedQueue } from './queueForm';
 
 interface QueueFieldsProps {
-  control: Control<TypedQueue, unknown, QueueInput>;
+  control: Control<QueueInput, unknown, QueueInput>;
   isNew: boolean;
 }
 
@@ -31,27 +31,15 @@ const STRATEGY_HINTS = {
   rotating: 'One person rings at a time, so calls are shared out evenly.',
 };
 
-const OVERFLOW_ACTIONS = [
-  { value: 'voicemail', label: 'Take a message' },
-  { value: 'forward', label: 'Forward the call' },
-];
+const OWN_MESSAGES_HINT = 'While the queue is closed, or if an outside number doesn’t answer.';
 
 const USUAL_WAITS_SEC = [15, 30, 60, 120, 300, 600, 1200, 1800];
 
-function waitChoices(currentSec: number): Choice<number>[] {
-  const waits = [...new Set([...USUAL_WAITS_SEC, currentSec])].sort((a, b) => a - b);
-  return waits.map((value) => ({
-    value,
-    label: value % 60 === 0 ? countText(value / 60, 'minute') : countText(value, 'second'),
-  }));
-}
-
 export function QueueFields({ control, isNew }: QueueFieldsProps): ReactNode {
-  const [strategy, maxWaitSec, overflowAction] = useWatch({
+  const [strategy, maxWaitSec, overflowTo] = useWatch({
     control,
-    name: ['strategy', 'maxWaitSec', 'overflowAction'],
+    name: ['strategy', 'maxWaitSec', 'overflowTo'],
   });
-  const forwards = overflowAction === 'forward';
 
   return (
     <>
@@ -82,25 +70,22 @@ export function QueueFields({ control, isNew }: QueueFieldsProps): ReactNode {
           control={control}
           name="maxWaitSec"
           label="Longest wait"
-          choices={waitChoices(maxWaitSec)}
+          choices={lengthChoices(USUAL_WAITS_SEC, maxWaitSec)}
         />
       </Section>
-      <PillsField control={control} name="overflowAction" label="Then" choices={OVERFLOW_ACTIONS} />
-      {forwards && (
-        <PhoneField
+      <DestinationField control={control} name="overflowTo" label="Then" none="Take a message" />
+      {overflowTo?.kind !== 'voicemailBox' && (
+        <PlaceField
           control={control}
-          name="overflowE164"
-          label="Forward to"
-          hint="An outside number, such as an answering service."
+          name="overflowBoxId"
+          kind="voicemailBox"
+          label="Messages go to"
+          hint={overflowTo ? OWN_MESSAGES_HINT : undefined}
+          none={isNew ? 'A new voicemail box for this team' : undefined}
         />
       )}
-      <PlaceField
-        control={control}
-        name="overflowBoxId"
-        kind="voicemailBox"
-        label={forwards ? 'If that fails, messages go to' : 'Messages go to'}
-        none={isNew ? 'A new voicemail box for this team' : undefined}
-      />
+
+      <LineHoursFields otherwise="Take a message" />
 
       <Section title="Ringing back">
         <SwitchField

@@ -1,26 +1,18 @@
 // ─── Admin: everything that a receptionist does ──────────────────────────────
 
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 
-import { zoneCity } from '#domain/admin/timeZone';
-import { isEverClosed } from '#domain/model/callHandling';
-import { useAccount } from '../../../context/AccountContext';
 import { SwitchField } from '../../form/SwitchField';
 import { TextField } from '../../form/TextField';
 import { Section } from '../../ui/Section';
+import { LineHoursFields } from '../hours/LineHoursFields';
 import { DestinationField } from '../pickers/DestinationField';
 import { GreetingField } from '../pickers/GreetingField';
 import { NumberField } from '../pickers/NumberField';
-import { HolidaysField } from './HolidaysField';
-import { HoursField } from './HoursField';
 import { MenuField } from './MenuField';
 import type { ReceptionistControl } from './receptionistForm';
 
 export function ReceptionistFields({ control }: { control: ReceptionistControl }): ReactNode {
-  const { timeZone } = useAccount().company;
-  const [openingHours, holidays] = useWatch({ control, name: ['openingHours', 'holidays'] });
-
   return (
     <>
       <TextField
@@ -59,26 +51,7 @@ export function ReceptionistFields({ control }: { control: ReceptionistControl }
         none="The menu’s lowest key"
       />
 
-      <Section title="Opening hours" hint={`In ${zoneCity(timeZone)} time.`}>
-        <HoursField control={control} />
-        <HolidaysField control={control} />
-      </Section>
-      {isEverClosed({ openingHours, holidays }) && (
-        <>
-          <GreetingField
-            control={control}
-            name="closedGreetingId"
-            label="Greeting when closed"
-            purpose="closed"
-          />
-          <DestinationField
-            control={control}
-            name="whenClosed"
-            label="Calls while closed"
-            none="Say goodbye"
-          />
-        </>
-      )}
+      <LineHoursFields otherwise="Say goodbye" />
     </>
   );
 }

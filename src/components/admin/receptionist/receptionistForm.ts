@@ -13,6 +13,7 @@ export const BLANK_RECEPTIONIST: Omit<ReceptionistInput, 'id'> = {
   menu: [],
   dialByName: true,
   whenNoChoice: null,
+  followsCompanyHours: true,
   openingHours: [],
   holidays: [],
   closedGreetingId: null,

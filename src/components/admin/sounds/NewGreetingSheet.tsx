@@ -27,6 +27,12 @@ export const GREETING_PURPOSES = {
     name: 'We’re closed',
     script: (company) => `${company} is closed just now. We’re open on weekdays from nine to five.`,
   },
+  closure: {
+    kind: 'receptionist',
+    name: 'Closed for now',
+    script: (company) =>
+      `${company} has had to close because of the weather. We’re sorry, and will be back soon.`,
+  },
   queue: {
     kind: 'queue',
     name: 'Please hold',

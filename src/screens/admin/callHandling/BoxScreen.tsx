@@ -27,9 +27,9 @@ function BoxEditor({ box }: { box: VoicemailBox | null }): ReactNode {
     save: (values) => perform('saveSharedBox', values),
   });
   const { control } = editor.form;
-  const queueName = useDestinationName(
-    box?.queueId ? { kind: 'queue', target: box.queueId } : null,
-  );
+  const teamKind = box?.rotaId ? 'rota' : 'queue';
+  const teamId = box?.rotaId ?? box?.queueId;
+  const teamName = useDestinationName(teamId ? { kind: teamKind, target: teamId } : null);
 
   return (
     <EditorPage
@@ -50,8 +50,8 @@ function BoxEditor({ box }: { box: VoicemailBox | null }): ReactNode {
         name="memberExtensionIds"
         label="Who hears its messages"
         hint={
-          queueName
-            ? `Whoever joins or leaves the queue “${queueName}” joins or leaves this box too.`
+          teamName
+            ? `Whoever joins or leaves the ${teamKind} “${teamName}” joins or leaves this box too.`
             : 'They see them beside their own voicemail.'
         }
       />

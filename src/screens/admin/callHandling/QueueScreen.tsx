@@ -1,12 +1,12 @@
 // ─── Screen: adding or editing a call queue ──────────────────────────────────
 
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 
-import { NO_RING_BACK_TERMS, queuesOf, type Queue } from '#domain/model/callHandling';
-import { displayNumber } from '#domain/phoneDisplay';
+import { queueInput, type QueueInput } from '#domain/api/admin/callHandling';
+import { QUEUE_DEFAULTS, queuesOf, settingsOfQueue } from '#domain/model/callHandling';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { QueueFields } from '../../../components/admin/queue/QueueFields';
-import { BLANK_QUEUE, queueForm } from '../../../components/admin/queue/queueForm';
 import { Stored } from '../../../components/admin/Stored';
 import { useAccount } from '../../../context/AccountContext';
 import { deletable } from '../../../hooks/admin/useDeletion';
@@ -16,13 +16,22 @@ import { perform } from '../../../services/server';
 
 const DELETION_WARNING = 'Its voicemail box and messages are kept.';
 
-function QueueEditor({ queue }: { queue: Queue | null }): ReactNode {
-  const { country } = useAccount().company;
+const BLANK_QUEUE: Omit<QueueInput, 'id'> = {
+  name: '',
+  memberExtensionIds: [],
+  strategy: 'simultaneous',
+  greetingId: null,
+  maxWaitSec: 120,
+  overflowTo: null,
+  overflowBoxId: null,
+  ...QUEUE_DEFAULTS,
+};
+
+function QueueEditor({ queue }: { queue: QueueInput | null }): ReactNode {
   const id = useItemId(queue);
-  const overflowE164 = queue?.overflowE164 ? displayNumber(queue.overflowE164, country) : '';
   const editor = useEditor({
-    schema: queueForm(country),
-    initial: { ...(queue ?? BLANK_QUEUE), id, overflowE164 },
+    schema: queueInput,
+    initial: queue ?? { ...BLANK_QUEUE, id },
     stored: queue,
     save: (values) => perform('saveQueue', values),
   });
@@ -33,7 +42,9 @@ function QueueEditor({ queue }: { queue: Queue | null }): ReactNode {
       submission={editor}
       deletable={queue && deletable({ kind: 'queue', id }, 'Delete queue', DELETION_WARNING)}
     >
-      <QueueFields control={editor.form.control} isNew={!queue} />
+      <FormProvider {...editor.form}>
+        <QueueFields control={editor.form.control} isNew={!queue} />
+      </FormProvider>
     </EditorPage>
   );
 }
@@ -43,7 +54,7 @@ export function QueueScreen(): ReactNode {
   const { company } = useAccount();
   return (
     <Stored title="Queue" collection={queuesOf(company.id)} id={id}>
-      {(queue) => <QueueEditor queue={queue && { ...NO_RING_BACK_TERMS, ...queue }} />}
+      {(queue) => <QueueEditor queue={queue && settingsOfQueue(queue)} />}
     </Stored>
   );
 }

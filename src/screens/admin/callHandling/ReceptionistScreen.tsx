@@ -1,9 +1,14 @@
 // ─── Screen: adding or editing an auto-receptionist ──────────────────────────
 
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 
 import { receptionistInput, type ReceptionistInput } from '#domain/api/admin/callHandling';
-import { receptionistsOf, type AutoReceptionist } from '#domain/model/callHandling';
+import {
+  RECEPTIONIST_DEFAULTS,
+  receptionistsOf,
+  type AutoReceptionist,
+} from '#domain/model/callHandling';
 import { EditorPage } from '../../../components/admin/EditorPage';
 import { ReceptionistFields } from '../../../components/admin/receptionist/ReceptionistFields';
 import { BLANK_RECEPTIONIST } from '../../../components/admin/receptionist/receptionistForm';
@@ -59,7 +64,9 @@ function ReceptionistEditor({
         deletable({ kind: 'receptionist', id }, 'Delete receptionist', DELETION_WARNING)
       }
     >
-      <ReceptionistFields control={editor.form.control} />
+      <FormProvider {...editor.form}>
+        <ReceptionistFields control={editor.form.control} />
+      </FormProvider>
     </EditorPage>
   );
 }
@@ -69,7 +76,11 @@ export function ReceptionistScreen(): ReactNode {
   const { company } = useAccount();
   return (
     <Stored title="Receptionist" collection={receptionistsOf(company.id)} id={id}>
-      {(receptionist) => <ReceptionistEditor receptionist={receptionist} />}
+      {(receptionist) => (
+        <ReceptionistEditor
+          receptionist={receptionist && { ...RECEPTIONIST_DEFAULTS, ...receptionist }}
+        />
+      )}
     </Stored>
   );
 }

@@ -12,11 +12,14 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { useAccount } from '../../../context/AccountContext';
 import { useReceptionists } from '../../../hooks/admin/useSetUpLists';
 import { countText } from '../../../utils/countText';
-import { scheduleText } from '../../../utils/scheduleText';
+import { openingHoursText } from '../../../utils/scheduleText';
 
-function summaryOf({ numberId, menu, openingHours }: AutoReceptionist, country: string): string {
+function summaryOf(
+  { numberId, menu, openingHours, followsCompanyHours }: AutoReceptionist,
+  country: string,
+): string {
   const number = numberId ? displayNumber(numberId, country) : 'No number of its own';
-  const hours = openingHours.map(scheduleText).join('; ') || 'Open at all hours';
+  const hours = followsCompanyHours ? 'The company’s hours' : openingHoursText(openingHours);
   return `${number} · ${countText(menu.length, 'choice')}\n${hours}`;
 }
 

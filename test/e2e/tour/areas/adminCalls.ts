@@ -55,6 +55,7 @@ export const adminCalls: Area<Record<Item, string>> = {
       await sheet('Move to another key', 'Move to');
       await press(/^If they press nothing/, button(page, /^Callum/));
       await segment('Team queue', 'Add a queue');
+      await segment('Outside number', 'Use this number');
       await closeSheet();
       await scrollTo('Welcome greeting');
       await sheet(/^Welcome greeting/, 'Welcome greeting');

@@ -1,4 +1,4 @@
-// ─── Admin: keeps a queue and its own voicemail box in step ──────────────────
+// ─── Admin: keeps a queue or a rota and its own voicemail box in step ────────
 
 import { randomUUID } from 'node:crypto';
 
@@ -7,17 +7,21 @@ import { MAX_BOX_MEMBERS, type VoicemailBox } from '#domain/model/voicemail';
 import { Refusal } from '#domain/refusal';
 import { cancelPinIfAnyoneLeaves } from '../voicemail/pins';
 import type { Scope } from './changeLog';
-import { writeSharedBox } from './sharedBoxes';
+import { writeSharedBox, type MadeFor } from './sharedBoxes';
 import { namesakeOf } from './uniqueNames';
 
 type Team = Pick<Queue, 'id' | 'name' | 'memberExtensionIds'>;
 
 /** Returns its id. It is named "Sales 2" if one of `boxes` is "Sales". */
-export function addQueueBox(scope: Scope, boxes: VoicemailBox[], queue: Team): string {
-  const { id: queueId, name, memberExtensionIds } = queue;
+export function addTeamBox(
+  scope: Scope,
+  boxes: VoicemailBox[],
+  { id, name, memberExtensionIds }: Team,
+  madeFor: keyof MadeFor,
+): string {
   const box = { id: randomUUID(), name, memberExtensionIds, greetingId: null };
   for (let copy = 2; namesakeOf(box, boxes); copy++) box.name = `${name} ${copy}`;
-  return writeSharedBox(scope, box, queueId).id;
+  return writeSharedBox(scope, box, { [madeFor]: id }).id;
 }
 
 /** Listeners that an admin added to the box by hand stay. */
@@ -32,13 +36,13 @@ function listenersOf(box: VoicemailBox, before: string[], after: string[]): stri
   return listeners.length > 0 ? listeners : after;
 }
 
-export function followQueue(scope: Scope, boxes: VoicemailBox[], before: Team, after: Team): void {
-  const box = boxes.find(({ queueId }) => queueId === after.id);
+export function followTeam(scope: Scope, boxes: VoicemailBox[], before: Team, after: Team): void {
+  const box = boxes.find(({ queueId, rotaId }) => (queueId ?? rotaId) === after.id);
   if (!box) return;
 
   const renamed = { ...box, name: after.name };
   const followsName = box.name === before.name && !namesakeOf(renamed, boxes);
   const memberExtensionIds = listenersOf(box, before.memberExtensionIds, after.memberExtensionIds);
   cancelPinIfAnyoneLeaves(scope.transaction, box, memberExtensionIds);
-  writeSharedBox(scope, { ...(followsName ? renamed : box), memberExtensionIds }, after.id);
+  writeSharedBox(scope, { ...(followsName ? renamed : box), memberExtensionIds }, box);
 }

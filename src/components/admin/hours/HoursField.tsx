@@ -1,20 +1,20 @@
 // ─── Admin: when the company is open ─────────────────────────────────────────
 
 import type { ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useFormContext } from 'react-hook-form';
 
-import { MAX_OPENING_PERIODS } from '#domain/model/callHandling';
+import { MAX_OPENING_PERIODS, type Calendar } from '#domain/model/calendar';
 import type { Schedule } from '#domain/schemas/fields';
 import { ScheduleField } from '../../form/ScheduleField';
 import { Button } from '../../ui/Button';
 import { Pane } from '../../ui/Pane';
 import { SwitchRow } from '../../ui/SwitchRow';
-import type { ReceptionistControl } from './receptionistForm';
 
 const OFFICE_HOURS: Schedule = { days: [1, 2, 3, 4, 5], start: '09:00', end: '17:00' };
 const SATURDAY_MORNING: Schedule = { days: [6], start: '09:00', end: '13:00' };
 
-export function HoursField({ control }: { control: ReceptionistControl }): ReactNode {
+export function HoursField(): ReactNode {
+  const { control } = useFormContext<Calendar>();
   const {
     fields: periods,
     append,

@@ -1,0 +1,23 @@
+// ─── Rota: a bar for each rota whose calls are the user’s now ────────────────
+
+import type { ReactNode } from 'react';
+
+import type { Rota } from '#domain/model/rota';
+import { useAccount } from '../../context/AccountContext';
+import { useMyRotas } from '../../hooks/cover/useMyRotas';
+import { useTurn } from '../../hooks/cover/useTurn';
+import { untilText } from '../../utils/timeText';
+import { StatusStrip } from '../page/StatusStrip';
+
+function OnCallBar({ rota }: { rota: Rota }): ReactNode {
+  const { extension } = useAccount();
+  const { extensionId, until } = useTurn(rota);
+  if (extensionId !== extension?.id) return null;
+
+  const text = `You’re on call for ${rota.name}${until ? ` ${untilText(until)}` : ''}`;
+  return <StatusStrip icon="calendar" tone="accent" text={text} />;
+}
+
+export function OnCallBars(): ReactNode {
+  return useMyRotas().rows.map((rota) => <OnCallBar key={rota.id} rota={rota} />);
+}
