@@ -56,9 +56,12 @@ match /companies/{companyId}/meetings/{meetingId} {
       && !(request.auth.uid in storedMeeting().removedIds);
   }
 
+  function seat() {
+    return get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)/attendees/$(request.auth.uid)).data;
+  }
+
   function isInVideoRoom() {
-    return isWelcome()
-      && get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)/attendees/$(request.auth.uid)).data.way == 'video';
+    return isWelcome() && seat().way == 'video';
   }
 
   // Any colleague who has the link may open it. Only those invited can find it without.
@@ -80,10 +83,6 @@ match /companies/{companyId}/meetings/{meetingId} {
   }
 
   match /roomMessages/{id} {
-    function seat() {
-      return get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)/attendees/$(request.auth.uid)).data;
-    }
-
     function isOwnMessage(message) {
       return hasExactly(message, ['id', 'authorId', 'authorName', 'isGuest', 'text', 'sentAt'])
         && message.id == id
@@ -94,16 +93,13 @@ match /companies/{companyId}/meetings/{meetingId} {
         && message.sentAt == request.time;
     }
 
-    function storesMessages(meeting) {
-      return !meeting.e2eeOn && seat().joinedAt > meeting.get('sittingEndedAt', 0);
-    }
-
     // A guest reads nothing that was written before they came in.
     allow read: if isWelcome()
       && (!seat().get('isGuest', false) || resource.data.sentAt >= timestamp.value(seat().joinedAt));
     allow create: if isWelcome()
       && isOwnMessage(request.resource.data)
-      && storesMessages(get(/databases/$(database)/documents/companies/$(companyId)/meetings/$(meetingId)).data);
+      && !storedMeeting().e2eeOn
+      && seat().joinedAt > storedMeeting().get('sittingEndedAt', 0);
   }
 
   match /signals/{id} {

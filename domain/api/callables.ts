@@ -19,6 +19,7 @@ const IN_CALL: OperationName[] = [
   'findMeeting',
   'leaveMeeting',
   'muteAttendee',
+  'muteEverybody',
   'removeAttendee',
   'answerGuests',
 ];

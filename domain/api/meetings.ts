@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 import { readMeetingReference } from '../meetings/joining';
-import { MAX_INVITEES } from '../meetings/limits';
+import { MAX_INVITEES, ROOM_SEATS } from '../meetings/limits';
 import { idField, instantField, nameField } from '../schemas/fields';
 import type { IceServer } from './calls';
 import { returns, type Operations } from './operation';
@@ -79,5 +79,12 @@ export const meetingsOperations = {
   },
   /** The host's, except that anybody may unmute themselves. */
   muteAttendee: { access: 'memberOrGuest', input: oneAttendee.extend({ muted: z.boolean() }) },
+  /** All but the host. Those who come later are not muted. */
+  muteEverybody: { access: 'member', input: oneMeeting },
+  /** In an encrypted meeting: frees the seats of those whom the server has not heard from either. */
+  reportUnreachable: {
+    access: 'memberOrGuest',
+    input: oneMeeting.extend({ attendeeIds: z.array(idField).max(ROOM_SEATS) }),
+  },
   removeAttendee: { access: 'member', input: oneAttendee },
 } satisfies Operations;

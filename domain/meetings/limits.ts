@@ -14,6 +14,9 @@ export const MAX_ROOM_MESSAGE_LENGTH = 1000;
 export const MOST_ROOM_MESSAGES = 200;
 export const MAX_INVITEES = 100;
 
+/** How often an app in an encrypted meeting tells the server that it is still there. */
+export const HEARTBEAT_MS = 20_000;
+
 export const CONFERENCE_FULL = 'Conference full';
 
 export const USUAL_MINUTES = 30;

@@ -81,7 +81,8 @@ export interface SwitchControl {
   hangUpAccount(accountId: string): Promise<void>;
   liveLegIds(): Promise<string[]>;
   conferenceSize(room: string): Promise<number>;
-  muteInConference(room: string, legId: string, muted: boolean): Promise<void>;
+  /** Gives the legs for which it failed. One that has gone is no failure. */
+  muteInConference(room: string, legIds: string[], muted: boolean): Promise<string[]>;
   /** A recording's WAV or a received fax's TIFF; undefined when there is none. */
   readRecording(name: string): Promise<Uint8Array | undefined>;
   /** The samples of a step's `recordTo`; undefined when there are none. */

@@ -11,6 +11,8 @@ import {
   room,
 } from '../support/meetingApp';
 import { addMeeting, addMeetingCompany, attendees, pretendSeats } from '../support/meetings';
+import { toggle } from '../support/phoneApp';
+import { expectToSeeScreen, shareScreen } from '../support/screenShare';
 import { expect, test, TONES } from '../support/telephony/fixtures';
 
 test('pictures step down as the room fills, 15 are seen, and the 17th is offered audio', async ({
@@ -72,4 +74,22 @@ test('pictures step down as the room fills, 15 are seen, and the 17th is offered
     await expectToHear(amara, TONES.middle);
     await expect(text(tom, 'isn’t shown')).toBeHidden();
   });
+});
+
+test('the 16th shares a screen on the video line of somebody whose camera is off', async ({
+  openApp,
+}) => {
+  const { host, guest } = await addMeetingCompany();
+  const meeting = await addMeeting(host);
+  const amara = await openApp(host, pathOf(meeting), appearing('red', TONES.low));
+  const tom = await openApp(guest, pathOf(meeting), appearing('lime', TONES.middle));
+  await joinFromPage(amara);
+  await toggle(amara, 'Camera').click();
+  await pretendSeats(meeting).fill(14, { cameraTurn: 1 });
+  await joinFromPage(tom);
+  await expect(text(tom, 'Yours isn’t shown')).toBeVisible();
+
+  await shareScreen(tom);
+  await expectToSeeScreen(amara, 'Tom');
+  await expectToHear(tom, TONES.low);
 });

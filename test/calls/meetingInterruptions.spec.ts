@@ -87,7 +87,9 @@ test('when encrypted, a lost network mends, six cameras are the most, and remova
       await loseNetwork(tom);
       await expect(text(tom, 'Reconnecting…')).toBeVisible();
       await expect(tile(amara, 'Tom Ferreira, connecting')).toBeVisible();
-      if (losesSeat) await vacate((await attendees(meeting)).find(({ id }) => id === guest.id)!);
+      await expect(text(amara, 'Reconnecting…')).toBeHidden();
+      const seat = (await attendees(meeting)).find(({ id }) => id === guest.id);
+      if (losesSeat && seat) await vacate(seat);
 
       await tom.context().setOffline(false);
       await expectToMeet(amara, tom);

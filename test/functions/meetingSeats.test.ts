@@ -247,6 +247,7 @@ test('with the plan flag off, every operation and every dial-in is refused', asy
     reference: meeting.audioBridgeCode,
     visitId: randomUUID(),
     attendeeId: guest.id,
+    attendeeIds: [],
     way: 'video',
     muted: true,
     on: true,

@@ -1,6 +1,6 @@
 // ─── Phone tests: links, a meeting's camera, a share, and every screen ───────
 
-import { device, outside } from './native/device';
+import { device, isIos, outside } from './native/device';
 import { capturing, streams } from './native/mediaStreams';
 import { handedOver } from './native/otherModules';
 import { connections, sending } from './native/peerConnections';
@@ -75,7 +75,7 @@ test('Settings links to the privacy policy', async () => {
   expect(device.openedAddresses).toEqual([process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL]);
 });
 
-test('a meeting’s camera goes off, comes back and flips, and every stream is let go', async () => {
+test('a meeting’s camera goes off, flips and gives way to the screen, and every stream is let go', async () => {
   const meeting = await outside.addMeeting(office.colleague, { inviteeIds: [office.owner.id] });
   await openDialpad();
   await openLink(`${APP_URL}/meeting/${meeting.id}`);
@@ -88,8 +88,21 @@ test('a meeting’s camera goes off, comes back and flips, and every stream is l
   await expectCamera();
   await press('Camera');
   await expectCamera('user');
+  await press('Meeting options');
+  await see('Flip');
+  expect(allShown('Share screen')).toHaveLength(isIos ? 0 : 1);
   await press('Flip');
   await expectCamera('environment');
+
+  if (!isIos) {
+    await press('Meeting options');
+    await press('Share screen');
+    await until(() =>
+      expect([capturing(), sending()]).toEqual(Array(2).fill(['microphone', 'screen'])),
+    );
+    await press('Stop sharing');
+    await expectCamera('environment');
+  }
 
   await outside.meetDirectly(office, meeting);
   await until(() => expect(pictures()).toEqual(['remote', 'environment']));

@@ -89,6 +89,11 @@ test('only its owner writes a presence, and only from a seat in the room', async
   expect(await whoCanPut('presences', presenceOf(cast.admin.id))).toEqual([]);
   expect(await whoCanPut('presences', presenceOf(cast.owner.id, { seenAt: 1 }))).toEqual([]);
 
+  const withTurns = (turn: unknown) =>
+    presenceOf(cast.owner.id, { screenTurn: turn, handTurn: turn });
+  expect(await whoCanPut('presences', withTurns(1))).toEqual(['owner']);
+  expect(await whoCanPut('presences', withTurns('first'))).toEqual([]);
+
   const reporting = (hasPoorLink: unknown) => presenceOf(cast.owner.id, { hasPoorLink });
   expect(await whoCanPut('presences', reporting(true))).toEqual(['owner']);
   expect(await whoCanPut('presences', reporting('very'))).toEqual([]);

@@ -11,7 +11,7 @@ import {
   type Meeting,
   type Presence,
 } from '#domain/model/meeting';
-import { attendeesIn } from '#domain/queries/meetings';
+import { attendeesIn, roomMessagesSince } from '#domain/queries/meetings';
 import { TRUNK } from '#domain/switchContract/events';
 import { performAs, type Login } from './api';
 import { addCompany, addEmployee, addNumber, type Person } from './company';
@@ -55,6 +55,9 @@ export const takeSeat = (
 ) => performAs(person, 'joinConference', { meetingId: meeting.id, way, visitId });
 
 export const attendees = ({ companyId, id }: Meeting) => findRows(attendeesIn(companyId, id), 2000);
+
+export const storedMessages = ({ companyId, id }: Meeting) =>
+  findRows(roomMessagesSince(companyId, id, 0), 100);
 
 /** People in the video room who have no app. `fill` makes them just this many. */
 export function pretendSeats(meeting: Meeting) {

@@ -1,7 +1,7 @@
 // ─── Tests: how sharp a picture a device may send ────────────────────────────
 
 import { ROOM_SEATS } from '../limits';
-import { pictureLimit } from '../picture';
+import { pictureLimit, screenLimit } from '../picture';
 
 test('pictures step down with the head count, sooner when direct, and on a poor link', () => {
   const lines = (isDirect: boolean) =>
@@ -18,4 +18,15 @@ test('at any head count, pictures take at most 3 Mbit/s down and 1.5 up', () => 
     expect(total(false)).toBeLessThanOrEqual(3_000_000);
     expect(total(true)).toBeLessThanOrEqual(1_500_000);
   }
+});
+
+test('a shared screen gives up frames, and never pixels', () => {
+  const limits = [
+    screenLimit(16, false, false),
+    screenLimit(3, true, false),
+    screenLimit(16, true, false),
+    screenLimit(2, false, true),
+  ];
+  expect(limits.map(({ framesPerSecond }) => framesPerSecond)).toEqual([10, 5, 2, 2]);
+  expect(new Set(limits.map(({ lines }) => lines))).toEqual(new Set([1200]));
 });

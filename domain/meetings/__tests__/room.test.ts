@@ -1,8 +1,15 @@
 // ─── Tests: cameras, the active speaker and the grid ─────────────────────────
 
-import type { Presence } from '../../model/meeting';
+import type { Attendee, Presence } from '../../model/meeting';
 import { gridFor } from '../grid';
-import { activeSpeaker, nextTurn, surplusCameras } from '../room';
+import {
+  activeSpeaker,
+  lineLender,
+  nextTurn,
+  presenterIn,
+  raisedHands,
+  surplusCameras,
+} from '../room';
 
 const presence = (id: string, changes: Partial<Presence>): Presence => ({
   id,
@@ -29,6 +36,31 @@ test('the active speaker is the last to have spoken, until they mute', () => {
   expect(
     activeSpeaker([presence('b', { speakingTurn: 2, micOn: false }), earlier]),
   ).toBeUndefined();
+});
+
+test('the first to share keeps the room’s screen, and hands keep their order', () => {
+  const room = [
+    presence('c', { screenTurn: 1, handTurn: 1 }),
+    presence('b', { screenTurn: 1, handTurn: null }),
+    presence('a', { screenTurn: 2, handTurn: 2 }),
+  ];
+  expect([presenterIn(room), presenterIn([...room].reverse())]).toEqual(['b', 'b']);
+  expect(presenterIn([presence('a', {})])).toBeUndefined();
+  expect(raisedHands(room)).toEqual(['c', 'a']);
+});
+
+test('a presenter with no video line is lent one, by somebody off camera if possible', () => {
+  const seats = Array.from(
+    { length: 16 },
+    (_, index) => ({ id: `p${index}`, joinedAt: index, lacksCameraLine: index === 15 }) as Attendee,
+  );
+  const onCamera = seats.slice(0, 15).map(({ id }) => presence(id, { cameraTurn: 1 }));
+  const sharing = presence('p15', { screenTurn: 1 });
+
+  expect(lineLender(seats, onCamera)).toBeUndefined();
+  expect(lineLender(seats, [...onCamera, sharing])).toBe('p14');
+  expect(lineLender(seats, [...onCamera.slice(1), sharing])).toBe('p0');
+  expect(lineLender(seats.slice(1), [...onCamera, sharing])).toBeUndefined();
 });
 
 test.each([

@@ -7,6 +7,7 @@ import { database } from '../core/database';
 import { inBatches } from '../core/inBatches';
 import type { JobKind } from '../jobs/jobKind';
 import { dismissGuestsOfSitting } from './guests/dismissing';
+import { deleteRoomMessages } from './roomMessages';
 
 /** A retry may come during the next sitting, which began after `endedAt`. */
 type CleanUp = (place: MeetingPlace, endedAt: number) => Promise<unknown>;
@@ -15,6 +16,7 @@ const CLEAN_UPS: Record<string, CleanUp> = {
   guests: dismissGuestsOfSitting,
   mutedCallers: (place) =>
     database.recursiveDelete(database.collection(mutedCallersOf(place).path)),
+  messages: deleteRoomMessages,
   signals: (place) => database.recursiveDelete(database.collection(signalsOf(place).path)),
 };
 

@@ -5,11 +5,13 @@ import { placeOfMeeting } from '#domain/model/meeting';
 import type { Handlers } from '../core/handlers';
 import { findMeeting, requireHost, requireHostedMeeting, requireMeeting } from './access';
 import { endSitting } from './ending';
-import { encryptMeeting, muteAttendee } from './hosting';
+import { encryptMeeting } from './hosting';
 import { leaveMeeting } from './leaving';
+import { muteAttendee, muteEverybody } from './muting';
 import { saveMeeting } from './planning';
 import { removeAttendee } from './removing';
 import { countParticipants, joinConference } from './seats';
+import { vacateUnreachable } from './unreachable';
 
 export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
   saveMeeting,
@@ -38,6 +40,12 @@ export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
     const meeting = await requireMeeting(meetingId, caller);
     if (muted || attendeeId !== caller.id) requireHost(meeting, caller);
     await muteAttendee(meeting, attendeeId, muted);
+  },
+  async muteEverybody({ meetingId }, caller) {
+    await muteEverybody(await requireHostedMeeting(meetingId, caller));
+  },
+  async reportUnreachable({ meetingId, attendeeIds }, caller) {
+    await vacateUnreachable(await requireMeeting(meetingId, caller), attendeeIds);
   },
   async removeAttendee({ meetingId, attendeeId }, caller) {
     await removeAttendee(await requireHostedMeeting(meetingId, caller), attendeeId);

@@ -2,20 +2,13 @@
 
 import { closureFor, CLOSURES } from '#domain/meetings/admission';
 import { CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
-import {
-  attendeesOf,
-  meetingsOf,
-  placeOfMeeting,
-  type Attendee,
-  type Meeting,
-} from '#domain/model/meeting';
+import { meetingsOf, type Attendee, type Meeting } from '#domain/model/meeting';
 import { attendeesIn } from '#domain/queries/meetings';
 import { Refusal } from '#domain/refusal';
-import { findRows, refTo, requireRow } from '../core/database';
+import { findRows, refTo } from '../core/database';
 import { inBatches } from '../core/inBatches';
 import { controlOfLeg } from '../switch/switchControl';
 import { sendAway } from './leaving';
-import { rememberMute } from './mutedCallers';
 import { othersInRoom } from './seats';
 
 /** Allows for seats that are taken but not yet dialled, or not yet cleared. */
@@ -49,19 +42,4 @@ export async function encryptMeeting(meeting: Meeting): Promise<void> {
   }
   await refTo(meetingsOf(meeting.companyId), meeting.id).update({ e2eeOn: true });
   await enforceOnAll({ ...meeting, e2eeOn: true });
-}
-
-/** An app also mutes itself when it sees this, and only its user can undo that. */
-export async function muteAttendee(
-  meeting: Meeting,
-  attendeeId: string,
-  muted: boolean,
-): Promise<void> {
-  const attendees = attendeesOf(placeOfMeeting(meeting));
-  const attendee = await requireRow('participant', attendees, attendeeId);
-  if (attendee.legId && !meeting.e2eeOn) {
-    await controlOfLeg(attendee.legId).muteInConference(meeting.roomName, attendee.legId, muted);
-  }
-  await refTo(attendees, attendeeId).update({ mutedByHostAt: muted ? Date.now() : null });
-  await rememberMute(attendee, muted);
 }

@@ -1,5 +1,6 @@
 // ─── Switch: conference rooms ────────────────────────────────────────────────
 
+import { inBatches } from '../core/inBatches';
 import { ami } from './ami';
 import { liveLegs } from './legs';
 
@@ -24,14 +25,18 @@ export async function conferenceSize(controlUrl: string, room: string): Promise<
 export async function muteInConference(
   controlUrl: string,
   room: string,
-  legId: string,
+  legIds: string[],
   muted: boolean,
-): Promise<void> {
-  const leg = (await liveLegs(controlUrl)).find(({ id }) => id === legId);
-  if (!leg) return;
-
+): Promise<string[]> {
+  const legs = (await liveLegs(controlUrl)).filter(({ id }) => legIds.includes(id));
+  const bridges = await bridgesOf(controlUrl, room);
   const action = muted ? 'ConfbridgeMute' : 'ConfbridgeUnmute';
-  for (const { name } of await bridgesOf(controlUrl, room)) {
-    if ((await ami(controlUrl, action, { Conference: name, Channel: leg.name })).succeeded) return;
-  }
+
+  const failed = await inBatches('Muting a leg', legs, async (leg) => {
+    for (const { name } of bridges) {
+      if ((await ami(controlUrl, action, { Conference: name, Channel: leg.name })).succeeded)
+        return;
+    }
+  });
+  return failed.map(({ id }) => id);
 }

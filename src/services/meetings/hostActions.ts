@@ -30,6 +30,13 @@ const ENCRYPTING: Question = {
   confirmLabel: 'Encrypt',
 };
 
+const MUTING: Question = {
+  title: 'Mute everybody else?',
+  detail:
+    'People in the app can unmute themselves. Dial-in callers stay muted until you unmute them.',
+  confirmLabel: 'Mute them',
+};
+
 export async function closeMeeting(meeting: Meeting): Promise<void> {
   const isToCome = isStillToCome(meeting, Date.now());
   if (!(await askUser(isToCome ? CANCELLING : ENDING))) return;
@@ -38,6 +45,10 @@ export async function closeMeeting(meeting: Meeting): Promise<void> {
 
 export async function encryptMeeting({ id }: Meeting): Promise<void> {
   if (await askUser(ENCRYPTING)) await perform('setMeetingE2ee', { meetingId: id, on: true });
+}
+
+export async function muteEverybody(meetingId: string): Promise<void> {
+  if (await askUser(MUTING)) await perform('muteEverybody', { meetingId });
 }
 
 export async function removeAttendee({ id, meetingId, name, userId }: Attendee): Promise<void> {

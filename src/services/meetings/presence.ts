@@ -3,6 +3,7 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { shallow } from 'zustand/shallow';
 
+import { HEARTBEAT_MS } from '#domain/meetings/limits';
 import { activeSpeaker, nextTurn } from '#domain/meetings/room';
 import { placeOfMeeting, presencesOf, type Presence } from '#domain/model/meeting';
 import { followVisit, ownSeat, visitNow, type Visit } from '../../stores/meetingStore';
@@ -10,8 +11,6 @@ import { useNetworkStore } from '../../stores/networkStore';
 import { putDocument } from '../data/documents';
 import { isHeard, microphoneLevel } from './soundFeed';
 
-/** The server clears the seat of an encrypted device that it has stopped hearing from. */
-const HEARTBEAT_MS = 20_000;
 const LISTEN_EVERY_MS = 400;
 const SPEECH_LEVEL = 0.04;
 /** Keeps two people who talk at once from flooding the room with writes. */

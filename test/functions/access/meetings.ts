@@ -44,5 +44,10 @@ export const rows: AccessRows = {
     ...inOneCompany,
     input: async (scene) => ({ ...(await oneAttendee(scene)), muted: true }),
   },
+  muteEverybody: { ...inOneCompany, input: oneAttendee },
+  reportUnreachable: {
+    ...forGuestsToo,
+    input: async (scene) => ({ ...(await oneMeeting(scene)), attendeeIds: [scene.admin.id] }),
+  },
   removeAttendee: { ...inOneCompany, input: oneAttendee },
 };

@@ -7,7 +7,7 @@ import { device, isIos } from './device';
 export interface Track {
   id: string;
   kind: string;
-  /** 'microphone', 'user' or 'environment' for a camera, or 'remote'. */
+  /** 'microphone', 'user' or 'environment' for a camera, 'screen' or 'remote'. */
   source: string;
   isDisposed: boolean;
 }
@@ -55,6 +55,13 @@ export const mediaStreams = {
     const streamId = randomUUID();
     streams.set(streamId, new Set(made.map(({ id }) => tracks.get(id)!)));
     succeed(streamId, made);
+  },
+
+  async getDisplayMedia() {
+    const track = newTrack('video', 'screen');
+    const streamId = randomUUID();
+    streams.set(streamId, new Set([tracks.get(track.id)!]));
+    return { streamId, track };
   },
 
   mediaStreamCreate: (streamId: string) => streams.set(streamId, new Set()),

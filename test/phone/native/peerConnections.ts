@@ -89,6 +89,11 @@ export const peerConnections = {
   peerConnectionCreateAnswer: async (id: number) => outcome(describe(id, 'answer')),
   peerConnectionAddICECandidate: async (id: number) => describe(id, 'answer'),
   senderSetParameters: async (_id: number, _senderId: string, parameters: object) => parameters,
+  createDataChannel: (peerConnectionId: number) => ({
+    peerConnectionId,
+    reactTag: randomUUID(),
+    readyState: 'connecting',
+  }),
   senderGetStats: async () => '[]',
 
   peerConnectionAddTrack(id: number, trackId: string) {

@@ -6,10 +6,12 @@ import { raisedHands } from '#domain/meetings/room';
 import type { Attendee, Way } from '#domain/model/meeting';
 import { useAction } from '../../../hooks/data/useAction';
 import { useAttendees } from '../../../hooks/meetings/useAttendees';
-import { removeAttendee } from '../../../services/meetings/hostActions';
+import { muteEverybody, removeAttendee } from '../../../services/meetings/hostActions';
 import { perform } from '../../../services/server';
 import type { Visit } from '../../../stores/meetingStore';
 import { LiveList } from '../../list/LiveList';
+import { Button } from '../../ui/Button';
+import { Gutters } from '../../ui/Gutters';
 import { Monogram } from '../../ui/Monogram';
 import { RoundButton } from '../../ui/RoundButton';
 import { Row } from '../../ui/Row';
@@ -79,15 +81,32 @@ function ParticipantRow({ visit, attendee }: { visit: Visit; attendee: Attendee 
 }
 
 export function ParticipantList({ visit }: { visit: Visit }): ReactNode {
+  const { meeting, userId } = visit;
+  const list = useAttendees(meeting);
+  const muteAll = useAction(muteEverybody);
+
   return (
-    <LiveList
-      list={useAttendees(visit.meeting)}
-      renderRow={(attendee) => <ParticipantRow visit={visit} attendee={attendee} />}
-      empty={{
-        icon: 'people-outline',
-        title: 'Nobody is connected',
-        hint: 'People appear here as they join.',
-      }}
-    />
+    <>
+      <LiveList
+        list={list}
+        renderRow={(attendee) => <ParticipantRow visit={visit} attendee={attendee} />}
+        empty={{
+          icon: 'people-outline',
+          title: 'Nobody is connected',
+          hint: 'People appear here as they join.',
+        }}
+      />
+      {meeting.hostId === userId && list.rows.length > 1 && (
+        <Gutters below>
+          <Button
+            look="glass"
+            icon="mic-off-outline"
+            label="Mute all"
+            busy={muteAll.busy}
+            onPress={() => muteAll.run(meeting.id)}
+          />
+        </Gutters>
+      )}
+    </>
   );
 }

@@ -70,7 +70,7 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
           {way === 'video' && count === 1 && people === 1 && (
             <Notice
               icon="person-add"
-              text="Nobody else is here yet."
+              text="Nobody else is here."
               action={{ label: 'Invite', run: () => setPanel('options') }}
             />
           )}

@@ -2,9 +2,11 @@
 
 import type { Admission } from '#domain/api/meetings';
 import { changeVisit, followVisit, ownSeat, visitNow } from '../../../stores/meetingStore';
+import { isConnected, useNetworkStore } from '../../../stores/networkStore';
 import { Mesh } from './mesh';
 import type { PeerLink } from './peerLink';
 import { securityCodeOf } from './securityCode';
+import { reportUnreachable } from './unreachable';
 
 /** Long enough for a seat that was just taken to show. */
 const CHECK_SEAT_EVERY_MS = 4000;
@@ -36,7 +38,9 @@ export async function runEncryptedLink(id: string, { iceServers }: Admission): P
   async function publish(links: (PeerLink | undefined)[]): Promise<void> {
     latest = links;
     const [first, ...rest] = links.flatMap((link) => link?.fingerprints ?? []);
-    changeVisit(id, { link: first || links.length === 0 ? 'good' : 'reconnecting' });
+    // While this device reaches the server, the trouble is the others', and their tiles say so.
+    const isCutOff = !first && !isConnected(useNetworkStore.getState());
+    changeVisit(id, { link: isCutOff ? 'reconnecting' : 'good' });
 
     const isComplete = first !== undefined && rest.length + 1 === links.length;
     const securityCode = isComplete ? await securityCodeOf([first, ...rest]) : null;
@@ -51,7 +55,9 @@ export async function runEncryptedLink(id: string, { iceServers }: Admission): P
     },
     aligned: publish,
   });
+  const stopReporting = reportUnreachable(id);
   await untilUnseated(id);
+  stopReporting();
   latest = undefined;
   mesh.close();
 }
