@@ -115,6 +115,7 @@ const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
   forwardingRefused: ({ message }) => `not forwarded: ${message}`,
   forwardingLoop: 'forwarding loop',
   screened: 'asked for the caller’s name',
+  cutOff: 'cut off by a fault',
   serverDown: 'the phone service was unreachable',
 
   menuReached: null,

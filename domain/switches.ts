@@ -32,15 +32,21 @@ function unfitness({ isDraining, downSince }: SwitchState): number {
 }
 
 /** Home comes before standby, unless it is less fit. A draining switch is better than a dead one. */
+export function inServingOrder(
+  company: Placed | undefined,
+  states: (SwitchState | undefined)[],
+): ServingFirst<SwitchState> {
+  const own = switchIdsOf(company).map((id) => states.find((state) => state?.id === id) ?? { id });
+  return own.sort((a, b) => unfitness(a) - unfitness(b)) as ServingFirst<SwitchState>;
+}
+
+/** With no standby there is no choice, so no state is read. */
 export async function switchesInOrder(
   reader: Pick<Reader, 'find'>,
   company: Placed | undefined,
 ): Promise<ServingFirst<SwitchState>> {
-  const stateOf = async (id: string): Promise<SwitchState> =>
-    (hasStandby(company) && (await reader.find(SWITCHES, id))) || { id };
-
-  const states = await Promise.all(switchIdsOf(company).map(stateOf));
-  return states.sort((a, b) => unfitness(a) - unfitness(b)) as ServingFirst<SwitchState>;
+  const ids = hasStandby(company) ? switchIdsOf(company) : [];
+  return inServingOrder(company, await Promise.all(ids.map((id) => reader.find(SWITCHES, id))));
 }
 
 /** For a leg that Asterisk named, as it does all but those that the server originates. */

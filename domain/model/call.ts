@@ -102,4 +102,7 @@ export const CALL_BACK_UNANSWERED = 'Call-back not answered';
 /** The `notice` when somebody hung up while the user had them on hold. */
 export const HELD_PARTY_LEFT = 'The person on hold hung up.';
 
+/** The `notice` when a switch that carried the call died. */
+export const CALL_CUT_OFF = 'Call cut off';
+
 export const activeCallsOf = companyCollection<ActiveCall>('activeCalls');

@@ -38,6 +38,7 @@ type Routing =
   | { type: 'forwardingRefused'; code: RefusalCode; message: string }
   | { type: 'forwardingLoop' }
   | { type: 'screened' }
+  | { type: 'cutOff' }
   | { type: 'serverDown' };
 
 type Menu =

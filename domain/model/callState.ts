@@ -12,5 +12,5 @@ export interface StoredCall extends Expiring {
 
 export const CALLS: Collection<StoredCall> = { path: 'calls', ttlField: 'expireAt' };
 
-/** Its one row says when the open calls were last compared with the switch. */
+/** When the open calls were last compared with each switch, by its id. */
 export const SWITCH_CHECKS: Collection<{ at: number }> = { path: 'switchChecks' };

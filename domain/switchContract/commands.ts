@@ -1,6 +1,7 @@
 // ─── Switch contract: what the server asks of the switch ─────────────────────
 
 import type { DeviceKind, SipAccount } from '../model/sipAccount';
+import type { Switch } from '../model/switch';
 import type { SwitchMessage } from './events';
 import type { RingStep } from './steps';
 
@@ -10,8 +11,10 @@ export interface Redirect {
   commandId: string;
 }
 
+type DeskTarget = { account: string } & Pick<RingStep, 'otherSwitchId'>;
+
 /** A number to ring through the trunk, a desk phone's account, or the switch's own echo. */
-export type OriginationDetails = ({ number: string } | { account: string } | { echo: true }) & {
+export type OriginationDetails = ({ number: string } | DeskTarget | { echo: true }) & {
   callerNumber: string;
   callerName?: string;
   seconds: number;
@@ -66,6 +69,8 @@ export interface SwitchAccount extends Pick<
 export interface SwitchControl {
   putAccount(account: SwitchAccount): Promise<void>;
   removeAccount(accountId: string): Promise<void>;
+  /** Lets it pass calls to these switches, and take theirs. */
+  putLinks(switches: Switch[]): Promise<void>;
   /** Kept beside the accounts, so it is undefined once they are lost, or their settings are old. */
   readRestorePoint(kind: DeviceKind): Promise<RestorePoint | undefined>;
   writeRestorePoint(kind: DeviceKind, point: RestorePoint): Promise<void>;

@@ -2,7 +2,8 @@
 
 import { z } from 'zod';
 
-import { accountOfEndpoint } from './endpoints';
+import { SWITCH_ID } from '../model/switch';
+import { accountOfEndpoint, isLinkEndpoint } from './endpoints';
 
 export const SECRET_HEADER = 'X-Switch-Secret';
 
@@ -22,6 +23,10 @@ const leg = z.object({
   legId: channelId,
   /** The switch's clock, in milliseconds. */
   at: count,
+  /** The first switch gives none. */
+  switchId: z.string().regex(SWITCH_ID).optional(),
+  /** The leg reaches its phone or its carrier through another switch. */
+  isLinked: z.literal(true).optional(),
 });
 
 /** The leg waits for a step. A retry repeats `legId` and `seq`, and must get the same step. */
@@ -41,7 +46,9 @@ const messageSchema = z.discriminatedUnion('type', [
     /** The app's INTENT_HEADER. */
     intent: text,
     /** The account that sent this leg here with a SIP transfer. */
-    referredBy: text,
+    referredBy: account,
+    /** The switches that did not answer when the leg was passed on, separated by slashes. */
+    unreached: z.string().max(512).optional(),
   }),
   request.extend({
     type: z.literal('finished'),
@@ -114,6 +121,7 @@ const messageSchema = z.discriminatedUnion('type', [
 export const switchEventSchema = z.preprocess(
   (form: Record<string, unknown> | undefined) => ({
     serverDownSince: form?.strandedSince,
+    ...(isLinkEndpoint(String(form?.account)) && { isLinked: true }),
     ...form,
   }),
   messageSchema,
@@ -125,3 +133,7 @@ export type EmergencyNotification = Extract<SwitchMessage, { type: 'emergency' }
 /** The messages that move a call on. */
 export type SwitchEvent = Exclude<SwitchMessage, EmergencyNotification>;
 export type EventOf<Type extends SwitchMessage['type']> = Extract<SwitchMessage, { type: Type }>;
+
+export function unreachedSwitchIds({ unreached = '' }: EventOf<'start'>): string[] {
+  return unreached.split('/').filter((id) => SWITCH_ID.test(id));
+}

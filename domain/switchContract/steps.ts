@@ -41,6 +41,8 @@ export interface RingStep {
   owners?: string;
   /** Lets the server add accounts while the ring lasts. See RingAddition. */
   ringId?: string;
+  /** An account that is not registered here is rung through this switch. */
+  otherSwitchId?: string;
   /** An E.164, emergency or service number to ring through the trunk. */
   number?: string;
   /** Empty for a withheld number, which phones are shown as "anonymous". */
@@ -80,6 +82,11 @@ export type Action =
   | { do: 'wait'; seconds: number }
   | { do: 'sendFax'; url: string; stationId: string }
   | { do: 'receiveFax'; stationId: string }
+  /**
+   * Dials the same number on another switch, presses `keys` there, and reports nothing more. If that
+   * switch is silent, the leg starts again and names it as `unreached`.
+   */
+  | { do: 'passOn'; switchId: string; keys?: string }
   | { do: 'hangUp'; cause: number };
 
 export type Step = Action & {

@@ -8,6 +8,7 @@ function passes<Row>(row: Row, [field, operator, value]: Filter<Row>) {
   if (operator === 'in') return (value as unknown[]).includes(row[field]);
   if (operator === 'array-contains') return (row[field] as unknown[]).includes(value);
   if (operator === '<') return (row[field] as number) < (value as number);
+  if (operator === '>') return (row[field] as string) > (value as string);
   throw new Error(`The call flow is not expected to use ${operator}.`);
 }
 

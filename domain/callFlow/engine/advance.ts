@@ -6,9 +6,10 @@ import { takeDeskHold } from '../features/hold';
 import { newFlow, type Flow, type Setup } from '../flow/flow';
 import type { Relay } from '../flow/otherCalls';
 import type { Call } from '../state/call';
-import { findLeg } from '../state/selectors';
+import { findLeg, switchIdOf } from '../state/selectors';
 import { concludeChange } from './conclude';
 import { retakeEarlyNotifications, takeNotification } from './notifications';
+import { placeOnServingSwitch, stepToRightSwitch } from './passingOn';
 import { followQueues } from './queueChanges';
 import { answerRequest } from './requests';
 import { followRingBacks } from './ringBackChanges';
@@ -28,6 +29,7 @@ export async function applyChange<Result>(
 ): Promise<Advance<Result>> {
   const flow = newFlow(setup, before, at);
   const result = await change(flow);
+  await placeOnServingSwitch(flow, before);
   await retakeEarlyNotifications(flow);
   await concludeChange(flow);
   await Promise.all([followQueues(flow, before), followRingBacks(flow, before)]);
@@ -43,7 +45,7 @@ export async function applyChange<Result>(
   return { call, result, effects, usage, writes, guards, otherCalls };
 }
 
-export function advanceCall(
+function applyEvent(
   setup: Setup,
   before: Call,
   event: SwitchEvent,
@@ -52,6 +54,7 @@ export function advanceCall(
     const relayTo = findLeg(flow.call, event.legId)?.movedTo;
     if (relayTo) return { relayTo };
 
+    if (before.legs.length === 0) flow.call.switchId = switchIdOf(event);
     flow.call.lastSeenAt = Math.max(flow.call.lastSeenAt, event.at);
     if ('seq' in event) return answerRequest(flow, event);
 
@@ -59,4 +62,16 @@ export function advanceCall(
     else await takeNotification(flow, event);
     return ACKNOWLEDGED;
   });
+}
+
+export async function advanceCall(
+  setup: Setup,
+  before: Call,
+  event: SwitchEvent,
+): Promise<Advance<SwitchReply | Relay>> {
+  const advance = await applyEvent(setup, before, event);
+  if (event.type !== 'start' || event.referredBy || 'relayTo' in advance.result) return advance;
+
+  const step = await stepToRightSwitch({ ...advance, setup, at: event.at }, before, event);
+  return step ? applyChange(setup, before, event.at, () => step) : advance;
 }

@@ -12,6 +12,7 @@ import { admitTakenWhileDown } from '../routing/serverDown';
 import type { Leg, RingAttempt } from '../state/call';
 import { colleagueOn, findLeg, findParticipant, isLive } from '../state/selectors';
 import { behaviourOf } from './behaviours';
+import { followLostLink } from './cutOff';
 
 type Notification = EventOf<'answered' | 'ended'>;
 type Answer = Omit<EventOf<'answered'>, 'type'>;
@@ -106,7 +107,12 @@ async function takeEnding(flow: Flow, event: EventOf<'ended'>): Promise<boolean>
   if (isLive(leg)) {
     if (event.joinedCallId) await followAttendedReferral(flow, leg, event);
     endLeg(flow, leg, event.at);
+    await followLostLink(flow, leg, event);
     await behaviourOf(leg.activity.kind).ended?.(flow, leg, leg.activity, event);
+  } else if (leg.isEndGuessed) {
+    // Never later: a switch that was frozen ends its legs only when it wakes.
+    leg.endedAt = Math.min(leg.endedAt ?? event.at, event.at);
+    leg.isEndGuessed = false;
   }
   return true;
 }

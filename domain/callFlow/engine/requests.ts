@@ -54,7 +54,8 @@ export async function answerRequest(flow: Flow, event: Request): Promise<Step | 
   assignStep(flow, leg, decided);
   await followBridges(flow, leg);
 
-  const placed = (isLive(leg) && leg.step) || (decided.do === 'hangUp' ? decided : hangUp());
+  const isLastStep = decided.do === 'hangUp' || decided.do === 'passOn';
+  const placed = (isLive(leg) && leg.step) || (isLastStep ? decided : hangUp());
   const step = event.callId === call.id ? placed : { ...placed, callId: call.id };
   leg.replies = [...leg.replies, { seq: event.seq, step }].slice(-REPLIES_KEPT);
   return step;

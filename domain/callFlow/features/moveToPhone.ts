@@ -5,6 +5,7 @@ import { originate } from '../flow/commands';
 import { recordEvent } from '../flow/events';
 import type { Behaviour, Flow } from '../flow/flow';
 import { hangUp, SILENCE } from '../flow/legs';
+import { otherSwitchOf } from '../flow/switches';
 import type { Call, Leg } from '../state/call';
 import { companionsOf, membersOf, type Member } from '../state/members';
 import { findParticipant } from '../state/selectors';
@@ -31,7 +32,7 @@ export async function moveToCarrier(flow: Flow, controller: Controller): Promise
   joinBeside(flow.call, own, await ringMobile(flow, controller, { kind: 'takingOver' }, null));
 }
 
-export function moveToDesk(flow: Flow, controller: Controller): void {
+export async function moveToDesk(flow: Flow, controller: Controller): Promise<void> {
   const own = requireTalking(flow, controller.participant);
   const account = controller.extension.deskDeviceId;
   if (!account) throw notNow('You have no desk phone. Link one under My Phone.');
@@ -41,6 +42,7 @@ export function moveToDesk(flow: Flow, controller: Controller): void {
   const desk = addOwnPhone(flow, controller, 'desk', { kind: 'takingOver' });
   originate(flow, [desk, ASK_NOTHING], {
     account,
+    ...(await otherSwitchOf(flow)),
     callerNumber: caller?.number ?? '',
     callerName: caller?.name ?? '',
     seconds: OWN_PHONE_RING_SECONDS,

@@ -19,6 +19,8 @@ export const CAUSES = {
   noAnswer: 19,
   refused: 21,
   unreachable: 27,
+  /** SIP 503, after which a carrier tries its next address. */
+  congested: 34,
 } as const;
 
 /** A step that holds a leg is given again when this runs out. */
@@ -67,7 +69,7 @@ export function endLeg(flow: Flow, leg: Leg, at: number = flow.at): void {
 export function assignStep(flow: Flow, leg: Leg, step: Step): void {
   leg.step = step;
   for (const ring of leg.rings) ring.isCurrent = step.do === 'ring' && ring === leg.rings.at(-1);
-  if (step.do === 'hangUp') endLeg(flow, leg);
+  if (step.do === 'hangUp' || step.do === 'passOn') endLeg(flow, leg);
 }
 
 /** Records that the leg passes a place. False if it is going round in a loop. */

@@ -21,13 +21,17 @@ export function editOtherCall(flow: Flow, before: Call): Flow {
   return { ...flow, call };
 }
 
-/** The same for the call that a desk phone has put on hold in order to dial a code. */
-export async function editDeskCall(flow: Flow, extension: Extension): Promise<Flow | undefined> {
+/** The call that a desk phone has put on hold in order to dial. */
+export async function findDeskCall(flow: Flow, extension: Extension): Promise<Call | undefined> {
   const calls = await Promise.all(extension.liveCallIds.map((id) => findOtherCall(flow, id)));
-  const held = calls.findLast(
+  return calls.findLast(
     (call) =>
       call && legsOf(call, extension.id).some((leg) => isLive(leg) && leg.device === 'desk'),
   );
+}
+
+export async function editDeskCall(flow: Flow, extension: Extension): Promise<Flow | undefined> {
+  const held = await findDeskCall(flow, extension);
   return held && editOtherCall(flow, held);
 }
 

@@ -117,6 +117,7 @@ export function callRecordOf(call: Call): CallRecord | undefined {
   const { events } = call;
   const [first] = call.legs;
   if (!first || !call.companyId || call.endedAt === null || isTestCall(call.id)) return undefined;
+  if (call.isPassedOn) return undefined;
 
   const kind = kindOf(call);
   const line = lineOf(events);

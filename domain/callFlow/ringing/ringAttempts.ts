@@ -10,6 +10,7 @@ import { companyOf, type Flow } from '../flow/flow';
 import { holdMusicOf } from '../flow/holdMusic';
 import { markMissed } from '../flow/participants';
 import { prepareRecorder } from '../flow/recorder';
+import { otherSwitchOf } from '../flow/switches';
 import type { RingPlan } from '../state/activity';
 import type { Call, Leg, Party, RingAttempt, RingTarget } from '../state/call';
 import { colleagueOn, currentRing, findParticipant, ringingTargets } from '../state/selectors';
@@ -104,6 +105,7 @@ export async function startRing(flow: Flow, leg: Leg, plan: RingPlan): Promise<R
   return {
     do: 'ring',
     ...accountsOf(targets),
+    ...(await otherSwitchOf(flow)),
     ...(number && { number }),
     callerNumber: shown.number,
     callerName: shown.name ?? '',

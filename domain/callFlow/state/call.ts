@@ -53,6 +53,8 @@ export interface Leg extends Occupant {
   /** When talk time began. */
   connectedAt: number | null;
   endedAt: number | null;
+  /** Its switch died, and may yet say when it really ended and what it had recorded. */
+  isEndGuessed?: boolean;
 
   activity: Activity;
   /** What the leg should be doing now. */
@@ -140,6 +142,8 @@ export interface Call {
   /** Only in a company that records calls. */
   recorder?: Recorder;
   isEmergency?: true;
+  /** Its one leg went on to another switch, where it is a new call that keeps the record. */
+  isPassedOn?: true;
   commandCount: number;
   /** When the switch last showed that it had the call. */
   lastSeenAt: number;

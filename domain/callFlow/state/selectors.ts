@@ -1,7 +1,12 @@
 // ─── Call flow: finding things in a call ─────────────────────────────────────
 
 import type { Named } from '../../model/callEvent';
+import { FIRST_SWITCH } from '../../model/switch';
 import type { Call, Leg, Occupant, Participant, Party, RingAttempt, RingTarget } from './call';
+
+export function switchIdOf({ switchId }: Pick<Call, 'switchId'>): string {
+  return switchId ?? FIRST_SWITCH;
+}
 
 export function findLeg(call: Call, legId: string | null): Leg | undefined {
   return call.legs.find((leg) => leg.id === legId);

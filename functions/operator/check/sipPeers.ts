@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { putObject, removeObject } from '../../src/switch/accounts';
+import { putObject, removeObject } from '../../src/switch/sipObjects';
 import { ami, type AmiReply } from '../../src/switch/ami';
 
 type Row = AmiReply['rows'][number];

@@ -3,8 +3,13 @@
 import { advanceCall } from '#domain/callFlow/engine/advance';
 import { readAheadFor } from '#domain/callFlow/engine/firstReads';
 import { callIdOf } from '#domain/callFlow/features/featureCodes';
-import type { SwitchEvent, SwitchMessage } from '#domain/switchContract/events';
+import {
+  unreachedSwitchIds,
+  type SwitchEvent,
+  type SwitchMessage,
+} from '#domain/switchContract/events';
 import { ACKNOWLEDGED, type SwitchReply } from '#domain/switchContract/steps';
+import { probeSwitches } from '../switch/health';
 import { alertAdminsOfEmergency } from './emergencyAlert';
 import { transact, type Committed } from './store/transact';
 
@@ -33,5 +38,6 @@ async function takeInCall(callId: string, event: SwitchEvent): Promise<SwitchRep
 /** It carries out no effect: whoever calls it must see to the reply's `followUp`. */
 export async function takeEvent(event: SwitchMessage): Promise<SwitchReply> {
   if (event.type === 'emergency') return alertAdminsOfEmergency(event).then(() => ACKNOWLEDGED);
+  if (event.type === 'start') await probeSwitches(unreachedSwitchIds(event));
   return takeInCall(callIdOf(event), event);
 }

@@ -4,6 +4,7 @@ import { DISCONNECT_SIGN_INS } from '../account/disconnectJob';
 import { CLEAR_BOX, CLEAR_EXTENSION, DISCONNECT_HOLDER, REMOVE_FILE } from '../admin/cleanUps';
 import { CALL_EFFECT } from '../calls/effects/effectJob';
 import { MAIL_EMERGENCY } from '../calls/emergencyAlert';
+import { FOLLOW_SWITCH } from '../calls/followSwitch';
 import { DIAL_FAX } from '../fax/dialJob';
 import { FILE_FAX } from '../fax/receiving';
 import { CLEAR_SITTING } from '../meetings/clearSitting';
@@ -30,6 +31,7 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   DISCONNECT_SIGN_INS,
   FILE_FAX,
   FILE_RECORDING,
+  FOLLOW_SWITCH,
   HAND_OVER_TEXT,
   MAIL_EMERGENCY,
   MAIL_VOICEMAIL,

@@ -23,8 +23,10 @@ const SILENCE_MS = millisecondsInMinute;
 /** An empty meeting stays open this long after its planned end, for those who run late. */
 const OVERTIME_MS = 2 * millisecondsInHour;
 
+type LegIds = Pick<Set<string>, 'has'>;
+
 interface SwitchView {
-  liveLegIds: ReadonlySet<string>;
+  liveLegIds: LegIds;
   at: number;
 }
 
@@ -70,7 +72,7 @@ async function restIfEmpty(meeting: Meeting, at: number): Promise<void> {
 }
 
 /** `liveLegIds` are the legs that the switch had at `at`. */
-export async function tidyMeetings(liveLegIds: ReadonlySet<string>, at: number): Promise<void> {
+export async function tidyMeetings(liveLegIds: LegIds, at: number): Promise<void> {
   await checkAttendees({ liveLegIds, at });
   const meetings = [
     ...(await findRows(meetingsDueToEndBefore(at - OVERTIME_MS), ROWS_PER_RUN)),

@@ -5,14 +5,11 @@ import { hash } from 'node:crypto';
 import { SWITCH_CAMERAS } from '#domain/meetings/limits';
 import type { DeviceKind } from '#domain/model/sipAccount';
 import type { SwitchAccount } from '#domain/switchContract/commands';
-import { meetingEndpointOf } from '#domain/switchContract/endpoints';
+import { linkEndpointOf, meetingEndpointOf } from '#domain/switchContract/endpoints';
 import { VOICEMAIL_CODE } from '#domain/switchContract/sipHeaders';
 import { ami } from './ami';
-import { ari, NOT_FOUND } from './ari';
-
-type Options = Record<string, string>;
-
-const PJSIP_OBJECTS = ['asterisk', 'config', 'dynamic', 'res_pjsip'];
+import { LINK_OPTIONS, putLinkEndpoint } from './link';
+import { putObject, removeObject, type Options } from './sipObjects';
 
 const EVERY_ENDPOINT: Options = {
   context: 'new-call',
@@ -72,22 +69,8 @@ const FOR_GUESTS: Options = { context: 'from-guest', allow_transfer: 'no' };
 /** Changes with the settings above, so that an upgrade sends every account to the switch again. */
 export const SETTINGS_VERSION: string = hash(
   'sha1',
-  JSON.stringify([EVERY_ENDPOINT, OPTIONS_BY_KIND, IN_MEETINGS]),
+  JSON.stringify([EVERY_ENDPOINT, OPTIONS_BY_KIND, IN_MEETINGS, LINK_OPTIONS]),
 );
-
-export async function putObject(
-  controlUrl: string,
-  type: string,
-  id: string,
-  options: Options,
-): Promise<void> {
-  const fields = Object.entries(options).map(([attribute, value]) => ({ attribute, value }));
-  await ari(controlUrl, 'PUT', [...PJSIP_OBJECTS, type, id], { json: { fields } });
-}
-
-export async function removeObject(controlUrl: string, type: string, id: string): Promise<void> {
-  await ari(controlUrl, 'DELETE', [...PJSIP_OBJECTS, type, id], { tolerate: NOT_FOUND });
-}
 
 export async function putAccount(controlUrl: string, account: SwitchAccount): Promise<void> {
   const { id, kind, companyId, password } = account;
@@ -110,11 +93,13 @@ export async function putAccount(controlUrl: string, account: SwitchAccount): Pr
     putObject(controlUrl, 'endpoint', id, { ...options, aors: id }),
     kind === 'app' &&
       putObject(controlUrl, 'endpoint', meetingEndpointOf(id), { ...options, ...IN_MEETINGS }),
+    account.isLinked && putLinkEndpoint(controlUrl, id, kind),
   ]);
 }
 
 export async function removeAccount(controlUrl: string, accountId: string): Promise<void> {
   await removeObject(controlUrl, 'endpoint', meetingEndpointOf(accountId));
+  await removeObject(controlUrl, 'endpoint', linkEndpointOf(accountId));
   for (const type of ['endpoint', 'aor', 'auth']) await removeObject(controlUrl, type, accountId);
 }
 

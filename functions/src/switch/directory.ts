@@ -1,5 +1,7 @@
 // ─── Switch: the list of switches, and their addresses ───────────────────────
 
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { COMPANIES } from '#domain/model/company';
 import {
   FIRST_SWITCH,
@@ -39,8 +41,8 @@ export async function addressesOf(switchId: string): Promise<SwitchAddresses> {
   return (await requireRow('switch', SWITCHES, switchId)) as Switch;
 }
 
-export async function listSwitches(): Promise<Switch[]> {
-  const rows = await findRows({ from: SWITCHES }, MAX_SWITCHES);
+export async function listSwitches(transaction?: Transaction): Promise<Switch[]> {
+  const rows = await findRows({ from: SWITCHES }, MAX_SWITCHES, transaction);
   const first = rows.find(({ id }) => id === FIRST_SWITCH);
   const others = rows.filter((row) => row !== first) as Switch[];
   return [{ ...first, ...firstSwitch() }, ...others];

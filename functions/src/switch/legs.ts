@@ -6,7 +6,9 @@ import {
   type Redirect,
   type RingAddition,
 } from '#domain/switchContract/commands';
+import { linkEndpointOf, switchAorOf } from '#domain/switchContract/endpoints';
 import { TRUNK } from '#domain/switchContract/events';
+import { isRegistered } from './accounts';
 import { ami } from './ami';
 import { ari, CONFLICT, NOT_FOUND } from './ari';
 
@@ -28,10 +30,14 @@ export async function liveLegIds(controlUrl: string): Promise<string[]> {
   return (await liveLegs(controlUrl)).map(({ id }) => id);
 }
 
-function endpointOf(origination: Origination): string {
+async function endpointOf(controlUrl: string, origination: Origination): Promise<string> {
   // Without /n, Asterisk could take the channel out of the call once it is bridged.
   if ('echo' in origination) return `${ECHO}/n`;
-  return `PJSIP/${'account' in origination ? origination.account : `${origination.number}@${TRUNK}`}`;
+  if ('number' in origination) return `PJSIP/${origination.number}@${TRUNK}`;
+
+  const { account, otherSwitchId } = origination;
+  if (!otherSwitchId || (await isRegistered(controlUrl, account))) return `PJSIP/${account}`;
+  return `PJSIP/ring@${linkEndpointOf(account)}/${switchAorOf(otherSwitchId)}`;
 }
 
 export async function originate(controlUrl: string, origination: Origination): Promise<void> {
@@ -40,7 +46,7 @@ export async function originate(controlUrl: string, origination: Origination): P
   const name = callerName.replace(/["<>\\\p{Cc}]/gu, '');
   const json = {
     channelId: origination.legId,
-    endpoint: endpointOf(origination),
+    endpoint: await endpointOf(controlUrl, origination),
     ...('echo' in origination && { formats: 'slin16' }),
     callerId: `${name && `"${name}" `}<${callerNumber}>`,
     timeout: origination.seconds,

@@ -10,6 +10,7 @@ import { putEmergencyPlan, setMessageLamp } from './deskServices';
 import { addressesOf, findRoomSwitchId } from './directory';
 import { undeliveredEvents, removeUndeliveredEvent } from './undeliveredEvents';
 import { addToRing, hangUp, hangUpAccount, liveLegIds, originate, redirect } from './legs';
+import { putLinks } from './link';
 import { readRecording, removeRecording, streamRecording } from './recordings';
 import { readRestorePoint, writeRestorePoint } from './restorePoints';
 
@@ -23,6 +24,7 @@ function newControl(switchId: string): SwitchControl {
   return {
     putAccount: aimed(putAccount),
     removeAccount: aimed(removeAccount),
+    putLinks: aimed(putLinks),
     readRestorePoint: aimed(readRestorePoint),
     writeRestorePoint: aimed(writeRestorePoint),
     isRegistered: aimed(isRegistered),

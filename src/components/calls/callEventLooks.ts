@@ -44,7 +44,11 @@ const LOOKS: (Look & { types: CallEventType[] })[] = [
     ],
   },
   { icon: 'ban', tone: 'danger', types: ['refused', 'forwardingRefused', 'blocked'] },
-  { icon: 'alert', tone: 'danger', types: ['serverDown', 'messageLost', 'forwardingLoop'] },
+  {
+    icon: 'alert',
+    tone: 'danger',
+    types: ['serverDown', 'cutOff', 'messageLost', 'forwardingLoop'],
+  },
 ];
 
 export function lookOf(event: CallEvent | undefined): Look {

@@ -1,0 +1,21 @@
+// ─── Switch: endpoints, logins and addresses in its database ─────────────────
+
+import { ari, NOT_FOUND } from './ari';
+
+export type Options = Record<string, string>;
+
+const PJSIP_OBJECTS = ['asterisk', 'config', 'dynamic', 'res_pjsip'];
+
+export async function putObject(
+  controlUrl: string,
+  type: string,
+  id: string,
+  options: Options,
+): Promise<void> {
+  const fields = Object.entries(options).map(([attribute, value]) => ({ attribute, value }));
+  await ari(controlUrl, 'PUT', [...PJSIP_OBJECTS, type, id], { json: { fields } });
+}
+
+export async function removeObject(controlUrl: string, type: string, id: string): Promise<void> {
+  await ari(controlUrl, 'DELETE', [...PJSIP_OBJECTS, type, id], { tolerate: NOT_FOUND });
+}
