@@ -14,7 +14,7 @@ const BACKEND_CLIENTS = {
   message: 'Only src/services and src/config talk to Firebase or JsSIP.',
 };
 const QUEUE_STATE = {
-  regex: '/queueState$',
+  regex: '(?<!/model)/queueState$',
   message: 'Rows carry their unsent changes: use unsentOf.',
 };
 const PLATFORMS = {

@@ -1,8 +1,8 @@
-// ─── Model: who waits in a queue and who is rung, for the server only ────────
+// ─── Model: who waits in a queue and who is rung ─────────────────────────────
 
 import { companyCollection } from '../collection';
 
-/** A waiting caller's place in line. Its id is their leg's. */
+/** A waiting caller's place in line. Its id is their leg's. The queue's members and admins see it. */
 export interface QueueTicket {
   id: string;
   companyId: string;
@@ -11,6 +11,8 @@ export interface QueueTicket {
   waitingSince: number;
   /** An agent may have blocked it. */
   callerNumber: string;
+  /** Missing on a ticket that was stored before members could see the line. */
+  callerName?: string | null;
   /** Null while no agent is being rung for them. */
   ringEndsAt: number | null;
   /** The agent whom a rotating queue rang last for them. */

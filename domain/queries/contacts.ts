@@ -8,6 +8,14 @@ export function extensionNumbered(companyId: string, number: string): Query<Exte
   return { from: extensionsOf(companyId), where: [['number', '==', number]] };
 }
 
+export function extensionsAmong(companyId: string, ids: string[]): Query<Extension> {
+  return { from: extensionsOf(companyId), where: [['id', 'in', ids]] };
+}
+
+export function extensionsNumbered(companyId: string, numbers: string[]): Query<Extension> {
+  return { from: extensionsOf(companyId), where: [['number', 'in', numbers]] };
+}
+
 export function extensionHeldBy(companyId: string, userId: string): Query<Extension> {
   return { from: extensionsOf(companyId), where: [['userId', '==', userId]] };
 }

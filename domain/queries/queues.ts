@@ -23,6 +23,10 @@ export function ticketsInQueue(companyId: string, queueId: string): Query<QueueT
   };
 }
 
+export function callersWaitingIn(companyId: string, queueId: string): Query<QueueTicket> {
+  return { ...ticketsOfCompany(companyId), where: [['queueId', '==', queueId]] };
+}
+
 export function ticketsAhead(companyId: string, queueId: string, of: number): Query<QueueTicket> {
   return {
     from: queueTicketsOf(companyId),

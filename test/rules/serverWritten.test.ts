@@ -33,7 +33,7 @@ test.each([
   ['destinationUsage/ID', []],
   ['companies/ID/queueOffers/one', []],
   ['companies/ID/queueRosters/one', []],
-  ['companies/ID/queueTickets/one', []],
+  ['companies/ID/queueTickets/one', ['admin']],
   ['companies/ID/queueTurns/one', []],
   ['rateWindows/ID', []],
   ['pendingUploads/ID', []],

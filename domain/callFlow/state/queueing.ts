@@ -31,6 +31,7 @@ export function ticketOf({ id: callId, companyId }: Call, leg: Leg): QueueTicket
     queueId: wait.queueId,
     waitingSince: wait.joinedAt,
     callerNumber: leg.party.number,
+    callerName: leg.party.name,
     ringEndsAt: wait.ringing.length > 0 ? wait.stepEndsAt : null,
     lastAgentId: wait.lastAgentId,
   };
