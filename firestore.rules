@@ -566,6 +566,13 @@ service cloud.firestore {
         && isRegistration(request.resource.data, userId, deviceId);
     }
 
+    // ─── Rules: a queue’s waiting callers, whom only the server writes ───────────
+
+    match /companies/{companyId}/queueTickets/{id} {
+      allow read: if isAdmin(companyId);
+      allow read: if isQueueMember(companyId, resource.data.queueId);
+    }
+
     // ─── Rules: reports, which only admins read and only the server writes ───────
 
     match /companies/{companyId}/monthTotals/{id} {

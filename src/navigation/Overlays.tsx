@@ -15,10 +15,16 @@ import { TapShield } from '../components/ui/TapShield';
 import { AccountContext } from '../context/AccountContext';
 import { useMeetingStore } from '../stores/meetingStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { useIsWide } from '../theme/useIsWide';
 import { usePalette } from '../theme/usePalette';
 import { fixedScreen } from './fixedScreen';
 
 const MeetingRoom = fixedScreen('MeetingRoom');
+const WideOverlays = fixedScreen('WideOverlays');
+
+function WideLayer(): ReactNode {
+  return <Guarded>{useIsWide() && <WideOverlays />}</Guarded>;
+}
 
 function MeetingLayer(): ReactNode {
   const visit = useMeetingStore((state) => state.visit);
@@ -37,6 +43,7 @@ export function Overlays(): ReactNode {
           <FormerTeamSweeper />
           <MeetingLayer />
           <CallLayer />
+          <WideLayer />
         </AccountContext>
       )}
       {account && (

@@ -7,10 +7,11 @@ import { useAccount } from '../context/AccountContext';
 import { CallsTab } from '../screens/calls/CallsTab';
 import { AwaitingExtensionScreen } from '../screens/session/AwaitingExtensionScreen';
 import { NoAccountScreen } from '../screens/session/NoAccountScreen';
+import { useIsWide } from '../theme/useIsWide';
 import { fixedScreen } from './fixedScreen';
 import { PillTabBar } from './PillTabBar';
 import { screenFrame } from './screenFrame';
-import { TABS, type TabName, type TabParams } from './tabs';
+import { tabsOf, type TabName, type TabParams } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -24,19 +25,17 @@ const SCREENS: Record<TabName, ComponentType> = {
 
 export function TabNavigator(): ReactNode {
   const { user, company, extension } = useAccount();
+  const wide = useIsWide();
   if (!user.extensionId) return <AwaitingExtensionScreen />;
   if (!extension) return <NoAccountScreen userId={user.id} />;
 
-  const names = (Object.keys(TABS) as TabName[]).filter(
-    (name) => name !== 'Meetings' || company.conferencing,
-  );
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={screenFrame}
-      tabBar={(bar) => <PillTabBar {...bar} />}
+      tabBar={(bar) => !wide && <PillTabBar {...bar} />}
     >
-      {names.map((name) => (
+      {tabsOf(company).map((name) => (
         <Tabs.Screen key={name} name={name} component={SCREENS[name]} />
       ))}
     </Tabs.Navigator>

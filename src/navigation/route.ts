@@ -1,5 +1,6 @@
 // ─── Navigation: one entry of the route table ────────────────────────────────
 
+import type { ParamListBase, StackNavigationState } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 
 /** Parameters travel in a link, so they are ids and other short strings. */
@@ -24,6 +25,8 @@ export function route<Params extends LinkParams = undefined>(
 export type StackParams = {
   [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name];
 };
+
+export type StackState = StackNavigationState<ParamListBase>;
 
 /** The admin screens that open without being told which item to show. */
 export type AdminDoor = {

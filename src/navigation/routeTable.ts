@@ -12,6 +12,7 @@ import { SettingsTab } from '../screens/settings/SettingsTab';
 import { adminRoutes } from './routes/admin';
 import { callsRoutes } from './routes/calls';
 import { chatRoutes } from './routes/chat';
+import { contactsRoutes } from './routes/contacts';
 import { customersRoutes } from './routes/customers';
 import { faxRoutes } from './routes/fax';
 import { meetingsRoutes } from './routes/meetings';
@@ -20,10 +21,13 @@ import { settingsRoutes } from './routes/settings';
 import { textsRoutes } from './routes/texts';
 import { voicemailRoutes } from './routes/voicemail';
 import type { TabParams } from './tabs';
+import * as wide from './wide/layout';
+import { WideOverlays } from './wide/WideOverlays';
 
 export const MEMBER_ROUTES = {
   ...callsRoutes,
   ...chatRoutes,
+  ...contactsRoutes,
   ...customersRoutes,
   ...faxRoutes,
   ...meetingsRoutes,
@@ -44,7 +48,13 @@ export const FIXED_SCREENS = {
   Welcome: () => WelcomeScreen,
   ChoosePassword: () => ChoosePasswordScreen,
   MeetingRoom: () => VisitScreens,
+  WideOverlays: () => WideOverlays,
 };
+
+/** A function, so that a phone never runs these files. */
+export function wideLayout(): typeof wide {
+  return wide;
+}
 
 type RouteParams = { [Name in keyof typeof ADMIN_ROUTES]: (typeof ADMIN_ROUTES)[Name]['params'] };
 

@@ -1,5 +1,6 @@
 // ─── Navigation: the tabs ────────────────────────────────────────────────────
 
+import type { Company } from '#domain/model/company';
 import type { IconName } from '../theme/iconName';
 
 export type MessageSegment = 'voicemail' | 'fax' | 'chat' | 'texts';
@@ -7,7 +8,7 @@ export type MessageSegment = 'voicemail' | 'fax' | 'chat' | 'texts';
 export type TabParams = {
   Calls: { segment?: 'keypad' | 'recent' | 'missed'; number?: string } | undefined;
   Messages: { segment?: MessageSegment } | undefined;
-  Contacts: undefined;
+  Contacts: { group?: 'customers' } | undefined;
   Meetings: undefined;
   Settings: undefined;
 };
@@ -27,3 +28,7 @@ export const TABS: Record<TabName, Tab> = {
   Meetings: { path: 'meetings', icon: 'videocam-outline', activeIcon: 'videocam' },
   Settings: { path: 'settings', icon: 'settings-outline', activeIcon: 'settings' },
 };
+
+export function tabsOf({ conferencing }: Company): TabName[] {
+  return (Object.keys(TABS) as TabName[]).filter((name) => name !== 'Meetings' || conferencing);
+}

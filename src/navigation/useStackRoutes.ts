@@ -5,6 +5,7 @@ import { getLinkingURL, parse } from 'expo-linking';
 import { useEffect, useRef, useState } from 'react';
 
 import { showFailure } from '../stores/toastStore';
+import { isWide } from '../theme/useIsWide';
 import { unreachable } from '../utils/failure';
 import { navigationRef } from './navigationRef';
 import type { Route } from './route';
@@ -21,7 +22,8 @@ function opensOnLink(): boolean {
 }
 
 export function useStackRoutes(isAdmin: boolean): StackRoutes {
-  const [waitForIt] = useState(opensOnLink);
+  // The wide layout comes with the table.
+  const [waitForIt] = useState(() => opensOnLink() || isWide());
   const table = useRouteTable({ waitForIt });
   const earlyAction = useRef<NavigationAction>(undefined);
 

@@ -3,7 +3,12 @@
 import { create } from 'zustand';
 
 import type { ActiveCall } from '#domain/model/call';
-import { isLive, STARTING_STATE, type PhoneState } from '../services/calling/machine/call';
+import {
+  frontCall,
+  isLive,
+  STARTING_STATE,
+  type PhoneState,
+} from '../services/calling/machine/call';
 
 interface CallState extends PhoneState {
   /** The call screen has shrunk to its card. */
@@ -26,6 +31,11 @@ export function setMinimised(minimised: boolean): void {
 
 export function isOnCall({ calls }: PhoneState = useCallStore.getState()): boolean {
   return calls.some(isLive);
+}
+
+/** The call screen is showing, and has not been minimised. */
+export function useIsCallOpen(): boolean {
+  return useCallStore((state) => frontCall(state) !== undefined && !state.minimised);
 }
 
 export function useIsOnCall(): boolean {

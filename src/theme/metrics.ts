@@ -18,8 +18,11 @@ export const TOUCH_TARGET = 44;
 /** What floats over a page starts this far down, clear of the bar and its buttons. */
 export const BELOW_BAR = 72;
 
-/** In a wide window the app keeps to one centred column. */
+/** Until the window is wide enough for panes, the app keeps to one centred column. */
 export const COLUMN = { width: '100%', maxWidth: 620, alignSelf: 'center' } as const;
+
+/** The widths of the wide layout. */
+export const WIDE = { from: 900, rail: 92, list: 372, leastDetail: 436, mostDetail: 820 } as const;
 
 export const LIFT = {
   card: '2px 4px 10px rgba(14, 110, 168, 0.18)',

@@ -14,6 +14,7 @@ import {
 import { isFailure } from '../../services/calling/machine/ending';
 import { setMinimised } from '../../stores/callStore';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { useIsWide } from '../../theme/useIsWide';
 import { NoteButton } from '../history/NoteButton';
 import { NavyStage } from '../overlays/NavyStage';
 import { Scroller } from '../page/Scroller';
@@ -66,7 +67,7 @@ export function ActiveCallScreen({ call, waiting }: { call: Call; waiting?: Call
   const crowded = Boolean(waiting ?? call.server?.others.length) || hasNotice(call);
 
   return (
-    <NavyStage label="Call">
+    <NavyStage label="Call" docked={useIsWide()}>
       {!failed && <TopBar call={call} />}
       <Scroller centred>
         <PartyHeading

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import {
-  consultedParty,
-  isConversation,
+  canCommand,
+  canTransfer,
   isHeld,
   isLive,
   type Call,
@@ -27,8 +27,6 @@ export function CallControls({ call }: { call: Call }): ReactNode {
 
   const held = isHeld(call);
   const connected = call.phase === 'connected';
-  const canCommand = isConversation(call) && call.switchCallId !== null && !consultedParty(call);
-  const isOneToOne = !call.server?.others.length;
 
   return (
     <Stack gap={short ? 'row' : 'lg'} style={!short && styles.roomy}>
@@ -55,19 +53,19 @@ export function CallControls({ call }: { call: Call }): ReactNode {
           icon={held ? 'play' : 'pause'}
           label={held ? 'Resume' : 'Hold'}
           fill={held ? 'brand' : undefined}
-          disabled={!canCommand}
+          disabled={!canCommand(call)}
           onPress={() => dispatch({ type: 'hold', id, held: !held })}
         />
         <RoundControl
           icon="arrow-redo"
           label="Transfer"
-          disabled={!canCommand || !isOneToOne}
+          disabled={!canTransfer(call)}
           onPress={() => setSheet('transfer')}
         />
         <RoundControl
           icon="person-add"
           label="Add person"
-          disabled={!canCommand}
+          disabled={!canCommand(call)}
           onPress={() => setSheet('add')}
         />
       </Stack>

@@ -2,7 +2,13 @@
 
 import type { ReactNode } from 'react';
 
-import { frontCall, isLive, ringingCall, waitingCall } from '../../services/calling/machine/call';
+import {
+  currentCall,
+  frontCall,
+  ringingCall,
+  waitingCall,
+} from '../../services/calling/machine/call';
+import { useRingsInBanner } from '../../stores/bannerStore';
 import { useCallStore } from '../../stores/callStore';
 import { ActiveCallScreen } from './ActiveCallScreen';
 import { IncomingCallScreen } from './IncomingCallScreen';
@@ -12,9 +18,10 @@ export function CallScreens(): ReactNode {
   const { calls, minimised } = useCallStore();
   const ringing = ringingCall({ calls });
   const front = frontCall({ calls });
-  const current = frontCall({ calls: calls.filter(isLive) });
+  const current = currentCall({ calls });
+  const ringsInBanner = useRingsInBanner();
 
-  if (ringing) return <IncomingCallScreen call={ringing} current={current} />;
+  if (ringing && !ringsInBanner) return <IncomingCallScreen call={ringing} current={current} />;
   if (!front) return null;
   if (minimised) return <MinimisedCall call={front} />;
   return <ActiveCallScreen call={front} waiting={waitingCall({ calls })} />;

@@ -65,7 +65,7 @@ export function CallStatus({ call, kind }: { call: Call; kind: TextKind }): Reac
   );
 }
 
-function originsOf({ via, forwardedBy, transferredBy, returnedFrom }: CallOrigin): string[] {
+export function originsOf({ via, forwardedBy, transferredBy, returnedFrom }: CallOrigin): string[] {
   if (returnedFrom) return [RETURNED[returnedFrom]];
   return [
     via && `Through ${via}`,

@@ -23,7 +23,7 @@ import { HangUpButton } from './RoundControl';
 
 const BUTTON_SIZE = 72;
 
-function AnswerWarning({ call }: { call: Call }): ReactNode {
+export function AnswerWarning({ call }: { call: Call }): ReactNode {
   const name = usePartyName(call.number, call.name);
   return isConversation(call) ? (
     <Notice icon="pause-circle" text={`Answering puts ${name} on hold.`} />

@@ -41,7 +41,7 @@ function DeskCard({ call }: { call: ActiveCall }): ReactNode {
   );
 }
 
-function ParkedCard({ call }: { call: ParkedCall }): ReactNode {
+export function ParkedCard({ call }: { call: ParkedCall }): ReactNode {
   const name = usePartyName(call.remoteE164, call.remoteName);
   const take = useAction(() => takeCall(call, 'park'));
   const status = (
@@ -80,13 +80,10 @@ function RingingCard({ call }: { call: RingingCall }): ReactNode {
   );
 }
 
-export function CallsElsewhere(): ReactNode {
-  const { onDesk, ringing, parked, count } = useCallsElsewhere();
-  const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
-
-  if (count === 0) return null;
+export function OtherPhonesCards(): ReactNode {
+  const { onDesk, ringing } = useCallsElsewhere();
   return (
-    <ScrollView style={{ maxHeight }} contentContainerStyle={styles.cards}>
+    <>
       {onDesk.map((call) => (
         <Fragment key={call.id}>
           <DeskCard call={call} />
@@ -96,6 +93,18 @@ export function CallsElsewhere(): ReactNode {
       {ringing.map((call) => (
         <RingingCard key={call.id} call={call} />
       ))}
+    </>
+  );
+}
+
+export function CallsElsewhere(): ReactNode {
+  const { parked, count } = useCallsElsewhere();
+  const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
+
+  if (count === 0) return null;
+  return (
+    <ScrollView style={{ maxHeight }} contentContainerStyle={styles.cards}>
+      <OtherPhonesCards />
       {parked.map((call) => (
         <ParkedCard key={call.callId} call={call} />
       ))}

@@ -31,6 +31,7 @@ export function ConversationRow({ entry }: { entry: ShownEntry }): ReactNode {
       activeAt={activeAt}
       unreadCount={unreadCount}
       muted={muted}
+      opens={conversationId}
       onPress={() => navigation.navigate('Conversation', { conversationId })}
     />
   );

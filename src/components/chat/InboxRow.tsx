@@ -31,6 +31,7 @@ interface InboxRowProps extends InboxPreview {
   activeAt: number;
   unreadCount: number;
   muted?: boolean;
+  opens: string;
   onPress(): void;
 }
 
@@ -69,6 +70,7 @@ export function InboxRow(row: InboxRowProps): ReactNode {
           </Stack>
         </Stack>
       }
+      opens={row.opens}
       onPress={row.onPress}
     />
   );

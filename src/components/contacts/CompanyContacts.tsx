@@ -1,50 +1,42 @@
 // ─── Component: the company's extensions, with presence ──────────────────────
 
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Extension } from '#domain/model/extension';
-import { useAccount } from '../../context/AccountContext';
+import { useIsListPane } from '../../context/PaneContext';
 import { useCompanyContacts } from '../../hooks/contacts/useCompanyContacts';
-import { placeCall } from '../../services/calling/placeCall';
 import { LiveList } from '../list/LiveList';
-import { RoundButton } from '../ui/RoundButton';
-import { Row } from '../ui/Row';
-import { ColleagueSheet } from './ColleagueSheet';
+import { Sheet } from '../ui/Sheet';
+import { ColleagueDetails } from './ColleagueDetails';
+import { ColleagueRow } from './ColleagueRow';
 import { NO_MATCH } from './DeviceContactList';
-import { PresenceAvatar, PresenceLine } from './Presence';
 
 export function CompanyContacts({ search }: { search: string }): ReactNode {
-  const { user } = useAccount();
+  const { navigate } = useNavigation();
+  const hasDetailPane = useIsListPane();
   const contacts = useCompanyContacts(search);
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = contacts.rows.find(({ id }) => id === openId);
+  const close = (): void => setOpenId(null);
+
+  function open(extensionId: string): void {
+    if (hasDetailPane) navigate('Colleague', { extensionId });
+    else setOpenId(extensionId);
+  }
 
   function renderRow(extension: Extension): ReactElement {
-    const { id, name, number } = extension;
-    const isOwn = id === user.extensionId;
-    return (
-      <Row
-        title={isOwn ? `${name} (you)` : name}
-        leading={<PresenceAvatar extension={extension} />}
-        detail={<PresenceLine extension={extension} />}
-        actions={
-          !isOwn && (
-            <RoundButton
-              icon="call-outline"
-              label={`Call ${name}`}
-              onPress={() => placeCall(number)}
-            />
-          )
-        }
-        onPress={() => setOpenId(id)}
-      />
-    );
+    return <ColleagueRow extension={extension} onPress={() => open(extension.id)} />;
   }
 
   return (
     <>
       <LiveList list={contacts} renderRow={renderRow} empty={NO_MATCH} />
-      {opened && <ColleagueSheet extension={opened} onClose={() => setOpenId(null)} />}
+      {opened && (
+        <Sheet open title={opened.name} onClose={close}>
+          <ColleagueDetails extension={opened} onReached={close} />
+        </Sheet>
+      )}
     </>
   );
 }

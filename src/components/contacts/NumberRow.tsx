@@ -9,12 +9,12 @@ import { Row } from '../ui/Row';
 interface NumberRowProps {
   number: string;
   label: string;
-  onCalled(): void;
+  onCalled?(): void;
 }
 
 export function NumberRow({ number, label, onCalled }: NumberRowProps): ReactNode {
   function call(): void {
-    onCalled();
+    onCalled?.();
     void placeCall(number);
   }
 

@@ -31,6 +31,7 @@ export function CustomerContacts({ search }: { search: string }): ReactNode {
             onPress={() => (others.length > 0 ? setCalling(customer) : placeCall(number))}
           />
         }
+        opens={number}
         onPress={() => navigation.navigate('History', { number })}
       />
     );

@@ -10,7 +10,7 @@ import { useIsCramped } from '../../theme/useIsCramped';
 import { Monogram } from '../ui/Monogram';
 import { Row, type RowProps } from '../ui/Row';
 
-interface CustomerRowProps extends Pick<RowProps, 'actions' | 'onPress'> {
+interface CustomerRowProps extends Pick<RowProps, 'actions' | 'opens' | 'onPress'> {
   customer: Customer;
 }
 

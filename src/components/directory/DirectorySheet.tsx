@@ -18,9 +18,15 @@ interface DirectoryPickerProps {
   /** Given, rows become tick boxes. */
   isTicked?(extension: Extension): boolean;
   isOffered?(extension: Extension): boolean;
+  autoFocus?: boolean;
 }
 
-export function DirectoryPicker({ onPick, isTicked, isOffered }: DirectoryPickerProps): ReactNode {
+export function DirectoryPicker({
+  onPick,
+  isTicked,
+  isOffered,
+  autoFocus,
+}: DirectoryPickerProps): ReactNode {
   const [search, setSearch] = useState('');
   const directory = useDirectory(search);
 
@@ -41,7 +47,12 @@ export function DirectoryPicker({ onPick, isTicked, isOffered }: DirectoryPicker
   return (
     <>
       <Gutters>
-        <SearchBox label="Search by name or extension" value={search} onChange={setSearch} />
+        <SearchBox
+          label="Search by name or extension"
+          value={search}
+          autoFocus={autoFocus}
+          onChange={setSearch}
+        />
       </Gutters>
       <LiveList
         list={isOffered ? { ...directory, rows: directory.rows.filter(isOffered) } : directory}

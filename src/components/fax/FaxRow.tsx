@@ -27,6 +27,7 @@ export function FaxRow({ fax }: { fax: ShownFax }): ReactNode {
     <Row
       title={fax.direction === 'out' ? `To ${party}` : party}
       highlighted={!fax.read}
+      opens={fax.id}
       onPress={() => navigation.navigate('Fax', { faxId: fax.id })}
       leading={<GlyphTile name={icon} tone={tone} size={46} />}
       detail={

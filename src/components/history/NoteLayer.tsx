@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { ringingCall } from '../../services/calling/machine/call';
 import { loadNoteDrafts } from '../../services/notes/drafts';
+import { useRingsInBanner } from '../../stores/bannerStore';
 import { useCallStore } from '../../stores/callStore';
 import { useIsCovered } from '../../stores/coverStore';
 import { useNoteStore } from '../../stores/noteStore';
@@ -17,6 +18,7 @@ export function NoteLayer(): ReactNode {
   const userId = useAccount().user.id;
   const subject = useNoteStore(({ open }) => open);
   const isRinging = useCallStore((state) => ringingCall(state) !== undefined);
+  const ringsInBanner = useRingsInBanner();
   const isOverCall = useIsCovered();
 
   useEffect(() => {
@@ -25,7 +27,7 @@ export function NoteLayer(): ReactNode {
 
   return (
     <PaletteOverride value={isOverCall ? NAVY : null}>
-      {subject && <NoteSheet subject={subject} open={!isRinging} />}
+      {subject && <NoteSheet subject={subject} open={!isRinging || ringsInBanner} />}
     </PaletteOverride>
   );
 }

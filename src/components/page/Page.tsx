@@ -2,9 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { COLUMN, SPACE, TOUCH_TARGET, WIDE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
+import { useIsWide } from '../../theme/useIsWide';
 import { themedStyles } from '../../theme/usePalette';
 import { Glyph } from '../ui/Glyph';
 import { Gutters } from '../ui/Gutters';
@@ -39,7 +41,7 @@ export function Page({
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Sky>
+    <Sky wide={useIsWide()}>
       <Stack across gap="hair" style={styles.bar}>
         <Tap
           aria-label="Back"
@@ -74,14 +76,16 @@ export function Page({
           {actions}
         </Stack>
       </Stack>
-      <OfflineBar />
-      {controls && <Gutters>{controls}</Gutters>}
-      {children}
-      {footer && (
-        <Stack gap="row" style={styles.footer}>
-          {footer}
-        </Stack>
-      )}
+      <View style={styles.body}>
+        <OfflineBar />
+        {controls && <Gutters>{controls}</Gutters>}
+        {children}
+        {footer && (
+          <Stack gap="row" style={styles.footer}>
+            {footer}
+          </Stack>
+        )}
+      </View>
     </Sky>
   );
 }
@@ -93,6 +97,7 @@ const useStyles = themedStyles(({ hairline }) => ({
     borderBottomWidth: 1,
     borderBottomColor: hairline,
   },
+  body: { ...COLUMN, flex: 1, maxWidth: WIDE.mostDetail },
   back: { justifyContent: 'center' },
   tucked: { marginLeft: -SPACE.row, paddingLeft: SPACE.row },
   actions: { minWidth: TOUCH_TARGET },

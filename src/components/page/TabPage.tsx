@@ -1,11 +1,12 @@
 // ─── Page: a tab's frame, with its large title ───────────────────────────────
 
-import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
+import { useIsWide } from '../../theme/useIsWide';
 import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { ClosureBar } from './ClosureBar';
@@ -23,8 +24,10 @@ interface TabPageProps {
 }
 
 export function TabPage({ title, actions, bars, controls, children }: TabPageProps): ReactNode {
+  const wide = useIsWide();
+  const tabBarHeight = use(BottomTabBarHeightContext);
   return (
-    <Sky footroom={useBottomTabBarHeight()}>
+    <Sky wide={wide} footroom={wide ? undefined : tabBarHeight}>
       <Stack across gap="sm" style={styles.bar}>
         <Words
           kind="title"

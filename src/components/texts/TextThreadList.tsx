@@ -45,6 +45,7 @@ function TextThreadRow({ thread }: { thread: TextThread }): ReactNode {
       footnote={line && lineLabel(line)}
       activeAt={thread.activeAt}
       unreadCount={thread.receivedCount - thread.readCount}
+      opens={number}
       onPress={() => navigation.navigate('TextThread', { number, from })}
     />
   );

@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsOpenBeside } from '../../context/PaneContext';
 import type { Unsent } from '../../services/data/unsent';
 import type { IconName } from '../../theme/iconName';
 import { CORNER, SPACE } from '../../theme/metrics';
@@ -26,6 +27,8 @@ export interface RowProps extends Omit<TapProps, 'children' | 'style'> {
   actions?: ReactNode;
   tone?: Tone;
   highlighted?: boolean;
+  /** The route or the id that it leads to. The row is marked while that is open beside it. */
+  opens?: string;
   /** A change to what the row shows, which the server does not have yet. */
   unsent?: Unsent | null;
 }
@@ -39,11 +42,13 @@ export function Row({
   actions,
   tone,
   highlighted,
+  opens,
   unsent,
   ...tap
 }: RowProps): ReactNode {
   const styles = useStyles();
   const cramped = useIsCramped();
+  const isOpen = useIsOpenBeside(opens);
   const content = (
     <>
       {icon && !cramped && <GlyphTile name={icon} tone={tone} />}
@@ -66,9 +71,9 @@ export function Row({
   );
 
   return (
-    <View style={[styles.card, highlighted && styles.highlighted]}>
+    <View style={[styles.card, highlighted && styles.highlighted, isOpen && styles.open]}>
       {tap.onPress ? (
-        <Tap {...tap} style={styles.main}>
+        <Tap {...tap} {...(isOpen && { 'aria-current': true })} style={styles.main}>
           {content}
         </Tap>
       ) : (
@@ -86,6 +91,13 @@ export function Row({
 const useStyles = themedStyles((palette) => ({
   card: { ...bevelOf(palette), flexDirection: 'row', borderRadius: CORNER.card },
   highlighted: { backgroundColor: palette.selected },
+  open: {
+    backgroundColor: palette.selected,
+    borderTopColor: palette.accent,
+    borderLeftColor: palette.accent,
+    borderBottomColor: palette.accent,
+    borderRightColor: palette.accent,
+  },
   main: {
     flex: 1,
     minHeight: 56,

@@ -11,6 +11,7 @@ import { COLUMN, CORNER, SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
 import { useIsWide } from '../../theme/useIsWide';
 import { PaletteOverride, themedStyles, usePalette } from '../../theme/usePalette';
+import { BannerSlot } from './BannerSlot';
 import { RoundButton } from './RoundButton';
 import { Stack } from './Stack';
 import { TapShield } from './TapShield';
@@ -108,6 +109,7 @@ export function Sheet(sheet: SheetProps): ReactNode {
       onDismiss={sheet.onGone}
     >
       <Panel {...sheet} />
+      <BannerSlot />
       <TapShield />
     </Modal>
   );

@@ -7,3 +7,5 @@ export function onKeys(_actions: Record<string, () => void>): ViewProps {
 }
 
 export const TAKES_FOCUS: ViewProps = {};
+
+export const LEAVES_FOCUS: ViewProps = {};

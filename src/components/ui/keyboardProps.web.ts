@@ -18,3 +18,8 @@ export const TAKES_FOCUS = {
   tabIndex: -1,
   ref: (dialog: HTMLElement | null) => dialog?.focus(),
 } as ViewProps;
+
+/** A click inside leaves the cursor in the field where the user is typing. */
+export const LEAVES_FOCUS = {
+  onMouseDown: (event: MouseEvent) => event.preventDefault(),
+} as ViewProps;

@@ -81,6 +81,7 @@ export function VoicemailRow({ voicemail, boxName, onOpen }: VoicemailRowProps):
         </View>
       }
       unsent={unsentOf(voicemail, 'deleted')}
+      opens={voicemail.id}
       onPress={onOpen}
       actions={
         voicemail.deleted ? (

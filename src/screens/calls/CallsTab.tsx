@@ -1,16 +1,18 @@
 // ─── Screen: the Calls tab ───────────────────────────────────────────────────
 
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 
 import { CallsElsewhere } from '../../components/calls/CallsElsewhere';
 import { Dialpad } from '../../components/calls/Dialpad';
 import { LineBadge } from '../../components/calls/LineBadge';
 import { RecentCalls } from '../../components/calls/RecentCalls';
 import { TabPage } from '../../components/page/TabPage';
+import { BusyQueues } from '../../components/queues/BusyQueues';
 import { MissedCalls } from '../../components/ringBack/MissedCalls';
 import { OnCallBars } from '../../components/rota/OnCallBars';
 import { Segments } from '../../components/ui/Segments';
+import { PaneContext } from '../../context/PaneContext';
 import { useOpenRingBacks } from '../../hooks/ringBack/useRingBacks';
 import { useFirstPermissionRequest } from '../../hooks/ringCheck/useFirstPermissionRequest';
 import type { TabParams } from '../../navigation/tabs';
@@ -26,6 +28,8 @@ export function CallsTab(): ReactNode {
   const { params } = useRoute<RouteProp<TabParams, 'Calls'>>();
   const current = SEGMENTS.find(({ value }) => value === params?.segment)?.value ?? 'keypad';
   const waiting = { count: useOpenRingBacks().rows.length, counted: 'to ring back' };
+  const pane = use(PaneContext);
+  const hasSwitchboard = pane !== null && !pane.opened;
   useFirstPermissionRequest();
 
   return (
@@ -45,10 +49,11 @@ export function CallsTab(): ReactNode {
               navigation.navigate('Tabs', { screen: 'Calls', params: { segment } })
             }
           />
-          <CallsElsewhere />
+          {!hasSwitchboard && <CallsElsewhere />}
         </>
       }
     >
+      {!hasSwitchboard && <BusyQueues />}
       {current === 'keypad' && <Dialpad key={params?.number} initialNumber={params?.number} />}
       {current === 'recent' && <RecentCalls missedOnly={false} />}
       {current === 'missed' && <MissedCalls />}

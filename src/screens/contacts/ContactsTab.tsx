@@ -1,5 +1,6 @@
 // ─── Screen: the Contacts tab ────────────────────────────────────────────────
 
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -11,6 +12,7 @@ import { RefusedSaves } from '../../components/customers/RefusedSaves';
 import { SearchBox } from '../../components/list/SearchBox';
 import { TabPage } from '../../components/page/TabPage';
 import { Segments, type Segment } from '../../components/ui/Segments';
+import type { TabParams } from '../../navigation/tabs';
 import { useIsCramped } from '../../theme/useIsCramped';
 
 const LISTS = { company: CompanyContacts, customers: CustomerContacts, device: DeviceContacts };
@@ -32,7 +34,10 @@ function useGroups(): Segment<Group>[] {
 
 export function ContactsTab(): ReactNode {
   const groups = useGroups();
-  const [group, setGroup] = useState<Group>('company');
+  const { params } = useRoute<RouteProp<TabParams, 'Contacts'>>();
+  const [group, setGroup] = useState<Group>(
+    params?.group === 'customers' ? 'customers' : 'company',
+  );
   // One search each, so that the name of a personal contact never goes out in a directory query.
   const [searches, setSearches] = useState<Partial<Record<Group, string>>>({});
   const search = searches[group] ?? '';

@@ -15,6 +15,7 @@ import { Monogram } from '../../components/ui/Monogram';
 import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
+import { useOwnQueues } from '../../hooks/queues/useOwnQueues';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { useAppearanceStore, type Appearance } from '../../stores/appearanceStore';
 
@@ -34,6 +35,7 @@ export function SettingsTab(): ReactNode {
   const { navigate } = useNavigation();
   const openLink = useLinkTo();
   const chosen = useAppearanceStore((state) => state.appearance);
+  const isInQueue = useOwnQueues().rows.length > 0;
   const signOut = useSignOut();
 
   return (
@@ -44,6 +46,7 @@ export function SettingsTab(): ReactNode {
           leading={<Monogram name={user.displayName} size={54} />}
           title={user.displayName}
           detail={`Ext. ${extension?.number} · ${company.name}`}
+          opens="Profile"
           onPress={() => navigate('Profile')}
         />
         <Section title="Calls">
@@ -51,15 +54,26 @@ export function SettingsTab(): ReactNode {
             icon="call-outline"
             title="My phone"
             detail="Answering rules, voicemail, desk phone"
+            opens="MyPhone"
             onPress={() => navigate('MyPhone')}
           />
           <LinkRow
             icon="pulse-outline"
             title="Will my phone ring?"
             detail="Check this device, and get a test call"
+            opens="RingCheck"
             onPress={() => navigate('RingCheck')}
           />
           <DoNotDisturbRow />
+          {isInQueue && (
+            <LinkRow
+              icon="people-outline"
+              title="My queues"
+              detail="Who is waiting, and who is free"
+              opens="MyQueues"
+              onPress={() => navigate('MyQueues')}
+            />
+          )}
           {user.role === 'admin' && (
             <LinkRow
               icon="business-outline"
@@ -81,6 +95,7 @@ export function SettingsTab(): ReactNode {
             icon="phone-portrait-outline"
             title="Devices"
             detail="Where you’re signed in"
+            opens="Devices"
             onPress={() => navigate('Devices')}
           />
           <AlertsAndHelpRows />

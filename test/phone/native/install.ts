@@ -22,6 +22,8 @@ const SILENT_MODULES = [
   'RNGestureHandlerModule',
 ];
 
+const PHONE_SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
 // React Native's preset replaces these with versions that never send an event.
 jest.dontMock('react-native/Libraries/AppState/AppState');
 jest.dontMock('react-native/Libraries/Linking/Linking');
@@ -66,7 +68,9 @@ const EXPO_MODULES: Record<string, object> = {
 
 /** For a fresh module registry. */
 export function installNativeModules() {
-  const { NativeModules } = require('react-native');
+  const { Dimensions, NativeModules } = require('react-native');
+  // The preset's screen is as large as a tablet's.
+  Dimensions.set({ window: PHONE_SCREEN, screen: PHONE_SCREEN });
   for (const [name, value] of Object.entries(reactNativeModules())) {
     Object.defineProperty(NativeModules, name, { value, configurable: true });
   }

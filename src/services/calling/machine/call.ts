@@ -145,6 +145,11 @@ export function frontCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefine
   return calls.find((call) => call.phase !== 'ringing');
 }
 
+/** The call that the user is on, leaving out one that only lingers after its end. */
+export function currentCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefined {
+  return frontCall({ calls: calls.filter(isLive) });
+}
+
 /** The call behind the front one: on hold, or left by whoever was holding. */
 export function waitingCall({ calls }: Pick<PhoneState, 'calls'>): Call | undefined {
   const front = frontCall({ calls });
@@ -159,6 +164,16 @@ export function isOnDesk({ device, state }: ActiveCall): boolean {
 
 export function consultedParty({ server }: Call): ActiveCall['others'][number] | undefined {
   return server?.others.find((other) => other.role === 'consulted');
+}
+
+/** Whether it can be held, transferred or added to now. */
+export function canCommand(call: Call): boolean {
+  const isKnownToServer = call.switchCallId !== null;
+  return isConversation(call) && isKnownToServer && !consultedParty(call);
+}
+
+export function canTransfer(call: Call): boolean {
+  return canCommand(call) && !call.server?.others.length;
 }
 
 /** While asking about a transfer the remote party is held, but the user is talking. */

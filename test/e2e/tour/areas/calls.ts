@@ -6,13 +6,17 @@ import { seed as seedHistory } from '#dev/seed/areas/history';
 import { seed as seedRingBacks } from '#dev/seed/areas/ringBacks';
 import { TEST_NUMBERS } from '#dev/testNumbers';
 import { button, expect, field } from '../../../support/app';
+import { addQueue } from '../../../support/callHandling';
 import { callLogOf } from '../../../support/callRecords';
 import { addCustomer } from '../../../support/customers';
 import { callScreen, dial } from '../../../support/phoneApp';
+import { putWaitingCallers } from '../../../support/waitingCallers';
 import type { Area } from '../guide';
 import { NAMES } from '../wordyCompany';
 
-export const calls: Area<{ callLogId: string; customerId: string }> = {
+const WAITING_CALLER = 'Marguerite Okonkwo-Vandersteen';
+
+export const calls: Area<Record<'callLogId' | 'customerId' | 'extensionId', string>> = {
   async seed(sample) {
     await seedCalls(sample);
     await seedCustomers(sample);
@@ -23,8 +27,19 @@ export const calls: Area<{ callLogId: string; customerId: string }> = {
       organisation: 'North Riding Agricultural Machinery Cooperative',
       numbers: ['+447700900871', '+12025550143'],
     });
+    const { amara, tom, idris } = sample.staff;
+    const queue = await addQueue(sample.company, {
+      name: 'Hotel and restaurant refurbishments',
+      memberExtensionIds: [amara, tom, idris].map(({ extensionId }) => extensionId),
+      overflowBoxId: amara.extension.voicemailBoxId,
+    });
+    await putWaitingCallers(queue, [WAITING_CALLER]);
     const log = await callLogOf(sample.staff.amara);
-    return { customerId, callLogId: log.find(({ direction }) => direction === 'in')!.id };
+    return {
+      customerId,
+      extensionId: idris.extensionId,
+      callLogId: log.find(({ direction }) => direction === 'in')!.id,
+    };
   },
 
   stops: {
@@ -50,6 +65,7 @@ export const calls: Area<{ callLogId: string; customerId: string }> = {
       await segment('Recent', 'Marlowe Joinery');
       await segment('Missed', 'Left a message');
     },
+    MyQueues: ({ open }) => open(WAITING_CALLER),
     async RingBack({ open, sheet }) {
       await open('Left a message', { number: TEST_NUMBERS.echo.e164 });
       await sheet('Close it', 'Why is no call needed?');
@@ -61,6 +77,7 @@ export const calls: Area<{ callLogId: string; customerId: string }> = {
       await segment('Customers', 'Annunziata');
       await segment('Device contacts', 'no address book');
     },
+    Colleague: ({ open }, { extensionId }) => open('Manchester studio', { extensionId }),
     async History({ open, sheet }) {
       await open('Last spoke to', { number: TEST_NUMBERS.tone.e164 });
       await sheet('Add a note', 'Note about Marlowe Joinery');

@@ -16,7 +16,6 @@ import { showFailure } from '../../stores/toastStore';
 import type { IconName } from '../../theme/iconName';
 import { SPACE } from '../../theme/metrics';
 import { RoundButton } from '../ui/RoundButton';
-import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/Stack';
 import { NumberRow } from './NumberRow';
 import { PresenceAvatar, PresenceLine } from './Presence';
@@ -47,24 +46,24 @@ function useWaysToReach({ number, userId }: Extension): Way[] {
   ];
 }
 
-export function ColleagueSheet({
+export function ColleagueDetails({
   extension,
-  onClose,
+  onReached,
 }: {
   extension: Extension;
-  onClose(): void;
+  onReached?(): void;
 }): ReactNode {
   const { company } = useAccount();
   const ways = useWaysToReach(extension);
   const lines = useLiveList(directNumbers(company.id, extension.id)).rows;
 
   function choose(run: Way['run']): void {
-    onClose();
+    onReached?.();
     run();
   }
 
   return (
-    <Sheet open title={extension.name} onClose={onClose}>
+    <>
       <Stack centred gap="row">
         <PresenceAvatar extension={extension} size={76} />
         <PresenceLine extension={extension} />
@@ -86,10 +85,10 @@ export function ColleagueSheet({
           key={e164}
           number={displayNumber(e164, company.country)}
           label={label || 'Direct line'}
-          onCalled={onClose}
+          onCalled={onReached}
         />
       ))}
-    </Sheet>
+    </>
   );
 }
 

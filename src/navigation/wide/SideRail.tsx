@@ -1,0 +1,87 @@
+// ─── Wide layout: the rail that replaces the tab bar ─────────────────────────
+
+import { CommonActions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RoundButton } from '../../components/ui/RoundButton';
+import { useAccount } from '../../context/AccountContext';
+import { HAS_SHORTCUTS } from '../../services/browser/keyboard';
+import { setMinimised } from '../../stores/callStore';
+import { CORNER, SPACE, WIDE } from '../../theme/metrics';
+import { bevelOf, themedStyles } from '../../theme/usePalette';
+import { navigationRef } from '../navigationRef';
+import type { StackState } from '../route';
+import { TabButton } from '../TabButton';
+import { TABS, tabsOf } from '../tabs';
+import { useTabBadges } from '../useTabBadges';
+import { sectionOf, type Section } from './sections';
+import { showShortcutSheet } from './shortcuts';
+
+const ICONS = { ...TABS, Admin: { icon: 'business-outline', activeIcon: 'business' } } as const;
+
+function openSection(section: Section, { routes: [tabs] }: StackState): void {
+  // The call lies over the first list, so it makes way in every section but its own.
+  setMinimised(section !== 'Calls');
+  if (section === 'Admin') return navigationRef.navigate('Admin', undefined, { pop: true });
+
+  const params = tabs?.state?.routes.find(({ name }) => name === section)?.params;
+  navigationRef.dispatch(
+    CommonActions.navigate('Tabs', { screen: section, params }, { pop: true }),
+  );
+}
+
+export function SideRail({ state }: { state: StackState }): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { user, company } = useAccount();
+  const badges = useTabBadges();
+  const sections: Section[] =
+    user.role === 'admin' ? [...tabsOf(company), 'Admin'] : tabsOf(company);
+
+  return (
+    <ScrollView
+      style={[styles.rail, { marginTop: top, marginBottom: bottom }]}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" aria-label="Sections" style={styles.pill}>
+        {sections.map((section) => (
+          <TabButton
+            key={section}
+            label={section}
+            icons={ICONS[section]}
+            active={section === sectionOf(state)}
+            badge={section === 'Admin' ? undefined : badges[section]}
+            onPress={() => openSection(section, state)}
+          />
+        ))}
+      </View>
+      {HAS_SHORTCUTS && (
+        <RoundButton
+          icon="help"
+          label="Keyboard shortcuts"
+          onPress={() => showShortcutSheet('list')}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  rail: { width: WIDE.rail, flexGrow: 0, flexShrink: 0 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACE.gutter,
+    paddingVertical: SPACE.gutter,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
+  },
+  pill: {
+    ...bevelOf(palette),
+    gap: SPACE.gutter,
+    paddingVertical: SPACE.gutter,
+    borderRadius: CORNER.sheet,
+  },
+}));
