@@ -16,6 +16,8 @@ export interface Visit {
   name: string;
   isGuest: boolean;
   meeting: Meeting | MeetingOutline;
+  /** For a meeting started on the spot, which is made only when its host joins. Safe to repeat. */
+  makeMeeting?(): Promise<unknown>;
   way: 'video' | 'audio';
   /** Null during the preview. */
   joinedAt: number | null;

@@ -11,7 +11,7 @@ import { directNumbers } from '#domain/queries/directory';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../../hooks/data/useLiveList';
 import { placeCall } from '../../services/calling/placeCall';
-import { meetNow } from '../../services/meetings/preview';
+import { meetNow } from '../../services/meetings/meetNow';
 import { showFailure } from '../../stores/toastStore';
 import type { IconName } from '../../theme/iconName';
 import { SPACE } from '../../theme/metrics';
@@ -37,7 +37,7 @@ function useWaysToReach({ number, userId }: Extension): Way[] {
   const meet: Way = {
     icon: 'videocam',
     label: 'Meet',
-    run: () => meetNow([userId]).catch(showFailure),
+    run: () => meetNow({ inviteeIds: [userId] }).catch(showFailure),
   };
   return [
     call,

@@ -8,7 +8,7 @@ import { useChat } from '../../context/ChatContext';
 import { useAction } from '../../hooks/data/useAction';
 import type { Chat } from '../../services/chat/chat';
 import { sendText } from '../../services/chat/messaging';
-import { meetNow } from '../../services/meetings/preview';
+import { meetNow } from '../../services/meetings/meetNow';
 import { askUser } from '../../stores/questionStore';
 import { RoundButton } from '../ui/RoundButton';
 
@@ -17,15 +17,18 @@ async function meetIn(chat: Chat): Promise<void> {
   const isTeam = kind === 'team';
   const question = {
     title: `Meet with ${chat.title}?`,
-    detail: 'Everybody in the team gets a link to join now.',
+    detail: 'Everybody in the team gets a link as soon as you join.',
     confirmLabel: 'Start meeting',
   };
   if (isTeam && !(await askUser(question))) return;
 
   // A team too large to invite by name still gets the link.
   const inviteeIds = memberIds.length > MAX_INVITEES ? [] : memberIds;
-  const meeting = await meetNow(inviteeIds, isTeam ? `${chat.title} meeting` : undefined);
-  if (meeting) await sendText(chat, `Join my meeting: ${meeting.link}`);
+  await meetNow({
+    inviteeIds,
+    topic: isTeam ? `${chat.title} meeting` : undefined,
+    sendLink: (link) => sendText(chat, `Join my meeting: ${link}`),
+  });
 }
 
 export function MeetButton(): ReactNode {

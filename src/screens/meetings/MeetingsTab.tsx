@@ -15,7 +15,7 @@ import { Segments, type Segment } from '../../components/ui/Segments';
 import { Stack } from '../../components/ui/Stack';
 import { useAction } from '../../hooks/data/useAction';
 import { useMeetings, type Period } from '../../hooks/meetings/useMeetings';
-import { meetNow } from '../../services/meetings/preview';
+import { meetNow } from '../../services/meetings/meetNow';
 
 const PERIODS: Segment<Period>[] = [
   { value: 'coming', label: 'Upcoming' },
@@ -26,7 +26,7 @@ const EMPTY: Record<Period, BlankProps> = {
   coming: {
     icon: 'calendar-outline',
     title: 'Nothing planned',
-    hint: 'Start a meeting now, or schedule one and invite your colleagues.',
+    hint: 'Start a meeting now, or schedule one and invite colleagues and guests.',
   },
   past: {
     icon: 'time-outline',
@@ -38,19 +38,12 @@ const EMPTY: Record<Period, BlankProps> = {
 function WaysToMeet(): ReactNode {
   const navigation = useNavigation();
   const [joining, setJoining] = useState(false);
-  const start = useAction(() => meetNow([]));
+  const start = useAction(() => meetNow());
   const look = { captioned: true, size: 56, style: styles.way };
 
   return (
     <Pane style={styles.ways}>
-      <RoundButton
-        {...look}
-        fill="brand"
-        icon="videocam"
-        label="Start now"
-        busy={start.busy}
-        onPress={start.run}
-      />
+      <RoundButton {...look} fill="brand" icon="videocam" label="Start now" onPress={start.run} />
       <RoundButton
         {...look}
         icon="enter-outline"

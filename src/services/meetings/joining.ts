@@ -83,6 +83,7 @@ async function stayConnected(id: string, first: Admission): Promise<void> {
 /** Rejects with the server's refusal, and the preview then stays open. */
 export async function join(id: string, way: Visit['way']): Promise<void> {
   if (!visitNow(id)?.microphone) await openMicrophone(id);
+  if (visitNow(id)?.microphone) await visitNow(id)?.makeMeeting?.();
   const asking = visitNow(id);
   const admission = asking?.microphone && (await takeSeat({ ...asking, way }));
   const visit = visitNow(id);

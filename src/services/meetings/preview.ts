@@ -1,10 +1,8 @@
-// ─── Meetings: opening one's preview, or starting one now ────────────────────
+// ─── Meetings: opening one's preview ─────────────────────────────────────────
 
 import { randomUUID } from 'expo-crypto';
 
-import { USUAL_MINUTES } from '#domain/meetings/limits';
-import { meetingsOf, type Meeting } from '#domain/model/meeting';
-import { MAX_NAME_LENGTH } from '#domain/model/user';
+import type { Meeting, MeetingOutline } from '#domain/model/meeting';
 import { Refusal } from '#domain/refusal';
 import { isOnCall } from '../../stores/callStore';
 import {
@@ -15,8 +13,6 @@ import {
   type Visit,
 } from '../../stores/meetingStore';
 import { currentAccount } from '../../stores/sessionStore';
-import { fetchDocument } from '../data/documents';
-import { perform } from '../server';
 import { beforeSignOut } from '../session/session';
 import { openCamera, openMicrophone } from './devices';
 import { leave } from './leaving';
@@ -28,7 +24,7 @@ function requireFreeDevice(): void {
     throw new Refusal('failed-precondition', 'Leave your current meeting first.');
 }
 
-function newVisit(meeting: Meeting, way: Visit['way']): Visit {
+function newVisit(meeting: MeetingOutline, way: Visit['way']): Visit {
   const { user } = currentAccount();
   return {
     id: randomUUID(),
@@ -64,34 +60,18 @@ async function openDevices(visit: Visit): Promise<void> {
   if (visitNow(visit.id)?.way === 'video') await openCamera(visit);
 }
 
-/** For the meeting that this device is in already, it brings the room back. */
-export function openPreview(meeting: Meeting, way: Visit['way']): void {
-  const current = useMeetingStore.getState().visit;
-  if (current?.meeting.id === meeting.id) return changeVisit(current.id, { minimised: false });
+export function beginVisit(meeting: MeetingOutline, way: Visit['way']): Visit {
   requireFreeDevice();
-
   const visit = newVisit(meeting, way);
   useMeetingStore.setState({ visit });
   followVisit(visit.id, { over: beforeSignOut(() => leave(visit.id)) });
-  watchMeeting(visit);
   void openDevices(visit);
+  return visit;
 }
 
-export async function meetNow(inviteeIds: string[], topic?: string): Promise<Meeting | null> {
-  requireFreeDevice();
-  const { user, company } = currentAccount();
-  const meetingId = randomUUID();
-  const named = topic ?? `${user.displayName}’s meeting`;
-  const title = named.length > MAX_NAME_LENGTH ? 'Meeting' : named;
-
-  await perform('saveMeeting', {
-    meetingId,
-    title,
-    startsAt: null,
-    minutes: USUAL_MINUTES,
-    inviteeIds,
-  });
-  const meeting = await fetchDocument(meetingsOf(company.id), meetingId);
-  if (meeting) openPreview(meeting, 'video');
-  return meeting;
+/** For the meeting that this device is in already, it brings the room back. */
+export function openPreview(meeting: Meeting, way: Visit['way']): void {
+  const current = useMeetingStore.getState().visit;
+  if (current?.meeting.id === meeting.id) changeVisit(current.id, { minimised: false });
+  else watchMeeting(beginVisit(meeting, way));
 }
