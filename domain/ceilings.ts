@@ -28,6 +28,12 @@ export const CEILINGS = {
   faxPreviews: { standard: 200, unit: 'fax previews a day for each person' },
   meetingEdits: { standard: 15, unit: 'changes a day to one meeting' },
   meetingInvitations: { standard: 2000, unit: 'meeting invitations a day from each person' },
+  guestInvitations: { standard: 200, unit: 'e-mails a day to meeting guests from each person' },
+  companyGuestInvitations: {
+    standard: 2000,
+    unit: 'e-mails a day to meeting guests from a company',
+  },
+  guestInvitationsToOneAddress: { standard: 20, unit: 'e-mails a day to one meeting guest' },
   supportRequests: { standard: 20, unit: 'support requests a day from each person' },
   testCalls: { standard: 30, unit: 'test calls a day for each person' },
   premiumRateCalls: { standard: 50, unit: 'calls a day to premium-rate and personal numbers' },

@@ -33,7 +33,11 @@ export const guestNameSchema = z.object({ name: nameField });
 export const guestsOperations = {
   getGuestLink: { access: 'member', input: oneMeeting, output: returns<{ link: string }>() },
   /** Sends away those who are waiting. Those who were admitted stay. */
-  replaceGuestLink: { access: 'member', input: oneMeeting, output: returns<{ link: string }>() },
+  replaceGuestLink: {
+    access: 'member',
+    input: oneMeeting,
+    output: returns<{ link: string; unsentMails: number }>(),
+  },
   openGuestLink: { access: 'public', input: guestPassSchema, output: returns<GuestInvitation>() },
   /** Gives a Firebase custom token. Asking again keeps a guest's place, or their admission. */
   askToJoin: {

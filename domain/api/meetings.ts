@@ -3,8 +3,9 @@
 import { z } from 'zod';
 
 import { readMeetingReference } from '../meetings/joining';
-import { MAX_INVITEES, ROOM_SEATS } from '../meetings/limits';
-import { idField, instantField, nameField } from '../schemas/fields';
+import { MAX_INVITED_GUESTS, MAX_INVITEES, ROOM_SEATS } from '../meetings/limits';
+import { MAX_NAME_LENGTH } from '../model/user';
+import { emailField, idField, instantField, lineField, nameField } from '../schemas/fields';
 import type { IceServer } from './calls';
 import { returns, type Operations } from './operation';
 
@@ -21,6 +22,8 @@ export interface Admission {
 const oneMeeting = z.object({ meetingId: idField });
 const oneVisit = oneMeeting.extend({ visitId: z.uuid() });
 const oneAttendee = oneMeeting.extend({ attendeeId: idField });
+/** For a change that is e-mailed to those invited. What could not be sent is tried again. */
+const withUnsentMails = returns<{ unsentMails: number }>();
 
 export const meetingPlanSchema = z.object({
   meetingId: z.uuid(),
@@ -28,6 +31,14 @@ export const meetingPlanSchema = z.object({
   startsAt: instantField.max(LATEST_START, 'Choose an earlier date.').nullable(),
   minutes: z.number().int().min(5).max(LONGEST_MINUTES),
   inviteeIds: z.array(idField).max(MAX_INVITEES, `Invite at most ${MAX_INVITEES} people.`),
+  invitedGuests: z
+    .array(z.object({ email: emailField, name: lineField(MAX_NAME_LENGTH) }))
+    .max(
+      MAX_INVITED_GUESTS,
+      `Invite at most ${MAX_INVITED_GUESTS} guests. Send the rest the guest link yourself.`,
+    )
+    .default([]),
+  repeatsEvery: z.enum(['day', 'week']).nullable().default(null),
 });
 export type MeetingPlan = z.infer<typeof meetingPlanSchema>;
 
@@ -43,14 +54,14 @@ export const meetingsOperations = {
   saveMeeting: {
     access: 'member',
     input: meetingPlanSchema,
-    output: returns<{ unsentMails: number }>(),
+    output: withUnsentMails,
   },
   /** Sends everybody away. A meeting that has yet to start, or that repeats, still stands. */
   endMeeting: { access: 'member', input: oneMeeting },
   cancelMeeting: {
     access: 'member',
     input: oneMeeting,
-    output: returns<{ unsentMails: number }>(),
+    output: withUnsentMails,
   },
   findMeeting: {
     access: 'member',
@@ -76,6 +87,7 @@ export const meetingsOperations = {
   setMeetingE2ee: {
     access: 'member',
     input: oneMeeting.extend({ on: z.literal(true, 'Encryption can’t be turned off.') }),
+    output: withUnsentMails,
   },
   /** The host's, except that anybody may unmute themselves. */
   muteAttendee: { access: 'memberOrGuest', input: oneAttendee.extend({ muted: z.boolean() }) },

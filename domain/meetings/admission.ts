@@ -22,11 +22,6 @@ export function closureFor(
   return meeting.e2eeOn && way !== 'video' ? 'encrypted' : undefined;
 }
 
-/** Ending such a meeting cancels it. */
-export function isStillToCome({ state, listedAt }: Meeting, now: number): boolean {
-  return state === 'scheduled' && listedAt > now;
-}
-
 /** A lock stops only those who arrive after it, so it sends nobody away. */
 export function isLockedAgainst({ lockedInIds, hostId }: Meeting, userId: string | null): boolean {
   if (!lockedInIds || userId === hostId) return false;

@@ -22,9 +22,17 @@ export function displayCode(code: string): string {
   return `${code.slice(0, CODE_LENGTH / 2)} ${code.slice(CODE_LENGTH / 2)}`;
 }
 
-export function joiningInstructions(meeting: Meeting, dialInNumbers: string[]): string {
+/** With `guestLink` they are for somebody outside the company. */
+export function joiningInstructions(
+  meeting: Meeting,
+  dialInNumbers: string[],
+  guestLink?: string,
+): string {
   const code = displayCode(meeting.audioBridgeCode);
-  const inApp = `Join in Dialfinch: ${meeting.link}\nMeeting ID: ${code}`;
-  if (meeting.e2eeOn || dialInNumbers.length === 0) return inApp;
-  return `${inApp}\n\nOr call ${dialInNumbers.join(' or ')} from any phone.\nAccess code: ${code}`;
+  const byLink = guestLink
+    ? `Join in your browser, with no account: ${guestLink}`
+    : `Join in Dialfinch: ${meeting.link}\nMeeting ID: ${code}`;
+  if (meeting.e2eeOn) return `${byLink}\n\nIt is end-to-end encrypted, so nobody can dial in.`;
+  if (dialInNumbers.length === 0) return byLink;
+  return `${byLink}\n\nOr call ${dialInNumbers.join(' or ')} from any phone.\nAccess code: ${code}`;
 }

@@ -13,6 +13,7 @@ export const MAX_ROOM_MESSAGE_LENGTH = 1000;
 /** A device shows this many of the latest messages. */
 export const MOST_ROOM_MESSAGES = 200;
 export const MAX_INVITEES = 100;
+export const MAX_INVITED_GUESTS = 30;
 
 /** How often an app in an encrypted meeting tells the server that it is still there. */
 export const HEARTBEAT_MS = 20_000;

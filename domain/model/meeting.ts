@@ -7,13 +7,16 @@ export interface Meeting {
   companyId: string;
   hostId: string;
   hostName: string;
+  /** Kept once the host has left the company, since a calendar obeys only an entry's organiser. */
+  formerHostEmail?: string;
   title: string;
-  /** Null for a meeting that was started on the spot. */
+  /** Null for a meeting that was started on the spot. For one that repeats, its first start. */
   startsAt: number | null;
-  /** When it starts, or when it was made. Lists are in this order. */
+  /** When it next starts, or when it was made. Lists are in this order. */
   listedAt: number;
   /** When it is planned to end. It runs on for as long as somebody is in it. */
   endsAt: number;
+  repeat?: Repeat | null;
   roomName: string;
   e2eeOn: boolean;
   /** Eight digits: the access code on a phone, and the meeting ID in the app. */
@@ -24,6 +27,7 @@ export interface Meeting {
   /** When everybody was last sent away. A meeting that repeats, or was tried early, sits again. */
   sittingEndedAt?: number;
   invitees: Invitee[];
+  invitedGuests?: InvitedGuest[];
   /** Whose Meetings tab lists it: the host and the invitees. */
   memberIds: string[];
   /** The ids of removed users, and the marks of the numbers that may no longer dial in. */
@@ -51,6 +55,19 @@ export type MeetingOutline = Pick<
 export interface Invitee {
   id: string;
   name: string;
+}
+
+/** Somebody outside the company, who is e-mailed the guest link. */
+export interface InvitedGuest {
+  email: string;
+  /** A customer's. Empty for an address that was typed. */
+  name: string;
+}
+
+export interface Repeat {
+  every: 'day' | 'week';
+  /** Every occurrence starts at the same time on this zone's clocks. */
+  timeZone: string;
 }
 
 export interface MeetingPlace {

@@ -25,6 +25,8 @@ export const planOf = (changes: Partial<MeetingPlan> = {}): MeetingPlan => ({
   startsAt: null,
   minutes: 30,
   inviteeIds: [],
+  invitedGuests: [],
+  repeatsEvery: null,
   ...changes,
 });
 

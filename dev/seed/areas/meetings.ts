@@ -16,6 +16,7 @@ interface Entry {
   code: string;
   inDays: number;
   time: string;
+  isWeekly?: boolean;
   /** The first is the host. */
   people: [CastName, ...CastName[]];
 }
@@ -35,6 +36,7 @@ const DIARY: Entry[] = [
     code: '52840173',
     inDays: 1,
     time: '09:30',
+    isWeekly: true,
     people: ['tom', 'amara', 'priya', 'zoe'],
   },
   {
@@ -68,6 +70,7 @@ function meetingOf(entry: Entry, { company, people }: Sample): Meeting {
     startsAt,
     listedAt: startsAt,
     endsAt: startsAt + MINUTES * millisecondsInMinute,
+    repeat: entry.isWeekly ? { every: 'week', timeZone: company.timeZone } : null,
     roomName: randomUUID(),
     e2eeOn: false,
     audioBridgeCode: entry.code,

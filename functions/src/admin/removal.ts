@@ -12,7 +12,9 @@ import { disconnectUser } from '../calls/disconnectUser';
 import { removeFromConversations } from '../chat/people';
 import { refTo } from '../core/database';
 import { logFailure } from '../core/log';
+import { addJob } from '../jobs/addJob';
 import { eraseAll } from '../media/purge';
+import { RELEASE_MEETINGS } from '../meetings/leavers';
 import { forgetDevicesOf } from '../push/registrations';
 import { makeChange } from './changeLog';
 import { reviseExtension, vacateExtension } from './extensionWrites';
@@ -56,10 +58,20 @@ export async function removePerson(
     if (plan) handOver(scope, plan);
     scope.transaction.delete(refTo(USERS, userId));
     scope.transaction.delete(refTo(unsentInvitationsOf(scope.companyId), userId));
+    const releaseMeetings = addJob(scope.transaction, RELEASE_MEETINGS, {
+      companyId: scope.companyId,
+      userId,
+      email: user.email,
+      successorUserId: plan?.successor.userId ?? null,
+    });
 
     const deed = user.invitedAt ? 'Withdrew the invitation to' : 'Removed';
     const takenOver = plan ? `; ${plan.successor.name} takes over` : '';
-    return { removed: user, summary: `${deed} ${user.displayName} (${user.email})${takenOver}` };
+    return {
+      removed: user,
+      summary: `${deed} ${user.displayName} (${user.email})${takenOver}`,
+      firstTries: [releaseMeetings],
+    };
   });
 
   // The `finishRemoval` trigger tries again until whatever fails here has been done.

@@ -4,10 +4,11 @@ import type { z } from 'zod';
 
 import type { OperationName, operations, ResultOf } from '#domain/api/catalogue';
 import { COMPANIES } from '#domain/model/company';
+import { meetingsOf } from '#domain/model/meeting';
 import type { User } from '#domain/model/user';
 import { requireColleague } from '../admin/lookups';
 import { withinAllowances, type Cost } from '../core/allowances';
-import { requireRow } from '../core/database';
+import { findRow, requireRow } from '../core/database';
 import { megabytesAddedBy, type Upload } from '../media/userUrls';
 
 interface Meter<Input, Result> {
@@ -24,6 +25,14 @@ function invitationsTo(people: { email: string }[]): Cost[] {
   return [
     { ceiling: 'invitations', amount: people.length },
     ...people.map(({ email }): Cost => ({ ceiling: 'invitationsToOneAddress', per: email })),
+  ];
+}
+
+function mailsToGuests(guests: { email: string }[], host: User): Cost[] {
+  return [
+    { ceiling: 'guestInvitations', per: host.id, amount: guests.length },
+    { ceiling: 'companyGuestInvitations', amount: guests.length },
+    ...guests.map(({ email }): Cost => ({ ceiling: 'guestInvitationsToOneAddress', per: email })),
   ];
 }
 
@@ -62,11 +71,18 @@ const METERS: Meters = {
     hasFailed: ({ unsent }, { rows }) => unsent === rows.length,
   },
   saveMeeting: {
-    costs: ({ meetingId, inviteeIds }, { id }) => [
+    costs: ({ meetingId, inviteeIds, invitedGuests }, host) => [
       { ceiling: 'meetingEdits', per: meetingId },
       // The host is sent one too.
-      { ceiling: 'meetingInvitations', per: id, amount: inviteeIds.length + 1 },
+      { ceiling: 'meetingInvitations', per: host.id, amount: inviteeIds.length + 1 },
+      ...mailsToGuests(invitedGuests, host),
     ],
+  },
+  replaceGuestLink: {
+    async costs({ meetingId }, host) {
+      const meeting = await findRow(meetingsOf(host.companyId), meetingId);
+      return mailsToGuests(meeting?.invitedGuests ?? [], host);
+    },
   },
   signUpload: { costs: costsOfUpload },
   copyFile: { costs: costsOfUpload },

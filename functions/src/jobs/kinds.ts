@@ -7,9 +7,10 @@ import { MAIL_EMERGENCY } from '../calls/emergencyAlert';
 import { FOLLOW_SWITCH } from '../calls/followSwitch';
 import { DIAL_FAX } from '../fax/dialJob';
 import { FILE_FAX } from '../fax/receiving';
+import { ANNOUNCE_MEETING } from '../meetings/announceJob';
 import { CLEAR_SITTING } from '../meetings/clearSitting';
 import { SIGN_OUT_GUEST } from '../meetings/guests/dismissing';
-import { ANNOUNCE_MEETING } from '../meetings/invitations';
+import { RELEASE_MEETINGS } from '../meetings/leavers';
 import { ALERT } from '../push/alertJob';
 import { FILE_RECORDING } from '../recordings/filing';
 import { MAIL_WEEKLY_REPORT } from '../reports/weeklyMail';
@@ -37,6 +38,7 @@ export const JOB_KINDS: JobKind<unknown>[] = [
   MAIL_VOICEMAIL,
   MAIL_WEEKLY_REPORT,
   REFRESH_TEXT_LINES,
+  RELEASE_MEETINGS,
   REMOVE_FILE,
   REVIEW_RING_BACKS,
   SIGN_OUT_GUEST,

@@ -34,7 +34,7 @@ export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
     return { unsentMails: await endSitting(meeting, 'cancelled') };
   },
   async setMeetingE2ee({ meetingId }, caller) {
-    await encryptMeeting(await requireHostedMeeting(meetingId, caller));
+    return encryptMeeting(await requireHostedMeeting(meetingId, caller));
   },
   async muteAttendee({ meetingId, attendeeId, muted }, caller) {
     const meeting = await requireMeeting(meetingId, caller);

@@ -2,12 +2,14 @@
 
 import { closureFor, CLOSURES } from '#domain/meetings/admission';
 import { CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
+import { isStillToCome } from '#domain/meetings/sittings';
 import { meetingsOf, type Attendee, type Meeting } from '#domain/model/meeting';
 import { attendeesIn } from '#domain/queries/meetings';
 import { Refusal } from '#domain/refusal';
-import { findRows, refTo } from '../core/database';
+import { database, findRows, refTo, requireRow } from '../core/database';
 import { inBatches } from '../core/inBatches';
 import { controlOfLeg } from '../switch/switchControl';
+import { addPlanNotices, type Announce } from './invitations';
 import { sendAway } from './leaving';
 import { othersInRoom } from './seats';
 
@@ -33,13 +35,29 @@ export async function enforceOnAll(meeting: Meeting): Promise<void> {
   await inBatches('Clearing a conference', attendees, (attendee) => enforce(meeting, attendee));
 }
 
-export async function encryptMeeting(meeting: Meeting): Promise<void> {
+/** The invitation offers a dial-in that this closes, so it is sent again while it can still be used. */
+function markEncrypted({ companyId, id }: Meeting): Promise<Announce | undefined> {
+  const meetings = meetingsOf(companyId);
+  return database.runTransaction(async (transaction) => {
+    const before = await requireRow('meeting', meetings, id, transaction);
+    if (before.e2eeOn) return undefined;
+
+    const after = { ...before, e2eeOn: true, revision: before.revision + 1 };
+    transaction.set(refTo(meetings, id), after);
+    const isLate = before.state === 'scheduled' && before.endsAt > Date.now();
+    if (!isLate && !isStillToCome(before, Date.now())) return undefined;
+    return addPlanNotices(transaction, after, before);
+  });
+}
+
+export async function encryptMeeting(meeting: Meeting): Promise<{ unsentMails: number }> {
   if (meeting.state === 'ended') throw new Refusal('failed-precondition', CLOSURES.ended);
   if ((await othersInRoom(meeting.hostId, meeting)).length >= ROOM_SEATS) {
     const message =
       'The video room is full, so encrypting would shut you out. Remove somebody first.';
     throw new Refusal('failed-precondition', message);
   }
-  await refTo(meetingsOf(meeting.companyId), meeting.id).update({ e2eeOn: true });
+  const announce = await markEncrypted(meeting);
   await enforceOnAll({ ...meeting, e2eeOn: true });
+  return { unsentMails: (await announce?.()) ?? 0 };
 }

@@ -1,8 +1,10 @@
 // ─── Meetings: the e-mail and its calendar file ──────────────────────────────
 
+import { TZDate } from '@date-fns/tz';
+import type { ICalCalendar, ICalEventData } from 'ical-generator';
+
 import { joiningInstructions } from '#domain/meetings/joining';
 import type { Meeting } from '#domain/model/meeting';
-import type { User } from '#domain/model/user';
 import type { Mail } from '../core/mail';
 
 export type News = 'Invitation' | 'Updated' | 'Cancelled';
@@ -10,31 +12,60 @@ export type News = 'Invitation' | 'Updated' | 'Cancelled';
 export interface Announcement {
   news: News;
   meeting: Meeting;
-  host: User;
+  host: { name: string; email: string };
+  companyName: string;
   /** The start, in words. */
   when: string;
   dialInNumbers: string[];
 }
 
+export interface Recipient {
+  email: string;
+  name?: string;
+  guestLink?: string;
+}
+
+/** A series is given in its own zone, which `calendar` is told to define, so that it follows clock changes. */
+async function eventTimes(meeting: Meeting, calendar: ICalCalendar): Promise<ICalEventData> {
+  const { repeat, listedAt, endsAt } = meeting;
+  if (!repeat) return { start: new Date(listedAt), end: new Date(endsAt) };
+
+  const { tzlib_get_ical_block: describeZone } = await import('timezones-ical-library');
+  const [definition = ''] = describeZone(repeat.timeZone);
+  // The library gives a zone that shares another's rules under that other's name.
+  calendar.timezone({
+    name: null,
+    generator: (zone) => definition.replace(/^TZID:.*/m, `TZID:${zone}`),
+  });
+
+  const first = meeting.startsAt ?? listedAt;
+  return {
+    timezone: repeat.timeZone,
+    start: new TZDate(first, repeat.timeZone),
+    end: new TZDate(first + endsAt - listedAt, repeat.timeZone),
+    repeating: `RRULE:FREQ=${repeat.every === 'day' ? 'DAILY' : 'WEEKLY'}`,
+  };
+}
+
 async function calendarFile(
-  { news, meeting, host, dialInNumbers }: Announcement,
-  recipient: User,
+  { news, meeting, host }: Announcement,
+  { name, email, guestLink }: Recipient,
+  description: string,
 ): Promise<NonNullable<Mail['attachments']>[number]> {
   const { ICalCalendar, ICalCalendarMethod, ICalEventStatus } = await import('ical-generator');
   const isOff = news === 'Cancelled';
   const method = isOff ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
   const calendar = new ICalCalendar({ method, prodId: '//Dialfinch//Meetings//EN' });
   calendar.createEvent({
+    ...(await eventTimes(meeting, calendar)),
     id: meeting.roomName,
     sequence: meeting.revision,
     status: isOff ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-    start: new Date(meeting.listedAt),
-    end: new Date(meeting.endsAt),
     summary: meeting.title,
-    description: isOff ? null : joiningInstructions(meeting, dialInNumbers),
-    url: meeting.link,
-    organizer: { name: host.displayName, email: host.email },
-    attendees: [{ name: recipient.displayName, email: recipient.email }],
+    description,
+    url: isOff ? null : (guestLink ?? meeting.link),
+    organizer: host,
+    attendees: [{ name, email }],
   });
   return {
     filename: 'meeting.ics',
@@ -43,17 +74,20 @@ async function calendarFile(
   };
 }
 
-export async function invitationMail(announcement: Announcement, recipient: User): Promise<Mail> {
-  const { news, meeting, host, when, dialInNumbers } = announcement;
+export async function invitationMail(
+  announcement: Announcement,
+  recipient: Recipient,
+): Promise<Mail> {
+  const { news, meeting, host, companyName, when, dialInNumbers } = announcement;
   const body =
     news === 'Cancelled'
       ? 'You are no longer expected at this meeting.'
-      : joiningInstructions(meeting, dialInNumbers);
+      : joiningInstructions(meeting, dialInNumbers, recipient.guestLink);
   return {
     to: recipient.email,
     replyTo: host.email,
     subject: `${news}: ${meeting.title}`,
-    text: `${meeting.title}\n${when}\nHosted by ${host.displayName}\n\n${body}`,
-    attachments: [await calendarFile(announcement, recipient)],
+    text: `${meeting.title}\n${when}\nHosted by ${host.name}, ${companyName}\n\n${body}`,
+    attachments: [await calendarFile(announcement, recipient, body)],
   };
 }

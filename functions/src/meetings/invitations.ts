@@ -1,110 +1,55 @@
-// ─── Meetings: telling people of a plan or its change ────────────────────────
+// ─── Meetings: who is told of a plan or its change ───────────────────────────
 
-import { millisecondsInDay } from 'date-fns/constants';
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { COMPANIES } from '#domain/model/company';
-import { meetingsOf, placeOfMeeting, type Meeting, type MeetingPlace } from '#domain/model/meeting';
-import { USERS } from '#domain/model/user';
-import { dialInNumbers } from '#domain/queries/meetings';
-import { findRow, findRows, requireRow } from '../core/database';
-import { inBatches } from '../core/inBatches';
-import { withMailer } from '../core/mail';
+import { placeOfMeeting, type Meeting } from '#domain/model/meeting';
 import { addJob } from '../jobs/addJob';
-import type { JobKind, Unfinished } from '../jobs/jobKind';
-import { sendAlert } from '../push/send';
-import { invitationMail, type Announcement, type News } from './invitationMail';
-
-const MOST_DIAL_IN_NUMBERS = 5;
-
-interface Notice extends MeetingPlace {
-  news: News;
-  /** The revision of the meeting that made it news. */
-  revision: number;
-  userIds: string[];
-}
+import { ANNOUNCE_MEETING } from './announceJob';
+import { everybodyInvited, headCount, narrowed, type Audience } from './audience';
+import type { News } from './invitationMail';
 
 /** To be called after the commit. Gives how many people have yet to be told. */
 export type Announce = () => Promise<number>;
 
-function startInWords(instant: number, timeZone: string): string {
-  const style = { dateStyle: 'full', timeStyle: 'short', timeZone } as const;
-  return `${new Intl.DateTimeFormat('en-GB', style).format(instant)} (${timeZone})`;
-}
-
-async function prepare(news: News, meeting: Meeting): Promise<Announcement> {
-  const [company, host, numbers] = await Promise.all([
-    requireRow('company', COMPANIES, meeting.companyId),
-    requireRow('host', USERS, meeting.hostId),
-    findRows(dialInNumbers(meeting.companyId), MOST_DIAL_IN_NUMBERS),
-  ]);
-  const when = startInWords(meeting.listedAt, company.timeZone);
-  return { news, meeting, host, when, dialInNumbers: numbers.map(({ e164 }) => e164) };
-}
-
-function push({ news, meeting, when }: Announcement, { revision, userIds }: Notice): Promise<void> {
-  const words =
-    meeting.startsAt === null
-      ? { title: `${meeting.hostName} wants to meet now`, body: meeting.title }
-      : { title: `${news}: ${meeting.title}`, body: when };
-  return sendAlert(
-    userIds.filter((id) => id !== meeting.hostId),
-    'meeting',
-    { ...words, target: { opens: 'meeting', meetingId: meeting.id } },
-    `meeting:${meeting.roomName}:${revision}:${news}`,
-  );
-}
-
-/** A later edit may have made the news untrue for some. */
-function stillConcerned({ news, userIds }: Notice, meeting: Meeting): string[] {
-  const isExpected = (id: string): boolean =>
-    meeting.state !== 'ended' && meeting.memberIds.includes(id);
-  return userIds.filter((id) => isExpected(id) === (news !== 'Cancelled'));
-}
-
-async function announce(stored: Notice): Promise<Unfinished<Notice> | undefined> {
-  const meeting = await findRow(meetingsOf(stored.companyId), stored.meetingId);
-  if (!meeting) return undefined;
-
-  const notice = { ...stored, userIds: stillConcerned(stored, meeting) };
-  const announcement = await prepare(notice.news, meeting);
-  await push(announcement, notice);
-  if (meeting.startsAt === null) return undefined;
-
-  const userIds = await withMailer((send) =>
-    inBatches('Mailing an invitation', notice.userIds, async (userId) => {
-      const recipient = await findRow(USERS, userId);
-      if (recipient) await send(await invitationMail(announcement, recipient));
-    }),
-  );
-  return userIds.length > 0 ? { left: { ...notice, userIds } } : undefined;
-}
-
-export const ANNOUNCE_MEETING: JobKind<Notice> = {
-  name: 'announceMeeting',
-  run: announce,
-  giveUpAfterMs: millisecondsInDay,
-};
-
 function addNotices(
   transaction: Transaction,
   meeting: Meeting,
-  audiences: [News, userIds: string[]][],
+  audiences: [News, Audience][],
 ): Announce {
   const isOnTheSpot = meeting.startsAt === null;
   const subject = { ...placeOfMeeting(meeting), revision: meeting.revision };
   const firstTries = audiences
-    .filter(([news, userIds]) => userIds.length > 0 && (!isOnTheSpot || news === 'Invitation'))
-    .map(([news, userIds]) => addJob(transaction, ANNOUNCE_MEETING, { ...subject, news, userIds }));
+    .filter(
+      ([news, audience]) => headCount(audience) > 0 && (!isOnTheSpot || news === 'Invitation'),
+    )
+    .map(([news, audience]) =>
+      addJob(transaction, ANNOUNCE_MEETING, { ...subject, ...audience, news }),
+    );
 
   return async () => {
     const outcomes = await Promise.all(firstTries.map((firstTry) => firstTry()));
-    return outcomes.flatMap((unfinished) => unfinished?.left.userIds ?? []).length;
+    return outcomes.reduce(
+      (sum, unfinished) => sum + (unfinished ? headCount(unfinished.left) : 0),
+      0,
+    );
   };
 }
 
 export function addCancellationNotices(transaction: Transaction, meeting: Meeting): Announce {
-  return addNotices(transaction, meeting, [['Cancelled', meeting.memberIds]]);
+  return addNotices(transaction, meeting, [['Cancelled', everybodyInvited(meeting)]]);
+}
+
+export function addNewLinkNotices(transaction: Transaction, meeting: Meeting): Announce {
+  const guests = { ...everybodyInvited(meeting), userIds: [] };
+  return addNotices(transaction, meeting, [['Updated', guests]]);
+}
+
+/** What an invitation says. Everybody is sent it again when any of this changes. */
+function termsOf(meeting: Meeting): unknown[] {
+  const { title, listedAt, endsAt, repeat, hostId, audioBridgeCode, e2eeOn } = meeting;
+  return [title, listedAt, endsAt, repeat?.every, hostId, audioBridgeCode, e2eeOn];
 }
 
 export function addPlanNotices(
@@ -112,17 +57,13 @@ export function addPlanNotices(
   meeting: Meeting,
   before?: Meeting,
 ): Announce {
-  const earlierIds = before?.memberIds ?? [];
-  const added = meeting.memberIds.filter((id) => !earlierIds.includes(id));
-  const kept = meeting.memberIds.filter((id) => earlierIds.includes(id));
-  const dropped = earlierIds.filter((id) => !meeting.memberIds.includes(id));
-  const concernsAll = (['title', 'listedAt', 'endsAt'] as const).some(
-    (field) => meeting[field] !== before?.[field],
-  );
-
-  return addNotices(transaction, meeting, [
-    ['Invitation', added],
-    ['Updated', concernsAll ? kept : []],
-    ['Cancelled', dropped],
-  ]);
+  const invited = everybodyInvited(meeting);
+  const audiences: [News, Audience][] = [
+    ['Invitation', narrowed(invited, 'notInvited', before)],
+    ['Cancelled', narrowed(everybodyInvited(before), 'notInvited', meeting)],
+  ];
+  if (before && !isDeepStrictEqual(termsOf(before), termsOf(meeting))) {
+    audiences.push(['Updated', narrowed(invited, 'invited', before)]);
+  }
+  return addNotices(transaction, meeting, audiences);
 }

@@ -1,6 +1,6 @@
 // ─── Meetings: making and editing one ────────────────────────────────────────
 
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { millisecondsInMinute } from 'date-fns/constants';
@@ -8,50 +8,55 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { MeetingPlan } from '#domain/api/meetings';
 import { CLOSURES } from '#domain/meetings/admission';
-import { CODE_LENGTH } from '#domain/meetings/joining';
-import { MEETING_CODES, meetingsOf, type Invitee, type Meeting } from '#domain/model/meeting';
+import { COMPANIES } from '#domain/model/company';
+import { meetingsOf, type Meeting } from '#domain/model/meeting';
 import { USERS, type User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
-import { database, findRow, refTo } from '../core/database';
+import { database, findRow, refTo, requireRow, rowsWithIds } from '../core/database';
 import { settings } from '../core/settings';
 import { requireConferencing, requireHost } from './access';
+import { claimCode } from './accessCodes';
 import { addPlanNotices } from './invitations';
 
-type Planned = Pick<
-  Meeting,
-  'title' | 'startsAt' | 'listedAt' | 'endsAt' | 'invitees' | 'memberIds'
->;
+type People = Pick<Meeting, 'invitees' | 'invitedGuests' | 'memberIds'>;
+type Times = Pick<Meeting, 'startsAt' | 'listedAt' | 'endsAt' | 'repeat'>;
+type Planned = People & Times & Pick<Meeting, 'title'>;
 
-/** Leaves out anybody who is not, or is no longer, a colleague. */
-async function findInvitees(ids: string[], host: User): Promise<Invitee[]> {
-  const users = await Promise.all([...new Set(ids)].map((id) => findRow(USERS, id)));
-  return users.flatMap((user) =>
-    user?.companyId === host.companyId && user.id !== host.id
-      ? { id: user.id, name: user.displayName }
-      : [],
+/** Leaves out any invitee who is not, or is no longer, a colleague. Nobody is invited twice. */
+async function plannedPeople(plan: MeetingPlan, host: User): Promise<People> {
+  const users = await rowsWithIds(USERS, [...new Set(plan.inviteeIds)]);
+  const invitees = users.filter(
+    ({ id, companyId }) => companyId === host.companyId && id !== host.id,
   );
+  const members = [host, ...invitees];
+
+  const guests = new Map(plan.invitedGuests.map((guest) => [guest.email, guest]));
+  for (const { email } of members) guests.delete(email);
+
+  return {
+    invitees: invitees.map(({ id, displayName }) => ({ id, name: displayName })),
+    invitedGuests: [...guests.values()],
+    memberIds: members.map(({ id }) => id),
+  };
 }
 
-function plannedFields(
-  plan: MeetingPlan,
-  host: User,
-  invitees: Invitee[],
-  before?: Meeting,
-): Planned {
-  const listedAt = plan.startsAt ?? before?.listedAt ?? Date.now();
+function plannedTimes(plan: MeetingPlan, timeZone: string, before?: Meeting): Times {
+  const { startsAt, repeatsEvery: every } = plan;
+  const listedAt = startsAt ?? before?.listedAt ?? Date.now();
   const endsAt = listedAt + plan.minutes * millisecondsInMinute;
-  if (endsAt < Date.now() && endsAt !== before?.endsAt) {
+  const isOver = endsAt < Date.now() && endsAt !== before?.endsAt;
+  const lacksTime = startsAt === null && (every !== null || plan.invitedGuests.length > 0);
+  if (isOver || lacksTime) {
     throw new Refusal('invalid-argument', 'Choose a time that is still to come.', {
       field: 'time',
     });
   }
-  const memberIds = [host.id, ...invitees.map(({ id }) => id)];
-  return { title: plan.title, startsAt: plan.startsAt, listedAt, endsAt, invitees, memberIds };
-}
 
-async function unusedCode(transaction: Transaction): Promise<string> {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  return (await findRow(MEETING_CODES, code, transaction)) ? unusedCode(transaction) : code;
+  // A series that is not moved keeps its first start, so that calendars keep its past.
+  const isSameSeries = before?.repeat?.every === every && before.listedAt === listedAt;
+  return isSameSeries
+    ? { startsAt: before.startsAt, listedAt, endsAt, repeat: before.repeat }
+    : { startsAt, listedAt, endsAt, repeat: every && { every, timeZone } };
 }
 
 async function newMeeting(
@@ -61,8 +66,7 @@ async function newMeeting(
   planned: Planned,
 ): Promise<Meeting> {
   const { companyId } = host;
-  const code = await unusedCode(transaction);
-  transaction.create(refTo(MEETING_CODES, code), { id: code, companyId, meetingId: id });
+  const code = await claimCode(transaction, { companyId, meetingId: id });
   return {
     ...planned,
     id,
@@ -93,12 +97,15 @@ export async function saveMeeting(
   caller: User,
 ): Promise<{ unsentMails: number }> {
   await requireConferencing(caller);
-  const invitees = await findInvitees(plan.inviteeIds, caller);
+  const [people, { timeZone }] = await Promise.all([
+    plannedPeople(plan, caller),
+    requireRow('company', COMPANIES, caller.companyId),
+  ]);
   const meetings = meetingsOf(caller.companyId);
 
   const announce = await database.runTransaction(async (transaction) => {
     const before = await findRow(meetings, plan.meetingId, transaction);
-    const planned = plannedFields(plan, caller, invitees, before);
+    const planned = { title: plan.title, ...people, ...plannedTimes(plan, timeZone, before) };
     const after = before
       ? edited(before, caller, planned)
       : await newMeeting(transaction, plan.meetingId, caller, planned);

@@ -8,41 +8,44 @@ import { useController, type Control } from 'react-hook-form';
 import type { Meeting } from '#domain/model/meeting';
 import { useAccount } from '../../context/AccountContext';
 import { useSubmission } from '../../hooks/form/useSubmission';
+import { reportMailed } from '../../services/meetings/reportMailed';
 import { perform } from '../../services/server';
-import { showDone, showToast } from '../../stores/toastStore';
-import { countText } from '../../utils/countText';
 import { AddPeopleButton } from '../chat/AddPeopleButton';
 import { ChoiceField } from '../form/ChoiceField';
 import { FormPage } from '../form/FormPage';
 import { MomentField } from '../form/MomentField';
 import { TextField } from '../form/TextField';
-import { Monogram } from '../ui/Monogram';
-import { RoundButton } from '../ui/RoundButton';
-import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
-import { LENGTHS, planFormSchema, planFrom, valuesOf, type PlanValues } from './planForm';
+import { GuestsField } from './GuestsField';
+import { InviteeRow } from './InviteeRow';
+import {
+  LENGTHS,
+  planFormSchema,
+  planFrom,
+  REPEATS,
+  valuesOf,
+  type PlanValues,
+  type ValidPlan,
+} from './planForm';
 
-function InviteesField({ control }: { control: Control<PlanValues> }): ReactNode {
+function InviteesField({
+  control,
+}: {
+  control: Control<PlanValues, unknown, ValidPlan>;
+}): ReactNode {
   const { user } = useAccount();
   const { value: invitees, onChange } = useController({ control, name: 'invitees' }).field;
 
   return (
     <Section
-      title="Invite"
+      title="Colleagues"
       hint="Each person gets a notification, and an e-mail with a calendar file."
     >
       {invitees.map(({ id, name }) => (
-        <Row
+        <InviteeRow
           key={id}
-          title={name}
-          leading={<Monogram name={name} size={36} />}
-          actions={
-            <RoundButton
-              icon="close"
-              label={`Remove ${name}`}
-              onPress={() => onChange(invitees.filter((other) => other.id !== id))}
-            />
-          }
+          name={name}
+          onRemove={() => onChange(invitees.filter((other) => other.id !== id))}
         />
       ))}
       <AddPeopleButton
@@ -55,12 +58,6 @@ function InviteesField({ control }: { control: Control<PlanValues> }): ReactNode
   );
 }
 
-function reportSaved(unsentMails: number): void {
-  if (unsentMails === 0) return showDone('Meeting saved');
-  const detail = `${countText(unsentMails, 'e-mail')} couldn’t be sent yet. Dialfinch will keep trying for a day.`;
-  showToast({ icon: 'alert', title: 'Meeting saved', detail });
-}
-
 /** With null it schedules a new one. */
 export function MeetingForm({ meeting }: { meeting: Meeting | null }): ReactNode {
   const navigation = useNavigation();
@@ -69,8 +66,7 @@ export function MeetingForm({ meeting }: { meeting: Meeting | null }): ReactNode
     schema: planFormSchema,
     initial: valuesOf(meeting),
     async save(values) {
-      const { unsentMails } = await perform('saveMeeting', planFrom(meetingId, values));
-      reportSaved(unsentMails);
+      reportMailed('Meeting saved', await perform('saveMeeting', planFrom(meetingId, values)));
       navigation.dispatch(StackActions.popTo('Meeting', { meetingId }));
     },
   });
@@ -92,7 +88,9 @@ export function MeetingForm({ meeting }: { meeting: Meeting | null }): ReactNode
       <MomentField control={control} name="date" label="Date" mode="date" />
       <MomentField control={control} name="time" label="Starts at" mode="time" />
       <ChoiceField control={control} name="minutes" label="Length" choices={LENGTHS} />
+      <ChoiceField control={control} name="repeatsEvery" label="Repeats" choices={REPEATS} />
       <InviteesField control={control} />
+      <GuestsField form={submission.form} />
     </FormPage>
   );
 }

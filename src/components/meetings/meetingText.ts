@@ -1,5 +1,6 @@
 // ─── Meetings: a meeting's time and state in words ───────────────────────────
 
+import { CLOSURES } from '#domain/meetings/admission';
 import type { Meeting } from '#domain/model/meeting';
 import { clockText, momentText } from '../../utils/timeText';
 import type { BlankProps } from '../ui/Blank';
@@ -10,8 +11,16 @@ export const NO_MEETING: BlankProps = {
   hint: 'It isn’t one of your company’s meetings. Ask the host for its dial-in number.',
 };
 
-export function whenText({ startsAt, listedAt, endsAt }: Meeting): string {
-  return startsAt === null ? momentText(listedAt) : `${momentText(startsAt)}–${clockText(endsAt)}`;
+export const NOT_ON_PLAN: BlankProps = {
+  icon: 'videocam-off-outline',
+  title: 'Meetings aren’t available',
+  hint: `${CLOSURES.notOnPlan} Ask your admin.`,
+};
+
+export function whenText({ startsAt, listedAt, endsAt, repeat }: Meeting): string {
+  if (startsAt === null) return momentText(listedAt);
+  const span = `${momentText(listedAt)}–${clockText(endsAt)}`;
+  return repeat ? `${span} · Every ${repeat.every}` : span;
 }
 
 export function hostText({ hostId, hostName }: Meeting, userId: string): string {

@@ -8,8 +8,9 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod';
 
 import { meetingPlanSchema, type MeetingPlan } from '#domain/api/meetings';
+import { addressListField } from '#domain/meetings/guestAddresses';
 import { USUAL_MINUTES } from '#domain/meetings/limits';
-import type { Invitee, Meeting } from '#domain/model/meeting';
+import type { InvitedGuest, Invitee, Meeting } from '#domain/model/meeting';
 import { clockTimeField } from '#domain/schemas/fields';
 import type { Choice } from '../ui/ChoiceSheet';
 
@@ -23,12 +24,41 @@ export const LENGTHS: Choice<number>[] = [
   { value: 240, label: '4 hours' },
 ];
 
-export const planFormSchema = meetingPlanSchema.pick({ title: true, minutes: true }).extend({
-  date: z.iso.date('Choose a date.'),
-  time: clockTimeField,
-  invitees: z.array(z.custom<Invitee>()),
-});
-export type PlanValues = z.infer<typeof planFormSchema>;
+export const REPEATS: Choice<MeetingPlan['repeatsEvery']>[] = [
+  { value: null, label: 'Never' },
+  { value: 'day', label: 'Every day' },
+  { value: 'week', label: 'Every week' },
+];
+
+export const planFormSchema = meetingPlanSchema
+  .pick({ title: true, minutes: true })
+  .extend({
+    repeatsEvery: meetingPlanSchema.shape.repeatsEvery.unwrap(),
+    invitedGuests: z.array(z.custom<InvitedGuest>()),
+    /** Addresses that are typed but not yet added. Saving invites them too. */
+    typedGuests: addressListField,
+    date: z.iso.date('Choose a date.'),
+    time: clockTimeField,
+    invitees: z.array(z.custom<Invitee>()),
+  })
+  .superRefine(({ invitedGuests, typedGuests }, context) => {
+    const guests = withAddresses(invitedGuests, typedGuests);
+    const [issue] = meetingPlanSchema.shape.invitedGuests.safeParse(guests).error?.issues ?? [];
+    if (issue) context.addIssue({ code: 'custom', path: ['typedGuests'], message: issue.message });
+  });
+export type PlanValues = z.input<typeof planFormSchema>;
+export type ValidPlan = z.output<typeof planFormSchema>;
+
+export function withAddresses(
+  guests: InvitedGuest[],
+  emails: string[],
+  name: string = '',
+): InvitedGuest[] {
+  const added = [...new Set(emails)].filter(
+    (email) => !guests.some((guest) => guest.email === email),
+  );
+  return [...guests, ...added.map((email) => ({ email, name }))];
+}
 
 /** The date and time are the device's own. */
 export function valuesOf(meeting: Meeting | null): PlanValues {
@@ -38,14 +68,23 @@ export function valuesOf(meeting: Meeting | null): PlanValues {
     date: format(start, 'yyyy-MM-dd'),
     time: format(start, 'HH:mm'),
     minutes: meeting ? (meeting.endsAt - meeting.listedAt) / millisecondsInMinute : USUAL_MINUTES,
+    repeatsEvery: meeting?.repeat?.every ?? null,
     invitees: meeting?.invitees ?? [],
+    invitedGuests: meeting?.invitedGuests ?? [],
+    typedGuests: '',
   };
 }
 
 export function planFrom(
   meetingId: string,
-  { title, minutes, date, time, invitees }: PlanValues,
+  { date, time, invitees, invitedGuests, typedGuests, ...plan }: ValidPlan,
 ): MeetingPlan {
   const startsAt = parseISO(`${date}T${time}`).getTime();
-  return { meetingId, title, minutes, startsAt, inviteeIds: invitees.map(({ id }) => id) };
+  return {
+    ...plan,
+    meetingId,
+    startsAt,
+    inviteeIds: invitees.map(({ id }) => id),
+    invitedGuests: withAddresses(invitedGuests, typedGuests),
+  };
 }

@@ -1,11 +1,13 @@
 // ─── Screen: one meeting, and where its link leads ───────────────────────────
 
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { closureFor, CLOSURES, isStillToCome } from '#domain/meetings/admission';
+import { closureFor, CLOSURES } from '#domain/meetings/admission';
+import { isStillToCome } from '#domain/meetings/sittings';
 import type { Meeting } from '#domain/model/meeting';
 import { Pending } from '../../components/list/Pending';
+import { InviteeRow } from '../../components/meetings/InviteeRow';
 import { JoiningDetails } from '../../components/meetings/JoiningDetails';
 import { MeetingLines, MeetingMark } from '../../components/meetings/MeetingSummary';
 import { NO_MEETING } from '../../components/meetings/meetingText';
@@ -13,19 +15,18 @@ import { EncryptionToggle } from '../../components/meetings/room/EncryptionToggl
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { Button } from '../../components/ui/Button';
-import { Monogram } from '../../components/ui/Monogram';
 import { Notice } from '../../components/ui/Notice';
 import { Pane } from '../../components/ui/Pane';
 import { RoundButton } from '../../components/ui/RoundButton';
-import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { Stack } from '../../components/ui/Stack';
 import { Words } from '../../components/ui/Words';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
+import { useNowAcross } from '../../hooks/data/useNowAcross';
 import { useMeeting } from '../../hooks/meetings/useMeeting';
 import { useParams } from '../../navigation/useParams';
-import { closeMeeting } from '../../services/meetings/hostActions';
+import { cancelMeeting, endMeeting } from '../../services/meetings/hostActions';
 import { openPreview } from '../../services/meetings/preview';
 import { useMeetingStore, type Visit } from '../../stores/meetingStore';
 
@@ -44,28 +45,32 @@ function Heading({ meeting }: { meeting: Meeting }): ReactNode {
 }
 
 function Invited({ meeting }: { meeting: Meeting }): ReactNode {
-  if (meeting.invitees.length === 0) return null;
+  const { invitees, invitedGuests = [] } = meeting;
+  if (invitees.length + invitedGuests.length === 0) return null;
   return (
     <Section title="Invited">
-      {meeting.invitees.map(({ id, name }) => (
-        <Row key={id} title={name} leading={<Monogram name={name} size={36} />} />
+      {invitees.map(({ id, name }) => (
+        <InviteeRow key={id} name={name} />
+      ))}
+      {invitedGuests.map((guest) => (
+        <InviteeRow key={guest.email} {...guest} />
       ))}
     </Section>
   );
 }
 
 function HostSection({ meeting }: { meeting: Meeting }): ReactNode {
-  const close = useAction(closeMeeting);
-  const [openedAt] = useState(Date.now);
+  const end = useAction(() => endMeeting(meeting));
+  const cancel = useAction(() => cancelMeeting(meeting));
+  const now = useNowAcross(meeting.listedAt);
+  const hasBegun = meeting.state === 'live' || meeting.startsAt === null || meeting.listedAt <= now;
   return (
     <Section title="Host">
       <EncryptionToggle meeting={meeting} />
-      <Button
-        look="caution"
-        label={isStillToCome(meeting, openedAt) ? 'Cancel meeting' : 'End meeting'}
-        busy={close.busy}
-        onPress={() => close.run(meeting)}
-      />
+      {hasBegun && <Button look="caution" label="End meeting" busy={end.busy} onPress={end.run} />}
+      {isStillToCome(meeting, now) && (
+        <Button look="caution" label="Cancel meeting" busy={cancel.busy} onPress={cancel.run} />
+      )}
     </Section>
   );
 }

@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 
 import { NOTIFICATION_KINDS, type NotificationKind } from '#domain/model/user';
+import type { PlanFeature } from '#domain/plan';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { PushPermissionBanner } from '../../components/push/PushPermissionBanner';
@@ -26,9 +27,17 @@ const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'
   meeting: { icon: 'videocam-outline', title: 'Meeting invitations' },
 };
 
+const PAID_KINDS: Partial<Record<NotificationKind, PlanFeature>> = {
+  text: 'texting',
+  meeting: 'conferencing',
+};
+
 export function NotificationsScreen(): ReactNode {
   const { user, company } = useAccount();
-  const kinds = NOTIFICATION_KINDS.filter((kind) => kind !== 'text' || company.texting);
+  const kinds = NOTIFICATION_KINDS.filter((kind) => {
+    const feature = PAID_KINDS[kind];
+    return !feature || company[feature];
+  });
   const muted = user.preferences.mutedNotifications;
   const unavailable = useReadinessStore(({ notifications }) => notifications === 'unavailable');
 

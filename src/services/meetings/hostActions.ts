@@ -1,25 +1,11 @@
 // ─── Meetings: the host's actions that ask first ─────────────────────────────
 
-import { isStillToCome } from '#domain/meetings/admission';
 import { ENCRYPTED_CAMERAS, ROOM_SEATS } from '#domain/meetings/limits';
+import { isStillToCome } from '#domain/meetings/sittings';
 import type { Attendee, Meeting } from '#domain/model/meeting';
 import { askUser, type Question } from '../../stores/questionStore';
 import { perform } from '../server';
-
-const CANCELLING: Question = {
-  title: 'Cancel this meeting?',
-  detail: 'Everybody invited is told, and its link and access code stop working.',
-  confirmLabel: 'Cancel it',
-  cancelLabel: 'Keep it',
-  destructive: true,
-};
-
-const ENDING: Question = {
-  title: 'End this meeting?',
-  detail: 'Everybody in it is disconnected, and its link and access code stop working.',
-  confirmLabel: 'End it',
-  destructive: true,
-};
+import { reportMailed } from './reportMailed';
 
 const ENCRYPTING: Question = {
   title: 'Encrypt end-to-end?',
@@ -37,14 +23,38 @@ const MUTING: Question = {
   confirmLabel: 'Mute them',
 };
 
-export async function closeMeeting(meeting: Meeting): Promise<void> {
-  const isToCome = isStillToCome(meeting, Date.now());
-  if (!(await askUser(isToCome ? CANCELLING : ENDING))) return;
-  await perform(isToCome ? 'cancelMeeting' : 'endMeeting', { meetingId: meeting.id });
+/** What ending it for all, now, leaves of a meeting. */
+export function afterEndingText(meeting: Meeting): string {
+  if (!isStillToCome(meeting, Date.now())) return 'Nobody can join it again.';
+  return meeting.repeat ? 'The next one goes ahead as planned.' : 'It still goes ahead as planned.';
+}
+
+export async function endMeeting(meeting: Meeting): Promise<void> {
+  const isConfirmed = await askUser({
+    title: 'End this meeting?',
+    detail: `Everybody in it is disconnected. ${afterEndingText(meeting)}`,
+    confirmLabel: 'End it',
+    destructive: true,
+  });
+  if (isConfirmed) await perform('endMeeting', { meetingId: meeting.id });
+}
+
+export async function cancelMeeting({ id, repeat }: Meeting): Promise<void> {
+  const isConfirmed = await askUser({
+    title: repeat ? 'Cancel this meeting and all its repeats?' : 'Cancel this meeting?',
+    detail: 'Its links and access code stop working, and Dialfinch e-mails everybody invited.',
+    confirmLabel: 'Cancel it',
+    cancelLabel: 'Keep it',
+    destructive: true,
+  });
+  if (!isConfirmed) return;
+  reportMailed('Meeting cancelled', await perform('cancelMeeting', { meetingId: id }));
 }
 
 export async function encryptMeeting({ id }: Meeting): Promise<void> {
-  if (await askUser(ENCRYPTING)) await perform('setMeetingE2ee', { meetingId: id, on: true });
+  if (!(await askUser(ENCRYPTING))) return;
+  const outcome = await perform('setMeetingE2ee', { meetingId: id, on: true });
+  if (outcome.unsentMails > 0) reportMailed('Encryption is on', outcome);
 }
 
 export async function muteEverybody(meetingId: string): Promise<void> {

@@ -6,8 +6,9 @@ import { requireHost, requireHostedMeeting, requireOpenMeeting } from '../access
 import { lockMeeting } from '../locking';
 import { answerGuests } from './answering';
 import { askToJoin, keepWaiting, openGuestLink, stopWaiting } from './asking';
-import { dismissWaitingByLink } from './dismissing';
-import { guestLinkOf, replaceGuestLink } from './links';
+import {} from './dismissing';
+import { guestLinkOf } from './links';
+import { replaceGuestLink } from './replaceLink';
 
 export const guestsHandlers: Handlers<typeof guestsOperations> = {
   openGuestLink,
@@ -23,9 +24,7 @@ export const guestsHandlers: Handlers<typeof guestsOperations> = {
   async replaceGuestLink({ meetingId }, caller) {
     const meeting = await requireOpenMeeting(meetingId, caller);
     requireHost(meeting, caller);
-    const link = await replaceGuestLink(meeting);
-    await dismissWaitingByLink(meeting);
-    return { link };
+    return replaceGuestLink(meeting);
   },
   async answerGuests({ meetingId, guestIds, answer }, caller) {
     await answerGuests(await requireOpenMeeting(meetingId, caller), guestIds, answer);

@@ -3,15 +3,17 @@
 import { useState, type ReactNode } from 'react';
 
 import { useAction } from '../../../hooks/data/useAction';
+import { afterEndingText } from '../../../services/meetings/hostActions';
 import { leave } from '../../../services/meetings/leaving';
 import { perform } from '../../../services/server';
-import type { Visit } from '../../../stores/meetingStore';
+import { wholeMeeting, type Visit } from '../../../stores/meetingStore';
 import { RoundControl } from '../../call/RoundControl';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
 import { CONTROL_SIZE } from './DeviceControls';
 
 export function LeaveControl({ visit }: { visit: Visit }): ReactNode {
   const { id, meeting, userId } = visit;
+  const whole = wholeMeeting(visit);
   const [open, setOpen] = useState(false);
   const end = useAction(() => perform('endMeeting', { meetingId: meeting.id }));
 
@@ -25,7 +27,7 @@ export function LeaveControl({ visit }: { visit: Visit }): ReactNode {
     {
       icon: 'stop-circle-outline',
       title: 'End for all',
-      detail: 'Nobody can join it again.',
+      detail: whole && afterEndingText(whole),
       tone: 'danger',
       run: end.run,
     },

@@ -15,6 +15,7 @@ import { Scroller } from '../../../components/page/Scroller';
 import { Waiting } from '../../../components/ui/Blank';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
+import { useAccount } from '../../../context/AccountContext';
 import { useDependents } from '../../../hooks/admin/useSetUpChecks';
 import { useSubmission } from '../../../hooks/form/useSubmission';
 import { useParams } from '../../../navigation/useParams';
@@ -26,6 +27,8 @@ const SUCCESSOR_HINT =
   'They take this person’s place everywhere, and hear their voicemail, old and new.';
 const NOBODY_HINT =
   'Calls and faxes go on to the spare extension, and its messages wait for whoever gets it next.';
+const MEETINGS_NOTE =
+  'Any meetings that they host pass to whoever takes over, with a new access code. If nobody does, they are cancelled.';
 
 function wordsFor({
   displayName,
@@ -49,6 +52,7 @@ function wordsFor({
 
 function Removal({ user }: { user: User }): ReactNode {
   const navigation = useNavigation();
+  const { conferencing } = useAccount().company;
   const { title, verb, warning, done } = wordsFor(user);
   const { rows: dependents, loading, failure, retry } = useDependents(user.id);
   const mayBeNeeded = user.extensionId !== null && (dependents.length > 0 || failure !== undefined);
@@ -94,6 +98,7 @@ function Removal({ user }: { user: User }): ReactNode {
             leaverId={user.id}
           />
         )}
+        {conferencing && user.invitedAt === null && <Notice icon="videocam" text={MEETINGS_NOTE} />}
         {loading && <Waiting />}
         {failure && (
           <Notice
