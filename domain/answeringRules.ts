@@ -6,14 +6,14 @@ import type { AnsweringRule } from './model/answeringRule';
 /** With no matching rule, every device rings for this long before voicemail. */
 export const DEFAULT_RING_SECONDS = 20;
 
-type Timed = Pick<AnsweringRule, 'schedule' | 'priority'>;
+type Timed = Pick<AnsweringRule, 'schedule' | 'priority' | 'switchedOff'>;
 
 export function ruleAt<Rule extends Timed>(
   rules: readonly Rule[],
   moment: Pick<LocalTime, 'day' | 'time'>,
 ): Rule | undefined {
   return rules
-    .filter((rule) => scheduleCovers(rule.schedule, moment))
+    .filter((rule) => !rule.switchedOff && scheduleCovers(rule.schedule, moment))
     .sort((a, b) => a.priority - b.priority)[0];
 }
 

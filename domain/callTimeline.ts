@@ -109,6 +109,7 @@ const WORDINGS: { [Type in CallEventType]: Wording<Type> } = {
   extensionReached: ({ extension, number }) => `${extension.name} (${number})`,
   blocked: 'blocked number',
   doNotDisturb: 'Do Not Disturb',
+  away: 'away',
   ruleApplied: ({ name }) => `rule “${name}”`,
   forwarded: 'forwarded',
   forwardedOutside: 'forwarded to an outside number',

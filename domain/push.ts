@@ -14,10 +14,13 @@ export interface Alert {
   target: PushTarget;
 }
 
-/** The people who are to get one alert. Nobody can mute one that has no `kind`. */
+/** A `duty` is something that the user answers for. It cannot be muted, but keeps quiet hours. */
+export type AlertKind = NotificationKind | 'duty';
+
+/** The people who are to get one alert. One with no `kind` is urgent, and nothing silences it. */
 export interface Audience {
   userIds: string[];
-  kind: NotificationKind | null;
+  kind: AlertKind | null;
   alert: Alert;
 }
 

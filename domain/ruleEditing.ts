@@ -1,9 +1,10 @@
 // ─── Domain: changing a list of answering rules, and laying it over a week ───
 
-import type { RuleChange } from './api/myPhone';
+import type { RuleChange, RulePatch } from './api/myPhone';
 import { ruleAt } from './answeringRules';
 import { ALL_DAY, EVERY_DAY, isAllDay, scheduleCovers } from './localTime';
 import type { AnsweringRule } from './model/answeringRule';
+import { Refusal } from './refusal';
 import type { Schedule } from './schemas/fields';
 
 export const WHOLE_WEEK: Schedule = { days: EVERY_DAY, ...ALL_DAY };
@@ -17,7 +18,7 @@ export interface Stretch {
 
 export function applyRuleChange(
   rules: AnsweringRule[],
-  { put, remove }: RuleChange,
+  { put, remove }: Omit<RuleChange, 'patch'>,
 ): AnsweringRule[] {
   const replaced = new Set([...remove, ...put.map(({ id }) => id)]);
   return [...rules.filter(({ id }) => !replaced.has(id)), ...put].sort(
@@ -44,6 +45,41 @@ export function placed(
   return reprioritised([...others, { ...rule, priority: 0 }], others.length, to);
 }
 
+/** Only the new priorities of the stored rules among `moved`. */
+export function movesOf(rules: AnsweringRule[], moved: AnsweringRule[]): RulePatch[] {
+  return moved
+    .filter(({ id, priority }) =>
+      rules.some((rule) => rule.id === id && rule.priority !== priority),
+    )
+    .map(({ id, priority }) => ({ id, priority }));
+}
+
+/** Only what an editor changed. An action and its target go together. */
+export function editsOf(from: AnsweringRule, to: AnsweringRule): RulePatch {
+  const { id, name, schedule, action, targetE164, targetId, ringSeconds } = to;
+  const timesOf = ({ days, start, end }: Schedule): string => [...days, start, end].join();
+  const goesElsewhere =
+    action !== from.action || targetE164 !== from.targetE164 || targetId !== from.targetId;
+  return {
+    id,
+    ...(name !== from.name && { name }),
+    ...(timesOf(schedule) !== timesOf(from.schedule) && { schedule }),
+    ...(goesElsewhere && { action, targetE164, targetId }),
+    ...(ringSeconds !== from.ringSeconds && { ringSeconds }),
+  };
+}
+
+/** A rule that was deleted meanwhile need not be moved, but an edit to it is refused. */
+export function patchesToWrite(
+  patches: RulePatch[],
+  isStored: (id: string) => boolean,
+): RulePatch[] {
+  if (patches.some(({ id, priority }) => !isStored(id) && priority === undefined)) {
+    throw new Refusal('not-found', 'That rule has been deleted, so your change wasn’t saved.');
+  }
+  return patches.filter(({ id }) => isStored(id));
+}
+
 /** "Otherwise" is a last rule that covers the whole week, and so takes what the others leave. */
 export function otherwiseRuleOf(rules: AnsweringRule[]): AnsweringRule | undefined {
   const last = rules.at(-1);
@@ -64,11 +100,12 @@ function changeTimes(rules: AnsweringRule[]): string[] {
   return [...new Set(['00:00', ...times])].sort();
 }
 
-/** The earlier rules that take all of a rule's times between them. Empty if it ever applies. */
+/** The earlier rules that take all of a rule's times between them. Empty if it applies, or is off. */
 export function rulesHiding(
   rules: AnsweringRule[],
   rule: Pick<AnsweringRule, 'id' | 'schedule'>,
 ): AnsweringRule[] {
+  if (rules.some(({ id, switchedOff }) => id === rule.id && switchedOff)) return [];
   const times = changeTimes(rules);
   const winners = EVERY_DAY.flatMap((day) => times.map((time) => ({ day, time })))
     .filter((moment) => scheduleCovers(rule.schedule, moment))

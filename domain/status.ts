@@ -1,5 +1,8 @@
 // ─── Status: Away and Do Not Disturb, which end by themselves ────────────────
 
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { CallHandlingChange } from './api/myPhone';
 import type { Away, Extension } from './model/extension';
 
 export type Status = Pick<Extension, 'away' | 'doNotDisturb' | 'doNotDisturbUntil'>;
@@ -10,10 +13,23 @@ export const NO_STATUS: Required<Status> = {
   doNotDisturbUntil: null,
 };
 
+export const LONGEST_STATUS_MS = 366 * millisecondsInDay;
+export const STATUS_TOO_LONG = 'Choose a day within a year.';
+
 export function awayAt({ away }: Status, now: number): Away | undefined {
   return away && now < away.until ? away : undefined;
 }
 
 export function isOnDoNotDisturb(status: Status, now: number): boolean {
   return status.doNotDisturb && now < (status.doNotDisturbUntil ?? Infinity);
+}
+
+/** Whether a queue's call or a colleague's may ring them. */
+export function isTakingCalls(status: Status, now: number): boolean {
+  return !awayAt(status, now) && !isOnDoNotDisturb(status, now);
+}
+
+/** Do Not Disturb that is switched with no length must not inherit the last one's end. */
+export function fieldsToStore(change: CallHandlingChange): CallHandlingChange {
+  return change.doNotDisturb === undefined ? change : { doNotDisturbUntil: null, ...change };
 }

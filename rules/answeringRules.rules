@@ -13,8 +13,9 @@ function isSchedule(schedule) {
 }
 
 function isAnsweringRule(rule) {
-  return hasExactly(rule, ['id', 'extensionId', 'name', 'schedule', 'action', 'targetE164',
-      'targetId', 'ringSeconds', 'priority'])
+  return rule.keys().hasOnly(['id', 'extensionId', 'name', 'schedule', 'action', 'targetE164',
+      'targetId', 'ringSeconds', 'priority', 'switchedOff'])
+    && rule.get('switchedOff', false) is bool
     && isLine('name', 80)
     && isSchedule(rule.schedule)
     && rule.action in ['ring_app', 'ring_desk', 'ring_all', 'forward', 'voicemail', 'queue']

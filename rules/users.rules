@@ -1,8 +1,16 @@
 // ─── Rules: User ─────────────────────────────────────────────────────────────
 
+function isQuietHours(quietHours) {
+  return hasExactly(quietHours, ['on', 'except', 'timeZone'])
+    && quietHours.on is bool
+    && isSchedule(quietHours.except)
+    && isText(quietHours.timeZone, 1, 64);
+}
+
 function isPreferences(preferences) {
-  return hasExactly(preferences,
-      ['callerId', 'callMode', 'confirmCallBack', 'blockedNumbers', 'mutedNotifications'])
+  return preferences.keys().hasOnly(
+      ['callerId', 'callMode', 'confirmCallBack', 'blockedNumbers', 'mutedNotifications', 'quietHours'])
+    && (!('quietHours' in preferences) || isQuietHours(preferences.quietHours))
     && (preferences.callerId == null || isE164(preferences.callerId))
     && preferences.callMode in ['voip', 'carrier']
     && preferences.confirmCallBack is bool

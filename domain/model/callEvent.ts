@@ -32,6 +32,7 @@ type Routing =
   | { type: 'extensionReached'; extension: Named; number: string }
   | { type: 'blocked' }
   | { type: 'doNotDisturb' }
+  | { type: 'away' }
   | { type: 'ruleApplied'; name: string }
   | { type: 'forwarded' }
   | { type: 'forwardedOutside' }

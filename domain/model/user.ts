@@ -1,6 +1,7 @@
 // ─── Model: User ─────────────────────────────────────────────────────────────
 
 import type { Collection } from '../collection';
+import type { QuietHours } from '../quietHours';
 import type { EndedSignIns } from './signIn';
 
 /** Of a person, and of anything else that people name. */
@@ -31,6 +32,7 @@ export interface Preferences {
   confirmCallBack: boolean;
   blockedNumbers: string[];
   mutedNotifications: NotificationKind[];
+  quietHours?: QuietHours;
 }
 
 export interface User {

@@ -5,6 +5,8 @@ import type { Query } from '../collection';
 import { extensionsOf, type Extension } from '../model/extension';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
 
+export type AwayExtension = Extension & { 'away.coverId'?: never; 'away.until'?: never };
+
 export function extensionsByName(companyId: string): Query<Extension> {
   return { from: extensionsOf(companyId), orderBy: [['sortKey', 'asc']] };
 }
@@ -19,6 +21,15 @@ export function extensionsWithKeypadKey(companyId: string, key: string): Query<E
     from: extensionsOf(companyId),
     where: [['keypadKeys', 'array-contains', key]],
     orderBy: [['name', 'asc']],
+  };
+}
+
+/** Those whose Away has ended come last. */
+export function extensionsCoveredBy(companyId: string, coverId: string): Query<AwayExtension> {
+  return {
+    from: extensionsOf(companyId),
+    where: [['away.coverId', '==', coverId]],
+    orderBy: [['away.until', 'desc']],
   };
 }
 

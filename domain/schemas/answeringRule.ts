@@ -26,4 +26,6 @@ export const answeringRuleSchema = z.object({
   targetId: idField.nullable(),
   ringSeconds: z.number().int().min(5).max(60),
   priority: z.number().int(),
+  /** A rule that is switched off keeps its place, and matches no call. */
+  switchedOff: z.boolean().optional(),
 });

@@ -3,6 +3,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import { VisitScreens } from '../components/meetings/room/VisitScreens';
+import { AwaySheet } from '../components/status/AwaySheet';
 import { ContactsTab } from '../screens/contacts/ContactsTab';
 import { MeetingsTab } from '../screens/meetings/MeetingsTab';
 import { MessagesTab } from '../screens/messages/MessagesTab';
@@ -49,6 +50,7 @@ export const FIXED_SCREENS = {
   ChoosePassword: () => ChoosePasswordScreen,
   MeetingRoom: () => VisitScreens,
   WideOverlays: () => WideOverlays,
+  AwaySheet: () => AwaySheet,
 };
 
 /** A function, so that a phone never runs these files. */

@@ -21,6 +21,7 @@ test('a test call passes Do Not Disturb and rules, echoes, and leaves no record'
   await performAs(employee, 'setCallHandling', { doNotDisturb: true });
 
   await button(page, /Do Not Disturb/).click();
+  await button(page, 'Will my phone ring?').click();
   await expect(text(page, 'On, so real calls go to voicemail.')).toBeVisible();
   await expect(text(page, '“On site” sends your calls to voicemail.')).toBeVisible();
   await button(page, 'Ring me in 10 seconds').click();

@@ -29,6 +29,7 @@ test('a browser is asked once, and the pill follows what it later decides', asyn
   });
   await inspect(page, 'calls-warning');
   await button(page, /Microphone off/).click();
+  await button(page, /^Will my phone ring/).click();
   await expect(text(page, 'Allow it from the icon beside this page’s address.')).toBeVisible();
   await expect(text(page, 'A browser gets no pushes')).toBeVisible();
   await expect(text(page, 'Wake-up push')).toBeHidden();

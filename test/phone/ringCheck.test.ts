@@ -69,6 +69,7 @@ test('the screen waits for a link and a call, and once skipped does not come bac
 
 test('a permission is mended by its question, or after a refusal in the system’s settings', async () => {
   await press('Microphone off');
+  await press('Will my phone ring?');
   await press('Allow microphone');
   await expectSystemToShow('microphone');
 
@@ -89,6 +90,7 @@ if (!isIos) {
     await openDialpad();
     changeInSystemSettings({ allowsFullScreen: false, restrictsBattery: true });
     await press('May miss calls');
+    await press('Will my phone ring?');
     await press('Allow full-screen calls');
     await press('Open app settings');
     await expectSystemToShow('full-screen page', 'battery page');

@@ -27,6 +27,7 @@ test('the owner and an admin read it', async () => {
 test('only the owner creates, changes and deletes it', async () => {
   expect(await whoCanWrite({}, erase)).toEqual(['owner']);
   expect(await whoCanWrite({ action: 'voicemail' }, restore)).toEqual(['owner']);
+  expect(await whoCanWrite({ switchedOff: true }, restore)).toEqual(['owner']);
   expect(await whoCanDelete(path, restore)).toEqual(['owner']);
 });
 
@@ -44,5 +45,6 @@ test.each([
   { schedule: { days: [], start: '09:00', end: '17:00' } },
   { schedule: { days: [8], start: '09:00', end: '17:00' } },
   { schedule: { days: [1], start: '9am', end: '17:00' } },
+  { switchedOff: 'yes' },
   { extra: true },
 ])('nobody writes %j', async (changes) => expect(await whoCanWrite(changes, erase)).toEqual([]));

@@ -30,7 +30,10 @@ export async function addOffice(details: Partial<User> = {}) {
   return { company, employee, direct };
 }
 
-export const expectReady = (page: Page) => expect(text(page, 'Ready for calls')).toBeVisible();
+/** What the pill on Calls says once the line is connected. */
+export const LINE_READY = /Ready for calls|Calls go to /;
+
+export const expectReady = (page: Page) => expect(text(page, LINE_READY)).toBeVisible();
 
 /** Signed in and registered, with APP_TONE as its microphone. */
 export async function openPhone(openApp: OpenApp, person: Person, prepare?: Prepare) {

@@ -6,7 +6,7 @@ import { ALWAYS, OFFICE_HOURS } from '#test/support/callHandlingRows';
 import { DIRECTORY, type Destination, type Place } from '../../model/callHandling';
 import { ruleActionSchema } from '../../schemas/answeringRule';
 import { Office, SHARED_BOX_ID } from './office';
-import { CUSTOMER } from './pretendCall';
+import { CUSTOMER, MONDAY_10AM, MONDAY_8PM } from './pretendCall';
 
 export const EXTENSION_NUMBERS = ['101', '102', '103'];
 
@@ -40,10 +40,24 @@ const rule = fc.record({
   targetE164: outsideNumber,
   targetId: fc.constantFrom(null, 'gone', 'not/an/id', ...EXTENSION_IDS, ...QUEUE_IDS),
   priority: fc.nat(3),
+  switchedOff: seldom,
+});
+
+const statusEnd = fc.constantFrom(MONDAY_10AM, MONDAY_8PM);
+
+const away = fc.record({
+  until: statusEnd,
+  coverId: fc.constantFrom(null, 'gone', ...EXTENSION_IDS),
+  greetingId: fc.constantFrom(null, 'gone'),
 });
 
 const person = fc.record({
-  settings: fc.record({ screeningOn: seldom, doNotDisturb: seldom }),
+  settings: fc.record({
+    screeningOn: seldom,
+    doNotDisturb: seldom,
+    doNotDisturbUntil: fc.option(statusEnd),
+    away: fc.option(away, { freq: 2 }),
+  }),
   blocksCustomer: seldom,
   mobileNumber: fc.constantFrom(null, '+447700900777'),
   rules: fc.array(rule, { maxLength: 2 }),

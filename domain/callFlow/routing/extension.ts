@@ -2,8 +2,9 @@
 
 import { DEFAULT_RING_SECONDS, pickAnsweringRule } from '../../answeringRules';
 import { MAX_RULES_PER_EXTENSION, type AnsweringRule } from '../../model/answeringRule';
-import { extensionsOf } from '../../model/extension';
+import { extensionsOf, type Away } from '../../model/extension';
 import { rulesOfExtension } from '../../queries/calls';
+import { awayAt, isOnDoNotDisturb } from '../../status';
 import { named, recordEvent } from '../flow/events';
 import { companyOf, findOwn, type Flow } from '../flow/flow';
 import { holdTrackOf } from '../flow/holdMusic';
@@ -20,20 +21,31 @@ import { destinationOfRule, forwardOutside, readAheadForwarding } from './forwar
 import { isKnownCaller } from './screening';
 import { giveUp, voicemailOf } from './voicemail';
 
+async function ringColleague(flow: Flow, leg: Leg, callee: Callee, id: string): Promise<Next> {
+  if (!visitOnce(flow, leg, id)) return voicemailOf(callee.owner);
+  return reachExtension(flow, leg, id, callee);
+}
+
+/** A cover takes the absent person's own calls, and not those that others send to them. */
+async function sendToCover(flow: Flow, leg: Leg, callee: Callee, { coverId }: Away): Promise<Next> {
+  recordEvent(flow, { type: 'away' });
+  if (!coverId || isCovering(callee)) return voicemailOf(callee.owner);
+  recordEvent(flow, { type: 'forwarded' });
+  return ringColleague(flow, leg, callee, coverId);
+}
+
 async function sendOn(flow: Flow, leg: Leg, callee: Callee, rule: AnsweringRule): Promise<Next> {
   const voicemail = voicemailOf(callee.owner);
-  if (rule.targetE164) readAheadForwarding(flow, leg, callee);
+  const number = rule.action === 'forward' && rule.targetE164;
+  if (number) readAheadForwarding(flow, leg, callee);
   const destination = await destinationOfRule(flow, rule);
-  if (!destination) {
-    return rule.targetE164 ? forwardOutside(flow, leg, callee, rule.targetE164) : voicemail;
-  }
+  if (!destination) return number ? forwardOutside(flow, leg, callee, number) : voicemail;
   // A colleague's queue or menu would keep the caller from the owner's voicemail.
   if (destination.kind !== 'extension' && isCovering(callee)) return voicemail;
 
   if (rule.action === 'forward') recordEvent(flow, { type: 'forwarded' });
   if (destination.kind !== 'extension') return destination;
-  const { target } = destination;
-  return visitOnce(flow, leg, target) ? reachExtension(flow, leg, target, callee) : voicemail;
+  return ringColleague(flow, leg, callee, destination.target);
 }
 
 async function followRule(
@@ -109,7 +121,11 @@ export async function reachExtension(
   if (!user) return voicemailOf(owner);
 
   const isBlocked = hasBlocked(user, leg.party);
-  if (isBlocked || extension.doNotDisturb) {
+  const away = awayAt(extension, flow.at);
+  if (away && !isBlocked) {
+    return sendToCover(flow, leg, { user, extension, owner, seconds: DEFAULT_RING_SECONDS }, away);
+  }
+  if (isBlocked || isOnDoNotDisturb(extension, flow.at)) {
     if (participant) participant.alertIfMissed = false;
     recordEvent(flow, { type: isBlocked ? 'blocked' : 'doNotDisturb' }, extensionId);
     return isBlocked && !forwarded ? hangUp('busy') : voicemailOf(owner);

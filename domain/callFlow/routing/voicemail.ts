@@ -4,7 +4,8 @@ import { extensionScope } from '../../mediaKeys';
 import type { Destination } from '../../model/callHandling';
 import { extensionsOf, type Extension } from '../../model/extension';
 import { voicemailBoxesOf, type VoicemailBox } from '../../model/voicemail';
-import type { LocalSound } from '../../switchContract/steps';
+import { awayAt } from '../../status';
+import type { LocalSound, Sound } from '../../switchContract/steps';
 import { named, recordEvent } from '../flow/events';
 import { findOwn, type Behaviour, type Flow } from '../flow/flow';
 import { record, sayGoodbye } from '../flow/legs';
@@ -27,11 +28,22 @@ export function giveUp(leg: Leg): Next {
   return sayGoodbye(leg, 'vm-nobodyavail', 'please-try-call-later');
 }
 
-async function stockGreeting(flow: Flow, box: VoicemailBox): Promise<LocalSound[]> {
-  const ownerId = box.kind === 'personal' ? box.memberExtensionIds[0] : undefined;
-  const owner = await findOwn(flow, extensionsOf, ownerId);
+function stockGreeting(owner: Extension | undefined): LocalSound[] {
   if (!owner) return say('vm-nobodyavail', 'vm-intro');
   return [...say('vm-theperson'), ...spell(owner.number), ...say('vm-isunavail', 'vm-intro')];
+}
+
+async function greetingOf(flow: Flow, box: VoicemailBox): Promise<Sound[]> {
+  const ownerId = box.kind === 'personal' ? box.memberExtensionIds[0] : undefined;
+  const owner = await findOwn(flow, extensionsOf, ownerId);
+  const away = owner && awayAt(owner, flow.at);
+  const stock = stockGreeting(owner);
+  const scopes = box.memberExtensionIds.map((id) => extensionScope(box.companyId, id));
+  return (
+    (await greetingSounds(flow, away?.greetingId ?? null, stock, scopes)) ??
+    (await greetingSounds(flow, box.greetingId, stock, scopes)) ??
+    stock
+  );
 }
 
 export async function reachVoicemail(flow: Flow, leg: Leg, boxId: string): Promise<Next> {
@@ -45,10 +57,7 @@ export async function reachVoicemail(flow: Flow, leg: Leg, boxId: string): Promi
   leg.boxId = boxId;
   leg.activity = { kind: 'hearingGreeting', boxId };
 
-  const scopes = box.memberExtensionIds.map((id) => extensionScope(box.companyId, id));
-  const stock = await stockGreeting(flow, box);
-  const sounds = (await greetingSounds(flow, box.greetingId, stock, scopes)) ?? stock;
-  return { do: 'gather', sounds, maxDigits: 1, seconds: 1 };
+  return { do: 'gather', sounds: await greetingOf(flow, box), maxDigits: 1, seconds: 1 };
 }
 
 /** Star opens the box; any other key skips to the tone. */

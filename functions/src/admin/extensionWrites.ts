@@ -10,6 +10,7 @@ import { directoryKeys, newExtension, personalBoxFor } from '#domain/people';
 import { rulesOfExtension } from '#domain/queries/calls';
 import { boxesOfExtension } from '#domain/queries/voicemail';
 import { Refusal, type RefusalDetails } from '#domain/refusal';
+import { NO_STATUS } from '#domain/status';
 import { findRow, findRows, refTo } from '../core/database';
 import { cancelPin } from '../voicemail/pins';
 import type { Scope } from './changeLog';
@@ -111,8 +112,8 @@ export async function vacateExtension(scope: Scope, extension: Extension): Promi
     deskDeviceId: null,
     hasApp: false,
     screeningOn: false,
-    doNotDisturb: false,
     takesQueueCalls: true,
+    ...NO_STATUS,
   });
   transaction.update(refTo(voicemailBoxesOf(companyId), extension.voicemailBoxId), {
     greetingId: null,

@@ -11,7 +11,7 @@ import { extensionsOf } from '#domain/model/extension';
 import type { User } from '#domain/model/user';
 import { rulesOfExtension } from '#domain/queries/calls';
 import { Refusal } from '#domain/refusal';
-import { applyRuleChange } from '#domain/ruleEditing';
+import { applyRuleChange, patchesToWrite } from '#domain/ruleEditing';
 import { makeChange } from '../admin/changeLog';
 import { ANSWERING_RULE_EDIT } from '../admin/editRules';
 import { mergeEdit } from '../admin/mergeEdit';
@@ -44,11 +44,17 @@ export async function changeAnsweringRules(
       const stored = before.find(({ id }) => id === rule.id);
       const isEdited = rule.id === edit?.from.id;
       const merged = isEdited ? mergeEdit({ ...rule, edit }, stored, ANSWERING_RULE_EDIT) : rule;
-      transaction.set(refTo(rules, rule.id), { ...merged, extensionId });
+      transaction.set(refTo(rules, rule.id), { ...stored, ...merged, extensionId });
     }
+    const patches = patchesToWrite(change.patch ?? [], (id) =>
+      before.some((rule) => rule.id === id),
+    );
+    for (const patch of patches) transaction.update(refTo(rules, patch.id), patch);
     for (const rule of removed) transaction.delete(refTo(rules, rule.id));
 
-    const names = [...change.put, ...removed].map(({ name }) => `“${name}”`).join(', ');
+    const patched = before.filter(({ id }) => patches.some((patch) => patch.id === id));
+    const changed = new Map([...patched, ...change.put, ...removed].map((rule) => [rule.id, rule]));
+    const names = [...changed.values()].map(({ name }) => `“${name}”`).join(', ');
     return { summary: names ? `Changed the answering rules of ${extension.name}: ${names}` : null };
   });
 }

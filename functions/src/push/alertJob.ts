@@ -2,16 +2,12 @@
 
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { inGroupsOf } from '#domain/admin/groups';
-import { MOST_VALUES_IN_A_FILTER } from '#domain/collection';
 import type { Job } from '#domain/model/job';
-import type { NotificationKind } from '#domain/model/user';
 import type { Audience } from '#domain/push';
-import { usersWhoMuted } from '#domain/queries/push';
-import { findRows } from '../core/database';
 import type { JobKind, Unfinished } from '../jobs/jobKind';
 import { handToGateway, type Addressed } from './gateway';
 import { alertNotification } from './notifications';
+import { willing } from './recipients';
 import { deviceKeyOf, devicesOfAll } from './registrations';
 
 interface Delivery {
@@ -22,30 +18,6 @@ interface Delivery {
 
 /** A try that timed out may have been sent, so the next waits this many times the alert's age. */
 const TIMEOUT_BACK_OFF = 8;
-
-/** Asks for those who have muted it, so that nobody else's document is read. */
-async function withoutMuters(kind: NotificationKind, userIds: string[]): Promise<string[]> {
-  const found = await Promise.all(
-    inGroupsOf(MOST_VALUES_IN_A_FILTER, userIds).map((group) =>
-      findRows(usersWhoMuted(kind, group), group.length),
-    ),
-  );
-  const muterIds = new Set(found.flat().map(({ id }) => id));
-  return userIds.filter((id) => !muterIds.has(id));
-}
-
-/** Leaves each user only in the first audience whose kind they accept. */
-async function willing(audiences: Audience[]): Promise<Audience[]> {
-  const placedIds = new Set<string>();
-  const narrowed: Audience[] = [];
-  for (const audience of audiences) {
-    const unplaced = [...new Set(audience.userIds)].filter((id) => !placedIds.has(id));
-    const userIds = audience.kind ? await withoutMuters(audience.kind, unplaced) : unplaced;
-    for (const id of userIds) placedIds.add(id);
-    narrowed.push({ ...audience, userIds });
-  }
-  return narrowed;
-}
 
 async function address({ userIds, alert }: Audience, job: Job<Delivery>): Promise<Addressed[]> {
   return (await devicesOfAll(userIds))
@@ -58,7 +30,7 @@ async function deliver(
   delivery: Delivery,
   job: Job<Delivery>,
 ): Promise<Unfinished<Delivery> | undefined> {
-  const audiences = await willing(delivery.audiences);
+  const audiences = await willing(delivery.audiences, Date.now());
   const addressed = await Promise.all(audiences.map((audience) => address(audience, job)));
   const { unreached, timedOut } = await handToGateway(addressed.flat());
   if (unreached.length === 0) return undefined;

@@ -40,7 +40,7 @@ async function alertAdmins([first, ...others]: RingBack[]): Promise<void> {
   const adminIds = admins.map((admin) => admin.id);
   await sendAlert(
     adminIds,
-    null,
+    'duty',
     alert,
     `overdue/${companyId}/${id}/${waitingSince}/${others.length}`,
   );

@@ -21,7 +21,7 @@ import { ClipPlayer } from './ClipPlayer';
 import { ClipSources } from './ClipSources';
 import { Recorder } from './Recorder';
 
-interface ClipSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose'> {
+interface ClipSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose' | 'onGone'> {
   scope: MediaScope;
   /** What to say or choose, in a sentence. */
   hint: string;

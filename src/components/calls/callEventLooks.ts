@@ -20,7 +20,7 @@ const LOOKS: (Look & { types: CallEventType[] })[] = [
     tone: 'accent',
     types: ['menuKey', 'extensionKeyed', 'dialledByName', 'noChoice'],
   },
-  { icon: 'moon', tone: 'accent', types: ['closed', 'doNotDisturb'] },
+  { icon: 'moon', tone: 'accent', types: ['closed', 'doNotDisturb', 'away'] },
   { icon: 'options', tone: 'accent', types: ['ruleApplied'] },
   { icon: 'notifications', tone: 'accent', types: ['devicesRung', 'numberRung', 'onCallRung'] },
   { icon: 'arrow-redo', tone: 'accent', types: ['forwarded', 'forwardedOutside', 'transferred'] },

@@ -6,11 +6,13 @@ import type { ReactNode } from 'react';
 import { partnerIn } from '#domain/chat/conversations';
 import { useChat } from '../../context/ChatContext';
 import { useColleague } from '../../hooks/contacts/useColleague';
+import { useCoverOf } from '../../hooks/status/useCover';
 import { placeCall } from '../../services/calling/placeCall';
 import { countText } from '../../utils/countText';
 import { usePresenceLook } from '../contacts/presenceLooks';
 import { MeetButton } from '../meetings/MeetButton';
 import { Page, type PageProps } from '../page/Page';
+import { CoverNotice } from '../status/CoverNotice';
 import { RoundButton } from '../ui/RoundButton';
 
 export function ConversationPage(content: Pick<PageProps, 'footer' | 'children'>): ReactNode {
@@ -18,6 +20,7 @@ export function ConversationPage(content: Pick<PageProps, 'footer' | 'children'>
   const navigation = useNavigation();
   const partner = useColleague(partnerIn(conversation.id, userId));
   const presence = usePresenceLook(partner);
+  const cover = useCoverOf(partner);
   const isTeam = conversation.kind === 'team';
   const params = { conversationId: conversation.id };
 
@@ -27,6 +30,7 @@ export function ConversationPage(content: Pick<PageProps, 'footer' | 'children'>
       crowded
       title={title}
       subtitle={isTeam ? countText(conversation.memberIds.length, 'member') : presence?.text}
+      controls={cover && <CoverNotice cover={cover} />}
       actions={
         <>
           {partner && (

@@ -10,11 +10,13 @@ import { displayNumber } from '#domain/phoneDisplay';
 import { directNumbers } from '#domain/queries/directory';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../../hooks/data/useLiveList';
+import { useCoverOf } from '../../hooks/status/useCover';
 import { placeCall } from '../../services/calling/placeCall';
 import { meetNow } from '../../services/meetings/meetNow';
 import { showFailure } from '../../stores/toastStore';
 import type { IconName } from '../../theme/iconName';
 import { SPACE } from '../../theme/metrics';
+import { CoverNotice } from '../status/CoverNotice';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
 import { NumberRow } from './NumberRow';
@@ -55,6 +57,7 @@ export function ColleagueDetails({
 }): ReactNode {
   const { company } = useAccount();
   const ways = useWaysToReach(extension);
+  const cover = useCoverOf(extension);
   const lines = useLiveList(directNumbers(company.id, extension.id)).rows;
 
   function choose(run: Way['run']): void {
@@ -68,6 +71,7 @@ export function ColleagueDetails({
         <PresenceAvatar extension={extension} size={76} />
         <PresenceLine extension={extension} />
       </Stack>
+      {cover && <CoverNotice cover={cover} />}
       <Stack across centred gap="xl" style={styles.ways}>
         {ways.map(({ run, ...way }) => (
           <RoundButton

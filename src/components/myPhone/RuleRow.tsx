@@ -39,6 +39,7 @@ function useActionText({ action, targetId, targetE164 }: AnsweringRule): string 
 /** A later change to the other rules, or to the company's settings, can defeat a rule. */
 function useWarning(rule: AnsweringRule, rules: AnsweringRule[]): string | undefined {
   const { company } = useAccount();
+  if (rule.switchedOff) return 'Switched off, so calls skip it.';
   const hiders = rulesHiding(rules, rule);
   if (hiders.length > 0) return `Never applies. ${hiddenText(hiders)}`;
   const isBarred = rule.targetE164 && settingThatBars(company, rule.targetE164);

@@ -1,10 +1,10 @@
 // ─── UI: a sheet of actions ──────────────────────────────────────────────────
 
-import { useRef, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Row, type RowProps } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
+import { useAfterSheet } from './useAfterSheet';
 
 export interface MenuItem extends Pick<RowProps, 'icon' | 'title' | 'detail' | 'tone'> {
   run(): void;
@@ -15,22 +15,15 @@ interface MenuSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose'> 
 }
 
 export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactNode {
-  const deferred = useRef<() => void>(undefined);
+  const { afterwards, onGone } = useAfterSheet();
 
   function choose(run: () => void): void {
     sheet.onClose();
-    // iOS drops a picker that is presented while a modal is still leaving.
-    if (Platform.OS === 'ios') deferred.current = run;
-    else run();
-  }
-
-  function runDeferred(): void {
-    deferred.current?.();
-    deferred.current = undefined;
+    afterwards(run);
   }
 
   return (
-    <Sheet {...sheet} onGone={runDeferred}>
+    <Sheet {...sheet} onGone={onGone}>
       {items.map(({ run, ...row }) => (
         <Row key={row.title} {...row} onPress={() => choose(run)} />
       ))}

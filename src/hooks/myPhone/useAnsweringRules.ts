@@ -5,6 +5,7 @@ import { rulesOfExtension } from '#domain/queries/calls';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 
-export function useAnsweringRules(extensionId: string): LiveRows<AnsweringRule> {
-  return useLiveList(rulesOfExtension(useAccount().company.id, extensionId));
+export function useAnsweringRules(extensionId: string | undefined): LiveRows<AnsweringRule> {
+  const { company } = useAccount();
+  return useLiveList(extensionId ? rulesOfExtension(company.id, extensionId) : null);
 }

@@ -1,9 +1,8 @@
-// ─── Hook: Do Not Disturb, screening and queue calls ─────────────────────────
+// ─── Hook: the switches for screening and queue calls ────────────────────────
 
-import type { InputOf } from '#domain/api/catalogue';
 import { useAccount } from '../../context/AccountContext';
 import { unsentOf, type Unsent } from '../../services/data/unsent';
-import { enqueue } from '../../services/sendQueue/sendQueue';
+import { changeCallHandling } from '../../services/myPhone/callHandling';
 import { useAction } from '../data/useAction';
 
 interface HandlingSwitch {
@@ -12,12 +11,9 @@ interface HandlingSwitch {
   onChange(on: boolean): void;
 }
 
-export function useCallHandling(name: keyof InputOf<'setCallHandling'>): HandlingSwitch {
+export function useCallHandling(name: 'screeningOn' | 'takesQueueCalls'): HandlingSwitch {
   const { extension } = useAccount();
-  const change = useAction((on: boolean) => {
-    const input = { [name]: on };
-    return enqueue('operation', { name: 'setCallHandling', input }, { lane: 'callHandling' });
-  });
+  const change = useAction((on: boolean) => changeCallHandling({ [name]: on }));
   return {
     on: extension?.[name] ?? false,
     unsent: unsentOf(extension, name),

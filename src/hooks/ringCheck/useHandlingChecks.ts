@@ -9,9 +9,10 @@ import { pickAnsweringRule } from '#domain/answeringRules';
 import type { RuleAction } from '#domain/model/answeringRule';
 import { useAccount } from '../../context/AccountContext';
 import { failed, passed, type Check, type Finding } from '../../services/ringCheck/checks';
+import { untilText } from '../../utils/timeText';
 import { useSecondsSince } from '../calls/useSecondsSince';
 import { useAnsweringRules } from '../myPhone/useAnsweringRules';
-import { useCallHandling } from '../myPhone/useCallHandling';
+import { useMyStatus } from '../status/useMyStatus';
 
 const DIVERSIONS: Record<RuleAction, string | null> = {
   ring_all: null,
@@ -22,13 +23,24 @@ const DIVERSIONS: Record<RuleAction, string | null> = {
   voicemail: 'sends your calls to voicemail',
 };
 
+const UNSENT: Finding = { verdict: 'checking', detail: 'Your change hasn’t been sent yet.' };
+
+/** None for somebody who is not away. */
+function useAwayFindings(): Finding[] {
+  const { away, unsent, change } = useMyStatus();
+  if (unsent.away) return [UNSENT];
+  if (!away) return [];
+  const remedy = { label: 'I’m back', run: () => change({ away: null }) };
+  return [failed(`Real calls don’t ring you ${untilText(away.until)}.`, remedy)];
+}
+
 function useDoNotDisturbFinding(): Finding {
-  const { on, unsent, onChange } = useCallHandling('doNotDisturb');
-  if (unsent) return { verdict: 'checking', detail: 'Your change hasn’t been sent yet.' };
-  if (!on) return passed('Off.');
+  const { doNotDisturb, unsent, change } = useMyStatus();
+  if (unsent.doNotDisturb) return UNSENT;
+  if (!doNotDisturb) return passed('Off.');
   return failed('On, so real calls go to voicemail.', {
     label: 'Turn off Do Not Disturb',
-    run: () => onChange(false),
+    run: () => change({ doNotDisturb: false }),
   });
 }
 
@@ -56,6 +68,7 @@ function useRulesFinding(extensionId: string): Finding {
 
 export function useHandlingChecks(extensionId: string): Check[] {
   return [
+    ...useAwayFindings().map((finding) => ({ title: 'Away', ...finding })),
     { title: 'Do Not Disturb', ...useDoNotDisturbFinding() },
     { title: 'Answering rules', ...useRulesFinding(extensionId) },
   ];

@@ -6,6 +6,7 @@ import { DeskPhoneScreen } from '../../screens/myPhone/DeskPhoneScreen';
 import { MyPhoneScreen } from '../../screens/myPhone/MyPhoneScreen';
 import { OnCallScreen } from '../../screens/myPhone/OnCallScreen';
 import { RuleEditorScreen } from '../../screens/myPhone/RuleEditorScreen';
+import { QuietHoursScreen } from '../../screens/push/QuietHoursScreen';
 import { route } from '../route';
 
 export const myPhoneRoutes = {
@@ -17,5 +18,6 @@ export const myPhoneRoutes = {
   ),
   OnCall: route('my-phone/on-call', () => OnCallScreen),
   BlockedNumbers: route('my-phone/blocked', () => BlockedNumbersScreen),
+  QuietHours: route('my-phone/quiet-hours', () => QuietHoursScreen),
   DeskPhone: route('my-phone/desk', () => DeskPhoneScreen),
 };

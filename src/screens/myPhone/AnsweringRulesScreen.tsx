@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 
 import { DEFAULT_RING_SECONDS } from '#domain/answeringRules';
 import { MAX_RULES_PER_EXTENSION } from '#domain/model/answeringRule';
-import { otherwiseRuleOf, reprioritised } from '#domain/ruleEditing';
+import { otherwiseRuleOf } from '#domain/ruleEditing';
 import { Pending } from '../../components/list/Pending';
+import { RuleButtons } from '../../components/myPhone/RuleButtons';
 import { OTHER_TIMES } from '../../components/myPhone/ruleLook';
 import { RuleRow } from '../../components/myPhone/RuleRow';
 import { WeekChart } from '../../components/myPhone/WeekChart';
@@ -15,14 +16,11 @@ import { Scroller } from '../../components/page/Scroller';
 import { Button } from '../../components/ui/Button';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { Notice } from '../../components/ui/Notice';
-import { RoundButton } from '../../components/ui/RoundButton';
 import { Section } from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
-import { useAction } from '../../hooks/data/useAction';
 import { useExtension } from '../../hooks/directory/useExtension';
 import { useAnsweringRules } from '../../hooks/myPhone/useAnsweringRules';
 import { useParams } from '../../navigation/useParams';
-import { changeRules } from '../../services/myPhone/changeRules';
 
 const BY_DEFAULT = `calls ring every device for ${DEFAULT_RING_SECONDS} seconds, then go to voicemail.`;
 
@@ -36,9 +34,6 @@ export function AnsweringRulesScreen(): ReactNode {
 
   const edit = (ruleId?: string): void =>
     navigation.navigate('RuleEditor', { extensionId, ruleId });
-  const moveUp = useAction((index: number) =>
-    changeRules({ extensionId, put: reprioritised(rules, index, index - 1), remove: [] }),
-  );
 
   const hasRoom = rules.length < MAX_RULES_PER_EXTENSION;
   const footer = hasRoom ? (
@@ -78,16 +73,7 @@ export function AnsweringRulesScreen(): ReactNode {
                   rule={rule}
                   rules={rules}
                   onPress={() => edit(rule.id)}
-                  actions={
-                    index > 0 && (
-                      <RoundButton
-                        icon="arrow-up"
-                        label={`Move ${rule.name} up`}
-                        disabled={moveUp.busy}
-                        onPress={() => moveUp.run(index)}
-                      />
-                    )
-                  }
+                  actions={<RuleButtons rule={rule} rules={rules} />}
                 />
               ))}
               {!otherwiseRuleOf(rules) && (

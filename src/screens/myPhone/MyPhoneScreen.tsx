@@ -4,11 +4,11 @@ import { useLinkTo, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Extension } from '#domain/model/extension';
-import { DoNotDisturbRow } from '../../components/myPhone/DoNotDisturbRow';
 import { OutgoingSection } from '../../components/myPhone/OutgoingSection';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { AlertsAndHelpRows } from '../../components/settings/AlertsAndHelpRows';
+import { StatusRows } from '../../components/status/StatusRows';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -36,7 +36,7 @@ function IncomingSection({ extension }: { extension: Extension }): ReactNode {
         detail="Where calls go, by day and time"
         onPress={() => navigate('AnsweringRules', { extensionId: extension.id })}
       />
-      <DoNotDisturbRow />
+      <StatusRows />
       <SwitchRow
         icon="shield-checkmark-outline"
         title="Call screening"

@@ -8,6 +8,7 @@ import type { AnsweringRule } from '#domain/model/answeringRule';
 import { Refusal } from '#domain/refusal';
 import {
   applyRuleChange,
+  movesOf,
   otherwiseRuleOf,
   placed,
   rulesHiding,
@@ -66,11 +67,13 @@ function RuleForm({ extensionId, rule, rules, startsAsOtherwise }: RuleFormProps
     initial: draftOf(rule, company.country, startsAsOtherwise),
     async save({ applies, ...details }) {
       const edited = { ...details, id, extensionId };
-      const put =
-        applies === 'otherwise'
-          ? placed(rules, edited, rules.length)
-          : await placeInForce(rules, edited, usualPlaceOf(rules, id));
-      await changeRules({ extensionId, put, remove: [] }, asOpened);
+      const place = applies === 'otherwise' ? rules.length : usualPlaceOf(rules, id);
+      const moved =
+        applies === 'otherwise' || rule?.switchedOff
+          ? placed(rules, edited, place)
+          : await placeInForce(rules, edited, place);
+      const put = moved.filter((each) => each.id === id);
+      await changeRules({ extensionId, put, patch: movesOf(rules, moved), remove: [] }, asOpened);
       navigation.goBack();
     },
   });

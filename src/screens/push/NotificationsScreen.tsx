@@ -1,5 +1,6 @@
 // ─── Screen: a switch for each kind of notification ──────────────────────────
 
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { NOTIFICATION_KINDS, type NotificationKind } from '#domain/model/user';
@@ -7,15 +8,19 @@ import type { PlanFeature } from '#domain/plan';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
 import { PushPermissionBanner } from '../../components/push/PushPermissionBanner';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { Notice } from '../../components/ui/Notice';
 import type { RowProps } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAccount } from '../../context/AccountContext';
+import { useMyStatus } from '../../hooks/status/useMyStatus';
 import { listEntry, unsentOf } from '../../services/data/unsent';
 import { setNotificationMuted } from '../../services/session/preferences';
 import { useReadinessStore } from '../../stores/readinessStore';
 import { showFailure } from '../../stores/toastStore';
+import { scheduleText } from '../../utils/scheduleText';
+import { untilText } from '../../utils/timeText';
 
 const KINDS: Record<NotificationKind, Pick<RowProps, 'icon' | 'title' | 'detail'>> = {
   missedCall: { icon: 'call-outline', title: 'Missed calls' },
@@ -33,12 +38,14 @@ const PAID_KINDS: Partial<Record<NotificationKind, PlanFeature>> = {
 };
 
 export function NotificationsScreen(): ReactNode {
+  const { navigate } = useNavigation();
   const { user, company } = useAccount();
+  const { away } = useMyStatus();
   const kinds = NOTIFICATION_KINDS.filter((kind) => {
     const feature = PAID_KINDS[kind];
     return !feature || company[feature];
   });
-  const muted = user.preferences.mutedNotifications;
+  const { mutedNotifications: muted, quietHours } = user.preferences;
   const unavailable = useReadinessStore(({ notifications }) => notifications === 'unavailable');
 
   return (
@@ -46,6 +53,19 @@ export function NotificationsScreen(): ReactNode {
       <Scroller>
         <PushPermissionBanner />
         {unavailable && <Notice text="Notifications go to your phone, not to this browser." />}
+        {away && (
+          <Notice
+            icon="airplane"
+            text={`You’re away, so alerts are quiet ${untilText(away.until)}.`}
+          />
+        )}
+        <LinkRow
+          icon="moon-outline"
+          title="Quiet hours"
+          detail={quietHours?.on ? `Alerts only: ${scheduleText(quietHours.except)}` : 'Off'}
+          unsent={unsentOf(user, 'preferences.quietHours')}
+          onPress={() => navigate('QuietHours')}
+        />
         <Section title="Tell me about" hint="These apply on all your phones.">
           {kinds.map((kind) => (
             <SwitchRow

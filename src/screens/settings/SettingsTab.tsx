@@ -3,11 +3,11 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { DoNotDisturbRow } from '../../components/myPhone/DoNotDisturbRow';
 import { Scroller } from '../../components/page/Scroller';
 import { TabPage } from '../../components/page/TabPage';
 import { PushPermissionBanner } from '../../components/push/PushPermissionBanner';
 import { AlertsAndHelpRows } from '../../components/settings/AlertsAndHelpRows';
+import { StatusRows } from '../../components/status/StatusRows';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import type { Choice } from '../../components/ui/ChoiceSheet';
 import { LinkRow } from '../../components/ui/LinkRow';
@@ -64,7 +64,7 @@ export function SettingsTab(): ReactNode {
             opens="RingCheck"
             onPress={() => navigate('RingCheck')}
           />
-          <DoNotDisturbRow />
+          <StatusRows />
           {isInQueue && (
             <LinkRow
               icon="people-outline"

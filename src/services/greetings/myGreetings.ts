@@ -19,12 +19,19 @@ export function chooseGreeting(greetingId: string | null): Promise<void> {
   return enqueue('operation', { name: 'chooseGreeting', input }, { lane: 'voicemail' });
 }
 
-/** A new greeting is the one that callers then hear. */
-export async function addGreeting(named: Clip & Pick<Greeting, 'name'>): Promise<void> {
+type NamedClip = Clip & Pick<Greeting, 'name'>;
+
+/** Gives its id. */
+export async function storeGreeting(named: NamedClip): Promise<string> {
   requireNetwork();
   const { user, company } = currentAccount();
   const greeting = { ...named, ownerId: user.id, kind: 'voicemail' as const };
-  await chooseGreeting(await addDocument(greetingsOf(company.id), greeting));
+  return addDocument(greetingsOf(company.id), greeting);
+}
+
+/** A new greeting is the one that callers then hear. */
+export async function addGreeting(named: NamedClip): Promise<void> {
+  await chooseGreeting(await storeGreeting(named));
 }
 
 export async function deleteGreeting(greeting: Greeting, inUse: boolean): Promise<void> {

@@ -3,6 +3,7 @@
 import { answeringRulesOf } from '#domain/model/answeringRule';
 import { extensionsOf } from '#domain/model/extension';
 import { Refusal } from '#domain/refusal';
+import { fieldsToStore } from '#domain/status';
 import { appServices } from '../../config/appServices';
 import { refusalFor } from '../data/firestoreFailure';
 import { createRow, patchRow, removeRow } from '../data/rowChanges';
@@ -18,10 +19,11 @@ async function writeOwnRules(change: OwnRuleChange): Promise<void> {
 
 const answeringRules: Sender<OwnRuleChange> = {
   send: writeOwnRules,
-  changes({ companyId, put, remove }) {
+  changes({ companyId, put, patch = [], remove }) {
     const rules = answeringRulesOf(companyId);
     return [
       ...put.flatMap((rule) => [createRow(rules, rule), patchRow(rules, rule.id, rule)]),
+      ...patch.map((fields) => patchRow(rules, fields.id, fields)),
       ...remove.map((id) => removeRow(rules, id)),
     ];
   },
@@ -30,8 +32,10 @@ const answeringRules: Sender<OwnRuleChange> = {
 export const myPhoneSenders = { answeringRules };
 
 export const myPhoneOperationChanges: OperationChanges = {
-  setCallHandling(switches, { account }) {
+  setCallHandling(change, { account }) {
     const { companyId, extensionId } = account.user;
-    return extensionId ? [patchRow(extensionsOf(companyId), extensionId, switches)] : [];
+    return extensionId
+      ? [patchRow(extensionsOf(companyId), extensionId, fieldsToStore(change))]
+      : [];
   },
 };

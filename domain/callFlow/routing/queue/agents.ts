@@ -3,6 +3,7 @@
 import type { Queue } from '../../../model/callHandling';
 import { extensionsOf, type Extension } from '../../../model/extension';
 import { queueOffersOf } from '../../../model/queueState';
+import { isTakingCalls } from '../../../status';
 import { findOwn, type Flow } from '../../flow/flow';
 import { devicesOf, holderOf, readAheadHolder } from '../../ringing/devices';
 import type { RingTarget } from '../../state/call';
@@ -15,8 +16,8 @@ export interface Agent extends Candidate {
   devices: RingTarget[];
 }
 
-function takesCalls({ takesQueueCalls, doNotDisturb }: Extension): boolean {
-  return takesQueueCalls && !doNotDisturb;
+function takesCalls({ at }: Flow, extension: Extension): boolean {
+  return extension.takesQueueCalls && isTakingCalls(extension, at);
 }
 
 /** The flow's own call is judged by its state, which is newer than what is stored. */
@@ -32,7 +33,7 @@ async function isReserved(flow: Flow, id: string): Promise<boolean> {
 
 /** Undefined for one who is not taking calls, has left the company, or has no phone. */
 async function agentAt(flow: Flow, extension: Extension): Promise<Agent | undefined> {
-  if (!takesCalls(extension)) return undefined;
+  if (!takesCalls(flow, extension)) return undefined;
   const [user, devices] = await Promise.all([
     holderOf(flow, extension),
     devicesOf(flow, extension),
@@ -65,7 +66,7 @@ async function findExtensions(flow: Flow, ids: string[]): Promise<Extension[]> {
 /** Those who may be free, found with one read each. */
 export async function idleAmong(flow: Flow, ids: string[]): Promise<string[]> {
   return (await findExtensions(flow, ids))
-    .filter((extension) => takesCalls(extension) && !isOnCall(flow, extension))
+    .filter((extension) => takesCalls(flow, extension) && !isOnCall(flow, extension))
     .map(({ id }) => id);
 }
 

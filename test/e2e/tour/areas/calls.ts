@@ -9,7 +9,7 @@ import { button, expect, field } from '../../../support/app';
 import { addQueue } from '../../../support/callHandling';
 import { callLogOf } from '../../../support/callRecords';
 import { addCustomer } from '../../../support/customers';
-import { callScreen, dial } from '../../../support/phoneApp';
+import { callScreen, dial, LINE_READY } from '../../../support/phoneApp';
 import { putWaitingCallers } from '../../../support/waitingCallers';
 import type { Area } from '../guide';
 import { NAMES } from '../wordyCompany';
@@ -44,7 +44,7 @@ export const calls: Area<Record<'callLogId' | 'customerId' | 'extensionId', stri
 
   stops: {
     async Calls({ page, openTab, see, sheet, press, segment }) {
-      await openTab('Ready for calls');
+      await openTab(LINE_READY);
       await sheet(/^Caller ID/, 'The number people see');
       await field(page, 'Number to call').fill('77');
       await see(NAMES.priya);

@@ -20,6 +20,7 @@ export const settings: Area<{ extensionId: string }> = {
     Permissions: ({ open }) => open('Before your first call'),
     SupportDesk: ({ open }) => open('What happened?'),
     Notifications: ({ open }) => open('Tell me about'),
+    QuietHours: ({ open }) => open('Keep quiet outside my hours'),
     async MyPhone({ open, scrollTo }) {
       await open('Call screening');
       await scrollTo('Outgoing calls');

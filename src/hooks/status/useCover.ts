@@ -1,0 +1,26 @@
+// ─── Hook: who covers for whom now ───────────────────────────────────────────
+
+import type { Extension } from '#domain/model/extension';
+import { extensionsCoveredBy } from '#domain/queries/directory';
+import { awayAt } from '#domain/status';
+import { useAccount } from '../../context/AccountContext';
+import { useLiveList } from '../data/useLiveList';
+import { useNowAcross } from '../data/useNowAcross';
+import { useExtension } from '../directory/useExtension';
+
+/** Undefined unless the colleague is away and somebody still holds the covering extension. */
+export function useCoverOf(colleague: Extension | null | undefined): Extension | undefined {
+  const now = useNowAcross(colleague?.away?.until);
+  const cover = useExtension(colleague && awayAt(colleague, now)?.coverId).row;
+  return cover?.userId ? cover : undefined;
+}
+
+export function useCoveredColleagues(): { id: string; name: string; until: number }[] {
+  const { company, extension } = useAccount();
+  const { rows } = useLiveList(extension ? extensionsCoveredBy(company.id, extension.id) : null);
+  const now = useNowAcross(...rows.map(({ away }) => away?.until));
+  return rows.flatMap((colleague) => {
+    const away = awayAt(colleague, now);
+    return away ? { id: colleague.id, name: colleague.name, until: away.until } : [];
+  });
+}

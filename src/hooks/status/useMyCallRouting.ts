@@ -1,0 +1,52 @@
+// ─── Hook: where the user's calls go now ─────────────────────────────────────
+
+import { queuesOf } from '#domain/model/callHandling';
+import { displayNumber } from '#domain/phoneDisplay';
+import { NO_STATUS } from '#domain/status';
+import { canCover, whereCallsGo, type CallRoute, type CallRouting } from '#domain/whereCallsGo';
+import { useAccount } from '../../context/AccountContext';
+import { useLiveDocument } from '../data/useLiveDocument';
+import { useNowAcross } from '../data/useNowAcross';
+import { useExtension } from '../directory/useExtension';
+import { useAnsweringRules } from '../myPhone/useAnsweringRules';
+import { useRoughNow } from '../ringBack/useRoughNow';
+
+export type NamedRouting = CallRouting & {
+  /** Completes "Calls go to …". */
+  place: string;
+};
+
+function usePlaceName(route: CallRoute, now: number): string {
+  const { company, user } = useAccount();
+  const colleague = useExtension(route.to === 'colleague' ? route.id : null);
+  const queue = useLiveDocument(queuesOf(company.id), route.to === 'queue' ? route.id : null).row;
+
+  switch (route.to) {
+    case 'app':
+      return 'the app';
+    case 'desk':
+      return 'your desk';
+    case 'voicemail':
+      return 'voicemail';
+    case 'queue':
+      return queue?.name ?? 'a queue';
+    case 'number':
+      if (route.e164 === user.mobileNumber) return 'your mobile';
+      return displayNumber(route.e164, company.country);
+    case 'colleague':
+      if (colleague.loading || colleague.failure) return 'a colleague';
+      return colleague.row && canCover(colleague.row, now) ? colleague.row.name : 'voicemail';
+  }
+}
+
+/** Undefined while it depends on rules that have not arrived. */
+export function useMyCallRouting(): NamedRouting | undefined {
+  const { extension, company } = useAccount();
+  const own = extension ?? { ...NO_STATUS, deskDeviceId: null };
+  const rules = useAnsweringRules(extension?.id);
+  const now = Math.max(useRoughNow(), useNowAcross(own.away?.until, own.doNotDisturbUntil));
+
+  const routing = whereCallsGo(own, rules.rows, company, now);
+  const place = usePlaceName(routing, now);
+  return routing.cause === 'noRule' && rules.loading ? undefined : { ...routing, place };
+}
