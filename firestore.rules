@@ -114,8 +114,9 @@ service cloud.firestore {
     }
 
     function isAnsweringRule(rule) {
-      return hasExactly(rule, ['id', 'extensionId', 'name', 'schedule', 'action', 'targetE164',
-          'targetId', 'ringSeconds', 'priority'])
+      return rule.keys().hasOnly(['id', 'extensionId', 'name', 'schedule', 'action', 'targetE164',
+          'targetId', 'ringSeconds', 'priority', 'switchedOff'])
+        && rule.get('switchedOff', false) is bool
         && isLine('name', 80)
         && isSchedule(rule.schedule)
         && rule.action in ['ring_app', 'ring_desk', 'ring_all', 'forward', 'voicemail', 'queue']
@@ -660,9 +661,17 @@ service cloud.firestore {
 
     // ─── Rules: User ─────────────────────────────────────────────────────────────
 
+    function isQuietHours(quietHours) {
+      return hasExactly(quietHours, ['on', 'except', 'timeZone'])
+        && quietHours.on is bool
+        && isSchedule(quietHours.except)
+        && isText(quietHours.timeZone, 1, 64);
+    }
+
     function isPreferences(preferences) {
-      return hasExactly(preferences,
-          ['callerId', 'callMode', 'confirmCallBack', 'blockedNumbers', 'mutedNotifications'])
+      return preferences.keys().hasOnly(
+          ['callerId', 'callMode', 'confirmCallBack', 'blockedNumbers', 'mutedNotifications', 'quietHours'])
+        && (!('quietHours' in preferences) || isQuietHours(preferences.quietHours))
         && (preferences.callerId == null || isE164(preferences.callerId))
         && preferences.callMode in ['voip', 'carrier']
         && preferences.confirmCallBack is bool
