@@ -44,12 +44,9 @@ async function askEmulator(project: string, action: string, details: object): Pr
  * By way of another project, since an import fires no trigger. With triggers merely switched off,
  * the emulator still spends minutes posting an event for each row.
  */
-export async function putRowsWithoutTriggers(
-  collection: Collection<unknown>,
-  rows: Identified[],
-): Promise<void> {
+export async function withoutTriggers(fill: (into: Firestore) => Promise<unknown>): Promise<void> {
   const projectId = `demo-${randomUUID().slice(0, 8)}`;
-  await putRows(collection, rows, new Firestore({ projectId }));
+  await fill(new Firestore({ projectId }));
 
   const folder = await mkdtemp(join(tmpdir(), 'rows-'));
   try {
@@ -60,3 +57,6 @@ export async function putRowsWithoutTriggers(
     await rm(folder, { recursive: true });
   }
 }
+
+export const putRowsWithoutTriggers = (collection: Collection<unknown>, rows: Identified[]) =>
+  withoutTriggers((into) => putRows(collection, rows, into));

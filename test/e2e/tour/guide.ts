@@ -35,7 +35,7 @@ function linkTo(route: string, params: Params) {
 }
 
 /** As the browser's Back button does it, which spares a reload for each screen. */
-function jumpTo(page: Page, link: string) {
+export function jumpTo(page: Page, link: string) {
   return page.evaluate((address) => {
     history.replaceState(history.state, '', address);
     dispatchEvent(new PopStateEvent('popstate'));

@@ -2,7 +2,6 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { CONTENT } from '#dev/release-0.1.0/content';
 import type { Reference } from '#domain/admin/references';
 import type { SetUpItem } from '#domain/api/admin/deletion';
 import { companyScope } from '#domain/mediaKeys';
@@ -17,6 +16,7 @@ import { addDirectNumber, addNumber, type Person } from '../../support/company';
 import { addFax, findFax } from '../../support/fax/faxes';
 import { addToneClip } from '../../support/media';
 import { findRow, findRows, refTo } from '../../support/server';
+import { stored } from '../../support/storedRelease';
 
 async function obstaclesTo(admin: Person, item: SetUpItem) {
   const refusal = await performAs(admin, 'deleteSetUpItem', item).catch((error) => error);
@@ -51,7 +51,7 @@ test('an unused extension goes with its box, rules, faxes and calls, and frees i
   const { company, act, admin, tom } = await addOffice();
   await addForwardingRule(tom, { targetId: admin.extensionId });
   const [hisFax, herFax] = await Promise.all([addFax(tom), addFax(admin)]);
-  const call = { ...CONTENT['companies/old/callLogs/call'], extensionId: tom.extensionId };
+  const call = { ...stored('callLogs'), extensionId: tom.extensionId };
   await refTo(callLogsOf(company.id), call.id).set(call);
   await act('deleteSetUpItem', { kind: 'extension', id: tom.extensionId });
 
