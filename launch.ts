@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from './App';
 import { provideServices, type AppServices } from './src/config/appServices';
+import { IS_GUEST_PAGE } from './src/config/guestPage';
 import { startCalling } from './src/services/calling/startCalling';
 import { watchConnectivity } from './src/services/connectivity';
 import { watchPermissions } from './src/services/permissions/permissions';
@@ -15,10 +16,13 @@ import { watchSession } from './src/services/session/session';
 export function launch(services: AppServices): void {
   provideServices(services);
   watchConnectivity();
-  watchSession();
-  watchPermissions();
-  startPush();
-  watchTestCalls();
-  startCalling();
+  // A guest has no account, and must leave alone what this browser stores for one.
+  if (!IS_GUEST_PAGE) {
+    watchSession();
+    watchPermissions();
+    startPush();
+    watchTestCalls();
+    startCalling();
+  }
   registerRootComponent(App);
 }

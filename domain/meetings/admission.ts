@@ -28,6 +28,12 @@ export function isLockedAgainst({ lockedInIds, hostId }: Meeting, userId: string
   return !lockedInIds.some((id) => id === userId);
 }
 
+/** Why this colleague could not join now, if they could not. */
+export function closureOnArrival(meeting: Meeting, userId: string): Closure | undefined {
+  const closure = closureFor(meeting, { userId, way: 'video' });
+  return closure ?? (isLockedAgainst(meeting, userId) ? 'locked' : undefined);
+}
+
 /** What a dial-in caller is known by from one call to the next. */
 export function callerKeyOf({ id, userId, numberMark }: Attendee): string {
   return userId ?? numberMark ?? id;

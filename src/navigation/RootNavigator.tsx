@@ -4,12 +4,14 @@ import { parse, useLinkingURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 
 import { Guarded } from '../components/page/Guarded';
+import { IS_GUEST_PAGE } from '../config/guestPage';
 import { useSessionStore } from '../stores/sessionStore';
 import { AccountGate } from './AccountGate';
 import { fixedScreen } from './fixedScreen';
 import { WaitingPage } from './screenFrame';
 
 const WelcomeScreen = fixedScreen('Welcome');
+const GuestScreen = fixedScreen('Guest');
 const ChoosePasswordScreen = fixedScreen('ChoosePassword');
 
 function passwordCodeIn(url: string | null): string | undefined {
@@ -32,7 +34,7 @@ function CurrentFlow(): ReactNode {
 export function RootNavigator(): ReactNode {
   return (
     <Guarded fallback={<WaitingPage />}>
-      <CurrentFlow />
+      {IS_GUEST_PAGE ? <GuestScreen /> : <CurrentFlow />}
     </Guarded>
   );
 }

@@ -5,6 +5,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { VisitScreens } from '../components/meetings/room/VisitScreens';
 import { AwaySheet } from '../components/status/AwaySheet';
 import { ContactsTab } from '../screens/contacts/ContactsTab';
+import { GuestScreen } from '../screens/guests/GuestScreen';
 import { MeetingsTab } from '../screens/meetings/MeetingsTab';
 import { MessagesTab } from '../screens/messages/MessagesTab';
 import { ChoosePasswordScreen } from '../screens/session/ChoosePasswordScreen';
@@ -49,6 +50,7 @@ export const FIXED_SCREENS = {
   Welcome: () => WelcomeScreen,
   ChoosePassword: () => ChoosePasswordScreen,
   MeetingRoom: () => VisitScreens,
+  Guest: () => GuestScreen,
   WideOverlays: () => WideOverlays,
   AwaySheet: () => AwaySheet,
 };

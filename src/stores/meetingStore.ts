@@ -31,6 +31,8 @@ export interface Visit {
   screen: MediaStream | null;
   handRaised: boolean;
   facing: 'user' | 'environment';
+  /** A camera that was chosen by name, which overrides `facing`. */
+  cameraId?: string;
   microphoneTrouble: DeviceTrouble | null;
   cameraTrouble: DeviceTrouble | null;
   /** Those in the video room. */

@@ -16,6 +16,7 @@ import {
   joinFromPage,
   openConnections,
   pathOf,
+  securityCodeOn,
   videoLinesReceived,
   tile,
   type Colour,
@@ -39,13 +40,6 @@ async function expectAllToMeet(members: Member[], ...otherTones: number[]) {
     for (const { name, colour } of others) await expectToSee(member.page, name, colour);
     await expectToHear(member.page, ...others.map(({ tone }) => tone), ...otherTones);
   }
-}
-
-async function securityCodeOn(page: Page) {
-  await button(page, 'Verify').click();
-  const digits = await page.getByRole('group', { name: 'Digits' }).textContent();
-  await closeSheet(page);
-  return digits;
 }
 
 test('acceptance 10: only the host can encrypt, and then everybody meets off the switch', async ({

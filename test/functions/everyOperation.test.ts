@@ -32,10 +32,9 @@ describe('signed out, removed, a guest or from another company, a caller changes
   test.each(table)('%s', async (name, row) => {
     const { input, signedOut, removed, outsider, admittedGuest } = row;
     const request = await input(scene);
-    const inGuestsMeeting =
-      'meetingId' in Object(request)
-        ? { ...Object(request), meetingId: guests.meetingId }
-        : request;
+    // An operation that is open to anybody may limit how often one request is made.
+    const inGuestsMeeting = { ...Object(signedOut === 'allowed' ? await input(scene) : request) };
+    if ('meetingId' in inGuestsMeeting) inGuestsMeeting.meetingId = guests.meetingId;
     const tryAdmittedGuest = () => outcomeOf(guests.admitted, name, inGuestsMeeting);
     const before = await dataOf(scene.company);
 

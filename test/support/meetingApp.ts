@@ -122,3 +122,10 @@ export const videoLinesReceived = (page: Page) =>
       (line) => line.receiver.track.kind === 'video' && line.currentDirection?.includes('recv'),
     ).length;
   });
+
+export async function securityCodeOn(page: Page) {
+  await button(page, 'Verify').click();
+  const digits = await page.getByRole('group', { name: 'Digits' }).textContent();
+  await closeSheet(page);
+  return digits;
+}

@@ -1,6 +1,6 @@
 // ─── Meetings: finding one that the caller may use ───────────────────────────
 
-import { closureFor, CLOSURES, isLockedAgainst, type Closure } from '#domain/meetings/admission';
+import { closureOnArrival, CLOSURES, type Closure } from '#domain/meetings/admission';
 import { meetingWithCode, wrongCodeLimit } from '#domain/meetings/codes';
 import { readMeetingReference } from '#domain/meetings/joining';
 import { COMPANIES } from '#domain/model/company';
@@ -35,9 +35,8 @@ export function closedBecause(closure: Closure): Refusal {
 /** One that this colleague could join now. */
 export async function requireOpenMeeting(meetingId: string, caller: User): Promise<Meeting> {
   const meeting = await requireMeeting(meetingId, caller);
-  const closure = closureFor(meeting, { userId: caller.id, way: 'video' });
+  const closure = closureOnArrival(meeting, caller.id);
   if (closure) throw closedBecause(closure);
-  if (isLockedAgainst(meeting, caller.id)) throw closedBecause('locked');
   return meeting;
 }
 

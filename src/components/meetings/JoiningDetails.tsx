@@ -1,8 +1,6 @@
 // ─── Meetings: the ID, dial-in number, access code and count ─────────────────
 
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Platform, Share } from 'react-native';
 
 import { CLOSURES } from '#domain/meetings/admission';
 import { displayCode, joiningInstructions } from '#domain/meetings/joining';
@@ -13,24 +11,14 @@ import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { useDialInNumbers } from '../../hooks/meetings/useDialInNumbers';
 import { useParticipantCount } from '../../hooks/meetings/useParticipantCount';
-import { showDone } from '../../stores/toastStore';
+import { PASS_ON, passOn } from '../../services/meetings/passOn';
+import { GuestLink } from '../guests/GuestAccess';
 import { Fact } from '../ui/Fact';
 import { Notice } from '../ui/Notice';
 import { Pane } from '../ui/Pane';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Words } from '../ui/Words';
-
-const IS_BROWSER = Platform.OS === 'web';
-
-async function passOn(message: string): Promise<void> {
-  if (IS_BROWSER) {
-    await setStringAsync(message);
-    showDone('Invitation copied');
-  } else {
-    await Share.share({ message });
-  }
-}
 
 export function ConferenceFacts({ meeting }: { meeting: Meeting }): ReactNode {
   const { country } = useAccount().company;
@@ -59,17 +47,18 @@ export function ConferenceFacts({ meeting }: { meeting: Meeting }): ReactNode {
 export function JoiningDetails({ meeting }: { meeting: Meeting }): ReactNode {
   const numbers = useDialInNumbers().rows.map(({ e164 }) => e164);
   const share = useAction(() =>
-    passOn(`${meeting.title}\n\n${joiningInstructions(meeting, numbers)}`),
+    passOn(`${meeting.title}\n\n${joiningInstructions(meeting, numbers)}`, 'Invitation'),
   );
 
   return (
     <>
       <Row
-        icon={IS_BROWSER ? 'copy-outline' : 'share-outline'}
-        title={IS_BROWSER ? 'Copy invitation' : 'Share invitation'}
-        detail={`Meeting ID ${displayCode(meeting.audioBridgeCode)}`}
+        icon={PASS_ON.icon}
+        title={`${PASS_ON.verb} invitation`}
+        detail={`For colleagues · Meeting ID ${displayCode(meeting.audioBridgeCode)}`}
         onPress={share.run}
       />
+      <GuestLink meeting={meeting} />
       <Section title="Audio conference">
         {meeting.e2eeOn ? (
           <Notice icon="lock-closed" text={CLOSURES.encrypted} />

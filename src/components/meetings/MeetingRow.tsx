@@ -3,7 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { closureOnArrival } from '#domain/meetings/admission';
 import type { Meeting } from '#domain/model/meeting';
+import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
 import { openPreview } from '../../services/meetings/preview';
 import { Button } from '../ui/Button';
@@ -14,6 +16,7 @@ export function MeetingRow({ meeting }: { meeting: Meeting }): ReactNode {
   const navigation = useNavigation();
   const preview = useAction(async () => openPreview(meeting, 'video'));
   const isLive = meeting.state === 'live';
+  const isOpen = !closureOnArrival(meeting, useAccount().user.id);
 
   return (
     <Row
@@ -22,7 +25,8 @@ export function MeetingRow({ meeting }: { meeting: Meeting }): ReactNode {
       detail={<MeetingLines meeting={meeting} />}
       highlighted={isLive}
       actions={
-        isLive && <Button label="Join" aria-label={`Join ${meeting.title}`} onPress={preview.run} />
+        isLive &&
+        isOpen && <Button label="Join" aria-label={`Join ${meeting.title}`} onPress={preview.run} />
       }
       onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id })}
     />

@@ -16,10 +16,16 @@ import { EmergencyButton } from './EmergencyButton';
 interface DoorwayProps {
   title: string;
   hint: string;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Doorway({ title, hint, children }: DoorwayProps): ReactNode {
+export function Doorway({
+  title,
+  hint,
+  footer = <EmergencyButton />,
+  children,
+}: DoorwayProps): ReactNode {
   // A small mark keeps the fields above the keyboard, and the emergency call in view.
   const short = useIsShortScreen();
   return (
@@ -43,7 +49,7 @@ export function Doorway({ title, hint, children }: DoorwayProps): ReactNode {
           </Stack>
           {children}
         </Pane>
-        <EmergencyButton />
+        {footer}
       </Scroller>
     </Sky>
   );

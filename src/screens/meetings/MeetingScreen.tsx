@@ -3,9 +3,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { closureFor, CLOSURES } from '#domain/meetings/admission';
+import { closureOnArrival, CLOSURES } from '#domain/meetings/admission';
 import { isStillToCome } from '#domain/meetings/sittings';
 import type { Meeting } from '#domain/model/meeting';
+import { WaitingList } from '../../components/guests/WaitingList';
 import { Pending } from '../../components/list/Pending';
 import { InviteeRow } from '../../components/meetings/InviteeRow';
 import { JoiningDetails } from '../../components/meetings/JoiningDetails';
@@ -96,6 +97,7 @@ function OpenMeeting({ meeting }: { meeting: Meeting }): ReactNode {
     >
       <Scroller>
         <Heading meeting={meeting} />
+        {!isInIt && <WaitingList meeting={meeting} />}
         <JoiningDetails meeting={meeting} />
         {!meeting.e2eeOn && !isInIt && (
           <Button
@@ -116,7 +118,7 @@ export function MeetingScreen(): ReactNode {
   const { user } = useAccount();
   const stored = useMeeting(useParams<'Meeting'>().meetingId);
   const meeting = stored.row;
-  const closure = meeting && closureFor(meeting, { userId: user.id, way: 'video' });
+  const closure = meeting && closureOnArrival(meeting, user.id);
   if (meeting && !closure) return <OpenMeeting meeting={meeting} />;
 
   return (

@@ -32,13 +32,25 @@ async function open(
   }
 }
 
-export async function openMicrophone(id: string): Promise<void> {
-  changeVisit(id, { microphoneTrouble: await open(id, 'microphone', { audio: true }) });
+export async function openMicrophone(
+  id: string,
+  audio: MediaStreamConstraints['audio'] = true,
+): Promise<void> {
+  changeVisit(id, { microphoneTrouble: await open(id, 'microphone', { audio }) });
 }
 
-export async function openCamera({ id, facing }: Visit): Promise<void> {
-  const cameraTrouble = await open(id, 'camera', { video: { ...HD, facingMode: facing } });
-  changeVisit(id, { cameraTrouble, facing });
+/** Only before joining, since a connection keeps the microphone that it was made with. */
+export function chooseMicrophone({ id, microphone }: Visit, deviceId: string): Promise<void> {
+  changeVisit(id, { microphone: null });
+  if (microphone) release(microphone);
+  return openMicrophone(id, { deviceId: { exact: deviceId } });
+}
+
+export async function openCamera({ id, facing, cameraId }: Visit): Promise<void> {
+  const which = cameraId ? { deviceId: { exact: cameraId } } : { facingMode: facing };
+  const cameraTrouble = await open(id, 'camera', { video: { ...HD, ...which } });
+  // A chosen camera may have been unplugged, so the next try takes any.
+  changeVisit(id, { cameraTrouble, facing, cameraId: cameraTrouble ? undefined : cameraId });
 }
 
 /** Lets go of the camera altogether, so that its light goes out. */
@@ -50,7 +62,13 @@ export function closeCamera({ id, camera }: Visit): void {
 /** Most phones cannot have both cameras open at once. */
 export function flipCamera(visit: Visit): Promise<void> {
   closeCamera(visit);
-  return openCamera({ ...visit, facing: visit.facing === 'user' ? 'environment' : 'user' });
+  const facing = visit.facing === 'user' ? 'environment' : 'user';
+  return openCamera({ ...visit, facing, cameraId: undefined });
+}
+
+export function chooseCamera(visit: Visit, cameraId: string): Promise<void> {
+  closeCamera(visit);
+  return openCamera({ ...visit, cameraId });
 }
 
 /**

@@ -7,6 +7,14 @@ import { askUser, type Question } from '../../stores/questionStore';
 import { perform } from '../server';
 import { reportMailed } from './reportMailed';
 
+const REPLACING_LINK: Question = {
+  title: 'Replace the guest link?',
+  detail:
+    'The old link stops working, also for those who are waiting. Guests who were admitted stay.',
+  confirmLabel: 'Replace',
+  destructive: true,
+};
+
 const ENCRYPTING: Question = {
   title: 'Encrypt end-to-end?',
   detail:
@@ -61,14 +69,25 @@ export async function muteEverybody(meetingId: string): Promise<void> {
   if (await askUser(MUTING)) await perform('muteEverybody', { meetingId });
 }
 
-export async function removeAttendee({ id, meetingId, name, userId }: Attendee): Promise<void> {
+/** Gives the new link, unless the host thinks better of it. */
+export async function replaceGuestLink({ id }: Meeting): Promise<string | undefined> {
+  if (!(await askUser(REPLACING_LINK))) return undefined;
+  const outcome = await perform('replaceGuestLink', { meetingId: id });
+  reportMailed('Guest link replaced', outcome);
+  return outcome.link;
+}
+
+function consequenceOfRemoving({ isGuest, userId }: Attendee): string {
+  if (isGuest) return 'They are disconnected, and that browser can’t ask to join again.';
+  if (userId) return 'They can’t join this meeting again, from the app or from their own numbers.';
+  return 'Their call is ended, and their number can’t dial in again.';
+}
+
+export async function removeAttendee(attendee: Attendee): Promise<void> {
+  const { id, meetingId, name } = attendee;
   const isConfirmed = await askUser({
     title: `Remove ${name}?`,
-    detail:
-      (userId
-        ? 'They can’t join this meeting again, from the app or from their own numbers. '
-        : 'Their call is ended, and their number can’t dial in again. ') +
-      'Callers who withhold their number are refused from now on.',
+    detail: `${consequenceOfRemoving(attendee)} From now on, dial-in callers wait to be admitted.`,
     confirmLabel: 'Remove',
     destructive: true,
   });

@@ -1,5 +1,6 @@
 // ─── Meetings: the end of a visit ────────────────────────────────────────────
 
+import { useGuestStore } from '../../stores/guestStore';
 import { useMeetingStore, visitNow } from '../../stores/meetingStore';
 import { showToast } from '../../stores/toastStore';
 import { release } from '../calling/device/capture';
@@ -23,6 +24,7 @@ export async function leave(id: string): Promise<void> {
 
 export function leaveBecause(id: string, reason: string): void {
   const visit = visitNow(id);
-  if (visit) showToast({ icon: 'videocam-off', title: visit.meeting.title, detail: reason });
+  if (visit?.isGuest) useGuestStore.setState({ outcome: 'disconnected', reason });
+  else if (visit) showToast({ icon: 'videocam-off', title: visit.meeting.title, detail: reason });
   void leave(id);
 }

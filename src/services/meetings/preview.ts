@@ -24,13 +24,17 @@ function requireFreeDevice(): void {
     throw new Refusal('failed-precondition', 'Leave your current meeting first.');
 }
 
-function newVisit(meeting: MeetingOutline, way: Visit['way']): Visit {
-  const { user } = currentAccount();
+type Visitor = Pick<Visit, 'userId' | 'name' | 'isGuest'>;
+
+function signedInVisitor(): Visitor {
+  const { id, displayName } = currentAccount().user;
+  return { userId: id, name: displayName, isGuest: false };
+}
+
+function newVisit(meeting: MeetingOutline, way: Visit['way'], visitor: Visitor): Visit {
   return {
     id: randomUUID(),
-    userId: user.id,
-    name: user.displayName,
-    isGuest: false,
+    ...visitor,
     meeting,
     way,
     joinedAt: null,
@@ -60,9 +64,13 @@ async function openDevices(visit: Visit): Promise<void> {
   if (visitNow(visit.id)?.way === 'video') await openCamera(visit);
 }
 
-export function beginVisit(meeting: MeetingOutline, way: Visit['way']): Visit {
+export function beginVisit(
+  meeting: MeetingOutline,
+  way: Visit['way'],
+  visitor: Visitor = signedInVisitor(),
+): Visit {
   requireFreeDevice();
-  const visit = newVisit(meeting, way);
+  const visit = newVisit(meeting, way, visitor);
   useMeetingStore.setState({ visit });
   followVisit(visit.id, { over: beforeSignOut(() => leave(visit.id)) });
   void openDevices(visit);

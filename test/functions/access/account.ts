@@ -3,6 +3,7 @@
 import { SSO_CONNECTIONS } from '#domain/model/ssoConnection';
 import { forAnyone, forOneself, type AccessRows } from '../../support/access';
 import { signInIdOf } from '../../support/api';
+import { addCompany, addEmployee } from '../../support/company';
 import { refTo } from '../../support/server';
 
 /** For an operation whose input is the proof, whoever is signed in. */
@@ -14,7 +15,10 @@ const forNobody = {
 } as const;
 
 export const rows: AccessRows = {
-  requestPasswordReset: { ...forAnyone, input: ({ employee }) => ({ email: employee.email }) },
+  requestPasswordReset: {
+    ...forAnyone,
+    input: async () => ({ email: (await addEmployee(await addCompany(), '101')).email }),
+  },
   checkPasswordCode: { ...forNobody, input: () => ({ code: 'made-up' }) },
   choosePassword: { ...forNobody, input: () => ({ code: 'made-up', password: 'a new password' }) },
   describeDevice: { ...forOneself, input: () => ({ deviceId: 'phone', deviceName: 'iPhone' }) },

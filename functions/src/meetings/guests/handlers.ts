@@ -6,7 +6,6 @@ import { requireHost, requireHostedMeeting, requireOpenMeeting } from '../access
 import { lockMeeting } from '../locking';
 import { answerGuests } from './answering';
 import { askToJoin, keepWaiting, openGuestLink, stopWaiting } from './asking';
-import {} from './dismissing';
 import { guestLinkOf } from './links';
 import { replaceGuestLink } from './replaceLink';
 

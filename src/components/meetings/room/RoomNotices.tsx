@@ -8,6 +8,7 @@ import { useIsOnCall } from '../../../stores/callStore';
 import { changeVisit, type Visit } from '../../../stores/meetingStore';
 import { countText } from '../../../utils/countText';
 import { QualityPill } from '../../call/QualityPill';
+import { WaitingList } from '../../guests/WaitingList';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { CameraLimitNotice } from './CameraLimitNotice';
@@ -46,6 +47,7 @@ export function RoomNotices({ visit }: { visit: Visit }): ReactNode {
   const resume = { label: 'Resume', run: () => changeVisit(id, { paused: false }) };
   return (
     <>
+      {!visit.isGuest && <WaitingList meeting={meeting} />}
       {meeting.e2eeOn && <EncryptionBanner visit={visit} />}
       {way === 'video' && !meeting.e2eeOn && <CameraLimitNotice visit={visit} />}
       {(link === 'poor' || link === 'reconnecting') && (

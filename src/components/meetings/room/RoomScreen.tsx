@@ -9,6 +9,7 @@ import { TOUCH_TARGET } from '../../../theme/metrics';
 import { countText } from '../../../utils/countText';
 import { AudioRouteControl } from '../../call/AudioRouteControl';
 import { Elapsed } from '../../call/Elapsed';
+import { LockToggle } from '../../guests/GuestAccess';
 import { Scroller } from '../../page/Scroller';
 import { Blank } from '../../ui/Blank';
 import { Notice } from '../../ui/Notice';
@@ -26,11 +27,12 @@ import { StageFrame } from './StageFrame';
 import { VideoStage } from './VideoStage';
 
 export function RoomScreen({ visit, since }: { visit: Visit; since: number }): ReactNode {
-  const { id, meeting, userId, way, link } = visit;
+  const { id, meeting, userId, isGuest, way, link } = visit;
   const whole = wholeMeeting(visit);
   const count = useParticipantCount(meeting);
   const people = Math.max(1, count ?? 0, visit.attendees.length + visit.callers.length);
   const [panel, setPanel] = useState<'people' | 'chat' | 'options' | null>(null);
+  const minimise = (): void => changeVisit(id, { minimised: true });
   const close = (): void => setPanel(null);
 
   return (
@@ -47,20 +49,18 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
           </>
         )
       }
-      back={{
-        icon: 'chevron-down',
-        label: 'Minimise',
-        onPress: () => changeVisit(id, { minimised: true }),
-      }}
+      back={isGuest ? undefined : { icon: 'chevron-down', label: 'Minimise', onPress: minimise }}
       actions={
         <>
           <AudioRouteControl captioned={false} size={TOUCH_TARGET} style={null} />
-          <RoundButton
-            icon="ellipsis-horizontal"
-            tone="ink"
-            label="Meeting options"
-            onPress={() => setPanel('options')}
-          />
+          {(whole || way === 'video') && (
+            <RoundButton
+              icon="ellipsis-horizontal"
+              tone="ink"
+              label="Meeting options"
+              onPress={() => setPanel('options')}
+            />
+          )}
         </>
       }
     >
@@ -71,7 +71,7 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
             <Notice
               icon="person-add"
               text="Nobody else is here."
-              action={{ label: 'Invite', run: () => setPanel('options') }}
+              action={whole && { label: 'Invite', run: () => setPanel('options') }}
             />
           )}
           {way === 'video' ? (
@@ -101,6 +101,7 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
 
       <Sheet open={panel === 'options'} title="Meeting options" onClose={close}>
         {way === 'video' && <MoreControls visit={visit} onUsed={close} />}
+        {whole?.hostId === userId && <LockToggle meeting={whole} />}
         {whole?.hostId === userId && <EncryptionToggle meeting={whole} onAnswered={close} />}
         {whole && <JoiningDetails meeting={whole} />}
       </Sheet>

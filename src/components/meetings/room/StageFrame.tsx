@@ -15,7 +15,7 @@ interface StageFrameProps {
   label: string;
   title: string;
   subtitle: ReactNode;
-  back: { icon: IconName; label: string; onPress(): void };
+  back?: { icon: IconName; label: string; onPress(): void };
   actions?: ReactNode;
   wide?: boolean;
   children: ReactNode;
@@ -30,12 +30,12 @@ export function StageFrame({
   wide,
   children,
 }: StageFrameProps): ReactNode {
-  useBackButton(back.onPress);
+  useBackButton(back?.onPress ?? null);
   return (
     <NavyStage label={label} wide={wide}>
       <Stack grow style={styles.frame}>
         <Stack across gap="sm">
-          <RoundButton {...back} tone="ink" />
+          {back && <RoundButton {...back} tone="ink" />}
           <Stack grow gap="hair" style={styles.heading}>
             <Words kind="bar" role="heading" aria-level={1} numberOfLines={1}>
               {title}

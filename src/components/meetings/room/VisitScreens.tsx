@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useCallStore } from '../../../stores/callStore';
 import type { Visit } from '../../../stores/meetingStore';
+import { WaitingToast } from '../../guests/WaitingList';
 import { MinimisedMeeting } from './MinimisedMeeting';
 import { PreviewScreen } from './PreviewScreen';
 import { RoomScreen } from './RoomScreen';
@@ -16,6 +17,13 @@ export function VisitScreens({ visit }: { visit: Visit }): ReactNode {
 
   if (isBehindCall) return null;
   if (visit.joinedAt === null) return <PreviewScreen visit={visit} />;
-  if (visit.minimised) return <MinimisedMeeting visit={visit} since={visit.joinedAt} />;
+  if (visit.minimised) {
+    return (
+      <>
+        <MinimisedMeeting visit={visit} since={visit.joinedAt} />
+        <WaitingToast meeting={visit.meeting} />
+      </>
+    );
+  }
   return <RoomScreen visit={visit} since={visit.joinedAt} />;
 }
