@@ -26,6 +26,11 @@ interface PanesProps {
   descriptors: Record<string, { render(): ReactNode }>;
 }
 
+/** A link in one chat can open another over it, and then that one is the list's open row. */
+function openedFrom({ routes }: StackState, list: number): Route<string> | undefined {
+  return routes.findLast(({ name }) => name === routes[list + 1]?.name);
+}
+
 function ScreenPane({ isShown, isList, opened, children }: PaneProps): ReactNode {
   const styles = useStyles();
   const pane = useMemo(() => (isList ? { opened } : null), [isList, opened]);
@@ -59,7 +64,7 @@ export function Panes({ state, descriptors }: PanesProps): ReactNode {
           key={key}
           isShown={(index === state.index || lists.includes(index)) && index !== underCall}
           isList={lists.includes(index)}
-          opened={state.routes[index + 1]}
+          opened={openedFrom(state, index)}
         >
           {descriptors[key]?.render()}
         </ScreenPane>

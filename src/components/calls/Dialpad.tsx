@@ -11,6 +11,7 @@ import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
 import { useAction } from '../../hooks/data/useAction';
 import { placeCall } from '../../services/calling/placeCall';
 import { SPACE } from '../../theme/metrics';
+import { useIsWide } from '../../theme/useIsWide';
 import { afterPause } from '../../utils/postDial';
 import { RoundButton } from '../ui/RoundButton';
 import { Stack } from '../ui/Stack';
@@ -36,6 +37,7 @@ async function numberOnClipboard(country: string): Promise<string> {
 export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): ReactNode {
   const { country } = useAccount().company;
   const short = useIsShortScreen();
+  const wide = useIsWide();
   const [typed, setTyped] = useState(initialNumber);
   const lastDialled = useRef('');
   const paste = useAction(async () => setTyped(await numberOnClipboard(country)));
@@ -61,7 +63,7 @@ export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): Rea
         <DialHelp typed={typed} onDial={dial} />
       </Stack>
       <DialKeys dialling onKey={(key) => setTyped((before) => before + key)} />
-      <Stack across style={[styles.actions, !short && styles.roomy]}>
+      <Stack across style={[styles.actions, (!short || wide) && styles.roomy]}>
         <RoundButton icon="clipboard-outline" label="Paste" onPress={paste.run} />
         <RoundButton
           fill="success"

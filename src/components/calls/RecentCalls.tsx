@@ -67,6 +67,7 @@ function CallLogRow({ call }: { call: CallLog }): ReactNode {
           <ReturnedNote returned={call.returned} />
         </>
       }
+      opens={call.id}
       onPress={isWithheld ? openDetail : () => placeCall(call.remoteE164)}
       actions={
         <RoundButton

@@ -28,6 +28,7 @@ export function MeetingRow({ meeting }: { meeting: Meeting }): ReactNode {
         isLive &&
         isOpen && <Button label="Join" aria-label={`Join ${meeting.title}`} onPress={preview.run} />
       }
+      opens={meeting.id}
       onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id })}
     />
   );

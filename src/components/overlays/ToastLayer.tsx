@@ -9,6 +9,7 @@ import { BELOW_BAR, COLUMN, CORNER, LIFT, SPACE } from '../../theme/metrics';
 import { NATIVE_DRIVER } from '../../theme/motion';
 import { MOST_SCALE } from '../../theme/typography';
 import { useIsCramped } from '../../theme/useIsCramped';
+import { useIsWide } from '../../theme/useIsWide';
 import { raisedOf, themedStyles } from '../../theme/usePalette';
 import { Button } from '../ui/Button';
 import { FillLayer } from '../ui/FillLayer';
@@ -88,7 +89,7 @@ export function ToastLayer(): ReactNode {
   const { top } = useSafeAreaInsets();
   const { staying, toast } = useToastStore();
   return (
-    <View style={[styles.layer, { top: top + BELOW_BAR }]}>
+    <View style={[styles.layer, useIsWide() ? styles.corner : { top: top + BELOW_BAR }]}>
       {[staying, toast].map((shown) => shown && <ToastCard key={shown.serial} toast={shown} />)}
     </View>
   );
@@ -102,6 +103,8 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },
+  // Clear of the ringing banner, and above a composer or a Save button.
+  corner: { left: 'auto', bottom: 88, width: 400 },
   card: {
     ...COLUMN,
     ...raisedOf(palette),

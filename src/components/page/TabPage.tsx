@@ -4,6 +4,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsListPane } from '../../context/PaneContext';
 import { SPACE } from '../../theme/metrics';
 import { MOST_SCALE } from '../../theme/typography';
 import { useIsWide } from '../../theme/useIsWide';
@@ -25,6 +26,7 @@ interface TabPageProps {
 
 export function TabPage({ title, actions, bars, controls, children }: TabPageProps): ReactNode {
   const wide = useIsWide();
+  const isBesideTab = !useIsListPane() && wide;
   const tabBarHeight = use(BottomTabBarHeightContext);
   return (
     <Sky wide={wide} footroom={wide ? undefined : tabBarHeight}>
@@ -41,7 +43,7 @@ export function TabPage({ title, actions, bars, controls, children }: TabPagePro
         {actions}
       </Stack>
       <OfflineBar />
-      <ClosureBar />
+      {!isBesideTab && <ClosureBar />}
       {bars}
       {controls && (
         <Stack gap="row" style={styles.controls}>

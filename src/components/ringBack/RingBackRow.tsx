@@ -30,6 +30,7 @@ export function RingBackRow({ entry }: { entry: RingBack }): ReactNode {
           <RingBackStatus entry={entry} />
         </>
       }
+      opens={entry.id}
       onPress={() => navigation.navigate('RingBack', { number: entry.id })}
       actions={entry.isOpen && <RingBackButton entry={entry} label={`Ring back ${name}`} />}
     />

@@ -1,6 +1,6 @@
 // ─── Settings: the rows for notifications, the support desk and privacy ──────
 
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
@@ -10,15 +10,21 @@ import { LinkRow } from '../ui/LinkRow';
 const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 
 export function AlertsAndHelpRows(): ReactNode {
-  const openLink = useLinkTo();
+  const { navigate } = useNavigation();
   return (
     <>
       <LinkRow
         icon="notifications-outline"
         title="Notifications"
-        onPress={() => openLink('/my-phone/notifications')}
+        opens="Notifications"
+        onPress={() => navigate('Notifications')}
       />
-      <LinkRow icon="help-buoy-outline" title="Support desk" onPress={() => openLink('/support')} />
+      <LinkRow
+        icon="help-buoy-outline"
+        title="Support desk"
+        opens="SupportDesk"
+        onPress={() => navigate('SupportDesk')}
+      />
       {PRIVACY_POLICY_URL ? (
         <LinkRow
           icon="shield-checkmark-outline"

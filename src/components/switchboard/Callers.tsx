@@ -71,12 +71,12 @@ export function Callers(): ReactNode {
           <OtherPhonesCards />
         </Section>
       )}
-      <Queues />
       <Section title="Parked" hint={parked.length === 0 ? whenNoneParked : undefined}>
         {parked.map((call) => (
           <ParkedCard key={call.callId} call={call} />
         ))}
       </Section>
+      <Queues />
       <RingBacks />
     </ScrollView>
   );

@@ -1,11 +1,12 @@
 // ─── Switchboard: colleagues, to call, transfer to or pick up for ────────────
 
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FEATURE_CODES } from '#domain/featureCodes';
 import type { Extension } from '#domain/model/extension';
 import { useCallsElsewhere } from '../../hooks/calls/useCallsElsewhere';
+import { usePresence } from '../../hooks/contacts/usePresence';
 import { useAction } from '../../hooks/data/useAction';
 import { useSwitchboardColleagues } from '../../hooks/switchboard/useSwitchboardColleagues';
 import { commandCall } from '../../services/calling/callCommands';
@@ -26,6 +27,7 @@ import { SearchBox } from '../list/SearchBox';
 import type { BlankProps } from '../ui/Blank';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
+import type { TapProps } from '../ui/Tap';
 
 const NO_COLLEAGUES: BlankProps = {
   icon: 'people-outline',
@@ -38,6 +40,20 @@ function callToTransfer(state: PhoneState): Call | undefined {
   return call && canTransfer(call) && !isBeingScreened(call) ? call : undefined;
 }
 
+/** Anybody can be sent a call, but only for those who are free does the button stand out. */
+function TransferButton({ to, ...tap }: { to: Extension } & TapProps): ReactNode {
+  const look = usePresence(to) === 'free' ? 'primary' : 'glass';
+  return (
+    <Button
+      {...tap}
+      look={look}
+      label="Transfer"
+      aria-label={`Transfer to ${to.name}`}
+      style={styles.transfer}
+    />
+  );
+}
+
 export function Colleagues(): ReactNode {
   const [search, setSearch] = useState('');
   const colleagues = useSwitchboardColleagues(search);
@@ -46,7 +62,8 @@ export function Colleagues(): ReactNode {
   // One action for all the rows, so that a call cannot be sent to two people.
   const { run, busy } = useAction((command: () => Promise<void>) => command());
 
-  function actionsFor({ name, number }: Extension): ReactNode {
+  function actionsFor(extension: Extension): ReactNode {
+    const { name, number } = extension;
     const theirs = ringing.find(({ code }) => code === FEATURE_CODES.pickUp.code + number);
     if (theirs) {
       return (
@@ -71,14 +88,19 @@ export function Colleagues(): ReactNode {
           disabled={busy}
           onPress={() => run(() => commandCall(call, { kind: 'attendedTransfer', to: number }))}
         />
-        <Button
-          label="Transfer"
-          aria-label={`Transfer to ${name}`}
+        <TransferButton
+          to={extension}
           disabled={busy}
           onPress={() => run(() => commandCall(call, { kind: 'transfer', to: number }))}
         />
       </>
     );
+  }
+
+  function renderRow(extension: Extension, index: number): ReactElement {
+    const row = <ColleagueRow extension={extension} actions={actionsFor(extension)} />;
+    const startsDirectory = index > 0 && index === colleagues.closestCount;
+    return startsDirectory ? <Section title="Everybody else">{row}</Section> : row;
   }
 
   return (
@@ -88,19 +110,14 @@ export function Colleagues(): ReactNode {
           <SearchBox label="Search colleagues" value={search} onChange={setSearch} />
         </Section>
       </View>
-      <LiveList
-        list={colleagues}
-        renderRow={(extension) => (
-          <ColleagueRow extension={extension} actions={actionsFor(extension)} />
-        )}
-        empty={search ? NO_MATCH : NO_COLLEAGUES}
-      />
+      <LiveList list={colleagues} renderRow={renderRow} empty={search ? NO_MATCH : NO_COLLEAGUES} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  transfer: { minWidth: 96 },
   askFirst: { paddingHorizontal: SPACE.xs },
   top: { paddingHorizontal: SPACE.gutter },
 });

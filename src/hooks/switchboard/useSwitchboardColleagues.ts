@@ -14,6 +14,11 @@ import { useExtensionsAmong } from '../directory/useExtensionsAmong';
 import { useOwnQueues } from '../queues/useOwnQueues';
 import { useMyBoxes } from '../voicemail/useMyBoxes';
 
+interface SwitchboardColleagues extends LiveRows<Extension> {
+  /** How many of the first rows are teammates and recent people. */
+  closestCount: number;
+}
+
 const MOST_TEAMMATES = 15;
 const CALLS_CONSIDERED = 8;
 
@@ -38,16 +43,19 @@ function useRecentColleagues(): Extension[] {
   return useLiveList(numbers?.length ? extensionsNumbered(company.id, numbers) : null).rows;
 }
 
-export function useSwitchboardColleagues(search: string): LiveRows<Extension> {
+export function useSwitchboardColleagues(search: string): SwitchboardColleagues {
   const { extensionId } = useAccount().user;
   const directory = useCompanyContacts(search);
   const teammates = useTeammates();
   const recent = useRecentColleagues();
 
   return useMemo(() => {
-    const closest = search.trim() ? [] : [...teammates, ...recent].filter(isListed);
+    const isColleague = (each: Extension): boolean => isListed(each) && each.id !== extensionId;
+    const closest = search.trim()
+      ? []
+      : withoutRepeats([...teammates, ...recent]).filter(isColleague);
     closest.sort((one, other) => one.name.localeCompare(other.name));
-    const rows = withoutRepeats([...closest, ...directory.rows]);
-    return { ...directory, rows: rows.filter(({ id }) => id !== extensionId) };
+    const rows = withoutRepeats([...closest, ...directory.rows.filter(isColleague)]);
+    return { ...directory, rows, closestCount: closest.length };
   }, [directory, teammates, recent, search, extensionId]);
 }

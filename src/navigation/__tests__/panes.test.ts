@@ -60,6 +60,7 @@ test.each([
   [IN_TASKS, 1440, [0]],
   [['Tabs', 'Admin'], 900, [1]],
   [['Tabs', 'Admin', 'AdminPeople'], 1440, [1]],
+  [['Tabs', 'Admin', 'AdminPerson', 'Conversation'], 1440, [1]],
   [['Tabs', 'Admin', 'AdminPeople', 'AdminPerson'], 900, [2]],
   [['Tabs', 'Admin', 'AdminPeople', 'AdminPerson'], 1440, [1, 2]],
 ])('the lists of %j at %i are at %j', (screens, width, lists) => {

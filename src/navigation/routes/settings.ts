@@ -1,5 +1,6 @@
 // ─── Routes: settings ────────────────────────────────────────────────────────
 
+import { NotificationsScreen } from '../../screens/push/NotificationsScreen';
 import { PermissionsScreen } from '../../screens/session/PermissionsScreen';
 import { DevicesScreen } from '../../screens/settings/DevicesScreen';
 import { OwnDetailsScreen } from '../../screens/settings/OwnDetailsScreen';
@@ -10,6 +11,7 @@ import { route } from '../route';
 export const settingsRoutes = {
   Profile: route('profile', () => OwnDetailsScreen),
   Devices: route('devices', () => DevicesScreen),
+  Notifications: route('my-phone/notifications', () => NotificationsScreen),
   RingCheck: route('ring-check', () => RingCheckScreen),
   Permissions: route('permissions', () => PermissionsScreen),
   SupportDesk: route('support', () => SupportDeskScreen),

@@ -2,7 +2,6 @@
 
 import { MyGreetingsScreen } from '../../screens/greetings/MyGreetingsScreen';
 import { RecentlyDeletedScreen } from '../../screens/messages/RecentlyDeletedScreen';
-import { NotificationsScreen } from '../../screens/push/NotificationsScreen';
 import { VoicemailScreen } from '../../screens/voicemail/VoicemailScreen';
 import { VoicemailSettingsScreen } from '../../screens/voicemail/VoicemailSettingsScreen';
 import { route } from '../route';
@@ -15,5 +14,4 @@ export const voicemailRoutes = {
   ),
   VoicemailSettings: route('my-phone/voicemail', () => VoicemailSettingsScreen),
   MyGreetings: route('my-phone/greetings', () => MyGreetingsScreen),
-  Notifications: route('my-phone/notifications', () => NotificationsScreen),
 };

@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { useAccount } from '../../context/AccountContext';
 import { HAS_SHORTCUTS } from '../../services/browser/keyboard';
+import { frontCall, isLive } from '../../services/calling/machine/call';
+import { dispatch, phoneState } from '../../services/calling/phone';
 import { setMinimised } from '../../stores/callStore';
 import { CORNER, SPACE, WIDE } from '../../theme/metrics';
 import { bevelOf, themedStyles } from '../../theme/usePalette';
@@ -21,9 +23,15 @@ import { showShortcutSheet } from './shortcuts';
 
 const ICONS = { ...TABS, Admin: { icon: 'business-outline', activeIcon: 'business' } } as const;
 
-function openSection(section: Section, { routes: [tabs] }: StackState): void {
-  // The call lies over the first list, so it makes way in every section but its own.
+/** The call screen lies over the first list, so it makes way in every section but its own. */
+function arrangeCallFor(section: Section): void {
+  const call = frontCall(phoneState());
+  if (call && !isLive(call)) dispatch({ type: 'dismiss', id: call.id });
   setMinimised(section !== 'Calls');
+}
+
+function openSection(section: Section, { routes: [tabs] }: StackState): void {
+  arrangeCallFor(section);
   if (section === 'Admin') return navigationRef.navigate('Admin', undefined, { pop: true });
 
   const params = tabs?.state?.routes.find(({ name }) => name === section)?.params;

@@ -12,6 +12,7 @@ import { meetingsRoutes } from '../routes/meetings';
 import { textsRoutes } from '../routes/texts';
 import { voicemailRoutes } from '../routes/voicemail';
 import type { TabName, TabParams } from '../tabs';
+import { ADMIN_LISTS } from './sections';
 
 type LinkedState = PartialState<NavigationState>;
 
@@ -27,11 +28,17 @@ const HOMES: [routes: object, tab: { name: TabName; params?: TabParams[TabName] 
   [meetingsRoutes, { name: 'Meetings' }],
 ];
 
+function adminListsUnder(name: string): { name: string }[] {
+  if (!(name in adminRoutes) || name === 'Admin') return [];
+  const lists = ADMIN_LISTS.filter(({ item }) => item === name);
+  return [{ name: 'Admin' }, ...lists.map(({ list }) => ({ name: list }))];
+}
+
 export function besideItsList(linked: LinkedState): LinkedState {
   const screen = linked.routes[1];
   if (!screen) return linked;
 
   const tab = HOMES.find(([routes]) => screen.name in routes)?.[1] ?? { name: 'Settings' };
-  const menu = screen.name in adminRoutes && screen.name !== 'Admin' ? [{ name: 'Admin' }] : [];
-  return { routes: [{ name: 'Tabs', state: { routes: [tab] } }, ...menu, screen] };
+  const tabs = { name: 'Tabs', state: { routes: [tab] } };
+  return { routes: [tabs, ...adminListsUnder(screen.name), screen] };
 }

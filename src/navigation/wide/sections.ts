@@ -3,10 +3,24 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 
 import { WIDE } from '../../theme/metrics';
-import type { StackState } from '../route';
+import type { StackParams, StackState } from '../route';
 import type { TabName } from '../tabs';
 
 export type Section = TabName | 'Admin';
+
+/** Admin goes a level deeper than a tab: its menu, then a list, then one of the list's items. */
+export const ADMIN_LISTS: { list: keyof StackParams; item: keyof StackParams }[] = [
+  { list: 'AdminCallLog', item: 'AdminCall' },
+  { list: 'AdminPeople', item: 'AdminPerson' },
+  { list: 'AdminExtensions', item: 'AdminExtension' },
+  { list: 'AdminNumbers', item: 'AdminNumber' },
+  { list: 'AdminReceptionists', item: 'AdminReceptionist' },
+  { list: 'AdminQueues', item: 'AdminQueue' },
+  { list: 'AdminRotas', item: 'AdminRota' },
+  { list: 'AdminBoxes', item: 'AdminBox' },
+  { list: 'AdminGreetings', item: 'AdminGreeting' },
+  { list: 'AdminHoldMusic', item: 'AdminTrack' },
+];
 
 const TWO_LISTS_FROM = WIDE.rail + 2 * WIDE.list + WIDE.leastDetail;
 
@@ -25,8 +39,8 @@ export function listsOf(state: StackState, width: number, hasTabs: boolean): num
   const admin = adminIndexIn(state);
   if (admin < 0) return hasTabs ? [0] : [];
 
-  // Admin goes a level deeper than a tab: its menu, then a list such as People, then one person.
-  const list = admin + 1;
-  if (state.index <= list) return [admin];
-  return width >= TWO_LISTS_FROM ? [admin, list] : [list];
+  const next = admin + 1;
+  const isList = ADMIN_LISTS.some(({ list }) => list === state.routes[next]?.name);
+  if (!isList || next === state.index) return [admin];
+  return width >= TWO_LISTS_FROM ? [admin, next] : [next];
 }

@@ -177,6 +177,7 @@ export function AdminScreen(): ReactNode {
                   <LinkRow
                     key={to}
                     {...door}
+                    opens={to}
                     onPress={() => dispatch(CommonActions.navigate(to))}
                   />
                 ),

@@ -1,6 +1,6 @@
 // ─── Screen: the Messages tab ────────────────────────────────────────────────
 
-import { useLinkTo, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ConversationList } from '../../components/chat/ConversationList';
@@ -18,24 +18,23 @@ const SEGMENTS = {
   voicemail: {
     label: 'Voicemail',
     List: VoicemailList,
-    action: { label: 'Greetings', icon: 'mic', link: '/my-phone/greetings' },
+    action: { label: 'Greetings', icon: 'mic', opens: 'MyGreetings' },
   },
-  fax: { label: 'Fax', List: FaxList, action: { label: 'New fax', icon: 'add', link: '/new-fax' } },
+  fax: { label: 'Fax', List: FaxList, action: { label: 'New fax', icon: 'add', opens: 'NewFax' } },
   chat: {
     label: 'Chat',
     List: ConversationList,
-    action: { label: 'New chat', icon: 'add', link: '/new-chat' },
+    action: { label: 'New chat', icon: 'add', opens: 'NewChat' },
   },
   texts: {
     label: 'Texts',
     List: TextThreadList,
-    action: { label: 'New text', icon: 'add', link: '/new-text' },
+    action: { label: 'New text', icon: 'add', opens: 'NewText' },
   },
 } as const;
 
 export function MessagesTab(): ReactNode {
   const navigation = useNavigation();
-  const openLink = useLinkTo();
   const { texting } = useAccount().company;
   const unread = useUnreadCounts();
   const { params } = useRoute<RouteProp<TabParams, 'Messages'>>();
@@ -62,7 +61,7 @@ export function MessagesTab(): ReactNode {
             fill="brand"
             icon={action.icon}
             label={action.label}
-            onPress={() => openLink(action.link)}
+            onPress={() => navigation.navigate(action.opens)}
           />
         </>
       }

@@ -1,6 +1,6 @@
 // ─── Screen: the Settings tab ────────────────────────────────────────────────
 
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Scroller } from '../../components/page/Scroller';
@@ -33,7 +33,6 @@ const APPEARANCES: Choice<Appearance>[] = [
 export function SettingsTab(): ReactNode {
   const { user, company, extension } = useAccount();
   const { navigate } = useNavigation();
-  const openLink = useLinkTo();
   const chosen = useAppearanceStore((state) => state.appearance);
   const isInQueue = useOwnQueues().rows.length > 0;
   const signOut = useSignOut();
@@ -79,7 +78,7 @@ export function SettingsTab(): ReactNode {
               icon="business-outline"
               title="Admin"
               detail="People, numbers, menus and queues"
-              onPress={() => openLink('/admin')}
+              onPress={() => navigate('Admin')}
             />
           )}
         </Section>

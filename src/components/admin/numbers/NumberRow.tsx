@@ -23,6 +23,7 @@ export function NumberRow({
       icon={ROUTE_CHOICES[route].icon}
       title={displayNumber(e164, country)}
       detail={`${label || NUMBER_TYPE_NAMES[type]} · ${routeText(route, target)}`}
+      opens={number.id}
       onPress={onPress}
     />
   );

@@ -35,6 +35,7 @@ export function PersonRow({ user, onPress }: { user: User; onPress(): void }): R
           </Words>
         </>
       }
+      opens={user.id}
       onPress={onPress}
     />
   );

@@ -2,6 +2,7 @@
 
 import type { ReactNode } from 'react';
 
+import { useRingsInBanner } from '../../../stores/bannerStore';
 import { useCallStore } from '../../../stores/callStore';
 import type { Visit } from '../../../stores/meetingStore';
 import { WaitingToast } from '../../guests/WaitingList';
@@ -10,9 +11,10 @@ import { PreviewScreen } from './PreviewScreen';
 import { RoomScreen } from './RoomScreen';
 
 export function VisitScreens({ visit }: { visit: Visit }): ReactNode {
+  const ringsInBanner = useRingsInBanner();
   // An open sheet of the room's would otherwise be drawn over a ringing call.
   const isBehindCall = useCallStore(({ calls, minimised }) =>
-    calls.some(({ phase }) => !minimised || phase === 'ringing'),
+    calls.some(({ phase }) => (phase === 'ringing' ? !ringsInBanner : !minimised)),
   );
 
   if (isBehindCall) return null;

@@ -29,6 +29,7 @@ export function BoxesScreen(): ReactNode {
           icon={SUBJECT_ICONS.voicemailBox}
           title={name}
           detail={`Heard by ${headcount(memberExtensionIds)}`}
+          opens={id}
           onPress={() => navigate('AdminBox', { id })}
         />
       )}

@@ -31,6 +31,7 @@ export function QueuesScreen(): ReactNode {
           icon={SUBJECT_ICONS.queue}
           title={name}
           detail={`${headcount(memberExtensionIds)}, ${HOW_IT_RINGS[strategy]}`}
+          opens={id}
           onPress={() => navigate('AdminQueue', { id })}
         />
       )}

@@ -42,6 +42,7 @@ export function ReceptionistsScreen(): ReactNode {
           icon={SUBJECT_ICONS.receptionist}
           title={receptionist.name}
           detail={summaryOf(receptionist, country)}
+          opens={receptionist.id}
           onPress={() => navigate('AdminReceptionist', { id: receptionist.id })}
         />
       )}

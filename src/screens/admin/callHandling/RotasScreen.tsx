@@ -23,6 +23,7 @@ function RotaRow({ rota }: { rota: Rota }): ReactNode {
       icon={SUBJECT_ICONS.rota}
       title={rota.name}
       detail={`${who} is on call ${until ? untilText(until) : 'every week'}`}
+      opens={rota.id}
       onPress={() => navigate('AdminRota', { id: rota.id })}
     />
   );

@@ -27,6 +27,7 @@ export function ExtensionsScreen(): ReactNode {
           title={name}
           detail={userId ? `Ext. ${number}` : `Ext. ${number} · Spare, nobody uses it`}
           leading={<Monogram name={name} icon={userId ? undefined : 'keypad'} />}
+          opens={id}
           onPress={() => navigate('AdminExtension', { id })}
         />
       )}

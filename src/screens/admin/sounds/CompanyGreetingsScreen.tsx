@@ -46,6 +46,7 @@ export function CompanyGreetingsScreen(): ReactNode {
             title={greeting.name}
             detail={greetingSummary(greeting)}
             actions={<PlayButton clip={greeting} name={greeting.name} />}
+            opens={greeting.id}
             onPress={() => navigate('AdminGreeting', { id: greeting.id })}
           />
         )}

@@ -41,6 +41,7 @@ export function HoldMusicScreen(): ReactNode {
               detail={`${playing ? 'Callers hear this' : 'Not in use'} · ${lengthInUnits(track.durationSec)}`}
               highlighted={playing}
               actions={<PlayButton clip={track} name={track.name} />}
+              opens={track.id}
               onPress={() => navigate('AdminTrack', { id: track.id })}
             />
           );
