@@ -31,6 +31,8 @@ const FIRST_PORTS = {
   // Only on Asterisk, where nginx is at switchHttp.
   asteriskHttp: 8087,
   switchTls: 8443,
+  secondSwitchHttp: 8086,
+  secondSwitchSip: 5064,
   relay: 3478,
   relayTls: 5349,
 } as const;

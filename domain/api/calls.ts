@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import type { CallEvent } from '../model/callEvent';
+import type { SipTransport } from '../model/switch';
 import { clockTimeField, e164Field, extensionNumberField, idField } from '../schemas/fields';
 import { returns, type Operations } from './operation';
 
@@ -19,18 +20,33 @@ export interface SipLogin {
   sipHost: string;
 }
 
-export interface DeskLogin extends SipLogin {
-  transport: 'TLS' | 'TCP' | 'UDP';
+export interface DeskServer extends Pick<SipLogin, 'sipHost'> {
+  transport: SipTransport;
 }
 
+export interface DeskServers extends DeskServer {
+  backup?: DeskServer;
+}
+
+export type DeskLogin = SipLogin & DeskServers;
+
 export interface AppLine extends SipLogin {
+  /** The switch that serves the company now. */
   socketUrl: string;
+  /** The company's other switch, for when that one cannot be reached. */
+  otherSocketUrl?: string;
   iceServers: IceServer[];
   /** When the TURN credentials lapse. Opening the line again renews them and keeps the account. */
   expiresAt: number;
 }
 
 export type DeskPhoneStatus = 'unlinked' | 'offline' | 'online';
+
+export interface DeskPhone {
+  status: DeskPhoneStatus;
+  /** Given once the operator has moved the company, since they may have changed after linking. */
+  servers?: DeskServers;
+}
 
 const deviceSchema = z.object({ deviceId: idField });
 
@@ -61,7 +77,7 @@ export const callsOperations = {
   deskPhoneStatus: {
     access: 'member',
     input: z.object({}),
-    output: returns<{ status: DeskPhoneStatus }>(),
+    output: returns<DeskPhone>(),
   },
   /** The path that a call would take if nobody picked up. It rings nobody and stores nothing. */
   tryCall: { access: 'member', input: trialCallSchema, output: returns<{ events: CallEvent[] }>() },

@@ -17,6 +17,8 @@ export interface Admission {
   lacksCameraLine: boolean;
   /** For direct connections. */
   iceServers: IceServer[];
+  /** The switch that has the room. Pictures do not cross the link between two switches. */
+  socketUrl: string;
 }
 
 const oneMeeting = z.object({ meetingId: idField });

@@ -32,6 +32,6 @@ export type Switch = SwitchState & SwitchAddresses;
 export const SWITCHES: Collection<SwitchState & Partial<SwitchAddresses>> = { path: 'switches' };
 
 /** The SIP accounts whose latest change a switch has missed. */
-export function staleAccountsOf(switchId: string): Collection<{ id: string }> {
+export function staleAccountsOf(switchId: string): Collection<{ id: string; at: number }> {
   return { path: `${SWITCHES.path}/${switchId}/staleAccounts` };
 }

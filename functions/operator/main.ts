@@ -8,6 +8,7 @@ import { checkCommand } from './check/command';
 import { addCompanyCommands } from './companies';
 import { addNumberCommands } from './numbers';
 import { ssoCommand } from './sso';
+import { addSwitchCommands } from './switches/commands';
 import { addUsageCommand } from './usage';
 
 function inOneLine(error: Error): string {
@@ -22,6 +23,7 @@ const program = new Command('npm run operator --')
 addCompanyCommands(program);
 addCeilingCommands(program);
 addNumberCommands(program);
+addSwitchCommands(program);
 addUsageCommand(program);
 program.addCommand(ssoCommand.copyInheritedSettings(program));
 program.addCommand(checkCommand.copyInheritedSettings(program));

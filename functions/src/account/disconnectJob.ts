@@ -5,10 +5,10 @@ import { millisecondsInWeek } from 'date-fns/constants';
 import type { EndedSignIns } from '#domain/model/signIn';
 import { hasEnded } from '#domain/signIns';
 import { recordAppPresence } from '../calls/sipAccounts';
+import { allOf } from '../core/allOf';
 import type { JobKind } from '../jobs/jobKind';
 import { dropFromMeetings } from '../meetings/leaving';
-import { listSwitches } from '../switch/directory';
-import { controlOf } from '../switch/switchControl';
+import { expelAccounts } from '../switch/accountCopies';
 
 interface Disconnection {
   userId: string;
@@ -20,11 +20,8 @@ export const DISCONNECT_SIGN_INS: JobKind<Disconnection> = {
   name: 'disconnectSignIns',
   giveUpAfterMs: millisecondsInWeek,
   async run({ userId, ended, accountIds }) {
-    const controls = (await listSwitches()).map(({ id }) => controlOf(id));
-    const results = await Promise.allSettled([
-      ...controls.flatMap((control) =>
-        accountIds.flatMap((id) => [control.hangUpAccount(id), control.removeAccount(id)]),
-      ),
+    await allOf([
+      expelAccounts(accountIds),
       recordAppPresence(userId),
       dropFromMeetings(
         userId,
@@ -32,7 +29,5 @@ export const DISCONNECT_SIGN_INS: JobKind<Disconnection> = {
           way !== 'phone' && hasEnded(ended, signedInAt ?? joinedAt),
       ),
     ]);
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
   },
 };

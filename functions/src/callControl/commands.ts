@@ -16,7 +16,7 @@ import type { User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { changeCall } from '../calls/changeCall';
 import { extensionIdOf } from '../core/caller';
-import { switchControl } from '../switch/switchControl';
+import { isRegisteredAnywhere } from '../switch/accountCopies';
 
 type Command = (flow: Flow, dialler: Dialler) => void | Promise<void>;
 
@@ -60,7 +60,7 @@ export function giveCommand(
 
     // The switch reports nothing of a phone that it cannot ring, so the move would never end.
     const desk = command.kind === 'moveToDesk' && dialler.extension.deskDeviceId;
-    if (desk && !(await switchControl.isRegistered(desk))) {
+    if (desk && !(await isRegisteredAnywhere({ id: desk, companyId: user.companyId }))) {
       throw new Refusal('failed-precondition', 'Your desk phone isn’t connected.');
     }
   });

@@ -2,12 +2,16 @@
 
 import type { AppLine } from '#domain/api/calls';
 import { MAX_APP_DEVICES, SIP_ACCOUNTS, type SipAccount } from '#domain/model/sipAccount';
+import type { SwitchState } from '#domain/model/switch';
 import type { User } from '#domain/model/user';
+import type { ServingFirst } from '#domain/switches';
 import { extensionIdOf, requireStillSignedIn, type Caller } from '../core/caller';
 import { database, refTo } from '../core/database';
 import { settings } from '../core/settings';
 import { reviewQueuesOf } from '../queues/review';
-import { switchControl } from '../switch/switchControl';
+import { changeCopies, isRegisteredAnywhere } from '../switch/accountCopies';
+import { addressesOf, switchesOf } from '../switch/directory';
+import { probeSwitches } from '../switch/health';
 import { iceServersFor } from './iceServers';
 import {
   findAccounts,
@@ -18,15 +22,29 @@ import {
   revokeAccounts,
 } from './sipAccounts';
 
+/** An app also opens its line when it has lost its socket, which may be the first sign of a death. */
+async function probedSwitchesOf(companyId: string): Promise<ServingFirst<SwitchState>> {
+  const switches = await switchesOf(companyId);
+  if (switches.length === 1) return switches;
+  await probeSwitches(switches.map(({ id }) => id));
+  return switchesOf(companyId);
+}
+
 /** Makes sure that the switch has a stored account, and gives what its device needs to use it. */
 export async function connectAccount(account: SipAccount, isNew: boolean): Promise<AppLine> {
+  const [serving, other] = await probedSwitchesOf(account.companyId);
   // This mends a switch that has lost the account. Sending one that it has would restart a ring.
-  const isOnSwitch = !isNew && (await switchControl.isRegistered(account.id));
-  if (!isOnSwitch) await switchControl.putAccount(account);
+  const isOnSwitch = !isNew && (await isRegisteredAnywhere(account));
+  if (!isOnSwitch) {
+    await changeCopies(account, (control, isLinked) => control.putAccount({ ...account, isLinked }));
+  }
+
+  const { sipHost, socketUrl } = await addressesOf(serving.id);
   return {
-    ...loginOf(account),
+    ...loginOf(account, sipHost),
     ...iceServersFor(account.id, Date.now(), settings()),
-    socketUrl: settings().SWITCH_SOCKET_URL,
+    socketUrl,
+    ...(other && { otherSocketUrl: (await addressesOf(other.id)).socketUrl }),
   };
 }
 

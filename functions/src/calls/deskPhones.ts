@@ -1,19 +1,19 @@
 // ─── Calls: linking a desk phone to an extension ─────────────────────────────
 
-import type { DeskLogin, DeskPhoneStatus } from '#domain/api/calls';
+import type { DeskLogin, DeskPhone, DeskServer, DeskServers } from '#domain/api/calls';
+import { COMPANIES } from '#domain/model/company';
 import { extensionsOf } from '#domain/model/extension';
 import { SIP_ACCOUNTS, type SipAccount } from '#domain/model/sipAccount';
-import { USERS, type User } from '#domain/model/user';
+import type { User } from '#domain/model/user';
+import { switchIdsOf } from '#domain/switches';
 import { extensionIdOf } from '../core/caller';
-import { database, findRow, refTo } from '../core/database';
+import { database, findRow, refTo, requireRow } from '../core/database';
 import { logFailure } from '../core/log';
-import { settings } from '../core/settings';
-import { switchControl } from '../switch/switchControl';
+import { changeCopies, isRegisteredAnywhere } from '../switch/accountCopies';
+import { addressesOf } from '../switch/directory';
 import { updateLampOfExtension } from '../voicemail/messageLamp';
-import { sendEmergencyPlan } from './emergencyPlan';
+import { putEmergencyPlanOf } from './emergencyPlan';
 import { findAccounts, loginOf, newAccount, removeFromSwitch } from './sipAccounts';
-
-const SIP_TLS_PORT = 5061;
 
 async function replaceDeskPhone(user: User, next: SipAccount | null): Promise<void> {
   const extensions = extensionsOf(user.companyId);
@@ -34,38 +34,38 @@ async function replaceDeskPhone(user: User, next: SipAccount | null): Promise<vo
   await removeFromSwitch(replaced);
 }
 
-function deskTransport(): DeskLogin['transport'] {
-  const { SWITCH_SIP_HOST, SWITCH_SIP_TRANSPORT } = settings();
-  return SWITCH_SIP_TRANSPORT ?? (SWITCH_SIP_HOST.endsWith(`:${SIP_TLS_PORT}`) ? 'TLS' : 'UDP');
-}
-
-/** Gives the switch everything that it keeps for a linked desk phone. It is safe to repeat. */
-export async function provisionDeskPhone(account: SipAccount): Promise<void> {
-  const { companyId, userId } = account;
-  await Promise.all([switchControl.putAccount(account), sendEmergencyPlan(companyId)]);
-  const user = await findRow(USERS, userId);
-  if (user?.extensionId) await updateLampOfExtension(companyId, user.extensionId);
+async function serversOn(switchIds: string[]): Promise<DeskServers> {
+  const addresses = await Promise.all(switchIds.map(addressesOf));
+  const [home, backup] = addresses.map(({ sipHost, sipTransport: transport }) => ({ sipHost, transport }));
+  return { ...(home as DeskServer), ...(backup && { backup }) };
 }
 
 export async function linkDeskPhone(user: User): Promise<DeskLogin> {
   const extensionId = extensionIdOf(user);
   const account = newAccount(user, 'desk', null);
+  const company = await requireRow('company', COMPANIES, user.companyId);
+  const servers = await serversOn(switchIdsOf(company));
   // The switch comes first, so that the earlier phone keeps working if it is down.
-  await Promise.all([switchControl.putAccount(account), sendEmergencyPlan(user.companyId)]);
+  await changeCopies(account, async (control, isLinked) => {
+    await Promise.all([control.putAccount({ ...account, isLinked }), putEmergencyPlanOf(company, control)]);
+  });
   await replaceDeskPhone(user, account);
   // The password is shown only once, so a lamp that fails must not lose it.
   await updateLampOfExtension(user.companyId, extensionId).catch((error: unknown) =>
     logFailure('Lighting a message lamp failed', error, { accountId: account.id }),
   );
-  return { ...loginOf(account), transport: deskTransport() };
+  return { ...loginOf(account, servers.sipHost), ...servers };
 }
 
 export function unlinkDeskPhone(user: User): Promise<void> {
   return replaceDeskPhone(user, null);
 }
 
-export async function deskPhoneStatus(user: User): Promise<DeskPhoneStatus> {
+export async function deskPhoneStatus(user: User): Promise<DeskPhone> {
   const desk = (await findAccounts(user.id)).find(({ kind }) => kind === 'desk');
-  if (!desk) return 'unlinked';
-  return (await switchControl.isRegistered(desk.id)) ? 'online' : 'offline';
+  if (!desk) return { status: 'unlinked' };
+
+  const status = (await isRegisteredAnywhere(desk)) ? 'online' : 'offline';
+  const switchIds = (await findRow(COMPANIES, user.companyId))?.switchIds;
+  return switchIds ? { status, servers: await serversOn(switchIds) } : { status };
 }

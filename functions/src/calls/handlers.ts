@@ -16,6 +16,6 @@ export const callsHandlers: Handlers<typeof callsOperations> = {
   startTestCall: ({ deviceId }, caller) => startTestCall(caller, deviceId),
   linkDeskPhone: (_input, caller) => linkDeskPhone(caller),
   unlinkDeskPhone: (_input, caller) => unlinkDeskPhone(caller),
-  deskPhoneStatus: async (_input, caller) => ({ status: await deskPhoneStatus(caller) }),
+  deskPhoneStatus: (_input, caller) => deskPhoneStatus(caller),
   tryCall: async (trial, caller) => ({ events: await tryCall(caller, trial) }),
 };

@@ -16,8 +16,7 @@ import { USERS, type User } from '#domain/model/user';
 import { accountsOfUser } from '#domain/queries/calls';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { logFailure } from '../core/log';
-import { settings } from '../core/settings';
-import { switchControl } from '../switch/switchControl';
+import { changeCopies } from '../switch/accountCopies';
 
 const RANDOM_ID_LENGTH = 9;
 /** As hex this is 24 characters, which every desk phone's form accepts. */
@@ -41,8 +40,8 @@ export function newAccount(
   };
 }
 
-export function loginOf({ id, password }: SipAccount): SipLogin {
-  return { account: id, password, sipHost: settings().SWITCH_SIP_HOST };
+export function loginOf({ id, password }: SipAccount, sipHost: string): SipLogin {
+  return { account: id, password, sipHost };
 }
 
 export function findAccounts(userId: string, transaction?: Transaction): Promise<SipAccount[]> {
@@ -52,8 +51,8 @@ export function findAccounts(userId: string, transaction?: Transaction): Promise
 /** An account that the server has forgotten can neither call nor be rung, so this only tidies. */
 export async function removeFromSwitch(accounts: SipAccount[]): Promise<void> {
   await Promise.all(
-    accounts.map(({ id }) =>
-      switchControl.removeAccount(id).catch((error: unknown) => {
+    accounts.map(({ id, companyId }) =>
+      changeCopies({ id, companyId }, (control) => control.removeAccount(id)).catch((error: unknown) => {
         logFailure('Removing a SIP account failed', error, { accountId: id });
       }),
     ),

@@ -9,6 +9,12 @@ const HOST_AND_PORT = /^([\w.-]+|\[[\da-f:]+\])(:\d+)?$/i;
 const required = z.string().min(1);
 const longSecret = z.string().regex(/^[a-z\d]{24,}$/i, 'must be 24 or more letters and digits');
 
+export const sipHostSetting = z.string().regex(HOST_AND_PORT, 'must be host or host:port');
+export const sipTransportSetting = z
+  .string()
+  .toUpperCase()
+  .pipe(z.enum(['TLS', 'TCP', 'UDP'], 'must be TLS, TCP or UDP'));
+
 /** One malformed address would make every app's WebRTC refuse the whole list. */
 function iceAddresses(scheme: 'stun' | 'turn'): z.ZodType<string[], string> {
   const shape = new RegExp(`^${scheme}s?:[^/]+$`);
@@ -24,12 +30,8 @@ const plainSettings = z.object({
   OPERATOR_EMAIL: z.email('must be an e-mail address'),
   SWITCH_CONTROL_URL: secureAddress('http'),
   SWITCH_SOCKET_URL: secureAddress('ws'),
-  SWITCH_SIP_HOST: z.string().regex(HOST_AND_PORT, 'must be host or host:port'),
-  SWITCH_SIP_TRANSPORT: z
-    .string()
-    .toUpperCase()
-    .pipe(z.enum(['TLS', 'TCP', 'UDP'], 'must be TLS, TCP or UDP'))
-    .optional(),
+  SWITCH_SIP_HOST: sipHostSetting,
+  SWITCH_SIP_TRANSPORT: sipTransportSetting.optional(),
   STUN_URLS: iceAddresses('stun').prefault(''),
   TURN_URLS: iceAddresses('turn').prefault(''),
   MEDIA_BUCKET_URL: secureAddress('http'),

@@ -23,6 +23,7 @@ import { extensionIdOf, type Caller } from '../core/caller';
 import { database, findRow, findRows, refTo, requireRow } from '../core/database';
 import { isGuest, requireAdmitted } from '../core/guestCaller';
 import { settings } from '../core/settings';
+import { addressesOf, findRoomSwitchId } from '../switch/directory';
 import { controlOfLeg, roomSize } from '../switch/switchControl';
 import { closedBecause, requireMeeting } from './access';
 import { changeState } from './state';
@@ -126,6 +127,7 @@ export async function joinConference(
   if (earlierLegId && !meeting.e2eeOn) await controlOfLeg(earlierLegId).hangUp(earlierLegId);
   await changeState(meeting, 'scheduled', 'live');
 
+  const { socketUrl } = await addressesOf(await findRoomSwitchId(meeting.companyId, meetingId));
   const { iceServers } = iceServersFor(relayUser, Date.now(), settings());
-  return { e2eeOn: meeting.e2eeOn, lacksCameraLine, iceServers };
+  return { e2eeOn: meeting.e2eeOn, lacksCameraLine, iceServers, socketUrl };
 }

@@ -20,6 +20,10 @@ export function streamRecording(
   return ariStream(controlUrl, [...RECORDINGS, name, 'file'], timeoutMs);
 }
 
+export async function countRecordings(controlUrl: string): Promise<number> {
+  return JSON.parse(String(await ari(controlUrl, 'GET', RECORDINGS))).length;
+}
+
 export async function removeRecording(controlUrl: string, name: string): Promise<void> {
   await ari(controlUrl, 'DELETE', [...RECORDINGS, name], { tolerate: NOT_FOUND });
 }

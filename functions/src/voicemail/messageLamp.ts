@@ -1,10 +1,11 @@
 // ─── Voicemail: the lamp on a desk phone ─────────────────────────────────────
 
-import { extensionsOf } from '#domain/model/extension';
+import { extensionsOf, type Extension } from '#domain/model/extension';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { unreadInBoxes } from '#domain/queries/voicemail';
+import type { SwitchControl } from '#domain/switchContract/commands';
 import { findRow, toFirestoreQuery } from '../core/database';
-import { switchControl } from '../switch/switchControl';
+import { changeCopies } from '../switch/accountCopies';
 
 const MOST_COUNTED = 99;
 
@@ -14,17 +15,23 @@ async function countUnread(companyId: string, boxId: string): Promise<number> {
 }
 
 /** It counts again afterwards, so that of two changes at once the older cannot have the last word. */
-export async function updateLampOfExtension(companyId: string, extensionId: string): Promise<void> {
-  const extension = await findRow(extensionsOf(companyId), extensionId);
-  if (!extension?.deskDeviceId) return;
+export async function lightLamp(extension: Extension, control: SwitchControl): Promise<void> {
+  const { companyId, voicemailBoxId, deskDeviceId } = extension;
+  if (!deskDeviceId) return;
 
   let shown: number | undefined;
-  let unread = await countUnread(companyId, extension.voicemailBoxId);
+  let unread = await countUnread(companyId, voicemailBoxId);
   while (unread !== shown) {
-    await switchControl.setMessageLamp(extension.deskDeviceId, unread);
+    await control.setMessageLamp(deskDeviceId, unread);
     shown = unread;
-    unread = await countUnread(companyId, extension.voicemailBoxId);
+    unread = await countUnread(companyId, voicemailBoxId);
   }
+}
+
+export async function updateLampOfExtension(companyId: string, extensionId: string): Promise<void> {
+  const extension = await findRow(extensionsOf(companyId), extensionId);
+  const id = extension?.deskDeviceId;
+  if (id) await changeCopies({ id, companyId }, (control) => lightLamp(extension, control));
 }
 
 /** A shared box lights no lamp, because the phone's voicemail key does not open it. */

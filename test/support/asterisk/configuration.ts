@@ -1,7 +1,6 @@
 // ─── Asterisk for tests: switch/ as it ships, with site files for loopback ───
 
 import {
-  appendFileSync,
   cpSync,
   existsSync,
   mkdirSync,
@@ -39,14 +38,16 @@ astrundir => ${folder}
 astlogdir => ${folder}
 `;
 
-const transport = (protocol: string) => `[${protocol}]
+const transport = (protocol: string, port: number) => `[${protocol}]
 type = transport
 protocol = ${protocol}
-bind = ${LOOPBACK}:${PORTS.switchSip}
+bind = ${LOOPBACK}:${port}
 `;
 
+const FIRST_SITE = { name: '', httpPort: PORTS.asteriskHttp, sipPort: PORTS.switchSip };
+
 /** Gives the path of asterisk.conf. */
-export function writeConfiguration(folder: string, eventsUrl: string, secret: string) {
+export function writeConfiguration(folder: string, eventsUrl: string, secret: string, { name, httpPort, sipPort } = FIRST_SITE) {
   for (const name of ['keys', 'spool/recording']) {
     mkdirSync(join(folder, name), { recursive: true });
   }
@@ -56,8 +57,9 @@ export function writeConfiguration(folder: string, eventsUrl: string, secret: st
   const siteFile = (name: string) => join(folder, 'etc/local', `${name}.conf`);
   const example = (name: string) => readFileSync(siteFile(name), 'utf8');
   const site = {
-    network: example('network').replace('8088', String(PORTS.asteriskHttp)),
-    transports: transport('udp') + transport('ws'),
+    network: example('network').replace('8088', String(httpPort)),
+    name: name ? example('name').replace('; systemname = second', `systemname = ${name}`) : example('name'),
+    transports: transport('udp', sipPort) + transport('ws', sipPort),
     trunk: example('trunk')
       .concat(`match = ${LOOPBACK}:${PORTS.trunkSip},${LOOPBACK}:${SECOND_TRUNK_PORT}\n`)
       .replaceAll('198.51.100.10:5060', `${LOOPBACK}:${PORTS.trunkSip}`)
@@ -73,6 +75,8 @@ export function writeConfiguration(folder: string, eventsUrl: string, secret: st
   writeFileSync(musicFile, music.replace('/var/spool/asterisk', join(folder, 'spool')));
 
   const mainFile = join(folder, 'etc/asterisk.conf');
-  appendFileSync(mainFile, directories(folder));
+  // Asterisk reads this file before it knows its folders, and would look under /etc/asterisk.
+  const main = readFileSync(mainFile, 'utf8').replace('local/name.conf', siteFile('name'));
+  writeFileSync(mainFile, main + directories(folder));
   return mainFile;
 }

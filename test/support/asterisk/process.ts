@@ -4,14 +4,14 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { openSync } from 'node:fs';
 
-import { SetupProblem, type Stop } from '#dev/stack/context';
+import { SetupProblem } from '#dev/stack/context';
 import { requireProgram } from '#dev/stack/prerequisites';
 import { eventually } from '../eventually';
 
 const BOOT_MS = 90_000;
 
 /** Stopping it is a kill, as in a power cut. */
-export async function launchAsterisk(configFile: string, logFile: string): Promise<Stop> {
+export async function launchAsterisk(configFile: string, logFile: string) {
   const program = requireProgram('asterisk');
   const log = openSync(logFile, 'a');
   const child = spawn(program, ['-C', configFile, '-f', '-n'], { stdio: ['ignore', log, log] });
@@ -28,9 +28,11 @@ export async function launchAsterisk(configFile: string, logFile: string): Promi
     );
   }, BOOT_MS);
 
-  return async () => {
+  async function stop() {
     process.off('exit', kill);
     kill();
     await exited;
-  };
+  }
+
+  return { stop, freeze: () => child.kill('SIGSTOP'), thaw: () => child.kill('SIGCONT') };
 }

@@ -10,15 +10,15 @@ import { STACK_FOLDER } from '../folders';
 const RECORDINGS = join(STACK_FOLDER, 'asterisk/spool/recording');
 const WAV_HEADER_BYTES = 44;
 
-const messageFiles = () =>
-  readdirSync(RECORDINGS)
+const messageFiles = (folder: string) =>
+  readdirSync(folder)
     .filter((name) => name.endsWith('.wav'))
-    .map((name) => join(RECORDINGS, name));
+    .map((name) => join(folder, name));
 
 /** Waits until a new message is being recorded, and gives its file. */
-export function nextMessageFile() {
-  const earlier = messageFiles();
-  return eventually(() => messageFiles().find((file) => !earlier.includes(file)));
+export function nextMessageFile(folder = RECORDINGS) {
+  const earlier = messageFiles(folder);
+  return eventually(() => messageFiles(folder).find((file) => !earlier.includes(file)));
 }
 
 /** Asterisk writes two seconds at a time. */

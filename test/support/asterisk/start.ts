@@ -49,7 +49,7 @@ export const start: StartPart = async (context) => {
   const configFile = writeConfiguration(folder, eventsUrl.href, settings.SWITCH_SECRET);
 
   async function startSwitch(): Promise<Stop> {
-    const kill = await launchAsterisk(configFile, join(dataFolder, 'asterisk.log'));
+    const { stop: kill } = await launchAsterisk(configFile, join(dataFolder, 'asterisk.log'));
     return async () => {
       // Asterisk commits once a second, and a test's accounts may be younger than that.
       await eventually(() => !existsSync(join(folder, 'astdb.sqlite3-journal'))).finally(kill);

@@ -118,5 +118,5 @@ async function openPhone(port: number, login?: SipLogin, host: string = LOOPBACK
     calls.forEach((open) => open.end());
   }
 
-  return { call, nextCall, loopBack, incoming, requests, register, close };
+  return { call, nextCall, loopBack, incoming, requests, register, turnTo: socket.turnTo, close };
 }

@@ -46,17 +46,23 @@ export async function openSipSocket(
   const address = `${host}:${socket.address().port}`;
   const contact = `<sip:${login?.username ?? 'carrier'}@${address}>`;
   const transactions = new Map<string, (response: SipMessage) => void>();
+  /** Each call stays with the switch that it began on. */
+  const portsByCall = new Map<string, number>();
+  let switchPort: number = PORTS.switchSip;
   let isOpen = true;
 
-  socket.on('message', (datagram) => {
+  socket.on('message', (datagram, sender) => {
     const message = parseMessage(datagram.toString());
+    portsByCall.set(message.header('Call-ID'), sender.port);
     if (!message.status) return onRequest(message);
     transactions.get(`${message.header('Call-ID')} ${message.header('CSeq')}`)?.(message);
   });
 
   function send(firstLine: string, headers: SipHeaders, sdp?: string) {
     const message = formatMessage(firstLine, { ...headers, Contact: contact }, sdp);
-    if (isOpen) socket.send(message, PORTS.switchSip, LOOPBACK);
+    const callId = String(headers['Call-ID']);
+    if (!portsByCall.has(callId)) portsByCall.set(callId, switchPort);
+    if (isOpen) socket.send(message, portsByCall.get(callId), LOOPBACK);
   }
 
   const newVia = () => `SIP/2.0/UDP ${address};branch=z9hG4bK${randomUUID()}`;
@@ -113,5 +119,10 @@ export async function openSipSocket(
     await once(socket.close(), 'close');
   }
 
-  return { request, respond, close };
+  /** New calls and registrations go to the switch at this port. */
+  function turnTo(port: number) {
+    switchPort = port;
+  }
+
+  return { request, respond, turnTo, close };
 }

@@ -23,6 +23,7 @@ import { findOwn, type Behaviour, type Flow } from '../../flow/flow';
 import { holdMusicOf } from '../../flow/holdMusic';
 import { sayGoodbye } from '../../flow/legs';
 import { say, type Prompt } from '../../flow/prompts';
+import { passOnToRoom } from '../../flow/switches';
 import type { ActivityOf } from '../../state/activity';
 import type { Leg } from '../../state/call';
 import { enterConference } from './seats';
@@ -75,7 +76,7 @@ function closureForCaller(meeting: Meeting, leg: Leg, seat: Attendee): Closure |
 async function letIn(flow: Flow, leg: Leg, meeting: Meeting, seat: Attendee): Promise<Step> {
   const { setup, at, effects } = flow;
   const [size, wasMuted] = await Promise.all([
-    setup.conferenceSize(meeting.roomName),
+    setup.conferenceSize(meeting.roomName, flow.call.switchId),
     setup.find(mutedCallersOf(seat), callerKeyOf(seat)),
   ]);
   if (size >= CONFERENCE_SEATS) return sayGoodbye(leg, 'conf-full');
@@ -96,6 +97,9 @@ export async function receiveCaller(
   const closure = closureForCaller(meeting, leg, seat);
   if (closure) return turnAway(leg, closure);
   if (isLockedAgainst(meeting, userId)) return turnAway(leg, 'locked');
+
+  const passOn = await passOnToRoom(flow, meeting);
+  if (passOn) return passOn;
   if (meeting.removedIds.length === 0) return letIn(flow, leg, meeting, seat);
 
   const place = placeOfMeeting(meeting);
@@ -128,7 +132,9 @@ async function lookForAnswer(flow: Flow, leg: Leg, waiting: Waiting): Promise<St
 
   leaveList(flow, leg, waiting);
   if (closure) return turnAway(leg, closure);
-  if (guest.state === 'admitted') return letIn(flow, leg, meeting, seat);
+  if (guest.state === 'admitted') {
+    return (await passOnToRoom(flow, meeting)) ?? letIn(flow, leg, meeting, seat);
+  }
   return guest.state === 'waiting' ? sayGoodbye(leg, 'vm-nobodyavail') : turnAway(leg, 'locked');
 }
 

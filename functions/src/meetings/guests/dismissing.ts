@@ -13,7 +13,7 @@ import { database, findRow, findRows, refTo } from '../../core/database';
 import { inBatches } from '../../core/inBatches';
 import { addJob } from '../../jobs/addJob';
 import type { JobKind } from '../../jobs/jobKind';
-import { switchControl } from '../../switch/switchControl';
+import { expelAccounts } from '../../switch/accountCopies';
 import { tellCaller } from './answering';
 
 const ROWS_PER_RUN = 5000;
@@ -33,10 +33,7 @@ export const SIGN_OUT_GUEST: JobKind<DismissedGuest> = {
     const latest = await findRow(guestsOf(place), guestId);
     if (!latest || latest.state === 'removed') await closeSignInAccount(guestId);
 
-    for (const accountId of accountIds) {
-      await switchControl.hangUpAccount(accountId);
-      await switchControl.removeAccount(accountId);
-    }
+    await expelAccounts(accountIds);
   },
 };
 
