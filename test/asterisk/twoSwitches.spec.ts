@@ -9,7 +9,7 @@ import { findAccounts } from '#functions/src/calls/sipAccounts';
 import { switchControl } from '#functions/src/switch/switchControl';
 import { runOperator } from '../support/admin';
 import { performAs } from '../support/api';
-import { button, text } from '../support/app';
+import { text } from '../support/app';
 import { SECOND, startSecondSwitch, type SecondSwitch } from '../support/asterisk/secondSwitch';
 import { nextMessageFile, untilWrittenTo } from '../support/asterisk/spool';
 import { expectToHear } from '../support/browserAudio';
@@ -81,7 +81,11 @@ async function operator(...words: string[]) {
   return output;
 }
 
-test('a carrier’s call to the standby reaches the home with its caller and keys', async ({ home, office, trunk }) => {
+test('a carrier’s call to the standby reaches the home with its caller and keys', async ({
+  home,
+  office,
+  trunk,
+}) => {
   const { company, robin, robinsDesk, direct } = office;
   await home.takeOn(company);
   // It is now registered with both, and must ring once.
@@ -104,10 +108,12 @@ test('a carrier’s call to the standby reaches the home with its caller and key
   expect((await robinsDesk.nextCall()).callerNumber).toBe('anonymous');
   await hidden.hangUp();
 
-  await expect.poll(() => callRecordsOf(company)).toMatchObject([
-    { id: ON_HOME, outcome: 'missed', outsideE164: '' },
-    { id: ON_HOME, outcome: 'answered', outsideE164: OUTSIDE_CALLER },
-  ]);
+  await expect
+    .poll(() => callRecordsOf(company))
+    .toMatchObject([
+      { id: ON_HOME, outcome: 'missed', outsideE164: '' },
+      { id: ON_HOME, outcome: 'answered', outsideE164: OUTSIDE_CALLER },
+    ]);
 
   const stranger = await openDeskPhone({ username: 'link', password: 'a guess' });
   expect(await (await stranger.call(direct, { from: 'trunk-link' })).ended()).toBe(401);
@@ -125,7 +131,11 @@ test('a fax that is sent to the standby arrives', async ({ home, trunk }) => {
   expect(await newestFax(sam)).toMatchObject({ id: ON_HOME, status: 'received', pages: 1 });
 });
 
-test('a desk phone that is on the standby rings, dials, holds and transfers', async ({ home, office, trunk }) => {
+test('a desk phone that is on the standby rings, dials, holds and transfers', async ({
+  home,
+  office,
+  trunk,
+}) => {
   const { company, robin, robinsDesk, samsDesk, direct, talk } = office;
   await home.takeOn(company);
   await moveHome(samsDesk);
@@ -154,10 +164,17 @@ test('a desk phone that is on the standby rings, dials, holds and transfers', as
   await expectCallOf(robin).toMatchObject({ providerCallId: ON_STANDBY, remoteE164: '999' });
 });
 
-test('a dead home’s calls are logged at once, and its message arrives when it returns', async ({ home, office, trunk, deskPhone }) => {
+test('a dead home’s calls are logged at once, and its message arrives when it returns', async ({
+  home,
+  office,
+  trunk,
+  deskPhone,
+}) => {
   const { company, robin, sam, robinsDesk, samsDesk, direct, talk } = office;
   const toni = await addEmployee(company, '103');
-  const [tonisNumber, samsNumber] = await Promise.all([toni, sam].map((each) => addDirectNumber(each)));
+  const [tonisNumber, samsNumber] = await Promise.all(
+    [toni, sam].map((each) => addDirectNumber(each)),
+  );
   await home.takeOn(company);
   await moveHome(robinsDesk, samsDesk);
 
@@ -190,7 +207,9 @@ test('a dead home’s calls are logged at once, and its message arrives when it 
   await expect.poll(() => callLogOf(robin)).toMatchObject([{ id: ON_STANDBY }, cutOff]);
   expect(await presenceOf(robin)).toEqual([]);
   for (const device of devices) {
-    await expect.poll(device.alerts).toMatchObject([{ title: 'Call cut off', target: { opens: 'call' } }]);
+    await expect
+      .poll(device.alerts)
+      .toMatchObject([{ title: 'Call cut off', target: { opens: 'call' } }]);
   }
   const owed = async () => (await waitingCallersOf(company)).map(({ id }) => id).sort();
   await expect.poll(owed).toEqual([RINGING_CALLER, MESSAGE_CALLER]);
@@ -213,7 +232,11 @@ test('a dead home’s calls are logged at once, and its message arrives when it 
   await expectCallOf(toni).toMatchObject({ providerCallId: ON_HOME, state: 'ringing' });
 });
 
-test('draining drops no call, and the command waits until the switch is empty', async ({ home, office, trunk }) => {
+test('draining drops no call, and the command waits until the switch is empty', async ({
+  home,
+  office,
+  trunk,
+}) => {
   const { company, robin, robinsDesk, samsDesk, talk } = office;
   const meetings = await addMeetingCompany();
   const meeting = await addMeeting(meetings.host);
@@ -229,7 +252,10 @@ test('draining drops no call, and the command waits until the switch is empty', 
   let report = '';
   const emptied = operator('drain-switch', 'second', '--wait').then((output) => (report = output));
 
-  const late = await dialInto(meeting, trunk, meetings.dialIn, { from: RINGING_CALLER, tone: OTHER });
+  const late = await dialInto(meeting, trunk, meetings.dialIn, {
+    from: RINGING_CALLER,
+    tone: OTHER,
+  });
   await Promise.all([late.hears(CUSTOMER), early.hears(OTHER)]);
 
   await desk.hold();
@@ -267,7 +293,11 @@ test('draining drops no call, and the command waits until the switch is empty', 
 test('the operator adds, checks, lists and removes a switch', async ({ home, office }) => {
   const { company, robinsDesk, samsDesk } = office;
   const { controlUrl, socketUrl, sipHost } = SECOND;
-  const addresses = [`--control-url=${controlUrl}`, `--socket-url=${socketUrl}`, `--sip-host=${sipHost}`];
+  const addresses = [
+    `--control-url=${controlUrl}`,
+    `--socket-url=${socketUrl}`,
+    `--sip-host=${sipHost}`,
+  ];
   await operator('remove-switch', 'second');
   expect(await runOperator('add-switch', 'third', ...addresses)).toEqual({
     failed: true,
@@ -290,7 +320,11 @@ test('the operator adds, checks, lists and removes a switch', async ({ home, off
   expect(await robinsDesk.register()).toBe(401);
 });
 
-test('the app stays for its call, moves when idle, and offers Call back after a death', async ({ home, openApp, trunk }) => {
+test('the app stays for its call, moves when idle, and offers Call back after a death', async ({
+  home,
+  openApp,
+  trunk,
+}) => {
   const { company, employee } = await addOffice();
   await home.takeOn(company);
   const page = await openPhone(openApp, employee);
@@ -315,7 +349,11 @@ test('the app stays for its call, moves when idle, and offers Call back after a 
   await (await trunk.nextCall(CUSTOMER_NUMBER)).answer().hears(APP_TONE);
 });
 
-test('the app goes to a meeting on a draining switch, and shows a desk phone’s servers', async ({ home, openApp, trunk }) => {
+test('the app goes to a meeting on a draining switch, and shows a desk phone’s servers', async ({
+  home,
+  openApp,
+  trunk,
+}) => {
   const { company, host, dialIn } = await addMeetingCompany();
   const [meeting] = await Promise.all([addMeeting(host), linkDesk(host)]);
   await home.takeOn(company);
@@ -329,9 +367,9 @@ test('the app goes to a meeting on a draining switch, and shows a desk phone’s
   await caller.hears(OTHER);
   expect(await switchControl.liveLegIds(), 'no link carries it').toEqual([]);
 
-  await page.goto('DESK_PATH');
+  await page.goto('/my-phone/desk');
   await expect(text(page, 'Backup server')).toBeVisible();
-  await expect(page.getByTestId('Server', )).toHaveText(SECOND.sipHost);
+  await expect(page.getByTestId('Server')).toHaveText(SECOND.sipHost);
   await expect(page.getByTestId('Backup server')).toHaveText(settings().SWITCH_SIP_HOST);
   await inspect(page, 'desk-phone-servers');
 });

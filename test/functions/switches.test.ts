@@ -88,7 +88,10 @@ test('a switch that was down serves again only once it has what it missed', asyn
   second.status = 502;
   const added = await openLine('new');
   await performAs(robin, 'closeLine', { deviceId: 'old' });
-  expect(added).toMatchObject({ socketUrl: settings().SWITCH_SOCKET_URL, otherSocketUrl: SOCKET_URL });
+  expect(added).toMatchObject({
+    socketUrl: settings().SWITCH_SOCKET_URL,
+    otherSocketUrl: SOCKET_URL,
+  });
 
   Object.assign(second, { status: 200, taken: [] });
   await probeSwitches(['second']);
@@ -103,7 +106,9 @@ test('a switch that was down serves again only once it has what it missed', asyn
 
 test('the operator cannot leave a company with no switch', async () => {
   await expect(removeSwitch('second', { force: true })).rejects.toThrow(robin.companyId);
-  await expect(moveCompany(robin.companyId, { home: 'first', standby: 'First' })).rejects.toThrow('another switch');
+  await expect(moveCompany(robin.companyId, { home: 'first', standby: 'First' })).rejects.toThrow(
+    'another switch',
+  );
 
   await drainSwitch('second', {});
   await expect(drainSwitch('first', {})).rejects.toThrow('no other switch would serve');

@@ -6,7 +6,8 @@ import { createServer, type AddressInfo } from 'node:net';
 import { LOOPBACK } from '#dev/addresses';
 import { settings } from './server';
 
-type Service = 'MEDIA_BUCKET_URL' | 'PUSH_GATEWAY_URL' | 'SMS_GATEWAY_URL' | 'SMTP_URL' | 'SWITCH_CONTROL_URL';
+type Service =
+  'MEDIA_BUCKET_URL' | 'PUSH_GATEWAY_URL' | 'SMS_GATEWAY_URL' | 'SMTP_URL' | 'SWITCH_CONTROL_URL';
 
 /** Server code that `work` calls directly meets a socket that hangs up; the emulator does not. */
 export async function duringOutage<Value>(service: Service, work: () => Promise<Value>) {

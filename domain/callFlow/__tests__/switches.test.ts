@@ -68,8 +68,14 @@ describe('passing on', () => {
 
   test('tries the standby when the home is unreached, and then lets the carrier try', async () => {
     expect((await startOn('standby', { unreached: '/home' })).step.do).toBe('ring');
-    expect((await startOn('third', { unreached: '/home' })).step).toEqual({ do: 'passOn', switchId: 'standby' });
-    expect((await startOn('third', { unreached: '/home/standby' })).step).toEqual({ do: 'hangUp', cause: 34 });
+    expect((await startOn('third', { unreached: '/home' })).step).toEqual({
+      do: 'passOn',
+      switchId: 'standby',
+    });
+    expect((await startOn('third', { unreached: '/home/standby' })).step).toEqual({
+      do: 'hangUp',
+      cause: 34,
+    });
   });
 
   test('leaves an emergency call where it was dialled', async () => {

@@ -11,7 +11,8 @@ import { companiesOn, loadOf, namesOf, switchNamed } from './survey';
 /** Adding a switch again changes its addresses. */
 export async function addSwitch(added: Switch): Promise<void> {
   const others = (await listSwitches()).filter(({ id }) => id !== added.id);
-  if (others.length >= MAX_SWITCHES) throw new Error(`there can be ${MAX_SWITCHES} switches at most.`);
+  if (others.length >= MAX_SWITCHES)
+    throw new Error(`there can be ${MAX_SWITCHES} switches at most.`);
   const twin = others.find(
     ({ sipHost, socketUrl }) => sipHost === added.sipHost || socketUrl === added.socketUrl,
   );
@@ -19,7 +20,9 @@ export async function addSwitch(added: Switch): Promise<void> {
 
   await nameCheck.run(added, others).catch((error: unknown) => {
     if (error instanceof Fault) throw error;
-    throw new Error(`check --control-url, and the secret in its local/server.conf. (${reasonOf(error)})`);
+    throw new Error(
+      `check --control-url, and the secret in its local/server.conf. (${reasonOf(error)})`,
+    );
   });
 
   const switches = [...others, added];
@@ -27,20 +30,25 @@ export async function addSwitch(added: Switch): Promise<void> {
   await refTo(SWITCHES, added.id).set(added, { merge: true });
   // One that is down is given its links before it serves again.
   await Promise.allSettled(others.map(({ controlUrl }) => putLinks(controlUrl, switches)));
-  console.log(`Added ${added.id}. Try it with 'check', then give it companies with 'move-company'.`);
+  console.log(
+    `Added ${added.id}. Try it with 'check', then give it companies with 'move-company'.`,
+  );
 }
 
 export async function removeSwitch(name: string, { force }: { force?: boolean }): Promise<void> {
   const target = switchNamed(name, await listSwitches());
   const { id } = target;
-  if (id === FIRST_SWITCH) throw new Error(`${id} is the switch in the settings, and stays listed.`);
+  if (id === FIRST_SWITCH)
+    throw new Error(`${id} is the switch in the settings, and stays listed.`);
 
   const companies = await companiesOn(id);
-  if (companies.length > 0) throw new Error(`first move these companies off it: ${namesOf(companies)}.`);
+  if (companies.length > 0)
+    throw new Error(`first move these companies off it: ${namesOf(companies)}.`);
 
   if (!force) {
     const load = await loadOf(target).catch(() => undefined);
-    if (!load) throw new Error(`${id} does not answer, and may hold messages. --force gives them up.`);
+    if (!load)
+      throw new Error(`${id} does not answer, and may hold messages. --force gives them up.`);
     if (load.legs + load.stored > 0) throw new Error(`${id} is not empty yet. See 'switches'.`);
   }
   await database.recursiveDelete(refTo(SWITCHES, id));

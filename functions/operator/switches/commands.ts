@@ -4,7 +4,12 @@ import type { Command } from 'commander';
 import { z } from 'zod';
 
 import { FAX_CALL_PREFIX } from '#domain/fax/transmission';
-import { FIRST_SWITCH, SWITCH_ID, type SipTransport, type SwitchAddresses } from '#domain/model/switch';
+import {
+  FIRST_SWITCH,
+  SWITCH_ID,
+  type SipTransport,
+  type SwitchAddresses,
+} from '#domain/model/switch';
 import { secureAddress } from '#domain/settings';
 import { isTestCall } from '#domain/testCall';
 import { sipHostSetting, sipTransportSetting } from '../../src/core/settings';
@@ -32,13 +37,20 @@ function addNamedSwitch(id: string, options: AddressOptions): Promise<void> {
 }
 
 export function addSwitchCommands(program: Command): void {
-  program.command('switches').description('list the switches, and what is on each').action(printSwitches);
+  program
+    .command('switches')
+    .description('list the switches, and what is on each')
+    .action(printSwitches);
 
   program
     .command('add-switch')
     .description('add a running switch, or change its addresses')
     .argument('<name>', 'the systemname in its local/name.conf', checkedBy(newName))
-    .requiredOption('--control-url <url>', 'like SWITCH_CONTROL_URL', checkedBy(secureAddress('http')))
+    .requiredOption(
+      '--control-url <url>',
+      'like SWITCH_CONTROL_URL',
+      checkedBy(secureAddress('http')),
+    )
     .requiredOption('--socket-url <url>', 'like SWITCH_SOCKET_URL', checkedBy(secureAddress('ws')))
     .requiredOption('--sip-host <host>', 'like SWITCH_SIP_HOST', checkedBy(sipHostSetting))
     .option('--sip-transport <name>', 'like SWITCH_SIP_TRANSPORT', checkedBy(sipTransportSetting))

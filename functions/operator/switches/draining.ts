@@ -25,13 +25,17 @@ async function reportUntilEmpty(target: Switch, waits: boolean): Promise<void> {
   }
 }
 
-export async function drainSwitch(name: string, { wait = false }: { wait?: boolean }): Promise<void> {
+export async function drainSwitch(
+  name: string,
+  { wait = false }: { wait?: boolean },
+): Promise<void> {
   const companies = await companiesOn(name.toLowerCase());
   const target = await database.runTransaction(async (transaction) => {
     const switches = await listSwitches(transaction);
     const drained = switchNamed(name, switches);
     const stranded = companies.filter(
-      (company) => !inServingOrder(company, switches).some((each) => each !== drained && isInService(each)),
+      (company) =>
+        !inServingOrder(company, switches).some((each) => each !== drained && isInService(each)),
     );
     if (stranded.length > 0) {
       const advice = "Give them a standby that is in service, with 'move-company'.";

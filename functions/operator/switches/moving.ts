@@ -23,7 +23,8 @@ interface MoveOptions {
 
 async function accountsOf({ id }: Company): Promise<SipAccount[]> {
   const accounts: SipAccount[] = [];
-  for await (const page of pagesOf(accountsOfCompany(id))) accounts.push(...page.map(rowOf<SipAccount>));
+  for await (const page of pagesOf(accountsOfCompany(id)))
+    accounts.push(...page.map(rowOf<SipAccount>));
   return accounts;
 }
 
@@ -45,7 +46,11 @@ async function isRegisteredOn(switchIds: string[], accountId: string): Promise<b
 }
 
 /** Apps find their new switch by themselves. A desk phone knows only what was typed into it. */
-async function requireNothingLeftOn(leftId: string, moved: Company, accounts: SipAccount[]): Promise<void> {
+async function requireNothingLeftOn(
+  leftId: string,
+  moved: Company,
+  accounts: SipAccount[],
+): Promise<void> {
   const advice = `Keep ${leftId} as the standby until then, or use --force.`;
   if (callsOn(leftId, await findOpenCalls()).some(({ companyId }) => companyId === moved.id)) {
     throw new Error(`its calls on ${leftId} must end first. ${advice}`);
@@ -59,21 +64,26 @@ async function requireNothingLeftOn(leftId: string, moved: Company, accounts: Si
 
 export async function moveCompany(companyId: string, options: MoveOptions): Promise<void> {
   const [company, switches] = await Promise.all([companyWithId(companyId), listSwitches()]);
-  const chosen = [options.home, options.standby ?? []].flat().map((name) => switchNamed(name, switches));
+  const chosen = [options.home, options.standby ?? []]
+    .flat()
+    .map((name) => switchNamed(name, switches));
   const switchIds = chosen.map(({ id }) => id);
   if (switchIds[0] === switchIds[1]) throw new Error('the standby must be another switch.');
   const unfit = chosen.find((each) => !isInService(each));
   if (unfit) throw new Error(`${unfit.id} is not in service. See 'switches'.`);
 
   const moved = { ...company, switchIds };
-  const left = switches.filter((each) => switchIdsOf(company).includes(each.id) && !chosen.includes(each));
+  const left = switches.filter(
+    (each) => switchIdsOf(company).includes(each.id) && !chosen.includes(each),
+  );
   const accounts = await accountsOf(company);
   for (const { id, downSince } of left) {
     if (!downSince && !options.force) await requireNothingLeftOn(id, moved, accounts);
   }
 
   // The accounts go first, so that the company is never served by a switch that lacks them.
-  for (const id of switchIds) await forEachAccount(accounts, (account) => provision(id, account, moved));
+  for (const id of switchIds)
+    await forEachAccount(accounts, (account) => provision(id, account, moved));
   await refTo(COMPANIES, company.id).update({ switchIds, switchesChangedAt: Date.now() });
 
   const latest = await accountsOf(company);

@@ -27,7 +27,8 @@ export function switchNamed(name: string, switches: Switch[]): Switch {
 
 async function allCompanies(): Promise<Company[]> {
   const companies: Company[] = [];
-  for await (const page of pagesOf({ from: COMPANIES })) companies.push(...page.map(rowOf<Company>));
+  for await (const page of pagesOf({ from: COMPANIES }))
+    companies.push(...page.map(rowOf<Company>));
   return companies;
 }
 
@@ -49,7 +50,10 @@ export async function loadOf({ id, controlUrl }: Switch): Promise<Load> {
 }
 
 function stateOf({ isDraining, downSince }: Switch): string {
-  const states = [isDraining && 'draining', downSince && `down since ${new Date(downSince).toISOString()}`];
+  const states = [
+    isDraining && 'draining',
+    downSince && `down since ${new Date(downSince).toISOString()}`,
+  ];
   return states.filter(Boolean).join(', ') || 'in service';
 }
 
@@ -72,6 +76,15 @@ export async function printSwitches(): Promise<void> {
     ];
   }
 
-  const headings = ['NAME', 'STATE', 'SIP HOST', 'HOME TO', 'STANDBY FOR', 'SERVES', 'LEGS', 'STORED'];
+  const headings = [
+    'NAME',
+    'STATE',
+    'SIP HOST',
+    'HOME TO',
+    'STANDBY FOR',
+    'SERVES',
+    'LEGS',
+    'STORED',
+  ];
   printTable(headings, await Promise.all(switches.map(rowFor)), '');
 }

@@ -36,7 +36,9 @@ export async function connectAccount(account: SipAccount, isNew: boolean): Promi
   // This mends a switch that has lost the account. Sending one that it has would restart a ring.
   const isOnSwitch = !isNew && (await isRegisteredAnywhere(account));
   if (!isOnSwitch) {
-    await changeCopies(account, (control, isLinked) => control.putAccount({ ...account, isLinked }));
+    await changeCopies(account, (control, isLinked) =>
+      control.putAccount({ ...account, isLinked }),
+    );
   }
 
   const { sipHost, socketUrl } = await addressesOf(serving.id);

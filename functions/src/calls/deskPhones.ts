@@ -36,7 +36,10 @@ async function replaceDeskPhone(user: User, next: SipAccount | null): Promise<vo
 
 async function serversOn(switchIds: string[]): Promise<DeskServers> {
   const addresses = await Promise.all(switchIds.map(addressesOf));
-  const [home, backup] = addresses.map(({ sipHost, sipTransport: transport }) => ({ sipHost, transport }));
+  const [home, backup] = addresses.map(({ sipHost, sipTransport: transport }) => ({
+    sipHost,
+    transport,
+  }));
   return { ...(home as DeskServer), ...(backup && { backup }) };
 }
 
@@ -47,7 +50,10 @@ export async function linkDeskPhone(user: User): Promise<DeskLogin> {
   const servers = await serversOn(switchIdsOf(company));
   // The switch comes first, so that the earlier phone keeps working if it is down.
   await changeCopies(account, async (control, isLinked) => {
-    await Promise.all([control.putAccount({ ...account, isLinked }), putEmergencyPlanOf(company, control)]);
+    await Promise.all([
+      control.putAccount({ ...account, isLinked }),
+      putEmergencyPlanOf(company, control),
+    ]);
   });
   await replaceDeskPhone(user, account);
   // The password is shown only once, so a lamp that fails must not lose it.

@@ -18,7 +18,11 @@ import { putEmergencyPlanOf } from './emergencyPlan';
 export const ACCOUNTS_AT_ONCE = 10;
 
 /** It is safe to repeat. */
-export async function provision(switchId: string, account: SipAccount, company: Company): Promise<void> {
+export async function provision(
+  switchId: string,
+  account: SipAccount,
+  company: Company,
+): Promise<void> {
   const control = controlOf(switchId);
   await control.putAccount({ ...account, isLinked: hasStandby(company) });
   if (account.kind === 'app') return;
@@ -50,7 +54,10 @@ async function refresh(switchId: string, accountId: string): Promise<void> {
   if (!isHeld) await controlOf(switchId).removeAccount(accountId);
 }
 
-export async function refreshStaleAccounts(switchId: string, deadline: number = Infinity): Promise<void> {
+export async function refreshStaleAccounts(
+  switchId: string,
+  deadline: number = Infinity,
+): Promise<void> {
   const page = toFirestoreQuery({ from: staleAccountsOf(switchId) }).limit(ACCOUNTS_AT_ONCE);
   while (Date.now() < deadline) {
     const { docs: marks } = await page.get();

@@ -52,9 +52,11 @@ export function findAccounts(userId: string, transaction?: Transaction): Promise
 export async function removeFromSwitch(accounts: SipAccount[]): Promise<void> {
   await Promise.all(
     accounts.map(({ id, companyId }) =>
-      changeCopies({ id, companyId }, (control) => control.removeAccount(id)).catch((error: unknown) => {
-        logFailure('Removing a SIP account failed', error, { accountId: id });
-      }),
+      changeCopies({ id, companyId }, (control) => control.removeAccount(id)).catch(
+        (error: unknown) => {
+          logFailure('Removing a SIP account failed', error, { accountId: id });
+        },
+      ),
     ),
   );
 }

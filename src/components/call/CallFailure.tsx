@@ -4,7 +4,7 @@ import { openSettings } from 'expo-linking';
 import { useCallback, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { CALL_BACK_UNANSWERED } from '#domain/model/call';
+import { CALL_BACK_UNANSWERED, CALL_CUT_OFF } from '#domain/model/call';
 import type { CallMode } from '#domain/model/user';
 import { isTestCall } from '#domain/testCall';
 import { useBackButton } from '../../hooks/overlays/useBackButton';
@@ -38,6 +38,11 @@ const EXPLANATIONS: Partial<Record<Ending, Explanation>> = {
   leftOnHold: {
     title: 'They hung up',
     advice: 'They left the call while it was on hold.',
+    redialLabel: 'Call back',
+  },
+  cutOff: {
+    title: CALL_CUT_OFF,
+    advice: 'A fault ended the call. Nobody hung up.',
     redialLabel: 'Call back',
   },
   microphoneDenied: {

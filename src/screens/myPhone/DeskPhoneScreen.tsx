@@ -3,7 +3,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 
-import type { DeskLogin } from '#domain/api/calls';
+import type { DeskLogin, DeskServers } from '#domain/api/calls';
 import { FEATURE_CODES } from '#domain/featureCodes';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
@@ -56,9 +56,23 @@ function LoginRow({ name, value }: { name: string; value: string }): ReactNode {
   );
 }
 
+function ServerRows({ servers }: { servers: DeskServers }): ReactNode {
+  const { sipHost, transport, backup } = servers;
+  return (
+    <>
+      <LoginRow name="Server" value={sipHost} />
+      {backup && <LoginRow name="Backup server" value={backup.sipHost} />}
+      <LoginRow name="Transport" value={transport} />
+      {backup && backup.transport !== transport && (
+        <LoginRow name="Backup’s transport" value={backup.transport} />
+      )}
+    </>
+  );
+}
+
 export function DeskPhoneScreen(): ReactNode {
   const { company } = useAccount();
-  const status = useDeskPhoneStatus();
+  const { status, servers } = useDeskPhoneStatus();
   const [login, setLogin] = useState<DeskLogin | null>(null);
 
   const link = useAction(() => perform('linkDeskPhone', {}).then(setLogin));
@@ -112,10 +126,14 @@ export function DeskPhoneScreen(): ReactNode {
             title="SIP details"
             hint="Enter these in the phone’s account settings now. They’re shown only this once."
           >
-            <LoginRow name="Server" value={login.sipHost} />
-            <LoginRow name="Transport" value={login.transport} />
+            <ServerRows servers={login} />
             <LoginRow name="User name" value={login.account} />
             <LoginRow name="Password" value={login.password} />
+          </Section>
+        )}
+        {!login && servers && (
+          <Section title="Its servers" hint="Check that the phone’s account settings have these.">
+            <ServerRows servers={servers} />
           </Section>
         )}
         <Section

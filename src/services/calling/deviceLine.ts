@@ -50,3 +50,7 @@ export function reconnectLine(): void {
   if (open) open.line.reconnect();
   else alignLine();
 }
+
+export function renewLine(): void {
+  open?.line.renewLogin();
+}

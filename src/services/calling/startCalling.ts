@@ -15,7 +15,14 @@ import { perform } from '../server';
 import { beforeSignOut } from '../session/session';
 import { restockCarrierAccess } from './carrierAccess';
 import { systemCalls } from './device/systemCalls';
-import { alignLine, checkLine, closeLine, reconnectLine, resumeLine } from './deviceLine';
+import {
+  alignLine,
+  checkLine,
+  closeLine,
+  reconnectLine,
+  renewLine,
+  resumeLine,
+} from './deviceLine';
 import { mirrorCallsOnDevice } from './mirrorOnDevice';
 import { addPerformer, dispatch, phoneState } from './phone';
 import { performOnServer, watchServerCalls } from './serverCalls';
@@ -41,6 +48,8 @@ function followSession(): void {
     }
     if (hasNewExtension || phase !== before.phase) {
       alignLine();
+    } else if (account?.company.switchesChangedAt !== before.account?.company.switchesChangedAt) {
+      renewLine();
     }
     if (hasNewExtension || user?.mobileNumber !== before.account?.user.mobileNumber) restock();
   });

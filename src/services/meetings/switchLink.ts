@@ -5,7 +5,7 @@ import type { RTCSession } from 'jssip/lib/RTCSession';
 import type { Admission } from '#domain/api/meetings';
 import { SERVICE_CODES } from '#domain/switchContract/sipHeaders';
 import { changeVisit, followVisit, visitNow, type Visit } from '../../stores/meetingStore';
-import { startSession } from '../calling/sip/sipClient';
+import { moveLineTo, startSession } from '../calling/sip/sipClient';
 import { canGainCameraLine, mustLendCameraLine, untilLineIsTaken } from './cameraLines';
 import { feedPicture } from './pictureFeed';
 import { remotePicture } from './remotePicture';
@@ -74,6 +74,7 @@ function obeyVisit(id: string, session: RTCSession, { lacksCameraLine }: Admissi
 
 /** Settles once the session is over, and with it all media to and from the switch. */
 export async function runSwitchLink(id: string, admission: Admission): Promise<void> {
+  await moveLineTo(admission.socketUrl);
   const visit = visitNow(id);
   const microphone = visit?.microphone;
   if (!microphone || visit.meeting.e2eeOn) return;

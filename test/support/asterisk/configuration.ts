@@ -1,12 +1,6 @@
 // ─── Asterisk for tests: switch/ as it ships, with site files for loopback ───
 
-import {
-  cpSync,
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  writeFileSync,
-} from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { machine } from 'node:os';
 import { join } from 'node:path';
 
@@ -47,7 +41,12 @@ bind = ${LOOPBACK}:${port}
 const FIRST_SITE = { name: '', httpPort: PORTS.asteriskHttp, sipPort: PORTS.switchSip };
 
 /** Gives the path of asterisk.conf. */
-export function writeConfiguration(folder: string, eventsUrl: string, secret: string, { name, httpPort, sipPort } = FIRST_SITE) {
+export function writeConfiguration(
+  folder: string,
+  eventsUrl: string,
+  secret: string,
+  { name, httpPort, sipPort } = FIRST_SITE,
+) {
   for (const name of ['keys', 'spool/recording']) {
     mkdirSync(join(folder, name), { recursive: true });
   }
@@ -58,7 +57,9 @@ export function writeConfiguration(folder: string, eventsUrl: string, secret: st
   const example = (name: string) => readFileSync(siteFile(name), 'utf8');
   const site = {
     network: example('network').replace('8088', String(httpPort)),
-    name: name ? example('name').replace('; systemname = second', `systemname = ${name}`) : example('name'),
+    name: name
+      ? example('name').replace('; systemname = second', `systemname = ${name}`)
+      : example('name'),
     transports: transport('udp', sipPort) + transport('ws', sipPort),
     trunk: example('trunk')
       .concat(`match = ${LOOPBACK}:${PORTS.trunkSip},${LOOPBACK}:${SECOND_TRUNK_PORT}\n`)

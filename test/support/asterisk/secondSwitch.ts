@@ -43,11 +43,16 @@ async function forgetSecondSwitch() {
 
 export async function startSecondSwitch() {
   const folder = mkdtempSync(join(STACK_FOLDER, 'second-'));
-  const configFile = writeConfiguration(folder, functionUrl('switchEvents'), settings().SWITCH_SECRET, {
-    name: SECOND.id,
-    httpPort: PORTS.secondSwitchHttp,
-    sipPort: PORTS.secondSwitchSip,
-  });
+  const configFile = writeConfiguration(
+    folder,
+    functionUrl('switchEvents'),
+    settings().SWITCH_SECRET,
+    {
+      name: SECOND.id,
+      httpPort: PORTS.secondSwitchHttp,
+      sipPort: PORTS.secondSwitchSip,
+    },
+  );
   const launch = () => launchAsterisk(configFile, join(STACK_FOLDER, 'second-asterisk.log'));
   let asterisk = await launch();
   await addSwitch(SECOND);
@@ -59,7 +64,8 @@ export async function startSecondSwitch() {
     freeze: () => asterisk.freeze(),
     thaw: () => asterisk.thaw(),
     // Asterisk commits once a second, and a test's accounts may be younger than that.
-    kill: () => eventually(() => !existsSync(join(folder, 'astdb.sqlite3-journal'))).finally(asterisk.stop),
+    kill: () =>
+      eventually(() => !existsSync(join(folder, 'astdb.sqlite3-journal'))).finally(asterisk.stop),
     restart: async () => void (asterisk = await launch()),
     recordingFolder: join(folder, 'spool/recording'),
     close: () => asterisk.stop().then(forgetSecondSwitch),

@@ -31,6 +31,7 @@ export type Ending =
   | 'microphoneDenied'
   | 'microphoneMissing'
   | 'noLine'
+  | 'cutOff'
   | 'lost';
 
 export interface Party {

@@ -69,6 +69,12 @@ export function end(turn: Turn, call: Call, ending: Ending): void {
   turn.effects.push({ do: 'wait', ms: LINGER_MS, next: { type: 'lingered', id: call.id } });
 }
 
+/** The server may have told of a failure meanwhile. */
+export function finishLingering(turn: Turn, id: string): void {
+  const call = findCall(turn, id);
+  if (call?.phase === 'ended' && !isFailure(call.ending)) remove(turn, id);
+}
+
 export function endLeg(turn: Turn, call: Call, ending: Ending): void {
   if (ending === 'noLine') cancelOnServer(turn, call);
   call.hasLeg = false;

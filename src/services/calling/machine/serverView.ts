@@ -1,6 +1,6 @@
 // ─── Call machine: following the server's ActiveCall rows ────────────────────
 
-import type { ActiveCall } from '#domain/model/call';
+import { CALL_CUT_OFF, type ActiveCall } from '#domain/model/call';
 import { isLive, newCall, type Call } from './call';
 import { end, hangUpOnServer } from './ending';
 import { dropMetHoldRequest, sendWaitingHoldRequest } from './holding';
@@ -60,7 +60,10 @@ function adopt(turn: Turn, row: ActiveCall): Call | undefined {
 function followEnd(turn: Turn, call: Call, row: ActiveCall): void {
   // A call that rings a second time can still have the ended row of its first ring.
   const hasJustEnded = call.server !== null && call.server.state !== 'ended';
+  const isCutOff = row.notice === CALL_CUT_OFF && call.server?.notice !== CALL_CUT_OFF;
   call.server = row;
+  // Also for a call that has just ended here, since a BYE or a silence does not say why.
+  if (isCutOff) return end(turn, call, 'cutOff');
 
   // For a VoIP call this matters when its BYE was lost with a socket.
   if (call.phase === 'connected' && hasJustEnded) end(turn, call, 'finished');

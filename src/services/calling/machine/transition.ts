@@ -3,7 +3,7 @@
 import { answer, dropUnansweredLegs, takeInvite, wake } from './arriving';
 import { isLive, type Call, type LineStatus, type PhoneState } from './call';
 import { dial, noteCallBack, sendDueInvites } from './dialling';
-import { end, endLeg, forget, hangUp, remove, takeHangUpResult } from './ending';
+import { end, endLeg, finishLingering, forget, hangUp, remove, takeHangUpResult } from './ending';
 import type { CallEvent, Effect, PhoneEvent } from './events';
 import { hold, settleHold } from './holding';
 import { press, sendPostDial } from './keys';
@@ -87,8 +87,7 @@ function apply(turn: Turn, event: PhoneEvent): void {
     case 'dismiss':
       return remove(turn, event.id);
     case 'lingered':
-      if (findCall(turn, event.id)?.phase === 'ended') remove(turn, event.id);
-      return;
+      return finishLingering(turn, event.id);
     case 'forget':
       return forget(turn, event.id);
     default: {

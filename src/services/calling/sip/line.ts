@@ -1,6 +1,7 @@
 // ─── SIP: this device's line, kept registered while a user is signed in ──────
 
 import type { RTCSession } from 'jssip/lib/RTCSession';
+import type { RTCSessionEvent } from 'jssip/lib/UA';
 
 import type { AppLine } from '#domain/api/calls';
 import { meetingEndpointOf } from '#domain/switchContract/endpoints';
@@ -11,19 +12,24 @@ import { perform } from '../../server';
 import type { LineStatus } from '../machine/call';
 import { storedLogin, storeLogin } from '../storedLogin';
 import { register, type Registration, type RegistrationWatcher } from './registration';
+import { SwitchChoice } from './switchChoice';
 
 /** A short break mends itself, and is not worth alarming anyone. */
 const GRACE_MS = 6000;
 const RETRY_MS = { first: 1000, longest: 30_000 };
 
 function isSameAccount(a: AppLine | undefined, b: AppLine): boolean {
-  return a?.account === b.account && a.password === b.password && a.socketUrl === b.socketUrl;
+  return a?.account === b.account && a.password === b.password;
 }
 
 export class Line {
   private readonly userId: string;
   private readonly onInvite: RegistrationWatcher['invited'];
   private readonly listeners = new Set<(status: LineStatus) => void>();
+  private readonly choice = new SwitchChoice({
+    connect: (socketUrl) => this.connect(socketUrl),
+    askServer: () => this.renewLogin(),
+  });
   private status: LineStatus = 'starting';
   private login?: AppLine;
   private registration?: Registration;
@@ -75,6 +81,20 @@ export class Line {
     else this.renewLogin();
   }
 
+  /** Resolves once the move has succeeded or failed. During a call, the line stays where it is. */
+  async moveTo(socketUrl: string): Promise<void> {
+    const earlier = this.registration;
+    if (earlier && this.status !== 'closed') this.choice.moveTo(socketUrl);
+    if (this.registration === earlier || this.status !== 'connecting') return;
+
+    await new Promise<void>((resolve) => {
+      const stopListening = this.onStatus(() => {
+        stopListening();
+        resolve();
+      });
+    });
+  }
+
   dial(target: string, intent: DialIntent, mediaStream: MediaStream): RTCSession {
     if (!this.registration || !this.login || !this.isReady) throw unreachable();
     const extraHeaders = [`${INTENT_HEADER}: ${new URLSearchParams(intent)}`];
@@ -96,6 +116,7 @@ export class Line {
     this.listeners.clear();
     this.setStatus('closed');
     clearTimeout(this.renewTimer);
+    this.choice.stop();
     this.registration?.stop();
   }
 
@@ -120,7 +141,15 @@ export class Line {
     if (this.status === 'closed') return;
     const unchanged = isSameAccount(this.login, login);
     this.login = login;
-    if (unchanged) return this.isReady ? undefined : this.registration?.check();
+    if (!unchanged) return this.choice.start(login);
+
+    if (!this.isReady) this.registration?.check();
+    this.choice.follow(login);
+  }
+
+  private connect(socketUrl: string): void {
+    if (!this.login) return;
+    const login = { ...this.login, socketUrl };
 
     this.registration?.stop();
     this.noteBreak();
@@ -129,6 +158,7 @@ export class Line {
       disconnected: () => this.noteBreak(),
       registered: () => {
         this.retryMs = RETRY_MS.first;
+        this.choice.noteRegistered();
         this.setStatus('ready');
       },
       refused: () => {
@@ -136,11 +166,15 @@ export class Line {
         this.retry();
       },
     });
+    this.registration.agent.on('newRTCSession', ({ session }: RTCSessionEvent) =>
+      this.choice.stayFor(session),
+    );
   }
 
   private noteBreak(): void {
     if (this.status !== 'ready' && this.status !== 'starting') return;
     this.setStatus('connecting');
+    this.choice.noteBreak();
     this.graceTimer = setTimeout(() => this.setStatus('down'), GRACE_MS);
   }
 

@@ -23,6 +23,10 @@ export function openLine(userId: string): Line {
   return line;
 }
 
+export async function moveLineTo(socketUrl: string): Promise<void> {
+  await latestLine?.moveTo(socketUrl);
+}
+
 /** A session that is not a call, such as a meeting's. Refuses unless the line is ready. */
 export function startSession(
   target: string,
