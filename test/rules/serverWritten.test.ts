@@ -30,6 +30,8 @@ test.each([
   ['calls/ID', []],
   ['jobs/ID', []],
   ['switchChecks/ID', []],
+  ['switches/ID', []],
+  ['switches/ID/staleAccounts/ID', []],
   ['destinationUsage/ID', []],
   ['companies/ID/queueOffers/one', []],
   ['companies/ID/queueRosters/one', []],
