@@ -30,7 +30,6 @@ test.each([
   ['calls/ID', []],
   ['jobs/ID', []],
   ['switchChecks/ID', []],
-  ['switches/ID', []],
   ['switches/ID/staleAccounts/ID', []],
   ['destinationUsage/ID', []],
   ['companies/ID/queueOffers/one', []],
@@ -57,8 +56,17 @@ test.each([
   expect(await whoCanUpdate(path, { conferencing: true })).toEqual([]);
   expect(await whoCanUpdate(path, { texting: true })).toEqual([]);
   expect(await whoCanUpdate(path, { 'ceilings.numbers': 1000 })).toEqual([]);
+  expect(await whoCanUpdate(path, { switchIds: ['second'] })).toEqual([]);
   expect(await whoCanSet(`${path}-new`, fields)).toEqual([]);
   expect(await whoCanDelete(path)).toEqual([]);
+});
+
+test('no client reads or writes the list of switches', async () => {
+  const path = 'switches/first';
+  await database.doc(path).set({ id: 'first' });
+  const allowed = [await whoCanGet(path), await whoCanUpdate(path, { isDraining: true })];
+  await database.doc(path).delete();
+  expect([...allowed, await whoCanSet(path, { id: 'first' })]).toEqual([[], [], []]);
 });
 
 test("nobody reads the operator's stock of numbers", async () => {
