@@ -47,12 +47,20 @@ test('a room shares a screen, hands and messages, before and after it is encrypt
     await shareScreen(tom);
     await joinFromPage(amara);
     await expectToSeeScreen(amara, 'Tom');
+    await expectToHear(amara, TONES.middle);
 
-    const width = async () => (await sharedScreen(amara).locator('video').boundingBox())!.width;
-    const fitted = await width();
+    const picture = async () => (await sharedScreen(amara).locator('video').boundingBox())!;
+    const fitted = await picture();
     await button(amara, 'Zoom in').click();
-    await expect.poll(width).toBeCloseTo(fitted * 1.5);
+    await expect.poll(async () => (await picture()).width).toBeCloseTo(fitted.width * 1.5);
+    const { x } = await picture();
+    await amara.mouse.move(100, 300);
+    await amara.mouse.down();
+    await amara.mouse.move(140, 300, { steps: 2 });
+    await amara.mouse.up();
+    await expect.poll(async () => (await picture()).x).toBeCloseTo(x + 40);
     await button(amara, 'Zoom out').click();
+    await expect.poll(picture).toEqual(fitted);
 
     await shareScreen(amara);
     await text(amara, 'Tom Ferreira is already sharing').click();
@@ -77,6 +85,7 @@ test('a room shares a screen, hands and messages, before and after it is encrypt
     await expect(toggle(tom, 'Mute')).toBeChecked();
     await expectToHear(amara);
     await expectToHear(tom, TONES.low);
+    await inspect(amara, 'meeting-muted');
     await closeSheet(amara);
   });
 

@@ -71,7 +71,7 @@ export function pretendSeats(meeting: Meeting) {
   async function fill(count: number, presence: Partial<Presence> = {}) {
     const batch = database.batch();
     for (let index = 0; index < Math.max(count, seated); index += 1) {
-      const id = `Guest ${index}`;
+      const id = `Guest-${index}`;
       const seatRef = refTo(attendeesOf(place), id);
       const presenceRef = refTo(presencesOf(place), id);
       if (index < count) {

@@ -2,8 +2,10 @@
 
 import type { Page } from '@playwright/test';
 
+import { WIDE } from '#src/theme/metrics';
 import { expect } from './app';
 import { room, switchInOptions } from './meetingApp';
+import { toggle } from './phoneApp';
 
 const SIZE = { width: 1280, height: 720 };
 
@@ -51,7 +53,8 @@ export const sharedScreen = (page: Page, name = '') =>
 
 export async function shareScreen(page: Page) {
   await page.evaluate(installScreen, SIZE);
-  await switchInOptions(page, 'Share screen');
+  if (page.viewportSize()!.width >= WIDE.from) await toggle(page, 'Share screen').click();
+  else await switchInOptions(page, 'Share screen');
 }
 
 /** Passes once the page decodes that screen at its full size, with its stripes apart. */

@@ -92,7 +92,7 @@ export async function addVideo({ owner, colleague }: Office) {
 
 /** The host encrypts the meeting, and a guest on camera answers the phone's direct offer. */
 export async function meetDirectly({ owner, colleague }: Office, meeting: Meeting) {
-  const guest = 'Guest 0';
+  const guest = 'Guest-0';
   const signals = signalsOf(placeOfMeeting(meeting));
   await performAs(colleague, 'setMeetingE2ee', { meetingId: meeting.id, on: true });
   await pretendSeats(meeting).fill(1, { cameraTurn: 1 });

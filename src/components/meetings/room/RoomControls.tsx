@@ -77,6 +77,17 @@ function ChatControl({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
+/** In the bar of a wide window, and otherwise among the meeting's options. */
+export function MoreControls(props: ControlProps): ReactNode {
+  return (
+    <>
+      <FlipControl {...props} />
+      <ShareControl {...props} />
+      <HandControl {...props} />
+    </>
+  );
+}
+
 export function RoomControls({
   visit,
   onPanel,
@@ -88,8 +99,7 @@ export function RoomControls({
   return (
     <Stack across gap="xs" style={styles.bar}>
       <DeviceControls visit={visit} />
-      {hasRoomForAll && <ShareControl visit={visit} />}
-      {hasRoomForAll && <HandControl visit={visit} />}
+      {hasRoomForAll && <MoreControls visit={visit} />}
       <ChatControl onPress={() => onPanel('chat')} />
       <RoundControl
         size={CONTROL_SIZE}
@@ -98,18 +108,6 @@ export function RoomControls({
         onPress={() => onPanel('people')}
       />
       <LeaveControl visit={visit} />
-    </Stack>
-  );
-}
-
-/** The video room's controls that are not in the bar. */
-export function MoreControls(props: ControlProps): ReactNode {
-  const isWide = useIsWide();
-  return (
-    <Stack across gap="xs" style={styles.bar}>
-      {!isWide && <HandControl {...props} />}
-      {!isWide && <ShareControl {...props} />}
-      <FlipControl {...props} />
     </Stack>
   );
 }

@@ -1,25 +1,23 @@
 // ─── Meeting room: a sheet on a phone, a side panel in a wide window ────────
 
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../../theme/metrics';
+import { useIsWide } from '../../../theme/useIsWide';
 import { Pane } from '../../ui/Pane';
 import { RoundButton } from '../../ui/RoundButton';
 import { Sheet, type SheetProps } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
 
-const PANEL_WIDTH = 380;
-/** A narrower window would leave too little of the stage. */
-const LEAST_WINDOW_WIDTH = 1000;
+const PANEL_WIDTH = 360;
 
 export function RoomPanel(
   panel: Pick<SheetProps, 'open' | 'title' | 'onClose' | 'children'>,
 ): ReactNode {
   const { open, title, onClose, children } = panel;
-  const { width } = useWindowDimensions();
-  if (width < LEAST_WINDOW_WIDTH) return <Sheet tall {...panel} />;
+  if (!useIsWide()) return <Sheet tall {...panel} />;
   if (!open) return null;
 
   return (

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useParticipantCount } from '../../../hooks/meetings/useParticipantCount';
 import { changeVisit, wholeMeeting, type Visit } from '../../../stores/meetingStore';
 import { TOUCH_TARGET } from '../../../theme/metrics';
+import { useIsWide } from '../../../theme/useIsWide';
 import { countText } from '../../../utils/countText';
 import { AudioRouteControl } from '../../call/AudioRouteControl';
 import { Elapsed } from '../../call/Elapsed';
@@ -33,12 +34,14 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
   const people = Math.max(1, count ?? 0, visit.attendees.length + visit.callers.length);
   const [panel, setPanel] = useState<'people' | 'chat' | 'options' | null>(null);
   const minimise = (): void => changeVisit(id, { minimised: true });
+  const isWide = useIsWide();
+  const hasMoreControls = way === 'video' && !isWide;
   const close = (): void => setPanel(null);
 
   return (
     <StageFrame
       label="Meeting room"
-      wide={way === 'video'}
+      wide
       title={meeting.title}
       subtitle={
         link === null ? (
@@ -53,7 +56,7 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
       actions={
         <>
           <AudioRouteControl captioned={false} size={TOUCH_TARGET} style={null} />
-          {(whole || way === 'video') && (
+          {(whole || hasMoreControls) && (
             <RoundButton
               icon="ellipsis-horizontal"
               tone="ink"
@@ -100,7 +103,7 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
       />
 
       <Sheet open={panel === 'options'} title="Meeting options" onClose={close}>
-        {way === 'video' && <MoreControls visit={visit} onUsed={close} />}
+        {hasMoreControls && <Stack across><MoreControls visit={visit} onUsed={close} /></Stack>}
         {whole?.hostId === userId && <LockToggle meeting={whole} />}
         {whole?.hostId === userId && <EncryptionToggle meeting={whole} onAnswered={close} />}
         {whole && <JoiningDetails meeting={whole} />}
