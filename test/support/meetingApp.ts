@@ -40,7 +40,9 @@ export const pathOf = (meeting: Meeting) => `/meeting/${meeting.id}`;
 export const room = (page: Page) => page.getByRole('dialog', { name: 'Meeting room' });
 export const tile = (page: Page, name: string | RegExp) => room(page).getByRole('img', { name });
 export const banner = (page: Page) => text(page, 'End-to-end encrypted. Dial-in is off.');
-export const closeSheet = (page: Page) => button(page, 'Close').click();
+/** One that is still fading out is no dialog. */
+export const closeSheet = (page: Page) =>
+  page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).click();
 
 export async function joinFromPage(page: Page, how = 'Join meeting') {
   await button(page, how).click();

@@ -1,17 +1,14 @@
 // ─── Meeting room: mute, camera and flip ────────────────────────────────────
 
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { useAction } from '../../../hooks/data/useAction';
+import { hasBackCamera } from '../../../services/calling/device/webrtc';
 import { closeCamera, flipCamera, openCamera } from '../../../services/meetings/devices';
 import { changeVisit, type Visit } from '../../../stores/meetingStore';
 import { RoundControl } from '../../call/RoundControl';
 
 export const CONTROL_SIZE = 50;
-
-/** A desktop has no camera on its back. */
-const IS_HANDHELD = Platform.OS !== 'web' || navigator.maxTouchPoints > 0;
 
 export function DeviceControls({ visit }: { visit: Visit }): ReactNode {
   const { id, micOn, camera, screen, way } = visit;
@@ -43,7 +40,7 @@ export function DeviceControls({ visit }: { visit: Visit }): ReactNode {
 
 export function FlipControl({ visit, onUsed }: { visit: Visit; onUsed?: () => void }): ReactNode {
   const { run, busy } = useAction(() => flipCamera(visit).then(onUsed));
-  if (!IS_HANDHELD) return null;
+  if (!hasBackCamera()) return null;
   return (
     <RoundControl
       size={CONTROL_SIZE}

@@ -103,7 +103,11 @@ export function RoomScreen({ visit, since }: { visit: Visit; since: number }): R
       />
 
       <Sheet open={panel === 'options'} title="Meeting options" onClose={close}>
-        {hasMoreControls && <Stack across><MoreControls visit={visit} onUsed={close} /></Stack>}
+        {hasMoreControls && (
+          <Stack across>
+            <MoreControls visit={visit} onUsed={close} />
+          </Stack>
+        )}
         {whole?.hostId === userId && <LockToggle meeting={whole} />}
         {whole?.hostId === userId && <EncryptionToggle meeting={whole} onAnswered={close} />}
         {whole && <JoiningDetails meeting={whole} />}

@@ -8,13 +8,18 @@ import { SPACE } from '../../../theme/metrics';
 import type { Face } from './faces';
 import { Tile } from './Tile';
 
+/** A browser rounds the stage's size, so a point is held back or the last tile could wrap. */
+function shareOf(length: number, tiles: number): number {
+  return Math.floor((length - 1 - SPACE.sm * (tiles - 1)) / tiles);
+}
+
 export function TileGrid({ faces }: { faces: Face[] }): ReactNode {
   const [stage, setStage] = useState({ width: 0, height: 0 });
 
   const { columns, rows } = gridFor(faces.length, stage.width, stage.height);
   const cell = {
-    width: Math.floor(stage.width / columns),
-    height: Math.floor(stage.height / rows),
+    width: shareOf(stage.width, columns),
+    height: shareOf(stage.height, rows),
   };
   // Stretched across a wide stage, the tiles of a short last row would crop faces to a strip.
   const flexGrow = stage.width > stage.height ? 0 : 1;
@@ -24,7 +29,7 @@ export function TileGrid({ faces }: { faces: Face[] }): ReactNode {
       <View style={[StyleSheet.absoluteFill, styles.cells]}>
         {stage.width > 0 &&
           faces.map((face) => (
-            <View key={face.id} style={[styles.cell, cell, { flexGrow }]}>
+            <View key={face.id} style={[cell, { flexGrow }]}>
               <Tile face={face} {...cell} />
             </View>
           ))}
@@ -34,7 +39,6 @@ export function TileGrid({ faces }: { faces: Face[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, margin: -SPACE.xs },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  cell: { padding: SPACE.xs },
+  stage: { flex: 1 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.sm },
 });

@@ -9,6 +9,11 @@ export function mediaDevices(): MediaDevices {
   return navigator.mediaDevices;
 }
 
+/** A touch screen tells a phone or tablet from a desktop. */
+export function hasBackCamera(): boolean {
+  return navigator.maxTouchPoints > 0;
+}
+
 /** Returns the function that stops it. */
 export function playRemoteAudio(connection: RTCPeerConnection): () => void {
   const player = new Audio();
