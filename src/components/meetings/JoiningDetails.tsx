@@ -55,7 +55,7 @@ export function JoiningDetails({ meeting }: { meeting: Meeting }): ReactNode {
       <Row
         icon={PASS_ON.icon}
         title={`${PASS_ON.verb} invitation`}
-        detail={`For colleagues · Meeting ID ${displayCode(meeting.audioBridgeCode)}`}
+        detail={`Meeting ID ${displayCode(meeting.audioBridgeCode)}, for colleagues`}
         onPress={share.run}
       />
       <GuestLink meeting={meeting} />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { closureOnArrival, CLOSURES } from '#domain/meetings/admission';
 import { isStillToCome } from '#domain/meetings/sittings';
 import type { Meeting } from '#domain/model/meeting';
+import { LockToggle } from '../../components/guests/GuestAccess';
 import { WaitingList } from '../../components/guests/WaitingList';
 import { Pending } from '../../components/list/Pending';
 import { InviteeRow } from '../../components/meetings/InviteeRow';
@@ -67,6 +68,7 @@ function HostSection({ meeting }: { meeting: Meeting }): ReactNode {
   const hasBegun = meeting.state === 'live' || meeting.startsAt === null || meeting.listedAt <= now;
   return (
     <Section title="Host">
+      <LockToggle meeting={meeting} />
       <EncryptionToggle meeting={meeting} />
       {hasBegun && <Button look="caution" label="End meeting" busy={end.busy} onPress={end.run} />}
       {isStillToCome(meeting, now) && (
