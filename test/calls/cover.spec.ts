@@ -1,4 +1,4 @@
-// ─── Call test: somebody answers while the company is closed ─────────────────
+// ─── Call test: somebody answers when the firm is closed or a person away ────
 
 import { millisecondsInMinute } from 'date-fns/constants';
 
@@ -7,6 +7,7 @@ import { rotasOf } from '#domain/model/rota';
 import { DEFAULT_PREFERENCES } from '#domain/model/user';
 import { addOffice } from '../support/admin';
 import { back, choose, opener, pickIn, rowTitled, save, sheet, tickAll } from '../support/adminApp';
+import { performAs } from '../support/api';
 import { button, field, inspect, tab, text } from '../support/app';
 import { expectToHear } from '../support/browserAudio';
 import {
@@ -18,7 +19,7 @@ import {
 } from '../support/callHandling';
 import { rotaWith } from '../support/callHandlingRows';
 import { callersReach, callRecordsOf, stepsOf } from '../support/callRecords';
-import { addEmployee, someMobile } from '../support/company';
+import { addDirectNumber, addEmployee, someMobile } from '../support/company';
 import { APP_TONE, incomingScreen, openPhone, shown } from '../support/phoneApp';
 import { addPushDevice } from '../support/push';
 import { findRow } from '../support/server';
@@ -236,5 +237,43 @@ test.describe('in the app', () => {
     await expect(button(adminsApp, 'Reopen now')).toBeVisible();
     await adminsApp.clock.fastForward('11:00');
     await expect(rowTitled(adminsApp, 'Close now until…')).toBeVisible();
+  });
+});
+
+test.describe('away', () => {
+  test('the cover takes direct calls, queues skip the person, and it ends by itself', async ({
+    trunk,
+    deskPhone,
+  }) => {
+    const { company, admin, tom } = await addOffice();
+    const tomsDesk = await deskPhone(await linkDesk(tom));
+    const coversDesk = await deskPhone(await linkDesk(admin));
+    const direct = await addDirectNumber(tom);
+    const queue = await addQueue(company, {
+      memberExtensionIds: [tom.extensionId],
+      overflowBoxId: admin.extension.voicemailBoxId,
+    });
+    const awayUntil = (until: number) =>
+      performAs(tom, 'setCallHandling', {
+        away: { until, coverId: admin.extensionId, greetingId: null },
+      });
+
+    await awayUntil(Date.now() + 10 * millisecondsInMinute);
+    const covered = await trunk.call(direct.e164, { from: someMobile() });
+    (await coversDesk.nextCall()).answer(TONES.low);
+    await covered.hears(TONES.low);
+    await covered.hangUp();
+
+    const queued = await trunk.call(queue.e164, { from: someMobile() });
+    await callersReach(queue.e164, 'hearingGreeting');
+    await queued.hangUp();
+
+    const end = Date.now() + 500;
+    await awayUntil(end);
+    await expect.poll(Date.now).toBeGreaterThan(end);
+    const from = someMobile();
+    const later = await trunk.call(queue.e164, { from });
+    expect((await tomsDesk.nextCall()).callerNumber).toBe(from);
+    await later.hangUp();
   });
 });
