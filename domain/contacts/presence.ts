@@ -10,7 +10,7 @@ export type Presence =
 export function presenceOf(extension: Extension, now: number): Presence | undefined {
   if (awayAt(extension, now)) return 'away';
   if (isOnDoNotDisturb(extension, now)) return 'doNotDisturb';
-  if (extension.meetingCallIds?.length) return 'inMeeting';
+  if (extension.meetingCallIds?.length || extension.encryptedMeetingId) return 'inMeeting';
   if (extension.liveCallIds.length > 0) return 'onCall';
   if (extension.ringingCallIds?.length) return 'ringing';
   if (!extension.userId) return undefined;

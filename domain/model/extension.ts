@@ -32,6 +32,8 @@ export interface Extension {
   liveCallIds: string[];
   /** Those of `liveCallIds` that are a seat in a meeting. */
   meetingCallIds?: string[];
+  /** The meeting that they are in, when it is encrypted and so makes no call. */
+  encryptedMeetingId?: string | null;
   ringingCallIds?: string[];
   searchKeys: string[];
   keypadKeys: string[];

@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { presenceOf } from '#domain/contacts/presence';
 import { localTimeOf } from '#domain/localTime';
 import { answeringRulesOf } from '#domain/model/answeringRule';
 import { extensionsOf, type Away } from '#domain/model/extension';
@@ -18,8 +19,10 @@ import { performAs } from '../support/api';
 import { addToneGreeting } from '../support/callHandling';
 import { ruleFor } from '../support/callHandlingRows';
 import { addCompany, addEmployee, type Employee } from '../support/company';
+import { addMeeting, addMeetingCompany, takeSeat } from '../support/meetings';
 import { addPushDevice } from '../support/push';
 import { findRow, refTo } from '../support/server';
+import { appAccountOf, dialFrom } from '../support/switchEvents';
 
 async function addOffice() {
   const company = await addCompany();
@@ -124,4 +127,25 @@ test('a rule that an admin switches off stays off when another renames it', asyn
     name: 'Lunch',
     switchedOff: true,
   });
+});
+
+test('a meeting shows in presence, through the switch or encrypted', async () => {
+  const { host } = await addMeetingCompany();
+  const [meeting, account] = await Promise.all([addMeeting(host), appAccountOf(host)]);
+  const meetingId = meeting.id;
+  const isInMeeting = async () => presenceOf((await statusOf(host))!, Date.now()) === 'inMeeting';
+
+  await takeSeat(host, meeting);
+  const { end } = await dialFrom(account, '*82', { meetingId });
+  expect(await isInMeeting()).toBe(true);
+  await end();
+  expect(await isInMeeting()).toBe(false);
+
+  const visitId = randomUUID();
+  await takeSeat(host, meeting, 'video', visitId);
+  await performAs(host, 'setMeetingE2ee', { meetingId, on: true });
+  await takeSeat(host, meeting, 'video', visitId);
+  expect(await isInMeeting()).toBe(true);
+  await performAs(host, 'leaveMeeting', { meetingId, visitId });
+  expect(await isInMeeting()).toBe(false);
 });

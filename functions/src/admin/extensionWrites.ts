@@ -113,6 +113,7 @@ export async function vacateExtension(scope: Scope, extension: Extension): Promi
     hasApp: false,
     screeningOn: false,
     takesQueueCalls: true,
+    encryptedMeetingId: null,
     ...NO_STATUS,
   });
   transaction.update(refTo(voicemailBoxesOf(companyId), extension.voicemailBoxId), {

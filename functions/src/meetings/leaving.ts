@@ -5,6 +5,7 @@ import { attendeesOf, presencesOf, type Attendee, type MeetingPlace } from '#dom
 import { attendancesOf } from '#domain/queries/meetings';
 import { database, findRow, findRows, refTo } from '../core/database';
 import { controlOfLeg } from '../switch/switchControl';
+import { showInEncryptedMeeting } from './encryptedPresence';
 
 const MOST_ATTENDANCES = 100;
 
@@ -14,6 +15,7 @@ export async function vacate(attendee: Attendee): Promise<void> {
   await database.runTransaction(async (transaction) => {
     const latest = await findRow(attendees, attendee.id, transaction);
     if (latest?.joinedAt !== attendee.joinedAt) return;
+    await showInEncryptedMeeting(transaction, attendee, false);
     transaction.delete(refTo(attendees, attendee.id));
     transaction.delete(refTo(presencesOf(attendee), attendee.id));
   });

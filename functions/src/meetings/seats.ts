@@ -26,6 +26,7 @@ import { settings } from '../core/settings';
 import { addressesOf, findRoomSwitchId } from '../switch/directory';
 import { controlOfLeg, roomSize } from '../switch/switchControl';
 import { closedBecause, requireMeeting } from './access';
+import { showInEncryptedMeeting } from './encryptedPresence';
 import { changeState } from './state';
 
 interface JoinRequest {
@@ -85,6 +86,7 @@ function seat(attendee: Attendee): Promise<{ meeting: Meeting; lacksCameraLine: 
 
     const lacksCameraLine =
       way === 'video' && !(await claimTile(id, meeting, transaction)).hasCameraLine;
+    if (meeting.e2eeOn) await showInEncryptedMeeting(transaction, attendee, true);
     transaction.set(refTo(attendeesOf(attendee), id), { ...attendee, lacksCameraLine });
     if (way !== 'video') transaction.delete(refTo(presencesOf(attendee), id));
     return { meeting, lacksCameraLine };
