@@ -21,6 +21,8 @@ export interface Visit {
   way: 'video' | 'audio';
   /** Null during the preview. */
   joinedAt: number | null;
+  /** The same moment by the server's clock. */
+  seatedAt?: number;
   minimised: boolean;
   microphone: MediaStream | null;
   micOn: boolean;

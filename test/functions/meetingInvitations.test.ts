@@ -166,9 +166,14 @@ test('an occurrence that is ended or forgotten gives way to the next, with the s
 test('a meeting that is tried early and ended for all, twice, still stands', async () => {
   const { host, colleague, meeting, meetingId } = await addPlannedMeeting();
   await takeSeat(host, meeting);
-  await takeSeat(colleague, meeting);
+  const { seatedAt } = await takeSeat(colleague, meeting);
   await performAs(host, 'endMeeting', { meetingId });
   await performAs(host, 'endMeeting', { meetingId });
+
+  const rejoin = { meetingId, visitId: randomUUID(), isRejoin: true, seatedAt };
+  await expect(performAs(colleague, 'joinConference', { ...rejoin, way: 'video' })).rejects.toThrow(
+    'has ended',
+  );
 
   expect(await attendees(meeting)).toEqual([]);
   expect(await latest(meeting)).toMatchObject(meeting);

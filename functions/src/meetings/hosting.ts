@@ -1,6 +1,7 @@
 // ─── Meetings: what only the host can do ─────────────────────────────────────
 
 import { closureFor, CLOSURES } from '#domain/meetings/admission';
+import { isOfThisSitting } from '#domain/meetings/guests';
 import { CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
 import { isStillToCome } from '#domain/meetings/sittings';
 import { meetingsOf, type Attendee, type Meeting } from '#domain/model/meeting';
@@ -22,7 +23,7 @@ export function everybodyIn({ companyId, id }: Meeting): Promise<Attendee[]> {
 
 /** Takes an attendee out of the meeting, or just off the switch, if they may no longer be there. */
 export async function enforce(meeting: Meeting, attendee: Attendee): Promise<void> {
-  const isLeftOver = attendee.joinedAt < (meeting.sittingEndedAt ?? 0);
+  const isLeftOver = !isOfThisSitting(meeting, attendee.joinedAt);
   const closure = isLeftOver ? 'ended' : closureFor(meeting, attendee);
   if (closure) await sendAway(attendee, closure);
   else if (meeting.e2eeOn && attendee.legId)

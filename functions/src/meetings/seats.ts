@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Admission } from '#domain/api/meetings';
 import { closureFor, isLockedAgainst } from '#domain/meetings/admission';
+import { isOfThisSitting } from '#domain/meetings/guests';
 import { CONFERENCE_FULL, CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
 import { isCameraLineFree } from '#domain/meetings/room';
 import type { Guest } from '#domain/model/guest';
@@ -34,6 +35,7 @@ interface JoinRequest {
   visitId: string;
   way: Way;
   isRejoin: boolean;
+  seatedAt?: number | null;
 }
 
 async function isConferenceFull(meeting: Meeting): Promise<boolean> {
@@ -94,10 +96,11 @@ function seat(attendee: Attendee): Promise<{ meeting: Meeting; lacksCameraLine: 
 }
 
 export async function joinConference(
-  { meetingId, visitId, way, isRejoin }: JoinRequest,
+  { meetingId, visitId, way, isRejoin, seatedAt }: JoinRequest,
   caller: Caller | Guest,
 ): Promise<Admission> {
   const found = await requireMeeting(meetingId, caller);
+  if (seatedAt && !isOfThisSitting(found, seatedAt)) throw closedBecause('ended');
   const relayUser = isGuest(caller) ? caller.id : extensionIdOf(caller);
   const place = placeOfMeeting(found);
 
@@ -131,5 +134,5 @@ export async function joinConference(
 
   const { socketUrl } = await addressesOf(await findRoomSwitchId(meeting.companyId, meetingId));
   const { iceServers } = iceServersFor(relayUser, Date.now(), settings());
-  return { e2eeOn: meeting.e2eeOn, lacksCameraLine, iceServers, socketUrl };
+  return { seatedAt: Date.now(), e2eeOn: meeting.e2eeOn, lacksCameraLine, iceServers, socketUrl };
 }

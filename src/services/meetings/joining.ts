@@ -30,9 +30,9 @@ const DISCONNECTED: Partial<Visit> = {
 
 /** Undefined when the user has left meanwhile. */
 async function takeSeat(visit: Visit): Promise<Admission | undefined> {
-  const { id, meeting, way, joinedAt } = visit;
+  const { id, meeting, way, joinedAt, seatedAt } = visit;
   const isRejoin = joinedAt !== null;
-  const request = { meetingId: meeting.id, visitId: id, way, isRejoin };
+  const request = { meetingId: meeting.id, visitId: id, way, isRejoin, seatedAt };
   const admission = await perform('joinConference', request, { timeout: ANSWER_WITHIN_MS });
   if (visitNow(id)) return admission;
 
@@ -90,7 +90,7 @@ export async function join(id: string, way: Visit['way']): Promise<void> {
   if (!admission || !visit || visit.joinedAt !== null) return;
 
   if (way === 'audio') closeCamera(visit);
-  changeVisit(id, { way, joinedAt: Date.now(), cameraTrouble: null });
+  changeVisit(id, { way, joinedAt: Date.now(), seatedAt: admission.seatedAt, cameraTrouble: null });
   shareDeviceAudio(id);
   restCameraWhenUnseen(id);
   watchRoom(visit);

@@ -1,6 +1,7 @@
 // ─── Meetings: following the server's word on a meeting ──────────────────────
 
 import { closureFor, CLOSURES } from '#domain/meetings/admission';
+import { isOfThisSitting } from '#domain/meetings/guests';
 import { CALLER_TILES, ENCRYPTED_CAMERAS, ROOM_SEATS } from '#domain/meetings/limits';
 import { surplusCameras } from '#domain/meetings/room';
 import { meetingsOf, type Meeting, type Presence } from '#domain/model/meeting';
@@ -16,9 +17,8 @@ export function watchMeeting({ id, userId, meeting }: Visit): void {
   function next(latest: Meeting | null): void {
     // Encryption closes the audio conference, and its people move to the room if they fit.
     const closure = latest && closureFor(latest, { userId, way: 'video' });
-    const isSittingOver =
-      Boolean(visitNow(id)?.joinedAt) &&
-      latest?.sittingEndedAt !== visitNow(id)?.meeting.sittingEndedAt;
+    const seatedAt = visitNow(id)?.seatedAt;
+    const isSittingOver = latest && seatedAt && !isOfThisSitting(latest, seatedAt);
     if (!latest || closure || isSittingOver) leaveBecause(id, CLOSURES[closure ?? 'ended']);
     else changeVisit(id, { meeting: latest, ...(latest.e2eeOn && { way: 'video' }) });
   }
