@@ -86,6 +86,15 @@ describe('a blind transfer', () => {
     expect(exchange.rowOf(robin)?.state).toBe('ended');
   });
 
+  test('to a rota rings whoever is on call, and then takes the rota’s message', async () => {
+    const to = office.addRota({ turnExtensionIds: [sam.id] });
+    await exchange.command(robin, { kind: 'transferToLine', to });
+    expect(exchange.rowOf(sam)).toMatchObject({ via: 'Engineers', transferredBy: 'Robin' });
+
+    await failRing('timeout');
+    expect(exchange.call.boxId).toBe(SHARED_BOX_ID);
+  });
+
   test('reaches a shared box, but not one that has been deleted', async () => {
     const send = (target: string) =>
       exchange.command(robin, { kind: 'transferToLine', to: { kind: 'voicemailBox', target } });

@@ -1,6 +1,11 @@
 // ─── Call flow: the auto-receptionist ────────────────────────────────────────
 
-import { hasClosedHours, receptionistsOf, type AutoReceptionist } from '../../model/callHandling';
+import {
+  hasClosedHours,
+  receptionistsOf,
+  type AutoReceptionist,
+  type Destination,
+} from '../../model/callHandling';
 import type { Sound, Step } from '../../switchContract/steps';
 import { named, recordEvent } from '../flow/events';
 import { companyOf, findOwn, type Behaviour, type Flow } from '../flow/flow';
@@ -29,6 +34,16 @@ async function offerMenu(
   return listenForKeys([...apology, ...menu, ...say('silence/3')]);
 }
 
+/** Nobody may have thought of closing one that is open at all hours, so by default it takes a message. */
+async function closedDestinationOf(
+  flow: Flow,
+  receptionist: AutoReceptionist,
+): Promise<Destination | null> {
+  const { id, whenClosed } = receptionist;
+  if (whenClosed || hasClosedHours(receptionist)) return whenClosed;
+  return voicemailBehind(flow, { kind: 'receptionist', target: id });
+}
+
 export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promise<Next> {
   readAhead(companyOf(flow));
   const receptionist = await findOwn(flow, receptionistsOf, id);
@@ -39,11 +54,7 @@ export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promi
   const closing = await findClosing(flow, leg, receptionist);
   if (!closing) return offerMenu(flow, leg, receptionist, { misses: 0, apology: [] });
 
-  // One that is open at all hours has no setting for this, so a closure takes a message.
-  const then = hasClosedHours(receptionist)
-    ? receptionist.whenClosed
-    : await voicemailBehind(flow, { kind: 'receptionist', target: id });
-  return turnAway(flow, leg, closing, then);
+  return turnAway(flow, leg, closing, await closedDestinationOf(flow, receptionist));
 }
 
 function apologyFor(digits: string): Sound[] {

@@ -26,9 +26,9 @@ function keepRecording(flow: Flow, leg: Leg, recording: string): void {
       fromName: leg.party.name,
       receivedAt: at,
     };
-    const onCallUserIds = call.participants.flatMap(
-      ({ onCallFor, userId }) => (onCallFor && userId) || [],
-    );
+    const onCallUserIds = call.participants
+      .filter(({ onCallFor, missed }) => onCallFor && missed)
+      .flatMap(({ userId }) => userId ?? []);
     effects.push({ kind: 'storeVoicemail', callId: call.id, recording, details, onCallUserIds });
     recordEvent(flow, { type: 'messageLeft', voicemailId: details.id, boxId: details.boxId });
   } else {

@@ -1,7 +1,12 @@
 // ─── Admin: what saving a receptionist and saving a queue share ──────────────
 
-import { ALWAYS_OPEN, inDateOrder, type Calendar } from '#domain/model/calendar';
-import { isPlace, type Destination, type LineHours } from '#domain/model/callHandling';
+import { ALWAYS_OPEN, inDateOrder } from '#domain/model/calendar';
+import {
+  hasClosedHours,
+  isPlace,
+  type Destination,
+  type LineHours,
+} from '#domain/model/callHandling';
 import { Refusal } from '#domain/refusal';
 import { checkDestination } from '../calls/destinations';
 import type { Scope } from './changeLog';
@@ -34,10 +39,11 @@ export async function checkWaysOn<Field extends string>(
   }
 }
 
-export function calendarToStore({
-  followsCompanyHours,
-  openingHours,
-  holidays,
-}: LineHours): Calendar {
-  return followsCompanyHours ? ALWAYS_OPEN : { openingHours, holidays: inDateOrder(holidays) };
+/** Drops what the editor hides, which must not hold up the deletion of what it names. */
+export function withHoursAsShown<Line extends LineHours>(line: Line): Line {
+  return {
+    ...line,
+    ...(line.followsCompanyHours ? ALWAYS_OPEN : { holidays: inDateOrder(line.holidays) }),
+    ...(!hasClosedHours(line) && { closedGreetingId: null }),
+  };
 }

@@ -9,7 +9,7 @@ import { findRow, refTo } from '../core/database';
 import { makeChange } from './changeLog';
 import { editText } from './changeText';
 import { QUEUE_EDIT } from './editRules';
-import { calendarToStore, checkWaysOn } from './lines';
+import { checkWaysOn, withHoursAsShown } from './lines';
 import {
   requireCompanyGreeting,
   requireDestination,
@@ -35,7 +35,7 @@ export async function saveQueue(edited: Edited<QueueInput>, admin: User): Promis
     const stored = await findRow(queuesOf(companyId), edited.id, scope.transaction);
     const before = stored && settingsOfQueue(stored);
     const merged = mergeEdit({ ...QUEUE_DEFAULTS, ...edited }, before, QUEUE_EDIT);
-    const input = { ...QUEUE_DEFAULTS, ...withOneBox(merged) };
+    const input = withHoursAsShown({ ...QUEUE_DEFAULTS, ...withOneBox(merged) });
 
     const boxId = input.overflowBoxId ?? before?.overflowBoxId;
     if (!before) await requireRoomFor('queues', all);
@@ -50,7 +50,6 @@ export async function saveQueue(edited: Edited<QueueInput>, admin: User): Promis
     if (before) followTeam(scope, boxes, before, input);
     const after = {
       ...input,
-      ...calendarToStore(input),
       companyId,
       overflowAction: input.overflowTo ? 'forward' : 'voicemail',
       overflowBoxId: boxId ?? addTeamBox(scope, boxes, input, 'queueId'),

@@ -4,7 +4,6 @@ import type { Edited } from '#domain/admin/edit';
 import { routeText } from '#domain/admin/routeText';
 import type { NumberConsent, ReceptionistInput } from '#domain/api/admin/callHandling';
 import {
-  hasClosedHours,
   RECEPTIONIST_DEFAULTS,
   receptionistsOf,
   type AutoReceptionist,
@@ -18,7 +17,7 @@ import { findRow, refTo } from '../core/database';
 import { makeChange, type Scope } from './changeLog';
 import { editText } from './changeText';
 import { RECEPTIONIST_EDIT } from './editRules';
-import { calendarToStore, checkWaysOn, requireReachable } from './lines';
+import { checkWaysOn, requireReachable, withHoursAsShown } from './lines';
 import { requireCompanyGreeting, requireDestination, requireRoomFor } from './lookups';
 import { mergeEdit } from './mergeEdit';
 import { detachFromReceptionist, requireOwnNumber } from './numberRouting';
@@ -60,11 +59,6 @@ async function moveToNumber(
   }
 }
 
-/** Settings that the editor hides must not hold up the deletion of what they name. */
-function withoutHiddenSettings(input: ReceptionistInput): ReceptionistInput {
-  return hasClosedHours(input) ? input : { ...input, closedGreetingId: null, whenClosed: null };
-}
-
 export async function saveReceptionist(
   { takeOverNumber = false, ...edited }: Edited<ReceptionistInput & NumberConsent>,
   admin: User,
@@ -76,13 +70,13 @@ export async function saveReceptionist(
     const stored = await findRow(receptionistsOf(companyId), edited.id, scope.transaction);
     const before = stored && { ...RECEPTIONIST_DEFAULTS, ...stored };
     const merged = mergeEdit({ ...RECEPTIONIST_DEFAULTS, ...edited }, before, RECEPTIONIST_EDIT);
-    const input = withoutHiddenSettings(merged);
+    const input = withHoursAsShown(merged);
     if (!before) await requireRoomFor('receptionists', all);
     if (input.name !== before?.name)
       requireFreeName('receptionist', input, await findNamed(scope, all));
     await checkLinks(scope, input);
 
-    const after = { ...input, companyId, ...calendarToStore(input) };
+    const after = { ...input, companyId };
     await moveToNumber(scope, after, before?.numberId ?? null, takeOverNumber);
     scope.transaction.set(refTo(receptionistsOf(companyId), after.id), after);
 

@@ -46,12 +46,13 @@ const TRANSFER_WAYS: { value: Way; label: string }[] = [
 
 /** Only a person can be asked first or added. */
 const LINES_OFFERED: Partial<Record<Way, SharedLine['kind'][]>> = {
-  transfer: ['queue', 'receptionist', 'voicemailBox'],
+  transfer: ['queue', 'rota', 'receptionist', 'voicemailBox'],
   transferToVoicemail: ['voicemailBox'],
 };
 
 const LINE_ROWS = {
   queue: { icon: 'people-outline', detail: 'Queue' },
+  rota: { icon: 'calendar-outline', detail: 'Whoever is on call' },
   receptionist: { icon: 'keypad-outline', detail: 'Menu' },
   voicemailBox: { icon: 'recording-outline', detail: 'Shared voicemail box' },
 } as const;

@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 
 import { useExtension } from '../../hooks/directory/useExtension';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { Monogram } from '../ui/Monogram';
 import { RoundButton } from '../ui/RoundButton';
 import { Row, type RowProps } from '../ui/Row';
@@ -20,12 +21,13 @@ export function ExtensionRow({
   ...rest
 }: ExtensionRowProps): ReactNode {
   const { row, loading } = useExtension(extensionId);
+  const cramped = useIsCramped();
   const name = row?.name ?? (loading ? 'Loading…' : 'Deleted extension');
   return (
     <Row
       title={name}
       detail={row && `Ext. ${row.number}`}
-      leading={<Monogram name={row?.name ?? ''} size={40} />}
+      leading={!cramped && <Monogram name={row?.name ?? ''} size={40} />}
       actions={
         onRemove && (
           <>

@@ -14,14 +14,14 @@ import { GreetingField } from '../pickers/GreetingField';
 import { HolidaysField } from './HolidaysField';
 import { HoursField } from './HoursField';
 
-/** `otherwise` says what its callers get while it is closed, if no destination is chosen. */
-export function LineHoursFields({ otherwise }: { otherwise: string }): ReactNode {
+export function LineHoursFields({ kind }: { kind: 'receptionist' | 'queue' }): ReactNode {
   const { timeZone, calendar } = useAccount().company;
   const { control } = useFormContext<LineHours>();
   const [followsCompanyHours, openingHours, holidays] = useWatch({
     control,
     name: ['followsCompanyHours', 'openingHours', 'holidays'],
   });
+  const closes = hasClosedHours({ followsCompanyHours, openingHours, holidays });
 
   return (
     <>
@@ -39,22 +39,21 @@ export function LineHoursFields({ otherwise }: { otherwise: string }): ReactNode
           </>
         )}
       </Section>
-      {hasClosedHours({ followsCompanyHours, openingHours, holidays }) && (
-        <>
-          <GreetingField
-            control={control}
-            name="closedGreetingId"
-            label="Greeting when closed"
-            purpose="closed"
-          />
-          <DestinationField
-            control={control}
-            name="whenClosed"
-            label="Calls while closed"
-            none={otherwise}
-          />
-        </>
+      {closes && (
+        <GreetingField
+          control={control}
+          name="closedGreetingId"
+          label="Greeting when closed"
+          purpose="closed"
+        />
       )}
+      <DestinationField
+        control={control}
+        name="whenClosed"
+        label="Calls while closed"
+        hint={closes ? undefined : 'Only “Close now” closes it.'}
+        none={closes && kind === 'receptionist' ? 'Say goodbye' : 'Take a message'}
+      />
     </>
   );
 }

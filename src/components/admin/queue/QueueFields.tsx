@@ -85,7 +85,7 @@ export function QueueFields({ control, isNew }: QueueFieldsProps): ReactNode {
         />
       )}
 
-      <LineHoursFields otherwise="Take a message" />
+      <LineHoursFields kind="queue" />
 
       <Section title="Ringing back">
         <SwitchField

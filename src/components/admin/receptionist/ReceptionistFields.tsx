@@ -51,7 +51,7 @@ export function ReceptionistFields({ control }: { control: ReceptionistControl }
         none="The menu’s lowest key"
       />
 
-      <LineHoursFields otherwise="Say goodbye" />
+      <LineHoursFields kind="receptionist" />
     </>
   );
 }

@@ -55,6 +55,7 @@ export function CloseNowScreen(): ReactNode {
     },
   });
   const { control, setValue } = submission.form;
+  const lengths = LENGTHS.filter(({ length }) => length !== 'week' || ends.week > ends.day);
 
   function closeUntil(until: number): Promise<void> {
     const { date, time } = localTimeOf(until, timeZone);
@@ -67,7 +68,7 @@ export function CloseNowScreen(): ReactNode {
     <FormPage title="Close now" submitLabel="Close until then" submission={submission}>
       <Notice
         icon="moon"
-        text="Your receptionists and queues close at once, and reopen by themselves. Direct lines and rotas still ring."
+        text="Receptionists and queues close at once, as they do out of hours, and reopen by themselves. Direct lines still ring."
       />
       <GreetingField
         control={control}
@@ -76,7 +77,7 @@ export function CloseNowScreen(): ReactNode {
         purpose="closure"
       />
       <Section title="Tap to close">
-        {LENGTHS.map(({ length, ...row }) => (
+        {lengths.map(({ length, ...row }) => (
           <Row
             key={length}
             {...row}
