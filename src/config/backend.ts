@@ -2,15 +2,11 @@
 
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import {
-  initializeFirestore,
-  memoryEagerGarbageCollector,
-  memoryLocalCache,
-  type Firestore,
-} from 'firebase/firestore';
+import type { Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { authPersistence } from './authPersistence';
+import { openFirestore } from './firestore';
 
 export interface Backend {
   auth: Auth;
@@ -25,11 +21,9 @@ export interface BackendOptions extends FirebaseOptions {
 
 export function openBackend({ region, ...options }: BackendOptions): Backend {
   const app = initializeApp(options);
-  // Our own stores do the keeping. The default cache would show the next user this one's documents.
-  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    firestore: initializeFirestore(app, { localCache }),
+    firestore: openFirestore(app),
     functions: getFunctions(app, region),
   };
 }
