@@ -1,7 +1,6 @@
 // ─── Status: where an extension's calls go now, and why ──────────────────────
 
 import { pickAnsweringRule } from './answeringRules';
-import { settingThatBars } from './destinationPolicy';
 import type { AnsweringRule } from './model/answeringRule';
 import type { Company } from './model/company';
 import type { Extension } from './model/extension';
@@ -15,9 +14,16 @@ export type CallRoute =
 export type CallRouting = CallRoute &
   ({ cause: 'away' | 'doNotDisturb' | 'noRule' } | { cause: 'rule'; rule: AnsweringRule });
 
+interface CompanyPolicy extends Pick<Company, 'timeZone'> {
+  bars(e164: string): boolean;
+}
+
 const VOICEMAIL = { to: 'voicemail' } as const;
 
-function routeOfRule({ action, targetE164, targetId }: AnsweringRule, company: Company): CallRoute {
+function routeOfRule(
+  { action, targetE164, targetId }: AnsweringRule,
+  company: CompanyPolicy,
+): CallRoute {
   switch (action) {
     case 'ring_all':
     case 'ring_app':
@@ -30,14 +36,14 @@ function routeOfRule({ action, targetE164, targetId }: AnsweringRule, company: C
       return targetId ? { to: 'queue', id: targetId } : VOICEMAIL;
     case 'forward':
       if (!targetE164) return targetId ? { to: 'colleague', id: targetId } : VOICEMAIL;
-      return settingThatBars(company, targetE164) ? VOICEMAIL : { to: 'number', e164: targetE164 };
+      return company.bars(targetE164) ? VOICEMAIL : { to: 'number', e164: targetE164 };
   }
 }
 
 export function whereCallsGo(
   extension: Status & Pick<Extension, 'deskDeviceId'>,
   rules: AnsweringRule[],
-  company: Company,
+  company: CompanyPolicy,
   now: number,
 ): CallRouting {
   const away = awayAt(extension, now);

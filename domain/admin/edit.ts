@@ -12,9 +12,6 @@ const editSchema = z.object({
 /** With no `edit`, as for something new, every value is saved. */
 export type Edited<Values> = Values & { edit?: z.infer<typeof editSchema> };
 
-/** The details of a refusal to overwrite somebody else's change. */
-export const conflictDetails = z.object({ conflicts: z.array(z.string()) });
-
 export function editable<Output, Input>(
   values: z.ZodType<Output, Input>,
 ): z.ZodType<Edited<Output>, Edited<Input>> {

@@ -26,6 +26,9 @@ import type { TabParams } from './tabs';
 import * as wide from './wide/layout';
 import { WideOverlays } from './wide/WideOverlays';
 
+// The pill on Calls needs this only for a forwarding rule, and its number types are large.
+export { settingThatBars } from '#domain/destinationPolicy';
+
 export const MEMBER_ROUTES = {
   ...callsRoutes,
   ...chatRoutes,

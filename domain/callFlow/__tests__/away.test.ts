@@ -2,6 +2,7 @@
 
 import fc from 'fast-check';
 
+import { settingThatBars } from '../../destinationPolicy';
 import { extensionScope, mediaKey, SERVER } from '../../mediaKeys';
 import { greetingsOf, type Greeting } from '../../model/audio';
 import { eventsOfType } from '../../model/callEvent';
@@ -119,7 +120,8 @@ test('in any office, a call goes where its user was told that it would', async (
     me.user.preferences.blockedNumbers = [];
     me.extension.screeningOn = false;
     const rules = await office.list(rulesOfExtension(COMPANY_ID, me.id), 20);
-    const told = whereCallsGo(me.extension, rules, office.company, MONDAY_10AM);
+    const bars = (e164: string) => Boolean(settingThatBars(office.company, e164));
+    const told = whereCallsGo(me.extension, rules, { ...office.company, bars }, MONDAY_10AM);
 
     const call = await callIn(office, me.e164);
     const [, next] = eventsOfType(call.call.events, 'extensionReached', 'queueReached');

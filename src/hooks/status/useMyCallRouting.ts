@@ -5,6 +5,7 @@ import { displayNumber } from '#domain/phoneDisplay';
 import { NO_STATUS } from '#domain/status';
 import { canCover, whereCallsGo, type CallRoute, type CallRouting } from '#domain/whereCallsGo';
 import { useAccount } from '../../context/AccountContext';
+import { useRouteTable } from '../../navigation/useRouteTable';
 import { useLiveDocument } from '../data/useLiveDocument';
 import { useNowAcross } from '../data/useNowAcross';
 import { useExtension } from '../directory/useExtension';
@@ -39,14 +40,18 @@ function usePlaceName(route: CallRoute, now: number): string {
   }
 }
 
-/** Undefined while it depends on rules that have not arrived. */
+/** Undefined while it depends on rules, or on number types, that have not arrived. */
 export function useMyCallRouting(): NamedRouting | undefined {
   const { extension, company } = useAccount();
   const own = extension ?? { ...NO_STATUS, deskDeviceId: null };
   const rules = useAnsweringRules(extension?.id);
   const now = Math.max(useRoughNow(), useNowAcross(own.away?.until, own.doNotDisturbUntil));
 
-  const routing = whereCallsGo(own, rules.rows, company, now);
+  const table = useRouteTable({ waitForIt: false });
+  const bars = (e164: string): boolean => Boolean(table?.settingThatBars(company, e164));
+
+  const routing = whereCallsGo(own, rules.rows, { timeZone: company.timeZone, bars }, now);
   const place = usePlaceName(routing, now);
-  return routing.cause === 'noRule' && rules.loading ? undefined : { ...routing, place };
+  const isUnsure = routing.cause === 'noRule' ? rules.loading : routing.to === 'number' && !table;
+  return isUnsure ? undefined : { ...routing, place };
 }

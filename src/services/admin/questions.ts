@@ -1,6 +1,5 @@
 // ─── Service: saves that the server refuses until the admin agrees ───────────
 
-import { conflictDetails } from '#domain/admin/edit';
 import { Refusal } from '#domain/refusal';
 import { askUser, type Question } from '../../stores/questionStore';
 
@@ -20,7 +19,8 @@ async function askingIfRefused<Result>(
 }
 
 function conflictsIn(refusal: Refusal | null): string[] {
-  return conflictDetails.safeParse(refusal?.details).data?.conflicts ?? [];
+  const conflicts = refusal?.details.conflicts;
+  return Array.isArray(conflicts) ? conflicts : [];
 }
 
 export function askingAboutConflicts<Result>(
