@@ -93,6 +93,16 @@ describe('iOS', () => {
     expect(new Set(asked.map(([, , firstWord]) => firstWord))).toEqual(new Set(['Dialfinch']));
   });
 
+  test('an iPad turns every way, and an iPhone stays upright', () => {
+    const orientationsUnder = (key: string) =>
+      new RegExp(`${key}</key>.*?</array>`, 's')
+        .exec(read('ios/Dialfinch/Info.plist'))![0]
+        .match(/(?<=<string>UIInterfaceOrientation)\w+/g);
+
+    expect(orientationsUnder('UISupportedInterfaceOrientations')).toEqual(['Portrait']);
+    expect(orientationsUnder('UISupportedInterfaceOrientations~ipad')).toHaveLength(4);
+  });
+
   test('it declares its encryption', () => {
     expect(read('ios/Dialfinch/Info.plist')).toMatch(
       /ITSAppUsesNonExemptEncryption<\/key>\s*<false/,
@@ -161,6 +171,10 @@ describe('Android', () => {
 
   test('the device’s store may grow past the library’s 6 MB', () => {
     expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=200');
+  });
+
+  test('a tablet is free to rotate', () => {
+    expect(read(MANIFEST)).not.toContain('screenOrientation="portrait"');
   });
 
   test('alerts bear the app’s own mark', () => {

@@ -7,9 +7,9 @@ import { WIDE } from '../../theme/metrics';
 import { textScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/usePalette';
 import { TabPage } from '../page/TabPage';
+import { NotifyButton } from '../push/NotifyButton';
 import { Callers } from './Callers';
 import { Colleagues } from './Colleagues';
-import { NotifyButton } from './NotifyButton';
 
 /** In a narrower pane, the callers go above the colleagues. */
 const TWO_COLUMNS_FROM = 780;

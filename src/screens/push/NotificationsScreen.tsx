@@ -7,6 +7,7 @@ import { NOTIFICATION_KINDS, type NotificationKind } from '#domain/model/user';
 import type { PlanFeature } from '#domain/plan';
 import { Page } from '../../components/page/Page';
 import { Scroller } from '../../components/page/Scroller';
+import { NotifyButton } from '../../components/push/NotifyButton';
 import { PushPermissionBanner } from '../../components/push/PushPermissionBanner';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { Notice } from '../../components/ui/Notice';
@@ -52,7 +53,10 @@ export function NotificationsScreen(): ReactNode {
     <Page title="Notifications">
       <Scroller>
         <PushPermissionBanner />
-        {unavailable && <Notice text="Notifications go to your phone, not to this browser." />}
+        {unavailable && (
+          <Notice text="These go to your phone. A browser can notify you only of a ringing call." />
+        )}
+        <NotifyButton />
         {away && (
           <Notice
             icon="airplane"

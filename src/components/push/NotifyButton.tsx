@@ -1,4 +1,4 @@
-// ─── Switchboard: asks the browser’s leave to notify of calls ────────────────
+// ─── Component: asks a browser to allow notifications of calls ───────────────
 
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
