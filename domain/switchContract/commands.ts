@@ -84,6 +84,8 @@ export interface SwitchControl {
   hangUp(legId: string): Promise<void>;
   /** Ends every call and meeting leg of one device. */
   hangUpAccount(accountId: string): Promise<void>;
+  /** The legs that it has passed to that switch, and that are still unanswered, start again. */
+  takeBackLegsFrom(switchId: string): Promise<void>;
   liveLegIds(): Promise<string[]>;
   conferenceSize(room: string): Promise<number>;
   /** Gives the legs for which it failed. One that has gone is no failure. */

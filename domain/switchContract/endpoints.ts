@@ -20,11 +20,6 @@ export function isLinkEndpoint(endpoint: string): boolean {
   return endpoint.endsWith(LINK_SUFFIX);
 }
 
-/** How one switch names another in a dial string. */
-export function switchAorOf(switchId: string): string {
-  return `switch-${switchId}`;
-}
-
 export function accountOfEndpoint(endpoint: string): string {
   return endpoint.replace(MEETING_SUFFIX, '').replace(LINK_SUFFIX, '');
 }

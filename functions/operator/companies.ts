@@ -21,6 +21,7 @@ import { sendInvitation } from '../src/admin/invitationMail';
 import { addInvitedPerson } from '../src/admin/invitations';
 import { findRows, refTo } from '../src/core/database';
 import { settings } from '../src/core/settings';
+import { listSwitches } from '../src/switch/directory';
 import { checkedBy, companyWithId, operatorAt } from './input';
 import { printTable } from './table';
 
@@ -68,6 +69,7 @@ async function createCompany(options: CompanyOptions): Promise<void> {
     return { ...invited, summary: `Created ${name}, with ${options.adminName} as its admin` };
   });
   console.log(`Created ${name} with the id ${company.id}`);
+  if ((await listSwitches()).length > 1) console.log("Choose its switches with 'move-company'.");
   await mailAdmin(user, company);
 }
 

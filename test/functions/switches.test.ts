@@ -14,13 +14,13 @@ import { SWITCHES } from '#domain/model/switch';
 import { removeSwitch } from '#functions/operator/switches/adding';
 import { drainSwitch } from '#functions/operator/switches/draining';
 import { moveCompany } from '#functions/operator/switches/moving';
-import { restoreAccounts } from '#functions/src/calls/restoreAccounts';
 import { SETTINGS_VERSION } from '#functions/src/switch/accounts';
 import { probeSwitches } from '#functions/src/switch/health';
 import { performAs } from '../support/api';
 import { addCompany, addEmployee, type Employee } from '../support/company';
 import { duringOutage } from '../support/outage';
 import { database, findRow, refTo, settings } from '../support/server';
+import { restoreAccountsOf } from '../support/switches';
 
 const SOCKET_URL = 'wss://second.example/ws';
 
@@ -97,7 +97,7 @@ test('a switch that was down serves again only once it has what it missed', asyn
   await probeSwitches(['second']);
   expect(await isMarkedDown()).toBe(true);
 
-  await restoreAccounts();
+  await restoreAccountsOf('second');
   expect(second.taken).toEqual(
     expect.arrayContaining([`PUT auth/${added.account}`, `DELETE auth/${revoked}`]),
   );

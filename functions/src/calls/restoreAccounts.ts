@@ -43,7 +43,8 @@ async function restoreKind(switchId: string, kind: DeviceKind, deadline: number)
   }
 }
 
-async function restoreSwitch({ id, downSince }: Switch, switches: Switch[]): Promise<void> {
+/** A switch that was down serves again once this has finished. */
+export async function restoreSwitch({ id, downSince }: Switch, switches: Switch[]): Promise<void> {
   const deadline = Date.now() + RUN_MS;
   if (switches.length > 1) {
     await controlOf(id).putLinks(switches);

@@ -6,18 +6,24 @@ import {
   type Redirect,
   type RingAddition,
 } from '#domain/switchContract/commands';
-import { linkEndpointOf, switchAorOf } from '#domain/switchContract/endpoints';
+import { linkEndpointOf } from '#domain/switchContract/endpoints';
 import { TRUNK } from '#domain/switchContract/events';
 import { isRegistered } from './accounts';
 import { ami } from './ami';
 import { ari, CONFLICT, NOT_FOUND } from './ari';
+import { addressesOf } from './directory';
+import { contactOf } from './link';
 
 const COMMAND_CONTEXT = 'command';
+/** The Q.850 cause on which switch/dialplan/link.conf starts a passed leg again. */
+const CONGESTED = '34';
 const ECHO = 'Local/s@echo';
 
 interface Channel {
   id: string;
   name: string;
+  state: string;
+  accountcode: string;
 }
 
 /** The dialplan's own helper channels are not legs. */
@@ -35,9 +41,10 @@ async function endpointOf(controlUrl: string, origination: Origination): Promise
   if ('echo' in origination) return `${ECHO}/n`;
   if ('number' in origination) return `PJSIP/${origination.number}@${TRUNK}`;
 
-  const { account, otherSwitchId } = origination;
+  const { account, otherSwitchId, seconds } = origination;
   if (!otherSwitchId || (await isRegistered(controlUrl, account))) return `PJSIP/${account}`;
-  return `PJSIP/ring@${linkEndpointOf(account)}/${switchAorOf(otherSwitchId)}`;
+  const contact = contactOf(await addressesOf(otherSwitchId));
+  return `PJSIP/r${seconds}@${linkEndpointOf(account)}/${contact}`;
 }
 
 export async function originate(controlUrl: string, origination: Origination): Promise<void> {
@@ -89,7 +96,15 @@ export async function hangUp(controlUrl: string, legId: string): Promise<void> {
   await ari(controlUrl, 'DELETE', ['channels', legId], { tolerate: NOT_FOUND });
 }
 
-/** Asterisk names a channel after its endpoint, and both of an account's begin with its id. */
+export async function takeBackLegsFrom(controlUrl: string, switchId: string): Promise<void> {
+  const links = (await liveLegs(controlUrl)).filter(
+    ({ accountcode, state }) => accountcode === `passed-to-${switchId}` && state !== 'Up',
+  );
+  const options = { json: { reason_code: CONGESTED }, tolerate: NOT_FOUND };
+  await Promise.all(links.map(({ id }) => ari(controlUrl, 'DELETE', ['channels', id], options)));
+}
+
+/** Asterisk names a channel after its endpoint, and all of an account's begin with its id. */
 export async function hangUpAccount(controlUrl: string, accountId: string): Promise<void> {
   const legs = (await liveLegs(controlUrl)).filter(({ name }) =>
     name.startsWith(`PJSIP/${accountId}-`),

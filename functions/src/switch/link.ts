@@ -4,9 +4,10 @@ import { createHmac } from 'node:crypto';
 
 import type { DeviceKind } from '#domain/model/sipAccount';
 import type { Switch, SwitchAddresses } from '#domain/model/switch';
-import { linkEndpointOf, switchAorOf } from '#domain/switchContract/endpoints';
+import { linkEndpointOf } from '#domain/switchContract/endpoints';
 import { TRUNK } from '#domain/switchContract/events';
 import { settings } from '../core/settings';
+import { ami } from './ami';
 import { putObject, type Options } from './sipObjects';
 
 /** The login that every switch gives, and asks for, on a link. */
@@ -17,6 +18,7 @@ const EVERY_LINK: Options = {
   auth: LOGIN,
   outbound_auth: LOGIN,
   direct_media: 'no',
+  rewrite_contact: 'yes',
   rtp_symmetric: 'yes',
   // T.38 cannot be encrypted, so a fax crosses as audio.
   media_encryption: 'sdes',
@@ -58,7 +60,7 @@ export async function putLinks(controlUrl: string, switches: Switch[]): Promise<
   await Promise.all([
     putLinkEndpoint(controlUrl, TRUNK, TRUNK),
     ...switches.map((each) =>
-      putObject(controlUrl, 'aor', switchAorOf(each.id), { contact: contactOf(each) }),
+      ami(controlUrl, 'DBPut', { Family: 'switches', Key: each.id, Val: contactOf(each) }),
     ),
   ]);
 }

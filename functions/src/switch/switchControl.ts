@@ -9,7 +9,15 @@ import { conferenceSize, muteInConference } from './conferences';
 import { putEmergencyPlan, setMessageLamp } from './deskServices';
 import { addressesOf, findRoomSwitchId } from './directory';
 import { undeliveredEvents, removeUndeliveredEvent } from './undeliveredEvents';
-import { addToRing, hangUp, hangUpAccount, liveLegIds, originate, redirect } from './legs';
+import {
+  addToRing,
+  hangUp,
+  hangUpAccount,
+  liveLegIds,
+  originate,
+  redirect,
+  takeBackLegsFrom,
+} from './legs';
 import { putLinks } from './link';
 import { readRecording, removeRecording, streamRecording } from './recordings';
 import { readRestorePoint, writeRestorePoint } from './restorePoints';
@@ -35,6 +43,7 @@ function newControl(switchId: string): SwitchControl {
     addToRing: aimed(addToRing),
     hangUp: aimed(hangUp),
     hangUpAccount: aimed(hangUpAccount),
+    takeBackLegsFrom: aimed(takeBackLegsFrom),
     liveLegIds: aimed(liveLegIds),
     conferenceSize: aimed(conferenceSize),
     muteInConference: aimed(muteInConference),

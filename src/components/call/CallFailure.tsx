@@ -42,7 +42,7 @@ const EXPLANATIONS: Partial<Record<Ending, Explanation>> = {
   },
   cutOff: {
     title: CALL_CUT_OFF,
-    advice: 'A fault ended the call. Nobody hung up.',
+    advice: 'A fault on the line ended the call.',
     redialLabel: 'Call back',
   },
   microphoneDenied: {

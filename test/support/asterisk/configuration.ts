@@ -6,6 +6,7 @@ import { join } from 'node:path';
 
 import { LOOPBACK, PORTS } from '#dev/addresses';
 import { fromRoot } from '#scripts/paths';
+import { writeCertificate } from '../network/edge';
 
 /** Calls from here count as the carrier's too, so that a crowd can call beside the scripted trunk. */
 export const SECOND_TRUNK_PORT = 5090;
@@ -38,6 +39,15 @@ protocol = ${protocol}
 bind = ${LOOPBACK}:${port}
 `;
 
+/** At the port after the plain one. */
+const tlsTransport = (
+  sipPort: number,
+  keys: string,
+) => `${transport('tls', sipPort + 1)}method = tlsv1_2
+cert_file = ${keys}/fullchain.pem
+priv_key_file = ${keys}/privkey.pem
+`;
+
 const FIRST_SITE = { name: '', httpPort: PORTS.asteriskHttp, sipPort: PORTS.switchSip };
 
 /** Gives the path of asterisk.conf. */
@@ -50,6 +60,7 @@ export function writeConfiguration(
   for (const name of ['keys', 'spool/recording']) {
     mkdirSync(join(folder, name), { recursive: true });
   }
+  writeCertificate(folder);
   cpSync(fromRoot('switch'), join(folder, 'etc'), { recursive: true });
   cpSync(fromRoot('switch/local.example'), join(folder, 'etc/local'), { recursive: true });
 
@@ -60,7 +71,8 @@ export function writeConfiguration(
     name: name
       ? example('name').replace('; systemname = second', `systemname = ${name}`)
       : example('name'),
-    transports: transport('udp', sipPort) + transport('ws', sipPort),
+    transports:
+      transport('udp', sipPort) + transport('ws', sipPort) + tlsTransport(sipPort, folder),
     trunk: example('trunk')
       .concat(`match = ${LOOPBACK}:${PORTS.trunkSip},${LOOPBACK}:${SECOND_TRUNK_PORT}\n`)
       .replaceAll('198.51.100.10:5060', `${LOOPBACK}:${PORTS.trunkSip}`)

@@ -15,6 +15,7 @@ import { addSwitch } from '#functions/operator/switches/adding';
 import { moveCompany } from '#functions/operator/switches/moving';
 import { companiesOn } from '#functions/operator/switches/survey';
 import { callsOn, findOpenCalls } from '#functions/src/calls/openCalls';
+import { liveLegs } from '#functions/src/switch/legs';
 import { controlOf } from '#functions/src/switch/switchControl';
 import { eventually } from '../eventually';
 import { STACK_FOLDER } from '../folders';
@@ -32,8 +33,12 @@ export const SECOND = {
 
 export type SecondSwitch = Awaited<ReturnType<typeof startSecondSwitch>>;
 
+export const linksOnFirstSwitch = async () =>
+  (await liveLegs(settings().SWITCH_CONTROL_URL)).filter(({ name }) => name.includes('-link-'));
+
 /** Leaves the lane with one switch, as its other tests expect. */
 async function forgetSecondSwitch() {
+  for (const { id } of await linksOnFirstSwitch()) await controlOf().hangUp(id);
   for (const { id } of await companiesOn(SECOND.id)) {
     await refTo(COMPANIES, id).update({ switchIds: FieldValue.delete() });
   }
