@@ -17,12 +17,11 @@ export function TileGrid({ faces }: { faces: Face[] }): ReactNode {
   const [stage, setStage] = useState({ width: 0, height: 0 });
 
   const { columns, rows } = gridFor(faces.length, stage.width, stage.height);
-  const cell = {
-    width: shareOf(stage.width, columns),
-    height: shareOf(stage.height, rows),
-  };
-  // Stretched across a wide stage, the tiles of a short last row would crop faces to a strip.
-  const flexGrow = stage.width > stage.height ? 0 : 1;
+  // On a wide stage, a tall tile or a stretched last row would crop faces to a strip.
+  const isWide = stage.width > stage.height;
+  const width = shareOf(stage.width, columns);
+  const cell = { width, height: Math.min(shareOf(stage.height, rows), isWide ? width : Infinity) };
+  const flexGrow = isWide ? 0 : 1;
 
   return (
     <View style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
@@ -40,5 +39,11 @@ export function TileGrid({ faces }: { faces: Face[] }): ReactNode {
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.sm },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignContent: 'center',
+    gap: SPACE.sm,
+  },
 });
