@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import type { IceServer } from '#domain/api/calls';
 import { button, inspect } from '../support/app';
 import { usingLine } from '../support/appNetwork';
-import { expectToHear, openMicrophones } from '../support/browserAudio';
+import { expectToHear, openMicrophones, statsOf } from '../support/browserAudio';
 import { test } from '../support/network/fixtures';
 import { SECURE_SOCKET_URL } from '../support/network/proxy';
 import { addOffice, APP_TONE, callCustomer, callScreen, openPhone } from '../support/phoneApp';
@@ -100,6 +100,53 @@ for (const hasRelay of [false, true]) {
     });
   });
 }
+
+test('a call connects while it rings, with no sound until the answer, and mends a path lost meanwhile', async ({
+  network,
+  openApp,
+  trunk,
+}) => {
+  const { page, direct } = await openBehindNat(openApp);
+  const caller = await trunk.call(direct, { tone: TONES.low });
+  await expect.poll(() => statsOf(page, 'transport')).toMatchObject([{ dtlsState: 'connected' }]);
+  await caller.doesNotHear(APP_TONE);
+  expect(caller.state).toBe('ringing');
+  expect(await openMicrophones(page)).toBe(0);
+  const [{ packetsReceived, packetsSent }] = await statsOf(page, 'transport');
+  expect(packetsReceived + packetsSent, 'only the handshake').toBeLessThan(20);
+
+  await network.forgetMappings();
+  await button(page, 'Answer').click();
+  await expectSoundBothWays(page, caller);
+});
+
+test('calls with the carrier use Opus with FEC, and dialling is not challenged', async ({
+  network,
+  openApp,
+  trunk,
+}) => {
+  const app = await openBehindNat(openApp);
+  const { page, received, accepted } = app;
+  async function expectFec() {
+    const [{ codecId }] = await statsOf(page, 'outbound-rtp');
+    expect((await statsOf(page, 'codec')).find(({ id }) => id === codecId)).toMatchObject({
+      mimeType: 'audio/opus',
+      sdpFmtpLine: expect.stringContaining('useinbandfec=1'),
+    });
+  }
+
+  const callee = await callCustomer(page, trunk, TONES.low);
+  expect(received(/^SIP\/2.0 401.*CSeq: \d+ INVITE/s)).toBe(0);
+  await expectFec();
+  await callee.hangUp();
+
+  const caller = await takeCall(app, trunk);
+  await expectFec();
+  await network.lose(LOSS_PERCENT);
+  await expect.poll(() => accepted('UPDATE'), 'the switch is offered FEC').toBe(1);
+  await expectSoundBothWays(page, caller);
+  expect(accepted('INVITE'), 'ICE was not restarted').toBe(1);
+});
 
 test('an answer into a dead socket connects, and a dead path ends the call after 15 s', async ({
   network,

@@ -5,7 +5,7 @@ import { system, takeVoipPush } from './native/callKeep';
 import { device, host, isIos, outside } from './native/device';
 import { capturing } from './native/mediaStreams';
 import { sip } from './native/network';
-import { sending } from './native/peerConnections';
+import { holdsAudioSession, sending } from './native/peerConnections';
 import type { Office } from './outside';
 import { killApp, openApp, openDialpad, openLink, signIn, startJavaScript } from './phone';
 import { press, see, type, until, views } from './screen';
@@ -51,6 +51,7 @@ function declineOnLockScreen() {
 
 async function expectTalking() {
   await until(() => expect(sending()).toEqual(['microphone']));
+  await until(() => expect(holdsAudioSession()).toBe(true));
   await until(() => expect(systemCalls()).toEqual([{ name: COLLEAGUE, state: 'active' }]));
 }
 
@@ -118,8 +119,10 @@ describe('a call to a killed app', () => {
 
     await callKilledApp();
     startJavaScript();
-    await untilReplied(180);
+    await untilReplied(183);
     await untilRinging();
+    expect(capturing()).toEqual([]);
+    expect(holdsAudioSession()).toBe(false);
     expect(callNotification.coversLockScreen).toBe(!isIos);
     expect([...device.storage.values()].join()).not.toContain(login.password);
     expect(device.keychain.get('sipLogin')?.value).toContain(login.password);

@@ -98,3 +98,10 @@ export const openMicrophones = (page: Page) =>
   page.evaluate(
     () => window.testAudio.microphones.filter((track) => track.readyState === 'live').length,
   );
+
+/** The latest connection's statistics of one type. */
+export const statsOf = (page: Page, wanted: RTCStatsType) =>
+  page.evaluate(async (type) => {
+    const report = await window.testAudio.connections.at(-1)?.getStats();
+    return [...(report?.values() ?? [])].filter((stats) => stats.type === type);
+  }, wanted);

@@ -29,6 +29,8 @@ const OPTIONS_BY_KIND: Record<DeviceKind, { aor: Options; endpoint: Options }> =
       // Ringback comes as early media, so that it follows the call's own audio route.
       inband_progress: 'yes',
       allow: '!all,opus,ulaw,vp8',
+      // Opus comes first whatever the caller uses, because G.711 has no way to mend a lost packet.
+      outgoing_call_offer_pref: 'local_merge',
       max_video_streams: String(SWITCH_CAMERAS),
       rtp_timeout: '15',
     },

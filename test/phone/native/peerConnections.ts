@@ -22,6 +22,10 @@ export const sending = () =>
     .flatMap(({ lines }) => lines)
     .flatMap(({ sentTrackId }) => tracks.get(sentTrackId ?? '')?.source ?? []);
 
+/** WebRTC takes the phone's audio session for any line that it has described as active. */
+export const holdsAudioSession = () =>
+  [...connections.values()].some(({ lines }) => lines.some(({ isActive }) => isActive));
+
 function newLine(peerConnectionId: number, kind: string, order: number) {
   const end = () => ({ id: randomUUID(), peerConnectionId, rtpParameters });
   return {
@@ -30,6 +34,7 @@ function newLine(peerConnectionId: number, kind: string, order: number) {
     peerConnectionId,
     mid: String(order),
     direction: 'sendrecv',
+    isActive: false,
     sentTrackId: null as string | null,
     sender: end(),
     receiver: { ...end(), track: newTrack(kind, 'remote', peerConnectionId) },
@@ -50,7 +55,7 @@ function addLine(id: number, kind: string) {
 }
 
 function describe(id: number, type: string): Description {
-  const sections = linesOf(id).flatMap(({ kind, mid, order }) => [
+  const sections = linesOf(id).flatMap(({ kind, mid, order, direction }) => [
     `m=${kind} 9 UDP/TLS/RTP/SAVPF ${CODECS[kind][0]}`,
     `c=IN IP4 ${LOOPBACK}`,
     `a=mid:${mid}`,
@@ -61,7 +66,7 @@ function describe(id: number, type: string): Description {
     'a=ice-ufrag:phone',
     'a=ice-pwd:no-check-is-ever-sent-with-it',
     'a=rtcp-mux',
-    'a=sendrecv',
+    `a=${direction}`,
   ]);
   const bundle = `a=group:BUNDLE ${linesOf(id)
     .map(({ mid }) => mid)
@@ -106,9 +111,14 @@ export const peerConnections = {
     linesOf(id).find(({ sender }) => sender.id === senderId)!.sentTrackId = trackId;
   },
 
+  async transceiverSetDirection(id: number, senderId: string, direction: string) {
+    linesOf(id).find(({ sender }) => sender.id === senderId)!.direction = direction;
+  },
+
   async peerConnectionSetLocalDescription(pcId: number, given: Description | null) {
     const sdp = given ?? describe(pcId, connections.get(pcId)!.hasRemoteOffer ? 'answer' : 'offer');
     const candidate = { candidate: CANDIDATE, sdpMLineIndex: 0 };
+    for (const line of linesOf(pcId)) line.isActive = line.direction !== 'inactive';
     reportState(pcId, 'local', sdp);
     host.send('peerConnectionGotICECandidate', { pcId, sdp, candidate });
     host.send('peerConnectionIceGatheringChanged', { pcId, sdp, iceGatheringState: 'complete' });

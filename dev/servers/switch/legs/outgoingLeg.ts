@@ -21,6 +21,7 @@ function quotable(name: string): string {
 
 export class OutgoingLeg extends SipLeg {
   private request?: Core.OutgoingInviteRequest;
+  private negotiation?: Promise<void>;
 
   /** A redirect leads only to `wayBack`, and without one counts as a refusal. */
   constructor(account: string, contact: Contact, presentation: Presentation, wayBack?: Contact) {
@@ -55,6 +56,9 @@ export class OutgoingLeg extends SipLeg {
     );
     this.endpoint.route(message.callId, peer);
     this.request = core.invite(message, {
+      onProgress: ({ message }) => {
+        if (message.body) this.takeAnswer(message.body).catch(this.fail);
+      },
       onAccept: (response) => void this.connect(response).catch(this.fail),
       onRedirect: () => {
         if (wayBack) this.invite(wayBack, presentation).catch(this.fail);
@@ -64,6 +68,11 @@ export class OutgoingLeg extends SipLeg {
     });
   }
 
+  /** As on Asterisk, the first SDP counts, also one that comes while the phone rings. */
+  private async takeAnswer(sdp: string): Promise<void> {
+    if (!this.hasEnded) await (this.negotiation ??= this.media.acceptAnswer(sdp));
+  }
+
   private async connect(response: Core.AckableIncomingResponseWithSession): Promise<void> {
     response.ack();
     // The answer crossed our CANCEL.
@@ -71,7 +80,7 @@ export class OutgoingLeg extends SipLeg {
 
     this.adopt(response.session);
     this.noteHold(response.message.body);
-    await this.media.acceptAnswer(response.message.body);
+    await this.takeAnswer(response.message.body);
     this.markAnswered();
   }
 }

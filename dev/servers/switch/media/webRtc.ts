@@ -6,7 +6,7 @@ import { RTCPeerConnection, usePCMU as pcmuCodec, useVP8 as vp8Codec } from 'wer
 import { logFault } from '../faults';
 import type { Media, MediaListener } from './media';
 import { Packetiser } from './packetiser';
-import { bundlingOnlyOpenSections, withoutCandidates } from './sdp';
+import { bundlingOnlyOpenSections, PCMU, withoutCandidates } from './sdp';
 import { VideoLines } from './videoLines';
 
 /** This switch does not measure the link, so a sender would otherwise creep up from 300 kbit/s. */
@@ -33,9 +33,12 @@ export function openWebRtc(address: string, listener: MediaListener): Media {
   const packets = new Packetiser();
   let iceRestarts = 0;
 
-  audio.onTrack.once((track) => {
-    track.onReceiveRtp.subscribe(({ payload }) => listener.onAudio(mulaw.decode(payload)));
+  // Not from the track: werift gives that only packets of a source that the SDP named, and an
+  // answer made while ringing names none.
+  audio.dtlsTransport.onRtp.subscribe(({ header, payload }) => {
+    if (header.payloadType === PCMU) listener.onAudio(mulaw.decode(payload));
   });
+  audio.dtlsTransport.onRtp.once(() => void audio.receiver.runRtcp());
 
   audio.dtlsTransport.onRtcp.subscribe(listener.onReport);
 

@@ -9,12 +9,14 @@ import { capture, isCaptureDenied, release } from '../device/capture';
 import { isAudible, type Call, type Ending } from '../machine/call';
 import type { Effect, LegClosure } from '../machine/events';
 import { dispatch, phoneState } from '../phone';
+import { connectWhileRinging, type Answer } from './earlyConnection';
 import type { Line } from './line';
 import { supervise } from './supervise';
 
 interface Leg {
   session?: RTCSession;
   microphone?: MediaStream;
+  answer?: Answer;
 }
 
 const CLOSING_STATUS: Record<LegClosure, number | undefined> = {
@@ -53,11 +55,11 @@ function attach(line: Line, id: string, leg: Leg, session: RTCSession): void {
 async function withMicrophone(
   id: string,
   leg: Leg,
-  signal: (microphone: MediaStream) => void,
+  signal: (microphone: MediaStream) => Promise<void> | void,
 ): Promise<void> {
   try {
     leg.microphone = await capture({ audio: true });
-    if (legs.get(id) === leg) signal(leg.microphone);
+    if (legs.get(id) === leg) await signal(leg.microphone);
     else release(leg.microphone);
   } catch (error) {
     const captureEnding = isCaptureDenied(error) ? 'microphoneDenied' : 'microphoneMissing';
@@ -81,21 +83,20 @@ function invite(line: Line, call: Call): void {
   });
 }
 
-function accept(line: Line, id: string): void {
+function accept(id: string): void {
   const leg = legs.get(id);
-  const session = leg?.session;
-  if (session) void withMicrophone(id, leg, (microphone) => line.accept(session, microphone));
+  if (leg) void withMicrophone(id, leg, (microphone) => leg.answer?.(microphone));
 }
 
-export function takeInvitation(line: Line, { session, request }: IncomingRTCSessionEvent): void {
+export function takeInvitation(line: Line, invitation: IncomingRTCSessionEvent): void {
+  const { session, request } = invitation;
   const switchCallId = request.getHeader(CALL_HEADER) ?? session.id;
   const id = callUuid(switchCallId);
   const { uri, display_name: name } = session.remote_identity;
   const number = /^\+?\d+$/.test(uri.user) ? uri.user : '';
 
-  if (legs.get(id)?.session?.isEstablished()) {
-    return session.terminate({ status_code: CLOSING_STATUS.busy });
-  }
+  const isAnswered = Boolean(legs.get(id)?.microphone);
+  if (isAnswered) return session.terminate({ status_code: CLOSING_STATUS.busy });
   // An app that registers afresh while ringing is rung again, and only the new leg can be answered.
   closeLeg(id, 'hangUp');
 
@@ -103,11 +104,17 @@ export function takeInvitation(line: Line, { session, request }: IncomingRTCSess
   legs.set(id, leg);
   attach(line, id, leg, session);
   dispatch({ type: 'invited', arrival: { id, switchCallId, number, name: name || null } });
+  if (session.isEnded()) return;
+  try {
+    leg.answer = connectWhileRinging(invitation, line.connectionSettings());
+  } catch {
+    reportEnd(id, leg, 'noLine');
+  }
 }
 
 export function performOnLeg(line: Line, effect: Effect): void {
   if (effect.do === 'invite') invite(line, effect.call);
-  if (effect.do === 'accept') accept(line, effect.id);
+  if (effect.do === 'accept') accept(effect.id);
   if (effect.do === 'closeLeg') closeLeg(effect.id, effect.as);
   if (effect.do === 'sendKeys') legs.get(effect.id)?.session?.sendDTMF(effect.keys, KEY_TIMING);
 }

@@ -12,7 +12,7 @@ const REQUEST_PENDING = 491;
  * Asterisk restarts ICE only for a list of candidates that differs from the last, and reads the
  * address 0.0.0.0 as hold. It learns the real address from the checks that reach it.
  */
-function withPlaceholderCandidate(sdp: string): string {
+export function withPlaceholderCandidate(sdp: string): string {
   const { address, discardPort } = NOWHERE;
   const foundation = Date.now();
   const candidate = `a=candidate:${foundation} 1 udp 1 ${address} ${discardPort} typ host`;

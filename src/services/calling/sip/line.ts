@@ -108,8 +108,8 @@ export class Line {
     });
   }
 
-  accept(session: RTCSession, mediaStream: MediaStream): void {
-    session.answer({ mediaStream, pcConfig: this.connectionSettings() });
+  connectionSettings(): RTCConfiguration {
+    return { iceServers: this.login?.iceServers ?? [] };
   }
 
   close(): void {
@@ -118,10 +118,6 @@ export class Line {
     clearTimeout(this.renewTimer);
     this.choice.stop();
     this.registration?.stop();
-  }
-
-  private connectionSettings(): RTCConfiguration {
-    return { iceServers: this.login?.iceServers ?? [] };
   }
 
   private async fetchLogin(): Promise<void> {

@@ -3,6 +3,8 @@
 import { WebSocketInterface } from 'jssip';
 
 export class LineSocket extends WebSocketInterface {
+  /** Read from what is sent, because JsSIP keeps the switch's challenges to itself. */
+  lastAuthorization = '';
   private readonly deadlines: ReturnType<typeof setTimeout>[] = [];
 
   /** After a network change the old socket can look open for minutes, and JsSIP would wait. */
@@ -19,6 +21,11 @@ export class LineSocket extends WebSocketInterface {
 
   noteReply(): void {
     for (const deadline of this.deadlines.splice(0)) clearTimeout(deadline);
+  }
+
+  override send(message: string): boolean {
+    this.lastAuthorization = /^Authorization: (.*)/m.exec(message)?.[1] ?? this.lastAuthorization;
+    return super.send(message);
   }
 
   override disconnect(): void {

@@ -17,6 +17,8 @@ export interface LinkSample {
   pathPackets: number;
   packets: number;
   lostPackets: number;
+  /** Ours that the switch has reported missing. */
+  lostSentPackets: number;
   jitterSec: number;
   roundTripSec: number;
 }
@@ -25,6 +27,7 @@ const NOTHING: LinkSample = {
   pathPackets: 0,
   packets: 0,
   lostPackets: 0,
+  lostSentPackets: 0,
   jitterSec: 0,
   roundTripSec: 0,
 };
@@ -36,6 +39,8 @@ export function sampleOf(report: RTCStatsReport): LinkSample {
       sample.packets += stats.packetsReceived ?? 0;
       sample.lostPackets += stats.packetsLost ?? 0;
       sample.jitterSec = stats.jitter ?? 0;
+    } else if (stats.type === 'remote-inbound-rtp' && stats.kind === 'audio') {
+      sample.lostSentPackets += stats.packetsLost ?? 0;
     } else if (stats.type === 'transport') {
       sample.pathPackets += stats.packetsReceived ?? 0;
       sample.roundTripSec = report.get(stats.selectedCandidatePairId)?.currentRoundTripTime ?? 0;

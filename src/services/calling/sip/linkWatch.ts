@@ -12,19 +12,26 @@ export interface LinkWatcher {
   linkChanged(link: LinkQuality): void;
 }
 
+interface Remedies {
+  giveUp(): void;
+  offerFec(): void;
+}
+
 const SAMPLE_EVERY_MS = 1000;
 const MEND_EVERY_MS = 4000;
+const BROKEN_STATES: RTCPeerConnectionState[] = ['disconnected', 'failed'];
 
 /** Returns the function that stops watching. */
 export function watchLink(
   line: Line,
   session: RTCSession,
   watcher: LinkWatcher,
-  onLost: () => void,
+  { giveUp, offerFec }: Remedies,
 ): () => void {
   const meter = createLinkMeter(Date.now());
   let reported: LinkQuality | undefined;
-  let isStalled = false;
+  // The path is made while the call rings, and may have broken since.
+  let isStalled = BROKEN_STATES.includes(session.connection.connectionState);
   let mendedAt = 0;
 
   function report(link: LinkQuality): void {
@@ -57,13 +64,16 @@ export function watchLink(
     const stats = await session.connection.getStats().catch(() => undefined);
     if (!stats || session.isEnded()) return;
 
-    const reading = meter(sampleOf(stats), Date.now());
-    if (reading.link === 'lost') return onLost();
+    const sample = sampleOf(stats);
+    const reading = meter(sample, Date.now());
+    if (reading.link === 'lost') return giveUp();
     isStalled = reading.isStalled;
     if (isStalled) mend();
+    else if (sample.lostSentPackets > 0) offerFec();
     report(line.isReady ? reading.link : 'reconnecting');
   }
 
+  restartIfStalled();
   const sampler = setInterval(takeSample, SAMPLE_EVERY_MS);
   const stopListening = line.onStatus(() =>
     line.isReady ? moveToNewSocket() : report('reconnecting'),

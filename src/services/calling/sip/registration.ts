@@ -5,6 +5,7 @@ import type { IncomingRTCSessionEvent, RTCSessionEvent } from 'jssip/lib/UA';
 
 import type { AppLine } from '#domain/api/calls';
 import { appServices } from '../../../config/appServices';
+import { authorise } from './digest';
 import { LineSocket } from './lineSocket';
 
 export interface RegistrationWatcher {
@@ -44,8 +45,6 @@ const REGISTRATION_LIFE_SEC = 120;
 const KEEP_ALIVE_MS = 20_000;
 /** Replacing a socket ends a call that is ringing out, so a routine ping is more patient. */
 const REPLY_DEADLINE_MS = { whenInDoubt: 3000, routine: 10_000 };
-/** Longer than any ring that the server asks for. */
-const LONGEST_RING_SEC = 300;
 const RECONNECT_SEC = { soonest: 1, latest: 8 };
 
 export function register(login: AppLine, watcher: RegistrationWatcher): Registration {
@@ -56,7 +55,6 @@ export function register(login: AppLine, watcher: RegistrationWatcher): Registra
     password: login.password,
     sockets: [socket],
     register_expires: REGISTRATION_LIFE_SEC,
-    no_answer_timeout: LONGEST_RING_SEC,
     connection_recovery_min_interval: RECONNECT_SEC.soonest,
     connection_recovery_max_interval: RECONNECT_SEC.latest,
     session_timers: false,
@@ -69,7 +67,10 @@ export function register(login: AppLine, watcher: RegistrationWatcher): Registra
     else if (socket.isConnected()) socket.replace();
   });
   agent.on('newRTCSession', (event: RTCSessionEvent) => {
-    if (event.originator === 'remote') watcher.invited(event);
+    if (event.originator === 'remote') return watcher.invited(event);
+    event.session.once('sending', ({ request }) =>
+      authorise(request, login, socket.lastAuthorization),
+    );
   });
   agent.start();
 

@@ -8,6 +8,7 @@ import type { Ending } from '../machine/call';
 import { boundIceWait } from './iceWait';
 import type { Line } from './line';
 import { watchLink, type LinkWatcher } from './linkWatch';
+import { enableFec } from './opusFec';
 
 export interface SessionWatcher extends LinkWatcher {
   connected(): void;
@@ -37,7 +38,8 @@ export function supervise(line: Line, session: RTCSession, watcher: SessionWatch
   }
 
   boundIceWait(session);
-  // An outgoing session has its connection from the start; an incoming one, once it is answered.
+  const offerFec = enableFec(session);
+  // An outgoing session has its connection from the start; an incoming one gets it after this.
   if (session.connection) cleanUps.push(playRemoteAudio(session.connection));
   session.on('peerconnection', (made) => cleanUps.push(playRemoteAudio(made.peerconnection)));
 
@@ -49,7 +51,7 @@ export function supervise(line: Line, session: RTCSession, watcher: SessionWatch
   });
   session.once('confirmed', () => {
     const giveUp = (): void => session.terminate({ cause: RTP_TIMEOUT });
-    cleanUps.push(watchLink(line, session, watcher, giveUp));
+    cleanUps.push(watchLink(line, session, watcher, { giveUp, offerFec }));
     watcher.connected();
   });
   session.on('failed', (event) => finish(failureOf(event)));

@@ -2,7 +2,13 @@
 
 import { createLinkMeter, type LinkSample } from '../linkMeter';
 
-const CLEAN = { packets: 0, lostPackets: 0, jitterSec: 0.01, roundTripSec: 0.05 };
+const CLEAN = {
+  packets: 0,
+  lostPackets: 0,
+  lostSentPackets: 0,
+  jitterSec: 0.01,
+  roundTripSec: 0.05,
+};
 
 type Samples = (second: number) => Partial<LinkSample>;
 
