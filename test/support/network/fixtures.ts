@@ -20,7 +20,7 @@ interface Fixtures {
 }
 
 /** Lets the phone's network reach a port that listens on loopback. */
-async function forward(port: number, address: string) {
+export async function forward(port: number, address: string) {
   const sockets = new Set<Socket>();
   const server = createServer({ noDelay: true }, (phone) => {
     sockets.add(phone);

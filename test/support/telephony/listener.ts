@@ -60,7 +60,8 @@ export class Listener {
       .map(({ at }) => at);
   }
 
-  private samplesSince(since: number, most = KEPT_FRAMES) {
+  /** The 20 ms frames that have arrived since then, of the last half minute. */
+  samplesSince(since: number, most = KEPT_FRAMES) {
     const recent = this.frames.slice(-most).filter(({ at }) => at >= since);
     return recent.map(({ pcmu }) => mulaw.decode(pcmu));
   }

@@ -29,7 +29,7 @@ export function loudness(samples: Int16Array) {
   return Math.sqrt(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
 }
 
-export function holdsTone(frame: Int16Array, hz: number) {
+export function amplitudeAt(frame: Int16Array, hz: number) {
   let inPhase = 0;
   let outOfPhase = 0;
   frame.forEach((sample, index) => {
@@ -37,7 +37,11 @@ export function holdsTone(frame: Int16Array, hz: number) {
     inPhase += sample * Math.cos(angle);
     outOfPhase += sample * Math.sin(angle);
   });
-  const amplitude = (2 * Math.hypot(inPhase, outOfPhase)) / frame.length;
+  return (2 * Math.hypot(inPhase, outOfPhase)) / frame.length;
+}
+
+export function holdsTone(frame: Int16Array, hz: number) {
+  const amplitude = amplitudeAt(frame, hz);
   const shareOfPower = amplitude ** 2 / 2 / loudness(frame) ** 2;
   return amplitude > FAINTEST_TONE && shareOfPower > SMALLEST_SHARE_OF_POWER;
 }
