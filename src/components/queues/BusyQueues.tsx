@@ -2,48 +2,77 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import type { Queue } from '#domain/model/callHandling';
 import { useOwnQueues } from '../../hooks/queues/useOwnQueues';
 import { useWaitingCallers, waitingText } from '../../hooks/queues/useWaitingCallers';
-import { SPACE } from '../../theme/metrics';
-import { Button } from '../ui/Button';
+import { CORNER, SPACE } from '../../theme/metrics';
+import { MOST_SCALE } from '../../theme/typography';
+import { bevelOf, themedStyles } from '../../theme/usePalette';
+import { Glyph } from '../ui/Glyph';
+import { Tap } from '../ui/Tap';
+import { Words } from '../ui/Words';
 
 function BusyQueue({ queue }: { queue: Queue }): ReactNode {
+  const styles = useStyles();
   const { navigate } = useNavigation();
   const callers = useWaitingCallers(queue.id);
   if (callers.rows.length === 0) return null;
+
+  const label = `${waitingText(callers)} in ${queue.name}`;
   return (
-    <Button
-      look="glass"
-      icon="hourglass"
-      label={`${waitingText(callers)} in ${queue.name}`}
+    <Tap
+      aria-label={label}
       accessibilityHint="Shows who is waiting and who is free"
       onPress={() => navigate('MyQueues')}
-      style={styles.button}
-    />
+      style={styles.chip}
+    >
+      <Glyph name="hourglass" tone="warning" size={16} />
+      <Words
+        kind="label"
+        tone="warning"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MOST_SCALE.frame}
+        style={styles.label}
+      >
+        {label}
+      </Words>
+      <Glyph name="chevron-forward" tone="quiet" size={16} />
+    </Tap>
   );
 }
 
-/** One line at most, and none while nobody waits, so that the dialpad keeps its room. */
 export function BusyQueues(): ReactNode {
+  const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.buttons}
-    >
+    <View style={styles.chips}>
       {useOwnQueues().rows.map((queue) => (
         <BusyQueue key={queue.id} queue={queue} />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  buttons: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
-  button: { flexGrow: 1, marginVertical: SPACE.xs },
-});
+const useStyles = themedStyles((palette) => ({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+  },
+  // Several share a line, so that the dialpad keeps its room.
+  chip: {
+    ...bevelOf(palette),
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginVertical: SPACE.hair,
+    paddingHorizontal: SPACE.row,
+    borderRadius: CORNER.control,
+    backgroundColor: palette.selected,
+  },
+  label: { flex: 1 },
+}));
