@@ -39,6 +39,7 @@ function assigneeChoices(conversation: Conversation): Choice<string | null>[] {
 export function TaskForm({ initial, taskId }: { initial: TaskValues; taskId?: string }): ReactNode {
   const chat = useChat();
   const navigation = useNavigation();
+  const [original] = useState(taskId ? { ...initial, taskId } : undefined);
   const [attaching, setAttaching] = useState(false);
   /** Picked here and not handed to the send queue, so they are deleted with the form. */
   const unclaimed = useRef<LocalFile[]>([]);
@@ -48,7 +49,7 @@ export function TaskForm({ initial, taskId }: { initial: TaskValues; taskId?: st
     schema,
     initial,
     async save(values) {
-      await saveTask(chat, values, taskId);
+      await saveTask(chat, values, original);
       const claimed = values.files.map(idOfFile);
       unclaimed.current = unclaimed.current.filter(({ id }) => !claimed.includes(id));
       navigation.goBack();

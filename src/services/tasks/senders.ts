@@ -22,6 +22,7 @@ import type { LocalFile } from '../media/localFiles';
 import type { OperationChanges } from '../sendQueue/operationChanges';
 import type { ItemContext, Sender } from '../sendQueue/sender';
 import { perform } from '../server';
+import { mergeTaskEdit, type TaskContent } from './mergeTaskEdit';
 
 type SavedTask = Envelope & { details: TaskDetails; files: LocalFile[]; keptFiles: SharedFile[] };
 
@@ -64,19 +65,30 @@ const task: Sender<SavedTask> = {
   ],
 };
 
+interface TaskEdit extends SavedTask {
+  taskId: string;
+  /** The task as its editor found it. An edit that an earlier version queued lacks it. */
+  from?: TaskContent;
+}
+
 // Only its author may write a task, so anyone else asks the server.
 
-const taskEdit: Sender<SavedTask & { taskId: string }> = {
+function writeEdit(stored: Task, edit: TaskEdit, uploaded: SharedFile[]): Promise<void> {
+  const { place, taskId, from = stored } = edit;
+  const edited = { ...edit.details, files: [...edit.keptFiles, ...uploaded] };
+  const { files, ...details } = mergeTaskEdit(stored, from, edited);
+  return stored.authorId === edit.userId
+    ? changeDocument(tasksOf(place), taskId, { ...details, ...withFiles(files) })
+    : perform('editTask', { conversationId: place.conversationId, taskId, details, files });
+}
+
+const taskEdit: Sender<TaskEdit> = {
   async send(edit, delivery) {
-    const { place, taskId, details } = edit;
-    const stored = await fetchDocument(tasksOf(place), taskId);
-    if (stored) {
-      const files = [...edit.keptFiles, ...(await uploadAll(edit, edit.files, delivery))];
-      if (delivery.signal.aborted) return;
-      await (stored.authorId === edit.userId
-        ? changeDocument(tasksOf(place), taskId, { ...details, ...withFiles(files) })
-        : perform('editTask', { conversationId: place.conversationId, taskId, details, files }));
-    }
+    const uploaded = await uploadAll(edit, edit.files, delivery);
+    // Read after the uploads, since they can take minutes.
+    const stored = await fetchDocument(tasksOf(edit.place), edit.taskId);
+    if (delivery.signal.aborted) return;
+    if (stored) await writeEdit(stored, edit, uploaded);
     await releaseFiles(edit, edit.files, delivery);
   },
 

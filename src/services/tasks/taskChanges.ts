@@ -11,11 +11,13 @@ function laneOf({ conversation }: Chat): { lane: string } {
   return { lane: `tasks:${conversation.id}` };
 }
 
-/** Without a `taskId` it adds a task. */
+type ShownContent = TaskDetails & { files: ShownFile[] };
+
+/** `original` is the task as its editor found it. Without one, a task is added. */
 export function saveTask(
   chat: Chat,
-  { files, ...details }: TaskDetails & { files: ShownFile[] },
-  taskId?: string,
+  { files, ...details }: ShownContent,
+  original?: ShownContent & { taskId: string },
 ): Promise<void> {
   const task = {
     ...envelopeOf(chat),
@@ -24,9 +26,11 @@ export function saveTask(
     keptFiles: files.filter((file) => 'key' in file),
   };
   const placement = { ...laneOf(chat), keepIfFailed: true };
-  return taskId
-    ? enqueue('taskEdit', { ...task, taskId }, placement)
-    : enqueue('task', task, { ...placement, receipt: ADDED });
+  if (!original) return enqueue('task', task, { ...placement, receipt: ADDED });
+
+  const { taskId, ...found } = original;
+  const from = { ...found, files: found.files.filter((file) => 'key' in file) };
+  return enqueue('taskEdit', { ...task, taskId, from }, placement);
 }
 
 export function setTaskDone(chat: Chat, taskId: string, done: boolean): Promise<void> {
