@@ -3,6 +3,7 @@
 import { withOrigin } from '#domain/model/call';
 import { useCallStore } from '../../stores/callStore';
 import { useDeviceContactsStore } from '../../stores/deviceContactsStore';
+import { isWide, useIsWide } from '../../theme/useIsWide';
 import { partyName } from '../contacts/partyName';
 import type { SystemCall } from './device/systemCall';
 import { systemCalls } from './device/systemCalls';
@@ -31,12 +32,15 @@ function mirror(): void {
   shownIds = liveIds;
   // Back to front, so that one call is held before the other takes over.
   [...live].reverse().forEach((call) => systemCalls.show(toSystemCall(call)));
-  systemCalls.coverLockScreen(live.some((call) => !minimised || call.phase === 'ringing'));
+  // In a wide window a call leaves the rest of the app in view, which a locked tablet must not show.
+  const fillsWindow = !isWide() && live.some((call) => !minimised || call.phase === 'ringing');
+  systemCalls.coverLockScreen(fillsWindow);
 }
 
 export function mirrorCallsOnDevice(): void {
   useCallStore.subscribe(mirror);
   useDeviceContactsStore.subscribe(mirror);
+  useIsWide.subscribe(mirror);
   systemCalls.onAction(dispatch);
   systemCalls.start();
 }
