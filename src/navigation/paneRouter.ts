@@ -6,6 +6,7 @@ import { shallow } from 'zustand/shallow';
 import { isWide } from '../theme/useIsWide';
 
 const LIST_ACTIONS = ['NAVIGATE', 'PUSH', 'GO_BACK'];
+const LEAVING_ACTIONS = ['GO_BACK', 'POP', 'POP_TO_TOP', 'REPLACE'];
 
 /** In a wide window, a list acts as if it were the top screen, so details do not pile up. */
 export function paneRouter<State extends NavigationState, Action extends NavigationAction>(
@@ -18,11 +19,12 @@ export function paneRouter<State extends NavigationState, Action extends Navigat
   return {
     getStateForAction(state, action, options) {
       const { source, type } = action;
+      const place = state.routes.findIndex(({ key }) => key === source);
+      // A screen that was closed during a slow save must not close or replace another when it ends.
+      if (source && place < 0 && LEAVING_ACTIONS.includes(type)) return state;
+
       // A tab's key is not in this stack. The tabs are its first screen.
-      const from = Math.max(
-        0,
-        state.routes.findIndex(({ key }) => key === source),
-      );
+      const from = Math.max(0, place);
       const opened = state.routes[from + 1];
       if (!isWide() || !source || !opened || !LIST_ACTIONS.includes(type)) {
         return stack.getStateForAction(state, action, options);

@@ -1,6 +1,11 @@
 // ─── Test: which screens are lists, and what their taps do ───────────────────
 
-import { CommonActions, StackRouter, type NavigationAction } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  StackRouter,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { Dimensions } from 'react-native';
 
 import { paneRouter } from '../paneRouter';
@@ -54,6 +59,14 @@ test('Back in a list closes it together with its detail', () => {
   const routes = after(900, screens, CommonActions.goBack(), 'AdminPeople');
   expect(routes.map(({ name }) => name)).toEqual(['Tabs', 'Admin']);
 });
+
+test.each([StackActions.replace('Conversation'), StackActions.popToTop(), CommonActions.goBack()])(
+  '$type from a screen that has closed changes nothing',
+  (action) => {
+    const routes = after(390, ['Tabs', 'Admin'], action, 'NewTeam');
+    expect(routes.map(({ name }) => name)).toEqual(['Tabs', 'Admin']);
+  },
+);
 
 test.each([
   [['Tabs'], 900, [0]],
