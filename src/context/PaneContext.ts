@@ -1,6 +1,6 @@
 // ─── Context: what a list has open beside it, in a wide window ───────────────
 
-import type { Route } from '@react-navigation/native';
+import { useIsFocused, type Route } from '@react-navigation/native';
 import { createContext, use } from 'react';
 
 export interface ListPane {
@@ -12,6 +12,12 @@ export const PaneContext = createContext<ListPane | null>(null);
 
 export function useIsListPane(): boolean {
   return use(PaneContext) !== null;
+}
+
+/** The top screen, or a list beside it. */
+export function useIsScreenShown(): boolean {
+  const isListPane = useIsListPane();
+  return useIsFocused() || isListPane;
 }
 
 /** `subject` is a route's name, or the id or number among its parameters. */

@@ -20,9 +20,10 @@ export function ExtensionRow({
   onRemove,
   ...rest
 }: ExtensionRowProps): ReactNode {
-  const { row, loading } = useExtension(extensionId);
+  const { row, loading, failure } = useExtension(extensionId);
   const cramped = useIsCramped();
-  const name = row?.name ?? (loading ? 'Loading…' : 'Deleted extension');
+  const whyMissing = failure ? 'Couldn’t load this person' : 'Deleted extension';
+  const name = row?.name ?? (loading ? 'Loading…' : whyMissing);
   return (
     <Row
       title={name}

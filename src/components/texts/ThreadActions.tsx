@@ -25,7 +25,6 @@ export function ThreadActions({
 }: ThreadActionsProps): ReactNode {
   const { country } = useAccount().company;
   const lines = useTextLines().rows;
-  const customer = useCustomerNumber(outsideNumber).row;
   const isCustomer = useCustomerNumber(outsideNumber).row !== null;
   const [choosing, setChoosing] = useState(false);
   if (!takesReplies(outsideNumber)) return null;
@@ -38,7 +37,6 @@ export function ThreadActions({
       ) : (
         <SaveCustomerButton round number={outsideNumber} />
       )}
-      {customer && <HistoryButton round number={outsideNumber} />}
       {lines.length > 1 && (
         <RoundButton
           icon="swap-horizontal"

@@ -10,17 +10,26 @@ interface AfterSheet {
   onGone(): void;
 }
 
+const LONGEST_EXIT_MS = 1000;
+
 /** iOS drops a picker or a sheet that is presented while a modal is still leaving. */
 export function useAfterSheet(): AfterSheet {
   const deferred = useRef<() => void>(undefined);
-  return {
-    afterwards(run) {
-      if (Platform.OS === 'ios') deferred.current = run;
-      else run();
-    },
-    onGone() {
-      deferred.current?.();
-      deferred.current = undefined;
-    },
-  };
+  const deadline = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function onGone(): void {
+    const run = deferred.current;
+    deferred.current = undefined;
+    clearTimeout(deadline.current);
+    run?.();
+  }
+
+  function afterwards(run: () => void): void {
+    if (Platform.OS !== 'ios') return run();
+    deferred.current = run;
+    // A sheet that had stepped aside for a question is gone already, and does not say so again.
+    deadline.current = setTimeout(onGone, LONGEST_EXIT_MS);
+  }
+
+  return { afterwards, onGone };
 }

@@ -3,16 +3,18 @@
 import type { Extension } from '#domain/model/extension';
 import { extensionsCoveredBy } from '#domain/queries/directory';
 import { awayAt } from '#domain/status';
+import { canCover } from '#domain/whereCallsGo';
 import { useAccount } from '../../context/AccountContext';
 import { useLiveList } from '../data/useLiveList';
 import { useNowAcross } from '../data/useNowAcross';
 import { useExtension } from '../directory/useExtension';
 
-/** Undefined unless the colleague is away and somebody still holds the covering extension. */
+/** Undefined unless the colleague is away and their calls go to somebody who is taking calls. */
 export function useCoverOf(colleague: Extension | null | undefined): Extension | undefined {
   const now = useNowAcross(colleague?.away?.until);
   const cover = useExtension(colleague && awayAt(colleague, now)?.coverId).row;
-  return cover?.userId ? cover : undefined;
+  const isCovering = canCover(cover, useNowAcross(cover?.away?.until, cover?.doNotDisturbUntil));
+  return cover && isCovering ? cover : undefined;
 }
 
 export function useCoveredColleagues(): { id: string; name: string; until: number }[] {

@@ -35,7 +35,7 @@ const BROWSER_CHECK: Check = {
   title: 'Keep this tab open',
   verdict: 'note',
   detail:
-    'A browser gets no pushes, so it rings only while Dialfinch is open in it, and shows no notifications. The phone app rings even when it’s closed.',
+    'A browser gets no pushes, so it rings only while Dialfinch is open in it, and notifies you only of a ringing call. The phone app rings even when it’s closed.',
 };
 
 export function passed(detail: string): Finding {

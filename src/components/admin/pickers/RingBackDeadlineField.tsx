@@ -20,7 +20,7 @@ export function RingBackDeadlineField<Values extends FieldValues, Valid>(
     <ChoiceField
       {...binding}
       label="Ring missed callers back within"
-      hint="After that, admins are alerted. If a receptionist has opening hours, only those count."
+      hint="After that, admins are alerted. If you have opening hours, only those count."
       choices={DEADLINES}
     />
   );
