@@ -13,7 +13,8 @@ test('a guest’s account can dial only the meeting code, and no emergency numbe
 }) => {
   const { host, dialIn } = await addMeetingCompany();
   const guest = await addGuest(host, await addMeeting(host), 'admitted');
-  const phone = await deskPhone(await performAs(guest, 'openLine', { deviceId: 'browser' }));
+  const { account, password } = await performAs(guest, 'openLine', { deviceId: 'browser' });
+  const phone = await deskPhone({ username: account, password });
   const statusOf = async (number: string) => (await phone.call(number)).ended();
 
   for (const number of ['999', '112', '101', dialIn])

@@ -24,6 +24,7 @@ import {
   pretendDialIn,
   takeSeat,
 } from '../support/meetings';
+import { addPushDevice } from '../support/push';
 import { database, findRow, refTo } from '../support/server';
 import { dialFrom } from '../support/switchEvents';
 
@@ -91,6 +92,17 @@ test('a guest’s account dials their own room and nothing else', async () => {
   const { step, end } = await dialFrom(account, '*82', { meetingId: other.id });
   expect(step).toEqual({ do: 'conference', room: meeting.roomName, video: true });
   await end();
+});
+
+test('the host is told of a guest who waits outside an empty meeting that is due', async () => {
+  const { host, meeting } = await addScene();
+  const tomorrows = await addMeeting(host, { startsAt: Date.now() + 86_400_000 });
+  const phone = await addPushDevice(host);
+
+  await addGuest(host, tomorrows, 'waiting', 'Early Bird');
+  await addGuest(host, meeting, 'waiting');
+  await phone.latestAlert();
+  expect(phone.alerts()).toMatchObject([{ body: 'Dana Okoro wants to join Spring range review' }]);
 });
 
 test('a denied guest may ask again, but not for ever', async () => {
