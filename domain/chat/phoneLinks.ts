@@ -12,6 +12,8 @@ const DATE_OR_TIME =
 const COMMA_BEFORE_DIGITS = /[,;](?=[,;\s]*[\d+(*#])/g;
 /** Pauses and keys, as in a meeting's dial-in: ",,1234567#,,654321#". */
 const POST_DIAL = /^#?(?:[,;]+[\d*#]+)+/;
+/** No country's numbers are shorter. */
+const FOUR_DIGITS = /(?:\p{Nd}\P{Nd}*){4}/u;
 
 /** With line breaks, which no number spans, so that every position stays as it was. */
 function blankedOut(text: string): string {
@@ -20,6 +22,9 @@ function blankedOut(text: string): string {
 }
 
 function bareNumbersIn(text: string, country: string): Span[] {
+  // The library parses every run of digits, which takes longer than drawing the message.
+  if (!FOUR_DIGITS.test(text)) return [];
+
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
   return (
     findPhoneNumbersInText(blankedOut(text), { defaultCountry, extended: true })

@@ -4,19 +4,23 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACE } from '../theme/metrics';
 import { bevelOf, themedStyles } from '../theme/usePalette';
 import { TabButton } from './TabButton';
 import { TABS, type TabName } from './tabs';
-import { useTabBadges } from './useTabBadges';
+import { useTabBadges, type TabBadges } from './useTabBadges';
 
-export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+function DockContent({
+  state,
+  navigation,
+  insets,
+  badges,
+}: BottomTabBarProps & { badges: TabBadges }): ReactNode {
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const badges = useTabBadges();
 
   return (
     <View
@@ -40,6 +44,12 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): Re
       </View>
     </View>
   );
+}
+
+const Dock = memo(DockContent);
+
+export function PillTabBar(bar: BottomTabBarProps): ReactNode {
+  return <Dock {...bar} badges={useTabBadges()} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -1,5 +1,7 @@
 // ─── Navigation: the counts on the tabs ──────────────────────────────────────
 
+import { useMemo } from 'react';
+
 import { useUnreadCounts } from '../hooks/messages/useUnreadCounts';
 import { useOpenRingBacks } from '../hooks/ringBack/useRingBacks';
 import type { TabName } from './tabs';
@@ -10,10 +12,15 @@ export interface TabBadge {
   counted?: string;
 }
 
-export function useTabBadges(): Partial<Record<TabName, TabBadge>> {
+export type TabBadges = Partial<Record<TabName, TabBadge>>;
+
+/** It stays the same object until a count changes, since every message touches the lists behind it. */
+export function useTabBadges(): TabBadges {
   const { voicemail, fax, chat, texts } = useUnreadCounts();
-  return {
-    Calls: { count: useOpenRingBacks().rows.length, counted: 'to ring back' },
-    Messages: { count: voicemail + fax + chat + texts },
-  };
+  const unread = voicemail + fax + chat + texts;
+  const waiting = useOpenRingBacks().rows.length;
+  return useMemo(
+    () => ({ Calls: { count: waiting, counted: 'to ring back' }, Messages: { count: unread } }),
+    [waiting, unread],
+  );
 }

@@ -3,14 +3,18 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Platform, type TextStyle } from 'react-native';
 
-export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+const TEXT_FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+
+/** Left to load its own font, each icon is drawn twice, and a browser loads the others again. */
+export const FONT_FILES = { ...TEXT_FONTS, ...Ionicons.font };
 
 /** A browser draws text at once and redraws it when the font arrives. A phone must wait for it. */
 export const SWAPS_FONTS: boolean = Platform.OS === 'web';
 
-function family(name: keyof typeof FONT_FILES): string {
+function family(name: keyof typeof TEXT_FONTS): string {
   return SWAPS_FONTS ? `${name}, system-ui, sans-serif` : name;
 }
 

@@ -1,7 +1,8 @@
 // ─── Theme: the palette in force, and styles made from it ────────────────────
 
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
+import { Appearance, StyleSheet, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 
 import { useAppearanceStore } from '../stores/appearanceStore';
 import { LIFT } from './metrics';
@@ -10,8 +11,12 @@ import { DAY, MIDNIGHT, type Palette } from './palettes';
 /** Call and meeting screens set NAVY here, and every shared part inside them follows. */
 export const PaletteOverride = createContext<Palette | null>(null);
 
+/** One listener for the app. `useColorScheme` would add one for every text and icon. */
+const useSystemScheme = create(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState(colorScheme));
+
 export function usePalette(): Palette {
-  const system = useColorScheme();
+  const system = useSystemScheme();
   const chosen = useAppearanceStore((state) => state.appearance);
   const scheme = chosen === 'system' ? system : chosen;
   return use(PaletteOverride) ?? (scheme === 'dark' ? MIDNIGHT : DAY);

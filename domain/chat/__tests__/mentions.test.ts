@@ -94,6 +94,7 @@ test.each([
   ['on 01.02.2027 10:30, 01/02/2027 1030 or 01-02-27 09.30-10.15', []],
   ['at 10:30 020 7946 0123', ['phone 020 7946 0123']],
   ['+33 1.99.00.12.34', ['phone +33 1.99.00.12.34']],
+  ['Niue: +683 4002', ['phone +683 4002']],
   ['“https://example.com/a”', ['link https://example.com/a']],
   ['‘example.com/a’ «example.com/b»', ['link example.com/a', 'link example.com/b']],
   ['「https://example.com/資料」を見て。', ['link https://example.com/資料']],

@@ -1,7 +1,7 @@
 // ─── Wide layout: the rail that replaces the tab bar ─────────────────────────
 
 import { CommonActions } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,7 @@ import { navigationRef } from '../navigationRef';
 import type { StackState } from '../route';
 import { TabButton } from '../TabButton';
 import { TABS, tabsOf } from '../tabs';
-import { useTabBadges } from '../useTabBadges';
+import { useTabBadges, type TabBadges } from '../useTabBadges';
 import { sectionOf, type Section } from './sections';
 import { showShortcutSheet } from './shortcuts';
 
@@ -40,11 +40,10 @@ function openSection(section: Section, { routes: [tabs] }: StackState): void {
   );
 }
 
-export function SideRail({ state }: { state: StackState }): ReactNode {
+function RailContent({ state, badges }: { state: StackState; badges: TabBadges }): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { user, company } = useAccount();
-  const badges = useTabBadges();
   const sections: Section[] =
     user.role === 'admin' ? [...tabsOf(company), 'Admin'] : tabsOf(company);
 
@@ -74,6 +73,12 @@ export function SideRail({ state }: { state: StackState }): ReactNode {
       )}
     </ScrollView>
   );
+}
+
+const Rail = memo(RailContent);
+
+export function SideRail({ state }: { state: StackState }): ReactNode {
+  return <Rail state={state} badges={useTabBadges()} />;
 }
 
 const useStyles = themedStyles((palette) => ({

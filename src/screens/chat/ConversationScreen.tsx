@@ -1,6 +1,6 @@
 // ─── Screen: a conversation ──────────────────────────────────────────────────
 
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { ChatGate } from '../../components/chat/ChatGate';
 import { Composer } from '../../components/chat/composer/Composer';
@@ -15,7 +15,7 @@ import { useThread } from '../../hooks/chat/useThread';
 import { useParams } from '../../navigation/useParams';
 
 /** It alone watches the draft, so a keystroke redraws no message. */
-function Reply({ hidden }: { hidden: boolean }): ReactNode {
+function ReplyContent({ hidden }: { hidden: boolean }): ReactNode {
   const { conversation, title } = useChat();
   const draft = useDraft(conversation.id);
   if (conversation.kind === 'direct' && conversation.memberIds.length < 2) {
@@ -23,6 +23,8 @@ function Reply({ hidden }: { hidden: boolean }): ReactNode {
   }
   return draft && <Composer draft={draft} hidden={hidden} />;
 }
+
+const Reply = memo(ReplyContent);
 
 /** A message can be deleted while it is selected. */
 function Footer({
