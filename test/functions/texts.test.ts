@@ -9,11 +9,14 @@ import { eventsAddress, postIncoming } from '#dev/servers/sms/events';
 import { textLinesOf, textsOf, textThreadsOf, threadIdOf } from '#domain/model/text';
 import { outgoingText } from '#domain/texts/thread';
 import { changeCompany } from '#functions/src/admin/company';
+import { closeNow } from '#functions/src/admin/openingHours';
 import { HAND_OVER_TEXT } from '#functions/src/texts/handOver';
 import { sendText } from '#functions/src/texts/sending';
 import { noteOutcome } from '#functions/src/texts/textWrites';
 import { performAs } from '../support/api';
+import { addDirectNumber } from '../support/company';
 import { addCustomer } from '../support/customers';
+import { firestoreTraffic } from '../support/firestoreTraffic';
 import { duringOutage } from '../support/outage';
 import { addPushDevice } from '../support/push';
 import { addCallRecord } from '../support/ringBacks';
@@ -170,6 +173,16 @@ test('a line follows who answers its number today, and the plan', async () => {
   await changeCompany(priya, { texting: false }, () => 'Turned texts off');
   expect(await line()).toBeUndefined();
   await expect(performAs(amara, 'sendText', draft())).rejects.toThrow('plan');
+});
+
+test('closing the company reads no more when it has more lines', async () => {
+  const { amara, priya } = office;
+  const closure = { until: Date.now() + 3_600_000, greetingId: null };
+  const readsToClose = async () => (await firestoreTraffic(() => closeNow(closure, priya))).reads;
+
+  const withOneLine = await readsToClose();
+  await Promise.all(Array.from({ length: 5 }, () => addDirectNumber(amara)));
+  expect(await readsToClose()).toBe(withOneLine);
 });
 
 test('a missed mobile caller is texted once a day, and only when the number says so', async () => {

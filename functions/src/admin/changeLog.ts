@@ -29,6 +29,9 @@ export interface Logged {
   firstTries?: FirstTry[];
 }
 
+/** These cannot alter who answers a number. Checking that takes a read for each of the numbers. */
+const KEEPS_ANSWERERS: ChangeSubject[] = ['company', 'rule', 'recording', 'greeting', 'music'];
+
 export function writeChange(
   transaction: Transaction,
   actor: Actor,
@@ -58,7 +61,7 @@ export async function makeChange<Outcome extends Logged>(
     return outcome;
   });
 
-  await refreshTextLines(actor.companyId);
+  if (!KEEPS_ANSWERERS.includes(subject)) await refreshTextLines(actor.companyId);
   await Promise.all((committed.firstTries ?? []).map((firstTry) => firstTry()));
   return committed;
 }

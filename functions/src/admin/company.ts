@@ -8,6 +8,7 @@ import { COMPANIES, type Company, type DestinationPolicy } from '#domain/model/c
 import { extensionsOf } from '#domain/model/extension';
 import { Refusal } from '#domain/refusal';
 import { findRow, refTo, requireRow } from '../core/database';
+import { refreshTextLines } from '../texts/lines';
 import { makeChange, type Actor, type Logged, type Scope } from './changeLog';
 import { editText, type FieldNames } from './changeText';
 import { COMPANY_EDIT, DESTINATION_POLICY_EDIT, SUPPORT_DESK_EDIT } from './editRules';
@@ -31,12 +32,13 @@ export async function reviseCompany(
   });
 }
 
-export function changeCompany(
+export async function changeCompany(
   actor: Actor,
   changes: Partial<Company>,
   describe: (before: Company) => string | null,
 ): Promise<void> {
-  return reviseCompany(actor, (before) => ({ changes, summary: describe(before) }));
+  await reviseCompany(actor, (before) => ({ changes, summary: describe(before) }));
+  if ('texting' in changes) await refreshTextLines(actor.companyId);
 }
 
 export function saveCompanyDetails(input: Edited<CompanyDetails>, admin: Actor): Promise<void> {

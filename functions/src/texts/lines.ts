@@ -98,7 +98,7 @@ export const REFRESH_TEXT_LINES: JobKind<{ companyId: string }> = {
   },
 };
 
-/** Follows every change to a company's set-up. */
+/** Follows each change to a company's set-up that can alter who answers a number. */
 export async function refreshTextLines(companyId: string): Promise<void> {
   const hasEverTexted = (await findRow(COMPANIES, companyId))?.texting !== undefined;
   if (hasEverTexted) await startJobOnce(REFRESH_TEXT_LINES, { companyId }, randomUUID());
