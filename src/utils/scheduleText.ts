@@ -33,6 +33,7 @@ export function scheduleText(schedule: Schedule): string {
   return `${daysText(days)}, ${start}–${end}${overnight ? ' the next day' : ''}`;
 }
 
+/** Empty when there are none. */
 export function openingHoursText(openingHours: Schedule[] = []): string {
-  return openingHours.map(scheduleText).join('; ') || 'Open at all hours';
+  return openingHours.map(scheduleText).join('; ');
 }

@@ -30,7 +30,7 @@ export function LineHoursFields({ kind }: { kind: 'receptionist' | 'queue' }): R
           control={control}
           name="followsCompanyHours"
           label="Use the company’s hours and holidays"
-          hint={openingHoursText(calendar?.openingHours)}
+          hint={openingHoursText(calendar?.openingHours) || 'The company has set no weekly hours.'}
         />
         {!followsCompanyHours && (
           <>

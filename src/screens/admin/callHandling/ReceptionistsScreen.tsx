@@ -19,7 +19,9 @@ function summaryOf(
   country: string,
 ): string {
   const number = numberId ? displayNumber(numberId, country) : 'No number of its own';
-  const hours = followsCompanyHours ? 'The company’s hours' : openingHoursText(openingHours);
+  const hours = followsCompanyHours
+    ? 'The company’s hours'
+    : openingHoursText(openingHours) || 'Open at all hours';
   return `${number} · ${countText(menu.length, 'choice')}\n${hours}`;
 }
 
