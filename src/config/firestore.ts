@@ -9,7 +9,7 @@ import {
 } from 'firebase/firestore';
 
 export function openFirestore(app: FirebaseApp): Firestore {
-  // Our own stores do the keeping. The default cache would show the next user this one's documents.
+  // Drop documents that nothing listens to, or the next user to sign in could be shown this one's.
   const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
   return initializeFirestore(app, { localCache });
 }

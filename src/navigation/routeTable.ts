@@ -44,7 +44,7 @@ export const MEMBER_ROUTES = {
 
 export const ADMIN_ROUTES = { ...MEMBER_ROUTES, ...adminRoutes };
 
-/** Screens that are not pushed on the stack: the tabs beside Calls, sign-in and the meeting room. */
+/** Screens and overlays that are not pushed on the stack, and stay out of a browser's first load. */
 export const FIXED_SCREENS = {
   Messages: () => MessagesTab,
   Contacts: () => ContactsTab,

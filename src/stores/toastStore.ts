@@ -14,7 +14,7 @@ export interface Toast {
   stays?: boolean;
 }
 
-export interface ShownToast extends Toast {
+interface ShownToast extends Toast {
   /** Counts toasts, so that each one gets its own entrance. */
   serial: number;
 }

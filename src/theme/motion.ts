@@ -3,5 +3,5 @@
 import { Platform } from 'react-native';
 
 // These use React Native's own Animated and PanResponder, so that a browser can ring before it has
-// fetched Reanimated and Gesture Handler, which weigh 200 kB.
+// fetched Reanimated, which is large.
 export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== 'web' };

@@ -25,7 +25,7 @@ export function ScreeningChoices({ call }: { call: Call }): ReactNode {
     setAccepted(true);
   }
 
-  // The two can talk before the server's news of it arrives.
+  // Show the controls at once, since the sound connects before the server reports the acceptance.
   if (accepted) return <CallControls call={call} />;
   return (
     <Stack gap="lg" style={styles.choices}>

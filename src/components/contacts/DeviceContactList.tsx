@@ -5,7 +5,8 @@ import { Linking, StyleSheet } from 'react-native';
 
 import { matchesContact, type DeviceContact } from '#domain/contacts/deviceContacts';
 import { useDeviceContacts } from '../../hooks/contacts/useDeviceContacts';
-import { loadDeviceContacts, requestDeviceContacts } from '../../services/contacts/deviceContacts';
+import { fixedList } from '../../hooks/data/fixedList';
+import { requestDeviceContacts } from '../../services/contacts/deviceContacts';
 import type { ContactAccess } from '../../stores/deviceContactsStore';
 import { showFailure } from '../../stores/toastStore';
 import { SPACE } from '../../theme/metrics';
@@ -70,14 +71,7 @@ export function DeviceContactList({ search, renderRow }: DeviceContactListProps)
   if (!access) return <Waiting />;
   return (
     <LiveList
-      list={{
-        rows,
-        hasMore: false,
-        loading: false,
-        failure: undefined,
-        retry: request,
-        loadMore: loadDeviceContacts,
-      }}
+      list={fixedList(rows)}
       renderRow={renderRow}
       empty={contacts.length > 0 ? NO_MATCH : WITHOUT_CONTACTS[access]}
       ListFooterComponent={

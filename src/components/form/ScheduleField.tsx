@@ -14,10 +14,10 @@ import { SwitchRow } from '../ui/SwitchRow';
 import { Words } from '../ui/Words';
 import { Labelled, type Binding } from './Labelled';
 import { MomentField } from './MomentField';
+import { OFFICE_HOURS } from './officeHours';
 import { toggled } from './toggled';
 
 const WEEKDAYS = 5;
-const OFFICE_HOURS = { start: '09:00', end: '17:00' };
 
 export function ScheduleField<Values extends FieldValues, Valid>({
   control,
@@ -33,7 +33,7 @@ export function ScheduleField<Values extends FieldValues, Valid>({
   const end = useController({ control, name: part('end') }).field;
   // Not derived from the times, or typing 00:00 would take the fields away.
   const [allDay, setAllDay] = useState(() => Boolean(schedule && isAllDay(schedule)));
-  const [typedHours, setTypedHours] = useState(OFFICE_HOURS);
+  const [typedHours, setTypedHours] = useState<Omit<Schedule, 'days'>>(OFFICE_HOURS);
 
   function changeAllDay(on: boolean): void {
     const hours = on ? ALL_DAY : typedHours;

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 
 import type { BadRow } from '#domain/import/listRows';
-import { fixedList } from '../../hooks/admin/fixedList';
+import { fixedList } from '../../hooks/data/fixedList';
 import type { ListedRow } from '../../services/import/listImport';
 import { LiveList } from '../list/LiveList';
 import type { BlankProps } from '../ui/Blank';

@@ -1,11 +1,12 @@
 // ─── List: every list in the app ─────────────────────────────────────────────
 
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Identified } from '#domain/collection';
 import type { LiveRows } from '../../hooks/data/useLiveList';
+import { useMoreWhile } from '../../hooks/data/useMoreWhile';
 import { useIsConnected } from '../../stores/networkStore';
 import { SPACE } from '../../theme/metrics';
 import { Waiting, type BlankProps } from '../ui/Blank';
@@ -35,9 +36,7 @@ export function LiveList<Row extends Identified>({
   const online = useIsConnected();
 
   // A search can leave too few rows to scroll, and then the end would never be reached.
-  useEffect(() => {
-    if (hasMore && rows.length < SCREENFUL) loadMore();
-  }, [rows, hasMore, loadMore]);
+  useMoreWhile(list, rows.length < SCREENFUL);
 
   if (rows.length === 0) {
     return (

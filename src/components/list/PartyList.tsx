@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { Identified } from '#domain/collection';
 import type { SearchedList } from '#domain/history/searchedLists';
+import { nothingToFetch } from '../../hooks/data/fixedList';
 import { usePartySearch, type FoundRows } from '../../hooks/history/usePartySearch';
 import { useIsConnected } from '../../stores/networkStore';
 import { Waiting, type BlankProps } from '../ui/Blank';
@@ -21,8 +22,6 @@ interface PartyListProps<Row> extends LiveListProps<Row> {
 }
 
 const TYPE_MORE = 'Type more of the name or number to find the rest.';
-
-function stay(): void {}
 
 function nothingFound({ hasMore, isVague, loadMore }: FoundRows<unknown>): BlankProps {
   const icon = 'search-outline';
@@ -76,7 +75,7 @@ export function PartyList<Row extends Identified>({
         <LiveList
           key="found"
           // A search reads its next page only when asked.
-          list={{ ...found, hasMore: false, loadMore: stay }}
+          list={{ ...found, hasMore: false, loadMore: nothingToFetch }}
           renderRow={whole.renderRow}
           empty={nothingFound(found)}
           ListFooterComponent={

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import { useQueues } from '../../hooks/myPhone/useQueues';
+import { useQueues } from '../../hooks/admin/useSetUpLists';
 import { ChoiceField, PillsField } from '../form/ChoiceField';
 import { ExtensionField } from '../form/ExtensionField';
 import { ScheduleField } from '../form/ScheduleField';

@@ -10,6 +10,7 @@ import { displayNumber } from '#domain/phoneDisplay';
 import { WHOLE_WEEK } from '#domain/ruleEditing';
 import { answeringRuleSchema } from '#domain/schemas/answeringRule';
 import { typedNumber } from '#domain/typedNumber';
+import { OFFICE_HOURS } from '../form/officeHours';
 
 const typedRule = answeringRuleSchema
   .pick({ name: true, schedule: true, action: true, ringSeconds: true })
@@ -29,7 +30,7 @@ type Target = Partial<Pick<AnsweringRule, 'targetE164' | 'targetId'>>;
 
 const NEW_RULE: RuleDetails = {
   name: '',
-  schedule: { days: [1, 2, 3, 4, 5], start: '09:00', end: '17:00' },
+  schedule: OFFICE_HOURS,
   action: 'ring_all',
   ringSeconds: DEFAULT_RING_SECONDS,
   targetE164: null,

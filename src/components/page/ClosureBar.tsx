@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { useClosure } from '../../hooks/cover/useClosure';
+import { useClosure } from '../../hooks/hours/useClosure';
 import { untilText } from '../../utils/timeText';
 import { StatusStrip } from './StatusStrip';
 

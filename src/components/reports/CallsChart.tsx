@@ -19,7 +19,7 @@ import { Words } from '../ui/Words';
 
 type Series = 'answered' | 'missed';
 
-export interface Bar {
+interface Bar {
   name: string;
   /** Short enough for the axis. */
   label: string;

@@ -7,7 +7,7 @@ import { CLOSING_REASONS, type ClosingReason, type RingBack } from '#domain/mode
 import { handlerAt, mayReopen } from '#domain/ringBack/handling';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/data/useAction';
-import { useRoughNow } from '../../hooks/ringBack/useRoughNow';
+import { useRoughNow } from '../../hooks/data/useRoughNow';
 import { perform } from '../../services/server';
 import { DirectorySheet } from '../directory/DirectorySheet';
 import { Button } from '../ui/Button';

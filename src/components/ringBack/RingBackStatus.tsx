@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { RingBack } from '#domain/model/ringBack';
 import { useAccount } from '../../context/AccountContext';
-import { useRoughNow } from '../../hooks/ringBack/useRoughNow';
+import { useRoughNow } from '../../hooks/data/useRoughNow';
 import { Words } from '../ui/Words';
 import { closingText, handlingText, isOverdue, waitText } from './ringBackText';
 

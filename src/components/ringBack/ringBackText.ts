@@ -39,7 +39,7 @@ export function closingText(closing: Closing): string {
   return `${REASONS[closing.reason]}. Closed by ${closing.by.name} ${whenText(closing.at)}`;
 }
 
-/** A promise or a message outweighs the tries that came after it. */
+/** Names a request to be rung back, or a voicemail, in preference to a later missed call. */
 export function triesText({ misses, tries }: RingBack): string {
   const telling = misses.find(({ how }) => how === 'asked' || how === 'voicemail') ?? misses[0];
   const lines = new Set(misses.flatMap(({ lineName }) => lineName ?? []));

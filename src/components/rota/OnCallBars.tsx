@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import type { Rota } from '#domain/model/rota';
 import { useAccount } from '../../context/AccountContext';
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
-import { useMyRotas } from '../../hooks/cover/useMyRotas';
-import { useTurn } from '../../hooks/cover/useTurn';
+import { useMyRotas } from '../../hooks/rota/useMyRotas';
+import { useTurn } from '../../hooks/rota/useTurn';
 import { untilText } from '../../utils/timeText';
 import { StatusStrip } from '../page/StatusStrip';
 

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 
 import { weekAt, WEEKS_AHEAD, type RotaWeek, type Turns } from '#domain/rotaWeeks';
 import { useAccount } from '../../context/AccountContext';
-import { useRoughNow } from '../../hooks/ringBack/useRoughNow';
+import { useRoughNow } from '../../hooks/data/useRoughNow';
 import { dateText } from '../../utils/timeText';
 import { ExtensionRow } from '../directory/ExtensionRow';
 import { Button } from '../ui/Button';

@@ -6,6 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CORNER } from '../../theme/metrics';
 import { FILLS, type Fill } from '../../theme/palettes';
 import { MOST_SCALE } from '../../theme/typography';
+import { badgeText } from '../../utils/badgeCount';
 import { Words } from './Words';
 
 interface CountBadgeProps {
@@ -13,8 +14,6 @@ interface CountBadgeProps {
   fill?: Fill;
   style?: StyleProp<ViewStyle>;
 }
-
-const MOST_SHOWN = 99;
 
 export function labelWithCount(
   label: string,
@@ -29,7 +28,7 @@ export function CountBadge({ count, fill = 'danger', style }: CountBadgeProps): 
   return (
     <View style={[styles.badge, { backgroundColor: FILLS[fill][0] }, style]}>
       <Words kind="tag" tone="onFill" maxFontSizeMultiplier={MOST_SCALE.frame}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {badgeText(count)}
       </Words>
     </View>
   );

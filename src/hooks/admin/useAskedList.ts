@@ -3,8 +3,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { Refusal } from '#domain/refusal';
+import { fixedList } from '../data/fixedList';
 import type { LiveRows } from '../data/useLiveList';
-import { fixedList } from './fixedList';
 
 /** Asks again when `queryKey` changes. `isSteady` shows the last answer until the next one comes. */
 export function useAskedList<Row>(

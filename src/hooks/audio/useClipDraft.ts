@@ -9,7 +9,7 @@ import { convertToClip, discardClip } from '../../services/audio/clips';
 import { discardFiles, type LocalFile } from '../../services/media/localFiles';
 import { showFailure } from '../../stores/toastStore';
 
-export type ClipDraft =
+type ClipDraft =
   /** With a file, sending it failed and can be tried again. */
   | { step: 'choosing'; failure?: unknown; file?: LocalFile }
   | { step: 'recording' }

@@ -3,10 +3,7 @@
 import { useMemo } from 'react';
 
 import type { Named } from '#domain/model/callEvent';
-import { queuesByName, receptionistsByName, sharedBoxesByName } from '#domain/queries/admin';
-import { rotasByName } from '#domain/queries/rotas';
-import { useAccount } from '../../context/AccountContext';
-import { useNamedList } from '../data/useNamedList';
+import { useQueues, useReceptionists, useRotas, useSharedBoxes } from '../admin/useSetUpLists';
 
 export interface SharedLine extends Named {
   kind: 'queue' | 'rota' | 'receptionist' | 'voicemailBox';
@@ -17,11 +14,10 @@ function asLines(kind: SharedLine['kind'], rows: Named[]): SharedLine[] {
 }
 
 export function useSharedLines(search: string): SharedLine[] {
-  const { id } = useAccount().company;
-  const { rows: queues } = useNamedList(queuesByName(id), search);
-  const { rows: rotas } = useNamedList(rotasByName(id), search);
-  const { rows: menus } = useNamedList(receptionistsByName(id), search);
-  const { rows: boxes } = useNamedList(sharedBoxesByName(id), search);
+  const { rows: queues } = useQueues(search);
+  const { rows: rotas } = useRotas(search);
+  const { rows: menus } = useReceptionists(search);
+  const { rows: boxes } = useSharedBoxes(search);
 
   return useMemo(
     () => [

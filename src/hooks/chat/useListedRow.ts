@@ -3,7 +3,7 @@
 import type { Collection, Identified } from '#domain/collection';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 
-/** What a list has shown can so be opened offline. */
+/** Looks among `rows` first, so that whatever a list has shown also opens offline. */
 export function useListedRow<Row extends Identified>(
   rows: Row[],
   collection: Collection<Row>,

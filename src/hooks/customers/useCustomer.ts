@@ -9,7 +9,7 @@ import {
 import { useAccount } from '../../context/AccountContext';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 
-export function useCustomer(customerId: string | null | undefined): LiveRow<Customer> {
+function useCustomer(customerId: string | null | undefined): LiveRow<Customer> {
   return useLiveDocument(customersOf(useAccount().company.id), customerId);
 }
 

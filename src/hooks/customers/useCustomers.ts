@@ -8,6 +8,7 @@ import { customersByName, customersWithSearchKey } from '#domain/queries/custome
 import { byName } from '#domain/search';
 import { useAccount } from '../../context/AccountContext';
 import { withoutRepeats } from '../../utils/withoutRepeats';
+import { nothingToFetch } from '../data/fixedList';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
 import { THUMB_PAUSE_MS, useSettled } from '../data/useSettled';
 
@@ -18,8 +19,6 @@ export interface FoundCustomers extends LiveRows<Customer> {
 
 /** Small, since every pause in the typing fetches a page, and a number has many pauses. */
 const PAGE_SIZES = { name: 10, number: 5 };
-
-function stay(): void {}
 
 /** A null search asks for nothing. */
 export function useCustomers(search: string | null): FoundCustomers {
@@ -43,7 +42,7 @@ export function useCustomers(search: string | null): FoundCustomers {
       rows,
       loading: asked.loading || key !== wantedKey,
       hasMore: false,
-      loadMore: stay,
+      loadMore: nothingToFetch,
       lookFurther: asked.hasMore ? asked.loadMore : null,
     };
   }, [atHand, asked, search, key, wantedKey]);

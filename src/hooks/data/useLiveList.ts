@@ -12,7 +12,7 @@ export interface LiveRows<Row> extends LiveStatus, Pages<Row> {
   loadMore(): void;
 }
 
-const PAGE_SIZE = 25;
+export const PAGE_SIZE = 25;
 
 function connect<Row extends Identified>(
   { query, pageSize }: { query: Query<Row>; pageSize: number },

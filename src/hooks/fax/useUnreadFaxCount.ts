@@ -2,10 +2,8 @@
 
 import { unreadFaxes } from '#domain/queries/fax';
 import { useAccount } from '../../context/AccountContext';
+import { MOST_COUNTED } from '../../utils/badgeCount';
 import { useLiveList } from '../data/useLiveList';
-
-/** One more than a badge can show. */
-const MOST_COUNTED = 100;
 
 export function useUnreadFaxCount(): number {
   const { company, extension } = useAccount();

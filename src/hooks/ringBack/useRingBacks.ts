@@ -8,11 +8,9 @@ import {
   openRingBacksFor,
 } from '#domain/queries/ringBacks';
 import { useAccount } from '../../context/AccountContext';
+import { MOST_COUNTED } from '../../utils/badgeCount';
 import { useLiveDocument, type LiveRow } from '../data/useLiveDocument';
 import { useLiveList, type LiveRows } from '../data/useLiveList';
-
-/** The badge shares the list's listener, and says "99+" from here on. */
-const MOST_COUNTED = 100;
 
 export function useOpenRingBacks(): LiveRows<RingBack> {
   const { companyId, extensionId, role } = useAccount().user;

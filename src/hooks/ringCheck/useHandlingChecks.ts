@@ -1,16 +1,13 @@
 // ─── Hook: whether the user’s own settings let a call through now ────────────
 
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-
-import { millisecondsInSecond } from 'date-fns/constants';
 
 import { pickAnsweringRule } from '#domain/answeringRules';
 import type { RuleAction } from '#domain/model/answeringRule';
 import { useAccount } from '../../context/AccountContext';
 import { failed, passed, type Check, type Finding } from '../../services/ringCheck/checks';
 import { untilText } from '../../utils/timeText';
-import { useSecondsSince } from '../calls/useSecondsSince';
+import { useRoughNow } from '../data/useRoughNow';
 import { useAnsweringRules } from '../myPhone/useAnsweringRules';
 import { useMyStatus } from '../status/useMyStatus';
 
@@ -48,8 +45,7 @@ function useRulesFinding(extensionId: string): Finding {
   const { navigate } = useNavigation();
   const { timeZone } = useAccount().company;
   const { rows, loading, failure, retry } = useAnsweringRules(extensionId);
-  const [openedAt] = useState(Date.now);
-  const now = openedAt + useSecondsSince(openedAt) * millisecondsInSecond;
+  const now = useRoughNow();
 
   if (failure) {
     const remedy = { label: 'Try again', run: retry };

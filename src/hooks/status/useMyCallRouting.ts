@@ -8,9 +8,9 @@ import { useAccount } from '../../context/AccountContext';
 import { useRouteTable } from '../../navigation/useRouteTable';
 import { useLiveDocument } from '../data/useLiveDocument';
 import { useNowAcross } from '../data/useNowAcross';
+import { useRoughNow } from '../data/useRoughNow';
 import { useExtension } from '../directory/useExtension';
 import { useAnsweringRules } from '../myPhone/useAnsweringRules';
-import { useRoughNow } from '../ringBack/useRoughNow';
 
 export type NamedRouting = CallRouting & {
   /** Completes "Calls go to …". */

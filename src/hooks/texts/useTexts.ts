@@ -12,14 +12,11 @@ import {
 } from '#domain/model/text';
 import { textsWith, threadsOnLines, threadsWith, unreadThreads } from '#domain/queries/texts';
 import { useAccount } from '../../context/AccountContext';
+import { MOST_COUNTED } from '../../utils/badgeCount';
 import { useLiveDocument } from '../data/useLiveDocument';
-import { useLiveList, type LiveRows } from '../data/useLiveList';
+import { PAGE_SIZE, useLiveList, type LiveRows } from '../data/useLiveList';
 import { useMergedList } from '../data/useMergedList';
 import { useTextLines } from './useTextLines';
-
-const PAGE_SIZE = 25;
-/** A badge says "99+" from here on. */
-const MOST_COUNTED = 100;
 
 function useAcrossLines<Row extends Identified>(
   queryOf: (companyId: string, lineIds: string[]) => Query<Row>,

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import type { Voicemail } from '#domain/model/voicemail';
 import { useAccount } from '../../context/AccountContext';
 import { queryOfBoxes, watchBoxes, type BoxesRequest } from '../../services/voicemail/watchBoxes';
-import { useRowsOfSource, type LiveRows } from '../data/useLiveList';
+import { PAGE_SIZE, useRowsOfSource, type LiveRows } from '../data/useLiveList';
 import { useLiveSource } from '../data/useLiveSource';
 import { useMyBoxes } from './useMyBoxes';
 
@@ -13,8 +13,6 @@ interface Selection extends Partial<Pick<BoxesRequest, 'unreadOnly' | 'deleted' 
   /** Without it, every box of the user's. */
   boxId?: string;
 }
-
-const PAGE_SIZE = 25;
 
 export function useVoicemails({ boxId, ...selection }: Selection = {}): LiveRows<Voicemail> {
   const companyId = useAccount().company.id;

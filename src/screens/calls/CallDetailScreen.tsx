@@ -3,15 +3,13 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
-import { timelineOf } from '#domain/callTimeline';
 import type { CallLog } from '#domain/model/call';
 import { eventsOfType } from '#domain/model/callEvent';
 import { MAX_BLOCKED_NUMBERS } from '#domain/model/user';
-import { displayNumber } from '#domain/phoneDisplay';
 import { Refusal } from '#domain/refusal';
 import { PartyHeading } from '../../components/call/PartyHeading';
 import { DIRECTIONS, outcomeText } from '../../components/calls/callLogLooks';
-import { CallTimeline } from '../../components/calls/CallTimeline';
+import { CallParticulars } from '../../components/calls/CallParticulars';
 import { CallVoicemail } from '../../components/calls/CallVoicemail';
 import { SaveCustomerButton } from '../../components/customers/SaveCustomerButton';
 import { FollowUp } from '../../components/history/FollowUp';
@@ -21,9 +19,7 @@ import { Scroller } from '../../components/page/Scroller';
 import { CallRecordingCard } from '../../components/recording/CallRecordingCard';
 import { ReturnedNote } from '../../components/ringBack/ReturnedNote';
 import { Fact } from '../../components/ui/Fact';
-import { Pane } from '../../components/ui/Pane';
 import { RoundButton } from '../../components/ui/RoundButton';
-import { Section } from '../../components/ui/Section';
 import { Stack } from '../../components/ui/Stack';
 import { useAccount } from '../../context/AccountContext';
 import { useCallLog } from '../../hooks/calls/useCallLog';
@@ -73,10 +69,8 @@ function Actions({ number }: { number: string }): ReactNode {
 }
 
 function Detail({ call }: { call: CallLog }): ReactNode {
-  const { country } = useAccount().company;
   const { direction, remoteE164, callerIdUsed } = call;
   const outcome = outcomeText(call);
-  const steps = timelineOf(call, country);
   const message = eventsOfType(call.events ?? [], 'messageLeft').at(-1);
   const [recorded] = eventsOfType(call.events ?? [], 'recordingStarted');
 
@@ -89,7 +83,7 @@ function Detail({ call }: { call: CallLog }): ReactNode {
       {recorded && <CallRecordingCard callId={recorded.callId} expected />}
       {message && <CallVoicemail message={message} />}
       <FollowUp kind="call" number={remoteE164} name={call.remoteName} at={call.startedAt} />
-      <Pane>
+      <CallParticulars call={call} businessE164={callerIdUsed}>
         <Fact name="When" value={momentText(call.startedAt)} />
         {direction !== 'missed' && (
           <>
@@ -101,18 +95,7 @@ function Detail({ call }: { call: CallLog }): ReactNode {
             <Fact name="Mode" value={call.mode === 'voip' ? 'VoIP' : 'Carrier'} />
           </>
         )}
-        {callerIdUsed && (
-          <Fact
-            name={direction === 'out' ? 'Caller ID' : 'They dialled'}
-            value={displayNumber(callerIdUsed, country)}
-          />
-        )}
-      </Pane>
-      {steps.length > 0 && (
-        <Section title="How it was handled">
-          <CallTimeline steps={steps} />
-        </Section>
-      )}
+      </CallParticulars>
     </Scroller>
   );
 }

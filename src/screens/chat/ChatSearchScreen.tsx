@@ -14,7 +14,7 @@ import { useMoreWhile } from '../../hooks/data/useMoreWhile';
 import { useParams } from '../../navigation/useParams';
 
 export function ChatSearchScreen(): ReactNode {
-  const onlyId = useParams<'ChatSearch'>()?.conversationId;
+  const onlyId = useParams<'ChatSearch'>().conversationId;
   const { user } = useAccount();
   const [words, setWords] = useState('');
   const own = useConversations(onlyId ? [onlyId] : []);

@@ -67,7 +67,7 @@ export function AnsweringRulesScreen(): ReactNode {
               title="In order"
               hint={`The first rule that matches wins. Times are in ${company.timeZone.replaceAll('_', ' ')}.`}
             >
-              {rules.map((rule, index) => (
+              {rules.map((rule) => (
                 <RuleRow
                   key={rule.id}
                   rule={rule}

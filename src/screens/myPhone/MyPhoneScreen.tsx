@@ -13,9 +13,9 @@ import { LinkRow } from '../../components/ui/LinkRow';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAccount } from '../../context/AccountContext';
-import { useMyRotas } from '../../hooks/cover/useMyRotas';
+import { useQueues } from '../../hooks/admin/useSetUpLists';
 import { useCallHandling } from '../../hooks/myPhone/useCallHandling';
-import { useQueues } from '../../hooks/myPhone/useQueues';
+import { useMyRotas } from '../../hooks/rota/useMyRotas';
 import { countText } from '../../utils/countText';
 
 function IncomingSection({ extension }: { extension: Extension }): ReactNode {

@@ -13,7 +13,7 @@ import type { BlankProps } from '../../components/ui/Blank';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
-import { useMyRotas } from '../../hooks/cover/useMyRotas';
+import { useMyRotas } from '../../hooks/rota/useMyRotas';
 
 const TITLE = 'On call';
 

@@ -7,8 +7,7 @@ import { z } from 'zod';
 import { typedNumber } from '#domain/typedNumber';
 import { RecipientField } from '../../components/contacts/RecipientField';
 import { FormPage } from '../../components/form/FormPage';
-import { Pending } from '../../components/list/Pending';
-import { Page } from '../../components/page/Page';
+import { MissingPage } from '../../components/page/MissingPage';
 import { NO_LINE } from '../../components/texts/noLine';
 import { useAccount } from '../../context/AccountContext';
 import { useSubmission } from '../../hooks/form/useSubmission';
@@ -25,11 +24,7 @@ export function NewTextScreen(): ReactNode {
   });
 
   if (lines.rows.length === 0) {
-    return (
-      <Page title="New text">
-        <Pending status={lines} empty={NO_LINE} />
-      </Page>
-    );
+    return <MissingPage title="New text" status={lines} empty={NO_LINE} />;
   }
   return (
     <FormPage title="New text" submission={submission} submitLabel="Continue">

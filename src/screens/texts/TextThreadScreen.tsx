@@ -5,7 +5,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 
 import type { TextThread } from '#domain/model/text';
 import { displayNumber } from '#domain/phoneDisplay';
-import { Pending } from '../../components/list/Pending';
+import { MissingPage } from '../../components/page/MissingPage';
 import { Page } from '../../components/page/Page';
 import { NO_LINE } from '../../components/texts/noLine';
 import { TextComposer } from '../../components/texts/TextComposer';
@@ -71,9 +71,11 @@ export function TextThreadScreen(): ReactNode {
   if (!line) {
     const loading = lines.loading || (!from && lines.rows.length > 0);
     return (
-      <Page title={name}>
-        <Pending status={{ ...lines, loading }} empty={from ? NOT_YOUR_LINE : NO_LINE} />
-      </Page>
+      <MissingPage
+        title={name}
+        status={{ ...lines, loading }}
+        empty={from ? NOT_YOUR_LINE : NO_LINE}
+      />
     );
   }
   const ends = { businessE164: line.id, outsideNumber: number };

@@ -3,7 +3,7 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { millisecondsInWeek } from 'date-fns/constants';
 
-// By default news waits for a timer, behind whatever else is due.
+// Tell subscribers of a change straight away. Left alone, react-query would do it on a timer.
 notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({

@@ -3,8 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useClosure } from '../../../hooks/cover/useClosure';
 import { useAction } from '../../../hooks/data/useAction';
+import { useClosure } from '../../../hooks/hours/useClosure';
 import { perform } from '../../../services/server';
 import { untilText } from '../../../utils/timeText';
 import { Button } from '../../ui/Button';

@@ -5,12 +5,12 @@ import { useFieldArray, useFormContext } from 'react-hook-form';
 
 import { MAX_OPENING_PERIODS, type Calendar } from '#domain/model/calendar';
 import type { Schedule } from '#domain/schemas/fields';
+import { OFFICE_HOURS } from '../../form/officeHours';
 import { ScheduleField } from '../../form/ScheduleField';
 import { Button } from '../../ui/Button';
 import { Pane } from '../../ui/Pane';
 import { SwitchRow } from '../../ui/SwitchRow';
 
-const OFFICE_HOURS: Schedule = { days: [1, 2, 3, 4, 5], start: '09:00', end: '17:00' };
 const SATURDAY_MORNING: Schedule = { days: [6], start: '09:00', end: '13:00' };
 
 export function HoursField(): ReactNode {

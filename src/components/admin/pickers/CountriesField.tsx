@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { fixedList } from '../../../hooks/admin/fixedList';
+import { fixedList } from '../../../hooks/data/fixedList';
 import type { Binding } from '../../form/Labelled';
 import { toggled } from '../../form/toggled';
 import { Button } from '../../ui/Button';

@@ -11,7 +11,7 @@ import { OptionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 
-export interface Picker {
+interface Picker {
   /** Sets the field and closes the sheet. */
   pick(value: unknown): void;
   close(): void;

@@ -15,7 +15,7 @@ interface Purpose {
   script(companyName: string): string;
 }
 
-export const GREETING_PURPOSES = {
+const GREETING_PURPOSES = {
   welcome: {
     kind: 'receptionist',
     name: 'Welcome',

@@ -9,8 +9,8 @@ import { ListPage } from '../../../components/admin/ListPage';
 import { SUBJECT_ICONS } from '../../../components/admin/subjectIcons';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { useRotas } from '../../../hooks/admin/useSetUpLists';
-import { useTurn } from '../../../hooks/cover/useTurn';
 import { useExtension } from '../../../hooks/directory/useExtension';
+import { useTurn } from '../../../hooks/rota/useTurn';
 import { untilText } from '../../../utils/timeText';
 
 function RotaRow({ rota }: { rota: Rota }): ReactNode {

@@ -15,8 +15,8 @@ import { Fact } from '../../../components/ui/Fact';
 import { Pane } from '../../../components/ui/Pane';
 import { Section } from '../../../components/ui/Section';
 import { useAccount } from '../../../context/AccountContext';
-import { fixedList } from '../../../hooks/admin/fixedList';
 import { useEditor } from '../../../hooks/admin/useEditor';
+import { fixedList } from '../../../hooks/data/fixedList';
 import { perform } from '../../../services/server';
 
 export function CompanyScreen(): ReactNode {

@@ -2,32 +2,27 @@
 
 import type { ReactNode } from 'react';
 
-import { timelineOf } from '#domain/callTimeline';
 import { localTimeOf } from '#domain/localTime';
 import { eventsOfType } from '#domain/model/callEvent';
 import { callRecordsOf, type CallRecord } from '#domain/model/callRecord';
-import { displayNumber } from '#domain/phoneDisplay';
 import { handlingText, kindText } from '#domain/reports/callText';
 import { dateText } from '#domain/reports/periods';
 import { PartyHeading } from '../../../components/call/PartyHeading';
-import { CallTimeline } from '../../../components/calls/CallTimeline';
+import { CallParticulars } from '../../../components/calls/CallParticulars';
 import { HistoryButton } from '../../../components/history/HistoryButton';
 import { Pending } from '../../../components/list/Pending';
 import { Page } from '../../../components/page/Page';
 import { Scroller } from '../../../components/page/Scroller';
 import { CallRecordingCard } from '../../../components/recording/CallRecordingCard';
 import { Fact } from '../../../components/ui/Fact';
-import { Pane } from '../../../components/ui/Pane';
-import { Section } from '../../../components/ui/Section';
 import { useAccount } from '../../../context/AccountContext';
 import { useLiveDocument } from '../../../hooks/data/useLiveDocument';
 import { useParams } from '../../../navigation/useParams';
 import { lengthInUnits } from '../../../utils/timeText';
 
 function Detail({ call }: { call: CallRecord }): ReactNode {
-  const { country, timeZone } = useAccount().company;
+  const { timeZone } = useAccount().company;
   const { direction, outsideE164, businessE164, returned, talkSec } = call;
-  const steps = timelineOf(call, country);
   const wasRecorded = eventsOfType(call.events, 'recordingStarted').some(
     ({ callId }) => callId === call.id,
   );
@@ -45,7 +40,7 @@ function Detail({ call }: { call: CallRecord }): ReactNode {
         </>
       )}
       <CallRecordingCard callId={call.id} expected={wasRecorded} />
-      <Pane tabIndex={0}>
+      <CallParticulars call={call} businessE164={businessE164} tabIndex={0}>
         <Fact name="When" value={onCompanyClock(call.startedAt)} />
         <Fact name="Outcome" value={handlingText(call)} />
         {returned && (
@@ -55,18 +50,7 @@ function Detail({ call }: { call: CallRecord }): ReactNode {
           <Fact name="Wait" value={lengthInUnits(call.waitSec)} />
         )}
         {talkSec > 0 && <Fact name="Talk time" value={lengthInUnits(talkSec)} />}
-        {businessE164 && (
-          <Fact
-            name={direction === 'out' ? 'Caller ID' : 'They dialled'}
-            value={displayNumber(businessE164, country)}
-          />
-        )}
-      </Pane>
-      {steps.length > 0 && (
-        <Section title="How it was handled">
-          <CallTimeline steps={steps} />
-        </Section>
-      )}
+      </CallParticulars>
     </Scroller>
   );
 }

@@ -2,7 +2,7 @@
 
 import { turnAt, type Turn, type Turns } from '#domain/rotaWeeks';
 import { useAccount } from '../../context/AccountContext';
-import { useRoughNow } from '../ringBack/useRoughNow';
+import { useRoughNow } from '../data/useRoughNow';
 
 export function useTurn(rota: Turns): Turn {
   return turnAt(rota, useRoughNow(), useAccount().company.timeZone);
