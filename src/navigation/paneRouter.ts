@@ -6,7 +6,7 @@ import { shallow } from 'zustand/shallow';
 import { isWide } from '../theme/useIsWide';
 
 const LIST_ACTIONS = ['NAVIGATE', 'PUSH', 'GO_BACK'];
-const LEAVING_ACTIONS = ['GO_BACK', 'POP', 'POP_TO_TOP', 'REPLACE'];
+const LEAVING_ACTIONS = ['GO_BACK', 'POP', 'POP_TO', 'POP_TO_TOP', 'REPLACE'];
 
 /** In a wide window, a list acts as if it were the top screen, so details do not pile up. */
 export function paneRouter<State extends NavigationState, Action extends NavigationAction>(

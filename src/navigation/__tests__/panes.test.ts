@@ -60,13 +60,15 @@ test('Back in a list closes it together with its detail', () => {
   expect(routes.map(({ name }) => name)).toEqual(['Tabs', 'Admin']);
 });
 
-test.each([StackActions.replace('Conversation'), StackActions.popToTop(), CommonActions.goBack()])(
-  '$type from a screen that has closed changes nothing',
-  (action) => {
-    const routes = after(390, ['Tabs', 'Admin'], action, 'NewTeam');
-    expect(routes.map(({ name }) => name)).toEqual(['Tabs', 'Admin']);
-  },
-);
+test.each([
+  StackActions.replace('Conversation'),
+  StackActions.popTo('Conversation'),
+  StackActions.popToTop(),
+  CommonActions.goBack(),
+])('$type from a screen that has closed changes nothing', (action) => {
+  const routes = after(390, ['Tabs', 'Admin'], action, 'NewTeam');
+  expect(routes.map(({ name }) => name)).toEqual(['Tabs', 'Admin']);
+});
 
 test.each([
   [['Tabs'], 900, [0]],
