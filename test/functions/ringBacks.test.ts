@@ -1,6 +1,7 @@
 // ─── Test: sharing, claiming, closing and reopening callers to ring back ─────
 
 import { missedRecord, placedRecord } from '#dev/seed/outsideCalls';
+import { settingsOfQueue } from '#domain/model/callHandling';
 import { named } from '#domain/callFlow/flow/events';
 import { callRecordsOf } from '#domain/model/callRecord';
 import { ringBacksOf } from '#domain/model/ringBack';
@@ -53,7 +54,10 @@ test('it follows the line’s members, and an assignee who leaves loses it', asy
   expect((await entry()).readerIds).toContain(other.extensionId);
   expect(await phone.latestAlert()).toMatchObject({ target: { opens: 'ringBack', number } });
 
-  await performAs(admin, 'saveQueue', { ...queue, memberExtensionIds: [sam.extensionId] });
+  await performAs(admin, 'saveQueue', {
+    ...settingsOfQueue(queue),
+    memberExtensionIds: [sam.extensionId],
+  });
   await performAs(admin, 'removePerson', { userId: other.id });
   await eventually(async () => (await entry()).assignee === null);
   expect((await entry()).readerIds).toEqual([sam.extensionId]);
