@@ -1,9 +1,11 @@
 // ─── Test: ringing an on-call rota ───────────────────────────────────────────
 
 import { answerersOf } from '../../answerers';
+import { CALL_CUT_OFF } from '../../model/call';
 import { missIn } from '../../ringBack/miss';
 import { TRUNK } from '../../switchContract/events';
 import { runTrial } from '../engine/trial';
+import { cutOffCall } from '../engine/vanished';
 import { COMPANY_ID, Office, SHARED_BOX_ID, type Worker } from './office';
 import { callIn, MONDAY_8PM, pathOf, type PretendCall } from './pretendCall';
 
@@ -80,6 +82,15 @@ test('a mobile must press a key, sees the company’s number, and is never shown
   ]);
   expect(call.path).toMatch(/answered by Robin$/);
   expect(JSON.stringify(call.records)).not.toContain(MOBILE);
+});
+
+test('no quiet hours keep the person on call from hearing that their call was cut off', async () => {
+  const call = await callRota();
+  await call.answer(robin.desk);
+  await call.pass(30).change((flow) => cutOffCall(flow, call.now));
+  expect(call.effectsOf('alertMissedCall')).toMatchObject([
+    { userId: robin.user.id, isOnCall: true, alert: { title: CALL_CUT_OFF } },
+  ]);
 });
 
 test('a call that a backup takes is missed by nobody', async () => {

@@ -1,5 +1,7 @@
 // ─── Tests: park and pick-up ─────────────────────────────────────────────────
 
+import { CALL_CUT_OFF } from '../../model/call';
+import { cutOffCall } from '../engine/vanished';
 import { Office, type Worker } from './office';
 import { callIn, CUSTOMER } from './pretendCall';
 import { PretendSwitch } from './pretendSwitch';
@@ -72,3 +74,21 @@ test('a call that is left parked rings back', async () => {
   expect(exchange.rowOf(robin)).toMatchObject({ state: 'ringing', returnedFrom: 'park' });
   expect(exchange.call.records.parkedCalls).toEqual([]);
 });
+
+test.each(['park', 'queue'])(
+  'whoever left a caller in a %s is offered Call back if the switch dies',
+  async (place) => {
+    const to = { kind: 'queue', target: office.addQueue([sam]).id } as const;
+    sam.extension.liveCallIds = ['another'];
+    exchange.answer('robin');
+    await exchange.command(
+      robin,
+      place === 'park' ? { kind: 'park' } : { kind: 'transferToLine', to },
+    );
+
+    const { call } = exchange;
+    await call.pass(10).change((flow) => cutOffCall(flow, call.now));
+    const alert = { title: CALL_CUT_OFF, body: expect.stringContaining('900123') };
+    expect(call.effectsOf('alertMissedCall')).toMatchObject([{ userId: robin.user.id, alert }]);
+  },
+);

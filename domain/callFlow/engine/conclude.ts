@@ -9,6 +9,7 @@ import { fileRecording, followRecordingPolicy } from '../flow/recorder';
 import { callLogsFor } from '../records/callLog';
 import type { Call, Leg, Participant } from '../state/call';
 import { isLive } from '../state/selectors';
+import { alertToCall } from './callAlerts';
 
 async function alertIfMissed(flow: Flow, participant: Participant): Promise<void> {
   const row = callLogsFor(flow.call, participant).at(-1);
@@ -17,17 +18,9 @@ async function alertIfMissed(flow: Flow, participant: Participant): Promise<void
   const { country } = await companyOf(flow);
   const { onCallFor } = participant;
   participant.alertIfMissed = false;
-  flow.effects.push({
-    kind: 'alertMissedCall',
-    userId: participant.userId,
-    callLogId: row.id,
-    earlierAlerts: participant.missedAlerts++,
-    ...(onCallFor && { isOnCall: true }),
-    alert: {
-      title: onCallFor ? `Nobody answered for ${onCallFor}` : 'Missed call',
-      body: row.remoteName ?? displayNumber(row.remoteE164, country),
-      target: { opens: 'call', callLogId: row.id },
-    },
+  alertToCall(flow, participant, row.id, {
+    title: onCallFor ? `Nobody answered for ${onCallFor}` : 'Missed call',
+    body: row.remoteName ?? displayNumber(row.remoteE164, country),
   });
 }
 

@@ -6,8 +6,9 @@ import type { EventOf } from '../../switchContract/events';
 import { recordEvent } from '../flow/events';
 import { companyOf, type Flow } from '../flow/flow';
 import { recordIdOf } from '../records/recordId';
-import type { Leg, Participant } from '../state/call';
-import { findParticipant } from '../state/selectors';
+import type { Call, Leg, Participant } from '../state/call';
+import { findParticipant, isLive } from '../state/selectors';
+import { alertToCall } from './callAlerts';
 
 /** The Q.850 cause with which Asterisk ends a leg whose sound has stopped. */
 const MEDIA_TIME_OUT = 44;
@@ -15,27 +16,24 @@ const MEDIA_TIME_OUT = 44;
 const SAME_MOMENT_MS = 1000;
 
 async function offerCallBack(flow: Flow, participant: Participant): Promise<void> {
-  const { userId, remote } = participant;
-  if (!userId) return;
-
+  const { remote } = participant;
   const who = remote.name ?? displayNumber(remote.number, (await companyOf(flow)).country);
-  const callLogId = recordIdOf(flow.call, participant);
-  flow.effects.push({
-    kind: 'alertMissedCall',
-    userId,
-    callLogId,
-    earlierAlerts: participant.missedAlerts++,
-    alert: {
-      title: CALL_CUT_OFF,
-      body: remote.number ? `${who}. Open this to call back.` : who,
-      target: { opens: 'call', callLogId },
-    },
+  alertToCall(flow, participant, recordIdOf(flow.call, participant), {
+    title: CALL_CUT_OFF,
+    body: remote.number ? `${who}. Open this to call back.` : who,
   });
+}
+
+/** For a caller who was parked or transferred and is now alone, whoever spoke to them last. */
+function legsToTell({ legs }: Call, lost: Leg[]): Leg[] {
+  const staff = legs.filter(({ extensionId }) => extensionId);
+  const isAttended = staff.some((leg) => isLive(leg) || lost.includes(leg));
+  return isAttended ? lost : staff.filter(({ connectedAt }) => connectedAt !== null).slice(-1);
 }
 
 export async function tellOfCutOff(flow: Flow, legs: Leg[], at: number): Promise<void> {
   recordEvent(flow, { type: 'cutOff', at });
-  for (const leg of legs) {
+  for (const leg of legsToTell(flow.call, legs)) {
     const participant = findParticipant(flow.call, leg.extensionId);
     if (!participant || participant.notice === CALL_CUT_OFF) continue;
     participant.notice = CALL_CUT_OFF;
