@@ -19,8 +19,7 @@ const ENCRYPTING: Question = {
   title: 'Encrypt end-to-end?',
   detail:
     'Dial-in callers are dropped, and the audio conference closes. ' +
-    `Up to ${ROOM_SEATS} people in the app stay, with ${ENCRYPTED_CAMERAS} cameras on at a time. ` +
-    'It can’t be turned off for this meeting.',
+    `Up to ${ROOM_SEATS} people in the app stay, with ${ENCRYPTED_CAMERAS} cameras on at a time.`,
   confirmLabel: 'Encrypt',
 };
 
@@ -59,8 +58,10 @@ export async function cancelMeeting({ id, repeat }: Meeting): Promise<void> {
   reportMailed('Meeting cancelled', await perform('cancelMeeting', { meetingId: id }));
 }
 
-export async function encryptMeeting({ id }: Meeting): Promise<void> {
-  if (!(await askUser(ENCRYPTING))) return;
+export async function encryptMeeting({ id, repeat }: Meeting): Promise<void> {
+  const extent = repeat ? 'this meeting or any of its repeats' : 'this meeting';
+  const detail = `${ENCRYPTING.detail} It can’t be turned off for ${extent}.`;
+  if (!(await askUser({ ...ENCRYPTING, detail }))) return;
   const outcome = await perform('setMeetingE2ee', { meetingId: id, on: true });
   if (outcome.unsentMails > 0) reportMailed('Encryption is on', outcome);
 }
