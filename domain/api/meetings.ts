@@ -13,7 +13,7 @@ const LATEST_START = Date.UTC(2100, 0);
 const LONGEST_MINUTES = 24 * 60;
 
 export interface Admission {
-  /** By the server's clock, so it tells which sitting the seat is in. */
+  /** The seat's `joinedAt`, which tells which sitting it is in. */
   seatedAt: number;
   e2eeOn: boolean;
   lacksCameraLine: boolean;
@@ -79,7 +79,7 @@ export const meetingsOperations = {
       way: z.enum(['video', 'audio']),
       /** The app is reconnecting by itself, so it must not take the seat from another device. */
       isRejoin: z.boolean().default(false),
-      /** From the visit's first admission, so that reconnecting cannot reopen an ended sitting. */
+      /** From the visit's last admission, so that reconnecting cannot reopen an ended sitting. */
       seatedAt: instantField.nullish(),
     }),
     output: returns<Admission>(),

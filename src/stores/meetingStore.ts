@@ -21,7 +21,7 @@ export interface Visit {
   way: 'video' | 'audio';
   /** Null during the preview. */
   joinedAt: number | null;
-  /** The same moment by the server's clock. */
+  /** When the server last gave this visit a seat, by its own clock. */
   seatedAt?: number;
   minimised: boolean;
   microphone: MediaStream | null;

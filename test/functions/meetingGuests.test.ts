@@ -4,15 +4,18 @@ import '../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { GuestPass } from '#domain/api/guests';
 import { MAX_DENIALS, MAX_WAITING, type GuestClosure } from '#domain/meetings/guests';
 import { COMPANIES } from '#domain/model/company';
 import { guestsOf } from '#domain/model/guest';
-import { placeOfMeeting, type Meeting } from '#domain/model/meeting';
+import { meetingsOf, placeOfMeeting, type Meeting } from '#domain/model/meeting';
 import { findAccounts } from '#functions/src/calls/sipAccounts';
 import { auth } from '#functions/src/core/database';
 import { dismissAbsentGuests } from '#functions/src/meetings/guests/dismissing';
 import { performAs, type Login } from '../support/api';
+import { callRecordsOf } from '../support/callRecords';
 import { addEmployee, someMobile } from '../support/company';
 import { eventually } from '../support/eventually';
 import { addGuest, answerGuest, guestLinkOf, newPass, waitingIn } from '../support/guests';
@@ -25,7 +28,7 @@ import {
   takeSeat,
 } from '../support/meetings';
 import { addPushDevice } from '../support/push';
-import { database, findRow, refTo } from '../support/server';
+import { database, findRow, refTo, tidyMeetings } from '../support/server';
 import { dialFrom } from '../support/switchEvents';
 
 const saying = (prompt: string) => ({ sounds: expect.arrayContaining([prompt]) });
@@ -79,8 +82,8 @@ test('a guest waits once however often they ask, and keeps the name that was adm
   expect(await attendees(meeting)).toMatchObject([{ name: 'Dana Okoro', isGuest: true }]);
 });
 
-test('a guest’s account dials their own room and nothing else', async () => {
-  const { host, meeting, dialIn } = await addScene();
+test('a guest’s account dials their own room and nothing else, and uses no carrier time', async () => {
+  const { company, host, meeting, dialIn } = await addScene();
   const [guest, other] = await Promise.all([addGuest(host, meeting, 'admitted'), addMeeting(host)]);
   const { account } = await lineOf(guest);
   expect(await lineOf(guest)).toMatchObject({ account });
@@ -92,6 +95,7 @@ test('a guest’s account dials their own room and nothing else', async () => {
   const { step, end } = await dialFrom(account, '*82', { meetingId: other.id });
   expect(step).toEqual({ do: 'conference', room: meeting.roomName, video: true });
   await end();
+  expect((await callRecordsOf(company)).map(({ carrierSec }) => carrierSec)).toEqual([{}]);
 });
 
 test('the host is told of a guest who waits outside an empty meeting that is due', async () => {
@@ -103,6 +107,25 @@ test('the host is told of a guest who waits outside an empty meeting that is due
   await addGuest(host, meeting, 'waiting');
   await phone.latestAlert();
   expect(phone.alerts()).toMatchObject([{ body: 'Dana Okoro wants to join Spring range review' }]);
+});
+
+test('the host is told of a guest who waits while only other guests are inside', async () => {
+  const { host, colleague, meeting, meetingId } = await addScene();
+  const phone = await addPushDevice(host);
+  const visit = { meetingId, visitId: randomUUID() };
+  await takeSeat(colleague, meeting, 'video', visit.visitId);
+  await takeSeat(await addGuest(host, meeting, 'admitted', 'First In'), meeting);
+  await performAs(colleague, 'leaveMeeting', visit);
+
+  await addGuest(host, meeting, 'waiting');
+  await phone.latestAlert();
+  expect(phone.alerts()).toMatchObject([{ body: 'Dana Okoro wants to join Spring range review' }]);
+});
+
+test('a guest is given the instant from which the rules let them read messages', async () => {
+  const { host, meeting } = await addScene();
+  const { seatedAt } = await takeSeat(await addGuest(host, meeting, 'admitted'), meeting, 'audio');
+  expect(await attendees(meeting)).toMatchObject([{ joinedAt: seatedAt }]);
 });
 
 test('a denied guest may ask again, but not for ever', async () => {
@@ -142,6 +165,44 @@ test('an admission and the lock end with the sitting, though the link lasts', as
   await performAs(host, 'cancelMeeting', { meetingId });
   expect(await waitingIn(meeting)).toEqual([]);
   await expect(ask(guest.pass)).rejects.toMatchObject(closed('cancelled'));
+});
+
+test('they end too when everybody just leaves a meeting that is not due for hours', async () => {
+  const { host, meeting, meetingId } = await addScene(Date.now() + 86_400_000);
+  const guest = await addGuest(host, meeting, 'admitted');
+  const visit = { meetingId, visitId: randomUUID() };
+  await takeSeat(host, meeting, 'video', visit.visitId);
+  await performAs(host, 'lockMeeting', { meetingId, locked: true });
+  await performAs(host, 'leaveMeeting', visit);
+
+  await tidyMeetings(new Set(), Date.now());
+  expect(await latest(meeting)).toMatchObject({
+    state: 'scheduled',
+    listedAt: meeting.listedAt,
+    lockedInIds: null,
+  });
+  await expect(takeSeat(guest, meeting)).rejects.toMatchObject(closed('ended'));
+});
+
+test('a guest who stays behind alone is sent away before the next occurrence', async () => {
+  const { host } = await addMeetingCompany();
+  const meeting = await addMeeting(host, { startsAt: Date.now(), repeatsEvery: 'day' });
+  const guest = await addGuest(host, meeting, 'admitted');
+  const visit = { meetingId: meeting.id, visitId: randomUUID() };
+  await Promise.all([takeSeat(guest, meeting), takeSeat(host, meeting, 'video', visit.visitId)]);
+  const startsAt = Date.now() - 4 * millisecondsInHour;
+  await refTo(meetingsOf(meeting.companyId), meeting.id).update({
+    startsAt,
+    listedAt: startsAt,
+    endsAt: startsAt + millisecondsInHour,
+  });
+  await tidyMeetings(new Set(), Date.now());
+  expect(await attendees(meeting)).toHaveLength(2);
+
+  await performAs(host, 'leaveMeeting', visit);
+  await tidyMeetings(new Set(), Date.now());
+  await expect(takeSeat(guest, meeting)).rejects.toMatchObject(closed('ended'));
+  expect((await latest(meeting)).listedAt).toBeGreaterThan(Date.now());
 });
 
 test('replacing the link sends away those who wait, and keeps those who were admitted', async () => {

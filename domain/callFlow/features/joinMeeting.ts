@@ -31,7 +31,7 @@ export async function joinAsGuest(flow: Flow, event: EventOf<'start'>): Promise<
     role: 'caller',
     party,
     extensionId: null,
-    device: null,
+    device: 'app',
   });
   recordEvent(flow, { type: 'serviceReached', route: 'conference' });
   return connectToSeat(flow, leg, account.guestOfMeetingId, account.userId);

@@ -16,7 +16,7 @@ export interface Party {
   name: string | null;
 }
 
-/** Who is on a leg. An outside party has no extension and no device. */
+/** Who is on a leg. An outside party has no extension, and no device unless a meeting's guest. */
 export interface Occupant {
   party: Party;
   extensionId: string | null;

@@ -42,7 +42,10 @@ async function isConferenceFull(meeting: Meeting): Promise<boolean> {
   return (await roomSize(meeting)) >= CONFERENCE_SEATS;
 }
 
-function peopleInRoom({ companyId, id }: Meeting, transaction?: Transaction): Promise<Attendee[]> {
+export function peopleInRoom(
+  { companyId, id }: Meeting,
+  transaction?: Transaction,
+): Promise<Attendee[]> {
   return findRows(videoAttendees(companyId, id), ROOM_SEATS, transaction);
 }
 
@@ -99,6 +102,8 @@ export async function joinConference(
   { meetingId, visitId, way, isRejoin, seatedAt }: JoinRequest,
   caller: Caller | Guest,
 ): Promise<Admission> {
+  // Before the meeting is read, so that a sitting which ends meanwhile takes this seat with it.
+  const joinedAt = Date.now();
   const found = await requireMeeting(meetingId, caller);
   if (seatedAt && !isOfThisSitting(found, seatedAt)) throw closedBecause('ended');
   const relayUser = isGuest(caller) ? caller.id : extensionIdOf(caller);
@@ -126,7 +131,7 @@ export async function joinConference(
     visitId,
     // Encrypting hangs that leg up; it stays on record, so that a failure is tried again.
     legId: found.e2eeOn ? (earlierLegId ?? null) : null,
-    joinedAt: Date.now(),
+    joinedAt,
     mutedByHostAt: isRejoin && earlier ? earlier.mutedByHostAt : null,
   });
   if (earlierLegId && !meeting.e2eeOn) await controlOfLeg(earlierLegId).hangUp(earlierLegId);
@@ -134,5 +139,5 @@ export async function joinConference(
 
   const { socketUrl } = await addressesOf(await findRoomSwitchId(meeting.companyId, meetingId));
   const { iceServers } = iceServersFor(relayUser, Date.now(), settings());
-  return { seatedAt: Date.now(), e2eeOn: meeting.e2eeOn, lacksCameraLine, iceServers, socketUrl };
+  return { seatedAt: joinedAt, e2eeOn: meeting.e2eeOn, lacksCameraLine, iceServers, socketUrl };
 }

@@ -13,7 +13,7 @@ import { findRow, findRows } from '../core/database';
 import { inBatches } from '../core/inBatches';
 import { hasConferencing } from './access';
 import { endSitting } from './ending';
-import { enforce } from './hosting';
+import { enforce, everybodyIn } from './hosting';
 import { sendAway, vacate } from './leaving';
 import { changeState } from './state';
 
@@ -22,6 +22,8 @@ const ROWS_PER_RUN = 20_000;
 const SILENCE_MS = millisecondsInMinute;
 /** An empty meeting stays open this long after its planned end, for those who run late. */
 const OVERTIME_MS = 2 * millisecondsInHour;
+/** People who have all left this long before the start held a sitting of their own. */
+const EARLY_MS = 2 * millisecondsInHour;
 
 type LegIds = Pick<Set<string>, 'has'>;
 
@@ -64,11 +66,19 @@ async function checkAttendees(view: SwitchView): Promise<void> {
   );
 }
 
-async function restIfEmpty(meeting: Meeting, at: number): Promise<void> {
+async function isSittingOver(meeting: Meeting, isEmpty: boolean, at: number): Promise<boolean> {
+  const { state, repeat, listedAt, endsAt } = meeting;
+  const isLate = at > endsAt + OVERTIME_MS;
+  if (isEmpty) return state === 'live' ? at < listedAt - EARLY_MS : isLate;
+  if (!repeat || !isLate) return false;
+  // A guest who leaves their page open must not still be there at the next occurrence.
+  return (await everybodyIn(meeting)).every(({ isGuest }) => isGuest);
+}
+
+async function restIfUnused(meeting: Meeting, at: number): Promise<void> {
   const [somebody] = await findRows(attendeesIn(meeting.companyId, meeting.id), 1);
-  if (somebody) return;
-  if (meeting.state === 'live') await changeState(meeting, 'live', 'scheduled');
-  else if (meeting.endsAt < at - OVERTIME_MS) await endSitting(meeting, 'ended');
+  if (await isSittingOver(meeting, !somebody, at)) await endSitting(meeting, 'ended');
+  else if (!somebody) await changeState(meeting, 'live', 'scheduled');
 }
 
 /** `liveLegIds` are the legs that the switch had at `at`. */
@@ -78,5 +88,5 @@ export async function tidyMeetings(liveLegIds: LegIds, at: number): Promise<void
     ...(await findRows(meetingsDueToEndBefore(at - OVERTIME_MS), ROWS_PER_RUN)),
     ...(await findRows(liveMeetings(), ROWS_PER_RUN)),
   ];
-  await inBatches('Resting a meeting', meetings, (meeting) => restIfEmpty(meeting, at));
+  await inBatches('Resting a meeting', meetings, (meeting) => restIfUnused(meeting, at));
 }

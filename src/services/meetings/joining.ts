@@ -34,6 +34,7 @@ async function takeSeat(visit: Visit): Promise<Admission | undefined> {
   const isRejoin = joinedAt !== null;
   const request = { meetingId: meeting.id, visitId: id, way, isRejoin, seatedAt };
   const admission = await perform('joinConference', request, { timeout: ANSWER_WITHIN_MS });
+  changeVisit(id, { seatedAt: admission.seatedAt });
   if (visitNow(id)) return admission;
 
   await giveUpSeat(meeting.id, id);
@@ -90,7 +91,7 @@ export async function join(id: string, way: Visit['way']): Promise<void> {
   if (!admission || !visit || visit.joinedAt !== null) return;
 
   if (way === 'audio') closeCamera(visit);
-  changeVisit(id, { way, joinedAt: Date.now(), seatedAt: admission.seatedAt, cameraTrouble: null });
+  changeVisit(id, { way, joinedAt: Date.now(), cameraTrouble: null });
   shareDeviceAudio(id);
   restCameraWhenUnseen(id);
   watchRoom(visit);

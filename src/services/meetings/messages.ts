@@ -39,7 +39,7 @@ export function sendMessage(visit: Visit, text: string): void {
 /** When the stored messages that this device may read begin. Undefined while it may read none. */
 function readableSince(visit: Visit): number | undefined {
   if (visit.route === null) return undefined;
-  return visit.isGuest ? ownSeat(visit)?.joinedAt : (wholeMeeting(visit)?.sittingEndedAt ?? 0);
+  return visit.isGuest ? visit.seatedAt : (wholeMeeting(visit)?.sittingEndedAt ?? 0);
 }
 
 function watchStored({ userId, meeting }: Visit, since: number): PagedListener {

@@ -22,6 +22,7 @@ import { auth, database, findRow, findRows, refTo } from '../../core/database';
 import type { GuestClaims } from '../../core/guestCaller';
 import { takeAttempt } from '../../core/rateLimit';
 import { sendAlert } from '../../push/send';
+import { peopleInRoom } from '../seats';
 import { dismissGuest } from './dismissing';
 
 const REQUEST_LIMIT = { attempts: 100, windowMs: 10 * millisecondsInMinute };
@@ -104,10 +105,11 @@ async function addToList(pass: GuestPass, name: string): Promise<void> {
   });
 }
 
-/** Those in a live meeting see the waiting list. Nobody would see it in an empty one. */
+/** Colleagues in the room see the waiting list. Guests and dial-in callers do not. */
 async function alertAbsentHost(meeting: Meeting, name: string): Promise<void> {
-  const { id, hostId, title, state, listedAt, roomName } = meeting;
-  if (state === 'live' || listedAt > Date.now() + ALERT_GAP_MS) return;
+  const { id, hostId, title, listedAt, roomName } = meeting;
+  if (listedAt > Date.now() + ALERT_GAP_MS) return;
+  if ((await peopleInRoom(meeting)).some(({ isGuest }) => !isGuest)) return;
   await sendAlert(
     [hostId],
     'meeting',
