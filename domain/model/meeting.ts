@@ -41,15 +41,7 @@ export interface Meeting {
 /** What the room needs of a meeting, and all that a guest is told of it. */
 export type MeetingOutline = Pick<
   Meeting,
-  | 'id'
-  | 'companyId'
-  | 'hostId'
-  | 'hostName'
-  | 'title'
-  | 'state'
-  | 'e2eeOn'
-  | 'removedIds'
-  | 'sittingEndedAt'
+  'id' | 'companyId' | 'hostId' | 'hostName' | 'title' | 'state' | 'e2eeOn' | 'removedIds'
 >;
 
 export interface Invitee {

@@ -45,8 +45,8 @@ async function rightSwitchIds(
 }
 
 /**
- * `flow` holds what the start would do if it were taken where it is, which shows where it belongs.
- * Undefined if that is the right switch.
+ * The step that sends a new leg to its own switch, or undefined if it is there already. `flow` is a
+ * trial run of its start, which shows the call or the room that it would join.
  */
 export async function stepToRightSwitch(
   flow: Flow,

@@ -20,7 +20,7 @@ import {
 } from '../state/members';
 import { findLeg, findParticipant } from '../state/selectors';
 import { cancelRinging, ringIntoBridge } from './addedParties';
-import { orRingBack, ringBack, sendToNumber } from './blindTransfer';
+import { orRingSender, ringSender, sendToNumber } from './blindTransfer';
 import { notNow, requireOneToOne, requireSteadyLeg, type Controller } from './controller';
 
 const CONSULTED_LEFT = 'They hung up. Your call is still on hold.';
@@ -95,8 +95,8 @@ async function completeByHangUp(flow: Flow, consultation: Bridge, held: Member):
 
   const to = (consultation.ringing ?? consulted)?.party.number;
   const step = to
-    ? await orRingBack(flow, sender, held.leg, sendToNumber(flow, sender, held.leg, to))
-    : await ringBack(flow, held.leg, named(sender.extension), 'transfer');
+    ? await orRingSender(flow, sender, held.leg, sendToNumber(flow, sender, held.leg, to))
+    : await ringSender(flow, held.leg, named(sender.extension), 'transfer');
   assignStep(flow, held.leg, step);
 }
 

@@ -54,7 +54,7 @@ async function sendOn(flow: Flow, { extension }: Dialler, leg: Leg, route: Route
   return step;
 }
 
-export function ringBack(
+export function ringSender(
   flow: Flow,
   leg: Leg,
   sender: Named,
@@ -64,7 +64,7 @@ export function ringBack(
 }
 
 /** For a sender who has hung up already, and so learns of a refusal by being rung back. */
-export async function orRingBack(
+export async function orRingSender(
   flow: Flow,
   { extension }: Dialler,
   leg: Leg,
@@ -77,7 +77,7 @@ export async function orRingBack(
   const participant = findParticipant(flow.call, extension.id);
   if (participant) participant.notice = message;
   recordEvent(flow, { type: 'refused', code, message }, extension.id);
-  return ringBack(flow, leg, named(extension), 'transfer');
+  return ringSender(flow, leg, named(extension), 'transfer');
 }
 
 /** The sender's policy applies, whoever is on the leg. */

@@ -16,7 +16,7 @@ import { closeRing } from '../ringing/ringAttempts';
 import type { Leg } from '../state/call';
 import { peerOf } from '../state/members';
 import { colleagueOn, findLeg, isLive, legsOf } from '../state/selectors';
-import { orRingBack, sendToNumber } from './blindTransfer';
+import { orRingSender, sendToNumber } from './blindTransfer';
 import { parkLeg } from './park';
 
 function isPull(leg: Leg): boolean {
@@ -52,7 +52,7 @@ export async function followBlindReferral(
     feature?.name === 'park' || feature?.name === 'parkSlot'
       ? parkLeg(flow, referrer, leg, Number(feature.argument) || undefined)
       : sendToNumber(flow, referrer, leg, to);
-  return orRingBack(flow, referrer, leg, attempt);
+  return orRingSender(flow, referrer, leg, attempt);
 }
 
 /** One of the two calls that a desk phone has joined. */

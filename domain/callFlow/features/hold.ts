@@ -14,7 +14,7 @@ import {
   type Member,
 } from '../state/members';
 import { colleagueOn, findLeg, findParticipant } from '../state/selectors';
-import { ringBack } from './blindTransfer';
+import { ringSender } from './blindTransfer';
 import { notNow, requireSteadyLeg, type Controller } from './controller';
 
 export function hold(flow: Flow, { participant }: Controller): void {
@@ -54,7 +54,7 @@ export async function followHoldEnding(flow: Flow, departed: Member): Promise<vo
   if (!last || more.length > 0 || followsOwnSteps(last.leg)) return;
 
   const holder = departed.holding && departed.leg.device === 'desk' && colleagueOn(departed.leg);
-  if (holder) return assignStep(flow, last.leg, await ringBack(flow, last.leg, holder, 'hold'));
+  if (holder) return assignStep(flow, last.leg, await ringSender(flow, last.leg, holder, 'hold'));
 
   const participant = findParticipant(flow.call, last.leg.extensionId);
   if (participant && last.holding) participant.notice = HELD_PARTY_LEFT;

@@ -19,7 +19,7 @@ export async function joinMeeting(flow: Flow, { event, dialler }: CodeCall): Pro
   return connectToSeat(flow, admitDialler(flow, event.legId, dialler), meetingId, dialler.user.id);
 }
 
-/** For an account that has no user. Only a guest's gets anywhere, and only into its own meeting. */
+/** Takes a guest into their own meeting. Any other account that has no user is refused. */
 export async function joinAsGuest(flow: Flow, event: EventOf<'start'>): Promise<Step> {
   const account = await findAccount(flow, event.account);
   if (!account?.guestOfMeetingId || event.to !== SERVICE_CODES.meeting) return hangUp('refused');

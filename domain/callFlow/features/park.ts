@@ -8,17 +8,16 @@ import { dismiss, updateMember } from '../bridging/bridges';
 import { named, recordEvent } from '../flow/events';
 import { findOwn, type Behaviour, type Flow } from '../flow/flow';
 import { holdMusicOf } from '../flow/holdMusic';
-import { addLeg, announce, assignStep, hangUp } from '../flow/legs';
+import { announce, assignStep, hangUp } from '../flow/legs';
 import { editDeskCall } from '../flow/otherCalls';
-import { partyOf } from '../flow/participants';
 import { say, spell } from '../flow/prompts';
 import type { Dialler } from '../ringing/dialler';
-import { asRefusal, outsider } from '../ringing/outside';
+import { asRefusal } from '../ringing/outside';
 import { returnToSender } from '../ringing/unanswered';
 import type { Leg } from '../state/call';
-import { findParticipant, isLive } from '../state/selectors';
+import { findParticipant, hasLiveLeg, isLive } from '../state/selectors';
 import { notNow, requireOneToOne, type Controller } from './controller';
-import { isOnCall, nothingToTake, takeCall, type CodeCall } from './takeCall';
+import { addServiceLeg, nothingToTake, takeCall, type CodeCall } from './takeCall';
 
 async function findFreeSlot({ setup, call }: Flow, asked: number | undefined): Promise<number> {
   const taken = await setup.list(parkedCalls(call.companyId), PARK_SLOTS);
@@ -49,7 +48,8 @@ export async function park(flow: Flow, controller: Controller): Promise<void> {
 }
 
 /** The code is dialled as a second call, so that the desk phone can be told where the first went. */
-export async function parkHeldCall(flow: Flow, { event, dialler }: CodeCall): Promise<Step> {
+export async function parkHeldCall(flow: Flow, code: CodeCall): Promise<Step> {
+  const { dialler } = code;
   const { extension } = dialler;
   const heldFlow = await editDeskCall(flow, extension);
   if (!heldFlow) return nothingToTake();
@@ -59,9 +59,8 @@ export async function parkHeldCall(flow: Flow, { event, dialler }: CodeCall): Pr
   const { activity } = heldFlow.call.legs.find((leg) => leg.activity.kind === 'parked') ?? {};
   if (activity?.kind !== 'parked') return hangUp('refused');
 
-  const leg = addLeg(flow, { id: event.legId, role: 'caller', ...outsider(partyOf(extension)) });
-  const code = [...say('digits/star'), ...spell(parkCodeOf(activity.slot))];
-  return announce(leg, [...code, ...code], hangUp());
+  const keys = [...say('digits/star'), ...spell(parkCodeOf(activity.slot))];
+  return announce(addServiceLeg(flow, code), [...keys, ...keys], hangUp());
 }
 
 export async function findParkedCall(
@@ -73,7 +72,8 @@ export async function findParkedCall(
 
 export function unpark(flow: Flow, code: CodeCall): Step {
   const far = flow.call.legs.find((leg) => isLive(leg) && leg.activity.kind === 'parked');
-  if (far?.activity.kind !== 'parked' || isOnCall(flow, code.dialler)) return nothingToTake();
+  if (far?.activity.kind !== 'parked' || hasLiveLeg(flow.call, code.dialler.extension.id))
+    return nothingToTake();
 
   recordEvent(flow, { type: 'unparked', by: named(code.dialler.extension) });
   return takeCall(flow, code, far, far.activity.by.id);

@@ -5,8 +5,8 @@ import type { Step } from '../../switchContract/steps';
 import { named, recordEvent } from '../flow/events';
 import type { Flow } from '../flow/flow';
 import { markMissed } from '../flow/participants';
-import { currentRing, isLive, ringingTargets } from '../state/selectors';
-import { isOnCall, nothingToTake, takeCall, type CodeCall } from './takeCall';
+import { currentRing, hasLiveLeg, isLive, ringingTargets } from '../state/selectors';
+import { nothingToTake, takeCall, type CodeCall } from './takeCall';
 
 const CALLS_CONSIDERED = 50;
 
@@ -28,7 +28,7 @@ export function pickUp(flow: Flow, code: CodeCall): Step {
     (leg) => isLive(leg) && currentRing(leg)?.teammateIds?.includes(extension.id),
   );
   const rungId = far && ringingTargets(far)[0]?.extensionId;
-  if (!rungId || isOnCall(flow, code.dialler)) return nothingToTake();
+  if (!rungId || hasLiveLeg(flow.call, code.dialler.extension.id)) return nothingToTake();
 
   markMissed(flow.call, far.rungIds.splice(0), false);
   recordEvent(flow, { type: 'pickedUp', by: named(extension) });

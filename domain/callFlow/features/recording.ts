@@ -3,15 +3,14 @@
 import type { Step } from '../../switchContract/steps';
 import { named, recordEvent } from '../flow/events';
 import type { Flow } from '../flow/flow';
-import { addLeg, announce, hangUp } from '../flow/legs';
+import { announce, hangUp } from '../flow/legs';
 import { editDeskCall } from '../flow/otherCalls';
-import { partyOf } from '../flow/participants';
 import { say } from '../flow/prompts';
 import type { Dialler } from '../ringing/dialler';
-import { asRefusal, outsider } from '../ringing/outside';
+import { asRefusal } from '../ringing/outside';
 import { recordingStatusOf } from '../state/recorder';
 import { notNow, requireOwnPart, requireSteadyLeg } from './controller';
-import { nothingToTake, type CodeCall } from './takeCall';
+import { addServiceLeg, nothingToTake, type CodeCall } from './takeCall';
 
 type Wanted = 'on' | 'paused';
 
@@ -29,16 +28,15 @@ export async function setRecording(flow: Flow, dialler: Dialler, wanted: Wanted)
 
 export async function setRecordingFromDesk(
   flow: Flow,
-  { event, dialler }: CodeCall,
+  code: CodeCall,
   wanted: Wanted,
 ): Promise<Step> {
+  const { dialler } = code;
   const heldFlow = await editDeskCall(flow, dialler.extension);
   if (!heldFlow) return nothingToTake();
 
   const refusal = await setRecording(heldFlow, dialler, wanted).catch(asRefusal);
   if (refusal) return hangUp('refused');
 
-  const caller = outsider(partyOf(dialler.extension));
-  const leg = addLeg(flow, { id: event.legId, role: 'caller', ...caller });
-  return announce(leg, say('auth-thankyou'), hangUp());
+  return announce(addServiceLeg(flow, code), say('auth-thankyou'), hangUp());
 }

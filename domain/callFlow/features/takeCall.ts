@@ -7,9 +7,9 @@ import { AWAIT_PEER } from '../bridging/connect';
 import type { Flow } from '../flow/flow';
 import { addLeg, hangUp, startAgain } from '../flow/legs';
 import { ensureParticipant, partyOf } from '../flow/participants';
-import { readIntent, type DeviceDialler, type Dialler } from '../ringing/dialler';
+import { readIntent, type DeviceDialler } from '../ringing/dialler';
+import { outsider } from '../ringing/outside';
 import type { Leg } from '../state/call';
-import { isLive, legsOf } from '../state/selectors';
 
 /** A feature code, as somebody dialled it. */
 export interface CodeCall {
@@ -24,8 +24,9 @@ export function nothingToTake(): Step {
   return hangUp('unknownNumber');
 }
 
-export function isOnCall({ call }: Flow, { extension }: Dialler): boolean {
-  return legsOf(call, extension.id).some(isLive);
+/** For a code that only the switch answers. It adds no participant, so it is in no call log. */
+export function addServiceLeg(flow: Flow, { event, dialler }: CodeCall): Leg {
+  return addLeg(flow, { id: event.legId, role: 'caller', ...outsider(partyOf(dialler.extension)) });
 }
 
 /** `ifUnconnected` is the extension to ring if the taker is gone before the two are joined. */

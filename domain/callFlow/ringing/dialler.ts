@@ -39,7 +39,7 @@ export async function findAccount({ setup }: Flow, id: string): Promise<SipAccou
   return SIP_ACCOUNT_ID.test(id) ? setup.find(SIP_ACCOUNTS, id) : undefined;
 }
 
-/** Undefined for a revoked account too. */
+/** The user behind a SIP account, or undefined if it is unknown, revoked or a guest's. */
 export async function identifyDialler(
   flow: Flow,
   accountId: string,

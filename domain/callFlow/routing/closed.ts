@@ -39,7 +39,7 @@ export async function findClosing(
   return { reason, greetingId: greetingId ?? null, isKnownToCaller: takesClosedCalls && !isCover };
 }
 
-export async function turnAway(
+export async function sayClosed(
   flow: Flow,
   leg: Leg,
   { reason, greetingId, isKnownToCaller }: Closing,

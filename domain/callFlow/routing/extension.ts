@@ -15,7 +15,7 @@ import { holderOf, readAheadHolder } from '../ringing/devices';
 import { teammatesOf } from '../ringing/teammates';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
-import { isLive, legsOf } from '../state/selectors';
+import { hasLiveLeg } from '../state/selectors';
 import { hasBlocked, isCovering, ringDevices, type Callee, type RingTerms } from './callee';
 import { destinationOfRule, forwardOutside, readAheadForwarding } from './forwarding';
 import { isKnownCaller } from './screening';
@@ -111,7 +111,7 @@ export async function reachExtension(
   });
   leg.boxId ??= extension.voicemailBoxId;
   // Nobody is rung by a call that they are already on.
-  if (legsOf(call, extensionId).some(isLive)) return giveUp(leg);
+  if (hasLiveLeg(call, extensionId)) return giveUp(leg);
 
   const owner = forwarded?.owner ?? extension;
   // A colleague's call is logged here only if it comes to ring.

@@ -14,7 +14,7 @@ import { say } from '../flow/prompts';
 import { readAhead } from '../flow/readAhead';
 import type { Next } from '../state/activity';
 import type { Leg } from '../state/call';
-import { findClosing, turnAway } from './closed';
+import { findClosing, sayClosed } from './closed';
 import { openDirectory } from './dialByName';
 import { greetingSounds } from './greetings';
 import { dialExtension, listenForKeys } from './keyedExtension';
@@ -54,7 +54,7 @@ export async function reachReceptionist(flow: Flow, leg: Leg, id: string): Promi
   const closing = await findClosing(flow, leg, receptionist);
   if (!closing) return offerMenu(flow, leg, receptionist, { misses: 0, apology: [] });
 
-  return turnAway(flow, leg, closing, await closedDestinationOf(flow, receptionist));
+  return sayClosed(flow, leg, closing, await closedDestinationOf(flow, receptionist));
 }
 
 function apologyFor(digits: string): Sound[] {

@@ -17,7 +17,7 @@ import { startRing } from '../ringing/ringAttempts';
 import { recordRingFailure } from '../ringing/unanswered';
 import type { Next, RingPlan, RotaRing, RotaSearch } from '../state/activity';
 import type { Leg } from '../state/call';
-import { findParticipant, isLive, legsOf } from '../state/selectors';
+import { findParticipant, hasLiveLeg } from '../state/selectors';
 import { hasBlocked } from './callee';
 import { forwardToNumber, type Forwarding } from './forwarding';
 import { giveUp } from './voicemail';
@@ -31,7 +31,7 @@ async function findAvailable(
 ): Promise<Dialler | undefined> {
   if (isBackup && awayAt(extension, flow.at)) return undefined;
   const user = await holderOf(flow, extension);
-  const isOnThisCall = legsOf(flow.call, extension.id).some(isLive);
+  const isOnThisCall = hasLiveLeg(flow.call, extension.id);
   return user && !isOnThisCall && !hasBlocked(user, leg.party) ? { user, extension } : undefined;
 }
 

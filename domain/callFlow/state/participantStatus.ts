@@ -3,7 +3,7 @@
 import type { ActiveCall } from '../../model/call';
 import type { Call, Leg, Participant } from './call';
 import { findMember, isTransferor } from './members';
-import { isLive, legsOf, ringingTargets } from './selectors';
+import { hasLiveLeg, isLive, legsOf, ringingTargets } from './selectors';
 
 export type ConnectedLeg = Leg & { connectedAt: number };
 
@@ -38,7 +38,7 @@ export function stateOf(call: Call, participant: Participant): ActiveCall['state
   const inUse = legInUse(call, participant);
   if (inUse) return isHolding(call, inUse) ? 'held' : 'active';
 
-  const isDialling = legsOf(call, participant.extensionId).some(isLive);
+  const isDialling = hasLiveLeg(call, participant.extensionId);
   const isRung = legsRinging(call, participant).length > 0;
   return isDialling || isRung ? 'ringing' : 'ended';
 }

@@ -29,6 +29,10 @@ export function legsOf(call: Call, extensionId: string): Leg[] {
   return call.legs.filter((leg) => leg.extensionId === extensionId);
 }
 
+export function hasLiveLeg(call: Call, extensionId: string): boolean {
+  return legsOf(call, extensionId).some(isLive);
+}
+
 export function extensionsOn({ legs }: Call): string[] {
   return [...new Set(legs.filter(isLive).flatMap(({ extensionId }) => extensionId ?? []))];
 }

@@ -1,6 +1,6 @@
 // ─── Meetings: what only the host can do ─────────────────────────────────────
 
-import { closureFor, CLOSURES } from '#domain/meetings/admission';
+import { closureFor } from '#domain/meetings/admission';
 import { isOfThisSitting } from '#domain/meetings/guests';
 import { CONFERENCE_SEATS, ROOM_SEATS } from '#domain/meetings/limits';
 import { isStillToCome } from '#domain/meetings/sittings';
@@ -10,6 +10,7 @@ import { Refusal } from '#domain/refusal';
 import { database, findRows, refTo, requireRow } from '../core/database';
 import { inBatches } from '../core/inBatches';
 import { controlOfLeg } from '../switch/switchControl';
+import { closedBecause } from './access';
 import { addPlanNotices, type Announce } from './invitations';
 import { sendAway } from './leaving';
 import { othersInRoom } from './seats';
@@ -52,7 +53,7 @@ function markEncrypted({ companyId, id }: Meeting): Promise<Announce | undefined
 }
 
 export async function encryptMeeting(meeting: Meeting): Promise<{ unsentMails: number }> {
-  if (meeting.state === 'ended') throw new Refusal('failed-precondition', CLOSURES.ended);
+  if (meeting.state === 'ended') throw closedBecause('ended');
   if ((await othersInRoom(meeting.hostId, meeting)).length >= ROOM_SEATS) {
     const message =
       'The video room is full, so encrypting would shut you out. Remove somebody first.';

@@ -7,14 +7,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { MeetingPlan } from '#domain/api/meetings';
-import { CLOSURES } from '#domain/meetings/admission';
 import { COMPANIES } from '#domain/model/company';
 import { meetingsOf, type Meeting } from '#domain/model/meeting';
 import { USERS, type User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
 import { database, findRow, refTo, requireRow, rowsWithIds } from '../core/database';
 import { settings } from '../core/settings';
-import { requireConferencing, requireHost } from './access';
+import { closedBecause, requireConferencing, requireHost } from './access';
 import { claimCode } from './accessCodes';
 import { addPlanNotices } from './invitations';
 
@@ -87,7 +86,7 @@ async function newMeeting(
 
 function edited(before: Meeting, caller: User, planned: Planned): Meeting {
   requireHost(before, caller);
-  if (before.state === 'ended') throw new Refusal('failed-precondition', CLOSURES.ended);
+  if (before.state === 'ended') throw closedBecause('ended');
   const after = { ...before, ...planned };
   return isDeepStrictEqual(before, after) ? before : { ...after, revision: before.revision + 1 };
 }

@@ -5,12 +5,12 @@ import { useCallStore } from '../../stores/callStore';
 import { changeVisit, followVisit, type Visit } from '../../stores/meetingStore';
 import type { SystemAction } from '../calling/device/systemCall';
 import { systemCalls } from '../calling/device/systemCalls';
-import { isLive } from '../calling/machine/call';
+import { currentCall } from '../calling/machine/call';
 import { isHeard } from './soundFeed';
 import { leave } from './leaving';
 
 function isTalkingOnPhone(): boolean {
-  return useCallStore.getState().calls.some((call) => isLive(call) && call.phase !== 'ringing');
+  return currentCall(useCallStore.getState()) !== undefined;
 }
 
 /** A phone that is being looked at is not at the ear. A headset is left as it is. */

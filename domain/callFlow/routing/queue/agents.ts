@@ -8,7 +8,7 @@ import { findOwn, type Flow } from '../../flow/flow';
 import { devicesOf, holderOf, readAheadHolder } from '../../ringing/devices';
 import type { RingTarget } from '../../state/call';
 import { offersIn } from '../../state/queueing';
-import { isLive, legsOf } from '../../state/selectors';
+import { hasLiveLeg } from '../../state/selectors';
 import { accepts, type Candidate } from './match';
 
 export interface Agent extends Candidate {
@@ -21,8 +21,8 @@ function takesCalls({ at }: Flow, extension: Extension): boolean {
 }
 
 /** The flow's own call is judged by its state, which is newer than what is stored. */
-function isOnCall({ call }: Flow, { id, liveCallIds }: Extension): boolean {
-  return liveCallIds.some((callId) => callId !== call.id) || legsOf(call, id).some(isLive);
+function isBusy({ call }: Flow, { id, liveCallIds }: Extension): boolean {
+  return liveCallIds.some((callId) => callId !== call.id) || hasLiveLeg(call, id);
 }
 
 async function isReserved(flow: Flow, id: string): Promise<boolean> {
@@ -49,7 +49,7 @@ async function findFreeAgent(flow: Flow, id: string): Promise<Agent | undefined>
     findOwn(flow, extensionsOf, id),
     isReserved(flow, id),
   ]);
-  if (!extension || reserved || isOnCall(flow, extension)) return undefined;
+  if (!extension || reserved || isBusy(flow, extension)) return undefined;
   return agentAt(flow, extension);
 }
 
@@ -66,7 +66,7 @@ async function findExtensions(flow: Flow, ids: string[]): Promise<Extension[]> {
 /** Those who may be free, found with one read each. */
 export async function idleAmong(flow: Flow, ids: string[]): Promise<string[]> {
   return (await findExtensions(flow, ids))
-    .filter((extension) => takesCalls(flow, extension) && !isOnCall(flow, extension))
+    .filter((extension) => takesCalls(flow, extension) && !isBusy(flow, extension))
     .map(({ id }) => id);
 }
 

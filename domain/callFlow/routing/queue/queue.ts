@@ -14,7 +14,7 @@ import { readAhead } from '../../flow/readAhead';
 import type { Next, QueueWait } from '../../state/activity';
 import type { Leg } from '../../state/call';
 import { offersIn, ticketOf } from '../../state/queueing';
-import { findClosing, turnAway } from '../closed';
+import { findClosing, sayClosed } from '../closed';
 import { greetingSounds } from '../greetings';
 import { giveUp } from '../voicemail';
 import { findFreeAgents, isStaffedFor, type Agent } from './agents';
@@ -94,7 +94,7 @@ export async function reachQueue(flow: Flow, leg: Leg, queueId: string): Promise
   recordEvent(flow, { type: 'queueReached', queue: named(queue) });
   leg.origin.via = queue.name;
   leg.boxId ??= queue.overflowBoxId;
-  if (closing) return turnAway(flow, leg, closing, hours.whenClosed ?? voicemailOfQueue(queue));
+  if (closing) return sayClosed(flow, leg, closing, hours.whenClosed ?? voicemailOfQueue(queue));
 
   const wait: QueueWait = {
     kind: 'queued',
