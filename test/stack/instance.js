@@ -6,16 +6,9 @@
 const { request: forward } = require('node:http');
 const { pipeline } = require('node:stream');
 
-const express = require('express');
+const { functionsSite } = require('./functionsSite');
 
 const [host, port, emulatorPort] = process.argv.slice(2);
-const functions = require(process.cwd());
-
-const parsing = {
-  limit: '32mb',
-  verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),
-};
-const parsers = [express.json(parsing), express.raw({ ...parsing, type: '*/*' })];
 
 function passToEmulator(request, response) {
   const { method, headers, url: path } = request;
@@ -25,14 +18,7 @@ function passToEmulator(request, response) {
   pipeline(request, onward, (error) => error && response.destroy());
 }
 
-const app = express();
-for (const [name, handler] of Object.entries(functions)) {
-  const { httpsTrigger, callableTrigger, scheduleTrigger } = handler.__endpoint;
-  if (httpsTrigger || callableTrigger) app.use(`/:project/:region/${name}`, parsers, handler);
-  if (scheduleTrigger) app.use(`/:project/:region/${name}-0`, handler);
-}
-app.use(passToEmulator);
-
+const app = functionsSite(require(process.cwd())).use(passToEmulator);
 const server = app.listen(Number(port), host, () => console.log('Listening'));
 // Closing an idle connection would race with a client that is just reusing it.
 server.keepAliveTimeout = 0;
