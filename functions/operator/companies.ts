@@ -20,6 +20,7 @@ import { changeCompany } from '../src/admin/company';
 import { sendInvitation } from '../src/admin/invitationMail';
 import { addInvitedPerson } from '../src/admin/invitations';
 import { findRows, refTo } from '../src/core/database';
+import { findAllRows } from '../src/core/pages';
 import { settings } from '../src/core/settings';
 import { listSwitches } from '../src/switch/directory';
 import { checkedBy, companyWithId, operatorAt } from './input';
@@ -34,8 +35,6 @@ type CompanyOptions = AdminOptions & Pick<Company, 'name' | 'country' | 'timeZon
 
 const PLAN_STATES = ['on', 'off'] as const;
 type PlanState = (typeof PLAN_STATES)[number];
-
-const MOST_LISTED = 10_000;
 
 const countryOption = z
   .string()
@@ -99,7 +98,7 @@ async function setPlan(companyId: string, feature: PlanFeature, state: PlanState
 }
 
 async function listCompanies(): Promise<void> {
-  const companies = await findRows(companiesByName(), MOST_LISTED);
+  const companies = await findAllRows(companiesByName());
   const rows = companies.sort(byName).map((company) => {
     const plan = PLAN_FEATURES.map((feature) => (company[feature] ? 'on' : 'off'));
     return [company.id, company.name, company.country, company.timeZone, ...plan];

@@ -13,10 +13,10 @@ import {
 } from '#domain/model/phoneNumber';
 import { openNumberRequests } from '#domain/queries/admin';
 import { typedNumber } from '#domain/typedNumber';
-import { database, findRow, findRows, refTo } from '../src/core/database';
+import { database, findRow, refTo } from '../src/core/database';
+import { findAllRows } from '../src/core/pages';
 import { printTable } from './table';
 
-const MOST_LISTED = 1000;
 /** With no home country, only a number that starts with its country code is understood. */
 const NO_COUNTRY = '';
 
@@ -46,7 +46,7 @@ async function addNumbers(type: NumberType, typed: string[]): Promise<void> {
 }
 
 async function listRequests(): Promise<void> {
-  const requests = await findRows(openNumberRequests(), MOST_LISTED);
+  const requests = await findAllRows(openNumberRequests());
   const rows = requests.map((request) => [
     format(request.requestedAt, 'yyyy-MM-dd'),
     request.companyName,

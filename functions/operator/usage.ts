@@ -5,19 +5,15 @@ import type { Command } from 'commander';
 import { monthField } from '#domain/api/reports';
 import { toCsv } from '#domain/csv';
 import { COMPANIES, type Company } from '#domain/model/company';
-import { rowOf } from '../src/core/database';
-import { pagesOf } from '../src/core/pages';
+import { findAllRows } from '../src/core/pages';
 import { usageIn } from '../src/reports/usage';
 import { checkedBy, companyWithId } from './input';
 import { printTable } from './table';
 
 const HEADINGS = ['ID', 'COMPANY', 'ITEM', 'AMOUNT', 'UNIT'];
 
-async function* companiesChosen(companyId: string | undefined): AsyncGenerator<Company> {
-  if (companyId) return yield companyWithId(companyId);
-  for await (const page of pagesOf({ from: COMPANIES })) {
-    yield* page.map((company) => rowOf<Company>(company));
-  }
+async function companiesChosen(companyId: string | undefined): Promise<Company[]> {
+  return companyId ? [await companyWithId(companyId)] : findAllRows({ from: COMPANIES });
 }
 
 async function printUsage(
@@ -26,7 +22,7 @@ async function printUsage(
   { csv }: { csv?: true },
 ): Promise<void> {
   const rows: (string | number)[][] = [];
-  for await (const company of companiesChosen(companyId)) {
+  for (const company of await companiesChosen(companyId)) {
     for (const { name, amount, unit } of await usageIn(company, month)) {
       rows.push([company.id, company.name, name, amount, unit]);
     }

@@ -7,8 +7,8 @@ import { accountsOfCompany } from '#domain/queries/switches';
 import { isInService, switchIdsOf } from '#domain/switches';
 import { callsOn, findOpenCalls } from '../../src/calls/openCalls';
 import { ACCOUNTS_AT_ONCE, provision, refreshStaleAccounts } from '../../src/calls/provisioning';
-import { refTo, rowOf } from '../../src/core/database';
-import { pagesOf } from '../../src/core/pages';
+import { refTo } from '../../src/core/database';
+import { findAllRows } from '../../src/core/pages';
 import { markStale } from '../../src/switch/accountCopies';
 import { listSwitches } from '../../src/switch/directory';
 import { controlOf } from '../../src/switch/switchControl';
@@ -19,13 +19,6 @@ interface MoveOptions {
   home: string;
   standby?: string;
   force?: boolean;
-}
-
-async function accountsOf({ id }: Company): Promise<SipAccount[]> {
-  const accounts: SipAccount[] = [];
-  for await (const page of pagesOf(accountsOfCompany(id)))
-    accounts.push(...page.map(rowOf<SipAccount>));
-  return accounts;
 }
 
 async function forEachAccount(
@@ -76,7 +69,7 @@ export async function moveCompany(companyId: string, options: MoveOptions): Prom
   const left = switches.filter(
     (each) => switchIdsOf(company).includes(each.id) && !chosen.includes(each),
   );
-  const accounts = await accountsOf(company);
+  const accounts = await findAllRows(accountsOfCompany(company.id));
   for (const { id, downSince } of left) {
     if (!downSince && !options.force) await requireNothingLeftOn(id, moved, accounts);
   }
@@ -86,7 +79,7 @@ export async function moveCompany(companyId: string, options: MoveOptions): Prom
     await forEachAccount(accounts, (account) => provision(id, account, moved));
   await refTo(COMPANIES, company.id).update({ switchIds, switchesChangedAt: Date.now() });
 
-  const latest = await accountsOf(company);
+  const latest = await findAllRows(accountsOfCompany(company.id));
   const [added, revoked] = [missingFrom(accounts, latest), missingFrom(latest, accounts)];
   for (const target of [...chosen, ...left]) {
     const stale = [...added, ...(left.includes(target) ? accounts : revoked)];

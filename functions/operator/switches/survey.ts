@@ -3,8 +3,7 @@
 import { COMPANIES, type Company } from '#domain/model/company';
 import type { Switch } from '#domain/model/switch';
 import { inServingOrder, switchIdsOf } from '#domain/switches';
-import { rowOf } from '../../src/core/database';
-import { pagesOf } from '../../src/core/pages';
+import { findAllRows } from '../../src/core/pages';
 import { listSwitches } from '../../src/switch/directory';
 import { countRecordings } from '../../src/switch/recordings';
 import { controlOf } from '../../src/switch/switchControl';
@@ -25,15 +24,10 @@ export function switchNamed(name: string, switches: Switch[]): Switch {
   return found;
 }
 
-async function allCompanies(): Promise<Company[]> {
-  const companies: Company[] = [];
-  for await (const page of pagesOf({ from: COMPANIES }))
-    companies.push(...page.map(rowOf<Company>));
-  return companies;
-}
-
 export async function companiesOn(switchId: string): Promise<Company[]> {
-  return (await allCompanies()).filter((company) => switchIdsOf(company).includes(switchId));
+  return (await findAllRows({ from: COMPANIES })).filter((company) =>
+    switchIdsOf(company).includes(switchId),
+  );
 }
 
 export function namesOf(companies: Company[]): string {
@@ -58,7 +52,10 @@ function stateOf({ isDraining, downSince }: Switch): string {
 }
 
 export async function printSwitches(): Promise<void> {
-  const [switches, companies] = await Promise.all([listSwitches(), allCompanies()]);
+  const [switches, companies] = await Promise.all([
+    listSwitches(),
+    findAllRows({ from: COMPANIES }),
+  ]);
 
   async function rowFor(target: Switch): Promise<string[]> {
     const count = (idOf: (company: Company) => string | undefined): string =>

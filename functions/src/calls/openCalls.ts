@@ -5,19 +5,14 @@ import type { Call } from '#domain/callFlow/state/call';
 import { switchIdOf } from '#domain/callFlow/state/selectors';
 import { callIn } from '#domain/callFlow/state/storedCall';
 import { openCalls } from '#domain/queries/calls';
-import { rowOf } from '../core/database';
 import { inBatches } from '../core/inBatches';
-import { pagesOf } from '../core/pages';
+import { findAllRows } from '../core/pages';
 import { changeCall } from './changeCall';
 import { DocumentReader } from './store/documentReader';
 import { isWorthStoring } from './store/transact';
 
 export async function findOpenCalls(): Promise<Call[]> {
-  const calls: Call[] = [];
-  for await (const page of pagesOf(openCalls())) {
-    calls.push(...page.map((document) => callIn(rowOf(document))));
-  }
-  return calls;
+  return (await findAllRows(openCalls())).map(callIn);
 }
 
 export function callsOn(switchId: string, calls: Call[]): Call[] {

@@ -10,13 +10,14 @@ export async function inBatches<Item>(
   what: string,
   items: Item[],
   work: (item: Item) => Promise<unknown>,
+  idsToLog?: (item: Item) => Record<string, string>,
 ): Promise<Item[]> {
   const failed: Item[] = [];
   for (const batch of inGroupsOf(BATCH_SIZE, items)) {
     await Promise.all(
       batch.map((item) =>
         work(item).catch((error: unknown) => {
-          logFailure(`${what} failed`, error);
+          logFailure(`${what} failed`, error, idsToLog?.(item));
           failed.push(item);
         }),
       ),

@@ -6,9 +6,8 @@ import type { Query } from '#domain/collection';
 import type { QueueTicket } from '#domain/model/queueState';
 import { ticketsEverywhere, ticketsOfCompany } from '#domain/queries/queues';
 import { CALL_EFFECT } from '../calls/effects/effectJob';
-import { rowOf } from '../core/database';
 import { logFailure } from '../core/log';
-import { pagesOf } from '../core/pages';
+import { forEachCompanyIn } from '../core/pages';
 import { withSwitchboard } from './switchboard';
 
 /** These can change a queue, or who takes its calls. */
@@ -24,19 +23,10 @@ export const STAFFING_OPERATIONS: ReadonlySet<string> = new Set<OperationName>([
   'unlinkDeskPhone',
 ]);
 
-async function review(query: Query<QueueTicket>): Promise<void> {
-  for await (const page of pagesOf(query)) {
-    const tickets = page.map((snapshot) => rowOf<QueueTicket>(snapshot));
-    const companyIds = new Set(tickets.map(({ companyId }) => companyId));
-    await Promise.all(
-      [...companyIds].map((companyId) => {
-        const own = tickets.filter((ticket) => ticket.companyId === companyId);
-        return withSwitchboard(CALL_EFFECT, (board) => reviewTickets(board, companyId, own)).catch(
-          (error: unknown) => logFailure('Reviewing queues failed', error, { companyId }),
-        );
-      }),
-    );
-  }
+function review(query: Query<QueueTicket>): Promise<void> {
+  return forEachCompanyIn('Reviewing queues', query, (companyId, tickets) =>
+    withSwitchboard(CALL_EFFECT, (board) => reviewTickets(board, companyId, tickets)),
+  );
 }
 
 /** It never rejects: the change that it follows stands, and the reconciler reviews again. */

@@ -4,9 +4,8 @@ import { localTimeOf } from '#domain/localTime';
 import { COMPANIES, type Company } from '#domain/model/company';
 import { storageUseOf } from '#domain/model/report';
 import { monthOf } from '#domain/reports/periods';
-import { findRow, refTo, rowOf } from '../core/database';
-import { logFailure } from '../core/log';
-import { pagesOf } from '../core/pages';
+import { findRow, refTo } from '../core/database';
+import { forEachCompanyIn } from '../core/pages';
 import { bytesStoredBy } from '../media/storedBytes';
 
 export async function measureStorageOf({ id: companyId, timeZone }: Company): Promise<void> {
@@ -16,14 +15,8 @@ export async function measureStorageOf({ id: companyId, timeZone }: Company): Pr
   if (bytes > mostBytes) await refTo(storageUseOf(companyId), id).set({ id, mostBytes: bytes });
 }
 
-export async function measureAllStorage(): Promise<void> {
-  for await (const page of pagesOf({ from: COMPANIES })) {
-    await Promise.all(
-      page.map((company) =>
-        measureStorageOf(rowOf(company)).catch((error: unknown) =>
-          logFailure('Storage could not be measured', error, { companyId: company.id }),
-        ),
-      ),
-    );
-  }
+export function measureAllStorage(): Promise<void> {
+  return forEachCompanyIn('Measuring storage', { from: COMPANIES }, (_id, [company]) =>
+    measureStorageOf(company),
+  );
 }

@@ -12,8 +12,7 @@ import { talliedCallOf } from '#domain/reports/talliedCall';
 import { applyCall, subjectTotalsFor, type Totals } from '#domain/reports/totals';
 import { redoOnConflict } from '../core/conflicts';
 import { database, refTo, requireRow, rowOf, rowsWithIds } from '../core/database';
-import { logFailure } from '../core/log';
-import { pagesOf } from '../core/pages';
+import { forEachCompanyIn } from '../core/pages';
 
 function snapshotsOf({ path }: Collection<unknown>, ids: string[]): Promise<DocumentSnapshot[]> {
   return database.getAll(...[...new Set(ids)].map((id) => database.collection(path).doc(id)));
@@ -71,14 +70,9 @@ async function tallyRecords(companyId: string, ids: string[]): Promise<void> {
   await batch.commit();
 }
 
-export async function tallyNewRecords(): Promise<void> {
-  for await (const page of pagesOf(untalliedRecords())) {
-    const owned = page.map(({ id, ref }) => ({ id, companyId: ref.parent.parent?.id ?? '' }));
-    for (const companyId of new Set(owned.map((record) => record.companyId))) {
-      const ids = owned.filter((record) => record.companyId === companyId).map(({ id }) => id);
-      await redoOnConflict(() => tallyRecords(companyId, ids)).catch((error: unknown) =>
-        logFailure('Calls could not be counted', error, { companyId }),
-      );
-    }
-  }
+export function tallyNewRecords(): Promise<void> {
+  return forEachCompanyIn('Counting calls', untalliedRecords(), (companyId, records) => {
+    const ids = records.map(({ id }) => id);
+    return redoOnConflict(() => tallyRecords(companyId, ids));
+  });
 }

@@ -17,9 +17,10 @@ import {
   type Period,
 } from '#domain/reports/periods';
 import { countsIn } from '#domain/reports/ranges';
-import { findRow, findRows, requireRow, rowOf } from '../core/database';
+import { findRow, findRows, requireRow } from '../core/database';
+import { inBatches } from '../core/inBatches';
 import { sendMail } from '../core/mail';
-import { pagesOf } from '../core/pages';
+import { findAllRows } from '../core/pages';
 import { settings } from '../core/settings';
 import { startJobOnce } from '../jobs/addJob';
 import type { JobKind } from '../jobs/jobKind';
@@ -82,15 +83,20 @@ export const MAIL_WEEKLY_REPORT: JobKind<{ userId: string; week: Period }> = {
 };
 
 /** Any run on the company's Monday may start a reader's mail, and only the first one does. */
-export async function startWeeklyReports(now: number): Promise<void> {
-  for await (const page of pagesOf(weeklyReportReaders())) {
-    for (const { id: userId, companyId } of page.map((reader) => rowOf<User>(reader))) {
-      const { timeZone } = await requireRow('company', COMPANIES, companyId);
-      const { date, day, time } = localTimeOf(now, timeZone);
-      if (day !== MONDAY || time < SENT_FROM) continue;
+async function startIfDue({ id: userId, companyId }: User, now: number): Promise<void> {
+  const { timeZone } = await requireRow('company', COMPANIES, companyId);
+  const { date, day, time } = localTimeOf(now, timeZone);
+  if (day !== MONDAY || time < SENT_FROM) return;
 
-      const week = periodAfter(periodAround(date, 'week'), -1);
-      await startJobOnce(MAIL_WEEKLY_REPORT, { userId, week }, `${userId}/${week.key}`);
-    }
-  }
+  const week = periodAfter(periodAround(date, 'week'), -1);
+  await startJobOnce(MAIL_WEEKLY_REPORT, { userId, week }, `${userId}/${week.key}`);
+}
+
+export async function startWeeklyReports(now: number): Promise<void> {
+  await inBatches(
+    'Starting a weekly report',
+    await findAllRows(weeklyReportReaders()),
+    (reader) => startIfDue(reader, now),
+    ({ id }) => ({ userId: id }),
+  );
 }

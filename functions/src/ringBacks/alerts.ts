@@ -6,9 +6,8 @@ import { displayNumber } from '#domain/phoneDisplay';
 import type { Alert } from '#domain/push';
 import { signedUpAdmins } from '#domain/queries/admin';
 import { ringBacksToAlertBy } from '#domain/queries/ringBacks';
-import { findRows, requireRow, rowOf } from '../core/database';
-import { logFailure } from '../core/log';
-import { pagesOf } from '../core/pages';
+import { findRows, requireRow } from '../core/database';
+import { forEachCompanyIn } from '../core/pages';
 import { customerNameOf } from '../customers/names';
 import { sendAlert } from '../push/send';
 import { reviseRingBack } from './revise';
@@ -29,8 +28,7 @@ export async function alertAbout(
 }
 
 /** Callers who fall due together, as after a weekend, make one alert. */
-async function alertAdmins([first, ...others]: RingBack[]): Promise<void> {
-  if (!first) return;
+async function alertAdmins([first, ...others]: [RingBack, ...RingBack[]]): Promise<void> {
   const { id, companyId, waitingSince } = first;
   const who = others.length > 0 ? `${others.length + 1} callers have` : 'A caller has';
   const [alert, admins] = await Promise.all([
@@ -54,14 +52,10 @@ async function alertAdmins([first, ...others]: RingBack[]): Promise<void> {
   }
 }
 
-export async function alertAdminsOfOverdue(now: number): Promise<void> {
-  for await (const page of pagesOf(ringBacksToAlertBy(now))) {
-    const entries = page.map((snapshot) => rowOf<RingBack>(snapshot));
-    for (const companyId of new Set(entries.map((entry) => entry.companyId))) {
-      await alertAdmins(entries.filter((entry) => entry.companyId === companyId)).catch(
-        (error: unknown) =>
-          logFailure('Alerting admins of overdue callers failed', error, { companyId }),
-      );
-    }
-  }
+export function alertAdminsOfOverdue(now: number): Promise<void> {
+  return forEachCompanyIn(
+    'Alerting admins of overdue callers',
+    ringBacksToAlertBy(now),
+    (_companyId, entries) => alertAdmins(entries),
+  );
 }
