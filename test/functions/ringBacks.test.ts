@@ -1,17 +1,23 @@
 // ─── Test: sharing, claiming, closing and reopening callers to ring back ─────
 
+import '../support/environment';
+
 import { missedRecord, placedRecord } from '#dev/seed/outsideCalls';
 import { settingsOfQueue } from '#domain/model/callHandling';
 import { named } from '#domain/callFlow/flow/events';
+import { queuesOf } from '#domain/model/callHandling';
 import { callRecordsOf } from '#domain/model/callRecord';
 import { ringBacksOf } from '#domain/model/ringBack';
+import { logChange } from '#functions/src/admin/changeLog';
+import { REVIEW_RING_BACKS } from '#functions/src/ringBacks/review';
 import { performAs } from '../support/api';
 import { addQueue } from '../support/callHandling';
 import { addCompany, addEmployee, someMobile } from '../support/company';
 import { eventually } from '../support/eventually';
+import { billedTraffic } from '../support/firestoreTraffic';
 import { addPushDevice } from '../support/push';
 import { addCallRecord, waitingCallersOf } from '../support/ringBacks';
-import { findRow, runScheduled } from '../support/server';
+import { findRow, refTo, runScheduled } from '../support/server';
 import { addSharedBox, leaveMessage, messagesIn } from '../support/voicemail';
 
 const HOUR = 3_600_000;
@@ -61,6 +67,30 @@ test('it follows the line’s members, and an assignee who leaves loses it', asy
   await performAs(admin, 'removePerson', { userId: other.id });
   await eventually(async () => (await entry()).assignee === null);
   expect((await entry()).readerIds).toEqual([sam.extensionId]);
+});
+
+test('a review that runs out of time carries on where it stopped', async () => {
+  const { company, sam, queue, miss } = await addTeamWithCaller();
+  await miss(Date.now(), { outsideE164: someMobile() });
+  await refTo(queuesOf(company.id), queue.id).update({ memberExtensionIds: [sam.extensionId] });
+  const readerCounts = async () =>
+    (await waitingCallersOf(company)).map(({ readerIds }) => readerIds.length).sort();
+
+  // It began long ago, so its time is up after the first entry.
+  jest.spyOn(Date, 'now').mockReturnValueOnce(0);
+  const review = (payload: { companyId: string }) => REVIEW_RING_BACKS.run(payload, {} as never);
+  const unfinished = await review({ companyId: company.id }).finally(() => jest.restoreAllMocks());
+  expect(await readerCounts()).toEqual([1, 2]);
+
+  const { result, writes } = await billedTraffic(() => review(unfinished!.left));
+  expect({ result, writes }).toEqual({ result: undefined, writes: 2 });
+  expect(await readerCounts()).toEqual([1, 1]);
+});
+
+test('a line in the change log that alters no set-up starts no review', async () => {
+  const { admin } = await addTeamWithCaller();
+  const cost = await billedTraffic(() => logChange(admin, 'company', 'Exported the customers'));
+  expect(cost).toMatchObject({ reads: 0, writes: 1 });
 });
 
 test('closing covers only the calls that the person saw, and a new call reopens it', async () => {

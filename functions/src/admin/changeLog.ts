@@ -66,11 +66,13 @@ export async function makeChange<Outcome extends Logged>(
   return committed;
 }
 
-/** For what was done outside Firestore, such as an e-mail or a new password. */
+/** Logs what alters no set-up, such as an e-mail or a new password, and so needs no review. */
 export async function logChange(
   actor: Actor,
   subject: ChangeSubject,
   summary: string,
 ): Promise<void> {
-  await makeChange(actor, subject, async () => ({ summary }));
+  await database.runTransaction(async (transaction) =>
+    writeChange(transaction, actor, subject, summary),
+  );
 }

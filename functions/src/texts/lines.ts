@@ -77,21 +77,14 @@ export const REFRESH_TEXT_LINES: JobKind<{ companyId: string }> = {
       findRows(companyNumbers(companyId), MOST_NUMBERS),
       findRows(allTextLines(companyId), MOST_NUMBERS),
     ]);
-    const e164s = new Set([...numbers, ...stored].map(({ id }) => id));
+    const numbersById = new Map(numbers.map((number) => [number.id, number]));
+    const storedById = new Map(stored.map((line) => [line.id, line]));
+    const e164s = new Set([...numbersById.keys(), ...storedById.keys()]);
     await Promise.all(
       [...e164s].map(async (e164) => {
-        const line = await lineOf(
-          company,
-          numbers.find(({ id }) => id === e164),
-        );
+        const line = await lineOf(company, numbersById.get(e164));
         // Only a line that has changed takes locks, which calls on its extensions would wait for.
-        if (
-          isDeepStrictEqual(
-            line,
-            stored.find(({ id }) => id === e164),
-          )
-        )
-          return;
+        if (isDeepStrictEqual(line, storedById.get(e164))) return;
         await database.runTransaction((transaction) => storeLine(transaction, companyId, e164));
       }),
     );
