@@ -56,6 +56,13 @@ export function destinationOf({
 }
 
 /** How a number looks in the operator's stock. */
-export const UNCLAIMED = { companyId: null, label: '', route: 'none', assignedTo: null } as const;
+export const UNCLAIMED = {
+  companyId: null,
+  label: '',
+  route: 'none',
+  assignedTo: null,
+  ringBackMinutes: null,
+  missedCallText: null,
+} as const;
 
 export const PHONE_NUMBERS: Collection<PhoneNumber> = { path: 'phoneNumbers' };

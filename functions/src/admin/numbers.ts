@@ -10,6 +10,7 @@ import { NUMBER_REQUESTS } from '#domain/model/numberRequest';
 import {
   destinationOf,
   PHONE_NUMBERS,
+  UNCLAIMED,
   type NumberType,
   type PhoneNumber,
 } from '#domain/model/phoneNumber';
@@ -42,7 +43,9 @@ async function ownOrFreeNumber(
 ): Promise<PhoneNumber> {
   const number = await findRow(PHONE_NUMBERS, e164, transaction);
   const isFree = number?.companyId === null && number.country === company.country;
-  if (number && (isFree || number.companyId === company.id)) return number;
+  // One that an earlier version put back in stock may still have its last holder's settings.
+  if (isFree) return { ...number, ...UNCLAIMED };
+  if (number?.companyId === company.id) return number;
   throw new Refusal('not-found', 'That number isn’t available. Go back and choose another.');
 }
 

@@ -10,7 +10,13 @@ import { PHONE_NUMBERS, UNCLAIMED } from '#domain/model/phoneNumber';
 import { USERS } from '#domain/model/user';
 import { voicemailBoxesOf } from '#domain/model/voicemail';
 import { rulesOfExtension } from '#domain/queries/calls';
-import { addForwardingRule, addOffice, queueOf, receptionistWith } from '../../support/admin';
+import {
+  addForwardingRule,
+  addOffice,
+  edited,
+  queueOf,
+  receptionistWith,
+} from '../../support/admin';
 import { performAs } from '../../support/api';
 import { addDirectNumber, addNumber, type Person } from '../../support/company';
 import { addFax, findFax } from '../../support/fax/faxes';
@@ -97,4 +103,17 @@ test('the same guard holds for numbers, receptionists, queues, boxes and greetin
   for (const [item] of chain) await act('deleteSetUpItem', item);
   expect(await findRow(PHONE_NUMBERS, e164)).toMatchObject(UNCLAIMED);
   expect((await changeLog()).filter((entry) => entry.startsWith('Deleted'))).toHaveLength(5);
+});
+
+test('a number passes none of its settings on to the next company that takes it', async () => {
+  const [first, next] = await Promise.all([addOffice(), addOffice()]);
+  const settings = { missedCallText: 'Sorry we missed you. Amara', ringBackMinutes: 30 };
+  const cleared = { missedCallText: null, ringBackMinutes: null };
+  const givenBack = await addNumber({ companyId: first.company.id, ...settings });
+  await first.act('deleteSetUpItem', { kind: 'number', id: givenBack.e164 });
+  expect(await findRow(PHONE_NUMBERS, givenBack.e164)).toMatchObject(cleared);
+
+  const { e164 } = await addNumber(settings);
+  await next.act('saveNumber', edited({ ...UNCLAIMED, e164 }, {}));
+  expect(await findRow(PHONE_NUMBERS, e164)).toMatchObject(cleared);
 });
