@@ -3,16 +3,17 @@
 import { randomUUID } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import { isIPv6 } from 'node:net';
+import { createConnection, isIPv6 } from 'node:net';
 import { connect } from 'node:tls';
 import { urlToHttpOptions } from 'node:url';
 
 import { WebSocket } from 'ws';
 
+import type { SipTransport } from '#domain/model/switch';
+import { SIP_TLS_PORT } from '../../src/switch/directory';
 import type { SwitchCheck } from './probe';
 
 const SIP_PORT = 5060;
-const SIP_TLS_PORT = 5061;
 
 export const socketCheck: SwitchCheck = {
   service: 'Switch socket',
@@ -48,14 +49,24 @@ async function shakeHands(host: string, port: number): Promise<void> {
   await once(socket, 'secureConnect').finally(() => socket.destroy());
 }
 
+async function connectOverTcp(host: string, port: number): Promise<void> {
+  const socket = createConnection({ host, port });
+  await once(socket, 'connect').finally(() => socket.destroy());
+}
+
+const PROBES: Record<SipTransport, (host: string, port: number) => Promise<void>> = {
+  UDP: askOverUdp,
+  TCP: connectOverTcp,
+  TLS: shakeHands,
+};
+
 export const sipCheck: SwitchCheck = {
   service: 'Switch SIP port',
   advice: 'Check SWITCH_SIP_HOST, local/transports.conf, the certificate and the firewall.',
-  async run({ sipHost }) {
+  async run({ sipHost, sipTransport }) {
     const address = urlToHttpOptions(new URL(`sip://${sipHost}`));
-    const port = Number(address.port ?? SIP_PORT);
-    const usesTls = port === SIP_TLS_PORT;
-    await (usesTls ? shakeHands : askOverUdp)(String(address.hostname), port);
-    return `A desk phone can reach it over ${usesTls ? 'TLS' : 'UDP'}.`;
+    const port = Number(address.port ?? (sipTransport === 'TLS' ? SIP_TLS_PORT : SIP_PORT));
+    await PROBES[sipTransport](String(address.hostname), port);
+    return `A desk phone can reach it over ${sipTransport}.`;
   },
 };

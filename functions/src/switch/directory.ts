@@ -16,14 +16,14 @@ import { switchesInOrder, switchIdOfRoom, type ServingFirst } from '#domain/swit
 import { findRow, findRows, requireRow } from '../core/database';
 import { settings } from '../core/settings';
 
-const SIP_TLS_PORT = 5061;
+export const SIP_TLS_PORT = 5061;
 const READER = { find: findRow, list: findRows };
 
 export function usualTransport(sipHost: string): SipTransport {
   return sipHost.endsWith(`:${SIP_TLS_PORT}`) ? 'TLS' : 'UDP';
 }
 
-/** Without its state. */
+/** The addresses of the switch in the settings. Only `listSwitches` adds its state. */
 export function firstSwitch(): Switch {
   const { SWITCH_CONTROL_URL, SWITCH_SOCKET_URL, SWITCH_SIP_HOST, SWITCH_SIP_TRANSPORT } =
     settings();
