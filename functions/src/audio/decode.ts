@@ -59,7 +59,7 @@ export async function decodeUpload(
   if (samples.length === 0) {
     throw refusal(`is not audio, or is damaged. Use ${AUDIO_FORMATS_TEXT}.`);
   }
-  if (samples.length >= TOO_LONG_SECONDS * CLIP_SAMPLE_RATE) {
+  if (samples.length >= TOO_LONG_SECONDS * sampleRate) {
     throw refusal(`is longer than ${MAX_CLIP_MINUTES} minutes.`);
   }
   return samples;

@@ -60,3 +60,10 @@ test.each([
 ])('%s is refused by name', async (name, bytes, reason) => {
   await expect(decodeUpload(bytes, name)).rejects.toThrow(`“${name}” ${reason}`);
 });
+
+test('the limit is a length of time, whatever the rate that is asked for', async () => {
+  const wav = new WaveFile();
+  wav.fromScratch(1, CLIP_SAMPLE_RATE, '8', new Uint8Array(180 * CLIP_SAMPLE_RATE));
+  const samples = await decodeUpload(Buffer.from(wav.toBuffer()), 'note.wav', 16_000);
+  expect(samples.length / 16_000).toBeCloseTo(180);
+});
