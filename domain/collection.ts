@@ -49,6 +49,10 @@ export interface Query<Row> {
   orderBy?: Ordering<Row>[];
 }
 
+export function narrowed<Row>(query: Query<Row>, ...filters: Filter<Row>[]): Query<Row> {
+  return { ...query, where: [...(query.where ?? []), ...filters] };
+}
+
 export function companyCollection<Row>(name: string): (companyId: string) => Collection<Row> {
   return (companyId) => ({ path: `companies/${companyId}/${name}` });
 }

@@ -37,6 +37,11 @@ export function instantOf({ date, time }: Omit<LocalTime, 'day'>, timeZone: stri
   return parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime();
 }
 
+/** Takes "HH:mm". */
+export function minuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
 export function daysAfter(date: string, days: number): string {
   return lightFormat(addDays(parseISO(date), days), 'yyyy-MM-dd');
 }

@@ -2,7 +2,7 @@
 
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
-import { localTimeOf, scheduleCovers, type LocalTime } from './localTime';
+import { localTimeOf, minuteOfDay, scheduleCovers, type LocalTime } from './localTime';
 import { ALWAYS_OPEN, daysOfHoliday, type Calendar, type ClosedReason } from './model/calendar';
 import type { LineHours } from './model/callHandling';
 import type { Company } from './model/company';
@@ -37,10 +37,6 @@ export function closureAt(
   const isOpen =
     openingHours.length === 0 || openingHours.some((hours) => scheduleCovers(hours, now));
   return isOpen ? undefined : 'hours';
-}
-
-function minuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 /** The next instant at which a calendar may open or close, or the clocks may change. */

@@ -2,7 +2,7 @@
 
 import type { RuleChange, RulePatch } from './api/myPhone';
 import { ruleAt } from './answeringRules';
-import { ALL_DAY, EVERY_DAY, isAllDay, scheduleCovers } from './localTime';
+import { ALL_DAY, EVERY_DAY, isAllDay, minuteOfDay, scheduleCovers } from './localTime';
 import type { AnsweringRule } from './model/answeringRule';
 import { Refusal } from './refusal';
 import type { Schedule } from './schemas/fields';
@@ -113,11 +113,6 @@ export function rulesHiding(
   return winners.includes(rule.id) ? [] : rules.filter(({ id }) => winners.includes(id));
 }
 
-function minutesIntoDay(clockTime: string): number {
-  const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
-  return hours * 60 + minutes;
-}
-
 /** Asks the same function as a real call, at each time when the answer can change. */
 export function dayPlan(rules: AnsweringRule[], day: number): Stretch[] {
   const changes = changeTimes(rules)
@@ -126,6 +121,6 @@ export function dayPlan(rules: AnsweringRule[], day: number): Stretch[] {
 
   return changes.map((change, index) => {
     const end = changes[index + 1]?.start ?? '24:00';
-    return { ...change, minutes: minutesIntoDay(end) - minutesIntoDay(change.start) };
+    return { ...change, minutes: minuteOfDay(end) - minuteOfDay(change.start) };
   });
 }

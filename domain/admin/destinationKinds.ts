@@ -1,15 +1,11 @@
 // ─── Admin: the kinds of place that a call can be sent to ────────────────────
 
 import type { Collection } from '../collection';
+import type { Named } from '../model/callEvent';
 import { queuesOf, receptionistsOf, type Place } from '../model/callHandling';
 import { extensionsOf } from '../model/extension';
 import { rotasOf } from '../model/rota';
 import { voicemailBoxesOf } from '../model/voicemail';
-
-export interface Named {
-  id: string;
-  name: string;
-}
 
 /** An extension that nobody holds rings no phone. */
 export function isSpare(place: Named | null): boolean {

@@ -1,7 +1,8 @@
 // ─── Admin: a number's type and route in words ───────────────────────────────
 
+import type { Named } from '../model/callEvent';
 import type { NumberRoute, NumberType } from '../model/phoneNumber';
-import { isSpare, type Named } from './destinationKinds';
+import { isSpare } from './destinationKinds';
 
 export const NUMBER_TYPE_NAMES: Record<NumberType, string> = {
   local: 'Local',

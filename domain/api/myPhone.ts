@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { editable } from '../admin/edit';
 import { MAX_RULES_PER_EXTENSION } from '../model/answeringRule';
 import { answeringRuleSchema } from '../schemas/answeringRule';
-import { idField } from '../schemas/fields';
+import { idField, instantField } from '../schemas/fields';
 import type { Operations } from './operation';
 
 const rulePatchSchema = answeringRuleSchema
@@ -22,8 +22,6 @@ const ruleChangeSchema = z.object({
   remove: z.array(idField).max(MAX_RULES_PER_EXTENSION),
 });
 export type RuleChange = z.infer<typeof ruleChangeSchema>;
-
-const instantField = z.number().int().positive();
 
 const callHandlingSchema = z
   .object({

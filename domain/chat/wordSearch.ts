@@ -1,15 +1,11 @@
 // ─── Domain: finding words in a message, in any script ───────────────────────
 
 import { foldText } from '../search';
+import type { Span } from './links';
 
 export interface TextPiece {
   text: string;
   isMatch: boolean;
-}
-
-interface Span {
-  start: number;
-  end: number;
 }
 
 /** Scripts that put no space between words, or that join endings on to them. */

@@ -1,6 +1,6 @@
 // ─── Queries: conversations, messages, marks and tasks ───────────────────────
 
-import type { Filter, Query } from '../collection';
+import { narrowed, type Filter, type Query } from '../collection';
 import {
   conversationsOf,
   membershipsOf,
@@ -88,8 +88,7 @@ export function messagesBetween(
   after: number,
   until: number,
 ): Query<Message> {
-  const { where = [], ...later } = messagesFrom(place, after + 1);
-  return { ...later, where: [...where, ['sentAt', '<', { instant: until + 1 }]] };
+  return narrowed(messagesFrom(place, after + 1), ['sentAt', '<', { instant: until + 1 }]);
 }
 
 export function linesAboutTask(place: ConversationPlace, taskId: string): Query<Message> {

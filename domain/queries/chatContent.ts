@@ -1,6 +1,6 @@
 // ─── Queries: search, replies, reactions, files and own tasks ────────────────
 
-import type { Query } from '../collection';
+import { narrowed, type Query } from '../collection';
 import {
   messagesOf,
   reactionsOf,
@@ -19,8 +19,7 @@ export function joinedAmong(
   userId: string,
   conversationIds: string[],
 ): Query<Conversation> {
-  const { from, where = [] } = conversationsWithMember(companyId, userId);
-  return { from, where: [...where, ['id', 'in', conversationIds]] };
+  return narrowed(conversationsWithMember(companyId, userId), ['id', 'in', conversationIds]);
 }
 
 export function messagesFiledUnder(

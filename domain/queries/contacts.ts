@@ -1,6 +1,6 @@
 // ─── Queries: who is behind a number or a user id ────────────────────────────
 
-import type { Query } from '../collection';
+import { narrowed, type Query } from '../collection';
 import { extensionsOf, type Extension } from '../model/extension';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
 
@@ -31,6 +31,5 @@ export function directLines(companyId: string): Query<PhoneNumber> {
 }
 
 export function directLineNumbered(companyId: string, e164: string): Query<PhoneNumber> {
-  const { from, where = [] } = directLines(companyId);
-  return { from, where: [...where, ['e164', '==', e164]] };
+  return narrowed(directLines(companyId), ['e164', '==', e164]);
 }

@@ -1,6 +1,6 @@
 // ─── Queries: faxes and fax numbers ──────────────────────────────────────────
 
-import type { Query } from '../collection';
+import { narrowed, type Query } from '../collection';
 import { faxesOf, type Fax } from '../model/fax';
 import { PHONE_NUMBERS, type PhoneNumber } from '../model/phoneNumber';
 
@@ -16,8 +16,7 @@ export function faxesOfExtension(companyId: string, extensionId: string): Query<
 }
 
 export function unreadFaxes(companyId: string, extensionId: string): Query<Fax> {
-  const { where = [], ...rest } = faxesOfExtension(companyId, extensionId);
-  return { ...rest, where: [...where, ['read', '==', false]] };
+  return narrowed(faxesOfExtension(companyId, extensionId), ['read', '==', false]);
 }
 
 export function deletedFaxes(companyId: string, extensionId: string): Query<Fax> {

@@ -1,6 +1,6 @@
 // ─── Queries: what has passed with some numbers, newest first ────────────────
 
-import type { Filter, Query } from '../collection';
+import { narrowed, type Query } from '../collection';
 import type { CallLog } from '../model/call';
 import type { CallRecord } from '../model/callRecord';
 import type { Fax } from '../model/fax';
@@ -10,10 +10,6 @@ import { recordsOfCompany } from './callRecords';
 import { recentCalls } from './calls';
 import { faxesOfExtension } from './fax';
 import { voicemailsInBoxes } from './voicemail';
-
-function narrowed<Row>(query: Query<Row>, ...filters: Filter<Row>[]): Query<Row> {
-  return { ...query, where: [...(query.where ?? []), ...filters] };
-}
 
 export function callLogsWith(
   companyId: string,

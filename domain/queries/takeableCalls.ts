@@ -1,7 +1,6 @@
 // ─── Queries: parked calls, and teammates’ ringing calls ─────────────────────
 
 import type { Query } from '../collection';
-import { queuesOf, type Queue } from '../model/callHandling';
 import {
   parkedCallsOf,
   ringingCallsOf,
@@ -18,12 +17,5 @@ export function teammatesCalls(companyId: string, extensionId: string): Query<Ri
     from: ringingCallsOf(companyId),
     where: [['teammateIds', 'array-contains', extensionId]],
     orderBy: [['since', 'asc']],
-  };
-}
-
-export function queuesOfExtension(companyId: string, extensionId: string): Query<Queue> {
-  return {
-    from: queuesOf(companyId),
-    where: [['memberExtensionIds', 'array-contains', extensionId]],
   };
 }

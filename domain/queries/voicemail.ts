@@ -1,6 +1,6 @@
 // ─── Queries: voicemail and greetings ────────────────────────────────────────
 
-import type { Query } from '../collection';
+import { narrowed, type Query } from '../collection';
 import { greetingsOf, musicOnHoldOf, type Greeting, type MusicOnHold } from '../model/audio';
 import {
   voicemailBoxesOf,
@@ -30,8 +30,7 @@ export function voicemailsInBoxes(companyId: string, boxIds: string[]): Query<Vo
 }
 
 export function unreadInBoxes(companyId: string, boxIds: string[]): Query<Voicemail> {
-  const { where = [], ...rest } = voicemailsInBoxes(companyId, boxIds);
-  return { ...rest, where: [...where, ['read', '==', false]] };
+  return narrowed(voicemailsInBoxes(companyId, boxIds), ['read', '==', false]);
 }
 
 export function deletedInBoxes(companyId: string, boxIds: string[]): Query<Voicemail> {

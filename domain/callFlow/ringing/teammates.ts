@@ -1,6 +1,6 @@
 // ─── Call flow: who may pick up an extension’s calls ─────────────────────────
 
-import { queuesOfExtension } from '../../queries/takeableCalls';
+import { queuesOfAgent } from '../../queries/queues';
 import { boxesOfExtension } from '../../queries/voicemail';
 import type { Flow } from '../flow/flow';
 import type { Leg, RingTarget } from '../state/call';
@@ -11,7 +11,7 @@ const GROUPS_CONSIDERED = 10;
 /** Queues and shared boxes, which admins set up. Anyone can make a chat team, so those do not count. */
 export async function teammatesOf({ setup, call }: Flow, extensionId: string): Promise<string[]> {
   const groups = await Promise.all([
-    setup.list(queuesOfExtension(call.companyId, extensionId), GROUPS_CONSIDERED),
+    setup.list(queuesOfAgent(call.companyId, extensionId), GROUPS_CONSIDERED),
     setup.list(boxesOfExtension(call.companyId, extensionId), GROUPS_CONSIDERED),
   ]);
   const ids = groups.flat().flatMap(({ memberExtensionIds }) => memberExtensionIds);

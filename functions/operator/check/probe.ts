@@ -37,7 +37,3 @@ export async function knock(url: string, request?: RequestInit): Promise<Respons
   await reply.body?.cancel();
   return reply;
 }
-
-export function pathAt(address: string, path: string): string {
-  return address.replace(/\/$/, '') + path;
-}

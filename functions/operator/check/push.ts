@@ -1,7 +1,8 @@
 // ─── Check: gorush, and the proxy that guards it ─────────────────────────────
 
+import { pathAt } from '../../src/core/pathAt';
 import { settings } from '../../src/core/settings';
-import { insist, knock, pathAt, type Check } from './probe';
+import { insist, knock, type Check } from './probe';
 
 /** gorush itself turns an empty list down with 400. */
 const REACHED = [200, 400];

@@ -1,8 +1,9 @@
 // ─── Check: Kannel ───────────────────────────────────────────────────────────
 
+import { pathAt } from '../../src/core/pathAt';
 import { settings } from '../../src/core/settings';
 import { gatewayAuthorization } from '../../src/texts/reports';
-import { insist, knock, pathAt, type Check } from './probe';
+import { insist, knock, type Check } from './probe';
 
 export const smsCheck: Check = {
   service: 'SMS gateway',

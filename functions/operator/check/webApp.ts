@@ -1,7 +1,8 @@
 // ─── Check: the web build, where e-mailed links lead ─────────────────────────
 
+import { pathAt } from '../../src/core/pathAt';
 import { settings } from '../../src/core/settings';
-import { insist, knock, pathAt, type Check } from './probe';
+import { insist, knock, type Check } from './probe';
 
 export const webAppCheck: Check = {
   service: 'Web app',

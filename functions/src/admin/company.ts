@@ -4,6 +4,7 @@ import type { Edited } from '#domain/admin/edit';
 import type { CompanyDetails, SupportDeskInput } from '#domain/api/admin/company';
 import { ceilingOf, overCeiling } from '#domain/ceilings';
 import { POLICY_CAPS } from '#domain/destinationPolicy';
+import type { ChangeSubject } from '#domain/model/change';
 import { COMPANIES, type Company, type DestinationPolicy } from '#domain/model/company';
 import { extensionsOf } from '#domain/model/extension';
 import { Refusal } from '#domain/refusal';
@@ -22,8 +23,9 @@ interface Revision extends Logged {
 export async function reviseCompany(
   actor: Actor,
   revise: (before: Company, scope: Scope) => Revision | Promise<Revision>,
+  subject: ChangeSubject = 'company',
 ): Promise<void> {
-  await makeChange(actor, 'company', async (scope) => {
+  await makeChange(actor, subject, async (scope) => {
     const { companyId, transaction } = scope;
     const before = await requireRow('company', COMPANIES, companyId, transaction);
     const revision = await revise(before, scope);

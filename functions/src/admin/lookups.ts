@@ -1,16 +1,20 @@
 // ─── Admin: finding what a request names, inside the admin's own company ─────
 
-import { DESTINATION_KINDS, type Named } from '#domain/admin/destinationKinds';
+import { DESTINATION_KINDS } from '#domain/admin/destinationKinds';
 import { ADDRESS_USED_ELSEWHERE } from '#domain/admin/importPlan';
 import type { Query } from '#domain/collection';
 import { greetingsOf } from '#domain/model/audio';
+import type { Named } from '#domain/model/callEvent';
 import { MAX_CALL_HANDLERS, type Place } from '#domain/model/callHandling';
 import { COMPANIES, type Company } from '#domain/model/company';
 import { USERS, type User } from '#domain/model/user';
 import { usersWithEmail } from '#domain/queries/account';
+import { signedUpAdmins } from '#domain/queries/admin';
 import { Refusal } from '#domain/refusal';
 import { findRow, findRows, requireRow } from '../core/database';
 import type { Scope } from './changeLog';
+
+const ADMINS_ALERTED = 50;
 
 /** Outside any transaction, so that admins at work together do not wait for each other. */
 export function companyOf({ companyId }: { companyId: string }): Promise<Company> {
@@ -26,6 +30,11 @@ export async function requireColleague(
     throw new Refusal('not-found', 'That person is no longer in your company.');
   }
   return user;
+}
+
+/** Those who have signed in, and so can be alerted. */
+export async function adminIdsOf(companyId: string): Promise<string[]> {
+  return (await findRows(signedUpAdmins(companyId), ADMINS_ALERTED)).map(({ id }) => id);
 }
 
 export async function requireFreeAddress(

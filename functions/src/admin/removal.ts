@@ -10,6 +10,7 @@ import { forgetSignInsOf } from '../account/signIns';
 import { forgetMobileCodes } from '../callControl/mobileNumber';
 import { disconnectUser } from '../calls/disconnectUser';
 import { removeFromConversations } from '../chat/people';
+import { allOf } from '../core/allOf';
 import { refTo } from '../core/database';
 import { logFailure } from '../core/log';
 import { addJob } from '../jobs/addJob';
@@ -24,8 +25,8 @@ import { extensionHeldBy, requireAnotherAdmin } from './people';
 import { closeSignInAccount } from './signInAccounts';
 
 /** Safe to repeat. One service being down does not hold up the others. */
-export async function cutOff(user: User): Promise<void> {
-  const results = await Promise.allSettled([
+export function cutOff(user: User): Promise<void> {
+  return allOf([
     closeSignInAccount(user.id),
     disconnectUser(user),
     voidPasswordCodes(user.id),
@@ -35,8 +36,6 @@ export async function cutOff(user: User): Promise<void> {
     removeFromConversations(user),
     eraseAll(greetingsOwnedBy(user.companyId, user.id), ({ mediaKey }) => [mediaKey]),
   ]);
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
 }
 
 /** Their extension stays behind as a spare, with its voicemail and call history. */

@@ -1,6 +1,6 @@
 // ─── Admin: keeps apart things that are picked by name ───────────────────────
 
-import type { Named } from '#domain/admin/destinationKinds';
+import type { Named } from '#domain/model/callEvent';
 import type { Query } from '#domain/collection';
 import { Refusal } from '#domain/refusal';
 import { foldText } from '#domain/search';

@@ -14,10 +14,10 @@ import { storeClip } from './clips';
 import { decodeUpload } from './decode';
 import { toTelephoneAudio } from './telephoneAudio';
 import { waveformOf } from './waveform';
+import { WAV_HEADER_BYTES } from './wavHeader';
 
 /** Wideband speech: twice what a telephone line carries. */
 const SAMPLE_RATE = 16_000;
-const WAV_HEADER_BYTES = 44;
 const BARS_IN_A_BUBBLE = 24;
 
 /** Several times what two minutes take. The upload is read into memory. */

@@ -8,16 +8,14 @@ import { SIP_ACCOUNT_ID, SIP_ACCOUNTS } from '#domain/model/sipAccount';
 import { USERS, type User } from '#domain/model/user';
 import { displayNumber } from '#domain/phoneDisplay';
 import type { Alert } from '#domain/push';
-import { signedUpAdmins } from '#domain/queries/admin';
 import type { EmergencyNotification } from '#domain/switchContract/events';
-import { findRow, findRows, requireRow } from '../core/database';
+import { adminIdsOf } from '../admin/lookups';
+import { findRow, requireRow } from '../core/database';
 import { sendMail } from '../core/mail';
 import { startJobOnce } from '../jobs/addJob';
 import type { JobKind } from '../jobs/jobKind';
 import { sendAlert } from '../push/send';
 import { findCall } from './store/storedCalls';
-
-const ADMINS_ALERTED = 50;
 
 interface EmergencyMail {
   report: EmergencyNotification;
@@ -73,12 +71,11 @@ export async function alertAdminsOfEmergency(report: EmergencyNotification): Pro
   const caller = await findCaller(report);
   if (!caller) return;
 
-  const [alert, admins] = await Promise.all([
+  const [alert, adminIds] = await Promise.all([
     describe(report, caller),
-    findRows(signedUpAdmins(caller.companyId), ADMINS_ALERTED),
+    adminIdsOf(caller.companyId),
   ]);
   const { id: callerId } = caller;
-  const adminIds = admins.map(({ id }) => id);
   const otherIds = adminIds.filter((id) => id !== callerId);
   await Promise.all([
     sendAlert(otherIds, null, alert, `emergency/${report.legId}`),

@@ -2,6 +2,7 @@
 
 import { ServiceFailure, statusError } from '../core/failures';
 import { logFailure } from '../core/log';
+import { pathAt } from '../core/pathAt';
 import { settings } from '../core/settings';
 import { UnusableFile, type Flaw } from './conversion/unusableFile';
 
@@ -20,7 +21,7 @@ export function postToGotenberg(file: File): Promise<Response> {
   body.set('updateIndexes', 'false');
   body.set('skipEmptyPages', 'true');
 
-  return fetch(`${GOTENBERG_URL.replace(/\/$/, '')}/forms/libreoffice/convert`, {
+  return fetch(pathAt(GOTENBERG_URL, '/forms/libreoffice/convert'), {
     method: 'POST',
     headers: { authorization: `Basic ${login}` },
     body,

@@ -5,6 +5,7 @@ import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 
 import { parseMediaKey } from '#domain/mediaKeys';
 import { Refusal } from '#domain/refusal';
+import { pathAt } from '../core/pathAt';
 import { settings } from '../core/settings';
 
 interface Grant {
@@ -32,7 +33,7 @@ async function sign(key: string, grant: Grant): Promise<string> {
 
   const { url } = await new AwsV4Signer({
     method,
-    url: `${MEDIA_BUCKET_URL.replace(/\/$/, '')}/${key}?${query}`,
+    url: pathAt(MEDIA_BUCKET_URL, `/${key}?${query}`),
     headers,
     allHeaders: true,
     signQuery: true,

@@ -4,6 +4,7 @@ import { inGroupsOf } from '#domain/admin/groups';
 import type { PushRegistration } from '#domain/push';
 import { ServiceFailure, statusError } from '../core/failures';
 import { logFailure } from '../core/log';
+import { pathAt } from '../core/pathAt';
 import { settings } from '../core/settings';
 import type { GorushNotification } from './notifications';
 import { deviceKeyOf, dropDeadToken } from './registrations';
@@ -36,7 +37,7 @@ const DEAD_TOKEN = /Unregistered|ExpiredToken|not.?registered|entity was not fou
 
 async function post(notifications: GorushNotification[]): Promise<Failure[]> {
   const { PUSH_GATEWAY_URL, PUSH_GATEWAY_TOKEN } = settings();
-  const reply = await fetch(`${PUSH_GATEWAY_URL.replace(/\/$/, '')}/api/push`, {
+  const reply = await fetch(pathAt(PUSH_GATEWAY_URL, '/api/push'), {
     method: 'POST',
     // gorush checks nobody: the token is for the proxy in front of it.
     headers: { 'content-type': 'application/json', authorization: `Bearer ${PUSH_GATEWAY_TOKEN}` },

@@ -9,38 +9,38 @@ import {
   type RecordingPolicy,
   type RecordingTarget,
 } from '#domain/model/callRecording';
-import { COMPANIES } from '#domain/model/company';
 import { extensionsOf } from '#domain/model/extension';
 import { PHONE_NUMBERS } from '#domain/model/phoneNumber';
 import { displayNumber } from '#domain/phoneDisplay';
 import { Refusal } from '#domain/refusal';
-import { makeChange, type Actor, type Logged, type Scope } from '../admin/changeLog';
-import { findRow, refTo, requireRow } from '../core/database';
+import { type Actor, type Logged, type Scope } from '../admin/changeLog';
+import { reviseCompany } from '../admin/company';
+import { findRow, requireRow } from '../core/database';
 
 interface Revision extends Logged {
   changes: Partial<RecordingPolicy>;
 }
 
-async function revisePolicy(
+function revisePolicy(
   admin: Actor,
   revise: (before: RecordingPolicy, scope: Scope) => Promise<Revision>,
 ): Promise<void> {
-  await makeChange(admin, 'recording', async (scope) => {
-    const { companyId, transaction } = scope;
-    const company = await requireRow('company', COMPANIES, companyId, transaction);
-    if (!company.recording) {
-      throw new Refusal(
-        'permission-denied',
-        'Your company’s plan does not include call recording.',
-      );
-    }
+  return reviseCompany(
+    admin,
+    async (company, scope) => {
+      if (!company.recording) {
+        throw new Refusal(
+          'permission-denied',
+          'Your company’s plan does not include call recording.',
+        );
+      }
 
-    const before = company.recordingPolicy ?? DEFAULT_RECORDING_POLICY;
-    const revision = await revise(before, scope);
-    const recordingPolicy = { ...before, ...revision.changes };
-    transaction.update(refTo(COMPANIES, companyId), { recordingPolicy });
-    return revision;
-  });
+      const before = company.recordingPolicy ?? DEFAULT_RECORDING_POLICY;
+      const { changes, summary } = await revise(before, scope);
+      return { changes: { recordingPolicy: { ...before, ...changes } }, summary };
+    },
+    'recording',
+  );
 }
 
 async function nameOf(

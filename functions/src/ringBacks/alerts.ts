@@ -4,15 +4,13 @@ import { COMPANIES } from '#domain/model/company';
 import type { RingBack } from '#domain/model/ringBack';
 import { displayNumber } from '#domain/phoneDisplay';
 import type { Alert } from '#domain/push';
-import { signedUpAdmins } from '#domain/queries/admin';
 import { ringBacksToAlertBy } from '#domain/queries/ringBacks';
-import { findRows, requireRow } from '../core/database';
+import { adminIdsOf } from '../admin/lookups';
+import { requireRow } from '../core/database';
 import { forEachCompanyIn } from '../core/pages';
 import { customerNameOf } from '../customers/names';
 import { sendAlert } from '../push/send';
 import { reviseRingBack } from './revise';
-
-const ADMINS_ALERTED = 50;
 
 export async function alertAbout(
   { id, companyId, misses: [latest] }: RingBack,
@@ -31,11 +29,10 @@ export async function alertAbout(
 async function alertAdmins([first, ...others]: [RingBack, ...RingBack[]]): Promise<void> {
   const { id, companyId, waitingSince } = first;
   const who = others.length > 0 ? `${others.length + 1} callers have` : 'A caller has';
-  const [alert, admins] = await Promise.all([
+  const [alert, adminIds] = await Promise.all([
     alertAbout(first, `${who} not been rung back in time`),
-    findRows(signedUpAdmins(companyId), ADMINS_ALERTED),
+    adminIdsOf(companyId),
   ]);
-  const adminIds = admins.map((admin) => admin.id);
   await sendAlert(
     adminIds,
     'duty',

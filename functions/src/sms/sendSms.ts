@@ -5,6 +5,7 @@ import { e164Field } from '#domain/schemas/fields';
 import { sizeOfText } from '#domain/texts/parts';
 import { statusError } from '../core/failures';
 import { serviceUnavailable } from '../core/log';
+import { pathAt } from '../core/pathAt';
 import { settings } from '../core/settings';
 
 const TIMEOUT_MS = 8000;
@@ -19,7 +20,7 @@ export async function submitSms(
   const { SMS_GATEWAY_URL, SMS_USERNAME: username, SMS_PASSWORD: password } = settings();
   const content = { text, charset: 'UTF-8', coding: CODINGS[sizeOfText(text).encoding] };
   const query = new URLSearchParams({ username, password, to, ...content, ...extras });
-  const reply = await fetch(`${SMS_GATEWAY_URL.replace(/\/$/, '')}/cgi-bin/sendsms?${query}`, {
+  const reply = await fetch(pathAt(SMS_GATEWAY_URL, `/cgi-bin/sendsms?${query}`), {
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
   const answer = await reply.text();

@@ -6,6 +6,7 @@ import type { SsoProvider } from '#domain/model/ssoConnection';
 import { PROVIDER_IS_DOWN, Refusal } from '#domain/refusal';
 import { ServiceFailure, statusError } from '../core/failures';
 import { logFailure, serviceUnavailable } from '../core/log';
+import { pathAt } from '../core/pathAt';
 import type { Claims } from './claims';
 
 const TIMEOUT_MS = 5000;
@@ -22,7 +23,7 @@ async function fetchJson<Reply>(url: string): Promise<Reply> {
 }
 
 async function signingKeysOf(issuer: string): Promise<JSONWebKeySet> {
-  const discovery = `${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`;
+  const discovery = pathAt(issuer, '/.well-known/openid-configuration');
   const { jwks_uri } = await fetchJson<{ jwks_uri: string }>(discovery);
   return fetchJson(jwks_uri);
 }

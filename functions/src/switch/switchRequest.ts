@@ -2,6 +2,7 @@
 
 import { statusError } from '../core/failures';
 import { serviceUnavailable } from '../core/log';
+import { pathAt } from '../core/pathAt';
 
 /** The ARI and AMI user in switch/; its password is SWITCH_SECRET. */
 export const CONTROL_USER = 'server';
@@ -27,7 +28,7 @@ export async function fetchFromSwitch(
   request: RequestInit,
   timeoutMs: number = TIMEOUT_MS,
 ): Promise<Response> {
-  const url = `${controlUrl.replace(/\/$/, '')}${path}`;
+  const url = pathAt(controlUrl, path);
   const signal = AbortSignal.timeout(timeoutMs);
   const response = await fetch(url, { ...request, signal }).catch(failAsUnavailable);
   if (GATEWAY_FAILURES.includes(response.status)) failAsUnavailable(statusError(response.status));

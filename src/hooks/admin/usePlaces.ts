@@ -1,6 +1,7 @@
 // ─── Hooks: the places that a call can be sent to ────────────────────────────
 
-import { DESTINATION_KINDS, type Named } from '#domain/admin/destinationKinds';
+import { DESTINATION_KINDS } from '#domain/admin/destinationKinds';
+import type { Named } from '#domain/model/callEvent';
 import { isPlace, type Destination, type Place } from '#domain/model/callHandling';
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../context/AccountContext';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import { eachCallOnce, entryOf, type EntryKind, type HistoryEntry } from '#domain/history/entries';
 import { historyPageSize, historyQueries, type HistoryQueries } from '#domain/history/sources';
-import { queuesOfExtension } from '#domain/queries/takeableCalls';
+import { queuesOfAgent } from '#domain/queries/queues';
 import { useAccount } from '../../context/AccountContext';
 import { mergePages } from '../../services/data/mergePages';
 import { useIsConnected } from '../../stores/networkStore';
@@ -35,7 +35,7 @@ export function useHistory(numbers: string[]): LiveRows<HistoryEntry> {
   const boxes = useMyBoxes();
   const textLines = useTextLines();
   const queues = useLiveList(
-    extensionId && !isAdmin ? queuesOfExtension(companyId, extensionId) : null,
+    extensionId && !isAdmin ? queuesOfAgent(companyId, extensionId) : null,
     MOST_QUEUES,
   );
   const reader = {

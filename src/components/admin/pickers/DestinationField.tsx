@@ -4,7 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { isSpare, type Named } from '#domain/admin/destinationKinds';
+import { isSpare } from '#domain/admin/destinationKinds';
+import type { Named } from '#domain/model/callEvent';
 import { DIRECTORY, type Destination } from '#domain/model/callHandling';
 import { useDestination } from '../../../hooks/admin/usePlaces';
 import { SPACE } from '../../../theme/metrics';
