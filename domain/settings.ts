@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { isSecure, type Scheme } from './encryption';
+import { isSecure, type Scheme } from './secureAddresses';
 
 const NO_ADDRESS = { abort: true, error: 'must be a full address' };
 

@@ -1,6 +1,6 @@
 // ─── Release: refuses an unencrypted address, whoever names it ───────────────
 
-import { isSecure } from '#domain/encryption';
+import { isSecure } from '#domain/secureAddresses';
 import { Refusal } from '#domain/refusal';
 
 export function reachSecurely(url: string): string {

@@ -3,9 +3,8 @@
 import '../support/environment';
 
 import { missedRecord, placedRecord } from '#dev/seed/outsideCalls';
-import { settingsOfQueue } from '#domain/model/callHandling';
+import { settingsOfQueue , queuesOf } from '#domain/model/callHandling';
 import { named } from '#domain/callFlow/flow/events';
-import { queuesOf } from '#domain/model/callHandling';
 import { callRecordsOf } from '#domain/model/callRecord';
 import { ringBacksOf } from '#domain/model/ringBack';
 import { logChange } from '#functions/src/admin/changeLog';

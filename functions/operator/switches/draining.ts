@@ -33,13 +33,13 @@ export async function drainSwitch(
   const target = await database.runTransaction(async (transaction) => {
     const switches = await listSwitches(transaction);
     const drained = switchNamed(name, switches);
-    const stranded = companies.filter(
+    const unserved = companies.filter(
       (company) =>
         !inServingOrder(company, switches).some((each) => each !== drained && isInService(each)),
     );
-    if (stranded.length > 0) {
+    if (unserved.length > 0) {
       const advice = "Give them a standby that is in service, with 'move-company'.";
-      throw new Error(`no other switch would serve ${namesOf(stranded)}. ${advice}`);
+      throw new Error(`no other switch would serve ${namesOf(unserved)}. ${advice}`);
     }
     if (!drained.isDraining) changeSwitch(transaction, drained, { isDraining: true });
     return drained;

@@ -15,7 +15,7 @@ import { rotasByName } from '#domain/queries/rotas';
 import { findRow, findRows } from '../core/database';
 import { companyOf } from './lookups';
 
-/** Of each kind. */
+/** The most spares, numbers and shared boxes, each, that are looked through. */
 const MOST_CHECKED = 10_000;
 
 export async function listDeadEnds(admin: User): Promise<DeadEnd[]> {

@@ -23,7 +23,7 @@ import { companyOf } from './lookups';
 
 type Search<Row> = (companyId: string, id: string) => Query<Row>;
 
-/** Of each kind. A hand-over has to find them all. */
+/** The most referrers of each kind. It is high because a hand-over has to find them all. */
 const MOST_LISTED = 5000;
 
 export async function findReferrers(scope: Scope, ids: string[]): Promise<Referrers> {

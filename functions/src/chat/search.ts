@@ -16,7 +16,7 @@ interface Search {
   before: number | null;
 }
 
-// With one read for the caller and one for each of ten batches, these come to 58.
+// A search reads at most 58 documents: these two, the caller, and one for each of ten batches.
 const MOST_COUNTS = 12;
 const MOST_MESSAGES = 35;
 

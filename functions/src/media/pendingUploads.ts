@@ -46,7 +46,7 @@ function lock({ key, uploadedAt }: PendingUpload): Promise<boolean> {
 }
 
 /** A file in use is forgotten here: it is noted again, or goes, when its holder is deleted. */
-async function settle(upload: PendingUpload): Promise<void> {
+async function sweep(upload: PendingUpload): Promise<void> {
   if (!(await lock(upload))) return;
   if (!(await isInUse(upload.key))) await removeObject(upload.key);
   await pendingUploadFor(upload.key).delete();
@@ -55,6 +55,6 @@ async function settle(upload: PendingUpload): Promise<void> {
 export async function sweepPendingUploads(): Promise<void> {
   const cutOff = Date.now() - UPLOAD_GRACE_DAYS * millisecondsInDay;
   const overdue = await findRows(uploadsPendingSince(cutOff), PAGE_SIZE);
-  await Promise.all(overdue.map(settle));
+  await Promise.all(overdue.map(sweep));
   if (overdue.length === PAGE_SIZE) await sweepPendingUploads();
 }

@@ -55,7 +55,7 @@ function newControl(switchId: string): SwitchControl {
   };
 }
 
-/** The first switch's. */
+/** Commands the first switch. Server code asks `controlOf`, since a company may be on another. */
 export const switchControl: SwitchControl = newControl(FIRST_SWITCH);
 
 /**

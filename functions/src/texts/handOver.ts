@@ -63,7 +63,7 @@ async function submit(text: TextMessage, ids: TextAttempt): Promise<Outcome> {
 }
 
 /** A handover that has begun already was cut short, and nobody knows how far it got. */
-async function settle(
+async function handOverOnce(
   ids: TextAttempt,
   outcomeOf: (text: TextMessage) => Promise<Outcome>,
 ): Promise<void> {
@@ -78,9 +78,9 @@ export const HAND_OVER_TEXT: JobKind<TextAttempt> = {
   name: 'handOverText',
   giveUpAfterMs: millisecondsInHour,
   run: (ids) =>
-    settle(ids, async (text) => {
+    handOverOnce(ids, async (text) => {
       const recipient = await findRow(textRecipientsOf(ids.companyId), text.outsideNumber);
       return recipient?.consent?.isStopped ? STOPPED : submit(text, ids);
     }),
-  giveUp: (ids) => settle(ids, async () => UNREACHABLE),
+  giveUp: (ids) => handOverOnce(ids, async () => UNREACHABLE),
 };
