@@ -39,7 +39,7 @@ export const openCarrierAt = (host: string) => openPhone(0, undefined, host);
 
 export const openDeskPhone = (login: SipLogin) => openPhone(0, login);
 
-async function openPhone(port: number, login?: SipLogin, host: string = LOOPBACK) {
+async function openPhone(port: number, login?: SipLogin, host?: string) {
   const calls = new Map<string, PhoneCall>();
   /** Every call that has rung here, oldest first. */
   const incoming: IncomingCall[] = [];

@@ -39,7 +39,7 @@ export async function openSipSocket(
   port: number,
   login: SipLogin | undefined,
   onRequest: (request: SipMessage) => void,
-  host: string,
+  host: string = LOOPBACK,
 ) {
   const socket = createSocket({ type: 'udp4', recvBufferSize: 2 ** 22 });
   await once(socket.bind(port, host), 'listening');
