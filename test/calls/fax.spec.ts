@@ -21,7 +21,7 @@ import { inkIn, inkMapsOf } from '../support/fax/pages';
 import { asPdf, attach, previewPage, recipientField, statusShown } from '../support/fax/screens';
 import { getObject } from '../support/media';
 import { addPushDevice } from '../support/push';
-import { database, runScheduled } from '../support/server';
+import { database } from '../support/server';
 import { expect, test, TONES } from '../support/telephony/fixtures';
 
 test('acceptance 7: a 2-page PDF goes queued, sending, delivered, and arrives as sent', async ({
@@ -55,8 +55,6 @@ test('acceptance 7: a 2-page PDF goes queued, sending, delivered, and arrives as
   const arrived = await inkMapsOf(await getObject(received.mediaKey!));
   expect(arrived).toEqual(await inkMapsOf(await getObject(sent.mediaKey!)));
   expect(inkIn(arrived[1], { left: 38, right: 58, top: 15, bottom: 19 })).toBeGreaterThan(0.95);
-  // The tests have no scheduler, and the emulator now and then fails a job's first try.
-  await runScheduled('retryJobs');
   expect(await samsPhone.latestAlert()).toMatchObject({
     body: '2 pages',
     target: { faxId: received.id },
