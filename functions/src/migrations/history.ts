@@ -28,11 +28,13 @@ export async function addPartyKeys(companyId: string): Promise<void> {
 async function addContactsOf(companyId: string, { id, name }: Extension): Promise<void> {
   const recorded = new Set<string>();
   for await (const page of pagesOf(recentCalls(companyId, id))) {
+    const writes: Promise<void>[] = [];
     for (const { remoteE164: number, durationSec, startedAt } of page.map(rowOf<CallLog>)) {
       if (durationSec === 0 || !number.startsWith('+') || recorded.has(number)) continue;
       recorded.add(number);
-      await recordContact(companyId, { number, by: { id, name }, at: startedAt });
+      writes.push(recordContact(companyId, { number, by: { id, name }, at: startedAt }));
     }
+    await Promise.all(writes);
   }
 }
 
