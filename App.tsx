@@ -11,12 +11,19 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { queryClient } from './src/services/data/queryClient';
 import { FONT_FILES, SWAPS_FONTS } from './src/theme/typography';
 
-export function App(): ReactNode {
+/** A component of its own, so that the fonts' arrival does not render the whole app again. */
+function FontGate({ children }: { children: ReactNode }): ReactNode {
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  return SWAPS_FONTS || fontsLoaded || fontFailure ? children : <Sky />;
+}
+
+export function App(): ReactNode {
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
-        {SWAPS_FONTS || fontsLoaded || fontFailure ? <RootNavigator /> : <Sky />}
+        <FontGate>
+          <RootNavigator />
+        </FontGate>
         <Overlays />
       </QueryClientProvider>
     </SafeAreaProvider>

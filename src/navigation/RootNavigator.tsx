@@ -20,7 +20,8 @@ function passwordCodeIn(url: string | null): string | undefined {
 }
 
 function CurrentFlow(): ReactNode {
-  const { phase, userId } = useSessionStore();
+  const phase = useSessionStore((state) => state.phase);
+  const userId = useSessionStore((state) => state.userId);
   const code = passwordCodeIn(useLinkingURL());
   const [spentCode, setSpentCode] = useState<string>();
 
