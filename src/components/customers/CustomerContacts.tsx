@@ -32,7 +32,7 @@ export function CustomerContacts({ search }: { search: string }): ReactNode {
           />
         }
         opens={number}
-        onPress={() => navigation.navigate('History', { number })}
+        onPress={() => navigation.navigate('History', { number, customerId: customer.id })}
       />
     );
   }

@@ -19,7 +19,7 @@ import { Stack } from '../ui/Stack';
 import { Words } from '../ui/Words';
 import { lastContactText } from './historyText';
 
-export interface HistoryHeaderProps {
+interface HistoryHeaderProps {
   /** The number that the history was opened for. */
   number: string;
   numbers: string[];

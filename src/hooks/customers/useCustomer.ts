@@ -19,9 +19,13 @@ export function useCustomerNumber(storedNumber: string | null): LiveRow<Customer
   return useLiveDocument(customerNumbersOf(useAccount().company.id), e164);
 }
 
-/** The whole customer who has this number. */
-export function useCustomerWithNumber(storedNumber: string | null): LiveRow<Customer> {
+/** The whole customer who has this number. `listedId` stands in while the number is looked up. */
+export function useCustomerWithNumber(
+  storedNumber: string | null,
+  listedId?: string,
+): LiveRow<Customer> {
   const number = useCustomerNumber(storedNumber);
-  const customer = useCustomer(number.row?.customerId);
-  return number.row ? customer : { ...number, row: null };
+  const customerId = number.loading ? listedId : number.row?.customerId;
+  const customer = useCustomer(customerId);
+  return customerId ? customer : { ...number, row: null };
 }

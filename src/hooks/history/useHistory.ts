@@ -28,7 +28,7 @@ function useEntries<Kind extends EntryKind>(
 }
 
 /** Offline it has what is on the device, and is `loading` if that is not everything. */
-export function useHistory(numbers: string[]): LiveRows<HistoryEntry> {
+export function useHistory(numbers: string[] | null): LiveRows<HistoryEntry> {
   const { companyId, extensionId, role } = useAccount().user;
   const connected = useIsConnected();
   const isAdmin = role === 'admin';
@@ -49,7 +49,7 @@ export function useHistory(numbers: string[]): LiveRows<HistoryEntry> {
   };
   const lines = [boxes, queues, textLines];
   const awaitsLines = connected && lines.some(({ loading }) => loading);
-  const queries = awaitsLines ? null : historyQueries(reader, numbers);
+  const queries = awaitsLines || !numbers ? null : historyQueries(reader, numbers);
 
   const lists: LiveRows<HistoryEntry>[] = [
     useEntries('note', queries),

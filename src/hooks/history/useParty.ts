@@ -10,8 +10,8 @@ interface OutsideParty {
   numbers: string[] | null;
 }
 
-export function useParty(number: string): OutsideParty {
-  const { row: customer, loading } = useCustomerWithNumber(number);
+export function useParty(number: string, listedId?: string): OutsideParty {
+  const { row: customer, loading } = useCustomerWithNumber(number, listedId);
   const awaitsAnswer = useIsConnected() && loading;
   return { customer, numbers: awaitsAnswer ? null : (customer?.numbers ?? [number]) };
 }

@@ -7,5 +7,6 @@ import { route } from '../route';
 
 export const customersRoutes = {
   CustomerEditor: route<CustomerEditorParams | undefined>('customer', () => CustomerEditorScreen),
-  History: route<{ number: string }>('history/:number', () => HistoryScreen),
+  /** A list that knows whose the number is gives `customerId`, which saves a round trip. */
+  History: route<{ number: string; customerId?: string }>('history/:number', () => HistoryScreen),
 };

@@ -2,13 +2,13 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryEntry } from '#domain/history/entries';
 import { EntryRecording } from '../../components/history/EntryRecording';
 import { EntryRow } from '../../components/history/EntryRow';
-import { HistoryHeader, type HistoryHeaderProps } from '../../components/history/HistoryHeader';
+import { HistoryHeader } from '../../components/history/HistoryHeader';
 import { NoteButton } from '../../components/history/NoteButton';
 import { Pending } from '../../components/list/Pending';
 import { Page } from '../../components/page/Page';
@@ -48,8 +48,16 @@ function TimelineEnd({ history }: { history: LiveRows<HistoryEntry> }): ReactNod
   return hasMore && <Button look="glass" label="Show older" onPress={loadMore} />;
 }
 
-function Timeline(party: HistoryHeaderProps): ReactNode {
-  const history = useHistory(party.numbers);
+interface TimelineProps {
+  /** Null while they are looked up. The user's own lines load meanwhile. */
+  numbers: string[] | null;
+  /** An element, so that it is not drawn again as each of the history's queries answers. */
+  header: ReactElement | null;
+}
+
+function Timeline({ numbers, header }: TimelineProps): ReactNode {
+  const history = useHistory(numbers);
+  if (!numbers) return <Waiting />;
   return (
     <FlashList
       data={history.rows}
@@ -61,7 +69,7 @@ function Timeline(party: HistoryHeaderProps): ReactNode {
           <EntryRecording entry={item} />
         </View>
       )}
-      ListHeaderComponent={<HistoryHeader {...party} />}
+      ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={<TimelineEnd history={history} />}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -73,8 +81,8 @@ function Timeline(party: HistoryHeaderProps): ReactNode {
 
 export function HistoryScreen(): ReactNode {
   const navigation = useNavigation();
-  const { number } = useParams<'History'>();
-  const { customer, numbers } = useParty(number);
+  const { number, customerId } = useParams<'History'>();
+  const { customer, numbers } = useParty(number, customerId);
 
   return (
     <Page
@@ -90,7 +98,10 @@ export function HistoryScreen(): ReactNode {
       }
       footer={<NoteButton look="primary" number={number} name={null} />}
     >
-      {numbers ? <Timeline number={number} numbers={numbers} customer={customer} /> : <Waiting />}
+      <Timeline
+        numbers={numbers}
+        header={numbers && <HistoryHeader number={number} numbers={numbers} customer={customer} />}
+      />
     </Page>
   );
 }
