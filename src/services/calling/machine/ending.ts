@@ -1,6 +1,6 @@
 // ─── Call machine: how calls end ─────────────────────────────────────────────
 
-import { HELD_PARTY_LEFT } from '#domain/model/call';
+import { CALL_CUT_OFF, HELD_PARTY_LEFT } from '#domain/model/call';
 import { frontCall, isArriving, isHeld, isLive, type Call, type Ending } from './call';
 import { findCall, type Turn } from './turn';
 
@@ -80,6 +80,8 @@ export function endLeg(turn: Turn, call: Call, ending: Ending): void {
   call.hasLeg = false;
   // The call has moved to the carrier network, and goes on there.
   if (call.mode === 'carrier') return;
+  const isCutOff = call.phase === 'connected' && call.server?.notice === CALL_CUT_OFF;
+  if (isCutOff) return end(turn, call, 'cutOff');
   if (call.phase !== 'answering' || ending !== 'finished') return end(turn, call, ending);
 
   // The switch may have cancelled this leg only to ring again, and the answer stands for that.

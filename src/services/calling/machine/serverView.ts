@@ -62,6 +62,8 @@ function followEnd(turn: Turn, call: Call, row: ActiveCall): void {
   const hasJustEnded = call.server !== null && call.server.state !== 'ended';
   const isCutOff = row.notice === CALL_CUT_OFF && call.server?.notice !== CALL_CUT_OFF;
   call.server = row;
+  // The server may only have lost touch with the switch. The leg ends itself once its sound stops.
+  if (isCutOff && call.phase === 'connected' && call.hasLeg) return;
   // Also for a call that has just ended here, since a BYE or a silence does not say why.
   if (isCutOff) return end(turn, call, 'cutOff');
 
