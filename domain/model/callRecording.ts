@@ -61,5 +61,7 @@ export interface FinishedRecording {
   nameOnSwitch: string;
   /** The file is whole once these have left the switch. */
   legIds: string[];
+  /** So much of the file's end is not to be kept. */
+  overrunMs?: number;
   details: Pick<CallRecording, 'id' | 'startedAt' | 'listenerIds' | 'outsideE164'>;
 }

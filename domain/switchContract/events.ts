@@ -108,6 +108,11 @@ const messageSchema = z.discriminatedUnion('type', [
     isHeld: flag,
   }),
   leg.extend({
+    /** A desk phone has joined its two calls, which may be another switch's; kept until taken. */
+    type: z.literal('joined'),
+    account,
+  }),
+  leg.extend({
     /** The leg has dialled an emergency number, with the server's help or without; kept until taken. */
     type: z.literal('emergency'),
     account,
@@ -131,7 +136,7 @@ export type SwitchMessage = z.infer<typeof switchEventSchema>;
 export type EmergencyNotification = Extract<SwitchMessage, { type: 'emergency' }>;
 
 /** The messages that move a call on. */
-export type SwitchEvent = Exclude<SwitchMessage, EmergencyNotification>;
+export type SwitchEvent = Exclude<SwitchMessage, { type: 'emergency' | 'joined' }>;
 export type EventOf<Type extends SwitchMessage['type']> = Extract<SwitchMessage, { type: Type }>;
 
 export function unreachedSwitchIds({ unreached = '' }: EventOf<'start'>): string[] {

@@ -1,5 +1,6 @@
 // ─── Tests: which calls are recorded, and when their sound is kept ───────────
 
+import { stopRecordingIfJoined } from '../flow/recorder';
 import { Office } from './office';
 import { callIn, CUSTOMER, dialOut, type PretendCall } from './pretendCall';
 import { PretendSwitch } from './pretendSwitch';
@@ -44,6 +45,34 @@ test('nothing is kept until both have heard the announcement to its end', async 
   await hearNotices(exchange, exchange.call.id);
   expect(exchange.recordedIds()).toEqual([exchange.call.id, 'callee']);
   expect(exchange.rowOf(robin)?.recording).toBe('on');
+});
+
+test('a desk phone’s transfer on another switch ends the recording from that moment', async () => {
+  const { office, robin } = openOffice();
+  office.record({ kind: 'extension', id: robin.id, mode: 'always' });
+  const exchange = await answered(await dialOut(office, robin.desk, CUSTOMER));
+  const { call } = exchange;
+  await hearNotices(exchange, call.id, 'callee');
+
+  const at = call.pass(60).now;
+  async function joinOn(switchId?: string) {
+    const joined = { type: 'joined', callId: 'x', legId: 'x', account: robin.desk, at } as const;
+    await call.change((flow) => stopRecordingIfJoined(flow, robin.id, { ...joined, switchId }));
+    await exchange.settle();
+  }
+  await joinOn();
+  expect(exchange.recordedIds()).toContain('callee');
+
+  call.pass(3);
+  await joinOn('standby');
+  expect(exchange.recordedIds()).toEqual([]);
+  expect(exchange.heardBy('callee')).toEqual([call.id]);
+  await expect(exchange.command(robin, { kind: 'record' })).rejects.toThrow('can’t be recorded');
+
+  call.pass(60);
+  exchange.hangUp('callee');
+  await exchange.settle();
+  expect(call.effectsOf('fileRecording')).toMatchObject([{ recording: { overrunMs: 3500 } }]);
 });
 
 test('a call that shows a line is recorded when somebody asks, if the line says so', async () => {

@@ -5,6 +5,7 @@ import { ACKNOWLEDGED, type SwitchReply } from '../../switchContract/steps';
 import { takeDeskHold } from '../features/hold';
 import { newFlow, type Flow, type Setup } from '../flow/flow';
 import type { Relay } from '../flow/otherCalls';
+import { noteOverrun } from '../flow/recorder';
 import type { Call } from '../state/call';
 import { findLeg, switchIdOf } from '../state/selectors';
 import { concludeChange } from './conclude';
@@ -56,6 +57,7 @@ function applyEvent(
 
     if (before.legs.length === 0) flow.call.switchId = switchIdOf(event);
     flow.call.lastSeenAt = Math.max(flow.call.lastSeenAt, event.at);
+    noteOverrun(flow);
     if ('seq' in event) return answerRequest(flow, event);
 
     if (event.type === 'held') takeDeskHold(flow, event);

@@ -2,13 +2,17 @@
 
 import { eventsOfType } from '../../model/callEvent';
 import { recordingModeOf, type RecordingTarget } from '../../model/callRecording';
+import type { EventOf } from '../../switchContract/events';
 import { isTestCall } from '../../testCall';
 import type { Call, Leg } from '../state/call';
 import { findMember, isConsulted } from '../state/members';
-import { recordingNameOf } from '../state/recorder';
-import { isLive } from '../state/selectors';
+import { isSwitchRecording, recordingNameOf } from '../state/recorder';
+import { isLive, legsOf, switchIdOf } from '../state/selectors';
 import { recordEvent } from './events';
 import { companyOf, type Flow } from './flow';
+
+/** A transfer is dated a moment after it is made, and by another switch's clock. */
+const TRANSFER_MARGIN_MS = 500;
 
 /** Called with each ring, which reads the company anyway, so that other companies pay nothing. */
 export async function prepareRecorder(flow: Flow): Promise<void> {
@@ -72,6 +76,30 @@ export function carryRecorder(from: Call, to: Call): void {
   }
 }
 
+/**
+ * A desk phone on the company's other switch makes its attended transfer there. Its leg then carries
+ * people whom the call cannot see, and so cannot be sure to have told.
+ */
+export function stopRecordingIfJoined(
+  { call }: Flow,
+  extensionId: string,
+  event: EventOf<'joined'>,
+): void {
+  const wasOnDesk = legsOf(call, extensionId).some(
+    (leg) => isLive(leg) && leg.device === 'desk' && leg.startedAt <= event.at,
+  );
+  if (call.recorder && wasOnDesk && switchIdOf(event) !== switchIdOf(call)) {
+    call.recorder.stopped ??= { at: event.at - TRANSFER_MARGIN_MS, overrunMs: 0 };
+  }
+}
+
+/** Called before each event is taken, since the one that ends the recorded step says when it ended. */
+export function noteOverrun({ call, at }: Flow): void {
+  const stopped = call.recorder?.stopped;
+  if (!stopped || !isSwitchRecording(call)) return;
+  stopped.overrunMs = Math.max(stopped.overrunMs, at - stopped.at);
+}
+
 export function fileRecording({ call, effects }: Flow): void {
   const { id, companyId, recorder, legs, participants } = call;
   if (!recorder?.started || recorder.isFiled) return;
@@ -87,6 +115,7 @@ export function fileRecording({ call, effects }: Flow): void {
       companyId,
       nameOnSwitch: recordingNameOf(call),
       legIds: legs.filter(({ extensionId }) => !extensionId).map((leg) => leg.id),
+      ...(recorder.stopped && { overrunMs: recorder.stopped.overrunMs }),
       details: { id, startedAt, outsideE164, listenerIds },
     },
   });

@@ -118,6 +118,8 @@ export interface Recorder {
   announcedTo: string[];
   /** Set when sound is first kept. */
   started: { at: number; outsideE164: string } | null;
+  /** Set when it was stopped for good. The switch wrote on for `overrunMs`, which is left out. */
+  stopped?: { at: number; overrunMs: number };
   isFiled: boolean;
 }
 

@@ -21,7 +21,7 @@ function isCustomer({ extensionId, role, party }: Leg): boolean {
 
 /** The customer, on whose leg the recording is made so that it follows them everywhere. */
 export function recordedMember(call: Call): Member | undefined {
-  if (!call.recorder || call.isEmergency) return undefined;
+  if (!call.recorder || call.recorder.stopped || call.isEmergency) return undefined;
   return membersOf(call)
     .filter(({ leg, bridge }) => isCustomer(leg) && !bridge.consultationFor)
     .sort((a, b) => a.leg.startedAt - b.leg.startedAt)[0];
@@ -51,7 +51,7 @@ export function legToRecord(call: Call): Leg | undefined {
 }
 
 /** The switch stops before each request, so a leg's last reply says what it is doing. */
-function isSwitchRecording({ legs }: Call): boolean {
+export function isSwitchRecording({ legs }: Call): boolean {
   return legs.some((leg) => isLive(leg) && leg.replies.at(-1)?.step.recordTo);
 }
 
@@ -68,7 +68,7 @@ export function recordingStatusOf(call: Call): RecordingStatus | undefined {
 
 /** It is playing, or will as soon as the outside number that is ringing answers. */
 export function isAnnouncementDue(call: Call): boolean {
-  if (call.recorder?.state !== 'on') return false;
+  if (call.recorder?.state !== 'on' || call.recorder.stopped) return false;
   return (
     membersOf(call).some(({ leg }) => leg.connection.kind === 'announcement') ||
     call.legs.flatMap(ringingTargets).some(({ party }) => party.number.startsWith('+'))

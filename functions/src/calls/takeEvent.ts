@@ -11,6 +11,7 @@ import {
 import { ACKNOWLEDGED, type SwitchReply } from '#domain/switchContract/steps';
 import { probeSwitches } from '../switch/health';
 import { alertAdminsOfEmergency } from './emergencyAlert';
+import { followJoinedCalls } from './joinedCalls';
 import { transact, type Committed } from './store/transact';
 
 function mayLeaveEffects(
@@ -38,6 +39,7 @@ async function takeInCall(callId: string, event: SwitchEvent): Promise<SwitchRep
 /** It carries out no effect: whoever calls it must see to the reply's `followUp`. */
 export async function takeEvent(event: SwitchMessage): Promise<SwitchReply> {
   if (event.type === 'emergency') return alertAdminsOfEmergency(event).then(() => ACKNOWLEDGED);
+  if (event.type === 'joined') return followJoinedCalls(event).then(() => ACKNOWLEDGED);
   if (event.type === 'start') await probeSwitches(unreachedSwitchIds(event));
   return takeInCall(callIdOf(event), event);
 }

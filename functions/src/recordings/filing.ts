@@ -31,26 +31,35 @@ async function haveHungUp({ switchId, legIds }: FinishedRecording): Promise<bool
 }
 
 async function store(
-  { companyId, details }: FinishedRecording,
+  { companyId, details, overrunMs = 0 }: FinishedRecording,
   samples: FileStream,
 ): Promise<void> {
-  const sampler = new WaveformSampler(samples.sizeBytes);
+  const overrunBytes =
+    Math.ceil((overrunMs / 1000) * CLIP_SAMPLE_RATE) * Int16Array.BYTES_PER_ELEMENT;
+  const keptBytes = samples.sizeBytes - overrunBytes;
+  if (keptBytes <= 0) return;
+
+  const sampler = new WaveformSampler(keptBytes);
   async function* asWav(): AsyncGenerator<Uint8Array> {
-    yield wavHeaderFor(samples.sizeBytes);
+    yield wavHeaderFor(keptBytes);
+    let bytesLeft = keptBytes;
     for await (const chunk of samples.chunks) {
-      sampler.take(chunk);
-      yield chunk;
+      const kept = chunk.subarray(0, bytesLeft);
+      sampler.take(kept);
+      yield kept;
+      bytesLeft -= kept.length;
+      if (bytesLeft === 0) return;
     }
   }
 
   const key = mediaKey(recordingScope(companyId, details.id), SERVER, 'call.wav');
-  const sizeBytes = WAV_HEADER_BYTES + samples.sizeBytes;
+  const sizeBytes = WAV_HEADER_BYTES + keptBytes;
   await putStream(key, { sizeBytes, chunks: asWav() }, CLIP_MIME, TRANSFER_TIMEOUT_MS);
   await createOnce(callRecordingsOf(companyId), {
     ...details,
     mediaKey: key,
     sizeBytes,
-    durationSec: Math.ceil(samples.sizeBytes / BYTES_PER_SECOND),
+    durationSec: Math.ceil(keptBytes / BYTES_PER_SECOND),
     waveform: sampler.waveform(),
   });
 }
