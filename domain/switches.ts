@@ -26,6 +26,11 @@ export function isInService({ isDraining, downSince }: SwitchState): boolean {
   return !isDraining && !downSince;
 }
 
+/** One that is down may have lost only its control port, and still have its phones and rooms. */
+export function isRunning({ downSince, lastHeardAt }: SwitchState): boolean {
+  return !downSince || (lastHeardAt ?? 0) > downSince;
+}
+
 function unfitness({ isDraining, downSince }: SwitchState): number {
   if (downSince) return 2;
   return isDraining ? 1 : 0;
@@ -61,7 +66,7 @@ export async function switchIdOfRoom(
   meetingId: string,
 ): Promise<string> {
   const [serving, other] = await switchesInOrder(reader, company);
-  if (!other || other.downSince) return serving.id;
+  if (!other || !isRunning(other)) return serving.id;
 
   const [somebody] = await reader.list(connectedAttendees(company.id, meetingId), 1);
   const isOnOther = somebody?.legId && switchIdOfLeg(somebody.legId) === other.id;

@@ -24,7 +24,10 @@ export interface SwitchState {
   id: string;
   /** Its companies' new calls go to their other switch. */
   isDraining?: boolean;
+  /** Its control port stopped answering, so it is given no new calls. */
   downSince?: number | null;
+  /** When it was last found to be running although it was down. */
+  lastHeardAt?: number | null;
 }
 
 export type Switch = SwitchState & SwitchAddresses;

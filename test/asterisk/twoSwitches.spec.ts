@@ -2,12 +2,19 @@
 
 import '../support/environment';
 
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { LOOPBACK, PORTS } from '#dev/addresses';
+import { serve } from '#dev/stack/httpServer';
 import { SWITCHES } from '#domain/model/switch';
+import { linksCheck } from '#functions/operator/check/switchLinks';
 import { addSwitch } from '#functions/operator/switches/adding';
 import { drainSwitch, returnSwitch } from '#functions/operator/switches/draining';
 import { moveCompany } from '#functions/operator/switches/moving';
 import { findAccounts } from '#functions/src/calls/sipAccounts';
+import { firstSwitch } from '#functions/src/switch/directory';
 import { switchControl } from '#functions/src/switch/switchControl';
 import { runOperator } from '../support/admin';
 import { performAs } from '../support/api';
@@ -34,7 +41,7 @@ import {
   test as officeTest,
 } from '../support/callControl';
 import { addReceptionist, linkDesk } from '../support/callHandling';
-import { callLogOf, callRecordsOf, presenceOf } from '../support/callRecords';
+import { activeCallsOf, callLogOf, callRecordsOf, presenceOf } from '../support/callRecords';
 import { addDirectNumber, addEmployee } from '../support/company';
 import { pdfOf } from '../support/fax/documents';
 import { addFaxOffice, newestFax, sendFax, settledFax } from '../support/fax/faxes';
@@ -51,8 +58,10 @@ import {
   openPhone,
 } from '../support/phoneApp';
 import { addPushDevice } from '../support/push';
+import { tonesRecorded } from '../support/recordedTones';
+import { recordCallsOf } from '../support/recordings';
 import { waitingCallersOf } from '../support/ringBacks';
-import { passMinute, refTo, settings } from '../support/server';
+import { findRow, passMinute, refTo, settings } from '../support/server';
 import { restoreAccountsOf } from '../support/switches';
 import { expect, OUTSIDE_CALLER, type Phone } from '../support/telephony/fixtures';
 import { openDeskPhone } from '../support/telephony/phone';
@@ -97,7 +106,10 @@ test('a carrier’s call to the standby reaches the home over TLS, with its call
   trunk,
 }) => {
   const { company, robin, robinsDesk, direct } = office;
-  await addSwitch({ ...SECOND, sipHost: `${LOOPBACK}:${HOME + 1}`, sipTransport: 'TLS' });
+  const overTls = { ...SECOND, sipHost: `${LOOPBACK}:${HOME + 1}`, sipTransport: 'TLS' } as const;
+  await addSwitch(overTls);
+  await expect(linksCheck.run(firstSwitch(), [overTls])).rejects.toThrow('cannot reach second');
+  home.trustCertificate();
   await home.takeOn(company);
   // It is now registered with both, and must ring once.
   await registerAt(HOME, robinsDesk);
@@ -171,6 +183,26 @@ test('a desk phone that is on the standby rings, dials, holds and transfers', as
   }
   expect(robinsDesk.incoming[0].callerNumber).toBe(CUSTOMER_NUMBER);
 
+  await recordCallsOf(company.id, { kind: 'extension', id: robin.extensionId, mode: 'always' });
+  const recorded = await talk('in');
+  await expectCallOf(robin).toMatchObject({ recording: 'on' });
+  await recorded.customer.hears(ROBIN);
+  // Longer than the half second before a transfer that is left out with it.
+  await delay(1000);
+  await recorded.desk.hold();
+  const enquiry = await robinsDesk.call('102');
+  const newcomer = (await samsDesk.nextCall()).answer(OTHER);
+  await enquiry.hears(OTHER);
+  await expectCallOf(office.sam).toMatchObject({ state: 'active' });
+  await recorded.desk.transfer(enquiry);
+  await recorded.customer.hears(OTHER);
+  const isRecording = async () => (await activeCallsOf(robin)).some(({ recording }) => recording);
+  await expect.poll(isRecording).toBe(false);
+  await Promise.all([recorded.customer.hears(OTHER), newcomer.hears(CUSTOMER)]);
+  await Promise.all([recorded.customer.hangUp(), newcomer.ended()]);
+  expect(await tonesRecorded(robin, [ROBIN, OTHER])).toEqual([ROBIN]);
+  await recordCallsOf(company.id);
+
   const declined = await trunk.call(direct);
   (await robinsDesk.nextCall()).reject(603);
   await declined.answered(5000);
@@ -191,7 +223,41 @@ test('a desk phone that is on the standby rings, dials, holds and transfers', as
   await expectCallOf(robin).toMatchObject({ providerCallId: ON_STANDBY, remoteE164: '999' });
 });
 
-test('a dead home’s calls are logged at once, and its message arrives when it returns', async ({
+test('a home that loses only its control port keeps its calls and its desk phones', async ({
+  home,
+  office,
+  trunk,
+}) => {
+  const { company, robin, sam, robinsDesk, samsDesk, talk } = office;
+  const samsNumber = await addDirectNumber(sam);
+  await home.takeOn(company);
+  await moveHome(robinsDesk, samsDesk);
+  const { customer, desk } = await talk('in');
+
+  const proxy = createServer((_request, response) => response.writeHead(502).end());
+  const stopProxy = await serve(proxy, 0);
+  const controlUrl = `http://${LOOPBACK}:${(proxy.address() as AddressInfo).port}`;
+  await refTo(SWITCHES, SECOND.id).update({ controlUrl });
+  await passMinute();
+  expect(await findRow(SWITCHES, SECOND.id)).toMatchObject({ downSince: expect.any(Number) });
+
+  await trunk.call(samsNumber.e164);
+  await samsDesk.nextCall();
+  await expectCallOf(sam).toMatchObject({ providerCallId: ON_STANDBY });
+  await expectCallOf(robin).toMatchObject({ providerCallId: ON_HOME, state: 'active' });
+  desk.say(OTHER);
+  await customer.hears(OTHER);
+
+  // One that restarts before it is found dead has lost its calls all the same.
+  await home.kill();
+  await home.restart();
+  await refTo(SWITCHES, SECOND.id).update({ controlUrl: SECOND.controlUrl });
+  await stopProxy();
+  await passMinute();
+  await expectCallOf(robin).toMatchObject({ state: 'ended', notice: 'Call cut off' });
+});
+
+test('a dead home’s calls are logged without it, and its message arrives when it returns', async ({
   home,
   office,
   trunk,
@@ -400,7 +466,7 @@ test('the app stays for its call, moves when idle, and offers Call back after a 
   await expect.poll(() => home.control.isRegistered(account)).toBe(true);
   await callCustomer(page, trunk, CUSTOMER);
   await home.kill();
-  await expect(callScreen(page)).toContainText('Call cut off');
+  await expect(callScreen(page)).toContainText('Call cut off', { timeout: 35_000 });
   await inspect(page, 'call-cut-off');
   await callScreen(page).getByRole('button', { name: 'Call back' }).click();
   await (await trunk.nextCall(CUSTOMER_NUMBER)).answer().hears(APP_TONE);

@@ -6,6 +6,7 @@ import { SWITCHES, type SwitchState } from '../../model/switch';
 import type { RingStep, Step } from '../../switchContract/steps';
 import {
   hasStandby,
+  isRunning,
   switchesInOrder,
   switchIdOfRoom,
   switchIdsOf,
@@ -21,7 +22,7 @@ export async function switchesOf({ setup, call }: Flow): Promise<ServingFirst<Sw
 /** Where else the company's phones may be registered. */
 export async function otherSwitchOf(flow: Flow): Promise<Pick<RingStep, 'otherSwitchId'>> {
   const switches = await switchesOf(flow);
-  const other = switches.find(({ id, downSince }) => id !== switchIdOf(flow.call) && !downSince);
+  const other = switches.find((each) => each.id !== switchIdOf(flow.call) && isRunning(each));
   return other ? { otherSwitchId: other.id } : {};
 }
 

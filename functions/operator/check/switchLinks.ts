@@ -3,8 +3,9 @@
 import { FIRST_SWITCH } from '#domain/model/switch';
 import { ami } from '../../src/switch/ami';
 import { contactOf } from '../../src/switch/link';
+import { readObject } from '../../src/switch/sipObjects';
+import { answersOptions } from '../../src/switch/sipPeers';
 import { insist, type SwitchCheck } from './probe';
-import { answersOptions } from './sipPeers';
 
 export const nameCheck: SwitchCheck = {
   service: 'Switch name',
@@ -18,10 +19,20 @@ export const nameCheck: SwitchCheck = {
   },
 };
 
+async function requireCertificateCheck(controlUrl: string): Promise<void> {
+  const transport = await readObject(controlUrl, 'transport', 'tls');
+  insist(
+    transport?.verify_server === 'Yes',
+    'It does not check the other switches’ certificates. Copy the [tls] section of local.example/transports.conf to local/, and restart Asterisk.',
+  );
+}
+
 export const linksCheck: SwitchCheck = {
   service: 'Switch links',
-  advice: 'Check local/transports.conf and the firewalls.',
+  advice: 'Check local/transports.conf, the certificates and the firewalls.',
   async run({ controlUrl }, others) {
+    const usesTls = others.some(({ sipTransport }) => sipTransport === 'TLS');
+    if (usesTls) await requireCertificateCheck(controlUrl);
     await Promise.all(
       others.map(async (other) => {
         const isReached = await answersOptions(controlUrl, contactOf(other));

@@ -1,8 +1,8 @@
 // ─── Check: the carrier's trunk, as the switch sees it ───────────────────────
 
 import { ami } from '../../src/switch/ami';
+import { answersOptions, detailOf } from '../../src/switch/sipPeers';
 import { insist, type SwitchCheck } from './probe';
-import { answersOptions, detailOf } from './sipPeers';
 
 /** The carrier's calls are recognised by its address, or by a registration with it. */
 async function requireWayIn(controlUrl: string): Promise<void> {

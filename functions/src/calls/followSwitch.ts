@@ -2,9 +2,8 @@
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { cutOffCall } from '#domain/callFlow/engine/vanished';
 import type { Company } from '#domain/model/company';
-import type { SwitchState } from '#domain/model/switch';
+import type { Switch, SwitchState } from '#domain/model/switch';
 import { companiesPlacedOn } from '#domain/queries/switches';
 import { inServingOrder } from '#domain/switches';
 import { allOf } from '../core/allOf';
@@ -13,24 +12,18 @@ import { pagesOf } from '../core/pages';
 import type { JobKind } from '../jobs/jobKind';
 import { listSwitches } from '../switch/directory';
 import { FOLLOW_SWITCH_NAME, type SwitchChange } from '../switch/stateChanges';
-import { controlOf } from '../switch/switchControl';
-import { callsOn, checkEach, findOpenCalls } from './openCalls';
+import { closeCallsIfDead } from './deadSwitch';
+import { callsOn, findOpenCalls } from './openCalls';
+import { compareWithSwitch } from './reconcile';
 
-async function closeCallsIfDown({ id, downSince }: SwitchState): Promise<void> {
-  if (!downSince) return;
+async function closeLostCalls({ id, downSince }: SwitchState, now: Switch[]): Promise<void> {
+  const target = now.find((each) => each.id === id);
+  if (!downSince || !target) return;
+
   const calls = callsOn(id, await findOpenCalls());
-  const failed = await checkEach(calls, () => (flow) => cutOffCall(flow, downSince));
-  if (failed.length > 0) throw new Error(`${failed.length} calls were not closed.`);
-}
-
-/** Callers who were passed to it, and still hear ringing, are rung through again elsewhere. */
-async function rescueCallersIfDown(
-  { id, downSince }: SwitchState,
-  now: SwitchState[],
-): Promise<void> {
-  const living = now.filter((state) => !state.downSince);
-  if (!downSince || living.some((state) => state.id === id)) return;
-  await allOf(living.map((state) => controlOf(state.id).takeBackLegsFrom(id)));
+  if ((await closeCallsIfDead(target, now, calls, downSince)) || calls.length === 0) return;
+  // It may have restarted, and so lost them. While it cannot be asked, the reconciler keeps trying.
+  await compareWithSwitch({ id, downSince }, calls).catch(() => undefined);
 }
 
 /** An app listens to its company, and so learns that another switch serves it now. */
@@ -53,10 +46,6 @@ export const FOLLOW_SWITCH: JobKind<SwitchChange> = {
   giveUpAfterMs: millisecondsInDay,
   async run({ before, after }) {
     const now = await listSwitches();
-    await allOf([
-      tellApps(before, now),
-      // In this order, because the people who were being rung are free only once their call is closed.
-      closeCallsIfDown(after).finally(() => rescueCallersIfDown(after, now)),
-    ]);
+    await allOf([tellApps(before, now), closeLostCalls(after, now)]);
   },
 };

@@ -3,7 +3,7 @@
 import { abandonIfOverdue, closeVanishedLegs, cutOffCall } from '#domain/callFlow/engine/vanished';
 import type { Call } from '#domain/callFlow/state/call';
 import { SWITCH_CHECKS } from '#domain/model/callState';
-import type { Switch } from '#domain/model/switch';
+import type { Switch, SwitchState } from '#domain/model/switch';
 import { switchIdOfLeg } from '#domain/switches';
 import { findRow, refTo } from '../core/database';
 import { logFailure } from '../core/log';
@@ -11,8 +11,9 @@ import { runFollowUp } from '../jobs/runJobs';
 import { tidyMeetings } from '../meetings/tidying';
 import { reviewAllQueues } from '../queues/review';
 import { listSwitches } from '../switch/directory';
-import { isFoundDead } from '../switch/health';
+import { isFoundDown } from '../switch/health';
 import { controlOf } from '../switch/switchControl';
+import { closeCallsIfDead } from './deadSwitch';
 import { CALL_EFFECT } from './effects/effectJob';
 import { callsOn, checkEach, findOpenCalls } from './openCalls';
 import { clearEndedCalls } from './store/endedCalls';
@@ -36,7 +37,10 @@ async function collectUndeliveredEvents(switchId: string): Promise<void> {
 }
 
 /** Gives the ids of the switch's legs. */
-async function compareWithSwitch(switchId: string, calls: Call[]): Promise<Set<string>> {
+export async function compareWithSwitch(
+  { id: switchId, downSince }: SwitchState,
+  calls: Call[],
+): Promise<Set<string>> {
   const lastCheck = await findRow(SWITCH_CHECKS, switchId);
   const askedAt = Date.now();
   const liveLegIds = new Set(await controlOf(switchId).liveLegIds());
@@ -45,7 +49,11 @@ async function compareWithSwitch(switchId: string, calls: Call[]): Promise<Set<s
 
   await checkEach(calls, ({ legs }) => {
     const vanishedIds = legs.map((leg) => leg.id).filter((legId) => !liveLegIds.has(legId));
-    return (flow) => closeVanishedLegs(flow, vanishedIds, lastCheck?.at);
+    return async (flow) => {
+      // A switch that is back without any leg of a call has restarted under it.
+      if (downSince && vanishedIds.length === legs.length) await cutOffCall(flow, downSince);
+      await closeVanishedLegs(flow, vanishedIds, lastCheck?.at);
+    };
   });
   if (calls.length > 0) await refTo(SWITCH_CHECKS, switchId).set({ at: askedAt });
   return liveLegIds;
@@ -57,9 +65,11 @@ async function compareWithSwitches(switches: Switch[], calls: Call[]): Promise<v
 
   async function compare(target: Switch): Promise<void> {
     const own = callsOn(target.id, calls);
-    const isDead = await isFoundDead(target, switches);
-    if (isDead) await checkEach(own, () => (flow) => cutOffCall(flow, askedAt));
-    legIdsBySwitch.set(target.id, isDead ? new Set() : await compareWithSwitch(target.id, own));
+    if (!(await isFoundDown(target, switches))) {
+      legIdsBySwitch.set(target.id, await compareWithSwitch(target, own));
+    } else if (await closeCallsIfDead(target, switches, own, askedAt)) {
+      legIdsBySwitch.set(target.id, new Set());
+    }
   }
 
   await Promise.all(

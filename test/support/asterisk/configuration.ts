@@ -6,6 +6,7 @@ import { join } from 'node:path';
 
 import { LOOPBACK, PORTS } from '#dev/addresses';
 import { fromRoot } from '#scripts/paths';
+import { STACK_FOLDER } from '../folders';
 import { writeCertificate } from '../network/edge';
 
 /** Calls from here count as the carrier's too, so that a crowd can call beside the scripted trunk. */
@@ -13,6 +14,9 @@ export const SECOND_TRUNK_PORT = 5090;
 
 /** The trunk is known by this address, as it ships. Desk phones share LOOPBACK, where ports tell. */
 export const CARRIER_ADDRESS = '127.0.0.2';
+
+/** Stands for the system's certificate authorities. */
+export const TRUSTED_FOLDER = join(STACK_FOLDER, 'trusted');
 
 const ROOT = process.env.ASTERISK_ROOT ?? '/';
 const MODULE_FOLDERS = [`lib/${machine()}-linux-gnu`, 'lib64', 'lib'].map((libraries) =>
@@ -33,21 +37,6 @@ astrundir => ${folder}
 astlogdir => ${folder}
 `;
 
-const transport = (protocol: string, port: number) => `[${protocol}]
-type = transport
-protocol = ${protocol}
-bind = ${LOOPBACK}:${port}
-`;
-
-/** At the port after the plain one. */
-const tlsTransport = (
-  sipPort: number,
-  keys: string,
-) => `${transport('tls', sipPort + 1)}method = tlsv1_2
-cert_file = ${keys}/fullchain.pem
-priv_key_file = ${keys}/privkey.pem
-`;
-
 const FIRST_SITE = { name: '', httpPort: PORTS.asteriskHttp, sipPort: PORTS.switchSip };
 
 /** Gives the path of asterisk.conf. */
@@ -60,7 +49,8 @@ export function writeConfiguration(
   for (const name of ['keys', 'spool/recording']) {
     mkdirSync(join(folder, name), { recursive: true });
   }
-  writeCertificate(folder);
+  mkdirSync(TRUSTED_FOLDER, { recursive: true });
+  writeCertificate(folder, LOOPBACK);
   cpSync(fromRoot('switch'), join(folder, 'etc'), { recursive: true });
   cpSync(fromRoot('switch/local.example'), join(folder, 'etc/local'), { recursive: true });
 
@@ -71,8 +61,13 @@ export function writeConfiguration(
     name: name
       ? example('name').replace('; systemname = second', `systemname = ${name}`)
       : example('name'),
-    transports:
-      transport('udp', sipPort) + transport('ws', sipPort) + tlsTransport(sipPort, folder),
+    transports: example('transports')
+      .replace('0.0.0.0:5060', `${LOOPBACK}:${sipPort}`)
+      .replace('0.0.0.0:5061', `${LOOPBACK}:${sipPort + 1}`)
+      .replace('bind = 0.0.0.0', `bind = ${LOOPBACK}:${sipPort}`)
+      .replace('protocol = wss', 'protocol = ws')
+      .replaceAll('/etc/asterisk/keys', folder)
+      .replace('/etc/ssl/certs', TRUSTED_FOLDER),
     trunk: example('trunk')
       .concat(`match = ${LOOPBACK}:${PORTS.trunkSip},${LOOPBACK}:${SECOND_TRUNK_PORT}\n`)
       .replaceAll('198.51.100.10:5060', `${LOOPBACK}:${PORTS.trunkSip}`)

@@ -2,7 +2,8 @@
 
 import '../environment';
 
-import { existsSync, mkdtempSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { FieldValue } from 'firebase-admin/firestore';
@@ -20,7 +21,7 @@ import { controlOf } from '#functions/src/switch/switchControl';
 import { eventually } from '../eventually';
 import { STACK_FOLDER } from '../folders';
 import { database, refTo, settings } from '../server';
-import { writeConfiguration } from './configuration';
+import { TRUSTED_FOLDER, writeConfiguration } from './configuration';
 import { launchAsterisk } from './process';
 
 export const SECOND = {
@@ -66,6 +67,10 @@ export async function startSecondSwitch() {
     control: controlOf(SECOND.id),
     /** Makes it the company's home, with the first switch as the standby. */
     takeOn: ({ id }: { id: string }) => moveCompany(id, { home: SECOND.id, standby: 'first' }),
+    trustCertificate() {
+      cpSync(join(folder, 'fullchain.pem'), join(TRUSTED_FOLDER, 'second.pem'));
+      execFileSync('openssl', ['rehash', TRUSTED_FOLDER]);
+    },
     freeze: () => asterisk.freeze(),
     thaw: () => asterisk.thaw(),
     // Asterisk commits once a second, and a test's accounts may be younger than that.

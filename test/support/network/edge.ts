@@ -23,9 +23,9 @@ interface EdgeServer {
 /** Holds the program's configuration, certificate and log. */
 export const edgeFolder = (program: EdgeServer['program']) => join(STACK_FOLDER, program);
 
-export function writeCertificate(folder: string) {
+export function writeCertificate(folder: string, host = 'switch.example') {
   const key = '-newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout privkey.pem';
-  const command = `req -x509 ${key} -subj /CN=switch.example -out fullchain.pem`;
+  const command = `req -x509 ${key} -subj /CN=${host} -out fullchain.pem`;
   execFileSync('openssl', command.split(' '), { cwd: folder, stdio: 'pipe' });
 }
 

@@ -1,10 +1,10 @@
-// ─── Check: whether a switch can reach another SIP server ────────────────────
+// ─── Switch: whether it can reach another SIP server ─────────────────────────
 
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { putObject, removeObject } from '../../src/switch/sipObjects';
-import { ami, type AmiReply } from '../../src/switch/ami';
+import { ami, type AmiReply } from './ami';
+import { putObject, removeObject } from './sipObjects';
 
 type Row = AmiReply['rows'][number];
 
@@ -20,8 +20,12 @@ export async function detailOf(
   return rows.find(({ Event }) => Event === event);
 }
 
-async function becomesReachable(controlUrl: string, endpoint: string): Promise<boolean> {
-  const deadline = Date.now() + ANSWER_MS;
+async function becomesReachable(
+  controlUrl: string,
+  endpoint: string,
+  withinMs: number,
+): Promise<boolean> {
+  const deadline = Date.now() + withinMs;
   while (Date.now() < deadline) {
     await sleep(POLL_MS);
     if ((await detailOf(controlUrl, endpoint, 'ContactStatusDetail'))?.Status === 'Reachable')
@@ -35,6 +39,7 @@ export async function answersOptions(
   controlUrl: string,
   contact: string,
   { Transport, OutboundProxy }: Row = {},
+  withinMs: number = ANSWER_MS,
 ): Promise<boolean> {
   const id = `check-${randomUUID()}`;
   const route = { outbound_proxy: OutboundProxy ?? '' };
@@ -52,7 +57,7 @@ export async function answersOptions(
       transport: Transport ?? '',
       identify_by: 'ip',
     });
-    return await becomesReachable(controlUrl, id);
+    return await becomesReachable(controlUrl, id, withinMs);
   } finally {
     await removeObject(controlUrl, 'endpoint', id);
     await removeObject(controlUrl, 'aor', id);
