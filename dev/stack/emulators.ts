@@ -10,7 +10,7 @@ import { PROJECT_ID, localUrl } from '../addresses';
 import type { StackContext, Stop } from './context';
 import { configureFunctions } from './localSettings';
 import { requireProgram } from './prerequisites';
-import { killIfRunning, startProgram, type Program } from './program';
+import { killIfRunning, startProgram } from './program';
 
 /** A CLI configuration of our own: no account, no usage reports, and today's notice "seen". */
 async function quietCliHome(dataFolder: string): Promise<string> {
@@ -33,7 +33,6 @@ async function findFirestorePid(): Promise<number> {
 export async function startEmulators(
   { dataFolder, settings }: StackContext,
   projectFolder: string = fromRoot(),
-  onLine?: Program['onLine'],
 ): Promise<Stop> {
   await configureFunctions(settings, join(projectFolder, 'functions/dist'));
   const saved = join(dataFolder, 'firebase');
@@ -61,7 +60,6 @@ export async function startEmulators(
     },
     logFile: join(dataFolder, 'emulators.log'),
     readyWhen: /All emulators ready/,
-    onLine,
   });
   const firestorePid = await findFirestorePid();
 

@@ -47,7 +47,6 @@ test('acceptance 7: a 2-page PDF goes queued, sending, delivered, and arrives as
   await trunk.loopBack(faxNumber);
   await expect(statusShown(page, 'Delivered')).toBeVisible({ timeout: 120_000 });
   await expect(previewPage(page, 'Page 1 of 2')).toBeVisible();
-  stopWatching();
   expect(statuses).toEqual(['queued', 'sending', 'delivered']);
 
   const [sent, received] = await Promise.all([newestFax(robin), newestFax(sam)]);
@@ -64,6 +63,8 @@ test('acceptance 7: a 2-page PDF goes queued, sending, delivered, and arrives as
   await tab(samsPage, 'Messages').click();
   await tab(samsPage, 'Fax, 1 unread').click();
   await expect(text(samsPage, 'Received · 2 pages')).toBeVisible();
+  // Not sooner: the emulator fails a write to a collection just as its server-side listener closes.
+  stopWatching();
 });
 
 test('busy, no answer and a voice each fail plainly, and nothing repeated dials twice', async ({

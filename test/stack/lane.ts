@@ -8,7 +8,6 @@ import { EMULATOR_ENVIRONMENT, localUrl, LOOPBACK, PORTS } from '#dev/addresses'
 import type { StartPart } from '#dev/stack/context';
 import { serve } from '#dev/stack/httpServer';
 import { startProgram } from '#dev/stack/program';
-import { runScheduled } from '#dev/stack/runScheduled';
 import { FOR_EVER, runWithStack } from '#dev/stack/stack';
 import { standIns } from '#dev/stack/standIns';
 import { fromRoot } from '#scripts/paths';
@@ -22,17 +21,6 @@ export interface LanePlan {
   servers: keyof typeof SERVERS;
   /** Who answers HTTP functions: see instance.js. */
   functions: 'emulator' | 'instance';
-}
-
-/** Code 2 is gRPC's UNKNOWN, which a busy Firestore emulator gives now and then. */
-const EMULATOR_FAULT = /"A job failed".*"service":"firestore".*"code":2,/;
-/** The failure is logged just before the job is stored as due again. */
-const RETRY_AFTER_MS = 3000;
-
-/** Tests run the schedule themselves, but cannot know when the emulator has failed a job. */
-function retryAfterEmulatorFault(logLine: string) {
-  if (!EMULATOR_FAULT.test(logLine)) return;
-  setTimeout(() => runScheduled('retryJobs').catch(console.error), RETRY_AFTER_MS);
 }
 
 const serveApp: StartPart = () =>
@@ -56,7 +44,6 @@ const startInstance: StartPart = async ({ settings, dataFolder }) =>
     },
     logFile: `${dataFolder}/functions.log`,
     readyWhen: /Listening/,
-    onLine: retryAfterEmulatorFault,
   });
 
 const SERVERS = {
@@ -72,8 +59,7 @@ process.once('disconnect', () => process.kill(process.pid, 'SIGINT'));
 
 void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async ({ start }) => {
   const hasInstance = plan.functions === 'instance';
-  const emulatorPort = hasInstance ? PORTS.triggers : PORTS.functions;
-  const emulators = emulatorsOnCopy(emulatorPort, retryAfterEmulatorFault);
+  const emulators = emulatorsOnCopy(hasInstance ? PORTS.triggers : PORTS.functions);
   await start(emulators, serveApp, ...SERVERS[plan.servers]());
   if (hasInstance) await start(startInstance);
 

@@ -39,7 +39,7 @@ async function writeFirebaseJson(copy: string, functionsPort: number) {
 }
 
 export const emulatorsOnCopy =
-  (functionsPort: number, onLine: (line: string) => void): StartPart =>
+  (functionsPort: number): StartPart =>
   async (context) => {
     const copy = await mkdtemp(join(tmpdir(), 'dialfinch-server-'));
     process.once('exit', () => rmSync(copy, { recursive: true, force: true }));
@@ -48,7 +48,7 @@ export const emulatorsOnCopy =
       linkDeclaredPackages(copy),
       writeFirebaseJson(copy, functionsPort),
     ]);
-    return startEmulators(context, copy, onLine);
+    return startEmulators(context, copy);
   };
 
 /** The folder from which the emulator is running the functions. */
