@@ -17,7 +17,7 @@ export { expect };
 /** What Chromium and Firestore print when a test cuts the network or a request is refused. */
 export const EXPECTED_NOISE = /Failed to load resource|@firebase\/firestore|WebSocket connection/;
 
-type Prepare = (context: BrowserContext) => Promise<unknown>;
+export type Prepare = (context: BrowserContext) => Promise<unknown>;
 
 interface Fixtures {
   /** The browser in which devices open. */

@@ -1,10 +1,10 @@
 // ─── Test support: making and taking calls in the app ────────────────────────
 
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { User } from '#domain/model/user';
 import { displayNumber } from '#domain/phoneDisplay';
-import { button, expect, field, text } from './app';
+import { button, expect, field, text, type Prepare } from './app';
 import { expectToHear, speaking } from './browserAudio';
 import { addCompany, addDirectNumber, addEmployee, type Person } from './company';
 import type { Phone } from './telephony/phone';
@@ -13,7 +13,6 @@ import { TONES } from './telephony/tones';
 export const APP_TONE = TONES.middle;
 export const CUSTOMER_NUMBER = '+441614960321';
 
-type Prepare = (context: BrowserContext) => Promise<unknown>;
 type OpenApp = (person: Person, path?: string, prepare?: Prepare) => Promise<Page>;
 
 export const shown = (e164: string) => displayNumber(e164, 'GB');
