@@ -57,14 +57,15 @@ async function runBenchmarks() {
   if (args.length === 0) rmSync(RESULTS_FILE, { force: true });
 
   const stages = [
-    { project: 'timings', lanes: Math.min(1, countNamedIn('bench')) },
-    { project: 'counts', lanes: Math.min(LANES, countNamedIn('bench/counts')) },
+    { projects: ['timings', 'crowds'], lanes: Math.min(1, countNamedIn('bench')) },
+    { projects: ['counts'], lanes: Math.min(LANES, countNamedIn('bench/counts')) },
   ].filter(({ lanes }) => lanes > 0);
   if (stages.length === 0) throw new Error(`No benchmark is called ${args.join(' or ')}.`);
 
   let worstCode = 0;
-  for (const { project, lanes } of stages) {
-    const code = await runPlaywright('asterisk', lanes, '--config=bench', `--project=${project}`);
+  for (const { projects, lanes } of stages) {
+    const selection = projects.map((name) => `--project=${name}`);
+    const code = await runPlaywright('asterisk', lanes, '--config=bench', ...selection);
     worstCode = Math.max(worstCode, code);
   }
   return worstCode;

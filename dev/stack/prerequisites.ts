@@ -14,6 +14,7 @@ const ADVICE = {
   asterisk: 'Asterisk is missing: install Asterisk 22 and put `asterisk` on PATH.',
   nginx: 'nginx is missing: install it and put `nginx` on PATH.',
   turnserver: 'coturn is missing: install it and put `turnserver` on PATH.',
+  sipp: 'SIPp is missing: install it and put `sipp` on PATH.',
   weed: 'SeaweedFS is missing: install it and put `weed` on PATH.',
   bearerbox: 'Kannel is missing: install it and put `bearerbox` on PATH.',
   smsbox: 'Kannel is missing: install it and put `smsbox` on PATH.',
