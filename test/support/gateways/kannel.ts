@@ -1,8 +1,6 @@
 // ─── Kannel for tests: the example configuration, with a pretend carrier ─────
 
-import { once } from 'node:events';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { connect } from 'node:net';
 import { join } from 'node:path';
 
 import { LOOPBACK } from '#dev/addresses';
@@ -15,6 +13,7 @@ import { requireProgram } from '#dev/stack/prerequisites';
 import { startProgram } from '#dev/stack/program';
 import { fromRoot } from '#scripts/paths';
 import { eventually } from '../eventually';
+import { isListening } from '../network/edge';
 import { connectSmsCentre } from './smsCentre';
 
 const BOX_PORT = 13001;
@@ -36,13 +35,6 @@ const configuration = ({ dataFolder, settings }: StackContext) =>
     .replace(/CHANGE_\w+_PASSWORD/g, settings.SMS_PASSWORD)
     .replace(/\/(var\/spool|etc)\/kannel/g, dataFolder);
 
-function isListening(port: number) {
-  const probe = connect(port, LOOPBACK);
-  return once(probe, 'connect')
-    .catch(() => false)
-    .finally(() => probe.destroy());
-}
-
 export const startKannel: StartPart = async (context) => {
   const { dataFolder } = context;
   const journal = openJournal<SentText>(dataFolder, 'sms');
@@ -58,7 +50,7 @@ export const startKannel: StartPart = async (context) => {
   }
 
   await start('bearerbox', /Start-up done/);
-  await eventually(() => isListening(BOX_PORT));
+  await eventually(() => isListening({ host: LOOPBACK, port: BOX_PORT }));
   await start('smsbox', /Connected to bearerbox/);
   const centre = await connectSmsCentre(CENTRE_PORT, journal.add);
   stops.push(await serveHandsets(journal, centre.deliver));

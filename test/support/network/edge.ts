@@ -38,7 +38,7 @@ function fillIn({ program, replacements }: EdgeServer) {
   return text;
 }
 
-function isListening(address: EdgeServer['listensAt']) {
+export function isListening(address: EdgeServer['listensAt']) {
   const probe = connect(address);
   return once(probe, 'connect')
     .then(Boolean, () => false)
