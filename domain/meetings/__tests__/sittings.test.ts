@@ -30,6 +30,7 @@ test.each([undefined, 'week'] as const)(
       ...meeting,
       state: 'scheduled',
       sittingEndedAt: saturday,
+      lockedInIds: null,
     });
   },
 );
