@@ -6,7 +6,7 @@ import { setAirplaneMode } from '../support/airplaneMode';
 import { performAs } from '../support/api';
 import { button, expect, inspect, test, text } from '../support/app';
 import { addColleagues, addTeam, putHistory } from '../support/chat';
-import { bubble, CHAT_LIST } from '../support/chatScreen';
+import { bubble, CHAT_LIST, storedOnDevice } from '../support/chatScreen';
 
 const search = (page: Page, words: string) => page.getByRole('searchbox').fill(words);
 
@@ -46,6 +46,7 @@ test('a search jumps to an old match and marks it, says what it sees offline, an
   await setAirplaneMode(page.context(), false);
   await performAs(ada, 'removeTeamMember', { conversationId: sales.id, userId: ben.id });
   await expect(text(page, 'No messages found')).toBeVisible();
+  await expect.poll(() => storedOnDevice(page)).not.toContain('39 is ready');
   await setAirplaneMode(page.context(), true);
   await expect(text(page, 'Nothing found so far')).toBeVisible();
 });
