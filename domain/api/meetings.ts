@@ -40,9 +40,8 @@ export const meetingPlanSchema = z.object({
     .max(
       MAX_INVITED_GUESTS,
       `Invite at most ${MAX_INVITED_GUESTS} guests. Send the rest the guest link yourself.`,
-    )
-    .default([]),
-  repeatsEvery: z.enum(['day', 'week']).nullable().default(null),
+    ),
+  repeatsEvery: z.enum(['day', 'week']).nullable(),
 });
 export type MeetingPlan = z.infer<typeof meetingPlanSchema>;
 

@@ -33,7 +33,7 @@ export const REPEATS: Choice<MeetingPlan['repeatsEvery']>[] = [
 export const planFormSchema = meetingPlanSchema
   .pick({ title: true, minutes: true })
   .extend({
-    repeatsEvery: meetingPlanSchema.shape.repeatsEvery.unwrap(),
+    repeatsEvery: meetingPlanSchema.shape.repeatsEvery,
     invitedGuests: z.array(z.custom<InvitedGuest>()),
     /** Addresses that are typed but not yet added. Saving invites them too. */
     typedGuests: addressListField,
