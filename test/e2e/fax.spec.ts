@@ -194,9 +194,9 @@ test('a fax is read, zoomed, shared, forwarded and deleted, and a failed one ret
   await inspect(page, 'fax-zoomed');
   // A turn of the wheel is lost until the browser has drawn the viewer at its new size.
   await expect(async () => {
-  await page.mouse.move(200, 300);
-  await page.mouse.wheel(0, 9000);
-  await expect(previewPage(page, 'Page 6 of 6')).toBeVisible({ timeout: 2000 });
+    await page.mouse.move(200, 300);
+    await page.mouse.wheel(0, 9000);
+    await expect(previewPage(page, 'Page 6 of 6')).toBeVisible({ timeout: 2000 });
   }).toPass({ timeout: 30_000 });
   await expect(text(page, 'Page 6 of 6')).toBeVisible();
   await button(page, 'Leave full screen').click();

@@ -11,7 +11,7 @@ import { LOOPBACK } from '#dev/addresses';
 import { serve } from '#dev/stack/httpServer';
 import { COMPANIES } from '#domain/model/company';
 import { SWITCHES } from '#domain/model/switch';
-import { removeSwitch } from '#functions/operator/switches/adding';
+import { addSwitch, removeSwitch } from '#functions/operator/switches/adding';
 import { drainSwitch } from '#functions/operator/switches/draining';
 import { moveCompany } from '#functions/operator/switches/moving';
 import { SETTINGS_VERSION } from '#functions/src/switch/accounts';
@@ -114,4 +114,15 @@ test('the operator cannot leave a company with no switch', async () => {
   await expect(drainSwitch('first', {})).rejects.toThrow('no other switch would serve');
   await expect(moveCompany(robin.companyId, { home: 'second' })).rejects.toThrow('not in service');
   await expect(drainSwitch('third', {})).rejects.toThrow("no switch is called 'third'");
+});
+
+test('a switch is not added on a link that would expose its calls’ keys', async () => {
+  const adding = addSwitch({
+    id: 'third',
+    controlUrl: settings().SWITCH_CONTROL_URL,
+    socketUrl: 'wss://third.example/ws',
+    sipHost: 'third.example:5060',
+    sipTransport: 'UDP',
+  });
+  await expect(adding).rejects.toThrow("third's --sip-host must be a TLS port");
 });

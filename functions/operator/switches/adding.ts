@@ -1,12 +1,22 @@
 // ─── Operator: adding and removing a switch ──────────────────────────────────
 
 import { FIRST_SWITCH, MAX_SWITCHES, SWITCHES, type Switch } from '#domain/model/switch';
+import { isLoopback } from '#domain/secureAddresses';
 import { database, refTo } from '../../src/core/database';
 import { listSwitches } from '../../src/switch/directory';
 import { putLinks } from '../../src/switch/link';
 import { Fault, reasonOf } from '../check/probe';
 import { nameCheck } from '../check/switchLinks';
 import { companiesOn, loadOf, namesOf, switchNamed } from './survey';
+
+function requireEncryptedLinks(switches: Switch[]): void {
+  const exposed = switches.find(
+    ({ sipTransport, sipHost }) => sipTransport !== 'TLS' && !isLoopback(`sip://${sipHost}`),
+  );
+  if (!exposed) return;
+  const setting = exposed.id === FIRST_SWITCH ? 'SWITCH_SIP_HOST' : `${exposed.id}'s --sip-host`;
+  throw new Error(`calls' keys travel between switches, so ${setting} must be a TLS port.`);
+}
 
 /** Adding a switch again changes its addresses. */
 export async function addSwitch(added: Switch): Promise<void> {
@@ -17,6 +27,7 @@ export async function addSwitch(added: Switch): Promise<void> {
     ({ sipHost, socketUrl }) => sipHost === added.sipHost || socketUrl === added.socketUrl,
   );
   if (twin) throw new Error(`${twin.id} has that --sip-host or --socket-url already.`);
+  requireEncryptedLinks([...others, added]);
 
   await nameCheck.run(added, others).catch((error: unknown) => {
     if (error instanceof Fault) throw error;

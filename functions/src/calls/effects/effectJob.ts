@@ -1,7 +1,5 @@
 // ─── Call effects: the job that carries one out, while it is wanted ──────────
 
-import { millisecondsInWeek } from 'date-fns/constants';
-
 import type { Effect } from '#domain/callFlow/flow/effects';
 import { findLeg, isLive } from '#domain/callFlow/state/selectors';
 import type { Job } from '#domain/model/job';
@@ -34,7 +32,8 @@ async function isObsolete({ payload: effect, tries, createdAt }: Job<Effect>): P
 
 export const CALL_EFFECT: JobKind<Effect> = {
   ...CALL_EFFECT_NAME,
-  giveUpAfterMs: millisecondsInWeek,
+  // A caller's message may be on a switch that is away for long.
+  giveUpAfterMs: Infinity,
   async run(effect, job) {
     if (!(await isObsolete(job))) await carryOut(effect, CALL_EFFECT);
   },
