@@ -117,6 +117,7 @@ test('a call connects while it rings, with no sound until the answer, and mends 
 
   await network.forgetMappings();
   await button(page, 'Answer').click();
+  await caller.answered();
   await expectSoundBothWays(page, caller);
 });
 
