@@ -50,7 +50,7 @@ function countNamedIn(folder: string) {
     .length;
 }
 
-/** Timings have the machine to themselves. Counts need no quiet, and fill emulators of their own. */
+/** Each stage starts with empty emulators, since full ones are slow. Only counts share the machine. */
 async function runBenchmarks() {
   // These emulators live long enough for Java's full compiler to pay.
   process.env.JAVA_TOOL_OPTIONS = '';
@@ -58,6 +58,7 @@ async function runBenchmarks() {
 
   const stages = [
     { projects: ['timings', 'crowds'], lanes: Math.min(1, countNamedIn('bench')) },
+    { projects: ['capacity'], lanes: Math.min(1, countNamedIn('bench/capacity')) },
     { projects: ['counts'], lanes: Math.min(LANES, countNamedIn('bench/counts')) },
   ].filter(({ lanes }) => lanes > 0);
   if (stages.length === 0) throw new Error(`No benchmark is called ${args.join(' or ')}.`);
