@@ -5,6 +5,7 @@ import type { Switch } from '#domain/model/switch';
 import { inServingOrder, switchIdsOf } from '#domain/switches';
 import { findAllRows } from '../../src/core/pages';
 import { listSwitches } from '../../src/switch/directory';
+import { liveLegs } from '../../src/switch/legs';
 import { countRecordings } from '../../src/switch/recordings';
 import { controlOf } from '../../src/switch/switchControl';
 import { printTable } from '../table';
@@ -38,9 +39,11 @@ export function namesOf(companies: Company[]): string {
 
 export async function loadOf({ id, controlUrl }: Switch): Promise<Load> {
   // Legs come first, since one that ends meanwhile leaves something stored.
-  const legIds = await controlOf(id).liveLegIds();
+  const channels = await liveLegs(controlUrl);
+  // A busy Asterisk can go on listing the stand-in that it made to move a leg into a bridge.
+  const legs = channels.filter(({ name }) => !name.startsWith('Surrogate/'));
   const events = await controlOf(id).undeliveredEvents();
-  return { legs: legIds.length, stored: events.length + (await countRecordings(controlUrl)) };
+  return { legs: legs.length, stored: events.length + (await countRecordings(controlUrl)) };
 }
 
 function stateOf({ isDraining, downSince }: Switch): string {
