@@ -3,7 +3,7 @@
 import '../support/environment';
 
 import { missedRecord, placedRecord } from '#dev/seed/outsideCalls';
-import { settingsOfQueue , queuesOf } from '#domain/model/callHandling';
+import { settingsOfQueue, queuesOf } from '#domain/model/callHandling';
 import { named } from '#domain/callFlow/flow/events';
 import { callRecordsOf } from '#domain/model/callRecord';
 import { ringBacksOf } from '#domain/model/ringBack';
