@@ -43,8 +43,8 @@ test('a search jumps to an old match and marks it, says what it sees offline, an
   await expect(button(page, /39 is ready/)).toBeVisible();
   await inspect(page, 'chat-search-offline');
 
-  await setAirplaneMode(page.context(), false);
   await performAs(ada, 'removeTeamMember', { conversationId: sales.id, userId: ben.id });
+  await setAirplaneMode(page.context(), false);
   await expect(text(page, 'No messages found')).toBeVisible();
   await expect.poll(() => storedOnDevice(page)).not.toContain('39 is ready');
   await setAirplaneMode(page.context(), true);

@@ -30,8 +30,11 @@ test('a text is read, answered offline, stopped and retried', async ({ openApp, 
     await row(page, displayNumber(mobile, 'GB')).click();
     await expect(bubble('Is my order ready? Дякую')).toBeVisible();
     await expect(button(page, 'Save as customer')).toBeVisible();
-    await addCustomer(company, { name: 'Daniel Osei', numbers: [mobile] });
-    await expect(page.getByRole('heading', { name: 'Daniel Osei' })).toBeVisible();
+    // The emulator can fail to tell of a write that crosses the opening of another listener.
+    await expect(async () => {
+      await addCustomer(company, { name: 'Daniel Osei', numbers: [mobile] });
+      await page.getByRole('heading', { name: 'Daniel Osei' }).waitFor({ timeout: 3000 });
+    }).toPass({ timeout: 30_000 });
   });
 
   await test.step('a teammate’s reply is named, and one written offline goes once', async () => {
