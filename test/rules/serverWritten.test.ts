@@ -7,6 +7,17 @@ const COMPANY = ['owner', 'colleague', 'admin'];
 
 const { cast, whoCanGet, whoCanSet, whoCanUpdate, whoCanDelete } = castForFile();
 
+const placeholders: string[] = [];
+
+/** Stores a row that lacks its model's fields, unless the cast has a real one there. */
+async function putPlaceholder(path: string, fields: object) {
+  if (!(await database.doc(path).get()).exists) placeholders.push(path);
+  await database.doc(path).set(fields, { merge: true });
+}
+
+// Later files run the schedules and migrations over this same database.
+afterEach(() => Promise.all(placeholders.splice(0).map((path) => database.doc(path).delete())));
+
 test.each([
   ['companies/ID', COMPANY],
   ['companies/ID/extensions/one', COMPANY],
@@ -37,6 +48,7 @@ test.each([
   ['companies/ID/queueTickets/one', ['admin']],
   ['companies/ID/queueTurns/one', []],
   ['rateWindows/ID', []],
+  ['bookmarks/ID', []],
   ['pendingUploads/ID', []],
   ['transcriptRequests/ID', []],
   ['mobileChecks/ID', []],
@@ -50,7 +62,7 @@ test.each([
     userId: owner.id,
     teammateIds: [colleague.extensionId],
   };
-  await database.doc(path).set(fields, { merge: true });
+  await putPlaceholder(path, fields);
 
   expect(await whoCanGet(path)).toEqual(readers);
   expect(await whoCanUpdate(path, { conferencing: true })).toEqual([]);
@@ -63,14 +75,14 @@ test.each([
 
 test('no client reads or writes the list of switches', async () => {
   const path = 'switches/first';
-  await database.doc(path).set({ id: 'first' });
-  const allowed = [await whoCanGet(path), await whoCanUpdate(path, { isDraining: true })];
-  await database.doc(path).delete();
-  expect([...allowed, await whoCanSet(path, { id: 'first' })]).toEqual([[], [], []]);
+  await putPlaceholder(path, { id: 'first' });
+  expect(await whoCanGet(path)).toEqual([]);
+  expect(await whoCanUpdate(path, { isDraining: true })).toEqual([]);
+  expect(await whoCanSet('switches/second', { id: 'second' })).toEqual([]);
 });
 
 test("nobody reads the operator's stock of numbers", async () => {
   const path = `phoneNumbers/stock-${cast.company.id}`;
-  await database.doc(path).set({ companyId: null });
+  await putPlaceholder(path, { companyId: null });
   expect(await whoCanGet(path)).toEqual([]);
 });
