@@ -4,7 +4,7 @@ import '../support/environment';
 
 import { randomUUID } from 'node:crypto';
 
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { queuesOf } from '#domain/model/callHandling';
@@ -24,6 +24,7 @@ import {
   PROGRESS_ID,
 } from '#functions/src/migrations/migrate';
 import { updateEach } from '#functions/src/migrations/rows';
+import { STEPS } from '#functions/src/migrations/steps';
 import { queueRow } from '../support/callHandlingRows';
 import { addCompany, addEmployee } from '../support/company';
 import { putCallLogs } from '../support/history';
@@ -53,6 +54,8 @@ async function namesListed({ id }: Company) {
   return names;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('each format has a number of its own', () => {
   expect(Object.values(FORMATS)).toEqual(Array.from({ length: CURRENT_FORMAT }, (_, i) => i + 1));
 });
@@ -73,6 +76,32 @@ test('the schedule migrates at once, and again for what old functions stored mea
   await migrateEveryCompany(deployment + millisecondsInHour);
   expect(await namesListed(company)).toEqual(['de Vries', 'Émile Roux', 'Zoe Adams']);
   expect(await findRow(MIGRATIONS, PROGRESS_ID)).toMatchObject({ finished: CURRENT_FORMAT });
+});
+
+test('a shared row that cannot be migrated holds up no company, and is tried again', async () => {
+  const company = await addOldCompany();
+  const unreadable = await database.collection('rateWindows').add({});
+  await refTo(MIGRATIONS, PROGRESS_ID).delete();
+  const deployment = Date.now();
+
+  await migrateEveryCompany(deployment).finally(() => unreadable.delete());
+  expect(await findRow(COMPANIES, company.id)).toMatchObject({ formatVersion: CURRENT_FORMAT });
+  expect(await findRow(MIGRATIONS, PROGRESS_ID)).toMatchObject({ dueAt: deployment });
+});
+
+test('a last pass that is cut short goes on after its last long step', async () => {
+  const company = await addCompany();
+  const run = { at: Date.now(), pass: 'last' } as const;
+  const longStep = jest.spyOn(STEPS, 'sortKeys').mockImplementation(async () => {
+    const later = performance.now() + 8 * millisecondsInMinute;
+    jest.spyOn(performance, 'now').mockReturnValue(later);
+  });
+  const cutStep = jest.spyOn(STEPS, 'partyKeys').mockRejectedValueOnce(new Error('Timed out'));
+
+  await expect(migrateCompany(company, FORMATS.firstRelease, run)).rejects.toThrow('Timed out');
+  await migrateCompany(company, FORMATS.firstRelease, run);
+  expect([longStep.mock.calls.length, cutStep.mock.calls.length]).toEqual([1, 2]);
+  expect(await findRow(COMPANIES, company.id)).toMatchObject({ migratedAt: run.at });
 });
 
 test('a step reaches every page of a long collection', async () => {

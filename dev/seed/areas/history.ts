@@ -53,5 +53,5 @@ export async function seed({ company, people }: Sample): Promise<void> {
     batch.set(database.collection(notesOf(company.id).path).doc(id), note);
   }
   await batch.commit();
-  await addLastContacts(company.id);
+  await addLastContacts(company.id, 'sample');
 }

@@ -1,10 +1,11 @@
 // ─── Account: following a reset that was made in Firebase itself ─────────────
 
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
-import type { UserRecord } from 'firebase-admin/auth';
+import type { ListUsersResult, UserRecord } from 'firebase-admin/auth';
 
 import { USERS } from '#domain/model/user';
 import { logChange } from '../admin/changeLog';
+import { resume } from '../core/bookmarks';
 import { auth, findRow } from '../core/database';
 import { endEverySignIn } from './signOut';
 
@@ -31,10 +32,19 @@ export async function followRevocation(account: UserRecord): Promise<void> {
   }
 }
 
+async function* accountsFrom(firstToken: string | undefined): AsyncGenerator<ListUsersResult> {
+  let pageToken = firstToken;
+  do {
+    const page = await auth.listUsers(ACCOUNTS_PER_PAGE, pageToken);
+    yield page;
+    ({ pageToken } = page);
+  } while (pageToken);
+}
+
 /** Firebase has no trigger for a reset, and nobody need sign in after one. */
-export async function followRecentRevocations(pageToken?: string): Promise<void> {
-  const page = await auth.listUsers(ACCOUNTS_PER_PAGE, pageToken);
-  const recent = page.users.filter((account) => revokedAtOf(account) > Date.now() - LOOK_BACK_MS);
-  await Promise.all(recent.map(followRevocation));
-  if (page.pageToken) await followRecentRevocations(page.pageToken);
+export async function followRecentRevocations(): Promise<void> {
+  for await (const { users } of resume('revocations', accountsFrom, (page) => page.pageToken)) {
+    const recent = users.filter((account) => revokedAtOf(account) > Date.now() - LOOK_BACK_MS);
+    await Promise.all(recent.map(followRevocation));
+  }
 }

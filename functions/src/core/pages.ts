@@ -1,6 +1,6 @@
 // ─── Core: reading every match of a query, a page at a time ──────────────────
 
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Query } from '#domain/collection';
 import { rowOf, toFirestoreQuery } from './database';
@@ -8,9 +8,12 @@ import { inBatches } from './inBatches';
 
 const PAGE_SIZE = 200;
 
-export async function* pagesOf<Row>(query: Query<Row>): AsyncGenerator<QueryDocumentSnapshot[]> {
+export async function* pagesOf<Row>(
+  query: Query<Row>,
+  after?: DocumentSnapshot,
+): AsyncGenerator<QueryDocumentSnapshot[]> {
   const firstPage = toFirestoreQuery(query).limit(PAGE_SIZE);
-  let { docs } = await firstPage.get();
+  let { docs } = await (after ? firstPage.startAfter(after) : firstPage).get();
   while (docs.length > 0) {
     yield docs;
     if (docs.length < PAGE_SIZE) return;

@@ -12,8 +12,8 @@ import {
   type Membership,
 } from '#domain/model/chat';
 import { updateTally } from '../chat/tally';
+import { resumePages } from '../core/bookmarks';
 import { findRow, refTo, rowOf } from '../core/database';
-import { pagesOf } from '../core/pages';
 import { updateEach } from './rows';
 
 /** What the first release kept for each member, and the conversation now holds once. */
@@ -48,8 +48,8 @@ async function numberConversation(conversation: Conversation): Promise<void> {
   await updateTally(placeOf(conversation));
 }
 
-export async function numberMessages(companyId: string): Promise<void> {
-  for await (const page of pagesOf({ from: conversationsOf(companyId) })) {
+export async function numberMessages(companyId: string, task: string): Promise<void> {
+  for await (const page of resumePages(task, { from: conversationsOf(companyId) })) {
     await Promise.all(page.map((stored) => numberConversation(rowOf<Conversation>(stored))));
   }
   const removals = Object.fromEntries(COPIED_FIELDS.map((name) => [name, FieldValue.delete()]));

@@ -13,8 +13,11 @@ import { addSortKeys } from './sortKeys';
 import { respellTeamHandles } from './teamHandles';
 import { unlistLeavers } from './unlistedLeavers';
 
-/** Runs while the company is in use, and more than once: it must leave migrated rows alone. */
-type Step = (companyId: string) => Promise<void>;
+/**
+ * Runs while the company is in use, and more than once: it must leave migrated rows alone. A step
+ * that can outlast one run keeps bookmarks, whose names start with `task`.
+ */
+type Step = (companyId: string, task: string) => Promise<void>;
 
 export const STEPS: Record<Exclude<keyof typeof FORMATS, 'firstRelease'>, Step> = {
   sortKeys: addSortKeys,

@@ -4,8 +4,9 @@ import { localTimeOf } from '#domain/localTime';
 import { COMPANIES, type Company } from '#domain/model/company';
 import { storageUseOf } from '#domain/model/report';
 import { monthOf } from '#domain/reports/periods';
-import { findRow, refTo } from '../core/database';
-import { forEachCompanyIn } from '../core/pages';
+import { resumePages } from '../core/bookmarks';
+import { findRow, refTo, rowOf } from '../core/database';
+import { inBatches } from '../core/inBatches';
 import { bytesStoredBy } from '../media/storedBytes';
 
 export async function measureStorageOf({ id: companyId, timeZone }: Company): Promise<void> {
@@ -15,8 +16,12 @@ export async function measureStorageOf({ id: companyId, timeZone }: Company): Pr
   if (bytes > mostBytes) await refTo(storageUseOf(companyId), id).set({ id, mostBytes: bytes });
 }
 
-export function measureAllStorage(): Promise<void> {
-  return forEachCompanyIn('Measuring storage', { from: COMPANIES }, (_id, [company]) =>
-    measureStorageOf(company),
-  );
+/** Companies that one night does not reach come first the next. */
+export async function measureAllStorage(): Promise<void> {
+  for await (const page of resumePages('storage', { from: COMPANIES })) {
+    const companies = page.map(rowOf<Company>);
+    await inBatches('Measuring storage', companies, measureStorageOf, ({ id }) => ({
+      companyId: id,
+    }));
+  }
 }
