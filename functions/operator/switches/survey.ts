@@ -40,7 +40,7 @@ export function namesOf(companies: Company[]): string {
 export async function loadOf({ id, controlUrl }: Switch): Promise<Load> {
   // Legs come first, since one that ends meanwhile leaves something stored.
   const channels = await liveLegs(controlUrl);
-  // A busy Asterisk can go on listing the stand-in that it made to move a leg into a bridge.
+  // A leg that hangs up just as it is moved into a bridge can leave an empty channel listed.
   const legs = channels.filter(({ name }) => !name.startsWith('Surrogate/'));
   const events = await controlOf(id).undeliveredEvents();
   return { legs: legs.length, stored: events.length + (await countRecordings(controlUrl)) };
