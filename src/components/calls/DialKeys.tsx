@@ -1,7 +1,7 @@
 // ─── Calls: the twelve keys ──────────────────────────────────────────────────
 
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/calls/useIsShortScreen';
@@ -26,7 +26,7 @@ const WHEN_HELD: Record<string, { key: string; caption: string; hint: string }> 
   '*': { key: ',', caption: 'PAUSE', hint: 'Press and hold for a pause' },
 };
 
-export function DialKeys({ dialling, onKey }: DialKeysProps): ReactNode {
+function Keys({ dialling, onKey }: DialKeysProps): ReactNode {
   const styles = useStyles();
   const gap = useIsShortScreen() ? SPACE.xs : SPACE.row;
 
@@ -67,6 +67,8 @@ export function DialKeys({ dialling, onKey }: DialKeysProps): ReactNode {
     </View>
   );
 }
+
+export const DialKeys = memo(Keys);
 
 const useStyles = themedStyles((palette) => ({
   keys: { ...KEYS_COLUMN, flexGrow: 2, maxHeight: 310, paddingVertical: SPACE.hair },

@@ -1,7 +1,7 @@
 // ─── Calls: the dialpad ──────────────────────────────────────────────────────
 
 import { getStringAsync } from 'expo-clipboard';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { readDialString } from '#domain/dialling';
@@ -40,6 +40,7 @@ export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): Rea
   const wide = useIsWide();
   const [typed, setTyped] = useState(initialNumber);
   const lastDialled = useRef('');
+  const press = useCallback((key: string): void => setTyped((before) => before + key), []);
   const paste = useAction(async () => setTyped(await numberOnClipboard(country)));
 
   function edit(text: string): void {
@@ -62,7 +63,7 @@ export function Dialpad({ initialNumber = '' }: { initialNumber?: string }): Rea
         <NumberEntry value={typed} onChange={edit} onSubmit={() => dial(typed)} />
         <DialHelp typed={typed} onDial={dial} />
       </Stack>
-      <DialKeys dialling onKey={(key) => setTyped((before) => before + key)} />
+      <DialKeys dialling onKey={press} />
       <Stack across style={[styles.actions, (!short || wide) && styles.roomy]}>
         <RoundButton icon="clipboard-outline" label="Paste" onPress={paste.run} />
         <RoundButton
