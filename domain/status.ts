@@ -15,9 +15,20 @@ export const NO_STATUS: Required<Status> = {
 
 export const LONGEST_STATUS_MS = 366 * millisecondsInDay;
 export const STATUS_TOO_LONG = 'Choose a day within a year.';
+export const BACK_BEFORE_LEAVING = 'Choose a time after you leave.';
 
 export function awayAt({ away }: Status, now: number): Away | undefined {
-  return away && now < away.until ? away : undefined;
+  return away && (away.from ?? 0) <= now && now < away.until ? away : undefined;
+}
+
+/** An Away that has yet to start. */
+export function bookedAwayAt({ away }: Status, now: number): Required<Away> | undefined {
+  return away?.from && now < away.from ? { ...away, from: away.from } : undefined;
+}
+
+/** When the status changes by itself. */
+export function turningPointsOf(status: Status | null | undefined): (number | null | undefined)[] {
+  return [status?.away?.from, status?.away?.until, status?.doNotDisturbUntil];
 }
 
 export function isOnDoNotDisturb(status: Status, now: number): boolean {

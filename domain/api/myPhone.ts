@@ -6,6 +6,7 @@ import { editable } from '../admin/edit';
 import { MAX_RULES_PER_EXTENSION } from '../model/answeringRule';
 import { answeringRuleSchema } from '../schemas/answeringRule';
 import { idField, instantField } from '../schemas/fields';
+import { BACK_BEFORE_LEAVING } from '../status';
 import type { Operations } from './operation';
 
 const rulePatchSchema = answeringRuleSchema
@@ -26,7 +27,13 @@ export type RuleChange = z.infer<typeof ruleChangeSchema>;
 const callHandlingSchema = z
   .object({
     away: z
-      .object({ until: instantField, coverId: idField.nullable(), greetingId: idField.nullable() })
+      .object({
+        from: instantField.optional(),
+        until: instantField,
+        coverId: idField.nullable(),
+        greetingId: idField.nullable(),
+      })
+      .refine(({ from = 0, until }) => from < until, BACK_BEFORE_LEAVING)
       .nullable(),
     doNotDisturb: z.boolean(),
     doNotDisturbUntil: instantField.nullable(),

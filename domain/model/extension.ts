@@ -3,6 +3,8 @@
 import { companyCollection } from '../collection';
 
 export interface Away {
+  /** Given only when it was booked ahead. */
+  from?: number;
   until: number;
   /** The extension that takes the calls; null for voicemail. */
   coverId: string | null;

@@ -25,11 +25,15 @@ export function momentText(at: number, now: number = Date.now()): string {
   return `${dayText(at, now)}, ${clockText(at)}`;
 }
 
-/** "until 17:00", "until tomorrow, 09:00" or "until Mon 11 Jan, 09:00". */
-export function untilText(at: number, now: number = Date.now()): string {
+/** "17:00", "tomorrow, 09:00" or "Mon 11 Jan, 09:00". */
+export function comingMomentText(at: number, now: number = Date.now()): string {
   const days = differenceInCalendarDays(at, now);
-  if (days === 0) return `until ${clockText(at)}`;
-  return `until ${days === 1 ? 'tomorrow' : dateText(at, now)}, ${clockText(at)}`;
+  if (days === 0) return clockText(at);
+  return `${days === 1 ? 'tomorrow' : dateText(at, now)}, ${clockText(at)}`;
+}
+
+export function untilText(at: number, now: number = Date.now()): string {
+  return `until ${comingMomentText(at, now)}`;
 }
 
 /** The time for today and the day for anything else, to fit at the end of a row. */

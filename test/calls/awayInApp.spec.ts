@@ -1,7 +1,10 @@
 // ─── Call tests: Away and the pill on Calls ──────────────────────────────────
 
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+
 import { chooseFile, sheet } from '../support/adminApp';
-import { button, inspect, row, tab, text } from '../support/app';
+import { button, field, inspect, row, tab, text } from '../support/app';
 import { linkDesk } from '../support/callHandling';
 import { addEmployee } from '../support/company';
 import { toneWav } from '../support/media';
@@ -60,4 +63,20 @@ test('one sheet sends calls to a colleague, and then to an away greeting', async
   await button(page, 'I’m back').click();
   await expect(text(page, 'Ready for calls')).toBeVisible();
   await expect(text(coversPage, 'You cover for')).toBeHidden();
+
+  await test.step('a booking leaves calls alone, and can be cancelled', async () => {
+    await button(page, /Ready for calls/).click();
+    await button(page, /^Away/).click();
+    await page.getByRole('radio', { name: 'Later' }).click();
+    await field(page, 'Back on').fill(lightFormat(addDays(Date.now(), 10), 'yyyy-MM-dd'));
+    await inspect(page, 'away-booking');
+    await button(page, 'Book it').click();
+    await button(page, /Ready for calls/).click();
+    await expect(text(page, 'Booked from tomorrow, 08:00 until')).toBeVisible();
+    await inspect(page, 'away-booked');
+    await button(page, /^Away/).click();
+    await button(page, 'Cancel this booking').click();
+    await button(page, /Ready for calls/).click();
+    await expect(text(page, 'A colleague or voicemail covers for you')).toBeVisible();
+  });
 });

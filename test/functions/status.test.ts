@@ -97,6 +97,20 @@ test('only urgent alerts reach somebody who is away, until that ends', async () 
   expect(await alertsReaching(robin)).toEqual(['fax', 'duty', 'urgent']);
 });
 
+test('an Away that is booked ahead changes nothing until it starts', async () => {
+  const { robin, admin } = await addOffice();
+  const coversPhone = await addPushDevice(admin);
+  const from = inDays(1);
+  await expect(goAway(robin, { from: inDays(4) })).rejects.toThrow('after you leave');
+  await goAway(robin, { from, coverId: admin.extensionId });
+
+  expect(await alertsReaching(robin)).toEqual(['fax', 'duty', 'urgent']);
+  expect(coversPhone.alerts()[0].body).toMatch(/^Their calls ring you from .+ until .+\.$/);
+  const extension = (await statusOf(robin))!;
+  expect(presenceOf(extension, from - 1)).not.toBe('away');
+  expect(presenceOf(extension, from)).toBe('away');
+});
+
 test('only urgent alerts come in quiet hours', async () => {
   const { robin } = await addOffice();
   const allow = (days: number[]) =>

@@ -27,15 +27,16 @@ async function requireCover(
   throw new Refusal('failed-precondition', 'Choose another colleague to cover for you.');
 }
 
-async function tellCover(coverUserId: string, { until }: Away, caller: User): Promise<void> {
+async function tellCover(coverUserId: string, { from, until }: Away, caller: User): Promise<void> {
   const { timeZone } = await requireRow('company', COMPANIES, caller.companyId);
-  const back = format(until, 'EEE d MMM, HH:mm', { in: tz(timeZone) });
+  const inWords = (at: number): string => format(at, 'EEE d MMM, HH:mm', { in: tz(timeZone) });
+  const period = `${from ? `from ${inWords(from)} ` : ''}until ${inWords(until)}`;
   const alert: Alert = {
     title: `You’re covering for ${caller.displayName}`,
-    body: `Their calls ring you until ${back}.`,
+    body: `Their calls ring you ${period}.`,
     target: { opens: 'directChat', userId: caller.id },
   };
-  await sendAlert([coverUserId], 'duty', alert, `cover/${caller.id}/${coverUserId}/${until}`);
+  await sendAlert([coverUserId], 'duty', alert, `cover/${caller.id}/${coverUserId}/${period}`);
 }
 
 /** An end that has passed is accepted, since the change may have waited on a phone that was offline. */

@@ -5,6 +5,7 @@ import { MOST_VALUES_IN_A_FILTER, type Query } from '#domain/collection';
 import type { AlertKind, Audience } from '#domain/push';
 import { extensionsAwayAt, usersWhoMuted, usersWithQuietHours } from '#domain/queries/push';
 import { isQuietAt } from '#domain/quietHours';
+import { awayAt } from '#domain/status';
 import { findRows } from '../core/database';
 
 async function findAmong<Row>(
@@ -25,7 +26,7 @@ async function wanting(kind: AlertKind, userIds: string[], now: number): Promise
   const quiet = withQuietHours.filter(({ preferences }) => isQuietAt(preferences.quietHours, now));
   const sparedIds = new Set([
     ...[...muters, ...quiet].map(({ id }) => id),
-    ...away.map(({ userId }) => userId),
+    ...away.filter((extension) => awayAt(extension, now)).map(({ userId }) => userId),
   ]);
   return userIds.filter((id) => !sparedIds.has(id));
 }

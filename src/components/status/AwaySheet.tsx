@@ -1,6 +1,7 @@
 // ─── Status: going away, changing it, and coming back early ──────────────────
 
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { extensionScope } from '#domain/mediaKeys';
 import { NO_STATUS } from '#domain/status';
@@ -16,18 +17,18 @@ import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { useAfterSheet } from '../ui/useAfterSheet';
 import { Words } from '../ui/Words';
-import { AwayGreetingField, CoverFields, ReturnFields } from './AwayFields';
+import { AwayGreetingField, CoverFields, PeriodFields } from './AwayFields';
 import { awayFormSchema, awayValuesOf } from './awayForm';
 
 type Shown = 'form' | 'recorder';
 
 export function AwaySheet({ onClose }: { onClose(): void }): ReactNode {
   const { user, company, extension } = useAccount();
-  const { away, change } = useMyStatus();
+  const { away, booked, change } = useMyStatus();
   const { greetings } = useMyGreetings();
   const { afterwards, onGone } = useAfterSheet();
   const [shown, setShown] = useState<Shown | null>('form');
-  const [initial] = useState(() => awayValuesOf(away, Date.now()));
+  const [initial] = useState(() => awayValuesOf(away ?? booked, Date.now()));
 
   const submission = useSubmission({
     schema: awayFormSchema,
@@ -36,18 +37,21 @@ export function AwaySheet({ onClose }: { onClose(): void }): ReactNode {
       const mayExist =
         greetings.loading || greetings.rows.some(({ id }) => id === values.greetingId);
       const greetingId = mayExist ? values.greetingId : null;
-      await changeCallHandling({ ...NO_STATUS, away: { ...values, greetingId } });
+      // Only an Away that starts now takes the place of Do Not Disturb.
+      const replaced = values.from ? {} : NO_STATUS;
+      await changeCallHandling({ ...replaced, away: { ...values, greetingId } });
       onClose();
     },
   });
   const { control, setValue } = submission.form;
+  const startLabel = useWatch({ control, name: 'starts' }) === 'now' ? 'Start now' : 'Book it';
 
   function swapTo(next: Shown): void {
     setShown(null);
     afterwards(() => setShown(next));
   }
 
-  function comeBack(): void {
+  function endAway(): void {
     change({ away: null });
     onClose();
   }
@@ -56,12 +60,12 @@ export function AwaySheet({ onClose }: { onClose(): void }): ReactNode {
     <>
       <Sheet
         open={shown === 'form'}
-        title="Away until…"
+        title="Away"
         pinned={submission.unsaved}
         onClose={onClose}
         onGone={onGone}
       >
-        <ReturnFields control={control} />
+        <PeriodFields control={control} />
         <CoverFields control={control} />
         <AwayGreetingField
           control={control}
@@ -71,8 +75,9 @@ export function AwaySheet({ onClose }: { onClose(): void }): ReactNode {
         <Words kind="hint" tone="quiet">
           Queues skip you, alerts stay quiet and colleagues see that you’re away. It ends by itself.
         </Words>
-        <SubmitButton label={away ? 'Save' : 'Start now'} submission={submission} />
-        {away && <Button look="glass" label="I’m back" onPress={comeBack} />}
+        <SubmitButton label={(away ?? booked) ? 'Save' : startLabel} submission={submission} />
+        {away && <Button look="glass" label="I’m back" onPress={endAway} />}
+        {booked && <Button look="glass" label="Cancel this booking" onPress={endAway} />}
       </Sheet>
       {extension && (
         <ClipSheet

@@ -7,17 +7,17 @@ import { LinkRow } from '../ui/LinkRow';
 import { SwitchRow } from '../ui/SwitchRow';
 import { AwaySheet } from './AwaySheet';
 import { DoNotDisturbLengths } from './DoNotDisturbLengths';
-import { AWAY_PURPOSE, endText } from './statusText';
+import { endText, notAwayText } from './statusText';
 
 export function StatusRows(): ReactNode {
-  const { away, doNotDisturb, unsent, change } = useMyStatus();
+  const { away, booked, doNotDisturb, unsent, change } = useMyStatus();
   const [isAwayOpen, setAwayOpen] = useState(false);
   return (
     <>
       <LinkRow
         icon="airplane-outline"
         title="Away"
-        detail={away ? `On ${endText(away)}` : AWAY_PURPOSE}
+        detail={away ? `On ${endText(away)}` : notAwayText(booked)}
         unsent={unsent.away}
         onPress={() => setAwayOpen(true)}
       />

@@ -18,7 +18,7 @@ import { Sheet, type SheetProps } from '../ui/Sheet';
 import { UnsentNote } from '../ui/UnsentNote';
 import { useAfterSheet } from '../ui/useAfterSheet';
 import { DoNotDisturbLengths } from './DoNotDisturbLengths';
-import { AWAY_PURPOSE, endText } from './statusText';
+import { endText, notAwayText } from './statusText';
 
 interface StatusSheetProps extends Pick<SheetProps, 'open' | 'onClose'> {
   /** What may keep this device from ringing. */
@@ -40,7 +40,8 @@ function useDiversion(): Diversion | undefined {
   if (!routing || routing.to === 'app') return undefined;
 
   const where = `Calls go to ${routing.place}`;
-  const end = (): void => change(NO_STATUS);
+  // Ending Do Not Disturb must leave an Away that is booked.
+  const end = (): void => change(away ? NO_STATUS : { doNotDisturb: false });
   if (away) return { text: `${where} ${endText(away)}.`, endLabel: 'I’m back', end };
   if (doNotDisturb) {
     return { text: `${where} ${endText(doNotDisturb)}.`, endLabel: 'Turn off Do Not Disturb', end };
@@ -83,7 +84,7 @@ function CoveredColleagues(): ReactNode {
 export function StatusSheet({ open, onClose, fault, onAway }: StatusSheetProps): ReactNode {
   const { navigate } = useNavigation();
   const { extension } = useAccount();
-  const { away, unsent } = useMyStatus();
+  const { away, booked, unsent } = useMyStatus();
   const { afterwards, onGone } = useAfterSheet();
 
   function leaveTo(go: () => void): void {
@@ -115,7 +116,7 @@ export function StatusSheet({ open, onClose, fault, onAway }: StatusSheetProps):
       <LinkRow
         icon="airplane-outline"
         title="Away"
-        detail={away ? 'Change the day, the cover or the greeting' : AWAY_PURPOSE}
+        detail={away ? 'Change the day, the cover or the greeting' : notAwayText(booked)}
         onPress={() => leaveTo(() => afterwards(onAway))}
       />
       {extension && (

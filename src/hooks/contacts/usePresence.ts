@@ -2,9 +2,10 @@
 
 import { presenceOf, type Presence } from '#domain/contacts/presence';
 import type { Extension } from '#domain/model/extension';
+import { turningPointsOf } from '#domain/status';
 import { useNowAcross } from '../data/useNowAcross';
 
 export function usePresence(extension: Extension | null | undefined): Presence | undefined {
-  const now = useNowAcross(extension?.away?.until, extension?.doNotDisturbUntil);
+  const now = useNowAcross(...turningPointsOf(extension));
   return extension ? presenceOf(extension, now) : undefined;
 }

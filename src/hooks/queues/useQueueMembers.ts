@@ -5,6 +5,7 @@ import { presenceOf } from '#domain/contacts/presence';
 import type { Queue } from '#domain/model/callHandling';
 import type { Extension } from '#domain/model/extension';
 import { isListed } from '#domain/people';
+import { turningPointsOf } from '#domain/status';
 import { statusOfAll, type LiveStatus } from '../data/useLiveSource';
 import { useNowAcross } from '../data/useNowAcross';
 import { useExtensionsAmong } from '../directory/useExtensionsAmong';
@@ -23,9 +24,7 @@ export function useQueueMembers({ memberExtensionIds: ids }: Queue): QueueMember
   const members = parts
     .flatMap(({ rows }) => rows.filter(isListed))
     .sort((one, other) => one.name.localeCompare(other.name));
-  const now = useNowAcross(
-    ...members.flatMap((each) => [each.away?.until, each.doNotDisturbUntil]),
-  );
+  const now = useNowAcross(...members.flatMap(turningPointsOf));
   const free = members.filter((each) => each.takesQueueCalls && presenceOf(each, now) === 'free');
   return { ...statusOfAll(parts), free, others: members.filter((each) => !free.includes(each)) };
 }

@@ -2,7 +2,7 @@
 
 import { queuesOf } from '#domain/model/callHandling';
 import { displayNumber } from '#domain/phoneDisplay';
-import { NO_STATUS } from '#domain/status';
+import { NO_STATUS, turningPointsOf } from '#domain/status';
 import { canCover, whereCallsGo, type CallRoute, type CallRouting } from '#domain/whereCallsGo';
 import { useAccount } from '../../context/AccountContext';
 import { useRouteTable } from '../../navigation/useRouteTable';
@@ -45,7 +45,7 @@ export function useMyCallRouting(): NamedRouting | undefined {
   const { extension, company } = useAccount();
   const own = extension ?? { ...NO_STATUS, deskDeviceId: null };
   const rules = useAnsweringRules(extension?.id);
-  const now = Math.max(useRoughNow(), useNowAcross(own.away?.until, own.doNotDisturbUntil));
+  const now = Math.max(useRoughNow(), useNowAcross(...turningPointsOf(own)));
 
   const table = useRouteTable({ waitForIt: false });
   const bars = (e164: string): boolean => Boolean(table?.settingThatBars(company, e164));

@@ -14,7 +14,18 @@ test('it starts as voicemail until Monday morning, and drops a cover who is not 
   expect(away).toEqual({ until, coverId: null, greetingId: null });
 });
 
+test('a booking keeps its start when it is edited, until it has begun', () => {
+  const booked = awayFormSchema.parse({ ...blank, starts: 'later' });
+  expect(booked.from).toBe(new Date(2027, 0, 9, 8).getTime());
+  expect(awayFormSchema.parse(awayValuesOf(booked, FRIDAY))).toEqual(booked);
+  expect(awayValuesOf(booked, booked.from!).starts).toBe('now');
+});
+
 test.each([
+  [{ starts: 'later', leavingDate: '' }, 'leavingDate', 'Choose a date'],
+  [{ starts: 'later', leavingTime: '' }, 'leavingTime', 'Choose a time'],
+  [{ starts: 'later', leavingDate: '2027-01-08' }, 'leavingDate', 'has passed'],
+  [{ starts: 'later', leavingDate: '2027-01-12' }, 'date', 'after you leave'],
   [{ date: '2027-01-08' }, 'date', 'has passed'],
   [{ date: '2072-01-11' }, 'date', 'within a year'],
   [{ date: '' }, 'date', 'Choose a date'],
