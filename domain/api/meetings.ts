@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import { editable } from '../admin/edit';
 import { readMeetingReference } from '../meetings/joining';
 import { MAX_INVITED_GUESTS, MAX_INVITEES, ROOM_SEATS } from '../meetings/limits';
 import { MAX_NAME_LENGTH } from '../model/user';
@@ -42,6 +43,7 @@ export const meetingPlanSchema = z.object({
       `Invite at most ${MAX_INVITED_GUESTS} guests. Send the rest the guest link yourself.`,
     ),
   repeatsEvery: z.enum(['day', 'week']).nullable(),
+  lastDate: z.iso.date('Choose a date.').nullable(),
 });
 export type MeetingPlan = z.infer<typeof meetingPlanSchema>;
 
@@ -56,7 +58,7 @@ export const meetingsOperations = {
   /** Makes or edits. The app chooses the id, so a repeated request makes nothing twice. */
   saveMeeting: {
     access: 'member',
-    input: meetingPlanSchema,
+    input: editable(meetingPlanSchema),
     output: withUnsentMails,
   },
   /** Sends everybody away. A meeting that has yet to start, or that repeats, still stands. */
@@ -64,6 +66,12 @@ export const meetingsOperations = {
   cancelMeeting: {
     access: 'member',
     input: oneMeeting,
+    output: withUnsentMails,
+  },
+  /** Calls off a series' next occurrence. Its start is named, so that a repeated request skips no other. */
+  skipOccurrence: {
+    access: 'member',
+    input: oneMeeting.extend({ startsAt: instantField }),
     output: withUnsentMails,
   },
   findMeeting: {

@@ -4,8 +4,9 @@ import type { Meeting } from '../model/meeting';
 import { nextOccurrence } from './repeats';
 
 /** Such a meeting still stands after it has been ended for all. Only cancelling closes it. */
-export function isStillToCome({ repeat, startsAt }: Meeting, now: number): boolean {
-  return Boolean(repeat) || (startsAt !== null && startsAt > now);
+export function isStillToCome(meeting: Meeting, now: number): boolean {
+  const { startsAt, listedAt } = meeting;
+  return (startsAt !== null && listedAt > now) || nextOccurrence(meeting, now) !== undefined;
 }
 
 export function afterSitting(meeting: Meeting, how: 'ended' | 'cancelled', now: number): Meeting {
@@ -15,7 +16,16 @@ export function afterSitting(meeting: Meeting, how: 'ended' | 'cancelled', now: 
     return { ...over, state: 'ended', cancelled, revision: meeting.revision + 1 };
   }
 
-  const { repeat, listedAt } = meeting;
-  const next = repeat && listedAt <= now ? nextOccurrence(meeting, repeat, now) : {};
+  const next = meeting.listedAt <= now ? nextOccurrence(meeting, now) : undefined;
   return { ...over, ...next, state: 'scheduled' };
+}
+
+/** Undefined once the listed occurrence has begun, or if it is the last. */
+export function afterSkipping(meeting: Meeting, now: number): Meeting | undefined {
+  const { repeat, listedAt, revision, state } = meeting;
+  const next = nextOccurrence(meeting, now);
+  if (!repeat || !next || listedAt <= now || state !== 'scheduled') return undefined;
+
+  const skipped = [...(repeat.skipped ?? []), listedAt];
+  return { ...meeting, ...next, repeat: { ...repeat, skipped }, revision: revision + 1 };
 }

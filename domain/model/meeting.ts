@@ -60,6 +60,10 @@ export interface Repeat {
   every: 'day' | 'week';
   /** Every occurrence starts at the same time on this zone's clocks. */
   timeZone: string;
+  /** Nothing starts after this day in that zone. Without one, it repeats until it is cancelled. */
+  lastDate?: string | null;
+  /** The starts of the occurrences that the host called off. */
+  skipped?: number[];
 }
 
 export interface MeetingPlace {

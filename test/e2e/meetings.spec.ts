@@ -80,7 +80,7 @@ test('a meeting is scheduled, edited and cancelled, and another is found by its 
   await inspect(page, 'meeting-preview');
 });
 
-test('a weekly meeting with guests is planned, and stands after an early trial', async ({
+test('a weekly meeting with guests is planned, stands after an early trial, and skips a week', async ({
   openApp,
 }) => {
   const { host } = await addMeetingCompany();
@@ -95,6 +95,7 @@ test('a weekly meeting with guests is planned, and stands after an early trial',
   await field(page, 'Starts at').fill('14:30');
   await page.getByRole('button', { name: /^Repeats/ }).click();
   await text(page, 'Every week').click();
+  await field(page, 'Last day').fill('2099-06-08');
   await button(page, 'Add a customer').click();
   await row(page, 'Nora Quill').click();
   await field(page, 'Guest’s e-mail').fill(`${added}, owen`);
@@ -119,7 +120,13 @@ test('a weekly meeting with guests is planned, and stands after an early trial',
   await expect(room(page)).toBeHidden();
   await expect(when).toBeVisible();
   await expect(button(page, 'Join meeting')).toBeVisible();
+  await button(page, 'Skip the next one').scrollIntoViewIfNeeded();
   await inspect(page, 'meeting-series');
+
+  await button(page, 'Skip the next one').click();
+  await button(page, 'Skip it').click();
+  await expect(text(page, /8 Jun 2099, 14:30–15:00 · Every week until .*8 Jun 2099/)).toBeVisible();
+  await expect(button(page, 'Skip the next one')).toBeHidden();
 });
 
 test('Meet and Start now leave nothing, and invite nobody, until the host joins', async ({

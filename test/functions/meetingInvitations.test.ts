@@ -131,6 +131,35 @@ test('a weekly meeting is one calendar entry in the company’s zone', async () 
   );
 });
 
+test('a skipped occurrence and a last day reach the calendar, and a double tap skips one', async () => {
+  const { host, colleague, client, plan, meeting, meetingId } = await addPlannedMeeting({
+    repeatsEvery: 'week',
+    lastDate: '2099-06-22',
+  });
+  const skipAs = (who: typeof host, startsAt = START) =>
+    performAs(who, 'skipOccurrence', { meetingId, startsAt });
+  await expect(skipAs(colleague)).rejects.toThrow('Only the host');
+  await expect(skipAs(host, START + 1)).rejects.toThrow('has been changed');
+  await skipAs(host);
+  await skipAs(host);
+
+  const { listedAt } = await latest(meeting);
+  expect(listedAt).toBe(START + 7 * millisecondsInDay);
+  expect(newsFor(client)).toEqual(['Invitation', 'Updated']);
+  expect(lastMail(client).text).toMatch(/Not on Monday 1 June\. .* 8 June .* until 22 June 2099/);
+
+  await addMeeting(host, { ...plan, startsAt: listedAt, lastDate: '2099-06-29' });
+  expect(lastCalendar(client)).toEqual(
+    expect.arrayContaining([
+      'DTSTART;TZID=Europe/London:20990601T103000',
+      'RRULE:FREQ=WEEKLY;UNTIL=20990629T225959Z',
+      'EXDATE;TZID=Europe/London:20990601T103000',
+    ]),
+  );
+  const tooEarly = { ...plan, startsAt: listedAt, lastDate: '2099-06-07' };
+  await expect(addMeeting(host, tooEarly)).rejects.toThrow('on or after');
+});
+
 test('an occurrence that is ended or forgotten gives way to the next, with the same links and no mail', async () => {
   const startsAt = Date.now() - 1000;
   const { host, client, plan, meeting, meetingId, dialIn } = await addPlannedMeeting({

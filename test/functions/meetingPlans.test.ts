@@ -48,6 +48,26 @@ test('invitees hear once of a plan, of its change and of its cancelling', async 
   expect(subjectsFor(stranger)).toEqual([]);
 });
 
+test('edits on a host’s two devices both stay, and a clash is put to the host', async () => {
+  const { host, guest } = await addMeetingCompany();
+  const from = planOf({ title: 'Budget', startsAt: START });
+  const meeting = await addMeeting(host, from);
+  const save = (changes: object, overruled: string[] = []) =>
+    performAs(host, 'saveMeeting', { ...from, ...changes, edit: { from, overruled } });
+
+  await save({ title: 'Budget review', inviteeIds: [guest.id] });
+  await save({ minutes: 60 });
+  expect(await latest(meeting)).toMatchObject({
+    title: 'Budget review',
+    memberIds: [host.id, guest.id],
+    endsAt: START + 3_600_000,
+  });
+
+  await expect(save({ title: 'Costs' })).rejects.toThrow('name (now “Budget review”)');
+  await save({ title: 'Costs' }, ['name (now “Budget review”)']);
+  expect(subjectsFor(guest).at(-1)).toBe('Updated: Costs');
+});
+
 test('a meeting cannot be planned for the past', async () => {
   const { host } = await addMeetingCompany();
   await expect(addMeeting(host, { startsAt: Date.UTC(2020, 0) })).rejects.toThrow('still to come');

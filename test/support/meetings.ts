@@ -27,6 +27,7 @@ export const planOf = (changes: Partial<MeetingPlan> = {}): MeetingPlan => ({
   inviteeIds: [],
   invitedGuests: [],
   repeatsEvery: null,
+  lastDate: null,
   ...changes,
 });
 

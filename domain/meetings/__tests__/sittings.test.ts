@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { localTimeOf } from '../../localTime';
 import type { Meeting, Repeat } from '../../model/meeting';
-import { afterSitting } from '../sittings';
+import { afterSitting, afterSkipping } from '../sittings';
 
 const HALF_HOUR = 30 * 60_000;
 const at = Date.parse;
@@ -35,7 +35,7 @@ test.each([undefined, 'week'] as const)(
   },
 );
 
-test('a single meeting ends for good once it has started, and a series only by cancelling', () => {
+test('a single meeting ends for good once it has started, and an endless series only by cancelling', () => {
   expect(endedOnTime(meetingAt('2027-01-11T09:00Z'))).toMatchObject({
     state: 'ended',
     cancelled: false,
@@ -47,6 +47,23 @@ test('a single meeting ends for good once it has started, and a series only by c
     cancelled: true,
     revision: 1,
   });
+});
+
+test('a series ends with the occurrence on its last day, which is its own zone’s', () => {
+  const series = meetingAt('2027-01-11T20:00-05:00', 'day', 'America/New_York');
+  series.repeat!.lastDate = '2027-01-12';
+  const last = endedOnTime(series);
+  expect(last).toMatchObject({ state: 'scheduled', listedAt: at('2027-01-13T01:00Z') });
+  expect(afterSitting(last, 'ended', last.listedAt - 1).state).toBe('scheduled');
+  expect(afterSkipping(last, series.endsAt)).toBeUndefined();
+  expect(endedOnTime(last)).toMatchObject({ state: 'ended', cancelled: false });
+});
+
+test('an occurrence can be skipped only until it starts, and while nobody is in it', () => {
+  const series = endedOnTime(meetingAt('2027-01-11T09:00Z', 'week'));
+  expect(afterSkipping(series, series.listedAt - 1)?.listedAt).toBe(at('2027-01-25T09:00Z'));
+  expect(afterSkipping(series, series.listedAt)).toBeUndefined();
+  expect(afterSkipping({ ...series, state: 'live' }, series.listedAt - 1)).toBeUndefined();
 });
 
 test('ending an occurrence twice skips none', () => {

@@ -3,6 +3,8 @@
 import type { z } from 'zod';
 
 import type { OperationName, operations, ResultOf } from '#domain/api/catalogue';
+import type { MeetingPlan } from '#domain/api/meetings';
+import { storedPlanOf } from '#domain/meetings/plan';
 import { COMPANIES } from '#domain/model/company';
 import { meetingsOf } from '#domain/model/meeting';
 import type { User } from '#domain/model/user';
@@ -44,6 +46,15 @@ async function costsOfUpload(file: Upload, caller: User): Promise<Cost[]> {
   ];
 }
 
+function costsOfPlan({ meetingId, inviteeIds, invitedGuests }: MeetingPlan, host: User): Cost[] {
+  return [
+    { ceiling: 'meetingEdits', per: meetingId },
+    // The host is sent one too.
+    { ceiling: 'meetingInvitations', per: host.id, amount: inviteeIds.length + 1 },
+    ...mailsToGuests(invitedGuests, host),
+  ];
+}
+
 const METERS: Meters = {
   requestNumber: { costs: () => [{ ceiling: 'numberRequests' }] },
   saveEmergencyRegistration: { costs: () => [{ ceiling: 'emergencyAddresses' }] },
@@ -70,13 +81,12 @@ const METERS: Meters = {
     costs: ({ rows }) => invitationsTo(rows),
     hasFailed: ({ unsent }, { rows }) => unsent === rows.length,
   },
-  saveMeeting: {
-    costs: ({ meetingId, inviteeIds, invitedGuests }, host) => [
-      { ceiling: 'meetingEdits', per: meetingId },
-      // The host is sent one too.
-      { ceiling: 'meetingInvitations', per: host.id, amount: inviteeIds.length + 1 },
-      ...mailsToGuests(invitedGuests, host),
-    ],
+  saveMeeting: { costs: costsOfPlan },
+  skipOccurrence: {
+    async costs({ meetingId }, host) {
+      const meeting = await findRow(meetingsOf(host.companyId), meetingId);
+      return meeting ? costsOfPlan(storedPlanOf(meeting), host) : [];
+    },
   },
   replaceGuestLink: {
     async costs({ meetingId }, host) {

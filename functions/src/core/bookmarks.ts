@@ -1,6 +1,6 @@
 // ─── Core: work that outlasts one run of a function ──────────────────────────
 
-import { addWeeks } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Query } from '#domain/collection';

@@ -1,6 +1,9 @@
 // ─── Meetings: the job that pushes and e-mails news of one ───────────────────
 
+import { tz } from '@date-fns/tz';
 import { millisecondsInDay } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { COMPANIES } from '#domain/model/company';
 import { meetingsOf, type Meeting, type MeetingPlace } from '#domain/model/meeting';
@@ -26,7 +29,14 @@ interface Notice extends MeetingPlace, Audience {
 function startInWords({ listedAt, repeat }: Meeting, timeZone: string): string {
   const style = { dateStyle: 'full', timeStyle: 'short', timeZone } as const;
   const start = `${new Intl.DateTimeFormat('en-GB', style).format(listedAt)} (${timeZone})`;
-  return repeat ? `${start}, and every ${repeat.every} after that` : start;
+  if (!repeat) return start;
+
+  const { every, lastDate, skipped = [] } = repeat;
+  const end = lastDate ? `until ${format(parseISO(lastDate), 'd MMMM yyyy')}` : 'after that';
+  const daysOff = skipped
+    .filter((at) => at > Date.now())
+    .map((at) => `Not on ${format(at, 'EEEE d MMMM', { in: tz(timeZone) })}. `);
+  return `${daysOff.join('')}${start}, and every ${every} ${end}`;
 }
 
 async function hostOf({

@@ -11,6 +11,7 @@ import { muteAttendee, muteEverybody } from './muting';
 import { saveMeeting } from './planning';
 import { removeAttendee } from './removing';
 import { countParticipants, joinConference } from './seats';
+import { skipOccurrence } from './skipping';
 import { vacateUnreachable } from './unreachable';
 
 export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
@@ -32,6 +33,10 @@ export const meetingsHandlers: Handlers<typeof meetingsOperations> = {
   async cancelMeeting({ meetingId }, caller) {
     const meeting = await requireHostedMeeting(meetingId, caller);
     return { unsentMails: await endSitting(meeting, 'cancelled') };
+  },
+  async skipOccurrence({ meetingId, startsAt }, caller) {
+    const meeting = await requireHostedMeeting(meetingId, caller);
+    return { unsentMails: await skipOccurrence(meeting, startsAt) };
   },
   async setMeetingE2ee({ meetingId }, caller) {
     return encryptMeeting(await requireHostedMeeting(meetingId, caller));

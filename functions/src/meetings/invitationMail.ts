@@ -1,10 +1,11 @@
 // ─── Meetings: the e-mail and its calendar file ──────────────────────────────
 
-import { TZDate } from '@date-fns/tz';
-import type { ICalCalendar, ICalEventData } from 'ical-generator';
+import { tz, TZDate } from '@date-fns/tz';
+import { parseISO } from 'date-fns/parseISO';
+import type { ICalCalendar, ICalEventData, ICalRepeatingOptions } from 'ical-generator';
 
 import { joiningInstructions } from '#domain/meetings/joining';
-import type { Meeting } from '#domain/model/meeting';
+import type { Meeting, Repeat } from '#domain/model/meeting';
 import type { Mail } from '../core/mail';
 
 export type News = 'Invitation' | 'Updated' | 'Cancelled';
@@ -25,6 +26,20 @@ export interface Recipient {
   guestLink?: string;
 }
 
+async function recurrenceOf({
+  every,
+  timeZone,
+  lastDate,
+  skipped,
+}: Repeat): Promise<ICalRepeatingOptions> {
+  const { ICalEventRepeatingFreq } = await import('ical-generator');
+  return {
+    freq: every === 'day' ? ICalEventRepeatingFreq.DAILY : ICalEventRepeatingFreq.WEEKLY,
+    until: lastDate ? new Date(parseISO(`${lastDate}T23:59:59`, { in: tz(timeZone) })) : undefined,
+    exclude: skipped?.map((start) => new TZDate(start, timeZone)),
+  };
+}
+
 /** A series is given in its own zone, which `calendar` is told to define, so that it follows clock changes. */
 async function eventTimes(meeting: Meeting, calendar: ICalCalendar): Promise<ICalEventData> {
   const { repeat, listedAt, endsAt } = meeting;
@@ -43,7 +58,7 @@ async function eventTimes(meeting: Meeting, calendar: ICalCalendar): Promise<ICa
     timezone: repeat.timeZone,
     start: new TZDate(first, repeat.timeZone),
     end: new TZDate(first + endsAt - listedAt, repeat.timeZone),
-    repeating: `RRULE:FREQ=${repeat.every === 'day' ? 'DAILY' : 'WEEKLY'}`,
+    repeating: await recurrenceOf(repeat),
   };
 }
 

@@ -49,7 +49,16 @@ export function addNewLinkNotices(transaction: Transaction, meeting: Meeting): A
 /** What an invitation says. Everybody is sent it again when any of this changes. */
 function termsOf(meeting: Meeting): unknown[] {
   const { title, listedAt, endsAt, repeat, hostId, audioBridgeCode, e2eeOn } = meeting;
-  return [title, listedAt, endsAt, repeat?.every, hostId, audioBridgeCode, e2eeOn];
+  return [
+    title,
+    listedAt,
+    endsAt,
+    repeat?.every,
+    repeat?.lastDate ?? null,
+    hostId,
+    audioBridgeCode,
+    e2eeOn,
+  ];
 }
 
 export function addPlanNotices(

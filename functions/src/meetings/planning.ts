@@ -6,11 +6,15 @@ import { isDeepStrictEqual } from 'node:util';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { MeetingPlan } from '#domain/api/meetings';
+import type { Edited } from '#domain/admin/edit';
+import { meetingPlanSchema, type MeetingPlan } from '#domain/api/meetings';
+import { storedPlanOf } from '#domain/meetings/plan';
+import { isWithinSeries } from '#domain/meetings/repeats';
 import { COMPANIES } from '#domain/model/company';
 import { meetingsOf, type Meeting } from '#domain/model/meeting';
 import { USERS, type User } from '#domain/model/user';
 import { Refusal } from '#domain/refusal';
+import { mergeEdit, type EditRules } from '../admin/mergeEdit';
 import { database, findRow, refTo, requireRow, rowsWithIds } from '../core/database';
 import { settings } from '../core/settings';
 import { closedBecause, requireConferencing, requireHost } from './access';
@@ -20,6 +24,21 @@ import { addPlanNotices } from './invitations';
 type People = Pick<Meeting, 'invitees' | 'invitedGuests' | 'memberIds'>;
 type Times = Pick<Meeting, 'startsAt' | 'listedAt' | 'endsAt' | 'repeat'>;
 type Planned = People & Times & Pick<Meeting, 'title'>;
+
+const PLAN_EDIT: EditRules<MeetingPlan> = {
+  names: {
+    title: 'name',
+    startsAt: 'when it starts',
+    minutes: 'length',
+    repeatsEvery: 'how it repeats',
+    lastDate: 'how it repeats',
+    inviteeIds: 'colleagues',
+    invitedGuests: 'guest',
+  },
+  lists: { inviteeIds: String, invitedGuests: ({ email }) => email },
+  quoted: ['title'],
+  schema: meetingPlanSchema,
+};
 
 /** Leaves out any invitee who is not, or is no longer, a colleague. Nobody is invited twice. */
 async function plannedPeople(plan: MeetingPlan, host: User): Promise<People> {
@@ -40,7 +59,7 @@ async function plannedPeople(plan: MeetingPlan, host: User): Promise<People> {
 }
 
 function plannedTimes(plan: MeetingPlan, timeZone: string, before?: Meeting): Times {
-  const { startsAt, repeatsEvery: every } = plan;
+  const { startsAt, repeatsEvery: every, lastDate } = plan;
   const listedAt = startsAt ?? before?.listedAt ?? Date.now();
   const endsAt = listedAt + plan.minutes * millisecondsInMinute;
   const isOver = endsAt < Date.now() && endsAt !== before?.endsAt;
@@ -51,11 +70,17 @@ function plannedTimes(plan: MeetingPlan, timeZone: string, before?: Meeting): Ti
     });
   }
 
+  if (!every) return { startsAt, listedAt, endsAt, repeat: null };
+
   // A series that is not moved keeps its first start, so that calendars keep its past.
-  const isSameSeries = before?.repeat?.every === every && before.listedAt === listedAt;
-  return isSameSeries
-    ? { startsAt: before.startsAt, listedAt, endsAt, repeat: before.repeat }
-    : { startsAt, listedAt, endsAt, repeat: every && { every, timeZone } };
+  const kept = before?.repeat?.every === every && before.listedAt === listedAt ? before : undefined;
+  const repeat = { every, timeZone, ...kept?.repeat, lastDate };
+  if (!isWithinSeries(repeat, listedAt)) {
+    throw new Refusal('invalid-argument', 'Choose a day on or after the meeting’s date.', {
+      field: 'lastDate',
+    });
+  }
+  return { startsAt: kept?.startsAt ?? startsAt, listedAt, endsAt, repeat };
 }
 
 async function newMeeting(
@@ -92,18 +117,17 @@ function edited(before: Meeting, caller: User, planned: Planned): Meeting {
 }
 
 export async function saveMeeting(
-  plan: MeetingPlan,
+  input: Edited<MeetingPlan>,
   caller: User,
 ): Promise<{ unsentMails: number }> {
   await requireConferencing(caller);
-  const [people, { timeZone }] = await Promise.all([
-    plannedPeople(plan, caller),
-    requireRow('company', COMPANIES, caller.companyId),
-  ]);
+  const { timeZone } = await requireRow('company', COMPANIES, caller.companyId);
   const meetings = meetingsOf(caller.companyId);
 
   const announce = await database.runTransaction(async (transaction) => {
-    const before = await findRow(meetings, plan.meetingId, transaction);
+    const before = await findRow(meetings, input.meetingId, transaction);
+    const plan = mergeEdit(input, before && storedPlanOf(before), PLAN_EDIT);
+    const people = await plannedPeople(plan, caller);
     const planned = { title: plan.title, ...people, ...plannedTimes(plan, timeZone, before) };
     const after = before
       ? edited(before, caller, planned)

@@ -3,11 +3,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 
+import { storedPlanOf } from '#domain/meetings/plan';
 import type { Meeting } from '#domain/model/meeting';
 import { useAccount } from '../../context/AccountContext';
-import { useSubmission } from '../../hooks/form/useSubmission';
+import { useMergedEdit } from '../../hooks/form/useMergedEdit';
 import { reportMailed } from '../../services/meetings/reportMailed';
 import { perform } from '../../services/server';
 import { AddPeopleButton } from '../chat/AddPeopleButton';
@@ -21,7 +22,6 @@ import { InviteeRow } from './InviteeRow';
 import {
   LENGTHS,
   planFormSchema,
-  planFrom,
   REPEATS,
   valuesOf,
   type PlanValues,
@@ -62,15 +62,20 @@ function InviteesField({
 export function MeetingForm({ meeting }: { meeting: Meeting | null }): ReactNode {
   const navigation = useNavigation();
   const [meetingId] = useState(() => meeting?.id ?? randomUUID());
-  const submission = useSubmission({
-    schema: planFormSchema,
-    initial: valuesOf(meeting),
-    async save(values) {
-      reportMailed('Meeting saved', await perform('saveMeeting', planFrom(meetingId, values)));
+  const submission = useMergedEdit(
+    {
+      schema: planFormSchema,
+      initial: valuesOf(meeting),
+      stored: meeting && storedPlanOf(meeting),
+      save: (plan) => perform('saveMeeting', { ...plan, meetingId }),
+    },
+    (outcome) => {
+      reportMailed('Meeting saved', outcome);
       navigation.dispatch(StackActions.popTo('Meeting', { meetingId }));
     },
-  });
+  );
   const { control } = submission.form;
+  const repeatsEvery = useWatch({ control, name: 'repeatsEvery' });
 
   return (
     <FormPage
@@ -89,6 +94,16 @@ export function MeetingForm({ meeting }: { meeting: Meeting | null }): ReactNode
       <MomentField control={control} name="time" label="Starts at" mode="time" />
       <ChoiceField control={control} name="minutes" label="Length" choices={LENGTHS} />
       <ChoiceField control={control} name="repeatsEvery" label="Repeats" choices={REPEATS} />
+      {repeatsEvery && (
+        <MomentField
+          control={control}
+          name="lastDate"
+          label="Last day"
+          hint="Without one, it repeats until you cancel it."
+          mode="date"
+          optional
+        />
+      )}
       <InviteesField control={control} />
       <GuestsField form={submission.form} />
     </FormPage>

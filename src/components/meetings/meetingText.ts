@@ -1,8 +1,10 @@
 // ─── Meetings: a meeting's time and state in words ───────────────────────────
 
+import { parseISO } from 'date-fns/parseISO';
+
 import { CLOSURES } from '#domain/meetings/admission';
 import type { Meeting } from '#domain/model/meeting';
-import { clockText, momentText } from '../../utils/timeText';
+import { clockText, dateText, momentText } from '../../utils/timeText';
 import type { BlankProps } from '../ui/Blank';
 
 export const NO_MEETING: BlankProps = {
@@ -20,7 +22,9 @@ export const NOT_ON_PLAN: BlankProps = {
 export function whenText({ startsAt, listedAt, endsAt, repeat }: Meeting): string {
   if (startsAt === null) return momentText(listedAt);
   const span = `${momentText(listedAt)}–${clockText(endsAt)}`;
-  return repeat ? `${span} · Every ${repeat.every}` : span;
+  if (!repeat) return span;
+  const end = repeat.lastDate ? ` until ${dateText(parseISO(repeat.lastDate).getTime())}` : '';
+  return `${span} · Every ${repeat.every}${end}`;
 }
 
 export function hostText({ hostId, hostName }: Meeting, userId: string): string {

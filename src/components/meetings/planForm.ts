@@ -30,10 +30,11 @@ export const REPEATS: Choice<MeetingPlan['repeatsEvery']>[] = [
   { value: 'week', label: 'Every week' },
 ];
 
-export const planFormSchema = meetingPlanSchema
+const typedPlan = meetingPlanSchema
   .pick({ title: true, minutes: true })
   .extend({
     repeatsEvery: meetingPlanSchema.shape.repeatsEvery,
+    lastDate: meetingPlanSchema.shape.lastDate,
     invitedGuests: z.array(z.custom<InvitedGuest>()),
     /** Addresses that are typed but not yet added. Saving invites them too. */
     typedGuests: addressListField,
@@ -46,8 +47,8 @@ export const planFormSchema = meetingPlanSchema
     const [issue] = meetingPlanSchema.shape.invitedGuests.safeParse(guests).error?.issues ?? [];
     if (issue) context.addIssue({ code: 'custom', path: ['typedGuests'], message: issue.message });
   });
-export type PlanValues = z.input<typeof planFormSchema>;
-export type ValidPlan = z.output<typeof planFormSchema>;
+export type PlanValues = z.input<typeof typedPlan>;
+export type ValidPlan = Omit<MeetingPlan, 'meetingId'>;
 
 export function withAddresses(
   guests: InvitedGuest[],
@@ -69,22 +70,19 @@ export function valuesOf(meeting: Meeting | null): PlanValues {
     time: format(start, 'HH:mm'),
     minutes: meeting ? (meeting.endsAt - meeting.listedAt) / millisecondsInMinute : USUAL_MINUTES,
     repeatsEvery: meeting?.repeat?.every ?? null,
+    lastDate: meeting?.repeat?.lastDate ?? null,
     invitees: meeting?.invitees ?? [],
     invitedGuests: meeting?.invitedGuests ?? [],
     typedGuests: '',
   };
 }
 
-export function planFrom(
-  meetingId: string,
-  { date, time, invitees, invitedGuests, typedGuests, ...plan }: ValidPlan,
-): MeetingPlan {
-  const startsAt = parseISO(`${date}T${time}`).getTime();
-  return {
+export const planFormSchema = typedPlan.transform(
+  ({ date, time, lastDate, invitees, invitedGuests, typedGuests, ...plan }): ValidPlan => ({
     ...plan,
-    meetingId,
-    startsAt,
+    startsAt: parseISO(`${date}T${time}`).getTime(),
+    lastDate: plan.repeatsEvery && lastDate,
     inviteeIds: invitees.map(({ id }) => id),
     invitedGuests: withAddresses(invitedGuests, typedGuests),
-  };
-}
+  }),
+);

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { closureOnArrival, CLOSURES } from '#domain/meetings/admission';
-import { isStillToCome } from '#domain/meetings/sittings';
+import { afterSkipping, isStillToCome } from '#domain/meetings/sittings';
 import type { Meeting } from '#domain/model/meeting';
 import { LockToggle } from '../../components/guests/GuestAccess';
 import { WaitingList } from '../../components/guests/WaitingList';
@@ -28,7 +28,7 @@ import { useAction } from '../../hooks/data/useAction';
 import { useNowAcross } from '../../hooks/data/useNowAcross';
 import { useMeeting } from '../../hooks/meetings/useMeeting';
 import { useParams } from '../../navigation/useParams';
-import { cancelMeeting, endMeeting } from '../../services/meetings/hostActions';
+import { cancelMeeting, endMeeting, skipOccurrence } from '../../services/meetings/hostActions';
 import { openPreview } from '../../services/meetings/preview';
 import { useMeetingStore, type Visit } from '../../stores/meetingStore';
 
@@ -63,6 +63,7 @@ function Invited({ meeting }: { meeting: Meeting }): ReactNode {
 
 function HostSection({ meeting }: { meeting: Meeting }): ReactNode {
   const end = useAction(() => endMeeting(meeting));
+  const skip = useAction(() => skipOccurrence(meeting));
   const cancel = useAction(() => cancelMeeting(meeting));
   const now = useNowAcross(meeting.listedAt);
   const hasBegun = meeting.state === 'live' || meeting.startsAt === null || meeting.listedAt <= now;
@@ -71,6 +72,9 @@ function HostSection({ meeting }: { meeting: Meeting }): ReactNode {
       <LockToggle meeting={meeting} />
       <EncryptionToggle meeting={meeting} />
       {hasBegun && <Button look="caution" label="End meeting" busy={end.busy} onPress={end.run} />}
+      {afterSkipping(meeting, now) && (
+        <Button look="glass" label="Skip the next one" busy={skip.busy} onPress={skip.run} />
+      )}
       {isStillToCome(meeting, now) && (
         <Button look="caution" label="Cancel meeting" busy={cancel.busy} onPress={cancel.run} />
       )}

@@ -4,6 +4,7 @@ import { ENCRYPTED_CAMERAS, ROOM_SEATS } from '#domain/meetings/limits';
 import { isStillToCome } from '#domain/meetings/sittings';
 import type { Attendee, Meeting } from '#domain/model/meeting';
 import { askUser, type Question } from '../../stores/questionStore';
+import { dateText } from '../../utils/timeText';
 import { perform } from '../server';
 import { reportMailed } from './reportMailed';
 
@@ -56,6 +57,19 @@ export async function cancelMeeting({ id, repeat }: Meeting): Promise<void> {
   });
   if (!isConfirmed) return;
   reportMailed('Meeting cancelled', await perform('cancelMeeting', { meetingId: id }));
+}
+
+export async function skipOccurrence({ id, listedAt }: Meeting): Promise<void> {
+  const isConfirmed = await askUser({
+    title: `Skip the meeting on ${dateText(listedAt)}?`,
+    detail: 'The later ones go ahead, and Dialfinch e-mails everybody invited.',
+    confirmLabel: 'Skip it',
+    cancelLabel: 'Keep it',
+    destructive: true,
+  });
+  if (!isConfirmed) return;
+  const outcome = await perform('skipOccurrence', { meetingId: id, startsAt: listedAt });
+  reportMailed('Meeting skipped', outcome);
 }
 
 export async function encryptMeeting({ id, repeat }: Meeting): Promise<void> {

@@ -37,7 +37,7 @@ function newOutline(topic?: string): MeetingOutline {
 
 function save({ id, title }: MeetingOutline, inviteeIds: string[]): Promise<unknown> {
   const plan = { meetingId: id, title, startsAt: null, minutes: USUAL_MINUTES, inviteeIds };
-  return perform('saveMeeting', { ...plan, invitedGuests: [], repeatsEvery: null });
+  return perform('saveMeeting', { ...plan, invitedGuests: [], repeatsEvery: null, lastDate: null });
 }
 
 async function invite(meeting: MeetingOutline, invitation: Invitation): Promise<void> {

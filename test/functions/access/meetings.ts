@@ -26,6 +26,14 @@ export const rows: AccessRows = {
   },
   endMeeting: { ...inOneCompany, input: oneMeeting },
   cancelMeeting: { ...inOneCompany, input: oneMeeting },
+  skipOccurrence: {
+    ...inOneCompany,
+    async input({ employee }) {
+      const startsAt = Date.UTC(2099, 5, 1);
+      const { id } = await addMeeting(employee, { startsAt, repeatsEvery: 'week' });
+      return { meetingId: id, startsAt };
+    },
+  },
   findMeeting: {
     ...inOneCompany,
     input: async ({ employee }) => ({ reference: (await addMeeting(employee)).audioBridgeCode }),
