@@ -3,7 +3,7 @@
 import type { NumberRoute, PhoneNumber } from './model/phoneNumber';
 
 /** Numbers that belong to the whole company and reach a person when called back. */
-export const SHARED_ROUTES: NumberRoute[] = ['receptionist', 'queue'];
+export const SHARED_ROUTES: NumberRoute[] = ['receptionist', 'queue', 'rota'];
 
 interface Line {
   companyId: string;
@@ -30,9 +30,11 @@ export function mayRegisterForEmergency({ route }: PhoneNumber): boolean {
 }
 
 /**
- * For a company that has registered none. A queue would keep a call back waiting, and only a local
- * number has an address.
+ * For a company that has registered none. A queue would keep a call back waiting, a rota would ring
+ * somebody who is elsewhere, and only a local number has an address.
  */
 export function fallbackEmergencyNumber(allowed: PhoneNumber[]): PhoneNumber | undefined {
-  return allowed.find(({ route, type }) => route !== 'queue' && type === 'local');
+  return allowed.find(
+    ({ route, type }) => route !== 'queue' && route !== 'rota' && type === 'local',
+  );
 }

@@ -17,6 +17,7 @@ export function routeText(route: NumberRoute, target: Named | null): string {
     extension: `${isSpare(target) ? 'takes messages for' : 'rings'} ${targetName}`,
     receptionist: `answered by ${targetName}`,
     queue: `joins the queue for ${targetName}`,
+    rota: `rings whoever is on call for ${targetName}`,
     fax: `receives faxes for ${targetName}`,
     conference: 'for joining meetings by phone',
     carrierAccess: 'for staff calling without internet',

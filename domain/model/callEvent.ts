@@ -15,7 +15,7 @@ export type CallDevice = 'app' | 'desk' | 'mobile';
 export type RingFailure = 'busy' | 'noAnswer' | 'unreachable';
 
 /** The routes of a number that lead to no person, queue or menu. */
-export type ServiceRoute = Exclude<NumberRoute, 'extension' | 'receptionist' | 'queue'>;
+export type ServiceRoute = Exclude<NumberRoute, 'extension' | 'receptionist' | 'queue' | 'rota'>;
 
 type Dialling =
   | { type: 'dialled'; via: 'app' | 'desk' | 'callBack' | 'accessNumber' }

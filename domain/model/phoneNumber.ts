@@ -11,6 +11,7 @@ export const NUMBER_ROUTES = [
   'extension',
   'receptionist',
   'queue',
+  'rota',
   'fax',
   'conference',
   'carrierAccess',
@@ -22,6 +23,7 @@ export const TARGET_OF_ROUTE: Partial<Record<NumberRoute, Place['kind']>> = {
   extension: 'extension',
   receptionist: 'receptionist',
   queue: 'queue',
+  rota: 'rota',
   fax: 'extension',
 };
 
@@ -39,7 +41,7 @@ export interface PhoneNumber {
   type: NumberType;
   label: string;
   route: NumberRoute;
-  /** The extension, receptionist or queue that `route` names. For fax, the receiving extension. */
+  /** The place that `route` names. For fax, the receiving extension. */
   assignedTo: string | null;
   /** How soon a missed caller is to be rung back. A queue's own deadline comes first. */
   ringBackMinutes?: number | null;

@@ -8,7 +8,7 @@ import { DEFAULT_PREFERENCES } from '#domain/model/user';
 import { addOffice } from '../support/admin';
 import { back, choose, opener, pickIn, rowTitled, save, sheet, tickAll } from '../support/adminApp';
 import { performAs } from '../support/api';
-import { button, field, inspect, tab, text } from '../support/app';
+import { button, field, inspect, row, tab, text } from '../support/app';
 import { expectToHear } from '../support/browserAudio';
 import {
   addQueue,
@@ -130,6 +130,25 @@ test.describe('on call', () => {
         )
         .toEqual(['Nobody answered for Engineers', `Voicemail from ${shown(OUTSIDE_CALLER)}`]);
     }
+  });
+
+  test('an admin gives a rota a number of its own, which rings during a holiday', async ({
+    openApp,
+    trunk,
+  }) => {
+    const { admin, mobileNumber, e164 } = await addClosedOffice(20);
+    const page = await openApp(admin, '/admin/numbers');
+    await row(page, shown(e164)).click();
+    await opener(page, 'Calls go to').click();
+    await pickIn(page, 'Calls go to', 'Whoever is on call');
+    await opener(page, 'Which rota').click();
+    await pickIn(page, 'Which rota', 'Engineers');
+    await inspect(page, 'number-on-call');
+    await save(page);
+    await expect(text(page, /rings whoever is on call for Engineers/i)).toBeVisible();
+
+    await trunk.call(e164);
+    expect((await trunk.nextCall(mobileNumber)).callerNumber).toBe(e164);
   });
 
   test('a menu key reaches an outside number', async ({ trunk }) => {

@@ -7,7 +7,7 @@ import { TRUNK } from '../../switchContract/events';
 import { runTrial } from '../engine/trial';
 import { cutOffCall } from '../engine/vanished';
 import { COMPANY_ID, Office, SHARED_BOX_ID, type Worker } from './office';
-import { callIn, MONDAY_8PM, pathOf, type PretendCall } from './pretendCall';
+import { callIn, dialOut, MONDAY_8PM, pathOf, type PretendCall } from './pretendCall';
 
 const MOBILE = '+447700900777';
 
@@ -63,6 +63,22 @@ test('it rings the person’s app, their mobile and the backups, then takes a me
   expect(call.effectsOf('storeVoicemail')).toMatchObject([
     { details: { boxId: SHARED_BOX_ID }, onCallUserIds: userIds },
   ]);
+});
+
+test('a number can lead straight to it, also for a colleague, whose call is internal', async () => {
+  const { target } = office.addRota({ turnExtensionIds: [robin.id] });
+  const line = office.addNumber('rota', target, 'Call-outs');
+
+  const call = await callIn(office, line);
+  expect(call.step).toMatchObject({ accounts: [robin.app, robin.desk] });
+  await call.hangUp();
+  const [record] = call.records.callRecords;
+  expect(record).toMatchObject({ kind: 'voice', outcome: 'missed', lineKind: 'rota' });
+  expect(missIn(record)?.lines).toEqual([{ kind: 'rota', target }]);
+
+  const inside = await dialOut(office, sam.app, line);
+  await inside.hangUp();
+  expect(inside.records.callRecords).toMatchObject([{ direction: 'internal' }]);
 });
 
 test('a mobile must press a key, sees the company’s number, and is never shown', async () => {

@@ -39,6 +39,7 @@ function lineOf(events: CallEvent[]): Line {
     events,
     'extensionReached',
     'queueReached',
+    'rotaReached',
     'menuReached',
     'voicemailReached',
     'answered',
@@ -48,6 +49,8 @@ function lineOf(events: CallEvent[]): Line {
       return { lineKind: 'extension', lineId: first.extension.id, lineName: first.extension.name };
     case 'queueReached':
       return { lineKind: 'queue', lineId: first.queue.id, lineName: first.queue.name };
+    case 'rotaReached':
+      return { lineKind: 'rota', lineId: first.rota.id, lineName: first.rota.name };
     case 'menuReached':
       return { lineKind: 'receptionist', lineId: first.menu.id, lineName: first.menu.name };
     case 'voicemailReached':

@@ -4,7 +4,12 @@ import { internationalReading, nationalReadings, readCallerNumber } from '../../
 import { MOST_VALUES_IN_A_FILTER } from '../../collection';
 import type { ServiceRoute } from '../../model/callEvent';
 import type { Destination } from '../../model/callHandling';
-import { PHONE_NUMBERS, type NumberRoute, type PhoneNumber } from '../../model/phoneNumber';
+import {
+  leadsToPeople,
+  PHONE_NUMBERS,
+  type NumberRoute,
+  type PhoneNumber,
+} from '../../model/phoneNumber';
 import { MAX_NAME_LENGTH } from '../../model/user';
 import { numbersAmong } from '../../queries/directory';
 import { nameField } from '../../schemas/fields';
@@ -72,7 +77,7 @@ export function admitCaller(
 }
 
 function isServiceRoute(route: NumberRoute): route is ServiceRoute {
-  return route !== 'extension' && route !== 'receptionist' && route !== 'queue';
+  return !leadsToPeople(route);
 }
 
 export function destinationOfNumber({ route, assignedTo }: PhoneNumber): Destination | undefined {

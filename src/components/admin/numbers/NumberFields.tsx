@@ -4,9 +4,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { NumberInput } from '#domain/api/admin/numbers';
-import { leadsToPeople } from '#domain/model/phoneNumber';
+import { leadsToPeople, type NumberRoute } from '#domain/model/phoneNumber';
 import { displayNumber } from '#domain/phoneDisplay';
 import { useAccount } from '../../../context/AccountContext';
+import { useRotas } from '../../../hooks/admin/useSetUpLists';
 import { ChoiceField } from '../../form/ChoiceField';
 import { ExtensionField } from '../../form/ExtensionField';
 import { TextField } from '../../form/TextField';
@@ -25,8 +26,13 @@ export function NumberFields({
   const { company } = useAccount();
   const { control, subscribe, setValue } = form;
   const [e164, route] = useWatch({ control, name: ['e164', 'route'] });
+  const hasRotas = useRotas().rows.length > 0;
+  const inUse: Partial<Record<NumberRoute, boolean>> = {
+    conference: company.conferencing,
+    rota: hasRotas,
+  };
   const choices = Object.values(ROUTE_CHOICES).filter(
-    ({ value }) => value !== 'conference' || company.conferencing || route === value,
+    ({ value }) => inUse[value] !== false || route === value,
   );
 
   // A queue's id means nothing once the number is to ring a person.
@@ -65,6 +71,7 @@ export function NumberFields({
         <PlaceField {...target} kind={route} label="Which receptionist" />
       )}
       {route === 'queue' && <PlaceField {...target} kind={route} label="Which queue" />}
+      {route === 'rota' && <PlaceField {...target} kind={route} label="Which rota" />}
       {route === 'extension' && <ExtensionField {...target} label="Who it rings" />}
       {route === 'fax' && <ExtensionField {...target} label="Who gets the faxes" />}
       {leadsToPeople(route) && <RingBackDeadlineField control={control} name="ringBackMinutes" />}

@@ -17,6 +17,12 @@ export const ROUTE_CHOICES: { [Route in NumberRoute]: Choice<Route> } = {
     label: 'A team’s queue',
     detail: 'Rings several people. Everyone can show this number when they call out.',
   },
+  rota: {
+    value: 'rota',
+    icon: SUBJECT_ICONS.rota,
+    label: 'Whoever is on call',
+    detail: 'Rings a rota at any hour. Everyone can show this number when they call out.',
+  },
   extension: {
     value: 'extension',
     icon: 'person-outline',
