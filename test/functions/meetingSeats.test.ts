@@ -243,7 +243,7 @@ test('with the plan flag off, every operation and every dial-in is refused', asy
   await refTo(COMPANIES, company.id).update({ conferencing: false });
 
   const input = {
-    ...planOf({ meetingId: meeting.id }),
+    ...planOf({ meetingId: meeting.id, startsAt: Date.now() }),
     reference: meeting.audioBridgeCode,
     visitId: randomUUID(),
     attendeeId: guest.id,
