@@ -5,6 +5,7 @@ import { setAirplaneMode } from '../support/airplaneMode';
 import { button, expect, inspect, test, text } from '../support/app';
 import { addColleagues, addTeam, putMessage, putTask, storedMessages } from '../support/chat';
 import { bubble, bubbles, CHAT_LIST, confirm, holdMessage, say } from '../support/chatScreen';
+import { wheelUntil } from '../support/wheel';
 
 test('a reaction, a reply and a forward made offline all arrive, and the photos can be browsed', async ({
   openApp,
@@ -60,8 +61,9 @@ test('a reaction, a reply and a forward made offline all arrive, and the photos 
   await expect(cleos.locator('img[alt="Hall.png"]')).toHaveJSProperty('naturalWidth', 1200);
   await inspect(cleos, 'chat-viewer');
   await cleos.mouse.move(200, 300);
-  await cleos.mouse.wheel(400, 0);
-  await expect(text(cleos, '3 of 3')).toBeVisible();
+  await wheelUntil(cleos, { x: 400 }, () =>
+    expect(text(cleos, '3 of 3')).toBeVisible({ timeout: 2000 }),
+  );
   await button(cleos, 'Previous').click();
   await expect(text(cleos, '2 of 3')).toBeVisible();
 });

@@ -17,6 +17,7 @@ import {
 import { bubble, bubbles, CHAT_LIST, say } from '../support/chatScreen';
 import { countingReads, documentsRead } from '../support/documentReads';
 import { refTo } from '../support/server';
+import { wheelUntil } from '../support/wheel';
 
 const HISTORY = 2000;
 /** In a browser FlashList holds its place by scrolling, which is true to within one short bubble. */
@@ -121,10 +122,9 @@ test('it opens at the first of 50 unread, or at any message, and counts only wha
   await inspect(page, 'chat-first-unread');
 
   await bubble(page, 'Note 35.').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(bubble(page, 'Note 80.')).toBeInViewport({ ratio: 0.9, timeout: 300 });
-  }).toPass({ intervals: [0] });
+  await wheelUntil(page, { y: 500 }, () =>
+    expect(bubble(page, 'Note 80.')).toBeInViewport({ ratio: 0.9, timeout: 300 }),
+  );
   await putMessage(sales, { senderId: ben.id, text: 'Just in' });
   await expect(bubble(page, 'Just in')).toBeInViewport();
   await inboxShows(ada, sales, { unreadCount: 0, preview: 'Ben: Just in' });

@@ -16,6 +16,7 @@ import { addDirectNumber, type Employee } from '../support/company';
 import { countingReads, documentsRead } from '../support/documentReads';
 import { refTo } from '../support/server';
 import { boxOf, leaveMessage } from '../support/voicemail';
+import { wheelUntil } from '../support/wheel';
 
 /** Desktop Chromium lacks the Contact Picker API that it has on Android. */
 const withContactPicker = (context: BrowserContext) =>
@@ -135,10 +136,9 @@ test('with 5,000 extensions it reads and draws only a few, and still finds anyon
   const rows = button(page, /Ext\. /);
 
   await rows.first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 700);
-    await expect(text(page, /Fitter 10(0[5-9]|1\d)\d/)).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await wheelUntil(page, { y: 700 }, () =>
+    expect(text(page, /Fitter 10(0[5-9]|1\d)\d/)).toBeVisible({ timeout: 200 }),
+  );
   expect(await rows.count()).toBeLessThan(40);
 
   await page.getByRole('searchbox').fill('wroblew');

@@ -15,6 +15,7 @@ import {
   statusShown,
 } from '../support/fax/screens';
 import { getObject } from '../support/media';
+import { wheelUntil } from '../support/wheel';
 
 const RECEIVER = '020 7946 0910';
 const SENDING_TIME = { timeout: 60_000 };
@@ -192,12 +193,10 @@ test('a fax is read, zoomed, shared, forwarded and deleted, and a failed one ret
   await expect.poll(width).toBeGreaterThan(550);
   await button(page, 'Full screen').click();
   await inspect(page, 'fax-zoomed');
-  // A turn of the wheel is lost until the browser has drawn the viewer at its new size.
-  await expect(async () => {
-    await page.mouse.move(200, 300);
-    await page.mouse.wheel(0, 9000);
-    await expect(previewPage(page, 'Page 6 of 6')).toBeVisible({ timeout: 2000 });
-  }).toPass({ timeout: 30_000 });
+  await page.mouse.move(200, 300);
+  await wheelUntil(page, { y: 9000 }, () =>
+    expect(previewPage(page, 'Page 6 of 6')).toBeVisible({ timeout: 2000 }),
+  );
   await expect(text(page, 'Page 6 of 6')).toBeVisible();
   await button(page, 'Leave full screen').click();
 

@@ -8,6 +8,7 @@ import { addDirectNumber, someMobile } from '../support/company';
 import { callScreen, openPhone } from '../support/phoneApp';
 import { latestTextTo } from '../support/sms';
 import { expect, test } from '../support/telephony/fixtures';
+import { wheelUntil } from '../support/wheel';
 
 /** Twice on one spot, whatever has come to lie there by the second time. */
 async function doubleTap(target: Locator) {
@@ -33,8 +34,9 @@ test('an error comes into view, and neither a code nor a recording is lost', asy
     await page.setViewportSize({ width: 375, height: 390 });
     await field(page, 'Name').fill('Sales');
     await field(page, 'Name').hover();
-    await page.mouse.wheel(0, 5000);
-    await expect(field(page, 'Name')).not.toBeInViewport();
+    await wheelUntil(page, { y: 5000 }, () =>
+      expect(field(page, 'Name')).not.toBeInViewport({ timeout: 2000 }),
+    );
     await button(page, 'Save').click();
     await expect(page.getByRole('alert').first()).toBeInViewport();
     await page.setViewportSize({ width: 390, height: 844 });

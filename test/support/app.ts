@@ -15,7 +15,8 @@ export { inspect } from './inspection/inspect';
 export { expect };
 
 /** What Chromium and Firestore print when a test cuts the network or a request is refused. */
-export const EXPECTED_NOISE = /Failed to load resource|@firebase\/firestore|WebSocket connection/;
+export const EXPECTED_NOISE =
+  /Failed to load resource|@firebase\/firestore|WebSocket (connection|is already in CLOSING)/;
 
 export type Prepare = (context: BrowserContext) => Promise<unknown>;
 
