@@ -4,7 +4,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { dirname } from 'node:path';
 
 import { RESULTS_FILE } from '../bench/support/resultsFile';
 import { exportApp } from '#scripts/expoCli';
@@ -12,7 +11,6 @@ import { fromRoot } from '#scripts/paths';
 import { bundleServer } from '#scripts/serverBundle';
 import type { LanePlan } from './stack/lane';
 import { withLanes } from './stack/lanes';
-import { STACK_FOLDER } from './support/folders';
 
 const GATEWAY_TESTS = 'test/functions/(media|uploadSweep|sms|textDelivery|mobileNumber).test.ts';
 
@@ -90,5 +88,4 @@ const MODES: Record<string, () => Promise<number>> = {
   stack: keepStack,
 };
 
-rmSync(dirname(STACK_FOLDER), { recursive: true, force: true });
 void bundleServer().then(MODES[mode]).then(process.exit);

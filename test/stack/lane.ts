@@ -1,5 +1,6 @@
 // ─── Test stack: one whole set of servers, on the ports of its lane ──────────
 
+import { rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 
 import sirv from 'sirv';
@@ -56,6 +57,9 @@ const plan: LanePlan = JSON.parse(process.argv[2]);
 
 // Should the run that started it be killed, the lane stops too.
 process.once('disconnect', () => process.kill(process.pid, 'SIGINT'));
+
+// Or the emulators would load what the lane's last stack saved as it stopped.
+rmSync(STACK_FOLDER, { recursive: true, force: true });
 
 void runWithStack({ dataFolder: STACK_FOLDER, report: () => undefined }, async ({ start }) => {
   const hasInstance = plan.functions === 'instance';
