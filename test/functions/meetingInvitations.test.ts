@@ -112,6 +112,15 @@ test('invitations cannot be used to send bulk mail', async () => {
   expect(crowd.flatMap(newsFor)).toHaveLength(2);
 });
 
+test('an edit is charged for the guests whom it mails, though it names none', async () => {
+  const { company, host, client, plan } = await addPlannedMeeting();
+  await refTo(COMPANIES, company.id).update({ 'ceilings.guestInvitations': 1 });
+  const from = { ...plan, invitedGuests: [] };
+  const edit = { ...from, title: 'Renamed', edit: { from, overruled: [] } };
+  await expect(performAs(host, 'saveMeeting', edit)).rejects.toThrow('from each person');
+  expect(newsFor(client)).toEqual(['Invitation']);
+});
+
 test('a weekly meeting is one calendar entry in the company’s zone', async () => {
   const { company, host, client, plan, meeting } = await addPlannedMeeting();
   await refTo(COMPANIES, company.id).update({ timeZone: 'Europe/Amsterdam' });

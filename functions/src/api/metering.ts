@@ -12,6 +12,7 @@ import { requireColleague } from '../admin/lookups';
 import { withinAllowances, type Cost } from '../core/allowances';
 import { findRow, requireRow } from '../core/database';
 import { megabytesAddedBy, type Upload } from '../media/userUrls';
+import { planToSave } from '../meetings/planning';
 
 interface Meter<Input, Result> {
   costs(input: Input, caller: User): Cost[] | Promise<Cost[]>;
@@ -81,7 +82,14 @@ const METERS: Meters = {
     costs: ({ rows }) => invitationsTo(rows),
     hasFailed: ({ unsent }, { rows }) => unsent === rows.length,
   },
-  saveMeeting: { costs: costsOfPlan },
+  saveMeeting: {
+    async costs(input, host) {
+      const meeting = await findRow(meetingsOf(host.companyId), input.meetingId);
+      // An edit also mails those who were invited since it began.
+      const isOwn = meeting?.hostId === host.id;
+      return costsOfPlan(isOwn ? planToSave(input, meeting) : input, host);
+    },
+  },
   skipOccurrence: {
     async costs({ meetingId }, host) {
       const meeting = await findRow(meetingsOf(host.companyId), meetingId);

@@ -40,6 +40,10 @@ const PLAN_EDIT: EditRules<MeetingPlan> = {
   schema: meetingPlanSchema,
 };
 
+export function planToSave(input: Edited<MeetingPlan>, stored: Meeting | undefined): MeetingPlan {
+  return mergeEdit(input, stored && storedPlanOf(stored), PLAN_EDIT);
+}
+
 /** Leaves out any invitee who is not, or is no longer, a colleague. Nobody is invited twice. */
 async function plannedPeople(plan: MeetingPlan, host: User): Promise<People> {
   const users = await rowsWithIds(USERS, [...new Set(plan.inviteeIds)]);
@@ -126,7 +130,7 @@ export async function saveMeeting(
 
   const announce = await database.runTransaction(async (transaction) => {
     const before = await findRow(meetings, input.meetingId, transaction);
-    const plan = mergeEdit(input, before && storedPlanOf(before), PLAN_EDIT);
+    const plan = planToSave(input, before);
     const people = await plannedPeople(plan, caller);
     const planned = { title: plan.title, ...people, ...plannedTimes(plan, timeZone, before) };
     const after = before
