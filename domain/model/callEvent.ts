@@ -14,7 +14,7 @@ export type CallDevice = 'app' | 'desk' | 'mobile';
 
 export type RingFailure = 'busy' | 'noAnswer' | 'unreachable';
 
-/** The routes of a number that lead to no person, queue or menu. */
+/** The routes of a number that lead to no person, queue, rota or menu. */
 export type ServiceRoute = Exclude<NumberRoute, 'extension' | 'receptionist' | 'queue' | 'rota'>;
 
 type Dialling =
