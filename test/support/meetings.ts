@@ -17,6 +17,7 @@ import { performAs, type Login } from './api';
 import { addCompany, addEmployee, addNumber, type Person } from './company';
 import { database, findRow, findRows, refTo } from './server';
 import { startLeg } from './switchEvents';
+import { waitUntil } from './telephony/listener';
 import type { CallOptions, Phone } from './telephony/phone';
 
 export const planOf = (changes: Partial<MeetingPlan> = {}): MeetingPlan => ({
@@ -110,6 +111,8 @@ export async function dialInto(
   options?: CallOptions,
 ) {
   const call = await phone.call(dialIn, options);
+  // As a person does, it waits for the prompt to begin. A key pressed sooner may go unheard.
+  await waitUntil('the prompt begins', () => call.samplesSince(0, 1).length > 0);
   await call.answered();
   await call.press(meeting.audioBridgeCode);
   return call;
