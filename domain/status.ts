@@ -22,7 +22,10 @@ export function awayAt({ away }: Status, now: number): Away | undefined {
 }
 
 /** An Away that has yet to start. */
-export function bookedAwayAt({ away }: Status, now: number): Required<Away> | undefined {
+export function bookedAwayAt(
+  { away }: Pick<Status, 'away'>,
+  now: number,
+): Required<Away> | undefined {
   return away?.from && now < away.from ? { ...away, from: away.from } : undefined;
 }
 

@@ -8,7 +8,12 @@ import { z } from 'zod';
 
 import type { Away } from '#domain/model/extension';
 import { clockTimeField } from '#domain/schemas/fields';
-import { BACK_BEFORE_LEAVING, LONGEST_STATUS_MS, STATUS_TOO_LONG } from '#domain/status';
+import {
+  BACK_BEFORE_LEAVING,
+  bookedAwayAt,
+  LONGEST_STATUS_MS,
+  STATUS_TOO_LONG,
+} from '#domain/status';
 import type { Segment } from '../ui/Segments';
 import { morningOf } from './statusEnds';
 
@@ -54,7 +59,7 @@ function dateOf(at: Date | number): string {
 
 export function awayValuesOf(away: Away | undefined, now: number): AwayValues {
   const until = away?.until ?? morningOf(nextMonday(now));
-  const bookedFrom = away?.from && away.from > now ? away.from : undefined;
+  const bookedFrom = bookedAwayAt({ away }, now)?.from;
   const from = bookedFrom ?? morningOf(addDays(now, 1));
   return {
     starts: bookedFrom ? 'later' : 'now',
