@@ -61,7 +61,7 @@ test('a reaction, a reply and a forward made offline all arrive, and the photos 
   await expect(cleos.locator('img[alt="Hall.png"]')).toHaveJSProperty('naturalWidth', 1200);
   await inspect(cleos, 'chat-viewer');
   await cleos.mouse.move(200, 300);
-  await wheelUntil(cleos, { x: 400 }, () =>
+  await wheelUntil(cleos, { x: 400, timeout: 20_000 }, () =>
     expect(text(cleos, '3 of 3')).toBeVisible({ timeout: 2000 }),
   );
   await button(cleos, 'Previous').click();

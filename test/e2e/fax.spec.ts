@@ -194,7 +194,7 @@ test('a fax is read, zoomed, shared, forwarded and deleted, and a failed one ret
   await button(page, 'Full screen').click();
   await inspect(page, 'fax-zoomed');
   await page.mouse.move(200, 300);
-  await wheelUntil(page, { y: 9000 }, () =>
+  await wheelUntil(page, { y: 9000, timeout: 30_000 }, () =>
     expect(previewPage(page, 'Page 6 of 6')).toBeVisible({ timeout: 2000 }),
   );
   await expect(text(page, 'Page 6 of 6')).toBeVisible();

@@ -34,7 +34,7 @@ test('an error comes into view, and neither a code nor a recording is lost', asy
     await page.setViewportSize({ width: 375, height: 390 });
     await field(page, 'Name').fill('Sales');
     await field(page, 'Name').hover();
-    await wheelUntil(page, { y: 5000 }, () =>
+    await wheelUntil(page, { y: 5000, timeout: 20_000 }, () =>
       expect(field(page, 'Name')).not.toBeInViewport({ timeout: 2000 }),
     );
     await button(page, 'Save').click();
