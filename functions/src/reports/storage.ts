@@ -16,7 +16,7 @@ export async function measureStorageOf({ id: companyId, timeZone }: Company): Pr
   if (bytes > mostBytes) await refTo(storageUseOf(companyId), id).set({ id, mostBytes: bytes });
 }
 
-/** Companies that one night does not reach come first the next. */
+/** A night that times out is resumed after its last whole page of companies. */
 export async function measureAllStorage(): Promise<void> {
   for await (const page of resumePages('storage', { from: COMPANIES })) {
     const companies = page.map(rowOf<Company>);
